@@ -1,0 +1,43 @@
+"""Assembly of the FastAPI application."""
+
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from tackboard.auth.router import router as auth_router
+from tackboard.barns.router import router as barns_router
+from tackboard.bookings.router import router as bookings_router
+from tackboard.collaborators import Collaborators
+from tackboard.error_handlers import register_error_handlers
+from tackboard.memberships.router import router as memberships_router
+from tackboard.photos.router import router as photos_router
+from tackboard.subscriptions.router import router as subscriptions_router
+from tackboard.sync.router import router as sync_router
+
+MAX_BODY_BYTES = 1024 * 1024
+
+
+def create_app(collaborators: Collaborators) -> FastAPI:
+    app = build_api()
+    app.state.collaborators = collaborators
+    return app
+
+
+def build_api() -> FastAPI:
+    """Build the routes without collaborators, which is enough for the OpenAPI document."""
+    app = FastAPI(
+        title="Tackboard",
+        version=version("tackboard"),
+        generate_unique_id_function=lambda route: route.name,
+        max_body_size=MAX_BODY_BYTES,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
+    register_error_handlers(app)
+    app.include_router(auth_router)
+    app.include_router(barns_router)
+    app.include_router(memberships_router)
+    app.include_router(subscriptions_router)
+    app.include_router(bookings_router)
+    app.include_router(photos_router)
+    app.include_router(sync_router)
+    return app

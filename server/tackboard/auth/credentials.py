@@ -1,0 +1,71 @@
+"""Reading a request's credentials, and resolving them to an account or a profile.
+
+The dependencies only decode headers. The lookups run in the endpoint's own transaction, so no
+dependency holds a database connection.
+"""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Header
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tackboard.auth.models import Account, AuthSession
+from tackboard.auth.tokens import decode_token
+from tackboard.collaborators import CollaboratorsDependency
+from tackboard.errors import ApiError
+from tackboard.memberships.models import Profile
+
+BearerDependency = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+@dataclass(frozen=True)
+class ProfileCredentials:
+    auth_session_id: UUID
+    profile_id: UUID
+
+
+async def read_auth_session_id(
+    collaborators: CollaboratorsDependency, bearer: BearerDependency
+) -> UUID:
+    if bearer is None:
+        raise ApiError("invalid_token", "the Authorization header must hold a bearer token")
+    return decode_token(bearer.credentials, collaborators.jwt_secret)
+
+
+AuthSessionIdDependency = Annotated[UUID, Depends(read_auth_session_id)]
+
+
+async def read_profile_credentials(
+    auth_session_id: AuthSessionIdDependency, x_profile_id: Annotated[UUID, Header()]
+) -> ProfileCredentials:
+    return ProfileCredentials(auth_session_id, x_profile_id)
+
+
+ProfileCredentialsDependency = Annotated[ProfileCredentials, Depends(read_profile_credentials)]
+
+
+def authenticate_account(session: Session, auth_session_id: UUID) -> Account:
+    account = session.scalar(
+        select(Account).join(AuthSession).where(AuthSession.id == auth_session_id)
+    )
+    if account is None:
+        raise ApiError("invalid_token", "the bearer token was revoked")
+    if account.is_deleted:
+        raise ApiError("account_deleted", f"account {account.id} was deleted")
+    return account
+
+
+def authenticate_profile(session: Session, credentials: ProfileCredentials) -> Profile:
+    account = authenticate_account(session, credentials.auth_session_id)
+    profile = session.get(Profile, credentials.profile_id, populate_existing=True)
+    if profile is None:
+        raise ApiError("profile_deleted", f"profile {credentials.profile_id} does not exist")
+    if profile.account_id != account.id:
+        raise ApiError("forbidden", f"profile {profile.id} does not belong to account {account.id}")
+    return profile

@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from tackboard.barns.fields import CategoryName, TimeZoneName, WebsiteUrl
+from tackboard.barns.models import BarnState
+from tackboard.schemas import LongText, Name, RequestModel, ResponseModel, ShortText
+
+MAX_CATEGORY_COUNT = 20
+
+
+class CategoryRecord(ResponseModel):
+    id: UUID
+    barn_id: UUID | None
+    name: str
+
+
+class BarnCard(ResponseModel):
+    """What someone outside the barn may see of it."""
+
+    id: UUID
+    name: str
+    description: str
+    website_url: str | None
+    locale: str
+    time_zone: str
+    category_ids: list[UUID]
+    category_names: list[str]
+    cover_photo_id: UUID | None
+    listed: bool
+
+
+class BarnRecord(BarnCard):
+    """The barn as its members see it; `join_code` is null for all but the barn profile."""
+
+    owner_profile_id: UUID
+    state: BarnState
+    trial_ends_at: AwareDatetime
+    subscription_active: bool
+    subscription_expires_at: AwareDatetime | None
+    access_ends_at: AwareDatetime
+    join_code: str | None
+    updated_at: AwareDatetime
+
+
+class BarnListing(RequestModel):
+    name: Name
+    time_zone: TimeZoneName
+    description: LongText = ""
+    website_url: WebsiteUrl = None
+    locale: ShortText = ""
+    new_category_names: list[CategoryName] = Field(default=[], max_length=MAX_CATEGORY_COUNT)
+    category_ids: list[UUID] = Field(default=[], max_length=MAX_CATEGORY_COUNT)

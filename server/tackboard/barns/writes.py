@@ -1,0 +1,119 @@
+"""The transaction through which every change to a barn goes."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import event, update
+from sqlalchemy.orm import Session
+
+from tackboard.auth.credentials import ProfileCredentials, authenticate_profile
+from tackboard.barns.access import check_write_access
+from tackboard.barns.models import Barn, Category
+from tackboard.clock import BarnTime, convert_to_barn_time, get_current_instant
+from tackboard.collaborators import Collaborators
+from tackboard.database import BarnRow
+from tackboard.errors import NotFoundError
+from tackboard.memberships.models import Profile
+from tackboard.notifications.models import Notification
+
+# Keys of `Session.info`.
+LOCKED_BARN_REVISIONS = "locked_barn_revisions"
+HAS_PENDING_EMAILS = "has_pending_emails"
+
+
+@dataclass(frozen=True, kw_only=True)
+class BarnWrite:
+    """An open transaction that holds the lock on `barn`."""
+
+    session: Session
+    barn: Barn
+    now: datetime
+
+    @property
+    def barn_time(self) -> BarnTime:
+        return convert_to_barn_time(self.now, self.barn.time_zone)
+
+    def add_row(self, row: BarnRow) -> None:
+        row.barn_id = self.barn.id
+        row.updated_at = self.now
+        self.session.add(row)
+
+
+@dataclass(frozen=True, kw_only=True)
+class ProfileWrite(BarnWrite):
+    """A write on behalf of `actor`, who made the change at `updated_at`."""
+
+    actor: Profile
+    updated_at: datetime
+
+    def add_row(self, row: BarnRow) -> None:
+        super().add_row(row)
+        row.updated_at = self.updated_at
+
+
+@contextmanager
+def open_transaction(collaborators: Collaborators) -> Iterator[Session]:
+    """Commit on exit, then signal each locked barn's revision and queue any email."""
+    with collaborators.write_sessions.begin() as session:
+        yield session
+    for barn_id, revision in session.info.get(LOCKED_BARN_REVISIONS, {}).items():
+        collaborators.revision_channel.publish_revision(barn_id=barn_id, revision=revision)
+    if session.info.get(HAS_PENDING_EMAILS):
+        collaborators.job_queue.enqueue_notification_emails()
+
+
+def lock_barn(session: Session, barn_id: UUID) -> BarnWrite:
+    """Lock the barn row and increment its revision.
+
+    The lock makes check-then-insert safe, and makes revisions commit in order, so that a pull
+    never skips a change.
+    """
+    barn = session.scalar(
+        update(Barn).where(Barn.id == barn_id).values(revision=Barn.revision + 1).returning(Barn),
+        execution_options={"populate_existing": True, "synchronize_session": False},
+    )
+    if barn is None:
+        raise NotFoundError(Barn, barn_id)
+    session.info.setdefault(LOCKED_BARN_REVISIONS, {})[barn.id] = barn.revision
+    return BarnWrite(session=session, barn=barn, now=get_current_instant())
+
+
+def lock_barn_as_profile(session: Session, credentials: ProfileCredentials) -> ProfileWrite:
+    """Lock the barn of the acting profile, whatever the state of either."""
+    actor = authenticate_profile(session, credentials)
+    write = lock_barn(session, actor.barn_id)
+    # Read the profile again under the lock, so that a concurrent removal is seen.
+    session.refresh(actor)
+    return ProfileWrite(
+        session=session, barn=write.barn, now=write.now, actor=actor, updated_at=write.now
+    )
+
+
+@contextmanager
+def open_profile_write(
+    collaborators: Collaborators, credentials: ProfileCredentials
+) -> Iterator[ProfileWrite]:
+    """Open a write for a member whose access, and whose barn's access, has not ended."""
+    with open_transaction(collaborators) as session:
+        write = lock_barn_as_profile(session, credentials)
+        check_write_access(barn=write.barn, profile=write.actor, now=write.now)
+        yield write
+
+
+@event.listens_for(Session, "before_flush")
+def stamp_changed_rows(session: Session, _flush_context: object, _instances: object) -> None:
+    """Give every changed row its barn's revision, so that no service can forget to."""
+    revisions = session.info.get(LOCKED_BARN_REVISIONS, {})
+    modified_rows = [row for row in session.dirty if session.is_modified(row)]
+    for row in [*session.new, *modified_rows]:
+        if isinstance(row, BarnRow | Category):
+            if row.barn_id not in revisions:
+                raise RuntimeError(f"{type(row).__name__} changed without lock_barn({row.barn_id})")
+            row.revision = revisions[row.barn_id]
+        if isinstance(row, Barn) and row.id in revisions:
+            row.details_revision = revisions[row.id]
+        if isinstance(row, Notification) and row.is_email_pending:
+            session.info[HAS_PENDING_EMAILS] = True

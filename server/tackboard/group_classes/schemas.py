@@ -1,0 +1,75 @@
+import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from tackboard.bookings.conflicts import ConflictCode
+from tackboard.bookings.models import BookingState
+from tackboard.bookings.schemas import MAX_BOOKING_COUNT, NewBooking, RepeatWeeks
+from tackboard.schemas import CalendarDate, Name, RequestModel, ShortText, SyncedRecord, TimeRange
+
+MAX_GROUP_CLASS_COUNT = 100
+
+
+class GroupClassRecord(SyncedRecord):
+    title: str
+    state: BookingState
+    trainer_profile_id: UUID
+    category_id: UUID | None
+    venue_id: UUID | None
+    off_site_text: str | None
+    date: datetime.date
+    start: str
+    end: str
+    capacity: int
+    series_id: UUID | None
+    repeat_weeks: RepeatWeeks | None
+    cancellation_reason: str | None
+    conflict_code: ConflictCode | None
+
+
+class WaitlistEntryRecord(SyncedRecord):
+    group_class_id: UUID
+    client_profile_id: UUID
+    horse_id: UUID | None
+    position: int
+
+
+class GroupClassDetails(TimeRange):
+    id: UUID
+    title: Name
+    trainer_profile_id: UUID
+    category_id: UUID | None
+    venue_id: UUID | None
+    off_site_text: ShortText | None
+    date: CalendarDate
+    capacity: int = Field(ge=1, le=50)
+
+
+class NewGroupClass(GroupClassDetails):
+    series_id: UUID | None = None
+    repeat_weeks: RepeatWeeks | None = None
+
+
+class CreateGroupClassesPayload(RequestModel):
+    """Creates classes with their regular riders in one action, so each is notified once."""
+
+    group_classes: list[NewGroupClass] = Field(min_length=1, max_length=MAX_GROUP_CLASS_COUNT)
+    seats: list[NewBooking] = Field(default=[], max_length=MAX_BOOKING_COUNT)
+
+
+class UpdateGroupClassesPayload(RequestModel):
+    """Edits or moves classes with their seats; one broken rule rejects the whole change."""
+
+    group_classes: list[GroupClassDetails] = Field(min_length=1, max_length=MAX_GROUP_CLASS_COUNT)
+
+
+class JoinWaitlistPayload(RequestModel):
+    id: UUID
+    group_class_id: UUID
+    client_profile_id: UUID
+    horse_id: UUID | None = None
+
+
+class LeaveWaitlistPayload(RequestModel):
+    waitlist_entry_id: UUID

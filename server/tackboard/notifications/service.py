@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tackboard.auth.models import Account
+from tackboard.barns.writes import BarnWrite
+from tackboard.memberships.models import Profile
+from tackboard.notifications.models import Notification, NotificationType, SubjectType
+
+
+def create_notification(
+    write: BarnWrite,
+    *,
+    profile_id: UUID,
+    notification_type: NotificationType,
+    title: str,
+    body: str,
+    subject_type: SubjectType,
+    subject_id: UUID,
+) -> None:
+    """Add a message to a profile's inbox, and to its email if its account accepts email."""
+    email = write.session.scalar(
+        select(Account.email)
+        .join(Profile)
+        .where(Profile.id == profile_id, Account.email_notifications_enabled)
+    )
+    write.add_row(
+        Notification(
+            profile_id=profile_id,
+            type=notification_type,
+            title=title,
+            body=body,
+            subject_type=subject_type,
+            subject_id=subject_id,
+            created_at=write.now,
+            is_email_pending=email is not None,
+        )
+    )

@@ -1,0 +1,106 @@
+"""The base model and field types shared by every request and response schema."""
+
+import re
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidationInfo,
+    field_validator,
+)
+from pydantic.alias_generators import to_camel
+
+MIN_DATE = date(2000, 1, 1)
+MAX_DATE = date(2099, 12, 31)
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+
+
+class RequestModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, str_strip_whitespace=True
+    )
+
+
+class ResponseModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class SyncedRecord(ResponseModel):
+    """The fields of every barn row that is sent in full."""
+
+    id: UUID
+    barn_id: UUID
+    updated_at: AwareDatetime
+
+
+def reject_control_characters(text: str) -> str:
+    if match := CONTROL_CHARACTER_PATTERN.search(text):
+        raise ValueError(f"text must not contain control characters, got {match.group()!r}")
+    return text
+
+
+def collapse_whitespace(value: object) -> object:
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
+def check_date_bounds(value: date) -> date:
+    if not MIN_DATE <= value <= MAX_DATE:
+        raise ValueError(f"date must be between {MIN_DATE} and {MAX_DATE}, got {value}")
+    return value
+
+
+PRINTABLE = AfterValidator(reject_control_characters)
+SINGLE_LINE = BeforeValidator(collapse_whitespace)
+
+Name = Annotated[str, Field(min_length=1, max_length=60), SINGLE_LINE, PRINTABLE]
+ShortText = Annotated[str, Field(max_length=120), SINGLE_LINE, PRINTABLE]
+Note = Annotated[str, Field(max_length=300), PRINTABLE]
+LongText = Annotated[str, Field(max_length=1000), PRINTABLE]
+
+CalendarDate = Annotated[date, AfterValidator(check_date_bounds)]
+# Zero-padded times sort as strings, so the rules compare them without parsing.
+StartTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+EndTime = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
+
+
+class TimeRange(RequestModel):
+    """A range within one day that includes `start` and excludes `end`."""
+
+    start: StartTime
+    end: EndTime
+
+    @field_validator("end")
+    @classmethod
+    def check_end_follows_start(cls, end: str, info: ValidationInfo) -> str:
+        start = info.data.get("start")
+        if start is not None and end <= start:
+            raise ValueError(f"end must be after start {start}, got {end}")
+        return end
+
+
+class DateRange(RequestModel):
+    """A range of dates that includes both `start_date` and `end_date`."""
+
+    start_date: CalendarDate
+    end_date: CalendarDate
+
+    @field_validator("end_date")
+    @classmethod
+    def check_end_date_follows_start_date(cls, end_date: date, info: ValidationInfo) -> date:
+        start_date = info.data.get("start_date")
+        if start_date is not None and end_date < start_date:
+            raise ValueError(f"endDate must not be before startDate {start_date}, got {end_date}")
+        return end_date

@@ -1,0 +1,196 @@
+"""Building the response that brings a phone's copy up to the barn's revision."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy.orm import Session
+
+from tackboard.availability.models import (
+    BarnHours,
+    HorseLimit,
+    HorseLimitOverride,
+    HoursException,
+    TrainerDefaults,
+    TrainerHours,
+    Venue,
+    VenueBlock,
+)
+from tackboard.availability.schemas import (
+    BarnHoursRecord,
+    HorseLimitOverrideRecord,
+    HorseLimitRecord,
+    HoursExceptionRecord,
+    TrainerDefaultsRecord,
+    TrainerHoursRecord,
+    VenueBlockRecord,
+    VenueRecord,
+)
+from tackboard.barns.models import Barn, Category
+from tackboard.barns.rows import RowT
+from tackboard.barns.schemas import CategoryRecord
+from tackboard.bookings.models import Booking
+from tackboard.bookings.schemas import BookingRecord, BusyBookingRecord
+from tackboard.clock import convert_to_barn_time, get_current_instant
+from tackboard.database import BarnRow, is_tombstone
+from tackboard.group_classes.models import GroupClass, WaitlistEntry
+from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
+from tackboard.horses.models import Horse, HorseRestPeriod
+from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
+from tackboard.memberships.models import Assignment, Profile
+from tackboard.memberships.schemas import AssignmentRecord, ProfileRecord
+from tackboard.notifications.models import Notification
+from tackboard.notifications.schemas import NotificationRecord
+from tackboard.schemas import ResponseModel
+from tackboard.sync.schemas import PullResponse
+from tackboard.sync.visibility import (
+    Viewer,
+    build_barn_view,
+    build_booking_view,
+    build_profile_view,
+    can_see_row,
+)
+
+# A phone that is further behind than this takes a snapshot.
+MAX_REVISION_GAP = 2000
+MAX_NOTIFICATION_COUNT = 200
+
+RecordT = TypeVar("RecordT", bound=ResponseModel)
+
+
+@dataclass(frozen=True)
+class Pull:
+    """A response under construction, with the rows after revision `since`."""
+
+    viewer: Viewer
+    since: int
+    response: PullResponse
+
+
+def pull_changes(session: Session, profile: Profile, since: int) -> PullResponse:
+    barn = session.get_one(Barn, profile.barn_id)
+    now = get_current_instant()
+    today = convert_to_barn_time(now, barn.time_zone).date
+    viewer = Viewer(session=session, barn=barn, profile=profile, today=today)
+
+    if not profile.is_member:
+        # Revision 0 makes the next pull a snapshot too, so approval brings the whole barn.
+        response = PullResponse(
+            revision=0,
+            is_snapshot=True,
+            server_time=now,
+            barn=build_barn_view(barn, profile),
+            profiles=[ProfileRecord.model_validate(profile)],
+        )
+        add_notifications(Pull(viewer, 0, response))
+        return response
+
+    is_snapshot = since == 0 or not 0 <= barn.revision - since <= MAX_REVISION_GAP
+    response = PullResponse(revision=barn.revision, is_snapshot=is_snapshot, server_time=now)
+    if is_snapshot or since < barn.revision:
+        pull = Pull(viewer, 0 if is_snapshot else since, response)
+        add_barn(pull)
+        add_availability(pull)
+        add_members(pull)
+        add_schedule(pull)
+        add_notifications(pull)
+    return response
+
+
+def add_barn(pull: Pull) -> None:
+    barn = pull.viewer.barn
+    if pull.response.is_snapshot or barn.details_revision > pull.since:
+        pull.response.barn = build_barn_view(barn, pull.viewer.profile)
+        # A category is created only by a change to the barn's listing.
+        categories = pull.viewer.session.scalars(
+            select(Category).where(or_(Category.barn_id == barn.id, Category.barn_id.is_(None)))
+        )
+        pull.response.categories = [CategoryRecord.model_validate(row) for row in categories]
+
+
+def add_availability(pull: Pull) -> None:
+    response = pull.response
+    for barn_hours in list_changed_rows(pull, BarnHours):
+        response.barn_hours = BarnHoursRecord.model_validate(barn_hours)
+    for trainer_defaults in list_changed_rows(pull, TrainerDefaults):
+        response.trainer_defaults = TrainerDefaultsRecord.model_validate(trainer_defaults)
+    response.trainer_hours = collect_records(pull, TrainerHours, TrainerHoursRecord)
+    response.hours_exceptions = collect_records(pull, HoursException, HoursExceptionRecord)
+    response.horse_limits = collect_records(pull, HorseLimit, HorseLimitRecord)
+    response.horse_limit_overrides = collect_records(
+        pull, HorseLimitOverride, HorseLimitOverrideRecord
+    )
+    response.venues = [VenueRecord.model_validate(row) for row in list_changed_rows(pull, Venue)]
+    response.venue_blocks = collect_records(pull, VenueBlock, VenueBlockRecord)
+
+
+def add_members(pull: Pull) -> None:
+    response = pull.response
+    for profile in list_changed_rows(pull, Profile):
+        if view := build_profile_view(pull.viewer, profile):
+            response.profiles.append(view)
+    response.assignments = collect_records(pull, Assignment, AssignmentRecord)
+    response.horses = collect_records(pull, Horse, HorseRecord)
+    response.horse_rest_periods = collect_records(pull, HorseRestPeriod, HorseRestPeriodRecord)
+
+
+def add_schedule(pull: Pull) -> None:
+    response = pull.response
+    # After a snapshot, the phone pages through past bookings with GET /bookings.
+    conditions = [Booking.date >= pull.viewer.today] if response.is_snapshot else []
+    for booking in list_changed_rows(pull, Booking, *conditions):
+        match build_booking_view(pull.viewer, booking):
+            case BookingRecord() as record:
+                response.bookings.append(record)
+            case BusyBookingRecord() as busy_record:
+                response.busy_bookings.append(busy_record)
+            case None:
+                add_removed_id(pull, booking.id)
+    response.group_classes = collect_records(pull, GroupClass, GroupClassRecord)
+    response.waitlist_entries = collect_records(pull, WaitlistEntry, WaitlistEntryRecord)
+
+
+def add_notifications(pull: Pull) -> None:
+    is_own = Notification.profile_id == pull.viewer.profile.id
+    latest_ids = (
+        select(Notification.id)
+        .where(is_own)
+        .order_by(Notification.created_at.desc())
+        .limit(MAX_NOTIFICATION_COUNT)
+    )
+    condition = Notification.id.in_(latest_ids) if pull.response.is_snapshot else is_own
+    pull.response.notifications = collect_records(pull, Notification, NotificationRecord, condition)
+
+
+def list_changed_rows(
+    pull: Pull, model: type[RowT], *conditions: ColumnElement[bool]
+) -> Sequence[RowT]:
+    return pull.viewer.session.scalars(
+        select(model).where(
+            model.barn_id == pull.viewer.barn.id, model.revision > pull.since, *conditions
+        )
+    ).all()
+
+
+def collect_records(
+    pull: Pull,
+    model: type[BarnRow],
+    schema: type[RecordT],
+    *conditions: ColumnElement[bool],
+) -> list[RecordT]:
+    """Return the changed rows that the viewer may see, and report the others as removed."""
+    records = []
+    for row in list_changed_rows(pull, model, *conditions):
+        if not is_tombstone(row) and can_see_row(pull.viewer, row):
+            records.append(schema.model_validate(row))
+        else:
+            add_removed_id(pull, row.id)
+    return records
+
+
+def add_removed_id(pull: Pull, row_id: UUID) -> None:
+    # A snapshot replaces the phone's copy, so it has nothing to remove.
+    if not pull.response.is_snapshot:
+        pull.response.removed_ids.append(row_id)

@@ -1,0 +1,60 @@
+"""Applying a phone's queue of mutations."""
+
+from dataclasses import replace
+
+from sqlalchemy import select
+
+from tackboard.barns.rows import SupersededError
+from tackboard.barns.writes import ProfileWrite
+from tackboard.errors import ApiError
+from tackboard.sync.models import ProcessedMutation
+from tackboard.sync.schemas import Mutation, MutationResult, PushResponse
+
+
+def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushResponse:
+    """Apply `mutations` in order; one that was processed before returns its stored result."""
+    processed_mutations = write.session.scalars(
+        select(ProcessedMutation).where(
+            ProcessedMutation.profile_id == write.actor.id,
+            ProcessedMutation.mutation_id.in_([mutation.id for mutation in mutations]),
+        )
+    )
+    results_by_id = {
+        row.mutation_id: MutationResult.model_validate(row.result) for row in processed_mutations
+    }
+    for mutation in mutations:
+        if mutation.id in results_by_id:
+            continue
+        result = apply_mutation(write, mutation)
+        results_by_id[mutation.id] = result
+        write.add_row(
+            ProcessedMutation(
+                profile_id=write.actor.id,
+                mutation_id=mutation.id,
+                result=result.model_dump(mode="json"),
+            )
+        )
+    return PushResponse(
+        revision=write.barn.revision,
+        results=[results_by_id[mutation.id] for mutation in mutations],
+    )
+
+
+def apply_mutation(write: ProfileWrite, mutation: Mutation) -> MutationResult:
+    """Apply `mutation` in a savepoint, so that a refusal leaves the rest of the batch intact."""
+    # Capped, so that a phone with a fast clock cannot win against later edits.
+    mutation_write = replace(write, updated_at=min(mutation.updated_at, write.now))
+    try:
+        with write.session.begin_nested():
+            conflicts = mutation.apply_payload(mutation_write)
+    except SupersededError:
+        return MutationResult(id=mutation.id, status="superseded")
+    except ApiError as error:
+        return MutationResult(
+            id=mutation.id, status="rejected", code=error.body.code, conflicts=error.body.conflicts
+        )
+    if conflicts:
+        return MutationResult(
+            id=mutation.id, status="conflict", code="booking_conflict", conflicts=conflicts
+        )
+    return MutationResult(id=mutation.id, status="applied")

@@ -1,0 +1,88 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from tackboard.availability.mutations import AvailabilityMutation
+from tackboard.availability.schemas import (
+    BarnHoursRecord,
+    HorseLimitOverrideRecord,
+    HorseLimitRecord,
+    HoursExceptionRecord,
+    TrainerDefaultsRecord,
+    TrainerHoursRecord,
+    VenueBlockRecord,
+    VenueRecord,
+)
+from tackboard.barns.mutations import SaveBarnMutation
+from tackboard.barns.schemas import BarnCard, BarnRecord, CategoryRecord
+from tackboard.bookings.conflicts import BookingConflict
+from tackboard.bookings.mutations import BookingMutation
+from tackboard.bookings.schemas import (
+    BookingRecord,
+    BusyBookingRecord,
+    LessonHorseBusyBookingRecord,
+)
+from tackboard.errors import ErrorCode
+from tackboard.group_classes.mutations import GroupClassMutation
+from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
+from tackboard.horses.mutations import HorseMutation
+from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
+from tackboard.memberships.mutations import MembershipMutation
+from tackboard.memberships.schemas import AssignmentRecord, ProfileRecord, ProfileSummary
+from tackboard.notifications.schemas import NotificationRecord
+from tackboard.schemas import RequestModel, ResponseModel
+
+Mutation = Annotated[
+    AvailabilityMutation
+    | BookingMutation
+    | GroupClassMutation
+    | HorseMutation
+    | MembershipMutation
+    | SaveBarnMutation,
+    Field(discriminator="type"),
+]
+
+
+class PushRequest(RequestModel):
+    mutations: list[Mutation] = Field(max_length=200)
+
+
+class MutationResult(ResponseModel):
+    id: UUID
+    status: Literal["applied", "superseded", "conflict", "rejected"]
+    code: ErrorCode | None = None
+    conflicts: list[BookingConflict] = []
+
+
+class PushResponse(ResponseModel):
+    revision: int
+    results: list[MutationResult]
+
+
+class PullResponse(ResponseModel):
+    """The changes after a revision; a single record that did not change is null."""
+
+    revision: int
+    is_snapshot: bool
+    server_time: AwareDatetime
+    barn: BarnRecord | BarnCard | None = None
+    barn_hours: BarnHoursRecord | None = None
+    trainer_defaults: TrainerDefaultsRecord | None = None
+    profiles: list[ProfileRecord | ProfileSummary] = []
+    assignments: list[AssignmentRecord] = []
+    categories: list[CategoryRecord] = []
+    trainer_hours: list[TrainerHoursRecord] = []
+    hours_exceptions: list[HoursExceptionRecord] = []
+    horse_limits: list[HorseLimitRecord] = []
+    horse_limit_overrides: list[HorseLimitOverrideRecord] = []
+    venues: list[VenueRecord] = []
+    venue_blocks: list[VenueBlockRecord] = []
+    horses: list[HorseRecord] = []
+    horse_rest_periods: list[HorseRestPeriodRecord] = []
+    bookings: list[BookingRecord] = []
+    busy_bookings: list[LessonHorseBusyBookingRecord | BusyBookingRecord] = []
+    group_classes: list[GroupClassRecord] = []
+    waitlist_entries: list[WaitlistEntryRecord] = []
+    notifications: list[NotificationRecord] = []
+    removed_ids: list[UUID] = []

@@ -1,0 +1,78 @@
+from uuid import uuid4
+
+import pytest
+import time_machine
+from fastapi.testclient import TestClient
+from limits.storage import RedisStorage
+from limits.strategies import MovingWindowRateLimiter
+from pydantic import SecretStr
+from sqlalchemy import delete
+from sqlalchemy.orm import sessionmaker
+
+from dev.server.databases import REDIS_URL, create_temporary_database
+from tackboard.app import create_app
+from tackboard.auth.models import Account, AuthSession, SignInCode
+from tackboard.barns.models import Barn
+from tackboard.collaborators import Collaborators
+from tackboard.database import create_database_engine
+from tackboard.migrations.runner import upgrade_database
+from tackboard.subscriptions.verifier import RefusingSubscriptionVerifier
+from tackboard.sync.redis_channel import RedisRevisionChannel
+from tests.support.dates import START_INSTANT
+from tests.support.factories import create_barn
+from tests.support.fakes import RecordingJobQueue
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def migrated_engine(database_url):
+    engine = create_database_engine(database_url)
+    upgrade_database(engine)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def engine(migrated_engine):
+    yield migrated_engine
+    with migrated_engine.begin() as connection:
+        for model in (Barn, AuthSession, Account, SignInCode):
+            connection.execute(delete(model))
+
+
+@pytest.fixture
+def clock():
+    """Freeze time at `START_INSTANT`; tests advance it with `clock.shift`."""
+    with time_machine.travel(START_INSTANT, tick=False) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def collaborators(engine, clock, tmp_path):
+    return Collaborators(
+        write_sessions=sessionmaker(engine),
+        read_sessions=sessionmaker(engine.execution_options(isolation_level="REPEATABLE READ")),
+        job_queue=RecordingJobQueue(),
+        revision_channel=RedisRevisionChannel(REDIS_URL),
+        rate_limiter=MovingWindowRateLimiter(RedisStorage(REDIS_URL, key_prefix=f"test:{uuid4()}")),
+        subscription_verifier=RefusingSubscriptionVerifier(),
+        jwt_secret=SecretStr(uuid4().hex),
+        upload_directory=tmp_path,
+    )
+
+
+@pytest.fixture
+def api(collaborators):
+    with TestClient(create_app(collaborators)) as client:
+        yield client
+
+
+@pytest.fixture
+def barn(api):
+    """A trial barn with an owner, a trainer and an assigned client."""
+    return create_barn(api)
