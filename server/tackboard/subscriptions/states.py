@@ -1,0 +1,28 @@
+"""Every transition between trial, active and expired, as a function of the dates and the clock."""
+
+from datetime import datetime
+
+from tackboard.barns.models import Barn, BarnState
+from tackboard.memberships.models import Profile, ProfileState
+
+
+def derive_barn_state(barn: Barn, now: datetime) -> BarnState:
+    """Return the state at `now`; `barn.state` lags behind it until the scheduled job runs."""
+    if barn.has_access_ended(now):
+        return "expired"
+    return "trial" if barn.is_in_trial(now) else "active"
+
+
+def derive_member_state(member: Profile, now: datetime) -> ProfileState:
+    if member.has_access_ended(now):
+        return "expired"
+    return "trialFaceToFace" if member.face_to_face and member.is_in_trial(now) else "active"
+
+
+def store_derived_state(subscriber: Barn | Profile, now: datetime) -> None:
+    """Update the columns that phones receive; no date makes a non-member a member."""
+    subscriber.subscription_active = subscriber.is_subscribed(now)
+    if isinstance(subscriber, Barn):
+        subscriber.state = derive_barn_state(subscriber, now)
+    elif subscriber.is_member:
+        subscriber.state = derive_member_state(subscriber, now)
