@@ -1,10 +1,12 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tackboard.database import Base
+
+SIGN_IN_CODE_LIFETIME = timedelta(minutes=10)
 
 
 class Account(Base):

@@ -1,0 +1,53 @@
+"""The `JobQueue` that hands jobs to the Celery worker through Redis."""
+
+import logging
+
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+from tackboard.auth.models import SIGN_IN_CODE_LIFETIME
+from tackboard.errors import ApiError
+
+SIGN_IN_EMAIL_TASK = "send_sign_in_email"
+NOTIFICATION_EMAILS_TASK = "send_notification_emails"
+# What Celery's logs and events show in place of an email address and its code.
+REDACTED_ARGUMENTS = "<redacted>"
+
+logger = logging.getLogger(__name__)
+
+
+def create_producer(redis_url: str, *, timeout_seconds: float) -> Celery:
+    """Create a Celery app that only enqueues, and never retries while a request waits."""
+    producer = Celery(broker=redis_url, set_as_current=False)
+    producer.conf.update(
+        task_publish_retry=False,
+        broker_transport_options={
+            "max_retries": 0,
+            "socket_timeout": timeout_seconds,
+            "socket_connect_timeout": timeout_seconds,
+        },
+    )
+    return producer
+
+
+class CeleryJobQueue:
+    def __init__(self, producer: Celery) -> None:
+        self._producer = producer
+
+    def enqueue_sign_in_email(self, *, email: str, code: str) -> None:
+        try:
+            self._producer.send_task(
+                SIGN_IN_EMAIL_TASK,
+                kwargs={"email": email, "code": code},
+                kwargsrepr=REDACTED_ARGUMENTS,
+                expires=SIGN_IN_CODE_LIFETIME.total_seconds(),
+            )
+        except OperationalError as error:
+            logger.warning("task %s was not enqueued: %s", SIGN_IN_EMAIL_TASK, error)
+            raise ApiError("service_unavailable", "the job queue is unreachable") from error
+
+    def enqueue_notification_emails(self) -> None:
+        try:
+            self._producer.send_task(NOTIFICATION_EMAILS_TASK)
+        except OperationalError as error:
+            logger.warning("task %s was not enqueued: %s", NOTIFICATION_EMAILS_TASK, error)
