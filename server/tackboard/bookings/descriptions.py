@@ -1,0 +1,131 @@
+"""The phrases with which notifications name bookings and classes.
+
+Every `rows` parameter is a non-empty sequence in order of start time.
+"""
+
+from collections.abc import Iterable, Sequence
+from datetime import date
+from typing import TypeVar
+
+from tackboard.availability.models import Venue
+from tackboard.barns.rows import get_row
+from tackboard.barns.writes import BarnWrite
+from tackboard.bookings.entries import ScheduledRow, build_entry
+from tackboard.bookings.models import Booking
+from tackboard.bookings.placement import Placement, is_rescheduled
+from tackboard.memberships.models import Profile
+
+ValueT = TypeVar("ValueT")
+
+# The singular and plural for each entry kind; None stands for a mix of kinds.
+NOUNS = {
+    "lesson": ("lesson", "lessons"),
+    "training": ("training day", "training days"),
+    "class": ("class", "classes"),
+    "seat": ("class seat", "class seats"),
+    None: ("session", "sessions"),
+}
+
+
+def build_title(rows: Sequence[ScheduledRow], outcome: str) -> str:
+    singular, _ = NOUNS[find_shared_kind(rows)]
+    return f"{singular.capitalize()} {outcome}"
+
+
+def describe_rows(
+    write: BarnWrite, rows: Sequence[ScheduledRow], *, omitted_profiles: Sequence[Profile]
+) -> str:
+    """Return a phrase such as "12 lessons for Emma Ward, starting Tue, Jan 12 at 4:00 PM"."""
+    subject = " ".join(
+        [describe_subject(rows), *list_participant_phrases(write, rows, omitted_profiles)]
+    )
+    first_start = format_start(rows[0])
+    if first_start == format_start(rows[-1]):
+        return f"{subject} on {first_start}"
+    return f"{subject}, starting {first_start}"
+
+
+def describe_placement_change(
+    write: BarnWrite, row: ScheduledRow, placement: Placement, recipient: Profile
+) -> str:
+    """Name the parts of `placement` that differ from `row`."""
+    phrases = []
+    if placement.trainer_profile_id != row.trainer_profile_id:
+        trainer = get_row(write, Profile, placement.trainer_profile_id)
+        phrases.append("with you" if trainer is recipient else f"with {trainer.display_name}")
+    if (placement.venue_id, placement.off_site_text) != (row.venue_id, row.off_site_text):
+        phrases.append(describe_location(write, placement))
+    if is_rescheduled(row, placement):
+        phrases.append(f"on {format_date(placement.date)}")
+        if placement.start and placement.end:
+            phrases.append(f"from {format_time(placement.start)} to {format_time(placement.end)}")
+    return " ".join(phrases)
+
+
+def describe_subject(rows: Sequence[ScheduledRow]) -> str:
+    kind = find_shared_kind(rows)
+    bookings = [row for row in rows if isinstance(row, Booking)]
+    if kind == "class":
+        return describe_classes(rows)
+    if kind == "seat" and len({seat.client_profile_id for seat in bookings}) == 1:
+        return f"a seat in {describe_classes(rows)}"
+    singular, plural = NOUNS[kind]
+    subject = f"a {singular}" if len(rows) == 1 else f"{len(rows)} {plural}"
+    horse_name = find_shared_value(booking.horse_name for booking in bookings)
+    return f"{subject} for {horse_name}" if kind == "training" and horse_name else subject
+
+
+def describe_classes(rows: Sequence[ScheduledRow]) -> str:
+    title = find_shared_value(
+        row.group_class_title if isinstance(row, Booking) else row.title for row in rows
+    )
+    if title is None:
+        return f"{len(rows)} classes"
+    return title if len(rows) == 1 else f"{len(rows)} {title} classes"
+
+
+def list_participant_phrases(
+    write: BarnWrite, rows: Sequence[ScheduledRow], omitted_profiles: Sequence[Profile]
+) -> list[str]:
+    entries = [build_entry(row) for row in rows]
+    # A training day has no rider: its subject names the horse.
+    rider_id = find_shared_value(
+        None if entry.kind == "training" else entry.client_profile_id for entry in entries
+    )
+    trainer_id = find_shared_value(entry.trainer_profile_id for entry in entries)
+    omitted_ids = {profile.id for profile in omitted_profiles}
+    return [
+        f"{preposition} {get_row(write, Profile, profile_id).display_name}"
+        for preposition, profile_id in (("for", rider_id), ("with", trainer_id))
+        if profile_id is not None and profile_id not in omitted_ids
+    ]
+
+
+def describe_location(write: BarnWrite, placement: Placement) -> str:
+    if placement.venue_id is not None:
+        return f"at {get_row(write, Venue, placement.venue_id).name}"
+    return f"at {placement.off_site_text}" if placement.off_site_text else "without a venue"
+
+
+def format_start(row: ScheduledRow) -> str:
+    day = format_date(row.date)
+    return f"{day} at {format_time(row.start)}" if row.start else day
+
+
+def format_date(day: date) -> str:
+    return f"{day:%a, %b} {day.day}"
+
+
+def format_time(time: str) -> str:
+    """Format `HH:mm` on the 12-hour clock; `datetime.time` cannot hold an end of `24:00`."""
+    hour, minute = map(int, time.split(":"))
+    return f"{hour % 12 or 12}:{minute:02} {'PM' if 12 <= hour < 24 else 'AM'}"
+
+
+def find_shared_kind(rows: Sequence[ScheduledRow]) -> str | None:
+    return find_shared_value(build_entry(row).kind for row in rows)
+
+
+def find_shared_value(values: Iterable[ValueT]) -> ValueT | None:
+    distinct_values = set(values)
+    return distinct_values.pop() if len(distinct_values) == 1 else None

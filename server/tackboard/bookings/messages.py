@@ -1,0 +1,148 @@
+"""The notifications about bookings and classes: one per recipient per action."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+
+from tackboard.barns.writes import BarnWrite
+from tackboard.bookings.conflicts import ConflictCode
+from tackboard.bookings.descriptions import build_title, describe_placement_change, describe_rows
+from tackboard.bookings.entries import ScheduledRow
+from tackboard.bookings.models import Booking
+from tackboard.bookings.placement import Placement, is_rescheduled
+from tackboard.bookings.recipients import (
+    Participation,
+    group_by_recipient,
+    list_participations,
+    omit_seats_of_listed_classes,
+    sort_by_start,
+)
+from tackboard.group_classes.models import GroupClass
+from tackboard.memberships.models import Profile
+from tackboard.notifications.models import NotificationType
+from tackboard.notifications.service import create_notification
+
+CONFLICT_EXPLANATIONS: dict[ConflictCode, str] = {
+    "outside_booking_window": "That time has passed or is too far ahead.",
+    "barn_closed": "The barn is closed then.",
+    "trainer_unavailable": "The trainer isn’t available then.",
+    "venue_unavailable": "The venue isn’t available then.",
+    "trainer_busy": "That time was already taken.",
+    "venue_full": "The venue is full then.",
+    "class_full": "The class has no seats left.",
+    "client_busy": "The rider already has a lesson then.",
+    "horse_unavailable": "The horse isn’t available that day.",
+    "horse_busy": "The horse is already booked.",
+    "horse_lesson_limit_reached": "The horse already has a full day of lessons.",
+    "training_limit_reached": "The trainer has no room for another horse that day.",
+}
+
+
+@dataclass(frozen=True)
+class Message:
+    recipient: Profile
+    notification_type: NotificationType
+    title: str
+    body: str
+    subject: ScheduledRow
+
+
+def send_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
+    """Store an action's messages; a recipient's later ones are appended to their first."""
+    messages_by_recipient = defaultdict(list)
+    for message in messages:
+        messages_by_recipient[message.recipient].append(message)
+    for recipient, own_messages in messages_by_recipient.items():
+        first_message = own_messages[0]
+        create_notification(
+            write,
+            profile_id=recipient.id,
+            notification_type=first_message.notification_type,
+            title=first_message.title,
+            body=" ".join(message.body for message in own_messages),
+            subject_type="booking" if isinstance(first_message.subject, Booking) else "groupClass",
+            subject_id=first_message.subject.id,
+        )
+
+
+def build_creation_messages(
+    write: BarnWrite, actor: Profile, created_rows: Sequence[ScheduledRow]
+) -> list[Message]:
+    participations = list_participations(write, created_rows)
+    messages = []
+    for recipient, rows in group_by_recipient(write, participations, excluded=actor).items():
+        is_class_rider = recipient.role == "client" and isinstance(rows[0], GroupClass)
+        verb = "signed you up for" if is_class_rider else "booked"
+        description = describe_rows(write, rows, omitted_profiles=[actor, recipient])
+        body = f"{actor.display_name} {verb} {description}."
+        title = build_title(rows, "booked")
+        messages.append(Message(recipient, "bookingCreated", title, body, rows[0]))
+    return messages
+
+
+def build_conflict_messages(
+    write: BarnWrite, creator: Profile, refused_rows: Sequence[ScheduledRow]
+) -> list[Message]:
+    rows = sort_by_start(omit_seats_of_listed_classes(refused_rows))
+    if not rows:
+        return []
+    description = describe_rows(write, rows, omitted_profiles=[creator])
+    explanations = dict.fromkeys(
+        CONFLICT_EXPLANATIONS[row.conflict_code] for row in rows if row.conflict_code
+    )
+    body = " ".join([f"We couldn’t book {description}.", *explanations])
+    return [Message(creator, "bookingConflict", build_title(rows, "not booked"), body, rows[0])]
+
+
+def build_move_messages(
+    write: BarnWrite, actor: Profile, placements: Mapping[ScheduledRow, Placement]
+) -> list[Message]:
+    """Describe the rows that `placements` will change; call it before applying them."""
+    moved_rows = [row for row in placements if placements[row] != Placement.model_validate(row)]
+    participations = [
+        *list_participations(write, moved_rows),
+        *(Participation(placements[row].trainer_profile_id, row) for row in moved_rows),
+    ]
+    messages = []
+    for recipient, rows in group_by_recipient(write, participations, excluded=actor).items():
+        placement = placements[rows[0]]
+        verb = "moved" if is_rescheduled(rows[0], placement) else "changed"
+        description = describe_rows(write, rows, omitted_profiles=[actor, recipient])
+        change = describe_placement_change(write, rows[0], placement, recipient)
+        outcome = f"It’s now {change}" if len(rows) == 1 else f"The first is now {change}"
+        body = f"{actor.display_name} {verb} {description}. {end_sentence(outcome)}"
+        messages.append(Message(recipient, "bookingMoved", build_title(rows, verb), body, rows[0]))
+    return messages
+
+
+def build_cancellation_messages(
+    write: BarnWrite, actor: Profile, cancelled_rows: Sequence[ScheduledRow], reason: str | None
+) -> list[Message]:
+    """Describe a cancellation; call it while the classes still have their seats and waitlists."""
+    participations = list_participations(write, cancelled_rows)
+    messages = []
+    for recipient, rows in group_by_recipient(write, participations, excluded=actor).items():
+        description = describe_rows(write, rows, omitted_profiles=[actor, recipient])
+        body = f"{actor.display_name} cancelled {description}."
+        if any(isinstance(row, Booking) and row.is_late_cancellation for row in rows):
+            body += " This is a late cancellation."
+        if reason:
+            body += f" Reason: {end_sentence(reason)}"
+        title = build_title(rows, "cancelled")
+        messages.append(Message(recipient, "bookingCancelled", title, body, rows[0]))
+    return messages
+
+
+def build_promotion_messages(write: BarnWrite, seats: Sequence[Booking]) -> list[Message]:
+    """Tell each client of their seats, without naming whoever freed them."""
+    participations = [Participation(seat.client_profile_id, seat) for seat in seats]
+    messages = []
+    for recipient, rows in group_by_recipient(write, participations, excluded=None).items():
+        description = describe_rows(write, rows, omitted_profiles=[recipient])
+        body = f"You’re off the waitlist and have {description}."
+        messages.append(Message(recipient, "waitlistPromoted", "A seat opened up", body, rows[0]))
+    return messages
+
+
+def end_sentence(text: str) -> str:
+    return text if text.endswith((".", "!", "?")) else f"{text}."

@@ -1,0 +1,72 @@
+"""The seats and waitlist entries of group classes."""
+
+from collections import Counter
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tackboard.barns.writes import BarnWrite
+from tackboard.bookings.models import Booking
+from tackboard.bookings.placement import Placement, apply_placement
+from tackboard.group_classes.models import GroupClass, WaitlistEntry
+
+
+def list_seats(write: BarnWrite, class_ids: Collection[UUID]) -> Sequence[Booking]:
+    if not class_ids:
+        return []
+    return write.session.scalars(
+        select(Booking)
+        .where(Booking.group_class_id.in_(class_ids), Booking.state == "booked")
+        .order_by(Booking.date, Booking.id)
+    ).all()
+
+
+def list_waitlist_entries(write: BarnWrite, class_ids: Collection[UUID]) -> Sequence[WaitlistEntry]:
+    if not class_ids:
+        return []
+    return write.session.scalars(
+        select(WaitlistEntry)
+        .where(WaitlistEntry.group_class_id.in_(class_ids), ~WaitlistEntry.is_deleted)
+        .order_by(WaitlistEntry.position)
+    ).all()
+
+
+def copy_class_to_seat(group_class: GroupClass, seat: Booking) -> None:
+    apply_placement(seat, Placement.model_validate(group_class))
+    seat.category_id = group_class.category_id
+    seat.group_class_title = group_class.title
+
+
+def remove_waitlist_entries(write: BarnWrite, entries: Sequence[WaitlistEntry]) -> None:
+    """Delete `entries`, and renumber the rest of each waitlist from 1."""
+    for entry in entries:
+        entry.is_deleted = True
+        entry.updated_at = write.now
+    entry_counts: Counter[UUID] = Counter()
+    for entry in list_waitlist_entries(write, {entry.group_class_id for entry in entries}):
+        entry_counts[entry.group_class_id] += 1
+        entry.position = entry_counts[entry.group_class_id]
+
+
+def remove_seated_clients_from_waitlists(write: BarnWrite, bookings: Sequence[Booking]) -> None:
+    seat_keys = {
+        (booking.group_class_id, booking.client_profile_id)
+        for booking in bookings
+        if booking.group_class_id and booking.state == "booked"
+    }
+    entries = list_waitlist_entries(write, {class_id for class_id, _ in seat_keys})
+    remove_waitlist_entries(
+        write,
+        [
+            entry
+            for entry in entries
+            if (entry.group_class_id, entry.client_profile_id) in seat_keys
+        ],
+    )
+
+
+def restamp_waitlist_entries(write: BarnWrite, class_ids: Collection[UUID]) -> None:
+    """Send the entries again after a trainer change, since only a class's trainer sees them."""
+    for entry in list_waitlist_entries(write, class_ids):
+        entry.revision = write.barn.revision
