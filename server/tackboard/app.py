@@ -9,12 +9,24 @@ from tackboard.barns.router import router as barns_router
 from tackboard.bookings.router import router as bookings_router
 from tackboard.collaborators import Collaborators
 from tackboard.error_handlers import register_error_handlers
+from tackboard.errors import declare_errors
+from tackboard.health import router as health_router
 from tackboard.memberships.router import router as memberships_router
 from tackboard.photos.router import router as photos_router
 from tackboard.subscriptions.router import router as subscriptions_router
 from tackboard.sync.router import router as sync_router
 
 MAX_BODY_BYTES = 1024 * 1024
+ROUTERS = (
+    auth_router,
+    barns_router,
+    memberships_router,
+    subscriptions_router,
+    bookings_router,
+    photos_router,
+    sync_router,
+    health_router,
+)
 
 
 def create_app(collaborators: Collaborators) -> FastAPI:
@@ -29,15 +41,10 @@ def build_api() -> FastAPI:
         title="Tackboard",
         version=version("tackboard"),
         generate_unique_id_function=lambda route: route.name,
-        max_body_size=MAX_BODY_BYTES,
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_error_handlers(app)
-    app.include_router(auth_router)
-    app.include_router(barns_router)
-    app.include_router(memberships_router)
-    app.include_router(subscriptions_router)
-    app.include_router(bookings_router)
-    app.include_router(photos_router)
-    app.include_router(sync_router)
+    # A limit on the app itself would respond outside `BodyLimitErrorMiddleware`.
+    for router in ROUTERS:
+        app.include_router(router, max_body_size=MAX_BODY_BYTES, responses=declare_errors(413, 503))
     return app

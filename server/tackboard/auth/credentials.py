@@ -10,7 +10,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from tackboard.auth.models import Account, AuthSession
@@ -51,9 +51,32 @@ ProfileCredentialsDependency = Annotated[ProfileCredentials, Depends(read_profil
 
 
 def authenticate_account(session: Session, auth_session_id: UUID) -> Account:
-    account = session.scalar(
-        select(Account).join(AuthSession).where(AuthSession.id == auth_session_id)
-    )
+    return require_valid_account(session.scalar(select_account(auth_session_id)))
+
+
+def lock_account(session: Session, auth_session_id: UUID) -> Account:
+    """Authenticate the account and lock its row; call this before locking any barn."""
+    # FOR NO KEY UPDATE does not block a barn write that inserts a profile of this account.
+    statement = select_account(auth_session_id).with_for_update(of=Account, key_share=True)
+    return require_valid_account(session.scalar(statement))
+
+
+def authenticate_profile(session: Session, credentials: ProfileCredentials) -> Profile:
+    # One statement, so that a concurrent merge of accounts is seen in both rows or in neither.
+    account, profile = session.execute(
+        select_account(credentials.auth_session_id)
+        .add_columns(Profile)
+        .outerjoin(Profile, Profile.id == credentials.profile_id),
+        execution_options={"populate_existing": True},
+    ).one_or_none() or (None, None)
+    return require_own_profile(require_valid_account(account), profile, credentials.profile_id)
+
+
+def select_account(auth_session_id: UUID) -> Select[Account]:
+    return select(Account).join(AuthSession).where(AuthSession.id == auth_session_id)
+
+
+def require_valid_account(account: Account | None) -> Account:
     if account is None:
         raise ApiError("invalid_token", "the bearer token was revoked")
     if account.is_deleted:
@@ -61,11 +84,9 @@ def authenticate_account(session: Session, auth_session_id: UUID) -> Account:
     return account
 
 
-def authenticate_profile(session: Session, credentials: ProfileCredentials) -> Profile:
-    account = authenticate_account(session, credentials.auth_session_id)
-    profile = session.get(Profile, credentials.profile_id, populate_existing=True)
+def require_own_profile(account: Account, profile: Profile | None, profile_id: UUID) -> Profile:
     if profile is None:
-        raise ApiError("profile_deleted", f"profile {credentials.profile_id} does not exist")
+        raise ApiError("profile_deleted", f"profile {profile_id} does not exist")
     if profile.account_id != account.id:
-        raise ApiError("forbidden", f"profile {profile.id} does not belong to account {account.id}")
+        raise ApiError("forbidden", f"profile {profile_id} does not belong to account {account.id}")
     return profile

@@ -3,9 +3,14 @@
 from typing import Literal
 
 from tackboard.barns.schemas import BarnListing
+from tackboard.barns.service import save_barn
+from tackboard.barns.writes import ProfileWrite
 from tackboard.sync.base_mutation import BaseMutation
 
 
 class SaveBarnMutation(BaseMutation):
     type: Literal["saveBarn"]
     payload: BarnListing
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        save_barn(write, self.payload)

@@ -1,3 +1,50 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from tackboard.auth.credentials import AuthSessionIdDependency, lock_account
+from tackboard.barns import search, service
+from tackboard.barns.categories import list_built_in_categories
+from tackboard.barns.schemas import (
+    BarnPage,
+    BarnRecord,
+    BarnSearch,
+    CategoryRecord,
+    CreateBarnRequest,
+    CreateBarnResponse,
+)
+from tackboard.barns.writes import open_transaction
+from tackboard.collaborators import CollaboratorsDependency
+from tackboard.errors import declare_errors
+from tackboard.memberships.schemas import ProfileRecord
 
 router = APIRouter(tags=["barns"])
+
+
+@router.post("/barns", status_code=201, responses=declare_errors(401, 403, 404, 409, 410, 422))
+def create_barn(
+    collaborators: CollaboratorsDependency,
+    auth_session_id: AuthSessionIdDependency,
+    request: CreateBarnRequest,
+) -> CreateBarnResponse:
+    with open_transaction(collaborators) as session:
+        # A new barn has no row to lock, so the account's lock orders a request and its retry.
+        account = lock_account(session, auth_session_id)
+        barn, profile = service.create_barn(session, account, request)
+        return CreateBarnResponse(
+            barn=BarnRecord.model_validate(barn), profile=ProfileRecord.model_validate(profile)
+        )
+
+
+@router.get("/barns", responses=declare_errors(422))
+def search_barns(
+    collaborators: CollaboratorsDependency, query: Annotated[BarnSearch, Query()]
+) -> BarnPage:
+    with collaborators.read_sessions.begin() as session:
+        return search.search_barns(session, query)
+
+
+@router.get("/categories")
+def list_categories(collaborators: CollaboratorsDependency) -> list[CategoryRecord]:
+    with collaborators.read_sessions.begin() as session:
+        return [CategoryRecord.model_validate(row) for row in list_built_in_categories(session)]

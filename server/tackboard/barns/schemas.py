@@ -4,6 +4,7 @@ from pydantic import AwareDatetime, Field
 
 from tackboard.barns.fields import CategoryName, TimeZoneName, WebsiteUrl
 from tackboard.barns.models import BarnState
+from tackboard.memberships.schemas import ProfileRecord
 from tackboard.schemas import LongText, Name, RequestModel, ResponseModel, ShortText
 
 MAX_CATEGORY_COUNT = 20
@@ -51,3 +52,23 @@ class BarnListing(RequestModel):
     locale: ShortText = ""
     new_category_names: list[CategoryName] = Field(default=[], max_length=MAX_CATEGORY_COUNT)
     category_ids: list[UUID] = Field(default=[], max_length=MAX_CATEGORY_COUNT)
+
+
+class CreateBarnRequest(BarnListing):
+    id: UUID
+
+
+class CreateBarnResponse(ResponseModel):
+    barn: BarnRecord
+    profile: ProfileRecord
+
+
+class BarnSearch(RequestModel):
+    q: ShortText = Field(default="", description="Words from a name, locale or category.")
+    category: ShortText = Field(default="", description="A category's id or name.")
+    cursor: str = Field(default="", max_length=500, description="The previous page's nextCursor.")
+
+
+class BarnPage(ResponseModel):
+    items: list[BarnCard]
+    next_cursor: str | None

@@ -1,0 +1,44 @@
+"""The categories that a barn's listing can name: the built-in ones and the barn's own."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tackboard.barns.models import Category
+from tackboard.barns.schemas import MAX_CATEGORY_COUNT, BarnListing
+from tackboard.barns.writes import BarnWrite
+from tackboard.errors import InvalidFieldError, NotFoundError
+
+
+def list_built_in_categories(session: Session) -> Sequence[Category]:
+    return session.scalars(
+        select(Category).where(Category.barn_id.is_(None)).order_by(Category.name)
+    ).all()
+
+
+def resolve_categories(write: BarnWrite, listing: BarnListing) -> list[Category]:
+    """Return the listing's categories, with a new one for each name that matches none."""
+    own_categories = write.session.scalars(
+        select(Category).where(Category.barn_id == write.barn.id)
+    )
+    available_categories = [*own_categories, *list_built_in_categories(write.session)]
+    categories_by_id = {category.id: category for category in available_categories}
+    categories_by_name = {category.name.casefold(): category for category in available_categories}
+
+    categories = set()
+    for category_id in listing.category_ids:
+        if category_id not in categories_by_id:
+            raise NotFoundError(Category, category_id)
+        categories.add(categories_by_id[category_id])
+    for name in listing.new_category_names:
+        new_category = Category(barn_id=write.barn.id, name=name)
+        categories.add(categories_by_name.setdefault(name.casefold(), new_category))
+
+    if not 1 <= len(categories) <= MAX_CATEGORY_COUNT:
+        raise InvalidFieldError(
+            "categoryIds",
+            f"categoryIds and newCategoryNames must name between 1 and {MAX_CATEGORY_COUNT} "
+            f"categories, got {len(categories)}",
+        )
+    return sorted(categories, key=lambda category: category.name)

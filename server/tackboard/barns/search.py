@@ -1,0 +1,87 @@
+"""The public list of barns."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
+from sqlalchemy.orm import Mapped, Session, selectinload
+
+from tackboard.barns.models import Barn, Category
+from tackboard.barns.schemas import BarnCard, BarnPage, BarnSearch
+from tackboard.clock import get_current_instant
+from tackboard.errors import InvalidFieldError
+from tackboard.schemas import Name
+
+PAGE_SIZE = 30
+SORT_KEY = (func.lower(Barn.name), Barn.id)
+
+
+class Cursor(BaseModel):
+    """The last barn of a page, by value, so that paging survives its renaming or deletion."""
+
+    name: Name
+    id: UUID
+
+
+def search_barns(session: Session, search: BarnSearch) -> BarnPage:
+    conditions = [build_listed_condition(get_current_instant())]
+    conditions += [build_word_condition(word) for word in search.q.replace(",", " ").split()]
+    if search.category:
+        conditions.append(build_category_condition(search.category))
+    if search.cursor:
+        cursor = decode_cursor(search.cursor)
+        conditions.append(tuple_(*SORT_KEY) > tuple_(func.lower(cursor.name), cursor.id))
+
+    # The extra row tells whether another page follows.
+    barns = session.scalars(
+        select(Barn)
+        .where(*conditions)
+        .order_by(*SORT_KEY)
+        .limit(PAGE_SIZE + 1)
+        .options(selectinload(Barn.categories))
+    ).all()
+    page = barns[:PAGE_SIZE]
+    return BarnPage(
+        items=[BarnCard.model_validate(barn) for barn in page],
+        next_cursor=encode_cursor(page[-1]) if len(barns) > PAGE_SIZE else None,
+    )
+
+
+def build_listed_condition(now: datetime) -> ColumnElement[bool]:
+    """Compare with `now` too, so that a barn leaves the list before a job stores its expiry."""
+    has_access = or_(Barn.trial_ends_at > now, Barn.subscription_expires_at > now)
+    return and_(Barn.state == "active", has_access)
+
+
+def build_word_condition(word: str) -> ColumnElement[bool]:
+    return or_(
+        build_substring_condition(Barn.name, word),
+        build_substring_condition(Barn.locale, word),
+        Barn.categories.any(build_substring_condition(Category.name, word)),
+    )
+
+
+def build_substring_condition(column: Mapped[str], word: str) -> ColumnElement[bool]:
+    # iOS keyboards type a typographic apostrophe, and Android keyboards a straight one.
+    return func.replace(column, "’", "'").icontains(word.replace("’", "'"), autoescape=True)
+
+
+def build_category_condition(id_or_name: str) -> ColumnElement[bool]:
+    try:
+        category_id = UUID(id_or_name)
+    except ValueError:
+        return Barn.categories.any(func.lower(Category.name) == func.lower(id_or_name))
+    return Barn.categories.any(Category.id == category_id)
+
+
+def encode_cursor(barn: Barn) -> str:
+    return urlsafe_b64encode(Cursor(name=barn.name, id=barn.id).model_dump_json().encode()).decode()
+
+
+def decode_cursor(text: str) -> Cursor:
+    try:
+        return Cursor.model_validate_json(urlsafe_b64decode(text))
+    except ValueError as error:
+        raise InvalidFieldError("cursor", "cursor must be a previous page's nextCursor") from error

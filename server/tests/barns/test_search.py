@@ -1,0 +1,145 @@
+from datetime import timedelta
+
+import pytest
+
+from tackboard.barns import search
+from tests.support.dates import START_INSTANT
+from tests.support.factories import create_barn
+from tests.support.listings import get_built_in_category_id, save_listing
+from tests.support.responses import list_invalid_fields
+
+SUBSCRIPTION_END = START_INSTANT + timedelta(days=60)
+
+
+def create_listed_barn(api, name, **listing):
+    barn = create_barn(
+        api, state="active", trial_ends_at=START_INSTANT, subscription_expires_at=SUBSCRIPTION_END
+    )
+    save_listing(barn, name=name, **listing)
+    return barn
+
+
+def get_page(api, **parameters):
+    return api.get("/barns", params=parameters).raise_for_status().json()
+
+
+def list_barn_names(api, **parameters):
+    return [barn["name"] for barn in get_page(api, **parameters)["items"]]
+
+
+@pytest.fixture
+def listed_barns(api):
+    create_listed_barn(api, "Maple Stables", locale="Woodstock, Vermont")
+    create_listed_barn(api, "Oak Hill", locale="Ocala, Florida", newCategoryNames=["Polo", "Trail"])
+
+
+@pytest.fixture
+def page_size_of_two(monkeypatch):
+    monkeypatch.setattr(search, "PAGE_SIZE", 2)
+
+
+@pytest.mark.parametrize("state", ["trial", "expired"])
+def test_barn_that_is_not_active_is_not_listed(api, state):
+    create_barn(api, state=state, subscription_expires_at=SUBSCRIPTION_END)
+
+    assert list_barn_names(api) == []
+
+
+@pytest.mark.parametrize(("remaining_seconds", "expected_names"), [(1, ["Oak Hill"]), (0, [])])
+def test_barn_is_listed_until_its_access_ends(api, clock, remaining_seconds, expected_names):
+    create_listed_barn(api, "Oak Hill")
+
+    clock.move_to(SUBSCRIPTION_END - timedelta(seconds=remaining_seconds))
+
+    assert list_barn_names(api) == expected_names
+
+
+def test_listed_barn_has_no_private_fields(api):
+    create_listed_barn(api, "Oak Hill")
+
+    [card] = get_page(api)["items"]
+
+    assert not card.keys() & {"joinCode", "ownerProfileId", "subscriptionExpiresAt"}
+
+
+@pytest.mark.usefixtures("listed_barns")
+@pytest.mark.parametrize(
+    ("parameters", "expected_names"),
+    [
+        ({"q": "", "category": "", "cursor": ""}, ["Maple Stables", "Oak Hill"]),
+        ({"q": " MAPLE "}, ["Maple Stables"]),
+        ({"q": "flor"}, ["Oak Hill"]),
+        ({"q": "dressage"}, ["Maple Stables"]),
+        ({"q": "polo"}, ["Oak Hill"]),
+        ({"q": "maple, vermont dressage"}, ["Maple Stables"]),
+        ({"q": "maple florida"}, []),
+        ({"category": "POLO"}, ["Oak Hill"]),
+        ({"category": "Pol"}, []),
+        ({"category": "Polo", "q": "maple"}, []),
+    ],
+)
+def test_search_matches_name_locale_and_category(api, parameters, expected_names):
+    assert list_barn_names(api, **parameters) == expected_names
+
+
+@pytest.mark.usefixtures("listed_barns")
+def test_search_filters_by_category_id(api):
+    assert list_barn_names(api, category=get_built_in_category_id(api, "Trail")) == ["Oak Hill"]
+
+
+@pytest.mark.parametrize("character", ["%", "_", "\\", "/"])
+def test_pattern_character_is_plain_text(api, character):
+    create_listed_barn(api, "Oak Hill")
+    create_listed_barn(api, f"Oak{character}Hill")
+
+    assert list_barn_names(api, q=character) == [f"Oak{character}Hill"]
+
+
+@pytest.mark.parametrize(("name", "query"), [("Fox’s Run", "fox's"), ("Fox's Run", "fox’s")])
+def test_search_matches_either_apostrophe(api, name, query):
+    create_listed_barn(api, name)
+
+    assert list_barn_names(api, q=query) == [name]
+
+
+@pytest.mark.usefixtures("page_size_of_two")
+def test_pages_return_each_barn_once_in_order_of_name(api):
+    for name in ["Oak Hill", "birch Farm", "Aspen Ranch", "birch Farm"]:
+        create_listed_barn(api, name)
+
+    first_page = get_page(api)
+    last_page = get_page(api, cursor=first_page["nextCursor"])
+
+    cards = first_page["items"] + last_page["items"]
+    assert [card["name"] for card in cards] == [
+        "Aspen Ranch",
+        "birch Farm",
+        "birch Farm",
+        "Oak Hill",
+    ]
+    assert len({card["id"] for card in cards}) == 4
+    assert last_page["nextCursor"] is None
+
+
+@pytest.mark.usefixtures("page_size_of_two")
+def test_cursor_of_the_longest_name_is_accepted(api):
+    name = "🐴" * 60
+    for _ in range(3):
+        create_listed_barn(api, name)
+
+    assert list_barn_names(api, cursor=get_page(api)["nextCursor"]) == [name]
+
+
+@pytest.mark.parametrize(
+    ("parameter", "value"),
+    [
+        ("q", "x" * 121),
+        ("q", "\x00"),
+        ("category", "\x00"),
+        ("cursor", "abc"),
+        ("cursor", "e30="),
+        ("cursor", "é"),
+    ],
+)
+def test_invalid_parameter_is_a_field_error(api, parameter, value):
+    assert list_invalid_fields(api.get("/barns", params={parameter: value})) == [parameter]
