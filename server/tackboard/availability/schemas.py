@@ -2,7 +2,7 @@ import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, ValidationInfo, field_validator
 
 from tackboard.schemas import (
     CalendarDate,
@@ -143,6 +143,12 @@ class SaveVenueBlockPayload(DateRange):
     start: StartTime
     end: EndTime
     reason: ShortText = ""
+
+    @field_validator("end")
+    @classmethod
+    def check_end_follows_start(cls, end: str, info: ValidationInfo) -> str:
+        is_single_day = info.data.get("start_date") == info.data.get("end_date")
+        return TimeRange.check_end_follows_start(end, info) if is_single_day else end
 
 
 class DeleteVenueBlockPayload(RequestModel):

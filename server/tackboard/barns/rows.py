@@ -1,10 +1,13 @@
 """Loading and changing the rows of the locked barn; another barn's id never matches."""
 
+from collections.abc import Mapping, Sequence
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, select, update
+
 from tackboard.barns.writes import BarnWrite, ProfileWrite
-from tackboard.database import BarnRow, is_tombstone
+from tackboard.database import BarnRow, DeletableBarnRow, is_tombstone
 from tackboard.errors import ApiError, NotFoundError
 from tackboard.memberships.models import Profile, Role
 
@@ -23,6 +26,13 @@ def get_row(write: BarnWrite, model: type[RowT], row_id: UUID) -> RowT:
     return row
 
 
+def get_undeleted_row(write: BarnWrite, model: type[RowT], row_id: UUID) -> RowT:
+    row = get_row(write, model, row_id)
+    if is_tombstone(row):
+        raise NotFoundError(model, row_id)
+    return row
+
+
 def find_row(write: BarnWrite, model: type[RowT], row_id: UUID) -> RowT | None:
     """Return the barn's row, or None if `row_id` is free for a new one."""
     row = write.session.get(model, row_id)
@@ -31,10 +41,19 @@ def find_row(write: BarnWrite, model: type[RowT], row_id: UUID) -> RowT | None:
     return row
 
 
-def get_member(write: BarnWrite, profile_id: UUID, role: Role) -> Profile:
-    """Return a current member with `role`, expired or not, or raise `NotFoundError`."""
+def list_rows(
+    write: BarnWrite, model: type[RowT], *conditions: ColumnElement[bool]
+) -> Sequence[RowT]:
+    """Return the barn's rows that match `conditions`, deleted or not."""
+    return write.session.scalars(
+        select(model).where(model.barn_id == write.barn.id, *conditions)
+    ).all()
+
+
+def get_member(write: BarnWrite, profile_id: UUID, *roles: Role) -> Profile:
+    """Return a current member with one of `roles`, expired or not, or raise `NotFoundError`."""
     profile = get_row(write, Profile, profile_id)
-    if profile.role != role or not profile.is_member:
+    if profile.role not in roles or not profile.is_member:
         raise NotFoundError(Profile, profile_id)
     return profile
 
@@ -44,3 +63,48 @@ def advance_updated_at(write: ProfileWrite, row: BarnRow) -> None:
     if is_tombstone(row) or row.updated_at > write.updated_at:
         raise SupersededError(f"{type(row).__name__} {row.id} was changed at {row.updated_at}")
     row.updated_at = write.updated_at
+
+
+def save_row(
+    write: ProfileWrite, model: type[RowT], stored_row: RowT | None, values: Mapping[str, object]
+) -> None:
+    """Edit `stored_row` under last-write-wins, or create a row if it is None."""
+    if stored_row is None:
+        write.add_row(model(**values))
+        return
+    advance_updated_at(write, stored_row)
+    for column_name, value in values.items():
+        setattr(stored_row, column_name, value)
+
+
+def save_unique_row(
+    write: ProfileWrite,
+    model: type[BarnRow],
+    values: Mapping[str, object],
+    *conditions: ColumnElement[bool],
+) -> None:
+    """Save the barn's one row that matches `conditions`, for payloads that carry no id."""
+    stored_row = next(iter(list_rows(write, model, *conditions)), None)
+    save_row(write, model, stored_row, values)
+
+
+def delete_rows(write: BarnWrite, *rows: DeletableBarnRow) -> None:
+    """Turn `rows` into tombstones whatever their `updated_at`; a repeat changes nothing."""
+    for row in rows:
+        if not row.is_deleted:
+            row.is_deleted = True
+            row.updated_at = write.now
+
+
+def restamp_rows(
+    write: BarnWrite, model: type[BarnRow], *conditions: ColumnElement[bool], **values: object
+) -> None:
+    """Make phones pull the matching rows again, with `values` set on their derived columns.
+
+    `updated_at` stays, so that a queued edit of one of these rows is not superseded.
+    """
+    write.session.execute(
+        update(model)
+        .where(model.barn_id == write.barn.id, *conditions)
+        .values(revision=write.barn.revision, **values)
+    )

@@ -18,10 +18,13 @@ from tackboard.database import BarnRow
 from tackboard.errors import NotFoundError
 from tackboard.memberships.models import Profile
 from tackboard.notifications.models import Notification
+from tackboard.photos.storage import delete_photo_files
+from tackboard.sync.tables import check_ids_unused
 
 # Keys of `Session.info`.
 LOCKED_BARN_REVISIONS = "locked_barn_revisions"
 HAS_PENDING_EMAILS = "has_pending_emails"
+DISCARDED_PHOTO_IDS = "discarded_photo_ids"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -41,6 +44,11 @@ class BarnWrite:
         row.updated_at = self.now
         self.session.add(row)
 
+    def discard_photo(self, photo_id: UUID | None) -> None:
+        """Delete the file after the commit; call it last, as a savepoint does not roll it back."""
+        if photo_id is not None:
+            self.session.info.setdefault(DISCARDED_PHOTO_IDS, []).append(photo_id)
+
 
 @dataclass(frozen=True, kw_only=True)
 class ProfileWrite(BarnWrite):
@@ -56,13 +64,14 @@ class ProfileWrite(BarnWrite):
 
 @contextmanager
 def open_transaction(collaborators: Collaborators) -> Iterator[Session]:
-    """Commit on exit, then signal each locked barn's revision and queue any email."""
+    """Commit on exit, then signal revisions, queue any email and delete discarded photos."""
     with collaborators.write_sessions.begin() as session:
         yield session
     for barn_id, revision in session.info.get(LOCKED_BARN_REVISIONS, {}).items():
         collaborators.revision_channel.publish_revision(barn_id=barn_id, revision=revision)
     if session.info.get(HAS_PENDING_EMAILS):
         collaborators.job_queue.enqueue_notification_emails()
+    delete_photo_files(collaborators.upload_directory, session.info.get(DISCARDED_PHOTO_IDS, []))
 
 
 def lock_barn(session: Session, barn_id: UUID) -> BarnWrite:
@@ -117,3 +126,11 @@ def stamp_changed_rows(session: Session, _flush_context: object, _instances: obj
             row.details_revision = revisions[row.id]
         if isinstance(row, Notification) and row.is_email_pending:
             session.info[HAS_PENDING_EMAILS] = True
+
+
+@event.listens_for(Session, "before_flush")
+def check_new_row_ids(session: Session, _flush_context: object, _instances: object) -> None:
+    """Check the ids that a phone chose; an id that the server generates is not set yet."""
+    row_ids = [row.id for row in session.new if isinstance(row, BarnRow) and row.id]
+    if row_ids:
+        check_ids_unused(session, row_ids)
