@@ -1,11 +1,14 @@
-"""Checks of who may write to a barn."""
+"""Checks of who may write to a barn, and who has lost access to it."""
 
 from datetime import datetime
 from uuid import UUID
 
 from tackboard.barns.models import Barn
 from tackboard.errors import ApiError
-from tackboard.memberships.models import Profile, Role
+from tackboard.memberships.models import Profile, ProfileState, Role
+
+# Unlike a pending profile, one in these states loses the barn's WebSocket and photos.
+EXCLUDED_STATES: tuple[ProfileState, ...] = ("removed", "rejected")
 
 
 def check_write_access(*, barn: Barn, profile: Profile, now: datetime) -> None:

@@ -1,3 +1,87 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["photos"])
+from fastapi import APIRouter, Depends, Header, Response, UploadFile
+
+from tackboard.auth.credentials import (
+    BearerDependency,
+    ProfileCredentials,
+    ProfileCredentialsDependency,
+    read_auth_session_id,
+)
+from tackboard.collaborators import CollaboratorsDependency
+from tackboard.errors import declare_errors
+from tackboard.photos import service
+from tackboard.photos.schemas import PhotoResponse
+from tackboard.photos.targets import CoverPhotoTarget, HorsePhotoTarget
+
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+# A replacement gets a new id, so the content of an id never changes.
+PHOTO_HEADERS = {
+    "Cache-Control": "private, max-age=31536000, immutable",
+    "Vary": "Authorization, X-Profile-Id",
+    "X-Content-Type-Options": "nosniff",
+}
+
+router = APIRouter(tags=["photos"], responses=declare_errors(401, 403, 404, 410, 422))
+
+
+async def read_optional_credentials(
+    collaborators: CollaboratorsDependency,
+    bearer: BearerDependency,
+    x_profile_id: Annotated[UUID | None, Header()] = None,
+) -> ProfileCredentials | None:
+    if bearer is None or x_profile_id is None:
+        return None
+    return ProfileCredentials(await read_auth_session_id(collaborators, bearer), x_profile_id)
+
+
+@router.put("/horses/{horse_id}/photo", max_body_size=MAX_UPLOAD_BYTES)
+async def upload_horse_photo(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    horse_id: UUID,
+    file: UploadFile,
+) -> PhotoResponse:
+    target = HorsePhotoTarget(horse_id)
+    photo_id = await service.upload_photo(collaborators, credentials, target, file.file)
+    return PhotoResponse(photo_id=photo_id)
+
+
+@router.delete("/horses/{horse_id}/photo", status_code=204)
+def delete_horse_photo(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    horse_id: UUID,
+) -> None:
+    service.set_photo(collaborators, credentials, HorsePhotoTarget(horse_id), photo_id=None)
+
+
+@router.put("/barn/cover-photo", max_body_size=MAX_UPLOAD_BYTES)
+async def upload_cover_photo(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    file: UploadFile,
+) -> PhotoResponse:
+    photo_id = await service.upload_photo(collaborators, credentials, CoverPhotoTarget(), file.file)
+    return PhotoResponse(photo_id=photo_id)
+
+
+@router.delete("/barn/cover-photo", status_code=204)
+def delete_cover_photo(
+    collaborators: CollaboratorsDependency, credentials: ProfileCredentialsDependency
+) -> None:
+    service.set_photo(collaborators, credentials, CoverPhotoTarget(), photo_id=None)
+
+
+@router.get(
+    "/photos/{photo_id}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}}
+)
+async def get_photo(
+    collaborators: CollaboratorsDependency,
+    credentials: Annotated[ProfileCredentials | None, Depends(read_optional_credentials)],
+    photo_id: UUID,
+) -> Response:
+    """A listed barn's cover photo is public; every other photo needs credentials."""
+    content = await service.read_photo(collaborators, credentials, photo_id)
+    return Response(content, media_type="image/jpeg", headers=PHOTO_HEADERS)

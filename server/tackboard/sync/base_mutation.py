@@ -1,6 +1,7 @@
+from abc import abstractmethod
 from uuid import UUID
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, ValidationError, ValidatorFunctionWrapHandler
 
 from tackboard.barns.writes import ProfileWrite
 from tackboard.bookings.conflicts import BookingConflict
@@ -13,6 +14,25 @@ class BaseMutation(RequestModel):
     id: UUID
     updated_at: AwareDatetime
 
+    @abstractmethod
     def apply_payload(self, write: ProfileWrite) -> list[BookingConflict] | None:
         """Make the change; a mutation that creates bookings returns their conflicts."""
-        raise NotImplementedError
+
+
+def omit_type_from_error_paths(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    """Report `payload.name`, the path in the JSON body, for Pydantic's `saveHorse.payload.name`."""
+    try:
+        return validate(value)
+    except ValidationError as error:
+        raise ValidationError.from_exception_data(
+            error.title,
+            [
+                {
+                    "type": detail["type"],
+                    "loc": detail["loc"][1:],
+                    "input": detail["input"],
+                    "ctx": detail.get("ctx", {}),
+                }
+                for detail in error.errors()
+            ],
+        ) from error

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from typing import TypeVar
 from uuid import UUID
 
@@ -45,6 +46,7 @@ from tackboard.notifications.models import Notification
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.schemas import ResponseModel
 from tackboard.sync.schemas import PullResponse
+from tackboard.sync.tables import list_changed_models
 from tackboard.sync.visibility import (
     Viewer,
     build_barn_view,
@@ -67,6 +69,10 @@ class Pull:
     viewer: Viewer
     since: int
     response: PullResponse
+
+    @cached_property
+    def changed_models(self) -> list[type[BarnRow]]:
+        return list_changed_models(self.viewer.session, self.viewer.barn.id, self.since)
 
 
 def pull_changes(session: Session, profile: Profile, since: int) -> PullResponse:
@@ -131,6 +137,8 @@ def add_members(pull: Pull) -> None:
     for profile in list_changed_rows(pull, Profile):
         if view := build_profile_view(pull.viewer, profile):
             response.profiles.append(view)
+        else:
+            add_removed_id(pull, profile.id)
     response.assignments = collect_records(pull, Assignment, AssignmentRecord)
     response.horses = collect_records(pull, Horse, HorseRecord)
     response.horse_rest_periods = collect_records(pull, HorseRestPeriod, HorseRestPeriodRecord)
@@ -167,6 +175,8 @@ def add_notifications(pull: Pull) -> None:
 def list_changed_rows(
     pull: Pull, model: type[RowT], *conditions: ColumnElement[bool]
 ) -> Sequence[RowT]:
+    if model not in pull.changed_models:
+        return []
     return pull.viewer.session.scalars(
         select(model).where(
             model.barn_id == pull.viewer.barn.id, model.revision > pull.since, *conditions

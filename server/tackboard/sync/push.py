@@ -1,6 +1,7 @@
 """Applying a phone's queue of mutations."""
 
 from dataclasses import replace
+from datetime import UTC, datetime
 
 from sqlalchemy import select
 
@@ -9,6 +10,8 @@ from tackboard.barns.writes import ProfileWrite
 from tackboard.errors import ApiError
 from tackboard.sync.models import ProcessedMutation
 from tackboard.sync.schemas import Mutation, MutationResult, PushResponse
+
+MIN_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushResponse:
@@ -42,8 +45,7 @@ def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushRespon
 
 def apply_mutation(write: ProfileWrite, mutation: Mutation) -> MutationResult:
     """Apply `mutation` in a savepoint, so that a refusal leaves the rest of the batch intact."""
-    # Capped, so that a phone with a fast clock cannot win against later edits.
-    mutation_write = replace(write, updated_at=min(mutation.updated_at, write.now))
+    mutation_write = replace(write, updated_at=clamp_updated_at(mutation.updated_at, write.now))
     try:
         with write.session.begin_nested():
             conflicts = mutation.apply_payload(mutation_write)
@@ -58,3 +60,12 @@ def apply_mutation(write: ProfileWrite, mutation: Mutation) -> MutationResult:
             id=mutation.id, status="conflict", code="booking_conflict", conflicts=conflicts
         )
     return MutationResult(id=mutation.id, status="applied")
+
+
+def clamp_updated_at(updated_at: datetime, now: datetime) -> datetime:
+    """Bound a phone's clock.
+
+    The upper bound keeps a fast clock from winning against later edits. The lower bound excludes
+    instants before year 1 in UTC, which PostgreSQL stores but no pull could read back.
+    """
+    return min(max(updated_at, MIN_UPDATED_AT), now).astimezone(UTC)

@@ -1,15 +1,30 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, FastAPI, Query, WebSocket
 
 from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile
 from tackboard.barns.writes import open_profile_write
 from tackboard.collaborators import CollaboratorsDependency
 from tackboard.errors import declare_errors
-from tackboard.sync import pull, push
+from tackboard.sync import pull, push, sockets
 from tackboard.sync.schemas import PullResponse, PushRequest, PushResponse
+from tackboard.sync.socket_status import SocketStatusLoader
 
-router = APIRouter(tags=["sync"], responses=declare_errors(401, 403, 410, 422))
+
+@asynccontextmanager
+async def provide_socket_status_loader(
+    app: FastAPI,
+) -> AsyncIterator[dict[str, SocketStatusLoader]]:
+    yield {"socket_status_loader": SocketStatusLoader(app.state.collaborators.read_sessions)}
+
+
+router = APIRouter(
+    tags=["sync"],
+    responses=declare_errors(401, 403, 410, 422),
+    lifespan=provide_socket_status_loader,
+)
 
 
 @router.get("/sync")
@@ -30,3 +45,8 @@ def push_mutations(
 ) -> PushResponse:
     with open_profile_write(collaborators, credentials) as write:
         return push.push_mutations(write, request.mutations)
+
+
+@router.websocket("/sync/updates")
+async def stream_updates(collaborators: CollaboratorsDependency, websocket: WebSocket) -> None:
+    await sockets.serve_socket(websocket, collaborators, websocket.state.socket_status_loader)

@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, WrapValidator
 
 from tackboard.availability.mutations import AvailabilityMutation
 from tackboard.availability.schemas import (
@@ -32,6 +32,7 @@ from tackboard.memberships.mutations import MembershipMutation
 from tackboard.memberships.schemas import AssignmentRecord, ProfileRecord, ProfileSummary
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.schemas import RequestModel, ResponseModel
+from tackboard.sync.base_mutation import omit_type_from_error_paths
 
 Mutation = Annotated[
     AvailabilityMutation
@@ -41,6 +42,7 @@ Mutation = Annotated[
     | MembershipMutation
     | SaveBarnMutation,
     Field(discriminator="type"),
+    WrapValidator(omit_type_from_error_paths),
 ]
 
 
@@ -58,6 +60,13 @@ class MutationResult(ResponseModel):
 class PushResponse(ResponseModel):
     revision: int
     results: list[MutationResult]
+
+
+class SocketCredentials(RequestModel):
+    """The first message on `WS /sync/updates`; a token in the URL would reach access logs."""
+
+    token: str = Field(max_length=1000)
+    profile_id: UUID
 
 
 class PullResponse(ResponseModel):

@@ -5,9 +5,10 @@ from datetime import date
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
+from tackboard.barns.access import EXCLUDED_STATES
 from tackboard.barns.models import Barn
 from tackboard.barns.schemas import BarnCard, BarnRecord
 from tackboard.bookings.models import Booking
@@ -16,6 +17,7 @@ from tackboard.bookings.schemas import (
     BusyBookingRecord,
     LessonHorseBusyBookingRecord,
 )
+from tackboard.database import BarnRow
 from tackboard.group_classes.models import GroupClass, WaitlistEntry
 from tackboard.horses.models import Horse, HorseRestPeriod
 from tackboard.memberships.models import Assignment, Profile
@@ -31,19 +33,27 @@ class Viewer:
 
     @cached_property
     def lesson_horse_ids(self) -> set[UUID]:
-        return set(
-            self.session.scalars(
-                select(Horse.id).where(
-                    Horse.barn_id == self.barn.id,
-                    Horse.owner_profile_id == self.barn.owner_profile_id,
-                )
-            )
-        )
+        return self.load_ids(Horse, Horse.owner_profile_id == self.barn.owner_profile_id)
+
+    @cached_property
+    def own_horse_ids(self) -> set[UUID]:
+        return self.load_ids(Horse, Horse.owner_profile_id == self.profile.id)
+
+    @cached_property
+    def own_group_class_ids(self) -> set[UUID]:
+        return self.load_ids(GroupClass, GroupClass.trainer_profile_id == self.profile.id)
+
+    def load_ids(self, model: type[BarnRow], condition: ColumnElement[bool]) -> set[UUID]:
+        query = select(model.id).where(model.barn_id == self.barn.id, condition)
+        return set(self.session.scalars(query))
 
 
 def build_barn_view(barn: Barn, profile: Profile) -> BarnRecord | BarnCard:
     if not profile.is_member:
-        return BarnCard.model_validate(barn)
+        card = BarnCard.model_validate(barn)
+        if profile.state in EXCLUDED_STATES and not barn.listed:
+            card.cover_photo_id = None
+        return card
     record = BarnRecord.model_validate(barn)
     if profile.role != "barn":
         record.join_code = None
@@ -86,11 +96,10 @@ def can_see_row(viewer: Viewer, row: object) -> bool:
         case Horse() as horse, _:
             return can_see_horse(profile, horse)
         case HorseRestPeriod() as rest_period, "client":
-            return can_see_horse(profile, viewer.session.get_one(Horse, rest_period.horse_id))
+            return rest_period.horse_id in viewer.own_horse_ids
         case (Assignment() | WaitlistEntry()) as client_row, "client":
             return client_row.client_profile_id == profile.id
         case WaitlistEntry() as entry, "trainer":
-            group_class = viewer.session.get_one(GroupClass, entry.group_class_id)
-            return group_class.trainer_profile_id == profile.id
+            return entry.group_class_id in viewer.own_group_class_ids
         case _:
             return True

@@ -1,0 +1,94 @@
+"""Storing photos, and serving each only to those who may see its record."""
+
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import select
+
+from tackboard.auth.credentials import ProfileCredentials, authenticate_profile
+from tackboard.barns.access import EXCLUDED_STATES, check_write_access
+from tackboard.barns.models import Barn
+from tackboard.barns.writes import lock_barn_as_profile, open_profile_write
+from tackboard.collaborators import Collaborators
+from tackboard.errors import ApiError
+from tackboard.horses.models import Horse
+from tackboard.photos.images import convert_upload
+from tackboard.photos.storage import delete_photo_files, read_photo_file, write_photo_file
+from tackboard.photos.targets import PhotoTarget
+from tackboard.sync.visibility import can_see_horse
+
+
+class PhotoNotFoundError(ApiError):
+    def __init__(self, photo_id: UUID) -> None:
+        super().__init__("not_found", f"photo {photo_id} does not exist")
+
+
+async def upload_photo(
+    collaborators: Collaborators,
+    credentials: ProfileCredentials,
+    target: PhotoTarget,
+    upload: BinaryIO,
+) -> UUID:
+    """Convert and store `upload` without holding the barn's lock or a database connection."""
+    await run_in_threadpool(check_upload_access, collaborators, credentials, target)
+    content = await convert_upload(upload)
+    photo_id = uuid4()
+    try:
+        await write_photo_file(collaborators.upload_directory, photo_id, content)
+        await run_in_threadpool(set_photo, collaborators, credentials, target, photo_id)
+    except Exception:
+        await run_in_threadpool(delete_photo_files, collaborators.upload_directory, [photo_id])
+        raise
+    return photo_id
+
+
+def check_upload_access(
+    collaborators: Collaborators, credentials: ProfileCredentials, target: PhotoTarget
+) -> None:
+    """Run the checks of `set_photo` in a transaction that is rolled back."""
+    with collaborators.write_sessions() as session:
+        write = lock_barn_as_profile(session, credentials)
+        check_write_access(barn=write.barn, profile=write.actor, now=write.now)
+        target.check_permission(write)
+
+
+def set_photo(
+    collaborators: Collaborators,
+    credentials: ProfileCredentials,
+    target: PhotoTarget,
+    photo_id: UUID | None,
+) -> None:
+    with open_profile_write(collaborators, credentials) as write:
+        target.check_permission(write)
+        target.set_photo(write, photo_id)
+
+
+async def read_photo(
+    collaborators: Collaborators, credentials: ProfileCredentials | None, photo_id: UUID
+) -> bytes:
+    if not await run_in_threadpool(can_see_photo, collaborators, credentials, photo_id):
+        raise PhotoNotFoundError(photo_id)
+    try:
+        return await read_photo_file(collaborators.upload_directory, photo_id)
+    except FileNotFoundError as error:
+        # A replacement can commit between the check and the read.
+        raise PhotoNotFoundError(photo_id) from error
+
+
+def can_see_photo(
+    collaborators: Collaborators, credentials: ProfileCredentials | None, photo_id: UUID
+) -> bool:
+    with collaborators.read_sessions.begin() as session:
+        barn = session.scalar(select(Barn).where(Barn.cover_photo_id == photo_id))
+        if barn is not None and barn.listed:
+            return True
+        if credentials is None:
+            return False
+        profile = authenticate_profile(session, credentials)
+        if barn is not None:
+            return profile.barn_id == barn.id and profile.state not in EXCLUDED_STATES
+        horse = session.scalar(
+            select(Horse).where(Horse.barn_id == profile.barn_id, Horse.photo_id == photo_id)
+        )
+        return horse is not None and profile.is_member and can_see_horse(profile, horse)
