@@ -1,3 +1,4 @@
+import socket
 from uuid import uuid4
 
 import pytest
@@ -16,11 +17,13 @@ from tackboard.barns.models import Barn
 from tackboard.collaborators import Collaborators
 from tackboard.database import create_database_engine
 from tackboard.migrations.runner import upgrade_database
+from tackboard.settings import Settings
 from tackboard.subscriptions.verifier import RefusingSubscriptionVerifier
 from tackboard.sync.redis_channel import RedisRevisionChannel
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
 from tests.support.fakes import RecordingJobQueue
+from tests.support.smtp import LOOPBACK_HOST, SmtpServer
 
 
 @pytest.fixture(scope="session")
@@ -76,3 +79,31 @@ def api(collaborators):
 def barn(api):
     """A trial barn with an owner, a trainer and an assigned client."""
     return create_barn(api)
+
+
+@pytest.fixture
+def smtp_server():
+    server = SmtpServer()
+    server.controller.start()
+    yield server
+    server.controller.stop()
+
+
+@pytest.fixture
+def settings(collaborators, database_url, smtp_server):
+    """Settings that address the test's own database and SMTP server."""
+    return Settings(
+        database_url=database_url,
+        redis_url=REDIS_URL,
+        jwt_secret=collaborators.jwt_secret,
+        upload_directory=collaborators.upload_directory,
+        **smtp_server.settings.model_dump(),
+    )
+
+
+@pytest.fixture
+def unused_socket():
+    """A bound loopback socket: it refuses connections, and after `listen()` never answers them."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind((LOOPBACK_HOST, 0))
+        yield bound_socket

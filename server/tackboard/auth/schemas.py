@@ -10,6 +10,9 @@ from tackboard.schemas import RequestModel, ResponseModel
 def normalize_email(text: str) -> str:
     """Return the address in lower case and in ASCII, which every SMTP server accepts."""
     address = validate_email(text, allow_smtputf8=False, check_deliverability=False)
+    # Some mail servers decode an RFC 2047 encoded word, and would deliver to another mailbox.
+    if "=?" in address.local_part:
+        raise ValueError("email must not contain '=?'")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

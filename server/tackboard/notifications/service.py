@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from tackboard.auth.models import Account
 from tackboard.barns.writes import BarnWrite
@@ -19,11 +20,6 @@ def create_notification(
     subject_id: UUID,
 ) -> None:
     """Add a message to a profile's inbox, and to its email if its account accepts email."""
-    email = write.session.scalar(
-        select(Account.email)
-        .join(Profile)
-        .where(Profile.id == profile_id, Account.email_notifications_enabled)
-    )
     write.add_row(
         Notification(
             profile_id=profile_id,
@@ -33,6 +29,14 @@ def create_notification(
             subject_type=subject_type,
             subject_id=subject_id,
             created_at=write.now,
-            is_email_pending=email is not None,
+            is_email_pending=find_recipient_email(write.session, profile_id) is not None,
         )
+    )
+
+
+def find_recipient_email(session: Session, profile_id: UUID) -> str | None:
+    return session.scalar(
+        select(Account.email)
+        .join(Profile)
+        .where(Profile.id == profile_id, Account.email_notifications_enabled)
     )

@@ -84,6 +84,7 @@ def test_verify_ignores_case_and_spaces(api):
         "emma\x00@example.com",
         "emma@example.com, leo@example.com",
         "emma@example.com\r\nBcc: leo@example.com",
+        "=?utf-8?q?leo?=@example.com",
         "e" * 250 + "@example.com",
     ],
 )

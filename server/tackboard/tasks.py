@@ -1,0 +1,59 @@
+"""The Celery tasks that run the background jobs, and their schedule."""
+
+import logging
+from datetime import timedelta
+
+from celery import Celery
+
+from tackboard.auth import jobs as auth_jobs
+from tackboard.collaborators import Collaborators
+from tackboard.job_queue import NOTIFICATION_EMAILS_TASK, REDACTED_ARGUMENTS, SIGN_IN_EMAIL_TASK
+from tackboard.mail import MailError
+from tackboard.notifications import jobs as notification_jobs
+from tackboard.settings import Settings
+from tackboard.subscriptions import jobs as subscription_jobs
+
+SCHEDULE_INTERVAL = timedelta(minutes=1)
+
+
+def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
+    worker = Celery("tackboard", broker=settings.redis_url)
+    worker.conf.broker_connection_max_retries = None
+    # At the DEBUG level, the pool logs each task's raw arguments.
+    logging.getLogger("celery.pool").setLevel(logging.INFO)
+
+    @worker.task(
+        name=SIGN_IN_EMAIL_TASK,
+        shared=False,
+        autoretry_for=(MailError,),
+        # Delays of 1, 2, 4, ... 256 seconds, which end within the code's lifetime.
+        retry_backoff=True,
+        retry_jitter=False,
+        max_retries=9,
+        # A retry is a new message, whose arguments need redaction again.
+        retry_kwargs={"kwargsrepr": REDACTED_ARGUMENTS},
+    )
+    def send_sign_in_email(*, email: str, code: str) -> None:
+        auth_jobs.send_sign_in_email(settings, email=email, code=code)
+
+    @worker.task(name=NOTIFICATION_EMAILS_TASK, shared=False)
+    def send_notification_emails() -> None:
+        notification_jobs.send_notification_emails(collaborators, settings)
+
+    @worker.task(name="delete_expired_sign_in_codes", shared=False)
+    def delete_expired_sign_in_codes() -> None:
+        auth_jobs.delete_expired_sign_in_codes(collaborators)
+
+    @worker.task(name="store_due_state_changes", shared=False)
+    def store_due_state_changes() -> None:
+        subscription_jobs.store_due_state_changes(collaborators)
+
+    worker.conf.beat_schedule = {
+        task.name: {"task": task.name, "schedule": SCHEDULE_INTERVAL}
+        for task in (
+            send_notification_emails,
+            delete_expired_sign_in_codes,
+            store_due_state_changes,
+        )
+    }
+    return worker

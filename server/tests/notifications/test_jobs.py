@@ -1,0 +1,133 @@
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+from functools import partial
+
+import pytest
+from sqlalchemy import update
+
+from tackboard.mail import MailError
+from tackboard.notifications.jobs import send_notification_emails
+from tackboard.notifications.models import Notification
+from tests.support.accounts import EMAIL
+from tests.support.notifications import notify_profile
+
+OTHER_EMAIL = "mia@example.com"
+
+
+@pytest.fixture
+def run_job(collaborators, smtp_server):
+    return partial(send_notification_emails, collaborators, smtp_server.settings)
+
+
+@pytest.fixture(autouse=True)
+def recipient(barn, clock):
+    """A client with `EMAIL`, who has the oldest pending email."""
+    client = barn.add_client("Leo Grant", email=EMAIL)
+    notify_profile(barn, client)
+    clock.shift(timedelta(seconds=1))
+    return client
+
+
+def test_commit_of_a_pending_email_enqueues_the_job(collaborators):
+    assert collaborators.job_queue.notification_job_count == 1
+
+
+def test_email_names_the_barn_and_the_profile(run_job, smtp_server):
+    run_job()
+
+    [message] = smtp_server.messages
+    assert (message["To"], message["Subject"]) == (EMAIL, "Maple Stables: You’re in")
+    assert "You can book lessons now." in message.get_content()
+    assert "Leo Grant" in message.get_content()
+
+
+def test_second_run_sends_nothing(run_job, smtp_server):
+    run_job()
+    run_job()
+
+    assert smtp_server.recipients == [EMAIL]
+
+
+def test_second_worker_skips_an_email_that_is_being_sent(run_job, smtp_server):
+    smtp_server.reply_allowed.clear()
+    with ThreadPoolExecutor(1) as executor:
+        first_run = executor.submit(run_job)
+        smtp_server.wait_for_message()
+
+        run_job()
+        smtp_server.reply_allowed.set()
+        first_run.result()
+
+    assert smtp_server.recipients == [EMAIL]
+
+
+def test_sending_does_not_change_the_revision(recipient, run_job):
+    revision = recipient.pull_changes()["revision"]
+
+    run_job()
+
+    assert recipient.pull_changes()["revision"] == revision
+
+
+def test_account_without_an_email_is_skipped(barn, run_job, smtp_server):
+    notify_profile(barn, barn.client)
+
+    run_job()
+
+    assert smtp_server.recipients == [EMAIL]
+
+
+def test_turning_notifications_off_stops_a_pending_email(recipient, run_job, smtp_server):
+    recipient.request("PATCH", "/account", json={"emailNotificationsEnabled": False})
+
+    run_job()
+
+    assert smtp_server.recipients == []
+
+
+def test_deleted_notification_is_not_emailed(collaborators, run_job, smtp_server):
+    with collaborators.write_sessions.begin() as session:
+        session.execute(update(Notification).values(is_deleted=True))
+
+    run_job()
+
+    assert smtp_server.recipients == []
+
+
+def test_email_that_is_three_days_old_is_dropped(clock, run_job, smtp_server):
+    clock.shift(timedelta(days=3))
+
+    run_job()
+
+    assert smtp_server.recipients == []
+
+
+def test_email_is_sent_after_an_smtp_outage(collaborators, run_job, smtp_server, unused_socket):
+    closed_port = unused_socket.getsockname()[1]
+    outage_settings = smtp_server.settings.model_copy(update={"smtp_port": closed_port})
+    with pytest.raises(MailError):
+        send_notification_emails(collaborators, outage_settings)
+
+    run_job()
+
+    assert smtp_server.recipients == [EMAIL]
+
+
+@pytest.mark.parametrize("reply_code", [450, 550])
+def test_refused_address_does_not_block_later_emails(barn, run_job, smtp_server, reply_code):
+    notify_profile(barn, barn.add_client(email=OTHER_EMAIL))
+    smtp_server.recipient_refusal_codes.append(reply_code)
+
+    run_job()
+
+    assert smtp_server.recipients == [OTHER_EMAIL]
+
+
+@pytest.mark.parametrize(("reply_code", "expected_recipients"), [(450, [EMAIL]), (550, [])])
+def test_only_a_temporary_refusal_is_retried(run_job, smtp_server, reply_code, expected_recipients):
+    smtp_server.recipient_refusal_codes.append(reply_code)
+    run_job()
+
+    run_job()
+
+    assert smtp_server.recipients == expected_recipients
