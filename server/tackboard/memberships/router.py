@@ -1,3 +1,173 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["memberships"])
+from fastapi import APIRouter, Body
+
+from tackboard.auth.credentials import (
+    AuthSessionIdDependency,
+    ProfileCredentialsDependency,
+    authenticate_account,
+    lock_account,
+)
+from tackboard.barns.schemas import BarnRecord
+from tackboard.barns.writes import lock_barn_as_profile, open_profile_write, open_transaction
+from tackboard.collaborators import CollaboratorsDependency
+from tackboard.errors import declare_errors
+from tackboard.memberships import account_deletion, decisions, linking, profiles, removal, sign_up
+from tackboard.memberships.schemas import (
+    ApprovalRequest,
+    JoinRequest,
+    LinkRequest,
+    MembershipRequest,
+    NewProfile,
+    NewRider,
+    ProfileRecord,
+    RemovalRequest,
+)
+from tackboard.rate_limits import ClientAddressDependency
+
+WRITE_ERRORS = declare_errors(403, 404, 409, 422)
+
+router = APIRouter(tags=["memberships"], responses=declare_errors(401, 410))
+
+
+@router.get("/profiles")
+def list_profiles(
+    collaborators: CollaboratorsDependency, auth_session_id: AuthSessionIdDependency
+) -> list[profiles.AccountProfile]:
+    with collaborators.read_sessions.begin() as session:
+        account = authenticate_account(session, auth_session_id)
+        return profiles.list_account_profiles(session, account.id)
+
+
+@router.delete("/account", status_code=204)
+def delete_account(
+    collaborators: CollaboratorsDependency, auth_session_id: AuthSessionIdDependency
+) -> None:
+    """Delete the account and the barns that it owns, in every state."""
+    with open_transaction(collaborators) as session:
+        account_deletion.delete_account(session, lock_account(session, auth_session_id))
+
+
+@router.post("/join", status_code=201, responses=WRITE_ERRORS | declare_errors(429, 503))
+def join_barn(
+    collaborators: CollaboratorsDependency,
+    auth_session_id: AuthSessionIdDependency,
+    client_address: ClientAddressDependency,
+    request: JoinRequest,
+) -> ProfileRecord:
+    """Join by code: a client of a trial barn is a member at once, anyone else is pending."""
+    with open_transaction(collaborators) as session:
+        profile = sign_up.join_barn(
+            session,
+            request,
+            account=lock_account(session, auth_session_id),
+            rate_limiter=collaborators.rate_limiter,
+            client_address=client_address,
+        )
+        return ProfileRecord.model_validate(profile)
+
+
+@router.post("/join-code", responses=declare_errors(403, 422))
+def replace_join_code(
+    collaborators: CollaboratorsDependency, credentials: ProfileCredentialsDependency
+) -> BarnRecord:
+    with open_profile_write(collaborators, credentials) as write:
+        sign_up.replace_join_code(write)
+        return BarnRecord.model_validate(write.barn)
+
+
+@router.post("/memberships", status_code=201, responses=WRITE_ERRORS)
+def request_membership(
+    collaborators: CollaboratorsDependency,
+    auth_session_id: AuthSessionIdDependency,
+    request: MembershipRequest,
+) -> ProfileRecord:
+    """Ask to join a listed barn; any other barn is not found."""
+    with open_transaction(collaborators) as session:
+        account = lock_account(session, auth_session_id)
+        return ProfileRecord.model_validate(sign_up.request_membership(session, request, account))
+
+
+@router.post("/memberships/riders", status_code=201, responses=WRITE_ERRORS)
+def add_rider(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    request: NewRider,
+) -> ProfileRecord:
+    """Add a client who has no phone, and so no account and no trial."""
+    with open_profile_write(collaborators, credentials) as write:
+        return ProfileRecord.model_validate(sign_up.add_rider(write, request))
+
+
+@router.post("/memberships/owner-trainer", status_code=201, responses=WRITE_ERRORS)
+def add_owner_trainer(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    request: NewProfile,
+) -> ProfileRecord:
+    """Add the one trainer profile that the barn's subscription covers to the owner's account."""
+    with open_profile_write(collaborators, credentials) as write:
+        return ProfileRecord.model_validate(sign_up.add_owner_trainer(write, request))
+
+
+@router.post("/memberships/{profile_id}/approve", responses=WRITE_ERRORS)
+def approve_membership(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    profile_id: UUID,
+    request: Annotated[ApprovalRequest, Body(default_factory=ApprovalRequest)],
+) -> ProfileRecord:
+    with open_profile_write(collaborators, credentials) as write:
+        profile = decisions.approve_request(write, profile_id, request.trainer_profile_id)
+        return ProfileRecord.model_validate(profile)
+
+
+@router.post("/memberships/{profile_id}/reject", responses=WRITE_ERRORS)
+def reject_membership(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    profile_id: UUID,
+) -> ProfileRecord:
+    with open_profile_write(collaborators, credentials) as write:
+        return ProfileRecord.model_validate(decisions.reject_request(write, profile_id))
+
+
+@router.post("/memberships/{profile_id}/withdraw", responses=WRITE_ERRORS)
+def withdraw_membership(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    profile_id: UUID,
+) -> ProfileRecord:
+    """End the acting profile's own request, which leaves it in state `rejected`."""
+    with open_transaction(collaborators) as session:
+        write = lock_barn_as_profile(session, credentials)
+        return ProfileRecord.model_validate(decisions.withdraw_request(write, profile_id))
+
+
+@router.post("/memberships/{profile_id}/remove", responses=WRITE_ERRORS)
+def remove_membership(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    profile_id: UUID,
+    request: Annotated[RemovalRequest, Body(default_factory=RemovalRequest)],
+) -> ProfileRecord:
+    """Remove a member; upcoming bookings go to the replacement trainer, or are cancelled."""
+    with open_profile_write(collaborators, credentials) as write:
+        profile = removal.remove_member(write, profile_id, request.replacement_trainer_profile_id)
+        return ProfileRecord.model_validate(profile)
+
+
+@router.post("/memberships/{profile_id}/link", responses=WRITE_ERRORS)
+def link_membership(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    profile_id: UUID,
+    request: LinkRequest,
+) -> ProfileRecord:
+    """Move another member's records to this profile, approving it if it is pending."""
+    with open_profile_write(collaborators, credentials) as write:
+        profile = linking.link_profiles(
+            write, new_profile_id=profile_id, old_profile_id=request.linked_from_profile_id
+        )
+        return ProfileRecord.model_validate(profile)

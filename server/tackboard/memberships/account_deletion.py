@@ -1,0 +1,162 @@
+"""Deleting an account: its barns go, and its other profiles become anonymous former members."""
+
+import re
+from collections.abc import Sequence
+
+from sqlalchemy import delete, or_, select
+from sqlalchemy.orm import Session
+
+from tackboard.auth.models import Account, SignInCode
+from tackboard.barns.models import Barn
+from tackboard.barns.rows import delete_rows, get_row, list_rows, restamp_rows
+from tackboard.barns.writes import BarnWrite, ProfileWrite, lock_barn
+from tackboard.bookings.models import Booking
+from tackboard.group_classes.models import GroupClass
+from tackboard.horses.models import Horse, HorseRestPeriod
+from tackboard.horses.schemas import DeleteHorsePayload
+from tackboard.horses.service import delete_horse
+from tackboard.memberships.decisions import close_request
+from tackboard.memberships.models import Profile
+from tackboard.memberships.removal import release_former_member
+from tackboard.notifications.models import Notification
+
+FORMER_MEMBER_NAME = "Former member"
+ANONYMOUS_OFF_SITE_TEXT = "Off-site"
+
+
+def delete_account(session: Session, account: Account) -> None:
+    # In id order, so that two deletions that share barns cannot deadlock.
+    barn_ids = session.scalars(
+        select(Barn.id)
+        .where(Barn.id.in_(select(Profile.barn_id).where(Profile.account_id == account.id)))
+        .order_by(Barn.id)
+        .with_for_update(key_share=True)
+    ).all()
+    for barn_id in barn_ids:
+        leave_barn(lock_barn(session, barn_id), account)
+    session.execute(delete(SignInCode).where(SignInCode.email == account.email))
+    account.email = None
+    account.is_deleted = True
+
+
+def leave_barn(write: BarnWrite, account: Account) -> None:
+    profiles = list_rows(write, Profile, Profile.account_id == account.id)
+    if any(profile.role == "barn" for profile in profiles):
+        delete_barn(write)
+        return
+    # All are erased first, so that no cancellation names, notifies or promotes one of them.
+    for profile in profiles:
+        erase_profile(write, profile)
+    for profile in profiles:
+        profile_write = ProfileWrite(
+            session=write.session,
+            barn=write.barn,
+            now=write.now,
+            actor=profile,
+            updated_at=write.now,
+        )
+        release_former_member(profile_write, profile)
+        erase_horses(profile_write)
+
+
+def delete_barn(write: BarnWrite) -> None:
+    write.discard_photo(write.barn.cover_photo_id)
+    for horse in list_rows(write, Horse):
+        write.discard_photo(horse.photo_id)
+    write.session.execute(delete(Barn).where(Barn.id == write.barn.id))
+
+
+def erase_profile(write: BarnWrite, profile: Profile) -> None:
+    if profile.state == "pending":
+        close_request(write, profile)
+    elif profile.is_member:
+        profile.state = "removed"
+    erase_notifications(write, profile)
+    erase_booking_text(write, profile)
+    profile.display_name = FORMER_MEMBER_NAME
+    # The profile that this one replaced is the same person, whatever its account.
+    if profile.linked_from_profile_id is not None:
+        erase_profile(write, get_row(write, Profile, profile.linked_from_profile_id))
+
+
+def erase_notifications(write: BarnWrite, profile: Profile) -> None:
+    """Erase whole messages, because their text may hold an earlier name or a reason."""
+    notifications = [*list_related_notifications(write, profile), *list_mentions(write, profile)]
+    delete_rows(write, *notifications)
+    for notification in notifications:
+        notification.body = ""
+        notification.is_email_pending = False
+
+
+def list_related_notifications(write: BarnWrite, profile: Profile) -> Sequence[Notification]:
+    """Return the messages to `profile`, about it, or about its bookings and classes."""
+    booking_ids = select(Booking.id).where(
+        Booking.barn_id == write.barn.id,
+        or_(
+            Booking.client_profile_id == profile.id,
+            Booking.trainer_profile_id == profile.id,
+            Booking.created_by == profile.id,
+        ),
+    )
+    class_ids = select(GroupClass.id).where(
+        GroupClass.barn_id == write.barn.id,
+        or_(GroupClass.trainer_profile_id == profile.id, GroupClass.created_by == profile.id),
+    )
+    return list_rows(
+        write,
+        Notification,
+        or_(
+            Notification.profile_id == profile.id,
+            Notification.subject_id == profile.id,
+            Notification.subject_id.in_(booking_ids),
+            Notification.subject_id.in_(class_ids),
+        ),
+    )
+
+
+def list_mentions(write: BarnWrite, profile: Profile) -> list[Notification]:
+    """Find a trainer by name, since a booking that changed trainer no longer refers to them."""
+    if profile.role != "trainer" or profile.state == "rejected":
+        return []
+    name_pattern = re.compile(rf"(?<!\w){re.escape(profile.display_name)}(?!\w)")
+    candidates = list_rows(
+        write, Notification, Notification.body.contains(profile.display_name, autoescape=True)
+    )
+    return [notification for notification in candidates if name_pattern.search(notification.body)]
+
+
+def erase_booking_text(write: BarnWrite, profile: Profile) -> None:
+    is_client = Booking.client_profile_id == profile.id
+    restamp_rows(
+        write,
+        Booking,
+        or_(is_client, Booking.created_by == profile.id),
+        Booking.note != "",
+        note="",
+    )
+    restamp_rows(
+        write,
+        Booking,
+        or_(is_client, Booking.cancelled_by == profile.id),
+        Booking.cancellation_reason.is_not(None),
+        cancellation_reason=None,
+    )
+    # It may be the client's home address. A seat's text is its class's, which others share.
+    restamp_rows(
+        write,
+        Booking,
+        is_client,
+        Booking.off_site_text.is_not(None),
+        Booking.group_class_id.is_(None),
+        off_site_text=ANONYMOUS_OFF_SITE_TEXT,
+    )
+    restamp_rows(
+        write, GroupClass, GroupClass.trainer_profile_id == profile.id, cancellation_reason=None
+    )
+
+
+def erase_horses(write: ProfileWrite) -> None:
+    for horse in list_rows(write, Horse, Horse.owner_profile_id == write.actor.id):
+        delete_horse(write, DeleteHorsePayload(horse_id=horse.id))
+        horse.notes = ""
+        restamp_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse.id, reason="")

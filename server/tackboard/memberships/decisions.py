@@ -1,0 +1,73 @@
+"""The outcomes of a pending request: approval, rejection and withdrawal.
+
+Repeating a decision changes nothing, so a phone can retry after a lost response.
+"""
+
+from uuid import UUID
+
+from tackboard.availability.defaults import apply_trainer_defaults
+from tackboard.barns.access import require_role
+from tackboard.barns.rows import delete_rows, get_row, list_rows
+from tackboard.barns.writes import BarnWrite, ProfileWrite
+from tackboard.errors import ApiError, InvalidFieldError
+from tackboard.memberships.assignments import set_client_trainer
+from tackboard.memberships.models import Profile
+from tackboard.memberships.notifications import (
+    MEMBERSHIP_APPROVED,
+    MEMBERSHIP_REJECTED,
+    notify_of_membership,
+)
+from tackboard.memberships.profiles import require_state
+from tackboard.notifications.models import Notification
+from tackboard.subscriptions.models import TRIAL_DURATION
+from tackboard.subscriptions.states import derive_member_state
+
+
+def approve_request(write: ProfileWrite, profile_id: UUID, trainer_id: UUID | None) -> Profile:
+    require_role(write.actor, "barn")
+    applicant = get_row(write, Profile, profile_id)
+    if applicant.is_member:
+        return applicant
+    if trainer_id is not None and applicant.role != "client":
+        raise InvalidFieldError(
+            "trainerProfileId", f"trainerProfileId requires role client, got {applicant.role}"
+        )
+    admit_applicant(write, applicant)
+    set_client_trainer(write, applicant, trainer_id)
+    notify_of_membership(write, applicant, MEMBERSHIP_APPROVED)
+    return applicant
+
+
+def reject_request(write: ProfileWrite, profile_id: UUID) -> Profile:
+    require_role(write.actor, "barn")
+    applicant = get_row(write, Profile, profile_id)
+    if applicant.state != "rejected":
+        close_request(write, applicant)
+        notify_of_membership(write, applicant, MEMBERSHIP_REJECTED)
+    return applicant
+
+
+def withdraw_request(write: ProfileWrite, profile_id: UUID) -> Profile:
+    applicant = write.actor
+    if profile_id != applicant.id:
+        raise ApiError("forbidden", f"profile {applicant.id} may withdraw only its own request")
+    if applicant.state != "rejected":
+        close_request(write, applicant)
+    return applicant
+
+
+def admit_applicant(write: BarnWrite, applicant: Profile) -> None:
+    require_state(applicant, "pending")
+    applicant.face_to_face = write.barn.is_in_trial(write.now)
+    applicant.trial_ends_at = write.now + TRIAL_DURATION
+    applicant.state = derive_member_state(applicant, write.now)
+    if applicant.role == "trainer":
+        apply_trainer_defaults(write, applicant.id)
+
+
+def close_request(write: BarnWrite, applicant: Profile) -> None:
+    """End a request without membership, and take it out of the barn's inbox."""
+    require_state(applicant, "pending")
+    # Never "removed", which every member sees as a former member.
+    applicant.state = "rejected"
+    delete_rows(write, *list_rows(write, Notification, Notification.subject_id == applicant.id))

@@ -1,0 +1,169 @@
+"""Linking: one person's new profile takes over everything of their old one, which is removed."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from tackboard.availability.models import (
+    HorseLimit,
+    HorseLimitOverride,
+    HoursException,
+    TrainerHours,
+)
+from tackboard.barns.access import require_role
+from tackboard.barns.rows import delete_rows, get_row, list_rows, restamp_rows
+from tackboard.barns.writes import ProfileWrite
+from tackboard.bookings.models import Booking
+from tackboard.database import BarnRow
+from tackboard.errors import InvalidFieldError
+from tackboard.group_classes.models import GroupClass, WaitlistEntry
+from tackboard.group_classes.roster import (
+    list_seats,
+    remove_waitlist_entries,
+    restamp_waitlist_entries,
+)
+from tackboard.horses.models import Horse, HorseRestPeriod
+from tackboard.memberships.assignments import find_assignment, set_client_trainer
+from tackboard.memberships.decisions import admit_applicant
+from tackboard.memberships.models import MEMBER_STATES, Assignment, Profile
+from tackboard.memberships.notifications import (
+    LINKED_FROM_PROFILE,
+    LINKED_TO_PROFILE,
+    notify_of_membership,
+)
+from tackboard.memberships.profiles import require_state
+from tackboard.memberships.removal import release_former_member
+from tackboard.memberships.upcoming import list_upcoming_rows, require_no_double_booking
+from tackboard.subscriptions.states import store_derived_state
+
+# The foreign keys that are pointed at the new profile. Those that are unique per profile have
+# their rows' values copied instead; notifications and mutation results stay with their phone.
+REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]] = {
+    Assignment: [Assignment.trainer_profile_id],
+    Booking: [
+        Booking.cancelled_by,
+        Booking.client_profile_id,
+        Booking.created_by,
+        Booking.trainer_profile_id,
+    ],
+    GroupClass: [GroupClass.created_by, GroupClass.trainer_profile_id],
+    Horse: [Horse.assigned_trainer_id, Horse.owner_profile_id],
+    HorseLimitOverride: [HorseLimitOverride.trainer_profile_id],
+    HoursException: [HoursException.trainer_profile_id],
+    WaitlistEntry: [WaitlistEntry.client_profile_id],
+}
+
+
+def link_profiles(write: ProfileWrite, *, new_profile_id: UUID, old_profile_id: UUID) -> Profile:
+    require_role(write.actor, "barn")
+    new_profile = get_row(write, Profile, new_profile_id)
+    old_profile = get_row(write, Profile, old_profile_id)
+    if new_profile.linked_from_profile_id == old_profile.id:
+        return new_profile
+    if old_profile is new_profile or old_profile.role != new_profile.role:
+        raise InvalidFieldError(
+            "linkedFromProfileId",
+            f"linkedFromProfileId must be another profile with role {new_profile.role}",
+        )
+    require_state(old_profile, *MEMBER_STATES)
+    if not new_profile.is_member:
+        admit_applicant(write, new_profile)
+
+    move_records(write, old_profile, new_profile)
+    move_paid_time(write, old_profile, new_profile)
+    new_profile.linked_from_profile_id = old_profile.id
+    old_profile.state = "removed"
+    release_former_member(write, old_profile)
+    notify_of_membership(write, old_profile, LINKED_FROM_PROFILE)
+    notify_of_membership(write, new_profile, LINKED_TO_PROFILE)
+    return new_profile
+
+
+def move_records(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
+    # On any other date the link changes nothing, even if a limit is already exceeded there.
+    new_profile_dates = {row.date for row in list_upcoming_rows(write, new_profile)}
+    rows_to_check = [
+        row for row in list_upcoming_rows(write, old_profile) if row.date in new_profile_dates
+    ]
+    copy_assignment(write, old_profile, new_profile)
+    copy_hours_and_limit(write, old_profile, new_profile)
+    delete_replaced_overrides(write, old_profile, new_profile)
+    for model, columns in REASSIGNED_COLUMNS.items():
+        for column in columns:
+            restamp_rows(write, model, column == old_profile.id, **{column.key: new_profile.id})
+    require_no_double_booking(write, new_profile, rows_to_check)
+    remove_redundant_waitlist_entries(write, new_profile)
+    restamp_newly_visible_rows(write, new_profile)
+
+
+def copy_assignment(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
+    assignment = find_assignment(write, old_profile)
+    if assignment is not None and not assignment.is_deleted:
+        set_client_trainer(write, new_profile, assignment.trainer_profile_id)
+
+
+def copy_hours_and_limit(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
+    for hours in list_rows(write, TrainerHours, TrainerHours.trainer_profile_id == old_profile.id):
+        restamp_rows(
+            write,
+            TrainerHours,
+            TrainerHours.trainer_profile_id == new_profile.id,
+            weekly=hours.weekly,
+            slot_minutes=hours.slot_minutes,
+        )
+    for limit in list_rows(write, HorseLimit, HorseLimit.trainer_profile_id == old_profile.id):
+        restamp_rows(
+            write,
+            HorseLimit,
+            HorseLimit.trainer_profile_id == new_profile.id,
+            per_day=limit.per_day,
+        )
+
+
+def delete_replaced_overrides(
+    write: ProfileWrite, old_profile: Profile, new_profile: Profile
+) -> None:
+    """Keep one override for each date: the old profile's."""
+    old_profile_dates = select(HorseLimitOverride.date).where(
+        HorseLimitOverride.trainer_profile_id == old_profile.id, ~HorseLimitOverride.is_deleted
+    )
+    replaced_overrides = list_rows(
+        write,
+        HorseLimitOverride,
+        HorseLimitOverride.trainer_profile_id == new_profile.id,
+        HorseLimitOverride.date.in_(old_profile_dates),
+    )
+    delete_rows(write, *replaced_overrides)
+
+
+def remove_redundant_waitlist_entries(write: ProfileWrite, client: Profile) -> None:
+    """Keep the first entry of `client` for each class, and none where `client` has a seat."""
+    entries = list_rows(
+        write,
+        WaitlistEntry,
+        WaitlistEntry.client_profile_id == client.id,
+        ~WaitlistEntry.is_deleted,
+    )
+    seats = list_seats(write, {entry.group_class_id for entry in entries})
+    class_ids = {seat.group_class_id for seat in seats if seat.client_profile_id == client.id}
+    for entry in sorted(entries, key=lambda entry: entry.position):
+        if entry.group_class_id in class_ids:
+            remove_waitlist_entries(write, [entry])
+        class_ids.add(entry.group_class_id)
+
+
+def restamp_newly_visible_rows(write: ProfileWrite, profile: Profile) -> None:
+    """Send `profile` the rows that it sees through a horse or a class that it has taken over."""
+    horses = list_rows(write, Horse, Horse.owner_profile_id == profile.id)
+    restamp_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id.in_([row.id for row in horses]))
+    group_classes = list_rows(write, GroupClass, GroupClass.trainer_profile_id == profile.id)
+    restamp_waitlist_entries(write, [row.id for row in group_classes])
+
+
+def move_paid_time(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
+    if old_profile.subscription_expires_at is not None:
+        new_profile.extend_subscription(old_profile.subscription_expires_at)
+        old_profile.subscription_expires_at = None
+    store_derived_state(new_profile, write.now)
+    store_derived_state(old_profile, write.now)

@@ -1,0 +1,67 @@
+"""The messages that membership requests and decisions cause."""
+
+from dataclasses import dataclass
+
+from tackboard.barns.writes import BarnWrite
+from tackboard.memberships.models import Profile
+from tackboard.notifications.models import NotificationType
+from tackboard.notifications.service import create_notification
+
+
+@dataclass(frozen=True)
+class MessageTemplate:
+    notification_type: NotificationType
+    title: str
+    # A format string with the fields `barn`, `name` and `role`.
+    body: str
+    is_for_barn: bool = False
+
+
+MEMBERSHIP_REQUESTED = MessageTemplate(
+    "membershipRequested",
+    "Request to join",
+    "{name} would like to join {barn} as a {role}.",
+    is_for_barn=True,
+)
+MEMBER_JOINED = MessageTemplate(
+    "memberJoined",
+    "New client",
+    "{name} joined {barn} with your code. Choose their trainer so they can book.",
+    is_for_barn=True,
+)
+MEMBERSHIP_APPROVED = MessageTemplate(
+    "membershipApproved", "Request approved", "Welcome to {barn}! Your free month starts today."
+)
+MEMBERSHIP_REJECTED = MessageTemplate(
+    "membershipRejected", "Request declined", "{barn} didn’t accept your request to join."
+)
+MEMBERSHIP_REMOVED = MessageTemplate(
+    "membershipRemoved",
+    "Membership ended",
+    "You’re no longer a member of {barn} and have no upcoming bookings there.",
+)
+LINKED_FROM_PROFILE = MessageTemplate(
+    "membershipRemoved",
+    "Profile replaced",
+    "{barn} moved your bookings and horses to your new profile and closed this one.",
+)
+LINKED_TO_PROFILE = MessageTemplate(
+    "membershipApproved",
+    "Profiles linked",
+    "{barn} moved the bookings and horses from your earlier profile to this one.",
+)
+
+
+def notify_of_membership(write: BarnWrite, profile: Profile, template: MessageTemplate) -> None:
+    """Send a message about `profile` to that profile, or to the barn if `template` says so."""
+    create_notification(
+        write,
+        profile_id=write.barn.owner_profile_id if template.is_for_barn else profile.id,
+        notification_type=template.notification_type,
+        title=template.title,
+        body=template.body.format(
+            barn=write.barn.name, name=profile.display_name, role=profile.role
+        ),
+        subject_type="profile",
+        subject_id=profile.id,
+    )
