@@ -1,6 +1,8 @@
-from pydantic import AwareDatetime
+from datetime import datetime
 
-from tackboard.schemas import RequestModel
+from pydantic import AwareDatetime, ValidationInfo, field_validator
+
+from tackboard.schemas import RequestModel, check_date_bounds
 
 
 class SubscriptionStatus(RequestModel):
@@ -8,3 +10,12 @@ class SubscriptionStatus(RequestModel):
 
     active: bool
     expires_at: AwareDatetime | None
+
+    @field_validator("expires_at")
+    @classmethod
+    def check_expires_at(cls, expires_at: datetime | None, info: ValidationInfo) -> datetime | None:
+        if expires_at is not None:
+            check_date_bounds(expires_at.date())
+        elif info.data.get("active"):
+            raise ValueError("expiresAt must not be null when active is true")
+        return expires_at

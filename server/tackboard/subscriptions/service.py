@@ -1,0 +1,38 @@
+"""Changes to the end of a trial or a subscription, by a purchase or by the operator."""
+
+from datetime import datetime
+
+from tackboard.barns.models import Barn
+from tackboard.barns.writes import BarnWrite, ProfileWrite
+from tackboard.errors import ApiError
+from tackboard.memberships.models import Profile
+from tackboard.subscriptions.schemas import SubscriptionStatus
+from tackboard.subscriptions.states import store_derived_state
+
+
+def get_subscriber(write: BarnWrite, profile: Profile) -> Barn | Profile:
+    """Return the row that holds the trial and subscription of `profile`."""
+    return write.barn if profile.role == "barn" else profile
+
+
+def record_verified_status(write: ProfileWrite, status: SubscriptionStatus) -> None:
+    """Add paid time but never remove it, because a phone may report an outdated purchase."""
+    subscriber = get_subscriber(write, write.actor)
+    if status.active and status.expires_at is not None:
+        subscriber.extend_subscription(status.expires_at)
+    store_derived_state(subscriber, write.now)
+
+
+def set_subscription_end(
+    write: BarnWrite, subscriber: Barn | Profile, expires_at: datetime
+) -> None:
+    subscriber.subscription_expires_at = expires_at
+    store_derived_state(subscriber, write.now)
+
+
+def set_trial_end(write: BarnWrite, subscriber: Barn | Profile, ends_at: datetime) -> None:
+    if subscriber.trial_ends_at is None:
+        raise ApiError("invalid_state", f"profile {subscriber.id} has no trial")
+    subscriber.trial_ends_at = ends_at
+    subscriber.is_trial_reminder_sent = False
+    store_derived_state(subscriber, write.now)
