@@ -8,6 +8,7 @@ from tests.support.memberships import (
     PAID_UNTIL,
     add_applicant,
     post_decision,
+    pull_record,
     pull_values,
 )
 from tests.support.responses import get_error, list_invalid_fields
