@@ -58,7 +58,7 @@ STATUS_CODES: dict[ErrorCode, int] = {
 
 
 class FieldError(ResponseModel):
-    """One invalid value; `field` is a dotted path, such as `mutations.2.saveBarn.payload.name`."""
+    """One invalid value; `field` is its dotted path, such as `mutations.2.payload.name`."""
 
     field: str
     message: str

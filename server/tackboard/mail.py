@@ -25,16 +25,12 @@ class MailError(Exception):
     """A failure to send, without the text of the server's reply, which can quote the recipient."""
 
 
-class MailRefusedError(MailError):
-    """The server refused this email, and may accept others."""
+class MailDeferredError(MailError):
+    """The server refused this email for now (4xx), and may accept others."""
 
-    def __init__(self, reply_code: int) -> None:
-        super().__init__(reply_code)
-        self.reply_code = reply_code
-        self.is_permanent = reply_code >= 500
 
-    def __str__(self) -> str:
-        return f"the SMTP server refused the email with reply code {self.reply_code}"
+class MailRejectedError(MailError):
+    """The server refused this email permanently (5xx), and may accept others."""
 
 
 def send_email(settings: MailSettings, email: Email) -> None:
@@ -53,13 +49,18 @@ def send_email(settings: MailSettings, email: Email) -> None:
     try:
         asyncio.run(delivery)
     except aiosmtplib.SMTPRecipientsRefused as error:
-        raise MailRefusedError(error.recipients[0].code) from None
+        raise build_refusal_error(error.recipients[0].code) from None
     except aiosmtplib.SMTPDataError as error:
-        raise MailRefusedError(error.code) from None
+        raise build_refusal_error(error.code) from None
     except aiosmtplib.SMTPResponseException as error:
         raise MailError(f"{type(error).__name__} with reply code {error.code}") from None
     except (aiosmtplib.SMTPException, OSError) as error:
         raise MailError(f"the SMTP connection failed: {error}") from error
+
+
+def build_refusal_error(reply_code: int) -> MailError:
+    error_class = MailRejectedError if reply_code >= 500 else MailDeferredError
+    return error_class(f"the SMTP server refused the email with reply code {reply_code}")
 
 
 def build_message(mail_from: str, email: Email) -> MIMEText:

@@ -8,7 +8,7 @@ from celery import Celery
 from tackboard.auth import jobs as auth_jobs
 from tackboard.collaborators import Collaborators
 from tackboard.job_queue import NOTIFICATION_EMAILS_TASK, REDACTED_ARGUMENTS, SIGN_IN_EMAIL_TASK
-from tackboard.mail import MailError
+from tackboard.mail import MailError, MailRejectedError
 from tackboard.notifications import jobs as notification_jobs
 from tackboard.settings import Settings
 from tackboard.subscriptions import jobs as subscription_jobs
@@ -26,6 +26,7 @@ def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
         name=SIGN_IN_EMAIL_TASK,
         shared=False,
         autoretry_for=(MailError,),
+        dont_autoretry_for=(MailRejectedError,),
         # Delays of 1, 2, 4, ... 256 seconds, which end within the code's lifetime.
         retry_backoff=True,
         retry_jitter=False,

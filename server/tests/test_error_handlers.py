@@ -58,12 +58,12 @@ def test_undecodable_body_fails_validation(api, content):
     assert get_error(post_raw_body(api, content)) == (422, "validation_failed")
 
 
-def test_field_error_of_a_mutation_has_its_index_and_type(barn):
+def test_field_error_of_a_mutation_has_its_dotted_path(barn):
     mutations = [build_mutation("saveBarn", build_listing(name=name)) for name in ("Oak Hill", "")]
 
     response = barn.owner.request("POST", "/sync", json={"mutations": mutations})
 
-    assert list_invalid_fields(response) == ["mutations.1.saveBarn.payload.name"]
+    assert list_invalid_fields(response) == ["mutations.1.payload.name"]
 
 
 def test_unexpected_exception_is_an_internal_error_without_its_details(collaborators):

@@ -4,7 +4,7 @@ from traceback import format_exception
 import pytest
 from pydantic import SecretStr
 
-from tackboard.mail import Email, MailError, MailRefusedError, send_email
+from tackboard.mail import Email, MailError, MailRejectedError, send_email
 
 SAMPLE_EMAIL = Email(recipient="emma@example.com", subject="Lesson booked", body="Zoë, 10:00 🐴")
 
@@ -62,7 +62,7 @@ def test_encrypted_modes_never_fall_back_to_plain_text(smtp_server, security):
 def test_traceback_of_a_refusal_has_no_email_address(smtp_server, refusal_codes):
     getattr(smtp_server, refusal_codes).append(550)
 
-    with pytest.raises(MailRefusedError, match="550") as error:
+    with pytest.raises(MailRejectedError, match="550") as error:
         send_email(smtp_server.settings, SAMPLE_EMAIL)
 
     assert SAMPLE_EMAIL.recipient not in "".join(format_exception(error.value))

@@ -10,7 +10,7 @@ from uuid import uuid4
 import pytest
 from celery.contrib.testing.worker import start_worker
 
-from tackboard.job_queue import CeleryJobQueue, create_producer
+from tackboard.job_queue import SIGN_IN_EMAIL_TASK, CeleryJobQueue, create_producer
 from tackboard.tasks import create_worker
 from tests.support.accounts import EMAIL, verify_code
 from tests.support.notifications import notify_profile
@@ -68,6 +68,14 @@ def test_logs_of_a_retried_sign_in_email_have_no_address_or_code(api, caplog, sm
     assert "Retry in 1s" in log_text
     assert EMAIL not in log_text
     assert not re.search(rf"\b{code}\b", log_text)
+
+
+def test_rejected_sign_in_email_is_not_retried(smtp_server, worker):
+    smtp_server.recipient_refusal_codes.append(550)
+
+    result = worker.tasks[SIGN_IN_EMAIL_TASK].apply(kwargs={"email": EMAIL, "code": "123456"})
+
+    assert (result.state, smtp_server.recipients) == ("FAILURE", [])
 
 
 def test_notification_is_emailed_after_its_commit(api, barn, smtp_server, worker):

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from tackboard.barns.models import Barn
 from tackboard.clock import get_current_instant
 from tackboard.collaborators import Collaborators
-from tackboard.mail import Email, MailRefusedError, send_email
+from tackboard.mail import Email, MailDeferredError, MailRejectedError, send_email
 from tackboard.memberships.models import Profile
 from tackboard.notifications.models import Notification
 from tackboard.notifications.service import find_recipient_email
@@ -50,10 +50,11 @@ def send_pending_email(
     if email := build_email(session, notification):
         try:
             send_email(mail_settings, email)
-        except MailRefusedError as error:
-            logger.warning("notification %s was not emailed: %s", notification_id, error)
-            if not error.is_permanent:
-                return
+        except MailDeferredError as error:
+            logger.warning("the email of notification %s stays pending: %s", notification_id, error)
+            return
+        except MailRejectedError as error:
+            logger.warning("the email of notification %s was dropped: %s", notification_id, error)
     # Phones do not receive this column, so the statement needs no barn lock or new revision.
     session.execute(
         update(Notification)
