@@ -2,10 +2,22 @@
 
 from collections.abc import Callable, Sequence
 
+from tackboard.barns.writes import BarnWrite
 from tackboard.bookings.conflicts import BookingConflict, ConflictCode
+from tackboard.bookings.entries import ScheduledRow, build_entry
 from tackboard.bookings.rules import RuleContext, find_booking_conflict, find_horse_conflict
 from tackboard.bookings.schedule import Schedule, ScheduleEntry
+from tackboard.bookings.schedule_loader import load_rule_context
 from tackboard.errors import BookingConflictError
+
+
+def list_row_conflicts(
+    write: BarnWrite, rows: Sequence[ScheduledRow], *, is_staff: bool
+) -> list[BookingConflict]:
+    if not rows:
+        return []
+    entries = [build_entry(row) for row in rows]
+    return list_conflicts(entries, load_rule_context(write, entries, is_staff=is_staff))
 
 
 def list_conflicts(entries: Sequence[ScheduleEntry], context: RuleContext) -> list[BookingConflict]:

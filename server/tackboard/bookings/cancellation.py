@@ -1,15 +1,24 @@
 """Cancelling bookings and whole classes."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 
-from tackboard.barns.writes import BarnWrite
-from tackboard.bookings.entries import ScheduledRow
+from tackboard.availability.models import BarnHours
+from tackboard.barns.access import require_barn_or_self
+from tackboard.barns.writes import BarnWrite, ProfileWrite
+from tackboard.bookings.entries import ScheduledRow, build_entry
+from tackboard.bookings.lookups import get_rows, list_rows
 from tackboard.bookings.messages import (
     build_cancellation_messages,
     build_promotion_messages,
     send_messages,
 )
 from tackboard.bookings.models import Booking
+from tackboard.bookings.permissions import require_not_started, require_participant
+from tackboard.bookings.schedule import get_start_time
+from tackboard.bookings.schedule_loader import load_rule_context
+from tackboard.bookings.schemas import CancelBookingsPayload
+from tackboard.clock import BarnTime, convert_to_barn_time
 from tackboard.group_classes.models import GroupClass
 from tackboard.group_classes.promotion import promote_waiting_clients
 from tackboard.group_classes.roster import (
@@ -18,6 +27,24 @@ from tackboard.group_classes.roster import (
     remove_waitlist_entries,
 )
 from tackboard.memberships.models import Profile
+
+
+def cancel_bookings(write: ProfileWrite, payload: CancelBookingsPayload) -> None:
+    bookings = get_rows(write, Booking, payload.booking_ids)
+    group_classes = get_rows(write, GroupClass, payload.group_class_ids)
+    for booking in bookings:
+        require_participant(write.actor, booking)
+    for group_class in group_classes:
+        require_barn_or_self(write.actor, group_class.trainer_profile_id)
+    if write.actor.role == "client":
+        apply_notice_rules(write, [booking for booking in bookings if booking.state == "booked"])
+    cancel_rows(
+        write,
+        bookings=bookings,
+        group_classes=group_classes,
+        cancelled_by=write.actor,
+        reason=payload.reason or None,
+    )
 
 
 def cancel_rows(
@@ -55,3 +82,17 @@ def mark_cancelled(write: BarnWrite, row: ScheduledRow, reason: str | None) -> N
     row.state = "cancelled"
     row.cancellation_reason = reason
     row.updated_at = write.now
+
+
+def apply_notice_rules(write: BarnWrite, bookings: Sequence[Booking]) -> None:
+    """Refuse a client's cancellation after the start, and mark one inside the notice period."""
+    entries = [build_entry(booking) for booking in bookings]
+    context = load_rule_context(write, entries, is_staff=False)
+    require_not_started(entries, context)
+    [barn_hours] = list_rows(write, BarnHours)
+    notice_end = convert_to_barn_time(
+        write.now + timedelta(hours=barn_hours.cancellation_notice_hours), write.barn.time_zone
+    )
+    for booking, entry in zip(bookings, entries, strict=True):
+        start = BarnTime(entry.date, get_start_time(context.schedule, entry))
+        booking.is_late_cancellation = start < notice_end

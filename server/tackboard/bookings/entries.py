@@ -42,3 +42,9 @@ def build_class_entry(group_class: GroupClass) -> ScheduleEntry:
         group_class_id=None,
         rider_count=group_class.capacity,
     )
+
+
+def count_minutes(entry: ScheduleEntry) -> int:
+    start_hour, start_minute = map(int, entry.start.split(":"))
+    end_hour, end_minute = map(int, entry.end.split(":"))
+    return (end_hour - start_hour) * 60 + end_minute - start_minute

@@ -2,6 +2,12 @@
 
 from typing import Literal
 
+from tackboard.barns.writes import ProfileWrite
+from tackboard.bookings.cancellation import cancel_bookings
+from tackboard.bookings.conflicts import BookingConflict
+from tackboard.bookings.creation import create_queued_bookings
+from tackboard.bookings.edits import assign_booking_horse, set_attendance, update_booking_note
+from tackboard.bookings.moves import move_bookings
 from tackboard.bookings.schemas import (
     AssignBookingHorsePayload,
     CancelBookingsPayload,
@@ -17,30 +23,48 @@ class CreateBookingsMutation(BaseMutation):
     type: Literal["createBookings"]
     payload: CreateBookingsPayload
 
+    def apply_payload(self, write: ProfileWrite) -> list[BookingConflict]:
+        return create_queued_bookings(write, self.payload.bookings)
+
 
 class MoveBookingsMutation(BaseMutation):
     type: Literal["moveBookings"]
     payload: MoveBookingsPayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        move_bookings(write, self.payload.moves)
 
 
 class CancelBookingsMutation(BaseMutation):
     type: Literal["cancelBookings"]
     payload: CancelBookingsPayload
 
+    def apply_payload(self, write: ProfileWrite) -> None:
+        cancel_bookings(write, self.payload)
+
 
 class UpdateBookingNoteMutation(BaseMutation):
     type: Literal["updateBookingNote"]
     payload: UpdateBookingNotePayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        update_booking_note(write, self.payload)
 
 
 class AssignBookingHorseMutation(BaseMutation):
     type: Literal["assignBookingHorse"]
     payload: AssignBookingHorsePayload
 
+    def apply_payload(self, write: ProfileWrite) -> None:
+        assign_booking_horse(write, self.payload)
+
 
 class SetAttendanceMutation(BaseMutation):
     type: Literal["setAttendance"]
     payload: SetAttendancePayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        set_attendance(write, self.payload)
 
 
 BookingMutation = (

@@ -1,6 +1,7 @@
 """The fields that a move changes, which bookings and group classes share."""
 
 import datetime
+from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
@@ -20,6 +21,13 @@ class Placement(BaseModel):
     end: str | None
     venue_id: UUID | None
     off_site_text: str | None
+
+
+def build_placements(
+    rows: Sequence[ScheduledRow], requests: Sequence[BaseModel]
+) -> dict[ScheduledRow, Placement]:
+    """Map each row to the placement in the request at the same index."""
+    return dict(zip(rows, map(Placement.model_validate, requests), strict=True))
 
 
 def is_rescheduled(row: ScheduledRow, placement: Placement) -> bool:

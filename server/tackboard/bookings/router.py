@@ -1,6 +1,8 @@
 from fastapi import APIRouter
 
-from tackboard.auth.credentials import ProfileCredentialsDependency
+from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile
+from tackboard.barns.writes import open_profile_write
+from tackboard.bookings import creation, history
 from tackboard.bookings.schemas import BookingPage, CreateBookingsPayload, CreateBookingsResponse
 from tackboard.collaborators import CollaboratorsDependency
 from tackboard.errors import declare_errors
@@ -14,7 +16,8 @@ def create_bookings(
     credentials: ProfileCredentialsDependency,
     request: CreateBookingsPayload,
 ) -> CreateBookingsResponse:
-    raise NotImplementedError
+    with open_profile_write(collaborators, credentials) as write:
+        return creation.create_bookings(write, request.bookings)
 
 
 @router.get("/bookings")
@@ -23,4 +26,6 @@ def list_past_bookings(
     credentials: ProfileCredentialsDependency,
     cursor: str | None = None,
 ) -> BookingPage:
-    raise NotImplementedError
+    with collaborators.read_sessions.begin() as session:
+        profile = authenticate_profile(session, credentials)
+        return history.list_past_bookings(session, profile, cursor)

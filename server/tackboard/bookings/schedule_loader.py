@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tackboard.availability.models import (
@@ -20,10 +20,10 @@ from tackboard.availability.models import (
 from tackboard.barns.rows import RowT
 from tackboard.barns.writes import BarnWrite
 from tackboard.bookings.entries import ScheduledRow, build_entry
+from tackboard.bookings.lookups import list_rows
 from tackboard.bookings.models import Booking
 from tackboard.bookings.rules import RuleContext
 from tackboard.bookings.schedule import Schedule, ScheduleEntry
-from tackboard.database import is_tombstone
 from tackboard.group_classes.models import GroupClass
 from tackboard.horses.models import Horse, HorseRestPeriod
 from tackboard.memberships.models import Profile
@@ -112,8 +112,3 @@ def list_rows_by_key(
     *conditions: ColumnElement[bool],
 ) -> list[RowT]:
     return list_rows(write, model, key_column.in_(keys), *conditions) if keys else []
-
-
-def list_rows(write: BarnWrite, model: type[RowT], *conditions: ColumnElement[bool]) -> list[RowT]:
-    rows = write.session.scalars(select(model).where(model.barn_id == write.barn.id, *conditions))
-    return [row for row in rows if not is_tombstone(row)]

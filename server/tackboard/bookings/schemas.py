@@ -1,8 +1,15 @@
 import datetime
-from typing import Literal
+from collections import Counter
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    Field,
+    ValidationError,
+    model_validator,
+)
 
 from tackboard.bookings.conflicts import ConflictCode
 from tackboard.bookings.models import Attendance, BookingKind, BookingState
@@ -68,8 +75,40 @@ class LessonHorseBusyBookingRecord(BusyBookingRecord):
     horse_id: UUID
 
 
+def build_uniqueness_validator(id_attribute: str) -> AfterValidator:
+    def check_unique_ids(items: list[RequestModel]) -> list[RequestModel]:
+        for row_id, count in Counter(getattr(item, id_attribute) for item in items).items():
+            if count > 1:
+                raise ValueError(f"ids must be unique in a request, got {row_id} {count} times")
+        return items
+
+    return AfterValidator(check_unique_ids)
+
+
+def build_field_error(field: str, message: str) -> ValidationError:
+    """Build the error with which a model validator names one field instead of the whole model."""
+    return ValidationError.from_exception_data(
+        field, [{"type": "value_error", "loc": (field,), "input": None, "ctx": {"error": message}}]
+    )
+
+
+def check_optional_time_range(start: str | None, end: str | None) -> None:
+    if start is None and end is not None:
+        raise build_field_error("end", f"end must be null when start is null, got {end}")
+    if start is not None and (end is None or end <= start):
+        raise build_field_error("end", f"end must be after start {start}, got {end}")
+
+
+UNIQUE_IDS = build_uniqueness_validator("id")
+UNIQUE_BOOKING_IDS = build_uniqueness_validator("booking_id")
+
+
 class NewBooking(RequestModel):
-    """A booking to create; a seat takes its trainer, time and venue from its class."""
+    """A booking to create.
+
+    A seat takes its trainer, time, venue and category from its class, and a training day takes
+    its client from its horse's owner.
+    """
 
     id: UUID
     kind: BookingKind
@@ -87,9 +126,26 @@ class NewBooking(RequestModel):
     series_id: UUID | None = None
     repeat_weeks: RepeatWeeks | None = None
 
+    @model_validator(mode="after")
+    def check_fields_match_kind(self) -> Self:
+        if self.kind == "training":
+            if self.horse_id is None:
+                raise build_field_error("horseId", "horseId is required when kind is training")
+            for field, value in (("start", self.start), ("groupClassId", self.group_class_id)):
+                if value is not None:
+                    raise build_field_error(
+                        field, f"{field} must be null when kind is training, got {value}"
+                    )
+        elif self.start is None and self.group_class_id is None:
+            raise build_field_error("start", "start is required when kind is lesson")
+        check_optional_time_range(self.start, self.end)
+        return self
+
 
 class CreateBookingsPayload(RequestModel):
-    bookings: list[NewBooking] = Field(min_length=1, max_length=MAX_BOOKING_COUNT)
+    bookings: Annotated[list[NewBooking], UNIQUE_IDS] = Field(
+        min_length=1, max_length=MAX_BOOKING_COUNT
+    )
 
 
 class CreateBookingsResponse(ResponseModel):
@@ -111,9 +167,16 @@ class BookingMove(RequestModel):
     venue_id: UUID | None
     off_site_text: ShortText | None
 
+    @model_validator(mode="after")
+    def check_times(self) -> Self:
+        check_optional_time_range(self.start, self.end)
+        return self
+
 
 class MoveBookingsPayload(RequestModel):
-    moves: list[BookingMove] = Field(min_length=1, max_length=MAX_BOOKING_COUNT)
+    moves: Annotated[list[BookingMove], UNIQUE_BOOKING_IDS] = Field(
+        min_length=1, max_length=MAX_BOOKING_COUNT
+    )
 
 
 class CancelBookingsPayload(RequestModel):

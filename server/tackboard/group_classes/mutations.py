@@ -2,12 +2,17 @@
 
 from typing import Literal
 
+from tackboard.barns.writes import ProfileWrite
+from tackboard.bookings.conflicts import BookingConflict
+from tackboard.group_classes.creation import create_group_classes
 from tackboard.group_classes.schemas import (
     CreateGroupClassesPayload,
     JoinWaitlistPayload,
     LeaveWaitlistPayload,
     UpdateGroupClassesPayload,
 )
+from tackboard.group_classes.updates import update_group_classes
+from tackboard.group_classes.waitlist import join_waitlist, leave_waitlist
 from tackboard.sync.base_mutation import BaseMutation
 
 
@@ -15,20 +20,32 @@ class CreateGroupClassesMutation(BaseMutation):
     type: Literal["createGroupClasses"]
     payload: CreateGroupClassesPayload
 
+    def apply_payload(self, write: ProfileWrite) -> list[BookingConflict]:
+        return create_group_classes(write, self.payload)
+
 
 class UpdateGroupClassesMutation(BaseMutation):
     type: Literal["updateGroupClasses"]
     payload: UpdateGroupClassesPayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        update_group_classes(write, self.payload.group_classes)
 
 
 class JoinWaitlistMutation(BaseMutation):
     type: Literal["joinWaitlist"]
     payload: JoinWaitlistPayload
 
+    def apply_payload(self, write: ProfileWrite) -> None:
+        join_waitlist(write, self.payload)
+
 
 class LeaveWaitlistMutation(BaseMutation):
     type: Literal["leaveWaitlist"]
     payload: LeaveWaitlistPayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        leave_waitlist(write, self.payload.waitlist_entry_id)
 
 
 GroupClassMutation = (

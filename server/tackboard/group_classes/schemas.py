@@ -1,11 +1,12 @@
 import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, ValidationInfo, field_validator
 
 from tackboard.bookings.conflicts import ConflictCode
 from tackboard.bookings.models import BookingState
-from tackboard.bookings.schemas import MAX_BOOKING_COUNT, NewBooking, RepeatWeeks
+from tackboard.bookings.schemas import MAX_BOOKING_COUNT, UNIQUE_IDS, NewBooking, RepeatWeeks
 from tackboard.schemas import CalendarDate, Name, RequestModel, ShortText, SyncedRecord, TimeRange
 
 MAX_GROUP_CLASS_COUNT = 100
@@ -54,14 +55,31 @@ class NewGroupClass(GroupClassDetails):
 class CreateGroupClassesPayload(RequestModel):
     """Creates classes with their regular riders in one action, so each is notified once."""
 
-    group_classes: list[NewGroupClass] = Field(min_length=1, max_length=MAX_GROUP_CLASS_COUNT)
-    seats: list[NewBooking] = Field(default=[], max_length=MAX_BOOKING_COUNT)
+    group_classes: Annotated[list[NewGroupClass], UNIQUE_IDS] = Field(
+        min_length=1, max_length=MAX_GROUP_CLASS_COUNT
+    )
+    seats: Annotated[list[NewBooking], UNIQUE_IDS] = Field(default=[], max_length=MAX_BOOKING_COUNT)
+
+    @field_validator("seats")
+    @classmethod
+    def check_seat_classes(cls, seats: list[NewBooking], info: ValidationInfo) -> list[NewBooking]:
+        if "group_classes" not in info.data:
+            return seats
+        class_ids = {group_class.id for group_class in info.data["group_classes"]}
+        for seat in seats:
+            if seat.group_class_id not in class_ids:
+                raise ValueError(
+                    f"groupClassId must be an id in groupClasses, got {seat.group_class_id}"
+                )
+        return seats
 
 
 class UpdateGroupClassesPayload(RequestModel):
     """Edits or moves classes with their seats; one broken rule rejects the whole change."""
 
-    group_classes: list[GroupClassDetails] = Field(min_length=1, max_length=MAX_GROUP_CLASS_COUNT)
+    group_classes: Annotated[list[GroupClassDetails], UNIQUE_IDS] = Field(
+        min_length=1, max_length=MAX_GROUP_CLASS_COUNT
+    )
 
 
 class JoinWaitlistPayload(RequestModel):

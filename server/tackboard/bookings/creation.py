@@ -1,0 +1,119 @@
+"""Creating lessons, class seats and training days."""
+
+from collections.abc import Sequence
+
+from tackboard.barns.rows import get_row
+from tackboard.barns.writes import ProfileWrite
+from tackboard.bookings.batch_check import list_conflicts, require_no_conflicts
+from tackboard.bookings.conflicts import BookingConflict
+from tackboard.bookings.entries import ScheduledRow, build_entry
+from tackboard.bookings.lookups import (
+    check_category_ids,
+    check_client_ids,
+    check_placement_ids,
+    find_replayed_ids,
+)
+from tackboard.bookings.messages import (
+    build_conflict_messages,
+    build_creation_messages,
+    send_messages,
+)
+from tackboard.bookings.models import Booking
+from tackboard.bookings.permissions import require_booking_permission, require_slot_length
+from tackboard.bookings.schedule_loader import load_rule_context
+from tackboard.bookings.schemas import BookingRecord, CreateBookingsResponse, NewBooking
+from tackboard.group_classes.models import GroupClass
+from tackboard.group_classes.roster import copy_class_to_seat, remove_seated_clients_from_waitlists
+from tackboard.horses.models import Horse
+from tackboard.sync.visibility import can_see_booking
+
+
+def create_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> CreateBookingsResponse:
+    """Store every booking, or raise `BookingConflictError` so that none is stored."""
+    new_bookings = add_bookings(write, requests)
+    require_no_conflicts(list_stored_conflicts(new_bookings))
+    send_creation_messages(write, new_bookings)
+    write.session.flush()
+    bookings = [get_row(write, Booking, request.id) for request in requests]
+    return CreateBookingsResponse(
+        revision=write.barn.revision,
+        # A replayed booking may have been handed to another trainer since it was created.
+        bookings=[
+            BookingRecord.model_validate(booking)
+            for booking in bookings
+            if can_see_booking(write.actor, booking)
+        ],
+    )
+
+
+def create_queued_bookings(
+    write: ProfileWrite, requests: Sequence[NewBooking]
+) -> list[BookingConflict]:
+    """Store every booking, as cancelled if it breaks a rule, and return the conflicts."""
+    bookings = add_bookings(write, requests)
+    send_creation_messages(write, bookings)
+    return list_stored_conflicts(bookings)
+
+
+def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Booking]:
+    """Check and add the bookings that the actor has not created before."""
+    replayed_ids = find_replayed_ids(write, Booking, [request.id for request in requests])
+    bookings = [
+        build_booking(write, request) for request in requests if request.id not in replayed_ids
+    ]
+    entries = [build_entry(booking) for booking in bookings]
+    # Loaded first, so that the id checks find the trainers, venues and horses in the session.
+    context = load_rule_context(write, entries, is_staff=write.actor.role != "client")
+
+    require_booking_permission(write, bookings)
+    if not context.is_staff:
+        for entry in entries:
+            require_slot_length(entry, context.schedule)
+    check_placement_ids(write, bookings)
+    check_category_ids(write, {booking.category_id for booking in bookings})
+    check_client_ids(write, bookings)
+
+    add_checked_rows(write, bookings, list_conflicts(entries, context))
+    remove_seated_clients_from_waitlists(write, bookings)
+    return bookings
+
+
+def build_booking(write: ProfileWrite, request: NewBooking) -> Booking:
+    booking = Booking(**request.model_dump(), state="booked", created_by=write.actor.id)
+    if request.group_class_id is not None:
+        copy_class_to_seat(get_row(write, GroupClass, request.group_class_id), booking)
+    if request.horse_id is not None:
+        horse = get_row(write, Horse, request.horse_id)
+        booking.horse_name = horse.name
+        if request.kind == "training":
+            booking.client_profile_id = horse.owner_profile_id
+    return booking
+
+
+def add_checked_rows(
+    write: ProfileWrite, rows: Sequence[ScheduledRow], conflicts: Sequence[BookingConflict]
+) -> None:
+    """Add new rows; those named in `conflicts` are added as cancelled, with their code."""
+    codes_by_id = {conflict.booking_id: conflict.code for conflict in conflicts}
+    for row in rows:
+        if row.id in codes_by_id:
+            row.state = "cancelled"
+            row.conflict_code = codes_by_id[row.id]
+            if isinstance(row, Booking):
+                row.cancelled_at = write.now
+        write.add_row(row)
+
+
+def send_creation_messages(write: ProfileWrite, rows: Sequence[ScheduledRow]) -> None:
+    booked_rows = [row for row in rows if row.state == "booked"]
+    refused_rows = [row for row in rows if row.state == "cancelled"]
+    send_messages(write, build_creation_messages(write, write.actor, booked_rows))
+    send_messages(write, build_conflict_messages(write, write.actor, refused_rows))
+
+
+def list_stored_conflicts(rows: Sequence[ScheduledRow]) -> list[BookingConflict]:
+    return [
+        BookingConflict(booking_id=row.id, code=row.conflict_code)
+        for row in rows
+        if row.conflict_code
+    ]

@@ -1,0 +1,65 @@
+"""Moving lessons and training days to another time, venue or trainer."""
+
+from collections.abc import Sequence
+
+from tackboard.barns.access import require_role
+from tackboard.barns.rows import advance_updated_at
+from tackboard.barns.writes import ProfileWrite
+from tackboard.bookings.batch_check import list_conflicts, require_no_conflicts
+from tackboard.bookings.entries import build_entry, count_minutes
+from tackboard.bookings.lookups import check_placement_ids, get_rows
+from tackboard.bookings.messages import build_move_messages, send_messages
+from tackboard.bookings.models import Booking
+from tackboard.bookings.permissions import (
+    require_booked,
+    require_not_started,
+    require_participant,
+    require_slot_length,
+)
+from tackboard.bookings.placement import Placement, apply_placement, build_placements
+from tackboard.bookings.schedule_loader import load_rule_context
+from tackboard.bookings.schemas import BookingMove
+from tackboard.errors import ApiError, InvalidFieldError
+
+
+def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
+    """Apply every move before checking any, so that a series can shift onto its own dates."""
+    bookings = get_rows(write, Booking, [move.booking_id for move in moves])
+    placements = build_placements(bookings, moves)
+    for booking in bookings:
+        check_move(write, booking, placements[booking])
+        advance_updated_at(write, booking)
+    check_placement_ids(write, placements.values())
+    messages = build_move_messages(write, write.actor, placements)
+
+    old_entries = [build_entry(booking) for booking in bookings]
+    for booking in bookings:
+        apply_placement(booking, placements[booking])
+    new_entries = [build_entry(booking) for booking in bookings]
+
+    is_staff = write.actor.role != "client"
+    context = load_rule_context(write, [*old_entries, *new_entries], is_staff=is_staff)
+    if not is_staff:
+        require_not_started(old_entries, context)
+        for old_entry, new_entry in zip(old_entries, new_entries, strict=True):
+            # A client may keep a length that staff chose.
+            if count_minutes(new_entry) != count_minutes(old_entry):
+                require_slot_length(new_entry, context.schedule)
+    require_no_conflicts(list_conflicts(new_entries, context))
+    send_messages(write, messages)
+
+
+def check_move(write: ProfileWrite, booking: Booking, placement: Placement) -> None:
+    require_participant(write.actor, booking)
+    if placement.trainer_profile_id != booking.trainer_profile_id:
+        require_role(write.actor, "barn")
+    require_booked(booking)
+    if booking.group_class_id is not None:
+        raise ApiError(
+            "invalid_state", f"seat {booking.id} moves only with class {booking.group_class_id}"
+        )
+    if (booking.kind == "lesson") != (placement.start is not None):
+        raise InvalidFieldError(
+            "start",
+            f"start must be set only for a lesson, got {placement.start} for kind {booking.kind}",
+        )

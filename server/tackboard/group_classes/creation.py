@@ -1,0 +1,51 @@
+"""Creating group classes with their regular riders."""
+
+from collections.abc import Sequence
+
+from tackboard.barns.access import require_barn_or_self, require_role
+from tackboard.barns.writes import ProfileWrite
+from tackboard.bookings.batch_check import list_row_conflicts
+from tackboard.bookings.conflicts import BookingConflict
+from tackboard.bookings.creation import (
+    add_bookings,
+    add_checked_rows,
+    list_stored_conflicts,
+    send_creation_messages,
+)
+from tackboard.bookings.entries import ScheduledRow
+from tackboard.bookings.lookups import check_category_ids, check_placement_ids, find_replayed_ids
+from tackboard.group_classes.models import GroupClass
+from tackboard.group_classes.schemas import CreateGroupClassesPayload, NewGroupClass
+
+
+def create_group_classes(
+    write: ProfileWrite, payload: CreateGroupClassesPayload
+) -> list[BookingConflict]:
+    """Store every class and seat, as cancelled if it breaks a rule, and return the conflicts."""
+    require_role(write.actor, "barn", "trainer")
+    group_classes = add_group_classes(write, payload.group_classes)
+    seats = add_bookings(write, payload.seats)
+    # The rules give `class_full` for a seat in a cancelled class; the class's code is the cause.
+    codes_by_class_id = {row.id: row.conflict_code for row in group_classes if row.conflict_code}
+    for seat in seats:
+        if seat.group_class_id in codes_by_class_id:
+            seat.conflict_code = codes_by_class_id[seat.group_class_id]
+    rows: list[ScheduledRow] = [*group_classes, *seats]
+    send_creation_messages(write, rows)
+    return list_stored_conflicts(rows)
+
+
+def add_group_classes(write: ProfileWrite, requests: Sequence[NewGroupClass]) -> list[GroupClass]:
+    """Check and add the classes that the actor has not created before."""
+    replayed_ids = find_replayed_ids(write, GroupClass, [request.id for request in requests])
+    group_classes = [
+        GroupClass(**request.model_dump(), state="booked", created_by=write.actor.id)
+        for request in requests
+        if request.id not in replayed_ids
+    ]
+    for group_class in group_classes:
+        require_barn_or_self(write.actor, group_class.trainer_profile_id)
+    check_placement_ids(write, group_classes)
+    check_category_ids(write, {group_class.category_id for group_class in group_classes})
+    add_checked_rows(write, group_classes, list_row_conflicts(write, group_classes, is_staff=True))
+    return group_classes

@@ -1,0 +1,120 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.scheduling import (
+    cancel_bookings,
+    join_waitlist,
+    list_bookings,
+    list_notification_bodies,
+    list_waitlist_positions,
+    store_horse,
+)
+
+
+def get_entry_id(client):
+    [entry] = client.pull_changes()["waitlistEntries"]
+    return entry["id"]
+
+
+def leave_waitlist(actor, entry_id):
+    return actor.push_mutation("leaveWaitlist", {"waitlistEntryId": entry_id})
+
+
+def test_positions_follow_the_order_of_joining(waiting_clients):
+    assert list_waitlist_positions(waiting_clients) == [1, 2, 3]
+
+
+def test_leaving_renumbers_the_later_entries(waiting_clients):
+    leave_waitlist(waiting_clients[1], get_entry_id(waiting_clients[1]))
+
+    assert list_waitlist_positions(waiting_clients) == [1, None, 2]
+
+
+def test_leaving_twice_succeeds(waiting_clients):
+    entry_id = get_entry_id(waiting_clients[0])
+    leave_waitlist(waiting_clients[0], entry_id)
+
+    assert leave_waitlist(waiting_clients[0], entry_id)["status"] == "applied"
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_code"), [("owner", None), ("trainer", None), ("client", "forbidden")]
+)
+def test_only_staff_remove_another_clients_entry(barn, waiting_clients, role, expected_code):
+    result = leave_waitlist(getattr(barn, role), get_entry_id(waiting_clients[0]))
+
+    assert result["code"] == expected_code
+
+
+def test_trainer_cannot_remove_an_entry_of_another_trainers_class(barn, waiting_clients):
+    result = leave_waitlist(barn.add_trainer(), get_entry_id(waiting_clients[0]))
+
+    assert result["code"] == "forbidden"
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_code"), [("owner", None), ("trainer", None), ("client", "forbidden")]
+)
+def test_only_staff_add_another_client(barn, full_class, role, expected_code):
+    result = join_waitlist(getattr(barn, role), full_class, clientProfileId=barn.add_client().id)
+
+    assert result["code"] == expected_code
+
+
+def test_client_cannot_wait_for_a_class_of_an_unassigned_trainer(barn, full_class):
+    client = barn.add_profile("client", "Leo Grant")
+
+    assert join_waitlist(client, full_class)["code"] == "forbidden"
+
+
+def test_client_cannot_wait_with_a_lesson_horse(barn, full_class):
+    horse_id = store_horse(barn, barn.owner)
+
+    assert join_waitlist(barn.add_client(), full_class, horseId=horse_id)["code"] == "forbidden"
+
+
+def test_seated_client_cannot_wait(barn, full_class):
+    assert join_waitlist(barn.client, full_class)["code"] == "invalid_state"
+
+
+def test_client_cannot_wait_twice(full_class, waiting_clients):
+    assert join_waitlist(waiting_clients[0], full_class)["code"] == "invalid_state"
+
+
+def test_replayed_entry_succeeds_and_stays_deleted(full_class, waiting_clients):
+    entry_id = get_entry_id(waiting_clients[0])
+    leave_waitlist(waiting_clients[0], entry_id)
+
+    result = join_waitlist(waiting_clients[0], full_class, id=entry_id)
+
+    assert result["status"] == "applied"
+    assert list_waitlist_positions(waiting_clients) == [None, 1, 2]
+
+
+def test_id_of_another_clients_entry_is_refused(barn, full_class, waiting_clients):
+    entry_id = get_entry_id(waiting_clients[0])
+
+    assert join_waitlist(barn.add_client(), full_class, id=entry_id)["code"] == "id_in_use"
+
+
+def test_client_cannot_wait_for_a_cancelled_class(barn, full_class):
+    cancel_bookings(barn.owner, group_classes=[full_class])
+
+    assert join_waitlist(barn.add_client(), full_class)["code"] == "booking_cancelled"
+
+
+def test_client_cannot_wait_for_a_class_that_has_started(barn, clock, full_class):
+    clock.shift(timedelta(hours=32))
+
+    assert join_waitlist(barn.add_client(), full_class)["code"] == "booking_started"
+
+
+def test_cancelling_a_class_clears_and_notifies_its_waitlist(barn, full_class, waiting_clients):
+    cancel_bookings(barn.trainer, *list_bookings(barn.client), group_classes=[full_class])
+
+    assert list_waitlist_positions(waiting_clients) == [None, None, None]
+    assert list_bookings(waiting_clients[0]) == []
+    assert list_notification_bodies(waiting_clients[0]) == [
+        "Sarah Cole cancelled Beginner Jumping on Tue, Jan 12 at 4:00 PM."
+    ]

@@ -1,0 +1,162 @@
+"""Builders and shortcuts for tests of bookings and group classes."""
+
+from datetime import date, timedelta
+from uuid import UUID
+
+from tackboard.availability.models import HoursException
+from tackboard.horses.models import Horse, HorseRestPeriod
+from tests.support.dates import START_INSTANT, TUESDAY
+from tests.support.factories import build_lesson
+from tests.support.profile_client import generate_id
+
+ONE_HOUR_AGO = (START_INSTANT - timedelta(hours=1)).isoformat()
+PLACEMENT_FIELDS = ("trainerProfileId", "date", "start", "end", "venueId", "offSiteText")
+
+
+def list_weekly_dates(first_date, week_count):
+    first_day = date.fromisoformat(first_date)
+    return [str(first_day + timedelta(weeks=index)) for index in range(week_count)]
+
+
+def store_row(barn, row):
+    with barn.open_write() as write:
+        write.add_row(row)
+        write.session.flush()
+        return str(row.id)
+
+
+def update_row(barn, model, row_id, **columns):
+    with barn.open_write() as write:
+        row = write.session.get_one(model, UUID(row_id))
+        for name, value in columns.items():
+            setattr(row, name, value)
+
+
+def store_horse(barn, owner, name="Biscuit", **columns):
+    return store_row(barn, Horse(owner_profile_id=UUID(owner.id), name=name, **columns))
+
+
+def store_rest_day(barn, horse_id, iso_date):
+    day = date.fromisoformat(iso_date)
+    store_row(barn, HorseRestPeriod(horse_id=UUID(horse_id), start_date=day, end_date=day))
+
+
+def store_closed_date(barn, iso_date):
+    day = date.fromisoformat(iso_date)
+    store_row(barn, HoursException(start_date=day, end_date=day, ranges=[]))
+
+
+def build_training_day(barn, horse_id, **overrides):
+    return build_lesson(barn, kind="training", horseId=horse_id, start=None, end=None) | overrides
+
+
+def build_group_class(barn, **overrides):
+    return {
+        "id": generate_id(),
+        "title": "Beginner Jumping",
+        "trainerProfileId": barn.trainer.id,
+        "categoryId": None,
+        "venueId": barn.venue_id,
+        "offSiteText": None,
+        "date": TUESDAY,
+        "start": "16:00",
+        "end": "17:00",
+        "capacity": 5,
+    } | overrides
+
+
+def build_seat(group_class, client, **overrides):
+    return {
+        "id": generate_id(),
+        "kind": "lesson",
+        "groupClassId": group_class["id"],
+        "clientProfileId": client.id,
+        **get_placement(group_class),
+    } | overrides
+
+
+def get_placement(record):
+    return {field: record.get(field) for field in PLACEMENT_FIELDS}
+
+
+def post_bookings(actor, *bookings):
+    return actor.request("POST", "/bookings", json={"bookings": bookings})
+
+
+def create_booking(actor, booking):
+    [record] = post_bookings(actor, booking).raise_for_status().json()["bookings"]
+    return record
+
+
+def create_group_class(barn, *, riders=(), **overrides):
+    """Create a class as the barn profile, with a seat for each of `riders`; return its body."""
+    group_class = build_group_class(barn, **overrides)
+    seats = [build_seat(group_class, rider) for rider in riders]
+    assert push_group_classes(barn.owner, [group_class], seats)["status"] == "applied"
+    return group_class
+
+
+def push_group_classes(actor, group_classes, seats=()):
+    return actor.push_mutation(
+        "createGroupClasses", {"groupClasses": group_classes, "seats": seats}
+    )
+
+
+def build_move(booking, **changes):
+    return {"bookingId": booking["id"], **get_placement(booking), **changes}
+
+
+def move_booking(actor, booking, **changes):
+    return actor.push_mutation("moveBookings", {"moves": [build_move(booking, **changes)]})
+
+
+def cancel_bookings(actor, *bookings, group_classes=(), reason=None):
+    payload = {
+        "bookingIds": [booking["id"] for booking in bookings],
+        "groupClassIds": [group_class["id"] for group_class in group_classes],
+        "reason": reason,
+    }
+    return actor.push_mutation("cancelBookings", payload)
+
+
+def update_group_class(actor, group_class, **changes):
+    return actor.push_mutation("updateGroupClasses", {"groupClasses": [group_class | changes]})
+
+
+def join_waitlist(actor, group_class, **overrides):
+    payload = {"id": generate_id(), "groupClassId": group_class["id"], "clientProfileId": actor.id}
+    return actor.push_mutation("joinWaitlist", payload | overrides)
+
+
+def list_bookings(viewer):
+    return viewer.pull_changes()["bookings"]
+
+
+def get_booking(viewer, booking):
+    [record] = [record for record in list_bookings(viewer) if record["id"] == booking["id"]]
+    return record
+
+
+def get_revision(barn):
+    return barn.owner.pull_changes()["revision"]
+
+
+def list_notification_bodies(viewer, since=0):
+    return [notification["body"] for notification in viewer.pull_changes(since)["notifications"]]
+
+
+def list_conflict_codes(result):
+    return [conflict["code"] for conflict in result["conflicts"]]
+
+
+def list_invalid_fields(response):
+    assert response.status_code == 422
+    return [field_error["field"] for field_error in response.json()["fieldErrors"]]
+
+
+def list_waitlist_positions(clients):
+    """Return the position that each client's own phone shows, or None if they are not waiting."""
+    return [
+        next((entry["position"] for entry in client.pull_changes()["waitlistEntries"]), None)
+        for client in clients
+    ]
