@@ -112,18 +112,22 @@ def open_profile_write(
         yield write
 
 
+def get_locked_revision(session: Session, barn_id: UUID | None) -> int:
+    revision: int | None = session.info.get(LOCKED_BARN_REVISIONS, {}).get(barn_id)
+    if revision is None:
+        raise RuntimeError(f"a row of barn {barn_id} changed without lock_barn")
+    return revision
+
+
 @event.listens_for(Session, "before_flush")
 def stamp_changed_rows(session: Session, _flush_context: object, _instances: object) -> None:
     """Give every changed row its barn's revision, so that no service can forget to."""
-    revisions = session.info.get(LOCKED_BARN_REVISIONS, {})
     modified_rows = [row for row in session.dirty if session.is_modified(row)]
     for row in [*session.new, *modified_rows]:
         if isinstance(row, BarnRow | Category):
-            if row.barn_id not in revisions:
-                raise RuntimeError(f"{type(row).__name__} changed without lock_barn({row.barn_id})")
-            row.revision = revisions[row.barn_id]
-        if isinstance(row, Barn) and row.id in revisions:
-            row.details_revision = revisions[row.id]
+            row.revision = get_locked_revision(session, row.barn_id)
+        if isinstance(row, Barn) and row not in session.new:
+            row.details_revision = get_locked_revision(session, row.id)
         if isinstance(row, Notification) and row.is_email_pending:
             session.info[HAS_PENDING_EMAILS] = True
 

@@ -13,6 +13,7 @@ from tests.support.records import (
     insert_lesson,
     list_ids,
 )
+from tests.support.responses import list_invalid_fields
 
 UNIQUE_ROW_SAVES = [
     ("saveBarnHours", payloads.build_barn_hours, lambda changes: [changes["barnHours"]]),
@@ -232,6 +233,4 @@ def test_invalid_payload_returns_422_with_the_field(
 
     response = barn.owner.request("POST", "/sync", json={"mutations": [mutation]})
 
-    assert response.status_code == 422
-    [field_error] = response.json()["fieldErrors"]
-    assert field_error["field"] == f"mutations.0.payload.{expected_field}"
+    assert list_invalid_fields(response) == [f"mutations.0.payload.{expected_field}"]

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from tackboard.bookings.models import Booking
 from tackboard.group_classes.models import GroupClass, WaitlistEntry
 from tackboard.memberships.models import Profile
+from tackboard.notifications.service import create_notification
 from tests.support.dates import START_INSTANT, TUESDAY
 from tests.support.payloads import build_horse
 
@@ -91,3 +92,17 @@ def insert_waitlist_entry(barn, **columns):
         position=1,
         **columns,
     )
+
+
+def insert_notifications(barn, recipient, titles):
+    with barn.open_write() as write:
+        for title in titles:
+            create_notification(
+                write,
+                profile_id=UUID(recipient.id),
+                notification_type="bookingCreated",
+                title=title,
+                body="",
+                subject_type="booking",
+                subject_id=uuid4(),
+            )

@@ -1,0 +1,85 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from tests.support.photos import COVER_PHOTO_PATH, encode_image, put_photo
+from tests.support.responses import list_invalid_fields
+
+ROTATE_90_CLOCKWISE = 6
+INVALID_FILES = {
+    "empty": lambda: b"",
+    "text": lambda: b"<svg></svg>",
+    "unsupported format": lambda: encode_image("TIFF"),
+    "truncated": lambda: encode_image(size=(400, 400))[:-1000],
+    "over 50 megapixels": lambda: encode_image("PNG", "1", (10_000, 5_001)),
+    "over Pillow's own limit": lambda: encode_image("PNG", "1", (14_000, 14_000)),
+}
+
+
+def convert_through_api(barn, content):
+    response = put_photo(barn.owner, COVER_PHOTO_PATH, content).raise_for_status()
+    return barn.owner.request("GET", f"/photos/{response.json()['photoId']}").content
+
+
+def load_stored_image(barn, content):
+    return Image.open(BytesIO(convert_through_api(barn, content)))
+
+
+def build_exif():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
+    exif[ExifTags.Base.Make] = "private make"
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSMapDatum] = "private location"
+    return exif.tobytes()
+
+
+@pytest.mark.parametrize(
+    ("image_format", "mode"),
+    [("JPEG", "RGB"), ("JPEG", "CMYK"), ("PNG", "P"), ("PNG", "LA"), ("WEBP", "RGBA")],
+)
+def test_upload_is_stored_as_an_rgb_jpeg(barn, image_format, mode):
+    image = load_stored_image(barn, encode_image(image_format, mode))
+
+    assert (image.format, image.mode) == ("JPEG", "RGB")
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [((40, 20), (40, 20)), ((1500, 2000), (1200, 1600)), ((10_000, 5_000), (1600, 800))],
+)
+def test_upload_is_reduced_to_1600_pixels(barn, size, expected_size):
+    assert load_stored_image(barn, encode_image(mode="L", size=size)).size == expected_size
+
+
+def test_exif_orientation_is_applied(barn):
+    assert load_stored_image(barn, encode_image(size=(40, 20), exif=build_exif())).size == (20, 40)
+
+
+def test_malformed_exif_tag_does_not_fail_the_upload(barn):
+    make_tag = ExifTags.Base.Make.to_bytes(2)
+    numeric_tag = ExifTags.Base.XResolution.to_bytes(2)
+    content = encode_image("WEBP", size=(40, 20), exif=build_exif().replace(make_tag, numeric_tag))
+
+    assert load_stored_image(barn, content).size == (20, 40)
+
+
+def test_metadata_is_stripped(barn):
+    content = encode_image(exif=build_exif(), comment="private comment", xmp=b"private xmp")
+
+    stored_content = convert_through_api(barn, content)
+
+    assert b"private" not in stored_content
+    assert b"Exif" not in stored_content
+
+
+def test_transparent_areas_become_white(barn):
+    assert load_stored_image(barn, encode_image("PNG", "RGBA")).getpixel((0, 0)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize("file_kind", INVALID_FILES)
+def test_invalid_file_returns_422_and_stores_nothing(barn, collaborators, file_kind):
+    response = put_photo(barn.owner, COVER_PHOTO_PATH, INVALID_FILES[file_kind]())
+
+    assert list_invalid_fields(response) == ["file"]
+    assert list(collaborators.upload_directory.iterdir()) == []
