@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tackboard.auth.models import Account, SignInCode
 from tackboard.barns.models import Barn
-from tackboard.barns.rows import delete_rows, get_row, list_rows, restamp_rows
+from tackboard.barns.rows import delete_rows, list_rows, restamp_rows
 from tackboard.barns.writes import BarnWrite, ProfileWrite, lock_barn
 from tackboard.bookings.models import Booking
 from tackboard.group_classes.models import GroupClass
@@ -16,6 +16,7 @@ from tackboard.horses.models import Horse, HorseRestPeriod
 from tackboard.horses.schemas import DeleteHorsePayload
 from tackboard.horses.service import delete_horse
 from tackboard.memberships.decisions import close_request
+from tackboard.memberships.linking import list_earlier_profiles
 from tackboard.memberships.models import Profile
 from tackboard.memberships.removal import release_former_member
 from tackboard.notifications.models import Notification
@@ -47,6 +48,8 @@ def leave_barn(write: BarnWrite, account: Account) -> None:
     # All are erased first, so that no cancellation names, notifies or promotes one of them.
     for profile in profiles:
         erase_profile(write, profile)
+        for earlier_profile in list_earlier_profiles(write, profile):
+            erase_profile(write, earlier_profile)
     for profile in profiles:
         profile_write = ProfileWrite(
             session=write.session,
@@ -74,9 +77,6 @@ def erase_profile(write: BarnWrite, profile: Profile) -> None:
     erase_notifications(write, profile)
     erase_booking_text(write, profile)
     profile.display_name = FORMER_MEMBER_NAME
-    # The profile that this one replaced is the same person, whatever its account.
-    if profile.linked_from_profile_id is not None:
-        erase_profile(write, get_row(write, Profile, profile.linked_from_profile_id))
 
 
 def erase_notifications(write: BarnWrite, profile: Profile) -> None:

@@ -13,7 +13,7 @@ from tackboard.availability.models import (
 )
 from tackboard.barns.access import require_role
 from tackboard.barns.rows import delete_rows, get_row, list_rows, restamp_rows
-from tackboard.barns.writes import ProfileWrite
+from tackboard.barns.writes import BarnWrite, ProfileWrite
 from tackboard.bookings.models import Booking
 from tackboard.database import BarnRow
 from tackboard.errors import InvalidFieldError
@@ -59,7 +59,7 @@ def link_profiles(write: ProfileWrite, *, new_profile_id: UUID, old_profile_id: 
     require_role(write.actor, "barn")
     new_profile = get_row(write, Profile, new_profile_id)
     old_profile = get_row(write, Profile, old_profile_id)
-    if new_profile.linked_from_profile_id == old_profile.id:
+    if old_profile in list_earlier_profiles(write, new_profile):
         return new_profile
     if old_profile is new_profile or old_profile.role != new_profile.role:
         raise InvalidFieldError(
@@ -72,12 +72,23 @@ def link_profiles(write: ProfileWrite, *, new_profile_id: UUID, old_profile_id: 
 
     move_records(write, old_profile, new_profile)
     move_paid_time(write, old_profile, new_profile)
+    # A person's profiles form one chain, so that deleting their account erases all of them.
+    earliest_profile = [old_profile, *list_earlier_profiles(write, old_profile)][-1]
+    earliest_profile.linked_from_profile_id = new_profile.linked_from_profile_id
     new_profile.linked_from_profile_id = old_profile.id
     old_profile.state = "removed"
     release_former_member(write, old_profile)
     notify_of_membership(write, old_profile, LINKED_FROM_PROFILE)
     notify_of_membership(write, new_profile, LINKED_TO_PROFILE)
     return new_profile
+
+
+def list_earlier_profiles(write: BarnWrite, profile: Profile) -> list[Profile]:
+    """Return the profiles that were linked into `profile`, whatever their accounts."""
+    if profile.linked_from_profile_id is None:
+        return []
+    earlier_profile = get_row(write, Profile, profile.linked_from_profile_id)
+    return [earlier_profile, *list_earlier_profiles(write, earlier_profile)]
 
 
 def move_records(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
