@@ -1,5 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
@@ -16,16 +16,16 @@ from tests.support.memberships import (
     add_applicant,
     add_profile_to_account,
     create_listed_barn,
+    create_row,
     post_decision,
     pull_record,
     pull_values,
     store_class,
-    store_horse,
     store_lesson,
-    store_row,
     store_waitlist_entry,
 )
 from tests.support.responses import get_error
+from tests.support.scheduling import store_horse
 
 PRIVATE_TEXT = "Zebulon"
 
@@ -46,7 +46,7 @@ def list_tables_containing(engine, text):
 def store_photo_file(upload_directory):
     photo_id = uuid4()
     get_photo_path(upload_directory, photo_id).write_bytes(b"photo")
-    return str(photo_id)
+    return photo_id
 
 
 def test_phones_of_a_deleted_account_get_410(barn):
@@ -89,9 +89,9 @@ def test_names_notes_and_reasons_are_erased_from_every_table(barn, engine, role)
 
 def test_horse_notes_and_off_site_addresses_are_erased(barn, engine):
     dates = {"start_date": TOMORROW, "end_date": TOMORROW}
-    horse_id = store_horse(barn, notes=PRIVATE_TEXT)
-    store_horse(barn, notes=PRIVATE_TEXT, is_deleted=True)
-    store_row(barn, HorseRestPeriod, horse_id=horse_id, reason=PRIVATE_TEXT, **dates)
+    horse_id = store_horse(barn, barn.client, notes=PRIVATE_TEXT)
+    store_horse(barn, barn.client, notes=PRIVATE_TEXT, is_deleted=True)
+    create_row(barn, HorseRestPeriod, horse_id=horse_id, reason=PRIVATE_TEXT, **dates)
     store_lesson(barn, date=YESTERDAY, off_site_text=PRIVATE_TEXT)
 
     delete_account(barn.client)
@@ -195,18 +195,18 @@ def test_deleted_applicant_stays_invisible_to_members(barn):
 
 
 def test_only_the_members_own_photos_are_deleted(barn, tmp_path):
-    store_horse(barn, photo_id=store_photo_file(tmp_path))
+    store_horse(barn, barn.client, photo_id=store_photo_file(tmp_path))
     kept_photo_id = store_photo_file(tmp_path)
-    store_horse(barn, owner_profile_id=barn.owner.id, photo_id=kept_photo_id)
+    store_horse(barn, barn.owner, photo_id=kept_photo_id)
 
     delete_account(barn.client)
 
-    assert [path.stem for path in tmp_path.iterdir()] == [kept_photo_id]
+    assert [path.stem for path in tmp_path.iterdir()] == [str(kept_photo_id)]
 
 
 def test_deletion_by_the_owner_deletes_every_row_of_the_barn(barn, engine):
     class_id = store_class(barn, venue_id=barn.venue_id)
-    store_lesson(barn, group_class_id=class_id, horse_id=store_horse(barn))
+    store_lesson(barn, group_class_id=class_id, horse_id=store_horse(barn, barn.client))
     store_waitlist_entry(barn, class_id, add_profile_to_account(barn, barn.owner, "Max Ward"))
 
     delete_account(barn.owner)
@@ -216,8 +216,8 @@ def test_deletion_by_the_owner_deletes_every_row_of_the_barn(barn, engine):
 
 
 def test_deletion_by_the_owner_deletes_the_photos_of_the_barn(api, tmp_path):
-    barn = create_barn(api, cover_photo_id=UUID(store_photo_file(tmp_path)))
-    store_horse(barn, photo_id=store_photo_file(tmp_path))
+    barn = create_barn(api, cover_photo_id=store_photo_file(tmp_path))
+    store_horse(barn, barn.client, photo_id=store_photo_file(tmp_path))
 
     delete_account(barn.owner)
 

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import pytest
 
 from tackboard.availability.models import HorseLimitOverride
@@ -6,17 +8,17 @@ from tests.support.memberships import (
     TODAY,
     TOMORROW,
     YESTERDAY,
+    create_row,
     post_decision,
     pull_record,
     pull_values,
     store_class,
-    store_horse,
     store_lesson,
-    store_row,
     store_training_day,
     store_waitlist_entry,
 )
 from tests.support.responses import get_error, list_invalid_fields
+from tests.support.scheduling import store_horse
 
 
 @pytest.fixture
@@ -108,7 +110,7 @@ def test_removing_a_trainer_cancels_their_classes_and_seats(barn):
 
 
 def test_removing_a_trainer_unassigns_their_horses(barn):
-    store_horse(barn, assigned_trainer_id=barn.trainer.id)
+    store_horse(barn, barn.client, assigned_trainer_id=UUID(barn.trainer.id))
 
     post_decision(barn.owner, "remove", barn.trainer)
 
@@ -124,7 +126,7 @@ def test_replacement_receives_bookings_classes_clients_and_horses(barn, replacem
     store_lesson(barn, group_class_id=class_id)
     store_lesson(barn, start="11:00", end="12:00")
     store_training_day(barn)
-    store_horse(barn, assigned_trainer_id=barn.trainer.id)
+    store_horse(barn, barn.client, assigned_trainer_id=UUID(barn.trainer.id))
     entry_id = store_waitlist_entry(barn, class_id, barn.add_profile("client", "Nina Park"))
     revision = replacement.pull_changes()["revision"]
 
@@ -172,7 +174,7 @@ def test_transfer_that_double_books_is_refused(
 
 def test_transfer_past_the_horse_limit_is_refused(barn, replacement):
     booking_id = store_training_day(barn)
-    store_row(barn, HorseLimitOverride, trainer_profile_id=replacement.id, date=TOMORROW, limit=0)
+    create_row(barn, HorseLimitOverride, trainer_profile_id=replacement.id, date=TOMORROW, limit=0)
 
     response = replace_member(barn, barn.trainer, replacement)
 

@@ -6,6 +6,8 @@ from tackboard.subscriptions.jobs import TRIAL_REMINDER_LEAD_TIME, store_due_sta
 from tackboard.subscriptions.models import TRIAL_DURATION
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
+from tests.support.memberships import pull_record
+from tests.support.scheduling import list_notification_bodies
 
 SECOND = timedelta(seconds=1)
 PAID_DURATION = timedelta(days=60)
@@ -20,14 +22,6 @@ def run_job_after(collaborators, clock):
         store_due_state_changes(collaborators)
 
     return run_job
-
-
-def get_own_profile(member):
-    return next(row for row in member.pull_changes()["profiles"] if row["id"] == member.id)
-
-
-def list_notification_bodies(member):
-    return [notification["body"] for notification in member.pull_changes()["notifications"]]
 
 
 @pytest.mark.parametrize(
@@ -70,7 +64,7 @@ def test_job_stores_the_profile_state(barn, run_job_after, columns, delay, expec
 
     run_job_after(delay)
 
-    assert get_own_profile(client)["state"] == expected_state
+    assert pull_record(client, "profiles", client.id)["state"] == expected_state
 
 
 def test_job_deactivates_a_subscription_that_ends_within_the_trial(barn, run_job_after):
@@ -78,7 +72,7 @@ def test_job_deactivates_a_subscription_that_ends_within_the_trial(barn, run_job
 
     run_job_after(SECOND)
 
-    assert get_own_profile(client)["subscriptionActive"] is False
+    assert pull_record(client, "profiles", client.id)["subscriptionActive"] is False
 
 
 def test_state_change_reaches_an_incremental_pull_with_updated_at_unchanged(barn, run_job_after):

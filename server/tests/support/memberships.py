@@ -5,11 +5,11 @@ from uuid import UUID
 
 from tackboard.bookings.models import Booking
 from tackboard.group_classes.models import GroupClass, WaitlistEntry
-from tackboard.horses.models import Horse
 from tests.support.accounts import build_auth_headers
 from tests.support.dates import START_INSTANT, TUESDAY
 from tests.support.factories import create_barn
 from tests.support.profile_client import ProfileClient, generate_id
+from tests.support.scheduling import store_row
 
 TOMORROW = date.fromisoformat(TUESDAY)
 TODAY = TOMORROW - timedelta(days=1)
@@ -54,14 +54,10 @@ def pull_values(viewer, collection, field, since=0):
     return [record[field] for record in viewer.pull_changes(since)[collection]]
 
 
-def store_row(barn, model, **columns):
+def create_row(barn, model, **columns):
     """Store a row and return its id; ids are passed as strings, as the API returns them."""
     ids = {name: UUID(value) for name, value in columns.items() if name.endswith(("_id", "_by"))}
-    row = model(**columns | ids)
-    with barn.open_write() as write:
-        write.add_row(row)
-        write.session.flush()
-        return str(row.id)
+    return store_row(barn, model(**columns | ids))
 
 
 def build_schedule_columns(barn):
@@ -77,7 +73,7 @@ def build_schedule_columns(barn):
 
 def store_lesson(barn, **columns):
     defaults = {"kind": "lesson", "client_profile_id": barn.client.id}
-    return store_row(barn, Booking, **build_schedule_columns(barn) | defaults | columns)
+    return create_row(barn, Booking, **build_schedule_columns(barn) | defaults | columns)
 
 
 def store_training_day(barn, **columns):
@@ -86,16 +82,10 @@ def store_training_day(barn, **columns):
 
 def store_class(barn, **columns):
     defaults = {"title": "Pony club", "capacity": 1}
-    return store_row(barn, GroupClass, **build_schedule_columns(barn) | defaults | columns)
+    return create_row(barn, GroupClass, **build_schedule_columns(barn) | defaults | columns)
 
 
 def store_waitlist_entry(barn, class_id, client, position=1):
-    return store_row(
+    return create_row(
         barn, WaitlistEntry, group_class_id=class_id, client_profile_id=client.id, position=position
-    )
-
-
-def store_horse(barn, **columns):
-    return store_row(
-        barn, Horse, **{"owner_profile_id": barn.client.id, "name": "Biscuit"} | columns
     )
