@@ -66,7 +66,7 @@ def build_revision_index() -> Index:
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": "-c timezone=UTC", "connect_timeout": 3},
         # Parameters include email addresses, which must not reach the logs through an error.
         hide_parameters=True,
         pool_pre_ping=True,

@@ -42,6 +42,13 @@ def test_request_without_a_database_gets_503(barn, install_collaborators, unused
     assert get_error(barn.owner.request("GET", path)) == (503, "service_unavailable")
 
 
+def test_unresponsive_database_times_out_with_503(api, install_collaborators, unused_socket):
+    unused_socket.listen()
+    install_collaborators(database_url=build_url("postgresql", unused_socket))
+
+    assert get_error(api.get("/health")) == (503, "service_unavailable")
+
+
 @pytest.mark.usefixtures("collaborators_without_redis")
 def test_health_is_ok_without_redis(api):
     assert api.get("/health").json() == {"status": "ok"}

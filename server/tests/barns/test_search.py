@@ -3,20 +3,14 @@ from datetime import timedelta
 import pytest
 
 from tackboard.barns import search
-from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
 from tests.support.listings import get_built_in_category_id, save_listing
+from tests.support.memberships import PAID_UNTIL, create_listed_barn
 from tests.support.responses import list_invalid_fields
 
-SUBSCRIPTION_END = START_INSTANT + timedelta(days=60)
 
-
-def create_listed_barn(api, name, **listing):
-    barn = create_barn(
-        api, state="active", trial_ends_at=START_INSTANT, subscription_expires_at=SUBSCRIPTION_END
-    )
-    save_listing(barn, name=name, **listing)
-    return barn
+def create_barn_with_listing(api, name, **listing):
+    save_listing(create_listed_barn(api), name=name, **listing)
 
 
 def get_page(api, **parameters):
@@ -29,8 +23,10 @@ def list_barn_names(api, **parameters):
 
 @pytest.fixture
 def listed_barns(api):
-    create_listed_barn(api, "Maple Stables", locale="Woodstock, Vermont")
-    create_listed_barn(api, "Oak Hill", locale="Ocala, Florida", newCategoryNames=["Polo", "Trail"])
+    create_barn_with_listing(api, "Maple Stables", locale="Woodstock, Vermont")
+    create_barn_with_listing(
+        api, "Oak Hill", locale="Ocala, Florida", newCategoryNames=["Polo", "Trail"]
+    )
 
 
 @pytest.fixture
@@ -40,22 +36,22 @@ def page_size_of_two(monkeypatch):
 
 @pytest.mark.parametrize("state", ["trial", "expired"])
 def test_barn_that_is_not_active_is_not_listed(api, state):
-    create_barn(api, state=state, subscription_expires_at=SUBSCRIPTION_END)
+    create_barn(api, state=state, subscription_expires_at=PAID_UNTIL)
 
     assert list_barn_names(api) == []
 
 
 @pytest.mark.parametrize(("remaining_seconds", "expected_names"), [(1, ["Oak Hill"]), (0, [])])
 def test_barn_is_listed_until_its_access_ends(api, clock, remaining_seconds, expected_names):
-    create_listed_barn(api, "Oak Hill")
+    create_barn_with_listing(api, "Oak Hill")
 
-    clock.move_to(SUBSCRIPTION_END - timedelta(seconds=remaining_seconds))
+    clock.move_to(PAID_UNTIL - timedelta(seconds=remaining_seconds))
 
     assert list_barn_names(api) == expected_names
 
 
 def test_listed_barn_has_no_private_fields(api):
-    create_listed_barn(api, "Oak Hill")
+    create_barn_with_listing(api, "Oak Hill")
 
     [card] = get_page(api)["items"]
 
@@ -89,15 +85,15 @@ def test_search_filters_by_category_id(api):
 
 @pytest.mark.parametrize("character", ["%", "_", "\\", "/"])
 def test_pattern_character_is_plain_text(api, character):
-    create_listed_barn(api, "Oak Hill")
-    create_listed_barn(api, f"Oak{character}Hill")
+    create_barn_with_listing(api, "Oak Hill")
+    create_barn_with_listing(api, f"Oak{character}Hill")
 
     assert list_barn_names(api, q=character) == [f"Oak{character}Hill"]
 
 
 @pytest.mark.parametrize(("name", "query"), [("Fox’s Run", "fox's"), ("Fox's Run", "fox’s")])
 def test_search_matches_either_apostrophe(api, name, query):
-    create_listed_barn(api, name)
+    create_barn_with_listing(api, name)
 
     assert list_barn_names(api, q=query) == [name]
 
@@ -105,7 +101,7 @@ def test_search_matches_either_apostrophe(api, name, query):
 @pytest.mark.usefixtures("page_size_of_two")
 def test_pages_return_each_barn_once_in_order_of_name(api):
     for name in ["Oak Hill", "birch Farm", "Aspen Ranch", "birch Farm"]:
-        create_listed_barn(api, name)
+        create_barn_with_listing(api, name)
 
     first_page = get_page(api)
     last_page = get_page(api, cursor=first_page["nextCursor"])
@@ -125,7 +121,7 @@ def test_pages_return_each_barn_once_in_order_of_name(api):
 def test_cursor_of_the_longest_name_is_accepted(api):
     name = "🐴" * 60
     for _ in range(3):
-        create_listed_barn(api, name)
+        create_barn_with_listing(api, name)
 
     assert list_barn_names(api, cursor=get_page(api)["nextCursor"]) == [name]
 
