@@ -1,0 +1,50 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+
+module.exports = defineConfig([
+  { ignores: ["**/dist/", "**/.expo/", "**/*.generated.ts", "server/"] },
+  expoConfig,
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/consistent-type-assertions": ["error", { assertionStyle: "never" }],
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "import/order": [
+        "error",
+        {
+          groups: [["builtin", "external"], "internal", ["parent", "sibling"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          alphabetize: { order: "asc", caseInsensitive: true },
+          "newlines-between": "always",
+        },
+      ],
+      // tsc checks this, without parsing every imported package again.
+      "import/namespace": "off",
+    },
+  },
+  {
+    files: ["client/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            { regex: "(^|/)(dev|tackboard-dev)(/|$)", message: "client/ must not import dev/." },
+          ],
+        },
+      ],
+      "no-restricted-globals": ["error", "__DEV__"],
+    },
+  },
+  {
+    files: ["**/*.test.{ts,tsx}", "client/testing/**", "e2e/**"],
+    rules: { "@typescript-eslint/explicit-function-return-type": "off" },
+  },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+]);

@@ -1,0 +1,31 @@
+// These packages publish source that Node cannot run untransformed.
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@shopify",
+  "@bugsnag",
+  "standard-navigation",
+];
+
+function buildProject(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/client"],
+    testMatch,
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/client/$1" },
+    setupFilesAfterEnv: ["<rootDir>/client/testing/setup.ts"],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+  };
+}
+
+module.exports = {
+  // Tests that render run for both platforms; the others do not depend on one.
+  projects: [
+    buildProject("ios", ["**/*.test.{ts,tsx}"]),
+    buildProject("android", ["**/*.test.tsx"]),
+  ],
+  testTimeout: 60_000,
+};
