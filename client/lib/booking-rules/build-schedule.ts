@@ -1,0 +1,57 @@
+import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
+import { groupByKey } from "@/lib/collections";
+import { WHOLE_DAY } from "@/lib/intervals";
+import type { BarnRecords } from "@/lib/records";
+import { listBookableTrainers, listVenues } from "@/lib/selectors";
+import type { GroupClassDetails, NewBooking } from "@/services/api/types.generated";
+
+/** The fields that a new booking, a stored one and a busy record have in common. */
+type BookingFields = Pick<NewBooking, "id" | "kind" | "date" | "trainerProfileId"> &
+  Partial<NewBooking>;
+
+export function buildBookingEntry(booking: BookingFields): ScheduleEntry {
+  return {
+    id: booking.id,
+    kind: booking.groupClassId ? "seat" : booking.kind,
+    date: booking.date,
+    start: booking.start ?? WHOLE_DAY.start,
+    end: booking.end ?? WHOLE_DAY.end,
+    trainerProfileId: booking.trainerProfileId,
+    clientProfileId: booking.clientProfileId ?? null,
+    horseId: booking.horseId ?? null,
+    venueId: booking.venueId ?? null,
+    groupClassId: booking.groupClassId ?? null,
+    riderCount: 1,
+  };
+}
+
+export function buildGroupClassEntry(groupClass: GroupClassDetails): ScheduleEntry {
+  return {
+    id: groupClass.id,
+    kind: "class",
+    date: groupClass.date,
+    start: groupClass.start,
+    end: groupClass.end,
+    trainerProfileId: groupClass.trainerProfileId,
+    clientProfileId: null,
+    horseId: null,
+    venueId: groupClass.venueId,
+    groupClassId: null,
+    riderCount: groupClass.capacity,
+  };
+}
+
+export function buildSchedule(records: BarnRecords): Schedule {
+  const entries = [
+    ...records.bookings.filter(({ state }) => state === "booked").map(buildBookingEntry),
+    ...records.busyBookings.map(buildBookingEntry),
+    ...records.groupClasses.filter(({ state }) => state === "booked").map(buildGroupClassEntry),
+  ];
+  return {
+    ...records,
+    barnWeekly: records.barnHours?.weekly ?? [],
+    trainers: listBookableTrainers(records),
+    venues: listVenues(records),
+    entriesByDate: groupByKey(entries, ({ date }) => date),
+  };
+}

@@ -1,0 +1,31 @@
+import { readFileSync } from "node:fs";
+
+import { findBookingConflict, type RuleContext } from "@/lib/booking-rules/rules";
+import { groupByKey } from "@/lib/collections";
+
+interface ContractCase extends Partial<RuleContext> {
+  name: string;
+  entry: object;
+  others?: object[];
+  expected: string | null;
+}
+
+const { defaults, cases } = JSON.parse(readFileSync("contract/booking-rule-cases.json", "utf8"));
+
+test.each<ContractCase>(cases)(
+  "$name",
+  ({ entry, others = [], schedule, now, isStaff, expected }) => {
+    const otherEntries = others.map((other) => ({ ...defaults.entry, ...other }));
+    const context = {
+      schedule: {
+        ...defaults.schedule,
+        ...schedule,
+        entriesByDate: groupByKey(otherEntries, ({ date }) => date),
+      },
+      now: now ?? defaults.now,
+      isStaff: isStaff ?? defaults.isStaff,
+    };
+
+    expect(findBookingConflict({ ...defaults.entry, ...entry }, context)).toBe(expected);
+  },
+);

@@ -1,0 +1,45 @@
+const NAME_COLLATOR = new Intl.Collator();
+
+export function findById<T extends { id: string }>(
+  records: readonly T[],
+  id: string | null | undefined,
+): T | undefined {
+  return records.find((record) => record.id === id);
+}
+
+export function groupByKey<T>(items: readonly T[], getKey: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+/** Sorts by code point, which is chronological for ISO dates and `HH:mm` times. */
+export function sortByKey<T>(items: readonly T[], getKey: (item: T) => string): T[] {
+  return [...items].sort((first, second) => {
+    const firstKey = getKey(first);
+    const secondKey = getKey(second);
+    return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+  });
+}
+
+export function sortByName<T>(items: readonly T[], getName: (item: T) => string): T[] {
+  return [...items].sort((first, second) => NAME_COLLATOR.compare(getName(first), getName(second)));
+}
+
+/** Sorts by date and start time; an item without a start comes first on its date. */
+export function sortChronologically<T extends { date: string; start: string | null }>(
+  items: readonly T[],
+): T[] {
+  return sortByKey(items, (item) => `${item.date} ${item.start ?? ""}`);
+}
+
+export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

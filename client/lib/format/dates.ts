@@ -1,0 +1,79 @@
+// Wall-clock dates and times in the phone's locale. They are formatted as UTC, so that the phone's
+// own time zone never shifts them.
+import { LANGUAGE_TAG, USES_24_HOUR_CLOCK } from "@/constants/locale";
+import { convertTimeToMinutes, countDaysBetween, shiftDate } from "@/lib/dates";
+import type { TimeRange } from "@/services/api/types.generated";
+
+function createFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(LANGUAGE_TAG, { ...options, timeZone: "UTC" });
+}
+
+const DATE_FORMATTERS = {
+  /** 14 */
+  day: createFormatter({ day: "numeric" }),
+  /** Thu */
+  weekday: createFormatter({ weekday: "short" }),
+  /** Thursday */
+  longWeekday: createFormatter({ weekday: "long" }),
+  /** January */
+  month: createFormatter({ month: "long" }),
+  /** January 2027 */
+  monthYear: createFormatter({ month: "long", year: "numeric" }),
+  /** Jan 14 */
+  monthDay: createFormatter({ month: "short", day: "numeric" }),
+  /** Jan 14, 2027 */
+  monthDayYear: createFormatter({ month: "short", day: "numeric", year: "numeric" }),
+  /** Thu, Jan 14 */
+  short: createFormatter({ weekday: "short", month: "short", day: "numeric" }),
+  /** Thursday, January 14 */
+  long: createFormatter({ weekday: "long", month: "long", day: "numeric" }),
+};
+
+const TIME_FORMATTER = createFormatter({
+  hour: "numeric",
+  minute: "2-digit",
+  ...(USES_24_HOUR_CLOCK !== null && { hourCycle: USES_24_HOUR_CLOCK ? "h23" : "h12" }),
+});
+
+const RELATIVE_DAY_NAMES = new Map([
+  [-1, "Yesterday"],
+  [0, "Today"],
+  [1, "Tomorrow"],
+]);
+const REFERENCE_SUNDAY = "2023-01-01";
+
+export function formatDate(date: string, style: keyof typeof DATE_FORMATTERS): string {
+  return DATE_FORMATTERS[style].format(Date.parse(date));
+}
+
+export function formatRelativeDate(date: string, today: string): string {
+  return RELATIVE_DAY_NAMES.get(countDaysBetween(today, date)) ?? formatDate(date, "short");
+}
+
+export function formatDateRange(startDate: string, endDate: string): string {
+  if (startDate === endDate) return formatDate(startDate, "short");
+  return `${formatDate(startDate, "monthDay")} – ${formatDate(endDate, "monthDay")}`;
+}
+
+export function formatWeekday(weekday: number, style: "weekday" | "longWeekday"): string {
+  return formatDate(shiftDate(REFERENCE_SUNDAY, weekday), style);
+}
+
+export function formatTime(time: string): string {
+  // Some platforms put a narrow space before "PM", which the bundled font lacks.
+  return TIME_FORMATTER.format(convertTimeToMinutes(time) * 60_000).replace(/\s/g, " ");
+}
+
+/** Splits "4:00 PM" into its digits and its period, which is empty on a 24-hour clock. */
+export function formatTimeParts(time: string): { digits: string; period: string } {
+  const text = formatTime(time);
+  const digits = /\d+\D\d+/.exec(text)?.[0] ?? text;
+  return { digits, period: text.replace(digits, "").trim() };
+}
+
+/** Gives "6:00 – 7:00 PM", naming the period once if both ends share it. */
+export function formatInterval({ start, end }: TimeRange): string {
+  const startParts = formatTimeParts(start);
+  const sharesPeriod = startParts.period === formatTimeParts(end).period;
+  return `${sharesPeriod ? startParts.digits : formatTime(start)} – ${formatTime(end)}`;
+}

@@ -1,0 +1,27 @@
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Gives "A, B and C". */
+export function formatList(items: string[]): string {
+  if (items.length <= 1) return items.join("");
+  return `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
+}
+
+/** Joins the details that are present with a middle dot. */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(" · ");
+}
+
+export function getFirstName(name: string): string {
+  return name.split(" ")[0] ?? name;
+}
+
+export function formatInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  // Destructuring takes a whole code point, so an emoji is not cut in half.
+  return words
+    .map(([initial]) => initial)
+    .join("")
+    .toUpperCase();
+}

@@ -1,0 +1,59 @@
+import type { MutationResult, PushRequest } from "@/services/api/types.generated";
+
+export type Mutation = PushRequest["mutations"][number];
+
+type Draft<T> = T extends Mutation ? Pick<T, "type" | "payload"> : never;
+
+/** A mutation before the queue gives it an id and a time. */
+export type MutationDraft = Draft<Mutation>;
+
+/** The server's result for a mutation, and the barn revision that holds its effects. */
+export interface MutationOutcome extends MutationResult {
+  revision: number;
+}
+
+export interface QueuedMutation {
+  mutation: Mutation;
+  /** Null until the server has answered. */
+  outcome: MutationOutcome | null;
+}
+
+export interface FailedMutation extends QueuedMutation {
+  outcome: MutationOutcome;
+}
+
+export function listUnsentMutations(queue: QueuedMutation[]): Mutation[] {
+  return queue.filter(({ outcome }) => outcome === null).map(({ mutation }) => mutation);
+}
+
+/** Lists the mutations that stay in the queue until the user dismisses them. */
+export function listFailedMutations(queue: QueuedMutation[]): FailedMutation[] {
+  return queue.flatMap(({ mutation, outcome }) =>
+    outcome && outcome.status !== "applied" ? [{ mutation, outcome }] : [],
+  );
+}
+
+/** Lists the ids of the bookings, classes and waitlist entries that `mutation` names. */
+export function listScheduleIds({ type, payload }: MutationDraft): string[] {
+  switch (type) {
+    case "createBookings":
+      return payload.bookings.map(({ id }) => id);
+    case "moveBookings":
+      return payload.moves.map(({ bookingId }) => bookingId);
+    case "cancelBookings":
+      return [...payload.bookingIds, ...(payload.groupClassIds ?? [])];
+    case "assignBookingHorse":
+      return payload.bookingIds;
+    case "updateBookingNote":
+    case "setAttendance":
+      return [payload.bookingId];
+    case "createGroupClasses":
+      return [...payload.groupClasses, ...(payload.seats ?? [])].map(({ id }) => id);
+    case "updateGroupClasses":
+      return payload.groupClasses.map(({ id }) => id);
+    case "joinWaitlist":
+      return [payload.id];
+    default:
+      return [];
+  }
+}
