@@ -1,0 +1,67 @@
+import { refreshToken } from "@/services/api/account";
+import { ApiError } from "@/services/api/api-error";
+import { type ApiClient, createApiClient } from "@/services/api/client";
+import type { TokenResponse } from "@/services/api/types.generated";
+import type { Services } from "@/services/services";
+
+const TOKEN_REFRESH_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+interface StoredToken {
+  token: string;
+  issuedAtMs: number;
+}
+
+/** The tokens of the accounts on this phone, and the API clients that send them. */
+export class Accounts {
+  /** For the routes that need no token. */
+  readonly publicApi: ApiClient;
+
+  constructor(
+    private readonly services: Services,
+    private readonly isOnline: () => boolean,
+  ) {
+    this.publicApi = this.createApi(async () => ({}));
+  }
+
+  createApi(getHeaders: () => Promise<Record<string, string>>): ApiClient {
+    return createApiClient({ ...this.services, isOnline: this.isOnline, getHeaders });
+  }
+
+  createAccountApi(accountId: string): ApiClient {
+    return this.createApi(() => this.getHeaders(accountId));
+  }
+
+  async getHeaders(accountId: string): Promise<Record<string, string>> {
+    const token = await this.getToken(accountId);
+    return token ? { Authorization: `Bearer ${token}` } : {};
+  }
+
+  async getToken(accountId: string): Promise<string | null> {
+    return (await this.loadStoredToken(accountId))?.token ?? null;
+  }
+
+  saveToken({ accountId, token }: TokenResponse): Promise<void> {
+    const storedToken: StoredToken = { token, issuedAtMs: Date.now() };
+    return this.services.tokenStore.setItem(accountId, JSON.stringify(storedToken));
+  }
+
+  deleteToken(accountId: string): Promise<void> {
+    return this.services.tokenStore.deleteItem(accountId);
+  }
+
+  async refreshTokenIfDue(accountId: string): Promise<void> {
+    const storedToken = await this.loadStoredToken(accountId);
+    if (!storedToken || Date.now() - storedToken.issuedAtMs < TOKEN_REFRESH_AGE_MS) return;
+    try {
+      const { token } = await refreshToken(this.createAccountApi(accountId));
+      await this.saveToken({ accountId, token });
+    } catch (error) {
+      // The old token stays valid until the next attempt, and the sync loop reports a revoked one.
+      if (!(error instanceof ApiError)) throw error;
+    }
+  }
+
+  private async loadStoredToken(accountId: string): Promise<StoredToken | null> {
+    return JSON.parse((await this.services.tokenStore.getItem(accountId)) ?? "null");
+  }
+}

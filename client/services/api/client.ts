@@ -1,0 +1,54 @@
+import { type AxiosInstance, create as createAxios, isAxiosError } from "axios";
+import configureRetry, { exponentialDelay, isSafeRequestError } from "axios-retry";
+
+import { ApiError } from "@/services/api/api-error";
+import type { ErrorResponse } from "@/services/api/types.generated";
+import type { Services } from "@/services/services";
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+/** An axios instance whose requests fail only with `ApiError`. */
+export type ApiClient = AxiosInstance;
+
+interface ApiClientOptions extends Pick<Services, "apiUrl" | "network"> {
+  isOnline: () => boolean;
+  getHeaders: () => Promise<Record<string, string>>;
+}
+
+export function createApiClient({
+  apiUrl,
+  network,
+  isOnline,
+  getHeaders,
+}: ApiClientOptions): ApiClient {
+  const client = createAxios({
+    baseURL: apiUrl,
+    adapter: network.httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+  });
+  client.interceptors.request.use(async (request) => {
+    if (!isOnline()) {
+      throw new ApiError({
+        code: "network_unreachable",
+        message: `offline; ${request.url} was not sent`,
+      });
+    }
+    request.headers.set(await getHeaders());
+    return request;
+  });
+  configureRetry(client, {
+    retries: 2,
+    retryCondition: isSafeRequestError,
+    retryDelay: exponentialDelay,
+  });
+  client.interceptors.response.use(undefined, throwApiError);
+  return client;
+}
+
+function throwApiError(error: unknown): never {
+  if (!isAxiosError<ErrorResponse | undefined>(error)) throw error;
+  const { response, message } = error;
+  if (response?.data?.code) throw new ApiError(response.data);
+  // A response without the API's error body came from a proxy or a captive portal.
+  throw new ApiError({ code: response ? "service_unavailable" : "network_unreachable", message });
+}

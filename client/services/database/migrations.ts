@@ -1,0 +1,28 @@
+// The index of a statement is the `user_version` that it upgrades. A released statement never
+// changes: append a new one.
+export const MIGRATIONS = [
+  `CREATE TABLE preferences (
+     name TEXT PRIMARY KEY,
+     value TEXT NOT NULL
+   );
+   CREATE TABLE device_profiles (
+     profile_id TEXT PRIMARY KEY,
+     data TEXT NOT NULL
+   );
+   CREATE TABLE records (
+     profile_id TEXT NOT NULL REFERENCES device_profiles ON DELETE CASCADE,
+     id TEXT NOT NULL,
+     collection TEXT NOT NULL,
+     date TEXT,
+     data TEXT NOT NULL,
+     PRIMARY KEY (profile_id, id)
+   );
+   CREATE INDEX records_by_date ON records (profile_id, date);
+   CREATE TABLE mutations (
+     sequence INTEGER PRIMARY KEY,
+     profile_id TEXT NOT NULL REFERENCES device_profiles ON DELETE CASCADE,
+     id TEXT NOT NULL UNIQUE,
+     mutation TEXT NOT NULL,
+     outcome TEXT NOT NULL
+   );`,
+];

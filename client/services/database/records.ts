@@ -1,0 +1,65 @@
+import { type BarnRecords, buildEmptyRecords } from "@/lib/records";
+import type { Database, SqlConnection } from "@/services/database/database";
+
+/** Loads the records that have no date, and those dated `firstDate` or later. */
+export async function loadRecords(
+  database: Database,
+  profileId: string,
+  firstDate: string,
+): Promise<BarnRecords> {
+  // One JSON array per collection crosses the native boundary much faster than a row per record.
+  const rows = await database.queryRows<{ collection: string; records: string }>(
+    `SELECT collection, '[' || group_concat(data) || ']' AS records
+     FROM (
+       SELECT collection, data FROM records WHERE profile_id = ?1 AND date IS NULL
+       UNION ALL
+       SELECT collection, data FROM records WHERE profile_id = ?1 AND date >= ?2
+     )
+     GROUP BY collection`,
+    [profileId, firstDate],
+  );
+  const { barn, barnHours, trainerDefaults, ...lists } = Object.fromEntries(
+    rows.map(({ collection, records }) => [collection, JSON.parse(records)]),
+  );
+  return {
+    ...buildEmptyRecords(barn[0]),
+    ...lists,
+    barnHours: barnHours?.[0] ?? null,
+    trainerDefaults: trainerDefaults?.[0] ?? null,
+  };
+}
+
+export async function saveRecords(
+  connection: SqlConnection,
+  profileId: string,
+  records: Partial<BarnRecords>,
+): Promise<void> {
+  for (const [collection, value] of Object.entries(records)) {
+    const list = [value ?? []].flat();
+    if (list.length === 0) continue;
+    await connection.runAsync(
+      `REPLACE INTO records (profile_id, collection, id, date, data)
+       SELECT ?, ?, value ->> 'id', coalesce(value ->> 'date', date(value ->> 'createdAt')), value
+       FROM json_each(?)`,
+      [profileId, collection, JSON.stringify(list)],
+    );
+  }
+}
+
+export async function deleteRecords(
+  connection: SqlConnection,
+  profileId: string,
+  ids: string[],
+): Promise<void> {
+  await connection.runAsync(
+    "DELETE FROM records WHERE profile_id = ? AND id IN (SELECT value FROM json_each(?))",
+    [profileId, JSON.stringify(ids)],
+  );
+}
+
+export async function deleteAllRecords(
+  connection: SqlConnection,
+  profileId: string,
+): Promise<void> {
+  await connection.runAsync("DELETE FROM records WHERE profile_id = ?", [profileId]);
+}

@@ -1,0 +1,142 @@
+import type { StackRoute } from "@/navigation/subject-route";
+import { Accounts } from "@/services/accounts";
+import { fetchAccountProfiles } from "@/services/api/account";
+import type { AccountProfile } from "@/services/api/types.generated";
+import { type Database, prepareDatabase } from "@/services/database/database";
+import {
+  type DeviceProfile,
+  insertDeviceProfile,
+  loadDeviceProfiles,
+} from "@/services/database/device-profiles";
+import {
+  loadPreferences,
+  type Preferences,
+  savePreferences,
+} from "@/services/database/preferences";
+import { saveRecords } from "@/services/database/records";
+import { generateId } from "@/services/ids";
+import type { Services } from "@/services/services";
+import { ProfileSession } from "@/services/sync/profile-session";
+import { loadReplica } from "@/services/sync/replica";
+import { createDeviceStore, type DeviceStore } from "@/stores/device-store";
+
+/** The running app apart from its screens: the profiles on this phone, and which one is active. */
+export class Runtime {
+  readonly accounts: Accounts;
+
+  constructor(
+    readonly services: Services,
+    readonly database: Database,
+    readonly store: DeviceStore,
+  ) {
+    this.accounts = new Accounts(services, () => store.getState().isOnline);
+  }
+
+  findSession(profileId: string): ProfileSession | undefined {
+    return this.store.getState().sessions.find((session) => session.profileId === profileId);
+  }
+
+  async restoreSessions(): Promise<void> {
+    for (const deviceProfile of await loadDeviceProfiles(this.database)) {
+      await this.openSession(deviceProfile);
+    }
+    this.activateLastUsedProfile();
+  }
+
+  /**
+   * Puts the account's profiles on this phone, or only `onlyProfileId`, and returns their ids.
+   * One that is already here keeps its records and its queue.
+   */
+  async importProfiles(accountId: string, onlyProfileId?: string): Promise<string[]> {
+    const accountProfiles = await fetchAccountProfiles(this.accounts.createAccountApi(accountId));
+    const selectedProfiles = accountProfiles.filter(
+      ({ profile }) => !onlyProfileId || profile.id === onlyProfileId,
+    );
+    for (const accountProfile of selectedProfiles) {
+      const session =
+        this.findSession(accountProfile.profile.id) ??
+        (await this.addProfile(accountId, accountProfile));
+      await session.replica.updateDeviceProfile({ accountId });
+      session.setSyncEnabled(true);
+    }
+    return selectedProfiles.map(({ profile }) => profile.id);
+  }
+
+  /** Switches to the profile's Home, with `route` open on top of it. */
+  async activateProfile(profileId: string, route: StackRoute | null = null): Promise<void> {
+    const session = this.findSession(profileId);
+    // A notification can outlive the profile that it was for.
+    if (!session) return;
+    this.store.setState({ activation: { id: generateId(), session, route } });
+    await session.replica.updateDeviceProfile({ lastUsedAtMs: Date.now() });
+  }
+
+  /** Erases the profile's local copy, and its account's token if no other profile uses it. */
+  async removeProfile(session: ProfileSession): Promise<void> {
+    session.setSyncEnabled(false);
+    await session.replica.eraseData();
+    const sessions = this.store.getState().sessions.filter((other) => other !== session);
+    this.store.setState({ sessions });
+    if (this.store.getState().activation?.session === session) this.activateLastUsedProfile();
+    if (!sessions.some(({ accountId }) => accountId === session.accountId)) {
+      await this.accounts.deleteToken(session.accountId);
+    }
+  }
+
+  async updatePreferences(changes: Partial<Preferences>): Promise<void> {
+    await savePreferences(this.database, changes);
+    this.store.setState(({ preferences }) => ({ preferences: { ...preferences, ...changes } }));
+  }
+
+  async addProfile(accountId: string, { profile, barn }: AccountProfile): Promise<ProfileSession> {
+    const deviceProfile: DeviceProfile = {
+      profileId: profile.id,
+      accountId,
+      lastUsedAtMs: 0,
+      inboxReadAtMs: 0,
+      dismissedPromptIds: [],
+      revision: null,
+      backfill: null,
+      clockOffsetMs: 0,
+      isQueueBlocked: false,
+    };
+    await this.database.runTransaction(async (connection) => {
+      await insertDeviceProfile(connection, deviceProfile);
+      await saveRecords(connection, profile.id, { barn, profiles: [profile] });
+    });
+    return this.openSession(deviceProfile);
+  }
+
+  private async openSession(deviceProfile: DeviceProfile): Promise<ProfileSession> {
+    const session: ProfileSession = new ProfileSession({
+      services: this.services,
+      accounts: this.accounts,
+      replica: await loadReplica(this.database, deviceProfile),
+      onProfileDeleted: () => this.removeProfile(session),
+    });
+    this.store.setState(({ sessions }) => ({ sessions: [...sessions, session] }));
+    return session;
+  }
+
+  private activateLastUsedProfile(): void {
+    const getLastUsedAtMs = ({ store }: ProfileSession): number =>
+      store.getState().deviceProfile.lastUsedAtMs;
+    const [session] = [...this.store.getState().sessions].sort(
+      (first, second) => getLastUsedAtMs(second) - getLastUsedAtMs(first),
+    );
+    this.store.setState({
+      activation: session ? { id: generateId(), session, route: null } : null,
+    });
+  }
+}
+
+export async function createRuntime(services: Services): Promise<Runtime> {
+  const database = await prepareDatabase(await services.openDatabase());
+  const runtime = new Runtime(
+    services,
+    database,
+    createDeviceStore(await loadPreferences(database)),
+  );
+  await runtime.restoreSessions();
+  return runtime;
+}

@@ -1,0 +1,131 @@
+import { canWrite, getAccess } from "@/lib/access";
+import { splitOversizedDraft } from "@/lib/mutations/limits";
+import { listUnsentMutations, type Mutation, type MutationDraft } from "@/lib/mutations/queue";
+import type { Accounts } from "@/services/accounts";
+import { ApiError, hasErrorCode, isTransientError } from "@/services/api/api-error";
+import type { ApiClient } from "@/services/api/client";
+import { postBookings } from "@/services/api/sync";
+import type { NewBooking } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+import type { Services } from "@/services/services";
+import type { Replica } from "@/services/sync/replica";
+import { RevisionSocket } from "@/services/sync/revision-socket";
+import { SyncLoop } from "@/services/sync/sync-loop";
+import type { ProfileStore } from "@/stores/profile-store";
+
+interface ProfileSessionOptions {
+  services: Services;
+  accounts: Accounts;
+  replica: Replica;
+  onProfileDeleted: () => Promise<void>;
+}
+
+/** One profile on this phone: its local copy, its API client, and the changes that it makes. */
+export class ProfileSession {
+  readonly profileId: string;
+  readonly replica: Replica;
+  readonly store: ProfileStore;
+  /** Acts as this profile, whichever profile is active. */
+  readonly api: ApiClient;
+  private readonly accounts: Accounts;
+  private readonly syncLoop: SyncLoop;
+  private readonly revisionSocket: RevisionSocket;
+  private lastUpdatedAtMs = 0;
+
+  constructor({ services, accounts, replica, onProfileDeleted }: ProfileSessionOptions) {
+    const { profileId, store } = replica;
+    this.profileId = profileId;
+    this.replica = replica;
+    this.store = store;
+    this.accounts = accounts;
+    this.api = accounts.createApi(() => this.getHeaders());
+    this.syncLoop = new SyncLoop(this.api, replica, onProfileDeleted);
+    this.revisionSocket = new RevisionSocket({
+      apiUrl: services.apiUrl,
+      network: services.network,
+      getCredentials: async () => ({ token: await accounts.getToken(this.accountId), profileId }),
+      shouldReconnect: () => {
+        const { syncStatus, profile } = store.getState();
+        return (
+          syncStatus !== "signedOut" && profile.state !== "removed" && profile.state !== "rejected"
+        );
+      },
+      onRevision: (revision) => {
+        if (revision !== store.getState().deviceProfile.revision) void this.requestSync();
+      },
+      // The server closes the socket when access is lost, and a pull finds out why.
+      onDisconnect: () => void this.requestSync(),
+    });
+  }
+
+  get accountId(): string {
+    return this.store.getState().deviceProfile.accountId;
+  }
+
+  async getHeaders(): Promise<Record<string, string>> {
+    return { ...(await this.accounts.getHeaders(this.accountId)), "X-Profile-Id": this.profileId };
+  }
+
+  /** Returns the phone's clock, corrected by its last known offset from the server's. */
+  getServerTimeMs(): number {
+    return Date.now() + this.store.getState().deviceProfile.clockOffsetMs;
+  }
+
+  setSyncEnabled(isEnabled: boolean): void {
+    this.syncLoop.setEnabled(isEnabled);
+    this.revisionSocket.setEnabled(isEnabled);
+  }
+
+  requestSync(): Promise<void> {
+    return this.syncLoop.requestSync();
+  }
+
+  /** Stores `drafts` together and sends them when it can; rejects if access has ended. */
+  async enqueueMutations(...drafts: MutationDraft[]): Promise<void> {
+    this.checkWriteAccess();
+    const mutations = drafts.flatMap(splitOversizedDraft).map((draft) => this.buildMutation(draft));
+    await this.replica.appendToQueue(mutations.map((mutation) => ({ mutation, outcome: null })));
+    void this.requestSync();
+  }
+
+  /**
+   * Books at once if the server answers quickly, so that a taken slot rejects with its conflicts.
+   * Otherwise queues the same bookings, whose ids make a duplicate delivery harmless.
+   */
+  async confirmBookings(bookings: NewBooking[]): Promise<void> {
+    const draft: MutationDraft = { type: "createBookings", payload: { bookings } };
+    if (listUnsentMutations(this.store.getState().queue).length > 0) {
+      return this.enqueueMutations(draft);
+    }
+    try {
+      const { revision } = await postBookings(this.api, bookings);
+      const mutation = this.buildMutation(draft);
+      await this.replica.appendToQueue([
+        {
+          mutation,
+          outcome: { id: mutation.id, status: "applied", code: null, conflicts: [], revision },
+        },
+      ]);
+    } catch (error) {
+      if (!isTransientError(error) && !hasErrorCode(error, "invalid_token")) throw error;
+      await this.enqueueMutations(draft);
+    } finally {
+      void this.requestSync();
+    }
+  }
+
+  private checkWriteAccess(): void {
+    const { records, profile } = this.store.getState();
+    const access = getAccess(records.barn, profile, this.getServerTimeMs());
+    if (canWrite(access)) return;
+    const { status } = access;
+    const code = status === "barn_expired" || status === "member_expired" ? status : "forbidden";
+    throw new ApiError({ code, message: `profile ${profile.id} has access status ${status}` });
+  }
+
+  private buildMutation(draft: MutationDraft): Mutation {
+    // Never earlier than the previous one, so that a clock correction cannot reorder own edits.
+    this.lastUpdatedAtMs = Math.max(this.lastUpdatedAtMs, this.getServerTimeMs());
+    return { ...draft, id: generateId(), updatedAt: new Date(this.lastUpdatedAtMs).toISOString() };
+  }
+}

@@ -1,0 +1,168 @@
+import { Mutex } from "async-mutex";
+
+import { convertToBarnTime } from "@/lib/barn-time";
+import { MAX_STAFF_DAYS_BACK } from "@/lib/booking-rules/rules";
+import { findById } from "@/lib/collections";
+import { shiftDate } from "@/lib/dates";
+import { addMissingRecords } from "@/lib/mutations/list-edits";
+import type { MutationOutcome, QueuedMutation } from "@/lib/mutations/queue";
+import { buildEmptyRecords, mergePulledChanges } from "@/lib/records";
+import type { BookingPage, PullResponse } from "@/services/api/types.generated";
+import type { Database, SqlConnection } from "@/services/database/database";
+import {
+  deleteDeviceProfile,
+  type DeviceProfile,
+  updateDeviceProfile,
+} from "@/services/database/device-profiles";
+import { loadQueue, saveQueue } from "@/services/database/mutations";
+import {
+  deleteAllRecords,
+  deleteRecords,
+  loadRecords,
+  saveRecords,
+} from "@/services/database/records";
+import {
+  createProfileStore,
+  deriveProfileState,
+  type ProfileStore,
+  type StoredProfileState,
+} from "@/stores/profile-store";
+
+/** Older records stay in SQLite only. The extra day covers every barn's time zone. */
+function getFirstLoadedDate({ clockOffsetMs }: DeviceProfile): string {
+  return shiftDate(
+    convertToBarnTime(Date.now() + clockOffsetMs, "UTC").date,
+    -MAX_STAFF_DAYS_BACK - 1,
+  );
+}
+
+/** One profile's local copy. Every change is committed to SQLite before `store` shows it. */
+export class Replica {
+  private readonly mutex = new Mutex();
+  private isErased = false;
+
+  constructor(
+    private readonly database: Database,
+    readonly profileId: string,
+    readonly store: ProfileStore,
+  ) {}
+
+  updateDeviceProfile(changes: Partial<DeviceProfile>): Promise<void> {
+    return this.commitChange(({ deviceProfile }) => ({
+      deviceProfile: { ...deviceProfile, ...changes },
+    }));
+  }
+
+  appendToQueue(items: QueuedMutation[]): Promise<void> {
+    return this.commitChange(({ queue }) => ({ queue: [...queue, ...items] }));
+  }
+
+  removeFromQueue(mutationIds: string[]): Promise<void> {
+    return this.commitChange(({ queue }) => ({
+      queue: queue.filter(({ mutation }) => !mutationIds.includes(mutation.id)),
+    }));
+  }
+
+  recordOutcomes(outcomes: MutationOutcome[]): Promise<void> {
+    return this.commitChange(({ queue }) => ({
+      queue: queue.map((item) => {
+        const outcome = findById(outcomes, item.mutation.id);
+        return outcome ? { ...item, outcome } : item;
+      }),
+    }));
+  }
+
+  applyPull(changes: PullResponse): Promise<void> {
+    const { revision, isSnapshot } = changes;
+    const clockOffsetMs = Date.parse(changes.serverTime) - Date.now();
+    // Revision 0 means that the profile is not a member, so none of its changes can apply.
+    const isSettled = ({ outcome }: QueuedMutation): boolean =>
+      revision === 0 || (outcome?.status === "applied" && outcome.revision <= revision);
+
+    return this.commitChange(async ({ deviceProfile, confirmedRecords, queue }, connection) => {
+      if (isSnapshot) await deleteAllRecords(connection, this.profileId);
+      await deleteRecords(connection, this.profileId, changes.removedIds);
+      await saveRecords(
+        connection,
+        this.profileId,
+        mergePulledChanges(buildEmptyRecords(confirmedRecords.barn), changes),
+      );
+      const backfill = isSnapshot ? { cursor: null } : deviceProfile.backfill;
+      const hasChanges = isSnapshot || revision !== deviceProfile.revision;
+      return {
+        deviceProfile: {
+          ...deviceProfile,
+          revision,
+          clockOffsetMs,
+          backfill: revision === 0 ? null : backfill,
+        },
+        confirmedRecords: hasChanges
+          ? mergePulledChanges(confirmedRecords, changes)
+          : confirmedRecords,
+        queue: queue.filter((item) => !isSettled(item)),
+      };
+    });
+  }
+
+  applyBackfillPage({ items, nextCursor }: BookingPage): Promise<void> {
+    return this.commitChange(async ({ deviceProfile, confirmedRecords }, connection) => {
+      await saveRecords(connection, this.profileId, { bookings: items });
+      const firstDate = getFirstLoadedDate(deviceProfile);
+      const recentBookings = items.filter(({ date }) => date >= firstDate);
+      return {
+        deviceProfile: { ...deviceProfile, backfill: nextCursor ? { cursor: nextCursor } : null },
+        confirmedRecords: {
+          ...confirmedRecords,
+          bookings: addMissingRecords(confirmedRecords.bookings, recentBookings),
+        },
+      };
+    });
+  }
+
+  eraseData(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.database.runTransaction((connection) =>
+        deleteDeviceProfile(connection, this.profileId),
+      );
+      this.isErased = true;
+    });
+  }
+
+  private commitChange(
+    computeChange: (
+      state: StoredProfileState,
+      connection: SqlConnection,
+    ) => Partial<StoredProfileState> | Promise<Partial<StoredProfileState>>,
+  ): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      // A response can still arrive after the profile was removed from the phone.
+      if (this.isErased) return;
+      const { deviceProfile, confirmedRecords, queue } = this.store.getState();
+      let nextState = { deviceProfile, confirmedRecords, queue };
+      await this.database.runTransaction(async (connection) => {
+        nextState = { ...nextState, ...(await computeChange(nextState, connection)) };
+        await updateDeviceProfile(connection, nextState.deviceProfile);
+        await saveQueue(connection, this.profileId, queue, nextState.queue);
+      });
+      this.store.setState({ ...nextState, ...deriveProfileState(nextState) });
+    });
+  }
+}
+
+export async function loadReplica(
+  database: Database,
+  deviceProfile: DeviceProfile,
+): Promise<Replica> {
+  const { profileId } = deviceProfile;
+  const confirmedRecords = await loadRecords(
+    database,
+    profileId,
+    getFirstLoadedDate(deviceProfile),
+  );
+  const queue = await loadQueue(database, profileId);
+  return new Replica(
+    database,
+    profileId,
+    createProfileStore({ deviceProfile, confirmedRecords, queue }),
+  );
+}

@@ -1,0 +1,79 @@
+import { ApiError, hasErrorCode } from "@/services/api/api-error";
+import type { ApiClient } from "@/services/api/client";
+import { fetchChanges, fetchPastBookings } from "@/services/api/sync";
+import { BackoffTimer } from "@/services/sync/backoff";
+import { pushQueue } from "@/services/sync/push";
+import type { Replica } from "@/services/sync/replica";
+
+/** Pushes, pulls and backfills one profile, one request at a time, and retries after a failure. */
+export class SyncLoop {
+  private readonly backoffTimer = new BackoffTimer();
+  private isEnabled = false;
+  private isCycleRequested = false;
+  private currentRun: Promise<void> | null = null;
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly replica: Replica,
+    private readonly onProfileDeleted: () => Promise<void>,
+  ) {}
+
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    this.backoffTimer.cancelRetry();
+    this.backoffTimer.resetDelay();
+    void this.requestSync();
+  }
+
+  /** Resolves after a cycle that started after this call; its result is in `syncStatus`. */
+  async requestSync(): Promise<void> {
+    if (!this.isEnabled) return;
+    this.isCycleRequested = true;
+    this.currentRun ??= this.runRequestedCycles();
+    await this.currentRun;
+  }
+
+  private async runRequestedCycles(): Promise<void> {
+    try {
+      while (this.isCycleRequested && this.isEnabled) {
+        this.isCycleRequested = false;
+        this.backoffTimer.cancelRetry();
+        await this.runCycle().catch((error: unknown) => this.handleFailure(error));
+      }
+    } finally {
+      this.currentRun = null;
+    }
+  }
+
+  private async runCycle(): Promise<void> {
+    const { api, replica } = this;
+    try {
+      await pushQueue(api, replica);
+    } finally {
+      // A failing push must not keep other people's changes from arriving.
+      const since = replica.store.getState().deviceProfile.revision ?? 0;
+      await replica.applyPull(await fetchChanges(api, since));
+    }
+    const { backfill } = replica.store.getState().deviceProfile;
+    if (backfill) {
+      const page = await fetchPastBookings(api, backfill.cursor);
+      await replica.applyBackfillPage(page);
+      // One page a cycle, so that a long history does not hold up the queue.
+      this.isCycleRequested ||= page.nextCursor !== null;
+    }
+    this.backoffTimer.resetDelay();
+    replica.store.setState({ syncStatus: "ok" });
+  }
+
+  private async handleFailure(error: unknown): Promise<void> {
+    if (hasErrorCode(error, "account_deleted", "profile_deleted")) {
+      await this.onProfileDeleted();
+    } else if (hasErrorCode(error, "invalid_token", "forbidden")) {
+      this.replica.store.setState({ syncStatus: "signedOut" });
+    } else {
+      this.replica.store.setState({ syncStatus: "failed" });
+      if (this.isEnabled) this.backoffTimer.scheduleRetry(() => void this.requestSync());
+      if (!(error instanceof ApiError)) throw error;
+    }
+  }
+}

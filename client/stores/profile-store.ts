@@ -1,0 +1,76 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { findById } from "@/lib/collections";
+import { applyMutations } from "@/lib/mutations/apply-mutations";
+import { listScheduleIds, listUnsentMutations, type QueuedMutation } from "@/lib/mutations/queue";
+import type { BarnRecords, Profile } from "@/lib/records";
+import type { DeviceProfile } from "@/services/database/device-profiles";
+
+/** The part of a profile's state that SQLite holds. */
+export interface StoredProfileState {
+  deviceProfile: DeviceProfile;
+  confirmedRecords: BarnRecords;
+  queue: QueuedMutation[];
+}
+
+interface DerivedProfileState {
+  /** What screens show: the confirmed records with the queue applied on top. */
+  records: BarnRecords;
+  profile: Profile;
+  /** The bookings, classes and waitlist entries that have a change which the server lacks. */
+  unsentIds: Set<string>;
+}
+
+/** How the last attempt to synchronize ended. */
+type SyncStatus = "ok" | "failed" | "signedOut";
+
+export interface ProfileState extends StoredProfileState, DerivedProfileState {
+  syncStatus: SyncStatus;
+}
+
+export type ProfileStore = StoreApi<ProfileState>;
+
+/** An accepted mutation stays on top until a pull brings its effects, so that nothing flickers. */
+function isPending({ outcome }: QueuedMutation, deviceProfile: DeviceProfile): boolean {
+  if (outcome === null) return !deviceProfile.isQueueBlocked;
+  const isAccepted = outcome.status === "applied" || outcome.status === "conflict";
+  return isAccepted && outcome.revision > (deviceProfile.revision ?? 0);
+}
+
+/** Applies the queue to `records`, which are the confirmed ones or a page of them from SQLite. */
+export function applyQueue(
+  records: BarnRecords,
+  { queue, deviceProfile }: Pick<StoredProfileState, "queue" | "deviceProfile">,
+): BarnRecords {
+  const pendingItems = queue.filter((item) => isPending(item, deviceProfile));
+  const result = applyMutations(
+    records,
+    pendingItems.map(({ mutation }) => mutation),
+    deviceProfile.profileId,
+  );
+  const conflicts = pendingItems.flatMap(({ outcome }) => outcome?.conflicts ?? []);
+  if (conflicts.length === 0) return result;
+  const refusedIds = new Set(conflicts.map(({ bookingId }) => bookingId));
+  return {
+    ...result,
+    bookings: result.bookings.filter(({ id }) => !refusedIds.has(id)),
+    groupClasses: result.groupClasses.filter(({ id }) => !refusedIds.has(id)),
+  };
+}
+
+export function deriveProfileState(state: StoredProfileState): DerivedProfileState {
+  const { profileId, isQueueBlocked } = state.deviceProfile;
+  const records = applyQueue(state.confirmedRecords, state);
+  const profile = findById(records.profiles, profileId);
+  if (!profile) throw new Error(`records.profiles must include own profile ${profileId}`);
+  const unsentMutations = isQueueBlocked ? [] : listUnsentMutations(state.queue);
+  return { records, profile, unsentIds: new Set(unsentMutations.flatMap(listScheduleIds)) };
+}
+
+export function createProfileStore(state: StoredProfileState): ProfileStore {
+  return createStore<ProfileState>(() => ({
+    ...state,
+    ...deriveProfileState(state),
+    syncStatus: "ok",
+  }));
+}
