@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Icon, type IconName } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { type LabelledAction, TextButton } from "@/components/TextButton";
+import type { Tone } from "@/constants/theme";
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  action?: LabelledAction;
+}
+
+export function Banner({ tone, icon, message, action }: BannerProps): ReactNode {
+  return (
+    <Box
+      flexDirection="row"
+      alignItems="center"
+      gap="m"
+      paddingHorizontal="l"
+      borderRadius="card"
+      backgroundColor={`${tone}Tint`}
+    >
+      <Icon name={icon} color={tone} />
+      <Text aria-live="polite" variant="label" color={tone} flex={1} paddingVertical="m">
+        {message}
+      </Text>
+      {action && <TextButton {...action} tone={tone} isUnderlined />}
+    </Box>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Text } from "@/components/Text";
+import { type LabelledAction, TextButton } from "@/components/TextButton";
+import { SIZES } from "@/constants/theme";
+
+interface SectionProps {
+  title: string;
+  action?: LabelledAction;
+  /** Left out when the section heads rows of a virtualized list. */
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactNode {
+  return (
+    <Box>
+      <Box minHeight={SIZES.touchTarget} flexDirection="row" alignItems="center" gap="m">
+        <Text role="heading" variant="section" flex={1}>
+          {title}
+        </Text>
+        {action && <TextButton {...action} />}
+      </Box>
+      <Box gap="m">{children}</Box>
+    </Box>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { type ColorName, SIZES } from "@/constants/theme";
+import { formatDate } from "@/lib/format/dates";
+
+export interface DayStatus {
+  isDisabled?: boolean;
+  /** A word or two under the number, such as "2 left" or "Full". */
+  caption?: string;
+}
+
+interface DayCellProps extends DayStatus {
+  date: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function getDayColors({ isSelected, isDisabled, caption }: DayCellProps): {
+  background: ColorName;
+  number: ColorName;
+} {
+  if (isSelected) return { background: "primary", number: "onPrimary" };
+  if (isDisabled) return { background: "transparent", number: "disabledText" };
+  return { background: caption ? "neutralTint" : "transparent", number: "text" };
+}
+
+export function DayCell(props: DayCellProps): ReactNode {
+  const { date, isSelected, isDisabled = false, caption, onPress } = props;
+  const colors = getDayColors(props);
+  const dateLabel = formatDate(date, "long");
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={caption ? `${dateLabel}, ${caption}` : dateLabel}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      width="92%"
+      minHeight={SIZES.field}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="card"
+      backgroundColor={colors.background}
+    >
+      <Text variant="strong" color={colors.number} maxFontSizeMultiplier={1.3}>
+        {formatDate(date, "day")}
+      </Text>
+      {caption ? (
+        <Text
+          variant="caption"
+          fontSize={11}
+          lineHeight={14}
+          color={isSelected ? "onPrimary" : "secondaryText"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {caption}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}

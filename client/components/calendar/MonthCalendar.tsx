@@ -1,0 +1,99 @@
+import { createContext, type ReactNode, use, useState } from "react";
+import { Calendar, type DateData } from "react-native-calendars";
+
+import { Box } from "@/components/Box";
+import { DayCell, type DayStatus } from "@/components/calendar/DayCell";
+import { Card } from "@/components/Card";
+import { IconButton } from "@/components/IconButton";
+import { Text } from "@/components/Text";
+import { FIRST_WEEKDAY } from "@/constants/locale";
+import { type DateRange, getMonthStart, includesDate, listWeekdays, shiftMonth } from "@/lib/dates";
+import { formatDate, formatWeekday } from "@/lib/format/dates";
+
+const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 2 };
+
+interface MonthCalendarProps {
+  initialDate: string;
+  /** Dates outside these are disabled. */
+  bounds: DateRange;
+  selectedDates: string[];
+  getDayStatus?: (date: string) => DayStatus;
+  onPressDate: (date: string) => void;
+}
+
+// The library memoizes its cells, so they read the props from a context.
+const CalendarPropsContext = createContext<MonthCalendarProps | null>(null);
+
+export function MonthCalendar(props: MonthCalendarProps): ReactNode {
+  const { initialDate, bounds } = props;
+  const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
+  const nextMonthStart = shiftMonth(monthStart, 1);
+  return (
+    <Card paddingHorizontal="xs" paddingVertical="s">
+      <Box flexDirection="row" alignItems="center" paddingLeft="m">
+        <Text role="heading" variant="section" flex={1}>
+          {formatDate(monthStart, "monthYear")}
+        </Text>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          color="text"
+          isDisabled={monthStart <= bounds.startDate}
+          onPress={() => setMonthStart(shiftMonth(monthStart, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          color="text"
+          isDisabled={nextMonthStart > bounds.endDate}
+          onPress={() => setMonthStart(nextMonthStart)}
+        />
+      </Box>
+      <CalendarPropsContext value={props}>
+        <Calendar
+          initialDate={monthStart}
+          firstDay={FIRST_WEEKDAY}
+          hideExtraDays
+          theme={CALENDAR_THEME}
+          customHeader={WeekdayNames}
+          dayComponent={CalendarDay}
+        />
+      </CalendarPropsContext>
+    </Card>
+  );
+}
+
+function WeekdayNames(): ReactNode {
+  return (
+    <Box aria-hidden flexDirection="row" paddingVertical="xs">
+      {listWeekdays(FIRST_WEEKDAY).map((weekday) => (
+        <Text
+          key={weekday}
+          variant="caption"
+          textAlign="center"
+          flex={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatWeekday(weekday, "weekday")}
+        </Text>
+      ))}
+    </Box>
+  );
+}
+
+function CalendarDay({ date: dateData }: { date?: DateData }): ReactNode {
+  const props = use(CalendarPropsContext);
+  if (!props || !dateData) return null;
+  const date = dateData.dateString;
+  const status = includesDate(props.bounds, date)
+    ? props.getDayStatus?.(date)
+    : { isDisabled: true };
+  return (
+    <DayCell
+      {...status}
+      date={date}
+      isSelected={props.selectedDates.includes(date)}
+      onPress={() => props.onPressDate(date)}
+    />
+  );
+}

@@ -1,0 +1,165 @@
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { DateSheet } from "@/components/calendar/DateSheet";
+import { IconButton } from "@/components/IconButton";
+import { Text } from "@/components/Text";
+import { TextButton } from "@/components/TextButton";
+import { Touchable } from "@/components/Touchable";
+import {
+  clampDate,
+  type DateRange,
+  getWeekStart,
+  includesDate,
+  listDates,
+  shiftDate,
+} from "@/lib/dates";
+import { formatDate } from "@/lib/format/dates";
+
+interface WeekStripProps {
+  date: string;
+  /** The weekday in the first cell; 0 is Sunday. */
+  firstWeekday: number;
+  /** The dates that can be picked. */
+  bounds: DateRange;
+  /** Returns what a date's dot means, such as "3 free times", or undefined for no dot. */
+  describeMarker: (date: string) => string | undefined;
+  onChange: (date: string) => void;
+}
+
+/** The seven days around `date`, under a heading that pages by week and opens a month calendar. */
+export function WeekStrip({
+  date,
+  firstWeekday,
+  bounds,
+  describeMarker,
+  onChange,
+}: WeekStripProps): ReactNode {
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const weekStart = getWeekStart(date, firstWeekday);
+  const shiftWeek = (weekCount: number): void =>
+    onChange(clampDate(shiftDate(date, 7 * weekCount), bounds));
+  return (
+    <Box>
+      <Box flexDirection="row" alignItems="center">
+        <Text role="heading" variant="section" flex={1}>
+          {formatDate(date, "month")}
+        </Text>
+        <TextButton label="Pick a date" onPress={() => setIsCalendarOpen(true)} />
+        <Box flexDirection="row" marginLeft="s">
+          <IconButton
+            icon="chevron-back"
+            label="Previous week"
+            color="text"
+            isDisabled={weekStart <= bounds.startDate}
+            onPress={() => shiftWeek(-1)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label="Next week"
+            color="text"
+            isDisabled={shiftDate(weekStart, 7) > bounds.endDate}
+            onPress={() => shiftWeek(1)}
+          />
+        </Box>
+      </Box>
+      <Box role="radiogroup" flexDirection="row" gap="xs">
+        {listDates(weekStart, 7).map((cellDate) => {
+          const isEnabled = includesDate(bounds, cellDate);
+          return (
+            <WeekStripCell
+              key={cellDate}
+              date={cellDate}
+              marker={isEnabled ? describeMarker(cellDate) : undefined}
+              isSelected={cellDate === date}
+              isEnabled={isEnabled}
+              onPress={() => onChange(cellDate)}
+            />
+          );
+        })}
+      </Box>
+      {isCalendarOpen && (
+        <DateSheet
+          title="Pick a date"
+          date={date}
+          bounds={bounds}
+          onChange={onChange}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </Box>
+  );
+}
+
+const CELL_COLORS = {
+  selected: {
+    background: "primary",
+    border: "primary",
+    weekday: "onPrimary",
+    number: "onPrimary",
+    dot: "onPrimary",
+  },
+  enabled: {
+    background: "card",
+    border: "border",
+    weekday: "secondaryText",
+    number: "text",
+    dot: "primary",
+  },
+  disabled: {
+    background: "transparent",
+    border: "transparent",
+    weekday: "disabledText",
+    number: "disabledText",
+    dot: "transparent",
+  },
+} as const;
+
+interface WeekStripCellProps {
+  date: string;
+  marker: string | undefined;
+  isSelected: boolean;
+  isEnabled: boolean;
+  onPress: () => void;
+}
+
+function WeekStripCell({
+  date,
+  marker,
+  isSelected,
+  isEnabled,
+  onPress,
+}: WeekStripCellProps): ReactNode {
+  const unselectedColors = isEnabled ? CELL_COLORS.enabled : CELL_COLORS.disabled;
+  const colors = isSelected ? CELL_COLORS.selected : unselectedColors;
+  const dateLabel = formatDate(date, "long");
+  return (
+    <Touchable
+      role="radio"
+      aria-label={marker ? `${dateLabel}, ${marker}` : dateLabel}
+      aria-checked={isSelected}
+      disabled={!isEnabled}
+      onPress={() => onPress()}
+      flex={1}
+      alignItems="center"
+      paddingVertical="s"
+      borderWidth={1}
+      borderRadius="cell"
+      borderColor={colors.border}
+      backgroundColor={colors.background}
+    >
+      <Text variant="caption" color={colors.weekday} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {formatDate(date, "weekday")}
+      </Text>
+      <Text variant="section" color={colors.number} maxFontSizeMultiplier={1.5}>
+        {formatDate(date, "day")}
+      </Text>
+      <Box
+        width={5}
+        height={5}
+        borderRadius="round"
+        backgroundColor={marker ? colors.dot : "transparent"}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { IconButton } from "@/components/IconButton";
+import { ListRow } from "@/components/ListRow";
+import { Text } from "@/components/Text";
+
+interface StepperRowProps {
+  title: string;
+  subtitle?: string;
+  value: number;
+  limits: { minimum: number; maximum: number };
+  onChange: (value: number) => void;
+}
+
+export function StepperRow({
+  title,
+  subtitle,
+  value,
+  limits,
+  onChange,
+}: StepperRowProps): ReactNode {
+  const stepper = (
+    <Box flexDirection="row" alignItems="center">
+      <IconButton
+        icon="remove"
+        label={`Decrease ${title}`}
+        backgroundColor="primaryTint"
+        isDisabled={value <= limits.minimum}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text aria-live="polite" variant="section" textAlign="center" minWidth={40}>
+        {value}
+      </Text>
+      <IconButton
+        icon="add"
+        label={`Increase ${title}`}
+        backgroundColor="primaryTint"
+        isDisabled={value >= limits.maximum}
+        onPress={() => onChange(value + 1)}
+      />
+    </Box>
+  );
+  return <ListRow title={title} subtitle={subtitle} trailing={stepper} />;
+}

@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from "react";
+
+import { ValueRow } from "@/components/forms/ValueRow";
+import { useServices } from "@/hooks/useRuntime";
+import { formatTime } from "@/lib/format/dates";
+import { WHOLE_DAY } from "@/lib/intervals";
+
+interface TimeRowProps {
+  title: string;
+  time: string;
+  /** For the end of a range, midnight means 24:00. */
+  isEnd?: boolean;
+  onChange: (time: string) => void;
+}
+
+export function TimeRow({ title, time, isEnd = false, onChange }: TimeRowProps): ReactNode {
+  const { TimePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function confirmTime(pickedTime: string): void {
+    setIsOpen(false);
+    onChange(isEnd && pickedTime === WHOLE_DAY.start ? WHOLE_DAY.end : pickedTime);
+  }
+
+  return (
+    <>
+      <ValueRow
+        icon="time-outline"
+        title={title}
+        value={formatTime(time)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <TimePicker
+          title={title}
+          time={time === WHOLE_DAY.end ? WHOLE_DAY.start : time}
+          onConfirm={confirmTime}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

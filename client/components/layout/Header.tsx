@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Box } from "@/components/Box";
+import { BrandGradient } from "@/components/BrandGradient";
+import { Icon, type IconName } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { Text } from "@/components/Text";
+import type { LabelledAction } from "@/components/TextButton";
+
+const MAX_FONT_SCALE = 1.4;
+
+export function Header({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <BrandGradient style={{ paddingTop: insets.top }}>
+      <Box flexDirection="row" alignItems="center" gap="s" padding="l">
+        {children}
+      </Box>
+    </BrandGradient>
+  );
+}
+
+interface HeaderTextProps {
+  title: string;
+  subtitle: string | undefined;
+  hasDropdownIcon?: boolean;
+}
+
+export function HeaderText({
+  title,
+  subtitle,
+  hasDropdownIcon = false,
+}: HeaderTextProps): ReactNode {
+  return (
+    <Box flex={1}>
+      <Text
+        role="heading"
+        variant="title"
+        color="onBrand"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Box flexDirection="row" alignItems="center" gap="xs">
+          <Text
+            variant="secondary"
+            color="onBrandSecondary"
+            numberOfLines={1}
+            flexShrink={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+          {hasDropdownIcon && <Icon name="chevron-down" color="onBrandSecondary" size={13} />}
+        </Box>
+      ) : null}
+    </Box>
+  );
+}
+
+export interface HeaderAction extends LabelledAction {
+  icon: IconName;
+}
+
+export function HeaderButton(action: HeaderAction): ReactNode {
+  return <IconButton {...action} color="onBrand" backgroundColor="brandSurface" />;
+}

@@ -1,0 +1,68 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import type { RefreshControlProps } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+
+import { Box } from "@/components/Box";
+import { SIZES } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/useBottomInset";
+
+export const CENTERED_COLUMN = {
+  width: "100%",
+  maxWidth: SIZES.maxContentWidth,
+  alignSelf: "center",
+} as const;
+
+export interface ScreenBodyProps {
+  children: ReactNode;
+  /** The main action, which stays at the bottom and above the keyboard. */
+  footer?: ReactNode;
+  /** Set when `children` scroll by themselves, as a `ScreenList` does. */
+  hasOwnScrolling?: boolean;
+}
+
+interface RefreshableScreenBodyProps extends ScreenBodyProps {
+  refreshControl?: ReactElement<RefreshControlProps>;
+}
+
+export function ScreenBody({
+  children,
+  footer,
+  hasOwnScrolling = false,
+  refreshControl,
+}: RefreshableScreenBodyProps): ReactNode {
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      {hasOwnScrolling ? (
+        <Box flex={1}>{children}</Box>
+      ) : (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + SIZES.field}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
+        >
+          <Box {...CENTERED_COLUMN} flexGrow={1} padding="l" gap="m">
+            {children}
+          </Box>
+        </KeyboardAwareScrollView>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <Box backgroundColor="page" style={{ paddingBottom: bottomInset }}>
+            <Box
+              {...CENTERED_COLUMN}
+              paddingHorizontal="l"
+              paddingVertical="m"
+              gap="s"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </Box>
+          </Box>
+        </KeyboardStickyView>
+      ) : null}
+    </>
+  );
+}

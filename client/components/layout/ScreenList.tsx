@@ -1,0 +1,30 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
+import { LIGHT_THEME } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/useBottomInset";
+
+const GUTTER = LIGHT_THEME.spacing.l;
+
+/** A virtualized list with the page's gutters, for a screen that sets `hasOwnScrolling`. */
+export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
+  const bottomInset = useBottomInset();
+  return (
+    <Box {...CENTERED_COLUMN} flex={1}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={ItemGap}
+        contentContainerStyle={{ padding: GUTTER, paddingBottom: GUTTER + bottomInset }}
+        {...props}
+      />
+    </Box>
+  );
+}
+
+function ItemGap(): ReactNode {
+  return <Box paddingTop="m" />;
+}

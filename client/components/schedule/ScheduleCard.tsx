@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { StatusChip } from "@/components/StatusChip";
+import { Text } from "@/components/Text";
+import type { Tone } from "@/constants/theme";
+import { formatDate, formatTimeParts } from "@/lib/format/dates";
+import type { StatusLabel } from "@/lib/format/labels";
+
+/** A list that spans days leads with the date, and a single day's list with the time. */
+export type ScheduleCardLead = "date" | "time";
+
+interface ScheduleCardProps {
+  lead: ScheduleCardLead;
+  date: string;
+  /** Null for an entry that lasts all day. */
+  start: string | null;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  status?: StatusLabel;
+  onPress?: () => void;
+}
+
+export function ScheduleCard({
+  lead,
+  date,
+  start,
+  tone,
+  status,
+  ...rowProps
+}: ScheduleCardProps): ReactNode {
+  return (
+    <Card accent={tone} padding="none">
+      <ListRow
+        {...rowProps}
+        leading={lead === "date" ? <DateColumn date={date} /> : <TimeColumn start={start} />}
+        trailing={status && <StatusChip {...status} />}
+      />
+    </Card>
+  );
+}
+
+function DateColumn({ date }: Pick<ScheduleCardProps, "date">): ReactNode {
+  return (
+    <Box minWidth={32} alignItems="center">
+      <Text variant="caption">{formatDate(date, "weekday")}</Text>
+      <Text variant="section" fontSize={19}>
+        {formatDate(date, "day")}
+      </Text>
+    </Box>
+  );
+}
+
+function TimeColumn({ start }: Pick<ScheduleCardProps, "start">): ReactNode {
+  const { digits, period } = start ? formatTimeParts(start) : { digits: "All", period: "day" };
+  return (
+    <Box minWidth={44}>
+      <Text variant="strong">{digits}</Text>
+      {period ? <Text variant="secondary">{period}</Text> : null}
+    </Box>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/Banner";
+import { useAccess } from "@/hooks/useClock";
+import { useProfile } from "@/hooks/useProfileSession";
+import { describeRefusal } from "@/lib/format/errors";
+
+/** Says why nothing can be changed, if the profile's or the barn's access has ended. */
+export function AccessBanner(): ReactNode {
+  const navigation = useNavigation();
+  const { status } = useAccess();
+  const { role } = useProfile();
+  if (status !== "barn_expired" && status !== "member_expired") return null;
+  const canRenew = status === "member_expired" || role === "barn";
+  return (
+    <Banner
+      tone="danger"
+      icon={status === "barn_expired" ? "pause-circle-outline" : "lock-closed-outline"}
+      message={describeRefusal({ code: status, conflicts: [] })}
+      action={
+        canRenew
+          ? { label: "Renew", onPress: () => navigation.navigate("Subscription") }
+          : undefined
+      }
+    />
+  );
+}

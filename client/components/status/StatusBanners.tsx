@@ -1,0 +1,15 @@
+import type { ReactNode } from "react";
+
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { SyncBanner } from "@/components/status/SyncBanner";
+import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
+
+export function StatusBanners(): ReactNode {
+  return (
+    <>
+      <AccessBanner />
+      <SyncBanner />
+      <UnsavedChangesBanner />
+    </>
+  );
+}

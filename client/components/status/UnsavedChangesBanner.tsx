@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/Banner";
+import { useProfileState } from "@/hooks/useProfileSession";
+import { formatCount } from "@/lib/format/text";
+import { listFailedMutations, listUnsentMutations } from "@/lib/mutations/queue";
+
+export function UnsavedChangesBanner(): ReactNode {
+  const navigation = useNavigation();
+  const changeCount = useProfileState(({ queue, deviceProfile }) => {
+    const blockedCount = deviceProfile.isQueueBlocked ? listUnsentMutations(queue).length : 0;
+    return listFailedMutations(queue).length + blockedCount;
+  });
+  if (changeCount === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="alert-circle-outline"
+      message={`${formatCount(changeCount, "change")} didn’t go through.`}
+      action={{ label: "Review", onPress: () => navigation.navigate("UnsavedChanges") }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+// Values that depend on the time. They follow the server's clock and change once a minute.
+import { useProfile, useProfileState } from "@/hooks/useProfileSession";
+import { useDeviceState } from "@/hooks/useRuntime";
+import { type Access, getAccess } from "@/lib/access";
+import { type BarnTime, convertToBarnTime } from "@/lib/barn-time";
+
+const MINUTE_MS = 60_000;
+
+export function useNowMs(): number {
+  // Whole seconds, so that the jitter of each pull does not re-render every screen.
+  const offsetSeconds = useProfileState(({ deviceProfile }) =>
+    Math.round(deviceProfile.clockOffsetMs / 1000),
+  );
+  return useDeviceState(
+    ({ clockMs }) => Math.floor((clockMs + offsetSeconds * 1000) / MINUTE_MS) * MINUTE_MS,
+  );
+}
+
+export function useBarnTime(): BarnTime {
+  const timeZone = useProfileState(({ records }) => records.barn.timeZone);
+  const nowMs = useNowMs();
+  return convertToBarnTime(nowMs, timeZone);
+}
+
+export function useAccess(): Access {
+  const barn = useProfileState(({ records }) => records.barn);
+  const profile = useProfile();
+  const nowMs = useNowMs();
+  return getAccess(barn, profile, nowMs);
+}

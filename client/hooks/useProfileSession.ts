@@ -1,0 +1,26 @@
+import { use } from "react";
+import { useStore } from "zustand";
+
+import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
+import type { BarnRecords, Profile } from "@/lib/records";
+import type { ProfileSession } from "@/services/sync/profile-session";
+import type { ProfileState } from "@/stores/profile-store";
+
+export function useProfileSession(): ProfileSession {
+  const session = use(ProfileSessionContext);
+  if (!session) throw new Error("useProfileSession must be called below a ProfileSessionContext");
+  return session;
+}
+
+/** `select` must return a primitive or an existing object, never a new one. */
+export function useProfileState<T>(select: (state: ProfileState) => T): T {
+  return useStore(useProfileSession().store, select);
+}
+
+export function useRecords(): BarnRecords {
+  return useProfileState((state) => state.records);
+}
+
+export function useProfile(): Profile {
+  return useProfileState((state) => state.profile);
+}

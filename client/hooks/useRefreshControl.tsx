@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { RefreshControl, type RefreshControlProps } from "react-native";
+
+import { useAction } from "@/hooks/useAction";
+import { useColors } from "@/hooks/useColors";
+import { useProfileSession } from "@/hooks/useProfileSession";
+
+/** Returns a scroll view's `refreshControl`, which syncs the profile. */
+export function useRefreshControl(): ReactElement<RefreshControlProps> {
+  const session = useProfileSession();
+  const colors = useColors();
+  const refresh = useAction(() => session.requestSync());
+  return (
+    <RefreshControl
+      refreshing={refresh.isPending}
+      onRefresh={refresh.run}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { use } from "react";
+import { useStore } from "zustand";
+
+import { RuntimeContext } from "@/contexts/RuntimeContext";
+import type { Runtime } from "@/services/runtime";
+import type { Services } from "@/services/services";
+import type { DeviceState } from "@/stores/device-store";
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error("useRuntime must be called below a RuntimeContext");
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
+
+export function useDeviceState<T>(select: (state: DeviceState) => T): T {
+  return useStore(useRuntime().store, select);
+}

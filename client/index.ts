@@ -1,0 +1,22 @@
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { createElement } from "react";
+
+import { App } from "@/App";
+import { getApiUrl } from "@/constants/configuration";
+import { DEVICE_SERVICES } from "@/services/device/device-services";
+import { devicePush, localNotifications } from "@/services/device/notifications";
+import { createUnavailableBilling } from "@/services/device/unavailable-billing";
+import type { Services } from "@/services/services";
+
+void preventAutoHideAsync();
+
+const services: Services = {
+  ...DEVICE_SERVICES,
+  apiUrl: getApiUrl(),
+  createBilling: createUnavailableBilling,
+  push: devicePush,
+  localNotifications,
+};
+
+registerRootComponent(() => createElement(App, { services }));

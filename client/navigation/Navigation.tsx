@@ -1,0 +1,25 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
+import { useColors } from "@/hooks/useColors";
+import { useDeviceState } from "@/hooks/useRuntime";
+import { AppStack } from "@/navigation/AppStack";
+
+/** Remounts for each activation, so that no screen outlives the profile that it was opened for. */
+export function Navigation(): ReactNode {
+  const activation = useDeviceState((state) => state.activation);
+  const colors = useColors();
+  return (
+    <ProfileSessionContext key={activation?.id} value={activation?.session ?? null}>
+      <NavigationContainer
+        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
+        initialState={
+          activation?.route ? { routes: [{ name: "Tabs" }, activation.route] } : undefined
+        }
+      >
+        <AppStack />
+      </NavigationContainer>
+    </ProfileSessionContext>
+  );
+}

@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { BrandGradient } from "@/components/BrandGradient";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { SHADOWS, SIZES } from "@/constants/theme";
+import { useTabBarOffset } from "@/hooks/useBottomInset";
+
+const TABS = [
+  { name: "Home", icon: "home" },
+  { name: "Lesson", icon: "calendar" },
+  { name: "Training", icon: "ribbon" },
+  { name: "History", icon: "time" },
+  { name: "Network", icon: "people" },
+] as const;
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const bottom = useTabBarOffset();
+  return (
+    <Box
+      position="absolute"
+      bottom={bottom}
+      width="100%"
+      maxWidth={SIZES.maxContentWidth}
+      alignSelf="center"
+      paddingHorizontal="l"
+    >
+      <BrandGradient
+        role="tablist"
+        height={SIZES.tabBar}
+        flexDirection="row"
+        padding="xs"
+        borderRadius="round"
+        style={{ boxShadow: SHADOWS.floating }}
+      >
+        {TABS.map(({ name, icon }) => {
+          const isSelected = name === state.routeNames[state.index];
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={name}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name, undefined, { merge: true })}
+              flex={1}
+              alignItems="center"
+              justifyContent="center"
+              borderRadius="round"
+              backgroundColor={isSelected ? "brandSurface" : "transparent"}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} color="onBrand" size={22} />
+              <Text
+                variant="caption"
+                fontSize={11}
+                color={isSelected ? "onBrand" : "onBrandSecondary"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </BrandGradient>
+    </Box>
+  );
+}

@@ -1,0 +1,23 @@
+import type { StackRoutes } from "@/navigation/stack";
+import type { NotificationSubject } from "@/services/services";
+
+/** The name of a stack screen with its parameters. */
+export type StackRoute = {
+  [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] };
+}[keyof StackRoutes];
+
+export function getSubjectRoute({ subjectType, subjectId }: NotificationSubject): StackRoute {
+  switch (subjectType) {
+    case "booking":
+      return { name: "BookingDetail", params: { bookingId: subjectId } };
+    case "groupClass":
+      return { name: "GroupClassDetail", params: { groupClassId: subjectId } };
+    case "profile":
+      return { name: "MemberDetail", params: { profileId: subjectId } };
+    case "subscription":
+      return { name: "Subscription", params: undefined };
+    default:
+      // A newer server can send a subject type that this release does not know.
+      return { name: "Inbox", params: undefined };
+  }
+}

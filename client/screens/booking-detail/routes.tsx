@@ -1,0 +1,6 @@
+export type BookingDetailRoutes = {
+  BookingDetail: { bookingId: string };
+  UnsavedChanges: undefined;
+};
+
+export const BOOKING_DETAIL_SCREENS = <></>;

@@ -1,0 +1,5 @@
+export type HomeRoutes = {
+  CombinedSchedule: undefined;
+};
+
+export const HOME_SCREENS = <></>;
