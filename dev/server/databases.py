@@ -2,7 +2,7 @@
 
 import os
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from uuid import uuid4
 
 import psycopg
@@ -33,3 +33,10 @@ def create_temporary_database() -> Iterator[str]:
         yield build_database_url(database_name)
     finally:
         execute_database_command(sql.SQL("DROP DATABASE {} WITH (FORCE)"), database_name)
+
+
+def create_database_if_missing(database_url: str) -> None:
+    with suppress(psycopg.errors.DuplicateDatabase):
+        execute_database_command(
+            sql.SQL("CREATE DATABASE {}"), str(make_url(database_url).database)
+        )

@@ -1,0 +1,16 @@
+import { createStore } from "zustand/vanilla";
+
+export type BillingOutcome = "active" | "expired" | "cancelled" | "failed";
+
+export interface DevSettings {
+  isAirplaneMode: boolean;
+  billingOutcome: BillingOutcome;
+  isPushAllowed: boolean;
+}
+
+/** The switches of the dev panel, which the fakes obey. */
+export const devStore = createStore<DevSettings>(() => ({
+  isAirplaneMode: false,
+  billingOutcome: "active",
+  isPushAllowed: true,
+}));

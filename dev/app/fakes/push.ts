@@ -1,0 +1,41 @@
+import type { LocalNotifications, Push, PushMessage, Reminder } from "@/services/services";
+import { createStore } from "zustand/vanilla";
+
+import { devStore } from "../dev-store";
+
+interface NotificationCenter {
+  messages: PushMessage[];
+  reminders: Reminder[];
+}
+
+/** Stands in for the system's notification centre; the dev panel lists it. */
+export const notificationCenter = createStore<NotificationCenter>(() => ({
+  messages: [],
+  reminders: [],
+}));
+
+const listeners = new Set<(message: PushMessage) => void>();
+
+export const fakePush: Push = {
+  requestPermission: async () => devStore.getState().isPushAllowed,
+  register: () => Promise.resolve(),
+  onMessage(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};
+
+export const fakeLocalNotifications: LocalNotifications = {
+  async showMessage(message) {
+    if (!devStore.getState().isPushAllowed) return;
+    notificationCenter.setState(({ messages }) => ({ messages: [message, ...messages] }));
+  },
+  replaceReminders: async (reminders) => notificationCenter.setState({ reminders }),
+};
+
+export function tapMessage(message: PushMessage): void {
+  notificationCenter.setState(({ messages }) => ({
+    messages: messages.filter((other) => other !== message),
+  }));
+  listeners.forEach((listener) => listener(message));
+}

@@ -1,0 +1,37 @@
+// The development entry: the real app, with fakes handed in and the dev panel on top.
+import { App } from "@/App";
+import { DEVICE_SERVICES } from "@/services/device/device-services";
+import type { Services } from "@/services/services";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { createElement } from "react";
+import { Platform } from "react-native";
+
+import { BROWSER_SERVICES } from "./browser/browser-services";
+import { addAirplaneMode } from "./fakes/airplane-mode";
+import { createFakeBilling } from "./fakes/billing";
+import { fakeLocalNotifications, fakePush } from "./fakes/push";
+import { DevPanel } from "./panel/DevPanel";
+
+const API_PORT = 8000;
+const isBrowser = Platform.OS === "web";
+
+/** The API runs beside Expo, unless the preview's address has an `apiUrl` parameter. */
+function getApiUrl(): string {
+  const expoUrl = new URL(
+    isBrowser ? window.location.href : `http://${Constants.expoConfig?.hostUri}`,
+  );
+  return expoUrl.searchParams.get("apiUrl") ?? `http://${expoUrl.hostname}:${API_PORT}`;
+}
+
+const services: Services = {
+  ...DEVICE_SERVICES,
+  ...(isBrowser && BROWSER_SERVICES),
+  apiUrl: getApiUrl(),
+  network: addAirplaneMode(DEVICE_SERVICES.network),
+  createBilling: createFakeBilling,
+  push: fakePush,
+  localNotifications: fakeLocalNotifications,
+};
+
+registerRootComponent(() => createElement(App, { services }, createElement(DevPanel)));

@@ -1,0 +1,75 @@
+import { SwitchRow } from "@/components/forms/SwitchRow";
+import { Icon } from "@/components/Icon";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { Sheet } from "@/components/Sheet";
+import { Touchable } from "@/components/Touchable";
+import { useRuntime } from "@/hooks/useRuntime";
+import { type ReactNode, useEffect, useState } from "react";
+import { useStore } from "zustand";
+
+import { type BillingOutcome, devStore } from "../dev-store";
+import { exposeAutomation } from "./automation";
+import { NotificationList } from "./NotificationList";
+import { TestLoginList } from "./TestLoginList";
+
+const BILLING_OPTIONS: { value: BillingOutcome; label: string }[] = [
+  { value: "active", label: "Active" },
+  { value: "expired", label: "Expired" },
+  { value: "cancelled", label: "Cancelled" },
+  { value: "failed", label: "Failed" },
+];
+
+/** A handle on the screen's right edge that opens the test logins and the fakes' switches. */
+export function DevPanel(): ReactNode {
+  const runtime = useRuntime();
+  const settings = useStore(devStore);
+  const [isOpen, setIsOpen] = useState(false);
+  const closePanel = (): void => setIsOpen(false);
+  useEffect(() => exposeAutomation(runtime), [runtime]);
+
+  if (!isOpen) {
+    return (
+      <Touchable
+        aria-label="Dev panel"
+        onPress={() => setIsOpen(true)}
+        hitSlop={12}
+        position="absolute"
+        top="45%"
+        right={0}
+        paddingVertical="l"
+        borderTopLeftRadius="card"
+        borderBottomLeftRadius="card"
+        backgroundColor="offSite"
+      >
+        <Icon name="construct" color="onPrimary" size={15} />
+      </Touchable>
+    );
+  }
+  return (
+    <Sheet title="Dev panel" onClose={closePanel}>
+      <RowGroup>
+        <SwitchRow
+          title="Airplane mode"
+          isOn={settings.isAirplaneMode}
+          onChange={(isAirplaneMode) => devStore.setState({ isAirplaneMode })}
+        />
+        <SwitchRow
+          title="Push permission"
+          isOn={settings.isPushAllowed}
+          onChange={(isPushAllowed) => devStore.setState({ isPushAllowed })}
+        />
+      </RowGroup>
+      <Section title="Billing outcome">
+        <SegmentedControl
+          options={BILLING_OPTIONS}
+          value={settings.billingOutcome}
+          onChange={(billingOutcome) => devStore.setState({ billingOutcome })}
+        />
+      </Section>
+      <NotificationList onTapped={closePanel} />
+      <TestLoginList onSignedIn={closePanel} />
+    </Sheet>
+  );
+}

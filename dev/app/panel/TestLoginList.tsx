@@ -1,0 +1,54 @@
+import { Avatar } from "@/components/Avatar";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { useAction } from "@/hooks/useAction";
+import { useRuntime } from "@/hooks/useRuntime";
+import { describeError } from "@/lib/format/errors";
+import { joinDetails } from "@/lib/format/text";
+import { type ReactNode, useEffect, useState } from "react";
+
+import { signInAs } from "./automation";
+
+export interface TestLogin {
+  email: string;
+  profileId: string;
+  displayName: string;
+  barnName: string;
+  role: string;
+  state: string;
+}
+
+export function TestLoginList({ onSignedIn }: { onSignedIn: () => void }): ReactNode {
+  const runtime = useRuntime();
+  const [logins, setLogins] = useState<TestLogin[]>([]);
+  const [loadErrorMessage, setLoadErrorMessage] = useState<string>();
+  const signIn = useAction(({ email, profileId }: TestLogin) =>
+    signInAs(runtime, email, profileId).then(onSignedIn),
+  );
+
+  useEffect(() => {
+    runtime.accounts.publicApi.get<TestLogin[]>("/dev/logins").then(
+      ({ data }) => setLogins(data),
+      (error: unknown) => setLoadErrorMessage(describeError(error)),
+    );
+  }, [runtime]);
+
+  return (
+    <Section title="Test logins">
+      <ErrorBanner message={loadErrorMessage ?? signIn.errorMessage} />
+      <RowGroup>
+        {logins.map((login) => (
+          <ListRow
+            key={login.profileId}
+            title={login.displayName}
+            subtitle={joinDetails(login.barnName, login.role, login.state)}
+            leading={<Avatar name={login.displayName} />}
+            onPress={() => signIn.run(login)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

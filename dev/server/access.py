@@ -1,0 +1,32 @@
+"""Moving the end of a trial or a subscription, as the operator commands do."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from tackboard.barns.writes import lock_barn, open_transaction
+from tackboard.collaborators import Collaborators
+from tackboard.memberships.models import Profile
+from tackboard.schemas import RequestModel
+from tackboard.subscriptions import service as subscriptions
+
+
+class AccessChange(RequestModel):
+    """Ends in days from now; a negative number lies in the past."""
+
+    profile_id: UUID
+    trial_days: int
+    subscription_days: int | None = None
+
+
+def change_access(collaborators: Collaborators, change: AccessChange) -> None:
+    with open_transaction(collaborators) as session:
+        profile = session.get_one(Profile, change.profile_id)
+        write = lock_barn(session, profile.barn_id)
+        subscriber = subscriptions.get_subscriber(write, profile)
+        if change.subscription_days is not None:
+            subscriptions.set_subscription_end(
+                write, subscriber, write.now + timedelta(days=change.subscription_days)
+            )
+        subscriptions.set_trial_end(
+            write, subscriber, write.now + timedelta(days=change.trial_days)
+        )

@@ -1,0 +1,47 @@
+"""An in-memory SQLite engine with the PostgreSQL features that the server relies on."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+from sqlalchemy import Connection, DateTime, Dialect, Engine, QueuePool, create_engine, event
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.compiler import compiles
+
+
+@compiles(JSONB, "sqlite")
+def compile_jsonb(*_arguments: object, **_options: object) -> str:
+    return "JSON"
+
+
+class UtcDateTime(DateTime):
+    """Stores an instant as ISO 8601 text in UTC, which sorts chronologically."""
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[datetime | None], str | None]:
+        return lambda value: (
+            value.astimezone(UTC).isoformat(timespec="microseconds") if value else None
+        )
+
+    def result_processor(
+        self, dialect: Dialect, coltype: object
+    ) -> Callable[[str | None], datetime | None]:
+        return lambda value: datetime.fromisoformat(value) if value else None
+
+
+def create_sqlite_engine() -> Engine:
+    # A pool of one connection serializes transactions, which stands in for the barn lock.
+    engine = create_engine(
+        "sqlite://",
+        poolclass=QueuePool,
+        pool_size=1,
+        max_overflow=0,
+        connect_args={"check_same_thread": False, "isolation_level": None},
+    )
+    engine.dialect.colspecs = {**engine.dialect.colspecs, DateTime: UtcDateTime}
+
+    @event.listens_for(engine, "begin")
+    def begin_transaction(connection: Connection) -> None:
+        connection.exec_driver_sql("PRAGMA foreign_keys = ON")
+        # The sqlite3 module would begin too late for savepoints to work.
+        connection.exec_driver_sql("BEGIN")
+
+    return engine
