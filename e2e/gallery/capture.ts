@@ -1,0 +1,48 @@
+import type { Page } from "@playwright/test";
+
+import type { Phone } from "../support/phone";
+
+// The last variant is the default one, so that the test continues in it.
+const COLOR_SCHEMES = ["dark", "light"] as const;
+const PHONE_SIZES = [
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+];
+
+/** Saves `screenshots/<name>.png`, which shows the screen in each size and theme side by side. */
+export async function captureScreen({ page }: Phone, name: string, sizes = PHONE_SIZES) {
+  const session = await page.context().newCDPSession(page);
+  const images: Buffer[] = [];
+  for (const { insets, ...viewport } of sizes) {
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await waitForLayout(page);
+      images.unshift(
+        await page.screenshot({ style: '[aria-label="Dev panel"] { visibility: hidden }' }),
+      );
+    }
+  }
+
+  const sheet = await page.context().newPage();
+  const imageTags = images.map(
+    (image) => `<img src="data:image/png;base64,${image.toString("base64")}">`,
+  );
+  await sheet.setContent(
+    `<main style="display: inline-flex; align-items: start; gap: 12px; padding: 12px; background: #94a3b8">${imageTags.join("")}</main>`,
+  );
+  await sheet.locator("main").screenshot({ path: `screenshots/${name}.png` });
+  await sheet.close();
+}
+
+/** Safe area insets reach the app at the end of a CSS transition, and it renders a frame later. */
+function waitForLayout(page: Page) {
+  return page.evaluate(async () => {
+    const transitions = document
+      .getAnimations()
+      .filter((animation) => animation.effect?.getTiming().iterations !== Infinity);
+    await Promise.allSettled(transitions.map((animation) => animation.finished));
+    for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
+  });
+}

@@ -1,0 +1,12 @@
+import { convertToBarnTime } from "@/lib/barn-time";
+import { getWeekStart, shiftDate } from "@/lib/dates";
+
+/** Returns the date that is `dayCount` days after today in the test barns. */
+export function getBarnDate(dayCount: number) {
+  return shiftDate(convertToBarnTime(Date.now(), "America/New_York").date, dayCount);
+}
+
+/** Returns the first date after today that falls on `weekday`; 0 is Sunday. */
+export function getNextWeekday(weekday: number) {
+  return getWeekStart(getBarnDate(7), weekday);
+}

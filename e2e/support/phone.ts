@@ -1,0 +1,61 @@
+import { expect, type Page } from "@playwright/test";
+
+import type { StackRoute } from "@/navigation/subject-route";
+
+import type { Login } from "./server";
+import type { DevSettings } from "../../dev/app/dev-store";
+
+/** One installation of the app. Its queries skip the screens that lie under the current one. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  getText(text: string | RegExp) {
+    return this.page
+      .getByText(text)
+      .filter({ visible: true })
+      .and(this.page.locator(":not([aria-hidden=true] *)"));
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole("button", { name });
+  }
+
+  getField(name: string) {
+    return this.page.getByRole("textbox", { name });
+  }
+
+  openTab(name: string) {
+    return this.page.getByRole("tab", { name }).click();
+  }
+
+  /** Opens a screen on top of Home, as a tapped notification does. */
+  openRoute(route: StackRoute) {
+    return this.page.evaluate((target) => {
+      const runtime = window.tackboard?.runtime;
+      return runtime?.activateProfile(
+        runtime.store.getState().activation?.session.profileId ?? "",
+        target,
+      );
+    }, route);
+  }
+
+  /** Signs in as the dev panel does, and waits until the profile's barn has arrived. */
+  async signInAs(login: Login) {
+    await this.page.evaluate(
+      ({ email, profileId }) => window.tackboard?.signInAs(email, profileId),
+      login,
+    );
+    await expect(this.page.getByRole("tablist")).toBeVisible();
+    await expect(this.page.getByRole("progressbar", { name: "Loading" })).toBeHidden();
+  }
+
+  changeDevSettings(settings: Partial<DevSettings>) {
+    return this.page.evaluate((changes) => window.tackboard?.devStore.setState(changes), settings);
+  }
+
+  /** Cuts the browser's network, and tells the app as the phone's system would. */
+  async setAirplaneMode(isAirplaneMode: boolean) {
+    await this.page.context().setOffline(isAirplaneMode);
+    await this.changeDevSettings({ isAirplaneMode });
+  }
+}

@@ -1,0 +1,142 @@
+import type { APIRequestContext } from "@playwright/test";
+import { randomUUID } from "node:crypto";
+
+import type { MutationDraft } from "@/lib/mutations/queue";
+import type {
+  CreateBarnResponse,
+  PullResponse,
+  PushResponse,
+  TokenResponse,
+} from "@/services/api/types.generated";
+
+import type { TestLogin } from "../../dev/app/panel/TestLoginList";
+
+export type Login = Pick<TestLogin, "email" | "profileId">;
+
+/** Arranges and inspects data through the development server's API. */
+export class Server {
+  constructor(
+    private readonly request: APIRequestContext,
+    readonly url: string,
+  ) {}
+
+  /** Seeds a private copy of the sample barns, and returns a lookup of its logins by name. */
+  async createSampleBarns() {
+    const logins = await this.sendRequest<TestLogin[]>("POST", "/dev/sample-barns");
+    return (displayName: string, barnName = "Maple Stables"): Login => {
+      const login = logins.find(
+        (other) => other.displayName === displayName && other.barnName === barnName,
+      );
+      if (!login) throw new Error(`no test login has displayName ${displayName} at ${barnName}`);
+      return login;
+    };
+  }
+
+  /** Creates a trial barn that has only its defaults, and returns its owner's login. */
+  async createBarn(name = "Maple Stables"): Promise<Login> {
+    const email = generateEmail();
+    const listing = {
+      id: randomUUID(),
+      name,
+      timeZone: "America/New_York",
+      newCategoryNames: ["Jumping"],
+    };
+    const { profile } = await this.sendAs<CreateBarnResponse>(
+      { email, profileId: "" },
+      "POST",
+      "/barns",
+      listing,
+    );
+    return { email, profileId: profile.id };
+  }
+
+  /** Joins with the barn's code. Pass another login's `email` to share its account. */
+  async joinBarn(
+    owner: Login,
+    role: "trainer" | "client",
+    displayName: string,
+    email = generateEmail(),
+  ) {
+    const { barn } = await this.pullSnapshot(owner);
+    const login = { email, profileId: randomUUID() };
+    const isTrainer = role === "trainer";
+    await this.sendAs(login, "POST", "/join", {
+      id: login.profileId,
+      joinCode: barn && "joinCode" in barn && barn.joinCode,
+      role,
+      displayName,
+      offersLessons: isTrainer,
+      offersTraining: isTrainer,
+    });
+    return login;
+  }
+
+  /** Creates a trial barn with the trainer Sarah Cole and her client Emma Ward. */
+  async createStaffedBarn() {
+    const owner = await this.createBarn();
+    const trainer = await this.joinBarn(owner, "trainer", "Sarah Cole");
+    await this.sendAs(owner, "POST", `/memberships/${trainer.profileId}/approve`);
+    const client = await this.joinBarn(owner, "client", "Emma Ward");
+    await this.pushMutations(owner, {
+      type: "assignClientTrainer",
+      payload: { clientProfileId: client.profileId, trainerProfileId: trainer.profileId },
+    });
+    return { owner, trainer, client };
+  }
+
+  /** Sets the ends of a trial and a subscription in days from now; negative days lie in the past. */
+  changeAccess({ profileId }: Login, days: { trialDays: number; subscriptionDays?: number }) {
+    return this.sendRequest("PUT", "/dev/access", { profileId, ...days });
+  }
+
+  /** Lists the messages that the mail sink has received over SMTP, newest first. */
+  listEmails(recipient: string) {
+    return this.sendRequest<{ subject: string; body: string }[]>(
+      "GET",
+      `/dev/emails?${new URLSearchParams({ recipient })}`,
+    );
+  }
+
+  pullSnapshot(login: Login) {
+    return this.sendAs<PullResponse>(login, "GET", "/sync");
+  }
+
+  async pushMutations(login: Login, ...drafts: MutationDraft[]) {
+    const mutations = drafts.map((draft) => ({
+      ...draft,
+      id: randomUUID(),
+      updatedAt: new Date().toISOString(),
+    }));
+    const { results } = await this.sendAs<PushResponse>(login, "POST", "/sync", { mutations });
+    const failure = results.find(({ status }) => status !== "applied");
+    if (failure) throw new Error(`a mutation was not applied: ${JSON.stringify(failure)}`);
+  }
+
+  async sendAs<Body>({ email, profileId }: Login, method: string, path: string, data?: object) {
+    const { token } = await this.sendRequest<TokenResponse>("POST", "/dev/tokens", { email });
+    return this.sendRequest<Body>(method, path, data, {
+      Authorization: `Bearer ${token}`,
+      "X-Profile-Id": profileId,
+    });
+  }
+
+  private async sendRequest<Body>(
+    method: string,
+    path: string,
+    data?: object,
+    headers = {},
+  ): Promise<Body> {
+    const response = await this.request.fetch(this.url + path, {
+      method,
+      data,
+      headers,
+      failOnStatusCode: true,
+      maxRetries: 1,
+    });
+    return JSON.parse((await response.text()) || "null");
+  }
+}
+
+export function generateEmail() {
+  return `${randomUUID().slice(0, 8)}@test.example.com`;
+}
