@@ -5,9 +5,10 @@ from datetime import timedelta
 
 from tackboard.availability.models import BarnHours
 from tackboard.barns.access import require_barn_or_self
+from tackboard.barns.rows import list_rows
 from tackboard.barns.writes import BarnWrite, ProfileWrite
 from tackboard.bookings.entries import ScheduledRow, build_entry
-from tackboard.bookings.lookups import get_rows, list_rows
+from tackboard.bookings.lookups import get_rows
 from tackboard.bookings.messages import (
     build_cancellation_messages,
     build_promotion_messages,

@@ -1,15 +1,18 @@
 """Paging through a profile's past bookings."""
 
+from collections.abc import Mapping
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import ColumnElement, func, select, tuple_
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, false, func, select, tuple_
 from sqlalchemy.orm import Session
 
 from tackboard.availability.intervals import WHOLE_DAY
 from tackboard.barns.models import Barn
 from tackboard.bookings.models import Booking
-from tackboard.bookings.schemas import BookingPage, BookingRecord
+from tackboard.bookings.schemas import BookingRecord
 from tackboard.clock import convert_to_barn_time, get_current_instant
 from tackboard.errors import InvalidFieldError
 from tackboard.memberships.models import Profile
@@ -20,35 +23,35 @@ PAGE_SIZE = 1000
 SORT_COLUMNS = (Booking.date, func.coalesce(Booking.start, WHOLE_DAY.start), Booking.id)
 CURSOR_ADAPTER = TypeAdapter(tuple[CalendarDate, StartTime, UUID])
 
-FIELD_NAMES = list(BookingRecord.model_fields)
-RECORD_QUERY = select(*(Booking.__table__.columns[name] for name in FIELD_NAMES))
-RECORDS_ADAPTER = TypeAdapter(list[BookingRecord])
+RECORD_QUERY = select(*(Booking.__table__.columns[name] for name in BookingRecord.model_fields))
+RECORD_KEYS = [to_camel(name) for name in BookingRecord.model_fields]
 
 
-def list_past_bookings(session: Session, profile: Profile, cursor: str | None) -> BookingPage:
-    """Return the page after `cursor` of the bookings dated before today, newest first."""
-    if not profile.is_member:
-        return BookingPage(items=[], next_cursor=None)
+def encode_history_page(session: Session, profile: Profile, cursor: str | None) -> bytes:
+    """Return the JSON of the `BookingPage` after `cursor`: bookings before today, newest first.
+
+    The rows are encoded directly, because validating 1,000 records adds half again to the time.
+    """
     barn = session.get_one(Barn, profile.barn_id)
     today = convert_to_barn_time(get_current_instant(), barn.time_zone).date
-    query = RECORD_QUERY.where(build_visibility_filter(profile), Booking.date < today)
+    query = (
+        RECORD_QUERY.where(build_visibility_filter(profile), Booking.date < today)
+        .order_by(*(column.desc() for column in SORT_COLUMNS))
+        # The extra row tells whether another page follows.
+        .limit(PAGE_SIZE + 1)
+    )
     if cursor is not None:
         query = query.where(build_cursor_filter(cursor))
-    # The extra row tells whether another page follows.
-    rows = session.execute(
-        query.order_by(*(column.desc() for column in SORT_COLUMNS)).limit(PAGE_SIZE + 1)
-    ).all()
-    records = RECORDS_ADAPTER.validate_python(
-        [dict(zip(FIELD_NAMES, row, strict=True)) for row in rows[:PAGE_SIZE]],
-        by_alias=False,
-        by_name=True,
-    )
+    rows = session.connection().execute(query).all()
+    records = [dict(zip(RECORD_KEYS, row, strict=True)) for row in rows[:PAGE_SIZE]]
     next_cursor = encode_cursor(records[-1]) if len(rows) > PAGE_SIZE else None
-    return BookingPage(items=records, next_cursor=next_cursor)
+    return to_json({"items": records, "nextCursor": next_cursor})
 
 
 def build_visibility_filter(profile: Profile) -> ColumnElement[bool]:
     """Express `can_see_booking` on the one column whose index serves the role."""
+    if not profile.is_member:
+        return false()
     match profile.role:
         case "barn":
             return Booking.barn_id == profile.barn_id
@@ -58,8 +61,8 @@ def build_visibility_filter(profile: Profile) -> ColumnElement[bool]:
             return Booking.client_profile_id == profile.id
 
 
-def encode_cursor(record: BookingRecord) -> str:
-    return f"{record.date}_{record.start or WHOLE_DAY.start}_{record.id}"
+def encode_cursor(record: Mapping[str, object]) -> str:
+    return f"{record['date']}_{record['start'] or WHOLE_DAY.start}_{record['id']}"
 
 
 def build_cursor_filter(cursor: str) -> ColumnElement[bool]:

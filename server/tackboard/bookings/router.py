@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile
 from tackboard.barns.writes import open_profile_write
@@ -20,12 +20,13 @@ def create_bookings(
         return creation.create_bookings(write, request.bookings)
 
 
-@router.get("/bookings")
+@router.get("/bookings", response_model=BookingPage)
 def list_past_bookings(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     cursor: str | None = None,
-) -> BookingPage:
+) -> Response:
     with collaborators.read_sessions.begin() as session:
         profile = authenticate_profile(session, credentials)
-        return history.list_past_bookings(session, profile, cursor)
+        page_json = history.encode_history_page(session, profile, cursor)
+    return Response(page_json, media_type="application/json")

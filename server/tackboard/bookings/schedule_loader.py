@@ -3,10 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select
 
 from tackboard.availability.models import (
     BarnHours,
@@ -20,13 +20,81 @@ from tackboard.availability.models import (
 from tackboard.barns.rows import RowT
 from tackboard.barns.writes import BarnWrite
 from tackboard.bookings.entries import ScheduledRow, build_entry
-from tackboard.bookings.lookups import list_rows
 from tackboard.bookings.models import Booking
 from tackboard.bookings.rules import RuleContext
 from tackboard.bookings.schedule import Schedule, ScheduleEntry
+from tackboard.database import BarnRow, DeletableBarnRow
 from tackboard.group_classes.models import GroupClass
 from tackboard.horses.models import Horse, HorseRestPeriod
 from tackboard.memberships.models import Profile
+
+ChildT = TypeVar("ChildT", bound=BarnRow)
+
+
+def build_undeleted_filter(model: type[DeletableBarnRow]) -> ColumnElement[bool]:
+    return and_(model.barn_id == bindparam("barn_id"), ~model.is_deleted)
+
+
+def build_period_filter(
+    model: type[HoursException | VenueBlock | HorseRestPeriod],
+) -> ColumnElement[bool]:
+    return and_(
+        build_undeleted_filter(model),
+        model.end_date >= bindparam("first_date"),
+        model.start_date <= bindparam("last_date"),
+    )
+
+
+def build_booked_filter(model: type[ScheduledRow]) -> ColumnElement[bool]:
+    return and_(
+        model.barn_id == bindparam("barn_id"),
+        model.date.in_(bindparam("dates")),
+        model.state == "booked",
+    )
+
+
+# Every booking runs these while it holds the barn's lock, so they are built once, and a parent
+# table is joined to its child table to save a round trip.
+BARN_HOURS_QUERY = (
+    select(BarnHours, HoursException)
+    .outerjoin(HoursException, build_period_filter(HoursException))
+    .where(BarnHours.barn_id.in_(bindparam("keys")))
+)
+TRAINERS_QUERY = (
+    select(Profile, TrainerHours)
+    .outerjoin(
+        TrainerHours, and_(TrainerHours.trainer_profile_id == Profile.id, ~TrainerHours.is_deleted)
+    )
+    .where(Profile.id.in_(bindparam("keys")), Profile.barn_id == bindparam("barn_id"))
+)
+HORSE_LIMITS_QUERY = (
+    select(HorseLimit, HorseLimitOverride)
+    .outerjoin(
+        HorseLimitOverride,
+        and_(
+            HorseLimitOverride.barn_id == HorseLimit.barn_id,
+            HorseLimitOverride.trainer_profile_id == HorseLimit.trainer_profile_id,
+            HorseLimitOverride.date.between(bindparam("first_date"), bindparam("last_date")),
+            ~HorseLimitOverride.is_deleted,
+        ),
+    )
+    .where(HorseLimit.trainer_profile_id.in_(bindparam("keys")), build_undeleted_filter(HorseLimit))
+)
+VENUES_QUERY = (
+    select(Venue, VenueBlock)
+    .outerjoin(VenueBlock, and_(VenueBlock.venue_id == Venue.id, build_period_filter(VenueBlock)))
+    .where(Venue.id.in_(bindparam("keys")), build_undeleted_filter(Venue))
+)
+HORSES_QUERY = (
+    select(Horse, HorseRestPeriod)
+    .outerjoin(
+        HorseRestPeriod,
+        and_(HorseRestPeriod.horse_id == Horse.id, build_period_filter(HorseRestPeriod)),
+    )
+    .where(Horse.id.in_(bindparam("keys")), build_undeleted_filter(Horse))
+)
+BOOKINGS_QUERY = select(Booking).where(build_booked_filter(Booking))
+CLASSES_QUERY = select(GroupClass).where(build_booked_filter(GroupClass))
 
 
 def load_rule_context(
@@ -44,71 +112,58 @@ def load_schedule(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> Schedul
     horse_trainer_ids = {entry.trainer_profile_id for entry in entries if entry.kind == "training"}
     venue_ids = {entry.venue_id for entry in entries if entry.venue_id}
     horse_ids = {entry.horse_id for entry in entries if entry.horse_id}
-    [barn_hours] = list_rows(write, BarnHours)
+
+    [barn_hours], hours_exceptions = load_joined_rows(
+        write, BARN_HOURS_QUERY, {write.barn.id}, dates
+    )
+    trainers, trainer_hours = load_joined_rows(write, TRAINERS_QUERY, trainer_ids, dates)
+    horse_limits, overrides = load_joined_rows(write, HORSE_LIMITS_QUERY, horse_trainer_ids, dates)
+    venues, venue_blocks = load_joined_rows(write, VENUES_QUERY, venue_ids, dates)
+    horses, rest_periods = load_joined_rows(write, HORSES_QUERY, horse_ids, dates)
     return Schedule(
         barn_weekly=barn_hours.weekly,
-        hours_exceptions=list_rows(write, HoursException, build_date_filter(HoursException, dates)),
+        hours_exceptions=hours_exceptions,
         trainers=[
             trainer
-            for trainer in list_rows_by_key(write, Profile, Profile.id, trainer_ids)
+            for trainer in trainers
             if trainer.is_member and not trainer.has_access_ended(write.now)
         ],
-        trainer_hours=list_rows_by_key(
-            write, TrainerHours, TrainerHours.trainer_profile_id, trainer_ids
-        ),
-        horse_limits=list_rows_by_key(
-            write, HorseLimit, HorseLimit.trainer_profile_id, horse_trainer_ids
-        ),
-        horse_limit_overrides=list_rows_by_key(
-            write,
-            HorseLimitOverride,
-            HorseLimitOverride.trainer_profile_id,
-            horse_trainer_ids,
-            HorseLimitOverride.date.in_(dates),
-        ),
-        venues=list_rows_by_key(write, Venue, Venue.id, venue_ids),
-        venue_blocks=list_rows_by_key(
-            write, VenueBlock, VenueBlock.venue_id, venue_ids, build_date_filter(VenueBlock, dates)
-        ),
-        horses=list_rows_by_key(write, Horse, Horse.id, horse_ids),
-        horse_rest_periods=list_rows_by_key(
-            write,
-            HorseRestPeriod,
-            HorseRestPeriod.horse_id,
-            horse_ids,
-            build_date_filter(HorseRestPeriod, dates),
-        ),
+        trainer_hours=trainer_hours,
+        horse_limits=horse_limits,
+        horse_limit_overrides=overrides,
+        venues=venues,
+        venue_blocks=venue_blocks,
+        horses=horses,
+        horse_rest_periods=rest_periods,
         entries_by_date=load_entries_by_date(write, dates),
     )
+
+
+def load_joined_rows(
+    write: BarnWrite, query: Select[RowT, ChildT], keys: set[UUID], dates: set[date]
+) -> tuple[list[RowT], list[ChildT]]:
+    """Run an outer join, and return its distinct parent rows and its child rows."""
+    if not keys:
+        return [], []
+    parameters = {
+        "barn_id": write.barn.id,
+        "keys": list(keys),
+        "first_date": min(dates, default=None),
+        "last_date": max(dates, default=None),
+    }
+    pairs = write.session.execute(query, parameters).all()
+    return list({parent for parent, _ in pairs}), [child for _, child in pairs if child]
 
 
 def load_entries_by_date(
     write: BarnWrite, dates: set[date]
 ) -> defaultdict[date, list[ScheduleEntry]]:
+    parameters = {"barn_id": write.barn.id, "dates": list(dates)}
     rows: list[ScheduledRow] = [
-        *list_rows(write, Booking, Booking.date.in_(dates), Booking.state == "booked"),
-        *list_rows(write, GroupClass, GroupClass.date.in_(dates), GroupClass.state == "booked"),
+        *write.session.scalars(BOOKINGS_QUERY, parameters),
+        *write.session.scalars(CLASSES_QUERY, parameters),
     ]
     entries_by_date = defaultdict(list)
     for row in rows:
         entries_by_date[row.date].append(build_entry(row))
     return entries_by_date
-
-
-def build_date_filter(
-    model: type[HoursException | VenueBlock | HorseRestPeriod], dates: set[date]
-) -> ColumnElement[bool]:
-    return and_(
-        model.end_date >= min(dates, default=date.max),
-        model.start_date <= max(dates, default=date.min),
-    )
-
-
-def list_rows_by_key(
-    write: BarnWrite,
-    model: type[RowT],
-    key_column: InstrumentedAttribute[UUID],
-    keys: set[UUID],
-    *conditions: ColumnElement[bool],
-) -> list[RowT]:
-    return list_rows(write, model, key_column.in_(keys), *conditions) if keys else []

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from tackboard.barns.rows import delete_rows, restamp_rows
 from tackboard.barns.writes import BarnWrite
 from tackboard.bookings.models import Booking
 from tackboard.bookings.placement import Placement, apply_placement
@@ -40,9 +41,7 @@ def copy_class_to_seat(group_class: GroupClass, seat: Booking) -> None:
 
 def remove_waitlist_entries(write: BarnWrite, entries: Sequence[WaitlistEntry]) -> None:
     """Delete `entries`, and renumber the rest of each waitlist from 1."""
-    for entry in entries:
-        entry.is_deleted = True
-        entry.updated_at = write.now
+    delete_rows(write, *entries)
     entry_counts: Counter[UUID] = Counter()
     for entry in list_waitlist_entries(write, {entry.group_class_id for entry in entries}):
         entry_counts[entry.group_class_id] += 1
@@ -68,5 +67,4 @@ def remove_seated_clients_from_waitlists(write: BarnWrite, bookings: Sequence[Bo
 
 def restamp_waitlist_entries(write: BarnWrite, class_ids: Collection[UUID]) -> None:
     """Send the entries again after a trainer change, since only a class's trainer sees them."""
-    for entry in list_waitlist_entries(write, class_ids):
-        entry.revision = write.barn.revision
+    restamp_rows(write, WaitlistEntry, WaitlistEntry.group_class_id.in_(class_ids))

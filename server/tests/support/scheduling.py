@@ -4,9 +4,10 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from tackboard.availability.models import HoursException
-from tackboard.horses.models import Horse, HorseRestPeriod
+from tackboard.horses.models import HorseRestPeriod
 from tests.support.dates import START_INSTANT, TUESDAY
 from tests.support.factories import build_lesson
+from tests.support.memberships import pull_record, pull_values, store_horse, store_row
 from tests.support.profile_client import generate_id
 
 ONE_HOUR_AGO = (START_INSTANT - timedelta(hours=1)).isoformat()
@@ -18,13 +19,6 @@ def list_weekly_dates(first_date, week_count):
     return [str(first_day + timedelta(weeks=index)) for index in range(week_count)]
 
 
-def store_row(barn, row):
-    with barn.open_write() as write:
-        write.add_row(row)
-        write.session.flush()
-        return str(row.id)
-
-
 def update_row(barn, model, row_id, **columns):
     with barn.open_write() as write:
         row = write.session.get_one(model, UUID(row_id))
@@ -32,18 +26,18 @@ def update_row(barn, model, row_id, **columns):
             setattr(row, name, value)
 
 
-def store_horse(barn, owner, name="Biscuit", **columns):
-    return store_row(barn, Horse(owner_profile_id=UUID(owner.id), name=name, **columns))
+def store_lesson_horse(barn, **columns):
+    return store_horse(barn, owner_profile_id=barn.owner.id, **columns)
 
 
 def store_rest_day(barn, horse_id, iso_date):
     day = date.fromisoformat(iso_date)
-    store_row(barn, HorseRestPeriod(horse_id=UUID(horse_id), start_date=day, end_date=day))
+    store_row(barn, HorseRestPeriod, horse_id=horse_id, start_date=day, end_date=day)
 
 
 def store_closed_date(barn, iso_date):
     day = date.fromisoformat(iso_date)
-    store_row(barn, HoursException(start_date=day, end_date=day, ranges=[]))
+    store_row(barn, HoursException, start_date=day, end_date=day, ranges=[])
 
 
 def build_training_day(barn, horse_id, **overrides):
@@ -133,8 +127,7 @@ def list_bookings(viewer):
 
 
 def get_booking(viewer, booking):
-    [record] = [record for record in list_bookings(viewer) if record["id"] == booking["id"]]
-    return record
+    return pull_record(viewer, "bookings", booking["id"])
 
 
 def get_revision(barn):
@@ -142,16 +135,11 @@ def get_revision(barn):
 
 
 def list_notification_bodies(viewer, since=0):
-    return [notification["body"] for notification in viewer.pull_changes(since)["notifications"]]
+    return pull_values(viewer, "notifications", "body", since)
 
 
 def list_conflict_codes(result):
     return [conflict["code"] for conflict in result["conflicts"]]
-
-
-def list_invalid_fields(response):
-    assert response.status_code == 422
-    return [field_error["field"] for field_error in response.json()["fieldErrors"]]
 
 
 def list_waitlist_positions(clients):
