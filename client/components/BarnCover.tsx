@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { BarnScene } from "@/components/illustrations/BarnScene";
+import { Photo } from "@/components/Photo";
+import { ILLUSTRATION_COLORS } from "@/constants/theme";
+import type { BarnCard } from "@/services/api/types.generated";
+
+interface BarnCoverProps {
+  barn: Pick<BarnCard, "name" | "coverPhotoId">;
+}
+
+/** The picture at the top of a barn's card. */
+export function BarnCover({ barn }: BarnCoverProps): ReactNode {
+  return (
+    <Box
+      aspectRatio={2.6}
+      overflow="hidden"
+      borderTopLeftRadius="card"
+      borderTopRightRadius="card"
+      style={{ backgroundColor: ILLUSTRATION_COLORS.sky }}
+    >
+      <Photo photoId={barn.coverPhotoId} label={`Cover photo of ${barn.name}`}>
+        {/* The scene is taller than the cover, which shows the band that holds the barn. */}
+        <Box position="absolute" top="-21%" width="100%" height="147%">
+          <BarnScene />
+        </Box>
+      </Photo>
+    </Box>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Picker } from "@/components/forms/Picker";
+import { Text } from "@/components/Text";
+import { useAction } from "@/hooks/useAction";
+import { useAccess } from "@/hooks/useClock";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import { NO_TRAINER_OPTION, useTrainerOptions } from "@/hooks/useTrainerOptions";
+import { canWrite } from "@/lib/access";
+import type { Profile } from "@/lib/records";
+import { approveRequest, rejectRequest } from "@/services/api/members";
+
+interface MembershipDecisionProps {
+  profile: Profile;
+}
+
+/** Declines or approves a pending profile. Approving a client also assigns their trainer. */
+export function MembershipDecision({ profile }: MembershipDecisionProps): ReactNode {
+  const session = useProfileSession();
+  const access = useAccess();
+  const { confirmAction } = useServices();
+  const trainerOptions = useTrainerOptions();
+
+  const approval = useAction(async (trainerProfileId: string | null) => {
+    await approveRequest(session.api, profile.id, { trainerProfileId });
+    await session.requestSync();
+  });
+  const rejection = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: `Decline ${profile.displayName}?`,
+      message: "We’ll let them know. They can ask again later.",
+      confirmLabel: "Decline",
+      cancelLabel: "Not now",
+    });
+    if (!isConfirmed) return;
+    await rejectRequest(session.api, profile.id);
+    await session.requestSync();
+  });
+
+  function startApproval(openTrainerPicker: () => void): void {
+    if (profile.role === "trainer") approval.run(null);
+    else if (trainerOptions.length > 1) openTrainerPicker();
+    else approval.run(trainerOptions[0]?.value ?? null);
+  }
+
+  if (!canWrite(access)) return <Text variant="secondary">Renew to answer this request.</Text>;
+  return (
+    <Box gap="s">
+      <ErrorBanner message={approval.errorMessage ?? rejection.errorMessage} />
+      <Box flexDirection="row" gap="s">
+        <Box flex={1}>
+          <Button
+            label="Decline"
+            variant="neutral"
+            isPending={rejection.isPending}
+            onPress={rejection.run}
+          />
+        </Box>
+        <Box flex={1}>
+          <Picker
+            title={`Trainer for ${profile.displayName}`}
+            options={[...trainerOptions, NO_TRAINER_OPTION]}
+            value={undefined}
+            onChange={approval.run}
+            renderTrigger={(openPicker) => (
+              <Button
+                label="Approve"
+                isPending={approval.isPending}
+                onPress={() => startApproval(openPicker)}
+              />
+            )}
+          />
+        </Box>
+      </Box>
+    </Box>
+  );
+}
