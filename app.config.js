@@ -14,12 +14,10 @@ function buildConfig(assetDirectory) {
     ios: {
       bundleIdentifier: "app.tackboard",
       supportsTablet: true,
-      appStoreUrl: process.env.TACKBOARD_APP_STORE_URL,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: "app.tackboard",
-      playStoreUrl: "https://play.google.com/store/apps/details?id=app.tackboard",
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
@@ -57,7 +55,11 @@ function buildConfig(assetDirectory) {
       ],
     ],
     experiments: { reactCompiler: true },
-    extra: { apiUrl: process.env.TACKBOARD_API_URL },
+    extra: {
+      apiUrl: process.env.TACKBOARD_API_URL,
+      appStoreUrl: process.env.TACKBOARD_APP_STORE_URL,
+      playStoreUrl: "https://play.google.com/store/apps/details?id=app.tackboard",
+    },
   };
 }
 

@@ -1,7 +1,12 @@
-// The values that `app.config.ts` fixes at build time.
+// The values that `app.config.js` fixes at build time.
 import Constants from "expo-constants";
+import { Platform } from "react-native";
 
 const extra: Partial<Record<string, string>> = Constants.expoConfig?.extra ?? {};
+
+export const APP_VERSION = Constants.expoConfig?.version;
+/** Undefined on iOS until the App Store has given the app its address. */
+export const STORE_URL = Platform.OS === "ios" ? extra.appStoreUrl : extra.playStoreUrl;
 
 export function getApiUrl(): string {
   if (!extra.apiUrl) throw new Error("TACKBOARD_API_URL must be set when the app is built");

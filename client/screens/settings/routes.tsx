@@ -1,3 +1,6 @@
+import { Stack } from "@/navigation/stack";
+import { MenuScreen } from "@/screens/settings/menu/MenuScreen";
+
 export type SettingsRoutes = {
   Menu: undefined;
   Settings: undefined;
@@ -6,4 +9,8 @@ export type SettingsRoutes = {
   Inbox: undefined;
 };
 
-export const SETTINGS_SCREENS = <></>;
+export const SETTINGS_SCREENS = (
+  <>
+    <Stack.Screen name="Menu" component={MenuScreen} />
+  </>
+);

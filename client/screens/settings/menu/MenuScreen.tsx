@@ -1,0 +1,55 @@
+import { openBrowserAsync } from "expo-web-browser";
+import type { ReactNode } from "react";
+
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Icon } from "@/components/Icon";
+import { IconTile } from "@/components/IconTile";
+import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { STORE_URL } from "@/constants/configuration";
+import { useAction } from "@/hooks/useAction";
+import { useProfile } from "@/hooks/useProfileSession";
+import { ROLE_NAMES } from "@/lib/format/labels";
+import { joinDetails } from "@/lib/format/text";
+import type { ScreenProps } from "@/navigation/stack";
+import { listMenuGroups } from "@/screens/settings/menu/menu-items";
+
+export function MenuScreen({ navigation }: ScreenProps<"Menu">): ReactNode {
+  const profile = useProfile();
+  return (
+    <Screen title="Menu" subtitle={joinDetails(profile.displayName, ROLE_NAMES[profile.role])}>
+      {listMenuGroups(profile).map((items, groupIndex) => (
+        <RowGroup key={groupIndex}>
+          {items.map(({ title, subtitle, icon, tone, routeName }) => (
+            <ListRow
+              key={routeName}
+              title={title}
+              subtitle={subtitle}
+              leading={<IconTile icon={icon} tone={tone} />}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+        </RowGroup>
+      ))}
+      {STORE_URL ? <StoreLink url={STORE_URL} /> : null}
+    </Screen>
+  );
+}
+
+function StoreLink({ url }: { url: string }): ReactNode {
+  const openStore = useAction(() => openBrowserAsync(url));
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title="Tackboard in the store"
+          leading={<IconTile icon="star-outline" tone="warning" />}
+          trailing={<Icon name="open-outline" color="secondaryText" size={18} />}
+          onPress={openStore.run}
+        />
+      </RowGroup>
+      <ErrorBanner message={openStore.errorMessage} />
+    </>
+  );
+}

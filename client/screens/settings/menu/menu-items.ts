@@ -1,0 +1,82 @@
+import type { IconName } from "@/components/Icon";
+import type { Tone } from "@/constants/theme";
+import type { Profile, Role } from "@/lib/records";
+import { isMember } from "@/lib/selectors";
+
+interface MenuItem {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  tone: Tone;
+  routeName:
+    | "LessonHours"
+    | "HorseLimits"
+    | "Venues"
+    | "BarnHours"
+    | "TrainerDefaults"
+    | "EditListing"
+    | "Horses"
+    | "BulkCancellation"
+    | "Welcome"
+    | "ProfileSwitcher"
+    | "Settings"
+    | "Help";
+}
+
+const TRAINER_PANELS: MenuItem[] = [
+  { title: "Lesson hours", icon: "time-outline", tone: "primary", routeName: "LessonHours" },
+  { title: "Horse limits", icon: "ribbon-outline", tone: "primary", routeName: "HorseLimits" },
+];
+
+const BARN_PANELS: MenuItem[] = [
+  { title: "Venues", icon: "location-outline", tone: "class", routeName: "Venues" },
+  { title: "Barn hours", icon: "sunny-outline", tone: "class", routeName: "BarnHours" },
+  { title: "Trainer defaults", icon: "copy-outline", tone: "class", routeName: "TrainerDefaults" },
+  { title: "Listing", icon: "storefront-outline", tone: "class", routeName: "EditListing" },
+];
+
+const HORSES_ITEM: MenuItem = {
+  title: "Horses",
+  icon: "heart-outline",
+  tone: "training",
+  routeName: "Horses",
+};
+
+const STAFF_ITEMS: MenuItem[] = [
+  HORSES_ITEM,
+  {
+    title: "Cancel for weather or illness",
+    icon: "thunderstorm-outline",
+    tone: "danger",
+    routeName: "BulkCancellation",
+  },
+];
+
+const GROUPS_BY_ROLE: Record<Role, MenuItem[][]> = {
+  barn: [[...TRAINER_PANELS, ...BARN_PANELS], STAFF_ITEMS],
+  trainer: [TRAINER_PANELS, STAFF_ITEMS],
+  client: [[HORSES_ITEM]],
+};
+
+const GENERAL_ITEMS: MenuItem[] = [
+  {
+    title: "Sign up",
+    subtitle: "Add a rider, trainer or barn",
+    icon: "person-add-outline",
+    tone: "neutral",
+    routeName: "Welcome",
+  },
+  {
+    title: "Sign in",
+    subtitle: "Use another profile",
+    icon: "swap-horizontal-outline",
+    tone: "neutral",
+    routeName: "ProfileSwitcher",
+  },
+  { title: "Settings", icon: "settings-outline", tone: "neutral", routeName: "Settings" },
+  { title: "Help", icon: "help-circle-outline", tone: "neutral", routeName: "Help" },
+];
+
+export function listMenuGroups(profile: Profile): MenuItem[][] {
+  return isMember(profile) ? [...GROUPS_BY_ROLE[profile.role], GENERAL_ITEMS] : [GENERAL_ITEMS];
+}
