@@ -7,7 +7,6 @@ from tackboard.availability.models import (
 )
 from tests.support.dates import TUESDAY
 from tests.support.factories import create_barn
-from tests.support.memberships import store_horse
 from tests.support.profile_client import build_mutation
 from tests.support.scheduling import (
     ONE_HOUR_AGO,
@@ -20,6 +19,7 @@ from tests.support.scheduling import (
     list_bookings,
     list_notification_bodies,
     list_weekly_dates,
+    store_horse,
     update_row,
 )
 
@@ -93,7 +93,7 @@ def test_only_staff_cancel_after_the_start(barn, clock, lesson, role, elapsed_ti
     [(timedelta(hours=22, minutes=59), None), (timedelta(hours=23), "booking_started")],
 )
 def test_training_day_starts_when_the_barn_opens(barn, clock, elapsed_time, expected_code):
-    horse_id = store_horse(barn)
+    horse_id = store_horse(barn, barn.client)
     training_day = create_booking(barn.client, build_training_day(barn, horse_id))
     clock.shift(elapsed_time)
 

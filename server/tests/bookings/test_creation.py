@@ -5,7 +5,6 @@ import pytest
 
 from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
 from tests.support.factories import build_lesson, create_barn
-from tests.support.memberships import store_horse
 from tests.support.profile_client import generate_id
 from tests.support.responses import list_invalid_fields
 from tests.support.scheduling import (
@@ -20,7 +19,7 @@ from tests.support.scheduling import (
     move_booking,
     post_bookings,
     store_closed_date,
-    store_lesson_horse,
+    store_horse,
 )
 
 
@@ -36,7 +35,7 @@ def test_post_bookings_returns_the_stored_record_and_its_revision(barn):
 
 
 def test_booking_carries_the_name_of_a_horse_that_the_client_cannot_see(barn):
-    create_booking(barn.trainer, build_lesson(barn, horseId=store_lesson_horse(barn)))
+    create_booking(barn.trainer, build_lesson(barn, horseId=store_horse(barn, barn.owner)))
 
     changes = barn.client.pull_changes()
 
@@ -45,15 +44,15 @@ def test_booking_carries_the_name_of_a_horse_that_the_client_cannot_see(barn):
 
 
 def test_training_day_of_a_lesson_horse_has_the_barn_profile_as_client(barn):
-    training_day = build_training_day(barn, store_lesson_horse(barn))
+    training_day = build_training_day(barn, store_horse(barn, barn.owner))
 
     assert create_booking(barn.trainer, training_day)["clientProfileId"] == barn.owner.id
 
 
 def test_post_bookings_names_the_full_day_and_stores_nothing(barn):
-    horse_id = store_horse(barn)
+    horse_id = store_horse(barn, barn.client)
     for _ in range(4):
-        lesson_horse_id = store_lesson_horse(barn)
+        lesson_horse_id = store_horse(barn, barn.owner)
         create_booking(barn.owner, build_training_day(barn, lesson_horse_id, date=FRIDAY))
     days = [build_training_day(barn, horse_id, date=day) for day in (TUESDAY, WEDNESDAY, FRIDAY)]
 
@@ -88,7 +87,7 @@ def test_20_simultaneous_requests_for_one_slot_store_one_lesson(barn):
 
 
 def test_another_client_receives_only_a_busy_record(barn):
-    lesson = build_lesson(barn, note="Private", horseId=store_horse(barn))
+    lesson = build_lesson(barn, note="Private", horseId=store_horse(barn, barn.client))
     create_booking(barn.client, lesson)
 
     changes = barn.add_client().pull_changes()

@@ -4,7 +4,6 @@ import pytest
 
 from tests.support.dates import TUESDAY
 from tests.support.factories import build_lesson, create_barn
-from tests.support.memberships import store_horse
 from tests.support.scheduling import (
     ONE_HOUR_AGO,
     build_training_day,
@@ -14,7 +13,7 @@ from tests.support.scheduling import (
     list_bookings,
     list_conflict_codes,
     store_closed_date,
-    store_lesson_horse,
+    store_horse,
     store_rest_day,
 )
 
@@ -84,7 +83,7 @@ def test_edit_made_before_the_latest_change_is_superseded(
 
 
 def test_assigning_a_horse_checks_only_the_horse_rules(barn, lesson):
-    horse_id = store_lesson_horse(barn)
+    horse_id = store_horse(barn, barn.owner)
     store_closed_date(barn, TUESDAY)
 
     assign_horse(barn.trainer, horse_id, lesson)
@@ -93,7 +92,7 @@ def test_assigning_a_horse_checks_only_the_horse_rules(barn, lesson):
 
 
 def test_assigning_null_removes_the_horse(barn):
-    lesson = create_booking(barn.trainer, build_lesson(barn, horseId=store_lesson_horse(barn)))
+    lesson = create_booking(barn.trainer, build_lesson(barn, horseId=store_horse(barn, barn.owner)))
 
     assign_horse(barn.trainer, None, lesson)
 
@@ -101,7 +100,7 @@ def test_assigning_null_removes_the_horse(barn):
 
 
 def test_lesson_horse_cannot_be_in_two_lessons_at_once(barn, lesson):
-    horse_id = store_lesson_horse(barn)
+    horse_id = store_horse(barn, barn.owner)
     participants = {
         "trainerProfileId": barn.add_trainer().id,
         "clientProfileId": barn.add_client().id,
@@ -112,7 +111,7 @@ def test_lesson_horse_cannot_be_in_two_lessons_at_once(barn, lesson):
 
 
 def test_exceeding_a_horses_daily_maximum_rejects_the_whole_assignment(barn, lesson):
-    horse_id = store_lesson_horse(barn, max_lessons_per_day=1)
+    horse_id = store_horse(barn, barn.owner, max_lessons_per_day=1)
     later_lesson = create_booking(barn.client, build_lesson(barn, start="14:00", end="15:00"))
 
     result = assign_horse(barn.trainer, horse_id, lesson, later_lesson)
@@ -124,7 +123,7 @@ def test_exceeding_a_horses_daily_maximum_rejects_the_whole_assignment(barn, les
 
 
 def test_resting_horse_cannot_be_assigned(barn, lesson):
-    horse_id = store_lesson_horse(barn)
+    horse_id = store_horse(barn, barn.owner)
     store_rest_day(barn, horse_id, TUESDAY)
 
     result = assign_horse(barn.trainer, horse_id, lesson)
@@ -136,13 +135,13 @@ def test_resting_horse_cannot_be_assigned(barn, lesson):
     ("owner_role", "expected_code"), [("client", None), ("owner", "forbidden")]
 )
 def test_client_assigns_only_their_own_horse(barn, lesson, owner_role, expected_code):
-    horse_id = store_horse(barn, owner_profile_id=getattr(barn, owner_role).id)
+    horse_id = store_horse(barn, getattr(barn, owner_role))
 
     assert assign_horse(barn.client, horse_id, lesson)["code"] == expected_code
 
 
 def test_client_cannot_change_the_horse_after_the_start(barn, clock, lesson):
-    horse_id = store_horse(barn)
+    horse_id = store_horse(barn, barn.client)
     clock.shift(timedelta(hours=26))
 
     assert assign_horse(barn.client, horse_id, lesson)["code"] == "booking_started"
@@ -154,13 +153,13 @@ def test_other_member_cannot_assign_a_horse(other_member, lesson):
 
 def test_another_barns_horse_is_not_found(api, barn, lesson):
     other_barn = create_barn(api, "Oak Farm")
-    horse_id = store_lesson_horse(other_barn)
+    horse_id = store_horse(other_barn, other_barn.owner)
 
     assert assign_horse(barn.owner, horse_id, lesson)["code"] == "not_found"
 
 
 def test_horse_of_a_training_day_cannot_be_changed(barn):
-    horse_id = store_horse(barn)
+    horse_id = store_horse(barn, barn.client)
     training_day = create_booking(barn.client, build_training_day(barn, horse_id))
 
     assert assign_horse(barn.owner, None, training_day)["code"] == "invalid_state"

@@ -8,7 +8,10 @@ from tackboard.memberships.models import Profile
 from tests.support.dates import MONDAY, START_INSTANT
 from tests.support.factories import build_lesson, create_barn
 from tests.support.responses import list_invalid_fields
-from tests.support.scheduling import create_booking, update_row
+from tests.support.scheduling import (
+    create_booking,
+    update_row,
+)
 
 LAST_THURSDAY = "2027-01-07"
 LAST_FRIDAY = "2027-01-08"

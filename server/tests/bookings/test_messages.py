@@ -10,7 +10,6 @@ from tackboard.bookings.messages import CONFLICT_EXPLANATIONS
 from tackboard.memberships.models import Profile
 from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
 from tests.support.factories import build_lesson
-from tests.support.memberships import store_horse, store_row
 from tests.support.scheduling import (
     build_seat,
     build_training_day,
@@ -23,6 +22,8 @@ from tests.support.scheduling import (
     list_weekly_dates,
     move_booking,
     post_bookings,
+    store_horse,
+    store_row,
     update_row,
 )
 
@@ -54,7 +55,7 @@ def test_barns_booking_names_the_other_participant(barn, role, expected_body):
 
 
 def test_training_days_name_the_horse_and_the_earliest_date(barn):
-    horse_id = store_horse(barn)
+    horse_id = store_horse(barn, barn.client)
     days = [build_training_day(barn, horse_id, date=day) for day in (FRIDAY, WEDNESDAY)]
 
     post_bookings(barn.client, *days)
@@ -111,7 +112,7 @@ def test_move_says_what_changed(barn, lesson, changes, expected_verb, expected_o
 
 
 def test_venue_change_names_the_new_venue(barn, lesson):
-    venue_id = store_row(barn, Venue, name="Outdoor ring", capacity=2)
+    venue_id = store_row(barn, Venue(name="Outdoor ring", capacity=2))
 
     move_booking(barn.trainer, lesson, venueId=venue_id)
 

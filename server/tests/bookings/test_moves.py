@@ -4,7 +4,6 @@ import pytest
 
 from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
 from tests.support.factories import build_lesson, create_barn
-from tests.support.memberships import store_horse
 from tests.support.profile_client import build_mutation
 from tests.support.scheduling import (
     ONE_HOUR_AGO,
@@ -21,7 +20,7 @@ from tests.support.scheduling import (
     list_weekly_dates,
     move_booking,
     store_closed_date,
-    store_lesson_horse,
+    store_horse,
 )
 
 
@@ -42,7 +41,7 @@ def test_participant_moves_a_lesson(barn, lesson, role):
 
 
 def test_client_moves_a_training_day(barn):
-    horse_id = store_horse(barn)
+    horse_id = store_horse(barn, barn.client)
     training_day = create_booking(barn.client, build_training_day(barn, horse_id))
 
     move_booking(barn.client, training_day, date=FRIDAY)
@@ -114,7 +113,7 @@ def test_client_moves_with_the_staff_chosen_length_or_one_slot(barn, end, expect
 
 
 def test_client_keeps_a_staff_assigned_horse(barn):
-    lesson = create_booking(barn.trainer, build_lesson(barn, horseId=store_lesson_horse(barn)))
+    lesson = create_booking(barn.trainer, build_lesson(barn, horseId=store_horse(barn, barn.owner)))
 
     move_booking(barn.client, lesson, date=FRIDAY)
 

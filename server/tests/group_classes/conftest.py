@@ -1,6 +1,9 @@
 import pytest
 
-from tests.support.scheduling import create_group_class, join_waitlist
+from tests.support.scheduling import (
+    create_group_class,
+    join_waitlist,
+)
 
 
 @pytest.fixture

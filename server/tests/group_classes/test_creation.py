@@ -13,7 +13,7 @@ from tests.support.scheduling import (
     list_weekly_dates,
     push_group_classes,
     store_closed_date,
-    store_lesson_horse,
+    store_horse,
 )
 
 
@@ -73,7 +73,7 @@ def test_seat_beyond_the_capacity_conflicts_alone(barn):
 
 
 def test_two_seats_cannot_share_a_horse(barn):
-    horse_id = store_lesson_horse(barn)
+    horse_id = store_horse(barn, barn.owner)
     group_class = build_group_class(barn)
     riders = [barn.client, barn.add_client()]
     seats = [build_seat(group_class, rider, horseId=horse_id) for rider in riders]

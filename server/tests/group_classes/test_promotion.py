@@ -5,7 +5,6 @@ import pytest
 from tackboard.horses.models import Horse
 from tackboard.memberships.models import Profile
 from tests.support.factories import build_lesson
-from tests.support.memberships import store_horse
 from tests.support.scheduling import (
     build_seat,
     cancel_bookings,
@@ -15,6 +14,7 @@ from tests.support.scheduling import (
     list_bookings,
     list_notification_bodies,
     list_waitlist_positions,
+    store_horse,
     update_group_class,
     update_row,
 )
@@ -78,7 +78,7 @@ def test_removed_client_is_skipped(barn, waiting_clients):
 
 def test_promoted_seat_has_the_horse_of_the_entry(barn, full_class):
     client = barn.add_client()
-    join_waitlist(client, full_class, horseId=store_horse(barn, owner_profile_id=client.id))
+    join_waitlist(client, full_class, horseId=store_horse(barn, client))
 
     cancel_clients_seat(barn)
 
@@ -87,7 +87,7 @@ def test_promoted_seat_has_the_horse_of_the_entry(barn, full_class):
 
 def test_client_whose_horse_was_deleted_is_seated_without_it(barn, full_class):
     client = barn.add_client()
-    horse_id = store_horse(barn, owner_profile_id=client.id)
+    horse_id = store_horse(barn, client)
     join_waitlist(client, full_class, horseId=horse_id)
     update_row(barn, Horse, horse_id, is_deleted=True)
 

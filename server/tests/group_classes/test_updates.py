@@ -18,7 +18,7 @@ from tests.support.scheduling import (
     list_notification_bodies,
     list_weekly_dates,
     store_closed_date,
-    store_lesson_horse,
+    store_horse,
     store_rest_day,
     update_group_class,
 )
@@ -83,7 +83,7 @@ def test_move_onto_a_riders_lesson_fails_whole_and_names_the_seat(barn):
 
 
 def test_move_onto_a_horses_rest_day_names_the_seat(barn):
-    horse_id = store_lesson_horse(barn)
+    horse_id = store_horse(barn, barn.owner)
     store_rest_day(barn, horse_id, FRIDAY)
     group_class = create_group_class(barn)
     seat = create_booking(barn.trainer, build_seat(group_class, barn.client, horseId=horse_id))

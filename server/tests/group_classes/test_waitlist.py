@@ -8,7 +8,7 @@ from tests.support.scheduling import (
     list_bookings,
     list_notification_bodies,
     list_waitlist_positions,
-    store_lesson_horse,
+    store_horse,
 )
 
 
@@ -69,7 +69,7 @@ def test_client_cannot_wait_for_a_class_of_an_unassigned_trainer(barn, full_clas
 
 
 def test_client_cannot_wait_with_a_lesson_horse(barn, full_class):
-    horse_id = store_lesson_horse(barn)
+    horse_id = store_horse(barn, barn.owner)
 
     assert join_waitlist(barn.add_client(), full_class, horseId=horse_id)["code"] == "forbidden"
 

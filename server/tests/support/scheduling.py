@@ -4,10 +4,9 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from tackboard.availability.models import HoursException
-from tackboard.horses.models import HorseRestPeriod
+from tackboard.horses.models import Horse, HorseRestPeriod
 from tests.support.dates import START_INSTANT, TUESDAY
 from tests.support.factories import build_lesson
-from tests.support.memberships import pull_record, pull_values, store_horse, store_row
 from tests.support.profile_client import generate_id
 
 ONE_HOUR_AGO = (START_INSTANT - timedelta(hours=1)).isoformat()
@@ -19,6 +18,13 @@ def list_weekly_dates(first_date, week_count):
     return [str(first_day + timedelta(weeks=index)) for index in range(week_count)]
 
 
+def store_row(barn, row):
+    with barn.open_write() as write:
+        write.add_row(row)
+        write.session.flush()
+        return str(row.id)
+
+
 def update_row(barn, model, row_id, **columns):
     with barn.open_write() as write:
         row = write.session.get_one(model, UUID(row_id))
@@ -26,18 +32,18 @@ def update_row(barn, model, row_id, **columns):
             setattr(row, name, value)
 
 
-def store_lesson_horse(barn, **columns):
-    return store_horse(barn, owner_profile_id=barn.owner.id, **columns)
+def store_horse(barn, owner, name="Biscuit", **columns):
+    return store_row(barn, Horse(owner_profile_id=UUID(owner.id), name=name, **columns))
 
 
 def store_rest_day(barn, horse_id, iso_date):
     day = date.fromisoformat(iso_date)
-    store_row(barn, HorseRestPeriod, horse_id=horse_id, start_date=day, end_date=day)
+    store_row(barn, HorseRestPeriod(horse_id=UUID(horse_id), start_date=day, end_date=day))
 
 
 def store_closed_date(barn, iso_date):
     day = date.fromisoformat(iso_date)
-    store_row(barn, HoursException, start_date=day, end_date=day, ranges=[])
+    store_row(barn, HoursException(start_date=day, end_date=day, ranges=[]))
 
 
 def build_training_day(barn, horse_id, **overrides):
@@ -127,7 +133,8 @@ def list_bookings(viewer):
 
 
 def get_booking(viewer, booking):
-    return pull_record(viewer, "bookings", booking["id"])
+    [record] = [record for record in list_bookings(viewer) if record["id"] == booking["id"]]
+    return record
 
 
 def get_revision(barn):
@@ -135,7 +142,7 @@ def get_revision(barn):
 
 
 def list_notification_bodies(viewer, since=0):
-    return pull_values(viewer, "notifications", "body", since)
+    return [notification["body"] for notification in viewer.pull_changes(since)["notifications"]]
 
 
 def list_conflict_codes(result):
