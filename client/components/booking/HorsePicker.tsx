@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { Picker, type PickerOption } from "@/components/forms/Picker";
+import { IconTile } from "@/components/IconTile";
+import { useRecords } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useRuleContext";
+import type { ConflictCode } from "@/lib/booking-rules/rules";
+import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
+import { formatCount, joinDetails } from "@/lib/format/text";
+import { type HorseChoice, listHorseChoices } from "@/lib/horse-choices";
+import { getProfileName, isLessonHorse } from "@/lib/selectors";
+
+const UNAVAILABLE_REASONS: Partial<Record<ConflictCode, string>> = {
+  horse_unavailable: "Resting",
+  horse_busy: "In another lesson then",
+  horse_lesson_limit_reached: "No rides left",
+};
+
+function describeLoad({ horse, rideCount }: HorseChoice): string {
+  return horse.maxLessonsPerDay === null
+    ? `${formatCount(rideCount, "ride")} that day`
+    : `${rideCount} of ${formatCount(horse.maxLessonsPerDay, "ride")} that day`;
+}
+
+interface HorsePickerProps {
+  /** The lesson or class seat; its `horseId` is the selected horse. */
+  entry: ScheduleEntry;
+  onChange: (horseId: string | null) => void;
+  renderTrigger: (
+    openPicker: () => void,
+    selectedOption: PickerOption<string | null> | undefined,
+  ) => ReactNode;
+}
+
+export function HorsePicker({ entry, ...pickerProps }: HorsePickerProps): ReactNode {
+  const records = useRecords();
+  const { schedule, isStaff } = useRuleContext();
+
+  function describeOwner({ horse: { ownerProfileId } }: HorseChoice): string {
+    if (ownerProfileId === entry.clientProfileId) return "Own horse";
+    return `${getProfileName(records, ownerProfileId)}’s horse`;
+  }
+
+  const horseOptions = listHorseChoices(records, schedule, entry).map((choice) => ({
+    value: choice.horse.id,
+    label: choice.horse.name,
+    description: joinDetails(
+      choice.conflictCode && UNAVAILABLE_REASONS[choice.conflictCode],
+      choice.isLastRidden && "Rode last time",
+      isLessonHorse(records, choice.horse) ? describeLoad(choice) : describeOwner(choice),
+    ),
+    leading: <Avatar name={choice.horse.name} size={38} />,
+    isDisabled: choice.conflictCode !== null,
+  }));
+  const noHorseOption = {
+    value: null,
+    label: "No horse yet",
+    description: isStaff ? "Pick one later" : "Your trainer can pick a lesson horse",
+    leading: <IconTile icon="help" tone="neutral" />,
+  };
+  return (
+    <Picker<string | null>
+      {...pickerProps}
+      title="Horse"
+      options={[...horseOptions, noHorseOption]}
+      value={entry.horseId}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Text } from "@/components/Text";
+import { groupByKey } from "@/lib/collections";
+import { formatDate } from "@/lib/format/dates";
+import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { formatCount, formatList } from "@/lib/format/text";
+import type { SkippedEntry } from "@/lib/series";
+
+interface SkippedDatesProps {
+  skipped: SkippedEntry[];
+  title?: string;
+}
+
+/** Names the dates that break a booking rule, grouped by the reason. */
+export function SkippedDates({
+  skipped,
+  title = `${formatCount(skipped.length, "date")} will be skipped`,
+}: SkippedDatesProps): ReactNode {
+  if (skipped.length === 0) return null;
+  const entriesByReason = groupByKey(skipped, ({ code }) => CONFLICT_MESSAGES[code]);
+  return (
+    <Box aria-live="polite" gap="xs" padding="m" borderRadius="card" backgroundColor="warningTint">
+      <Text variant="strong" color="warning">
+        {title}
+      </Text>
+      {[...entriesByReason].map(([reason, entries]) => (
+        <Text key={reason} variant="secondary" color="warning">
+          {`${formatList(entries.map(({ date }) => formatDate(date, "monthDay")))}: ${reason}`}
+        </Text>
+      ))}
+    </Box>
+  );
+}

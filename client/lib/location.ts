@@ -1,0 +1,13 @@
+import type { BookingRecord } from "@/services/api/types.generated";
+
+/** A venue, or free text for a place off-site. A form holds "" until that text is typed. */
+export type BookingLocation = Pick<BookingRecord, "venueId" | "offSiteText">;
+
+export function isLocationComplete({ offSiteText }: BookingLocation): boolean {
+  return offSiteText?.trim() !== "";
+}
+
+/** Returns only the location fields, as the API takes them. */
+export function normalizeLocation({ venueId, offSiteText }: BookingLocation): BookingLocation {
+  return { venueId, offSiteText: offSiteText?.trim() || null };
+}

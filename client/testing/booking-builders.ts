@@ -1,0 +1,42 @@
+import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import type { RuleContext } from "@/lib/booking-rules/rules";
+import type { BarnRecords } from "@/lib/records";
+import type { BookingRecord, HoursExceptionRecord } from "@/services/api/types.generated";
+import { buildBooking, buildRecords, buildStamp } from "@/testing/builders";
+import { MONDAY } from "@/testing/dates";
+
+/** Turns `buildBooking`'s lesson into a training day of the horse "juniper". */
+export const TRAINING_DAY_FIELDS = {
+  kind: "training",
+  start: null,
+  end: null,
+  categoryId: null,
+  horseId: "juniper",
+  horseName: "Juniper",
+} as const;
+
+/** A client's context at 08:00 on MONDAY. */
+export function buildRuleContext(overrides: Partial<BarnRecords> = {}): RuleContext {
+  return {
+    schedule: buildSchedule(buildRecords(overrides)),
+    now: { date: MONDAY, time: "08:00" },
+    isStaff: false,
+  };
+}
+
+export function buildClosedDate(date: string): HoursExceptionRecord {
+  return {
+    ...buildStamp(),
+    trainerProfileId: null,
+    startDate: date,
+    endDate: date,
+    ranges: [],
+  };
+}
+
+/** Bookings of the weekly series "series". Each one's id is its date. */
+export function buildSeries(dates: string[], overrides: Partial<BookingRecord> = {}) {
+  return dates.map((date) =>
+    buildBooking({ id: date, date, seriesId: "series", repeatWeeks: 1, ...overrides }),
+  );
+}
