@@ -1,0 +1,104 @@
+// Finds the bookings and classes that a change of hours, limits or venues would newly break.
+import {
+  type CancellableItem,
+  isGroupClass,
+  listCancellableItems,
+} from "@/lib/availability/cancellable-items";
+import { previewDrafts } from "@/lib/availability/drafts";
+import { countTrainingDays } from "@/lib/availability/training-load";
+import type { BarnTime } from "@/lib/barn-time";
+import {
+  buildBookingEntry,
+  buildGroupClassEntry,
+  buildSchedule,
+} from "@/lib/booking-rules/build-schedule";
+import {
+  findBookingConflict,
+  isVenueAvailable,
+  isVenueFull,
+  listConcurrentEntries,
+  type RuleContext,
+} from "@/lib/booking-rules/rules";
+import {
+  getHorseLimit,
+  isTrainerAway,
+  listBarnIntervals,
+  type Schedule,
+  type ScheduleEntry,
+} from "@/lib/booking-rules/schedule";
+import { findById, groupByKey, sortByKey } from "@/lib/collections";
+import { listWeekdays } from "@/lib/dates";
+import { WHOLE_DAY } from "@/lib/intervals";
+import type { MutationDraft } from "@/lib/mutations/queue";
+import type { BarnRecords } from "@/lib/records";
+
+type ViolationCheck = (entry: ScheduleEntry, context: RuleContext) => boolean;
+
+// `findBookingConflict` reports only the first broken rule, so each rule is compared by itself.
+const VIOLATION_CHECKS: ViolationCheck[] = [
+  (entry, context) => findBookingConflict(entry, context) === "barn_closed",
+  (entry, context) =>
+    findBookingConflict(entry, ignoreBarnHours(context)) === "trainer_unavailable",
+  (entry, { schedule }) => !isVenueAvailable(entry, schedule),
+  // Closing a whole day also affects an entry that was kept outside the hours earlier.
+  ({ date }, { schedule }) => listBarnIntervals(schedule, date).length === 0,
+  ({ date, trainerProfileId }, { schedule }) => isTrainerAway(schedule, trainerProfileId, date),
+];
+
+export function listAffectedItems(
+  records: BarnRecords,
+  drafts: MutationDraft[],
+  now: BarnTime,
+): CancellableItem[] {
+  const before = { schedule: buildSchedule(records), now, isStaff: true };
+  const after = { ...before, schedule: buildSchedule(previewDrafts(records, drafts)) };
+  const items = listCancellableItems(records, now);
+  const affectedIds = new Set<string>();
+  for (const dayItems of groupByKey(items, ({ date }) => date).values()) {
+    const keptEntries: ScheduleEntry[] = [];
+    for (const entry of listEntriesByPriority(dayItems)) {
+      const isAffected =
+        VIOLATION_CHECKS.some(
+          (isViolated) => isViolated(entry, after) && !isViolated(entry, before),
+        ) || exceedsLoweredLimit(entry, keptEntries, before.schedule, after.schedule);
+      if (isAffected) affectedIds.add(entry.id);
+      else keptEntries.push(entry);
+    }
+  }
+  return items.filter(({ id }) => affectedIds.has(id));
+}
+
+function ignoreBarnHours(context: RuleContext): RuleContext {
+  const barnWeekly = listWeekdays(0).map((weekday) => ({ weekday, ...WHOLE_DAY }));
+  const hoursExceptions = context.schedule.hoursExceptions.filter(
+    ({ trainerProfileId }) => trainerProfileId !== null,
+  );
+  return { ...context, schedule: { ...context.schedule, barnWeekly, hoursExceptions } };
+}
+
+/** Under a lowered limit, classes are kept first, then the bookings with the oldest `updatedAt`. */
+function listEntriesByPriority(items: CancellableItem[]): ScheduleEntry[] {
+  return sortByKey(items, (item) => `${isGroupClass(item) ? 0 : 1} ${item.updatedAt}`).map(
+    (item) => (isGroupClass(item) ? buildGroupClassEntry(item) : buildBookingEntry(item)),
+  );
+}
+
+function exceedsLoweredLimit(
+  entry: ScheduleEntry,
+  keptEntries: ScheduleEntry[],
+  before: Schedule,
+  after: Schedule,
+): boolean {
+  const limit = getLimit(entry, after);
+  if (limit >= getLimit(entry, before)) return false;
+  if (entry.kind !== "training") {
+    return isVenueFull(entry, listConcurrentEntries(entry, keptEntries), after);
+  }
+  return countTrainingDays(keptEntries, entry.trainerProfileId) >= limit;
+}
+
+/** Returns the trainer's horse limit for a training day, and otherwise the venue's capacity. */
+function getLimit(entry: ScheduleEntry, schedule: Schedule): number {
+  if (entry.kind === "training") return getHorseLimit(schedule, entry.trainerProfileId, entry.date);
+  return findById(schedule.venues, entry.venueId)?.capacity ?? Infinity;
+}

@@ -1,0 +1,56 @@
+// Each function returns the user's text for what is wrong with an input, or undefined.
+import { formatDate, formatDateRange } from "@/lib/format/dates";
+import { mergeIntervals } from "@/lib/intervals";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import type {
+  SaveHorseLimitOverridePayload,
+  SaveHoursExceptionPayload,
+  SaveVenueBlockPayload,
+  TimeRange,
+} from "@/services/api/types.generated";
+
+export type BlockedPeriod = Pick<SaveVenueBlockPayload, "startDate" | "start" | "endDate" | "end">;
+
+const MAX_DAILY_RANGE_COUNT = FIELD_LIMITS.SaveHoursExceptionPayload.ranges.maxItems;
+const TIME_ORDER_MESSAGE = "The end time must be after the start time.";
+
+export function findRangeError(range: TimeRange, otherRanges: TimeRange[]): string | undefined {
+  if (range.end <= range.start) return TIME_ORDER_MESSAGE;
+  if (mergeIntervals([...otherRanges, range]).length > MAX_DAILY_RANGE_COUNT) {
+    return `A day can have at most ${MAX_DAILY_RANGE_COUNT} sets of hours.`;
+  }
+  return undefined;
+}
+
+/** Refuses dates that another exception covers, since that one would close the day or add to it. */
+export function findSpecialHoursError(
+  exception: SaveHoursExceptionPayload,
+  exceptions: SaveHoursExceptionPayload[],
+): string | undefined {
+  if (exception.ranges.length === 0) return "Add the hours for these days.";
+  const overlappingException = exceptions.find(
+    ({ id, startDate, endDate }) =>
+      id !== exception.id && startDate <= exception.endDate && exception.startDate <= endDate,
+  );
+  if (!overlappingException) return undefined;
+  const dates = formatDateRange(overlappingException.startDate, overlappingException.endDate);
+  return `There’s already an entry for ${dates}. Pick other days, or change that one.`;
+}
+
+export function findOverrideError(
+  override: SaveHorseLimitOverridePayload,
+  overrides: SaveHorseLimitOverridePayload[],
+): string | undefined {
+  if (!overrides.some(({ id, date }) => id !== override.id && date === override.date))
+    return undefined;
+  return `${formatDate(override.date, "short")} already has its own limit. Pick another date, or change that one.`;
+}
+
+export function findBlockedPeriodError({
+  startDate,
+  start,
+  endDate,
+  end,
+}: BlockedPeriod): string | undefined {
+  return startDate === endDate && end <= start ? TIME_ORDER_MESSAGE : undefined;
+}

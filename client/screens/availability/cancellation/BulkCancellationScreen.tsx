@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenList } from "@/components/layout/ScreenList";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import {
+  buildCancellationDraft,
+  type CancellableItem,
+  type CancellationFilter,
+  listCancellableItems,
+  matchesFilter,
+} from "@/lib/availability/cancellable-items";
+import { clampDate } from "@/lib/dates";
+import type { ScreenProps } from "@/navigation/stack";
+import { BulkCancellationResult } from "@/screens/availability/cancellation/BulkCancellationResult";
+import { BulkCancellationSheet } from "@/screens/availability/cancellation/BulkCancellationSheet";
+import { CancellableItemCard } from "@/screens/availability/cancellation/CancellableItemCard";
+import { CancellationFilterFields } from "@/screens/availability/cancellation/CancellationFilterFields";
+import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
+import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
+
+const TITLE = "Cancel a day";
+
+export function BulkCancellationScreen({
+  navigation,
+  route,
+}: ScreenProps<"BulkCancellation">): ReactNode {
+  const session = useProfileSession();
+  const records = useRecords();
+  const profile = useProfile();
+  const now = useBarnTime();
+  const initialDate = clampDate(route.params?.date ?? now.date, useUpcomingDates());
+  const [filter, setFilter] = useState<CancellationFilter>({
+    startDate: initialDate,
+    endDate: initialDate,
+    trainerProfileId: profile.role === "barn" ? null : profile.id,
+    venueId: null,
+  });
+  // A snapshot, so that a booking which arrives during the confirmation is not cancelled unseen.
+  const [reviewedItems, setReviewedItems] = useState<CancellableItem[]>([]);
+  const [cancelledItems, setCancelledItems] = useState<CancellableItem[]>();
+  const items = listCancellableItems(records, now).filter((item) => matchesFilter(item, filter));
+  const hasItems = items.length > 0;
+
+  async function cancelItems(reason: string): Promise<void> {
+    await session.enqueueMutations(buildCancellationDraft(reviewedItems, reason));
+    setCancelledItems(reviewedItems);
+  }
+
+  if (cancelledItems) {
+    return (
+      <Screen title={TITLE} footer={<Button label="Done" onPress={navigation.goBack} />}>
+        <BulkCancellationResult items={cancelledItems} filter={filter} />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <Box gap="m" paddingBottom="m">
+      <AccessBanner />
+      <CancellationFilterFields filter={filter} onChange={setFilter} />
+      <CancellationSummary items={items} />
+    </Box>
+  );
+  const footer = (
+    <Button
+      label={hasItems ? "Review and cancel" : "Nothing to cancel"}
+      isDisabled={!hasItems}
+      onPress={() => setReviewedItems(items)}
+    />
+  );
+  return (
+    <Screen title={TITLE} subtitle="For weather or illness" footer={footer} hasOwnScrolling>
+      <ScreenList
+        data={items}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <CancellableItemCard item={item} previousItem={items[index - 1]} />
+        )}
+      />
+      {reviewedItems.length > 0 && (
+        <BulkCancellationSheet
+          items={reviewedItems}
+          onConfirm={cancelItems}
+          onClose={() => setReviewedItems([])}
+        />
+      )}
+    </Screen>
+  );
+}

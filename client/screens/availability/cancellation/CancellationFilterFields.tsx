@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { DateRangeRows } from "@/components/forms/DateRangeRows";
+import { PickerChip } from "@/components/forms/PickerChip";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import type { CancellationFilter } from "@/lib/availability/cancellable-items";
+import { listMembers, listVenues } from "@/lib/selectors";
+import { buildTrainerOption } from "@/screens/availability/editor/trainer-option";
+import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
+
+interface CancellationFilterFieldsProps {
+  filter: CancellationFilter;
+  onChange: (filter: CancellationFilter) => void;
+}
+
+export function CancellationFilterFields({
+  filter,
+  onChange,
+}: CancellationFilterFieldsProps): ReactNode {
+  const records = useRecords();
+  const { role } = useProfile();
+  const upcomingDates = useUpcomingDates();
+  return (
+    <>
+      <DateRangeRows
+        range={filter}
+        bounds={upcomingDates}
+        onChange={(dates) => onChange({ ...filter, ...dates })}
+      />
+      <Box flexDirection="row" flexWrap="wrap" columnGap="s">
+        {role === "barn" && (
+          <PickerChip<string | null>
+            title="Trainer"
+            tone={filter.trainerProfileId === null ? "neutral" : "primary"}
+            options={[
+              { value: null, label: "All trainers" },
+              ...listMembers(records, "trainer").map(buildTrainerOption),
+            ]}
+            value={filter.trainerProfileId}
+            onChange={(trainerProfileId) => onChange({ ...filter, trainerProfileId })}
+          />
+        )}
+        <PickerChip<string | null>
+          title="Venue"
+          tone={filter.venueId === null ? "neutral" : "primary"}
+          options={[
+            { value: null, label: "All venues" },
+            ...listVenues(records).map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={filter.venueId}
+          onChange={(venueId) => onChange({ ...filter, venueId })}
+        />
+      </Box>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from "react";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { FormTextField } from "@/components/forms/FormTextField";
+import { Sheet } from "@/components/Sheet";
+import { useAction } from "@/hooks/useAction";
+import type { CancellableItem } from "@/lib/availability/cancellable-items";
+import { formatItemCounts } from "@/lib/format/availability";
+import { CancellableItemCard } from "@/screens/availability/cancellation/CancellableItemCard";
+import { useReasonForm } from "@/screens/availability/cancellation/useReasonForm";
+
+const PAGE_SIZE = 20;
+
+interface AffectedItemsSheetProps {
+  items: CancellableItem[];
+  onKeepItems: () => Promise<void>;
+  onCancelItems: (reason: string) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Lists what a change would break, and asks whether to keep or cancel it. */
+export function AffectedItemsSheet({
+  items,
+  onKeepItems,
+  onCancelItems,
+  onClose,
+}: AffectedItemsSheetProps): ReactNode {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { control, submission: cancelAction, requestClose } = useReasonForm(onCancelItems, onClose);
+  const keepAction = useAction(onKeepItems);
+  const [verb, pronoun] = items.length === 1 ? ["fits", "it"] : ["fit", "them"];
+
+  const footer = (
+    <>
+      <ErrorBanner message={keepAction.errorMessage ?? cancelAction.errorMessage} />
+      <Button
+        label={`Save and keep ${pronoun}`}
+        isPending={keepAction.isPending}
+        onPress={keepAction.run}
+      />
+      <Button
+        label={`Save and cancel ${pronoun}`}
+        variant="danger"
+        isPending={cancelAction.isPending}
+        onPress={cancelAction.run}
+      />
+    </>
+  );
+  return (
+    <Sheet title="Keep or cancel?" footer={footer} onClose={requestClose}>
+      <Banner
+        tone="warning"
+        icon="alert-circle-outline"
+        message={`${formatItemCounts(items)} no longer ${verb} after this change.`}
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason, if you cancel"
+        placeholder="Sent to everyone affected"
+        enterKeyHint="done"
+      />
+      {items.slice(0, visibleCount).map((item, index) => (
+        <CancellableItemCard key={item.id} item={item} previousItem={items[index - 1]} />
+      ))}
+      {items.length > visibleCount && (
+        <Button
+          label={`Show more (${items.length - visibleCount} left)`}
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Sheet>
+  );
+}

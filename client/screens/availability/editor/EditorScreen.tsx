@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Screen } from "@/components/layout/Screen";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { useAction } from "@/hooks/useAction";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import type { CancellableItem } from "@/lib/availability/cancellable-items";
+import { SavedBanner } from "@/screens/availability/editor/SavedBanner";
+import type { DraftState } from "@/screens/availability/editor/useDrafts";
+import { useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
+
+interface EditorScreenProps {
+  title: string;
+  subtitle: string;
+  saveLabel: string;
+  draftState: DraftState;
+  children: ReactNode;
+}
+
+/** The frame of an editor: its banners, its save button and the review of affected bookings. */
+export function EditorScreen({
+  saveLabel,
+  draftState: { drafts, clearDrafts },
+  children,
+  ...headerProps
+}: EditorScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const [lastSave, setLastSave] = useState<{ cancelledItems: CancellableItem[] }>();
+  const { saveDrafts, reviewSheet } = useReviewedSave((cancelledItems) => {
+    clearDrafts();
+    setLastSave({ cancelledItems });
+  });
+  const { run: save, isPending, errorMessage } = useAction(() => saveDrafts(drafts));
+  const hasEdits = drafts.length > 0;
+  useDiscardGuard(hasEdits);
+
+  const footer =
+    lastSave && !hasEdits ? (
+      <>
+        <SavedBanner {...lastSave} />
+        <Button label="Done" variant="tinted" onPress={navigation.goBack} />
+      </>
+    ) : (
+      <>
+        <ErrorBanner message={errorMessage && `Not saved. ${errorMessage}`} />
+        <Button label={saveLabel} isPending={isPending} onPress={save} />
+      </>
+    );
+  return (
+    <Screen {...headerProps} footer={footer}>
+      <AccessBanner />
+      {children}
+      {reviewSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { HelmetOnFenceScene } from "@/components/illustrations/HelmetOnFenceScene";
+import { Screen } from "@/components/layout/Screen";
+import { useOpenTab } from "@/hooks/useOpenTab";
+
+interface MissingTrainerScreenProps {
+  title: string;
+  /** False if the barn has no trainer yet. */
+  wasRemoved: boolean;
+}
+
+export function MissingTrainerScreen({ title, wasRemoved }: MissingTrainerScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  if (wasRemoved) {
+    return (
+      <Screen title={title}>
+        <IllustratedMessage
+          illustration={<HelmetOnFenceScene />}
+          title="No longer a trainer here"
+          message="This trainer has left the barn, so there’s nothing to set."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  const footer = (
+    <>
+      <Button label="Open Network" onPress={() => openTab({ screen: "Network" })} />
+      <Button
+        label="I teach here myself"
+        variant="tinted"
+        onPress={() => navigation.navigate("AddOwnerTrainer")}
+      />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <IllustratedMessage
+        illustration={<HelmetOnFenceScene />}
+        title="No trainers yet"
+        message="Show a trainer the join code in Network, then approve them."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from "react";
+
+import { useAccess, useBarnTime } from "@/hooks/useClock";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { canWrite } from "@/lib/access";
+import { listAffectedItems } from "@/lib/availability/affected-items";
+import { buildCancellationDraft, type CancellableItem } from "@/lib/availability/cancellable-items";
+import type { MutationDraft } from "@/lib/mutations/queue";
+import { AffectedItemsSheet } from "@/screens/availability/editor/AffectedItemsSheet";
+
+interface ReviewedSave {
+  /** Queues `drafts`, or opens `reviewSheet` if they would break any booking or class. */
+  saveDrafts: (drafts: MutationDraft[]) => Promise<void>;
+  reviewSheet: ReactNode;
+}
+
+interface Review {
+  drafts: MutationDraft[];
+  affectedItems: CancellableItem[];
+}
+
+export function useReviewedSave(
+  onSaved: (cancelledItems: CancellableItem[]) => void,
+): ReviewedSave {
+  const session = useProfileSession();
+  const records = useRecords();
+  const now = useBarnTime();
+  const access = useAccess();
+  const [review, setReview] = useState<Review>();
+
+  async function enqueueDrafts(
+    drafts: MutationDraft[],
+    cancelledItems: CancellableItem[],
+  ): Promise<void> {
+    await session.enqueueMutations(...drafts);
+    setReview(undefined);
+    onSaved(cancelledItems);
+  }
+
+  async function saveDrafts(drafts: MutationDraft[]): Promise<void> {
+    // Without write access the queue refuses the drafts, so there is nothing to review.
+    const affectedItems = canWrite(access) ? listAffectedItems(records, drafts, now) : [];
+    if (affectedItems.length > 0) setReview({ drafts, affectedItems });
+    else await enqueueDrafts(drafts, []);
+  }
+
+  const reviewSheet = review && (
+    <AffectedItemsSheet
+      items={review.affectedItems}
+      onKeepItems={() => enqueueDrafts(review.drafts, [])}
+      onCancelItems={(reason) =>
+        enqueueDrafts(
+          [...review.drafts, buildCancellationDraft(review.affectedItems, reason)],
+          review.affectedItems,
+        )
+      }
+      onClose={() => setReview(undefined)}
+    />
+  );
+  return { saveDrafts, reviewSheet };
+}

@@ -1,0 +1,116 @@
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Chip } from "@/components/Chip";
+import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
+import { FIRST_WEEKDAY } from "@/constants/locale";
+import { listDayRanges, replaceDayRanges } from "@/lib/availability/hours";
+import { listWeekdays } from "@/lib/dates";
+import { formatCompactRange } from "@/lib/format/availability";
+import { formatWeekday } from "@/lib/format/dates";
+import { formatCount } from "@/lib/format/text";
+import type { WeeklyRange } from "@/services/api/types.generated";
+
+const WEEKDAYS = listWeekdays(FIRST_WEEKDAY);
+
+interface CopyDaySheetProps {
+  weekly: WeeklyRange[];
+  emptyLabel: string;
+  onChange: (weekly: WeeklyRange[]) => void;
+  onClose: () => void;
+}
+
+export function CopyDaySheet({
+  weekly,
+  emptyLabel,
+  onChange,
+  onClose,
+}: CopyDaySheetProps): ReactNode {
+  const [sourceWeekday, setSourceWeekday] = useState(
+    WEEKDAYS.find((weekday) => listDayRanges(weekly, weekday).length > 0) ?? FIRST_WEEKDAY,
+  );
+  const [checkedWeekdays, setCheckedWeekdays] = useState<number[]>([]);
+  const sourceRanges = listDayRanges(weekly, sourceWeekday);
+  const targetWeekdays = checkedWeekdays.filter((weekday) => weekday !== sourceWeekday);
+
+  function toggleWeekday(weekday: number): void {
+    const others = checkedWeekdays.filter((other) => other !== weekday);
+    setCheckedWeekdays(checkedWeekdays.includes(weekday) ? others : [...others, weekday]);
+  }
+
+  function copyRanges(): void {
+    onClose();
+    onChange(replaceDayRanges(weekly, targetWeekdays, sourceRanges));
+  }
+
+  const hasTargets = targetWeekdays.length > 0;
+  const copyLabel = hasTargets
+    ? `Copy to ${formatCount(targetWeekdays.length, "day")}`
+    : "Pick the days to copy to";
+  return (
+    <Sheet
+      title="Copy a day"
+      onClose={onClose}
+      footer={<Button label={copyLabel} isDisabled={!hasTargets} onPress={copyRanges} />}
+    >
+      <WeekdayChips
+        title="Copy from"
+        role="radio"
+        weekdays={WEEKDAYS}
+        selectedWeekdays={[sourceWeekday]}
+        onPress={setSourceWeekday}
+        hint={sourceRanges.map(formatCompactRange).join(", ") || emptyLabel}
+      />
+      <WeekdayChips
+        title="Copy to"
+        role="checkbox"
+        hint="Replaces the hours of these days"
+        weekdays={WEEKDAYS.filter((weekday) => weekday !== sourceWeekday)}
+        selectedWeekdays={targetWeekdays}
+        onPress={toggleWeekday}
+      />
+    </Sheet>
+  );
+}
+
+interface WeekdayChipsProps {
+  title: string;
+  hint: string;
+  role: "radio" | "checkbox";
+  weekdays: number[];
+  selectedWeekdays: number[];
+  onPress: (weekday: number) => void;
+}
+
+function WeekdayChips({
+  title,
+  hint,
+  role,
+  weekdays,
+  selectedWeekdays,
+  onPress,
+}: WeekdayChipsProps): ReactNode {
+  return (
+    <Card paddingVertical="m">
+      <Text role="heading" variant="strong">
+        {title}
+      </Text>
+      <Text variant="secondary">{hint}</Text>
+      <Box flexDirection="row" flexWrap="wrap" columnGap="s" marginTop="xs">
+        {weekdays.map((weekday) => (
+          <Chip
+            key={weekday}
+            role={role}
+            label={formatWeekday(weekday, "weekday")}
+            accessibilityLabel={formatWeekday(weekday, "longWeekday")}
+            isSelected={selectedWeekdays.includes(weekday)}
+            onPress={() => onPress(weekday)}
+          />
+        ))}
+      </Box>
+    </Card>
+  );
+}

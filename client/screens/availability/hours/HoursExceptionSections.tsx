@@ -1,0 +1,125 @@
+import type { ReactNode } from "react";
+
+import { useBarnTime } from "@/hooks/useClock";
+import { DEFAULT_RANGE, listCurrentPeriods } from "@/lib/availability/hours";
+import { formatCompactRange } from "@/lib/format/availability";
+import { formatDateRange } from "@/lib/format/dates";
+import { EntrySection, type EntrySectionLabels } from "@/screens/availability/editor/EntrySection";
+import type { DraftState } from "@/screens/availability/editor/useDrafts";
+import { useEntryEditor } from "@/screens/availability/editor/useEntryEditor";
+import { HoursExceptionSheet } from "@/screens/availability/hours/HoursExceptionSheet";
+import type { SaveHoursExceptionPayload, TimeRange } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+
+interface ExceptionLabels {
+  closure: EntrySectionLabels;
+  specialHours: EntrySectionLabels;
+  closureSubtitle: string;
+}
+
+const TRAINER_LABELS: ExceptionLabels = {
+  closure: {
+    title: "Days away",
+    addLabel: "Add days",
+    emptyMessage: "None planned. Add a show, a holiday or a day off.",
+    icon: "airplane-outline",
+    tone: "offSite",
+  },
+  specialHours: {
+    title: "Different hours",
+    addLabel: "Add a date",
+    emptyMessage: "None planned. Leave early or teach extra on a date.",
+    icon: "time-outline",
+    tone: "class",
+  },
+  closureSubtitle: "Unavailable",
+};
+
+const BARN_LABELS: ExceptionLabels = {
+  closure: {
+    title: "Closed dates",
+    addLabel: "Add days",
+    emptyMessage: "None planned. Nothing can be booked on a closed date.",
+    icon: "lock-closed-outline",
+    tone: "offSite",
+  },
+  specialHours: {
+    title: "Special hours",
+    addLabel: "Add a date",
+    emptyMessage: "None planned. Open late or close early on a date.",
+    icon: "time-outline",
+    tone: "class",
+  },
+  closureSubtitle: "Closed all day",
+};
+
+interface HoursExceptionSectionsProps {
+  /** Null for the barn's own exceptions. */
+  trainerProfileId: string | null;
+  draftState: DraftState;
+}
+
+/** The dates without hours, and the dates whose hours replace the weekly ones. */
+export function HoursExceptionSections({
+  trainerProfileId,
+  draftState: { draftRecords, stageDraft },
+}: HoursExceptionSectionsProps): ReactNode {
+  const today = useBarnTime().date;
+  const labels = trainerProfileId === null ? BARN_LABELS : TRAINER_LABELS;
+  const exceptions = listCurrentPeriods(draftRecords.hoursExceptions, today).filter(
+    (exception) => exception.trainerProfileId === trainerProfileId,
+  );
+  const { addEntry, editEntry, sheetProps } = useEntryEditor<SaveHoursExceptionPayload>({
+    onApply: ({ id, startDate, endDate, ranges }) =>
+      stageDraft({
+        type: "saveHoursException",
+        payload: { id, trainerProfileId, startDate, endDate, ranges },
+      }),
+    onRemove: ({ id }) =>
+      stageDraft({ type: "deleteHoursException", payload: { hoursExceptionId: id } }),
+  });
+
+  function addException(ranges: TimeRange[]): void {
+    addEntry({ id: generateId(), trainerProfileId, startDate: today, endDate: today, ranges });
+  }
+
+  function describeException({ startDate, endDate, ranges }: SaveHoursExceptionPayload): {
+    title: string;
+    subtitle: string;
+  } {
+    return {
+      title: formatDateRange(startDate, endDate),
+      subtitle: ranges.map(formatCompactRange).join(", ") || labels.closureSubtitle,
+    };
+  }
+
+  return (
+    <>
+      <EntrySection
+        {...labels.closure}
+        entries={exceptions.filter(isClosure)}
+        describeEntry={describeException}
+        onAdd={() => addException([])}
+        onEdit={editEntry}
+      />
+      <EntrySection
+        {...labels.specialHours}
+        entries={exceptions.filter((exception) => !isClosure(exception))}
+        describeEntry={describeException}
+        onAdd={() => addException([DEFAULT_RANGE])}
+        onEdit={editEntry}
+      />
+      {sheetProps && (
+        <HoursExceptionSheet
+          {...sheetProps}
+          title={(isClosure(sheetProps.initialEntry) ? labels.closure : labels.specialHours).title}
+          exceptions={exceptions}
+        />
+      )}
+    </>
+  );
+}
+
+function isClosure({ ranges }: SaveHoursExceptionPayload): boolean {
+  return ranges.length === 0;
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+
+import { RowGroup } from "@/components/RowGroup";
+import { findByTrainerId } from "@/lib/availability/drafts";
+import type { ScreenProps } from "@/navigation/stack";
+import {
+  TrainerEditorScreen,
+  type TrainerFieldsProps,
+} from "@/screens/availability/editor/TrainerEditorScreen";
+import { HoursExceptionSections } from "@/screens/availability/hours/HoursExceptionSections";
+import {
+  DEFAULT_SLOT_MINUTES,
+  LessonLengthRow,
+} from "@/screens/availability/hours/LessonLengthRow";
+import { OutsideBarnHoursBanner } from "@/screens/availability/hours/OutsideBarnHoursBanner";
+import { WeeklyHoursSection } from "@/screens/availability/hours/WeeklyHoursSection";
+import type { SaveTrainerHoursPayload } from "@/services/api/types.generated";
+
+export function LessonHoursScreen({ route }: ScreenProps<"LessonHours">): ReactNode {
+  return (
+    <TrainerEditorScreen
+      title="Lesson hours"
+      saveLabel="Save hours"
+      initialTrainerId={route.params?.trainerProfileId}
+      requiredOffer="offersLessons"
+      Fields={LessonHoursFields}
+    />
+  );
+}
+
+function LessonHoursFields({ trainerProfileId, draftState }: TrainerFieldsProps): ReactNode {
+  const { weekly = [], slotMinutes = DEFAULT_SLOT_MINUTES } =
+    findByTrainerId(draftState.draftRecords.trainerHours, trainerProfileId) ?? {};
+
+  function changeHours(changes: Partial<SaveTrainerHoursPayload>): void {
+    draftState.stageDraft({
+      type: "saveTrainerHours",
+      payload: { trainerProfileId, weekly, slotMinutes, ...changes },
+    });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <LessonLengthRow
+          slotMinutes={slotMinutes}
+          onChange={(minutes) => changeHours({ slotMinutes: minutes })}
+        />
+      </RowGroup>
+      <WeeklyHoursSection
+        weekly={weekly}
+        emptyLabel="Day off"
+        onChange={(ranges) => changeHours({ weekly: ranges })}
+      />
+      <OutsideBarnHoursBanner weekly={weekly} />
+      <HoursExceptionSections trainerProfileId={trainerProfileId} draftState={draftState} />
+    </>
+  );
+}

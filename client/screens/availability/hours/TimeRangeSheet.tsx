@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from "react";
+
+import { findRangeError } from "@/lib/availability/validation";
+import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
+import { TimeRangeRows } from "@/screens/availability/editor/TimeRangeRows";
+import type { TimeRange } from "@/services/api/types.generated";
+
+interface TimeRangeSheetProps extends EntryEditorProps<TimeRange> {
+  title: string;
+  otherRanges: TimeRange[];
+}
+
+export function TimeRangeSheet({
+  initialEntry,
+  otherRanges,
+  onApply,
+  ...sheetProps
+}: TimeRangeSheetProps): ReactNode {
+  const [range, setRange] = useState(initialEntry);
+  return (
+    <EntrySheet
+      {...sheetProps}
+      errorMessage={findRangeError(range, otherRanges)}
+      onApply={() => onApply(range)}
+    >
+      <TimeRangeRows range={range} onChange={setRange} />
+    </EntrySheet>
+  );
+}

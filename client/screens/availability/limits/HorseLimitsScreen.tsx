@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+
+import { StepperRow } from "@/components/forms/StepperRow";
+import { RowGroup } from "@/components/RowGroup";
+import { useBarnTime } from "@/hooks/useClock";
+import { findByTrainerId } from "@/lib/availability/drafts";
+import { sortByKey } from "@/lib/collections";
+import { formatDate } from "@/lib/format/dates";
+import { formatCount } from "@/lib/format/text";
+import type { ScreenProps } from "@/navigation/stack";
+import { EntrySection } from "@/screens/availability/editor/EntrySection";
+import {
+  TrainerEditorScreen,
+  type TrainerFieldsProps,
+} from "@/screens/availability/editor/TrainerEditorScreen";
+import { useEntryEditor } from "@/screens/availability/editor/useEntryEditor";
+import { LimitOverrideSheet } from "@/screens/availability/limits/LimitOverrideSheet";
+import { TrainingLoadSection } from "@/screens/availability/limits/TrainingLoadSection";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import type { SaveHorseLimitOverridePayload } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+
+export function HorseLimitsScreen({ route }: ScreenProps<"HorseLimits">): ReactNode {
+  return (
+    <TrainerEditorScreen
+      title="Horse limits"
+      saveLabel="Save limits"
+      initialTrainerId={route.params?.trainerProfileId}
+      requiredOffer="offersTraining"
+      Fields={HorseLimitFields}
+    />
+  );
+}
+
+function HorseLimitFields({
+  trainerProfileId,
+  draftState: { draftRecords, stageDraft },
+}: TrainerFieldsProps): ReactNode {
+  const today = useBarnTime().date;
+  const perDay = findByTrainerId(draftRecords.horseLimits, trainerProfileId)?.perDay ?? 0;
+  const overrides = sortByKey(draftRecords.horseLimitOverrides, ({ date }) => date).filter(
+    (override) => override.trainerProfileId === trainerProfileId && override.date >= today,
+  );
+  const { addEntry, editEntry, sheetProps } = useEntryEditor<SaveHorseLimitOverridePayload>({
+    onApply: ({ id, date, limit }) =>
+      stageDraft({
+        type: "saveHorseLimitOverride",
+        payload: { id, trainerProfileId, date, limit },
+      }),
+    onRemove: ({ id }) =>
+      stageDraft({ type: "deleteHorseLimitOverride", payload: { horseLimitOverrideId: id } }),
+  });
+  return (
+    <>
+      <RowGroup>
+        <StepperRow
+          title="Horses a day"
+          subtitle="The most in training on one day"
+          value={perDay}
+          limits={FIELD_LIMITS.SaveHorseLimitPayload.perDay}
+          onChange={(horseCount) =>
+            stageDraft({
+              type: "saveHorseLimit",
+              payload: { trainerProfileId, perDay: horseCount },
+            })
+          }
+        />
+      </RowGroup>
+      <TrainingLoadSection records={draftRecords} trainerProfileId={trainerProfileId} />
+      <EntrySection
+        title="Different limits"
+        addLabel="Add a date"
+        emptyMessage="None planned. Take more horses, fewer or none on a date."
+        icon="calendar-outline"
+        tone="training"
+        entries={overrides}
+        describeEntry={({ date, limit }) => ({
+          title: formatDate(date, "short"),
+          subtitle: limit === 0 ? "No training" : `Up to ${formatCount(limit, "horse")}`,
+        })}
+        onAdd={() => addEntry({ id: generateId(), trainerProfileId, date: today, limit: perDay })}
+        onEdit={editEntry}
+      />
+      {sheetProps && <LimitOverrideSheet {...sheetProps} overrides={overrides} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from "react";
+
+import { DateRow } from "@/components/forms/DateRow";
+import { StepperRow } from "@/components/forms/StepperRow";
+import { RowGroup } from "@/components/RowGroup";
+import { findOverrideError } from "@/lib/availability/validation";
+import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
+import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import type { SaveHorseLimitOverridePayload } from "@/services/api/types.generated";
+
+interface LimitOverrideSheetProps extends EntryEditorProps<SaveHorseLimitOverridePayload> {
+  /** The current overrides of the same trainer. */
+  overrides: SaveHorseLimitOverridePayload[];
+}
+
+export function LimitOverrideSheet({
+  initialEntry,
+  overrides,
+  onApply,
+  ...sheetProps
+}: LimitOverrideSheetProps): ReactNode {
+  const [override, setOverride] = useState(initialEntry);
+  const upcomingDates = useUpcomingDates();
+  return (
+    <EntrySheet
+      {...sheetProps}
+      title="Different limit"
+      errorMessage={findOverrideError(override, overrides)}
+      onApply={() => onApply(override)}
+    >
+      <RowGroup>
+        <DateRow
+          title="Date"
+          date={override.date}
+          bounds={upcomingDates}
+          onChange={(date) => setOverride({ ...override, date })}
+        />
+        <StepperRow
+          title="Horses that day"
+          subtitle="0 means no training"
+          value={override.limit}
+          limits={FIELD_LIMITS.SaveHorseLimitOverridePayload.limit}
+          onChange={(limit) => setOverride({ ...override, limit })}
+        />
+      </RowGroup>
+    </EntrySheet>
+  );
+}

@@ -1,0 +1,147 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactNode, useState } from "react";
+import { Controller, useForm, useFormState } from "react-hook-form";
+import { z } from "zod";
+
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { FormTextField } from "@/components/forms/FormTextField";
+import { StepperRow } from "@/components/forms/StepperRow";
+import { SwitchRow } from "@/components/forms/SwitchRow";
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
+import { Screen } from "@/components/layout/Screen";
+import { RowGroup } from "@/components/RowGroup";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { useAction } from "@/hooks/useAction";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useRecords } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import { findById } from "@/lib/collections";
+import { buildRequiredTextSchema } from "@/lib/field-schemas";
+import type { MutationDraft } from "@/lib/mutations/queue";
+import { listVenues } from "@/lib/selectors";
+import type { ScreenProps } from "@/navigation/stack";
+import { useDrafts } from "@/screens/availability/editor/useDrafts";
+import { useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
+import { VenueBlockSection } from "@/screens/availability/venues/VenueBlockSection";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import type { VenueRecord } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+
+const DEFAULT_CAPACITY = 6;
+
+const VENUE_SCHEMA = z.object({
+  name: buildRequiredTextSchema(FIELD_LIMITS.SaveVenuePayload.name, "Enter the venue’s name."),
+  capacity: z.number(),
+  offSite: z.boolean(),
+});
+
+export function EditVenueScreen({ navigation, route }: ScreenProps<"EditVenue">): ReactNode {
+  const venue = findById(listVenues(useRecords()), route.params?.venueId);
+  if (route.params && !venue) {
+    return (
+      <Screen title="Venue">
+        <IllustratedMessage
+          illustration={<EmptyArenaScene />}
+          title="Venue deleted"
+          message="Past bookings keep its name in History."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  return <VenueForm venue={venue} />;
+}
+
+/** `venue` is undefined for a new one. */
+function VenueForm({ venue }: { venue: VenueRecord | undefined }): ReactNode {
+  const { confirmAction } = useServices();
+  const [venueId] = useState(() => venue?.id ?? generateId());
+  const { name = "", capacity = DEFAULT_CAPACITY, offSite = false } = venue ?? {};
+  const form = useForm({
+    resolver: zodResolver(VENUE_SCHEMA),
+    defaultValues: { name, capacity, offSite },
+  });
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const blockDraftState = useDrafts();
+  const leaveScreen = useDiscardGuard(isDirty || blockDraftState.drafts.length > 0);
+  const { saveDrafts, reviewSheet } = useReviewedSave(() => leaveScreen());
+
+  const saveAction = useFormSubmit(form, (values) => {
+    const venueDraft: MutationDraft = { type: "saveVenue", payload: { id: venueId, ...values } };
+    return saveDrafts(isDirty ? [venueDraft, ...blockDraftState.drafts] : blockDraftState.drafts);
+  });
+  const deleteAction = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${name}?`,
+      message: "Nobody can book it again. Past bookings keep its name.",
+      confirmLabel: "Delete",
+      cancelLabel: "Keep venue",
+    });
+    if (isConfirmed) await saveDrafts([{ type: "deleteVenue", payload: { venueId } }]);
+  });
+
+  const footer = (
+    <>
+      <ErrorBanner message={saveAction.errorMessage ?? deleteAction.errorMessage} />
+      <Button label="Save venue" isPending={saveAction.isPending} onPress={saveAction.run} />
+    </>
+  );
+  return (
+    <Screen title={venue ? "Edit venue" : "New venue"} subtitle={name} footer={footer}>
+      <AccessBanner />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Indoor arena"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <RowGroup>
+        <Controller
+          control={control}
+          name="capacity"
+          render={({ field }) => (
+            <StepperRow
+              title="Capacity"
+              subtitle="Riders at one time"
+              value={field.value}
+              limits={FIELD_LIMITS.SaveVenuePayload.capacity}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="offSite"
+          render={({ field }) => (
+            <SwitchRow
+              title="Off-site"
+              subtitle="Away from the barn"
+              isOn={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </RowGroup>
+      <VenueBlockSection venueId={venueId} draftState={blockDraftState} />
+      {venue && (
+        <Box marginTop="m">
+          <Button
+            label="Delete venue"
+            variant="danger"
+            icon="trash-outline"
+            isPending={deleteAction.isPending}
+            onPress={deleteAction.run}
+          />
+        </Box>
+      )}
+      {reviewSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+
+import { useBarnTime } from "@/hooks/useClock";
+import { listCurrentPeriods } from "@/lib/availability/hours";
+import { formatBlockedTimes } from "@/lib/format/availability";
+import { formatDateRange } from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
+import { WHOLE_DAY } from "@/lib/intervals";
+import { EntrySection } from "@/screens/availability/editor/EntrySection";
+import type { DraftState } from "@/screens/availability/editor/useDrafts";
+import { useEntryEditor } from "@/screens/availability/editor/useEntryEditor";
+import { VenueBlockSheet } from "@/screens/availability/venues/VenueBlockSheet";
+import type { SaveVenueBlockPayload } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+
+interface VenueBlockSectionProps {
+  venueId: string;
+  draftState: DraftState;
+}
+
+export function VenueBlockSection({
+  venueId,
+  draftState: { draftRecords, stageDraft },
+}: VenueBlockSectionProps): ReactNode {
+  const today = useBarnTime().date;
+  const { addEntry, editEntry, sheetProps } = useEntryEditor<SaveVenueBlockPayload>({
+    onApply: ({ id, startDate, start, endDate, end, reason }) =>
+      stageDraft({
+        type: "saveVenueBlock",
+        payload: { id, venueId, startDate, start, endDate, end, reason },
+      }),
+    onRemove: ({ id }) => stageDraft({ type: "deleteVenueBlock", payload: { venueBlockId: id } }),
+  });
+  return (
+    <>
+      <EntrySection
+        title="Blocked periods"
+        addLabel="Add a period"
+        emptyMessage="None planned. Block the venue for footing work, a clinic or a show."
+        icon="construct-outline"
+        tone="warning"
+        entries={listCurrentPeriods(draftRecords.venueBlocks, today).filter(
+          (block) => block.venueId === venueId,
+        )}
+        describeEntry={(block) => ({
+          title: formatDateRange(block.startDate, block.endDate),
+          subtitle: joinDetails(formatBlockedTimes(block), block.reason),
+        })}
+        onAdd={() =>
+          addEntry({ id: generateId(), venueId, startDate: today, endDate: today, ...WHOLE_DAY })
+        }
+        onEdit={editEntry}
+      />
+      {sheetProps && <VenueBlockSheet {...sheetProps} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from "react";
+
+import { DateRangeRows } from "@/components/forms/DateRangeRows";
+import { SwitchRow } from "@/components/forms/SwitchRow";
+import { TextField } from "@/components/forms/TextField";
+import { RowGroup } from "@/components/RowGroup";
+import { Text } from "@/components/Text";
+import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
+import { DEFAULT_RANGE } from "@/lib/availability/hours";
+import { findBlockedPeriodError } from "@/lib/availability/validation";
+import { formatBlockedTimes } from "@/lib/format/availability";
+import { isCovered, WHOLE_DAY } from "@/lib/intervals";
+import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
+import { TimeRangeRows } from "@/screens/availability/editor/TimeRangeRows";
+import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import type { SaveVenueBlockPayload } from "@/services/api/types.generated";
+
+export function VenueBlockSheet({
+  initialEntry,
+  onApply,
+  onRemove,
+  onClose,
+}: EntryEditorProps<SaveVenueBlockPayload>): ReactNode {
+  const [block, setBlock] = useState(initialEntry);
+  const [isAllDay, setIsAllDay] = useState(isCovered(WHOLE_DAY, [initialEntry]));
+  const upcomingDates = useUpcomingDates();
+  const confirmDiscard = useConfirmDiscard(block.reason !== initialEntry.reason);
+  const changeBlock = (changes: Partial<SaveVenueBlockPayload>): void =>
+    setBlock({ ...block, ...changes });
+
+  function changeAllDay(isOn: boolean): void {
+    setIsAllDay(isOn);
+    changeBlock(isOn ? WHOLE_DAY : DEFAULT_RANGE);
+  }
+
+  return (
+    <EntrySheet
+      title="Blocked period"
+      errorMessage={findBlockedPeriodError(block)}
+      onApply={() => onApply({ ...block, reason: block.reason?.trim() ?? "" })}
+      onRemove={onRemove}
+      onClose={() => void confirmDiscard(onClose)}
+    >
+      <TextField
+        label="Reason (optional)"
+        placeholder="New footing"
+        value={block.reason ?? ""}
+        onChangeText={(reason) => changeBlock({ reason })}
+        maxLength={FIELD_LIMITS.SaveVenueBlockPayload.reason.maxLength}
+        enterKeyHint="done"
+      />
+      <DateRangeRows range={block} bounds={upcomingDates} onChange={changeBlock} />
+      <RowGroup>
+        <SwitchRow title="All day" isOn={isAllDay} onChange={changeAllDay} />
+      </RowGroup>
+      {!isAllDay && <TimeRangeRows range={block} onChange={changeBlock} />}
+      {!isAllDay && block.startDate !== block.endDate && (
+        <Text variant="secondary">Blocked without a break: {formatBlockedTimes(block)}.</Text>
+      )}
+    </EntrySheet>
+  );
+}
