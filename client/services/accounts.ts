@@ -1,7 +1,12 @@
-import { refreshToken } from "@/services/api/account";
+import {
+  addAccountEmail,
+  createAnonymousAccount,
+  refreshToken,
+  verifySignInCode,
+} from "@/services/api/account";
 import { ApiError } from "@/services/api/api-error";
 import { type ApiClient, createApiClient } from "@/services/api/client";
-import type { TokenResponse } from "@/services/api/types.generated";
+import type { EmailVerification, TokenResponse } from "@/services/api/types.generated";
 import type { Services } from "@/services/services";
 
 const TOKEN_REFRESH_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -40,9 +45,26 @@ export class Accounts {
     return (await this.loadStoredToken(accountId))?.token ?? null;
   }
 
-  saveToken({ accountId, token }: TokenResponse): Promise<void> {
+  /** Returns the id of the email's account, which the server creates if there is none. */
+  async signIn(verification: EmailVerification): Promise<string> {
+    return this.saveToken(await verifySignInCode(this.publicApi, verification));
+  }
+
+  /** Returns the id of a new account that has no email. */
+  async signInAnonymously(): Promise<string> {
+    return this.saveToken(await createAnonymousAccount(this.publicApi));
+  }
+
+  /** Returns `accountId`, or the id of the email's existing account, which absorbs this one. */
+  async addEmail(accountId: string, verification: EmailVerification): Promise<string> {
+    return this.saveToken(await addAccountEmail(this.createAccountApi(accountId), verification));
+  }
+
+  /** Returns the id of the token's account. */
+  async saveToken({ accountId, token }: TokenResponse): Promise<string> {
     const storedToken: StoredToken = { token, issuedAtMs: Date.now() };
-    return this.services.tokenStore.setItem(accountId, JSON.stringify(storedToken));
+    await this.services.tokenStore.setItem(accountId, JSON.stringify(storedToken));
+    return accountId;
   }
 
   deleteToken(accountId: string): Promise<void> {

@@ -1,7 +1,12 @@
+import { isClosedProfile } from "@/lib/profile-rules";
 import type { StackRoute } from "@/navigation/subject-route";
 import { Accounts } from "@/services/accounts";
 import { fetchAccountProfiles } from "@/services/api/account";
-import type { AccountProfile } from "@/services/api/types.generated";
+import type {
+  AccountProfile,
+  EmailVerification,
+  ProfileRecord,
+} from "@/services/api/types.generated";
 import { type Database, prepareDatabase } from "@/services/database/database";
 import {
   type DeviceProfile,
@@ -23,6 +28,8 @@ import { createDeviceStore, type DeviceStore } from "@/stores/device-store";
 /** The running app apart from its screens: the profiles on this phone, and which one is active. */
 export class Runtime {
   readonly accounts: Accounts;
+  /** An anonymous account that a sign-up attempt created, until it gets its first profile. */
+  private emptyAccountId: string | null = null;
 
   constructor(
     readonly services: Services,
@@ -47,19 +54,39 @@ export class Runtime {
    * Puts the account's profiles on this phone, or only `onlyProfileId`, and returns their ids.
    * One that is already here keeps its records and its queue.
    */
-  async importProfiles(accountId: string, onlyProfileId?: string): Promise<string[]> {
-    const accountProfiles = await fetchAccountProfiles(this.accounts.createAccountApi(accountId));
-    const selectedProfiles = accountProfiles.filter(
-      ({ profile }) => !onlyProfileId || profile.id === onlyProfileId,
+  importProfiles(accountId: string, onlyProfileId?: string): Promise<string[]> {
+    return this.importMatchingProfiles(
+      accountId,
+      ({ id }) => !onlyProfileId || id === onlyProfileId,
     );
-    for (const accountProfile of selectedProfiles) {
-      const session =
-        this.findSession(accountProfile.profile.id) ??
-        (await this.addProfile(accountId, accountProfile));
-      await session.replica.updateDeviceProfile({ accountId });
-      session.setSyncEnabled(true);
+  }
+
+  /** Like `importProfiles`, but adds no rejected or removed profile to this phone. */
+  importOpenProfiles(accountId: string): Promise<string[]> {
+    return this.importMatchingProfiles(
+      accountId,
+      (profile) => !isClosedProfile(profile) || this.findSession(profile.id) !== undefined,
+    );
+  }
+
+  /** Returns the id of an anonymous account without a profile; failed sign-ups share one. */
+  async getOrCreateEmptyAccount(): Promise<string> {
+    this.emptyAccountId ??= await this.accounts.signInAnonymously();
+    return this.emptyAccountId;
+  }
+
+  /** Returns the id of the account that has the email, to which this phone's profiles move. */
+  async addAccountEmail(accountId: string, verification: EmailVerification): Promise<string> {
+    const targetAccountId = await this.accounts.addEmail(accountId, verification);
+    if (targetAccountId === accountId) return accountId;
+    const sessions = this.store
+      .getState()
+      .sessions.filter((session) => session.accountId === accountId);
+    for (const { replica } of sessions) {
+      await replica.updateDeviceProfile({ accountId: targetAccountId });
     }
-    return selectedProfiles.map(({ profile }) => profile.id);
+    await this.accounts.deleteToken(accountId);
+    return targetAccountId;
   }
 
   /** Switches to the profile's Home, with `route` open on top of it. */
@@ -69,6 +96,12 @@ export class Runtime {
     if (!session) return;
     this.store.setState({ activation: { id: generateId(), session, route } });
     await session.replica.updateDeviceProfile({ lastUsedAtMs: Date.now() });
+  }
+
+  /** Puts a profile that the server has just created on this phone, and switches to it. */
+  async activateNewProfile(accountId: string, profileId: string): Promise<void> {
+    await this.importProfiles(accountId, profileId);
+    await this.activateProfile(profileId);
   }
 
   /** Erases the profile's local copy, and its account's token if no other profile uses it. */
@@ -104,7 +137,24 @@ export class Runtime {
       await insertDeviceProfile(connection, deviceProfile);
       await saveRecords(connection, profile.id, { barn, profiles: [profile] });
     });
+    if (accountId === this.emptyAccountId) this.emptyAccountId = null;
     return this.openSession(deviceProfile);
+  }
+
+  private async importMatchingProfiles(
+    accountId: string,
+    isMatch: (profile: ProfileRecord) => boolean,
+  ): Promise<string[]> {
+    const accountProfiles = await fetchAccountProfiles(this.accounts.createAccountApi(accountId));
+    const selectedProfiles = accountProfiles.filter(({ profile }) => isMatch(profile));
+    for (const accountProfile of selectedProfiles) {
+      const session =
+        this.findSession(accountProfile.profile.id) ??
+        (await this.addProfile(accountId, accountProfile));
+      await session.replica.updateDeviceProfile({ accountId });
+      session.setSyncEnabled(true);
+    }
+    return selectedProfiles.map(({ profile }) => profile.id);
   }
 
   private async openSession(deviceProfile: DeviceProfile): Promise<ProfileSession> {

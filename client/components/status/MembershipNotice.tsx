@@ -1,24 +1,114 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
-import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { ListingCard, ListingDetails } from "@/components/listing/ListingCard";
+import { Text } from "@/components/Text";
+import { useAction } from "@/hooks/useAction";
+import { useAccess } from "@/hooks/useClock";
+import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useRuntime } from "@/hooks/useRuntime";
+import { describeAccess } from "@/lib/format/labels";
+import { withdrawRequest } from "@/services/api/sign-up";
 
 /** What every tab shows to a pending, rejected or removed profile. */
 export function MembershipNotice(): ReactNode {
-  const navigation = useNavigation();
-  const { state } = useProfile();
+  return useProfile().state === "pending" ? <PendingNotice /> : <ClosedNotice />;
+}
+
+function PendingNotice(): ReactNode {
+  const runtime = useRuntime();
+  const session = useProfileSession();
   const { barn } = useRecords();
-  if (state === "pending") {
-    return (
-      <IllustratedMessage title="Waiting for approval" message={`${barn.name} has your request.`} />
-    );
-  }
+  const withdraw = useAction(async () => {
+    const isConfirmed = await runtime.services.confirmAction({
+      title: "Withdraw your request?",
+      message: `${barn.name} will no longer see it. You can ask again later.`,
+      confirmLabel: "Withdraw",
+      cancelLabel: "Keep waiting",
+    });
+    if (!isConfirmed) return;
+    await withdrawRequest(session.api, session.profileId);
+    await runtime.removeProfile(session);
+  });
   return (
-    <IllustratedMessage
+    <Notice
+      title="Waiting for approval"
+      message={`${barn.name} has your request. Your free month starts when they approve it.`}
+      cardContent={<ListingDetails barn={barn} />}
+    >
+      <ErrorBanner message={withdraw.errorMessage} />
+      <Button
+        variant="danger"
+        label="Withdraw request"
+        onPress={withdraw.run}
+        isPending={withdraw.isPending}
+      />
+    </Notice>
+  );
+}
+
+function ClosedNotice(): ReactNode {
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const session = useProfileSession();
+  const { displayName, role, state } = useProfile();
+  const { barn } = useRecords();
+  const remove = useAction(async () => {
+    const isConfirmed = await runtime.services.confirmAction({
+      title: "Remove this profile?",
+      message: `${displayName} at ${barn.name} will no longer appear on this phone.`,
+      confirmLabel: "Remove",
+      cancelLabel: "Keep",
+    });
+    if (isConfirmed) await runtime.removeProfile(session);
+  });
+  return (
+    <Notice
       title={state === "rejected" ? "Request declined" : "No longer a member"}
-      message={`Talk to ${barn.name} if this is a mistake.`}
-      action={{ label: "Join a barn", onPress: () => navigation.navigate("Welcome") }}
-    />
+      message={`Talk to ${barn.name} if this is a mistake. You can ask again, or join another barn.`}
+    >
+      <Button
+        label="Join a barn"
+        onPress={() =>
+          navigation.navigate("JoinBarn", { role: role === "trainer" ? role : "client" })
+        }
+      />
+      <ErrorBanner message={remove.errorMessage} />
+      <Button
+        variant="danger"
+        label="Remove from this phone"
+        onPress={remove.run}
+        isPending={remove.isPending}
+      />
+    </Notice>
+  );
+}
+
+interface NoticeProps {
+  title: string;
+  message: string;
+  cardContent?: ReactNode;
+  children: ReactNode;
+}
+
+function Notice({ title, message, cardContent, children }: NoticeProps): ReactNode {
+  const { barn } = useRecords();
+  const access = useAccess();
+  return (
+    <>
+      <Box gap="xs">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="secondaryText">{message}</Text>
+      </Box>
+      <ListingCard barn={barn} status={describeAccess(access)}>
+        {cardContent}
+      </ListingCard>
+      {children}
+    </>
   );
 }

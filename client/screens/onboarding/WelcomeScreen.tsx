@@ -1,7 +1,105 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
+import { ActivityIndicator, ScrollView } from "react-native";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { Banner } from "@/components/Banner";
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { IconTile } from "@/components/IconTile";
+import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
+import { ListRow } from "@/components/ListRow";
+import { Text } from "@/components/Text";
+import { LIGHT_THEME } from "@/constants/theme";
+import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
+import { useAction } from "@/hooks/useAction";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useColors } from "@/hooks/useColors";
+import type { ScreenProps } from "@/navigation/stack";
+import { WelcomeHero } from "@/screens/onboarding/WelcomeHero";
+import { fetchAccount } from "@/services/api/account";
 
-export function WelcomeScreen(): ReactNode {
-  return <IllustratedMessage title="Tackboard" message="The barn whiteboard, in every pocket" />;
+const SHEET_OVERLAP = LIGHT_THEME.borderRadii.highlight;
+
+export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): ReactNode {
+  const signedInAccount = route.params;
+  const accountId = signedInAccount?.accountId;
+  const session = use(ProfileSessionContext);
+  const colors = useColors();
+  const bottomInset = useBottomInset();
+
+  const startBarnSignUp = useAction(async () => {
+    if (signedInAccount) return navigation.navigate("CreateBarn", signedInAccount);
+    if (!session || session.store.getState().syncStatus === "signedOut") {
+      return navigation.navigate("Email", { purpose: "createBarn" });
+    }
+    const { email } = await fetchAccount(session.api);
+    if (email) navigation.navigate("CreateBarn", { accountId: session.accountId, email });
+    else
+      navigation.navigate("Email", {
+        purpose: "createBarn",
+        anonymousAccountId: session.accountId,
+      });
+  });
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <WelcomeHero />
+      <Box
+        borderTopLeftRadius="highlight"
+        borderTopRightRadius="highlight"
+        backgroundColor="page"
+        style={{ marginTop: -SHEET_OVERLAP, paddingBottom: bottomInset }}
+      >
+        <Box {...CENTERED_COLUMN} padding="l" gap="m">
+          {signedInAccount && (
+            <Banner
+              tone="primary"
+              icon="checkmark-circle-outline"
+              message={`Signed in as ${signedInAccount.email}. This account isn’t in a barn yet.`}
+            />
+          )}
+          <Text role="heading" variant="section">
+            How will you use it?
+          </Text>
+          <ErrorBanner message={startBarnSignUp.errorMessage} onRetry={startBarnSignUp.run} />
+          <Card padding="none">
+            <ListRow
+              title="I ride or own a horse"
+              subtitle="Book lessons and training days"
+              leading={<IconTile icon="calendar-outline" />}
+              onPress={() => navigation.navigate("JoinBarn", { role: "client", accountId })}
+            />
+          </Card>
+          <Card padding="none">
+            <ListRow
+              title="I’m a trainer"
+              subtitle="Set your hours and horse limits"
+              leading={<IconTile icon="ribbon-outline" tone="training" />}
+              onPress={() => navigation.navigate("JoinBarn", { role: "trainer", accountId })}
+            />
+          </Card>
+          <Card padding="none">
+            <ListRow
+              title="I run a barn"
+              subtitle="Free for the first month"
+              leading={<IconTile icon="home-outline" tone="class" />}
+              trailing={startBarnSignUp.isPending && <ActivityIndicator color={colors.primary} />}
+              onPress={startBarnSignUp.run}
+            />
+          </Card>
+          <Box>
+            <Button
+              variant="plain"
+              label={signedInAccount ? "Sign in with another email" : "I already have an account"}
+              onPress={() => navigation.navigate("Email", { purpose: "signIn" })}
+            />
+            <Text variant="secondary" textAlign="center">
+              No ads. No feed. No tracking.
+            </Text>
+          </Box>
+        </Box>
+      </Box>
+    </ScrollView>
+  );
 }

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { type Control, type FieldValues, useFormState } from "react-hook-form";
+
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Text } from "@/components/Text";
+import type { Action } from "@/hooks/useAction";
+
+interface SubmitFooterProps<Values extends FieldValues> {
+  label: string;
+  control: Control<Values>;
+  submit: Action;
+  isDisabled?: boolean;
+}
+
+/** A form's main button. It mentions invalid fields, which may have scrolled out of view. */
+export function SubmitFooter<Values extends FieldValues>({
+  label,
+  control,
+  submit,
+  isDisabled,
+}: SubmitFooterProps<Values>): ReactNode {
+  const { errors } = useFormState({ control });
+  return (
+    <>
+      {Object.keys(errors).length > 0 && (
+        <Text variant="label" color="danger" textAlign="center">
+          Check the details marked above.
+        </Text>
+      )}
+      <ErrorBanner message={submit.errorMessage} />
+      <Button
+        label={label}
+        onPress={submit.run}
+        isPending={submit.isPending}
+        isDisabled={isDisabled}
+      />
+    </>
+  );
+}

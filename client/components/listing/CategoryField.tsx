@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Chip } from "@/components/Chip";
+import { FieldError } from "@/components/forms/FieldError";
+import { TextField } from "@/components/forms/TextField";
+import { Text } from "@/components/Text";
+import { sortByName } from "@/lib/collections";
+import { addCategoryName, MAX_CATEGORY_NAME_LENGTH } from "@/lib/listing/categories";
+import type { ListingValues } from "@/lib/listing/listing-form";
+
+interface CategoryFieldProps {
+  control: Control<ListingValues>;
+  knownNames: string[];
+}
+
+export function CategoryField({ control, knownNames }: CategoryFieldProps): ReactNode {
+  const {
+    field: { value: selectedNames, onChange: setSelectedNames },
+    fieldState,
+  } = useController({ control, name: "categoryNames" });
+  const {
+    field: { value: typedName, onChange: setTypedName },
+  } = useController({ control, name: "newCategoryName", rules: { deps: "categoryNames" } });
+  const names = new Set([...sortByName(knownNames, (name) => name), ...selectedNames]);
+
+  function toggleName(name: string): void {
+    setSelectedNames(
+      selectedNames.includes(name)
+        ? selectedNames.filter((other) => other !== name)
+        : [...selectedNames, name],
+    );
+  }
+
+  function addTypedName(): void {
+    setSelectedNames(addCategoryName(selectedNames, typedName, knownNames));
+    setTypedName("");
+  }
+
+  return (
+    <Box gap="xs">
+      <Text variant="label">Categories</Text>
+      <FieldError message={fieldState.error?.message} />
+      <Card padding="m" gap="s">
+        <Box flexDirection="row" flexWrap="wrap" columnGap="s">
+          {[...names].map((name) => (
+            <Chip
+              key={name}
+              role="checkbox"
+              label={name}
+              isSelected={selectedNames.includes(name)}
+              onPress={() => toggleName(name)}
+            />
+          ))}
+        </Box>
+        <TextField
+          label="Add your own"
+          value={typedName}
+          onChangeText={setTypedName}
+          maxLength={MAX_CATEGORY_NAME_LENGTH}
+          enterKeyHint="done"
+          onSubmitEditing={addTypedName}
+        />
+        {typedName.trim() !== "" && (
+          <Button variant="tinted" icon="add" label="Add category" onPress={addTypedName} />
+        )}
+      </Card>
+    </Box>
+  );
+}

@@ -1,0 +1,63 @@
+import { openBrowserAsync } from "expo-web-browser";
+import type { ReactNode } from "react";
+
+import { BarnCover } from "@/components/BarnCover";
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { StatusChip } from "@/components/StatusChip";
+import { Text } from "@/components/Text";
+import { useAction } from "@/hooks/useAction";
+import type { StatusLabel } from "@/lib/format/labels";
+import type { BarnCard } from "@/services/api/types.generated";
+
+interface ListingCardProps {
+  barn: BarnCard;
+  status?: StatusLabel;
+  children?: ReactNode;
+}
+
+/** A barn as someone outside it sees it. */
+export function ListingCard({ barn, status, children }: ListingCardProps): ReactNode {
+  return (
+    <Card padding="none">
+      <BarnCover barn={barn} />
+      <Box padding="l" gap="m">
+        <Box flexDirection="row" alignItems="center" gap="m">
+          <Box flex={1}>
+            <Text variant="section">{barn.name}</Text>
+            {barn.locale ? <Text variant="secondary">{barn.locale}</Text> : null}
+          </Box>
+          {status && <StatusChip {...status} />}
+        </Box>
+        <Box flexDirection="row" flexWrap="wrap" gap="s">
+          {barn.categoryNames.map((name) => (
+            <StatusChip key={name} label={name} tone="primary" />
+          ))}
+        </Box>
+        {children}
+      </Box>
+    </Card>
+  );
+}
+
+/** The description and the website link, as children of a `ListingCard`. */
+export function ListingDetails({ barn }: Pick<ListingCardProps, "barn">): ReactNode {
+  const { description, websiteUrl } = barn;
+  const openWebsite = useAction((url: string) => openBrowserAsync(url));
+  return (
+    <>
+      {description ? <Text>{description}</Text> : null}
+      {websiteUrl ? (
+        <Button
+          variant="tinted"
+          icon="open-outline"
+          label="Visit website"
+          onPress={() => openWebsite.run(websiteUrl)}
+        />
+      ) : null}
+      <ErrorBanner message={openWebsite.errorMessage} />
+    </>
+  );
+}

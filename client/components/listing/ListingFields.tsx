@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { FieldError } from "@/components/forms/FieldError";
+import { FormTextField } from "@/components/forms/FormTextField";
+import { PickerRow } from "@/components/forms/PickerRow";
+import { CategoryField } from "@/components/listing/CategoryField";
+import { RowGroup } from "@/components/RowGroup";
+import { PHONE_TIME_ZONE } from "@/constants/locale";
+import type { ListingValues } from "@/lib/listing/listing-form";
+import { listTimeZoneOptions } from "@/lib/listing/time-zones";
+import type { CategoryRecord } from "@/services/api/types.generated";
+
+interface ListingFieldsProps {
+  control: Control<ListingValues>;
+  categories: CategoryRecord[];
+}
+
+export function ListingFields({ control, categories }: ListingFieldsProps): ReactNode {
+  const timeZone = useController({ control, name: "timeZone" });
+  const initialTimeZone = timeZone.formState.defaultValues?.timeZone ?? PHONE_TIME_ZONE;
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Barn name"
+        autoCapitalize="words"
+        autoComplete="organization"
+        autoCorrect={false}
+      />
+      <CategoryField control={control} knownNames={categories.map(({ name }) => name)} />
+      <FormTextField
+        control={control}
+        name="locale"
+        label="Location (optional)"
+        placeholder="Town or region"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description (optional)"
+        placeholder="Your facility and what you offer"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="websiteUrl"
+        label="Website (optional)"
+        inputMode="url"
+        autoComplete="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <RowGroup>
+        <PickerRow
+          title="Time zone"
+          icon="globe-outline"
+          options={listTimeZoneOptions([PHONE_TIME_ZONE, initialTimeZone])}
+          value={timeZone.field.value}
+          onChange={timeZone.field.onChange}
+        />
+      </RowGroup>
+      <FieldError message={timeZone.fieldState.error?.message} />
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { SignpostScene } from "@/components/illustrations/SignpostScene";
+import { ScreenBody } from "@/components/layout/ScreenBody";
+import { ScreenList } from "@/components/layout/ScreenList";
+import { ListingCard } from "@/components/listing/ListingCard";
+import { SkeletonList } from "@/components/SkeletonList";
+import { Touchable } from "@/components/Touchable";
+import { useAction } from "@/hooks/useAction";
+import { useRuntime } from "@/hooks/useRuntime";
+import { searchBarns } from "@/services/api/sign-up";
+import type { BarnCard, BarnPage } from "@/services/api/types.generated";
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+interface BarnResultsProps {
+  query: string;
+  categoryId: string;
+  onOpenBarn: (barn: BarnCard) => void;
+  onEnterCode: () => void;
+  onRetry: () => void;
+}
+
+/** The pages of one search. Give each search its own `key`, which discards stale responses. */
+export function BarnResults({
+  query,
+  categoryId,
+  onOpenBarn,
+  onEnterCode,
+  onRetry,
+}: BarnResultsProps): ReactNode {
+  const { accounts } = useRuntime();
+  const [pages, setPages] = useState<BarnPage[]>([]);
+  const barns = pages.flatMap(({ items }) => items);
+  // Undefined before the first page, and null after the last.
+  const cursor = pages.at(-1)?.nextCursor;
+
+  const loadPage = useAction(async () => {
+    if (cursor === null) return;
+    const page = await searchBarns(accounts.publicApi, { q: query, category: categoryId, cursor });
+    setPages([...pages, page]);
+  });
+  const loadFirstPage = useEffectEvent(loadPage.run);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => loadFirstPage(), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  function retrySearch(): void {
+    loadPage.run();
+    onRetry();
+  }
+
+  function renderEmptyState(): ReactNode {
+    if (loadPage.errorMessage) {
+      return (
+        <IllustratedMessage
+          title="The barn list didn’t load"
+          message={loadPage.errorMessage}
+          action={{ label: "Retry", onPress: retrySearch }}
+        />
+      );
+    }
+    if (pages.length === 0) return <SkeletonList />;
+    return (
+      <IllustratedMessage
+        title="No listed barns match"
+        message="A barn in its free month isn’t listed yet. Ask yours for its join code."
+        illustration={<SignpostScene />}
+        action={{ label: "Enter a join code", onPress: onEnterCode }}
+      />
+    );
+  }
+
+  if (barns.length === 0) return <ScreenBody>{renderEmptyState()}</ScreenBody>;
+  return (
+    <ScreenList
+      data={barns}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Touchable onPress={() => onOpenBarn(item)}>
+          <ListingCard barn={item} />
+        </Touchable>
+      )}
+      onEndReached={loadPage.errorMessage ? undefined : loadPage.run}
+      ListFooterComponent={
+        cursor === null ? null : (
+          <Box paddingTop="m">
+            {loadPage.errorMessage ? (
+              <ErrorBanner message={loadPage.errorMessage} onRetry={retrySearch} />
+            ) : (
+              <SkeletonList />
+            )}
+          </Box>
+        )
+      }
+    />
+  );
+}

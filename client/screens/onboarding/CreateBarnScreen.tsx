@@ -1,0 +1,65 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactNode, useState } from "react";
+import { useForm, useFormState } from "react-hook-form";
+
+import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { SubmitFooter } from "@/components/forms/SubmitFooter";
+import { Screen } from "@/components/layout/Screen";
+import { ListingFields } from "@/components/listing/ListingFields";
+import { Text } from "@/components/Text";
+import { PHONE_TIME_ZONE } from "@/constants/locale";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useRuntime } from "@/hooks/useRuntime";
+import { buildListing, buildListingValues, LISTING_SCHEMA } from "@/lib/listing/listing-form";
+import type { ScreenProps } from "@/navigation/stack";
+import { useBuiltInCategories } from "@/screens/onboarding/useBuiltInCategories";
+import { createBarn } from "@/services/api/sign-up";
+import { generateId } from "@/services/ids";
+
+export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn">): ReactNode {
+  const { accountId, email } = route.params;
+  const runtime = useRuntime();
+  const { categories, load } = useBuiltInCategories();
+  const [barnId] = useState(generateId);
+  const form = useForm({
+    resolver: zodResolver(LISTING_SCHEMA),
+    defaultValues: buildListingValues({ timeZone: PHONE_TIME_ZONE }),
+  });
+  const { control } = form;
+  useDiscardGuard(useFormState({ control }).isDirty);
+
+  const create = useFormSubmit(form, async (values) => {
+    const api = runtime.accounts.createAccountApi(accountId);
+    const { profile } = await createBarn(api, { id: barnId, ...buildListing(values, categories) });
+    await runtime.activateNewProfile(accountId, profile.id);
+  });
+
+  return (
+    <Screen
+      title="Create your barn"
+      subtitle="Free for the first month"
+      footer={<SubmitFooter label="Create barn" control={control} submit={create} />}
+    >
+      <Banner
+        tone="neutral"
+        icon="mail-outline"
+        message={email}
+        action={{
+          label: "Change",
+          onPress: () => navigation.navigate("Email", { purpose: "createBarn" }),
+        }}
+      />
+      <ErrorBanner
+        message={load.errorMessage && "The suggested categories didn’t load."}
+        onRetry={load.run}
+      />
+      <ListingFields control={control} categories={categories} />
+      <Text variant="secondary">
+        During your free month, the barn stays off the public list. Trainers and clients join with a
+        code that you give them.
+      </Text>
+    </Screen>
+  );
+}

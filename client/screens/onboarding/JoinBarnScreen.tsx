@@ -1,0 +1,81 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { FormProvider, useController, useForm } from "react-hook-form";
+import { z } from "zod";
+
+import { SubmitFooter } from "@/components/forms/SubmitFooter";
+import { IconTile } from "@/components/IconTile";
+import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { describeError } from "@/lib/format/errors";
+import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profile-form";
+import type { ScreenProps } from "@/navigation/stack";
+import { ApplicantFields } from "@/screens/onboarding/ApplicantFields";
+import { CODE_LENGTH, CodeField } from "@/screens/onboarding/CodeField";
+import { useSignUp } from "@/screens/onboarding/useSignUp";
+import { hasErrorCode } from "@/services/api/api-error";
+import { joinBarn } from "@/services/api/sign-up";
+
+const JOIN_SCHEMA = PROFILE_SCHEMA.safeExtend({
+  joinCode: z.string().toUpperCase().length(CODE_LENGTH, "Enter all six characters."),
+});
+
+const BARN_PAUSED_MESSAGE = "That barn is paused. You can join once its owner renews.";
+
+export function JoinBarnScreen({ navigation, route }: ScreenProps<"JoinBarn">): ReactNode {
+  const { role } = route.params;
+  const { accountSwitch, createProfile } = useSignUp(route.params);
+  const form = useForm({
+    resolver: zodResolver(JOIN_SCHEMA),
+    defaultValues: { ...NEW_PROFILE_VALUES, joinCode: "" },
+  });
+  const { control } = form;
+  const { field, fieldState, formState } = useController({ control, name: "joinCode" });
+  useDiscardGuard(formState.isDirty);
+
+  function showJoinCodeError(error: unknown): void {
+    if (!hasErrorCode(error, "invalid_join_code", "barn_expired")) throw error;
+    const message = error.code === "barn_expired" ? BARN_PAUSED_MESSAGE : describeError(error);
+    form.setError("joinCode", { message });
+  }
+
+  const join = useFormSubmit(form, (values) =>
+    createProfile((api, applicant) => joinBarn(api, { ...applicant, ...values })).catch(
+      showJoinCodeError,
+    ),
+  );
+
+  return (
+    <Screen
+      title="Join a barn"
+      subtitle={`As a ${role}`}
+      footer={<SubmitFooter label="Join barn" control={control} submit={join} />}
+    >
+      <CodeField
+        kind="join"
+        label="Join code"
+        hint="Ask your barn for its six-character code."
+        errorMessage={fieldState.error?.message}
+        code={field.value}
+        onChangeCode={field.onChange}
+      />
+      <FormProvider {...form}>
+        <ApplicantFields role={role} accountSwitch={accountSwitch} />
+      </FormProvider>
+      <Section title="No code?">
+        <RowGroup>
+          <ListRow
+            title="Find a barn"
+            subtitle="Search the list and ask to join"
+            leading={<IconTile icon="search" />}
+            onPress={() => navigation.navigate("FindBarn", route.params)}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { Avatar } from "@/components/Avatar";
+import { Box } from "@/components/Box";
+import { ProfileFields } from "@/components/forms/ProfileFields";
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { Screen } from "@/components/layout/Screen";
+import { StatusChip } from "@/components/StatusChip";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { findById } from "@/lib/collections";
+import { ROLE_NAMES } from "@/lib/format/labels";
+import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profile-form";
+import { canEditProfile } from "@/lib/profile-rules";
+import type { Profile } from "@/lib/records";
+import type { ScreenProps } from "@/navigation/stack";
+import { EditListingScreen } from "@/screens/profiles/EditListingScreen";
+import { MutationFormScreen } from "@/screens/profiles/MutationFormScreen";
+
+export function EditProfileScreen({ navigation, route }: ScreenProps<"EditProfile">): ReactNode {
+  const editor = useProfile();
+  const profile = findById(useRecords().profiles, route.params.profileId);
+  if (!profile || !canEditProfile(editor, profile)) {
+    return (
+      <Screen title="Edit profile">
+        <IllustratedMessage
+          title="This profile can’t be edited"
+          message={
+            editor.state === "pending"
+              ? "You can change it once the barn approves your request."
+              : "Only a current member’s profile can be changed, by that member or the barn."
+          }
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  // A barn profile takes its name from the listing.
+  return profile.role === "barn" ? <EditListingScreen /> : <ProfileForm profile={profile} />;
+}
+
+function ProfileForm({ profile }: { profile: Profile }): ReactNode {
+  const { id, role, displayName, offersLessons, offersTraining } = profile;
+  const isTrainer = role === "trainer";
+  const storedOffers = { offersLessons, offersTraining };
+  const form = useForm({
+    resolver: zodResolver(PROFILE_SCHEMA),
+    defaultValues: { ...(isTrainer ? storedOffers : NEW_PROFILE_VALUES), displayName },
+  });
+  const typedName = useWatch({ control: form.control, name: "displayName" });
+  return (
+    <MutationFormScreen
+      title="Edit profile"
+      submitLabel="Save profile"
+      form={form}
+      buildDraft={(values) => ({
+        type: "saveProfile",
+        payload: isTrainer ? { id, ...values } : { id, ...values, ...storedOffers },
+      })}
+    >
+      <Box alignItems="center" gap="s" paddingTop="s">
+        <Avatar name={typedName.trim() || displayName} size={80} />
+        <StatusChip label={ROLE_NAMES[role]} tone="neutral" />
+      </Box>
+      <ProfileFields
+        nameLabel="Name"
+        nameHint="Everyone at the barn sees this name."
+        hasOffers={isTrainer}
+      />
+    </MutationFormScreen>
+  );
+}

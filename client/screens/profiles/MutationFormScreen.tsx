@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from "react-hook-form";
+
+import { SubmitFooter } from "@/components/forms/SubmitFooter";
+import { Screen } from "@/components/layout/Screen";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { useAccess } from "@/hooks/useClock";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { canWrite } from "@/lib/access";
+import type { MutationDraft } from "@/lib/mutations/queue";
+
+interface MutationFormScreenProps<Values extends FieldValues> {
+  title: string;
+  submitLabel: string;
+  form: UseFormReturn<Values>;
+  buildDraft: (values: Values) => MutationDraft;
+  children: ReactNode;
+}
+
+/** A screen whose form is saved as one queued mutation, after which it closes. */
+export function MutationFormScreen<Values extends FieldValues>({
+  title,
+  submitLabel,
+  form,
+  buildDraft,
+  children,
+}: MutationFormScreenProps<Values>): ReactNode {
+  const session = useProfileSession();
+  const { barn } = useRecords();
+  const access = useAccess();
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const closeScreen = useDiscardGuard(isDirty);
+  const save = useFormSubmit(form, async (values) => {
+    // An unchanged form must not overwrite a newer edit from another phone.
+    if (isDirty) await session.enqueueMutations(buildDraft(values));
+    closeScreen();
+  });
+  return (
+    <Screen
+      title={title}
+      subtitle={barn.name}
+      footer={
+        <SubmitFooter
+          label={submitLabel}
+          control={control}
+          submit={save}
+          isDisabled={!canWrite(access)}
+        />
+      }
+    >
+      <AccessBanner />
+      <FormProvider {...form}>{children}</FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { Box } from "@/components/Box";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { ROW_LAYOUT } from "@/components/ListRow";
+import { StatusChip } from "@/components/StatusChip";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useAccess } from "@/hooks/useClock";
+import { useProfile, useProfileState } from "@/hooks/useProfileSession";
+import { useRuntime } from "@/hooks/useRuntime";
+import { describeAccess, ROLE_NAMES, type StatusLabel } from "@/lib/format/labels";
+
+const SIGNED_OUT_STATUS: StatusLabel = { label: "Signed out", tone: "warning" };
+
+interface ProfileCardProps {
+  isActive: boolean;
+}
+
+/** Shows the profile of the enclosing `ProfileSessionContext`, and switches to it when pressed. */
+export function ProfileCard({ isActive }: ProfileCardProps): ReactNode {
+  const runtime = useRuntime();
+  const { id, displayName, role } = useProfile();
+  const barnName = useProfileState(({ records }) => records.barn.name);
+  const isSignedOut = useProfileState(({ syncStatus }) => syncStatus === "signedOut");
+  const access = useAccess();
+  const status = isSignedOut ? SIGNED_OUT_STATUS : describeAccess(access);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isActive}
+      aria-label={[displayName, ROLE_NAMES[role], barnName, status.label].join(", ")}
+      onPress={() => void runtime.activateProfile(id)}
+    >
+      <Card padding="none">
+        <Box
+          {...ROW_LAYOUT}
+          borderWidth={2}
+          borderRadius="card"
+          borderColor={isActive ? "primary" : "transparent"}
+        >
+          <Avatar name={displayName} />
+          <Box
+            flex={1}
+            flexDirection="row"
+            flexWrap="wrap"
+            alignItems="center"
+            justifyContent="space-between"
+            gap="xs"
+          >
+            <Box maxWidth="100%">
+              <Text variant="strong">{displayName}</Text>
+              <Text variant="secondary">{ROLE_NAMES[role]}</Text>
+            </Box>
+            <StatusChip {...status} />
+          </Box>
+          {isActive && <Icon name="checkmark-circle" color="primary" size={24} />}
+        </Box>
+      </Card>
+    </Touchable>
+  );
+}

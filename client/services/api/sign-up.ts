@@ -1,0 +1,39 @@
+import type { ApiClient } from "@/services/api/client";
+import type {
+  BarnPage,
+  CategoryRecord,
+  CreateBarnRequest,
+  CreateBarnResponse,
+  JoinRequest,
+  MembershipRequest,
+  paths,
+} from "@/services/api/types.generated";
+
+type BarnSearch = paths["/barns"]["get"]["parameters"]["query"];
+
+export async function fetchBuiltInCategories(api: ApiClient): Promise<CategoryRecord[]> {
+  return (await api.get<CategoryRecord[]>("/categories")).data;
+}
+
+export async function searchBarns(api: ApiClient, search: BarnSearch): Promise<BarnPage> {
+  return (await api.get<BarnPage>("/barns", { params: search })).data;
+}
+
+export async function createBarn(
+  api: ApiClient,
+  request: CreateBarnRequest,
+): Promise<CreateBarnResponse> {
+  return (await api.post<CreateBarnResponse>("/barns", request)).data;
+}
+
+export async function joinBarn(api: ApiClient, request: JoinRequest): Promise<void> {
+  await api.post("/join", request);
+}
+
+export async function requestMembership(api: ApiClient, request: MembershipRequest): Promise<void> {
+  await api.post("/memberships", request);
+}
+
+export async function withdrawRequest(api: ApiClient, profileId: string): Promise<void> {
+  await api.post(`/memberships/${profileId}/withdraw`);
+}
