@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ScheduleCard, type ScheduleCardLead } from "@/components/schedule/ScheduleCard";
+import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import {
   findBookingStatus,
@@ -14,13 +14,11 @@ import { joinDetails } from "@/lib/format/text";
 import { getProfileName } from "@/lib/selectors";
 import type { BookingRecord } from "@/services/api/types.generated";
 
-interface BookingCardProps {
+interface BookingCardProps extends ScheduleCardOptions {
   booking: BookingRecord;
-  lead: ScheduleCardLead;
-  onPress?: () => void;
 }
 
-export function BookingCard({ booking, lead, onPress }: BookingCardProps): ReactNode {
+export function BookingCard({ booking, lead, ...options }: BookingCardProps): ReactNode {
   const records = useRecords();
   const { role } = useProfile();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
@@ -32,6 +30,7 @@ export function BookingCard({ booking, lead, onPress }: BookingCardProps): React
   );
   return (
     <ScheduleCard
+      {...options}
       lead={lead}
       date={booking.date}
       start={booking.start}
@@ -39,7 +38,6 @@ export function BookingCard({ booking, lead, onPress }: BookingCardProps): React
       title={getBookingTitle(records, booking, role)}
       subtitle={subtitle}
       status={findBookingStatus(records, booking, isUnsent)}
-      onPress={onPress}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ScheduleCard, type ScheduleCardLead } from "@/components/schedule/ScheduleCard";
+import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { CANCELLED_STATUS, findLocationName, UNSENT_STATUS } from "@/lib/format/bookings";
 import { formatTime } from "@/lib/format/dates";
@@ -8,13 +8,11 @@ import { joinDetails } from "@/lib/format/text";
 import { countTakenSeats, getProfileName } from "@/lib/selectors";
 import type { GroupClassRecord } from "@/services/api/types.generated";
 
-interface GroupClassCardProps {
+interface GroupClassCardProps extends ScheduleCardOptions {
   groupClass: GroupClassRecord;
-  lead: ScheduleCardLead;
-  onPress?: () => void;
 }
 
-export function GroupClassCard({ groupClass, lead, onPress }: GroupClassCardProps): ReactNode {
+export function GroupClassCard({ groupClass, lead, ...options }: GroupClassCardProps): ReactNode {
   const records = useRecords();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(groupClass.id));
   const isCancelled = groupClass.state === "cancelled";
@@ -22,6 +20,7 @@ export function GroupClassCard({ groupClass, lead, onPress }: GroupClassCardProp
   const seatSummary = `${countTakenSeats(records, groupClass.id)} of ${groupClass.capacity}`;
   return (
     <ScheduleCard
+      {...options}
       lead={lead}
       date={groupClass.date}
       start={groupClass.start}
@@ -33,7 +32,6 @@ export function GroupClassCard({ groupClass, lead, onPress }: GroupClassCardProp
         lead === "time" && findLocationName(records, groupClass),
       )}
       status={isUnsent ? UNSENT_STATUS : sentStatus}
-      onPress={onPress}
     />
   );
 }

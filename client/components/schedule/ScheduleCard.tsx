@@ -9,11 +9,15 @@ import type { Tone } from "@/constants/theme";
 import { formatDate, formatTimeParts } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
 
-/** A list that spans days leads with the date, and a single day's list with the time. */
-export type ScheduleCardLead = "date" | "time";
+/** The props that a list sets, whichever record the card shows. */
+export interface ScheduleCardOptions {
+  /** A list that spans days leads with the date, and a single day's list with the time. */
+  lead: "date" | "time";
+  footer?: ReactNode;
+  onPress?: () => void;
+}
 
-interface ScheduleCardProps {
-  lead: ScheduleCardLead;
+interface ScheduleCardProps extends ScheduleCardOptions {
   date: string;
   /** Null for an entry that lasts all day. */
   start: string | null;
@@ -21,7 +25,6 @@ interface ScheduleCardProps {
   title: string;
   subtitle: string;
   status?: StatusLabel;
-  onPress?: () => void;
 }
 
 export function ScheduleCard({
@@ -30,6 +33,7 @@ export function ScheduleCard({
   start,
   tone,
   status,
+  footer,
   ...rowProps
 }: ScheduleCardProps): ReactNode {
   return (
@@ -39,6 +43,7 @@ export function ScheduleCard({
         leading={lead === "date" ? <DateColumn date={date} /> : <TimeColumn start={start} />}
         trailing={status && <StatusChip {...status} />}
       />
+      {footer}
     </Card>
   );
 }

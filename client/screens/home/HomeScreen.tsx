@@ -1,7 +1,28 @@
 import type { ReactNode } from "react";
 
 import { TabScreen } from "@/components/layout/TabScreen";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { formatDate } from "@/lib/format/dates";
+import { ROLE_NAMES } from "@/lib/format/labels";
+import { getFirstName, joinDetails } from "@/lib/format/text";
+import { ClientHome } from "@/screens/home/ClientHome";
+import { StaffHome } from "@/screens/home/StaffHome";
 
 export function HomeScreen(): ReactNode {
-  return <TabScreen title="Home">{null}</TabScreen>;
+  const { role, displayName } = useProfile();
+  const { barn } = useRecords();
+  const now = useBarnTime();
+  const header =
+    role === "barn"
+      ? { title: barn.name, subtitle: joinDetails(ROLE_NAMES.barn, formatDate(now.date, "short")) }
+      : {
+          title: `Hi, ${getFirstName(displayName)}`,
+          subtitle: joinDetails(barn.name, ROLE_NAMES[role]),
+        };
+  return (
+    <TabScreen {...header} hasOwnScrolling>
+      {role === "client" ? <ClientHome /> : <StaffHome />}
+    </TabScreen>
+  );
 }

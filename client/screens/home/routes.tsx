@@ -1,5 +1,6 @@
 export type HomeRoutes = {
   CombinedSchedule: undefined;
+  VenueBoard: undefined;
 };
 
 export const HOME_SCREENS = <></>;

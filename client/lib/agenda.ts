@@ -1,0 +1,78 @@
+import { type BarnTime, isAtOrBefore } from "@/lib/barn-time";
+import { findById, groupByKey, sortChronologically } from "@/lib/collections";
+import { WHOLE_DAY } from "@/lib/intervals";
+import type { BarnRecords, Profile } from "@/lib/records";
+import type { StackRoute } from "@/navigation/subject-route";
+import type {
+  BookingRecord,
+  GroupClassRecord,
+  WaitlistEntryRecord,
+} from "@/services/api/types.generated";
+
+type Timing = Pick<BookingRecord, "date" | "start" | "end">;
+
+export type BookingItem = BookingRecord & { type: "booking" };
+type GroupClassItem = GroupClassRecord & { type: "groupClass" };
+/** A class that the client waits for. */
+export type WaitlistItem = GroupClassRecord & { type: "waitlist"; entry: WaitlistEntryRecord };
+
+export type AgendaItem = BookingItem | GroupClassItem | WaitlistItem;
+
+export interface DateHeading {
+  type: "heading";
+  id: string;
+  date: string;
+}
+
+/** Lists the profile's schedule from `firstDate` on. Staff get a class in place of its seats. */
+export function listAgendaItems(
+  records: BarnRecords,
+  profile: Profile,
+  firstDate: string,
+): AgendaItem[] {
+  const isIncluded = ({ state, date }: BookingRecord | GroupClassRecord): boolean =>
+    state === "booked" && date >= firstDate;
+  const bookings = records.bookings
+    .filter(isIncluded)
+    .map((booking): BookingItem => ({ ...booking, type: "booking" }));
+  const groupClasses = records.groupClasses
+    .filter(isIncluded)
+    .map((groupClass): GroupClassItem => ({ ...groupClass, type: "groupClass" }));
+
+  if (profile.role === "client") {
+    const waitlistItems = records.waitlistEntries.flatMap((entry): WaitlistItem[] => {
+      const groupClass = findById(groupClasses, entry.groupClassId);
+      return groupClass ? [{ ...groupClass, type: "waitlist", entry }] : [];
+    });
+    return sortChronologically([...bookings, ...waitlistItems]);
+  }
+  const items = [...bookings.filter(({ groupClassId }) => groupClassId === null), ...groupClasses];
+  return sortChronologically(
+    items.filter((item) => profile.role === "barn" || item.trainerProfileId === profile.id),
+  );
+}
+
+export function hasEnded({ date, end }: Timing, now: BarnTime): boolean {
+  return isAtOrBefore({ date, time: end ?? WHOLE_DAY.end }, now);
+}
+
+export function isLessonItem(item: AgendaItem): item is BookingItem & { kind: "lesson" } {
+  return item.type === "booking" && item.kind === "lesson";
+}
+
+export function getDetailRoute({ type, id }: Pick<AgendaItem, "type" | "id">): StackRoute {
+  return type === "booking"
+    ? { name: "BookingDetail", params: { bookingId: id } }
+    : { name: "GroupClassDetail", params: { groupClassId: id } };
+}
+
+/** Puts a heading before each run of the sorted `items` that share a `getHeadingDate`. */
+export function insertDateHeadings<Item>(
+  items: Item[],
+  getHeadingDate: (item: Item) => string,
+): (Item | DateHeading)[] {
+  return [...groupByKey(items, getHeadingDate)].flatMap(([date, group]) => {
+    const heading: DateHeading = { type: "heading", id: date, date };
+    return [heading, ...group];
+  });
+}

@@ -1,0 +1,20 @@
+import type { BarnTime } from "@/lib/barn-time";
+import { countDaysBetween, countMinutesBetween } from "@/lib/dates";
+import { formatDate } from "@/lib/format/dates";
+import { formatCount } from "@/lib/format/text";
+
+/** Gives "now", "in 20 minutes", "in 2 hours" or "in 3 days". */
+export function formatCountdown(target: BarnTime, now: BarnTime): string {
+  const dayCount = countDaysBetween(now.date, target.date);
+  const minuteCount = dayCount * 24 * 60 + countMinutesBetween(now.time, target.time);
+  const hourCount = Math.round(minuteCount / 60);
+  if (minuteCount <= 0) return "now";
+  if (minuteCount < 60) return `in ${formatCount(minuteCount, "minute")}`;
+  if (hourCount <= 24) return `in ${formatCount(hourCount, "hour")}`;
+  return `in ${formatCount(dayCount, "day")}`;
+}
+
+/** Gives "today", "tomorrow" or "on Thu, Jan 14", for the middle of a sentence. */
+export function formatDatePhrase(date: string, today: string): string {
+  return ["today", "tomorrow"][countDaysBetween(today, date)] ?? `on ${formatDate(date, "short")}`;
+}

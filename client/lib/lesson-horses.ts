@@ -1,0 +1,39 @@
+import { hasEnded } from "@/lib/agenda";
+import type { BarnTime } from "@/lib/barn-time";
+import { findById, sortChronologically } from "@/lib/collections";
+import { includesDate, shiftDate } from "@/lib/dates";
+import type { BarnRecords } from "@/lib/records";
+import { isLessonHorse } from "@/lib/selectors";
+import type { BookingRecord, HorseRestPeriodRecord } from "@/services/api/types.generated";
+
+const LOOKAHEAD_DAYS = 7;
+
+export function findRestPeriod(
+  records: BarnRecords,
+  { horseId, date }: Pick<BookingRecord, "horseId" | "date">,
+): HorseRestPeriodRecord | undefined {
+  return records.horseRestPeriods.find(
+    (period) => period.horseId === horseId && includesDate(period, date),
+  );
+}
+
+/** True for a lesson with no horse, or a resting or deleted one, in a barn with lesson horses. */
+export function needsHorse(records: BarnRecords, booking: BookingRecord): boolean {
+  if (booking.kind !== "lesson" || booking.state !== "booked") return false;
+  if (!records.horses.some((horse) => isLessonHorse(records, horse))) return false;
+  return (
+    findById(records.horses, booking.horseId) === undefined ||
+    findRestPeriod(records, booking) !== undefined
+  );
+}
+
+/** Lists the lessons and class seats of the next seven days that need a horse, earliest first. */
+export function listLessonsWithoutHorse(records: BarnRecords, now: BarnTime): BookingRecord[] {
+  const endDate = shiftDate(now.date, LOOKAHEAD_DAYS);
+  return sortChronologically(
+    records.bookings.filter(
+      (booking) =>
+        booking.date < endDate && !hasEnded(booking, now) && needsHorse(records, booking),
+    ),
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { ScreenList } from "@/components/layout/ScreenList";
+import { AgendaCard } from "@/components/schedule/AgendaCard";
+import type { ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { type AgendaItem, getDetailRoute, insertDateHeadings } from "@/lib/agenda";
+import { getMonthStart } from "@/lib/dates";
+import { formatDate, formatRelativeDate } from "@/lib/format/dates";
+import { AgendaHeading } from "@/screens/home/AgendaHeading";
+
+interface AgendaListProps extends Pick<ScheduleCardOptions, "lead"> {
+  items: AgendaItem[];
+  today: string;
+  /** Scrolls above the items, and ends with the heading of the current day or month. */
+  children: ReactNode;
+}
+
+/** Cards that lead with the time are grouped by day, and those that lead with the date by month. */
+export function AgendaList({ items, lead, today, children }: AgendaListProps): ReactNode {
+  const openRoute = useOpenRoute();
+  const refreshControl = useRefreshControl();
+  const getHeadingDate = (date: string): string => (lead === "time" ? date : getMonthStart(date));
+  const formatHeading = (date: string): string =>
+    lead === "time" ? formatRelativeDate(date, today) : formatDate(date, "monthYear");
+  const rows = insertDateHeadings(items, ({ date }) => getHeadingDate(date)).filter(
+    (row) => row.type !== "heading" || row.date !== getHeadingDate(today),
+  );
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={({ type, id }) => `${type}:${id}`}
+      getItemType={({ type }) => type}
+      refreshControl={refreshControl}
+      ListHeaderComponent={<Box gap="m">{children}</Box>}
+      renderItem={({ item: row }) =>
+        row.type === "heading" ? (
+          <AgendaHeading title={formatHeading(row.date)} />
+        ) : (
+          <AgendaCard item={row} lead={lead} onPress={() => openRoute(getDetailRoute(row))} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+
+import { Section } from "@/components/Section";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { hasEnded, isLessonItem, listAgendaItems } from "@/lib/agenda";
+import { AgendaList } from "@/screens/home/AgendaList";
+import { ClientShortcuts } from "@/screens/home/ClientShortcuts";
+import { HomeBanners } from "@/screens/home/HomeBanners";
+import { NextRideCard } from "@/screens/home/NextRideCard";
+import { NoClientBookings } from "@/screens/home/NoClientBookings";
+
+export function ClientHome(): ReactNode {
+  const records = useRecords();
+  const profile = useProfile();
+  const now = useBarnTime();
+  const items = listAgendaItems(records, profile, now.date).filter((item) => !hasEnded(item, now));
+  const nextRide = items.find(isLessonItem);
+  const otherItems = items.filter((item) => item !== nextRide);
+  return (
+    <AgendaList items={otherItems} lead="date" today={now.date}>
+      <HomeBanners />
+      {items.length === 0 && <NoClientBookings />}
+      {nextRide && <NextRideCard booking={nextRide} />}
+      <ClientShortcuts />
+      {otherItems.length > 0 && <Section title="Coming up" />}
+    </AgendaList>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { BrandGradient } from "@/components/BrandGradient";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { findLocationName, getActivityName, UNSENT_STATUS } from "@/lib/format/bookings";
+import { formatRelativeDate, formatTime } from "@/lib/format/dates";
+import { formatCountdown } from "@/lib/format/relative-time";
+import { WHOLE_DAY } from "@/lib/intervals";
+import { getProfileName } from "@/lib/selectors";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+const REPEAT_LABELS = { 1: "Weekly", 2: "Every 2 weeks" };
+
+export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const now = useBarnTime();
+  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
+  const start = { date: booking.date, time: booking.start ?? WHOLE_DAY.start };
+  const repeatLabel = booking.repeatWeeks && REPEAT_LABELS[booking.repeatWeeks];
+  const badgeLabel = isUnsent ? UNSENT_STATUS.label : repeatLabel;
+  return (
+    <Touchable onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}>
+      <BrandGradient padding="l" gap="xs" borderRadius="highlight">
+        <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
+          <Text variant="label" color="onBrandSecondary" flexGrow={1}>
+            Next ride · {formatCountdown(start, now)}
+          </Text>
+          {badgeLabel ? <Badge label={badgeLabel} /> : null}
+        </Box>
+        <Text variant="display" color="onBrand">
+          {formatRelativeDate(start.date, now.date)}, {formatTime(start.time)}
+        </Text>
+        <Text color="onBrand">
+          {getActivityName(records, booking)} with{" "}
+          {getProfileName(records, booking.trainerProfileId)}
+        </Text>
+        <Box flexDirection="row" gap="s" marginTop="s">
+          <DetailTile label="Your horse" value={booking.horseName ?? "Not set yet"} />
+          <DetailTile label="Where" value={findLocationName(records, booking) ?? "At the barn"} />
+        </Box>
+      </BrandGradient>
+    </Touchable>
+  );
+}
+
+function Badge({ label }: { label: string }): ReactNode {
+  return (
+    <Box
+      paddingHorizontal="m"
+      paddingVertical="xs"
+      borderRadius="round"
+      backgroundColor="brandSurface"
+    >
+      <Text variant="caption" color="onBrand">
+        {label}
+      </Text>
+    </Box>
+  );
+}
+
+function DetailTile({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Box flex={1} padding="m" borderRadius="card" backgroundColor="brandSurface">
+      <Text variant="secondary" color="onBrandSecondary">
+        {label}
+      </Text>
+      <Text variant="strong" color="onBrand" numberOfLines={3}>
+        {value}
+      </Text>
+    </Box>
+  );
+}

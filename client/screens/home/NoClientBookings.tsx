@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+
+import { useOpenTab } from "@/hooks/useOpenTab";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useRuleContext";
+import { formatTime } from "@/lib/format/dates";
+import { formatDatePhrase } from "@/lib/format/relative-time";
+import { getFirstName } from "@/lib/format/text";
+import { findNextFreeLesson } from "@/lib/next-free-lesson";
+import { findAssignedTrainer } from "@/lib/selectors";
+import { NoBookings } from "@/screens/home/NoBookings";
+
+export function NoClientBookings(): ReactNode {
+  const openTab = useOpenTab();
+  const records = useRecords();
+  const profile = useProfile();
+  const context = useRuleContext();
+  const trainer = findAssignedTrainer(records, profile.id);
+  if (!trainer) {
+    return <NoBookings message={`You can book once ${records.barn.name} gives you a trainer.`} />;
+  }
+
+  const trainerName = getFirstName(trainer.displayName);
+  if (!trainer.offersLessons) {
+    return (
+      <NoBookings
+        message={`Book training days for your horse with ${trainerName}.`}
+        onBook={() => openTab({ screen: "Training" })}
+      />
+    );
+  }
+
+  const lesson = findNextFreeLesson(
+    { clientProfileId: profile.id, trainerProfileId: trainer.id },
+    context,
+  );
+  const message = lesson
+    ? `${trainerName}’s next free lesson is ${formatDatePhrase(lesson.date, context.now.date)} at ${formatTime(lesson.start)}.`
+    : `${trainerName} has no free lessons in the next few weeks. Try a later date.`;
+  return (
+    <NoBookings message={message} onBook={() => openTab({ screen: "Lesson", params: lesson })} />
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { StaffOverview } from "@/screens/home/StaffOverview";
+
+export function StaffHome(): ReactNode {
+  return <StaffOverview />;
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+
+import { Card } from "@/components/Card";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { useAccess, useBarnTime } from "@/hooks/useClock";
+import { useOpenTab } from "@/hooks/useOpenTab";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { canWrite } from "@/lib/access";
+import { hasEnded, listAgendaItems } from "@/lib/agenda";
+import { getSetupProgress } from "@/lib/staff-tasks";
+import { AgendaList } from "@/screens/home/AgendaList";
+import { DayStatistics } from "@/screens/home/DayStatistics";
+import { HomeBanners } from "@/screens/home/HomeBanners";
+import { NoBookings } from "@/screens/home/NoBookings";
+import { SetupChecklist } from "@/screens/home/SetupChecklist";
+import { StaffTasks } from "@/screens/home/StaffTasks";
+import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
+
+const SETUP_PROMPT_ID = "setupChecklist";
+
+export function StaffOverview(): ReactNode {
+  const openTab = useOpenTab();
+  const records = useRecords();
+  const profile = useProfile();
+  const now = useBarnTime();
+  const isWritable = canWrite(useAccess());
+  const { isDismissed, dismissPrompt } = usePromptDismissal();
+
+  const items = listAgendaItems(records, profile, now.date);
+  const todayItems = items.filter(({ date }) => date === now.date);
+  const upcomingItems = items.filter((item) => !hasEnded(item, now));
+  const isSettingUp =
+    profile.role === "barn" &&
+    isWritable &&
+    !isDismissed(SETUP_PROMPT_ID) &&
+    !getSetupProgress(records).hasBooking;
+
+  return (
+    <AgendaList items={upcomingItems} lead="time" today={now.date}>
+      <HomeBanners />
+      {items.length > 0 && <DayStatistics items={todayItems} />}
+      {isWritable && <StaffTasks />}
+      {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
+      {items.length === 0 && !isSettingUp && (
+        <NoBookings
+          message="Lessons, classes and training days appear here as they’re booked."
+          onBook={() => openTab({ screen: "Lesson" })}
+        />
+      )}
+      {items.length > 0 && (
+        <Section title="Today">
+          {todayItems.every((item) => hasEnded(item, now)) && (
+            <Card marginBottom="m">
+              <Text color="secondaryText">
+                {todayItems.length > 0 ? "That’s everything for today." : "Nothing booked today."}
+              </Text>
+            </Card>
+          )}
+        </Section>
+      )}
+    </AgendaList>
+  );
+}

@@ -1,0 +1,17 @@
+import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
+
+interface PromptDismissal {
+  isDismissed: (promptId: string) => boolean;
+  dismissPrompt: (promptId: string) => void;
+}
+
+/** A dismissal is stored for this profile on this phone. */
+export function usePromptDismissal(): PromptDismissal {
+  const { replica } = useProfileSession();
+  const dismissedIds = useProfileState(({ deviceProfile }) => deviceProfile.dismissedPromptIds);
+  return {
+    isDismissed: (promptId) => dismissedIds.includes(promptId),
+    dismissPrompt: (promptId) =>
+      void replica.updateDeviceProfile({ dismissedPromptIds: [...dismissedIds, promptId] }),
+  };
+}
