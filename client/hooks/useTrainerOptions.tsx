@@ -7,7 +7,7 @@ import { listBookableTrainers } from "@/lib/selectors";
 export const NO_TRAINER_OPTION: PickerOption<null> = {
   value: null,
   label: "No trainer yet",
-  description: "They can’t book a lesson until they have one.",
+  description: "You can assign one later.",
 };
 
 /** Returns the trainers to whom the barn can assign clients, with their profile ids as values. */

@@ -21,3 +21,8 @@ export function describeTrainerWorkload(records: BarnRecords, trainer: Profile):
   const clientCount = listTrainerClients(records, trainer.id).length;
   return joinDetails(describeOffers(trainer), formatCount(clientCount, "client"));
 }
+
+/** Returns the one trainer profile that the barn's subscription covers. */
+export function findOwnerTrainer(records: BarnRecords): Profile | undefined {
+  return listMembers(records, "trainer").find((trainer) => trainer.coveredByBarn);
+}

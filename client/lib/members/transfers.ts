@@ -1,0 +1,90 @@
+// What linking and removing do to a member's records, for the barn to read before it confirms.
+import { formatCount, formatList } from "@/lib/format/text";
+import { listMemberHorses } from "@/lib/members/horses";
+import { listTrainerClients } from "@/lib/members/trainers";
+import { summarizeItems, type UpcomingItem } from "@/lib/members/upcoming";
+import type { BarnRecords, Profile } from "@/lib/records";
+import { findAssignedTrainer, listMembers } from "@/lib/selectors";
+
+export interface TransferEffect {
+  subject: "bookings" | "cancellations" | "history" | "horses" | "people" | "hours" | "access";
+  title: string;
+  description: string;
+}
+
+interface Transfer {
+  records: BarnRecords;
+  /** The profile that ends. */
+  member: Profile;
+  upcomingItems: UpcomingItem[];
+}
+
+/** Lists the other members of the same role, face-to-face ones first. */
+export function listLinkCandidates(records: BarnRecords, profile: Profile): Profile[] {
+  const members = listMembers(records, profile.role).filter(({ id }) => id !== profile.id);
+  return [
+    ...members.filter(({ faceToFace }) => faceToFace),
+    ...members.filter(({ faceToFace }) => !faceToFace),
+  ];
+}
+
+export function listLinkEffects(transfer: Transfer): TransferEffect[] {
+  const { records, member, upcomingItems } = transfer;
+  return [
+    ...buildEffect("bookings", "Upcoming bookings", summarizeItems(upcomingItems)),
+    ...buildEffect("history", "History", "Past and cancelled bookings"),
+    ...buildEffect("horses", "Horses", formatHorseNames(transfer)),
+    ...buildEffect("people", "Trainer", findAssignedTrainer(records, member.id)?.displayName),
+    ...buildEffect("people", "Clients", formatClientCount(transfer)),
+    ...buildEffect(
+      "hours",
+      "Availability",
+      member.role === "trainer" && "Lesson hours, days away and horse limits",
+    ),
+    ...buildEffect(
+      "access",
+      "Subscription",
+      member.subscriptionActive && "The time already paid for",
+    ),
+  ];
+}
+
+export function listRemovalEffects(
+  transfer: Transfer,
+  replacement: Profile | undefined,
+): TransferEffect[] {
+  const { member, upcomingItems } = transfer;
+  const horseNames = member.role === "trainer" && formatHorseNames(transfer);
+  const outcome = replacement ? `go to ${replacement.displayName}` : "lose their trainer";
+  return [
+    ...(replacement
+      ? buildEffect("bookings", `Bookings ${outcome}`, summarizeItems(upcomingItems))
+      : buildEffect("cancellations", "Bookings are cancelled", summarizeItems(upcomingItems))),
+    ...buildEffect("people", `Clients ${outcome}`, formatClientCount(transfer)),
+    ...buildEffect("horses", `Horses ${outcome}`, horseNames),
+    ...buildEffect(
+      "access",
+      "Their access ends",
+      member.accountId !== null && "The barn’s schedule leaves their phone",
+    ),
+    ...buildEffect("history", "Your History stays", "Past bookings keep their name"),
+  ];
+}
+
+/** Returns no effect if there is nothing to describe. */
+function buildEffect(
+  subject: TransferEffect["subject"],
+  title: string,
+  description: string | false | undefined,
+): TransferEffect[] {
+  return description ? [{ subject, title, description }] : [];
+}
+
+function formatHorseNames({ records, member }: Transfer): string {
+  return formatList(listMemberHorses(records, member.id).map(({ name }) => name));
+}
+
+function formatClientCount({ records, member }: Transfer): string {
+  const clientCount = listTrainerClients(records, member.id).length;
+  return clientCount > 0 ? formatCount(clientCount, "client") : "";
+}

@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from "react";
+
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { SIZES } from "@/constants/theme";
+import { formatJoinCode } from "@/lib/members/descriptions";
+import { JoinCodeSheet } from "@/screens/network/JoinCodeSheet";
+
+interface JoinCodeButtonProps {
+  joinCode: string;
+}
+
+export function JoinCodeButton({ joinCode }: JoinCodeButtonProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        // The spaces make a screen reader spell the code.
+        aria-label={`Join code ${[...joinCode].join(" ")}. Share or replace`}
+        onPress={() => setIsSheetOpen(true)}
+        minHeight={SIZES.field}
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="center"
+        gap="s"
+        padding="m"
+        borderRadius="card"
+        backgroundColor="primaryTint"
+      >
+        <Text variant="label" color="primary" flexGrow={1}>
+          Join code
+        </Text>
+        <Text variant="title" color="primary" letterSpacing={2}>
+          {formatJoinCode(joinCode)}
+        </Text>
+        <Icon name="share-outline" color="primary" />
+      </Touchable>
+      {isSheetOpen && <JoinCodeSheet joinCode={joinCode} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

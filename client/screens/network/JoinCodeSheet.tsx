@@ -1,0 +1,80 @@
+import type { ReactNode } from "react";
+
+import { BrandGradient } from "@/components/BrandGradient";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import { buildInvitation, formatJoinCode } from "@/lib/members/descriptions";
+import { replaceJoinCode } from "@/services/api/members";
+
+interface JoinCodeSheetProps {
+  joinCode: string;
+  onClose: () => void;
+}
+
+export function JoinCodeSheet({ joinCode, onClose }: JoinCodeSheetProps): ReactNode {
+  const session = useProfileSession();
+  const { barn } = useRecords();
+  const { sharing, confirmAction } = useServices();
+  const replacement = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: "Replace the join code?",
+      message: "The old code stops working. Everyone who has joined stays.",
+      confirmLabel: "Replace",
+      cancelLabel: "Keep",
+    });
+    if (!isConfirmed) return;
+    await replaceJoinCode(session.api);
+    await session.requestSync();
+  });
+  const footer = (
+    <>
+      <ErrorBanner message={replacement.errorMessage} />
+      <Button
+        label="Share the code"
+        icon="share-outline"
+        onPress={() => void sharing.shareText(buildInvitation(barn.name, joinCode))}
+      />
+      <Button
+        label="Replace the code"
+        variant="plain"
+        isPending={replacement.isPending}
+        onPress={replacement.run}
+      />
+    </>
+  );
+  return (
+    <Sheet title="Join code" onClose={onClose} footer={footer}>
+      <BrandGradient
+        alignItems="center"
+        paddingVertical="xl"
+        paddingHorizontal="s"
+        borderRadius="highlight"
+      >
+        <Text variant="label" color="onBrandSecondary" textAlign="center">
+          {barn.name}
+        </Text>
+        <Text
+          selectable
+          variant="display"
+          color="onBrand"
+          fontSize={40}
+          lineHeight={52}
+          letterSpacing={4}
+          textAlign="center"
+        >
+          {formatJoinCode(joinCode)}
+        </Text>
+      </BrandGradient>
+      <Text color="secondaryText" textAlign="center">
+        {barn.state === "trial"
+          ? "During your trial, a client who types this code is in at once. A trainer waits for your approval."
+          : "Whoever types this code sends you a request to approve."}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,112 @@
+import type { ReactNode } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { PickerRow } from "@/components/forms/PickerRow";
+import { Screen } from "@/components/layout/Screen";
+import { RowGroup } from "@/components/RowGroup";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { Text } from "@/components/Text";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useRuleContext";
+import { findById } from "@/lib/collections";
+import { joinDetails } from "@/lib/format/text";
+import { describeRosterMember } from "@/lib/members/roster";
+import { listLinkCandidates, listLinkEffects } from "@/lib/members/transfers";
+import { listUpcomingItems } from "@/lib/members/upcoming";
+import { isMember } from "@/lib/selectors";
+import type { ScreenProps } from "@/navigation/stack";
+import { MissingMemberScreen } from "@/screens/network/MissingMemberScreen";
+import { OutcomeScreen } from "@/screens/network/OutcomeScreen";
+import { ConflictSection, EffectSection } from "@/screens/network/TransferSections";
+import { useCanManageBarn } from "@/screens/network/usePermissions";
+import { useTransfer } from "@/screens/network/useTransfer";
+import { linkProfiles } from "@/services/api/members";
+
+const SCREEN_TITLE = "Link profiles";
+
+export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNode {
+  const records = useRecords();
+  const viewer = useProfile();
+  const context = useRuleContext();
+  const canManageBarn = useCanManageBarn();
+  const transfer = useTransfer();
+  const newProfile = findById(records.profiles, route.params.profileId);
+  const oldProfile = findById(records.profiles, transfer.counterpartId);
+
+  if (!newProfile || !(isMember(newProfile) || newProfile.state === "pending"))
+    return <MissingMemberScreen />;
+  const { id, displayName } = newProfile;
+  if (oldProfile && newProfile.linkedFromProfileId === oldProfile.id) {
+    return (
+      <OutcomeScreen
+        screenTitle={SCREEN_TITLE}
+        title="Profiles linked"
+        message={`${displayName} now has everything from the earlier profile.`}
+      />
+    );
+  }
+
+  const upcomingItems = oldProfile ? listUpcomingItems(records, oldProfile.id, context) : [];
+  const options = listLinkCandidates(records, newProfile).map((candidate) => ({
+    value: candidate.id,
+    label: candidate.displayName,
+    description: joinDetails(
+      candidate.faceToFace && "Face-to-face",
+      describeRosterMember(records, viewer, candidate),
+    ),
+    leading: <Avatar name={candidate.displayName} />,
+  }));
+
+  function submitLink(): void {
+    if (!oldProfile) return;
+    transfer.run({
+      confirmation: {
+        title: "Link these profiles?",
+        message: `Everything moves from ${oldProfile.displayName} to ${displayName}, and the earlier profile is closed. This can’t be undone.`,
+        confirmLabel: "Link",
+        cancelLabel: "Not now",
+      },
+      sendRequest: (api) => linkProfiles(api, id, { linkedFromProfileId: oldProfile.id }),
+    });
+  }
+
+  const actionLabel = newProfile.state === "pending" ? "Approve and link" : "Link profiles";
+  const footer = (
+    <>
+      <ErrorBanner message={transfer.errorMessage} />
+      <Button
+        label={oldProfile ? actionLabel : "Choose a profile to link"}
+        isDisabled={!oldProfile}
+        isPending={transfer.isPending}
+        onPress={submitLink}
+      />
+    </>
+  );
+  return (
+    <Screen title={SCREEN_TITLE} subtitle={displayName} footer={canManageBarn && footer}>
+      <AccessBanner />
+      <Text color="secondaryText">
+        If {displayName} was here before under another profile, move everything from it to this one.
+        The earlier profile is then closed.
+      </Text>
+      <RowGroup>
+        <PickerRow
+          icon="link-outline"
+          title="Earlier profile"
+          options={options}
+          value={oldProfile?.id}
+          onChange={transfer.selectCounterpart}
+        />
+      </RowGroup>
+      <ConflictSection upcomingItems={upcomingItems} conflicts={transfer.conflicts} />
+      {oldProfile && (
+        <EffectSection
+          title="What will move"
+          effects={listLinkEffects({ records, member: oldProfile, upcomingItems })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Screen } from "@/components/layout/Screen";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { Text } from "@/components/Text";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { NEW_PROFILE_VALUES, PROFILE_SCHEMA, type ProfileValues } from "@/lib/profile-form";
+import { useCanManageBarn } from "@/screens/network/usePermissions";
+
+interface NewMemberFormProps {
+  title: string;
+  introduction: string;
+  submitLabel: string;
+  createMember: (values: ProfileValues) => Promise<void>;
+  /** `ProfileFields`, and any further rows. */
+  children: ReactNode;
+}
+
+/** The screen on which the barn creates a profile itself. */
+export function NewMemberForm({
+  title,
+  introduction,
+  submitLabel,
+  createMember,
+  children,
+}: NewMemberFormProps): ReactNode {
+  const session = useProfileSession();
+  const { barn } = useRecords();
+  const canManageBarn = useCanManageBarn();
+  const form = useForm({
+    resolver: zodResolver(PROFILE_SCHEMA),
+    defaultValues: NEW_PROFILE_VALUES,
+  });
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const submission = useFormSubmit(form, async (values) => {
+    await createMember(values);
+    await session.requestSync();
+    leaveScreen();
+  });
+  const footer = (
+    <>
+      <ErrorBanner message={submission.errorMessage} />
+      <AccessBanner />
+      <Button
+        label={submitLabel}
+        isDisabled={!canManageBarn}
+        isPending={submission.isPending}
+        onPress={submission.run}
+      />
+    </>
+  );
+  return (
+    <Screen title={title} subtitle={barn.name} footer={footer}>
+      <Text color="secondaryText">{introduction}</Text>
+      <FormProvider {...form}>{children}</FormProvider>
+    </Screen>
+  );
+}
