@@ -20,7 +20,7 @@ export async function createFakePhone({ isOnline = false } = {}) {
   const connection = await openTestDatabase();
   const connectivity = createStore(() => isOnline);
   const tokens = new Map<string, string>();
-  const sockets: ReturnType<Network["openSocket"]>[] = [];
+  const sockets: Record<keyof ReturnType<Network["openSocket"]>, jest.Mock>[] = [];
   const billing = {
     getStatus: jest.fn().mockResolvedValue({ active: false, expiresAt: null }),
     purchase: jest.fn(),
@@ -32,9 +32,9 @@ export async function createFakePhone({ isOnline = false } = {}) {
       httpAdapter: server.httpAdapter,
       openSocket() {
         const socket = {
-          onopen: null,
-          onmessage: null,
-          onclose: null,
+          onopen: jest.fn(),
+          onmessage: jest.fn(),
+          onclose: jest.fn(),
           send: jest.fn(),
           close: jest.fn(),
         };

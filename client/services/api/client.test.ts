@@ -1,0 +1,51 @@
+import { describeError } from "@/lib/format/errors";
+import { createApiClient } from "@/services/api/client";
+import { createFakePhone } from "@/testing/fake-phone";
+import { ErrorReply } from "@/testing/fake-server";
+
+async function createClient({ isOnline = true } = {}) {
+  const { services, server } = await createFakePhone();
+  return {
+    server,
+    api: createApiClient({ ...services, isOnline: () => isOnline, getHeaders: async () => ({}) }),
+  };
+}
+
+test("an offline phone sends nothing", async () => {
+  const { api, server } = await createClient({ isOnline: false });
+
+  await expect(api.post("/join")).rejects.toMatchObject({ code: "network_unreachable" });
+
+  expect(server.listRequests("POST /join")).toEqual([]);
+});
+
+test("a read is retried after a 503", async () => {
+  const { api, server } = await createClient();
+  server.setRoute(
+    "GET /categories",
+    jest.fn().mockRejectedValueOnce(new ErrorReply(503, {})).mockResolvedValue([]),
+  );
+
+  const [response] = await Promise.all([
+    api.get("/categories"),
+    jest.advanceTimersByTimeAsync(1000),
+  ]);
+
+  expect(response.data).toEqual([]);
+});
+
+test("a proxy's error page is reported as service_unavailable", async () => {
+  const { api, server } = await createClient();
+  server.setError("POST /join", 502, {});
+
+  await expect(api.post("/join")).rejects.toMatchObject({ code: "service_unavailable" });
+});
+
+test("an error code from a newer server gets a general message", async () => {
+  const { api, server } = await createClient();
+  server.setError("POST /join", 409, JSON.parse('{"code": "barn_is_full"}'));
+
+  expect(await api.post("/join").catch(describeError)).toBe(
+    "Something went wrong. Please try again.",
+  );
+});

@@ -1,0 +1,79 @@
+import type { NewBooking } from "@/services/api/types.generated";
+import { buildBarn, buildRecords } from "@/testing/builders";
+import { getInstantInDays, TUESDAY } from "@/testing/dates";
+import { ErrorReply } from "@/testing/fake-server";
+import { buildSaveHorse, launchSyncedPhone } from "@/testing/launch-runtime";
+
+const LESSON: NewBooking = {
+  id: "lesson",
+  kind: "lesson",
+  trainerProfileId: "sarah",
+  clientProfileId: "emma",
+  date: TUESDAY,
+  start: "10:00",
+  end: "11:00",
+};
+
+test("a booking that the server confirms shows at once as sent", async () => {
+  const { session, getState } = await launchSyncedPhone();
+
+  await session.confirmBookings([LESSON]);
+
+  expect(getState()).toMatchObject({ records: { bookings: [LESSON] }, unsentIds: new Set() });
+});
+
+test("a booking made offline shows at once as unsent", async () => {
+  const { session, getState } = await launchSyncedPhone({ isOnline: false });
+
+  await session.confirmBookings([LESSON]);
+
+  expect(getState()).toMatchObject({
+    records: { bookings: [LESSON] },
+    unsentIds: new Set([LESSON.id]),
+  });
+});
+
+test("a taken slot is reported and not queued", async () => {
+  const { phone, session, getState } = await launchSyncedPhone();
+  const conflicts = [{ bookingId: LESSON.id, code: "trainer_busy" } as const];
+  phone.server.setError("POST /bookings", 409, { code: "booking_conflict", conflicts });
+
+  await expect(session.confirmBookings([LESSON])).rejects.toMatchObject({ conflicts });
+
+  expect(getState().queue).toEqual([]);
+});
+
+test("a response lost after the commit leaves one booking", async () => {
+  const { phone, session, syncServer, getState } = await launchSyncedPhone();
+  phone.server.setRoute("POST /bookings", ({ body }) => {
+    syncServer.pushMutations([
+      { id: "lost", type: "createBookings", updatedAt: "", payload: body },
+    ]);
+    throw new ErrorReply(504, {});
+  });
+
+  await session.confirmBookings([LESSON]);
+  await session.requestSync();
+
+  expect(getState()).toMatchObject({ records: { bookings: [LESSON] }, queue: [] });
+});
+
+test("a booking waits behind changes that are still queued", async () => {
+  const { phone, session } = await launchSyncedPhone();
+  phone.server.setError("POST /sync", 503, { code: "service_unavailable" });
+  await session.enqueueMutations(buildSaveHorse("Juniper"));
+
+  await session.confirmBookings([{ ...LESSON, horseId: "Juniper" }]);
+
+  expect(phone.server.listRequests("POST /bookings")).toEqual([]);
+});
+
+test("a change is refused on the phone once the barn's access has ended", async () => {
+  const { session, syncServer } = await launchSyncedPhone();
+  syncServer.records = buildRecords({ barn: buildBarn({ accessEndsAt: getInstantInDays(0) }) });
+  await session.requestSync();
+
+  await expect(session.enqueueMutations(buildSaveHorse("Juniper"))).rejects.toMatchObject({
+    code: "barn_expired",
+  });
+});
