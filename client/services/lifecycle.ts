@@ -1,11 +1,14 @@
 import { AppState } from "react-native";
 
+import { startOpeningMessages, startShowingMessages } from "@/services/notifications/messages";
+import { startSchedulingReminders } from "@/services/notifications/reminders";
 import type { Runtime } from "@/services/runtime";
+import { reconcileSubscription } from "@/services/subscriptions";
 
 const CLOCK_INTERVAL_MS = 15_000;
 
 /** Keeps the clock current and syncs on reconnect and foreground; returns the function that stops it. */
-export function startLifecycle({ services, store, accounts }: Runtime): () => void {
+function startSyncing({ services, store, accounts }: Runtime): () => void {
   function updateClock(): void {
     store.setState({ clockMs: Date.now() });
   }
@@ -13,7 +16,9 @@ export function startLifecycle({ services, store, accounts }: Runtime): () => vo
   function setSyncEnabled(isEnabled: boolean): void {
     for (const session of store.getState().sessions) {
       session.setSyncEnabled(isEnabled);
-      if (isEnabled) void accounts.refreshTokenIfDue(session.accountId);
+      if (!isEnabled) continue;
+      void accounts.refreshTokenIfDue(session.accountId);
+      void reconcileSubscription(session, services.createBilling(session.profileId));
     }
   }
 
@@ -35,4 +40,17 @@ export function startLifecycle({ services, store, accounts }: Runtime): () => vo
     appStateSubscription.remove();
     setSyncEnabled(false);
   };
+}
+
+/** Starts the work that no screen owns; returns the function that stops it. */
+export function startLifecycle(runtime: Runtime): () => void {
+  // Before any permission request, because Android asks only once the app has a channel.
+  void runtime.services.push.register();
+  const stopFunctions = [
+    startShowingMessages(runtime),
+    startOpeningMessages(runtime),
+    startSchedulingReminders(runtime),
+    startSyncing(runtime),
+  ];
+  return () => stopFunctions.forEach((stopTask) => stopTask());
 }

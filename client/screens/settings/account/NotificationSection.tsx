@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { Linking } from "react-native";
+
+import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { PickerRow } from "@/components/forms/PickerRow";
+import { SwitchRow } from "@/components/forms/SwitchRow";
+import { IconTile } from "@/components/IconTile";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { useAction } from "@/hooks/useAction";
+import { useEnableNotifications } from "@/hooks/useEnableNotifications";
+import { useProfile } from "@/hooks/useProfileSession";
+import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
+import type { Preferences } from "@/services/database/preferences";
+
+const LEAD_TIME_OPTIONS = [
+  { value: 15, label: "15 minutes before" },
+  { value: 30, label: "30 minutes before" },
+  { value: 60, label: "1 hour before" },
+  { value: 120, label: "2 hours before" },
+  { value: 240, label: "4 hours before" },
+  { value: 1440, label: "1 day before" },
+];
+
+export function NotificationSection(): ReactNode {
+  const runtime = useRuntime();
+  const hasLessons = useProfile().role !== "barn";
+  const preferences = useDeviceState((state) => state.preferences);
+  const isEnabled = preferences.notificationsEnabled === true;
+  const enableNotifications = useEnableNotifications();
+  const updatePreferences = useAction((changes: Partial<Preferences>) =>
+    runtime.updatePreferences(changes),
+  );
+
+  function setEnabled(isOn: boolean): void {
+    if (isOn) enableNotifications.run();
+    else updatePreferences.run({ notificationsEnabled: false });
+  }
+
+  return (
+    <Section title="On this phone">
+      <RowGroup>
+        <SwitchRow
+          title="Notifications"
+          subtitle={hasLessons ? "Changes and lesson reminders" : "Requests and changes"}
+          leading={<IconTile icon="notifications-outline" />}
+          isOn={isEnabled}
+          onChange={setEnabled}
+        />
+        {isEnabled && hasLessons && (
+          <PickerRow
+            title="Lesson reminder"
+            icon="alarm-outline"
+            options={LEAD_TIME_OPTIONS}
+            value={preferences.reminderLeadMinutes}
+            onChange={(reminderLeadMinutes) => updatePreferences.run({ reminderLeadMinutes })}
+          />
+        )}
+      </RowGroup>
+      {enableNotifications.isDenied && (
+        <Banner
+          tone="warning"
+          icon="notifications-off-outline"
+          message="Your phone’s settings block notifications. Messages still reach your inbox."
+          action={{ label: "Allow", onPress: () => void Linking.openSettings() }}
+        />
+      )}
+      <ErrorBanner message={enableNotifications.errorMessage ?? updatePreferences.errorMessage} />
+    </Section>
+  );
+}

@@ -1,0 +1,77 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { createFakePhone } from "@/testing/fake-phone";
+import { renderApp } from "@/testing/render-app";
+
+const route = { name: "Settings", params: undefined } as const;
+const account = { email: "emma@example.com", emailNotificationsEnabled: true };
+
+async function renderOnline(accountRecord: object) {
+  const phone = await createFakePhone({ isOnline: true });
+  phone.server.setRoute("GET /account", () => accountRecord);
+  return renderApp({ profileId: "emma", route, phone });
+}
+
+function getNotificationSwitch() {
+  return screen.getByRole("switch", { name: /^Notifications/ });
+}
+
+test("asks for permission only when notifications are turned on", async () => {
+  const { services } = await renderApp({ profileId: "emma", route });
+  expect(services.push.requestPermission).not.toHaveBeenCalled();
+
+  await userEvent.press(getNotificationSwitch());
+
+  expect(services.push.requestPermission).toHaveBeenCalledTimes(1);
+  expect(getNotificationSwitch()).toBeChecked();
+});
+
+test("explains a denied permission and leaves notifications off", async () => {
+  const { services } = await renderApp({ profileId: "emma", route });
+  services.push.requestPermission.mockResolvedValue(false);
+
+  await userEvent.press(getNotificationSwitch());
+
+  expect(screen.getByText(/settings block notifications/)).toBeVisible();
+  expect(getNotificationSwitch()).not.toBeChecked();
+});
+
+test("stores the chosen reminder lead time", async () => {
+  const { runtime } = await renderApp({ profileId: "emma", route });
+  await userEvent.press(getNotificationSwitch());
+
+  await userEvent.press(screen.getByRole("button", { name: /2 hours before/ }));
+  await userEvent.press(await screen.findByRole("radio", { name: "30 minutes before" }));
+
+  expect(runtime.store.getState().preferences.reminderLeadMinutes).toBe(30);
+});
+
+test("offers to add an email to an account that has none", async () => {
+  await renderOnline({ ...account, email: null });
+
+  expect(await screen.findByRole("button", { name: /Add your email/ })).toBeVisible();
+});
+
+test("turns email updates off", async () => {
+  const { server } = await renderOnline(account);
+  server.setRoute("PATCH /account", ({ body }) => ({ ...account, ...body }));
+
+  await userEvent.press(await screen.findByRole("switch", { name: /Email updates/ }));
+
+  expect(screen.getByRole("switch", { name: /Email updates/ })).not.toBeChecked();
+});
+
+test("keeps email updates on and says why if the change fails", async () => {
+  await renderOnline(account);
+
+  await userEvent.press(await screen.findByRole("switch", { name: /Email updates/ }));
+
+  expect(await screen.findByText(/Check your signal/)).toBeVisible();
+  expect(screen.getByRole("switch", { name: /Email updates/ })).toBeChecked();
+});
+
+test("says that the email needs signal when offline", async () => {
+  await renderApp({ profileId: "emma", route });
+
+  expect(screen.getByText("Shows when you have signal")).toBeVisible();
+});

@@ -1,0 +1,69 @@
+import { formatCount, formatList } from "@/lib/format/text";
+import { listUnsentMutations } from "@/lib/mutations/queue";
+import type { Barn, Profile } from "@/lib/records";
+import type { AccountProfile, AccountRecord } from "@/services/api/types.generated";
+import type { ConfirmationRequest } from "@/services/services";
+import type { ProfileState } from "@/stores/profile-store";
+
+function formatProfileName(profile: Profile, barn: Barn): string {
+  return profile.role === "barn" ? barn.name : `${profile.displayName} at ${barn.name}`;
+}
+
+/** `account` is undefined if the server could not be asked. */
+function describeRecovery(account: AccountRecord | undefined): string {
+  if (!account) return "You can only sign back in if you’ve added an email to this account.";
+  return account.email
+    ? `You can sign back in with ${account.email}.`
+    : "This account has no email, so you won’t be able to sign back in. Add one first to keep it.";
+}
+
+function describeLocalErasure(states: ProfileState[], account: AccountRecord | undefined): string {
+  const names = states.map(({ profile, records }) => formatProfileName(profile, records.barn));
+  const unsentCount = states.flatMap(({ queue }) => listUnsentMutations(queue)).length;
+  const paragraphs = [
+    `This takes ${formatList(names)} off this phone. Bookings stay with the barn.`,
+    unsentCount > 0 && `${formatCount(unsentCount, "change")} not sent yet will be lost.`,
+    describeRecovery(account),
+  ];
+  return paragraphs.filter(Boolean).join("\n\n");
+}
+
+export function buildSignOutConfirmation(
+  states: ProfileState[],
+  account: AccountRecord | undefined,
+): ConfirmationRequest {
+  return {
+    title: "Sign out?",
+    message: describeLocalErasure(states, account),
+    confirmLabel: "Sign out",
+    cancelLabel: "Stay signed in",
+  };
+}
+
+export function buildRemovalConfirmation(
+  state: ProfileState,
+  account: AccountRecord | undefined,
+): ConfirmationRequest {
+  return {
+    title: "Remove this profile?",
+    message: describeLocalErasure([state], account),
+    confirmLabel: "Remove",
+    cancelLabel: "Keep profile",
+  };
+}
+
+export function buildDeletionConfirmation(accountProfiles: AccountProfile[]): ConfirmationRequest {
+  const lines = accountProfiles.map(({ profile, barn }) => {
+    const scope = profile.role === "barn" ? ": the whole barn, for all its members" : "";
+    return `• ${formatProfileName(profile, barn)}${scope}`;
+  });
+  return {
+    title: "Delete your account?",
+    message: [
+      `This deletes, on every phone:\n${lines.join("\n")}`,
+      "Your email, names, notes and photos are erased, and upcoming bookings are cancelled. This can’t be undone.",
+    ].join("\n\n"),
+    confirmLabel: "Delete account",
+    cancelLabel: "Keep account",
+  };
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+
+import { IconTile } from "@/components/IconTile";
+import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import type { ScreenProps } from "@/navigation/stack";
+import { HELP_TOPICS, type HelpTopicId } from "@/screens/settings/help/help-topics";
+
+const SECTIONS: { title: string; topicIds: HelpTopicId[] }[] = [
+  { title: "Guides", topicIds: ["riders", "trainers", "barnOwners"] },
+  { title: "Good to know", topicIds: ["offline", "subscriptions", "privacy"] },
+];
+
+export function HelpScreen({ navigation }: ScreenProps<"Help">): ReactNode {
+  function renderTopicRow(topicId: HelpTopicId): ReactNode {
+    const { title, summary, icon, tone } = HELP_TOPICS[topicId];
+    return (
+      <ListRow
+        key={topicId}
+        title={title}
+        subtitle={summary}
+        leading={<IconTile icon={icon} tone={tone} />}
+        onPress={() => navigation.navigate("HelpTopic", { topicId })}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Help" subtitle="Answers that need no signal">
+      {SECTIONS.map(({ title, topicIds }) => (
+        <Section key={title} title={title}>
+          <RowGroup>{topicIds.map(renderTopicRow)}</RowGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

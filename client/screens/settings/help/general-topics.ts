@@ -1,0 +1,117 @@
+import type { HelpTopic } from "@/screens/settings/help/types";
+
+export const OFFLINE_TOPIC: HelpTopic = {
+  title: "Without signal",
+  summary: "What works in the barn aisle",
+  icon: "cloud-offline-outline",
+  tone: "neutral",
+  entries: [
+    {
+      question: "What works without signal?",
+      answer:
+        "Nearly everything. Your phone keeps its own copy of the schedule, so you can read, book, move, cancel and change hours. Your changes are saved on the phone, and sent when Tackboard is open and has signal.",
+    },
+    {
+      question: "What does “Not sent yet” mean?",
+      answer:
+        "The barn hasn’t received that change, so the time isn’t yours for certain. The label goes away once the change has arrived.",
+    },
+    {
+      question: "What if someone takes the same time?",
+      answer:
+        "The booking that reaches the barn first stands. The other is cancelled, and whoever made it is told why and offered the nearest free times. If two people edit the same thing, the later edit wins.",
+    },
+    {
+      question: "What needs signal?",
+      answer:
+        "Signing in, joining a barn, deciding on members, subscribing, adding photos, and changing or deleting your account.",
+    },
+    {
+      question: "Will I still get reminders?",
+      answer:
+        "Yes. With notifications on in Settings, your phone reminds you of lessons by itself. News of other people’s changes arrives when Tackboard is open and has signal. Add your email to hear of them at other times too.",
+    },
+  ],
+};
+
+export const SUBSCRIPTION_TOPIC: HelpTopic = {
+  title: "Subscriptions",
+  summary: "Your free month, and what comes after",
+  icon: "card-outline",
+  tone: "warning",
+  entries: [
+    {
+      question: "When does the free month start?",
+      answer:
+        "A barn’s 30 days start when it is created. A trainer’s or client’s start when the barn lets them in. You can book and change everything during that time.",
+    },
+    {
+      question: "Who needs a subscription?",
+      answer:
+        "Each barn, trainer and client profile has its own, monthly or yearly. The barn’s also covers its owner’s trainer profile. Riders without a phone need none. Subscriptions are all that Tackboard earns from.",
+    },
+    {
+      question: "When is a barn listed?",
+      answer:
+        "Once it has subscribed and its free month is over. Until then, people join in person with the join code. A barn that subscribes early keeps its free days.",
+    },
+    {
+      question: "What if mine runs out?",
+      answer:
+        "Your profile becomes read-only. Your bookings stand, and Home, History and Network keep updating. A trainer who is read-only takes no new bookings. Subscribe, and everything works again.",
+    },
+    {
+      question: "What does “Barn paused” mean?",
+      answer:
+        "The barn’s own subscription has ended, so nobody there can book or change anything. Nothing is deleted, and it all comes back when the barn renews.",
+    },
+    {
+      question: "How do I cancel or restore?",
+      answer:
+        "Cancel in your phone’s app store, and you keep the time that you paid for. Removing a profile or deleting your account doesn’t cancel it. If you paid and it doesn’t show, open Subscription in Settings and tap “Restore a purchase”.",
+    },
+  ],
+};
+
+export const PRIVACY_TOPIC: HelpTopic = {
+  title: "Privacy",
+  summary: "Who sees what, and what we keep",
+  icon: "lock-closed-outline",
+  tone: "offSite",
+  entries: [
+    {
+      question: "Where is my data?",
+      answer:
+        "Your schedule is read from your phone’s own copy. Our server holds what a barn’s members must share, such as names, hours, horses, photos and bookings, and sends each phone only what its profile may see.",
+    },
+    {
+      question: "Who sees my bookings?",
+      answer:
+        "You, the trainer you booked with, and the barn. Everyone else sees only that the time is busy. Other clients see how many spots a class has left, never who is in it.",
+    },
+    {
+      question: "Who sees my name, horses and email?",
+      answer:
+        "Members of your barn see your name, your role and the state of your membership. Only you, the trainers and the barn see your horses. Nobody at the barn sees your email: we use it for sign-in codes and, unless you turn them off, updates.",
+    },
+    {
+      question: "What is public?",
+      answer:
+        "Only a listed barn’s card: its name, description, location, categories, website and cover photo.",
+    },
+    {
+      question: "Does Tackboard track me?",
+      answer: "No. There are no ads, no feed and no record of what you tap or where you are.",
+    },
+    {
+      question: "What about crash reports?",
+      answer:
+        "If the app crashes, it sends a report to Bugsnag, a crash reporting service. The report holds the error, the app’s version, and technical details such as your phone’s model and system. It has no name, email or device ID. Without signal, it is dropped.",
+    },
+    {
+      question: "How do I erase my data?",
+      answer:
+        "In Settings, removing a profile erases its copy on this phone. Deleting your account erases your email, names, notes and photos, and cancels your upcoming bookings. Past ones stay with the barn under “Former member”. If you own a barn, it is deleted too.",
+    },
+  ],
+};

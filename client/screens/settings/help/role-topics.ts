@@ -1,0 +1,133 @@
+import type { HelpTopic } from "@/screens/settings/help/types";
+
+export const RIDER_TOPIC: HelpTopic = {
+  title: "For riders",
+  summary: "Join a barn, book, move and cancel",
+  icon: "calendar-outline",
+  tone: "primary",
+  entries: [
+    {
+      question: "How do I join my barn?",
+      answer:
+        "Choose Sign up in the menu. Type the six-character code that your barn shows you, or find the barn in the list and ask to join. Your name is all you need. The barn then gives you a trainer.",
+    },
+    {
+      question: "How do I book a lesson?",
+      answer:
+        "Open the Lesson tab, pick a day and a free time, and tap Book. You only see times when your trainer and the venue are free. For a regular time, repeat the lesson every week or two.",
+    },
+    {
+      question: "How do classes and waitlists work?",
+      answer:
+        "Your trainer’s classes appear in the Lesson tab with the spots left. If a class is full, join its waitlist. When a spot opens, it goes to the first rider waiting who is free then, and they get a message.",
+    },
+    {
+      question: "How do I book training for my horse?",
+      answer:
+        "Add your horse under Horses in the menu. Then open the Training tab and pick one or more days. A day is full once the trainer has reached their horse limit.",
+    },
+    {
+      question: "Can I move or cancel?",
+      answer:
+        "Yes, until it starts. Tap the booking on Home. If your barn asks for notice, a cancellation inside that time is marked late. Past and cancelled bookings are in History.",
+    },
+    {
+      question: "Can my family share one phone?",
+      answer:
+        "Yes. Choose Sign up in the menu for each rider, at any barn. Tap the name at the top of Home to switch, or to see everyone’s schedule together.",
+    },
+    {
+      question: "What if I get a new phone?",
+      answer:
+        "Add your email in Settings now, and you can sign in on any phone with a code that we send you. If you lose a phone that had no email, join again and ask the barn to link your old profile.",
+    },
+  ],
+};
+
+export const TRAINER_TOPIC: HelpTopic = {
+  title: "For trainers",
+  summary: "Hours, classes, horses and the Board",
+  icon: "ribbon-outline",
+  tone: "training",
+  entries: [
+    {
+      question: "How do I set my hours?",
+      answer:
+        "Open Lesson hours in the menu. Set your weekly times and lesson length, and add days away or different hours for a date. If a change affects bookings, you see them first and choose to keep or cancel them.",
+    },
+    {
+      question: "How many horses do I take a day?",
+      answer:
+        "You decide, under Horse limits in the menu. Set your usual number, and a different one for any date. Zero closes that day to training.",
+    },
+    {
+      question: "Can I book for a client?",
+      answer:
+        "Yes, for any client of the barn, from the Lesson and Training tabs. You can choose any free start and length, repeat it every week or two, and enter a lesson up to 30 days back.",
+    },
+    {
+      question: "What is the Board?",
+      answer:
+        "The day at a glance, on Home, by trainer, venue or horse. Tap an entry to open it, or free time to book there. Other trainers’ bookings show as Busy. You can print or share the day’s sheet.",
+    },
+    {
+      question: "How do I run a class?",
+      answer:
+        "Create it once with its time, venue and number of spots, add your regulars, and repeat it weekly. Your clients can take the spots that are left. Open the class to give each rider a horse and mark who came.",
+    },
+    {
+      question: "What about bad weather or illness?",
+      answer:
+        "Choose “Cancel for weather or illness” in the menu. Pick the dates, check who is affected and give one reason. Each person gets one message.",
+    },
+    {
+      question: "How do I bill my clients?",
+      answer:
+        "Tackboard takes no payments for lessons. Filter History by dates and member, then export it as a spreadsheet, with late cancellations and no-shows marked.",
+    },
+  ],
+};
+
+export const BARN_OWNER_TOPIC: HelpTopic = {
+  title: "For barn owners",
+  summary: "Members, venues and lesson horses",
+  icon: "home-outline",
+  tone: "class",
+  entries: [
+    {
+      question: "What do I set up first?",
+      answer:
+        "A new barn already has opening hours, a main arena and default trainer hours. Change them under Barn hours, Venues and Trainer defaults in the menu. Then bring in a trainer. If you teach, add yourself as one from Network.",
+    },
+    {
+      question: "How do people join?",
+      answer:
+        "Show them the join code in Network. During your free month, a client who types it is in at once, and a trainer waits for your approval. After that, you approve everyone. You can replace the code at any time.",
+    },
+    {
+      question: "Why can’t a client book yet?",
+      answer:
+        "A client needs a trainer. Open the client in Network and assign one, and check that the trainer has lesson hours.",
+    },
+    {
+      question: "What about a rider with no phone?",
+      answer:
+        "Add them from Network. You and your trainers book for them, and they need no subscription. If they join later, link the two profiles, and their horses and bookings move over.",
+    },
+    {
+      question: "How do lesson horses work?",
+      answer:
+        "Add them under Horses with the barn as the owner, and set the most lessons each can do in a day. Rest a horse, and you see the lessons that need another. Home tells you which riders still need a horse.",
+    },
+    {
+      question: "How do I close the barn or an arena?",
+      answer:
+        "Add a closed date under Barn hours, or block a time under Venues. You see the bookings affected, and choose to keep or cancel them. Barn hours is also where you ask for notice of cancellations.",
+    },
+    {
+      question: "What happens when I remove a member?",
+      answer:
+        "Their upcoming bookings are cancelled, and their phone drops your barn’s data. Before you remove a trainer, you can hand their bookings to another.",
+    },
+  ],
+};

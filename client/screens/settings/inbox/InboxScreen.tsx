@@ -1,0 +1,90 @@
+import { CommonActions, useIsFocused } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { MailboxScene } from "@/components/illustrations/MailboxScene";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenList } from "@/components/layout/ScreenList";
+import { Text } from "@/components/Text";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { type BarnTime, convertToBarnTime } from "@/lib/barn-time";
+import { sortByKey } from "@/lib/collections";
+import { formatRelativeDate } from "@/lib/format/dates";
+import type { ScreenProps } from "@/navigation/stack";
+import { getSubjectRoute } from "@/navigation/subject-route";
+import { NotificationCard } from "@/screens/settings/inbox/NotificationCard";
+import type { NotificationRecord } from "@/services/api/types.generated";
+
+/** Marks everything up to `newest` as read; returns `inboxReadAtMs` from before the screen opened. */
+function useReadMarker(newest: NotificationRecord | undefined): number {
+  const { replica } = useProfileSession();
+  const isFocused = useIsFocused();
+  const readAtMs = useProfileState(({ deviceProfile }) => deviceProfile.inboxReadAtMs);
+  const [initialReadAtMs] = useState(readAtMs);
+  const newestMs = newest ? Date.parse(newest.createdAt) : 0;
+  useEffect(() => {
+    if (isFocused && newestMs > readAtMs) {
+      void replica.updateDeviceProfile({ inboxReadAtMs: newestMs });
+    }
+  }, [replica, isFocused, newestMs, readAtMs]);
+  return initialReadAtMs;
+}
+
+export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactNode {
+  const records = useRecords();
+  const displayName = useProfileState(({ profile }) => profile.displayName);
+  const today = useBarnTime().date;
+  const refreshControl = useRefreshControl();
+  const notifications = sortByKey(records.notifications, ({ createdAt }) => createdAt).reverse();
+  const readAtMs = useReadMarker(notifications[0]);
+  const getCreationTime = ({ createdAt }: NotificationRecord): BarnTime =>
+    convertToBarnTime(Date.parse(createdAt), records.barn.timeZone);
+
+  function renderNotification(notification: NotificationRecord, index: number): ReactElement {
+    const { date, time } = getCreationTime(notification);
+    const previous = notifications[index - 1];
+    const isFirstOfDay = !previous || getCreationTime(previous).date !== date;
+    const route = getSubjectRoute(notification);
+    return (
+      <Box gap="m">
+        {isFirstOfDay && (
+          <Text role="heading" variant="section" marginTop="xs">
+            {formatRelativeDate(date, today)}
+          </Text>
+        )}
+        <NotificationCard
+          notification={notification}
+          time={time}
+          isUnread={Date.parse(notification.createdAt) > readAtMs}
+          onPress={() => navigation.dispatch(CommonActions.navigate(route.name, route.params))}
+        />
+      </Box>
+    );
+  }
+
+  return (
+    <Screen title="Inbox" subtitle={displayName} hasOwnScrolling={notifications.length > 0}>
+      {notifications.length > 0 ? (
+        <ScreenList
+          data={notifications}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => renderNotification(item, index)}
+          refreshControl={refreshControl}
+        />
+      ) : (
+        <IllustratedMessage
+          illustration={<MailboxScene />}
+          title="No messages yet"
+          message="When someone books, moves or cancels something of yours, you’ll read it here."
+          action={{
+            label: "Notification settings",
+            onPress: () => navigation.navigate("Settings"),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ComponentProps, ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Card } from "@/components/Card";
+import { IconTile } from "@/components/IconTile";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { formatTime } from "@/lib/format/dates";
+import type { NotificationRecord } from "@/services/api/types.generated";
+
+type TileProps = ComponentProps<typeof IconTile>;
+
+const TILES_BY_TYPE: Record<NotificationRecord["type"], TileProps> = {
+  bookingCreated: { icon: "calendar-outline", tone: "primary" },
+  bookingMoved: { icon: "swap-horizontal-outline", tone: "class" },
+  bookingCancelled: { icon: "close-circle-outline", tone: "danger" },
+  bookingConflict: { icon: "alert-circle-outline", tone: "warning" },
+  waitlistPromoted: { icon: "ticket-outline", tone: "class" },
+  membershipRequested: { icon: "person-add-outline", tone: "offSite" },
+  memberJoined: { icon: "people-outline", tone: "offSite" },
+  membershipApproved: { icon: "checkmark-circle-outline", tone: "primary" },
+  membershipRejected: { icon: "hand-left-outline", tone: "danger" },
+  membershipRemoved: { icon: "person-remove-outline", tone: "danger" },
+  trialEnding: { icon: "hourglass-outline", tone: "warning" },
+};
+// A newer server can send a type that this release does not know.
+const UNKNOWN_TYPE_TILE: TileProps = { icon: "notifications-outline", tone: "neutral" };
+
+interface NotificationCardProps {
+  notification: NotificationRecord;
+  /** `HH:mm` on the barn's clock. */
+  time: string;
+  isUnread: boolean;
+  onPress: () => void;
+}
+
+export function NotificationCard({
+  notification: { type, title, body },
+  time,
+  isUnread,
+  onPress,
+}: NotificationCardProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={`${isUnread ? "Unread. " : ""}${title}, ${formatTime(time)}. ${body}`}
+      onPress={() => onPress()}
+    >
+      <Card flexDirection="row" gap="m">
+        <IconTile {...(TILES_BY_TYPE[type] ?? UNKNOWN_TYPE_TILE)} />
+        <Box flex={1} gap="xs">
+          <Box flexDirection="row" alignItems="center" gap="s">
+            <Text variant="strong" flex={1}>
+              {title}
+            </Text>
+            {isUnread && (
+              <Box width={10} height={10} borderRadius="round" backgroundColor="primary" />
+            )}
+          </Box>
+          <Text variant="secondary" color={isUnread ? "text" : "secondaryText"}>
+            {body}
+          </Text>
+          <Text variant="caption">{formatTime(time)}</Text>
+        </Box>
+      </Card>
+    </Touchable>
+  );
+}

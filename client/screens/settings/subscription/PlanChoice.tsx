@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+
+import { ChoiceRow } from "@/components/forms/ChoiceRow";
+import { IconTile } from "@/components/IconTile";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+
+const PLAN_OPTIONS = [
+  { label: "Monthly", description: "Renews every month", icon: "today-outline" },
+  { label: "Yearly", description: "Renews once a year", icon: "calendar-outline" },
+] as const;
+
+export type BillingPeriod = (typeof PLAN_OPTIONS)[number]["label"];
+
+interface PlanChoiceProps {
+  period: BillingPeriod;
+  onChange: (period: BillingPeriod) => void;
+}
+
+export function PlanChoice({ period, onChange }: PlanChoiceProps): ReactNode {
+  return (
+    <Section title="Plans">
+      <RowGroup>
+        {PLAN_OPTIONS.map(({ label, description, icon }) => (
+          <ChoiceRow
+            key={label}
+            role="radio"
+            label={label}
+            description={description}
+            leading={<IconTile icon={icon} />}
+            isSelected={label === period}
+            onPress={() => onChange(label)}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="secondary">
+        Your app store shows the price before you pay. You can cancel there at any time.
+      </Text>
+    </Section>
+  );
+}

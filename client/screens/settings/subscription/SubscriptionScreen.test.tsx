@@ -1,0 +1,133 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+
+import { ApiError } from "@/services/api/api-error";
+import { buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
+import { getInstantInDays } from "@/testing/dates";
+import { createFakePhone } from "@/testing/fake-phone";
+import type { FakeServer } from "@/testing/fake-server";
+import { renderApp } from "@/testing/render-app";
+
+const route = { name: "Subscription", params: undefined } as const;
+const REPORT_ROUTE = "PUT /profiles/emma/subscription";
+const ACTIVE_STATUS = { active: true, expiresAt: getInstantInDays(31) };
+const INACTIVE_STATUS = { active: false, expiresAt: null };
+
+/** Makes the server record Emma's report, and send the result with the next pull. */
+function acceptReports(server: FakeServer) {
+  server.setRoute(REPORT_ROUTE, ({ body: { expiresAt } }) => {
+    const profile = buildProfile({
+      id: "emma",
+      subscriptionExpiresAt: expiresAt,
+      accessEndsAt: expiresAt,
+    });
+    server.setRoute("GET /sync", () => buildPullResponse({ revision: 2, profiles: [profile] }));
+  });
+}
+
+async function renderOnline(profileId = "emma") {
+  const phone = await createFakePhone({ isOnline: true });
+  phone.server.setRoute("GET /sync", () => buildPullResponse());
+  phone.billing.purchase.mockImplementation(async () => {
+    phone.billing.getStatus.mockResolvedValue(ACTIVE_STATUS);
+    return ACTIVE_STATUS;
+  });
+  return renderApp({ profileId, route, phone });
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+test.each([
+  ["emma", "memberYearly"],
+  ["owner", "barnYearly"],
+])("sells %s the plan %s", async (profileId, expectedPlan) => {
+  const { billing } = await renderOnline(profileId);
+
+  await userEvent.press(screen.getByRole("radio", { name: /Yearly/ }));
+  await pressButton("Subscribe yearly");
+
+  expect(billing.purchase).toHaveBeenCalledWith(expectedPlan);
+});
+
+test("shows the subscription after a purchase", async () => {
+  const { server } = await renderOnline();
+  acceptReports(server);
+
+  await pressButton("Subscribe monthly");
+
+  expect(await screen.findByText(/Active until Feb 11, 2027/)).toBeVisible();
+});
+
+test("reports nothing after a cancelled purchase", async () => {
+  const { server, billing } = await renderOnline();
+  billing.purchase.mockResolvedValue(INACTIVE_STATUS);
+
+  await pressButton("Subscribe monthly");
+
+  expect(server.listRequests(REPORT_ROUTE)).toEqual([]);
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});
+
+test("keeps the status and offers a retry when the store fails", async () => {
+  const { billing } = await renderOnline();
+  billing.purchase.mockRejectedValue(new ApiError({ code: "billing_unavailable", message: "" }));
+
+  await pressButton("Subscribe monthly");
+
+  expect(screen.getByRole("heading", { name: "12 free days left" })).toBeVisible();
+  expect(screen.getByRole("button", { name: "Retry" })).toBeVisible();
+});
+
+test("retries a failed report without a second purchase", async () => {
+  const { server, billing } = await renderOnline();
+  await pressButton("Subscribe monthly");
+  acceptReports(server);
+
+  await pressButton("Retry");
+
+  expect(await screen.findByRole("heading", { name: "Subscribed" })).toBeVisible();
+  expect(billing.purchase).toHaveBeenCalledTimes(1);
+});
+
+test("reports on reconnect a purchase that the server lacks", async () => {
+  const { server, billing, setOnline } = await renderApp({ profileId: "emma", route });
+  billing.getStatus.mockResolvedValue(ACTIVE_STATUS);
+  server.setRoute("GET /sync", () => buildPullResponse());
+  acceptReports(server);
+
+  await act(async () => setOnline(true));
+
+  expect(await screen.findByRole("heading", { name: "Subscribed" })).toBeVisible();
+});
+
+test.each([
+  [ACTIVE_STATUS, "Subscribed"],
+  [INACTIVE_STATUS, "The store has no active subscription for this profile."],
+])("a restore that returns %j shows %j", async (status, expectedText) => {
+  const { server, billing } = await renderOnline();
+  acceptReports(server);
+  billing.restore.mockResolvedValue(status);
+
+  await pressButton("Restore a purchase");
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test("says why nothing can be bought offline", async () => {
+  await renderApp({ profileId: "emma", route });
+
+  expect(screen.getByRole("button", { name: "Subscribe monthly" })).toBeDisabled();
+  expect(screen.getByText("You need signal to subscribe or restore.")).toBeVisible();
+});
+
+test.each([{ state: "pending" }, { coveredByBarn: true }] as const)(
+  "offers no plan to a profile with %j",
+  async (overrides) => {
+    const records = buildRecords({ profiles: [buildProfile({ id: "emma", ...overrides })] });
+
+    await renderApp({ profileId: "emma", route, records });
+
+    expect(screen.queryByRole("button", { name: /^Subscribe/ })).toBeNull();
+  },
+);

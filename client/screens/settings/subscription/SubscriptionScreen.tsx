@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from "react";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Screen } from "@/components/layout/Screen";
+import { Text } from "@/components/Text";
+import { useNowMs } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useDeviceState } from "@/hooks/useRuntime";
+import { isMember } from "@/lib/selectors";
+import { describeSubscription, getSubscriber } from "@/lib/subscription";
+import type { ScreenProps } from "@/navigation/stack";
+import { BenefitList } from "@/screens/settings/subscription/BenefitList";
+import { type BillingPeriod, PlanChoice } from "@/screens/settings/subscription/PlanChoice";
+import { SubscriptionCard } from "@/screens/settings/subscription/SubscriptionCard";
+import { useStoreTransaction } from "@/screens/settings/subscription/useStoreTransaction";
+
+export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">): ReactNode {
+  const profile = useProfile();
+  const { barn } = useRecords();
+  const nowMs = useNowMs();
+  const isOnline = useDeviceState((state) => state.isOnline);
+  const transaction = useStoreTransaction();
+  const [period, setPeriod] = useState<BillingPeriod>("Monthly");
+  const plan = `${profile.role === "barn" ? "barn" : "member"}${period}` as const;
+  const canSubscribe = isMember(profile) && !profile.coveredByBarn;
+  const { subscriptionExpiresAt } = getSubscriber(barn, profile);
+  const isSubscribed = subscriptionExpiresAt ? Date.parse(subscriptionExpiresAt) > nowMs : false;
+
+  const footer = (
+    <>
+      {transaction.notice && <Banner {...transaction.notice} />}
+      <ErrorBanner message={transaction.errorMessage} onRetry={transaction.retryRequest} />
+      {!isOnline && (
+        <Text variant="secondary" textAlign="center">
+          You need signal to subscribe or restore.
+        </Text>
+      )}
+      <Button
+        label={`${isSubscribed ? "Change to" : "Subscribe"} ${period.toLowerCase()}`}
+        variant={isSubscribed ? "tinted" : "primary"}
+        isDisabled={!isOnline}
+        isPending={transaction.pendingRequest === plan}
+        onPress={() => transaction.sendRequest(plan)}
+      />
+    </>
+  );
+  return (
+    <Screen title="Subscription" subtitle={profile.displayName} footer={canSubscribe && footer}>
+      <SubscriptionCard {...describeSubscription(barn, profile, nowMs)} barnName={barn.name} />
+      {canSubscribe && <PlanChoice period={period} onChange={setPeriod} />}
+      <BenefitList role={profile.role} />
+      {canSubscribe && (
+        <Button
+          label="Restore a purchase"
+          variant="neutral"
+          isDisabled={!isOnline}
+          isPending={transaction.pendingRequest === "restore"}
+          onPress={() => transaction.sendRequest("restore")}
+        />
+      )}
+      <Button
+        label="How subscriptions work"
+        variant="plain"
+        onPress={() => navigation.navigate("HelpTopic", { topicId: "subscriptions" })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ComponentProps, useState } from "react";
+
+import type { Banner } from "@/components/Banner";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import type { BillingPlan } from "@/services/services";
+import { purchasePlan, type ReportOutcome, restorePurchase } from "@/services/subscriptions";
+
+type StoreRequest = BillingPlan | "restore";
+type Notice = ComponentProps<typeof Banner>;
+
+const NOTICES: Record<ReportOutcome, Notice> = {
+  recorded: {
+    tone: "primary",
+    icon: "checkmark-circle-outline",
+    message: "Thank you! You’re all set.",
+  },
+  unchanged: {
+    tone: "primary",
+    icon: "checkmark-circle-outline",
+    message: "Your subscription is up to date.",
+  },
+  inactive: {
+    tone: "neutral",
+    icon: "information-circle-outline",
+    message: "The store has no active subscription for this profile.",
+  },
+};
+
+interface StoreTransaction {
+  sendRequest: (request: StoreRequest) => void;
+  retryRequest: (() => void) | undefined;
+  pendingRequest: StoreRequest | undefined;
+  notice: Notice | undefined;
+  errorMessage: string | undefined;
+}
+
+/** Runs one purchase or restore at a time for the active profile. */
+export function useStoreTransaction(): StoreTransaction {
+  const session = useProfileSession();
+  const { createBilling } = useServices();
+  const [lastRequest, setLastRequest] = useState<StoreRequest>();
+  const [notice, setNotice] = useState<Notice>();
+
+  const action = useAction(async (request: StoreRequest) => {
+    setLastRequest(request);
+    setNotice(undefined);
+    const billing = createBilling(session.profileId);
+    if (request === "restore") {
+      setNotice(NOTICES[await restorePurchase(session, billing)]);
+    } else if ((await purchasePlan(session, billing, request)) === "recorded") {
+      setNotice(NOTICES.recorded);
+    }
+  });
+
+  return {
+    sendRequest: action.run,
+    retryRequest: lastRequest && (() => action.run(lastRequest)),
+    pendingRequest: action.isPending ? lastRequest : undefined,
+    notice,
+    errorMessage: action.errorMessage,
+  };
+}

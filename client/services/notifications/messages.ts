@@ -1,0 +1,36 @@
+import { sortByKey } from "@/lib/collections";
+import { getSubjectRoute } from "@/navigation/subject-route";
+import type { NotificationRecord } from "@/services/api/types.generated";
+import { subscribeToProfiles } from "@/services/notifications/profile-changes";
+import type { Runtime } from "@/services/runtime";
+import type { ProfileState } from "@/stores/profile-store";
+
+function listNewNotifications(
+  state: ProfileState,
+  previousState: ProfileState,
+): NotificationRecord[] {
+  // A first sync brings the backlog, which belongs only in the inbox.
+  if (previousState.deviceProfile.revision === null) return [];
+  const knownIds = new Set(previousState.records.notifications.map(({ id }) => id));
+  const notifications = state.records.notifications.filter(({ id }) => !knownIds.has(id));
+  return sortByKey(notifications, ({ createdAt }) => createdAt);
+}
+
+/** Shows each notification that a sync brings; returns the function that stops it. */
+export function startShowingMessages({ services, store }: Runtime): () => void {
+  return subscribeToProfiles(store, (state, previousState) => {
+    if (!store.getState().preferences.notificationsEnabled) return;
+    for (const notification of listNewNotifications(state, previousState)) {
+      const { id, title, body, profileId, subjectType, subjectId } = notification;
+      const subject = { profileId, subjectType, subjectId };
+      void services.localNotifications.showMessage({ id, title, body, subject });
+    }
+  });
+}
+
+/** Opens the subject of each tapped message under its profile; returns the function that stops it. */
+export function startOpeningMessages(runtime: Runtime): () => void {
+  return runtime.services.push.onMessage(({ subject }) => {
+    void runtime.activateProfile(subject.profileId, getSubjectRoute(subject));
+  });
+}

@@ -1,0 +1,40 @@
+import { isSameHour } from "date-fns";
+
+import { listReminders } from "@/lib/reminders";
+import { subscribeToProfiles } from "@/services/notifications/profile-changes";
+import type { Runtime } from "@/services/runtime";
+
+/** Keeps the scheduled reminders equal to the profiles' lessons; returns the function that stops it. */
+export function startSchedulingReminders({ services, store }: Runtime): () => void {
+  let scheduledJson: string | undefined;
+
+  function updateReminders(): void {
+    const { sessions, preferences } = store.getState();
+    const profiles = sessions.map((session) => session.store.getState());
+    const reminders = preferences.notificationsEnabled
+      ? listReminders(profiles, preferences.reminderLeadMinutes, Date.now())
+      : [];
+    // Most changes affect no reminder, and a replacement makes a native call for each one.
+    const remindersJson = JSON.stringify(reminders);
+    if (remindersJson === scheduledJson) return;
+    scheduledJson = remindersJson;
+    void services.localNotifications.replaceReminders(reminders);
+  }
+
+  updateReminders();
+  const unsubscribeFromProfiles = subscribeToProfiles(store, ({ records }, previousState) => {
+    if (records !== previousState.records) updateReminders();
+  });
+  const unsubscribeFromDevice = store.subscribe((state, previousState) => {
+    const isOutdated =
+      state.sessions !== previousState.sessions ||
+      state.preferences !== previousState.preferences ||
+      // Delivered reminders free capacity for later ones.
+      !isSameHour(state.clockMs, previousState.clockMs);
+    if (isOutdated) updateReminders();
+  });
+  return () => {
+    unsubscribeFromProfiles();
+    unsubscribeFromDevice();
+  };
+}

@@ -1,0 +1,54 @@
+// Carries what the store knows about a profile's subscription to the server.
+import { getSubscriber } from "@/lib/subscription";
+import { ApiError } from "@/services/api/api-error";
+import { putSubscription } from "@/services/api/subscriptions";
+import type { SubscriptionStatus } from "@/services/api/types.generated";
+import type { Billing, BillingPlan } from "@/services/services";
+import type { ProfileSession } from "@/services/sync/profile-session";
+
+export type ReportOutcome = "recorded" | "unchanged" | "inactive";
+
+async function reportStatus(
+  session: ProfileSession,
+  status: SubscriptionStatus,
+): Promise<ReportOutcome> {
+  if (!status.active || !status.expiresAt) return "inactive";
+  const { records, profile } = session.store.getState();
+  const { subscriptionExpiresAt } = getSubscriber(records.barn, profile);
+  if (subscriptionExpiresAt && Date.parse(subscriptionExpiresAt) >= Date.parse(status.expiresAt)) {
+    return "unchanged";
+  }
+  await putSubscription(session.api, session.profileId, status);
+  await session.requestSync();
+  return "recorded";
+}
+
+/** Buys `plan`, unless an earlier purchase is still unreported, so that a retry never charges twice. */
+export async function purchasePlan(
+  session: ProfileSession,
+  billing: Billing,
+  plan: BillingPlan,
+): Promise<ReportOutcome> {
+  const outcome = await reportStatus(session, await billing.getStatus());
+  return outcome === "recorded" ? outcome : reportStatus(session, await billing.purchase(plan));
+}
+
+export async function restorePurchase(
+  session: ProfileSession,
+  billing: Billing,
+): Promise<ReportOutcome> {
+  return reportStatus(session, await billing.restore());
+}
+
+/** Reports an automatic renewal, or a purchase whose report failed. */
+export async function reconcileSubscription(
+  session: ProfileSession,
+  billing: Billing,
+): Promise<void> {
+  try {
+    await reportStatus(session, await billing.getStatus());
+  } catch (error) {
+    // The last known status stands until the next reconnect or foreground tries again.
+    if (!(error instanceof ApiError)) throw error;
+  }
+}
