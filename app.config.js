@@ -1,5 +1,26 @@
+const { withEntitlementsPlist } = require("expo/config-plugins");
+
 const BRAND_COLOR = "#17714F";
 const DARK_BRAND_COLOR = "#0F3D2E";
+
+// Libraries and Expo's template ask for these. The system's photo picker and event editor need none.
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.READ_CALENDAR",
+  "android.permission.WRITE_CALENDAR",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "com.google.android.c2dm.permission.RECEIVE",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+];
+
+/** expo-notifications adds the remote push entitlement, which on-device notifications do not need. */
+function removePushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults["aps-environment"];
+    return modConfig;
+  });
+}
 
 /** `assetDirectory` is relative to the Expo root, which is `dev/` during development. */
 function buildConfig(assetDirectory) {
@@ -19,6 +40,7 @@ function buildConfig(assetDirectory) {
     android: {
       package: "app.tackboard",
       allowBackup: false,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/monochrome-icon.png`,
@@ -26,6 +48,8 @@ function buildConfig(assetDirectory) {
       },
     },
     plugins: [
+      // First, because the changes of plugins are applied in reverse order.
+      removePushEntitlement,
       "expo-font",
       "expo-image",
       "expo-localization",
@@ -35,6 +59,16 @@ function buildConfig(assetDirectory) {
       [
         "expo-notifications",
         { icon: `${assetDirectory}/notification-icon.png`, color: BRAND_COLOR },
+      ],
+      [
+        "expo-calendar",
+        {
+          // Only iOS 16 asks. The two `writeOnly` options remove the keys of later versions.
+          calendarPermission: "Tackboard adds the bookings that you choose to your calendar.",
+          writeOnlyAccess: true,
+          writeOnlyCalendarPermission: false,
+          remindersPermission: false,
+        },
       ],
       [
         "expo-image-picker",
@@ -57,6 +91,7 @@ function buildConfig(assetDirectory) {
     experiments: { reactCompiler: true },
     extra: {
       apiUrl: process.env.TACKBOARD_API_URL,
+      bugsnagApiKey: process.env.TACKBOARD_BUGSNAG_API_KEY,
       appStoreUrl: process.env.TACKBOARD_APP_STORE_URL,
       playStoreUrl: "https://play.google.com/store/apps/details?id=app.tackboard",
     },

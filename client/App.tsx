@@ -10,6 +10,7 @@ import { useColorScheme } from "react-native";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import { RuntimeProvider } from "@/contexts/RuntimeProvider";
 import { Navigation } from "@/navigation/Navigation";
@@ -19,11 +20,13 @@ const FONT_SOURCES = { Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold, ..
 
 interface AppProps {
   services: Services;
+  /** Called with each render error, and with the error of a failed start. */
+  onRenderError?: (error: Error) => void;
   /** Rendered over the screens, with access to the runtime. */
   children?: ReactNode;
 }
 
-export function App({ services, children }: AppProps): ReactNode {
+export function App({ services, onRenderError, children }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
   if (!areFontsLoaded && !fontError) return null;
@@ -32,10 +35,12 @@ export function App({ services, children }: AppProps): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="light" />
-          <RuntimeProvider services={services}>
-            <Navigation />
-            {children}
-          </RuntimeProvider>
+          <ErrorBoundary onError={onRenderError}>
+            <RuntimeProvider services={services}>
+              <Navigation />
+              {children}
+            </RuntimeProvider>
+          </ErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>
     </ThemeProvider>

@@ -3,11 +3,14 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 
 import { App } from "@/App";
-import { getApiUrl } from "@/constants/configuration";
+import { BUGSNAG_API_KEY, getApiUrl } from "@/constants/configuration";
+import { startCrashReporting } from "@/services/device/crash-reporting";
 import { DEVICE_SERVICES } from "@/services/device/device-services";
 import { devicePush, localNotifications } from "@/services/device/notifications";
 import { createUnavailableBilling } from "@/services/device/unavailable-billing";
 import type { Services } from "@/services/services";
+
+const onRenderError = BUGSNAG_API_KEY ? startCrashReporting(BUGSNAG_API_KEY) : undefined;
 
 void preventAutoHideAsync();
 
@@ -19,4 +22,4 @@ const services: Services = {
   localNotifications,
 };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { services, onRenderError }));

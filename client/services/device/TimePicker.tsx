@@ -1,6 +1,6 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { lightFormat, parseISO } from "date-fns";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 
 import { Box } from "@/components/Box";
@@ -16,20 +16,29 @@ function extractTime(value: Date): string {
   return lightFormat(value, "HH:mm");
 }
 
-/** The phone's own time picker: a dialog on Android, and a wheel in a sheet on iOS. */
-export function TimePicker({ title, time, onConfirm, onCancel }: TimePickerProps): ReactNode {
-  const [value, setValue] = useState(() => parseISO(`${REFERENCE_DATE}T${time}`));
-  if (Platform.OS === "android") {
-    return (
-      <DateTimePicker
-        mode="time"
-        value={value}
-        is24Hour={USES_24_HOUR_CLOCK ?? undefined}
-        onValueChange={(_, pickedValue) => onConfirm(extractTime(pickedValue))}
-        onDismiss={onCancel}
-      />
-    );
-  }
+function parseTime(time: string): Date {
+  return parseISO(`${REFERENCE_DATE}T${time}`);
+}
+
+// The library's component resets an open dialog to `value` whenever a callback's identity changes.
+function TimeDialog({ time, onConfirm, onCancel }: TimePickerProps): ReactNode {
+  const confirmValue = useEffectEvent((value: Date) => onConfirm(extractTime(value)));
+  const cancelDialog = useEffectEvent(() => onCancel());
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: "time",
+      value: parseTime(time),
+      is24Hour: USES_24_HOUR_CLOCK ?? undefined,
+      onValueChange: (_, value) => confirmValue(value),
+      onDismiss: () => cancelDialog(),
+    });
+    return () => void DateTimePickerAndroid.dismiss("time");
+  }, [time]);
+  return null;
+}
+
+function TimeWheel({ title, time, onConfirm, onCancel }: TimePickerProps): ReactNode {
+  const [value, setValue] = useState(() => parseTime(time));
   return (
     <Sheet
       title={title}
@@ -48,3 +57,6 @@ export function TimePicker({ title, time, onConfirm, onCancel }: TimePickerProps
     </Sheet>
   );
 }
+
+/** The phone's own time picker: a dialog on Android, and a wheel in a sheet on iOS. */
+export const TimePicker = Platform.OS === "android" ? TimeDialog : TimeWheel;

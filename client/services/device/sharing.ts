@@ -5,23 +5,37 @@ import { Share } from "react-native";
 
 import type { Sharing } from "@/services/services";
 
+/** `fileName` can hold a barn's name, and so characters that a path reserves. */
+function createCacheFile(fileName: string): File {
+  return new File(Paths.cache, fileName.replace(/[/\\:*?"<>|#%[\]{}^`]/g, "-"));
+}
+
+/** iOS rejects when the user closes the print dialog. */
+function isPrintCancellation(error: unknown): boolean {
+  return error instanceof Error && "code" in error && error.code === "ERR_PRINT_INCOMPLETE";
+}
+
 export const sharing: Sharing = {
   async shareText(text) {
     await Share.share({ message: text });
   },
 
   async shareCsv(fileName, csv) {
-    const file = new File(Paths.cache, fileName);
+    const file = createCacheFile(fileName);
     file.write(csv);
     await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
   },
 
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html });
-    const file = new File(Paths.cache, fileName);
+    const file = createCacheFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },
 
-  printHtml: (html) => printAsync({ html }),
+  async printHtml(html) {
+    await printAsync({ html }).catch((error: unknown) => {
+      if (!isPrintCancellation(error)) throw error;
+    });
+  },
 };
