@@ -1,7 +1,94 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
+import { Banner } from "@/components/Banner";
+import { Box } from "@/components/Box";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { ScreenList } from "@/components/layout/ScreenList";
 import { TabScreen } from "@/components/layout/TabScreen";
+import { SkeletonList } from "@/components/SkeletonList";
+import { StatusBanners } from "@/components/status/StatusBanners";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { type BookingItem, insertDateHeadings } from "@/lib/agenda";
+import { getMonthStart } from "@/lib/dates";
+import { EMPTY_FILTER, isFilterEmpty } from "@/lib/history/filter";
+import { EmptyHistory } from "@/screens/history/EmptyHistory";
+import { HistoryCard } from "@/screens/history/HistoryCard";
+import { HistoryToolbar } from "@/screens/history/HistoryToolbar";
+import { MonthHeading } from "@/screens/history/MonthHeading";
+import { useHistory } from "@/screens/history/useHistory";
+import { useIsBackfilling } from "@/screens/history/useIsBackfilling";
 
 export function HistoryScreen(): ReactNode {
-  return <TabScreen title="History">{null}</TabScreen>;
+  return (
+    <TabScreen title="History" hasOwnScrolling>
+      <HistoryList />
+    </TabScreen>
+  );
+}
+
+function HistoryList(): ReactNode {
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const { history, errorMessage, loadNextPage, retryLoading } = useHistory(filter);
+  const isBackfilling = useIsBackfilling();
+  const refreshControl = useRefreshControl();
+  const { bookings = [], monthTotals = [] } = history ?? {};
+  const hasBookings = bookings.length > 0;
+  const isFiltered = !isFilterEmpty(filter);
+  const rows = insertDateHeadings(
+    bookings.map((booking): BookingItem => ({ ...booking, type: "booking" })),
+    ({ date }) => getMonthStart(date),
+  );
+
+  const header = (
+    <Box gap="s">
+      <StatusBanners />
+      {isBackfilling && (
+        <Banner
+          tone="neutral"
+          icon="cloud-download-outline"
+          message="Older history is still arriving. You can export once it’s all here."
+        />
+      )}
+      {(hasBookings || isFiltered) && (
+        <HistoryToolbar
+          filter={filter}
+          onChange={setFilter}
+          canExport={hasBookings && !isBackfilling}
+        />
+      )}
+      <ErrorBanner message={errorMessage} onRetry={retryLoading} />
+    </Box>
+  );
+  const emptyState = history && (
+    <Box paddingTop="l">
+      {isBackfilling ? (
+        <SkeletonList />
+      ) : (
+        <EmptyHistory isFiltered={isFiltered} onClearFilter={() => setFilter(EMPTY_FILTER)} />
+      )}
+    </Box>
+  );
+  return (
+    <ScreenList
+      aria-label="Past and cancelled bookings"
+      data={rows}
+      keyExtractor={({ id }) => id}
+      getItemType={({ type }) => type}
+      refreshControl={refreshControl}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      renderItem={({ item: row }) =>
+        row.type === "heading" ? (
+          <MonthHeading
+            monthStart={row.date}
+            totals={monthTotals.find(({ monthStart }) => monthStart === row.date)}
+          />
+        ) : (
+          <HistoryCard booking={row} />
+        )
+      }
+    />
+  );
 }

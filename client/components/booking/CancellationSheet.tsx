@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from "react";
+
+import { Banner } from "@/components/Banner";
+import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { FormTextField } from "@/components/forms/FormTextField";
+import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useRuleContext";
+import { useDeviceState } from "@/hooks/useRuntime";
+import { useTextSheetForm } from "@/hooks/useTextSheetForm";
+import { formatStart, getBookingTypeName } from "@/lib/booking-detail/descriptions";
+import { isLateToCancel } from "@/lib/booking-detail/permissions";
+import { formatDate } from "@/lib/format/dates";
+import { formatCount } from "@/lib/format/text";
+import {
+  hasFollowingOccurrences,
+  listOccurrencesInScope,
+  type Occurrence,
+  type SeriesScope,
+} from "@/lib/series";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
+
+interface CancellationSheetProps {
+  /** A booking, or a whole class with its seats. */
+  occurrence: Occurrence;
+  /** Also called once the cancellation is queued. */
+  onClose: () => void;
+}
+
+export function CancellationSheet({ occurrence, onClose }: CancellationSheetProps): ReactNode {
+  const session = useProfileSession();
+  const records = useRecords();
+  const context = useRuleContext();
+  const isOnline = useDeviceState((state) => state.isOnline);
+  const [scope, setScope] = useState<SeriesScope>("single");
+  const isBooking = "kind" in occurrence;
+  const candidates: Occurrence[] = isBooking ? records.bookings : records.groupClasses;
+  const targets = listOccurrencesInScope(candidates, occurrence, scope);
+  const lastDate = targets.slice(1).at(-1)?.date;
+  const noun = getBookingTypeName(occurrence).toLowerCase();
+  const pluralNoun = isBooking ? `${noun}s` : "classes";
+  const noticePeriod = formatCount(records.barnHours?.cancellationNoticeHours ?? 0, "hour");
+
+  function cancelTargets(reason: string): Promise<void> {
+    const ids = targets.map(({ id }) => id);
+    const idLists = isBooking ? { bookingIds: ids } : { bookingIds: [], groupClassIds: ids };
+    return session.enqueueMutations({
+      type: "cancelBookings",
+      payload: { ...idLists, reason: reason || null },
+    });
+  }
+
+  const { control, submission, requestClose } = useTextSheetForm({
+    limits: FIELD_LIMITS.CancelBookingsPayload.reason,
+    initialText: "",
+    saveText: cancelTargets,
+    onClose,
+  });
+
+  const footer = (
+    <>
+      <ErrorBanner message={submission.errorMessage} />
+      <Button
+        label={lastDate ? `Cancel ${targets.length} ${pluralNoun}` : `Cancel this ${noun}`}
+        variant="danger"
+        isPending={submission.isPending}
+        onPress={submission.run}
+      />
+    </>
+  );
+  return (
+    <Sheet title={`Cancel ${noun}?`} footer={footer} onClose={requestClose}>
+      <Text color="secondaryText">
+        {formatStart(occurrence)}
+        {lastDate && `, through ${formatDate(lastDate, "monthDay")}`}.
+        {!isBooking && " Every rider loses their spot and is told."} This can’t be undone.
+      </Text>
+      {isBooking && isLateToCancel(records, occurrence, context) && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          message={`It starts in less than ${noticePeriod}, so this counts as a late cancellation.`}
+        />
+      )}
+      {!isOnline && (
+        <Banner
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message="No signal. It only counts once you’re back online."
+        />
+      )}
+      {hasFollowingOccurrences(candidates, occurrence) && (
+        <SeriesScopeControl scope={scope} onChange={setScope} />
+      )}
+      <FormTextField control={control} name="text" label="Reason (optional)" enterKeyHint="done" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { SignpostScene } from "@/components/illustrations/SignpostScene";
+import { Screen } from "@/components/layout/Screen";
+import { StatusBanners } from "@/components/status/StatusBanners";
+import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { useAccess } from "@/hooks/useClock";
+import { useRecords } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useRuleContext";
+import { canWrite } from "@/lib/access";
+import { getBookingTypeName } from "@/lib/booking-detail/descriptions";
+import { getBookingPermissions } from "@/lib/booking-detail/permissions";
+import type { ScreenProps } from "@/navigation/stack";
+import { BookingActionRows } from "@/screens/booking-detail/BookingActionRows";
+import { BookingDetailRows } from "@/screens/booking-detail/BookingDetailRows";
+import { BookingSummary } from "@/screens/booking-detail/BookingSummary";
+import { CancellationDetails } from "@/screens/booking-detail/CancellationDetails";
+import { ChangeButtons } from "@/screens/booking-detail/ChangeButtons";
+import { NearestFreeTimes } from "@/screens/booking-detail/NearestFreeTimes";
+import { useBookAgain } from "@/screens/booking-detail/useBookAgain";
+import { useBooking } from "@/screens/booking-detail/useBooking";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+export function BookingDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"BookingDetail">): ReactNode {
+  const { booking, isLoading } = useBooking(route.params.bookingId);
+  if (booking) return <BookingDetail key={booking.id} booking={booking} />;
+  return (
+    <Screen title="Booking">
+      <StatusBanners />
+      {!isLoading && (
+        <IllustratedMessage
+          illustration={<SignpostScene />}
+          title="This booking isn’t here"
+          message="It may have gone to another trainer, or not have reached this phone yet."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
+  const { barn } = useRecords();
+  const permissions = getBookingPermissions(booking, useRuleContext(), canWrite(useAccess()));
+  const bookAgain = useBookAgain(booking);
+  const canReplace = permissions.canBookAgain && booking.conflictCode !== null;
+
+  function renderFooter(): ReactNode {
+    if (permissions.canCancel)
+      return <ChangeButtons booking={booking} canMove={permissions.canMove} />;
+    if (canReplace || !permissions.canBookAgain) return null;
+    return <Button label="Book again" icon="repeat" onPress={bookAgain} />;
+  }
+
+  return (
+    <Screen title={getBookingTypeName(booking)} subtitle={barn.name} footer={renderFooter()}>
+      <StatusBanners />
+      <BookingSummary booking={booking} />
+      <TimeZoneNote />
+      {permissions.isLockedByStart && (
+        <Banner
+          tone="neutral"
+          icon="time-outline"
+          message="It has started, so only your trainer or the barn can move or cancel it."
+        />
+      )}
+      {booking.state === "cancelled" && <CancellationDetails booking={booking} />}
+      {canReplace && (
+        <Card>
+          <NearestFreeTimes booking={booking} />
+        </Card>
+      )}
+      <BookingDetailRows booking={booking} permissions={permissions} />
+      <BookingActionRows booking={booking} permissions={permissions} />
+    </Screen>
+  );
+}

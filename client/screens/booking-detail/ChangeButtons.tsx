@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { CancellationSheet } from "@/components/booking/CancellationSheet";
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { useProfile } from "@/hooks/useProfileSession";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+interface ChangeButtonsProps {
+  booking: BookingRecord;
+  canMove: boolean;
+}
+
+export function ChangeButtons({ booking, canMove }: ChangeButtonsProps): ReactNode {
+  const navigation = useNavigation();
+  const { role } = useProfile();
+  const [isCancelling, setIsCancelling] = useState(false);
+  return (
+    <>
+      <Box flexDirection="row" flexWrap="wrap" gap="s">
+        {canMove && (
+          <Box flexGrow={1}>
+            <Button
+              label={role === "barn" ? "Move or change trainer" : "Move"}
+              icon="swap-horizontal"
+              variant="tinted"
+              onPress={() => navigation.navigate("MoveBooking", { bookingId: booking.id })}
+            />
+          </Box>
+        )}
+        <Box flexGrow={1}>
+          <Button label="Cancel booking" variant="danger" onPress={() => setIsCancelling(true)} />
+        </Box>
+      </Box>
+      {isCancelling && (
+        <CancellationSheet occurrence={booking} onClose={() => setIsCancelling(false)} />
+      )}
+    </>
+  );
+}

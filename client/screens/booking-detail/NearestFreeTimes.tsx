@@ -1,0 +1,115 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useRuleContext";
+import { formatStart } from "@/lib/booking-detail/descriptions";
+import {
+  buildReplacement,
+  type FreeTime,
+  listNearestFreeTimes,
+} from "@/lib/booking-detail/nearest-free-times";
+import { formatDate, formatTime } from "@/lib/format/dates";
+import { listFailedMutations } from "@/lib/mutations/queue";
+import { useBookAgain } from "@/screens/booking-detail/useBookAgain";
+import type { BookingRecord } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+import type { Replica } from "@/services/sync/replica";
+
+/** Removes the conflict of `bookingId` from the queue, and its mutation if it has no other. */
+async function dismissConflict(replica: Replica, bookingId: string): Promise<void> {
+  const outcome = listFailedMutations(replica.store.getState().queue)
+    .map((failure) => failure.outcome)
+    .find(({ conflicts }) => conflicts.some((conflict) => conflict.bookingId === bookingId));
+  if (!outcome) return;
+  const conflicts = outcome.conflicts.filter((conflict) => conflict.bookingId !== bookingId);
+  if (conflicts.length > 0) await replica.recordOutcomes([{ ...outcome, conflicts }]);
+  else await replica.removeFromQueue([outcome.id]);
+}
+
+/** Offers replacements for a booking that a conflict cancelled. */
+export function NearestFreeTimes({ booking }: { booking: BookingRecord }): ReactNode {
+  const navigation = useNavigation();
+  const session = useProfileSession();
+  const bookAgain = useBookAgain(booking);
+  const freeTimes = listNearestFreeTimes(booking, useRuleContext());
+  const [selection, setSelection] = useState<FreeTime>();
+  // A sync can take the selected time away.
+  const selectedTime = freeTimes.find(
+    ({ date, start }) => date === selection?.date && start === selection.start,
+  );
+
+  const rebooking = useAction(async (time: FreeTime) => {
+    const replacement = buildReplacement(booking, time, generateId());
+    await session.confirmBookings([replacement]);
+    navigation.navigate("BookingConfirmation", { bookingIds: [replacement.id] });
+    await dismissConflict(session.replica, booking.id);
+  });
+
+  return (
+    <Box gap="m">
+      <Text role="heading" variant="section">
+        {freeTimes.length > 0 ? "Nearest free times" : "Try another day"}
+      </Text>
+      {freeTimes.length > 0 && (
+        <Box role="radiogroup" flexDirection="row" flexWrap="wrap" gap="s">
+          {freeTimes.map((time) => (
+            <FreeTimeTile
+              key={`${time.date} ${time.start}`}
+              time={time}
+              isSelected={time === selectedTime}
+              onPress={() => setSelection(time)}
+            />
+          ))}
+        </Box>
+      )}
+      <ErrorBanner message={rebooking.errorMessage} />
+      {selectedTime && (
+        <Button
+          label={`Book ${formatStart(selectedTime)}`}
+          isPending={rebooking.isPending}
+          onPress={() => rebooking.run(selectedTime)}
+        />
+      )}
+      <Button label="See all free times" variant="tinted" onPress={bookAgain} />
+    </Box>
+  );
+}
+
+interface FreeTimeTileProps {
+  time: FreeTime;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function FreeTimeTile({ time, isSelected, onPress }: FreeTimeTileProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={formatStart(time)}
+      aria-checked={isSelected}
+      onPress={onPress}
+      flexBasis="40%"
+      flexGrow={1}
+      alignItems="center"
+      padding="s"
+      borderWidth={1.5}
+      borderRadius="card"
+      borderColor={isSelected ? "primary" : "border"}
+      backgroundColor={isSelected ? "primary" : "card"}
+    >
+      <Text variant="caption" color={isSelected ? "onPrimary" : "secondaryText"}>
+        {formatDate(time.date, "short")}
+      </Text>
+      <Text variant="strong" color={isSelected ? "onPrimary" : "text"}>
+        {time.start ? formatTime(time.start) : "All day"}
+      </Text>
+    </Touchable>
+  );
+}

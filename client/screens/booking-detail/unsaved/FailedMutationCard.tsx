@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { ListRow } from "@/components/ListRow";
+import { useAction } from "@/hooks/useAction";
+import { useAccess } from "@/hooks/useClock";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { canWrite } from "@/lib/access";
+import { type AgendaItem, getDetailRoute } from "@/lib/agenda";
+import { formatStart } from "@/lib/booking-detail/descriptions";
+import { sortChronologically } from "@/lib/collections";
+import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { describeFailure } from "@/lib/format/mutations";
+import { type FailedMutation, listScheduleIds } from "@/lib/mutations/queue";
+import type { BarnRecords } from "@/lib/records";
+import { NearestFreeTimes } from "@/screens/booking-detail/NearestFreeTimes";
+import { MutationCard } from "@/screens/booking-detail/unsaved/MutationCard";
+
+function listItemsById({ bookings, groupClasses }: BarnRecords, ids: string[]): AgendaItem[] {
+  const isListed = ({ id }: { id: string }): boolean => ids.includes(id);
+  return sortChronologically([
+    ...groupClasses.filter(isListed).map((item): AgendaItem => ({ ...item, type: "groupClass" })),
+    ...bookings.filter(isListed).map((item): AgendaItem => ({ ...item, type: "booking" })),
+  ]);
+}
+
+export function FailedMutationCard({ mutation, outcome }: FailedMutation): ReactNode {
+  const session = useProfileSession();
+  const openRoute = useOpenRoute();
+  const items = listItemsById(useRecords(), listScheduleIds(mutation));
+  const [firstItem] = items;
+  const isConflict = outcome.status === "conflict";
+  const dismissal = useAction(() => session.replica.removeFromQueue([mutation.id]));
+  return (
+    <MutationCard
+      mutation={mutation}
+      reason={describeFailure({ mutation, outcome })}
+      tone="danger"
+      icon="alert-circle-outline"
+    >
+      {isConflict && <ConflictOptions items={items} />}
+      <ErrorBanner message={dismissal.errorMessage} />
+      <Box flexDirection="row" flexWrap="wrap" gap="s">
+        {!isConflict && firstItem && (
+          <Box flexGrow={1}>
+            <Button
+              label={firstItem.type === "booking" ? "Open booking" : "Open class"}
+              variant="tinted"
+              onPress={() => openRoute(getDetailRoute(firstItem))}
+            />
+          </Box>
+        )}
+        <Box flexGrow={1}>
+          <Button label="Dismiss" variant="neutral" onPress={dismissal.run} />
+        </Box>
+      </Box>
+    </MutationCard>
+  );
+}
+
+/** A single booking gets its free times here. Of several, each refused one links to its own. */
+function ConflictOptions({ items }: { items: AgendaItem[] }): ReactNode {
+  const openRoute = useOpenRoute();
+  const access = useAccess();
+  const onlyItem = items.length === 1 ? items[0] : undefined;
+  if (onlyItem?.type === "booking" && onlyItem.conflictCode && !onlyItem.groupClassId) {
+    return canWrite(access) && <NearestFreeTimes booking={onlyItem} />;
+  }
+  return items.map(
+    (item) =>
+      item.conflictCode && (
+        <Box key={item.id} borderWidth={1.5} borderColor="border" borderRadius="card">
+          <ListRow
+            title={formatStart(item)}
+            subtitle={CONFLICT_MESSAGES[item.conflictCode]}
+            onPress={() => openRoute(getDetailRoute(item))}
+          />
+        </Box>
+      ),
+  );
+}

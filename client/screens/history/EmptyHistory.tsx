@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { RosetteScene } from "@/components/illustrations/RosetteScene";
+import { SignpostScene } from "@/components/illustrations/SignpostScene";
+import { useAccess } from "@/hooks/useClock";
+import { useOpenTab } from "@/hooks/useOpenTab";
+import { canWrite } from "@/lib/access";
+
+interface EmptyHistoryProps {
+  isFiltered: boolean;
+  onClearFilter: () => void;
+}
+
+export function EmptyHistory({ isFiltered, onClearFilter }: EmptyHistoryProps): ReactNode {
+  const openTab = useOpenTab();
+  const access = useAccess();
+  if (isFiltered) {
+    return (
+      <IllustratedMessage
+        illustration={<SignpostScene />}
+        title="Nothing matches"
+        message="No past or cancelled bookings fit these filters."
+        action={{ label: "Clear filters", onPress: onClearFilter }}
+      />
+    );
+  }
+  const bookAction = { label: "Book", onPress: () => openTab({ screen: "Lesson" }) };
+  return (
+    <IllustratedMessage
+      illustration={<RosetteScene />}
+      title="No history yet"
+      message="Lessons and training days show up here once they’re over or cancelled."
+      action={canWrite(access) ? bookAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { ScheduleCard } from "@/components/schedule/ScheduleCard";
+import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
+import {
+  findBookingStatus,
+  getActivityName,
+  getBookingTitle,
+  getBookingTone,
+  UNSENT_STATUS,
+} from "@/lib/format/bookings";
+import { formatTime } from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
+import type { BarnRecords, Role } from "@/lib/records";
+import { getProfileName } from "@/lib/selectors";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+function formatSubtitle(records: BarnRecords, booking: BookingRecord, viewerRole: Role): string {
+  if (booking.cancellationReason) return booking.cancellationReason;
+  const trainerName = getProfileName(records, booking.trainerProfileId);
+  if (booking.start === null) {
+    return viewerRole === "trainer"
+      ? getProfileName(records, booking.clientProfileId)
+      : trainerName;
+  }
+  const time = formatTime(booking.start);
+  if (viewerRole === "client") return joinDetails(booking.horseName ?? time, trainerName);
+  return joinDetails(time, viewerRole === "barn" ? trainerName : getActivityName(records, booking));
+}
+
+/** The chip always gives the outcome, so the subtitle says when a change is unsent. */
+export function HistoryCard({ booking }: { booking: BookingRecord }): ReactNode {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const { role } = useProfile();
+  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
+  return (
+    <ScheduleCard
+      lead="date"
+      date={booking.date}
+      start={booking.start}
+      tone={getBookingTone(records, booking)}
+      title={getBookingTitle(records, booking, role)}
+      subtitle={isUnsent ? UNSENT_STATUS.label : formatSubtitle(records, booking, role)}
+      status={findBookingStatus(records, booking, false)}
+      onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
+    />
+  );
+}
