@@ -1,4 +1,3 @@
-import { sortByName } from "@/lib/collections";
 import type { BarnRecords, Profile } from "@/lib/records";
 import { listBookableTrainers, listMembers } from "@/lib/selectors";
 
@@ -16,11 +15,6 @@ export function getSetupProgress(records: BarnRecords): SetupProgress {
     hasAssignment: records.assignments.length > 0,
     hasBooking: records.bookings.length > 0 || records.groupClasses.length > 0,
   };
-}
-
-export function listPendingProfiles(records: BarnRecords): Profile[] {
-  const profiles = records.profiles.filter(({ state }) => state === "pending");
-  return sortByName(profiles, ({ displayName }) => displayName);
 }
 
 export function listUnassignedClients(records: BarnRecords): Profile[] {

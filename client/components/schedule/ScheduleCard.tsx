@@ -1,13 +1,18 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Box } from "@/components/Box";
 import { Card } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
+import { Icon } from "@/components/Icon";
+import { ROW_LAYOUT } from "@/components/ListRow";
 import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import type { Tone } from "@/constants/theme";
 import { formatDate, formatTimeParts } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
+
+const MIN_WIDTH_FOR_TRAILING_STATUS = 350;
 
 /** The props that a list sets, whichever record the card shows. */
 export interface ScheduleCardOptions {
@@ -32,18 +37,37 @@ export function ScheduleCard({
   date,
   start,
   tone,
+  title,
+  subtitle,
   status,
   footer,
-  ...rowProps
+  onPress,
 }: ScheduleCardProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_STATUS;
+  const statusChip = status && <StatusChip {...status} />;
+  const chevron = onPress && <Icon name="chevron-forward" color="secondaryText" size={18} />;
+  const content = (
+    <>
+      <Box {...ROW_LAYOUT}>
+        {lead === "date" ? <DateColumn date={date} /> : <TimeColumn start={start} />}
+        <Box flex={1}>
+          <Text variant="strong">{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {isNarrow && statusChip && (
+            <Box alignItems="flex-start" marginTop="xs">
+              {statusChip}
+            </Box>
+          )}
+        </Box>
+        {isNarrow ? chevron : (statusChip ?? chevron)}
+      </Box>
+      {footer}
+    </>
+  );
   return (
     <Card accent={tone} padding="none">
-      <ListRow
-        {...rowProps}
-        leading={lead === "date" ? <DateColumn date={date} /> : <TimeColumn start={start} />}
-        trailing={status && <StatusChip {...status} />}
-      />
-      {footer}
+      {onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/Box";
+import { ScreenBody } from "@/components/layout/ScreenBody";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { AgendaCard } from "@/components/schedule/AgendaCard";
 import type { ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
@@ -22,6 +23,10 @@ interface AgendaListProps extends Pick<ScheduleCardOptions, "lead"> {
 export function AgendaList({ items, lead, today, children }: AgendaListProps): ReactNode {
   const openRoute = useOpenRoute();
   const refreshControl = useRefreshControl();
+  // Unlike a list's header, this fills the screen, so that an empty state is centred.
+  if (items.length === 0)
+    return <ScreenBody refreshControl={refreshControl}>{children}</ScreenBody>;
+
   const getHeadingDate = (date: string): string => (lead === "time" ? date : getMonthStart(date));
   const formatHeading = (date: string): string =>
     lead === "time" ? formatRelativeDate(date, today) : formatDate(date, "monthYear");

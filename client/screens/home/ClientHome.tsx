@@ -7,6 +7,7 @@ import { hasEnded, isLessonItem, listAgendaItems } from "@/lib/agenda";
 import { AgendaList } from "@/screens/home/AgendaList";
 import { ClientShortcuts } from "@/screens/home/ClientShortcuts";
 import { HomeBanners } from "@/screens/home/HomeBanners";
+import { HomePrompt } from "@/screens/home/HomePrompt";
 import { NextRideCard } from "@/screens/home/NextRideCard";
 import { NoClientBookings } from "@/screens/home/NoClientBookings";
 
@@ -23,6 +24,7 @@ export function ClientHome(): ReactNode {
       {items.length === 0 && <NoClientBookings />}
       {nextRide && <NextRideCard booking={nextRide} />}
       <ClientShortcuts />
+      <HomePrompt />
       {otherItems.length > 0 && <Section title="Coming up" />}
     </AgendaList>
   );

@@ -8,8 +8,8 @@ import { Touchable } from "@/components/Touchable";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { findLocationName, getActivityName, UNSENT_STATUS } from "@/lib/format/bookings";
-import { formatRelativeDate, formatTime } from "@/lib/format/dates";
-import { formatCountdown } from "@/lib/format/relative-time";
+import { formatRelativeDate } from "@/lib/format/dates";
+import { formatCountdown, formatUnbreakableTime } from "@/lib/format/relative-time";
 import { WHOLE_DAY } from "@/lib/intervals";
 import { getProfileName } from "@/lib/selectors";
 import type { BookingRecord } from "@/services/api/types.generated";
@@ -34,14 +34,14 @@ export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode
           {badgeLabel ? <Badge label={badgeLabel} /> : null}
         </Box>
         <Text variant="display" color="onBrand">
-          {formatRelativeDate(start.date, now.date)}, {formatTime(start.time)}
+          {formatRelativeDate(start.date, now.date)}, {formatUnbreakableTime(start.time)}
         </Text>
         <Text color="onBrand">
           {getActivityName(records, booking)} with{" "}
           {getProfileName(records, booking.trainerProfileId)}
         </Text>
         <Box flexDirection="row" gap="s" marginTop="s">
-          <DetailTile label="Your horse" value={booking.horseName ?? "Not set yet"} />
+          <DetailTile label="Your horse" value={booking.horseName ?? "Not chosen"} />
           <DetailTile label="Where" value={findLocationName(records, booking) ?? "At the barn"} />
         </Box>
       </BrandGradient>
@@ -67,7 +67,7 @@ function Badge({ label }: { label: string }): ReactNode {
 function DetailTile({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <Box flex={1} padding="m" borderRadius="card" backgroundColor="brandSurface">
-      <Text variant="secondary" color="onBrandSecondary">
+      <Text variant="secondary" color="onBrand">
         {label}
       </Text>
       <Text variant="strong" color="onBrand" numberOfLines={3}>

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
-import { formatTime } from "@/lib/format/dates";
-import { formatDatePhrase } from "@/lib/format/relative-time";
+import { formatDatePhrase, formatUnbreakableTime } from "@/lib/format/relative-time";
 import { getFirstName } from "@/lib/format/text";
 import { findNextFreeLesson } from "@/lib/next-free-lesson";
 import { findAssignedTrainer } from "@/lib/selectors";
@@ -35,7 +34,7 @@ export function NoClientBookings(): ReactNode {
     context,
   );
   const message = lesson
-    ? `${trainerName}’s next free lesson is ${formatDatePhrase(lesson.date, context.now.date)} at ${formatTime(lesson.start)}.`
+    ? `${trainerName}’s next free lesson is ${formatDatePhrase(lesson.date, context.now.date)} at ${formatUnbreakableTime(lesson.start)}.`
     : `${trainerName} has no free lessons in the next few weeks. Try a later date.`;
   return (
     <NoBookings message={message} onBook={() => openTab({ screen: "Lesson", params: lesson })} />

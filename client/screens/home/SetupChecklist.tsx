@@ -10,13 +10,17 @@ import { StatusChip } from "@/components/StatusChip";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useRecords } from "@/hooks/useProfileSession";
 import { getSetupProgress } from "@/lib/staff-tasks";
+import { JoinCodeButton } from "@/screens/network/JoinCodeButton";
 
 export function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const progress = getSetupProgress(useRecords());
+  const records = useRecords();
+  const { joinCode } = records.barn;
+  const progress = getSetupProgress(records);
   return (
     <Section title="Set up your barn" action={{ label: "Hide", onPress: onDismiss }}>
+      {joinCode ? <JoinCodeButton joinCode={joinCode} /> : null}
       <RowGroup>
         <SetupStep
           icon="ribbon-outline"

@@ -1,7 +1,26 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
+import { Box } from "@/components/Box";
+import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { StaffBoard } from "@/screens/board/StaffBoard";
 import { StaffOverview } from "@/screens/home/StaffOverview";
 
+type HomeView = "overview" | "board";
+
+const VIEW_OPTIONS: { value: HomeView; label: string }[] = [
+  { value: "overview", label: "Overview" },
+  { value: "board", label: "Board" },
+];
+
 export function StaffHome(): ReactNode {
-  return <StaffOverview />;
+  const [view, setView] = useState<HomeView>("overview");
+  return (
+    <>
+      <Box {...CENTERED_COLUMN} paddingHorizontal="l" paddingTop="m" paddingBottom="xs">
+        <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+      </Box>
+      {view === "board" ? <StaffBoard /> : <StaffOverview onOpenBoard={() => setView("board")} />}
+    </>
+  );
 }

@@ -12,6 +12,7 @@ import { getSetupProgress } from "@/lib/staff-tasks";
 import { AgendaList } from "@/screens/home/AgendaList";
 import { DayStatistics } from "@/screens/home/DayStatistics";
 import { HomeBanners } from "@/screens/home/HomeBanners";
+import { HomePrompt } from "@/screens/home/HomePrompt";
 import { NoBookings } from "@/screens/home/NoBookings";
 import { SetupChecklist } from "@/screens/home/SetupChecklist";
 import { StaffTasks } from "@/screens/home/StaffTasks";
@@ -19,7 +20,7 @@ import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
 
 const SETUP_PROMPT_ID = "setupChecklist";
 
-export function StaffOverview(): ReactNode {
+export function StaffOverview({ onOpenBoard }: { onOpenBoard: () => void }): ReactNode {
   const openTab = useOpenTab();
   const records = useRecords();
   const profile = useProfile();
@@ -41,6 +42,7 @@ export function StaffOverview(): ReactNode {
       <HomeBanners />
       {items.length > 0 && <DayStatistics items={todayItems} />}
       {isWritable && <StaffTasks />}
+      <HomePrompt />
       {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
       {items.length === 0 && !isSettingUp && (
         <NoBookings
@@ -49,7 +51,7 @@ export function StaffOverview(): ReactNode {
         />
       )}
       {items.length > 0 && (
-        <Section title="Today">
+        <Section title="Today" action={{ label: "See all", onPress: onOpenBoard }}>
           {todayItems.every((item) => hasEnded(item, now)) && (
             <Card marginBottom="m">
               <Text color="secondaryText">

@@ -14,10 +14,13 @@ import { formatDate } from "@/lib/format/dates";
 import { formatDatePhrase } from "@/lib/format/relative-time";
 import { formatCount } from "@/lib/format/text";
 import { findRestPeriod, listLessonsWithoutHorse } from "@/lib/lesson-horses";
+import { listPendingProfiles } from "@/lib/members/roster";
 import type { Profile } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";
-import { listExpiredTrainers, listPendingProfiles, listUnassignedClients } from "@/lib/staff-tasks";
+import { listExpiredTrainers, listUnassignedClients } from "@/lib/staff-tasks";
 import type { BookingRecord } from "@/services/api/types.generated";
+
+const MAX_REQUEST_CARD_COUNT = 3;
 
 /** The "Needs you" section. Only the barn can act on memberships. */
 export function StaffTasks(): ReactNode {
@@ -33,9 +36,7 @@ export function StaffTasks(): ReactNode {
   if (taskLists.every(({ length }) => length === 0)) return null;
   return (
     <Section title="Needs you">
-      {pendingProfiles.map((profile) => (
-        <MembershipRequestCard key={profile.id} profile={profile} />
-      ))}
+      <MembershipRequestTasks profiles={pendingProfiles} />
       <UnassignedClientsTask clients={unassignedClients} />
       {expiredTrainers.map(({ id, displayName }) => (
         <TaskCard
@@ -48,6 +49,26 @@ export function StaffTasks(): ReactNode {
       ))}
       <MissingHorsesTask lessons={lessons} />
     </Section>
+  );
+}
+
+function MembershipRequestTasks({ profiles }: { profiles: Profile[] }): ReactNode {
+  const openTab = useOpenTab();
+  const hiddenCount = profiles.length - MAX_REQUEST_CARD_COUNT;
+  return (
+    <>
+      {profiles.slice(0, MAX_REQUEST_CARD_COUNT).map((profile) => (
+        <MembershipRequestCard key={profile.id} profile={profile} />
+      ))}
+      {hiddenCount > 0 && (
+        <TaskCard
+          icon="people-outline"
+          title={formatCount(hiddenCount, "more request")}
+          subtitle="See them all in Network"
+          onPress={() => openTab({ screen: "Network" })}
+        />
+      )}
+    </>
   );
 }
 

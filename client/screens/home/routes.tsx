@@ -1,6 +1,15 @@
+import { Stack } from "@/navigation/stack";
+import { VenueBoardScreen } from "@/screens/board/VenueBoardScreen";
+import { CombinedScheduleScreen } from "@/screens/home/CombinedScheduleScreen";
+
 export type HomeRoutes = {
   CombinedSchedule: undefined;
   VenueBoard: undefined;
 };
 
-export const HOME_SCREENS = <></>;
+export const HOME_SCREENS = (
+  <>
+    <Stack.Screen name="CombinedSchedule" component={CombinedScheduleScreen} />
+    <Stack.Screen name="VenueBoard" component={VenueBoardScreen} />
+  </>
+);

@@ -1,0 +1,20 @@
+import { formatCountdown, formatDatePhrase } from "@/lib/format/relative-time";
+import { FRIDAY, MONDAY, TUESDAY } from "@/testing/dates";
+
+test.each([
+  [MONDAY, "22:30", "now"],
+  [MONDAY, "23:01", "in 1 minute"],
+  [TUESDAY, "00:00", "in 1 hour"],
+  [TUESDAY, "09:10", "in 10 hours"],
+  [FRIDAY, "09:00", "in 4 days"],
+])("formatCountdown from Monday 23:00 to %s %s gives %s", (date, time, expectedText) => {
+  expect(formatCountdown({ date, time }, { date: MONDAY, time: "23:00" })).toBe(expectedText);
+});
+
+test.each([
+  [MONDAY, "today"],
+  [TUESDAY, "tomorrow"],
+  [FRIDAY, "on Fri, Jan 15"],
+])("formatDatePhrase of %s gives %s", (date, expectedText) => {
+  expect(formatDatePhrase(date, MONDAY)).toBe(expectedText);
+});

@@ -1,0 +1,16 @@
+import type { ComponentProps, ReactNode } from "react";
+
+import { Text } from "@/components/Text";
+import { MAX_BOARD_FONT_SCALE } from "@/screens/board/useBoardMetrics";
+
+/** One line of text on the grid, which scales as far as the grid does. */
+export function BoardText(props: ComponentProps<typeof Text>): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_BOARD_FONT_SCALE}
+      {...props}
+    />
+  );
+}

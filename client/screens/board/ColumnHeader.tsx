@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { BookingCard } from "@/components/schedule/BookingCard";
+import { ScheduleCard } from "@/components/schedule/ScheduleCard";
+import { Sheet } from "@/components/Sheet";
+import { StatusChip } from "@/components/StatusChip";
+import { Touchable } from "@/components/Touchable";
+import { useRecords } from "@/hooks/useProfileSession";
+import type { BoardColumn } from "@/lib/board/columns";
+import { findById } from "@/lib/collections";
+import { BoardText } from "@/screens/board/BoardText";
+
+const HEADER_LAYOUT = { alignItems: "center", gap: "xs", paddingVertical: "s" } as const;
+
+/** A column's title, above its training days, which have no time and so no block on the grid. */
+export function ColumnHeader({ column }: { column: BoardColumn }): ReactNode {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const trainingDays = column.entries.filter(({ kind }) => kind === "training");
+  const canOpen = trainingDays.some(({ details }) => details !== null);
+  const isHorseColumn = trainingDays.some(({ horseId }) => horseId === column.id);
+  const trainingLabel = isHorseColumn ? "In training" : `${trainingDays.length} in training`;
+
+  function openBooking(bookingId: string): void {
+    setIsSheetOpen(false);
+    navigation.navigate("BookingDetail", { bookingId });
+  }
+
+  const content = (
+    <>
+      <BoardText variant="label" color="text" paddingHorizontal="xs">
+        {column.title}
+      </BoardText>
+      {trainingDays.length > 0 && (
+        <StatusChip label={trainingLabel} tone={canOpen ? "training" : "neutral"} />
+      )}
+    </>
+  );
+  if (!canOpen) return <Box {...HEADER_LAYOUT}>{content}</Box>;
+  return (
+    <>
+      <Touchable
+        {...HEADER_LAYOUT}
+        aria-label={`${column.title}, ${trainingLabel}`}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        {content}
+      </Touchable>
+      {isSheetOpen && (
+        <Sheet title="In training" onClose={() => setIsSheetOpen(false)}>
+          {trainingDays.map(({ id, date, trainerName }) => {
+            const booking = findById(records.bookings, id);
+            return booking ? (
+              <BookingCard key={id} booking={booking} lead="time" onPress={() => openBooking(id)} />
+            ) : (
+              <ScheduleCard
+                key={id}
+                lead="time"
+                date={date}
+                start={null}
+                tone="neutral"
+                title="Busy"
+                subtitle={trainerName}
+              />
+            );
+          })}
+        </Sheet>
+      )}
+    </>
+  );
+}

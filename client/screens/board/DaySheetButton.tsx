@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { IconButton } from "@/components/IconButton";
+import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
+import { useAction } from "@/hooks/useAction";
+import { useRecords } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import { type DaySheet, renderDaySheet } from "@/lib/board/day-sheet";
+import { formatDate } from "@/lib/format/dates";
+
+export function DaySheetButton({ date, columns }: Omit<DaySheet, "barnName">): ReactNode {
+  const { sharing } = useServices();
+  const { barn } = useRecords();
+  const [isOpen, setIsOpen] = useState(false);
+  const renderHtml = (): string => renderDaySheet({ barnName: barn.name, date, columns });
+  const printAction = useAction(() => sharing.printHtml(renderHtml()));
+  const shareAction = useAction(() => sharing.sharePdf(`day-sheet-${date}.pdf`, renderHtml()));
+  return (
+    <>
+      <IconButton
+        icon="print-outline"
+        label="Print or share this day"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Day sheet" onClose={() => setIsOpen(false)}>
+          <Text color="secondaryText">
+            The Board for {formatDate(date, "long")}, ready for the barn aisle. Notes are left off.
+          </Text>
+          <ErrorBanner message={printAction.errorMessage ?? shareAction.errorMessage} />
+          <Button
+            label="Print"
+            icon="print-outline"
+            isPending={printAction.isPending}
+            onPress={printAction.run}
+          />
+          <Button
+            label="Share as PDF"
+            icon="share-outline"
+            variant="tinted"
+            isPending={shareAction.isPending}
+            onPress={shareAction.run}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

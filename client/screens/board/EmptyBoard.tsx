@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { WhiteboardScene } from "@/components/illustrations/WhiteboardScene";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { useProfile } from "@/hooks/useProfileSession";
+import type { BoardGrouping } from "@/lib/board/columns";
+import type { StackRoute } from "@/navigation/subject-route";
+
+const SETUP_ROUTES: Record<BoardGrouping, StackRoute> = {
+  trainer: { name: "Tabs", params: { screen: "Network" } },
+  venue: { name: "Venues", params: undefined },
+  horse: { name: "Horses", params: undefined },
+};
+
+export function EmptyBoard({ grouping }: { grouping: BoardGrouping }): ReactNode {
+  const openRoute = useOpenRoute();
+  const { role } = useProfile();
+  const bottomInset = useBottomInset();
+  const noun = grouping === "horse" ? "lesson horse" : grouping;
+  const action = { label: `Add a ${noun}`, onPress: () => openRoute(SETUP_ROUTES[grouping]) };
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}>
+      <IllustratedMessage
+        illustration={<WhiteboardScene />}
+        title={`No ${noun}s yet`}
+        message={`Each ${noun} that the barn adds gets a column here.`}
+        action={role === "barn" ? action : undefined}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Touchable } from "@/components/Touchable";
+import { FONTS } from "@/constants/theme";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { useProfileState } from "@/hooks/useProfileSession";
+import { type BoardEntry, listEntryLines } from "@/lib/board/entries";
+import type { Block } from "@/lib/board/layout";
+import { countMinutesBetween } from "@/lib/dates";
+import { UNSENT_STATUS } from "@/lib/format/bookings";
+import { formatInterval } from "@/lib/format/dates";
+import { BoardText } from "@/screens/board/BoardText";
+import { useBoardMetrics } from "@/screens/board/useBoardMetrics";
+
+const BLOCK_STYLE = {
+  margin: 2,
+  paddingVertical: 3,
+  paddingLeft: 5,
+  paddingRight: 2,
+  borderRadius: 8,
+};
+const VERTICAL_INSET = 2 * (BLOCK_STYLE.margin + BLOCK_STYLE.paddingVertical);
+
+interface EntryBlockProps {
+  block: Block<BoardEntry>;
+  columnTitle: string;
+}
+
+export function EntryBlock({ block, columnTitle }: EntryBlockProps): ReactNode {
+  const { entry } = block;
+  const { details } = entry;
+  const openRoute = useOpenRoute();
+  const { minuteHeight, lineHeight } = useBoardMetrics();
+  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(entry.id));
+
+  const [title, ...entryLines] = listEntryLines(entry);
+  const lines = [
+    ...(isUnsent ? [UNSENT_STATUS.label] : []),
+    ...entryLines.filter((line) => line !== columnTitle),
+    formatInterval(entry),
+  ];
+  const textHeight = countMinutesBetween(block.start, block.end) * minuteHeight - VERTICAL_INSET;
+  const lineCapacity = Math.max(0, Math.floor(textHeight / lineHeight) - 1);
+  const tone = details?.tone ?? "neutral";
+  const accessibilityLabel = [title, ...lines, columnTitle].join(", ");
+
+  const content = (
+    <Box
+      flex={1}
+      overflow="hidden"
+      borderLeftWidth={3}
+      borderLeftColor={tone}
+      backgroundColor={details ? `${tone}Tint` : "border"}
+      style={BLOCK_STYLE}
+    >
+      <BoardText color="text" fontFamily={FONTS.extraBold} fontSize={13}>
+        {title}
+      </BoardText>
+      {lines.slice(0, lineCapacity).map((line, index) => (
+        <BoardText key={index} color={tone}>
+          {line}
+        </BoardText>
+      ))}
+    </Box>
+  );
+  return details ? (
+    <Touchable flex={1} aria-label={accessibilityLabel} onPress={() => openRoute(details.route)}>
+      {content}
+    </Touchable>
+  ) : (
+    <Box flex={1} accessible aria-label={accessibilityLabel}>
+      {content}
+    </Box>
+  );
+}

@@ -1,0 +1,134 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+
+import { buildBusyBooking } from "@/testing/board-builders";
+import { buildBarn, buildBooking, buildProfile, buildRecords } from "@/testing/builders";
+import { MONDAY } from "@/testing/dates";
+import { renderApp } from "@/testing/render-app";
+
+const RECORDS = buildRecords({
+  bookings: [
+    buildBooking({ date: MONDAY, horseName: "Biscuit", note: "Bring a crop" }),
+    buildBooking({ date: MONDAY, kind: "training", start: null, end: null, horseName: "Juniper" }),
+    buildBooking({ horseName: "Clover" }),
+  ],
+});
+
+function setWindowSize(width: number, height: number) {
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+}
+
+async function renderBoard(profileId = "owner", records = RECORDS) {
+  const app = await renderApp({ profileId, records });
+  await userEvent.press(screen.getByRole("radio", { name: "Board" }));
+  return app;
+}
+
+beforeEach(() => setWindowSize(390, 844));
+
+test("opens a lesson from its block", async () => {
+  await renderBoard();
+
+  await userEvent.press(screen.getByRole("button", { name: /^Emma Ward, Biscuit/ }));
+
+  expect(screen.getByText("Bring a crop")).toBeVisible();
+});
+
+test("lists a column's training days", async () => {
+  await renderBoard();
+
+  await userEvent.press(screen.getByRole("button", { name: "Sarah Cole, 1 in training" }));
+
+  expect(screen.getByRole("button", { name: /Juniper in training/ })).toBeVisible();
+});
+
+test("starts a booking from free time", async () => {
+  await renderBoard();
+
+  await userEvent.press(screen.getByRole("button", { name: "Book Sarah Cole at 11:00 AM" }));
+
+  expect(screen.getByRole("tab", { name: "Lesson" })).toBeSelected();
+});
+
+test("offers no free time while the barn is paused", async () => {
+  await renderBoard("owner", { ...RECORDS, barn: buildBarn({ state: "expired" }) });
+
+  expect(screen.queryByRole("button", { name: /^Book / })).toBeNull();
+});
+
+test("shows a trainer another's column as busy time that cannot be opened or booked", async () => {
+  const records = buildRecords({
+    profiles: [buildProfile({ id: "tom", role: "trainer", displayName: "Tom Reyes" })],
+    busyBookings: [buildBusyBooking({ date: MONDAY, trainerProfileId: "tom" })],
+  });
+
+  await renderBoard("sarah", records);
+
+  expect(screen.getByLabelText("Busy, 10:00 – 11:00 AM, Tom Reyes")).toBeVisible();
+  expect(screen.queryByRole("button", { name: /Tom Reyes/ })).toBeNull();
+});
+
+test("groups the columns by venue", async () => {
+  await renderBoard();
+
+  await userEvent.press(screen.getByRole("radio", { name: "Venues" }));
+
+  expect(screen.getByRole("button", { name: "Book Main arena at 7:00 AM" })).toBeVisible();
+});
+
+test("marks the current time only on today", async () => {
+  await renderBoard();
+  expect(screen.getByLabelText("Now, 8:00 AM")).toBeVisible();
+
+  await userEvent.press(screen.getByRole("radio", { name: /^Tuesday, January 12/ }));
+
+  expect(screen.queryByLabelText(/^Now/)).toBeNull();
+});
+
+test("moves to the next day when midnight passes", async () => {
+  jest.setSystemTime(Date.parse("2027-01-11T23:59:30-05:00"));
+  await renderBoard();
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByRole("button", { name: /^Emma Ward, Clover/ })).toBeVisible();
+});
+
+test("picks the date from a calendar on a small phone", async () => {
+  setWindowSize(320, 568);
+  await renderBoard();
+
+  await userEvent.press(screen.getByRole("button", { name: "Pick a date: Today" }));
+  await userEvent.press(screen.getByRole("checkbox", { name: "Tuesday, January 12" }));
+
+  expect(screen.getByRole("button", { name: /^Emma Ward, Clover/ })).toBeVisible();
+});
+
+test("says what to add when there are no columns", async () => {
+  await renderBoard("owner", buildRecords());
+
+  await userEvent.press(screen.getByRole("radio", { name: "Horses" }));
+
+  expect(screen.getByRole("button", { name: "Add a lesson horse" })).toBeVisible();
+});
+
+test("prints the day's sheet", async () => {
+  const { services } = await renderBoard();
+
+  await userEvent.press(screen.getByRole("button", { name: "Print or share this day" }));
+  await userEvent.press(screen.getByRole("button", { name: "Print" }));
+
+  expect(services.sharing.printHtml).toHaveBeenCalledWith(expect.stringContaining("Biscuit"));
+});
+
+test("shares the day's sheet as a PDF", async () => {
+  const { services } = await renderBoard();
+
+  await userEvent.press(screen.getByRole("button", { name: "Print or share this day" }));
+  await userEvent.press(screen.getByRole("button", { name: "Share as PDF" }));
+
+  expect(services.sharing.sharePdf).toHaveBeenCalledWith(
+    "day-sheet-2027-01-11.pdf",
+    expect.stringContaining("Biscuit"),
+  );
+});

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { Chip } from "@/components/Chip";
+import { PickerChip } from "@/components/forms/PickerChip";
+import { StatusBanners } from "@/components/status/StatusBanners";
+import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import type { BoardGrouping } from "@/lib/board/columns";
+import { BoardDatePicker, useIsCompactBoard } from "@/screens/board/BoardDatePicker";
+import { BoardGrid } from "@/screens/board/BoardGrid";
+import { DaySheetButton } from "@/screens/board/DaySheetButton";
+import { EmptyBoard } from "@/screens/board/EmptyBoard";
+import { useBoardDay } from "@/screens/board/useBoardDay";
+
+const GROUPING_OPTIONS: { value: BoardGrouping; label: string }[] = [
+  { value: "trainer", label: "Trainers" },
+  { value: "venue", label: "Venues" },
+  { value: "horse", label: "Horses" },
+];
+
+export function StaffBoard(): ReactNode {
+  const [grouping, setGrouping] = useState<BoardGrouping>("trainer");
+  const day = useBoardDay(grouping);
+  const isCompact = useIsCompactBoard();
+  return (
+    <Box flex={1} paddingHorizontal="l" paddingTop="xs" gap="xs">
+      <StatusBanners />
+      <TimeZoneNote />
+      <Box
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="flex-end"
+        columnGap={isCompact ? "s" : "xl"}
+      >
+        <BoardDatePicker day={day} />
+        <Box flexGrow={1} flexDirection="row" justifyContent="space-between">
+          {isCompact ? (
+            <PickerChip
+              title="Columns"
+              options={GROUPING_OPTIONS}
+              value={grouping}
+              onChange={setGrouping}
+            />
+          ) : (
+            <Box role="radiogroup" aria-label="Columns" flexDirection="row" gap="s">
+              {GROUPING_OPTIONS.map(({ value, label }) => (
+                <Chip
+                  key={value}
+                  role="radio"
+                  label={label}
+                  isSelected={value === grouping}
+                  onPress={() => setGrouping(value)}
+                />
+              ))}
+            </Box>
+          )}
+          <DaySheetButton date={day.date} columns={day.columns} />
+        </Box>
+      </Box>
+      {day.columns.length > 0 ? (
+        <BoardGrid key={day.date} day={day} />
+      ) : (
+        <EmptyBoard grouping={grouping} />
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,31 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { buildBusyBooking } from "@/testing/board-builders";
+import { buildGroupClass, buildRecords } from "@/testing/builders";
+import { MONDAY } from "@/testing/dates";
+import { renderApp } from "@/testing/render-app";
+
+async function renderVenueBoard() {
+  const records = buildRecords({
+    busyBookings: [
+      buildBusyBooking({ date: MONDAY }),
+      buildBusyBooking({ date: MONDAY, kind: "training", start: null, end: null }),
+    ],
+    groupClasses: [buildGroupClass({ date: MONDAY, start: "14:00", end: "15:00" })],
+  });
+  await renderApp({ profileId: "emma", records });
+  await userEvent.press(screen.getByRole("button", { name: "Venue board" }));
+}
+
+test("shows a client when the arena is busy", async () => {
+  await renderVenueBoard();
+
+  expect(screen.getByLabelText("Busy, 10:00 – 11:00 AM, Main arena")).toBeVisible();
+  expect(screen.getByLabelText("Busy, 2:00 – 3:00 PM, Main arena")).toBeVisible();
+});
+
+test("does not say who or what keeps it busy", async () => {
+  await renderVenueBoard();
+
+  expect(screen.queryByText(/Sarah|Pony club|in training/)).toBeNull();
+});

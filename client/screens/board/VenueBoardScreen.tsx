@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Screen } from "@/components/layout/Screen";
+import { SyncBanner } from "@/components/status/SyncBanner";
+import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { BoardDatePicker } from "@/screens/board/BoardDatePicker";
+import { BoardGrid } from "@/screens/board/BoardGrid";
+import { EmptyBoard } from "@/screens/board/EmptyBoard";
+import { useBoardDay } from "@/screens/board/useBoardDay";
+
+export function VenueBoardScreen(): ReactNode {
+  const day = useBoardDay("venue");
+  return (
+    <Screen title="Venue board" subtitle="See when each venue is free" hasOwnScrolling>
+      <Box flex={1} paddingHorizontal="l" paddingTop="s" gap="s">
+        <SyncBanner />
+        <TimeZoneNote />
+        <Box flexDirection="row">
+          <BoardDatePicker day={day} />
+        </Box>
+        {day.columns.length > 0 ? (
+          <BoardGrid key={day.date} day={day} />
+        ) : (
+          <EmptyBoard grouping="venue" />
+        )}
+      </Box>
+    </Screen>
+  );
+}

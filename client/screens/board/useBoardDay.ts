@@ -1,0 +1,51 @@
+import { useState } from "react";
+
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useRuleContext";
+import { type BoardColumn, type BoardGrouping, listBoardColumns } from "@/lib/board/columns";
+import { listBoardEntries } from "@/lib/board/entries";
+import { getDrawnInterval, getGridRange } from "@/lib/board/layout";
+import { getBookingWindow } from "@/lib/booking-rules/rules";
+import { listBarnIntervals } from "@/lib/booking-rules/schedule";
+import { clampDate } from "@/lib/dates";
+import type { TimeRange } from "@/services/api/types.generated";
+
+export interface BoardDayState {
+  date: string;
+  columns: BoardColumn[];
+  range: TimeRange;
+  /** The time that is scrolled into view: now, or another day's first entry. */
+  focusTime: string;
+  selectDate: (date: string) => void;
+}
+
+export function useBoardDay(grouping: BoardGrouping): BoardDayState {
+  const records = useRecords();
+  const viewer = useProfile();
+  const context = useRuleContext();
+  const { schedule, now } = context;
+  // Null stands for today, so that the Board moves on at midnight.
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const date = clampDate(selectedDate ?? now.date, getBookingWindow(context));
+  const entries = listBoardEntries(records, viewer, date);
+  const timedEntries = entries.filter(({ kind }) => kind !== "training");
+  const range = getGridRange([
+    ...listBarnIntervals(schedule, date),
+    ...timedEntries.map(getDrawnInterval),
+  ]);
+  // A training day occupies no venue time, so it tells a client nothing about when one is free.
+  const day = {
+    date,
+    entries: context.isStaff ? entries : timedEntries,
+    records,
+    schedule,
+    viewer,
+  };
+  return {
+    date,
+    columns: listBoardColumns(day, grouping),
+    range,
+    focusTime: date === now.date ? now.time : (timedEntries[0]?.start ?? range.start),
+    selectDate: (value) => setSelectedDate(value === now.date ? null : value),
+  };
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { useAccess, useBarnTime } from "@/hooks/useClock";
+import { useEnableNotifications } from "@/hooks/useEnableNotifications";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useDeviceState } from "@/hooks/useRuntime";
+import { canWrite } from "@/lib/access";
+import { getBookingTitle } from "@/lib/format/bookings";
+import { formatDatePhrase } from "@/lib/format/relative-time";
+import { type EndingSeries, listEndingSeries } from "@/lib/series";
+import { type Prompt, PromptCard } from "@/screens/home/PromptCard";
+import { useIsEmailMissing } from "@/screens/home/useIsEmailMissing";
+import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
+
+const EMAIL_PROMPT_ID = "addEmail";
+
+/** Shows the most important suggestion that the user has not dismissed. */
+export function HomePrompt(): ReactNode {
+  const { isDismissed, dismissPrompt } = usePromptDismissal();
+  const hasBookings = useRecords().bookings.length > 0;
+  const isWritable = canWrite(useAccess());
+  const emailPrompt = useEmailPrompt(hasBookings && !isDismissed(EMAIL_PROMPT_ID));
+  const remindersPrompt = useRemindersPrompt(hasBookings && isWritable);
+  const seriesPrompts = useSeriesPrompts(isWritable);
+  const prompt = [emailPrompt, remindersPrompt, ...seriesPrompts].find(
+    (candidate) => candidate && !isDismissed(candidate.id),
+  );
+  return prompt && <PromptCard prompt={prompt} onDismiss={() => dismissPrompt(prompt.id)} />;
+}
+
+function useEmailPrompt(isEnabled: boolean): Prompt | null {
+  const navigation = useNavigation();
+  const isEmailMissing = useIsEmailMissing(isEnabled);
+  if (!isEmailMissing) return null;
+  return {
+    id: EMAIL_PROMPT_ID,
+    icon: "mail-outline",
+    title: "Add your email",
+    message: "Keep your bookings if you change phones",
+    onAccept: () => navigation.navigate("Email", { purpose: "addEmail" }),
+  };
+}
+
+function useRemindersPrompt(isEnabled: boolean): Prompt | null {
+  const { role } = useProfile();
+  const enableNotifications = useEnableNotifications();
+  const hasAnswered = useDeviceState(
+    ({ preferences }) => preferences.notificationsEnabled !== null,
+  );
+  if (!isEnabled || hasAnswered) return null;
+  const text =
+    role === "barn"
+      ? { title: "Turn on notifications", message: "Hear when someone joins" }
+      : { title: "Turn on reminders", message: "Get one before each lesson" };
+  return {
+    ...text,
+    id: "enableReminders",
+    icon: "notifications-outline",
+    onAccept: enableNotifications.run,
+  };
+}
+
+function useSeriesPrompts(isEnabled: boolean): Prompt[] {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const profile = useProfile();
+  const today = useBarnTime().date;
+
+  function buildPrompt({ seriesId, lastOccurrence }: EndingSeries): Prompt {
+    const name =
+      "title" in lastOccurrence
+        ? lastOccurrence.title
+        : getBookingTitle(records, lastOccurrence, profile.role);
+    return {
+      // Includes the date, so that a series which was extended is offered again at its new end.
+      id: `extendSeries:${seriesId}:${lastOccurrence.date}`,
+      icon: "repeat-outline",
+      title: "Add more weeks",
+      message: `${name} ends ${formatDatePhrase(lastOccurrence.date, today)}`,
+      onAccept: () => navigation.navigate("ExtendSeries", { seriesId }),
+    };
+  }
+
+  return isEnabled ? listEndingSeries(records, profile, today).map(buildPrompt) : [];
+}

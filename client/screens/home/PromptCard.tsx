@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Card } from "@/components/Card";
+import type { IconName } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { IconTile } from "@/components/IconTile";
+import { ROW_LAYOUT } from "@/components/ListRow";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+
+export interface Prompt {
+  id: string;
+  icon: IconName;
+  title: string;
+  message: string;
+  onAccept: () => void;
+}
+
+interface PromptCardProps {
+  prompt: Prompt;
+  onDismiss: () => void;
+}
+
+export function PromptCard({ prompt, onDismiss }: PromptCardProps): ReactNode {
+  const { icon, title, message, onAccept } = prompt;
+  return (
+    <Card padding="none" paddingRight="xs" flexDirection="row" alignItems="center">
+      <Touchable {...ROW_LAYOUT} flex={1} paddingRight="none" onPress={() => onAccept()}>
+        <IconTile icon={icon} />
+        <Box flex={1}>
+          <Text variant="strong" color="primary">
+            {title}
+          </Text>
+          <Text variant="secondary">{message}</Text>
+        </Box>
+      </Touchable>
+      <IconButton icon="close" label="Not now" color="secondaryText" onPress={onDismiss} />
+    </Card>
+  );
+}

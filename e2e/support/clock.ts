@@ -1,0 +1,14 @@
+import { convertToInstantMs } from "@/lib/barn-time";
+
+import { getBarnDate } from "./dates";
+import type { Phone } from "./phone";
+
+/** Makes the active profile's screens show `time` today, until its next pull corrects the clock. */
+export function setBarnClock({ page }: Phone, time: string) {
+  const instantMs = convertToInstantMs({ date: getBarnDate(0), time }, "America/New_York");
+  return page.evaluate(async (targetMs) => {
+    const session = window.tackboard?.runtime.store.getState().activation?.session;
+    await session?.requestSync();
+    await session?.replica.updateDeviceProfile({ clockOffsetMs: targetMs - Date.now() });
+  }, instantMs);
+}
