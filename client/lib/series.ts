@@ -12,6 +12,7 @@ import type { BarnRecords, Profile } from "@/lib/records";
 import type { BookingRecord, GroupClassRecord, NewBooking } from "@/services/api/types.generated";
 
 const ENDING_SERIES_DAY_COUNT = 21;
+export const DEFAULT_REPEAT_WEEK_COUNT = 12;
 
 export type RepeatWeeks = NonNullable<BookingRecord["repeatWeeks"]>;
 
@@ -77,6 +78,18 @@ function getSeriesKey(occurrence: Occurrence): string {
   return `${occurrence.seriesId} ${"clientProfileId" in occurrence ? occurrence.clientProfileId : ""}`;
 }
 
+/** Returns a copy of `context` whose schedule lacks the stored copies of `items`. */
+export function removeEntries(context: RuleContext, items: readonly { id: string }[]): RuleContext {
+  const itemIds = new Set(items.map(({ id }) => id));
+  const entriesByDate = new Map(
+    [...context.schedule.entriesByDate].map(([date, entries]) => [
+      date,
+      entries.filter(({ id }) => !itemIds.has(id)),
+    ]),
+  );
+  return { ...context, schedule: { ...context.schedule, entriesByDate } };
+}
+
 /**
  * Checks `items` in order, each with the earlier accepted ones in the schedule. As on the server,
  * their stored copies are removed first, so that a series can move onto its own dates.
@@ -86,18 +99,8 @@ export function planEntries<Item extends { id: string }>(
   buildEntry: (item: Item) => ScheduleEntry,
   context: RuleContext,
 ): Plan<Item> {
-  const itemIds = new Set(items.map(({ id }) => id));
-  const entriesByDate = new Map(
-    [...context.schedule.entriesByDate].map(([date, entries]) => [
-      date,
-      entries.filter(({ id }) => !itemIds.has(id)),
-    ]),
-  );
-  const plan: Plan<Item> = {
-    accepted: [],
-    skipped: [],
-    context: { ...context, schedule: { ...context.schedule, entriesByDate } },
-  };
+  const plan: Plan<Item> = { accepted: [], skipped: [], context: removeEntries(context, items) };
+  const { entriesByDate } = plan.context.schedule;
   for (const item of items) {
     const entry = buildEntry(item);
     const code = findBookingConflict(entry, plan.context);

@@ -9,12 +9,12 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { useBarnTime } from "@/hooks/useClock";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
 import { clampDate, shiftDate } from "@/lib/dates";
-import type { Repeat, SkippedEntry } from "@/lib/series";
+import { REPEAT_LABELS } from "@/lib/format/series";
+import { DEFAULT_REPEAT_WEEK_COUNT, type Repeat, type SkippedEntry } from "@/lib/series";
 
-const DEFAULT_WEEK_COUNT = 12;
 const INTERVAL_OPTIONS = [
-  { value: 1, label: "Every week" },
-  { value: 2, label: "Every 2 weeks" },
+  { value: 1, label: REPEAT_LABELS[1] },
+  { value: 2, label: REPEAT_LABELS[2] },
 ] as const;
 
 interface RepeatRowsProps {
@@ -31,7 +31,7 @@ export function RepeatRows({ firstDate, repeat, skipped, onChange }: RepeatRowsP
   const bounds = { ...getBookingWindow({ now, isStaff: false }), startDate: firstDate };
   const defaultRepeat: Repeat = {
     repeatWeeks: 1,
-    untilDate: clampDate(shiftDate(firstDate, 7 * DEFAULT_WEEK_COUNT - 1), bounds),
+    untilDate: clampDate(shiftDate(firstDate, 7 * DEFAULT_REPEAT_WEEK_COUNT - 1), bounds),
   };
   return (
     <>

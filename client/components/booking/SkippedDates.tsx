@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/Box";
 import { Text } from "@/components/Text";
 import { groupByKey } from "@/lib/collections";
-import { formatDate } from "@/lib/format/dates";
+import { formatDateList } from "@/lib/format/series";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatCount, formatList } from "@/lib/format/text";
+import { formatCount } from "@/lib/format/text";
 import type { SkippedEntry } from "@/lib/series";
 
 interface SkippedDatesProps {
@@ -27,7 +27,7 @@ export function SkippedDates({
       </Text>
       {[...entriesByReason].map(([reason, entries]) => (
         <Text key={reason} variant="secondary" color="warning">
-          {`${formatList(entries.map(({ date }) => formatDate(date, "monthDay")))}: ${reason}`}
+          {`${formatDateList(entries.map(({ date }) => date))}: ${reason}`}
         </Text>
       ))}
     </Box>

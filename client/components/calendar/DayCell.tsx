@@ -17,13 +17,19 @@ interface DayCellProps extends DayStatus {
   onPress: () => void;
 }
 
-function getDayColors({ isSelected, isDisabled, caption }: DayCellProps): {
-  background: ColorName;
-  number: ColorName;
-} {
-  if (isSelected) return { background: "primary", number: "onPrimary" };
-  if (isDisabled) return { background: "transparent", number: "disabledText" };
-  return { background: caption ? "neutralTint" : "transparent", number: "text" };
+function getDayColors({
+  isSelected,
+  isDisabled,
+  caption,
+}: DayCellProps): Record<"background" | "number" | "caption", ColorName> {
+  if (isSelected && isDisabled)
+    return { background: "dangerTint", number: "danger", caption: "danger" };
+  if (isSelected) return { background: "primary", number: "onPrimary", caption: "onPrimary" };
+  return {
+    background: caption && !isDisabled ? "neutralTint" : "transparent",
+    number: isDisabled ? "disabledText" : "text",
+    caption: "secondaryText",
+  };
 }
 
 export function DayCell(props: DayCellProps): ReactNode {
@@ -35,7 +41,8 @@ export function DayCell(props: DayCellProps): ReactNode {
       role="checkbox"
       aria-label={caption ? `${dateLabel}, ${caption}` : dateLabel}
       aria-checked={isSelected}
-      disabled={isDisabled}
+      // A selected date that has become unavailable can still be deselected.
+      disabled={isDisabled && !isSelected}
       onPress={() => onPress()}
       width="92%"
       minHeight={SIZES.field}
@@ -52,7 +59,7 @@ export function DayCell(props: DayCellProps): ReactNode {
           variant="caption"
           fontSize={11}
           lineHeight={14}
-          color={isSelected ? "onPrimary" : "secondaryText"}
+          color={colors.caption}
           numberOfLines={1}
           adjustsFontSizeToFit
         >

@@ -1,5 +1,6 @@
 import {
   findHorseConflict,
+  getBookingWindow,
   isClientBusy,
   isOutsideBookingWindow,
   isVenueAvailable,
@@ -15,7 +16,8 @@ import {
   type Schedule,
   type ScheduleEntry,
 } from "@/lib/booking-rules/schedule";
-import { convertMinutesToTime, convertTimeToMinutes } from "@/lib/dates";
+import { findById } from "@/lib/collections";
+import { convertMinutesToTime, convertTimeToMinutes, shiftDate } from "@/lib/dates";
 import { invertIntervals } from "@/lib/intervals";
 import type { TimeRange } from "@/services/api/types.generated";
 
@@ -30,10 +32,11 @@ export interface SlotQuery extends Pick<
 /** Lists the times on `query.date` at which the lesson would pass `findBookingConflict`. */
 export function listFreeSlots(query: SlotQuery, context: RuleContext): TimeRange[] {
   const { schedule } = context;
+  if (!findById(schedule.trainers, query.trainerProfileId)?.offersLessons) return [];
   const others = listOtherEntries(query, schedule);
   const lessons = listFreeIntervals(query, others, schedule)
     .flatMap((interval) => splitIntoSlots(interval, query.slotMinutes))
-    .map((slot) => buildLesson(query, slot));
+    .map((slot) => buildLessonEntry(query, slot));
   // Within one date, the booking window excludes only the earliest lessons or all of them.
   const firstIndex = lessons.findIndex((lesson) => !isOutsideBookingWindow(lesson, context));
   if (firstIndex === -1) return [];
@@ -47,6 +50,15 @@ export function listFreeSlots(query: SlotQuery, context: RuleContext): TimeRange
         findHorseConflict(lesson, schedule) === null,
     )
     .map(({ start, end }) => ({ start, end }));
+}
+
+/** Returns the first date from `query.date` on that has a free slot. */
+export function findNextFreeDate(query: SlotQuery, context: RuleContext): string | undefined {
+  const { endDate } = getBookingWindow(context);
+  for (let { date } = query; date <= endDate; date = shiftDate(date, 1)) {
+    if (listFreeSlots({ ...query, date }, context).length > 0) return date;
+  }
+  return undefined;
 }
 
 function listFreeIntervals(
@@ -75,7 +87,7 @@ function splitIntoSlots(interval: TimeRange, slotMinutes: number): TimeRange[] {
   return slots;
 }
 
-function buildLesson(query: SlotQuery, { start, end }: TimeRange): ScheduleEntry {
+export function buildLessonEntry(query: SlotQuery, { start, end }: TimeRange): ScheduleEntry {
   const { id, date, trainerProfileId, clientProfileId, horseId, venueId } = query;
   return {
     id,

@@ -1,7 +1,79 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
 import { TabScreen } from "@/components/layout/TabScreen";
+import { findLessonTrainer, hasLessonHours, resolveLessonForm } from "@/lib/booking-forms/lesson";
+import { getTrainerBlocker } from "@/lib/booking-forms/trainers";
+import { listMembers } from "@/lib/selectors";
+import type { TabRoutes } from "@/navigation/stack";
+import { BlockerNotice } from "@/screens/booking/BlockerNotice";
+import { DayClasses } from "@/screens/booking/lesson/DayClasses";
+import { LessonFooter } from "@/screens/booking/lesson/LessonFooter";
+import { LessonOptions } from "@/screens/booking/lesson/LessonOptions";
+import { LessonParticipants } from "@/screens/booking/lesson/LessonParticipants";
+import { SlotPicker } from "@/screens/booking/lesson/SlotPicker";
+import { useAccessBlocker } from "@/screens/booking/useAccessBlocker";
+import { useBookingForm } from "@/screens/booking/useBookingForm";
+import { useBookingContext } from "@/screens/booking/useBookingContext";
+import { useNavigation } from "@react-navigation/native";
 
-export function BookLessonScreen(): ReactNode {
-  return <TabScreen title="Book lesson">{null}</TabScreen>;
+const TITLE = "Book lesson";
+
+export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Lesson">): ReactNode {
+  const navigation = useNavigation();
+  const context = useBookingContext();
+  const accessBlocker = useAccessBlocker();
+  const state = useBookingForm(route.params);
+  const trainer = findLessonTrainer(context, state.edits);
+
+  if (accessBlocker || !trainer || listMembers(context.records, "client").length === 0) {
+    const blocker =
+      accessBlocker ?? (trainer ? "noClients" : getTrainerBlocker(context, { kind: "lesson" }));
+    return (
+      <TabScreen title={TITLE}>
+        <BlockerNotice kind="lesson" blocker={blocker} />
+      </TabScreen>
+    );
+  }
+
+  const form = resolveLessonForm(context, trainer.id, state.edits);
+  const { query, start } = form;
+  const participants = <LessonParticipants form={form} onChange={state.updateEdits} />;
+
+  if (!hasLessonHours(context, trainer.id)) {
+    return (
+      <TabScreen title={TITLE}>
+        {context.viewer.role === "barn" && participants}
+        <BlockerNotice kind="lesson" blocker="noHours" trainer={trainer} />
+      </TabScreen>
+    );
+  }
+
+  const newClassAction = {
+    label: "New class",
+    onPress: () =>
+      navigation.navigate("CreateGroupClass", {
+        date: query.date,
+        start: start ?? undefined,
+        trainerProfileId: trainer.id,
+        venueId: query.venueId ?? undefined,
+      }),
+  };
+  return (
+    <TabScreen title={TITLE} footer={<LessonFooter form={form} state={state} />}>
+      {participants}
+      <SlotPicker
+        query={query}
+        context={context}
+        start={start}
+        action={context.isStaff ? newClassAction : undefined}
+        onChangeDate={(date) => state.updateEdits({ date, start: null })}
+        onChangeStart={(time, wasOffered) =>
+          state.updateEdits({ date: query.date, start: time, wasOffered })
+        }
+      />
+      <DayClasses date={query.date} trainerProfileId={trainer.id} />
+      <LessonOptions form={form} state={state} />
+    </TabScreen>
+  );
 }

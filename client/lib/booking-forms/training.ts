@@ -1,0 +1,115 @@
+import {
+  type BookingEdits,
+  findTemplateBooking,
+  type BookingContext,
+  planRepeats,
+  resolveLocation,
+} from "@/lib/booking-forms/form";
+import { listTrainerChoices } from "@/lib/booking-forms/trainers";
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import type { RuleContext } from "@/lib/booking-rules/rules";
+import {
+  getHorseLimit,
+  listEntries,
+  type Schedule,
+  type ScheduleEntry,
+} from "@/lib/booking-rules/schedule";
+import { findById } from "@/lib/collections";
+import { type BookingLocation, normalizeLocation } from "@/lib/location";
+import type { Profile } from "@/lib/records";
+import { findAssignedTrainer, isMember, listHorses } from "@/lib/selectors";
+import type { Plan } from "@/lib/series";
+import type { HorseRecord, NewBooking } from "@/services/api/types.generated";
+
+export interface TrainingEdits extends BookingEdits {
+  /** Replaces a prefilled `date` once the user has tapped the calendar. */
+  dates?: string[];
+}
+
+export interface TrainingForm {
+  dates: string[];
+  location: BookingLocation;
+  /** The training day as the rules see it; the calendar varies its date. */
+  entry: ScheduleEntry;
+  plan: Plan<NewBooking>;
+}
+
+/** Lists the horses of current members. A client's records hold only their own. */
+export function listTrainingHorses({ records }: BookingContext): HorseRecord[] {
+  const members = records.profiles.filter(isMember);
+  return listHorses(records).filter(({ ownerProfileId }) => findById(members, ownerProfileId));
+}
+
+export function findTrainingHorse(
+  context: BookingContext,
+  edits: TrainingEdits,
+): HorseRecord | undefined {
+  const { records } = context;
+  const horses = listTrainingHorses(context);
+  const template = findTemplateBooking(
+    records,
+    records.bookings.filter(({ kind }) => kind === "training"),
+  );
+  return findById(horses, edits.horseId) ?? findById(horses, template?.horseId) ?? horses[0];
+}
+
+export function findTrainingTrainer(
+  context: BookingContext,
+  horse: HorseRecord,
+  edits: TrainingEdits,
+): Profile | undefined {
+  const trainers = listTrainerChoices(context, { kind: "training", horseId: horse.id });
+  return (
+    findById(trainers, edits.trainerProfileId) ??
+    findById(trainers, horse.assignedTrainerId) ??
+    findById(trainers, findAssignedTrainer(context.records, horse.ownerProfileId)?.id) ??
+    trainers[0]
+  );
+}
+
+export function hasHorseLimit({ schedule, now }: RuleContext, trainerId: string): boolean {
+  return (
+    schedule.horseLimits.some(
+      ({ trainerProfileId, perDay }) => trainerProfileId === trainerId && perDay > 0,
+    ) ||
+    schedule.horseLimitOverrides.some(
+      ({ trainerProfileId, limit, date }) =>
+        trainerProfileId === trainerId && limit > 0 && date >= now.date,
+    )
+  );
+}
+
+export function getRemainingCapacity(schedule: Schedule, trainerId: string, date: string): number {
+  const trainingDays = listEntries(schedule, date).filter(
+    ({ kind, trainerProfileId }) => kind === "training" && trainerProfileId === trainerId,
+  );
+  return getHorseLimit(schedule, trainerId, date) - trainingDays.length;
+}
+
+export function resolveTrainingForm(
+  context: BookingContext,
+  horse: HorseRecord,
+  trainerProfileId: string,
+  edits: TrainingEdits,
+): TrainingForm {
+  const { records, now } = context;
+  const template = findTemplateBooking(
+    records,
+    records.bookings.filter(({ kind, horseId }) => kind === "training" && horseId === horse.id),
+  );
+  const location = resolveLocation(records, edits, template);
+  const dates = edits.dates ?? (edits.date && edits.date >= now.date ? [edits.date] : []);
+  const booking = {
+    ...normalizeLocation(location),
+    kind: "training",
+    trainerProfileId,
+    clientProfileId: horse.ownerProfileId,
+    horseId: horse.id,
+  } as const;
+  return {
+    dates,
+    location,
+    entry: buildBookingEntry({ ...booking, id: "new", date: now.date }),
+    plan: planRepeats(booking, dates, edits, context),
+  };
+}

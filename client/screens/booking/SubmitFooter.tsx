@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import type { LabelledAction } from "@/components/TextButton";
+import type { Action } from "@/hooks/useAction";
+import { useAccess } from "@/hooks/useClock";
+import { canWrite } from "@/lib/access";
+
+interface SubmitFooterProps extends LabelledAction {
+  status: Pick<Action, "isPending" | "errorMessage">;
+  /** What the user has yet to do. It disables the button and replaces its label. */
+  missingStep?: string;
+  /** Why the selection breaks a rule. It disables the button. */
+  conflictMessage?: string;
+  conflictAction?: LabelledAction;
+}
+
+export function SubmitFooter({
+  label,
+  onPress,
+  status,
+  missingStep,
+  conflictMessage,
+  conflictAction,
+}: SubmitFooterProps): ReactNode {
+  const access = useAccess();
+  // While it is being saved, a selection conflicts with its own stored copy.
+  const hasConflict = conflictMessage !== undefined && !status.isPending;
+  return (
+    <>
+      {hasConflict ? (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message={conflictMessage}
+          action={conflictAction}
+        />
+      ) : (
+        <ErrorBanner message={status.errorMessage} />
+      )}
+      <Button
+        label={missingStep ?? label}
+        isDisabled={missingStep !== undefined || hasConflict || !canWrite(access)}
+        isPending={status.isPending}
+        onPress={onPress}
+      />
+    </>
+  );
+}

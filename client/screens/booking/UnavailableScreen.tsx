@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { ClosedGateScene } from "@/components/illustrations/ClosedGateScene";
+import { Screen } from "@/components/layout/Screen";
+
+interface UnavailableScreenProps {
+  screenTitle: string;
+  title: string;
+  message: string;
+}
+
+/** Replaces a form whose record is gone or can no longer be changed. */
+export function UnavailableScreen({
+  screenTitle,
+  ...messageProps
+}: UnavailableScreenProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Screen title={screenTitle}>
+      <IllustratedMessage
+        {...messageProps}
+        illustration={<ClosedGateScene />}
+        action={{ label: "Go back", onPress: navigation.goBack }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { type ReactNode, useEffect } from "react";
+
+import { SkippedDates } from "@/components/booking/SkippedDates";
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/layout/Screen";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
+import { useOpenTab } from "@/hooks/useOpenTab";
+import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { type ConfirmationStatus, summarizeConfirmation } from "@/lib/booking-forms/confirmation";
+import { findById } from "@/lib/collections";
+import type { ScreenProps } from "@/navigation/stack";
+import { BookingSummary } from "@/screens/booking/confirmation/BookingSummary";
+import { ConfirmationHeading } from "@/screens/booking/confirmation/ConfirmationHeading";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+const FEEDBACK_TYPES: Record<ConfirmationStatus, NotificationFeedbackType> = {
+  unsent: NotificationFeedbackType.Success,
+  booked: NotificationFeedbackType.Success,
+  partlyBooked: NotificationFeedbackType.Warning,
+  notBooked: NotificationFeedbackType.Error,
+};
+
+export function BookingConfirmationScreen({
+  navigation,
+  route,
+}: ScreenProps<"BookingConfirmation">): ReactNode {
+  const openTab = useOpenTab();
+  const records = useRecords();
+  const unsentIds = useProfileState((state) => state.unsentIds);
+  const { status, bookings, conflicts } = summarizeConfirmation(
+    records,
+    unsentIds,
+    route.params.bookingIds,
+  );
+  const [firstBooking] = bookings;
+  const refusedBooking = findById(records.bookings, conflicts[0]?.id);
+
+  useEffect(() => {
+    void notificationAsync(FEEDBACK_TYPES[status]);
+  }, [status]);
+
+  function reopenForm(booking: BookingRecord): void {
+    const { clientProfileId, trainerProfileId, categoryId, venueId, offSiteText, horseId, date } =
+      booking;
+    const params = { clientProfileId, trainerProfileId, categoryId, venueId, offSiteText, horseId };
+    openTab(
+      booking.kind === "training"
+        ? { screen: "Training", params }
+        : { screen: "Lesson", params: { ...params, date } },
+    );
+  }
+
+  const footer = refusedBooking ? (
+    <Button
+      label={refusedBooking.kind === "training" ? "Pick another day" : "Pick another time"}
+      onPress={() => reopenForm(refusedBooking)}
+    />
+  ) : (
+    <Button label="Done" onPress={() => openTab({ screen: "Home" })} />
+  );
+  return (
+    <Screen title="Your booking" subtitle={records.barn.name} footer={footer}>
+      <AccessBanner />
+      <ConfirmationHeading status={status} />
+      <SkippedDates title="No longer free" skipped={conflicts} />
+      {status === "notBooked" && !refusedBooking && <UnsavedChangesBanner />}
+      {firstBooking && (
+        <>
+          <BookingSummary booking={firstBooking} dates={bookings.map(({ date }) => date)} />
+          <TimeZoneNote />
+          <Button
+            variant="plain"
+            label={bookings.length > 1 ? "View the first one" : "View or change"}
+            onPress={() => navigation.replace("BookingDetail", { bookingId: firstBooking.id })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { useRecords } from "@/hooks/useProfileSession";
+import {
+  findLocationName,
+  formatBookingTime,
+  getActivityName,
+  getBookingTone,
+} from "@/lib/format/bookings";
+import { formatDate } from "@/lib/format/dates";
+import { formatBookingCount, formatDateList, REPEAT_LABELS } from "@/lib/format/series";
+import { joinDetails } from "@/lib/format/text";
+import { getProfileName } from "@/lib/selectors";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+interface BookingSummaryProps {
+  booking: BookingRecord;
+  /** The dates of all the bookings that were made together with `booking`. */
+  dates: string[];
+}
+
+export function BookingSummary({ booking, dates }: BookingSummaryProps): ReactNode {
+  const records = useRecords();
+  const tone = getBookingTone(records, booking);
+  const locationName = findLocationName(records, booking);
+  const riderName = getProfileName(records, booking.clientProfileId);
+  const calendarIcon = <IconTile icon="calendar-outline" tone={tone} />;
+  return (
+    <RowGroup>
+      {dates.length > 1 ? (
+        <ListRow
+          title={joinDetails(
+            formatBookingCount(dates.length, booking),
+            booking.start && formatBookingTime(booking),
+          )}
+          subtitle={joinDetails(
+            booking.repeatWeeks && REPEAT_LABELS[booking.repeatWeeks],
+            formatDateList(dates),
+          )}
+          leading={calendarIcon}
+        />
+      ) : (
+        <ListRow
+          title={formatDate(booking.date, "long")}
+          subtitle={formatBookingTime(booking)}
+          leading={calendarIcon}
+        />
+      )}
+      <ListRow
+        title={getActivityName(records, booking)}
+        subtitle={`With ${getProfileName(records, booking.trainerProfileId)}`}
+        leading={<IconTile icon="ribbon-outline" tone={tone} />}
+      />
+      {booking.kind === "lesson" && (
+        <ListRow
+          title={riderName}
+          subtitle={booking.horseName ? `On ${booking.horseName}` : "No horse yet"}
+          leading={<Avatar name={riderName} size={38} />}
+        />
+      )}
+      {locationName !== undefined && (
+        <ListRow title={locationName} leading={<IconTile icon="location-outline" tone={tone} />} />
+      )}
+      {booking.note !== "" && (
+        <ListRow
+          title="Note"
+          subtitle={booking.note}
+          leading={<IconTile icon="create-outline" tone={tone} />}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Icon, type IconName } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import type { Tone } from "@/constants/theme";
+import type { ConfirmationStatus } from "@/lib/booking-forms/confirmation";
+
+const HEADINGS: Record<
+  ConfirmationStatus,
+  { title: string; message: string; icon: IconName; tone: Tone }
+> = {
+  booked: { title: "Booked", message: "It’s on the board.", icon: "checkmark", tone: "primary" },
+  unsent: {
+    title: "Not sent yet",
+    message:
+      "It’s saved on this phone. We’ll send it as soon as we can, and tell you if it’s no longer free.",
+    icon: "cloud-upload-outline",
+    tone: "warning",
+  },
+  partlyBooked: {
+    title: "Partly booked",
+    message: "Some dates didn’t go through. The rest are on the board.",
+    icon: "alert",
+    tone: "warning",
+  },
+  notBooked: {
+    title: "Didn’t go through",
+    message: "This booking isn’t on the board.",
+    icon: "close",
+    tone: "danger",
+  },
+};
+
+export function ConfirmationHeading({ status }: { status: ConfirmationStatus }): ReactNode {
+  const { title, message, icon, tone } = HEADINGS[status];
+  return (
+    <Box aria-live="polite" alignItems="center" gap="xs" paddingVertical="m">
+      <Box padding="m" marginBottom="s" borderRadius="round" backgroundColor={`${tone}Tint`}>
+        <Box
+          width={68}
+          height={68}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="round"
+          backgroundColor={tone}
+        >
+          <Icon name={icon} color="onPrimary" size={38} />
+        </Box>
+      </Box>
+      <Text role="heading" variant="display" textAlign="center">
+        {title}
+      </Text>
+      <Text color="secondaryText" textAlign="center" maxWidth={320}>
+        {message}
+      </Text>
+    </Box>
+  );
+}

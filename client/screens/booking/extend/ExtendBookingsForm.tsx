@@ -1,0 +1,74 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import {
+  findExtensionBlocker,
+  getDefaultUntilDate,
+  getExtensionBounds,
+  listNextBookings,
+  type Series,
+} from "@/lib/booking-forms/extension";
+import type { BookingContext } from "@/lib/booking-forms/form";
+import { getBookingTitle, getBookingTone } from "@/lib/format/bookings";
+import { formatBookingCount } from "@/lib/format/series";
+import { planBookings } from "@/lib/series";
+import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
+import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
+import { SubmitFooter } from "@/screens/booking/SubmitFooter";
+import type { BookingRecord } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+
+interface ExtendBookingsFormProps {
+  series: Series<BookingRecord>;
+  context: BookingContext;
+}
+
+/** Extends a series of lessons, training days or class seats. */
+export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps): ReactNode {
+  const navigation = useNavigation();
+  const session = useProfileSession();
+  const { records, viewer } = context;
+  const bounds = getExtensionBounds(series, context);
+  const [untilDate, setUntilDate] = useState(getDefaultUntilDate(bounds));
+  const plan = planBookings(listNextBookings(context, series, untilDate), context);
+
+  const extend = useAction(async () => {
+    const bookings = plan.accepted.map((booking) => ({ ...booking, id: generateId() }));
+    await session.confirmBookings(bookings);
+    navigation.dispatch(
+      StackActions.replace("BookingConfirmation", { bookingIds: bookings.map(({ id }) => id) }),
+    );
+  });
+
+  const blocker = findExtensionBlocker(context, series);
+  // While they are being saved, the new seats already reach the end of their class.
+  if (blocker && !extend.isPending) return <ExtensionUnavailable blocker={blocker} />;
+
+  const footer = (
+    <SubmitFooter
+      label={`Book ${formatBookingCount(plan.accepted.length, series.last)}`}
+      status={extend}
+      missingStep={plan.accepted.length === 0 ? "Pick a later date" : undefined}
+      onPress={extend.run}
+    />
+  );
+  return (
+    <Screen
+      title="Extend"
+      subtitle={getBookingTitle(records, series.last, viewer.role)}
+      footer={footer}
+    >
+      <ExtensionPreview
+        series={series}
+        plan={plan}
+        tone={getBookingTone(records, series.last)}
+        untilDate={untilDate}
+        bounds={bounds}
+        onChangeUntilDate={setUntilDate}
+      />
+    </Screen>
+  );
+}

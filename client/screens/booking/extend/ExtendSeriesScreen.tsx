@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+
+import { findSeries } from "@/lib/booking-forms/extension";
+import type { ScreenProps } from "@/navigation/stack";
+import { ExtendBookingsForm } from "@/screens/booking/extend/ExtendBookingsForm";
+import { ExtendClassesForm } from "@/screens/booking/extend/ExtendClassesForm";
+import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
+import { useBookingContext } from "@/screens/booking/useBookingContext";
+
+export function ExtendSeriesScreen({ route }: ScreenProps<"ExtendSeries">): ReactNode {
+  const context = useBookingContext();
+  const { records, viewer } = context;
+  const { seriesId } = route.params;
+
+  const classSeries = findSeries(records.groupClasses, seriesId);
+  const isClassTrainer = classSeries?.templates.every(
+    ({ trainerProfileId }) => trainerProfileId === viewer.id,
+  );
+  if (classSeries && (viewer.role === "barn" || isClassTrainer)) {
+    return <ExtendClassesForm series={classSeries} context={context} />;
+  }
+  const bookingSeries = findSeries(records.bookings, seriesId);
+  if (bookingSeries) return <ExtendBookingsForm series={bookingSeries} context={context} />;
+  return <ExtensionUnavailable blocker="notFound" />;
+}

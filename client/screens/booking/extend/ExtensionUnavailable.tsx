@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+
+import type { ExtensionBlocker } from "@/lib/booking-forms/extension";
+import { UnavailableScreen } from "@/screens/booking/UnavailableScreen";
+
+const BLOCKER_MESSAGES: Record<ExtensionBlocker, string> = {
+  notFound: "It ended a while ago or is no longer yours. Start a new one instead.",
+  horseDeleted: "Its horse has been deleted.",
+  classEnds: "The class has no later dates yet. It has to be extended first.",
+  trainerUnavailable: "You can’t book with its trainer any more. Start a new one, or ask the barn.",
+  staffOnly: "These lessons aren’t the usual length, so ask your trainer to extend them.",
+};
+
+export function ExtensionUnavailable({ blocker }: { blocker: ExtensionBlocker }): ReactNode {
+  return (
+    <UnavailableScreen
+      screenTitle="Extend"
+      title="This repeat can’t be extended"
+      message={BLOCKER_MESSAGES[blocker]}
+    />
+  );
+}

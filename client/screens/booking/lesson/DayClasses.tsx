@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { StatusChip } from "@/components/StatusChip";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { sortChronologically } from "@/lib/collections";
+import { formatInterval } from "@/lib/format/dates";
+import type { StatusLabel } from "@/lib/format/labels";
+import { formatCount } from "@/lib/format/text";
+import { countTakenSeats } from "@/lib/selectors";
+import type { GroupClassRecord } from "@/services/api/types.generated";
+
+type DayClassesProps = Pick<GroupClassRecord, "date" | "trainerProfileId">;
+
+export function DayClasses({ date, trainerProfileId }: DayClassesProps): ReactNode {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const viewer = useProfile();
+  const groupClasses = records.groupClasses.filter(
+    (groupClass) =>
+      groupClass.state === "booked" &&
+      groupClass.date === date &&
+      groupClass.trainerProfileId === trainerProfileId,
+  );
+
+  function describeSeats({ id, capacity }: GroupClassRecord): StatusLabel {
+    const hasSeat = records.bookings.some(
+      (seat) =>
+        seat.groupClassId === id && seat.clientProfileId === viewer.id && seat.state === "booked",
+    );
+    if (hasSeat) return { label: "Your class", tone: "primary" };
+    const freeSeatCount = capacity - countTakenSeats(records, id);
+    if (freeSeatCount <= 0) return { label: "Full", tone: "neutral" };
+    return { label: `${formatCount(freeSeatCount, "spot")} left`, tone: "class" };
+  }
+
+  return sortChronologically(groupClasses).map((groupClass) => (
+    <Card key={groupClass.id} accent="class" padding="none">
+      <ListRow
+        title={groupClass.title}
+        subtitle={formatInterval(groupClass)}
+        trailing={<StatusChip {...describeSeats(groupClass)} />}
+        onPress={() => navigation.navigate("GroupClassDetail", { groupClassId: groupClass.id })}
+      />
+    </Card>
+  ));
+}

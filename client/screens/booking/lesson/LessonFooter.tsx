@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import type { LessonForm } from "@/lib/booking-forms/lesson";
+import type { ConflictCode } from "@/lib/booking-rules/rules";
+import { formatDate, formatTime } from "@/lib/format/dates";
+import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { findLocationStep } from "@/screens/booking/missing-steps";
+import { SubmitFooter } from "@/screens/booking/SubmitFooter";
+import type { BookingFormState } from "@/screens/booking/useBookingForm";
+
+function findMissingStep({ query, start, location }: LessonForm): string | undefined {
+  if (query.clientProfileId === null) return "Pick a rider";
+  return start === null ? "Pick a time" : findLocationStep(location);
+}
+
+function describeConflict(code: ConflictCode, wasOffered = false): string {
+  const isTaken = wasOffered && (code === "trainer_busy" || code === "venue_full");
+  return isTaken ? "That time was just taken. Pick another." : CONFLICT_MESSAGES[code];
+}
+
+interface LessonFooterProps {
+  form: LessonForm;
+  state: BookingFormState;
+}
+
+export function LessonFooter({ form, state: { edits, submit } }: LessonFooterProps): ReactNode {
+  const { date, start } = form.entry;
+  const { accepted = [], skipped = [] } = form.plan ?? {};
+  const conflict = skipped.find((entry) => entry.date === date);
+  const subject = accepted.length > 1 ? `${accepted.length} lessons` : formatDate(date, "short");
+  return (
+    <SubmitFooter
+      label={`Book ${subject} at ${formatTime(start)}`}
+      status={submit}
+      missingStep={findMissingStep(form)}
+      conflictMessage={conflict && describeConflict(conflict.code, edits.wasOffered)}
+      onPress={() => submit.run(accepted)}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+
+import { HorsePicker } from "@/components/booking/HorsePicker";
+import { LocationRows } from "@/components/booking/LocationRows";
+import { RepeatRows } from "@/components/booking/RepeatRows";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { useRecords } from "@/hooks/useProfileSession";
+import type { LessonForm } from "@/lib/booking-forms/lesson";
+import { NoteField } from "@/screens/booking/NoteField";
+import type { BookingFormState } from "@/screens/booking/useBookingForm";
+
+interface LessonOptionsProps {
+  form: LessonForm;
+  state: BookingFormState;
+}
+
+export function LessonOptions({
+  form,
+  state: { edits, updateEdits },
+}: LessonOptionsProps): ReactNode {
+  const { horses } = useRecords();
+  return (
+    <>
+      <RowGroup>
+        <LocationRows
+          location={form.location}
+          onChange={(location) => updateEdits({ ...location, wasOffered: false })}
+        />
+        {horses.length > 0 && (
+          <HorsePicker
+            entry={form.entry}
+            onChange={(horseId) => updateEdits({ horseId })}
+            renderTrigger={(openPicker, option) => (
+              <ListRow
+                title={option?.label ?? "Horse"}
+                subtitle="Horse"
+                leading={option?.leading}
+                onPress={openPicker}
+              />
+            )}
+          />
+        )}
+        <RepeatRows
+          firstDate={form.query.date}
+          repeat={edits.repeat ?? null}
+          skipped={form.plan?.skipped ?? []}
+          onChange={(repeat) => updateEdits({ repeat })}
+        />
+      </RowGroup>
+      <NoteField note={edits.note} onChange={(note) => updateEdits({ note })} />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/Box";
+import { WeekStrip } from "@/components/calendar/WeekStrip";
+import { Section } from "@/components/Section";
+import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import type { LabelledAction } from "@/components/TextButton";
+import { FIRST_WEEKDAY } from "@/constants/locale";
+import { useServices } from "@/hooks/useRuntime";
+import { findBookingConflict, getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
+import { listEntries } from "@/lib/booking-rules/schedule";
+import { buildLessonEntry, listFreeSlots, type SlotQuery } from "@/lib/booking-rules/slots";
+import { shiftTime } from "@/lib/dates";
+import { formatDate } from "@/lib/format/dates";
+import { formatCount, joinDetails } from "@/lib/format/text";
+import { NoSlotsCard } from "@/screens/booking/lesson/NoSlotsCard";
+import { SlotGrid } from "@/screens/booking/lesson/SlotGrid";
+
+/** Lists the free slots' starts, with `selectedStart` if it lies between them and can be booked. */
+function listStartTimes(
+  query: SlotQuery,
+  context: RuleContext,
+  selectedStart: string | null,
+): string[] {
+  const startTimes = listFreeSlots(query, context).map(({ start }) => start);
+  if (selectedStart === null || startTimes.includes(selectedStart)) return startTimes;
+  const lesson = buildLessonEntry(query, {
+    start: selectedStart,
+    end: shiftTime(selectedStart, query.slotMinutes),
+  });
+  return findBookingConflict(lesson, context) ? startTimes : [...startTimes, selectedStart].sort();
+}
+
+function describeAvailability(query: SlotQuery, context: RuleContext): string | undefined {
+  const slotCount = listFreeSlots(query, context).length;
+  const classCount = listEntries(context.schedule, query.date).filter(
+    ({ kind, trainerProfileId }) => kind === "class" && trainerProfileId === query.trainerProfileId,
+  ).length;
+  if (slotCount + classCount === 0) return undefined;
+  return joinDetails(
+    slotCount > 0 && formatCount(slotCount, "free time"),
+    classCount > 0 && formatCount(classCount, "class", "classes"),
+  );
+}
+
+interface SlotPickerProps {
+  query: SlotQuery;
+  context: RuleContext;
+  start: string | null;
+  /** Shown beside the day's heading. */
+  action?: LabelledAction;
+  onChangeDate: (date: string) => void;
+  /** `wasOffered` is false for a time that staff entered themselves. */
+  onChangeStart: (start: string, wasOffered: boolean) => void;
+}
+
+/** The week strip and the selected day's free times. */
+export function SlotPicker({
+  query,
+  context,
+  start,
+  action,
+  onChangeDate,
+  onChangeStart,
+}: SlotPickerProps): ReactNode {
+  const { TimePicker } = useServices();
+  const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
+  const startTimes = listStartTimes(query, context, start);
+
+  function confirmOtherTime(time: string): void {
+    setIsTimePickerOpen(false);
+    onChangeStart(time, false);
+  }
+
+  return (
+    <Box gap="s">
+      <WeekStrip
+        date={query.date}
+        firstWeekday={FIRST_WEEKDAY}
+        bounds={getBookingWindow(context)}
+        describeMarker={(date) => describeAvailability({ ...query, date }, context)}
+        onChange={onChangeDate}
+      />
+      <Section title={formatDate(query.date, "long")} action={action}>
+        <TimeZoneNote />
+        {startTimes.length === 0 && (
+          <NoSlotsCard query={query} context={context} onChangeDate={onChangeDate} />
+        )}
+        <SlotGrid
+          startTimes={startTimes}
+          selectedStart={start}
+          onSelect={(time) => onChangeStart(time, true)}
+          onPressOtherTime={context.isStaff ? () => setIsTimePickerOpen(true) : undefined}
+        />
+      </Section>
+      {isTimePickerOpen && (
+        <TimePicker
+          title="Start time"
+          time={start ?? startTimes[0] ?? context.now.time}
+          onConfirm={confirmOtherTime}
+          onCancel={() => setIsTimePickerOpen(false)}
+        />
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,103 @@
+import { type ReactNode, useState } from "react";
+
+import { LocationRows } from "@/components/booking/LocationRows";
+import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
+import { SkippedDates } from "@/components/booking/SkippedDates";
+import { Screen } from "@/components/layout/Screen";
+import { RowGroup } from "@/components/RowGroup";
+import { BookingCard } from "@/components/schedule/BookingCard";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { useAction } from "@/hooks/useAction";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import type { BookingContext } from "@/lib/booking-forms/form";
+import {
+  buildBookingMove,
+  type MoveEdits,
+  type MoveForm,
+  resolveMoveForm,
+} from "@/lib/booking-forms/move";
+import { formatDate, formatTime } from "@/lib/format/dates";
+import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { formatBookingCount, formatDateList } from "@/lib/format/series";
+import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/series";
+import { findLocationStep } from "@/screens/booking/missing-steps";
+import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
+import { SubmitFooter } from "@/screens/booking/SubmitFooter";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+const MAX_NAMED_DATE_COUNT = 3;
+
+function formatSubmitLabel({ target, targets }: MoveForm): string {
+  if (targets.length > 1) return `Move ${formatBookingCount(targets.length, target)}`;
+  const label = `Move to ${formatDate(target.date, "short")}`;
+  return target.start ? `${label} at ${formatTime(target.start)}` : label;
+}
+
+function describeConflicts({ target, plan: { skipped } }: MoveForm): string | undefined {
+  const [conflict] = skipped;
+  if (!conflict) return undefined;
+  if (conflict.id === target.id) return CONFLICT_MESSAGES[conflict.code];
+  const dates =
+    skipped.length > MAX_NAMED_DATE_COUNT
+      ? `${skipped.length} later dates`
+      : formatDateList(skipped.map(({ date }) => date));
+  return `${dates} won’t fit. Pick again, or move only this one.`;
+}
+
+interface MoveBookingFormProps {
+  booking: BookingRecord;
+  context: BookingContext;
+}
+
+export function MoveBookingForm({ booking, context }: MoveBookingFormProps): ReactNode {
+  const session = useProfileSession();
+  const [edits, setEdits] = useState<MoveEdits>({});
+  const [scope, setScope] = useState<SeriesScope>("single");
+  const form = resolveMoveForm(context, booking, edits, scope);
+  const { target, targets, hasChanges } = form;
+  const leaveScreen = useDiscardGuard(hasChanges);
+  const updateEdits = (changes: MoveEdits): void => setEdits({ ...edits, ...changes });
+
+  const move = useAction(async () => {
+    await session.enqueueMutations({
+      type: "moveBookings",
+      payload: { moves: targets.map(buildBookingMove) },
+    });
+    leaveScreen();
+  });
+
+  const footer = (
+    <SubmitFooter
+      label={formatSubmitLabel(form)}
+      status={move}
+      missingStep={hasChanges ? findLocationStep(target) : "Pick what to change"}
+      conflictMessage={hasChanges ? describeConflicts(form) : undefined}
+      onPress={move.run}
+    />
+  );
+  return (
+    <Screen
+      title={booking.kind === "lesson" ? "Move lesson" : "Move training day"}
+      subtitle={`From ${formatDate(booking.date, "long")}`}
+      footer={footer}
+    >
+      <AccessBanner />
+      <BookingCard booking={booking} lead="date" />
+      {hasFollowingOccurrences(context.records.bookings, booking) && (
+        <SeriesScopeControl scope={scope} onChange={setScope} />
+      )}
+      <MoveTargetPicker
+        target={target}
+        context={removeEntries(context, targets)}
+        onChange={updateEdits}
+      />
+      {targets.length > 1 && (
+        <SkippedDates title="Dates that don’t fit" skipped={form.plan.skipped} />
+      )}
+      <RowGroup>
+        <LocationRows location={target} onChange={updateEdits} />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
+import { findById } from "@/lib/collections";
+import { describeRefusal } from "@/lib/format/errors";
+import type { ScreenProps } from "@/navigation/stack";
+import { MoveBookingForm } from "@/screens/booking/move/MoveBookingForm";
+import { UnavailableScreen } from "@/screens/booking/UnavailableScreen";
+import { useBookingContext } from "@/screens/booking/useBookingContext";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+function findRefusalMessage(booking: BookingRecord, context: RuleContext): string | undefined {
+  if (booking.state === "cancelled")
+    return describeRefusal({ code: "booking_cancelled", conflicts: [] });
+  if (booking.groupClassId)
+    return "A spot moves only with its class. Cancel it and take a spot in another class.";
+  if (!context.isStaff && hasStarted(buildBookingEntry(booking), context)) {
+    return describeRefusal({ code: "booking_started", conflicts: [] });
+  }
+  return undefined;
+}
+
+export function MoveBookingScreen({ route }: ScreenProps<"MoveBooking">): ReactNode {
+  const context = useBookingContext();
+  const booking = findById(context.records.bookings, route.params.bookingId);
+  const refusalMessage = booking && findRefusalMessage(booking, context);
+  if (booking && !refusalMessage) return <MoveBookingForm booking={booking} context={context} />;
+  return (
+    <UnavailableScreen
+      screenTitle="Move booking"
+      title="This can’t be moved"
+      message={refusalMessage ?? "The booking is too old or is no longer yours."}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+
+import type { TrainingForm } from "@/lib/booking-forms/training";
+import { formatDate } from "@/lib/format/dates";
+import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { formatDateList } from "@/lib/format/series";
+import { formatCount } from "@/lib/format/text";
+import type { SkippedEntry } from "@/lib/series";
+import { findLocationStep } from "@/screens/booking/missing-steps";
+import { SubmitFooter } from "@/screens/booking/SubmitFooter";
+import type { BookingFormState } from "@/screens/booking/useBookingForm";
+
+function describeConflicts(conflicts: SkippedEntry[]): string | undefined {
+  const [conflict] = conflicts;
+  if (!conflict) return undefined;
+  if (conflicts.length > 1)
+    return `${formatDateList(conflicts.map(({ date }) => date))} aren’t free.`;
+  const dateLabel = formatDate(conflict.date, "long");
+  return conflict.code === "training_limit_reached"
+    ? `${dateLabel} is now full.`
+    : `${dateLabel}: ${CONFLICT_MESSAGES[conflict.code]}`;
+}
+
+interface TrainingFooterProps {
+  form: TrainingForm;
+  state: BookingFormState;
+}
+
+export function TrainingFooter({
+  form: { dates, location, plan },
+  state,
+}: TrainingFooterProps): ReactNode {
+  // A repeat may be skipped, but a date that the user tapped is never dropped without asking.
+  const conflicts = plan.skipped.filter(({ date }) => dates.includes(date));
+  const freeDates = dates.filter((date) => !conflicts.some((conflict) => conflict.date === date));
+  return (
+    <SubmitFooter
+      label={`Book ${formatCount(plan.accepted.length + conflicts.length, "training day")}`}
+      status={state.submit}
+      missingStep={dates.length === 0 ? "Pick your days" : findLocationStep(location)}
+      conflictMessage={describeConflicts(conflicts)}
+      conflictAction={{ label: "Remove", onPress: () => state.updateEdits({ dates: freeDates }) }}
+      onPress={() => state.submit.run(plan.accepted)}
+    />
+  );
+}

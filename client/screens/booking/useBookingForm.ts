@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { type Action, useAction } from "@/hooks/useAction";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import type { LessonEdits } from "@/lib/booking-forms/lesson";
+import type { TrainingEdits } from "@/lib/booking-forms/training";
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { findById } from "@/lib/collections";
+import { formatDateList } from "@/lib/format/series";
+import type { BookingPrefill } from "@/navigation/stack";
+import { hasErrorCode } from "@/services/api/api-error";
+import type { NewBooking } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+
+type Edits = LessonEdits & TrainingEdits;
+
+export interface BookingFormState {
+  edits: Edits;
+  updateEdits: (changes: Edits) => void;
+  submit: Action<[NewBooking[]]>;
+}
+
+/** Holds a booking tab's edits, which restart from each new `prefill` and after each booking. */
+export function useBookingForm(prefill: BookingPrefill | undefined): BookingFormState {
+  const navigation = useNavigation();
+  const session = useProfileSession();
+  const [appliedPrefill, setAppliedPrefill] = useState(prefill);
+  const [edits, setEdits] = useState<Edits>(prefill ?? {});
+
+  if (prefill && prefill !== appliedPrefill) {
+    setAppliedPrefill(prefill);
+    setEdits(prefill);
+  }
+
+  function updateEdits(changes: Edits): void {
+    setEdits({ ...edits, ...changes, serverConflicts: undefined });
+  }
+
+  function openConfirmation(bookings: NewBooking[]): void {
+    Keyboard.dismiss();
+    setEdits({});
+    navigation.navigate("BookingConfirmation", { bookingIds: bookings.map(({ id }) => id) });
+  }
+
+  function recordConflicts(bookings: NewBooking[], error: unknown): void {
+    if (!hasErrorCode(error, "booking_conflict")) throw error;
+    const serverConflicts = error.conflicts.flatMap(({ bookingId, code }) => {
+      const booking = findById(bookings, bookingId);
+      return booking ? [{ ...buildBookingEntry(booking), code }] : [];
+    });
+    setEdits({ ...edits, serverConflicts });
+  }
+
+  const submit = useAction((drafts: NewBooking[]) => {
+    const seriesId = generateId();
+    const bookings = drafts.map((draft) => ({
+      ...draft,
+      id: generateId(),
+      seriesId: draft.repeatWeeks ? seriesId : null,
+    }));
+    return session.confirmBookings(bookings).then(
+      () => openConfirmation(bookings),
+      (error: unknown) => recordConflicts(bookings, error),
+    );
+  });
+
+  const refusedDates = edits.serverConflicts?.map(({ date }) => date);
+  const errorMessage =
+    submit.errorMessage ??
+    (refusedDates && `Nothing is booked yet. No longer free: ${formatDateList(refusedDates)}.`);
+  return { edits, updateEdits, submit: { ...submit, errorMessage } };
+}
