@@ -1,7 +1,11 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
-import type { BarnRecords } from "@/lib/records";
-import type { BookingRecord, HoursExceptionRecord } from "@/services/api/types.generated";
+import type { BarnRecords, BusyBooking } from "@/lib/records";
+import type {
+  BookingRecord,
+  HoursExceptionRecord,
+  WeeklyRange,
+} from "@/services/api/types.generated";
 import { buildBooking, buildRecords, buildStamp } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 
@@ -39,4 +43,26 @@ export function buildSeries(dates: string[], overrides: Partial<BookingRecord> =
   return dates.map((date) =>
     buildBooking({ id: date, date, seriesId: "series", repeatWeeks: 1, ...overrides }),
   );
+}
+
+/** Another client's lesson with Sarah on TUESDAY from 10:00 to 11:00. */
+export function buildBusyBooking(overrides: Partial<BusyBooking> = {}): BusyBooking {
+  const { id, kind, trainerProfileId, venueId, groupClassId, date, start, end } = buildBooking();
+  return { id, kind, trainerProfileId, venueId, groupClassId, date, start, end, ...overrides };
+}
+
+export function buildBusyTrainingDay(date: string): BusyBooking {
+  return buildBusyBooking({ kind: "training", date, start: null, end: null });
+}
+
+export function buildTrainerHours(
+  weekly: WeeklyRange[],
+  slotMinutes = 60,
+  trainerProfileId = "sarah",
+) {
+  return { ...buildStamp(), trainerProfileId, weekly, slotMinutes };
+}
+
+export function buildRestDay(horseId: string, date: string) {
+  return { ...buildStamp(), horseId, startDate: date, endDate: date, reason: "" };
 }

@@ -2,8 +2,8 @@
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { getSlotMinutes } from "@/lib/booking-forms/lesson";
 import { listTrainerChoices } from "@/lib/booking-forms/trainers";
-import { findById, groupByKey, sortChronologically } from "@/lib/collections";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
+import { findById, groupByKey, sortChronologically } from "@/lib/collections";
 import {
   clampDate,
   type DateRange,
@@ -58,9 +58,12 @@ export function findSeries<T extends Occurrence>(
         `${countDaysToEnd(occurrence) % cycleDays} ${occurrence.start} ${occurrence.trainerProfileId}`,
     ).values(),
   ];
-  // A day, time and trainer that occur once, while others recur, come from a single move.
+  // After two full cycles, a day, time and trainer that occur only once come from a single move.
   const recurringGroups = groups.filter((group) => group.length > 1);
-  const regularGroups = recurringGroups.length > 0 ? recurringGroups : groups;
+  const hasTwoCycles = occurrences.some(
+    (occurrence) => countDaysToEnd(occurrence) >= 2 * cycleDays - 1,
+  );
+  const regularGroups = hasTwoCycles && recurringGroups.length > 0 ? recurringGroups : groups;
   const templates = sortChronologically(regularGroups.flatMap((group) => group.slice(-1)));
   return { last, templates: isTrainingDay(last) ? templates : templates.slice(-1) };
 }

@@ -8,12 +8,7 @@ import {
 import { listTrainerChoices } from "@/lib/booking-forms/trainers";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
-import {
-  getHorseLimit,
-  listEntries,
-  type Schedule,
-  type ScheduleEntry,
-} from "@/lib/booking-rules/schedule";
+import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { findById } from "@/lib/collections";
 import { type BookingLocation, normalizeLocation } from "@/lib/location";
 import type { Profile } from "@/lib/records";
@@ -77,13 +72,6 @@ export function hasHorseLimit({ schedule, now }: RuleContext, trainerId: string)
         trainerProfileId === trainerId && limit > 0 && date >= now.date,
     )
   );
-}
-
-export function getRemainingCapacity(schedule: Schedule, trainerId: string, date: string): number {
-  const trainingDays = listEntries(schedule, date).filter(
-    ({ kind, trainerProfileId }) => kind === "training" && trainerProfileId === trainerId,
-  );
-  return getHorseLimit(schedule, trainerId, date) - trainingDays.length;
 }
 
 export function resolveTrainingForm(

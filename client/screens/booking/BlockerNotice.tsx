@@ -1,10 +1,10 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { ClosedGateScene } from "@/components/illustrations/ClosedGateScene";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
 import { StallScene } from "@/components/illustrations/StallScene";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
 import { type BlockerSubject, describeBlocker } from "@/screens/booking/blocker-messages";
 
@@ -15,17 +15,14 @@ function renderIllustration({ blocker, kind }: BlockerSubject): ReactNode {
 
 /** Says why nothing can be booked, and offers the next step. */
 export function BlockerNotice(subject: BlockerSubject): ReactNode {
-  const navigation = useNavigation();
+  const openRoute = useOpenRoute();
   const { title, message, actionLabel, route } = describeBlocker(subject, useProfile());
   return (
     <IllustratedMessage
       title={title}
       message={message}
       illustration={renderIllustration(subject)}
-      action={{
-        label: actionLabel,
-        onPress: () => navigation.dispatch(CommonActions.navigate(route.name, route.params)),
-      }}
+      action={{ label: actionLabel, onPress: () => openRoute(route) }}
     />
   );
 }

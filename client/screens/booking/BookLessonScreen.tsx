@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { TabScreen } from "@/components/layout/TabScreen";
@@ -13,9 +14,8 @@ import { LessonOptions } from "@/screens/booking/lesson/LessonOptions";
 import { LessonParticipants } from "@/screens/booking/lesson/LessonParticipants";
 import { SlotPicker } from "@/screens/booking/lesson/SlotPicker";
 import { useAccessBlocker } from "@/screens/booking/useAccessBlocker";
-import { useBookingForm } from "@/screens/booking/useBookingForm";
 import { useBookingContext } from "@/screens/booking/useBookingContext";
-import { useNavigation } from "@react-navigation/native";
+import { useBookingForm } from "@/screens/booking/useBookingForm";
 
 const TITLE = "Book lesson";
 

@@ -21,8 +21,8 @@ import { TrainingCalendar } from "@/screens/booking/training/TrainingCalendar";
 import { TrainingFooter } from "@/screens/booking/training/TrainingFooter";
 import { TrainingParticipants } from "@/screens/booking/training/TrainingParticipants";
 import { useAccessBlocker } from "@/screens/booking/useAccessBlocker";
-import { useBookingForm } from "@/screens/booking/useBookingForm";
 import { useBookingContext } from "@/screens/booking/useBookingContext";
+import { useBookingForm } from "@/screens/booking/useBookingForm";
 
 const TITLE = "Book training";
 

@@ -15,9 +15,9 @@ import type { BookingContext } from "@/lib/booking-forms/form";
 import { getBookingTitle, getBookingTone } from "@/lib/format/bookings";
 import { formatBookingCount } from "@/lib/format/series";
 import { planBookings } from "@/lib/series";
+import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
-import { SubmitFooter } from "@/screens/booking/SubmitFooter";
 import type { BookingRecord } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
 
@@ -48,7 +48,7 @@ export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps)
   if (blocker && !extend.isPending) return <ExtensionUnavailable blocker={blocker} />;
 
   const footer = (
-    <SubmitFooter
+    <BookingFooter
       label={`Book ${formatBookingCount(plan.accepted.length, series.last)}`}
       status={extend}
       missingStep={plan.accepted.length === 0 ? "Pick a later date" : undefined}

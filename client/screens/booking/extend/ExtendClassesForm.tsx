@@ -22,8 +22,8 @@ import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import { formatCount } from "@/lib/format/text";
 import { getProfileName } from "@/lib/selectors";
 import { planBookings, planEntries } from "@/lib/series";
+import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
-import { SubmitFooter } from "@/screens/booking/SubmitFooter";
 import type {
   CreateGroupClassesPayload,
   GroupClassRecord,
@@ -92,7 +92,7 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
   }
 
   const footer = (
-    <SubmitFooter
+    <BookingFooter
       label={`Add ${formatCount(classPlan.accepted.length, "class", "classes")}`}
       status={extend}
       missingStep={classPlan.accepted.length === 0 ? "Pick a later date" : undefined}

@@ -4,8 +4,8 @@ import type { LessonForm } from "@/lib/booking-forms/lesson";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import { formatDate, formatTime } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { findLocationStep } from "@/screens/booking/missing-steps";
-import { SubmitFooter } from "@/screens/booking/SubmitFooter";
 import type { BookingFormState } from "@/screens/booking/useBookingForm";
 
 function findMissingStep({ query, start, location }: LessonForm): string | undefined {
@@ -29,7 +29,7 @@ export function LessonFooter({ form, state: { edits, submit } }: LessonFooterPro
   const conflict = skipped.find((entry) => entry.date === date);
   const subject = accepted.length > 1 ? `${accepted.length} lessons` : formatDate(date, "short");
   return (
-    <SubmitFooter
+    <BookingFooter
       label={`Book ${subject} at ${formatTime(start)}`}
       status={submit}
       missingStep={findMissingStep(form)}

@@ -21,9 +21,9 @@ import { formatDate, formatTime } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { formatBookingCount, formatDateList } from "@/lib/format/series";
 import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/series";
+import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { findLocationStep } from "@/screens/booking/missing-steps";
 import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
-import { SubmitFooter } from "@/screens/booking/SubmitFooter";
 import type { BookingRecord } from "@/services/api/types.generated";
 
 const MAX_NAMED_DATE_COUNT = 3;
@@ -68,7 +68,7 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
   });
 
   const footer = (
-    <SubmitFooter
+    <BookingFooter
       label={formatSubmitLabel(form)}
       status={move}
       missingStep={hasChanges ? findLocationStep(target) : "Pick what to change"}

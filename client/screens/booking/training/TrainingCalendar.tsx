@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import type { DayStatus } from "@/components/calendar/DayCell";
 import { MonthCalendar } from "@/components/calendar/MonthCalendar";
-import { getRemainingCapacity } from "@/lib/booking-forms/training";
+import { getTrainingLoad } from "@/lib/availability/training-load";
 import {
   type ConflictCode,
   findBookingConflict,
@@ -37,9 +37,8 @@ export function TrainingCalendar({
   function getDayStatus(date: string): DayStatus {
     const code = findBookingConflict({ ...entry, date }, context);
     if (code) return { isDisabled: true, caption: CONFLICT_CAPTIONS[code] };
-    return {
-      caption: `${getRemainingCapacity(context.schedule, entry.trainerProfileId, date)} left`,
-    };
+    const { limit, horseCount } = getTrainingLoad(context.schedule, entry.trainerProfileId, date);
+    return { caption: `${limit - horseCount} left` };
   }
 
   return (

@@ -6,8 +6,8 @@ import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { formatDateList } from "@/lib/format/series";
 import { formatCount } from "@/lib/format/text";
 import type { SkippedEntry } from "@/lib/series";
+import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { findLocationStep } from "@/screens/booking/missing-steps";
-import { SubmitFooter } from "@/screens/booking/SubmitFooter";
 import type { BookingFormState } from "@/screens/booking/useBookingForm";
 
 function describeConflicts(conflicts: SkippedEntry[]): string | undefined {
@@ -34,7 +34,7 @@ export function TrainingFooter({
   const conflicts = plan.skipped.filter(({ date }) => dates.includes(date));
   const freeDates = dates.filter((date) => !conflicts.some((conflict) => conflict.date === date));
   return (
-    <SubmitFooter
+    <BookingFooter
       label={`Book ${formatCount(plan.accepted.length + conflicts.length, "training day")}`}
       status={state.submit}
       missingStep={dates.length === 0 ? "Pick your days" : findLocationStep(location)}

@@ -8,7 +8,7 @@ import type { Action } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
 import { canWrite } from "@/lib/access";
 
-interface SubmitFooterProps extends LabelledAction {
+interface BookingFooterProps extends LabelledAction {
   status: Pick<Action, "isPending" | "errorMessage">;
   /** What the user has yet to do. It disables the button and replaces its label. */
   missingStep?: string;
@@ -17,14 +17,14 @@ interface SubmitFooterProps extends LabelledAction {
   conflictAction?: LabelledAction;
 }
 
-export function SubmitFooter({
+export function BookingFooter({
   label,
   onPress,
   status,
   missingStep,
   conflictMessage,
   conflictAction,
-}: SubmitFooterProps): ReactNode {
+}: BookingFooterProps): ReactNode {
   const access = useAccess();
   // While it is being saved, a selection conflicts with its own stored copy.
   const hasConflict = conflictMessage !== undefined && !status.isPending;

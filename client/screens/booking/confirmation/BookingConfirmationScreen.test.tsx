@@ -1,0 +1,82 @@
+import { act, screen } from "@testing-library/react-native";
+import { notificationAsync } from "expo-haptics";
+
+import { buildSeries } from "@/testing/booking-builders";
+import { pressControl, renderTab, submitBookings } from "@/testing/booking-screens";
+import { buildBooking, buildPullResponse, buildRecords } from "@/testing/builders";
+import { TUESDAY } from "@/testing/dates";
+import { renderApp } from "@/testing/render-app";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(),
+}));
+
+const CONFLICT_FIELDS = { state: "cancelled", conflictCode: "trainer_busy" } as const;
+
+async function bookOffline() {
+  const app = await renderTab("Lesson", "emma");
+  await pressControl("radio", "4:00 PM");
+  const [booking] = await submitBookings(app);
+  return { ...app, booking: buildBooking(booking) };
+}
+
+async function bookAndReconnect(status: "applied" | "conflict") {
+  const { server, setOnline, booking } = await bookOffline();
+  const conflicts = status === "conflict" ? [{ bookingId: booking.id, code: "trainer_busy" }] : [];
+  const storedBooking = status === "conflict" ? { ...booking, ...CONFLICT_FIELDS } : booking;
+  server.setRoute("POST /sync", ({ body }) => ({
+    revision: 2,
+    results: [{ id: body.mutations[0].id, status, code: null, conflicts }],
+  }));
+  server.setRoute("GET /sync", () => buildPullResponse({ revision: 2, bookings: [storedBooking] }));
+  await act(async () => setOnline(true));
+}
+
+test("confirms an accepted booking with a success haptic", async () => {
+  const { server, setOnline } = await renderTab("Lesson", "emma");
+  await act(async () => setOnline(true));
+  server.setRoute("POST /bookings", () => ({ revision: 2 }));
+
+  await pressControl("radio", "4:00 PM");
+  await pressControl("button", /^Book Mon/);
+
+  expect(await screen.findByRole("heading", { name: "Booked" })).toBeVisible();
+  expect(notificationAsync).toHaveBeenLastCalledWith("success");
+});
+
+test("never says Booked while the booking is unsent", async () => {
+  await bookOffline();
+
+  expect(screen.queryByText(/booked/i)).toBeNull();
+});
+
+test.each([
+  ["applied", "Booked"],
+  ["conflict", "Didn’t go through"],
+] as const)("changes live when the result is %s", async (status, expectedHeading) => {
+  await bookAndReconnect(status);
+
+  expect(await screen.findByRole("heading", { name: expectedHeading })).toBeVisible();
+});
+
+test("leads from a conflict to the same day’s free times", async () => {
+  await bookAndReconnect("conflict");
+
+  await pressControl("button", "Pick another time");
+
+  expect(screen.getByRole("radio", { name: /^Monday, January 11/ })).toBeChecked();
+});
+
+test("names the dates of a series that conflicted", async () => {
+  const bookings = [...buildSeries([TUESDAY]), ...buildSeries(["2027-01-19"], CONFLICT_FIELDS)];
+
+  await renderApp({
+    profileId: "emma",
+    records: buildRecords({ bookings }),
+    route: { name: "BookingConfirmation", params: { bookingIds: bookings.map(({ id }) => id) } },
+  });
+
+  expect(screen.getByRole("heading", { name: "Partly booked" })).toBeVisible();
+  expect(screen.getByText("Jan 19: The trainer is already booked then.")).toBeVisible();
+});

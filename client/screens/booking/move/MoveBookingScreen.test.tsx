@@ -1,0 +1,108 @@
+import { screen } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/records";
+import {
+  buildClosedDate,
+  buildSeries,
+  buildTrainerHours,
+  TRAINING_DAY_FIELDS,
+} from "@/testing/booking-builders";
+import { pressControl } from "@/testing/booking-screens";
+import { buildHorse, buildProfile, buildRecords, buildWeekly } from "@/testing/builders";
+import { FRIDAY, MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
+import { renderApp } from "@/testing/render-app";
+
+const SERIES_DATES = [TUESDAY, "2027-01-19"];
+
+async function renderMove(overrides: Partial<BarnRecords>, profileId = "emma") {
+  const { listQueuedDrafts } = await renderApp({
+    profileId,
+    records: buildRecords(overrides),
+    route: { name: "MoveBooking", params: { bookingId: TUESDAY } },
+  });
+
+  /** Returns the payload of each queued mutation. */
+  async function submitMove() {
+    await pressControl("button", /^Move/);
+    await screen.findByRole("tab", { name: "Home" });
+    return listQueuedDrafts().map(({ payload }) => payload);
+  }
+
+  return { submitMove };
+}
+
+test("lets a client move a lesson on a horse that staff assigned", async () => {
+  const { submitMove } = await renderMove({
+    bookings: buildSeries(SERIES_DATES, { horseId: "biscuit" }),
+  });
+
+  await pressControl("radio", "2:00 PM");
+
+  expect(await submitMove()).toMatchObject([
+    { moves: [{ bookingId: TUESDAY, start: "14:00", end: "15:00" }] },
+  ]);
+});
+
+test("moves this and following in one mutation", async () => {
+  const { submitMove } = await renderMove({
+    bookings: buildSeries(["2027-01-05", ...SERIES_DATES]),
+  });
+
+  await pressControl("radio", "This and following");
+  await pressControl("radio", /^Wednesday/);
+
+  expect(await submitMove()).toMatchObject([
+    { moves: [{ date: WEDNESDAY }, { date: "2027-01-20" }] },
+  ]);
+});
+
+test("names a later date that does not fit, and blocks the move", async () => {
+  await renderMove({
+    bookings: buildSeries(SERIES_DATES),
+    hoursExceptions: [buildClosedDate("2027-01-20")],
+  });
+
+  await pressControl("radio", "This and following");
+  await pressControl("radio", /^Wednesday/);
+
+  expect(screen.getByText("Jan 20: The barn is closed then.")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Move 2 lessons" })).toBeDisabled();
+});
+
+test("moves a training day", async () => {
+  const { submitMove } = await renderMove({
+    horses: [buildHorse({ id: "juniper" })],
+    bookings: buildSeries([TUESDAY], TRAINING_DAY_FIELDS),
+  });
+
+  await pressControl("checkbox", /January 15/);
+
+  expect(await submitMove()).toMatchObject([{ moves: [{ date: FRIDAY, start: null, end: null }] }]);
+});
+
+test("lets the barn change the trainer", async () => {
+  const records = {
+    profiles: [buildProfile({ id: "tom", role: "trainer", displayName: "Tom Reyes" })],
+    trainerHours: [buildTrainerHours(buildWeekly([2], "09:00", "12:00"), 60, "tom")],
+    bookings: buildSeries([TUESDAY]),
+  };
+  const { submitMove } = await renderMove(records, "owner");
+
+  await pressControl("button", "Trainer: Sarah Cole");
+  await pressControl("radio", /Tom Reyes/);
+
+  expect(await submitMove()).toMatchObject([
+    { moves: [{ trainerProfileId: "tom", start: "10:00" }] },
+  ]);
+});
+
+test.each([
+  [/already started/, { date: MONDAY, start: "07:30" }],
+  [/has been cancelled/, { state: "cancelled" }],
+  [/only with its class/, { groupClassId: "class" }],
+  [/no longer yours/, { id: "other" }],
+] as const)("explains a booking that cannot be moved: %s", async (expectedMessage, overrides) => {
+  await renderMove({ bookings: buildSeries([TUESDAY], overrides) });
+
+  expect(screen.getByText(expectedMessage)).toBeVisible();
+});

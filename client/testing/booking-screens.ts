@@ -1,0 +1,49 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+
+import type { ConflictCode } from "@/lib/booking-rules/rules";
+import type { BarnRecords } from "@/lib/records";
+import type { NewBooking } from "@/services/api/types.generated";
+import { buildRecords } from "@/testing/builders";
+import type { FakePhone } from "@/testing/fake-phone";
+import { ErrorReply } from "@/testing/fake-server";
+import { renderApp } from "@/testing/render-app";
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function renderTab(
+  tabName: string,
+  profileId: string,
+  overrides: Partial<BarnRecords> = {},
+) {
+  const app = await renderApp({ profileId, records: buildRecords(overrides) });
+  await pressControl("tab", tabName);
+  return app;
+}
+
+/** Presses the Book button on an offline phone, and returns the bookings that it queued. */
+export async function submitBookings({ listQueuedDrafts }: Awaited<ReturnType<typeof renderApp>>) {
+  await pressControl("button", /^Book (\d|\w{3},)/);
+  await screen.findByRole("heading", { name: "Not sent yet" });
+  return listQueuedDrafts().flatMap(({ payload }) =>
+    "bookings" in payload ? payload.bookings : [],
+  );
+}
+
+/** Connects the phone to a server that refuses the booking on `conflictDate`. */
+export async function setBookingConflict(
+  { server, setOnline }: FakePhone,
+  conflictDate: string,
+  code: ConflictCode,
+) {
+  await act(async () => setOnline(true));
+  server.setRoute("POST /bookings", ({ body }) => {
+    const { id } = body.bookings.find(({ date }: NewBooking) => date === conflictDate);
+    throw new ErrorReply(409, {
+      code: "booking_conflict",
+      message: code,
+      conflicts: [{ bookingId: id, code }],
+    });
+  });
+}

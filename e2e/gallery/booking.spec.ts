@@ -1,0 +1,156 @@
+import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
+
+import { shiftDate } from "@/lib/dates";
+
+import { captureScreen } from "./capture";
+import {
+  bookOtherClient,
+  createHorse,
+  fillTrainingDay,
+  findCalendarDay,
+  getBookButton,
+  getFreeTimes,
+  pickLessonDate,
+} from "../support/booking";
+import { getBarnDate, getNextWeekday } from "../support/dates";
+import { test } from "../support/fixtures";
+import type { Phone } from "../support/phone";
+
+async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, `booking/${name}`);
+}
+
+test("a client books a lesson and training days", async ({ server, openPhone }) => {
+  const phone = await openPhone((await server.createSampleBarns())("Emma Ward"));
+  await phone.openTab("Lesson");
+  await pickLessonDate(phone, getBarnDate(2));
+  await getFreeTimes(phone).nth(3).click();
+  await captureScreen(phone, "booking/lesson-client-filled");
+  await phone.getButton(/Venue/).last().click();
+  await captureWithText(phone, "Somewhere off-site", "venue-picker-client-filled");
+  await phone.getText("Somewhere off-site").click();
+  await phone.getField("Where off-site?").fill("Dutchess County Fairgrounds");
+  await phone.page.getByRole("switch").click();
+  await phone.getField("Note (optional)").fill("Working on canter transitions.");
+  await captureScreen(phone, "booking/lesson-client-options");
+  await getBookButton(phone).click();
+  await captureWithText(phone, /^Booked$/, "confirmation-client-series");
+  await phone.getButton("Done").click();
+
+  await phone.openTab("Training");
+  for (const dayCount of [4, 5, 7])
+    await (await findCalendarDay(phone, getBarnDate(dayCount))).click();
+  await captureScreen(phone, "booking/training-client-filled");
+});
+
+test("the barn books, moves and extends", async ({ server, openPhone }) => {
+  const owner = (await server.createSampleBarns())("Maple Stables");
+  const closedDate = getBarnDate(10);
+  await server.pushMutations(owner, {
+    type: "saveHoursException",
+    payload: {
+      id: randomUUID(),
+      trainerProfileId: null,
+      startDate: closedDate,
+      endDate: closedDate,
+      ranges: [],
+    },
+  });
+  const { bookings, groupClasses } = await server.pullSnapshot(owner);
+  const phone = await openPhone(owner);
+  await phone.openTab("Training");
+  await captureWithText(phone, "Pick your days", "training-barn-empty");
+  await phone.openTab("Lesson");
+  await captureWithText(phone, "Pick a rider", "lesson-barn-empty");
+  await phone.getButton(/^Rider/).click();
+  await phone.page.getByRole("radio", { name: "Ava Lin" }).click();
+  await pickLessonDate(phone, getBarnDate(3));
+  await getFreeTimes(phone).first().click();
+  await phone.page.getByRole("switch").click();
+  await phone.getField("Note (optional)").scrollIntoViewIfNeeded();
+  await captureWithText(phone, /will be skipped/, "lesson-barn-skipped-dates");
+  await phone.getButton(/No horse yet/).click();
+  await captureWithText(phone, /Rode last time/, "horse-picker-barn-filled");
+
+  const lesson = bookings.find(({ date, start }) => date === getBarnDate(3) && start === "15:45");
+  await phone.openRoute({ name: "MoveBooking", params: { bookingId: lesson?.id ?? "" } });
+  await getFreeTimes(phone).first().click();
+  await captureScreen(phone, "booking/move-barn-lesson");
+  await phone.getText("This and following").click();
+  await captureWithText(phone, /won’t fit/, "move-barn-conflict");
+  const trainingDay = bookings.find(
+    ({ date, kind }) => date === getBarnDate(3) && kind === "training",
+  );
+  await phone.openRoute({ name: "MoveBooking", params: { bookingId: trainingDay?.id ?? "" } });
+  await captureWithText(phone, "Move training day", "move-barn-training");
+  await phone.openRoute({ name: "MoveBooking", params: { bookingId: randomUUID() } });
+  await captureWithText(phone, "This can’t be moved", "move-barn-missing");
+
+  await phone.openRoute({ name: "ExtendSeries", params: { seriesId: lesson?.seriesId ?? "" } });
+  await captureWithText(phone, /^New dates/, "extend-barn-lessons");
+  const ponyClub = groupClasses.find(({ title }) => title === "Pony club");
+  await phone.openRoute({ name: "ExtendSeries", params: { seriesId: ponyClub?.seriesId ?? "" } });
+  await captureWithText(phone, "Regular riders", "extend-barn-class");
+});
+
+test("a client meets conflicts", async ({ server, openPhone }) => {
+  const barn = await server.createStaffedBarn();
+  const monday = getNextWeekday(1);
+  await createHorse(server, barn.client, "Sir Reginald Thunderhoof of Willowbrook Farm");
+  await server.pushMutations(barn.owner, {
+    type: "saveProfile",
+    payload: {
+      id: barn.trainer.profileId,
+      displayName: "Alexandria Montgomery-Featherstonehaugh",
+      offersLessons: true,
+      offersTraining: true,
+    },
+  });
+  const phone = await openPhone(barn.client);
+  await phone.openTab("Training");
+  for (const dayCount of [0, 2, 4])
+    await (await findCalendarDay(phone, shiftDate(monday, dayCount))).click();
+  await fillTrainingDay(server, barn, shiftDate(monday, 4));
+  await captureWithText(phone, /is now full/, "training-client-conflict");
+
+  await phone.openTab("Lesson");
+  await pickLessonDate(phone, shiftDate(monday, 6));
+  await captureWithText(phone, "No free times", "lesson-client-no-times");
+  await phone.getButton(/^Next free day/).click();
+  await getFreeTimes(phone).first().click();
+  await bookOtherClient(server, barn, shiftDate(monday, 7), "09:00");
+  await captureWithText(phone, /just taken/, "lesson-client-conflict");
+
+  await phone.setAirplaneMode(true);
+  await getFreeTimes(phone).first().click();
+  await captureWithText(phone, /No signal/, "lesson-client-offline");
+  await getBookButton(phone).click();
+  await captureWithText(phone, "Not sent yet", "confirmation-client-unsent");
+  await bookOtherClient(server, barn, shiftDate(monday, 7), "10:00");
+  await phone.setAirplaneMode(false);
+  await captureWithText(phone, "Pick another time", "confirmation-client-conflict");
+});
+
+test("booking is blocked", async ({ server, openPhone }) => {
+  const { owner, trainer } = await server.createStaffedBarn();
+  await server.pushMutations(trainer, {
+    type: "saveTrainerHours",
+    payload: { trainerProfileId: trainer.profileId, slotMinutes: 60, weekly: [] },
+  });
+  const trainerPhone = await openPhone(trainer);
+  await trainerPhone.openTab("Lesson");
+  await captureWithText(trainerPhone, "No lesson hours yet", "lesson-trainer-no-hours");
+
+  const client = await server.joinBarn(owner, "client", "Nora Patel");
+  const phone = await openPhone(client);
+  await phone.openTab("Training");
+  await captureWithText(phone, "No horses yet", "training-client-no-horse");
+  await phone.openTab("Lesson");
+  await captureWithText(phone, "No trainer yet", "lesson-client-no-trainer");
+  await server.changeAccess(client, { trialDays: -1 });
+  await captureWithText(phone, "Renew to book again", "lesson-client-read-only");
+  await server.changeAccess(owner, { trialDays: -1 });
+  await captureWithText(phone, "Booking is on hold", "lesson-client-barn-paused");
+});

@@ -1,0 +1,87 @@
+import { randomUUID } from "node:crypto";
+
+import { shiftTime } from "@/lib/dates";
+
+import type { Phone } from "./phone";
+import type { Login, Server } from "./server";
+
+function formatDate(date: string, options: Intl.DateTimeFormatOptions) {
+  return new Date(date).toLocaleDateString("en-US", { ...options, timeZone: "UTC" });
+}
+
+export function getFreeTimes({ page }: Phone) {
+  return page.getByRole("radiogroup", { name: "Free times" }).getByRole("radio");
+}
+
+export function getBookButton(phone: Phone) {
+  return phone.getButton(/^Book (\d|\w{3},)/);
+}
+
+/** Returns a date's cell in the month calendar, which must show its month or the one before. */
+export async function findCalendarDay(phone: Phone, date: string) {
+  const monthName = await phone.page.getByRole("heading", { name: /^\w+ \d{4}$/ }).textContent();
+  if (monthName !== formatDate(date, { month: "long", year: "numeric" })) {
+    await phone.getButton("Next month").click();
+  }
+  const label = formatDate(date, { weekday: "long", month: "long", day: "numeric" });
+  return phone.page.getByRole("checkbox", { name: new RegExp(`^${label}(,|$)`) });
+}
+
+export async function pickLessonDate(phone: Phone, date: string) {
+  await phone.getButton("Pick a date").click();
+  await (await findCalendarDay(phone, date)).click();
+}
+
+/** Books an hour of the trainer's time for a new client. */
+export async function bookOtherClient(
+  server: Server,
+  { owner, trainer }: Record<"owner" | "trainer", Login>,
+  date: string,
+  start: string,
+) {
+  const client = await server.joinBarn(owner, "client", "Leo Grant");
+  const booking = {
+    id: randomUUID(),
+    kind: "lesson",
+    trainerProfileId: trainer.profileId,
+    clientProfileId: client.profileId,
+    date,
+    start,
+    end: shiftTime(start, 60),
+  };
+  await server.sendAs(owner, "POST", "/bookings", { bookings: [booking] });
+}
+
+export async function createHorse(server: Server, owner: Login, name: string) {
+  const id = randomUUID();
+  await server.pushMutations(owner, {
+    type: "saveHorse",
+    payload: { id, name, ownerProfileId: owner.profileId },
+  });
+  return id;
+}
+
+/** Sets the trainer's horse limit to 2, and books two of the barn's horses on `date`. */
+export async function fillTrainingDay(
+  server: Server,
+  { owner, trainer }: Record<"owner" | "trainer", Login>,
+  date: string,
+) {
+  const trainerProfileId = trainer.profileId;
+  await server.pushMutations(owner, {
+    type: "saveHorseLimit",
+    payload: { trainerProfileId, perDay: 2 },
+  });
+  for (const name of ["Biscuit", "Clover"]) {
+    const horseId = await createHorse(server, owner, name);
+    const booking = {
+      id: randomUUID(),
+      kind: "training",
+      trainerProfileId,
+      clientProfileId: owner.profileId,
+      horseId,
+      date,
+    };
+    await server.sendAs(owner, "POST", "/bookings", { bookings: [booking] });
+  }
+}
