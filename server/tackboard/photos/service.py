@@ -9,7 +9,9 @@ from sqlalchemy import select
 from tackboard.auth.credentials import ProfileCredentials, authenticate_profile
 from tackboard.barns.access import EXCLUDED_STATES, check_write_access
 from tackboard.barns.models import Barn
+from tackboard.barns.search import build_listed_condition
 from tackboard.barns.writes import lock_barn_as_profile, open_profile_write
+from tackboard.clock import get_current_instant
 from tackboard.collaborators import Collaborators
 from tackboard.errors import ApiError
 from tackboard.horses.models import Horse
@@ -80,8 +82,11 @@ def can_see_photo(
     collaborators: Collaborators, credentials: ProfileCredentials | None, photo_id: UUID
 ) -> bool:
     with collaborators.read_sessions.begin() as session:
-        barn = session.scalar(select(Barn).where(Barn.cover_photo_id == photo_id))
-        if barn is not None and barn.listed:
+        is_listed = build_listed_condition(get_current_instant()).label("is_listed")
+        barn = session.execute(
+            select(Barn.id, is_listed).where(Barn.cover_photo_id == photo_id)
+        ).first()
+        if barn is not None and barn.is_listed:
             return True
         if credentials is None:
             return False

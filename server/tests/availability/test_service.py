@@ -3,17 +3,18 @@ import pytest
 from tests.support import payloads
 from tests.support.dates import FRIDAY, MONDAY, WEDNESDAY
 from tests.support.factories import create_barn
+from tests.support.memberships import (
+    store_lesson,
+)
 from tests.support.profile_client import build_mutation
 from tests.support.records import (
-    ONE_HOUR_AGO,
     apply_mutation,
     contains_fields,
     get_outcome,
-    get_revision,
-    insert_lesson,
     list_ids,
 )
 from tests.support.responses import list_invalid_fields
+from tests.support.scheduling import ONE_HOUR_AGO, get_revision
 
 UNIQUE_ROW_SAVES = [
     ("saveBarnHours", payloads.build_barn_hours, lambda changes: [changes["barnHours"]]),
@@ -186,7 +187,7 @@ def test_overnight_block_may_end_at_an_earlier_time_of_day(barn):
     ],
 )
 def test_removing_availability_cancels_no_booking(barn, mutation_type, build_payload):
-    insert_lesson(barn)
+    store_lesson(barn)
 
     apply_mutation(barn.owner, mutation_type, build_payload(barn))
 

@@ -8,16 +8,18 @@ import pytest
 from tests.support import payloads
 from tests.support.dates import FRIDAY
 from tests.support.factories import create_barn
+from tests.support.memberships import (
+    pull_record,
+    store_lesson,
+)
 from tests.support.profile_client import generate_id
 from tests.support.records import (
-    ONE_HOUR_AGO,
     apply_mutation,
     contains_fields,
     create_horse,
-    find_record,
     get_outcome,
-    insert_lesson,
 )
+from tests.support.scheduling import ONE_HOUR_AGO
 
 
 @dataclass(frozen=True)
@@ -43,7 +45,7 @@ class RecordType:
 
     def pull_record(self, barn, record):
         """Return the stored record, or None if it is deleted."""
-        stored_record = find_record(barn.owner.pull_changes()[f"{self.name}s"], record["id"])
+        stored_record = pull_record(barn.owner, f"{self.name}s", record["id"])
         return None if stored_record is None or stored_record.get("isDeleted") else stored_record
 
 
@@ -124,7 +126,7 @@ def test_another_barn_cannot_delete_the_record(api, barn, record_type, record):
 
 
 def test_id_of_a_record_of_another_type_is_rejected(barn, record_type):
-    payload = record_type.build_payload(barn) | {"id": insert_lesson(barn)}
+    payload = record_type.build_payload(barn) | {"id": store_lesson(barn)}
 
     assert record_type.push_edit(barn, payload) == "id_in_use"
     assert record_type.pull_record(barn, payload) is None

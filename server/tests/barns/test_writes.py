@@ -13,10 +13,14 @@ from tackboard.horses.models import Horse
 from tests.support.actors import resolve_actor
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
+from tests.support.notifications import notify_profile
 from tests.support.payloads import build_horse
 from tests.support.profile_client import build_mutation
-from tests.support.records import get_revision, insert_notifications, set_profile_state
+from tests.support.records import (
+    set_profile_state,
+)
 from tests.support.responses import get_error
+from tests.support.scheduling import get_revision
 
 ONE_SECOND = timedelta(seconds=1)
 ACCESS_ENDS_AT = START_INSTANT + timedelta(days=10)
@@ -145,9 +149,9 @@ def test_new_rows_of_one_write_cannot_share_an_id(barn):
 
 
 @pytest.mark.parametrize(("email", "expected_job_count"), [("leo@example.com", 1), (None, 0)])
-def test_write_queues_one_email_job_only_if_an_email_is_pending(
+def test_write_queues_an_email_job_only_if_an_email_is_pending(
     barn, collaborators, email, expected_job_count
 ):
-    insert_notifications(barn, barn.add_client(email=email), ["First", "Second"])
+    notify_profile(barn, barn.add_client(email=email))
 
     assert collaborators.job_queue.notification_job_count == expected_job_count

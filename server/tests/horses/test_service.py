@@ -1,21 +1,18 @@
 from datetime import date
-from uuid import UUID
 
 import pytest
 
 from tests.support.actors import resolve_actor
 from tests.support.payloads import build_horse, build_rest_period
 from tests.support.records import (
-    ONE_HOUR_AGO,
     apply_mutation,
     create_horse,
     get_outcome,
-    get_revision,
-    insert_lesson,
-    insert_waitlist_entry,
     list_ids,
     set_profile_state,
+    store_lesson_with_horse,
 )
+from tests.support.scheduling import ONE_HOUR_AGO, create_group_class, get_revision, join_waitlist
 
 
 @pytest.fixture
@@ -53,9 +50,9 @@ def test_barn_can_edit_a_former_members_horse(barn, horse):
 
 
 def test_rename_changes_only_the_horse_name_of_its_bookings(barn, clock, horse):
-    insert_lesson(barn, create_horse(barn, name="Pepper"))
+    store_lesson_with_horse(barn, create_horse(barn, name="Pepper"))
     revision = get_revision(barn)
-    insert_lesson(barn, horse, date=date(2026, 12, 1))
+    store_lesson_with_horse(barn, horse, date=date(2026, 12, 1))
     previous_changes = barn.client.pull_changes(revision)
     [booking] = previous_changes["bookings"]
     clock.shift(60)
@@ -67,7 +64,7 @@ def test_rename_changes_only_the_horse_name_of_its_bookings(barn, clock, horse):
 
 
 def test_superseded_rename_leaves_bookings_unchanged(barn, horse):
-    insert_lesson(barn, horse)
+    store_lesson_with_horse(barn, horse)
 
     barn.client.push_mutation("saveHorse", horse | {"name": "Cookie"}, updatedAt=ONE_HOUR_AGO)
 
@@ -96,7 +93,7 @@ def test_previous_owner_loses_the_horse_and_its_rest_periods(barn, horse):
 
 
 def test_busy_records_name_a_horse_that_becomes_a_lesson_horse(barn, horse):
-    insert_lesson(barn, horse)
+    store_lesson_with_horse(barn, horse)
     other_trainer = barn.add_trainer()
     revision = get_revision(barn)
 
@@ -107,7 +104,7 @@ def test_busy_records_name_a_horse_that_becomes_a_lesson_horse(barn, horse):
 
 
 def test_deletion_keeps_bookings_with_the_horse_name(barn, horse):
-    insert_lesson(barn, horse)
+    store_lesson_with_horse(barn, horse)
 
     apply_mutation(barn.client, "deleteHorse", {"horseId": horse["id"]})
 
@@ -124,7 +121,8 @@ def test_deletion_removes_the_rest_periods(barn, horse):
 
 
 def test_deletion_leaves_waitlist_entries_without_a_horse(barn, horse):
-    insert_waitlist_entry(barn, horse_id=UUID(horse["id"]))
+    full_class = create_group_class(barn, capacity=1, riders=[barn.add_client()])
+    join_waitlist(barn.client, full_class, horseId=horse["id"])
     revision = get_revision(barn)
 
     apply_mutation(barn.client, "deleteHorse", {"horseId": horse["id"]})
@@ -134,7 +132,7 @@ def test_deletion_leaves_waitlist_entries_without_a_horse(barn, horse):
 
 
 def test_rest_period_cancels_no_booking(barn, horse):
-    insert_lesson(barn, horse)
+    store_lesson_with_horse(barn, horse)
 
     apply_mutation(barn.client, "saveHorseRestPeriod", build_rest_period(horse))
 

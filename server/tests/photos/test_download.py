@@ -2,9 +2,16 @@ import pytest
 
 from tests.support.actors import resolve_actor
 from tests.support.factories import create_barn
+from tests.support.memberships import (
+    PAID_UNTIL,
+    create_listed_barn,
+)
 from tests.support.photos import COVER_PHOTO_PATH, build_horse_photo_path, upload_photo
 from tests.support.profile_client import generate_id
-from tests.support.records import create_horse, set_profile_state
+from tests.support.records import (
+    create_horse,
+    set_profile_state,
+)
 from tests.support.responses import get_error
 
 
@@ -55,17 +62,23 @@ def test_unlisted_cover_is_served_to_members_and_applicants(barn, viewer_name, e
     assert response.status_code == expected_status
 
 
-@pytest.mark.parametrize(
-    ("barn_state", "expected_status"), [("active", 200), ("trial", 404), ("expired", 404)]
-)
-def test_only_a_listed_barns_cover_needs_no_token(api, barn_state, expected_status):
-    url = create_cover_photo_url(create_barn(api, state=barn_state))
+def test_cover_of_a_listed_barn_needs_no_token(api):
+    assert api.get(create_cover_photo_url(create_listed_barn(api))).status_code == 200
 
-    assert api.get(url).status_code == expected_status
+
+def test_cover_of_a_trial_barn_needs_a_token(api, barn):
+    assert get_error(api.get(create_cover_photo_url(barn))) == (404, "not_found")
+
+
+def test_cover_stops_being_public_when_the_subscription_ends(api, clock):
+    url = create_cover_photo_url(create_listed_barn(api))
+    clock.move_to(PAID_UNTIL)
+
+    assert get_error(api.get(url)) == (404, "not_found")
 
 
 def test_horse_photo_of_a_listed_barn_needs_a_token(api):
-    barn = create_barn(api, state="active")
+    barn = create_listed_barn(api)
     photo_id = upload_photo(barn.client, build_horse_photo_path(create_horse(barn)))
 
     assert get_error(api.get(f"/photos/{photo_id}")) == (404, "not_found")

@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import timedelta
 
 import pytest
 
@@ -7,22 +7,20 @@ from tackboard.sync import pull
 from tackboard.sync.models import ProcessedMutation
 from tackboard.sync.tables import SYNCED_MODELS
 from tests.support.actors import resolve_actor
-from tests.support.dates import MONDAY
 from tests.support.factories import create_barn
 from tests.support.listings import save_listing
+from tests.support.memberships import TODAY, YESTERDAY, pull_values, store_lesson
+from tests.support.notifications import notify_profile
 from tests.support.profile_client import generate_id
 from tests.support.records import (
     apply_mutation,
     create_horse,
-    get_revision,
-    insert_lesson,
-    insert_notifications,
     list_ids,
     set_profile_state,
+    store_lesson_with_horse,
 )
 from tests.support.responses import get_error, list_invalid_fields
-
-YESTERDAY = date(2027, 1, 10)
+from tests.support.scheduling import get_revision
 
 
 def list_populated_fields(changes):
@@ -70,8 +68,8 @@ def test_server_time_is_the_current_instant(barn):
 
 
 def test_snapshot_has_bookings_from_today_in_the_barns_time_zone(barn, clock):
-    insert_lesson(barn, date=YESTERDAY)
-    booking_id = insert_lesson(barn, date=date.fromisoformat(MONDAY))
+    store_lesson(barn, date=YESTERDAY)
+    booking_id = store_lesson(barn, date=TODAY)
     # 23:00 on Monday at the barn is Tuesday in UTC.
     clock.shift(timedelta(hours=15))
 
@@ -80,7 +78,7 @@ def test_snapshot_has_bookings_from_today_in_the_barns_time_zone(barn, clock):
 
 def test_incremental_pull_returns_changed_past_bookings(barn):
     revision = get_revision(barn)
-    booking_id = insert_lesson(barn, date=YESTERDAY)
+    booking_id = store_lesson(barn, date=YESTERDAY)
 
     assert list_ids(barn.client.pull_changes(revision)["bookings"]) == [booking_id]
 
@@ -127,8 +125,8 @@ def test_approved_profile_receives_everything(barn):
 
 
 def test_removed_profile_receives_a_snapshot_without_the_barns_records(barn):
-    insert_lesson(barn, create_horse(barn))
-    insert_notifications(barn, barn.client, ["Your membership ended"])
+    store_lesson_with_horse(barn, create_horse(barn))
+    notify_profile(barn, barn.client)
     revision = get_revision(barn)
     set_profile_state(barn, barn.client, "removed")
 
@@ -141,26 +139,25 @@ def test_removed_profile_receives_a_snapshot_without_the_barns_records(barn):
 def test_pull_works_after_the_member_and_the_barn_have_expired(barn, clock):
     set_profile_state(barn, barn.client, "expired")
     revision = get_revision(barn)
-    booking_id = insert_lesson(barn)
+    booking_id = store_lesson(barn)
     clock.shift(timedelta(days=31))
 
     assert list_ids(barn.client.pull_changes(revision)["bookings"]) == [booking_id]
 
 
 def test_snapshot_has_the_latest_200_notifications(barn, clock):
-    insert_notifications(barn, barn.client, ["Older"])
+    notify_profile(barn, barn.client)
     clock.shift(60)
-    insert_notifications(barn, barn.client, ["Newer"] * 200)
+    for _ in range(200):
+        notify_profile(barn, barn.client)
 
-    notifications = barn.client.pull_changes()["notifications"]
-
-    assert [notification["title"] for notification in notifications] == ["Newer"] * 200
+    assert pull_values(barn.client, "notifications", "createdAt") == ["2027-01-11T13:01:00Z"] * 200
 
 
 def test_write_that_commits_during_a_pull_arrives_in_the_next_pull(barn, monkeypatch):
-    first_booking_id = insert_lesson(barn)
+    first_booking_id = store_lesson(barn)
     with monkeypatch.context() as patch:
-        patch.setattr(pull, "add_members", lambda _pull: insert_lesson(barn, note="Concurrent"))
+        patch.setattr(pull, "add_members", lambda _pull: store_lesson(barn, note="Concurrent"))
         snapshot = barn.client.pull_changes()
 
     changes = barn.client.pull_changes(snapshot["revision"])

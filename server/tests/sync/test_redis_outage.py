@@ -4,7 +4,11 @@ from dataclasses import replace
 import pytest
 
 from tackboard.sync.redis_channel import RedisRevisionChannel
-from tests.support.records import create_horse, get_revision, list_ids
+from tests.support.records import (
+    create_horse,
+    list_ids,
+)
+from tests.support.scheduling import get_revision
 from tests.support.sockets import open_socket, receive_close
 
 TRY_AGAIN_LATER = 1013

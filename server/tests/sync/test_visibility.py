@@ -1,23 +1,25 @@
 import json
-from datetime import date
-from uuid import UUID
 
 import pytest
 
 from tests.support import payloads
 from tests.support.actors import resolve_actor
-from tests.support.dates import MONDAY
+from tests.support.memberships import (
+    TODAY,
+    YESTERDAY,
+    pull_record,
+    store_class,
+    store_lesson,
+    store_waitlist_entry,
+)
+from tests.support.notifications import notify_profile
 from tests.support.records import (
     apply_mutation,
     create_horse,
-    find_record,
-    get_revision,
-    insert_group_class,
-    insert_lesson,
-    insert_notifications,
-    insert_waitlist_entry,
     list_ids,
+    store_lesson_with_horse,
 )
+from tests.support.scheduling import get_revision
 
 STAFF = {"owner", "trainer", "other_trainer"}
 MEMBERS = STAFF | {"client", "other_client"}
@@ -66,10 +68,10 @@ def populate_barn(barn):
     apply_mutation(barn.owner, "saveHoursException", payloads.build_hours_exception(barn))
     apply_mutation(barn.owner, "saveHorseLimitOverride", payloads.build_horse_limit_override(barn))
     apply_mutation(barn.owner, "saveVenueBlock", payloads.build_venue_block(barn))
-    insert_lesson(barn, horse, note="Sore back")
-    insert_lesson(barn, horse, group_class_id=UUID(insert_group_class(barn)))
-    insert_waitlist_entry(barn)
-    insert_notifications(barn, barn.client, ["Sore back"])
+    store_lesson_with_horse(barn, horse, note="Sore back")
+    store_lesson(barn, group_class_id=store_class(barn))
+    store_waitlist_entry(barn, store_class(barn), barn.client)
+    notify_profile(barn, barn.client)
 
 
 def test_each_collection_reaches_only_its_viewers(barn):
@@ -135,10 +137,10 @@ def test_non_member_sees_only_their_own_profile(barn, viewer_name):
 def test_barn_and_the_profile_itself_see_the_full_profile(barn, subject_name):
     subject = resolve_actor(barn, subject_name)
 
-    own_view = find_record(subject.pull_changes()["profiles"], subject.id)
+    own_view = pull_record(subject, "profiles", subject.id)
 
     assert own_view.keys() > SUMMARY_FIELDS | {"accessEndsAt"}
-    assert find_record(barn.owner.pull_changes()["profiles"], subject.id) == own_view
+    assert pull_record(barn.owner, "profiles", subject.id) == own_view
 
 
 @pytest.mark.parametrize("viewer_name", ["trainer", "client"])
@@ -146,9 +148,9 @@ def test_barn_and_the_profile_itself_see_the_full_profile(barn, subject_name):
 def test_members_see_a_summary_of_members_and_former_members(barn, viewer_name, state):
     subject = barn.add_profile("client", "Leo Grant", state=state)
 
-    profiles = resolve_actor(barn, viewer_name).pull_changes()["profiles"]
+    profile = pull_record(resolve_actor(barn, viewer_name), "profiles", subject.id)
 
-    assert find_record(profiles, subject.id).keys() == SUMMARY_FIELDS
+    assert profile.keys() == SUMMARY_FIELDS
 
 
 @pytest.mark.parametrize("viewer_name", ["trainer", "client"])
@@ -177,7 +179,9 @@ def test_client_does_not_see_lesson_horses(barn):
 def test_busy_record_names_only_a_lesson_horse_and_only_to_a_trainer(
     barn, viewer_name, horse_owner_name, expected_fields
 ):
-    insert_lesson(barn, create_horse(barn, ownerProfileId=resolve_actor(barn, horse_owner_name).id))
+    store_lesson_with_horse(
+        barn, create_horse(barn, ownerProfileId=resolve_actor(barn, horse_owner_name).id)
+    )
 
     [busy_booking] = resolve_actor(barn, viewer_name).pull_changes()["busyBookings"]
 
@@ -187,15 +191,15 @@ def test_busy_record_names_only_a_lesson_horse_and_only_to_a_trainer(
 @pytest.mark.parametrize(
     ("columns", "is_busy"),
     [
-        ({"date": date.fromisoformat(MONDAY)}, True),
-        ({"date": date(2027, 1, 10)}, False),
+        ({"date": TODAY}, True),
+        ({"date": YESTERDAY}, False),
         ({"state": "cancelled"}, False),
     ],
 )
 def test_busy_record_exists_only_for_booked_bookings_from_today(barn, columns, is_busy):
     other_client = barn.add_client()
     revision = get_revision(barn)
-    booking_id = insert_lesson(barn, **columns)
+    booking_id = store_lesson(barn, **columns)
 
     changes = other_client.pull_changes(revision)
 
