@@ -27,6 +27,14 @@ def list_populated_fields(changes):
     return {key for key, value in changes.items() if value}
 
 
+def index_collections(changes):
+    """Key each collection by id, because a pull does not order its records."""
+    return {
+        key: {record["id"]: record for record in value} if isinstance(value, list) else value
+        for key, value in changes.items()
+    }
+
+
 def test_first_pull_is_a_snapshot(barn):
     assert barn.client.pull_changes(since=0)["isSnapshot"] is True
 
@@ -60,7 +68,9 @@ def test_pull_is_a_snapshot_when_since_is_ahead_or_far_behind(api, revision_gap,
 
 
 def test_snapshot_for_a_since_that_is_ahead_is_complete(barn):
-    assert barn.client.pull_changes(since=10**30) == barn.client.pull_changes(since=0)
+    changes = barn.client.pull_changes(since=10**30)
+
+    assert index_collections(changes) == index_collections(barn.client.pull_changes(since=0))
 
 
 def test_server_time_is_the_current_instant(barn):
@@ -120,7 +130,7 @@ def test_approved_profile_receives_everything(barn):
 
     changes = applicant.pull_changes(revision)
 
-    assert changes == applicant.pull_changes(since=0)
+    assert index_collections(changes) == index_collections(applicant.pull_changes(since=0))
     assert list_ids(changes["horses"]) == [horse["id"]]
 
 
