@@ -23,7 +23,7 @@ import { CancellationFilterFields } from "@/screens/availability/cancellation/Ca
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
 import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
 
-const TITLE = "Cancel a day";
+const TITLE = "Cancel bookings";
 
 export function BulkCancellationScreen({
   navigation,

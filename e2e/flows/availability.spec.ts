@@ -1,0 +1,89 @@
+import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
+
+import { getBarnDate, getNextWeekday } from "../support/dates";
+import { test } from "../support/fixtures";
+import type { Phone } from "../support/phone";
+
+async function saveLessonLength(phone: Phone, optionName: string) {
+  await phone.getButton("Menu").click();
+  await phone.getButton("Lesson hours").click();
+  await phone.getButton("Lesson length").click();
+  await phone.page.getByRole("radio", { name: optionName }).click();
+  await phone.getButton("Save hours").click();
+}
+
+test("acceptance check 9: an expired barn refuses a trainer's lesson hours", async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, trainer } = await server.createStaffedBarn();
+  await server.changeAccess(owner, { trialDays: -1 });
+  const phone = await openPhone(trainer);
+
+  await saveLessonLength(phone, "45 min");
+
+  await expect(phone.getText(/^Not saved\./)).toBeVisible();
+  await expect(phone.getText(/^Barn paused\./)).toBeVisible();
+  expect((await server.pullSnapshot(trainer)).trainerHours).toMatchObject([{ slotMinutes: 60 }]);
+});
+
+test("hours saved on a stale phone keep a day away from another phone", async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, trainer } = await server.createStaffedBarn();
+  const phone = await openPhone(trainer);
+  await phone.setAirplaneMode(true);
+  const dayAway = {
+    id: randomUUID(),
+    trainerProfileId: trainer.profileId,
+    startDate: getBarnDate(3),
+    endDate: getBarnDate(3),
+    ranges: [],
+  };
+  await server.pushMutations(owner, { type: "saveHoursException", payload: dayAway });
+
+  await saveLessonLength(phone, "45 min");
+  await expect(phone.getText("Not sent yet.")).toBeVisible();
+  await phone.setAirplaneMode(false);
+
+  await expect(phone.getText(/^Saved\.$/)).toBeVisible();
+  expect(await server.pullSnapshot(owner)).toMatchObject({
+    trainerHours: [{ slotMinutes: 45 }],
+    hoursExceptions: [dayAway],
+  });
+});
+
+test("a bulk cancellation reaches a client's phone as one notification", async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, trainer, client } = await server.createStaffedBarn();
+  const { barn, venues } = await server.pullSnapshot(owner);
+  const date = getNextWeekday(2);
+  const bookings = [
+    { start: "10:00", end: "11:00" },
+    { start: "14:00", end: "15:00" },
+  ].map((range) => ({
+    ...range,
+    id: randomUUID(),
+    kind: "lesson" as const,
+    date,
+    clientProfileId: client.profileId,
+    trainerProfileId: trainer.profileId,
+    categoryId: barn?.categoryIds[0],
+    venueId: venues[0]?.id,
+  }));
+  await server.pushMutations(client, { type: "createBookings", payload: { bookings } });
+  const clientPhone = await openPhone(client);
+  const ownerPhone = await openPhone(owner);
+
+  await ownerPhone.openRoute({ name: "BulkCancellation", params: { date } });
+  await ownerPhone.getButton("Review and cancel").click();
+  await ownerPhone.getField("Reason").fill("Snowstorm");
+  await ownerPhone.getButton("Cancel 2 lessons").click();
+
+  await clientPhone.getButton("Inbox").click();
+  await expect(clientPhone.getText("Reason: Snowstorm")).toHaveText([/cancelled 2 lessons/]);
+});
