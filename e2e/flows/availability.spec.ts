@@ -82,7 +82,7 @@ test("a bulk cancellation reaches a client's phone as one notification", async (
   await ownerPhone.openRoute({ name: "BulkCancellation", params: { date } });
   await ownerPhone.getButton("Review and cancel").click();
   await ownerPhone.getField("Reason").fill("Snowstorm");
-  await ownerPhone.getButton("Cancel 2 lessons").click();
+  await ownerPhone.getButton("Cancel and notify").click();
 
   await clientPhone.getButton("Inbox").click();
   await expect(clientPhone.getText("Reason: Snowstorm")).toHaveText([/cancelled 2 lessons/]);

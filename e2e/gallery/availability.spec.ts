@@ -10,6 +10,7 @@ const LONG_NAME = "The Margaret Featherstonehaugh memorial cross-country course"
 /** Presses the buttons in order, then captures the screen. */
 async function captureAfter(phone: Phone, name: string, ...buttonNames: (string | RegExp)[]) {
   for (const buttonName of buttonNames) await phone.getButton(buttonName).last().click();
+  await expect(phone.page.locator("[aria-busy=true]")).toHaveCount(0);
   await captureScreen(phone, `availability/${name}`);
 }
 
@@ -92,7 +93,7 @@ test("bulk cancellation", async ({ server, openPhone }) => {
   await captureAfter(phone, "bulk-cancellation-barn-filled");
   await captureAfter(phone, "bulk-cancellation-barn-confirmation", "Review and cancel");
   await phone.setAirplaneMode(true);
-  await captureAfter(phone, "bulk-cancellation-barn-unsent", /^Cancel \d/);
+  await captureAfter(phone, "bulk-cancellation-barn-unsent", "Cancel and notify");
   await phone.setAirplaneMode(false);
   await expect(phone.getText(/^Cancelled$/)).toBeVisible();
   await captureAfter(phone, "bulk-cancellation-barn-finished");

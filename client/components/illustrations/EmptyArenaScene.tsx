@@ -18,7 +18,7 @@ export function EmptyArenaScene(): ReactNode {
           stroke={COLORS.trim}
           strokeWidth="3.5"
         />
-        <Path d="m68 150 84 30m0-30-84 30" stroke={COLORS.trim} strokeWidth="7" />
+        <Path d="m68 150 84 30m0-30-84 30" stroke={COLORS.sun} strokeWidth="7" />
         <Path
           d="m68 150 84 30m0-30-84 30"
           stroke={COLORS.wall}

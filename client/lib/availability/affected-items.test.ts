@@ -6,6 +6,7 @@ import { TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
 import {
   buildBooking,
   buildGroupClass,
+  buildProfile,
   buildRecords,
   buildStamp,
   buildWeekly,
@@ -13,6 +14,7 @@ import {
 import { getInstantInDays, MONDAY, TUESDAY } from "@/testing/dates";
 
 const NOW = { date: MONDAY, time: "10:30" };
+const OWNER = buildProfile({ role: "barn" });
 const AFTERNOONS = buildWeekly([1, 2], "13:00", "17:00");
 const ON_TUESDAY = { id: "new", startDate: TUESDAY, endDate: TUESDAY };
 
@@ -56,7 +58,7 @@ function buildThreeBookings(overrides: Partial<BookingRecord> = {}) {
 }
 
 function listAffectedIds(overrides: Partial<BarnRecords>, ...drafts: MutationDraft[]) {
-  return listAffectedItems(buildRecords(overrides), drafts, NOW).map(({ id }) => id);
+  return listAffectedItems(buildRecords(overrides), OWNER, drafts, NOW).map(({ id }) => id);
 }
 
 test.each([

@@ -1,9 +1,5 @@
-// Finds the bookings and classes that a change of hours, limits or venues would newly break.
-import {
-  type CancellableItem,
-  isGroupClass,
-  listCancellableItems,
-} from "@/lib/availability/cancellable-items";
+import type { AgendaItem } from "@/lib/agenda";
+import { listCancellableItems } from "@/lib/availability/cancellable-items";
 import { previewDrafts } from "@/lib/availability/drafts";
 import { countTrainingDays } from "@/lib/availability/training-load";
 import type { BarnTime } from "@/lib/barn-time";
@@ -30,7 +26,7 @@ import { findById, groupByKey, sortByKey } from "@/lib/collections";
 import { listWeekdays } from "@/lib/dates";
 import { WHOLE_DAY } from "@/lib/intervals";
 import type { MutationDraft } from "@/lib/mutations/queue";
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords, Profile } from "@/lib/records";
 
 type ViolationCheck = (entry: ScheduleEntry, context: RuleContext) => boolean;
 
@@ -45,14 +41,16 @@ const VIOLATION_CHECKS: ViolationCheck[] = [
   ({ date, trainerProfileId }, { schedule }) => isTrainerAway(schedule, trainerProfileId, date),
 ];
 
+/** Lists the bookings and classes that `drafts` would newly break. */
 export function listAffectedItems(
   records: BarnRecords,
+  profile: Profile,
   drafts: MutationDraft[],
   now: BarnTime,
-): CancellableItem[] {
+): AgendaItem[] {
   const before = { schedule: buildSchedule(records), now, isStaff: true };
   const after = { ...before, schedule: buildSchedule(previewDrafts(records, drafts)) };
-  const items = listCancellableItems(records, now);
+  const items = listCancellableItems(records, profile, now);
   const affectedIds = new Set<string>();
   for (const dayItems of groupByKey(items, ({ date }) => date).values()) {
     const keptEntries: ScheduleEntry[] = [];
@@ -77,9 +75,9 @@ function ignoreBarnHours(context: RuleContext): RuleContext {
 }
 
 /** Under a lowered limit, classes are kept first, then the bookings with the oldest `updatedAt`. */
-function listEntriesByPriority(items: CancellableItem[]): ScheduleEntry[] {
-  return sortByKey(items, (item) => `${isGroupClass(item) ? 0 : 1} ${item.updatedAt}`).map(
-    (item) => (isGroupClass(item) ? buildGroupClassEntry(item) : buildBookingEntry(item)),
+function listEntriesByPriority(items: AgendaItem[]): ScheduleEntry[] {
+  return sortByKey(items, (item) => `${item.type === "booking" ? 1 : 0} ${item.updatedAt}`).map(
+    (item) => (item.type === "booking" ? buildBookingEntry(item) : buildGroupClassEntry(item)),
   );
 }
 

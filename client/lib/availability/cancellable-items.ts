@@ -1,14 +1,10 @@
-import { type BarnTime, isAtOrBefore } from "@/lib/barn-time";
-import { sortByName, sortChronologically } from "@/lib/collections";
+import { type AgendaItem, hasEnded, listAgendaItems } from "@/lib/agenda";
+import type { BarnTime } from "@/lib/barn-time";
+import { sortByName } from "@/lib/collections";
 import { type DateRange, includesDate } from "@/lib/dates";
-import { WHOLE_DAY } from "@/lib/intervals";
 import type { MutationDraft } from "@/lib/mutations/queue";
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords, Profile } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";
-import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
-
-/** A lesson, a training day or a whole class, which stands for its seats. */
-export type CancellableItem = BookingRecord | GroupClassRecord;
 
 /** A null id matches every trainer or venue. */
 export interface CancellationFilter extends DateRange {
@@ -16,22 +12,16 @@ export interface CancellationFilter extends DateRange {
   venueId: string | null;
 }
 
-export function isGroupClass(item: CancellableItem): item is GroupClassRecord {
-  return "capacity" in item;
+/** Lists a barn's or trainer's items that have not ended; a class stands for its seats. */
+export function listCancellableItems(
+  records: BarnRecords,
+  profile: Profile,
+  now: BarnTime,
+): AgendaItem[] {
+  return listAgendaItems(records, profile, now.date).filter((item) => !hasEnded(item, now));
 }
 
-/** Lists what is booked and has not ended, in chronological order. */
-export function listCancellableItems(records: BarnRecords, now: BarnTime): CancellableItem[] {
-  const bookings = records.bookings.filter(({ groupClassId }) => groupClassId === null);
-  return sortChronologically(
-    [...bookings, ...records.groupClasses].filter(
-      ({ state, date, end }) =>
-        state === "booked" && !isAtOrBefore({ date, time: end ?? WHOLE_DAY.end }, now),
-    ),
-  );
-}
-
-export function matchesFilter(item: CancellableItem, filter: CancellationFilter): boolean {
+export function matchesFilter(item: AgendaItem, filter: CancellationFilter): boolean {
   return (
     includesDate(filter, item.date) &&
     (filter.trainerProfileId === null || item.trainerProfileId === filter.trainerProfileId) &&
@@ -40,7 +30,7 @@ export function matchesFilter(item: CancellableItem, filter: CancellationFilter)
 }
 
 /** Names each client once who has one of `items` or a seat in one. */
-export function listClientNames(records: BarnRecords, items: CancellableItem[]): string[] {
+export function listClientNames(records: BarnRecords, items: AgendaItem[]): string[] {
   const itemIds = new Set(items.map(({ id }) => id));
   const clientIds = records.bookings
     .filter(({ id, groupClassId, state }) => state === "booked" && itemIds.has(groupClassId ?? id))
@@ -50,12 +40,12 @@ export function listClientNames(records: BarnRecords, items: CancellableItem[]):
 }
 
 /** One mutation for all `items`, so that the server sends each person one notification. */
-export function buildCancellationDraft(items: CancellableItem[], reason: string): MutationDraft {
+export function buildCancellationDraft(items: AgendaItem[], reason: string): MutationDraft {
   return {
     type: "cancelBookings",
     payload: {
-      bookingIds: items.filter((item) => !isGroupClass(item)).map(({ id }) => id),
-      groupClassIds: items.filter(isGroupClass).map(({ id }) => id),
+      bookingIds: items.filter(({ type }) => type === "booking").map(({ id }) => id),
+      groupClassIds: items.filter(({ type }) => type === "groupClass").map(({ id }) => id),
       reason: reason || null,
     },
   };

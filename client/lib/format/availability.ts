@@ -1,15 +1,7 @@
-import { type CancellableItem, isGroupClass } from "@/lib/availability/cancellable-items";
 import type { BlockedPeriod } from "@/lib/availability/validation";
 import { formatDate, formatInterval, formatTime, formatTimeParts } from "@/lib/format/dates";
-import { formatCount, formatList } from "@/lib/format/text";
 import { isCovered, WHOLE_DAY } from "@/lib/intervals";
 import type { TimeRange } from "@/services/api/types.generated";
-
-const ITEM_NOUNS = [
-  { kind: "lesson", singular: "lesson", plural: "lessons" },
-  { kind: "class", singular: "class", plural: "classes" },
-  { kind: "training", singular: "training day", plural: "training days" },
-];
 
 /** Gives "9 AM – 12 PM" or "3 – 6:30 PM". A 24-hour clock keeps its minutes. */
 export function formatCompactRange(range: TimeRange): string {
@@ -24,15 +16,4 @@ export function formatBlockedTimes(period: BlockedPeriod): string {
   if (startDate === endDate || isCovered(WHOLE_DAY, [period])) return formatCompactRange(period);
   const endTime = end === WHOLE_DAY.end ? "midnight" : formatTime(end);
   return `${formatDate(startDate, "weekday")} ${formatTime(start)} – ${formatDate(endDate, "weekday")} ${endTime}`;
-}
-
-/** Gives "3 lessons, 1 class and 2 training days". */
-export function formatItemCounts(items: CancellableItem[]): string {
-  const itemKinds = items.map((item) => (isGroupClass(item) ? "class" : item.kind));
-  return formatList(
-    ITEM_NOUNS.flatMap(({ kind, singular, plural }) => {
-      const itemCount = itemKinds.filter((itemKind) => itemKind === kind).length;
-      return itemCount > 0 ? [formatCount(itemCount, singular, plural)] : [];
-    }),
-  );
 }

@@ -7,12 +7,13 @@ import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene"
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import type { CancellableItem, CancellationFilter } from "@/lib/availability/cancellable-items";
-import { formatItemCounts } from "@/lib/format/availability";
+import type { AgendaItem } from "@/lib/agenda";
+import type { CancellationFilter } from "@/lib/availability/cancellable-items";
+import { summarizeItems } from "@/lib/members/upcoming";
 import { useQueueStatus } from "@/screens/availability/editor/useQueueStatus";
 
 interface BulkCancellationResultProps {
-  items: CancellableItem[];
+  items: AgendaItem[];
   filter: CancellationFilter;
 }
 
@@ -22,7 +23,7 @@ export function BulkCancellationResult({
 }: BulkCancellationResultProps): ReactNode {
   const navigation = useNavigation();
   const queueStatus = useQueueStatus();
-  const itemCounts = formatItemCounts(items);
+  const itemCounts = summarizeItems(items);
   const outcome = {
     sent: {
       title: "Cancelled",

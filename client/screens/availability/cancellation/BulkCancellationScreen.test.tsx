@@ -52,7 +52,7 @@ test("cancels everything in the range that has not ended with one mutation", asy
   await pickDate(/Last day/, TUESDAY);
   await pressButton("Review and cancel");
   fireEvent.changeText(screen.getByLabelText("Reason (optional)"), "Snow");
-  await pressButton("Cancel 2 lessons, 1 class and 1 training day");
+  await pressButton("Cancel and notify");
 
   expect(await screen.findByRole("heading", { name: "Not sent yet" })).toBeVisible();
   expect(listQueuedDrafts()).toEqual([

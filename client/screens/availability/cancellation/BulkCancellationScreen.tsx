@@ -7,9 +7,9 @@ import { ScreenList } from "@/components/layout/ScreenList";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import type { AgendaItem } from "@/lib/agenda";
 import {
   buildCancellationDraft,
-  type CancellableItem,
   type CancellationFilter,
   listCancellableItems,
   matchesFilter,
@@ -41,9 +41,11 @@ export function BulkCancellationScreen({
     venueId: null,
   });
   // A snapshot, so that a booking which arrives during the confirmation is not cancelled unseen.
-  const [reviewedItems, setReviewedItems] = useState<CancellableItem[]>([]);
-  const [cancelledItems, setCancelledItems] = useState<CancellableItem[]>();
-  const items = listCancellableItems(records, now).filter((item) => matchesFilter(item, filter));
+  const [reviewedItems, setReviewedItems] = useState<AgendaItem[]>([]);
+  const [cancelledItems, setCancelledItems] = useState<AgendaItem[]>();
+  const items = listCancellableItems(records, profile, now).filter((item) =>
+    matchesFilter(item, filter),
+  );
   const hasItems = items.length > 0;
 
   async function cancelItems(reason: string): Promise<void> {

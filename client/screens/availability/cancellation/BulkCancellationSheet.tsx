@@ -4,13 +4,12 @@ import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/Sheet";
-import type { CancellableItem } from "@/lib/availability/cancellable-items";
-import { formatItemCounts } from "@/lib/format/availability";
+import type { AgendaItem } from "@/lib/agenda";
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
 import { useReasonForm } from "@/screens/availability/cancellation/useReasonForm";
 
 interface BulkCancellationSheetProps {
-  items: CancellableItem[];
+  items: AgendaItem[];
   onConfirm: (reason: string) => Promise<void>;
   onClose: () => void;
 }
@@ -25,7 +24,7 @@ export function BulkCancellationSheet({
     <>
       <ErrorBanner message={submission.errorMessage} />
       <Button
-        label={`Cancel ${formatItemCounts(items)}`}
+        label="Cancel and notify"
         variant="danger"
         isPending={submission.isPending}
         onPress={submission.run}

@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/Box";
-import { BookingCard } from "@/components/schedule/BookingCard";
-import { GroupClassCard } from "@/components/schedule/GroupClassCard";
+import { AgendaCard } from "@/components/schedule/AgendaCard";
 import { Text } from "@/components/Text";
 import { useBarnTime } from "@/hooks/useClock";
-import { type CancellableItem, isGroupClass } from "@/lib/availability/cancellable-items";
+import type { AgendaItem } from "@/lib/agenda";
 import { formatRelativeDate } from "@/lib/format/dates";
 
 interface CancellableItemCardProps {
-  item: CancellableItem;
+  item: AgendaItem;
   /** The item above this one; the first item of each date gets that date as its heading. */
-  previousItem: CancellableItem | undefined;
+  previousItem: AgendaItem | undefined;
 }
 
 export function CancellableItemCard({ item, previousItem }: CancellableItemCardProps): ReactNode {
@@ -23,11 +22,7 @@ export function CancellableItemCard({ item, previousItem }: CancellableItemCardP
           {formatRelativeDate(item.date, now.date)}
         </Text>
       )}
-      {isGroupClass(item) ? (
-        <GroupClassCard groupClass={item} lead="time" />
-      ) : (
-        <BookingCard booking={item} lead="time" />
-      )}
+      <AgendaCard item={item} lead="time" />
     </Box>
   );
 }

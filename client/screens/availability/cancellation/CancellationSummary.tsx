@@ -5,12 +5,13 @@ import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
 import { Text } from "@/components/Text";
 import { useRecords } from "@/hooks/useProfileSession";
-import { type CancellableItem, listClientNames } from "@/lib/availability/cancellable-items";
-import { formatItemCounts } from "@/lib/format/availability";
+import type { AgendaItem } from "@/lib/agenda";
+import { listClientNames } from "@/lib/availability/cancellable-items";
 import { formatCount, formatList } from "@/lib/format/text";
+import { summarizeItems } from "@/lib/members/upcoming";
 
 interface CancellationSummaryProps {
-  items: CancellableItem[];
+  items: AgendaItem[];
 }
 
 /** Says what would be cancelled and who is affected. */
@@ -28,7 +29,7 @@ export function CancellationSummary({ items }: CancellationSummaryProps): ReactN
   return (
     <Box gap="xs" padding="l" borderRadius="card" backgroundColor="warningTint">
       <Text variant="section" color="warning">
-        {formatItemCounts(items)}
+        {summarizeItems(items)}
       </Text>
       {clientNames.length > 0 && (
         <Text variant="secondary" color="warning">

@@ -6,15 +6,15 @@ import { ErrorBanner } from "@/components/ErrorBanner";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/Sheet";
 import { useAction } from "@/hooks/useAction";
-import type { CancellableItem } from "@/lib/availability/cancellable-items";
-import { formatItemCounts } from "@/lib/format/availability";
+import type { AgendaItem } from "@/lib/agenda";
+import { summarizeItems } from "@/lib/members/upcoming";
 import { CancellableItemCard } from "@/screens/availability/cancellation/CancellableItemCard";
 import { useReasonForm } from "@/screens/availability/cancellation/useReasonForm";
 
 const PAGE_SIZE = 20;
 
 interface AffectedItemsSheetProps {
-  items: CancellableItem[];
+  items: AgendaItem[];
   onKeepItems: () => Promise<void>;
   onCancelItems: (reason: string) => Promise<void>;
   onClose: () => void;
@@ -53,7 +53,7 @@ export function AffectedItemsSheet({
       <Banner
         tone="warning"
         icon="alert-circle-outline"
-        message={`${formatItemCounts(items)} no longer ${verb} after this change.`}
+        message={`${summarizeItems(items)} no longer ${verb} after this change.`}
       />
       <FormTextField
         control={control}

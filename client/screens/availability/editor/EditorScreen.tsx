@@ -7,7 +7,7 @@ import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import type { CancellableItem } from "@/lib/availability/cancellable-items";
+import type { AgendaItem } from "@/lib/agenda";
 import { SavedBanner } from "@/screens/availability/editor/SavedBanner";
 import type { DraftState } from "@/screens/availability/editor/useDrafts";
 import { useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
@@ -28,7 +28,7 @@ export function EditorScreen({
   ...headerProps
 }: EditorScreenProps): ReactNode {
   const navigation = useNavigation();
-  const [lastSave, setLastSave] = useState<{ cancelledItems: CancellableItem[] }>();
+  const [lastSave, setLastSave] = useState<{ cancelledItems: AgendaItem[] }>();
   const { saveDrafts, reviewSheet } = useReviewedSave((cancelledItems) => {
     clearDrafts();
     setLastSave({ cancelledItems });

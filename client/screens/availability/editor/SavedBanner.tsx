@@ -2,18 +2,18 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/Banner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import type { CancellableItem } from "@/lib/availability/cancellable-items";
-import { formatItemCounts } from "@/lib/format/availability";
+import type { AgendaItem } from "@/lib/agenda";
+import { summarizeItems } from "@/lib/members/upcoming";
 import { useQueueStatus } from "@/screens/availability/editor/useQueueStatus";
 
 interface SavedBannerProps {
-  cancelledItems: CancellableItem[];
+  cancelledItems: AgendaItem[];
 }
 
 export function SavedBanner({ cancelledItems }: SavedBannerProps): ReactNode {
   const queueStatus = useQueueStatus();
   const cancellationNote =
-    cancelledItems.length > 0 ? ` ${formatItemCounts(cancelledItems)} cancelled.` : "";
+    cancelledItems.length > 0 ? ` ${summarizeItems(cancelledItems)} cancelled.` : "";
   switch (queueStatus) {
     case "unsent":
       return (

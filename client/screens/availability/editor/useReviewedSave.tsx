@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
 
 import { useAccess, useBarnTime } from "@/hooks/useClock";
-import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { canWrite } from "@/lib/access";
+import type { AgendaItem } from "@/lib/agenda";
 import { listAffectedItems } from "@/lib/availability/affected-items";
-import { buildCancellationDraft, type CancellableItem } from "@/lib/availability/cancellable-items";
+import { buildCancellationDraft } from "@/lib/availability/cancellable-items";
 import type { MutationDraft } from "@/lib/mutations/queue";
 import { AffectedItemsSheet } from "@/screens/availability/editor/AffectedItemsSheet";
 
@@ -16,21 +17,20 @@ interface ReviewedSave {
 
 interface Review {
   drafts: MutationDraft[];
-  affectedItems: CancellableItem[];
+  affectedItems: AgendaItem[];
 }
 
-export function useReviewedSave(
-  onSaved: (cancelledItems: CancellableItem[]) => void,
-): ReviewedSave {
+export function useReviewedSave(onSaved: (cancelledItems: AgendaItem[]) => void): ReviewedSave {
   const session = useProfileSession();
   const records = useRecords();
+  const profile = useProfile();
   const now = useBarnTime();
   const access = useAccess();
   const [review, setReview] = useState<Review>();
 
   async function enqueueDrafts(
     drafts: MutationDraft[],
-    cancelledItems: CancellableItem[],
+    cancelledItems: AgendaItem[],
   ): Promise<void> {
     await session.enqueueMutations(...drafts);
     setReview(undefined);
@@ -39,7 +39,7 @@ export function useReviewedSave(
 
   async function saveDrafts(drafts: MutationDraft[]): Promise<void> {
     // Without write access the queue refuses the drafts, so there is nothing to review.
-    const affectedItems = canWrite(access) ? listAffectedItems(records, drafts, now) : [];
+    const affectedItems = canWrite(access) ? listAffectedItems(records, profile, drafts, now) : [];
     if (affectedItems.length > 0) setReview({ drafts, affectedItems });
     else await enqueueDrafts(drafts, []);
   }

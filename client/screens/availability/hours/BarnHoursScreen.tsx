@@ -9,7 +9,7 @@ import { HoursExceptionSections } from "@/screens/availability/hours/HoursExcept
 import { WeeklyHoursSection } from "@/screens/availability/hours/WeeklyHoursSection";
 import type { SaveBarnHoursPayload } from "@/services/api/types.generated";
 
-const NOTICE_PRESET_HOURS = [0, 2, 4, 6, 12, 24, 36, 48, 72, 168];
+const NOTICE_PRESET_HOURS = [0, 2, 4, 6, 12, 24, 36, 48, 72];
 
 export function BarnHoursScreen(): ReactNode {
   const draftState = useDrafts();

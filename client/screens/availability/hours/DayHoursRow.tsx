@@ -59,7 +59,7 @@ export function DayHoursRow({
             justifyContent="center"
           >
             <Box
-              paddingHorizontal="m"
+              paddingHorizontal="s"
               paddingVertical="xs"
               borderRadius="cell"
               backgroundColor="primaryTint"

@@ -43,7 +43,7 @@ test("saves an edited override", async () => {
   const { listQueuedDrafts } = await renderEditor();
 
   await pressButton(/Fri, Jan 15/);
-  await pressButton("Decrease Horses that day");
+  await pressButton("Decrease Limit");
   await pressButton("Update");
   await pressButton("Save limits");
 

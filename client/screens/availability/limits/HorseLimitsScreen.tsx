@@ -55,7 +55,7 @@ function HorseLimitFields({
       <RowGroup>
         <StepperRow
           title="Horses a day"
-          subtitle="The most in training on one day"
+          subtitle="In training"
           value={perDay}
           limits={FIELD_LIMITS.SaveHorseLimitPayload.perDay}
           onChange={(horseCount) =>

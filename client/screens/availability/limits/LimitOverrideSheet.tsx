@@ -37,8 +37,8 @@ export function LimitOverrideSheet({
           onChange={(date) => setOverride({ ...override, date })}
         />
         <StepperRow
-          title="Horses that day"
-          subtitle="0 means no training"
+          title="Limit"
+          subtitle="0 for no training"
           value={override.limit}
           limits={FIELD_LIMITS.SaveHorseLimitOverridePayload.limit}
           onChange={(limit) => setOverride({ ...override, limit })}
