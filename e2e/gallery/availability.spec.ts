@@ -50,7 +50,7 @@ test("the barn's limits, hours and defaults", async ({ server, openPhone }) => {
   await captureAfter(phone, "barn-hours-barn-filled");
   await captureAfter(phone, "notice-barn-open", "notice");
   await phone.openRoute({ name: "HorseLimits", params: undefined });
-  await captureAfter(phone, "limit-override-barn-new", "Add a date", "Decrease Horses that day");
+  await captureAfter(phone, "limit-override-barn-new", "Add a date", "Decrease Limit");
   await captureAfter(phone, "horse-limits-barn-filled", /^Add$/);
 });
 
