@@ -36,6 +36,9 @@ function buildConfig(assetDirectory) {
       bundleIdentifier: "app.tackboard",
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: "app.tackboard",

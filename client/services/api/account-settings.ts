@@ -1,10 +1,6 @@
 import type { ApiClient } from "@/services/api/client";
 import type { AccountRecord, UpdateAccountRequest } from "@/services/api/types.generated";
 
-export async function fetchAccount(api: ApiClient): Promise<AccountRecord> {
-  return (await api.get<AccountRecord>("/account")).data;
-}
-
 export async function updateAccount(
   api: ApiClient,
   request: UpdateAccountRequest,

@@ -59,4 +59,6 @@ function TimeWheel({ title, time, onConfirm, onCancel }: TimePickerProps): React
 }
 
 /** The phone's own time picker: a dialog on Android, and a wheel in a sheet on iOS. */
-export const TimePicker = Platform.OS === "android" ? TimeDialog : TimeWheel;
+export function TimePicker(props: TimePickerProps): ReactNode {
+  return Platform.OS === "android" ? <TimeDialog {...props} /> : <TimeWheel {...props} />;
+}

@@ -17,5 +17,6 @@ export async function addCalendarEvent(event: CalendarEvent): Promise<void> {
     );
     return;
   }
-  await createEventInCalendarAsync(event);
+  // The iOS module declares `location` as a non-optional string.
+  await createEventInCalendarAsync({ ...event, location: event.location ?? "" });
 }

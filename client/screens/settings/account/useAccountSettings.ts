@@ -4,7 +4,8 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { type Action, useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
-import { fetchAccount, updateAccount } from "@/services/api/account-settings";
+import { fetchAccount } from "@/services/api/account";
+import { updateAccount } from "@/services/api/account-settings";
 import type { AccountRecord } from "@/services/api/types.generated";
 
 export interface AccountSettings {

@@ -1,0 +1,35 @@
+// Pins what the release's app config asks of the user, after every config plugin has run.
+import { execFileSync } from "node:child_process";
+
+const output = execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
+  encoding: "utf8",
+  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+});
+const { ios, android } = JSON.parse(output)._internal.modResults;
+
+test("iOS has a purpose text for photos and the calendar, and for nothing else", () => {
+  const entries = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith("UsageDescription"));
+
+  expect(Object.fromEntries(entries)).toEqual({
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/^Tackboard .* photo/),
+    NSCalendarsUsageDescription: expect.stringMatching(/^Tackboard .* calendar/),
+  });
+});
+
+test("iOS has no entitlement", () => {
+  expect(ios.entitlements).toEqual({});
+});
+
+test("iOS allows no unencrypted connection to the internet", () => {
+  expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test("Android’s app manifest asks only for the network and haptics", () => {
+  const elements: { $: Record<string, string> }[] = android.manifest.manifest["uses-permission"];
+
+  const names = elements
+    .filter((element) => element.$["tools:node"] !== "remove")
+    .map((element) => element.$["android:name"]);
+
+  expect(names).toEqual(["android.permission.INTERNET", "android.permission.VIBRATE"]);
+});

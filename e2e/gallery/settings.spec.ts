@@ -1,0 +1,88 @@
+import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
+
+import { captureScreen } from "./capture";
+import { test } from "../support/fixtures";
+import type { Phone } from "../support/phone";
+
+type RouteName = "Menu" | "Settings" | "Subscription" | "Inbox" | "Help";
+
+async function captureRoute(phone: Phone, name: RouteName, variant: string, expectedText: string) {
+  await phone.openRoute({ name, params: undefined });
+  await captureState(phone, `${name.toLowerCase()}-${variant}`, expectedText);
+}
+
+async function captureState(phone: Phone, fileName: string, expectedText: string) {
+  await expect(phone.getText(expectedText).first()).toBeVisible();
+  await captureScreen(phone, `settings/${fileName}`);
+}
+
+test("menu and inbox", async ({ server, openPhone }) => {
+  const getLogin = await server.createSampleBarns();
+  const phone = await openPhone(getLogin("Emma Ward"));
+  await captureRoute(phone, "Menu", "client-filled", "Sign up");
+  await captureRoute(phone, "Inbox", "client-filled", "Today");
+  await phone.signInAs(getLogin("Emma Ward", "Fox Hollow Farm"));
+  await captureRoute(phone, "Menu", "client-pending", "Sign up");
+  await captureRoute(phone, "Inbox", "client-empty", "No messages yet");
+  await captureRoute(phone, "Subscription", "client-pending", "Nothing to pay yet");
+  await phone.signInAs(getLogin("Sarah Cole"));
+  await captureRoute(phone, "Menu", "trainer-filled", "Sign up");
+  await phone.signInAs(getLogin("Maple Stables"));
+  await captureRoute(phone, "Menu", "barn-filled", "Sign up");
+  await captureRoute(phone, "Inbox", "barn-filled", "Today");
+  await captureRoute(phone, "Settings", "barn-filled", "Email updates");
+});
+
+test("settings and help", async ({ server, openPhone }) => {
+  const owner = await server.createBarn("Whispering Pines Equestrian Center and Riding Academy");
+  const client = await server.joinBarn(owner, "client", "Alexandria Featherstonehaugh-Montgomery");
+  const phone = await openPhone(client);
+  const notificationSwitch = phone.page.getByRole("switch", { name: /^Notifications/ });
+  await captureRoute(phone, "Settings", "client-long-names", "Email updates");
+  await phone.changeDevSettings({ isPushAllowed: false });
+  await notificationSwitch.click();
+  await captureState(phone, "settings-client-denied", "block notifications");
+  await phone.changeDevSettings({ isPushAllowed: true });
+  await notificationSwitch.click();
+  await phone.getText(/^Tackboard \d/).scrollIntoViewIfNeeded();
+  await captureState(phone, "settings-client-scrolled", "2 hours before");
+  await phone.setAirplaneMode(true);
+  await captureRoute(phone, "Settings", "client-offline", "when you have signal");
+  await captureRoute(phone, "Subscription", "client-offline", "You need signal");
+  await captureRoute(phone, "Help", "client-topics", "Good to know");
+  await phone.getButton("Privacy").click();
+  await captureState(phone, "help-client-privacy", "Where is my data?");
+});
+
+test("subscription", async ({ server, openPhone }) => {
+  const { owner, client } = await server.createStaffedBarn();
+  const phone = await openPhone(owner);
+  await captureRoute(phone, "Subscription", "barn-trial", "30 free days left");
+  await phone.getButton("Subscribe monthly").click();
+  await captureState(phone, "subscription-barn-paid-in-trial", "Thank you");
+
+  const ownerTrainer = { id: randomUUID(), displayName: "Ann Maple", offersLessons: true };
+  await server.sendAs(owner, "POST", "/memberships/owner-trainer", ownerTrainer);
+  await phone.signInAs({ ...owner, profileId: ownerTrainer.id });
+  await captureRoute(phone, "Subscription", "trainer-covered", "Covered by the barn");
+
+  await server.changeAccess(client, { trialDays: -1 });
+  await phone.signInAs(client);
+  await captureRoute(phone, "Subscription", "client-read-only", "Free month ended");
+  await phone.changeDevSettings({ billingOutcome: "failed" });
+  await phone.getButton("Subscribe monthly").click();
+  await captureState(phone, "subscription-client-error", "Retry");
+  await server.changeAccess(client, { trialDays: -1, subscriptionDays: 200 });
+  await captureRoute(phone, "Subscription", "client-active", "Active until");
+  await server.changeAccess(owner, { trialDays: -40, subscriptionDays: -1 });
+  await captureRoute(phone, "Subscription", "client-barn-paused", "restart the barn");
+});
+
+test("error screen", async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.createBarn());
+  // An invalid clock makes every screen that shows a date throw.
+  await phone.page.evaluate(() => window.tackboard?.runtime.store.setState({ clockMs: NaN }));
+  await phone.openRoute({ name: "Inbox", params: undefined });
+  await captureState(phone, "crash-barn-error", "Something went wrong");
+});
