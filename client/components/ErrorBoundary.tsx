@@ -40,7 +40,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
           <IllustratedMessage
             illustration={<FallenRailScene />}
             title="Something went wrong"
-            message="What you’ve saved is still there. If this keeps happening, close Tackboard and open it again."
+            message="What you’ve saved is still there. If this keeps happening, restart Tackboard."
             action={{ label: "Try again", onPress: () => this.setState({ hasFailed: false }) }}
           />
         </ScreenBody>

@@ -6,7 +6,7 @@ import { ILLUSTRATION_COLORS as COLORS } from "@/constants/theme";
 export function MailboxScene(): ReactNode {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 220 220">
-      <Circle cx="48" cy="66" r="22" fill={COLORS.sun} />
+      <Circle cx="46" cy="60" r="17" fill={COLORS.sun} />
       <Path d="M0 140c40-26 80-20 120-6s70-16 100-8v94H0z" fill={COLORS.farHill} />
       <Ellipse cx="190" cy="124" rx="13" ry="23" fill={COLORS.foliage} />
       <Path d="M190 132v32" stroke={COLORS.trunk} strokeWidth="3" strokeLinecap="round" />

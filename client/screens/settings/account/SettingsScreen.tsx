@@ -11,6 +11,7 @@ import { useAccess } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { describeAccess, ROLE_NAMES } from "@/lib/format/labels";
 import { joinDetails } from "@/lib/format/text";
+import { isMember } from "@/lib/selectors";
 import type { ScreenProps } from "@/navigation/stack";
 import { AccountSection } from "@/screens/settings/account/AccountSection";
 import { EmailSection } from "@/screens/settings/account/EmailSection";
@@ -36,7 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
           title={profile.displayName}
           subtitle={joinDetails(ROLE_NAMES[profile.role], isBarn ? barn.locale : barn.name)}
           leading={<Avatar name={profile.displayName} size={38} />}
-          onPress={openProfileEditor}
+          onPress={isMember(profile) ? openProfileEditor : undefined}
         />
         <ListRow
           title="Subscription"

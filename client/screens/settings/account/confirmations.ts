@@ -62,6 +62,7 @@ export function buildDeletionConfirmation(accountProfiles: AccountProfile[]): Co
     message: [
       `This deletes, on every phone:\n${lines.join("\n")}`,
       "Your email, names, notes and photos are erased, and upcoming bookings are cancelled. This can’t be undone.",
+      "If you have a subscription, cancel it in your phone’s app store.",
     ].join("\n\n"),
     confirmLabel: "Delete account",
     cancelLabel: "Keep account",

@@ -73,7 +73,7 @@ export const TRAINER_TOPIC: HelpTopic = {
     {
       question: "How do I run a class?",
       answer:
-        "Create it once with its time, venue and number of spots, add your regulars, and repeat it weekly. Your clients can take the spots that are left. Open the class to give each rider a horse and mark who came.",
+        "Tap New class in the Lesson tab. Set its time, venue and number of spots, add your regulars, and repeat it weekly. Your clients can take the spots that are left. Open the class to give each rider a horse and mark who came.",
     },
     {
       question: "What about bad weather or illness?",

@@ -40,6 +40,7 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactNode {
   const refreshControl = useRefreshControl();
   const notifications = sortByKey(records.notifications, ({ createdAt }) => createdAt).reverse();
   const readAtMs = useReadMarker(notifications[0]);
+  // Called only for rendered rows, because time zone conversions are slow on Hermes.
   const getCreationTime = ({ createdAt }: NotificationRecord): BarnTime =>
     convertToBarnTime(Date.parse(createdAt), records.barn.timeZone);
 

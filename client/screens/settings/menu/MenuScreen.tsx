@@ -1,12 +1,16 @@
 import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 
+import { Box } from "@/components/Box";
+import { BrandGradient } from "@/components/BrandGradient";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { Icon } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
+import { Logo } from "@/components/illustrations/Logo";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
+import { Text } from "@/components/Text";
 import { STORE_URL } from "@/constants/configuration";
 import { useAction } from "@/hooks/useAction";
 import { useProfile } from "@/hooks/useProfileSession";
@@ -33,6 +37,14 @@ export function MenuScreen({ navigation }: ScreenProps<"Menu">): ReactNode {
         </RowGroup>
       ))}
       {STORE_URL ? <StoreLink url={STORE_URL} /> : null}
+      <Box flexGrow={1} alignItems="center" justifyContent="flex-end" gap="s" paddingTop="l">
+        <BrandGradient padding="s" borderRadius="cell">
+          <Logo size={32} />
+        </BrandGradient>
+        <Text variant="secondary" textAlign="center">
+          The barn whiteboard, in every pocket
+        </Text>
+      </Box>
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import type { Role } from "@/lib/records";
 
 const BENEFITS_BY_ROLE: Record<Role, string[]> = {
   barn: [
-    "One board for every trainer, venue and horse",
+    "One board for the whole barn",
     "Your barn in the public barn list",
     "A trainer profile for you, if you teach",
   ],

@@ -59,6 +59,18 @@ test("shows the subscription after a purchase", async () => {
   expect(await screen.findByText(/Active until Feb 11, 2027/)).toBeVisible();
 });
 
+test("lets a subscriber change plan", async () => {
+  const { server, billing } = await renderOnline();
+  acceptReports(server);
+  await pressButton("Subscribe monthly");
+
+  await pressButton("Change plan");
+  await userEvent.press(screen.getByRole("radio", { name: /Yearly/ }));
+  await pressButton("Subscribe yearly");
+
+  expect(billing.purchase).toHaveBeenLastCalledWith("memberYearly");
+});
+
 test("reports nothing after a cancelled purchase", async () => {
   const { server, billing } = await renderOnline();
   billing.purchase.mockResolvedValue(INACTIVE_STATUS);

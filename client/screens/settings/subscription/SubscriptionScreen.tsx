@@ -23,10 +23,12 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
   const isOnline = useDeviceState((state) => state.isOnline);
   const transaction = useStoreTransaction();
   const [period, setPeriod] = useState<BillingPeriod>("Monthly");
+  const [isChangingPlan, setIsChangingPlan] = useState(false);
   const plan = `${profile.role === "barn" ? "barn" : "member"}${period}` as const;
   const canSubscribe = isMember(profile) && !profile.coveredByBarn;
   const { subscriptionExpiresAt } = getSubscriber(barn, profile);
   const isSubscribed = subscriptionExpiresAt ? Date.parse(subscriptionExpiresAt) > nowMs : false;
+  const arePlansShown = canSubscribe && (!isSubscribed || isChangingPlan);
 
   const footer = (
     <>
@@ -37,20 +39,24 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
           You need signal to subscribe or restore.
         </Text>
       )}
-      <Button
-        label={`${isSubscribed ? "Change to" : "Subscribe"} ${period.toLowerCase()}`}
-        variant={isSubscribed ? "tinted" : "primary"}
-        isDisabled={!isOnline}
-        isPending={transaction.pendingRequest === plan}
-        onPress={() => transaction.sendRequest(plan)}
-      />
+      {arePlansShown && (
+        <Button
+          label={`Subscribe ${period.toLowerCase()}`}
+          isDisabled={!isOnline}
+          isPending={transaction.pendingRequest === plan}
+          onPress={() => transaction.sendRequest(plan)}
+        />
+      )}
     </>
   );
   return (
     <Screen title="Subscription" subtitle={profile.displayName} footer={canSubscribe && footer}>
       <SubscriptionCard {...describeSubscription(barn, profile, nowMs)} barnName={barn.name} />
-      {canSubscribe && <PlanChoice period={period} onChange={setPeriod} />}
+      {arePlansShown && <PlanChoice period={period} onChange={setPeriod} />}
       <BenefitList role={profile.role} />
+      {canSubscribe && !arePlansShown && (
+        <Button label="Change plan" variant="tinted" onPress={() => setIsChangingPlan(true)} />
+      )}
       {canSubscribe && (
         <Button
           label="Restore a purchase"
