@@ -1,6 +1,21 @@
+import type { ClassPrefill } from "@/lib/group-classes/creation";
+import { Stack } from "@/navigation/stack";
+
+import { GroupClassDetailScreen } from "./detail/GroupClassDetailScreen";
+import { CreateGroupClassScreen } from "./form/CreateGroupClassScreen";
+import { EditGroupClassScreen } from "./form/EditGroupClassScreen";
+
 export type ClassRoutes = {
   GroupClassDetail: { groupClassId: string };
-  CreateGroupClass: { date?: string; start?: string; trainerProfileId?: string; venueId?: string };
+  /** `templateClassId` names a cancelled class whose details the form starts with. */
+  CreateGroupClass: ClassPrefill & { templateClassId?: string };
+  EditGroupClass: { groupClassId: string };
 };
 
-export const CLASS_SCREENS = <></>;
+export const CLASS_SCREENS = (
+  <>
+    <Stack.Screen name="GroupClassDetail" component={GroupClassDetailScreen} />
+    <Stack.Screen name="CreateGroupClass" component={CreateGroupClassScreen} />
+    <Stack.Screen name="EditGroupClass" component={EditGroupClassScreen} />
+  </>
+);

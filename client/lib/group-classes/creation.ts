@@ -1,0 +1,126 @@
+import { type BookingContext, resolveLocation } from "@/lib/booking-forms/form";
+import { getSlotMinutes } from "@/lib/booking-forms/lesson";
+import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
+import type { RuleContext } from "@/lib/booking-rules/rules";
+import { findNextFreeDate, listFreeSlots } from "@/lib/booking-rules/slots";
+import { findById } from "@/lib/collections";
+import { countMinutesBetween, shiftTime } from "@/lib/dates";
+import { WHOLE_DAY } from "@/lib/intervals";
+import { normalizeLocation } from "@/lib/location";
+import { listBarnCategories } from "@/lib/selectors";
+import { listRepeatDates, type Plan, planEntries, type Repeat } from "@/lib/series";
+import type {
+  CreateGroupClassesPayload,
+  GroupClassDetails,
+  NewGroupClass,
+  TimeRange,
+} from "@/services/api/types.generated";
+
+import { assignSeatIds, buildSeat, planSeats, type Rider, type SeatPlan } from "./seats";
+
+const DEFAULT_CAPACITY = 6;
+const DEFAULT_START = "09:00";
+
+export type ClassPrefill = Partial<
+  Pick<GroupClassDetails, "date" | "start" | "trainerProfileId" | "venueId">
+>;
+
+interface CreationPlan {
+  classPlan: Plan<NewGroupClass>;
+  seatPlan: SeatPlan;
+}
+
+/** Returns the interval that begins at `start` and lasts `minuteCount`, at most until midnight. */
+export function buildClassInterval(start: string, minuteCount: number): TimeRange {
+  const remainingMinutes = countMinutesBetween(start, WHOLE_DAY.end);
+  return { start, end: shiftTime(start, Math.min(minuteCount, remainingMinutes)) };
+}
+
+/** Completes `prefill` with the trainer's next free time and a size that fits the venue. */
+export function buildDefaultClass(
+  context: BookingContext,
+  trainerProfileId: string,
+  prefill: ClassPrefill,
+): GroupClassDetails {
+  const { records, schedule, now } = context;
+  const location = resolveLocation(records, prefill);
+  const venueCapacity = findById(records.venues, location.venueId)?.capacity ?? DEFAULT_CAPACITY;
+  const query = {
+    id: "new",
+    date: now.date,
+    trainerProfileId,
+    clientProfileId: null,
+    horseId: null,
+    venueId: location.venueId,
+    slotMinutes: getSlotMinutes(schedule, trainerProfileId),
+  };
+  // A client's booking window leaves out the times that have passed.
+  const futureContext = { ...context, isStaff: false };
+  const date = prefill.date ?? findNextFreeDate(query, futureContext) ?? now.date;
+  const start = prefill.start ?? listFreeSlots({ ...query, date }, futureContext)[0]?.start;
+
+  return {
+    ...location,
+    ...buildClassInterval(start ?? DEFAULT_START, query.slotMinutes),
+    id: query.id,
+    title: "",
+    trainerProfileId,
+    categoryId: listBarnCategories(records)[0]?.id ?? null,
+    date,
+    capacity: Math.min(DEFAULT_CAPACITY, venueCapacity),
+  };
+}
+
+/** Returns only the fields that the API takes. */
+export function extractClassDetails(groupClass: GroupClassDetails): GroupClassDetails {
+  const { id, title, trainerProfileId, categoryId, date, start, end, capacity } = groupClass;
+  return {
+    ...normalizeLocation(groupClass),
+    id,
+    title,
+    trainerProfileId,
+    categoryId,
+    date,
+    start,
+    end,
+    capacity,
+  };
+}
+
+/** Plans the class on each of its dates, with a seat for each rider. A date stands in for an id. */
+export function planClassCreation(
+  details: GroupClassDetails,
+  repeat: Repeat | null,
+  riders: Rider[],
+  context: RuleContext,
+): CreationPlan {
+  const fields = { ...extractClassDetails(details), repeatWeeks: repeat?.repeatWeeks ?? null };
+  const drafts = listRepeatDates(details.date, repeat).map((date) => ({
+    ...fields,
+    id: date,
+    date,
+  }));
+  const classPlan = planEntries(drafts, buildGroupClassEntry, context);
+  const seats = classPlan.accepted.flatMap((draft) =>
+    riders.map((rider) => buildSeat(draft, rider)),
+  );
+  return { classPlan, seatPlan: planSeats(seats, classPlan.context) };
+}
+
+export function buildCreationPayload(
+  { classPlan, seatPlan }: CreationPlan,
+  createId: () => string,
+): CreateGroupClassesPayload {
+  const seriesId = createId();
+  const groupClasses = classPlan.accepted.map((draft) => ({
+    ...draft,
+    id: createId(),
+    seriesId: draft.repeatWeeks ? seriesId : null,
+  }));
+  const classIdsByDate = new Map(groupClasses.map(({ date, id }) => [date, id]));
+  const seats = seatPlan.accepted.map((seat) => ({
+    ...seat,
+    groupClassId: classIdsByDate.get(seat.date),
+  }));
+  return { groupClasses, seats: assignSeatIds(seats, createId) };
+}

@@ -1,0 +1,126 @@
+// Planning the seats of riders in classes. A draft has a placeholder id until it is saved.
+
+import type { BookingContext } from "@/lib/booking-forms/form";
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { findHorseConflict, type RuleContext } from "@/lib/booking-rules/rules";
+import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
+import { findById, groupByKey, sortChronologically } from "@/lib/collections";
+import { listHorseChoices } from "@/lib/horse-choices";
+import {
+  listOccurrencesInScope,
+  type Plan,
+  planBookings,
+  type SeriesScope,
+  type SkippedEntry,
+} from "@/lib/series";
+import type {
+  BookingRecord,
+  GroupClassRecord,
+  NewBooking,
+  NewGroupClass,
+} from "@/services/api/types.generated";
+
+import { findSeat } from "./roster";
+
+export type Rider = Pick<BookingRecord, "clientProfileId" | "horseId">;
+
+export interface SeatPlan extends Omit<Plan<NewBooking>, "context"> {
+  /** The seats that are accepted without their horse. */
+  horseConflicts: SkippedEntry[];
+}
+
+export function buildSeat(groupClass: NewGroupClass, rider: Rider): NewBooking {
+  const { id, trainerProfileId, date, start, end, repeatWeeks } = groupClass;
+  return {
+    ...rider,
+    id: `${id} ${rider.clientProfileId}`,
+    kind: "lesson",
+    groupClassId: id,
+    trainerProfileId,
+    date,
+    start,
+    end,
+    repeatWeeks,
+  };
+}
+
+export function buildSeatEntry(groupClass: NewGroupClass, rider: Rider): ScheduleEntry {
+  return buildBookingEntry(buildSeat(groupClass, rider));
+}
+
+/** Preselects a free horse that the client owns, preferring the one that they rode last. */
+export function buildRider(
+  { records, schedule }: BookingContext,
+  groupClass: NewGroupClass,
+  clientProfileId: string,
+): Rider {
+  const entry = buildSeatEntry(groupClass, { clientProfileId, horseId: null });
+  const choice = listHorseChoices(records, schedule, entry).find(
+    ({ horse, conflictCode }) => horse.ownerProfileId === clientProfileId && conflictCode === null,
+  );
+  return { clientProfileId, horseId: choice?.horse.id ?? null };
+}
+
+/** Checks `seats` in order. One that breaks only a horse rule is accepted without its horse. */
+export function planSeats(seats: NewBooking[], context: RuleContext): SeatPlan {
+  const horseConflicts = planBookings(seats, context).skipped.filter(({ code }) =>
+    code.startsWith("horse_"),
+  );
+  const { accepted, skipped } = planBookings(
+    seats.map((seat) => (findById(horseConflicts, seat.id) ? { ...seat, horseId: null } : seat)),
+    context,
+  );
+  return { accepted, skipped, horseConflicts };
+}
+
+/** Plans a seat for `rider` in each class in `scope` in which they have none. */
+export function planEnrollment(
+  context: BookingContext,
+  groupClass: GroupClassRecord,
+  rider: Rider,
+  scope: SeriesScope,
+): SeatPlan {
+  const { records } = context;
+  const repeatWeeks = scope === "following" ? groupClass.repeatWeeks : null;
+  const seats = listOccurrencesInScope(records.groupClasses, groupClass, scope)
+    .filter(({ id }) => !findSeat(records, id, rider.clientProfileId))
+    .map((occurrence) => ({ ...buildSeat(occurrence, rider), repeatWeeks }));
+  // Only the barn may book the dates that a substitute trainer teaches.
+  const isPermitted = ({ trainerProfileId }: NewBooking): boolean =>
+    context.viewer.role === "barn" || trainerProfileId === groupClass.trainerProfileId;
+  const forbiddenSeats = seats
+    .filter((seat) => !isPermitted(seat))
+    .map((seat): SkippedEntry => ({ ...buildBookingEntry(seat), code: "trainer_unavailable" }));
+
+  const plan = planSeats(seats.filter(isPermitted), context);
+  return { ...plan, skipped: sortChronologically([...plan.skipped, ...forbiddenSeats]) };
+}
+
+/** Splits the `seats` that have another horse into those that can take `horseId` and the rest. */
+export function planHorseAssignment(
+  seats: BookingRecord[],
+  horseId: string | null,
+  schedule: Schedule,
+): Omit<Plan<ScheduleEntry>, "context"> {
+  const entries = seats
+    .filter((seat) => seat.horseId !== horseId)
+    .map((seat) => buildBookingEntry({ ...seat, horseId }));
+  const skipped = entries.flatMap((entry) => {
+    const code = findHorseConflict(entry, schedule);
+    return code ? [{ ...entry, code }] : [];
+  });
+  return { accepted: entries.filter(({ id }) => !findById(skipped, id)), skipped };
+}
+
+/** Replaces the placeholder ids, and makes each rider's repeating seats a series of their own. */
+export function assignSeatIds(drafts: NewBooking[], createId: () => string): NewBooking[] {
+  const draftsByRider = groupByKey(drafts, ({ clientProfileId }) => clientProfileId);
+  return [...draftsByRider.values()].flatMap((seats) => {
+    const seriesId = createId();
+    return seats.map((seat) => ({
+      ...seat,
+      id: createId(),
+      seriesId: seat.repeatWeeks ? seriesId : null,
+    }));
+  });
+}

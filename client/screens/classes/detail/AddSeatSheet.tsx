@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from "react";
+
+import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
+import { Sheet } from "@/components/Sheet";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { assignSeatIds, planEnrollment, type Rider } from "@/lib/group-classes/seats";
+import { listMembers } from "@/lib/selectors";
+import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";
+import { BookingFooter } from "@/screens/booking/BookingFooter";
+import { generateId } from "@/services/ids";
+
+import { NoClientsSheet } from "../NoClientsSheet";
+import type { GroupClassSheetProps } from "../props";
+import { SeatWarnings } from "../SeatWarnings";
+import { RiderFields } from "./RiderFields";
+
+export function AddSeatSheet({ groupClass, context, onClose }: GroupClassSheetProps): ReactNode {
+  const session = useProfileSession();
+  const { records } = context;
+  const [rider, setRider] = useState<Rider>();
+  const [scope, setScope] = useState<SeriesScope>("single");
+  const plan = rider && planEnrollment(context, groupClass, rider, scope);
+  const seats = plan?.accepted ?? [];
+  const conflict = seats.length === 0 ? plan?.skipped[0] : undefined;
+
+  const submit = useAction(async () => {
+    await session.enqueueMutations({
+      type: "createBookings",
+      payload: { bookings: assignSeatIds(seats, generateId) },
+    });
+    onClose();
+  });
+
+  if (listMembers(records, "client").length === 0) return <NoClientsSheet onClose={onClose} />;
+
+  const footer = (
+    <BookingFooter
+      label={`Add to ${scope === "single" ? "this class" : formatClassCount(seats.length)}`}
+      status={submit}
+      missingStep={seats.length === 0 ? "Pick a rider" : undefined}
+      conflictMessage={conflict && CONFLICT_MESSAGES[conflict.code]}
+      onPress={submit.run}
+    />
+  );
+
+  return (
+    <Sheet title="Add a rider" footer={footer} onClose={onClose}>
+      {hasFollowingOccurrences(records.groupClasses, groupClass) && (
+        <SeriesScopeControl scope={scope} onChange={setScope} />
+      )}
+      <RiderFields groupClass={groupClass} context={context} rider={rider} onChange={setRider} />
+      {rider && plan && !conflict && <SeatWarnings rider={rider} plan={plan} />}
+    </Sheet>
+  );
+}

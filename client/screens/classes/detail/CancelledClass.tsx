@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { FallenRailScene } from "@/components/illustrations/FallenRailScene";
+import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene";
+import { useAccess } from "@/hooks/useClock";
+import { useOpenTab } from "@/hooks/useOpenTab";
+import { canWrite } from "@/lib/access";
+import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { canManageClass } from "@/lib/group-classes/roster";
+
+import type { GroupClassProps } from "../props";
+import { ClassFrame } from "./ClassFrame";
+
+export function CancelledClass({ groupClass, context }: GroupClassProps): ReactNode {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const hasWriteAccess = canWrite(useAccess());
+  const { id, conflictCode, cancellationReason } = groupClass;
+
+  function describeCause(): string {
+    if (conflictCode) return CONFLICT_MESSAGES[conflictCode];
+    return cancellationReason ? `“${cancellationReason}”` : "No reason was given.";
+  }
+
+  const nextStep = canManageClass(context.viewer, groupClass)
+    ? {
+        label: "Set it up again",
+        onPress: () => navigation.navigate("CreateGroupClass", { templateClassId: id }),
+      }
+    : { label: "Book a lesson", onPress: () => openTab({ screen: "Lesson" }) };
+
+  return (
+    <ClassFrame groupClass={groupClass} context={context}>
+      <IllustratedMessage
+        illustration={conflictCode ? <FallenRailScene /> : <RainyPaddockScene />}
+        title={conflictCode ? "This class couldn’t be booked" : "This class is cancelled"}
+        message={describeCause()}
+        action={hasWriteAccess ? nextStep : undefined}
+      />
+    </ClassFrame>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { StatusBanners } from "@/components/status/StatusBanners";
+import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { StatusChip } from "@/components/StatusChip";
+import { useProfileState } from "@/hooks/useProfileSession";
+import { findLocationName, isOffSite } from "@/lib/format/bookings";
+import { formatInterval, formatRelativeDate } from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
+import { describeClassRepeat, getClassStatus } from "@/lib/group-classes/descriptions";
+import { getProfileName } from "@/lib/selectors";
+
+import type { GroupClassProps } from "../props";
+
+interface ClassFrameProps extends GroupClassProps {
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The header, banners and summary that every view of a class starts with. */
+export function ClassFrame({
+  groupClass,
+  context: { records, now },
+  children,
+  footer,
+}: ClassFrameProps): ReactNode {
+  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(groupClass.id));
+  const trainerName = getProfileName(records, groupClass.trainerProfileId);
+
+  return (
+    <Screen
+      title={groupClass.title}
+      subtitle={`${formatRelativeDate(groupClass.date, now.date)}, ${formatInterval(groupClass)}`}
+      footer={footer}
+    >
+      <StatusBanners />
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={trainerName} />}
+          title={trainerName}
+          subtitle={joinDetails(
+            isOffSite(records, groupClass) && "Off-site",
+            findLocationName(records, groupClass) ?? "At the barn",
+            groupClass.repeatWeeks !== null && describeClassRepeat(groupClass),
+          )}
+          trailing={<StatusChip {...getClassStatus(groupClass, isUnsent, now)} />}
+        />
+      </RowGroup>
+      <TimeZoneNote />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { IconNote } from "@/components/IconNote";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { useAccess } from "@/hooks/useClock";
+import { useProfileState } from "@/hooks/useProfileSession";
+import { canWrite } from "@/lib/access";
+import { formatOrdinal } from "@/lib/group-classes/descriptions";
+import { findSeat, findWaitlistEntry, hasClassStarted } from "@/lib/group-classes/roster";
+import { findAssignedTrainer } from "@/lib/selectors";
+import type { BookingRecord, WaitlistEntryRecord } from "@/services/api/types.generated";
+
+import type { GroupClassProps } from "../props";
+import { ClassFrame } from "./ClassFrame";
+import { EnrollmentForm } from "./EnrollmentForm";
+import { SeatCountCard } from "./SeatCountCard";
+import { useLeaveWaitlist } from "./useWaitlistActions";
+import { WaitlistNote } from "./WaitlistNote";
+
+/** A booked class as a client sees it. */
+export function ClientClass(props: GroupClassProps): ReactNode {
+  const hasWriteAccess = canWrite(useAccess());
+  const { groupClass } = props;
+  const { records, viewer, now } = props.context;
+  const seat = findSeat(records, groupClass.id, viewer.id);
+  const waitlistEntry = findWaitlistEntry(records, groupClass.id, viewer.id);
+  const isStarted = hasClassStarted(groupClass, now);
+  const isOwnTrainer = findAssignedTrainer(records, viewer.id)?.id === groupClass.trainerProfileId;
+
+  if (seat) return <SeatedClass {...props} seat={seat} />;
+  if (waitlistEntry && !isStarted) return <WaitlistedClass {...props} entry={waitlistEntry} />;
+  if (hasWriteAccess && isOwnTrainer && !isStarted) return <EnrollmentForm {...props} />;
+  return (
+    <ClassFrame {...props}>
+      <SeatCountCard {...props} />
+      {isStarted && <IconNote icon="time-outline" text="Sign-up closed when the class started." />}
+      {!isStarted && !isOwnTrainer && (
+        <IconNote
+          icon="information-circle-outline"
+          text="This class is for its trainer’s clients. Ask the barn if you’d like a spot."
+        />
+      )}
+    </ClassFrame>
+  );
+}
+
+function SeatedClass({ seat, ...props }: GroupClassProps & { seat: BookingRecord }): ReactNode {
+  const navigation = useNavigation();
+  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(seat.id));
+  const openSeat = (): void =>
+    navigation.navigate("BookingDetail", { bookingId: seat.id }, { pop: true });
+
+  return (
+    <ClassFrame {...props} footer={<Button label="View your spot" onPress={openSeat} />}>
+      <RowGroup>
+        <ListRow
+          leading={
+            isUnsent ? (
+              <IconTile icon="cloud-offline-outline" tone="neutral" />
+            ) : (
+              <IconTile icon="checkmark-circle" />
+            )
+          }
+          title={isUnsent ? "Your spot isn’t sent yet" : "You’re in this class"}
+          subtitle={seat.horseName ? `On ${seat.horseName}` : "No horse yet"}
+        />
+      </RowGroup>
+      <SeatCountCard {...props} />
+    </ClassFrame>
+  );
+}
+
+function WaitlistedClass({
+  entry,
+  ...props
+}: GroupClassProps & { entry: WaitlistEntryRecord }): ReactNode {
+  const removal = useLeaveWaitlist();
+  const hasWriteAccess = canWrite(useAccess());
+  const hasPosition = entry.position > 0;
+  const footer = hasWriteAccess && (
+    <>
+      <ErrorBanner message={removal.errorMessage} />
+      <Button
+        label="Leave the waitlist"
+        variant="danger"
+        isPending={removal.isPending}
+        onPress={() => removal.run(entry)}
+      />
+    </>
+  );
+
+  return (
+    <ClassFrame {...props} footer={footer}>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="hourglass-outline" tone="class" />}
+          title={
+            hasPosition
+              ? `You’re ${formatOrdinal(entry.position)} on the waitlist`
+              : "Joining the waitlist"
+          }
+          subtitle={hasPosition ? undefined : "You’ll see your place in line once this is sent."}
+        />
+      </RowGroup>
+      <SeatCountCard {...props} />
+      <WaitlistNote {...props} rider={entry} />
+    </ClassFrame>
+  );
+}

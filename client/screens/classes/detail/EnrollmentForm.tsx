@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from "react";
+
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { SwitchRow } from "@/components/forms/SwitchRow";
+import { IconTile } from "@/components/IconTile";
+import { RowGroup } from "@/components/RowGroup";
+import { formatDate } from "@/lib/format/dates";
+import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import { describeClassRepeat, formatClassCount } from "@/lib/group-classes/descriptions";
+import { countFreeSeats } from "@/lib/group-classes/roster";
+import { buildRider, buildSeatEntry, planEnrollment } from "@/lib/group-classes/seats";
+import { listOccurrencesInScope } from "@/lib/series";
+import { BookingFooter } from "@/screens/booking/BookingFooter";
+import { useBookingForm } from "@/screens/booking/useBookingForm";
+
+import type { GroupClassProps } from "../props";
+import { SeatWarnings } from "../SeatWarnings";
+import { ClassFrame } from "./ClassFrame";
+import { SeatCountCard } from "./SeatCountCard";
+import { SeatHorseRow } from "./SeatHorseRow";
+import { useJoinWaitlist } from "./useWaitlistActions";
+import { WaitlistNote } from "./WaitlistNote";
+
+/** Lets a client take a seat, or join the waitlist of a full class. */
+export function EnrollmentForm(props: GroupClassProps): ReactNode {
+  const { groupClass, context } = props;
+  const { records, viewer } = context;
+  const [rider, setRider] = useState(() => buildRider(context, groupClass, viewer.id));
+  const [isRepeating, setIsRepeating] = useState(false);
+  const { submit } = useBookingForm(undefined);
+  const waitlistJoin = useJoinWaitlist(groupClass.id);
+
+  const isFull = countFreeSeats(records, groupClass) === 0;
+  const hasHorses = records.horses.length > 0;
+  const lastClass = listOccurrencesInScope(records.groupClasses, groupClass, "following")
+    .slice(1)
+    .at(-1);
+  const canRepeat = !isFull && lastClass !== undefined;
+  const plan = planEnrollment(context, groupClass, rider, isRepeating ? "following" : "single");
+  const seatCount = plan.accepted.length;
+  const conflict = seatCount === 0 ? plan.skipped[0] : undefined;
+
+  const footer = isFull ? (
+    <>
+      <ErrorBanner message={submit.errorMessage} />
+      <BookingFooter
+        label="Join the waitlist"
+        status={waitlistJoin}
+        onPress={() => waitlistJoin.run(rider)}
+      />
+    </>
+  ) : (
+    <BookingFooter
+      label={seatCount > 1 ? `Take a spot in ${formatClassCount(seatCount)}` : "Take a spot"}
+      status={submit}
+      conflictMessage={conflict && CONFLICT_MESSAGES[conflict.code]}
+      onPress={() => submit.run(plan.accepted)}
+    />
+  );
+
+  return (
+    <ClassFrame {...props} footer={footer}>
+      <SeatCountCard {...props} />
+      {(hasHorses || canRepeat) && (
+        <RowGroup>
+          {hasHorses && (
+            <SeatHorseRow
+              entry={buildSeatEntry(groupClass, rider)}
+              onChange={(horseId) => setRider({ ...rider, horseId })}
+            />
+          )}
+          {canRepeat && (
+            <SwitchRow
+              title={`Ride ${describeClassRepeat(groupClass)}`}
+              subtitle={`Until ${formatDate(lastClass.date, "monthDay")}`}
+              leading={<IconTile icon="repeat" tone="neutral" />}
+              isOn={isRepeating}
+              onChange={setIsRepeating}
+            />
+          )}
+        </RowGroup>
+      )}
+      {isFull && <WaitlistNote {...props} rider={rider} />}
+      {!isFull && !conflict && <SeatWarnings rider={rider} plan={plan} />}
+    </ClassFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+
+import { IconNote } from "@/components/IconNote";
+import { findById } from "@/lib/collections";
+import { canManageClass } from "@/lib/group-classes/roster";
+import type { ScreenProps } from "@/navigation/stack";
+import { UnavailableScreen } from "@/screens/booking/UnavailableScreen";
+import { useBookingContext } from "@/screens/booking/useBookingContext";
+
+import { CancelledClass } from "./CancelledClass";
+import { ClassFrame } from "./ClassFrame";
+import { ClientClass } from "./ClientClass";
+import { ManagedClass } from "./ManagedClass";
+import { SeatCountCard } from "./SeatCountCard";
+
+export function GroupClassDetailScreen({ route }: ScreenProps<"GroupClassDetail">): ReactNode {
+  const context = useBookingContext();
+  const groupClass = findById(context.records.groupClasses, route.params.groupClassId);
+
+  if (!groupClass) {
+    return (
+      <UnavailableScreen
+        screenTitle="Class"
+        title="This class isn’t here"
+        message="It may be more than a month old, or not have reached this phone yet."
+      />
+    );
+  }
+
+  const props = { groupClass, context };
+  if (groupClass.state === "cancelled") return <CancelledClass {...props} />;
+  if (canManageClass(context.viewer, groupClass))
+    return <ManagedClass key={groupClass.id} {...props} />;
+  if (!context.isStaff) return <ClientClass key={groupClass.id} {...props} />;
+  return (
+    <ClassFrame {...props}>
+      <SeatCountCard {...props} />
+      <IconNote
+        icon="lock-closed-outline"
+        text="Only its trainer and the barn can see who’s riding or change this class."
+      />
+    </ClassFrame>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { CancellationSheet } from "@/components/booking/CancellationSheet";
+import { Button } from "@/components/Button";
+import { useAccess } from "@/hooks/useClock";
+import { canWrite } from "@/lib/access";
+import { hasClassStarted } from "@/lib/group-classes/roster";
+
+import type { GroupClassProps } from "../props";
+import { ClassFrame } from "./ClassFrame";
+import { RosterSection } from "./RosterSection";
+import { WaitlistSection } from "./WaitlistSection";
+
+/** A booked class as the barn and its own trainer see it. */
+export function ManagedClass(props: GroupClassProps): ReactNode {
+  const navigation = useNavigation();
+  const canEdit = canWrite(useAccess());
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { groupClass, context } = props;
+  const { id, seriesId } = groupClass;
+
+  return (
+    <ClassFrame {...props}>
+      <RosterSection {...props} canEdit={canEdit} />
+      {!hasClassStarted(groupClass, context.now) && (
+        <WaitlistSection {...props} canEdit={canEdit} />
+      )}
+      {canEdit && (
+        <>
+          <Button
+            label={context.viewer.role === "barn" ? "Edit, move or change trainer" : "Edit or move"}
+            icon="swap-horizontal"
+            variant="tinted"
+            onPress={() => navigation.navigate("EditGroupClass", { groupClassId: id })}
+          />
+          {seriesId !== null && (
+            <Button
+              label="Add more weeks"
+              icon="repeat"
+              variant="tinted"
+              onPress={() => navigation.navigate("ExtendSeries", { seriesId })}
+            />
+          )}
+          <Button label="Cancel class" variant="danger" onPress={() => setIsCancelling(true)} />
+        </>
+      )}
+      {isCancelling && (
+        <CancellationSheet occurrence={groupClass} onClose={() => setIsCancelling(false)} />
+      )}
+    </ClassFrame>
+  );
+}

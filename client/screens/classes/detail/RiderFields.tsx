@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+
+import type { PickerOption } from "@/components/forms/Picker";
+import { PickerRow } from "@/components/forms/PickerRow";
+import { RowGroup } from "@/components/RowGroup";
+import { countFreeSeats, listClassSeats, listWaitlist } from "@/lib/group-classes/roster";
+import { buildRider, buildSeatEntry, type Rider } from "@/lib/group-classes/seats";
+import { describeRosterMember } from "@/lib/members/roster";
+import type { Profile } from "@/lib/records";
+import { listMembers } from "@/lib/selectors";
+import { buildProfileOption } from "@/screens/booking/profile-options";
+
+import type { GroupClassProps } from "../props";
+import { SeatHorseRow } from "./SeatHorseRow";
+
+interface RiderFieldsProps extends GroupClassProps {
+  rider: Rider | undefined;
+  onChange: (rider: Rider) => void;
+}
+
+/** Picks a client who has no seat in the class, and their horse. */
+export function RiderFields({ groupClass, context, rider, onChange }: RiderFieldsProps): ReactNode {
+  const { records, viewer } = context;
+  const seatedIds = listClassSeats(records, groupClass.id).map((seat) => seat.clientProfileId);
+  const waitingIds = listWaitlist(records, groupClass.id).map((entry) => entry.clientProfileId);
+  const isFull = countFreeSeats(records, groupClass) === 0;
+
+  function buildOption(client: Profile): PickerOption<string> {
+    const option = buildProfileOption(client);
+    if (seatedIds.includes(client.id))
+      return { ...option, description: "Already in this class", isDisabled: true };
+    if (waitingIds.includes(client.id))
+      return { ...option, description: "On the waitlist", isDisabled: isFull };
+    return { ...option, description: describeRosterMember(records, viewer, client) };
+  }
+
+  return (
+    <RowGroup>
+      <PickerRow
+        title="Rider"
+        icon="person-outline"
+        options={listMembers(records, "client").map(buildOption)}
+        value={rider?.clientProfileId}
+        onChange={(profileId) => onChange(buildRider(context, groupClass, profileId))}
+      />
+      {rider && records.horses.length > 0 && (
+        <SeatHorseRow
+          entry={buildSeatEntry(groupClass, rider)}
+          onChange={(horseId) => onChange({ ...rider, horseId })}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import { hasClassStarted, listClassSeats } from "@/lib/group-classes/roster";
+import type { MutationDraft } from "@/lib/mutations/queue";
+
+import type { GroupClassProps } from "../props";
+import { AddSeatSheet } from "./AddSeatSheet";
+import { SeatRow } from "./SeatRow";
+
+interface RosterSectionProps extends GroupClassProps {
+  canEdit: boolean;
+}
+
+export function RosterSection({ groupClass, context, canEdit }: RosterSectionProps): ReactNode {
+  const session = useProfileSession();
+  const [isAdding, setIsAdding] = useState(false);
+  const change = useAction((...drafts: MutationDraft[]) => session.enqueueMutations(...drafts));
+  const seats = listClassSeats(context.records, groupClass.id);
+  const unmarkedSeats = seats.filter(({ attendance }) => attendance === null);
+  const isStarted = hasClassStarted(groupClass, context.now);
+  const canAdd = canEdit && seats.length < groupClass.capacity;
+
+  function markRemainingPresent(): void {
+    change.run(
+      ...unmarkedSeats.map(({ id }): MutationDraft => ({
+        type: "setAttendance",
+        payload: { bookingId: id, attendance: "present" },
+      })),
+    );
+  }
+
+  return (
+    <Section
+      title={`Riders · ${seats.length} of ${groupClass.capacity}`}
+      action={canAdd ? { label: "Add a rider", onPress: () => setIsAdding(true) } : undefined}
+    >
+      <ErrorBanner message={change.errorMessage} />
+      <RowGroup>
+        {seats.map((seat) => (
+          <SeatRow
+            key={seat.id}
+            seat={seat}
+            context={context}
+            canEdit={canEdit}
+            isStarted={isStarted}
+            onChange={change.run}
+          />
+        ))}
+        {seats.length === 0 && (
+          <ListRow
+            leading={<IconTile icon="people-outline" tone="class" />}
+            title="No riders yet"
+            subtitle="The trainer’s clients can take a spot from Book lesson."
+          />
+        )}
+      </RowGroup>
+      {canEdit && isStarted && unmarkedSeats.length > 0 && (
+        <Button
+          label={
+            unmarkedSeats.length === seats.length
+              ? "Mark everyone present"
+              : "Mark the rest present"
+          }
+          icon="checkmark-done"
+          onPress={markRemainingPresent}
+        />
+      )}
+      {isAdding && (
+        <AddSeatSheet
+          groupClass={groupClass}
+          context={context}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </Section>
+  );
+}

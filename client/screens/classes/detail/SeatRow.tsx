@@ -1,0 +1,105 @@
+import { type ReactNode, useState } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { Box } from "@/components/Box";
+import { Chip } from "@/components/Chip";
+import { ListRow, ROW_LAYOUT } from "@/components/ListRow";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useProfileState } from "@/hooks/useProfileSession";
+import type { BookingContext } from "@/lib/booking-forms/form";
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { UNSENT_STATUS } from "@/lib/format/bookings";
+import { joinDetails } from "@/lib/format/text";
+import { describeSeatHorse } from "@/lib/group-classes/descriptions";
+import type { MutationDraft } from "@/lib/mutations/queue";
+import { getProfileName } from "@/lib/selectors";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+import { HorseChip } from "../HorseChip";
+import { SeatSheet } from "./SeatSheet";
+
+const ATTENDANCE_OPTIONS = [
+  { value: "present", label: "Present" },
+  { value: "noShow", label: "No-show" },
+] as const;
+
+interface SeatRowProps {
+  seat: BookingRecord;
+  context: BookingContext;
+  canEdit: boolean;
+  isStarted: boolean;
+  onChange: (draft: MutationDraft) => void;
+}
+
+export function SeatRow({ seat, context, canEdit, isStarted, onChange }: SeatRowProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The status of an unsent class stands for all of its seats.
+  const isUnsent = useProfileState(
+    ({ unsentIds }) =>
+      unsentIds.has(seat.id) && !(seat.groupClassId && unsentIds.has(seat.groupClassId)),
+  );
+  const name = getProfileName(context.records, seat.clientProfileId);
+  const { chip, detail } = describeSeatHorse(context, seat);
+  const avatar = <Avatar name={name} size={38} />;
+
+  function assignHorse(horseId: string | null): void {
+    if (horseId !== seat.horseId)
+      onChange({ type: "assignBookingHorse", payload: { bookingIds: [seat.id], horseId } });
+  }
+
+  function toggleAttendance(value: BookingRecord["attendance"]): void {
+    const attendance = value === seat.attendance ? null : value;
+    onChange({ type: "setAttendance", payload: { bookingId: seat.id, attendance } });
+  }
+
+  if (!canEdit) {
+    const attendance = ATTENDANCE_OPTIONS.find(({ value }) => value === seat.attendance);
+    return (
+      <ListRow
+        leading={avatar}
+        title={name}
+        subtitle={joinDetails(seat.horseName ? `On ${seat.horseName}` : detail, attendance?.label)}
+      />
+    );
+  }
+
+  return (
+    <Box paddingRight="l">
+      <Box flexDirection="row" alignItems="center">
+        <Touchable {...ROW_LAYOUT} flex={1} paddingRight="s" onPress={() => setIsSheetOpen(true)}>
+          {avatar}
+          <Box flex={1}>
+            <Text variant="strong">{name}</Text>
+            <Text variant="secondary">{joinDetails(detail, isUnsent && UNSENT_STATUS.label)}</Text>
+          </Box>
+        </Touchable>
+        {context.records.horses.length > 0 && (
+          <HorseChip
+            entry={buildBookingEntry(seat)}
+            riderName={name}
+            chip={chip}
+            onChange={assignHorse}
+          />
+        )}
+      </Box>
+      {isStarted && (
+        <Box flexDirection="row" flexWrap="wrap" columnGap="s" paddingLeft="l" paddingBottom="s">
+          {ATTENDANCE_OPTIONS.map(({ value, label }) => (
+            <Chip
+              key={value}
+              role="checkbox"
+              label={label}
+              accessibilityLabel={`${name}: ${label}`}
+              isSelected={seat.attendance === value}
+              onPress={() => toggleAttendance(value)}
+            />
+          ))}
+        </Box>
+      )}
+      {isSheetOpen && (
+        <SeatSheet seat={seat} context={context} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Box>
+  );
+}

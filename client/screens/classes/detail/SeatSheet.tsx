@@ -1,0 +1,119 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
+import { SkippedDates } from "@/components/booking/SkippedDates";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Sheet } from "@/components/Sheet";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import type { BookingContext } from "@/lib/booking-forms/form";
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { formatCount } from "@/lib/format/text";
+import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { planHorseAssignment } from "@/lib/group-classes/seats";
+import { getProfileName } from "@/lib/selectors";
+import { hasFollowingOccurrences, listOccurrencesInScope, type SeriesScope } from "@/lib/series";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+import { SeatHorseRow } from "./SeatHorseRow";
+
+interface SeatSheetProps {
+  seat: BookingRecord;
+  context: BookingContext;
+  onClose: () => void;
+}
+
+/** Changes a rider's horse or removes the rider, in this class or from it on. */
+export function SeatSheet({
+  seat,
+  context: { records, schedule },
+  onClose,
+}: SeatSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const session = useProfileSession();
+  const services = useServices();
+  const [scope, setScope] = useState<SeriesScope>("single");
+  const [horseId, setHorseId] = useState(seat.horseId);
+  const name = getProfileName(records, seat.clientProfileId);
+  const seats = listOccurrencesInScope(records.bookings, seat, scope);
+  const scopeName = seats.length > 1 ? formatClassCount(seats.length) : "this class";
+  const { accepted, skipped } = planHorseAssignment(seats, horseId, schedule);
+
+  const assignment = useAction(async () => {
+    const bookingIds = accepted.map(({ id }) => id);
+    await session.enqueueMutations({
+      type: "assignBookingHorse",
+      payload: { bookingIds, horseId },
+    });
+    onClose();
+  });
+
+  const removal = useAction(async () => {
+    const isConfirmed = await services.confirmAction({
+      title: `Remove ${name}?`,
+      message: `They lose their spot in ${scopeName}, and anyone waiting may get it.`,
+      confirmLabel: "Remove",
+      cancelLabel: "Keep",
+    });
+    if (!isConfirmed) return;
+    await session.enqueueMutations({
+      type: "cancelBookings",
+      payload: { bookingIds: seats.map(({ id }) => id) },
+    });
+  });
+
+  function openBooking(): void {
+    onClose();
+    navigation.navigate("BookingDetail", { bookingId: seat.id });
+  }
+
+  const footer = (
+    <>
+      <ErrorBanner message={assignment.errorMessage ?? removal.errorMessage} />
+      {accepted.length > 0 && (
+        <Button
+          label={
+            seats.length > 1 ? `Save horse for ${formatClassCount(accepted.length)}` : "Save horse"
+          }
+          isPending={assignment.isPending}
+          onPress={assignment.run}
+        />
+      )}
+      <Button
+        label={`Remove from ${scopeName}`}
+        variant="danger"
+        isPending={removal.isPending}
+        onPress={removal.run}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={name} footer={footer} onClose={onClose}>
+      {hasFollowingOccurrences(records.bookings, seat) && (
+        <SeriesScopeControl scope={scope} onChange={setScope} />
+      )}
+      <RowGroup>
+        {records.horses.length > 0 && (
+          <SeatHorseRow entry={buildBookingEntry({ ...seat, horseId })} onChange={setHorseId} />
+        )}
+        <ListRow
+          leading={<IconTile icon="document-text-outline" tone="neutral" />}
+          title="Open the booking"
+          subtitle={seat.note}
+          onPress={openBooking}
+        />
+      </RowGroup>
+      <SkippedDates
+        title={`The horse won’t change on ${formatCount(skipped.length, "date")}`}
+        skipped={skipped}
+      />
+    </Sheet>
+  );
+}

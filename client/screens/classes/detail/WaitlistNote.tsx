@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/Banner";
+import { IconNote } from "@/components/IconNote";
+import { isClientBusy, listOtherEntries } from "@/lib/booking-rules/rules";
+import { buildSeatEntry, type Rider } from "@/lib/group-classes/seats";
+
+import type { GroupClassProps } from "../props";
+
+interface WaitlistNoteProps extends GroupClassProps {
+  rider: Rider;
+}
+
+/** Says how the waitlist works, or why it would pass over `rider`. */
+export function WaitlistNote({
+  groupClass,
+  context: { schedule },
+  rider,
+}: WaitlistNoteProps): ReactNode {
+  const entry = buildSeatEntry(groupClass, rider);
+  return isClientBusy(entry, listOtherEntries(entry, schedule)) ? (
+    <Banner
+      tone="warning"
+      icon="alert-circle-outline"
+      message="Another lesson is booked at this time. While it stands, a free spot goes to the next rider."
+    />
+  ) : (
+    <IconNote
+      icon="notifications-outline"
+      text="When a spot opens up, the first rider waiting gets it and is told."
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { type Action, useAction } from "@/hooks/useAction";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import type { Rider } from "@/lib/group-classes/seats";
+import { getProfileName } from "@/lib/selectors";
+import type { WaitlistEntryRecord } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+
+export function useJoinWaitlist(groupClassId: string, onJoined?: () => void): Action<[Rider]> {
+  const session = useProfileSession();
+  return useAction(async (rider: Rider) => {
+    await session.enqueueMutations({
+      type: "joinWaitlist",
+      payload: { ...rider, id: generateId(), groupClassId },
+    });
+    onJoined?.();
+  });
+}
+
+/** Asks first, because a position cannot be restored. */
+export function useLeaveWaitlist(): Action<[WaitlistEntryRecord]> {
+  const session = useProfileSession();
+  const records = useRecords();
+  const services = useServices();
+
+  return useAction(async ({ id, clientProfileId }: WaitlistEntryRecord) => {
+    const isOwnEntry = clientProfileId === session.profileId;
+    const isConfirmed = await services.confirmAction({
+      title: isOwnEntry
+        ? "Leave the waitlist?"
+        : `Remove ${getProfileName(records, clientProfileId)} from the waitlist?`,
+      message: "Joining again starts at the end of the list.",
+      confirmLabel: isOwnEntry ? "Leave" : "Remove",
+      cancelLabel: isOwnEntry ? "Stay" : "Keep",
+    });
+    if (isConfirmed)
+      await session.enqueueMutations({ type: "leaveWaitlist", payload: { waitlistEntryId: id } });
+  });
+}

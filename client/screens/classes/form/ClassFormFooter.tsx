@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+
+import type { Action } from "@/hooks/useAction";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { findRangeError } from "@/lib/availability/validation";
+import type { BookingContext } from "@/lib/booking-forms/form";
+import { formatDate } from "@/lib/format/dates";
+import { explainClassConflict } from "@/lib/group-classes/conflict-messages";
+import { isLocationComplete } from "@/lib/location";
+import type { SkippedEntry } from "@/lib/series";
+import { BookingFooter } from "@/screens/booking/BookingFooter";
+import type { GroupClassDetails } from "@/services/api/types.generated";
+
+interface ClassFormFooterProps {
+  label: string;
+  details: GroupClassDetails;
+  context: BookingContext;
+  /** The conflict that prevents saving. */
+  conflict: SkippedEntry | undefined;
+  missingStep?: string;
+  submit: Action;
+}
+
+export function ClassFormFooter({
+  label,
+  details,
+  context,
+  conflict,
+  missingStep,
+  submit,
+}: ClassFormFooterProps): ReactNode {
+  const openRoute = useOpenRoute();
+  const rangeError = findRangeError(details, []);
+  const explanation = conflict && !rangeError ? explainClassConflict(conflict, context) : undefined;
+  const nextStep = explanation?.nextStep;
+  const datePrefix =
+    conflict && conflict.date !== details.date ? `${formatDate(conflict.date, "monthDay")}: ` : "";
+
+  return (
+    <BookingFooter
+      label={label}
+      status={submit}
+      missingStep={isLocationComplete(details) ? missingStep : "Say where off-site"}
+      conflictMessage={explanation ? datePrefix + explanation.message : rangeError}
+      conflictAction={
+        nextStep && { label: nextStep.label, onPress: () => openRoute(nextStep.route) }
+      }
+      onPress={submit.run}
+    />
+  );
+}

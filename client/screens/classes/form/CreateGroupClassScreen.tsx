@@ -1,0 +1,146 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { RepeatRows } from "@/components/booking/RepeatRows";
+import { Screen } from "@/components/layout/Screen";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import type { BookingContext } from "@/lib/booking-forms/form";
+import { findLessonTrainer } from "@/lib/booking-forms/lesson";
+import { getTrainerBlocker } from "@/lib/booking-forms/trainers";
+import { findById } from "@/lib/collections";
+import {
+  buildCreationPayload,
+  buildDefaultClass,
+  type ClassPrefill,
+  planClassCreation,
+} from "@/lib/group-classes/creation";
+import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { listRefusedRiders } from "@/lib/group-classes/roster";
+import type { Rider } from "@/lib/group-classes/seats";
+import type { Repeat } from "@/lib/series";
+import type { ScreenProps } from "@/navigation/stack";
+import { BlockerNotice } from "@/screens/booking/BlockerNotice";
+import { useAccessBlocker } from "@/screens/booking/useAccessBlocker";
+import { useBookingContext } from "@/screens/booking/useBookingContext";
+import type { GroupClassRecord } from "@/services/api/types.generated";
+import { generateId } from "@/services/ids";
+
+import { ClassFields } from "./ClassFields";
+import { ClassFormFooter } from "./ClassFormFooter";
+import { RegularRiders } from "./RegularRiders";
+import { useClassForm } from "./useClassForm";
+
+const TITLE = "New class";
+
+export function CreateGroupClassScreen({ route }: ScreenProps<"CreateGroupClass">): ReactNode {
+  const context = useBookingContext();
+  const accessBlocker = useAccessBlocker();
+  const { templateClassId, ...prefill } = route.params;
+  const trainer = findLessonTrainer(context, prefill);
+
+  if (accessBlocker || !trainer) {
+    return (
+      <Screen title={TITLE} subtitle={context.records.barn.name}>
+        <AccessBanner />
+        <BlockerNotice
+          kind="lesson"
+          blocker={accessBlocker ?? getTrainerBlocker(context, { kind: "lesson" })}
+        />
+      </Screen>
+    );
+  }
+
+  const template = findById(context.records.groupClasses, templateClassId);
+  return (
+    <CreateClassForm
+      context={context}
+      trainerProfileId={trainer.id}
+      prefill={prefill}
+      template={template}
+    />
+  );
+}
+
+interface CreateClassFormProps {
+  context: BookingContext;
+  trainerProfileId: string;
+  prefill: ClassPrefill;
+  template: GroupClassRecord | undefined;
+}
+
+function CreateClassForm({
+  context,
+  trainerProfileId,
+  prefill,
+  template,
+}: CreateClassFormProps): ReactNode {
+  const navigation = useNavigation<ScreenProps<"CreateGroupClass">["navigation"]>();
+  const session = useProfileSession();
+  // Computed once, so that a sync or the clock cannot change a time that the user has accepted.
+  const [initialDetails] = useState(
+    () => template ?? buildDefaultClass(context, trainerProfileId, prefill),
+  );
+  const [riders, setRiders] = useState(() =>
+    template?.conflictCode ? listRefusedRiders(context.records, template.id) : [],
+  );
+  const [repeat, setRepeat] = useState<Repeat | null>(null);
+  const form = useClassForm(initialDetails);
+  const leaveScreen = useDiscardGuard(form.hasEdits || repeat !== null || riders.length > 0);
+  const { details } = form;
+  const plan = planClassCreation(details, repeat, riders, context);
+  const { accepted, skipped } = plan.classPlan;
+  const [firstClass] = accepted;
+
+  const submit = useFormSubmit(form.titleForm, async () => {
+    const payload = buildCreationPayload(plan, generateId);
+    const groupClassId = payload.groupClasses[0]?.id;
+    if (!groupClassId) throw new Error("payload.groupClasses must not be empty");
+    await session.enqueueMutations({ type: "createGroupClasses", payload });
+    leaveScreen(() => navigation.replace("GroupClassDetail", { groupClassId }));
+  });
+
+  function changeRiders(changedRiders: Rider[]): void {
+    setRiders(changedRiders);
+    if (changedRiders.length > details.capacity)
+      form.updateEdits({ capacity: changedRiders.length });
+  }
+
+  const footer = (
+    <ClassFormFooter
+      label={accepted.length > 1 ? `Create ${formatClassCount(accepted.length)}` : "Create class"}
+      details={details}
+      context={context}
+      conflict={firstClass ? undefined : skipped[0]}
+      submit={submit}
+    />
+  );
+
+  return (
+    <Screen title={TITLE} subtitle={context.records.barn.name} footer={footer}>
+      <ClassFields
+        form={form}
+        context={context}
+        riderCount={riders.length}
+        repeatRows={
+          <RepeatRows
+            firstDate={details.date}
+            repeat={repeat}
+            skipped={firstClass ? skipped : []}
+            onChange={setRepeat}
+          />
+        }
+      />
+      <RegularRiders
+        title={repeat ? "Regular riders" : "Riders"}
+        firstClass={firstClass ?? details}
+        riders={riders}
+        plan={plan.seatPlan}
+        context={context}
+        onChange={changeRiders}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from "react";
+
+import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
+import { IconNote } from "@/components/IconNote";
+import { Screen } from "@/components/layout/Screen";
+import { AccessBanner } from "@/components/status/AccessBanner";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import { formatStart } from "@/lib/booking-detail/descriptions";
+import { findById } from "@/lib/collections";
+import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { canManageClass } from "@/lib/group-classes/roster";
+import { planClassUpdate } from "@/lib/group-classes/update";
+import { countTakenSeats } from "@/lib/selectors";
+import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";
+import type { ScreenProps } from "@/navigation/stack";
+import { UnavailableScreen } from "@/screens/booking/UnavailableScreen";
+import { useBookingContext } from "@/screens/booking/useBookingContext";
+
+import type { GroupClassProps } from "../props";
+import { ClassFields } from "./ClassFields";
+import { ClassFormFooter } from "./ClassFormFooter";
+import { useClassForm } from "./useClassForm";
+
+const TITLE = "Edit class";
+
+export function EditGroupClassScreen({ route }: ScreenProps<"EditGroupClass">): ReactNode {
+  const context = useBookingContext();
+  const groupClass = findById(context.records.groupClasses, route.params.groupClassId);
+
+  if (groupClass?.state !== "booked" || !canManageClass(context.viewer, groupClass)) {
+    return (
+      <UnavailableScreen
+        screenTitle={TITLE}
+        title="This class can’t be changed"
+        message="It has been cancelled, or has gone to another trainer."
+      />
+    );
+  }
+  return <EditClassForm groupClass={groupClass} context={context} />;
+}
+
+function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
+  const session = useProfileSession();
+  const { records } = context;
+  const form = useClassForm(groupClass);
+  const [scope, setScope] = useState<SeriesScope>("single");
+  const leaveScreen = useDiscardGuard(form.hasEdits);
+  const { targets, conflicts } = planClassUpdate(context, groupClass, form.edits, scope);
+  const riderCount = countTakenSeats(records, groupClass.id);
+
+  const submit = useFormSubmit(form.titleForm, async () => {
+    await session.enqueueMutations({
+      type: "updateGroupClasses",
+      payload: { groupClasses: targets },
+    });
+    leaveScreen();
+  });
+
+  const footer = (
+    <ClassFormFooter
+      label={targets.length > 1 ? `Save ${formatClassCount(targets.length)}` : "Save this class"}
+      details={form.details}
+      context={context}
+      conflict={conflicts[0]}
+      missingStep={form.hasEdits ? undefined : "No changes yet"}
+      submit={submit}
+    />
+  );
+
+  return (
+    <Screen title={TITLE} subtitle={formatStart(groupClass)} footer={footer}>
+      <AccessBanner />
+      {hasFollowingOccurrences(records.groupClasses, groupClass) && (
+        <SeriesScopeControl scope={scope} onChange={setScope} />
+      )}
+      <ClassFields form={form} context={context} riderCount={riderCount} />
+      {riderCount > 0 && (
+        <IconNote
+          icon="people-outline"
+          text="If the class moves, its riders move with it and are told."
+        />
+      )}
+    </Screen>
+  );
+}

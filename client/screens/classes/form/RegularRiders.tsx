@@ -1,0 +1,102 @@
+import { type ReactNode, useState } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import type { BookingContext } from "@/lib/booking-forms/form";
+import { findById } from "@/lib/collections";
+import { joinDetails } from "@/lib/format/text";
+import { buildRider, buildSeatEntry, type Rider, type SeatPlan } from "@/lib/group-classes/seats";
+import { getProfileName } from "@/lib/selectors";
+import type { NewGroupClass } from "@/services/api/types.generated";
+
+import { HorseChip } from "../HorseChip";
+import { SeatWarnings } from "../SeatWarnings";
+import { RiderSelectionSheet } from "./RiderSelectionSheet";
+
+interface RegularRidersProps {
+  title: string;
+  /** The class for whose date the horse picker shows each horse's load. */
+  firstClass: NewGroupClass;
+  riders: Rider[];
+  plan: SeatPlan;
+  context: BookingContext;
+  onChange: (riders: Rider[]) => void;
+}
+
+export function RegularRiders({
+  title,
+  firstClass,
+  riders,
+  plan,
+  context,
+  onChange,
+}: RegularRidersProps): ReactNode {
+  const { records } = context;
+  const [isChoosing, setIsChoosing] = useState(false);
+  const riderIds = riders.map(({ clientProfileId }) => clientProfileId);
+
+  function toggleRider(profileId: string): void {
+    onChange(
+      riderIds.includes(profileId)
+        ? riders.filter(({ clientProfileId }) => clientProfileId !== profileId)
+        : [...riders, buildRider(context, firstClass, profileId)],
+    );
+  }
+
+  function renderRider(rider: Rider): ReactNode {
+    const name = getProfileName(records, rider.clientProfileId);
+    const horse = findById(records.horses, rider.horseId);
+    const horseChip = (
+      <HorseChip
+        entry={buildSeatEntry(firstClass, rider)}
+        riderName={name}
+        chip={
+          horse
+            ? { label: horse.name, tone: "primary" }
+            : { label: "Pick a horse", tone: "warning" }
+        }
+        onChange={(horseId) =>
+          onChange(riders.map((other) => (other === rider ? { ...rider, horseId } : other)))
+        }
+      />
+    );
+    return (
+      <ListRow
+        key={rider.clientProfileId}
+        title={name}
+        leading={<Avatar name={name} size={38} />}
+        trailing={records.horses.length > 0 && horseChip}
+      />
+    );
+  }
+
+  return (
+    <Section
+      title={joinDetails(title, riders.length > 0 && `${riders.length} of ${firstClass.capacity}`)}
+    >
+      <RowGroup>
+        {riders.map(renderRider)}
+        <ListRow
+          title={riders.length > 0 ? "Add or remove riders" : "Choose riders"}
+          titleColor="primary"
+          subtitle={riders.length > 0 ? undefined : "Or leave every spot open for clients"}
+          leading={<IconTile icon="people-outline" />}
+          onPress={() => setIsChoosing(true)}
+        />
+      </RowGroup>
+      {riders.map((rider) => (
+        <SeatWarnings key={rider.clientProfileId} rider={rider} plan={plan} />
+      ))}
+      {isChoosing && (
+        <RiderSelectionSheet
+          selectedIds={riderIds}
+          onToggle={toggleRider}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,88 @@
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ChoiceRow } from "@/components/forms/ChoiceRow";
+import { SearchField } from "@/components/forms/SearchField";
+import { IconNote } from "@/components/IconNote";
+import { RowGroup } from "@/components/RowGroup";
+import { Sheet } from "@/components/Sheet";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { formatCount, joinDetails } from "@/lib/format/text";
+import { describeRosterMember, searchProfiles } from "@/lib/members/roster";
+import type { Profile } from "@/lib/records";
+import { listMembers } from "@/lib/selectors";
+import { buildProfileOption } from "@/screens/booking/profile-options";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
+
+import { NoClientsSheet } from "../NoClientsSheet";
+
+/** A sheet renders all of its rows, so a long list is shown a page at a time. */
+const PAGE_SIZE = 30;
+const MAX_RIDER_COUNT = FIELD_LIMITS.NewGroupClass.capacity.maximum;
+
+interface RiderSelectionSheetProps {
+  selectedIds: string[];
+  onToggle: (profileId: string) => void;
+  onClose: () => void;
+}
+
+export function RiderSelectionSheet({
+  selectedIds,
+  onToggle,
+  onClose,
+}: RiderSelectionSheetProps): ReactNode {
+  const records = useRecords();
+  const viewer = useProfile();
+  const [query, setQuery] = useState("");
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const clients = listMembers(records, "client");
+  const matches = searchProfiles(clients, query);
+
+  function renderClient(client: Profile): ReactNode {
+    const isSelected = selectedIds.includes(client.id);
+    const isDisabled = !isSelected && selectedIds.length >= MAX_RIDER_COUNT;
+    return (
+      <ChoiceRow
+        key={client.id}
+        {...buildProfileOption(client)}
+        role="checkbox"
+        description={
+          isDisabled
+            ? `A class holds at most ${MAX_RIDER_COUNT} riders`
+            : describeRosterMember(records, viewer, client)
+        }
+        isSelected={isSelected}
+        isDisabled={isDisabled}
+        onPress={() => onToggle(client.id)}
+      />
+    );
+  }
+
+  if (clients.length === 0) return <NoClientsSheet onClose={onClose} />;
+
+  const doneLabel = joinDetails(
+    "Done",
+    selectedIds.length > 0 && formatCount(selectedIds.length, "rider"),
+  );
+  return (
+    <Sheet
+      title="Choose riders"
+      footer={<Button label={doneLabel} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <SearchField placeholder="Search by name" query={query} onChangeQuery={setQuery} />
+      {matches.length > 0 ? (
+        <RowGroup>{matches.slice(0, visibleCount).map(renderClient)}</RowGroup>
+      ) : (
+        <IconNote icon="search" text="No client has that name. Check the spelling." />
+      )}
+      {matches.length > visibleCount && (
+        <Button
+          label="Show more"
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Sheet>
+  );
+}
