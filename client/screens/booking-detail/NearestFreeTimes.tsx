@@ -22,15 +22,12 @@ import type { BookingRecord } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
 import type { Replica } from "@/services/sync/replica";
 
-/** Removes the conflict of `bookingId` from the queue, and its mutation if it has no other. */
-async function dismissConflict(replica: Replica, bookingId: string): Promise<void> {
-  const outcome = listFailedMutations(replica.store.getState().queue)
-    .map((failure) => failure.outcome)
-    .find(({ conflicts }) => conflicts.some((conflict) => conflict.bookingId === bookingId));
-  if (!outcome) return;
-  const conflicts = outcome.conflicts.filter((conflict) => conflict.bookingId !== bookingId);
-  if (conflicts.length > 0) await replica.recordOutcomes([{ ...outcome, conflicts }]);
-  else await replica.removeFromQueue([outcome.id]);
+/** Dismisses the failed mutation whose only conflict is that of `bookingId`. */
+function dismissConflict(replica: Replica, bookingId: string): Promise<void> {
+  const failures = listFailedMutations(replica.store.getState().queue).filter(
+    ({ outcome: { conflicts } }) => conflicts.length === 1 && conflicts[0]?.bookingId === bookingId,
+  );
+  return replica.removeFromQueue(failures.map(({ mutation }) => mutation.id));
 }
 
 /** Offers replacements for a booking that a conflict cancelled. */
