@@ -11,10 +11,12 @@ export interface MonthTotals {
 
 export function formatMonthTotals(totals: MonthTotals): string {
   const { lessonCount, trainingDayCount, noShowCount, cancelledCount } = totals;
-  return joinDetails(
+  const counts = [
     lessonCount > 0 && formatCount(lessonCount, "lesson"),
     trainingDayCount > 0 && formatCount(trainingDayCount, "training day"),
     noShowCount > 0 && formatCount(noShowCount, "no-show"),
     cancelledCount > 0 && `${cancelledCount} cancelled`,
-  );
+  ];
+  // Non-breaking spaces keep each number on the line of its noun.
+  return joinDetails(...counts.map((text) => text && text.replace(/ /g, "\u00A0")));
 }

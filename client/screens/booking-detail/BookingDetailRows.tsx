@@ -27,6 +27,7 @@ export function BookingDetailRows({ booking, permissions }: BookingDetailRowsPro
   const records = useRecords();
   const { role } = useProfile();
   const { canMove, canChangeHorse, canEditNote } = permissions;
+  const canChangeTrainer = canMove && role === "barn";
   const groupClass = findById(records.groupClasses, booking.groupClassId);
   const isOffSiteBooking = isOffSite(records, booking);
   const openMoveScreen = (): void => navigation.navigate("MoveBooking", { bookingId: booking.id });
@@ -40,8 +41,8 @@ export function BookingDetailRows({ booking, permissions }: BookingDetailRowsPro
       )}
       <NameRow
         name={getProfileName(records, booking.trainerProfileId)}
-        label="Trainer"
-        onPress={canMove && role === "barn" ? openMoveScreen : undefined}
+        label={canChangeTrainer ? "Trainer · tap to change" : "Trainer"}
+        onPress={canChangeTrainer ? openMoveScreen : undefined}
       />
       {canChangeHorse && <HorsePickerRow booking={booking} />}
       {!canChangeHorse && booking.horseName !== null && (

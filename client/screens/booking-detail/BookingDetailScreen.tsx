@@ -15,7 +15,12 @@ import { canWrite } from "@/lib/access";
 import { getBookingTypeName } from "@/lib/booking-detail/descriptions";
 import { getBookingPermissions } from "@/lib/booking-detail/permissions";
 import type { ScreenProps } from "@/navigation/stack";
-import { BookingActionRows } from "@/screens/booking-detail/BookingActionRows";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { hasEnded } from "@/lib/agenda";
+import { CalendarRow } from "@/screens/booking-detail/CalendarRow";
+import { NoShowSwitch } from "@/screens/booking-detail/NoShowSwitch";
 import { BookingDetailRows } from "@/screens/booking-detail/BookingDetailRows";
 import { BookingSummary } from "@/screens/booking-detail/BookingSummary";
 import { CancellationDetails } from "@/screens/booking-detail/CancellationDetails";
@@ -48,13 +53,16 @@ export function BookingDetailScreen({
 
 function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
   const { barn } = useRecords();
-  const permissions = getBookingPermissions(booking, useRuleContext(), canWrite(useAccess()));
+  const context = useRuleContext();
+  const permissions = getBookingPermissions(booking, context, canWrite(useAccess()));
   const bookAgain = useBookAgain(booking);
   const canReplace = permissions.canBookAgain && booking.conflictCode !== null;
+  // Staff can still change an ended booking, but that is no longer the screen's main action.
+  const isChangePrimary = permissions.canCancel && !hasEnded(booking, context.now);
+  const changeButtons = <ChangeButtons booking={booking} canMove={permissions.canMove} />;
 
   function renderFooter(): ReactNode {
-    if (permissions.canCancel)
-      return <ChangeButtons booking={booking} canMove={permissions.canMove} />;
+    if (isChangePrimary) return changeButtons;
     if (canReplace || !permissions.canBookAgain) return null;
     return <Button label="Book again" icon="repeat" onPress={bookAgain} />;
   }
@@ -77,8 +85,13 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
           <NearestFreeTimes booking={booking} />
         </Card>
       )}
+      {permissions.canMarkNoShow && <NoShowSwitch booking={booking} />}
       <BookingDetailRows booking={booking} permissions={permissions} />
-      <BookingActionRows booking={booking} permissions={permissions} />
+{(permissions.canAddToCalendar || isChangePrimary) && (<RowGroup>
+{permissions.canAddToCalendar && <CalendarRow booking={booking} />}
+{isChangePrimary && <ListRow leading={<IconTile icon="repeat" />} title="Book again" onPress={bookAgain} />}
+</RowGroup>)}
+{permissions.canCancel && !isChangePrimary && changeButtons}
     </Screen>
   );
 }

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from "react";
 import { CancellationSheet } from "@/components/booking/CancellationSheet";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
-import { useProfile } from "@/hooks/useProfileSession";
 import type { BookingRecord } from "@/services/api/types.generated";
 
 interface ChangeButtonsProps {
@@ -14,7 +13,6 @@ interface ChangeButtonsProps {
 
 export function ChangeButtons({ booking, canMove }: ChangeButtonsProps): ReactNode {
   const navigation = useNavigation();
-  const { role } = useProfile();
   const [isCancelling, setIsCancelling] = useState(false);
   return (
     <>
@@ -22,7 +20,7 @@ export function ChangeButtons({ booking, canMove }: ChangeButtonsProps): ReactNo
         {canMove && (
           <Box flexGrow={1}>
             <Button
-              label={role === "barn" ? "Move or change trainer" : "Move"}
+              label="Move"
               icon="swap-horizontal"
               variant="tinted"
               onPress={() => navigation.navigate("MoveBooking", { bookingId: booking.id })}

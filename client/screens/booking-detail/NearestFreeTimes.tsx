@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
+import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAction } from "@/hooks/useAction";
@@ -49,12 +50,11 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
     await dismissConflict(session.replica, booking.id);
   });
 
+  if (freeTimes.length === 0) {
+    return <Button label="Find another time" variant="tinted" onPress={bookAgain} />;
+  }
   return (
-    <Box gap="m">
-      <Text role="heading" variant="section">
-        {freeTimes.length > 0 ? "Nearest free times" : "Try another day"}
-      </Text>
-      {freeTimes.length > 0 && (
+    <Section title="Nearest free times" action={{ label: "See all", onPress: bookAgain }}>
         <Box role="radiogroup" flexDirection="row" flexWrap="wrap" gap="s">
           {freeTimes.map((time) => (
             <FreeTimeTile
@@ -64,8 +64,7 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
               onPress={() => setSelection(time)}
             />
           ))}
-        </Box>
-      )}
+</Box>
       <ErrorBanner message={rebooking.errorMessage} />
       {selectedTime && (
         <Button
@@ -74,8 +73,7 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
           onPress={() => rebooking.run(selectedTime)}
         />
       )}
-      <Button label="See all free times" variant="tinted" onPress={bookAgain} />
-    </Box>
+</Section>
   );
 }
 
