@@ -16,12 +16,20 @@ async function bookTuesdayOffline(phone: Phone) {
   await phone.getButton("Done").click();
 }
 
-test("acceptance check 7: a client's History does not show another client's booking", async ({ openPhone, server }) => {
+test("acceptance check 7: a client's History does not show another client's booking", async ({
+  openPhone,
+  server,
+}) => {
   const barn = await server.createStaffedBarn();
   const otherClient = await server.joinBarn(barn.owner, "client", "Leo Grant");
   const date = getPastTuesday();
   await createLesson(server, barn, { date });
-  await createLesson(server, barn, { date, clientProfileId: otherClient.profileId, start: "14:00", end: "15:00" });
+  await createLesson(server, barn, {
+    date,
+    clientProfileId: otherClient.profileId,
+    start: "14:00",
+    end: "15:00",
+  });
   const ownPhone = await openPhone(barn.client);
   const otherPhone = await openPhone(otherClient);
 
@@ -32,7 +40,10 @@ test("acceptance check 7: a client's History does not show another client's book
   await expect(otherPhone.getButton(/· Sarah Cole/)).toHaveText([/2:00 PM/]);
 });
 
-test("a client's cancellation reaches the trainer's phone with its reason", async ({ openPhone, server }) => {
+test("a client's cancellation reaches the trainer's phone with its reason", async ({
+  openPhone,
+  server,
+}) => {
   const barn = await server.createStaffedBarn();
   await createLesson(server, barn);
   const clientPhone = await openPhone(barn.client);
@@ -48,7 +59,10 @@ test("a client's cancellation reaches the trainer's phone with its reason", asyn
   await expect(trainerPhone.getText("Cancelled by Emma Ward")).toBeVisible();
 });
 
-test("the later of two offline bookings of one slot is told why and rebooks", async ({ openPhone, server }) => {
+test("the later of two offline bookings of one slot is told why and rebooks", async ({
+  openPhone,
+  server,
+}) => {
   const { owner, trainer, client } = await server.createStaffedBarn();
   const laterClient = await server.joinBarn(owner, "client", "Leo Grant");
   await server.pushMutations(owner, {
@@ -73,16 +87,29 @@ test("the later of two offline bookings of one slot is told why and rebooks", as
   await laterPhone.page.getByRole("radio", { name: /at 11:00 AM/ }).click();
   await getBookButton(laterPhone).click();
 
-  await expect.poll(listBookedStarts).toEqual({ [client.profileId]: "10:00", [laterClient.profileId]: "11:00" });
+  await expect
+    .poll(listBookedStarts)
+    .toEqual({ [client.profileId]: "10:00", [laterClient.profileId]: "11:00" });
 });
 
-test("the barn's CSV has what an invoice needs, and keeps names as text", async ({ openPhone, server }) => {
+test("the barn's CSV has what an invoice needs, and keeps names as text", async ({
+  openPhone,
+  server,
+}) => {
   const barn = await server.createStaffedBarn();
   const { profileId } = await server.joinBarn(barn.owner, "client", "=Zoë Hart");
   const date = getPastTuesday();
   await createLesson(server, barn, { date });
-  const bookingId = await createLesson(server, barn, { date, clientProfileId: profileId, start: "14:00", end: "14:45" });
-  await server.pushMutations(barn.owner, { type: "setAttendance", payload: { bookingId, attendance: "noShow" } });
+  const bookingId = await createLesson(server, barn, {
+    date,
+    clientProfileId: profileId,
+    start: "14:00",
+    end: "14:45",
+  });
+  await server.pushMutations(barn.owner, {
+    type: "setAttendance",
+    payload: { bookingId, attendance: "noShow" },
+  });
   const phone = await openPhone(barn.owner);
   await phone.openTab("History");
 

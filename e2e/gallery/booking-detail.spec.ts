@@ -12,7 +12,8 @@ import type { Phone } from "../support/phone";
 
 function enqueueMutations({ page }: Phone, ...drafts: MutationDraft[]) {
   return page.evaluate(
-    (values) => window.tackboard?.runtime.store.getState().activation?.session.enqueueMutations(...values),
+    (values) =>
+      window.tackboard?.runtime.store.getState().activation?.session.enqueueMutations(...values),
     drafts,
   );
 }
@@ -58,7 +59,11 @@ test("a client's lesson, from booked to cancelled late", async ({ openPhone, ser
 
 test("a trainer's lesson with long names", async ({ openPhone, server }) => {
   const barn = await server.createStaffedBarn();
-  const rider = await server.joinBarn(barn.owner, "client", "Alexandria Featherstonehaugh-Montgomery");
+  const rider = await server.joinBarn(
+    barn.owner,
+    "client",
+    "Alexandria Featherstonehaugh-Montgomery",
+  );
   const bookingId = await createLesson(server, barn, {
     clientProfileId: rider.profileId,
     offSiteText: "Whispering Pines Equestrian Center and Riding Academy",
@@ -75,8 +80,15 @@ test("unsaved changes", async ({ openPhone, server }) => {
   await phone.setAirplaneMode(true);
   const bookingId = await createLesson(server, barn);
   const refusedLesson = buildLesson(barn);
-  const noteDraft = { type: "updateBookingNote", payload: { bookingId, note: "Running late" } } as const;
-  await enqueueMutations(phone, { type: "createBookings", payload: { bookings: [refusedLesson] } }, noteDraft);
+  const noteDraft = {
+    type: "updateBookingNote",
+    payload: { bookingId, note: "Running late" },
+  } as const;
+  await enqueueMutations(
+    phone,
+    { type: "createBookings", payload: { bookings: [refusedLesson] } },
+    noteDraft,
+  );
   await server.pushMutations(barn.owner, { ...noteDraft, payload: { bookingId, note: "" } });
   await phone.setAirplaneMode(false);
   await phone.getButton("Review").click();
@@ -93,7 +105,10 @@ test("unsaved changes", async ({ openPhone, server }) => {
   await captureScreen(phone, "history/unsaved-client-empty");
 
   await phone.setAirplaneMode(true);
-  await enqueueMutations(phone, noteDraft, { type: "cancelBookings", payload: { bookingIds: [bookingId] } });
+  await enqueueMutations(phone, noteDraft, {
+    type: "cancelBookings",
+    payload: { bookingIds: [bookingId] },
+  });
   await server.changeAccess(barn.client, { trialDays: -1 });
   await phone.setAirplaneMode(false);
   await expect(phone.getText(/read-only/)).toBeVisible();

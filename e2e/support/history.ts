@@ -13,7 +13,10 @@ export function getPastTuesday() {
 }
 
 /** The client's lesson with the trainer next Tuesday from 10:00 to 11:00. */
-export function buildLesson({ trainer, client }: StaffedBarn, overrides: Partial<NewBooking> = {}): NewBooking {
+export function buildLesson(
+  { trainer, client }: StaffedBarn,
+  overrides: Partial<NewBooking> = {},
+): NewBooking {
   return {
     id: randomUUID(),
     kind: "lesson",
@@ -27,7 +30,11 @@ export function buildLesson({ trainer, client }: StaffedBarn, overrides: Partial
 }
 
 /** Books `buildLesson`'s lesson as the owner, and returns its id. */
-export async function createLesson(server: Server, barn: StaffedBarn, overrides: Partial<NewBooking> = {}) {
+export async function createLesson(
+  server: Server,
+  barn: StaffedBarn,
+  overrides: Partial<NewBooking> = {},
+) {
   const lesson = buildLesson(barn, overrides);
   await server.sendAs(barn.owner, "POST", "/bookings", { bookings: [lesson] });
   return lesson.id;

@@ -13,7 +13,12 @@ describe.each(["America/Los_Angeles", "Pacific/Auckland"])("on a phone in %s", (
   });
 
   test("a training day keeps its date", () => {
-    const event = buildCalendarEvent(buildRecords(), buildBooking(TRAINING_DAY_FIELDS), "client", timeZone);
+    const event = buildCalendarEvent(
+      buildRecords(),
+      buildBooking(TRAINING_DAY_FIELDS),
+      "client",
+      timeZone,
+    );
 
     expect(convertToBarnTime(event.startDate.getTime(), timeZone).date).toBe(TUESDAY);
   });

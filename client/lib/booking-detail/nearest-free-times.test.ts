@@ -17,13 +17,19 @@ test.each([
   [false, "10:00"],
   [true, "09:30"],
 ])("with isStaff %s, a 30-minute lesson's first replacement ends at %s", (isStaff, expectedEnd) => {
-  const [time] = listNearestFreeTimes({ ...REFUSED_LESSON, end: "10:30" }, { ...buildRuleContext(), isStaff });
+  const [time] = listNearestFreeTimes(
+    { ...REFUSED_LESSON, end: "10:30" },
+    { ...buildRuleContext(), isStaff },
+  );
 
   expect(time).toEqual({ date: TUESDAY, start: "09:00", end: expectedEnd });
 });
 
 test("offers open days that have not started for a training day", () => {
-  const context = buildRuleContext({ horses: [buildHorse({ id: "juniper" })], hoursExceptions: [buildClosedDate(TUESDAY)] });
+  const context = buildRuleContext({
+    horses: [buildHorse({ id: "juniper" })],
+    hoursExceptions: [buildClosedDate(TUESDAY)],
+  });
 
   const times = listNearestFreeTimes({ ...REFUSED_LESSON, ...TRAINING_DAY_FIELDS }, context);
 

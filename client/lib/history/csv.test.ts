@@ -17,7 +17,10 @@ test("starts with the byte order mark that Excel needs for accents", () => {
 test.each<[Partial<BookingRecord>, Record<string, string>]>([
   [{ end: "10:45" }, { Type: "Lesson", Minutes: "45", Status: "Completed" }],
   [TRAINING_DAY_FIELDS, { Type: "Training day", Minutes: "", Horse: "Juniper" }],
-  [{ groupClassId: "class", groupClassTitle: "Pony club" }, { Type: "Class spot", Class: "Pony club" }],
+  [
+    { groupClassId: "class", groupClassTitle: "Pony club" },
+    { Type: "Class spot", Class: "Pony club" },
+  ],
   [{ attendance: "noShow" }, { Status: "No-show" }],
   [{ state: "cancelled", attendance: "noShow" }, { Status: "Cancelled" }],
   [{ state: "cancelled", isLateCancellation: true }, { Status: "Cancelled late" }],

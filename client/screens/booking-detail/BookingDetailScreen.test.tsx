@@ -3,11 +3,21 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import type { BarnRecords } from "@/lib/records";
 import type { BookingRecord } from "@/services/api/types.generated";
 import { buildSeries } from "@/testing/booking-builders";
-import { buildBooking, buildHorse, buildProfile, buildRecords, buildStamp } from "@/testing/builders";
+import {
+  buildBooking,
+  buildHorse,
+  buildProfile,
+  buildRecords,
+  buildStamp,
+} from "@/testing/builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";
 
-function openDetail(profileId: string, fields: Partial<BookingRecord> = {}, overrides: Partial<BarnRecords> = {}) {
+function openDetail(
+  profileId: string,
+  fields: Partial<BookingRecord> = {},
+  overrides: Partial<BarnRecords> = {},
+) {
   const booking = buildBooking({ id: "lesson", ...fields });
   return renderApp({
     profileId,
@@ -38,7 +48,12 @@ test("says so when the booking is not on the phone", async () => {
 });
 
 test("says who cancelled, when and why", async () => {
-  await openDetail("emma", { state: "cancelled", cancelledBy: "sarah", cancelledAt: "2027-01-10T23:15:00Z", cancellationReason: "Arena frozen" });
+  await openDetail("emma", {
+    state: "cancelled",
+    cancelledBy: "sarah",
+    cancelledAt: "2027-01-10T23:15:00Z",
+    cancellationReason: "Arena frozen",
+  });
 
   expect(screen.getByText("Cancelled by Sarah Cole")).toBeVisible();
   expect(screen.getByText("Sun, Jan 10 at 6:15 PM")).toBeVisible();
@@ -58,20 +73,29 @@ test.each([
   await pressButton(buttonName);
 
   await screen.findByText("Cancelled by you");
-  expect(listQueuedDrafts()).toEqual([{ type: "cancelBookings", payload: { bookingIds, reason: "Away" } }]);
+  expect(listQueuedDrafts()).toEqual([
+    { type: "cancelBookings", payload: { bookingIds, reason: "Away" } },
+  ]);
 });
 
 test.each([
   ["emma", 48, 1],
   ["emma", 24, 0],
   ["sarah", 48, 0],
-])("26 hours ahead, %s with %i hours' notice gets %i late warnings", async (profileId, cancellationNoticeHours, expectedCount) => {
-  await openDetail(profileId, {}, { barnHours: { ...buildStamp(), weekly: [], cancellationNoticeHours } });
+])(
+  "26 hours ahead, %s with %i hours' notice gets %i late warnings",
+  async (profileId, cancellationNoticeHours, expectedCount) => {
+    await openDetail(
+      profileId,
+      {},
+      { barnHours: { ...buildStamp(), weekly: [], cancellationNoticeHours } },
+    );
 
-  await pressButton("Cancel booking");
+    await pressButton("Cancel booking");
 
-  expect(screen.queryAllByText(/counts as a late cancellation/)).toHaveLength(expectedCount);
-});
+    expect(screen.queryAllByText(/counts as a late cancellation/)).toHaveLength(expectedCount);
+  },
+);
 
 test("tells a client why a started lesson cannot be cancelled", async () => {
   await openDetail("emma", { date: MONDAY, start: "07:30" });
@@ -88,13 +112,19 @@ test("offers a read-only client no changes", async () => {
 });
 
 test("assigns a horse", async () => {
-  const { listQueuedDrafts } = await openDetail("sarah", {}, { horses: [buildHorse({ id: "juniper" })] });
+  const { listQueuedDrafts } = await openDetail(
+    "sarah",
+    {},
+    { horses: [buildHorse({ id: "juniper" })] },
+  );
 
   await pressButton(/Pick a horse/);
   await userEvent.press(screen.getByRole("radio", { name: /Juniper/ }));
 
   await screen.findByRole("button", { name: "Horse" });
-  expect(listQueuedDrafts()).toEqual([{ type: "assignBookingHorse", payload: { bookingIds: ["lesson"], horseId: "juniper" } }]);
+  expect(listQueuedDrafts()).toEqual([
+    { type: "assignBookingHorse", payload: { bookingIds: ["lesson"], horseId: "juniper" } },
+  ]);
 });
 
 test.each([
@@ -124,7 +154,10 @@ test("adds the lesson to the phone's calendar", async () => {
   await pressButton(/Add to calendar/);
 
   expect(services.addCalendarEvent).toHaveBeenCalledWith(
-    expect.objectContaining({ title: "Jumping with Sarah Cole", location: "Maple Stables · Main arena" }),
+    expect.objectContaining({
+      title: "Jumping with Sarah Cole",
+      location: "Maple Stables · Main arena",
+    }),
   );
 });
 
@@ -134,4 +167,15 @@ test("opens the Lesson tab to book again", async () => {
   await pressButton("Book again");
 
   expect(await screen.findByRole("tab", { name: "Lesson" })).toBeSelected();
+});
+
+test.each([
+  ["emma", "Move"],
+  ["owner", "Trainer · tap to change"],
+])("%s opens the move screen with %j", async (profileId, buttonName) => {
+  await openDetail(profileId);
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByRole("heading", { name: /^Move/ })).toBeVisible();
 });

@@ -3,29 +3,29 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { IconTile } from "@/components/IconTile";
 import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { SignpostScene } from "@/components/illustrations/SignpostScene";
 import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useAccess } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
 import { canWrite } from "@/lib/access";
+import { hasEnded } from "@/lib/agenda";
 import { getBookingTypeName } from "@/lib/booking-detail/descriptions";
 import { getBookingPermissions } from "@/lib/booking-detail/permissions";
 import type { ScreenProps } from "@/navigation/stack";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { hasEnded } from "@/lib/agenda";
-import { CalendarRow } from "@/screens/booking-detail/CalendarRow";
-import { NoShowSwitch } from "@/screens/booking-detail/NoShowSwitch";
 import { BookingDetailRows } from "@/screens/booking-detail/BookingDetailRows";
 import { BookingSummary } from "@/screens/booking-detail/BookingSummary";
+import { CalendarRow } from "@/screens/booking-detail/CalendarRow";
 import { CancellationDetails } from "@/screens/booking-detail/CancellationDetails";
 import { ChangeButtons } from "@/screens/booking-detail/ChangeButtons";
 import { NearestFreeTimes } from "@/screens/booking-detail/NearestFreeTimes";
+import { NoShowSwitch } from "@/screens/booking-detail/NoShowSwitch";
 import { useBookAgain } from "@/screens/booking-detail/useBookAgain";
 import { useBooking } from "@/screens/booking-detail/useBooking";
 import type { BookingRecord } from "@/services/api/types.generated";
@@ -87,11 +87,15 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
       )}
       {permissions.canMarkNoShow && <NoShowSwitch booking={booking} />}
       <BookingDetailRows booking={booking} permissions={permissions} />
-{(permissions.canAddToCalendar || isChangePrimary) && (<RowGroup>
-{permissions.canAddToCalendar && <CalendarRow booking={booking} />}
-{isChangePrimary && <ListRow leading={<IconTile icon="repeat" />} title="Book again" onPress={bookAgain} />}
-</RowGroup>)}
-{permissions.canCancel && !isChangePrimary && changeButtons}
+      {(permissions.canAddToCalendar || isChangePrimary) && (
+        <RowGroup>
+          {permissions.canAddToCalendar && <CalendarRow booking={booking} />}
+          {isChangePrimary && (
+            <ListRow leading={<IconTile icon="repeat" />} title="Book again" onPress={bookAgain} />
+          )}
+        </RowGroup>
+      )}
+      {permissions.canCancel && !isChangePrimary && changeButtons}
     </Screen>
   );
 }

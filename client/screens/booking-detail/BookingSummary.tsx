@@ -10,6 +10,7 @@ import { getDetailStatus } from "@/lib/booking-detail/descriptions";
 import { countMinutesBetween } from "@/lib/dates";
 import { formatBookingTime, getActivityName, getBookingTone } from "@/lib/format/bookings";
 import { formatDate } from "@/lib/format/dates";
+import { REPEAT_LABELS } from "@/lib/format/series";
 import { joinDetails } from "@/lib/format/text";
 import type { BookingRecord } from "@/services/api/types.generated";
 
@@ -57,9 +58,7 @@ export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNo
       </Box>
       <Box flexDirection="row" flexWrap="wrap" gap="s">
         <StatusChip {...getDetailStatus(records, booking, isUnsent, context)} />
-        {repeatWeeks !== null && (
-          <StatusChip label={repeatWeeks === 1 ? "Weekly" : "Every 2 weeks"} tone="neutral" />
-        )}
+        {repeatWeeks !== null && <StatusChip label={REPEAT_LABELS[repeatWeeks]} tone="neutral" />}
       </Box>
     </Card>
   );

@@ -14,10 +14,16 @@ export function CalendarRow({ booking }: { booking: BookingRecord }): ReactNode 
   const { addCalendarEvent } = useServices();
   const records = useRecords();
   const { role } = useProfile();
-  const calendarExport = useAction(() => addCalendarEvent(buildCalendarEvent(records, booking, role, PHONE_TIME_ZONE)));
+  const calendarExport = useAction(() =>
+    addCalendarEvent(buildCalendarEvent(records, booking, role, PHONE_TIME_ZONE)),
+  );
   return (
     <>
-      <ListRow leading={<IconTile icon="calendar-outline" />} title="Add to calendar" onPress={calendarExport.run} />
+      <ListRow
+        leading={<IconTile icon="calendar-outline" />}
+        title="Add to calendar"
+        onPress={calendarExport.run}
+      />
       <ErrorBanner message={calendarExport.errorMessage} />
     </>
   );

@@ -55,16 +55,16 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
   }
   return (
     <Section title="Nearest free times" action={{ label: "See all", onPress: bookAgain }}>
-        <Box role="radiogroup" flexDirection="row" flexWrap="wrap" gap="s">
-          {freeTimes.map((time) => (
-            <FreeTimeTile
-              key={`${time.date} ${time.start}`}
-              time={time}
-              isSelected={time === selectedTime}
-              onPress={() => setSelection(time)}
-            />
-          ))}
-</Box>
+      <Box role="radiogroup" flexDirection="row" flexWrap="wrap" gap="s">
+        {freeTimes.map((time) => (
+          <FreeTimeTile
+            key={`${time.date} ${time.start}`}
+            time={time}
+            isSelected={time === selectedTime}
+            onPress={() => setSelection(time)}
+          />
+        ))}
+      </Box>
       <ErrorBanner message={rebooking.errorMessage} />
       {selectedTime && (
         <Button
@@ -73,7 +73,7 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
           onPress={() => rebooking.run(selectedTime)}
         />
       )}
-</Section>
+    </Section>
   );
 }
 

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
-import { buildBarn, buildBooking, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
+import {
+  buildBarn,
+  buildBooking,
+  buildProfile,
+  buildPullResponse,
+  buildRecords,
+} from "@/testing/builders";
 import { renderApp } from "@/testing/render-app";
 
 const RECENT_LESSON = buildBooking({ date: "2027-01-05", horseId: "dot", horseName: "Dot" });
@@ -88,9 +94,13 @@ test("offers to clear a filter that matches nothing", async () => {
 test("shows an unsent cancellation at once", async () => {
   const { session } = await openHistory({ bookings: [buildBooking({ id: "lesson" })] });
 
-  await act(async () => session?.enqueueMutations({ type: "cancelBookings", payload: { bookingIds: ["lesson"] } }));
+  await act(async () =>
+    session?.enqueueMutations({ type: "cancelBookings", payload: { bookingIds: ["lesson"] } }),
+  );
 
-  expect(await screen.findByRole("button", { name: "Cancelled" })).toHaveTextContent(/Not sent yet/);
+  expect(await screen.findByRole("button", { name: "Cancelled" })).toHaveTextContent(
+    /Not sent yet/,
+  );
 });
 
 describe("during a backfill", () => {
@@ -113,7 +123,9 @@ describe("during a backfill", () => {
   test("shows a page as it arrives", async () => {
     const session = await startBackfill();
 
-    await act(async () => session?.replica.applyBackfillPage({ items: [OLD_LESSON], nextCursor: null }));
+    await act(async () =>
+      session?.replica.applyBackfillPage({ items: [OLD_LESSON], nextCursor: null }),
+    );
 
     expect(await screen.findByRole("heading", { name: "June 2026" })).toBeVisible();
   });

@@ -16,14 +16,22 @@ interface HistoryOptions {
 }
 
 /** Prepares the owner's query at 11:00 on MONDAY, on a phone that has a second profile. */
-async function prepareHistory(bookings: BookingRecord[], { filter, drafts = [] }: HistoryOptions = {}) {
+async function prepareHistory(
+  bookings: BookingRecord[],
+  { filter, drafts = [] }: HistoryOptions = {},
+) {
   const runtime = await createRuntime((await createFakePhone()).services);
   const session = await installProfile(runtime, "owner", buildRecords({ bookings }));
   const otherBookings = [buildBooking({ id: "otherProfile", date: PAST_DATE })];
   await installProfile(runtime, "emma", buildRecords({ bookings: otherBookings }));
   await session.enqueueMutations(...drafts);
   const { database } = runtime;
-  const query = await prepareHistoryQuery(database, session.store.getState(), { ...EMPTY_FILTER, ...filter }, { date: MONDAY, time: "11:00" });
+  const query = await prepareHistoryQuery(
+    database,
+    session.store.getState(),
+    { ...EMPTY_FILTER, ...filter },
+    { date: MONDAY, time: "11:00" },
+  );
   return { database, query };
 }
 
@@ -83,11 +91,32 @@ test.each<[Partial<HistoryFilter>, string[]]>([
 
 test.each<[string, MutationDraft, string[]]>([
   ["cancellation", { type: "cancelBookings", payload: { bookingIds: ["seat"] } }, ["seat", "past"]],
-  ["class cancellation", { type: "cancelBookings", payload: { bookingIds: [], groupClassIds: ["class"] } }, ["seat", "past"]],
-  ["past booking", { type: "createBookings", payload: { bookings: [buildBooking({ id: "new", date: "2027-01-04" })] } }, ["past", "new"]],
-  ["move into the future", { type: "moveBookings", payload: { moves: [{ ...buildBooking({ id: "past" }), bookingId: "past" }] } }, []],
+  [
+    "class cancellation",
+    { type: "cancelBookings", payload: { bookingIds: [], groupClassIds: ["class"] } },
+    ["seat", "past"],
+  ],
+  [
+    "past booking",
+    {
+      type: "createBookings",
+      payload: { bookings: [buildBooking({ id: "new", date: "2027-01-04" })] },
+    },
+    ["past", "new"],
+  ],
+  [
+    "move into the future",
+    {
+      type: "moveBookings",
+      payload: { moves: [{ ...buildBooking({ id: "past" }), bookingId: "past" }] },
+    },
+    [],
+  ],
 ])("applies an unsent %s", async (_, draft, expectedIds) => {
-  const bookings = [buildBooking({ id: "past", date: PAST_DATE }), buildBooking({ id: "seat", groupClassId: "class" })];
+  const bookings = [
+    buildBooking({ id: "past", date: PAST_DATE }),
+    buildBooking({ id: "seat", groupClassId: "class" }),
+  ];
 
   expect(await listHistoryIds(bookings, { drafts: [draft] })).toEqual(expectedIds);
 });
@@ -104,6 +133,12 @@ test("totals cover the whole month of oldestDate, with unsent changes", async ()
   );
 
   expect(await loadMonthTotals(database, query, PAST_DATE)).toEqual([
-    { monthStart: "2027-01-01", lessonCount: 1, trainingDayCount: 1, noShowCount: 1, cancelledCount: 1 },
+    {
+      monthStart: "2027-01-01",
+      lessonCount: 1,
+      trainingDayCount: 1,
+      noShowCount: 1,
+      cancelledCount: 1,
+    },
   ]);
 });

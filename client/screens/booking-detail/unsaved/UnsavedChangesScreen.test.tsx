@@ -6,12 +6,26 @@ import { buildBooking, buildProfile, buildRecords } from "@/testing/builders";
 import { getInstantInDays } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";
 
-const NOTE_DRAFT: MutationDraft = { type: "updateBookingNote", payload: { bookingId: "lesson", note: "Running late" } };
-const REFUSED_LESSON = buildBooking({ id: "lesson", state: "cancelled", conflictCode: "trainer_busy" });
-const CONFLICT: Partial<MutationOutcome> = { status: "conflict", conflicts: [{ bookingId: "lesson", code: "trainer_busy" }] };
+const NOTE_DRAFT: MutationDraft = {
+  type: "updateBookingNote",
+  payload: { bookingId: "lesson", note: "Running late" },
+};
+const REFUSED_LESSON = buildBooking({
+  id: "lesson",
+  state: "cancelled",
+  conflictCode: "trainer_busy",
+});
+const CONFLICT: Partial<MutationOutcome> = {
+  status: "conflict",
+  conflicts: [{ bookingId: "lesson", code: "trainer_busy" }],
+};
 
 /** A null `result` stands for a queue that expired access has blocked. */
-async function openUnsavedChanges(draft: MutationDraft, result: Partial<MutationOutcome> | null, overrides: Partial<BarnRecords> = {}) {
+async function openUnsavedChanges(
+  draft: MutationDraft,
+  result: Partial<MutationOutcome> | null,
+  overrides: Partial<BarnRecords> = {},
+) {
   const app = await renderApp({
     profileId: "emma",
     records: buildRecords({ bookings: [buildBooking({ id: "lesson" })], ...overrides }),
@@ -19,7 +33,14 @@ async function openUnsavedChanges(draft: MutationDraft, result: Partial<Mutation
   });
   const replica = app.runtime.findSession("emma")?.replica;
   const mutation = { ...draft, id: "mutation", updatedAt: getInstantInDays(0) };
-  const outcome: MutationOutcome | null = result && { id: mutation.id, status: "rejected", code: null, conflicts: [], revision: 1, ...result };
+  const outcome: MutationOutcome | null = result && {
+    id: mutation.id,
+    status: "rejected",
+    code: null,
+    conflicts: [],
+    revision: 1,
+    ...result,
+  };
   await act(async () => {
     await replica?.appendToQueue([{ mutation, outcome }]);
     await replica?.updateDeviceProfile({ isQueueBlocked: result === null });
@@ -29,8 +50,16 @@ async function openUnsavedChanges(draft: MutationDraft, result: Partial<Mutation
 
 test.each<[string, string, MutationDraft]>([
   ["Change a booking’s note", "Tue, Jan 12 at 10:00 AM · “Running late”", NOTE_DRAFT],
-  ["Cancel a booking", "Tue, Jan 12 at 10:00 AM", { type: "cancelBookings", payload: { bookingIds: ["lesson"] } }],
-  ["Change the trainer for a horse", "Sarah Cole", { type: "assignHorseTrainer", payload: { horseId: "deleted", trainerProfileId: "sarah" } }],
+  [
+    "Cancel a booking",
+    "Tue, Jan 12 at 10:00 AM",
+    { type: "cancelBookings", payload: { bookingIds: ["lesson"] } },
+  ],
+  [
+    "Change the trainer for a horse",
+    "Sarah Cole",
+    { type: "assignHorseTrainer", payload: { horseId: "deleted", trainerProfileId: "sarah" } },
+  ],
 ])("describes the change %j", async (expectedTitle, expectedSubtitle, draft) => {
   await openUnsavedChanges(draft, { code: "forbidden" });
 
@@ -58,19 +87,27 @@ test("removes a dismissed change", async () => {
 
 test("replaces a conflict with a booking at an offered time", async () => {
   const bookings = [REFUSED_LESSON];
-  const { listQueuedDrafts } = await openUnsavedChanges({ type: "createBookings", payload: { bookings } }, CONFLICT, { bookings });
+  const { listQueuedDrafts } = await openUnsavedChanges(
+    { type: "createBookings", payload: { bookings } },
+    CONFLICT,
+    { bookings },
+  );
 
   await userEvent.press(screen.getByRole("radio", { name: "Tue, Jan 12 at 11:00 AM" }));
   await userEvent.press(screen.getByRole("button", { name: "Book Tue, Jan 12 at 11:00 AM" }));
 
   await waitFor(() =>
-    expect(listQueuedDrafts()).toMatchObject([{ payload: { bookings: [{ start: "11:00", end: "12:00", venueId: "arena" }] } }]),
+    expect(listQueuedDrafts()).toMatchObject([
+      { payload: { bookings: [{ start: "11:00", end: "12:00", venueId: "arena" }] } },
+    ]),
   );
 });
 
 test("links each refused date of a series to its free times", async () => {
   const bookings = [REFUSED_LESSON, buildBooking({ date: "2027-01-19" })];
-  await openUnsavedChanges({ type: "createBookings", payload: { bookings } }, CONFLICT, { bookings });
+  await openUnsavedChanges({ type: "createBookings", payload: { bookings } }, CONFLICT, {
+    bookings,
+  });
 
   await userEvent.press(screen.getByRole("button", { name: /already booked/ }));
 
