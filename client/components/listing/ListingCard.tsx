@@ -15,11 +15,12 @@ import type { BarnCard } from "@/services/api/types.generated";
 interface ListingCardProps {
   barn: BarnCard;
   status?: StatusLabel;
-  children?: ReactNode;
 }
 
 /** A barn as someone outside it sees it. */
-export function ListingCard({ barn, status, children }: ListingCardProps): ReactNode {
+export function ListingCard({ barn, status }: ListingCardProps): ReactNode {
+  const { description, websiteUrl } = barn;
+  const openWebsite = useAction((url: string) => openBrowserAsync(url));
   return (
     <Card padding="none">
       <BarnCover barn={barn} />
@@ -36,28 +37,17 @@ export function ListingCard({ barn, status, children }: ListingCardProps): React
             <StatusChip key={name} label={name} tone="primary" />
           ))}
         </Box>
-        {children}
+        {description ? <Text>{description}</Text> : null}
+        {websiteUrl ? (
+          <Button
+            variant="tinted"
+            icon="open-outline"
+            label="Visit website"
+            onPress={() => openWebsite.run(websiteUrl)}
+          />
+        ) : null}
+        <ErrorBanner message={openWebsite.errorMessage} />
       </Box>
     </Card>
-  );
-}
-
-/** The description and the website link, as children of a `ListingCard`. */
-export function ListingDetails({ barn }: Pick<ListingCardProps, "barn">): ReactNode {
-  const { description, websiteUrl } = barn;
-  const openWebsite = useAction((url: string) => openBrowserAsync(url));
-  return (
-    <>
-      {description ? <Text>{description}</Text> : null}
-      {websiteUrl ? (
-        <Button
-          variant="tinted"
-          icon="open-outline"
-          label="Visit website"
-          onPress={() => openWebsite.run(websiteUrl)}
-        />
-      ) : null}
-      <ErrorBanner message={openWebsite.errorMessage} />
-    </>
   );
 }

@@ -57,7 +57,7 @@ export function ListingFields({ control, categories }: ListingFieldsProps): Reac
         <PickerRow
           title="Time zone"
           icon="globe-outline"
-          options={listTimeZoneOptions([PHONE_TIME_ZONE, initialTimeZone])}
+          options={listTimeZoneOptions([initialTimeZone, PHONE_TIME_ZONE])}
           value={timeZone.field.value}
           onChange={timeZone.field.onChange}
         />

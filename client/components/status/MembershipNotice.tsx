@@ -4,21 +4,27 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
-import { ListingCard, ListingDetails } from "@/components/listing/ListingCard";
+import { ListingCard } from "@/components/listing/ListingCard";
 import { Text } from "@/components/Text";
 import { useAction } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
-import { describeAccess } from "@/lib/format/labels";
+import { describeAccess, type StatusLabel } from "@/lib/format/labels";
 import { withdrawRequest } from "@/services/api/sign-up";
 
 /** What every tab shows to a pending, rejected or removed profile. */
 export function MembershipNotice(): ReactNode {
-  return useProfile().state === "pending" ? <PendingNotice /> : <ClosedNotice />;
+  const { state } = useProfile();
+  const status = describeAccess(useAccess());
+  return state === "pending" ? <PendingNotice status={status} /> : <ClosedNotice status={status} />;
 }
 
-function PendingNotice(): ReactNode {
+interface NoticeProps {
+  status: StatusLabel;
+}
+
+function PendingNotice({ status }: NoticeProps): ReactNode {
   const runtime = useRuntime();
   const session = useProfileSession();
   const { barn } = useRecords();
@@ -34,11 +40,12 @@ function PendingNotice(): ReactNode {
     await runtime.removeProfile(session);
   });
   return (
-    <Notice
-      title="Waiting for approval"
-      message={`${barn.name} has your request. Your free month starts when they approve it.`}
-      cardContent={<ListingDetails barn={barn} />}
-    >
+    <>
+      <NoticeHeading
+        title="Waiting for approval"
+        message={`${barn.name} has your request. Your free month starts when they approve it.`}
+      />
+      <ListingCard barn={barn} status={status} />
       <ErrorBanner message={withdraw.errorMessage} />
       <Button
         variant="danger"
@@ -46,11 +53,11 @@ function PendingNotice(): ReactNode {
         onPress={withdraw.run}
         isPending={withdraw.isPending}
       />
-    </Notice>
+    </>
   );
 }
 
-function ClosedNotice(): ReactNode {
+function ClosedNotice({ status }: NoticeProps): ReactNode {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const session = useProfileSession();
@@ -66,10 +73,11 @@ function ClosedNotice(): ReactNode {
     if (isConfirmed) await runtime.removeProfile(session);
   });
   return (
-    <Notice
-      title={state === "rejected" ? "Request declined" : "No longer a member"}
-      message={`Talk to ${barn.name} if this is a mistake. You can ask again, or join another barn.`}
-    >
+    <>
+      <NoticeHeading
+        title={state === "rejected" ? "Request declined" : "No longer a member"}
+        message={`Talk to ${barn.name} if this is a mistake. You can ask again, or join another barn.`}
+      />
       <Button
         label="Join a barn"
         onPress={() =>
@@ -83,32 +91,18 @@ function ClosedNotice(): ReactNode {
         onPress={remove.run}
         isPending={remove.isPending}
       />
-    </Notice>
+      <ListingCard barn={barn} status={status} />
+    </>
   );
 }
 
-interface NoticeProps {
-  title: string;
-  message: string;
-  cardContent?: ReactNode;
-  children: ReactNode;
-}
-
-function Notice({ title, message, cardContent, children }: NoticeProps): ReactNode {
-  const { barn } = useRecords();
-  const access = useAccess();
+function NoticeHeading({ title, message }: { title: string; message: string }): ReactNode {
   return (
-    <>
-      <Box gap="xs">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="secondaryText">{message}</Text>
-      </Box>
-      <ListingCard barn={barn} status={describeAccess(access)}>
-        {cardContent}
-      </ListingCard>
-      {children}
-    </>
+    <Box gap="xs">
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text color="secondaryText">{message}</Text>
+    </Box>
   );
 }

@@ -86,9 +86,13 @@ function formatTimeZone(timeZone: string): string {
   return TIME_ZONE_LABELS[timeZone] ?? timeZone.replace(/.*\//, "").replaceAll("_", " ");
 }
 
-/** Lists the common IANA time zones and `extraTimeZones`, by city. */
-export function listTimeZoneOptions(extraTimeZones: string[]): { value: string; label: string }[] {
-  const timeZones = new Set([...COMMON_TIME_ZONES, ...extraTimeZones]);
-  const options = [...timeZones].map((value) => ({ value, label: formatTimeZone(value) }));
-  return sortByName(options, ({ label }) => label);
+/** Lists `preferredTimeZones`, then the other common IANA time zones by city. */
+export function listTimeZoneOptions(
+  preferredTimeZones: string[],
+): { value: string; label: string }[] {
+  const timeZones = new Set([
+    ...preferredTimeZones,
+    ...sortByName(COMMON_TIME_ZONES, formatTimeZone),
+  ]);
+  return [...timeZones].map((value) => ({ value, label: formatTimeZone(value) }));
 }

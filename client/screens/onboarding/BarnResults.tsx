@@ -6,11 +6,10 @@ import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { SignpostScene } from "@/components/illustrations/SignpostScene";
 import { ScreenBody } from "@/components/layout/ScreenBody";
 import { ScreenList } from "@/components/layout/ScreenList";
-import { ListingCard } from "@/components/listing/ListingCard";
 import { SkeletonList } from "@/components/SkeletonList";
-import { Touchable } from "@/components/Touchable";
 import { useAction } from "@/hooks/useAction";
 import { useRuntime } from "@/hooks/useRuntime";
+import { BarnResultCard } from "@/screens/onboarding/BarnResultCard";
 import { searchBarns } from "@/services/api/sign-up";
 import type { BarnCard, BarnPage } from "@/services/api/types.generated";
 
@@ -39,7 +38,6 @@ export function BarnResults({
   const cursor = pages.at(-1)?.nextCursor;
 
   const loadPage = useAction(async () => {
-    if (cursor === null) return;
     const page = await searchBarns(accounts.publicApi, { q: query, category: categoryId, cursor });
     setPages([...pages, page]);
   });
@@ -80,12 +78,8 @@ export function BarnResults({
     <ScreenList
       data={barns}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <Touchable onPress={() => onOpenBarn(item)}>
-          <ListingCard barn={item} />
-        </Touchable>
-      )}
-      onEndReached={loadPage.errorMessage ? undefined : loadPage.run}
+      renderItem={({ item }) => <BarnResultCard barn={item} onPress={() => onOpenBarn(item)} />}
+      onEndReached={cursor && !loadPage.errorMessage ? loadPage.run : undefined}
       ListFooterComponent={
         cursor === null ? null : (
           <Box paddingTop="m">

@@ -7,17 +7,15 @@ import { FieldError } from "@/components/forms/FieldError";
 import { Text } from "@/components/Text";
 import { FONTS } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-
-/** The length of both a sign-in code and a join code. */
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH, extractJoinCode, extractSignInCode } from "@/lib/codes";
 
 const CODE_KINDS = {
   signIn: {
-    ignoredPattern: /\D/g,
+    extractCode: extractSignInCode,
     inputProps: { inputMode: "numeric", autoComplete: "one-time-code" },
   },
   join: {
-    ignoredPattern: /[^a-z\d]/gi,
+    extractCode: extractJoinCode,
     inputProps: {
       inputMode: "text",
       autoComplete: "off",
@@ -26,7 +24,7 @@ const CODE_KINDS = {
       autoCorrect: false,
     },
   },
-} satisfies Record<string, { ignoredPattern: RegExp; inputProps: TextInputProps }>;
+} satisfies Record<string, { extractCode: (text: string) => string; inputProps: TextInputProps }>;
 
 interface CodeFieldProps {
   kind: keyof typeof CODE_KINDS;
@@ -48,7 +46,7 @@ export function CodeField({
 }: CodeFieldProps): ReactNode {
   const colors = useColors();
   const inputRef = useRef<OtpInputRef>(null);
-  const { ignoredPattern, inputProps } = CODE_KINDS[kind];
+  const { extractCode, inputProps } = CODE_KINDS[kind];
 
   useEffect(() => {
     if (code === "") inputRef.current?.clear();
@@ -68,7 +66,7 @@ export function CodeField({
           "aria-label": label,
           // The library would truncate or reject a paste that contains separators.
           maxLength: undefined,
-          onChangeText: (text) => inputRef.current?.setValue(text.replace(ignoredPattern, "")),
+          onChangeText: (text) => inputRef.current?.setValue(extractCode(text)),
         }}
         theme={{
           containerStyle: styles.cells,

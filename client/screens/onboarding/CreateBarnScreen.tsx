@@ -2,11 +2,13 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
-import { Banner } from "@/components/Banner";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
+import { IconTile } from "@/components/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { ListingFields } from "@/components/listing/ListingFields";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
 import { PHONE_TIME_ZONE } from "@/constants/locale";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
@@ -42,20 +44,19 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
       subtitle="Free for the first month"
       footer={<SubmitFooter label="Create barn" control={control} submit={create} />}
     >
-      <Banner
-        tone="neutral"
-        icon="mail-outline"
-        message={email}
-        action={{
-          label: "Change",
-          onPress: () => navigation.navigate("Email", { purpose: "createBarn" }),
-        }}
-      />
       <ErrorBanner
         message={load.errorMessage && "The suggested categories didn’t load."}
         onRetry={load.run}
       />
       <ListingFields control={control} categories={categories} />
+      <RowGroup>
+        <ListRow
+          title="Owner’s email"
+          subtitle={email}
+          leading={<IconTile icon="mail-outline" tone="neutral" />}
+          onPress={() => navigation.navigate("Email", { purpose: "createBarn" })}
+        />
+      </RowGroup>
       <Text variant="secondary">
         During your free month, the barn stays off the public list. Trainers and clients join with a
         code that you give them.

@@ -3,19 +3,17 @@ import type { ReactNode } from "react";
 import { FormProvider, useController, useForm } from "react-hook-form";
 import { z } from "zod";
 
+import { Button } from "@/components/Button";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
-import { IconTile } from "@/components/IconTile";
 import { Screen } from "@/components/layout/Screen";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { CODE_LENGTH } from "@/lib/codes";
 import { describeError } from "@/lib/format/errors";
 import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profile-form";
 import type { ScreenProps } from "@/navigation/stack";
 import { ApplicantFields } from "@/screens/onboarding/ApplicantFields";
-import { CODE_LENGTH, CodeField } from "@/screens/onboarding/CodeField";
+import { CodeField } from "@/screens/onboarding/CodeField";
 import { useSignUp } from "@/screens/onboarding/useSignUp";
 import { hasErrorCode } from "@/services/api/api-error";
 import { joinBarn } from "@/services/api/sign-up";
@@ -36,6 +34,13 @@ export function JoinBarnScreen({ navigation, route }: ScreenProps<"JoinBarn">): 
   const { control } = form;
   const { field, fieldState, formState } = useController({ control, name: "joinCode" });
   useDiscardGuard(formState.isDirty);
+
+  function changeCode(joinCode: string): void {
+    field.onChange(joinCode);
+    if (joinCode.length === CODE_LENGTH && form.getValues("displayName") === "") {
+      form.setFocus("displayName");
+    }
+  }
 
   function showJoinCodeError(error: unknown): void {
     if (!hasErrorCode(error, "invalid_join_code", "barn_expired")) throw error;
@@ -61,21 +66,17 @@ export function JoinBarnScreen({ navigation, route }: ScreenProps<"JoinBarn">): 
         hint="Ask your barn for its six-character code."
         errorMessage={fieldState.error?.message}
         code={field.value}
-        onChangeCode={field.onChange}
+        onChangeCode={changeCode}
+      />
+      <Button
+        variant="tinted"
+        icon="search"
+        label="No code? Find a barn"
+        onPress={() => navigation.navigate("FindBarn", route.params)}
       />
       <FormProvider {...form}>
         <ApplicantFields role={role} accountSwitch={accountSwitch} />
       </FormProvider>
-      <Section title="No code?">
-        <RowGroup>
-          <ListRow
-            title="Find a barn"
-            subtitle="Search the list and ask to join"
-            leading={<IconTile icon="search" />}
-            onPress={() => navigation.navigate("FindBarn", route.params)}
-          />
-        </RowGroup>
-      </Section>
     </Screen>
   );
 }

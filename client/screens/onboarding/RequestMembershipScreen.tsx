@@ -5,7 +5,7 @@ import { FormProvider, useForm, useFormState } from "react-hook-form";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
-import { ListingCard, ListingDetails } from "@/components/listing/ListingCard";
+import { ListingCard } from "@/components/listing/ListingCard";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profile-form";
@@ -49,9 +49,7 @@ export function RequestMembershipScreen({ route }: ScreenProps<"RequestMembershi
         )
       }
     >
-      <ListingCard barn={barn}>
-        <ListingDetails barn={barn} />
-      </ListingCard>
+      <ListingCard barn={barn} />
       <FormProvider {...form}>
         <ApplicantFields role={role} accountSwitch={accountSwitch} />
       </FormProvider>

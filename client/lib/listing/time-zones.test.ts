@@ -1,0 +1,14 @@
+import { convertToBarnTime } from "@/lib/barn-time";
+import { listTimeZoneOptions } from "@/lib/listing/time-zones";
+
+test("lists a preferred time zone first, even an uncommon one", () => {
+  const [option] = listTimeZoneOptions(["America/North_Dakota/New_Salem"]);
+
+  expect(option).toEqual({ value: "America/North_Dakota/New_Salem", label: "New Salem" });
+});
+
+test("lists only valid time zones", () => {
+  const options = listTimeZoneOptions([]);
+
+  expect(() => options.map(({ value }) => convertToBarnTime(0, value))).not.toThrow();
+});

@@ -1,0 +1,45 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderApp } from "@/testing/render-app";
+import {
+  buildTokenResponse,
+  createSignUpPhone,
+  findTabHeader,
+  pressButton,
+  verifyEmail,
+} from "@/testing/sign-up";
+
+async function addEmail(resultingAccountId: string) {
+  const phone = await createSignUpPhone();
+  phone.server.setRoute("POST /account/email", () => buildTokenResponse(resultingAccountId));
+  const route = { name: "Email", params: { purpose: "addEmail" } } as const;
+  const app = await renderApp({ profileId: "emma", route, phone });
+  await verifyEmail();
+  await screen.findByRole("heading", { name: "Email added" });
+  return app;
+}
+
+test("returns to the screen that asked for the email", async () => {
+  await addEmail("account");
+
+  await pressButton("Done");
+
+  expect(await findTabHeader("Emma")).toBeVisible();
+});
+
+test.each(["account", "existing"])(
+  "syncs the profile as %s when that account has the email",
+  async (accountId) => {
+    const { runtime } = await addEmail(accountId);
+
+    expect(await runtime.findSession("emma")?.getHeaders()).toMatchObject({
+      Authorization: `Bearer token-of-${accountId}`,
+    });
+  },
+);
+
+test("deletes the token of an account that was merged", async () => {
+  const { runtime } = await addEmail("existing");
+
+  expect(await runtime.accounts.getToken("account")).toBeNull();
+});

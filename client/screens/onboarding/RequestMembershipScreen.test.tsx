@@ -1,0 +1,44 @@
+import { screen } from "@testing-library/react-native";
+import { openBrowserAsync } from "expo-web-browser";
+
+import { buildBarn } from "@/testing/builders";
+import { renderApp } from "@/testing/render-app";
+import { createSignUpPhone, fillField, pressButton } from "@/testing/sign-up";
+
+jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn().mockResolvedValue({}) }));
+
+async function openBarnCard() {
+  const barn = buildBarn({ websiteUrl: "https://maple.example.com" });
+  const route = { name: "RequestMembership", params: { role: "client", barn } } as const;
+  return renderApp({ profileId: "emma", route, phone: await createSignUpPhone() });
+}
+
+test("opens the barn's website", async () => {
+  await openBarnCard();
+
+  await pressButton("Visit website");
+
+  expect(openBrowserAsync).toHaveBeenCalledWith("https://maple.example.com");
+});
+
+test("a request with a name alone shows as pending", async () => {
+  const { server } = await openBarnCard();
+
+  await fillField("Your name", "Ann Lee");
+  await pressButton("Ask to join");
+
+  expect(await screen.findByText("Pending")).toBeVisible();
+  expect(server.listRequests("POST /memberships")).toMatchObject([
+    { body: { barnId: "maple", role: "client", displayName: "Ann Lee" } },
+  ]);
+});
+
+test("says when the barn is no longer listed", async () => {
+  const { server } = await openBarnCard();
+  server.setError("POST /memberships", 404, { code: "not_found" });
+
+  await fillField("Your name", "Ann Lee");
+  await pressButton("Ask to join");
+
+  expect(await screen.findByText(/has stopped taking requests/)).toBeVisible();
+});

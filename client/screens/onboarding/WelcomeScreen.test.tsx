@@ -1,0 +1,32 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderApp } from "@/testing/render-app";
+import { createSignUpPhone, findTabHeader, pressButton } from "@/testing/sign-up";
+
+const route = { name: "Welcome", params: undefined } as const;
+
+test("has no back button on a fresh install", async () => {
+  await renderApp({ profileId: null });
+
+  expect(screen.getByRole("heading", { name: "How will you use it?" })).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Back" })).toBeNull();
+});
+
+test("goes back to the active profile", async () => {
+  await renderApp({ profileId: "emma", route });
+
+  await pressButton("Back");
+
+  expect(await findTabHeader("Emma")).toBeVisible();
+});
+
+test("does not ask an owner for an email that the active account already has", async () => {
+  const phone = await createSignUpPhone();
+  phone.server.setRoute("GET /account", () => ({ email: "ann@example.com" }));
+  await renderApp({ profileId: "emma", route, phone });
+
+  await pressButton(/I run a barn/);
+
+  expect(await screen.findByLabelText("Barn name")).toBeVisible();
+  expect(screen.getByText("ann@example.com")).toBeVisible();
+});
