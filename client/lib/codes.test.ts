@@ -1,11 +1,12 @@
 import { extractJoinCode, extractSignInCode } from "@/lib/codes";
+import { buildInvitation } from "@/lib/members/descriptions";
 
 test.each([
   ["k7m", "k7m"],
   [" K7M 4QX\n", "K7M4QX"],
   ["k7m-4qx", "k7m4qx"],
   ["K7M – 4QX", "K7M4QX"],
-  ["Join MANEGE on Tackboard with the code K7M 4QX.", "K7M4QX"],
+  [buildInvitation("Dress Code Riders", "K7M4QX"), "K7M4QX"],
 ])("extractJoinCode(%j) is %j", (text, expectedCode) => {
   expect(extractJoinCode(text)).toBe(expectedCode);
 });

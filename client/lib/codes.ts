@@ -9,6 +9,6 @@ export function extractSignInCode(text: string): string {
 
 /** Keeps the case: changing it while the user types makes some Android keyboards repeat letters. */
 export function extractJoinCode(text: string): string {
-  const code = /\bcode:? ([a-z\d]{3}\W?[a-z\d]{3})\b/i.exec(text)?.[1] ?? text;
+  const code = /\bcode:? (\w{3}\W?\w{3})\b/.exec(text)?.[1] ?? text;
   return code.replace(/[^a-z\d]/gi, "");
 }

@@ -38,7 +38,11 @@ export function BarnResults({
   const cursor = pages.at(-1)?.nextCursor;
 
   const loadPage = useAction(async () => {
-    const page = await searchBarns(accounts.publicApi, { q: query, category: categoryId, cursor });
+    const page = await searchBarns(accounts.publicApi, {
+      q: query,
+      category: categoryId,
+      cursor: cursor ?? undefined,
+    });
     setPages([...pages, page]);
   });
   const loadFirstPage = useEffectEvent(loadPage.run);
