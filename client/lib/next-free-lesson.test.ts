@@ -1,7 +1,7 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
 import { findNextFreeLesson } from "@/lib/next-free-lesson";
 import type { BarnRecords } from "@/lib/records";
-import { buildBusyBooking } from "@/testing/board-builders";
+import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildProfile, buildRecords } from "@/testing/builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
 

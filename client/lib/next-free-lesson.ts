@@ -1,17 +1,14 @@
 import type { RuleContext } from "@/lib/booking-rules/rules";
-import { listFreeSlots } from "@/lib/booking-rules/slots";
+import { findNextFreeDate, listFreeSlots } from "@/lib/booking-rules/slots";
 import { findById, sortChronologically } from "@/lib/collections";
-import { listDates } from "@/lib/dates";
-
-const SEARCH_DAY_COUNT = 28;
 
 interface FreeLesson {
   date: string;
   start: string;
-  venueId: string;
+  venueId: string | null;
 }
 
-/** Finds the earliest lesson that the client could book at one of the barn's own venues. */
+/** Finds the earliest lesson that the client could book at the barn. */
 export function findNextFreeLesson(
   participants: { clientProfileId: string; trainerProfileId: string },
   context: RuleContext,
@@ -21,14 +18,24 @@ export function findNextFreeLesson(
   const hours = schedule.trainerHours.find((other) => other.trainerProfileId === trainer?.id);
   if (!trainer?.offersLessons || !hours) return undefined;
 
-  const query = { ...participants, id: "", horseId: null, slotMinutes: hours.slotMinutes };
-  const venues = schedule.venues.filter(({ offSite }) => !offSite);
-  for (const date of listDates(now.date, SEARCH_DAY_COUNT)) {
-    const lessons = venues.flatMap(({ id: venueId }) => {
-      const slots = listFreeSlots({ ...query, date, venueId }, context);
-      return slots.map(({ start }) => ({ date, start, venueId }));
-    });
-    if (lessons.length > 0) return sortChronologically(lessons)[0];
-  }
-  return undefined;
+  const { slotMinutes } = hours;
+  const venueIds = schedule.venues.filter(({ offSite }) => !offSite).map(({ id }) => id);
+  const lessons = (venueIds.length > 0 ? venueIds : [null]).flatMap((venueId) => {
+    const query = {
+      ...participants,
+      id: "new",
+      date: now.date,
+      horseId: null,
+      venueId,
+      slotMinutes,
+    };
+    const date = findNextFreeDate(query, context);
+    if (!date) return [];
+    return listFreeSlots({ ...query, date }, context).map(({ start }) => ({
+      date,
+      start,
+      venueId,
+    }));
+  });
+  return sortChronologically(lessons)[0];
 }

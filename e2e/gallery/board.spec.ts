@@ -1,7 +1,10 @@
+import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import { captureScreen } from "./capture";
+import { pickLessonDate } from "../support/booking";
 import { setBarnClock } from "../support/clock";
+import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
@@ -42,6 +45,51 @@ test("the Board of a busy barn", async ({ server, openPhone }) => {
   await setBarnClock(clientPhone, "14:25");
   await clientPhone.getButton("Venue board").click();
   await captureScreen(clientPhone, "board/venue-board-client-filled");
+});
+
+test("the Board with a shared and a blocked venue", async ({ server, openPhone }) => {
+  const { owner, trainer, client } = await server.createStaffedBarn();
+  const otherTrainer = await server.joinBarn(owner, "trainer", "Wilhelmina Featherstonehaugh");
+  const otherClient = await server.joinBarn(owner, "client", "Anastasia Montgomery-Fitzgerald");
+  await server.sendAs(owner, "POST", `/memberships/${otherTrainer.profileId}/approve`);
+  const date = getNextWeekday(2);
+  const venue = { id: randomUUID(), name: "Covered ring", capacity: 4, offSite: false };
+  const bookings = [
+    {
+      trainerProfileId: trainer.profileId,
+      clientProfileId: client.profileId,
+      start: "10:00",
+      end: "11:00",
+    },
+    {
+      trainerProfileId: otherTrainer.profileId,
+      clientProfileId: otherClient.profileId,
+      start: "10:30",
+      end: "10:45",
+    },
+  ].map(
+    (lesson) => ({ ...lesson, id: randomUUID(), kind: "lesson", date, venueId: venue.id }) as const,
+  );
+  const block = {
+    id: randomUUID(),
+    venueId: venue.id,
+    startDate: date,
+    start: "11:30",
+    endDate: date,
+    end: "12:30",
+  };
+  await server.pushMutations(
+    owner,
+    { type: "saveVenue", payload: venue },
+    { type: "saveVenueBlock", payload: block },
+    { type: "createBookings", payload: { bookings } },
+  );
+
+  const phone = await openPhone(owner);
+  await openBoard(phone);
+  await selectOption(phone, "Venues");
+  await pickLessonDate(phone, date);
+  await captureScreen(phone, "board/board-barn-overlap-long-names");
 });
 
 test("the day sheet", async ({ server, openPhone, page }) => {

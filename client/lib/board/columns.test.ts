@@ -1,7 +1,8 @@
 import type { BoardColumn } from "@/lib/board/columns";
 import { listEntryLines } from "@/lib/board/entries";
 import { sortByKey } from "@/lib/collections";
-import { buildBoardColumns, buildBusyBooking } from "@/testing/board-builders";
+import { buildBoardColumns } from "@/testing/board-builders";
+import { buildBusyBooking } from "@/testing/booking-builders";
 import {
   buildBooking,
   buildGroupClass,

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { buildBusyBooking } from "@/testing/board-builders";
+import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildBarn, buildBooking, buildProfile, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";

@@ -1,6 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { buildBusyBooking } from "@/testing/board-builders";
+import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildGroupClass, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";

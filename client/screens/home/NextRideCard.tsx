@@ -10,11 +10,10 @@ import { useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { findLocationName, getActivityName, UNSENT_STATUS } from "@/lib/format/bookings";
 import { formatRelativeDate } from "@/lib/format/dates";
 import { formatCountdown, formatUnbreakableTime } from "@/lib/format/relative-time";
+import { REPEAT_LABELS } from "@/lib/format/series";
 import { WHOLE_DAY } from "@/lib/intervals";
 import { getProfileName } from "@/lib/selectors";
 import type { BookingRecord } from "@/services/api/types.generated";
-
-const REPEAT_LABELS = { 1: "Weekly", 2: "Every 2 weeks" };
 
 export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode {
   const navigation = useNavigation();

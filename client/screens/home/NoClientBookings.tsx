@@ -35,7 +35,7 @@ export function NoClientBookings(): ReactNode {
   );
   const message = lesson
     ? `${trainerName}’s next free lesson is ${formatDatePhrase(lesson.date, context.now.date)} at ${formatUnbreakableTime(lesson.start)}.`
-    : `${trainerName} has no free lessons in the next few weeks. Try a later date.`;
+    : `${trainerName} has no free lessons right now.`;
   return (
     <NoBookings message={message} onBook={() => openTab({ screen: "Lesson", params: lesson })} />
   );
