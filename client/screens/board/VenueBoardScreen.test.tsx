@@ -1,16 +1,13 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { buildBusyBooking } from "@/testing/booking-builders";
+import { buildBusyBooking, buildBusyTrainingDay } from "@/testing/booking-builders";
 import { buildGroupClass, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";
 
 async function renderVenueBoard() {
   const records = buildRecords({
-    busyBookings: [
-      buildBusyBooking({ date: MONDAY }),
-      buildBusyBooking({ date: MONDAY, kind: "training", start: null, end: null }),
-    ],
+    busyBookings: [buildBusyBooking({ date: MONDAY }), buildBusyTrainingDay(MONDAY)],
     groupClasses: [buildGroupClass({ date: MONDAY, start: "14:00", end: "15:00" })],
   });
   await renderApp({ profileId: "emma", records });

@@ -22,6 +22,6 @@ export function useBoardMetrics(): BoardMetrics {
     lineHeight: 16 * scale,
     hourLabelWidth: 46 * scale,
     minColumnWidth: 102 * scale,
-    minLaneWidth: 72 * scale,
+    minLaneWidth: 96 * scale,
   };
 }

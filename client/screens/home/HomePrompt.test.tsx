@@ -51,6 +51,6 @@ test("offers to extend an ending series once the earlier prompt is dismissed", a
   await userEvent.press(screen.getByRole("button", { name: "Not now" }));
 
   expect(await screen.findByRole("button", { name: /Add more weeks/ })).toHaveTextContent(
-    /Jumping ends tomorrow/,
+    /Jumping: the last one is tomorrow/,
   );
 });

@@ -77,7 +77,7 @@ function useSeriesPrompts(isEnabled: boolean): Prompt[] {
       id: `extendSeries:${seriesId}:${lastOccurrence.date}`,
       icon: "repeat-outline",
       title: "Add more weeks",
-      message: `${name} ends ${formatDatePhrase(lastOccurrence.date, today)}`,
+      message: `${name}: the last one is ${formatDatePhrase(lastOccurrence.date, today)}`,
       onAccept: () => navigation.navigate("ExtendSeries", { seriesId }),
     };
   }
