@@ -38,8 +38,10 @@ export function MenuScreen({ navigation }: ScreenProps<"Menu">): ReactNode {
       ))}
       {STORE_URL ? <StoreLink url={STORE_URL} /> : null}
       <Box flexGrow={1} alignItems="center" justifyContent="flex-end" gap="s" paddingTop="l">
-        <BrandGradient padding="s" borderRadius="cell">
-          <Logo size={32} />
+        <BrandGradient borderRadius="cell">
+          <Box padding="s">
+            <Logo size={32} />
+          </Box>
         </BrandGradient>
         <Text variant="secondary" textAlign="center">
           The barn whiteboard, in every pocket
