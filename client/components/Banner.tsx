@@ -24,7 +24,14 @@ export function Banner({ tone, icon, message, action }: BannerProps): ReactNode 
       backgroundColor={`${tone}Tint`}
     >
       <Icon name={icon} color={tone} />
-      <Text aria-live="polite" variant="label" color={tone} flex={1} paddingVertical="m">
+      <Text
+        aria-live="polite"
+        variant="label"
+        color={tone}
+        flex={1}
+        minWidth={0}
+        paddingVertical="m"
+      >
         {message}
       </Text>
       {action && <TextButton {...action} tone={tone} isUnderlined />}

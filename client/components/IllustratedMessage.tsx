@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
@@ -6,6 +7,9 @@ import { BarnScene } from "@/components/illustrations/BarnScene";
 import { Text } from "@/components/Text";
 import type { LabelledAction } from "@/components/TextButton";
 import { ILLUSTRATION_COLORS } from "@/constants/theme";
+
+// On a shorter screen, the full-size picture would push the action out of view.
+const MIN_TALL_SCREEN_HEIGHT = 700;
 
 interface IllustratedMessageProps {
   title: string;
@@ -22,14 +26,20 @@ export function IllustratedMessage({
   action,
   illustration,
 }: IllustratedMessageProps): ReactNode {
+  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
   return (
-    <Box flexGrow={1} alignItems="center" justifyContent="center" gap="s" padding="l">
+    <Box
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="center"
+      gap="s"
+      padding={isTallScreen ? "l" : "none"}
+    >
       <Box
         aria-hidden
-        width="60%"
-        maxWidth={220}
+        width={isTallScreen ? 200 : 112}
         aspectRatio={1}
-        marginBottom="m"
+        marginBottom={isTallScreen ? "m" : "none"}
         borderRadius="round"
         overflow="hidden"
         style={{ backgroundColor: ILLUSTRATION_COLORS.sky }}

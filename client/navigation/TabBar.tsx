@@ -20,51 +20,61 @@ const TABS = [
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const bottom = useTabBarOffset();
   return (
-    <Box
-      position="absolute"
-      bottom={bottom}
-      width="100%"
-      maxWidth={SIZES.maxContentWidth}
-      alignSelf="center"
-      paddingHorizontal="l"
-    >
-      <BrandGradient
-        role="tablist"
-        height={SIZES.tabBar}
-        flexDirection="row"
-        padding="xs"
-        borderRadius="round"
-        style={{ boxShadow: SHADOWS.floating }}
+    <>
+      {/* Hides scrolled content that would otherwise show below the bar. */}
+      <Box
+        position="absolute"
+        bottom={0}
+        width="100%"
+        height={bottom + SIZES.tabBar / 2}
+        backgroundColor="page"
+      />
+      <Box
+        position="absolute"
+        bottom={bottom}
+        width="100%"
+        maxWidth={SIZES.maxContentWidth}
+        alignSelf="center"
+        paddingHorizontal="l"
       >
-        {TABS.map(({ name, icon }) => {
-          const isSelected = name === state.routeNames[state.index];
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={name}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name, undefined, { merge: true })}
-              flex={1}
-              alignItems="center"
-              justifyContent="center"
-              borderRadius="round"
-              backgroundColor={isSelected ? "brandSurface" : "transparent"}
-            >
-              <Icon name={isSelected ? icon : `${icon}-outline`} color="onBrand" size={22} />
-              <Text
-                variant="caption"
-                fontSize={11}
-                color={isSelected ? "onBrand" : "onBrandSecondary"}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+        <BrandGradient
+          role="tablist"
+          height={SIZES.tabBar}
+          flexDirection="row"
+          padding="xs"
+          borderRadius="round"
+          style={{ boxShadow: SHADOWS.floating }}
+        >
+          {TABS.map(({ name, icon }) => {
+            const isSelected = name === state.routeNames[state.index];
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-label={name}
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(name, undefined, { merge: true })}
+                flex={1}
+                alignItems="center"
+                justifyContent="center"
+                borderRadius="round"
+                backgroundColor={isSelected ? "brandSurface" : "transparent"}
               >
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </BrandGradient>
-    </Box>
+                <Icon name={isSelected ? icon : `${icon}-outline`} color="onBrand" size={22} />
+                <Text
+                  variant="caption"
+                  fontSize={11}
+                  color={isSelected ? "onBrand" : "onBrandSecondary"}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </BrandGradient>
+      </Box>
+    </>
   );
 }

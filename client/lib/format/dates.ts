@@ -2,6 +2,7 @@
 // own time zone never shifts them.
 import { LANGUAGE_TAG, USES_24_HOUR_CLOCK } from "@/constants/locale";
 import { convertTimeToMinutes, countDaysBetween, shiftDate } from "@/lib/dates";
+import { WHOLE_DAY } from "@/lib/intervals";
 import type { TimeRange } from "@/services/api/types.generated";
 
 function createFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
@@ -74,6 +75,7 @@ export function formatTimeParts(time: string): { digits: string; period: string 
 /** Gives "6:00 – 7:00 PM", naming the period once if both ends share it. */
 export function formatInterval({ start, end }: TimeRange): string {
   const startParts = formatTimeParts(start);
-  const sharesPeriod = startParts.period === formatTimeParts(end).period;
+  // 24:00 has the morning's period, but belongs to the next day.
+  const sharesPeriod = end !== WHOLE_DAY.end && startParts.period === formatTimeParts(end).period;
   return `${sharesPeriod ? startParts.digits : formatTime(start)} – ${formatTime(end)}`;
 }
