@@ -1,0 +1,80 @@
+import { screen } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/records";
+import { buildBusyBooking } from "@/testing/board-builders";
+import { pressControl } from "@/testing/booking-screens";
+import { buildHorse, buildProfile } from "@/testing/builders";
+import {
+  buildClassSeries,
+  buildClassWaitlistEntry,
+  buildSeatSeries,
+  CLASS_DATES,
+  renderClassDetail,
+} from "@/testing/class-builders";
+import { MONDAY, TUESDAY } from "@/testing/dates";
+
+const FULL_CLASS = {
+  groupClasses: buildClassSeries({ capacity: 1 }),
+  busyBookings: [buildBusyBooking({ groupClassId: TUESDAY })],
+};
+
+function renderClientClass(overrides: Partial<BarnRecords> = {}) {
+  return renderClassDetail("emma", { horses: [buildHorse({ id: "juniper" })], ...overrides });
+}
+
+test("books a weekly seat on the client's own horse", async () => {
+  const { listQueuedDrafts } = await renderClientClass();
+  await pressControl("switch", /every Tuesday/);
+
+  await pressControl("button", "Take a spot in 2 classes");
+
+  await screen.findByRole("heading", { name: "Not sent yet" });
+  expect(listQueuedDrafts()).toMatchObject([
+    {
+      payload: {
+        bookings: CLASS_DATES.map((groupClassId) => ({ groupClassId, horseId: "juniper" })),
+      },
+    },
+  ]);
+});
+
+test("skips a week that another trainer teaches", async () => {
+  const groupClasses = [
+    ...buildClassSeries().slice(0, 1),
+    ...buildClassSeries({ trainerProfileId: "tom" }).slice(1),
+  ];
+  await renderClientClass({ groupClasses });
+
+  await pressControl("switch", /every Tuesday/);
+
+  expect(screen.getByText("Jan 19: The trainer isn’t available then.")).toBeVisible();
+});
+
+test("joins the waitlist of a full class while offline", async () => {
+  await renderClientClass(FULL_CLASS);
+
+  await pressControl("button", "Join the waitlist");
+
+  expect(await screen.findByText("Joining the waitlist")).toBeVisible();
+});
+
+test("leaves the waitlist", async () => {
+  await renderClientClass({ ...FULL_CLASS, waitlistEntries: [buildClassWaitlistEntry("emma", 1)] });
+
+  await pressControl("button", "Leave the waitlist");
+
+  expect(await screen.findByRole("button", { name: "Join the waitlist" })).toBeVisible();
+});
+
+test.each<[RegExp, Partial<BarnRecords>]>([
+  [/You’re in this class/, { bookings: buildSeatSeries("emma") }],
+  [/You’re 2nd on the waitlist/, { waitlistEntries: [buildClassWaitlistEntry("emma", 2)] }],
+  [/Sign-up closed/, { groupClasses: buildClassSeries({ date: MONDAY, start: "07:30" }) }],
+  [/for its trainer’s clients/, { groupClasses: buildClassSeries({ trainerProfileId: "tom" }) }],
+  [/read-only/, { profiles: [buildProfile({ id: "emma", state: "expired" })] }],
+])("offers no seat and says %s", async (expectedMessage, overrides) => {
+  await renderClientClass(overrides);
+
+  expect(screen.getByText(expectedMessage)).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Take a spot" })).toBeNull();
+});

@@ -1,0 +1,162 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/records";
+import { buildRestDay } from "@/testing/booking-builders";
+import { pressControl } from "@/testing/booking-screens";
+import { buildBarn, buildBooking, buildHorse } from "@/testing/builders";
+import {
+  buildClassSeries,
+  buildClassWaitlistEntry,
+  buildSeatSeries,
+  CLASS_DATES,
+  NEXT_TUESDAY,
+  renderClassDetail,
+} from "@/testing/class-builders";
+import { MONDAY, TUESDAY } from "@/testing/dates";
+
+const SEATS = buildSeatSeries("emma", { horseId: "clover", horseName: "Clover" });
+const EARLIER_RIDE = buildBooking({
+  clientProfileId: "leo",
+  horseId: "clover",
+  start: "09:00",
+  end: "10:00",
+});
+
+test.each<[string, Partial<BarnRecords>]>([
+  ["Only ride that day", {}],
+  ["2nd of 2 rides that day", { bookings: [...SEATS, EARLIER_RIDE] }],
+  ["Own horse", { horses: [buildHorse({ id: "clover" })] }],
+  ["Clover is resting", { horseRestPeriods: [buildRestDay("clover", TUESDAY)] }],
+  ["No horse yet", { bookings: buildSeatSeries("emma") }],
+])("describes a rider's horse as %s", async (expectedText, overrides) => {
+  await renderClassDetail("sarah", { bookings: SEATS, ...overrides });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test("assigns a horse only to the following seats on which it is free", async () => {
+  const { listQueuedDrafts } = await renderClassDetail("sarah", {
+    bookings: buildSeatSeries("emma"),
+    horseRestPeriods: [buildRestDay("clover", NEXT_TUESDAY)],
+  });
+  await pressControl("button", /No horse yet/);
+  await pressControl("radio", "This and following");
+  await pressControl("button", /Pick one later/);
+  await pressControl("radio", /Clover/);
+
+  await pressControl("button", "Save horse for 1 class");
+
+  await waitFor(() =>
+    expect(listQueuedDrafts()).toMatchObject([
+      { payload: { bookingIds: [`emma ${TUESDAY}`], horseId: "clover" } },
+    ]),
+  );
+});
+
+test("removes one rider from this and following classes", async () => {
+  const { listQueuedDrafts } = await renderClassDetail("sarah", {
+    bookings: [...SEATS, ...buildSeatSeries("leo")],
+  });
+  await pressControl("button", /Only ride/);
+  await pressControl("radio", "This and following");
+
+  await pressControl("button", "Remove from 2 classes");
+
+  await screen.findByText("Riders · 1 of 4");
+  expect(listQueuedDrafts()).toEqual([
+    { type: "cancelBookings", payload: { bookingIds: SEATS.map(({ id }) => id) } },
+  ]);
+});
+
+test("adds a rider to this and following classes", async () => {
+  const { listQueuedDrafts } = await renderClassDetail("sarah");
+  await pressControl("button", "Add a rider");
+  await pressControl("radio", "This and following");
+  await pressControl("button", /Tap to choose/);
+  await pressControl("radio", /Leo Grant/);
+
+  await pressControl("button", "Add to 2 classes");
+
+  await screen.findByText("Riders · 1 of 4");
+  expect(listQueuedDrafts()).toMatchObject([
+    {
+      payload: {
+        bookings: CLASS_DATES.map((groupClassId) => ({
+          groupClassId,
+          clientProfileId: "leo",
+          seriesId: expect.any(String),
+        })),
+      },
+    },
+  ]);
+});
+
+test("marks the unmarked riders present once the class has started", async () => {
+  const { listQueuedDrafts } = await renderClassDetail("sarah", {
+    groupClasses: buildClassSeries({ date: MONDAY, start: "07:30" }),
+    bookings: [...SEATS, ...buildSeatSeries("leo", { attendance: "noShow" })],
+  });
+
+  await pressControl("button", "Mark the rest present");
+
+  await screen.findByRole("checkbox", { name: "Emma Ward: Present", checked: true });
+  expect(listQueuedDrafts()).toHaveLength(1);
+});
+
+test("adds a rider to the end of the waitlist", async () => {
+  await renderClassDetail("sarah", {
+    groupClasses: buildClassSeries({ capacity: 1 }),
+    bookings: SEATS,
+    waitlistEntries: [buildClassWaitlistEntry("other", 1)],
+  });
+  await pressControl("button", "Add to waitlist");
+  await pressControl("button", /Tap to choose/);
+  await pressControl("radio", /Leo Grant/);
+
+  await pressControl("button", "Put on the waitlist");
+
+  expect(await screen.findByText("2nd in line · Not sent yet")).toBeVisible();
+});
+
+test("shows the reason after the class is cancelled", async () => {
+  await renderClassDetail("owner");
+  await pressControl("button", "Cancel class");
+  fireEvent.changeText(screen.getByLabelText("Reason (optional)"), "Arena frozen");
+
+  await pressControl("button", "Cancel this class");
+
+  expect(await screen.findByText("“Arena frozen”")).toBeVisible();
+});
+
+test("refills the form from a class that the server refused", async () => {
+  const refusal = { state: "cancelled", conflictCode: "trainer_busy" } as const;
+  await renderClassDetail("owner", {
+    groupClasses: buildClassSeries(refusal),
+    bookings: buildSeatSeries("emma", { ...refusal, horseId: "clover" }),
+  });
+
+  await pressControl("button", "Set it up again");
+
+  expect(screen.getByLabelText("Class name")).toHaveDisplayValue("Pony club");
+  expect(screen.getByRole("button", { name: "Horse for Emma Ward: Clover" })).toBeVisible();
+});
+
+test.each<[string, string, Partial<BarnRecords>]>([
+  ["another trainer", "tom", {}],
+  [
+    "the owner of an expired barn",
+    "owner",
+    { barn: buildBarn({ state: "expired" }), bookings: SEATS },
+  ],
+])("offers %s no changes", async (_description, profileId, overrides) => {
+  await renderClassDetail(profileId, overrides);
+
+  expect(screen.getByRole("heading", { name: "Pony club" })).toBeVisible();
+  expect(screen.queryAllByRole("button", { name: /Add|Edit|Cancel|Horse/ })).toEqual([]);
+});
+
+test("explains a class that is not on the phone", async () => {
+  await renderClassDetail("owner", { groupClasses: [] });
+
+  expect(screen.getByText("This class isn’t here")).toBeVisible();
+});

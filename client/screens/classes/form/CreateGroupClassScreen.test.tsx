@@ -1,0 +1,99 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/records";
+import { buildRestDay } from "@/testing/booking-builders";
+import { pressControl } from "@/testing/booking-screens";
+import { buildProfile } from "@/testing/builders";
+import { buildClassRecords, NEXT_TUESDAY, pickClassTime } from "@/testing/class-builders";
+import { TUESDAY } from "@/testing/dates";
+import { renderApp } from "@/testing/render-app";
+
+function renderForm(overrides: Partial<BarnRecords> = {}, profileId = "owner") {
+  return renderApp({
+    profileId,
+    records: buildClassRecords(overrides),
+    route: { name: "CreateGroupClass", params: { date: TUESDAY, start: "10:00" } },
+  });
+}
+
+async function addEmmaOnClover() {
+  await pressControl("button", /Choose riders/);
+  await pressControl("checkbox", /Emma Ward/);
+  await pressControl("button", /^Done/);
+  await pressControl("button", /^Horse for Emma Ward/);
+  await pressControl("radio", /Clover/);
+}
+
+test("queues a weekly class and its seats as one mutation", async () => {
+  const { listQueuedDrafts } = await renderForm();
+  fireEvent.changeText(screen.getByLabelText("Class name"), " Pony club ");
+  await pressControl("switch", /Repeat/);
+  await addEmmaOnClover();
+
+  await pressControl("button", "Create 12 classes");
+
+  await screen.findByText("Not sent yet");
+  expect(listQueuedDrafts()).toMatchObject([
+    {
+      payload: {
+        groupClasses: Array(12).fill({ title: "Pony club" }),
+        seats: Array(12).fill({ clientProfileId: "emma", horseId: "clover" }),
+      },
+    },
+  ]);
+});
+
+test("names the date on which a rider's horse does not fit", async () => {
+  await renderForm({ horseRestPeriods: [buildRestDay("clover", NEXT_TUESDAY)] });
+  await pressControl("switch", /Repeat/);
+
+  await addEmmaOnClover();
+
+  expect(screen.getByText("Emma Ward will have a spot, but not Clover")).toBeVisible();
+  expect(screen.getByText("Jan 19: The horse isn’t available that day.")).toBeVisible();
+});
+
+test("requires a title", async () => {
+  await renderForm();
+
+  await pressControl("button", "Create class");
+
+  expect(await screen.findByText("Give the class a name.")).toBeVisible();
+});
+
+test.each([
+  [/Starts/, "18:00", "Sarah Cole only teaches 9 AM – 5 PM that day."],
+  [/Starts/, "21:00", "The barn is only open 7 AM – 8 PM that day."],
+  [/Ends/, "09:30", "The end time must be after the start time."],
+])("blocks saving with a reason when %s is %s", async (rowName, time, expectedMessage) => {
+  await renderForm();
+
+  await pickClassTime(rowName, time);
+
+  expect(screen.getByText(expectedMessage)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Create class" })).toBeDisabled();
+});
+
+test("offers to edit a venue that is smaller than the class", async () => {
+  await renderForm();
+
+  await pressControl("button", "Increase Spots");
+
+  expect(screen.getByText(/^Main arena holds 6 riders/)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Edit venue" })).toBeVisible();
+});
+
+test("explains that the barn has no trainer for lessons", async () => {
+  await renderForm({
+    profiles: [buildProfile({ id: "sarah", role: "trainer", offersLessons: false })],
+  });
+
+  expect(screen.getByText("No trainer for lessons")).toBeVisible();
+});
+
+test("offers a trainer no choice of trainer", async () => {
+  await renderForm({}, "sarah");
+
+  expect(screen.getByRole("button", { name: "Create class" })).toBeEnabled();
+  expect(screen.queryByRole("button", { name: /Trainer/ })).toBeNull();
+});

@@ -1,0 +1,45 @@
+import { screen } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/records";
+import { pressControl } from "@/testing/booking-screens";
+import { buildBooking } from "@/testing/builders";
+import {
+  buildSeatSeries,
+  CLASS_DATES,
+  NEXT_TUESDAY,
+  pickClassTime,
+  renderClassDetail,
+} from "@/testing/class-builders";
+
+async function moveSeriesToAfternoon(overrides: Partial<BarnRecords>) {
+  const app = await renderClassDetail("owner", overrides);
+  await pressControl("button", /^Edit, move/);
+  await pressControl("radio", "This and following");
+  await pickClassTime(/Starts/, "14:00");
+  return app;
+}
+
+test("moves this and following classes in one mutation", async () => {
+  const { listQueuedDrafts } = await moveSeriesToAfternoon({ bookings: buildSeatSeries("emma") });
+
+  await pressControl("button", "Save 2 classes");
+
+  await screen.findByText("Tomorrow, 2:00 – 3:00 PM");
+  expect(listQueuedDrafts()).toMatchObject([
+    { payload: { groupClasses: CLASS_DATES.map((id) => ({ id, start: "14:00", end: "15:00" })) } },
+  ]);
+});
+
+test("names the rider and the date that block a move", async () => {
+  const lesson = buildBooking({
+    trainerProfileId: "tom",
+    date: NEXT_TUESDAY,
+    start: "14:00",
+    end: "15:00",
+  });
+
+  await moveSeriesToAfternoon({ bookings: [...buildSeatSeries("emma"), lesson] });
+
+  expect(screen.getByText(/Jan 19.*Emma Ward.*already has a lesson/)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Save 2 classes" })).toBeDisabled();
+});

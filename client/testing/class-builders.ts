@@ -1,0 +1,79 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/records";
+import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
+
+import { pressControl } from "./booking-screens";
+import {
+  buildBooking,
+  buildGroupClass,
+  buildHorse,
+  buildProfile,
+  buildRecords,
+  buildStamp,
+} from "./builders";
+import { TUESDAY } from "./dates";
+import { renderApp } from "./render-app";
+
+export const NEXT_TUESDAY = "2027-01-19";
+export const CLASS_DATES = [TUESDAY, NEXT_TUESDAY];
+
+/** Sarah's weekly class from 10:00 to 11:00 on CLASS_DATES. Each class's id is its date. */
+export function buildClassSeries(overrides: Partial<GroupClassRecord> = {}) {
+  return CLASS_DATES.map((date) =>
+    buildGroupClass({ id: date, date, seriesId: "classes", repeatWeeks: 1, ...overrides }),
+  );
+}
+
+/** A client's seats in `buildClassSeries`, with ids such as "emma 2027-01-12". */
+export function buildSeatSeries(clientProfileId: string, overrides: Partial<BookingRecord> = {}) {
+  return CLASS_DATES.map((date) =>
+    buildBooking({
+      id: `${clientProfileId} ${date}`,
+      date,
+      clientProfileId,
+      groupClassId: date,
+      groupClassTitle: "Pony club",
+      seriesId: clientProfileId,
+      repeatWeeks: 1,
+      ...overrides,
+    }),
+  );
+}
+
+export function buildClassWaitlistEntry(clientProfileId: string, position: number) {
+  return {
+    ...buildStamp(),
+    id: `entry of ${clientProfileId}`,
+    groupClassId: TUESDAY,
+    clientProfileId,
+    horseId: null,
+    position,
+  };
+}
+
+/** Adds the client Leo Grant, the trainer Tom Reyes and the lesson horse Clover to the test barn. */
+export function buildClassRecords(overrides: Partial<BarnRecords> = {}) {
+  return buildRecords({
+    profiles: [
+      buildProfile({ id: "leo" }),
+      buildProfile({ id: "tom", role: "trainer", displayName: "Tom Reyes" }),
+    ],
+    horses: [buildHorse({ id: "clover", name: "Clover", ownerProfileId: "owner" })],
+    ...overrides,
+  });
+}
+
+/** Opens the class of `buildClassSeries` on TUESDAY. */
+export function renderClassDetail(profileId: string, overrides: Partial<BarnRecords> = {}) {
+  return renderApp({
+    profileId,
+    records: buildClassRecords({ groupClasses: buildClassSeries(), ...overrides }),
+    route: { name: "GroupClassDetail", params: { groupClassId: TUESDAY } },
+  });
+}
+
+export async function pickClassTime(rowName: RegExp, time: string) {
+  await pressControl("button", rowName);
+  fireEvent.changeText(screen.getByLabelText("Time picker"), time);
+}
