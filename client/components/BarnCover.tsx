@@ -14,7 +14,7 @@ interface BarnCoverProps {
 export function BarnCover({ barn }: BarnCoverProps): ReactNode {
   return (
     <Box
-      aspectRatio={2.6}
+      aspectRatio={3}
       overflow="hidden"
       borderTopLeftRadius="card"
       borderTopRightRadius="card"
@@ -22,7 +22,7 @@ export function BarnCover({ barn }: BarnCoverProps): ReactNode {
     >
       <Photo photoId={barn.coverPhotoId} label={`Cover photo of ${barn.name}`}>
         {/* The scene is taller than the cover, which shows the band that holds the barn. */}
-        <Box position="absolute" top="-21%" width="100%" height="147%">
+        <Box position="absolute" top="-30%" width="100%" height="169%">
           <BarnScene />
         </Box>
       </Photo>

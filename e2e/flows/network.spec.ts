@@ -1,7 +1,46 @@
 import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
 
 import { test } from "../support/fixtures";
 import { pickPhoto } from "../support/photos";
+
+test("acceptance check 4: a listed barn approves a trainer's request, which applies the trainer defaults", async ({
+  server,
+  openPhone,
+}) => {
+  // Tests share one barn list, so the name must be unique.
+  const barnName = `Cedar Ridge ${randomUUID().slice(0, 8)}`;
+  const owner = await server.createBarn(barnName);
+  await server.changeAccess(owner, { trialDays: -1, subscriptionDays: 30 });
+  await server.pushMutations(owner, {
+    type: "saveTrainerDefaults",
+    payload: {
+      weekly: [{ weekday: 2, start: "10:00", end: "14:00" }],
+      slotMinutes: 45,
+      horsesPerDay: 37,
+    },
+  });
+  const ownerPhone = await openPhone(owner);
+  const trainerPhone = await openPhone();
+
+  await trainerPhone.getButton("I’m a trainer").click();
+  await trainerPhone.getButton("Find a barn").click();
+  await trainerPhone.page.getByRole("searchbox").fill(barnName);
+  await trainerPhone.getButton(barnName).click();
+  await trainerPhone.getField("Your name").fill("Dana Fox");
+  await trainerPhone.getButton("Ask to join").click();
+  await ownerPhone.openTab("Network");
+  await expect(ownerPhone.getButton("Dana Fox Asked to join as a trainer")).toBeVisible();
+  await ownerPhone.getButton("Approve").click();
+
+  await ownerPhone.getButton("Dana Fox Lessons and training").click();
+  await ownerPhone.getButton("Horse limits").click();
+  await expect(ownerPhone.getText(/^37$/)).toBeVisible();
+  await trainerPhone.getButton("Menu").click();
+  await trainerPhone.getButton("Lesson hours").click();
+  await expect(trainerPhone.getButton("Tuesday hours: 10 AM – 2 PM")).toBeVisible();
+  await expect(trainerPhone.getText("45 min")).toBeVisible();
+});
 
 test("a trial barn's cover photo appears on a member's phone", async ({ server, openPhone }) => {
   const { owner, client } = await server.createStaffedBarn();

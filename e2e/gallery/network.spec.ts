@@ -35,6 +35,9 @@ test("the barn's Network tab", async ({ server, openPhone }) => {
   await pickPhoto(phone, "Choose a photo");
   await captureAt(phone, "Remove photo", "cover-photo-barn-filled");
   await phone.getButton("Close").click();
+  await phone.getButton(/^Your listing/).click();
+  await captureAt(phone, "Edit listing", "network-barn-listing");
+  await phone.getButton("Close").click();
   await captureAt(phone, /^Clients ·/, "network-barn-roster");
   await phone.page.getByRole("searchbox").fill("ward");
   await captureAt(phone, "Clients · 2", "network-barn-search");

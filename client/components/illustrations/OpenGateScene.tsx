@@ -7,6 +7,7 @@ import { ILLUSTRATION_COLORS as COLORS } from "@/constants/theme";
 export function OpenGateScene(): ReactNode {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 220 220">
+      <Rect width="220" height="220" fill={COLORS.sky} />
       <Circle cx="110" cy="122" r="27" fill={COLORS.sun} />
       <Path d="M0 116c36-18 70-6 110 8 36-14 74-24 110-10v106H0z" fill={COLORS.farHill} />
       <G fill={COLORS.foliage}>

@@ -4,14 +4,14 @@ import { buildBarn, buildProfile } from "@/testing/builders";
 import { getInstantInDays, NOW_MS } from "@/testing/dates";
 
 test.each([
-  { overrides: {}, expected: "Not listed. Subscribe to be listed from Jan 23, 2027." },
+  { overrides: {}, expected: "Subscribe to be listed from Jan 23, 2027." },
   {
     overrides: { accessEndsAt: getInstantInDays(40) },
-    expected: "Will be listed on Jan 23, 2027, when your trial ends.",
+    expected: "Will be listed on Jan 23, 2027.",
   },
   {
     overrides: { accessEndsAt: getInstantInDays(40), listed: true },
-    expected: "Listed. People can find you and ask to join.",
+    expected: "Listed, and open to requests.",
   },
   {
     overrides: { accessEndsAt: getInstantInDays(0), listed: true },

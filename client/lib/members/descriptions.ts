@@ -18,11 +18,11 @@ export function describeBarnStatus(barn: Barn, viewerRole: Role, access: Access)
 
 export function describeListing(barn: Barn, ownerAccess: Access): string {
   if (ownerAccess.status === "barn_expired") return "Not listed while the barn is paused.";
-  if (barn.listed || !barn.trialEndsAt) return "Listed. People can find you and ask to join.";
+  if (barn.listed || !barn.trialEndsAt) return "Listed, and open to requests.";
   const listingDate = formatBarnDate(barn.trialEndsAt, barn);
   return ownerAccess.status === "trial"
-    ? `Not listed. Subscribe to be listed from ${listingDate}.`
-    : `Will be listed on ${listingDate}, when your trial ends.`;
+    ? `Subscribe to be listed from ${listingDate}.`
+    : `Will be listed on ${listingDate}.`;
 }
 
 /** Returns undefined if the viewer's phone does not hold the dates of `member`. */

@@ -8,15 +8,15 @@ import { findAssignedTrainer } from "@/lib/selectors";
 // Accents, apostrophes and hyphens, which people leave out or type in another form.
 const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f]|['’-]/g;
 
-function toSearchKey(text: string): string {
+function buildSearchKey(text: string): string {
   return text.normalize("NFD").replace(IGNORED_CHARACTER_PATTERN, "").toLowerCase();
 }
 
 /** Keeps the profiles whose name contains every word of `query`. */
 export function searchProfiles(profiles: Profile[], query: string): Profile[] {
-  const words = toSearchKey(query).split(/\s+/);
+  const words = buildSearchKey(query).split(/\s+/);
   return profiles.filter(({ displayName }) =>
-    words.every((word) => toSearchKey(displayName).includes(word)),
+    words.every((word) => buildSearchKey(displayName).includes(word)),
   );
 }
 
@@ -36,7 +36,7 @@ export function describeMemberState({ state, accountId }: Profile): StatusLabel 
   return describeAccess({ status: state === "expired" ? "member_expired" : state });
 }
 
-/** Returns what sets `member` apart from an ordinary active one. */
+/** Returns what sets `member` apart from an ordinary one; a trainer's row has room only for expiry. */
 export function findRosterStatus(
   records: BarnRecords,
   viewer: Profile,
@@ -44,7 +44,10 @@ export function findRosterStatus(
 ): StatusLabel | undefined {
   const needsTrainer = member.role === "client" && !findAssignedTrainer(records, member.id);
   if (viewer.role === "barn" && needsTrainer) return { label: "Assign", tone: "warning" };
-  const isOrdinary = member.state === "active" && member.accountId !== null;
+  const isOrdinary =
+    member.role === "trainer"
+      ? member.state !== "expired"
+      : member.state === "active" && member.accountId !== null;
   return isOrdinary ? undefined : describeMemberState(member);
 }
 

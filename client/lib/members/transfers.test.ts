@@ -27,7 +27,7 @@ test.each([
   const member = buildProfile({ id: "sarah", role: "trainer" });
 
   const effects = listRemovalEffects(
-    { records: buildRecords(), member, upcomingItems: [buildBooking()] },
+    { records: buildRecords(), member, upcomingItems: [{ ...buildBooking(), type: "booking" }] },
     replacement,
   );
 

@@ -1,11 +1,12 @@
-// What linking and removing do to a member's records, for the barn to read before it confirms.
+import type { AgendaItem } from "@/lib/agenda";
 import { formatCount, formatList } from "@/lib/format/text";
 import { listMemberHorses } from "@/lib/members/horses";
 import { listTrainerClients } from "@/lib/members/trainers";
-import { summarizeItems, type UpcomingItem } from "@/lib/members/upcoming";
+import { summarizeItems } from "@/lib/members/upcoming";
 import type { BarnRecords, Profile } from "@/lib/records";
 import { findAssignedTrainer, listMembers } from "@/lib/selectors";
 
+/** One thing that a link or a removal does, for the barn to read before it confirms. */
 export interface TransferEffect {
   subject: "bookings" | "cancellations" | "history" | "horses" | "people" | "hours" | "access";
   title: string;
@@ -16,7 +17,7 @@ interface Transfer {
   records: BarnRecords;
   /** The profile that ends. */
   member: Profile;
-  upcomingItems: UpcomingItem[];
+  upcomingItems: AgendaItem[];
 }
 
 /** Lists the other members of the same role, face-to-face ones first. */

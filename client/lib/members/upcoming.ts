@@ -1,12 +1,12 @@
+import { type AgendaItem, listAgendaItems } from "@/lib/agenda";
 import { buildBookingEntry, buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import { findBookingConflict, hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
 import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { sortChronologically } from "@/lib/collections";
 import { formatCount, formatList } from "@/lib/format/text";
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords, Profile } from "@/lib/records";
 import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
 
-export type UpcomingItem = BookingRecord | GroupClassRecord;
+type ScheduledRecord = BookingRecord | GroupClassRecord;
 
 const KIND_NAMES = [
   { kind: "lesson", singular: "lesson", plural: "lessons" },
@@ -15,36 +15,26 @@ const KIND_NAMES = [
   { kind: "training", singular: "training day", plural: "training days" },
 ] as const;
 
-export function isGroupClass(item: UpcomingItem): item is GroupClassRecord {
-  return "capacity" in item;
+function buildEntry(item: ScheduledRecord): ScheduleEntry {
+  return "capacity" in item ? buildGroupClassEntry(item) : buildBookingEntry(item);
 }
 
-function buildEntry(item: UpcomingItem): ScheduleEntry {
-  return isGroupClass(item) ? buildGroupClassEntry(item) : buildBookingEntry(item);
-}
-
-/** Lists what the profile has yet to ride in or teach; a trainer's class stands for its seats. */
+/** Lists what `member` rides in or teaches that has not started, as far as `records` hold it. */
 export function listUpcomingItems(
   records: BarnRecords,
-  profileId: string,
+  member: Profile,
   context: RuleContext,
-): UpcomingItem[] {
-  const bookings = records.bookings.filter(
-    ({ clientProfileId, trainerProfileId, groupClassId }) =>
-      clientProfileId === profileId || (trainerProfileId === profileId && groupClassId === null),
-  );
-  const groupClasses = records.groupClasses.filter(
-    ({ trainerProfileId }) => trainerProfileId === profileId,
-  );
-  return sortChronologically(
-    [...bookings, ...groupClasses].filter(
-      (item) => item.state === "booked" && !hasStarted(buildEntry(item), context),
-    ),
+): AgendaItem[] {
+  const involvesMember = (item: AgendaItem): boolean =>
+    item.trainerProfileId === member.id ||
+    (item.type === "booking" && item.clientProfileId === member.id);
+  return listAgendaItems(records, member, context.now.date).filter(
+    (item) => involvesMember(item) && !hasStarted(buildEntry(item), context),
   );
 }
 
 /** Gives "3 lessons and 1 training day", or "" for no items. */
-export function summarizeItems(items: UpcomingItem[]): string {
+export function summarizeItems(items: ScheduledRecord[]): string {
   const entries = items.map(buildEntry);
   return formatList(
     KIND_NAMES.flatMap(({ kind, singular, plural }) => {
@@ -56,10 +46,10 @@ export function summarizeItems(items: UpcomingItem[]): string {
 
 /** Lists the items outside the trainer's hours or offers, which a hand-over does not check. */
 export function listUnavailableItems(
-  items: UpcomingItem[],
+  items: AgendaItem[],
   trainerProfileId: string,
   context: RuleContext,
-): UpcomingItem[] {
+): AgendaItem[] {
   return items.filter(
     (item) =>
       findBookingConflict({ ...buildEntry(item), trainerProfileId }, context) ===

@@ -16,7 +16,7 @@ export function HorsesCard(): ReactNode {
       <ListRow
         title={role === "client" ? "Your horses" : "Horses"}
         subtitle={horses.length > 0 ? formatCount(horses.length, "horse") : "None yet"}
-        leading={<IconTile icon="ribbon-outline" tone="training" />}
+        leading={<IconTile icon="heart-outline" tone="training" />}
         onPress={() => navigation.navigate("Horses")}
       />
     </RowGroup>

@@ -8,7 +8,8 @@ import { Text } from "@/components/Text";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { buildInvitation, formatJoinCode } from "@/lib/members/descriptions";
+import { formatJoinCode } from "@/lib/members/descriptions";
+import { ShareCodeButton } from "@/screens/network/ShareCodeButton";
 import { replaceJoinCode } from "@/services/api/members";
 
 interface JoinCodeSheetProps {
@@ -19,7 +20,7 @@ interface JoinCodeSheetProps {
 export function JoinCodeSheet({ joinCode, onClose }: JoinCodeSheetProps): ReactNode {
   const session = useProfileSession();
   const { barn } = useRecords();
-  const { sharing, confirmAction } = useServices();
+  const { confirmAction } = useServices();
   const replacement = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: "Replace the join code?",
@@ -34,11 +35,7 @@ export function JoinCodeSheet({ joinCode, onClose }: JoinCodeSheetProps): ReactN
   const footer = (
     <>
       <ErrorBanner message={replacement.errorMessage} />
-      <Button
-        label="Share the code"
-        icon="share-outline"
-        onPress={() => void sharing.shareText(buildInvitation(barn.name, joinCode))}
-      />
+      <ShareCodeButton joinCode={joinCode} />
       <Button
         label="Replace the code"
         variant="plain"

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 
 import { Avatar } from "@/components/Avatar";
+import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { PickerRow } from "@/components/forms/PickerRow";
+import { Icon } from "@/components/Icon";
 import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { Text } from "@/components/Text";
@@ -48,7 +51,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
     );
   }
 
-  const upcomingItems = oldProfile ? listUpcomingItems(records, oldProfile.id, context) : [];
+  const upcomingItems = oldProfile ? listUpcomingItems(records, oldProfile, context) : [];
   const options = listLinkCandidates(records, newProfile).map((candidate) => ({
     value: candidate.id,
     label: candidate.displayName,
@@ -88,8 +91,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
     <Screen title={SCREEN_TITLE} subtitle={displayName} footer={canManageBarn && footer}>
       <AccessBanner />
       <Text color="secondaryText">
-        If {displayName} was here before under another profile, move everything from it to this one.
-        The earlier profile is then closed.
+        If one person has two profiles, move everything from the earlier one, which is then closed.
       </Text>
       <RowGroup>
         <PickerRow
@@ -98,6 +100,16 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
           options={options}
           value={oldProfile?.id}
           onChange={transfer.selectCounterpart}
+        />
+      </RowGroup>
+      <Box alignItems="center">
+        <Icon name="arrow-down-circle" color="primary" size={28} />
+      </Box>
+      <RowGroup>
+        <ListRow
+          title={displayName}
+          subtitle="Profile to keep"
+          leading={<Avatar name={displayName} />}
         />
       </RowGroup>
       <ConflictSection upcomingItems={upcomingItems} conflicts={transfer.conflicts} />

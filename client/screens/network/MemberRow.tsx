@@ -3,8 +3,12 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
 import { Avatar } from "@/components/Avatar";
-import { ListRow } from "@/components/ListRow";
+import { Box } from "@/components/Box";
+import { Icon } from "@/components/Icon";
+import { ROW_LAYOUT } from "@/components/ListRow";
 import { StatusChip } from "@/components/StatusChip";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { describeRosterMember, findRosterStatus } from "@/lib/members/roster";
 import type { Profile } from "@/lib/records";
@@ -19,13 +23,29 @@ export function MemberRow({ member }: MemberRowProps): ReactNode {
   const records = useRecords();
   const viewer = useProfile();
   const status = findRosterStatus(records, viewer, member);
+  const description = describeRosterMember(records, viewer, member);
   return (
-    <ListRow
-      title={member.displayName}
-      subtitle={describeRosterMember(records, viewer, member)}
-      leading={<Avatar name={member.displayName} />}
-      trailing={status && <StatusChip {...status} />}
+    <Touchable
+      {...ROW_LAYOUT}
       onPress={() => navigation.push("MemberDetail", { profileId: member.id })}
-    />
+    >
+      <Avatar name={member.displayName} />
+      {/* Unlike in `ListRow`, the chip wraps below a name that needs the width. */}
+      <Box
+        flex={1}
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        gap="xs"
+      >
+        <Box flexShrink={1}>
+          <Text variant="strong">{member.displayName}</Text>
+          {description !== "" && <Text variant="secondary">{description}</Text>}
+        </Box>
+        {status && <StatusChip {...status} />}
+      </Box>
+      {!status && <Icon name="chevron-forward" color="secondaryText" size={18} />}
+    </Touchable>
   );
 }

@@ -2,24 +2,30 @@ import type { ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
+import { AgendaCard } from "@/components/schedule/AgendaCard";
 import { Section } from "@/components/Section";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
+import { getDetailRoute } from "@/lib/agenda";
+import { findById } from "@/lib/collections";
 import { getMonthStart } from "@/lib/dates";
 import { formatDate } from "@/lib/format/dates";
 import { listUpcomingItems } from "@/lib/members/upcoming";
-import { getProfileName } from "@/lib/selectors";
 import type { ScreenProps } from "@/navigation/stack";
+import { MissingMemberScreen } from "@/screens/network/MissingMemberScreen";
 import { NoteCard } from "@/screens/network/NoteCard";
-import { UpcomingItemCard } from "@/screens/network/UpcomingItemCard";
 
 export function MemberScheduleScreen({ route }: ScreenProps<"MemberSchedule">): ReactNode {
-  const { profileId } = route.params;
+  const openRoute = useOpenRoute();
   const records = useRecords();
-  const items = listUpcomingItems(records, profileId, useRuleContext());
+  const context = useRuleContext();
+  const member = findById(records.profiles, route.params.profileId);
+  if (!member) return <MissingMemberScreen />;
+  const items = listUpcomingItems(records, member, context);
   const months = items.map(({ date }) => getMonthStart(date));
   return (
-    <Screen title="Coming up" subtitle={getProfileName(records, profileId)} hasOwnScrolling>
+    <Screen title="Coming up" subtitle={member.displayName} hasOwnScrolling>
       <ScreenList
         data={items}
         keyExtractor={({ id }) => id}
@@ -28,7 +34,7 @@ export function MemberScheduleScreen({ route }: ScreenProps<"MemberSchedule">): 
             {months[index] !== months[index - 1] && (
               <Section title={formatDate(item.date, "monthYear")} />
             )}
-            <UpcomingItemCard item={item} />
+            <AgendaCard item={item} lead="date" onPress={() => openRoute(getDetailRoute(item))} />
           </>
         )}
         ListEmptyComponent={<NoteCard message="Nothing booked." />}

@@ -1,12 +1,13 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
+import type { Rider } from "@/lib/group-classes/seats";
 import type { StackRoute } from "@/navigation/subject-route";
 import { buildBarn, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
 import { renderApp } from "@/testing/render-app";
 
-jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
+jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn().mockResolvedValue({}) }));
 
 const route: StackRoute = { name: "Tabs", params: { screen: "Network" } };
 
@@ -27,7 +28,7 @@ test.each(["sarah", "emma"])("offers %s none of the barn's controls", async (pro
 
   expect(screen.getByRole("heading", { name: "Trainers · 1" })).toBeVisible();
   expect(
-    screen.queryByRole("button", { name: /Join code|Edit listing|Add a rider|cover photo/ }),
+    screen.queryByRole("button", { name: /Join code|Your listing|Add a rider|cover photo/ }),
   ).toBeNull();
 });
 
@@ -58,7 +59,8 @@ test("opens the barn's website", async () => {
   const records = buildRecords({ barn: buildBarn({ websiteUrl: "https://maple.example.com" }) });
   await renderApp({ profileId: "emma", route, records });
 
-  fireEvent.press(screen.getByRole("button", { name: "Website" }));
+  fireEvent.press(screen.getByRole("button", { name: /About this barn/ }));
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Visit website" })));
 
   expect(openBrowserAsync).toHaveBeenCalledWith("https://maple.example.com");
 });

@@ -2,8 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { Text } from "@/components/Text";
@@ -44,19 +43,16 @@ export function NewMemberForm({
     leaveScreen();
   });
   const footer = (
-    <>
-      <ErrorBanner message={submission.errorMessage} />
-      <AccessBanner />
-      <Button
-        label={submitLabel}
-        isDisabled={!canManageBarn}
-        isPending={submission.isPending}
-        onPress={submission.run}
-      />
-    </>
+    <SubmitFooter
+      label={submitLabel}
+      control={form.control}
+      submit={submission}
+      isDisabled={!canManageBarn}
+    />
   );
   return (
     <Screen title={title} subtitle={barn.name} footer={footer}>
+      <AccessBanner />
       <Text color="secondaryText">{introduction}</Text>
       <FormProvider {...form}>{children}</FormProvider>
     </Screen>

@@ -4,8 +4,10 @@ import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import type { PickerOption } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
+import { IconTile } from "@/components/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
@@ -34,6 +36,7 @@ const NO_REPLACEMENT_OPTION: PickerOption<null> = {
   value: null,
   label: "No one",
   description: "Upcoming bookings are cancelled.",
+  leading: <IconTile icon="close-circle-outline" tone="neutral" />,
 };
 
 export function RemoveMemberScreen({ route }: ScreenProps<"RemoveMember">): ReactNode {
@@ -57,7 +60,7 @@ function RemovalForm({ member }: { member: Profile }): ReactNode {
   const transfer = useTransfer();
   const replacementOptions = useTrainerOptions().filter(({ value }) => value !== member.id);
   const replacement = findById(records.profiles, transfer.counterpartId);
-  const upcomingItems = listUpcomingItems(records, member.id, context);
+  const upcomingItems = listUpcomingItems(records, member, context);
 
   function submitRemoval(): void {
     const outcome = replacement ? `go to ${replacement.displayName}` : "be cancelled";
@@ -92,15 +95,17 @@ function RemovalForm({ member }: { member: Profile }): ReactNode {
     <Screen title={SCREEN_TITLE} subtitle={member.displayName} footer={canManageBarn && footer}>
       <AccessBanner />
       {member.role === "trainer" && replacementOptions.length > 0 && (
-        <RowGroup>
-          <PickerRow
-            icon="swap-horizontal-outline"
-            title="Who takes over"
-            options={[...replacementOptions, NO_REPLACEMENT_OPTION]}
-            value={transfer.counterpartId}
-            onChange={transfer.selectCounterpart}
-          />
-        </RowGroup>
+        <Section title="Hand over to another trainer?">
+          <RowGroup>
+            <PickerRow
+              icon="swap-horizontal-outline"
+              title="Who takes over"
+              options={[...replacementOptions, NO_REPLACEMENT_OPTION]}
+              value={transfer.counterpartId}
+              onChange={transfer.selectCounterpart}
+            />
+          </RowGroup>
+        </Section>
       )}
       <ConflictSection upcomingItems={upcomingItems} conflicts={transfer.conflicts} />
       {replacement && (

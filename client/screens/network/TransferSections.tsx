@@ -8,21 +8,23 @@ import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import type { Tone } from "@/constants/theme";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useRecords } from "@/hooks/useProfileSession";
+import { type AgendaItem, getDetailRoute } from "@/lib/agenda";
 import { formatBookingTime, getBookingTitle } from "@/lib/format/bookings";
 import { formatDate } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { joinDetails } from "@/lib/format/text";
 import type { TransferEffect } from "@/lib/members/transfers";
-import { isGroupClass, type UpcomingItem } from "@/lib/members/upcoming";
-import { useOpenItem } from "@/screens/network/useOpenItem";
 import type { BookingConflict } from "@/services/api/types.generated";
+
+const PAGE_SIZE = 5;
 
 const EFFECT_ICONS: Record<TransferEffect["subject"], { icon: IconName; tone: Tone }> = {
   bookings: { icon: "calendar-outline", tone: "primary" },
   cancellations: { icon: "close-circle-outline", tone: "danger" },
   history: { icon: "time-outline", tone: "neutral" },
-  horses: { icon: "ribbon-outline", tone: "training" },
+  horses: { icon: "heart-outline", tone: "training" },
   people: { icon: "people-outline", tone: "class" },
   hours: { icon: "alarm-outline", tone: "primary" },
   access: { icon: "key-outline", tone: "warning" },
@@ -51,7 +53,7 @@ export function EffectSection({ title, effects }: EffectSectionProps): ReactNode
 }
 
 interface ConflictSectionProps {
-  upcomingItems: UpcomingItem[];
+  upcomingItems: AgendaItem[];
   conflicts: BookingConflict[];
 }
 
@@ -70,13 +72,11 @@ export function ConflictSection({ upcomingItems, conflicts }: ConflictSectionPro
   );
 }
 
-const PAGE_SIZE = 5;
-
 interface AffectedItemSectionProps {
   title: string;
   message: string;
   tone: Tone;
-  items: UpcomingItem[];
+  items: AgendaItem[];
 }
 
 /** Names bookings and classes that need attention; each opens, so that it can be moved. */
@@ -87,7 +87,7 @@ export function AffectedItemSection({
   items,
 }: AffectedItemSectionProps): ReactNode {
   const records = useRecords();
-  const openItem = useOpenItem();
+  const openRoute = useOpenRoute();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (items.length === 0) return null;
   return (
@@ -99,10 +99,10 @@ export function AffectedItemSection({
         {items.slice(0, visibleCount).map((item) => (
           <ListRow
             key={item.id}
-            title={isGroupClass(item) ? item.title : getBookingTitle(records, item, "barn")}
+            title={item.type === "booking" ? getBookingTitle(records, item, "barn") : item.title}
             subtitle={joinDetails(formatDate(item.date, "short"), formatBookingTime(item))}
             leading={<IconTile icon="alert-circle-outline" tone={tone} />}
-            onPress={() => openItem(item)}
+            onPress={() => openRoute(getDetailRoute(item))}
           />
         ))}
         {items.length > visibleCount && (

@@ -1,6 +1,7 @@
 import { useAccess } from "@/hooks/useClock";
 import { useProfile } from "@/hooks/useProfileSession";
 import { canWrite } from "@/lib/access";
+import { canEditProfile } from "@/lib/profile-rules";
 import type { Profile } from "@/lib/records";
 
 /** True for the barn profile, unless the barn is paused. */
@@ -14,5 +15,5 @@ export function useCanManageBarn(): boolean {
 export function useCanEditMember(member: Profile): boolean {
   const viewer = useProfile();
   const access = useAccess();
-  return (viewer.role === "barn" || viewer.id === member.id) && canWrite(access);
+  return canEditProfile(viewer, member) && canWrite(access);
 }

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ListingCard } from "@/components/listing/ListingCard";
+import { ListRow } from "@/components/ListRow";
+import { Sheet } from "@/components/Sheet";
+import { useAccess } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { formatList } from "@/lib/format/text";
+import { describeListing } from "@/lib/members/descriptions";
+import { useCanManageBarn } from "@/screens/network/usePermissions";
+
+/** Opens the barn's description, categories and website, and tells its owner when it is listed. */
+export function ListingRow(): ReactNode {
+  const navigation = useNavigation();
+  const { barn } = useRecords();
+  const isOwner = useProfile().role === "barn";
+  const access = useAccess();
+  const canManageBarn = useCanManageBarn();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = isOwner ? "Your listing" : "About this barn";
+
+  function openEditor(): void {
+    setIsSheetOpen(false);
+    navigation.navigate("EditListing");
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={isOwner ? describeListing(barn, access) : formatList(barn.categoryNames)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet
+          title={title}
+          onClose={() => setIsSheetOpen(false)}
+          footer={
+            canManageBarn && (
+              <Button label="Edit listing" icon="create-outline" onPress={openEditor} />
+            )
+          }
+        >
+          <ListingCard barn={barn} />
+        </Sheet>
+      )}
+    </>
+  );
+}

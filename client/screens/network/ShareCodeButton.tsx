@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { useAction } from "@/hooks/useAction";
+import { useRecords } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import { buildInvitation } from "@/lib/members/descriptions";
+
+interface ShareCodeButtonProps {
+  joinCode: string;
+}
+
+export function ShareCodeButton({ joinCode }: ShareCodeButtonProps): ReactNode {
+  const { barn } = useRecords();
+  const { sharing } = useServices();
+  const share = useAction(() => sharing.shareText(buildInvitation(barn.name, joinCode)));
+  return (
+    <>
+      <ErrorBanner message={share.errorMessage} />
+      <Button label="Share the code" icon="share-outline" onPress={share.run} />
+    </>
+  );
+}
