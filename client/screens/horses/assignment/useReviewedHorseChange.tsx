@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from "react";
+
+import { useAccess } from "@/hooks/useClock";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useRuleContext";
+import { canWrite } from "@/lib/access";
+import { isLessonItem } from "@/lib/agenda";
+import { buildCancellationDraft } from "@/lib/availability/cancellable-items";
+import { findAffectedBookings } from "@/lib/horses/affected-bookings";
+import type { MutationDraft } from "@/lib/mutations/queue";
+import { AffectedItemsSheet } from "@/screens/availability/editor/AffectedItemsSheet";
+import { HorseSwapSheet } from "@/screens/horses/assignment/HorseSwapSheet";
+
+interface ReviewedHorseChange {
+  /** Queues `drafts`, or opens `reviewSheet` if they would break any of the horse's bookings. */
+  saveDrafts: (drafts: MutationDraft[]) => Promise<void>;
+  reviewSheet: ReactNode;
+}
+
+interface HorseReview {
+  drafts: MutationDraft[];
+  /** False if the only choice is between keeping and cancelling. */
+  hasSwapStep: boolean;
+}
+
+export function useReviewedHorseChange(horseId: string, onSaved: () => void): ReviewedHorseChange {
+  const session = useProfileSession();
+  const records = useRecords();
+  const context = useRuleContext();
+  const hasWriteAccess = canWrite(useAccess());
+  const [review, setReview] = useState<HorseReview>();
+  const closeReview = (): void => setReview(undefined);
+
+  async function enqueueDrafts(drafts: MutationDraft[]): Promise<void> {
+    await session.enqueueMutations(...drafts);
+    closeReview();
+    onSaved();
+  }
+
+  async function saveDrafts(drafts: MutationDraft[]): Promise<void> {
+    const { items, busyCount } = findAffectedBookings(records, horseId, drafts, context);
+    // Without write access the queue refuses the drafts, so there is nothing to review.
+    if (!hasWriteAccess || items.length + busyCount === 0) return enqueueDrafts(drafts);
+    const canSwap = items.some(isLessonItem) && records.horses.length > 1;
+    setReview({ drafts, hasSwapStep: canSwap || busyCount > 0 });
+  }
+
+  function renderSheet({ drafts, hasSwapStep }: HorseReview): ReactNode {
+    // Derived on each render, so that a swapped lesson leaves the list and is never cancelled.
+    const { items, busyCount } = findAffectedBookings(records, horseId, drafts, context);
+    const sheetProps = {
+      items,
+      onKeepItems: () => enqueueDrafts(drafts),
+      onCancelItems: (reason: string) =>
+        enqueueDrafts([...drafts, buildCancellationDraft(items, reason)]),
+      onClose: closeReview,
+    };
+    if (hasSwapStep) return <HorseSwapSheet {...sheetProps} busyCount={busyCount} />;
+    return items.length > 0 && <AffectedItemsSheet {...sheetProps} />;
+  }
+
+  return { saveDrafts, reviewSheet: review && renderSheet(review) };
+}

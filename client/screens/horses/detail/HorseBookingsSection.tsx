@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { BookingCard } from "@/components/schedule/BookingCard";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { insertDateHeadings } from "@/lib/agenda";
+import { getMonthStart } from "@/lib/dates";
+import { formatDate } from "@/lib/format/dates";
+import { listHorseBookings } from "@/lib/horses/affected-bookings";
+import { NoteCard } from "@/screens/network/NoteCard";
+
+const INITIAL_COUNT = 3;
+const PAGE_SIZE = 10;
+
+export function HorseBookingsSection({ horseId }: { horseId: string }): ReactNode {
+  const navigation = useNavigation();
+  const now = useBarnTime();
+  const isTrainer = useProfile().role === "trainer";
+  const bookings = listHorseBookings(useRecords(), horseId, now);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
+  const rows = insertDateHeadings(bookings.slice(0, visibleCount), ({ date }) =>
+    getMonthStart(date),
+  );
+  return (
+    <Section title={isTrainer ? "Coming up with you" : "Coming up"}>
+      {rows.map((row) =>
+        row.type === "booking" ? (
+          <BookingCard
+            key={row.id}
+            booking={row}
+            lead="date"
+            onPress={() => navigation.navigate("BookingDetail", { bookingId: row.id })}
+          />
+        ) : (
+          row.date > now.date && (
+            <Text key={row.id} role="heading" variant="label" color="secondaryText">
+              {formatDate(row.date, "monthYear")}
+            </Text>
+          )
+        ),
+      )}
+      {bookings.length === 0 && <NoteCard message="Nothing booked." />}
+      {bookings.length > visibleCount && (
+        <Button
+          label={`Show more (${bookings.length - visibleCount} left)`}
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Button } from "@/components/Button";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { IconNote } from "@/components/IconNote";
+import type { HeaderAction } from "@/components/layout/Header";
+import { Screen } from "@/components/layout/Screen";
+import { StatusBanners } from "@/components/status/StatusBanners";
+import { useAction } from "@/hooks/useAction";
+import { useAccess } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import { canWrite } from "@/lib/access";
+import { findById } from "@/lib/collections";
+import { canEditHorse } from "@/lib/horses/permissions";
+import { isLessonHorse, isMember } from "@/lib/selectors";
+import type { ScreenProps } from "@/navigation/stack";
+import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
+import { HorseBookingButtons } from "@/screens/horses/detail/HorseBookingButtons";
+import { HorseBookingsSection } from "@/screens/horses/detail/HorseBookingsSection";
+import { HorseSummaryCard } from "@/screens/horses/detail/HorseSummaryCard";
+import { RestPeriodsSection } from "@/screens/horses/detail/RestPeriodsSection";
+import { MissingHorseScreen } from "@/screens/horses/MissingHorseScreen";
+import { WeekWorkload } from "@/screens/horses/workload/WeekWorkload";
+
+export function HorseDetailScreen({ navigation, route }: ScreenProps<"HorseDetail">): ReactNode {
+  const { horseId } = route.params;
+  const records = useRecords();
+  const viewer = useProfile();
+  const hasWriteAccess = canWrite(useAccess());
+  const { confirmAction } = useServices();
+  const { saveDrafts, reviewSheet } = useReviewedHorseChange(horseId, navigation.goBack);
+  const deletion = useAction(async (horseName: string) => {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${horseName}?`,
+      message:
+        "Its notes and photo are erased, and past bookings keep its name. Nothing is cancelled unless you say so.",
+      confirmLabel: "Delete",
+      cancelLabel: "Keep horse",
+    });
+    if (isConfirmed) await saveDrafts([{ type: "deleteHorse", payload: { horseId } }]);
+  });
+
+  const horse = findById(records.horses, horseId);
+  if (!horse) return <MissingHorseScreen />;
+  const canEdit = hasWriteAccess && canEditHorse(records, viewer, horse);
+  const owner = findById(records.profiles.filter(isMember), horse.ownerProfileId);
+  const editAction: HeaderAction = {
+    icon: "create-outline",
+    label: "Edit horse",
+    onPress: () => navigation.navigate("EditHorse", { horseId }),
+  };
+  return (
+    <Screen
+      title={horse.name}
+      subtitle={records.barn.name}
+      action={canEdit ? editAction : undefined}
+      footer={hasWriteAccess && owner && <HorseBookingButtons horse={horse} owner={owner} />}
+    >
+      <StatusBanners />
+      <HorseSummaryCard horse={horse} canEdit={canEdit} />
+      {!owner && (
+        <IconNote
+          icon="information-circle-outline"
+          text="Its owner has left the barn. It needs a new one before it can go into training."
+        />
+      )}
+      {isLessonHorse(records, horse) && <WeekWorkload horses={[horse]} />}
+      <HorseBookingsSection horseId={horseId} />
+      <RestPeriodsSection horseId={horseId} canEdit={canEdit} />
+      {canEdit && (
+        <Box marginTop="m" gap="s">
+          <ErrorBanner message={deletion.errorMessage} />
+          <Button
+            label="Delete horse"
+            variant="danger"
+            icon="trash-outline"
+            isPending={deletion.isPending}
+            onPress={() => deletion.run(horse.name)}
+          />
+        </Box>
+      )}
+      {reviewSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/Box";
+import { Card } from "@/components/Card";
+import { IconNote } from "@/components/IconNote";
+import { PastureScene } from "@/components/illustrations/PastureScene";
+import { Photo } from "@/components/Photo";
+import { Text } from "@/components/Text";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { formatDate } from "@/lib/format/dates";
+import { formatCount, joinDetails } from "@/lib/format/text";
+import { describeHorseOwner } from "@/lib/horses/horse-list";
+import { findRestPeriod } from "@/lib/lesson-horses";
+import { getProfileName } from "@/lib/selectors";
+import { PhotoControls } from "@/screens/horses/detail/PhotoControls";
+import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
+import type { HorseRecord } from "@/services/api/types.generated";
+
+interface HorseSummaryCardProps {
+  horse: HorseRecord;
+  canEdit: boolean;
+}
+
+export function HorseSummaryCard({ horse, canEdit }: HorseSummaryCardProps): ReactNode {
+  const records = useRecords();
+  const viewer = useProfile();
+  const { date } = useBarnTime();
+  const restPeriod = findRestPeriod(records, { horseId: horse.id, date });
+  const { photoId, assignedTrainerId, maxLessonsPerDay } = horse;
+  return (
+    <Card padding="none">
+      <Box
+        aspectRatio={photoId === null ? 2.2 : 1.5}
+        borderTopLeftRadius="card"
+        borderTopRightRadius="card"
+        overflow="hidden"
+      >
+        <Photo photoId={photoId} label={`Photo of ${horse.name}`}>
+          <PastureScene />
+        </Photo>
+      </Box>
+      <Box padding="l" gap="s">
+        <Text variant="title">{horse.name}</Text>
+        {horse.notes !== "" && <Text>{horse.notes}</Text>}
+        <IconNote
+          icon="home-outline"
+          text={joinDetails(
+            describeHorseOwner(records, viewer, horse),
+            maxLessonsPerDay !== null && `Up to ${formatCount(maxLessonsPerDay, "ride")} a day`,
+          )}
+        />
+        <IconNote
+          icon="ribbon-outline"
+          text={
+            assignedTrainerId
+              ? `Trains with ${getProfileName(records, assignedTrainerId)}`
+              : "No trainer assigned"
+          }
+        />
+        {restPeriod && (
+          <IconNote
+            icon="moon-outline"
+            tone={LOAD_TONES.resting}
+            text={`Resting until ${formatDate(restPeriod.endDate, "short")}`}
+          />
+        )}
+      </Box>
+      {canEdit && <PhotoControls horse={horse} />}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { useBarnTime } from "@/hooks/useClock";
+import { useRecords } from "@/hooks/useProfileSession";
+import { sortByKey } from "@/lib/collections";
+import { formatDateRange } from "@/lib/format/dates";
+import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
+import { NoteCard } from "@/screens/network/NoteCard";
+
+interface RestPeriodsSectionProps {
+  horseId: string;
+  canEdit: boolean;
+}
+
+export function RestPeriodsSection({ horseId, canEdit }: RestPeriodsSectionProps): ReactNode {
+  const navigation = useNavigation();
+  const now = useBarnTime();
+  const periods = sortByKey(
+    useRecords().horseRestPeriods.filter(
+      (period) => period.horseId === horseId && period.endDate >= now.date,
+    ),
+    ({ startDate }) => startDate,
+  );
+  const openEditor = (restPeriodId?: string): void =>
+    navigation.navigate("EditRestPeriod", { horseId, restPeriodId });
+  return (
+    <Section
+      title="Rest"
+      action={canEdit ? { label: "Add rest days", onPress: openEditor } : undefined}
+    >
+      {periods.length === 0 ? (
+        <NoteCard message="No rest planned." />
+      ) : (
+        <RowGroup>
+          {periods.map(({ id, startDate, endDate, reason }) => (
+            <ListRow
+              key={id}
+              title={formatDateRange(startDate, endDate)}
+              subtitle={reason}
+              leading={<IconTile icon="moon-outline" tone={LOAD_TONES.resting} />}
+              onPress={canEdit ? () => openEditor(id) : undefined}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}

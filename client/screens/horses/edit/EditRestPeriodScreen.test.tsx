@@ -1,0 +1,68 @@
+import { screen } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/records";
+import { buildBusyBooking } from "@/testing/board-builders";
+import { buildRestDay } from "@/testing/booking-builders";
+import { MONDAY, TUESDAY } from "@/testing/dates";
+import { pickOption, pressButton } from "@/testing/form-actions";
+import { buildHorseRecords, buildLessonOnPepper } from "@/testing/horse-builders";
+import { renderApp } from "@/testing/render-app";
+
+const BOOKINGS = [
+  buildLessonOnPepper({ id: "lesson", date: MONDAY }),
+  buildLessonOnPepper({ id: "training", date: MONDAY, kind: "training", start: null, end: null }),
+];
+
+function renderRestEditor(overrides: Partial<BarnRecords>, restPeriodId?: string) {
+  return renderApp({
+    profileId: "sarah",
+    records: buildHorseRecords(overrides),
+    route: { name: "EditRestPeriod", params: { horseId: "pepper", restPeriodId } },
+  });
+}
+
+test("cancels only the bookings that were not swapped", async () => {
+  const { listQueuedDrafts } = await renderRestEditor({ bookings: BOOKINGS });
+
+  await pressButton("Save rest");
+  await pickOption(/Swap horse/, /Clover/);
+  await pressButton("Keep or cancel 1 booking");
+  await pressButton("Save and cancel it");
+
+  expect(listQueuedDrafts()).toMatchObject([
+    { type: "assignBookingHorse", payload: { bookingIds: ["lesson"], horseId: "clover" } },
+    { type: "saveHorseRestPeriod", payload: { startDate: MONDAY, endDate: MONDAY } },
+    { type: "cancelBookings", payload: { bookingIds: ["training"] } },
+  ]);
+});
+
+test("keeps the affected bookings on request", async () => {
+  const { listQueuedDrafts } = await renderRestEditor({ bookings: BOOKINGS });
+
+  await pressButton("Save rest");
+  await pressButton("Keep or cancel 2 bookings");
+  await pressButton("Save and keep them");
+
+  expect(listQueuedDrafts()).toMatchObject([{ type: "saveHorseRestPeriod" }]);
+});
+
+test("warns a trainer about another trainer's lesson", async () => {
+  await renderRestEditor({
+    busyBookings: [{ ...buildBusyBooking({ date: MONDAY }), horseId: "pepper" }],
+  });
+
+  await pressButton("Save rest");
+
+  expect(await screen.findByText(/1 lesson with another trainer stays booked/)).toBeVisible();
+});
+
+test("removes a rest period", async () => {
+  const period = buildRestDay("pepper", TUESDAY);
+  const { listQueuedDrafts } = await renderRestEditor({ horseRestPeriods: [period] }, period.id);
+
+  await pressButton("Remove rest");
+
+  expect(listQueuedDrafts()).toEqual([
+    { type: "deleteHorseRestPeriod", payload: { horseRestPeriodId: period.id } },
+  ]);
+});
