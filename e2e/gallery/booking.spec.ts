@@ -25,6 +25,7 @@ async function captureWithText(phone: Phone, text: string | RegExp, name: string
 test("a client books a lesson and training days", async ({ server, openPhone }) => {
   const phone = await openPhone((await server.createSampleBarns())("Emma Ward"));
   await phone.openTab("Lesson");
+  await captureWithText(phone, "Your trainer", "lesson-client-empty");
   await pickLessonDate(phone, getBarnDate(2));
   await getFreeTimes(phone).nth(3).click();
   await captureScreen(phone, "booking/lesson-client-filled");
@@ -61,9 +62,9 @@ test("the barn books, moves and extends", async ({ server, openPhone }) => {
   const { bookings, groupClasses } = await server.pullSnapshot(owner);
   const phone = await openPhone(owner);
   await phone.openTab("Training");
-  await captureWithText(phone, "Pick your days", "training-barn-empty");
+  await captureWithText(phone, "Tap as many days", "training-barn-empty");
   await phone.openTab("Lesson");
-  await captureWithText(phone, "Pick a rider", "lesson-barn-empty");
+  await captureWithText(phone, "Other time", "lesson-barn-empty");
   await phone.getButton(/^Rider/).click();
   await phone.page.getByRole("radio", { name: "Ava Lin" }).click();
   await pickLessonDate(phone, getBarnDate(3));
@@ -93,6 +94,16 @@ test("the barn books, moves and extends", async ({ server, openPhone }) => {
   const ponyClub = groupClasses.find(({ title }) => title === "Pony club");
   await phone.openRoute({ name: "ExtendSeries", params: { seriesId: ponyClub?.seriesId ?? "" } });
   await captureWithText(phone, "Regular riders", "extend-barn-class");
+});
+
+test("a trainer books", async ({ server, openPhone }) => {
+  const phone = await openPhone((await server.createSampleBarns())("Sarah Cole"));
+  await phone.openTab("Lesson");
+  await pickLessonDate(phone, getBarnDate(4));
+  await getFreeTimes(phone).first().click();
+  await captureWithText(phone, "Pick a rider", "lesson-trainer-no-rider");
+  await phone.openTab("Training");
+  await captureWithText(phone, "Tap as many days", "training-trainer-empty");
 });
 
 test("a client meets conflicts", async ({ server, openPhone }) => {

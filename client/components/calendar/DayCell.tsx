@@ -14,6 +14,7 @@ export interface DayStatus {
 interface DayCellProps extends DayStatus {
   date: string;
   isSelected: boolean;
+  isToday: boolean;
   onPress: () => void;
 }
 
@@ -33,7 +34,7 @@ function getDayColors({
 }
 
 export function DayCell(props: DayCellProps): ReactNode {
-  const { date, isSelected, isDisabled = false, caption, onPress } = props;
+  const { date, isSelected, isToday, isDisabled = false, caption, onPress } = props;
   const colors = getDayColors(props);
   const dateLabel = formatDate(date, "long");
   return (
@@ -44,14 +45,19 @@ export function DayCell(props: DayCellProps): ReactNode {
       // A selected date that has become unavailable can still be deselected.
       disabled={isDisabled && !isSelected}
       onPress={() => onPress()}
-      width="92%"
+      width="94%"
       minHeight={SIZES.field}
       alignItems="center"
       justifyContent="center"
       borderRadius="card"
       backgroundColor={colors.background}
     >
-      <Text variant="strong" color={colors.number} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="strong"
+        color={colors.number}
+        textDecorationLine={isToday ? "underline" : "none"}
+        maxFontSizeMultiplier={1.3}
+      >
         {formatDate(date, "day")}
       </Text>
       {caption ? (
@@ -59,6 +65,7 @@ export function DayCell(props: DayCellProps): ReactNode {
           variant="caption"
           fontSize={11}
           lineHeight={14}
+          letterSpacing={-0.3}
           color={colors.caption}
           numberOfLines={1}
           adjustsFontSizeToFit

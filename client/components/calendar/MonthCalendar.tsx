@@ -7,6 +7,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { FIRST_WEEKDAY } from "@/constants/locale";
+import { useBarnTime } from "@/hooks/useClock";
 import { type DateRange, getMonthStart, includesDate, listWeekdays, shiftMonth } from "@/lib/dates";
 import { formatDate, formatWeekday } from "@/lib/format/dates";
 
@@ -22,10 +23,11 @@ interface MonthCalendarProps {
 }
 
 // The library memoizes its cells, so they read the props from a context.
-const CalendarPropsContext = createContext<MonthCalendarProps | null>(null);
+const CalendarPropsContext = createContext<(MonthCalendarProps & { today: string }) | null>(null);
 
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   const { initialDate, bounds } = props;
+  const today = useBarnTime().date;
   const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
   const nextMonthStart = shiftMonth(monthStart, 1);
   return (
@@ -49,7 +51,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
           onPress={() => setMonthStart(nextMonthStart)}
         />
       </Box>
-      <CalendarPropsContext value={props}>
+      <CalendarPropsContext value={{ ...props, today }}>
         <Calendar
           initialDate={monthStart}
           firstDay={FIRST_WEEKDAY}
@@ -92,6 +94,7 @@ function CalendarDay({ date: dateData }: { date?: DateData }): ReactNode {
     <DayCell
       {...status}
       date={date}
+      isToday={date === props.today}
       isSelected={props.selectedDates.includes(date)}
       onPress={() => props.onPressDate(date)}
     />

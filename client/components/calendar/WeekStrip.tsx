@@ -6,6 +6,7 @@ import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { Touchable } from "@/components/Touchable";
+import { useBarnTime } from "@/hooks/useClock";
 import {
   clampDate,
   type DateRange,
@@ -35,6 +36,7 @@ export function WeekStrip({
   describeMarker,
   onChange,
 }: WeekStripProps): ReactNode {
+  const today = useBarnTime().date;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const weekStart = getWeekStart(date, firstWeekday);
   const shiftWeek = (weekCount: number): void =>
@@ -73,6 +75,7 @@ export function WeekStrip({
               marker={isEnabled ? describeMarker(cellDate) : undefined}
               isSelected={cellDate === date}
               isEnabled={isEnabled}
+              isToday={cellDate === today}
               onPress={() => onChange(cellDate)}
             />
           );
@@ -120,6 +123,7 @@ interface WeekStripCellProps {
   marker: string | undefined;
   isSelected: boolean;
   isEnabled: boolean;
+  isToday: boolean;
   onPress: () => void;
 }
 
@@ -128,6 +132,7 @@ function WeekStripCell({
   marker,
   isSelected,
   isEnabled,
+  isToday,
   onPress,
 }: WeekStripCellProps): ReactNode {
   const unselectedColors = isEnabled ? CELL_COLORS.enabled : CELL_COLORS.disabled;
@@ -149,7 +154,7 @@ function WeekStripCell({
       backgroundColor={colors.background}
     >
       <Text variant="caption" color={colors.weekday} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {formatDate(date, "weekday")}
+        {isToday ? "Today" : formatDate(date, "weekday")}
       </Text>
       <Text variant="section" color={colors.number} maxFontSizeMultiplier={1.5}>
         {formatDate(date, "day")}

@@ -6,7 +6,7 @@ import type { BookingRecord } from "@/services/api/types.generated";
 
 export type ConfirmationStatus = "unsent" | "booked" | "partlyBooked" | "notBooked";
 
-export interface Confirmation {
+interface Confirmation {
   status: ConfirmationStatus;
   /** The bookings that stand, sent or not. */
   bookings: BookingRecord[];

@@ -121,10 +121,12 @@ export function resolveLessonForm(
     venueId: location.venueId,
     slotMinutes: edits.slotMinutes ?? getSlotMinutes(schedule, trainerProfileId),
   };
+  // Staff may book the past, but the preselected date must have a slot that is still ahead.
+  const futureContext = { ...context, isStaff: false };
   const date =
     edits.date && includesDate(getBookingWindow(context), edits.date)
       ? edits.date
-      : (findNextFreeDate(todayQuery, context) ?? now.date);
+      : (findNextFreeDate(todayQuery, futureContext) ?? now.date);
   const query = { ...todayQuery, date };
   // A time belongs to the date for which it was picked.
   const start = date === edits.date ? (edits.start ?? null) : null;

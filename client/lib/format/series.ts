@@ -14,7 +14,7 @@ export function formatBookingCount(
   return formatCount(count, groupClassId ? "spot" : "lesson");
 }
 
-/** Gives "Jan 18, Jan 20 and Jan 25". */
+/** Gives "Jan 18, Jan 20 and Jan 25", with no line break inside a date. */
 export function formatDateList(dates: string[]): string {
-  return formatList(dates.map((date) => formatDate(date, "monthDay")));
+  return formatList(dates.map((date) => formatDate(date, "monthDay").replace(/ /g, "\u00A0")));
 }

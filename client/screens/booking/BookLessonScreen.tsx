@@ -60,7 +60,7 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
       }),
   };
   return (
-    <TabScreen title={TITLE} footer={<LessonFooter form={form} state={state} />}>
+    <TabScreen title={TITLE} footer={start !== null && <LessonFooter form={form} state={state} />}>
       {participants}
       <SlotPicker
         query={query}

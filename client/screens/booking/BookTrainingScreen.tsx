@@ -70,7 +70,10 @@ export function BookTrainingScreen({
         : [...dates, date].sort(),
     });
   return (
-    <TabScreen title={TITLE} footer={<TrainingFooter form={form} state={state} />}>
+    <TabScreen
+      title={TITLE}
+      footer={dates.length > 0 && <TrainingFooter form={form} state={state} />}
+    >
       <TrainingParticipants horse={horse} trainer={trainer} onChange={updateEdits}>
         <LocationRows location={form.location} onChange={updateEdits} />
       </TrainingParticipants>

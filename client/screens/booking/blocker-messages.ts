@@ -42,13 +42,13 @@ export function describeBlocker(
     case "barnExpired":
       return {
         title: "Booking is on hold",
-        message: "Everything is kept, and booking opens again as soon as the barn renews.",
+        message: "It opens again when the barn renews.",
         ...(viewer.role === "barn" ? OPEN_SUBSCRIPTION : OPEN_HISTORY),
       };
     case "memberExpired":
       return {
         title: "Renew to book again",
-        message: "The bookings you already have still stand, and your history keeps updating.",
+        message: "Your existing bookings still stand.",
         ...OPEN_SUBSCRIPTION,
       };
     case "noAssignedTrainer":

@@ -50,7 +50,7 @@ export function useBookingForm(prefill: BookingPrefill | undefined): BookingForm
       const booking = findById(bookings, bookingId);
       return booking ? [{ ...buildBookingEntry(booking), code }] : [];
     });
-    setEdits({ ...edits, serverConflicts });
+    setEdits((currentEdits) => ({ ...currentEdits, serverConflicts }));
   }
 
   const submit = useAction((drafts: NewBooking[]) => {

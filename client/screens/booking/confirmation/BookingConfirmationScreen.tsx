@@ -66,7 +66,12 @@ export function BookingConfirmationScreen({
       <AccessBanner />
       <ConfirmationHeading status={status} />
       <SkippedDates title="No longer free" skipped={conflicts} />
-      {status === "notBooked" && !refusedBooking && <UnsavedChangesBanner />}
+      {status === "notBooked" &&
+        (refusedBooking ? (
+          <BookingSummary booking={refusedBooking} dates={conflicts.map(({ date }) => date)} />
+        ) : (
+          <UnsavedChangesBanner />
+        ))}
       {firstBooking && (
         <>
           <BookingSummary booking={firstBooking} dates={bookings.map(({ date }) => date)} />

@@ -13,8 +13,7 @@ const HEADINGS: Record<
   booked: { title: "Booked", message: "It’s on the board.", icon: "checkmark", tone: "primary" },
   unsent: {
     title: "Not sent yet",
-    message:
-      "It’s saved on this phone. We’ll send it as soon as we can, and tell you if it’s no longer free.",
+    message: "Saved on this phone. We’ll send it when we can, and tell you if it’s been taken.",
     icon: "cloud-upload-outline",
     tone: "warning",
   },

@@ -8,11 +8,6 @@ import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { findLocationStep } from "@/screens/booking/missing-steps";
 import type { BookingFormState } from "@/screens/booking/useBookingForm";
 
-function findMissingStep({ query, start, location }: LessonForm): string | undefined {
-  if (query.clientProfileId === null) return "Pick a rider";
-  return start === null ? "Pick a time" : findLocationStep(location);
-}
-
 function describeConflict(code: ConflictCode, wasOffered = false): string {
   const isTaken = wasOffered && (code === "trainer_busy" || code === "venue_full");
   return isTaken ? "That time was just taken. Pick another." : CONFLICT_MESSAGES[code];
@@ -24,7 +19,7 @@ interface LessonFooterProps {
 }
 
 export function LessonFooter({ form, state: { edits, submit } }: LessonFooterProps): ReactNode {
-  const { date, start } = form.entry;
+  const { date, start, clientProfileId } = form.entry;
   const { accepted = [], skipped = [] } = form.plan ?? {};
   const conflict = skipped.find((entry) => entry.date === date);
   const subject = accepted.length > 1 ? `${accepted.length} lessons` : formatDate(date, "short");
@@ -32,7 +27,7 @@ export function LessonFooter({ form, state: { edits, submit } }: LessonFooterPro
     <BookingFooter
       label={`Book ${subject} at ${formatTime(start)}`}
       status={submit}
-      missingStep={findMissingStep(form)}
+      missingStep={clientProfileId === null ? "Pick a rider" : findLocationStep(form.location)}
       conflictMessage={conflict && describeConflict(conflict.code, edits.wasOffered)}
       onPress={() => submit.run(accepted)}
     />

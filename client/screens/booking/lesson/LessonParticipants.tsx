@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
 import { PickerChip } from "@/components/forms/PickerChip";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { LessonEdits, LessonForm } from "@/lib/booking-forms/lesson";
 import { getProfileName, listBarnCategories, listMembers } from "@/lib/selectors";
 import { LengthChip } from "@/screens/booking/lesson/LengthChip";
+import { OwnTrainerCard } from "@/screens/booking/lesson/OwnTrainerCard";
 import { buildProfileOption } from "@/screens/booking/profile-options";
 import { TrainerChip } from "@/screens/booking/TrainerChip";
 
@@ -38,29 +36,18 @@ export function LessonParticipants({ form, onChange }: LessonParticipantsProps):
     onChange({
       clientProfileId: riderId,
       horseId: undefined,
+      wasOffered: false,
       ...(form.start !== null && { trainerProfileId }),
     });
   }
 
   if (role === "client") {
-    const trainerName = getProfileName(records, trainerProfileId);
     return (
-      <Card
-        flexDirection="row"
-        flexWrap="wrap"
-        alignItems="center"
-        columnGap="s"
-        paddingVertical="m"
-      >
-        <Box flexGrow={1} flexBasis={190} flexDirection="row" alignItems="center" gap="m">
-          <Avatar name={trainerName} />
-          <Box flex={1}>
-            <Text variant="strong">{trainerName}</Text>
-            <Text variant="secondary">{`Your trainer · ${slotMinutes} min`}</Text>
-          </Box>
-        </Box>
-        {categoryChip}
-      </Card>
+      <OwnTrainerCard
+        name={getProfileName(records, trainerProfileId)}
+        slotMinutes={slotMinutes}
+        trailing={categoryChip}
+      />
     );
   }
   return (

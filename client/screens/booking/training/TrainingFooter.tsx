@@ -37,7 +37,7 @@ export function TrainingFooter({
     <BookingFooter
       label={`Book ${formatCount(plan.accepted.length + conflicts.length, "training day")}`}
       status={state.submit}
-      missingStep={dates.length === 0 ? "Pick your days" : findLocationStep(location)}
+      missingStep={findLocationStep(location)}
       conflictMessage={describeConflicts(conflicts)}
       conflictAction={{ label: "Remove", onPress: () => state.updateEdits({ dates: freeDates }) }}
       onPress={() => state.submit.run(plan.accepted)}
