@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
-import type { Rider } from "@/lib/group-classes/seats";
 import type { StackRoute } from "@/navigation/subject-route";
 import { buildBarn, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
