@@ -1,5 +1,6 @@
 // Arithmetic on ranges of `HH:mm` times that include their start and exclude their end.
 import { sortByKey } from "@/lib/collections";
+import { convertMinutesToTime, convertTimeToMinutes } from "@/lib/dates";
 import type { TimeRange } from "@/services/api/types.generated";
 
 export const WHOLE_DAY: TimeRange = { start: "00:00", end: "24:00" };
@@ -36,4 +37,17 @@ export function invertIntervals(intervals: readonly TimeRange[]): TimeRange[] {
   }
   gaps.push({ start: gapStart, end: WHOLE_DAY.end });
   return gaps.filter(({ start, end }) => start < end);
+}
+
+/** Drops a remainder that is shorter than `stepMinutes`. */
+export function splitInterval(interval: TimeRange, stepMinutes: number): TimeRange[] {
+  const parts: TimeRange[] = [];
+  const lastStart = convertTimeToMinutes(interval.end) - stepMinutes;
+  for (let start = convertTimeToMinutes(interval.start); start <= lastStart; start += stepMinutes) {
+    parts.push({
+      start: convertMinutesToTime(start),
+      end: convertMinutesToTime(start + stepMinutes),
+    });
+  }
+  return parts;
 }

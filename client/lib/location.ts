@@ -11,3 +11,8 @@ export function isLocationComplete({ offSiteText }: BookingLocation): boolean {
 export function normalizeLocation({ venueId, offSiteText }: BookingLocation): BookingLocation {
   return { venueId, offSiteText: offSiteText?.trim() || null };
 }
+
+/** Returns the user's text for what `location` lacks, or undefined if it is complete. */
+export function findLocationStep(location: BookingLocation): string | undefined {
+  return isLocationComplete(location) ? undefined : "Say where off-site";
+}

@@ -9,11 +9,11 @@ import {
   buildSchedule,
 } from "@/lib/booking-rules/build-schedule";
 import {
-  findBookingConflict,
+  isBarnOpen,
+  isTrainerAvailable,
   isVenueAvailable,
   isVenueFull,
   listConcurrentEntries,
-  type RuleContext,
 } from "@/lib/booking-rules/rules";
 import {
   getHorseLimit,
@@ -23,22 +23,19 @@ import {
   type ScheduleEntry,
 } from "@/lib/booking-rules/schedule";
 import { findById, groupByKey, sortByKey } from "@/lib/collections";
-import { listWeekdays } from "@/lib/dates";
-import { WHOLE_DAY } from "@/lib/intervals";
 import type { MutationDraft } from "@/lib/mutations/queue";
 import type { BarnRecords, Profile } from "@/lib/records";
 
-type ViolationCheck = (entry: ScheduleEntry, context: RuleContext) => boolean;
+type AvailabilityRule = (entry: ScheduleEntry, schedule: Schedule) => boolean;
 
 // `findBookingConflict` reports only the first broken rule, so each rule is compared by itself.
-const VIOLATION_CHECKS: ViolationCheck[] = [
-  (entry, context) => findBookingConflict(entry, context) === "barn_closed",
-  (entry, context) =>
-    findBookingConflict(entry, ignoreBarnHours(context)) === "trainer_unavailable",
-  (entry, { schedule }) => !isVenueAvailable(entry, schedule),
+const AVAILABILITY_RULES: AvailabilityRule[] = [
+  isBarnOpen,
+  isTrainerAvailable,
+  isVenueAvailable,
   // Closing a whole day also affects an entry that was kept outside the hours earlier.
-  ({ date }, { schedule }) => listBarnIntervals(schedule, date).length === 0,
-  ({ date, trainerProfileId }, { schedule }) => isTrainerAway(schedule, trainerProfileId, date),
+  ({ date }, schedule) => listBarnIntervals(schedule, date).length > 0,
+  ({ date, trainerProfileId }, schedule) => !isTrainerAway(schedule, trainerProfileId, date),
 ];
 
 /** Lists the bookings and classes that `drafts` would newly break. */
@@ -48,30 +45,22 @@ export function listAffectedItems(
   drafts: MutationDraft[],
   now: BarnTime,
 ): AgendaItem[] {
-  const before = { schedule: buildSchedule(records), now, isStaff: true };
-  const after = { ...before, schedule: buildSchedule(previewDrafts(records, drafts)) };
+  const before = buildSchedule(records);
+  const after = buildSchedule(previewDrafts(records, drafts));
   const items = listCancellableItems(records, profile, now);
   const affectedIds = new Set<string>();
   for (const dayItems of groupByKey(items, ({ date }) => date).values()) {
     const keptEntries: ScheduleEntry[] = [];
     for (const entry of listEntriesByPriority(dayItems)) {
       const isAffected =
-        VIOLATION_CHECKS.some(
-          (isViolated) => isViolated(entry, after) && !isViolated(entry, before),
-        ) || exceedsLoweredLimit(entry, keptEntries, before.schedule, after.schedule);
+        AVAILABILITY_RULES.some(
+          (isSatisfied) => isSatisfied(entry, before) && !isSatisfied(entry, after),
+        ) || exceedsLoweredLimit(entry, keptEntries, before, after);
       if (isAffected) affectedIds.add(entry.id);
       else keptEntries.push(entry);
     }
   }
   return items.filter(({ id }) => affectedIds.has(id));
-}
-
-function ignoreBarnHours(context: RuleContext): RuleContext {
-  const barnWeekly = listWeekdays(0).map((weekday) => ({ weekday, ...WHOLE_DAY }));
-  const hoursExceptions = context.schedule.hoursExceptions.filter(
-    ({ trainerProfileId }) => trainerProfileId !== null,
-  );
-  return { ...context, schedule: { ...context.schedule, barnWeekly, hoursExceptions } };
 }
 
 /** Under a lowered limit, classes are kept first, then the bookings with the oldest `updatedAt`. */

@@ -1,12 +1,7 @@
 // The geometry of the Board's time grid.
 import { sortByKey } from "@/lib/collections";
-import {
-  convertMinutesToTime,
-  convertTimeToMinutes,
-  countMinutesBetween,
-  shiftTime,
-} from "@/lib/dates";
-import { hasOverlap, invertIntervals, WHOLE_DAY } from "@/lib/intervals";
+import { convertMinutesToTime, convertTimeToMinutes } from "@/lib/dates";
+import { hasOverlap, invertIntervals, splitInterval, WHOLE_DAY } from "@/lib/intervals";
 import type { TimeRange } from "@/services/api/types.generated";
 
 /** The length of a free cell, and the least that an entry is drawn with: one touch target. */
@@ -52,15 +47,6 @@ export function clipIntervals<T extends TimeRange>(intervals: readonly T[], rang
       start: interval.start > range.start ? interval.start : range.start,
       end: interval.end < range.end ? interval.end : range.end,
     }));
-}
-
-/** Drops a remainder that is shorter than `stepMinutes`. */
-export function splitInterval({ start, end }: TimeRange, stepMinutes: number): TimeRange[] {
-  const length = Math.floor(countMinutesBetween(start, end) / stepMinutes);
-  return Array.from({ length }, (_, index) => ({
-    start: shiftTime(start, index * stepMinutes),
-    end: shiftTime(start, (index + 1) * stepMinutes),
-  }));
 }
 
 /** Steps from the start of each free stretch, so that a cell begins where a lesson ends. */

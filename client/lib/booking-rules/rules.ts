@@ -119,13 +119,13 @@ export function listConcurrentEntries(
   return others.filter((other) => occupiesTrainerAndVenue(other) && hasOverlap(other, entry));
 }
 
-function isBarnOpen(entry: ScheduleEntry, schedule: Schedule): boolean {
+export function isBarnOpen(entry: ScheduleEntry, schedule: Schedule): boolean {
   const barnIntervals = listBarnIntervals(schedule, entry.date);
   if (entry.kind === "training") return barnIntervals.length > 0;
   return isCovered(entry, barnIntervals);
 }
 
-function isTrainerAvailable(entry: ScheduleEntry, schedule: Schedule): boolean {
+export function isTrainerAvailable(entry: ScheduleEntry, schedule: Schedule): boolean {
   const trainer = findById(schedule.trainers, entry.trainerProfileId);
   if (!trainer) return false;
   if (entry.kind === "training") {

@@ -17,8 +17,8 @@ import {
   type ScheduleEntry,
 } from "@/lib/booking-rules/schedule";
 import { findById } from "@/lib/collections";
-import { convertMinutesToTime, convertTimeToMinutes, shiftDate } from "@/lib/dates";
-import { invertIntervals } from "@/lib/intervals";
+import { shiftDate } from "@/lib/dates";
+import { invertIntervals, splitInterval } from "@/lib/intervals";
 import type { TimeRange } from "@/services/api/types.generated";
 
 /** A lesson without its time. When it is being moved, its `id` frees the time that it has now. */
@@ -35,7 +35,7 @@ export function listFreeSlots(query: SlotQuery, context: RuleContext): TimeRange
   if (!findById(schedule.trainers, query.trainerProfileId)?.offersLessons) return [];
   const others = listOtherEntries(query, schedule);
   const lessons = listFreeIntervals(query, others, schedule)
-    .flatMap((interval) => splitIntoSlots(interval, query.slotMinutes))
+    .flatMap((interval) => splitInterval(interval, query.slotMinutes))
     .map((slot) => buildLessonEntry(query, slot));
   // Within one date, the booking window excludes only the earliest lessons or all of them.
   const firstIndex = lessons.findIndex((lesson) => !isOutsideBookingWindow(lesson, context));
@@ -73,18 +73,6 @@ function listFreeIntervals(
       (other) => other.trainerProfileId === trainerProfileId && occupiesTrainerAndVenue(other),
     ),
   ]);
-}
-
-function splitIntoSlots(interval: TimeRange, slotMinutes: number): TimeRange[] {
-  const slots: TimeRange[] = [];
-  const lastStart = convertTimeToMinutes(interval.end) - slotMinutes;
-  for (let start = convertTimeToMinutes(interval.start); start <= lastStart; start += slotMinutes) {
-    slots.push({
-      start: convertMinutesToTime(start),
-      end: convertMinutesToTime(start + slotMinutes),
-    });
-  }
-  return slots;
 }
 
 export function buildLessonEntry(query: SlotQuery, { start, end }: TimeRange): ScheduleEntry {

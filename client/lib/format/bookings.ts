@@ -2,22 +2,24 @@ import type { Tone } from "@/constants/theme";
 import { findById } from "@/lib/collections";
 import { formatInterval } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
+import type { BookingLocation } from "@/lib/location";
 import type { BarnRecords, Role } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";
 import type { BookingRecord } from "@/services/api/types.generated";
 
-type Location = Pick<BookingRecord, "venueId" | "offSiteText">;
-
 export const UNSENT_STATUS: StatusLabel = { label: "Not sent yet", tone: "neutral" };
 export const CANCELLED_STATUS: StatusLabel = { label: "Cancelled", tone: "danger" };
 
-export function isOffSite(records: BarnRecords, { venueId, offSiteText }: Location): boolean {
+export function isOffSite(
+  records: BarnRecords,
+  { venueId, offSiteText }: BookingLocation,
+): boolean {
   return Boolean(offSiteText) || findById(records.venues, venueId)?.offSite === true;
 }
 
 export function findLocationName(
   records: BarnRecords,
-  { venueId, offSiteText }: Location,
+  { venueId, offSiteText }: BookingLocation,
 ): string | undefined {
   return offSiteText || findById(records.venues, venueId)?.name;
 }

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/Box";
 import { useBarnTime } from "@/hooks/useClock";
-import { splitInterval } from "@/lib/board/layout";
 import { countMinutesBetween } from "@/lib/dates";
 import { formatTime, formatTimeParts } from "@/lib/format/dates";
+import { splitInterval } from "@/lib/intervals";
 import { BoardText } from "@/screens/board/BoardText";
 import { useBoardMetrics } from "@/screens/board/useBoardMetrics";
 import type { TimeRange } from "@/services/api/types.generated";

@@ -2,20 +2,20 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { BlockerNotice } from "@/components/booking/BlockerNotice";
 import { TabScreen } from "@/components/layout/TabScreen";
+import { useAccessBlocker } from "@/hooks/useAccessBlocker";
+import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingForm } from "@/hooks/useBookingForm";
 import { findLessonTrainer, hasLessonHours, resolveLessonForm } from "@/lib/booking-forms/lesson";
 import { getTrainerBlocker } from "@/lib/booking-forms/trainers";
 import { listMembers } from "@/lib/selectors";
 import type { TabRoutes } from "@/navigation/stack";
-import { BlockerNotice } from "@/screens/booking/BlockerNotice";
 import { DayClasses } from "@/screens/booking/lesson/DayClasses";
 import { LessonFooter } from "@/screens/booking/lesson/LessonFooter";
 import { LessonOptions } from "@/screens/booking/lesson/LessonOptions";
 import { LessonParticipants } from "@/screens/booking/lesson/LessonParticipants";
 import { SlotPicker } from "@/screens/booking/lesson/SlotPicker";
-import { useAccessBlocker } from "@/screens/booking/useAccessBlocker";
-import { useBookingContext } from "@/screens/booking/useBookingContext";
-import { useBookingForm } from "@/screens/booking/useBookingForm";
 
 const TITLE = "Book lesson";
 

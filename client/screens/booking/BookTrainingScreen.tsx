@@ -1,11 +1,15 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
+import { BlockerNotice } from "@/components/booking/BlockerNotice";
 import { LocationRows } from "@/components/booking/LocationRows";
 import { RepeatRows } from "@/components/booking/RepeatRows";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
+import { useAccessBlocker } from "@/hooks/useAccessBlocker";
+import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingForm } from "@/hooks/useBookingForm";
 import { getTrainerBlocker } from "@/lib/booking-forms/trainers";
 import {
   findTrainingHorse,
@@ -15,14 +19,10 @@ import {
 } from "@/lib/booking-forms/training";
 import { formatDateList } from "@/lib/format/series";
 import type { TabRoutes } from "@/navigation/stack";
-import { BlockerNotice } from "@/screens/booking/BlockerNotice";
 import { NoteField } from "@/screens/booking/NoteField";
 import { TrainingCalendar } from "@/screens/booking/training/TrainingCalendar";
 import { TrainingFooter } from "@/screens/booking/training/TrainingFooter";
 import { TrainingParticipants } from "@/screens/booking/training/TrainingParticipants";
-import { useAccessBlocker } from "@/screens/booking/useAccessBlocker";
-import { useBookingContext } from "@/screens/booking/useBookingContext";
-import { useBookingForm } from "@/screens/booking/useBookingForm";
 
 const TITLE = "Book training";
 

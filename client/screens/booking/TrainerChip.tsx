@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
 import { PickerChip } from "@/components/forms/PickerChip";
+import { buildProfileOption } from "@/components/forms/profile-options";
+import { useBookingContext } from "@/hooks/useBookingContext";
 import { listTrainerChoices } from "@/lib/booking-forms/trainers";
-import { buildProfileOption } from "@/screens/booking/profile-options";
-import { useBookingContext } from "@/screens/booking/useBookingContext";
 import type { NewBooking } from "@/services/api/types.generated";
 
 interface TrainerChipProps extends Pick<NewBooking, "kind" | "trainerProfileId"> {

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { CancellableItemCard } from "@/components/booking/CancellableItemCard";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/layout/Screen";
@@ -7,6 +8,7 @@ import { ScreenList } from "@/components/layout/ScreenList";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useUpcomingDates } from "@/hooks/useUpcomingDates";
 import type { AgendaItem } from "@/lib/agenda";
 import {
   buildCancellationDraft,
@@ -18,10 +20,8 @@ import { clampDate } from "@/lib/dates";
 import type { ScreenProps } from "@/navigation/stack";
 import { BulkCancellationResult } from "@/screens/availability/cancellation/BulkCancellationResult";
 import { BulkCancellationSheet } from "@/screens/availability/cancellation/BulkCancellationSheet";
-import { CancellableItemCard } from "@/screens/availability/cancellation/CancellableItemCard";
 import { CancellationFilterFields } from "@/screens/availability/cancellation/CancellationFilterFields";
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
-import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
 
 const TITLE = "Cancel bookings";
 

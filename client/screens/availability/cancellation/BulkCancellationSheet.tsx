@@ -4,9 +4,10 @@ import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/Sheet";
+import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import type { AgendaItem } from "@/lib/agenda";
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
-import { useReasonForm } from "@/screens/availability/cancellation/useReasonForm";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 interface BulkCancellationSheetProps {
   items: AgendaItem[];
@@ -19,7 +20,12 @@ export function BulkCancellationSheet({
   onConfirm,
   onClose,
 }: BulkCancellationSheetProps): ReactNode {
-  const { control, submission, requestClose } = useReasonForm(onConfirm, onClose);
+  const { control, submission, requestClose } = useTextSheetForm({
+    limits: FIELD_LIMITS.CancelBookingsPayload.reason,
+    initialText: "",
+    saveText: onConfirm,
+    onClose,
+  });
   const footer = (
     <>
       <ErrorBanner message={submission.errorMessage} />
@@ -35,7 +41,7 @@ export function BulkCancellationSheet({
     <Sheet title="Cancel for everyone?" footer={footer} onClose={requestClose}>
       <FormTextField
         control={control}
-        name="reason"
+        name="text"
         label="Reason (optional)"
         placeholder="Snowstorm"
         hint="Each person gets one notification. Cancelling can’t be undone."

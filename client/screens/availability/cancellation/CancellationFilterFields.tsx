@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/Box";
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
 import { PickerChip } from "@/components/forms/PickerChip";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useUpcomingDates } from "@/hooks/useUpcomingDates";
 import type { CancellationFilter } from "@/lib/availability/cancellable-items";
 import { listMembers, listVenues } from "@/lib/selectors";
-import { buildTrainerOption } from "@/screens/availability/editor/trainer-option";
-import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
 
 interface CancellationFilterFieldsProps {
   filter: CancellationFilter;
@@ -35,7 +35,7 @@ export function CancellationFilterFields({
             tone={filter.trainerProfileId === null ? "neutral" : "primary"}
             options={[
               { value: null, label: "All trainers" },
-              ...listMembers(records, "trainer").map(buildTrainerOption),
+              ...listMembers(records, "trainer").map(buildProfileOption),
             ]}
             value={filter.trainerProfileId}
             onChange={(trainerProfileId) => onChange({ ...filter, trainerProfileId })}

@@ -3,6 +3,7 @@ import { type ComponentType, type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/Banner";
 import { PickerRow } from "@/components/forms/PickerRow";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { RowGroup } from "@/components/RowGroup";
 import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
@@ -10,7 +11,6 @@ import { findById } from "@/lib/collections";
 import { listMembers } from "@/lib/selectors";
 import { EditorScreen } from "@/screens/availability/editor/EditorScreen";
 import { MissingTrainerScreen } from "@/screens/availability/editor/MissingTrainerScreen";
-import { buildTrainerOption } from "@/screens/availability/editor/trainer-option";
 import { type DraftState, useDrafts } from "@/screens/availability/editor/useDrafts";
 
 const OFFER_NAMES = { offersLessons: "lessons", offersTraining: "training" };
@@ -69,7 +69,7 @@ export function TrainerEditorScreen({
           <PickerRow
             icon="person-outline"
             title="Trainer"
-            options={trainers.map(buildTrainerOption)}
+            options={trainers.map(buildProfileOption)}
             value={trainer.id}
             onChange={selectTrainer}
           />

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
 import { useAccess, useBarnTime } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { canWrite } from "@/lib/access";
@@ -7,7 +8,6 @@ import type { AgendaItem } from "@/lib/agenda";
 import { listAffectedItems } from "@/lib/availability/affected-items";
 import { buildCancellationDraft } from "@/lib/availability/cancellable-items";
 import type { MutationDraft } from "@/lib/mutations/queue";
-import { AffectedItemsSheet } from "@/screens/availability/editor/AffectedItemsSheet";
 
 interface ReviewedSave {
   /** Queues `drafts`, or opens `reviewSheet` if they would break any booking or class. */

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from "react";
 
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
 import { RowGroup } from "@/components/RowGroup";
+import { useUpcomingDates } from "@/hooks/useUpcomingDates";
 import { findSpecialHoursError } from "@/lib/availability/validation";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
-import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
 import { DayHoursRow } from "@/screens/availability/hours/DayHoursRow";
 import type { SaveHoursExceptionPayload } from "@/services/api/types.generated";
 

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from "react";
 import { DateRow } from "@/components/forms/DateRow";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { RowGroup } from "@/components/RowGroup";
+import { useUpcomingDates } from "@/hooks/useUpcomingDates";
 import { findOverrideError } from "@/lib/availability/validation";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
-import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 import type { SaveHorseLimitOverridePayload } from "@/services/api/types.generated";
 

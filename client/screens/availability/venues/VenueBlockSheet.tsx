@@ -6,13 +6,13 @@ import { TextField } from "@/components/forms/TextField";
 import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
 import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
+import { useUpcomingDates } from "@/hooks/useUpcomingDates";
 import { DEFAULT_RANGE } from "@/lib/availability/hours";
 import { findBlockedPeriodError } from "@/lib/availability/validation";
 import { formatBlockedTimes } from "@/lib/format/availability";
 import { isCovered, WHOLE_DAY } from "@/lib/intervals";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
 import { TimeRangeRows } from "@/screens/availability/editor/TimeRangeRows";
-import { useUpcomingDates } from "@/screens/availability/editor/useUpcomingDates";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 import type { SaveVenueBlockPayload } from "@/services/api/types.generated";
 

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
+import { BookingFooter } from "@/components/booking/BookingFooter";
 import { Screen } from "@/components/layout/Screen";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
@@ -15,7 +16,6 @@ import type { BookingContext } from "@/lib/booking-forms/form";
 import { getBookingTitle, getBookingTone } from "@/lib/format/bookings";
 import { formatBookingCount } from "@/lib/format/series";
 import { planBookings } from "@/lib/series";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
 import type { BookingRecord } from "@/services/api/types.generated";

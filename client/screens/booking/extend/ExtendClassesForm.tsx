@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { Avatar } from "@/components/Avatar";
+import { BookingFooter } from "@/components/booking/BookingFooter";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { Screen } from "@/components/layout/Screen";
@@ -22,7 +23,6 @@ import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import { formatCount } from "@/lib/format/text";
 import { getProfileName } from "@/lib/selectors";
 import { planBookings, planEntries } from "@/lib/series";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
 import type {
   CreateGroupClassesPayload,

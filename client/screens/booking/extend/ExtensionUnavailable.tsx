@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
+import { UnavailableScreen } from "@/components/booking/UnavailableScreen";
 import type { ExtensionBlocker } from "@/lib/booking-forms/extension";
-import { UnavailableScreen } from "@/screens/booking/UnavailableScreen";
 
 const BLOCKER_MESSAGES: Record<ExtensionBlocker, string> = {
   notFound: "It ended a while ago or is no longer yours. Start a new one instead.",

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
+import { BookingFooter } from "@/components/booking/BookingFooter";
+import type { BookingFormState } from "@/hooks/useBookingForm";
 import type { LessonForm } from "@/lib/booking-forms/lesson";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import { formatDate, formatTime } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
-import { findLocationStep } from "@/screens/booking/missing-steps";
-import type { BookingFormState } from "@/screens/booking/useBookingForm";
+import { findLocationStep } from "@/lib/location";
 
 function describeConflict(code: ConflictCode, wasOffered = false): string {
   const isTaken = wasOffered && (code === "trainer_busy" || code === "venue_full");

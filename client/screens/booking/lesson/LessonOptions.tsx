@@ -5,10 +5,10 @@ import { LocationRows } from "@/components/booking/LocationRows";
 import { RepeatRows } from "@/components/booking/RepeatRows";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
+import type { BookingFormState } from "@/hooks/useBookingForm";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { LessonForm } from "@/lib/booking-forms/lesson";
 import { NoteField } from "@/screens/booking/NoteField";
-import type { BookingFormState } from "@/screens/booking/useBookingForm";
 
 interface LessonOptionsProps {
   form: LessonForm;

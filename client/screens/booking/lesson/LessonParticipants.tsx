@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/Box";
 import { PickerChip } from "@/components/forms/PickerChip";
 import { PickerRow } from "@/components/forms/PickerRow";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { RowGroup } from "@/components/RowGroup";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { LessonEdits, LessonForm } from "@/lib/booking-forms/lesson";
 import { getProfileName, listBarnCategories, listMembers } from "@/lib/selectors";
 import { LengthChip } from "@/screens/booking/lesson/LengthChip";
 import { OwnTrainerCard } from "@/screens/booking/lesson/OwnTrainerCard";
-import { buildProfileOption } from "@/screens/booking/profile-options";
 import { TrainerChip } from "@/screens/booking/TrainerChip";
 
 interface LessonParticipantsProps {

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { BookingFooter } from "@/components/booking/BookingFooter";
 import { LocationRows } from "@/components/booking/LocationRows";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { SkippedDates } from "@/components/booking/SkippedDates";
@@ -20,9 +21,8 @@ import {
 import { formatDate, formatTime } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { formatBookingCount, formatDateList } from "@/lib/format/series";
+import { findLocationStep } from "@/lib/location";
 import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/series";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
-import { findLocationStep } from "@/screens/booking/missing-steps";
 import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
 import type { BookingRecord } from "@/services/api/types.generated";
 

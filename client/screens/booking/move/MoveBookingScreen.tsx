@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
+import { UnavailableScreen } from "@/components/booking/UnavailableScreen";
+import { useBookingContext } from "@/hooks/useBookingContext";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
 import { findById } from "@/lib/collections";
 import { describeRefusal } from "@/lib/format/errors";
 import type { ScreenProps } from "@/navigation/stack";
 import { MoveBookingForm } from "@/screens/booking/move/MoveBookingForm";
-import { UnavailableScreen } from "@/screens/booking/UnavailableScreen";
-import { useBookingContext } from "@/screens/booking/useBookingContext";
 import type { BookingRecord } from "@/services/api/types.generated";
 
 function findRefusalMessage(booking: BookingRecord, context: RuleContext): string | undefined {

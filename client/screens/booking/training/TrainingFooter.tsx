@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
+import { BookingFooter } from "@/components/booking/BookingFooter";
+import type { BookingFormState } from "@/hooks/useBookingForm";
 import type { TrainingForm } from "@/lib/booking-forms/training";
 import { formatDate } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { formatDateList } from "@/lib/format/series";
 import { formatCount } from "@/lib/format/text";
+import { findLocationStep } from "@/lib/location";
 import type { SkippedEntry } from "@/lib/series";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
-import { findLocationStep } from "@/screens/booking/missing-steps";
-import type { BookingFormState } from "@/screens/booking/useBookingForm";
 
 function describeConflicts(conflicts: SkippedEntry[]): string | undefined {
   const [conflict] = conflicts;

@@ -3,14 +3,14 @@ import type { ReactNode } from "react";
 import { Avatar } from "@/components/Avatar";
 import { Picker } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
+import { useBookingContext } from "@/hooks/useBookingContext";
 import { listTrainerChoices } from "@/lib/booking-forms/trainers";
 import { listTrainingHorses, type TrainingEdits } from "@/lib/booking-forms/training";
 import type { Profile } from "@/lib/records";
 import { getProfileName, isLessonHorse } from "@/lib/selectors";
-import { buildProfileOption } from "@/screens/booking/profile-options";
-import { useBookingContext } from "@/screens/booking/useBookingContext";
 import type { HorseRecord } from "@/services/api/types.generated";
 
 interface TrainingParticipantsProps {

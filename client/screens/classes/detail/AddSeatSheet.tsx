@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from "react";
 
+import { BookingFooter } from "@/components/booking/BookingFooter";
+import { SeatWarnings } from "@/components/booking/SeatWarnings";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { Sheet } from "@/components/Sheet";
 import { useAction } from "@/hooks/useAction";
@@ -9,12 +11,10 @@ import { formatClassCount } from "@/lib/group-classes/descriptions";
 import { assignSeatIds, planEnrollment, type Rider } from "@/lib/group-classes/seats";
 import { listMembers } from "@/lib/selectors";
 import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
 import { generateId } from "@/services/ids";
 
 import { NoClientsSheet } from "../NoClientsSheet";
 import type { GroupClassSheetProps } from "../props";
-import { SeatWarnings } from "../SeatWarnings";
 import { RiderFields } from "./RiderFields";
 
 export function AddSeatSheet({ groupClass, context, onClose }: GroupClassSheetProps): ReactNode {

@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from "react";
 
+import { BookingFooter } from "@/components/booking/BookingFooter";
+import { SeatWarnings } from "@/components/booking/SeatWarnings";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { IconTile } from "@/components/IconTile";
 import { RowGroup } from "@/components/RowGroup";
+import { useBookingForm } from "@/hooks/useBookingForm";
 import { formatDate } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { describeClassRepeat, formatClassCount } from "@/lib/group-classes/descriptions";
 import { countFreeSeats } from "@/lib/group-classes/roster";
 import { buildRider, buildSeatEntry, planEnrollment } from "@/lib/group-classes/seats";
 import { listOccurrencesInScope } from "@/lib/series";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
-import { useBookingForm } from "@/screens/booking/useBookingForm";
 
 import type { GroupClassProps } from "../props";
-import { SeatWarnings } from "../SeatWarnings";
 import { ClassFrame } from "./ClassFrame";
 import { SeatCountCard } from "./SeatCountCard";
 import { SeatHorseRow } from "./SeatHorseRow";

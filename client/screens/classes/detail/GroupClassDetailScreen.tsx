@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
+import { UnavailableScreen } from "@/components/booking/UnavailableScreen";
 import { IconNote } from "@/components/IconNote";
+import { useBookingContext } from "@/hooks/useBookingContext";
 import { findById } from "@/lib/collections";
 import { canManageClass } from "@/lib/group-classes/roster";
 import type { ScreenProps } from "@/navigation/stack";
-import { UnavailableScreen } from "@/screens/booking/UnavailableScreen";
-import { useBookingContext } from "@/screens/booking/useBookingContext";
 
 import { CancelledClass } from "./CancelledClass";
 import { ClassFrame } from "./ClassFrame";

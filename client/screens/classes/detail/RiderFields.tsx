@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 
 import type { PickerOption } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { RowGroup } from "@/components/RowGroup";
 import { countFreeSeats, listClassSeats, listWaitlist } from "@/lib/group-classes/roster";
 import { buildRider, buildSeatEntry, type Rider } from "@/lib/group-classes/seats";
 import { describeRosterMember } from "@/lib/members/roster";
 import type { Profile } from "@/lib/records";
 import { listMembers } from "@/lib/selectors";
-import { buildProfileOption } from "@/screens/booking/profile-options";
 
 import type { GroupClassProps } from "../props";
 import { SeatHorseRow } from "./SeatHorseRow";

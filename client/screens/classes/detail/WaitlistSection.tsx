@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { Avatar } from "@/components/Avatar";
+import { BookingFooter } from "@/components/booking/BookingFooter";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { IconButton } from "@/components/IconButton";
 import { IconTile } from "@/components/IconTile";
@@ -16,7 +17,6 @@ import { formatOrdinal } from "@/lib/group-classes/descriptions";
 import { countFreeSeats, listWaitlist } from "@/lib/group-classes/roster";
 import type { Rider } from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
 import type { WaitlistEntryRecord } from "@/services/api/types.generated";
 
 import type { GroupClassProps, GroupClassSheetProps } from "../props";

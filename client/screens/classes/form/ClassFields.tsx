@@ -4,6 +4,7 @@ import { LocationRows } from "@/components/booking/LocationRows";
 import { DateRow } from "@/components/forms/DateRow";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { PickerRow } from "@/components/forms/PickerRow";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { TimeRow } from "@/components/forms/TimeRow";
 import { RowGroup } from "@/components/RowGroup";
@@ -16,7 +17,6 @@ import { findById } from "@/lib/collections";
 import { countMinutesBetween } from "@/lib/dates";
 import { buildClassInterval } from "@/lib/group-classes/creation";
 import { listBarnCategories } from "@/lib/selectors";
-import { buildProfileOption } from "@/screens/booking/profile-options";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 import type { ClassForm } from "./useClassForm";

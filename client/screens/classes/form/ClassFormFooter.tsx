@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { BookingFooter } from "@/components/booking/BookingFooter";
 import type { Action } from "@/hooks/useAction";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { findRangeError } from "@/lib/availability/validation";
@@ -8,7 +9,6 @@ import { formatDate } from "@/lib/format/dates";
 import { explainClassConflict } from "@/lib/group-classes/conflict-messages";
 import { isLocationComplete } from "@/lib/location";
 import type { SkippedEntry } from "@/lib/series";
-import { BookingFooter } from "@/screens/booking/BookingFooter";
 import type { GroupClassDetails } from "@/services/api/types.generated";
 
 interface ClassFormFooterProps {

@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
+import { BlockerNotice } from "@/components/booking/BlockerNotice";
 import { RepeatRows } from "@/components/booking/RepeatRows";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
+import { useAccessBlocker } from "@/hooks/useAccessBlocker";
+import { useBookingContext } from "@/hooks/useBookingContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession } from "@/hooks/useProfileSession";
@@ -22,9 +25,6 @@ import { listRefusedRiders } from "@/lib/group-classes/roster";
 import type { Rider } from "@/lib/group-classes/seats";
 import type { Repeat } from "@/lib/series";
 import type { ScreenProps } from "@/navigation/stack";
-import { BlockerNotice } from "@/screens/booking/BlockerNotice";
-import { useAccessBlocker } from "@/screens/booking/useAccessBlocker";
-import { useBookingContext } from "@/screens/booking/useBookingContext";
 import type { GroupClassRecord } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
 

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from "react";
 
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
+import { UnavailableScreen } from "@/components/booking/UnavailableScreen";
 import { IconNote } from "@/components/IconNote";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
+import { useBookingContext } from "@/hooks/useBookingContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession } from "@/hooks/useProfileSession";
@@ -15,8 +17,6 @@ import { planClassUpdate } from "@/lib/group-classes/update";
 import { countTakenSeats } from "@/lib/selectors";
 import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";
 import type { ScreenProps } from "@/navigation/stack";
-import { UnavailableScreen } from "@/screens/booking/UnavailableScreen";
-import { useBookingContext } from "@/screens/booking/useBookingContext";
 
 import type { GroupClassProps } from "../props";
 import { ClassFields } from "./ClassFields";

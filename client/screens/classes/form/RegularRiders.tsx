@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { Avatar } from "@/components/Avatar";
+import { SeatWarnings } from "@/components/booking/SeatWarnings";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
@@ -13,7 +14,6 @@ import { getProfileName } from "@/lib/selectors";
 import type { NewGroupClass } from "@/services/api/types.generated";
 
 import { HorseChip } from "../HorseChip";
-import { SeatWarnings } from "../SeatWarnings";
 import { RiderSelectionSheet } from "./RiderSelectionSheet";
 
 interface RegularRidersProps {

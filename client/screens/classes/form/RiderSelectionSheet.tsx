@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { SearchField } from "@/components/forms/SearchField";
 import { IconNote } from "@/components/IconNote";
 import { RowGroup } from "@/components/RowGroup";
@@ -11,7 +12,6 @@ import { formatCount, joinDetails } from "@/lib/format/text";
 import { describeRosterMember, searchProfiles } from "@/lib/members/roster";
 import type { Profile } from "@/lib/records";
 import { listMembers } from "@/lib/selectors";
-import { buildProfileOption } from "@/screens/booking/profile-options";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 import { NoClientsSheet } from "../NoClientsSheet";

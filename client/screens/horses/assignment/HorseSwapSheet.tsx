@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/Banner";
+import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { IconNote } from "@/components/IconNote";
@@ -13,7 +14,6 @@ import { formatRelativeDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
 import type { AffectedBookings } from "@/lib/horses/affected-bookings";
 import { summarizeItems } from "@/lib/members/upcoming";
-import { AffectedItemsSheet } from "@/screens/availability/editor/AffectedItemsSheet";
 import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
 import { useAccess } from "@/hooks/useClock";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
@@ -8,7 +9,6 @@ import { isLessonItem } from "@/lib/agenda";
 import { buildCancellationDraft } from "@/lib/availability/cancellable-items";
 import { findAffectedBookings } from "@/lib/horses/affected-bookings";
 import type { MutationDraft } from "@/lib/mutations/queue";
-import { AffectedItemsSheet } from "@/screens/availability/editor/AffectedItemsSheet";
 import { HorseSwapSheet } from "@/screens/horses/assignment/HorseSwapSheet";
 
 interface ReviewedHorseChange {

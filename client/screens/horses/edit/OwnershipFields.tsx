@@ -3,6 +3,7 @@ import { type Control, useController } from "react-hook-form";
 
 import { FieldError } from "@/components/forms/FieldError";
 import { PickerRow } from "@/components/forms/PickerRow";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { RowGroup } from "@/components/RowGroup";
@@ -10,7 +11,6 @@ import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { sortByName } from "@/lib/collections";
 import { DEFAULT_MAX_LESSONS_PER_DAY, type HorseValues } from "@/lib/horses/horse-form";
 import { isMember } from "@/lib/selectors";
-import { buildProfileOption } from "@/screens/booking/profile-options";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 interface OwnershipFieldsProps {

@@ -2,8 +2,8 @@ import { NavigationContainer } from "@react-navigation/native";
 import { act, renderHook } from "@testing-library/react-native";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
+import { useBookingForm } from "@/hooks/useBookingForm";
 import type { BookingPrefill } from "@/navigation/stack";
-import { useBookingForm } from "@/screens/booking/useBookingForm";
 import { createRuntime } from "@/services/runtime";
 import { buildRecords } from "@/testing/builders";
 import { FRIDAY, TUESDAY } from "@/testing/dates";

@@ -1,15 +1,16 @@
 import { type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/Banner";
+import { CancellableItemCard } from "@/components/booking/CancellableItemCard";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/Sheet";
 import { useAction } from "@/hooks/useAction";
+import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import type { AgendaItem } from "@/lib/agenda";
 import { summarizeItems } from "@/lib/members/upcoming";
-import { CancellableItemCard } from "@/screens/availability/cancellation/CancellableItemCard";
-import { useReasonForm } from "@/screens/availability/cancellation/useReasonForm";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 const PAGE_SIZE = 20;
 
@@ -28,7 +29,16 @@ export function AffectedItemsSheet({
   onClose,
 }: AffectedItemsSheetProps): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { control, submission: cancelAction, requestClose } = useReasonForm(onCancelItems, onClose);
+  const {
+    control,
+    submission: cancelAction,
+    requestClose,
+  } = useTextSheetForm({
+    limits: FIELD_LIMITS.CancelBookingsPayload.reason,
+    initialText: "",
+    saveText: onCancelItems,
+    onClose,
+  });
   const keepAction = useAction(onKeepItems);
   const [verb, pronoun] = items.length === 1 ? ["fits", "it"] : ["fit", "them"];
 
@@ -57,7 +67,7 @@ export function AffectedItemsSheet({
       />
       <FormTextField
         control={control}
-        name="reason"
+        name="text"
         label="Reason, if you cancel"
         placeholder="Sent to everyone affected"
         enterKeyHint="done"
