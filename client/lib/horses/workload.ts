@@ -41,8 +41,8 @@ export function getLoadLevel({ rideCount, maxRideCount, isResting }: DayLoad): L
   return rideCount === maxRideCount ? "full" : "available";
 }
 
-/** Gives "2 of 3 rides", or "2 rides" for a horse without a daily maximum. */
-export function formatRideCount({ rideCount, maxRideCount }: DayLoad): string {
-  if (maxRideCount === null) return formatCount(rideCount, "ride");
+/** Gives "2 of 3 rides", or "2 rides" on a rest day or without a daily maximum. */
+export function formatRideCount({ rideCount, maxRideCount, isResting }: DayLoad): string {
+  if (maxRideCount === null || isResting) return formatCount(rideCount, "ride");
   return `${rideCount} of ${formatCount(maxRideCount, "ride")}`;
 }

@@ -2,26 +2,23 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
+import { Picker } from "@/components/forms/Picker";
 import { useOpenTab } from "@/hooks/useOpenTab";
-import { useProfile } from "@/hooks/useProfileSession";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/records";
-import type { HorseRecord } from "@/services/api/types.generated";
+import { listMembers } from "@/lib/selectors";
+import { buildProfileOption } from "@/screens/booking/profile-options";
 
-export function HorseBookingButtons({
-  horse,
-  owner,
-}: {
-  horse: HorseRecord;
+interface HorseBookingButtonsProps {
+  horseId: string;
   owner: Profile;
-}): ReactNode {
+}
+
+export function HorseBookingButtons({ horseId, owner }: HorseBookingButtonsProps): ReactNode {
   const openTab = useOpenTab();
   const { role, offersLessons, offersTraining } = useProfile();
   const canBookLesson = role !== "trainer" || offersLessons;
   const canBookTraining = role !== "trainer" || offersTraining;
-  const params = {
-    horseId: horse.id,
-    ...(owner.role === "client" && { clientProfileId: owner.id }),
-  };
   return (
     <Box flexDirection="row" gap="s">
       {canBookTraining && (
@@ -29,15 +26,38 @@ export function HorseBookingButtons({
           <Button
             label="Book training"
             variant={canBookLesson ? "tinted" : "primary"}
-            onPress={() => openTab({ screen: "Training", params })}
+            onPress={() => openTab({ screen: "Training", params: { horseId } })}
           />
         </Box>
       )}
       {canBookLesson && (
         <Box flex={1}>
-          <Button label="Book lesson" onPress={() => openTab({ screen: "Lesson", params })} />
+          <BookLessonButton horseId={horseId} owner={owner} />
         </Box>
       )}
     </Box>
+  );
+}
+
+/** Asks for the rider unless a client owns the horse, as the form drops it with a change of rider. */
+function BookLessonButton({ horseId, owner }: HorseBookingButtonsProps): ReactNode {
+  const openTab = useOpenTab();
+  const clients = listMembers(useRecords(), "client");
+  const riders = owner.role === "client" ? [owner] : clients;
+  const openForm = (clientProfileId: string | undefined): void =>
+    openTab({ screen: "Lesson", params: { horseId, clientProfileId } });
+  return (
+    <Picker<string>
+      title="Rider"
+      options={riders.map(buildProfileOption)}
+      value={undefined}
+      onChange={openForm}
+      renderTrigger={(openPicker) => (
+        <Button
+          label="Book lesson"
+          onPress={riders.length > 1 ? openPicker : () => openForm(riders[0]?.id)}
+        />
+      )}
+    />
   );
 }

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import { TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
-import { buildBarn, buildBooking } from "@/testing/builders";
-import { pressButton } from "@/testing/form-actions";
+import { buildBarn, buildBooking, buildProfile } from "@/testing/builders";
+import { pickOption, pressButton } from "@/testing/form-actions";
 import { buildHorseRecords } from "@/testing/horse-builders";
 import { renderApp } from "@/testing/render-app";
 
@@ -58,4 +58,13 @@ test("says so when the horse has been deleted", async () => {
   await renderDetail("emma", "deleted");
 
   expect(screen.getByRole("heading", { name: "No longer here" })).toBeVisible();
+});
+
+test("opens the lesson form with a lesson horse and the chosen rider", async () => {
+  await renderDetail("owner", "pepper", { profiles: [buildProfile({ id: "leo" })] });
+
+  await pickOption(/Book lesson/, /Leo Grant/);
+
+  expect(await screen.findByRole("button", { name: /Leo Grant/ })).toBeVisible();
+  expect(screen.getByRole("button", { name: /Pepper/ })).toBeVisible();
 });

@@ -56,7 +56,7 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<"HorseDetai
       title={horse.name}
       subtitle={records.barn.name}
       action={canEdit ? editAction : undefined}
-      footer={hasWriteAccess && owner && <HorseBookingButtons horse={horse} owner={owner} />}
+      footer={hasWriteAccess && owner && <HorseBookingButtons horseId={horseId} owner={owner} />}
     >
       <StatusBanners />
       <HorseSummaryCard horse={horse} canEdit={canEdit} />

@@ -64,3 +64,12 @@ test("lists the lessons over a lowered daily maximum before it saves", async () 
   expect(await screen.findByText(/This change affects 1 lesson\./)).toBeVisible();
   expect(listQueuedDrafts()).toEqual([]);
 });
+
+test("closes without a mutation when nothing has changed", async () => {
+  const { listQueuedDrafts } = await renderEditor("emma", "juniper");
+
+  await pressButton("Save horse");
+
+  expect(screen.queryByRole("heading", { name: "Edit horse" })).toBeNull();
+  expect(listQueuedDrafts()).toEqual([]);
+});
