@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
-import { buildBusyBooking } from "@/testing/board-builders";
-import { buildRestDay } from "@/testing/booking-builders";
+import { buildBusyBooking, buildRestDay } from "@/testing/booking-builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
 import { pickOption, pressButton } from "@/testing/form-actions";
 import { buildHorseRecords, buildLessonOnPepper } from "@/testing/horse-builders";
