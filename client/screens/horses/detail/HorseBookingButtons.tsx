@@ -7,7 +7,7 @@ import { useOpenTab } from "@/hooks/useOpenTab";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/records";
 import { listMembers } from "@/lib/selectors";
-import { buildProfileOption } from "@/screens/booking/profile-options";
+import { buildProfileOption } from "@/components/forms/profile-options";
 
 interface HorseBookingButtonsProps {
   horseId: string;
