@@ -1,9 +1,11 @@
 import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
 
 import { captureScreen } from "./capture";
+import { bookOtherClient } from "../support/booking";
 import { openSampleClass, pickRegularRiders } from "../support/classes";
 import { setBarnClock } from "../support/clock";
-import { getBarnDate } from "../support/dates";
+import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { Phone } from "../support/phone";
 
@@ -75,6 +77,10 @@ test("the barn keeps a waitlist, edits and cancels", async ({ server, openPhone 
   await captureState(phone, "1st in line", "detail-barn-waitlist");
   await phone.getButton(/^Edit, move/).click();
   await captureState(phone, "Class name", "edit-barn-filled");
+  await phone.getButton("Starts").click();
+  await phone.page.getByLabel("Time picker").fill("13:00");
+  await phone.getButton("Set time").click();
+  await captureState(phone, "only teaches", "edit-barn-conflict");
   await phone.getButton("Back").click();
   await phone.getButton("Cancel class").click();
   await phone.getField("Reason (optional)").fill("The outdoor ring is frozen");
@@ -106,4 +112,21 @@ test("a trainer opens another trainer's class", async ({ server, openPhone }) =>
   const phone = await openPhone(trainer);
   await openSampleClass(phone, server, trainer, "Flatwork class", 2);
   await captureState(phone, "Only its trainer", "detail-trainer-read-only");
+});
+
+test("the server refuses a class that was created offline", async ({ server, openPhone }) => {
+  const barn = await server.createStaffedBarn();
+  const date = getNextWeekday(2);
+  const phone = await openPhone(barn.trainer);
+  await phone.openRoute({ name: "CreateGroupClass", params: { date, start: "10:00" } });
+  await phone.getField("Class name").fill("Pony club");
+  await captureState(phone, "Class name", "create-trainer-filled");
+  await phone.setAirplaneMode(true);
+  await phone.getButton("Create class").click();
+  await captureState(phone, "No riders yet", "detail-trainer-empty");
+  await bookOtherClient(server, barn, date, "10:00");
+  await phone.setAirplaneMode(false);
+  await captureState(phone, "This class couldn’t be booked", "detail-trainer-conflict");
+  await phone.openRoute({ name: "GroupClassDetail", params: { groupClassId: randomUUID() } });
+  await captureState(phone, "This class isn’t here", "detail-trainer-missing");
 });

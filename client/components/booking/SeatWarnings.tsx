@@ -4,9 +4,8 @@ import { SkippedDates } from "@/components/booking/SkippedDates";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/collections";
 import { formatClassCount } from "@/lib/group-classes/descriptions";
-import type { Rider, SeatPlan } from "@/lib/group-classes/seats";
+import { getRiderConflicts, type Rider, type SeatPlan } from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
-import type { SkippedEntry } from "@/lib/series";
 
 interface SeatWarningsProps {
   rider: Rider;
@@ -20,19 +19,17 @@ export function SeatWarnings({ rider, plan }: SeatWarningsProps): ReactNode {
   const riderName =
     viewer.id === rider.clientProfileId ? "You" : getProfileName(records, rider.clientProfileId);
   const horseName = findById(records.horses, rider.horseId)?.name ?? "the horse";
-  const isRiderSeat = (seat: SkippedEntry): boolean =>
-    seat.clientProfileId === rider.clientProfileId;
-  const missedSeats = plan.skipped.filter(isRiderSeat);
+  const { skipped, horseConflicts } = getRiderConflicts(plan, rider);
 
   return (
     <>
       <SkippedDates
-        title={`${riderName} will miss ${formatClassCount(missedSeats.length)}`}
-        skipped={missedSeats}
+        title={`${riderName} will miss ${formatClassCount(skipped.length)}`}
+        skipped={skipped}
       />
       <SkippedDates
         title={`${riderName} will have a spot, but not ${horseName}`}
-        skipped={plan.horseConflicts.filter(isRiderSeat)}
+        skipped={horseConflicts}
       />
     </>
   );

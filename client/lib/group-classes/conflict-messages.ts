@@ -84,7 +84,7 @@ function explainFullVenue(
   { records, viewer }: BookingContext,
 ): ConflictExplanation {
   const venue = findById(records.venues, venueId);
-  const advice = "Offer fewer spots or pick another venue.";
+  const advice = "Offer fewer spots.";
   if (!venue || riderCount <= venue.capacity)
     return { message: `Other riders use the venue then. ${advice}` };
   const route = { name: "EditVenue", params: { venueId: venue.id } } as const;

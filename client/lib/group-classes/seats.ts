@@ -73,6 +73,15 @@ export function planSeats(seats: NewBooking[], context: RuleContext): SeatPlan {
   return { accepted, skipped, horseConflicts };
 }
 
+export function getRiderConflicts(plan: SeatPlan, rider: Rider): Omit<SeatPlan, "accepted"> {
+  const isRiderSeat = (seat: SkippedEntry): boolean =>
+    seat.clientProfileId === rider.clientProfileId;
+  return {
+    skipped: plan.skipped.filter(isRiderSeat),
+    horseConflicts: plan.horseConflicts.filter(isRiderSeat),
+  };
+}
+
 /** Plans a seat for `rider` in each class in `scope` in which they have none. */
 export function planEnrollment(
   context: BookingContext,

@@ -38,9 +38,9 @@ export function AddSeatSheet({ groupClass, context, onClose }: GroupClassSheetPr
 
   const footer = (
     <BookingFooter
-      label={`Add to ${scope === "single" ? "this class" : formatClassCount(seats.length)}`}
+      label={`Add to ${scope === "single" || conflict ? "this class" : formatClassCount(seats.length)}`}
       status={submit}
-      missingStep={seats.length === 0 ? "Pick a rider" : undefined}
+      missingStep={seats.length === 0 && !conflict ? "Pick a rider" : undefined}
       conflictMessage={conflict && CONFLICT_MESSAGES[conflict.code]}
       onPress={submit.run}
     />

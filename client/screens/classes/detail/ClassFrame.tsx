@@ -7,6 +7,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { StatusChip } from "@/components/StatusChip";
+import { Text } from "@/components/Text";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { findLocationName, isOffSite } from "@/lib/format/bookings";
 import { formatInterval, formatRelativeDate } from "@/lib/format/dates";
@@ -15,6 +16,9 @@ import { describeClassRepeat, getClassStatus } from "@/lib/group-classes/descrip
 import { getProfileName } from "@/lib/selectors";
 
 import type { GroupClassProps } from "../props";
+
+/** The header of a small phone truncates a longer title, so the body repeats it in full. */
+const MAX_HEADER_TITLE_LENGTH = 22;
 
 interface ClassFrameProps extends GroupClassProps {
   children: ReactNode;
@@ -38,6 +42,9 @@ export function ClassFrame({
       footer={footer}
     >
       <StatusBanners />
+      {groupClass.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <Text variant="section">{groupClass.title}</Text>
+      )}
       <RowGroup>
         <ListRow
           leading={<Avatar name={trainerName} />}

@@ -21,6 +21,11 @@ import { SeatHorseRow } from "./SeatHorseRow";
 import { useJoinWaitlist } from "./useWaitlistActions";
 import { WaitlistNote } from "./WaitlistNote";
 
+const CLIENT_CONFLICT_MESSAGES = {
+  ...CONFLICT_MESSAGES,
+  client_busy: "You already have a lesson then.",
+};
+
 /** Lets a client take a seat, or join the waitlist of a full class. */
 export function EnrollmentForm(props: GroupClassProps): ReactNode {
   const { groupClass, context } = props;
@@ -53,7 +58,7 @@ export function EnrollmentForm(props: GroupClassProps): ReactNode {
     <BookingFooter
       label={seatCount > 1 ? `Take a spot in ${formatClassCount(seatCount)}` : "Take a spot"}
       status={submit}
-      conflictMessage={conflict && CONFLICT_MESSAGES[conflict.code]}
+      conflictMessage={conflict && CLIENT_CONFLICT_MESSAGES[conflict.code]}
       onPress={() => submit.run(plan.accepted)}
     />
   );

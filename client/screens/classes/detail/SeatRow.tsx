@@ -6,6 +6,7 @@ import { Chip } from "@/components/Chip";
 import { ListRow, ROW_LAYOUT } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { LIGHT_THEME } from "@/constants/theme";
 import { useProfileState } from "@/hooks/useProfileSession";
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
@@ -19,6 +20,8 @@ import type { BookingRecord } from "@/services/api/types.generated";
 import { HorseChip } from "../HorseChip";
 import { SeatSheet } from "./SeatSheet";
 
+const AVATAR_SIZE = 38;
+const NAME_INDENT = LIGHT_THEME.spacing.l + AVATAR_SIZE + LIGHT_THEME.spacing.m;
 const ATTENDANCE_OPTIONS = [
   { value: "present", label: "Present" },
   { value: "noShow", label: "No-show" },
@@ -41,7 +44,7 @@ export function SeatRow({ seat, context, canEdit, isStarted, onChange }: SeatRow
   );
   const name = getProfileName(context.records, seat.clientProfileId);
   const { chip, detail } = describeSeatHorse(context, seat);
-  const avatar = <Avatar name={name} size={38} />;
+  const avatar = <Avatar name={name} size={AVATAR_SIZE} />;
 
   function assignHorse(horseId: string | null): void {
     if (horseId !== seat.horseId)
@@ -84,7 +87,13 @@ export function SeatRow({ seat, context, canEdit, isStarted, onChange }: SeatRow
         )}
       </Box>
       {isStarted && (
-        <Box flexDirection="row" flexWrap="wrap" columnGap="s" paddingLeft="l" paddingBottom="s">
+        <Box
+          flexDirection="row"
+          flexWrap="wrap"
+          columnGap="s"
+          paddingBottom="s"
+          style={{ paddingLeft: NAME_INDENT }}
+        >
           {ATTENDANCE_OPTIONS.map(({ value, label }) => (
             <Chip
               key={value}

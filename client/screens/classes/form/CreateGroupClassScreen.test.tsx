@@ -49,6 +49,7 @@ test("names the date on which a rider's horse does not fit", async () => {
 
   await addEmmaOnClover();
 
+  expect(screen.getByText("No horse in 1 class")).toBeVisible();
   expect(screen.getByText("Emma Ward will have a spot, but not Clover")).toBeVisible();
   expect(screen.getByText("Jan 19: The horse isn’t available that day.")).toBeVisible();
 });

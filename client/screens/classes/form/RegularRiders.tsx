@@ -9,7 +9,14 @@ import { Section } from "@/components/Section";
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { findById } from "@/lib/collections";
 import { joinDetails } from "@/lib/format/text";
-import { buildRider, buildSeatEntry, type Rider, type SeatPlan } from "@/lib/group-classes/seats";
+import { formatClassCount } from "@/lib/group-classes/descriptions";
+import {
+  buildRider,
+  buildSeatEntry,
+  getRiderConflicts,
+  type Rider,
+  type SeatPlan,
+} from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
 import type { NewGroupClass } from "@/services/api/types.generated";
 
@@ -49,15 +56,17 @@ export function RegularRiders({
   function renderRider(rider: Rider): ReactNode {
     const name = getProfileName(records, rider.clientProfileId);
     const horse = findById(records.horses, rider.horseId);
+    const { skipped, horseConflicts } = getRiderConflicts(plan, rider);
+    const warning = joinDetails(
+      skipped.length > 0 && `Misses ${formatClassCount(skipped.length)}`,
+      horseConflicts.length > 0 && `No horse in ${formatClassCount(horseConflicts.length)}`,
+    );
+    const tone = horse && horseConflicts.length === 0 ? "primary" : "warning";
     const horseChip = (
       <HorseChip
         entry={buildSeatEntry(firstClass, rider)}
         riderName={name}
-        chip={
-          horse
-            ? { label: horse.name, tone: "primary" }
-            : { label: "Pick a horse", tone: "warning" }
-        }
+        chip={{ label: horse?.name ?? "Pick a horse", tone }}
         onChange={(horseId) =>
           onChange(riders.map((other) => (other === rider ? { ...rider, horseId } : other)))
         }
@@ -67,6 +76,7 @@ export function RegularRiders({
       <ListRow
         key={rider.clientProfileId}
         title={name}
+        subtitle={warning}
         leading={<Avatar name={name} size={38} />}
         trailing={records.horses.length > 0 && horseChip}
       />
