@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
-import { buildBusyBooking } from "@/testing/board-builders";
+import { buildBusyBooking } from "@/testing/booking-builders";
 import { pressControl } from "@/testing/booking-screens";
 import { buildHorse, buildProfile } from "@/testing/builders";
 import {

@@ -103,6 +103,18 @@ test("marks the unmarked riders present once the class has started", async () =>
   expect(listQueuedDrafts()).toHaveLength(1);
 });
 
+test("records attendance for a rider while another rider's is being saved", async () => {
+  await renderClassDetail("sarah", {
+    groupClasses: buildClassSeries({ date: MONDAY, start: "07:30" }),
+    bookings: [...SEATS, ...buildSeatSeries("leo")],
+  });
+
+  fireEvent.press(screen.getByRole("checkbox", { name: "Emma Ward: Present" }));
+  fireEvent.press(screen.getByRole("checkbox", { name: "Leo Grant: No-show" }));
+
+  await waitFor(() => expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2));
+});
+
 test("adds a rider to the end of the waitlist", async () => {
   await renderClassDetail("sarah", {
     groupClasses: buildClassSeries({ capacity: 1 }),

@@ -22,27 +22,25 @@ interface RosterSectionProps extends GroupClassProps {
 export function RosterSection({ groupClass, context, canEdit }: RosterSectionProps): ReactNode {
   const session = useProfileSession();
   const [isAdding, setIsAdding] = useState(false);
-  const change = useAction((...drafts: MutationDraft[]) => session.enqueueMutations(...drafts));
   const seats = listClassSeats(context.records, groupClass.id);
   const unmarkedSeats = seats.filter(({ attendance }) => attendance === null);
   const isStarted = hasClassStarted(groupClass, context.now);
   const canAdd = canEdit && seats.length < groupClass.capacity;
 
-  function markRemainingPresent(): void {
-    change.run(
+  const attendanceChange = useAction(() =>
+    session.enqueueMutations(
       ...unmarkedSeats.map(({ id }): MutationDraft => ({
         type: "setAttendance",
         payload: { bookingId: id, attendance: "present" },
       })),
-    );
-  }
+    ),
+  );
 
   return (
     <Section
       title={`Riders · ${seats.length} of ${groupClass.capacity}`}
       action={canAdd ? { label: "Add a rider", onPress: () => setIsAdding(true) } : undefined}
     >
-      <ErrorBanner message={change.errorMessage} />
       <RowGroup>
         {seats.map((seat) => (
           <SeatRow
@@ -51,7 +49,6 @@ export function RosterSection({ groupClass, context, canEdit }: RosterSectionPro
             context={context}
             canEdit={canEdit}
             isStarted={isStarted}
-            onChange={change.run}
           />
         ))}
         {seats.length === 0 && (
@@ -62,6 +59,7 @@ export function RosterSection({ groupClass, context, canEdit }: RosterSectionPro
           />
         )}
       </RowGroup>
+      <ErrorBanner message={attendanceChange.errorMessage} />
       {canEdit && isStarted && unmarkedSeats.length > 0 && (
         <Button
           label={
@@ -70,7 +68,7 @@ export function RosterSection({ groupClass, context, canEdit }: RosterSectionPro
               : "Mark the rest present"
           }
           icon="checkmark-done"
-          onPress={markRemainingPresent}
+          onPress={attendanceChange.run}
         />
       )}
       {isAdding && (

@@ -3,11 +3,13 @@ import { type ReactNode, useState } from "react";
 import { Avatar } from "@/components/Avatar";
 import { Box } from "@/components/Box";
 import { Chip } from "@/components/Chip";
+import { ErrorBanner } from "@/components/ErrorBanner";
 import { ListRow, ROW_LAYOUT } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { LIGHT_THEME } from "@/constants/theme";
-import { useProfileState } from "@/hooks/useProfileSession";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { UNSENT_STATUS } from "@/lib/format/bookings";
@@ -32,10 +34,12 @@ interface SeatRowProps {
   context: BookingContext;
   canEdit: boolean;
   isStarted: boolean;
-  onChange: (draft: MutationDraft) => void;
 }
 
-export function SeatRow({ seat, context, canEdit, isStarted, onChange }: SeatRowProps): ReactNode {
+export function SeatRow({ seat, context, canEdit, isStarted }: SeatRowProps): ReactNode {
+  const session = useProfileSession();
+  // An action ignores taps while it runs, so each row has its own.
+  const change = useAction((draft: MutationDraft) => session.enqueueMutations(draft));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The status of an unsent class stands for all of its seats.
   const isUnsent = useProfileState(
@@ -48,12 +52,12 @@ export function SeatRow({ seat, context, canEdit, isStarted, onChange }: SeatRow
 
   function assignHorse(horseId: string | null): void {
     if (horseId !== seat.horseId)
-      onChange({ type: "assignBookingHorse", payload: { bookingIds: [seat.id], horseId } });
+      change.run({ type: "assignBookingHorse", payload: { bookingIds: [seat.id], horseId } });
   }
 
   function toggleAttendance(value: BookingRecord["attendance"]): void {
     const attendance = value === seat.attendance ? null : value;
-    onChange({ type: "setAttendance", payload: { bookingId: seat.id, attendance } });
+    change.run({ type: "setAttendance", payload: { bookingId: seat.id, attendance } });
   }
 
   if (!canEdit) {
@@ -104,6 +108,11 @@ export function SeatRow({ seat, context, canEdit, isStarted, onChange }: SeatRow
               onPress={() => toggleAttendance(value)}
             />
           ))}
+        </Box>
+      )}
+      {change.errorMessage !== undefined && (
+        <Box paddingLeft="l" paddingBottom="m">
+          <ErrorBanner message={change.errorMessage} />
         </Box>
       )}
       {isSheetOpen && (
