@@ -10,7 +10,7 @@ import { buildOptionalTextSchema } from "@/lib/field-schemas";
 interface TextSheetFormOptions {
   limits: { maxLength: number };
   initialText: string;
-  saveText: (text: string) => Promise<void>;
+  saveText: (text: string) => Promise<unknown>;
   onClose: () => void;
 }
 

@@ -7,6 +7,18 @@ export function findById<T extends { id: string }>(
   return records.find((record) => record.id === id);
 }
 
+export function findByTrainerId<T extends { trainerProfileId: string }>(
+  records: readonly T[],
+  trainerProfileId: string,
+): T | undefined {
+  return records.find((record) => record.trainerProfileId === trainerProfileId);
+}
+
+/** Removes `item` if `items` has it, and otherwise appends it. */
+export function toggleItem<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
 export function groupByKey<T>(items: readonly T[], getKey: (item: T) => string): Map<string, T[]> {
   const groups = new Map<string, T[]>();
   for (const item of items) {

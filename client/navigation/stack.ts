@@ -28,6 +28,7 @@ export type BookingPrefill = Partial<
     | "horseId"
     | "date"
     | "start"
+    | "note"
   >
 >;
 

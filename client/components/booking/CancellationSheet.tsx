@@ -44,10 +44,10 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
   const pluralNoun = isBooking ? `${noun}s` : "classes";
   const noticePeriod = formatCount(records.barnHours?.cancellationNoticeHours ?? 0, "hour");
 
-  function cancelTargets(reason: string): Promise<void> {
+  async function cancelTargets(reason: string): Promise<void> {
     const ids = targets.map(({ id }) => id);
     const idLists = isBooking ? { bookingIds: ids } : { bookingIds: [], groupClassIds: ids };
-    return session.enqueueMutations({
+    await session.enqueueMutations({
       type: "cancelBookings",
       payload: { ...idLists, reason: reason || null },
     });

@@ -6,7 +6,7 @@ import { PickerRow } from "@/components/forms/PickerRow";
 import { TextField } from "@/components/forms/TextField";
 import { IconTile } from "@/components/IconTile";
 import { useRecords } from "@/hooks/useProfileSession";
-import { formatCount, joinDetails } from "@/lib/format/text";
+import { describeVenue } from "@/lib/format/availability";
 import type { BookingLocation } from "@/lib/location";
 import { listVenues } from "@/lib/selectors";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
@@ -34,10 +34,7 @@ export function LocationRows({
   const venueOptions = listVenues(records).map((venue) => ({
     value: venue.id,
     label: venue.name,
-    description: joinDetails(
-      venue.offSite && "Off-site",
-      `Up to ${formatCount(venue.capacity, "rider")}`,
-    ),
+    description: describeVenue(venue),
     leading: venue.offSite ? OFF_SITE_ICON : VENUE_ICON,
   }));
   return (

@@ -45,7 +45,8 @@ export function DayCell(props: DayCellProps): ReactNode {
       // A selected date that has become unavailable can still be deselected.
       disabled={isDisabled && !isSelected}
       onPress={() => onPress()}
-      width="94%"
+      // A cell without a background needs no gap, which leaves room for the longest captions.
+      width={colors.background === "transparent" ? "100%" : "94%"}
       minHeight={SIZES.field}
       alignItems="center"
       justifyContent="center"

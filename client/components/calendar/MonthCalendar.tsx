@@ -12,6 +12,7 @@ import { type DateRange, getMonthStart, includesDate, listWeekdays, shiftMonth }
 import { formatDate, formatWeekday } from "@/lib/format/dates";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 2 };
+const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 interface MonthCalendarProps {
   initialDate: string;
@@ -57,6 +58,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
           firstDay={FIRST_WEEKDAY}
           hideExtraDays
           theme={CALENDAR_THEME}
+          style={CALENDAR_STYLE}
           customHeader={WeekdayNames}
           dayComponent={CalendarDay}
         />

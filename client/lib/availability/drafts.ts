@@ -1,5 +1,5 @@
 // An editor's unsaved changes, as at most one draft mutation for each record.
-import { findById } from "@/lib/collections";
+import { findById, findByTrainerId } from "@/lib/collections";
 import { applyMutations } from "@/lib/mutations/apply-mutations";
 import type { MutationDraft } from "@/lib/mutations/queue";
 import type { BarnRecords } from "@/lib/records";
@@ -83,11 +83,4 @@ function getDraftTarget(records: BarnRecords, { type, payload }: EditorDraft): D
 
 function getTargetById(storedRecords: { id: string }[], id: string): DraftTarget {
   return { key: id, storedRecord: findById(storedRecords, id) };
-}
-
-export function findByTrainerId<T extends { trainerProfileId: string }>(
-  records: T[],
-  trainerProfileId: string,
-): T | undefined {
-  return records.find((record) => record.trainerProfileId === trainerProfileId);
 }

@@ -2,10 +2,11 @@ import { hasEnded } from "@/lib/agenda";
 import { convertToBarnTime } from "@/lib/barn-time";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
-import { findBookingStatus } from "@/lib/format/bookings";
+import { findBookingStatus, getActivityName } from "@/lib/format/bookings";
 import { formatDate, formatTime } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
 import type { BarnRecords } from "@/lib/records";
+import { getProfileName } from "@/lib/selectors";
 import type { Occurrence } from "@/lib/series";
 import type { BookingRecord, NewBooking } from "@/services/api/types.generated";
 
@@ -13,6 +14,13 @@ export function getBookingTypeName(occurrence: Occurrence): string {
   if (!("kind" in occurrence)) return "Class";
   if (occurrence.kind === "training") return "Training day";
   return occurrence.groupClassId ? "Class spot" : "Lesson";
+}
+
+/** Names the activity, or the trainer if the activity's name would repeat the type's. */
+export function getDetailHeading(records: BarnRecords, booking: BookingRecord): string {
+  const activityName = getActivityName(records, booking);
+  if (activityName !== getBookingTypeName(booking)) return activityName;
+  return `With ${getProfileName(records, booking.trainerProfileId)}`;
 }
 
 /** Gives "Tue, Jan 12 at 10:00 AM", or only the date for a training day. */

@@ -1,7 +1,7 @@
-import { listNearestFreeTimes } from "@/lib/booking-detail/nearest-free-times";
+import { findReplacement, listNearestFreeTimes } from "@/lib/booking-detail/nearest-free-times";
 import { buildClosedDate, buildRuleContext, TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
 import { buildBooking, buildHorse, buildProfile } from "@/testing/builders";
-import { FRIDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
+import { FRIDAY, getInstantInDays, TUESDAY, WEDNESDAY } from "@/testing/dates";
 
 const REFUSED_LESSON = buildBooking({ state: "cancelled" });
 
@@ -40,4 +40,28 @@ test("offers nothing with an expired trainer", () => {
   const profiles = [buildProfile({ id: "sarah", role: "trainer", state: "expired" })];
 
   expect(listNearestFreeTimes(REFUSED_LESSON, buildRuleContext({ profiles }))).toEqual([]);
+});
+
+describe("findReplacement", () => {
+  const refused = { ...REFUSED_LESSON, conflictCode: "trainer_busy" } as const;
+  const newLesson = buildBooking({ date: WEDNESDAY, updatedAt: getInstantInDays(0) });
+
+  test("finds a nearby lesson that was booked after the refusal", () => {
+    expect(findReplacement([refused, newLesson], refused)).toBe(newLesson);
+  });
+
+  test.each([
+    ["predates the refusal", { updatedAt: getInstantInDays(-2) }],
+    ["is another client's", { clientProfileId: "leo" }],
+    ["is part of a series", { seriesId: "series" }],
+    ["is more than a week away", { date: "2027-01-20" }],
+  ])("ignores a lesson that %s", (_, overrides) => {
+    expect(findReplacement([refused, { ...newLesson, ...overrides }], refused)).toBeUndefined();
+  });
+
+  test("ignores a lesson that is closer to another refused one", () => {
+    const otherRefused = { ...refused, id: "other", date: WEDNESDAY };
+
+    expect(findReplacement([refused, otherRefused, newLesson], refused)).toBeUndefined();
+  });
 });

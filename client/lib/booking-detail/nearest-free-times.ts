@@ -1,3 +1,4 @@
+import { getSlotMinutes } from "@/lib/booking-forms/lesson";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findBookingConflict, hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
 import { listFreeSlots } from "@/lib/booking-rules/slots";
@@ -40,12 +41,10 @@ function listCandidateTimes(
 ): FreeTime[] {
   const { start, end, trainerProfileId } = booking;
   if (start === null || end === null) return [{ date, start, end }];
-  const hours = context.schedule.trainerHours.find(
-    (other) => other.trainerProfileId === trainerProfileId,
-  );
   // A client books exactly the trainer's lesson length, which may have changed since.
-  const slotMinutes =
-    hours && !context.isStaff ? hours.slotMinutes : countMinutesBetween(start, end);
+  const slotMinutes = context.isStaff
+    ? countMinutesBetween(start, end)
+    : getSlotMinutes(context.schedule, trainerProfileId);
   return listFreeSlots({ ...booking, date, slotMinutes }, context).map((slot) => ({
     ...slot,
     date,
@@ -66,4 +65,35 @@ export function buildReplacement(booking: BookingRecord, time: FreeTime, id: str
     horseId: booking.horseId,
     note: booking.note,
   };
+}
+
+/**
+ * Finds the booking that was made in place of `refused`. No field links the two, so this is a
+ * similar one-off booking that changed after the refusal and is no closer to another refused one.
+ */
+export function findReplacement(
+  bookings: BookingRecord[],
+  refused: BookingRecord,
+): BookingRecord | undefined {
+  const refusedAtMs = Date.parse(refused.cancelledAt ?? refused.updatedAt);
+  const similarBookings = bookings.filter(
+    ({ kind, clientProfileId, horseId, groupClassId }) =>
+      kind === refused.kind &&
+      groupClassId === refused.groupClassId &&
+      (kind === "training"
+        ? horseId === refused.horseId
+        : clientProfileId === refused.clientProfileId),
+  );
+  const refusedDates = similarBookings
+    .filter(({ conflictCode }) => conflictCode)
+    .map(({ date }) => date);
+
+  return similarBookings.find(({ state, seriesId, updatedAt, date }) => {
+    if (state !== "booked" || seriesId !== null || Date.parse(updatedAt) <= refusedAtMs)
+      return false;
+    const countDaysTo = (otherDate: string): number => Math.abs(countDaysBetween(date, otherDate));
+    return (
+      countDaysTo(refused.date) <= Math.min(SEARCH_RADIUS_DAYS, ...refusedDates.map(countDaysTo))
+    );
+  });
 }

@@ -1,4 +1,5 @@
-import { findExtensionBlocker, findSeries, listNextBookings } from "@/lib/booking-forms/extension";
+import { findExtensionBlocker, planNextBookings } from "@/lib/booking-forms/extension";
+import { findSeries } from "@/lib/booking-forms/series-pattern";
 import type { BarnRecords } from "@/lib/records";
 import { buildRuleContext, buildSeries, TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
 import { buildGroupClass, buildProfile, buildRecords } from "@/testing/builders";
@@ -65,7 +66,7 @@ test.each<[string, Partial<BarnRecords>, string[]]>([
 ])("continues %s on its regular days", (_, records, expectedDates) => {
   const { context, series } = buildClientSeries(records);
 
-  expect(listNextBookings(context, series, "2027-02-02").map(({ date }) => date)).toEqual(
+  expect(planNextBookings(context, series, "2027-02-02").accepted.map(({ date }) => date)).toEqual(
     expectedDates,
   );
 });
@@ -82,4 +83,18 @@ test.each([
   });
 
   expect(findExtensionBlocker(context, series)).toBe(expectedBlocker);
+});
+
+test("skips a substitute trainer's class, for which the server would refuse every seat", () => {
+  const { context, series } = buildClientSeries({
+    groupClasses: WEEKLY_CLASSES.map((groupClass) =>
+      groupClass.date === "2027-01-26" ? { ...groupClass, trainerProfileId: "tom" } : groupClass,
+    ),
+    bookings: buildSeries([TUESDAY], { groupClassId: `class ${TUESDAY}` }),
+  });
+
+  expect(planNextBookings(context, series, "2027-02-02")).toMatchObject({
+    accepted: [{ date: "2027-01-19" }, { date: "2027-02-02" }],
+    skipped: [{ date: "2027-01-26", code: "trainer_unavailable" }],
+  });
 });

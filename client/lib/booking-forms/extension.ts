@@ -1,9 +1,10 @@
 // Continuing a series past its last date. The drafts have placeholder ids until they are saved.
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { getSlotMinutes } from "@/lib/booking-forms/lesson";
+import { listNextOccurrences, type Series } from "@/lib/booking-forms/series-pattern";
 import { listTrainerChoices } from "@/lib/booking-forms/trainers";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
-import { findById, groupByKey, sortChronologically } from "@/lib/collections";
+import { findById, sortChronologically } from "@/lib/collections";
 import {
   clampDate,
   type DateRange,
@@ -11,81 +12,22 @@ import {
   countMinutesBetween,
   shiftDate,
 } from "@/lib/dates";
+import { planPermittedSeats, type SeatPlan } from "@/lib/group-classes/seats";
 import type { BarnRecords } from "@/lib/records";
 import { listMembers } from "@/lib/selectors";
 import {
   DEFAULT_REPEAT_WEEK_COUNT,
   listClassesAfterSeat,
-  listRepeatDates,
   type Occurrence,
+  planBookings,
 } from "@/lib/series";
 import type {
   BookingRecord,
+  CreateGroupClassesPayload,
   GroupClassRecord,
   NewBooking,
   NewGroupClass,
 } from "@/services/api/types.generated";
-
-/** The number of final repeats from which the regular days and times are read. */
-const PATTERN_CYCLE_COUNT = 3;
-/** A lesson moved by up to this many days still stands for the date that it left. */
-const MAX_MOVE_DAY_COUNT = 3;
-
-export interface Series<T extends Occurrence> {
-  /** The final occurrence, which may be cancelled. */
-  last: T;
-  /** The latest occurrence on each regular day; only training has several. */
-  templates: T[];
-}
-
-export function findSeries<T extends Occurrence>(
-  candidates: T[],
-  seriesId: string,
-): Series<T> | undefined {
-  const occurrences = sortChronologically(
-    candidates.filter((candidate) => candidate.seriesId === seriesId),
-  );
-  const last = occurrences.at(-1);
-  if (!last) return undefined;
-  const cycleDays = 7 * (last.repeatWeeks ?? 1);
-  const countDaysToEnd = ({ date }: T): number => countDaysBetween(date, last.date);
-  const groups = [
-    ...groupByKey(
-      occurrences.filter(
-        (occurrence) => countDaysToEnd(occurrence) < PATTERN_CYCLE_COUNT * cycleDays,
-      ),
-      (occurrence) =>
-        `${countDaysToEnd(occurrence) % cycleDays} ${occurrence.start} ${occurrence.trainerProfileId}`,
-    ).values(),
-  ];
-  // After two full cycles, a day, time and trainer that occur only once come from a single move.
-  const recurringGroups = groups.filter((group) => group.length > 1);
-  const hasTwoCycles = occurrences.some(
-    (occurrence) => countDaysToEnd(occurrence) >= 2 * cycleDays - 1,
-  );
-  const regularGroups = hasTwoCycles && recurringGroups.length > 0 ? recurringGroups : groups;
-  const templates = sortChronologically(regularGroups.flatMap((group) => group.slice(-1)));
-  return { last, templates: isTrainingDay(last) ? templates : templates.slice(-1) };
-}
-
-function isTrainingDay({ start }: Occurrence): boolean {
-  return start === null;
-}
-
-function listNextOccurrences<T extends Occurrence>(
-  { last, templates }: Series<T>,
-  untilDate: string,
-): T[] {
-  const coveredUntil = shiftDate(last.date, isTrainingDay(last) ? 0 : MAX_MOVE_DAY_COUNT);
-  const repeat = { repeatWeeks: last.repeatWeeks ?? 1, untilDate };
-  return sortChronologically(
-    templates.flatMap((template) =>
-      listRepeatDates(template.date, repeat)
-        .filter((date) => date > coveredUntil)
-        .map((date) => ({ ...template, id: date, date })),
-    ),
-  );
-}
 
 /** The fields that a new booking and a new class both take from an existing record. */
 function copySharedFields(
@@ -126,16 +68,23 @@ export function listNextSeats(
     }));
 }
 
-export function listNextBookings(
-  { records, now }: BookingContext,
+export function planNextBookings(
+  context: BookingContext,
   series: Series<BookingRecord>,
   untilDate: string,
-): NewBooking[] {
+): SeatPlan {
+  const { records, now } = context;
   const { last } = series;
-  const bookings = last.groupClassId
-    ? listNextSeats(records, last, listClassesAfterSeat(records, last))
-    : listNextOccurrences(series, untilDate).map((booking) => copyBooking(records, booking));
-  return bookings.filter(({ date }) => now.date <= date && date <= untilDate);
+  const isInPeriod = ({ date }: NewBooking): boolean => now.date <= date && date <= untilDate;
+  if (last.groupClassId) {
+    const seats = listNextSeats(records, last, listClassesAfterSeat(records, last));
+    const { trainerProfileId } = series.templates.at(-1) ?? last;
+    return planPermittedSeats(seats.filter(isInPeriod), trainerProfileId, context);
+  }
+  const bookings = listNextOccurrences(series, untilDate).map((booking) =>
+    copyBooking(records, booking),
+  );
+  return { ...planBookings(bookings.filter(isInPeriod), context), horseConflicts: [] };
 }
 
 export function listNextClasses(
@@ -170,6 +119,23 @@ export function listRegularSeats(
   return listMembers(records, "client").flatMap(({ id }) =>
     seats.filter(({ clientProfileId }) => clientProfileId === id).slice(-1),
   );
+}
+
+/** Replaces the drafts' placeholder ids, keeping each seat with its class. */
+export function buildExtensionPayload(
+  groupClasses: NewGroupClass[],
+  seats: NewBooking[],
+  createId: () => string,
+): CreateGroupClassesPayload {
+  const drafts = groupClasses.map((draft) => ({ draft, id: createId() }));
+  return {
+    groupClasses: drafts.map(({ draft, id }) => ({ ...draft, id })),
+    seats: drafts.flatMap(({ draft, id }) =>
+      seats
+        .filter(({ groupClassId }) => groupClassId === draft.id)
+        .map((seat) => ({ ...seat, id: createId(), groupClassId: id })),
+    ),
+  };
 }
 
 export type ExtensionBlocker =

@@ -20,7 +20,7 @@ import {
   listFreeSlots,
   type SlotQuery,
 } from "@/lib/booking-rules/slots";
-import { findById } from "@/lib/collections";
+import { findById, findByTrainerId } from "@/lib/collections";
 import { includesDate, shiftTime } from "@/lib/dates";
 import { type BookingLocation, normalizeLocation } from "@/lib/location";
 import type { Profile } from "@/lib/records";
@@ -28,7 +28,7 @@ import { findAssignedTrainer, listBarnCategories, listMembers } from "@/lib/sele
 import type { Plan } from "@/lib/series";
 import type { NewBooking, TimeRange } from "@/services/api/types.generated";
 
-const DEFAULT_SLOT_MINUTES = 60;
+export const DEFAULT_SLOT_MINUTES = 60;
 /** Overlaps nothing, so that a horse can be picked before the time. */
 const EMPTY_INTERVAL: TimeRange = { start: "00:00", end: "00:00" };
 
@@ -75,8 +75,7 @@ export function findLessonTrainer(
 }
 
 export function getSlotMinutes({ trainerHours }: Schedule, trainerId: string): number {
-  const hours = trainerHours.find(({ trainerProfileId }) => trainerProfileId === trainerId);
-  return hours?.slotMinutes ?? DEFAULT_SLOT_MINUTES;
+  return findByTrainerId(trainerHours, trainerId)?.slotMinutes ?? DEFAULT_SLOT_MINUTES;
 }
 
 export function hasLessonHours({ schedule, now }: RuleContext, trainerId: string): boolean {

@@ -1,5 +1,6 @@
 // The records that the booking rules read, and pure lookups on them.
 // `server/tackboard/bookings/schedule.py` has the same structure.
+import { findByTrainerId } from "@/lib/collections";
 import { getWeekday, includesDate } from "@/lib/dates";
 import { mergeIntervals, WHOLE_DAY } from "@/lib/intervals";
 import type { BarnRecords, Profile } from "@/lib/records";
@@ -51,9 +52,7 @@ export function listTrainerIntervals(
   trainerId: string,
   date: string,
 ): TimeRange[] {
-  const hours = schedule.trainerHours.find(
-    ({ trainerProfileId }) => trainerProfileId === trainerId,
-  );
+  const hours = findByTrainerId(schedule.trainerHours, trainerId);
   return resolveIntervals(hours?.weekly ?? [], listExceptions(schedule, trainerId, date), date);
 }
 
@@ -80,7 +79,7 @@ export function getHorseLimit(schedule: Schedule, trainerId: string, date: strin
   const override = schedule.horseLimitOverrides.find(
     (candidate) => candidate.trainerProfileId === trainerId && candidate.date === date,
   );
-  const limit = schedule.horseLimits.find(({ trainerProfileId }) => trainerProfileId === trainerId);
+  const limit = findByTrainerId(schedule.horseLimits, trainerId);
   return override?.limit ?? limit?.perDay ?? 0;
 }
 

@@ -1,7 +1,8 @@
 import type { BlockedPeriod } from "@/lib/availability/validation";
 import { formatDate, formatInterval, formatTime, formatTimeParts } from "@/lib/format/dates";
+import { formatCount, joinDetails } from "@/lib/format/text";
 import { isCovered, WHOLE_DAY } from "@/lib/intervals";
-import type { TimeRange } from "@/services/api/types.generated";
+import type { TimeRange, VenueRecord } from "@/services/api/types.generated";
 
 /** Gives "9 AM – 12 PM" or "3 – 6:30 PM". A 24-hour clock keeps its minutes. */
 export function formatCompactRange(range: TimeRange): string {
@@ -16,4 +17,8 @@ export function formatBlockedTimes(period: BlockedPeriod): string {
   if (startDate === endDate || isCovered(WHOLE_DAY, [period])) return formatCompactRange(period);
   const endTime = end === WHOLE_DAY.end ? "midnight" : formatTime(end);
   return `${formatDate(startDate, "weekday")} ${formatTime(start)} – ${formatDate(endDate, "weekday")} ${endTime}`;
+}
+
+export function describeVenue({ offSite, capacity }: VenueRecord): string {
+  return joinDetails(offSite && "Off-site", `Up to ${formatCount(capacity, "rider")}`);
 }

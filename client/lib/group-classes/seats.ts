@@ -94,9 +94,17 @@ export function planEnrollment(
   const seats = listOccurrencesInScope(records.groupClasses, groupClass, scope)
     .filter(({ id }) => !findSeat(records, id, rider.clientProfileId))
     .map((occurrence) => ({ ...buildSeat(occurrence, rider), repeatWeeks }));
-  // Only the barn may book the dates that a substitute trainer teaches.
+  return planPermittedSeats(seats, groupClass.trainerProfileId, context);
+}
+
+/** Also skips the dates that a substitute trainer teaches, which only the barn may book. */
+export function planPermittedSeats(
+  seats: NewBooking[],
+  regularTrainerId: string,
+  context: BookingContext,
+): SeatPlan {
   const isPermitted = ({ trainerProfileId }: NewBooking): boolean =>
-    context.viewer.role === "barn" || trainerProfileId === groupClass.trainerProfileId;
+    context.viewer.role === "barn" || trainerProfileId === regularTrainerId;
   const forbiddenSeats = seats
     .filter((seat) => !isPermitted(seat))
     .map((seat): SkippedEntry => ({ ...buildBookingEntry(seat), code: "trainer_unavailable" }));

@@ -10,10 +10,10 @@ import {
   buildRecords,
   buildStamp,
 } from "@/testing/builders";
-import { MONDAY, TUESDAY } from "@/testing/dates";
+import { getInstantInDays, MONDAY, TUESDAY } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";
 
-function openDetail(
+function renderDetail(
   profileId: string,
   fields: Partial<BookingRecord> = {},
   overrides: Partial<BarnRecords> = {},
@@ -36,19 +36,37 @@ test.each<[string, Partial<BookingRecord>]>([
   ["Completed", { date: "2026-06-02" }],
   ["Cancelled late", { state: "cancelled", isLateCancellation: true }],
 ])("shows the status %s", async (expectedStatus, fields) => {
-  await openDetail("emma", fields);
+  await renderDetail("emma", fields);
 
   expect(await screen.findByText(expectedStatus)).toBeVisible();
 });
 
 test("says so when the booking is not on the phone", async () => {
-  await openDetail("emma", {}, { bookings: [] });
+  await renderDetail("emma", {}, { bookings: [] });
 
   expect(await screen.findByText("This booking isn’t here")).toBeVisible();
 });
 
+test("names the trainer in the heading of a lesson without a category", async () => {
+  await renderDetail("emma", { categoryId: null });
+
+  expect(screen.getByRole("heading", { name: "With Sarah Cole" })).toBeVisible();
+});
+
+test("shows a refused lesson's replacement instead of free times", async () => {
+  const bookings = [
+    buildBooking({ id: "lesson", state: "cancelled", conflictCode: "trainer_busy" }),
+    buildBooking({ start: "11:00", end: "12:00", updatedAt: getInstantInDays(0) }),
+  ];
+
+  await renderDetail("emma", {}, { bookings });
+
+  expect(screen.getByText("New booking: Tue, Jan 12 at 11:00 AM")).toBeVisible();
+  expect(screen.queryByText("Nearest free times")).toBeNull();
+});
+
 test("says who cancelled, when and why", async () => {
-  await openDetail("emma", {
+  await renderDetail("emma", {
     state: "cancelled",
     cancelledBy: "sarah",
     cancelledAt: "2027-01-10T23:15:00Z",
@@ -65,7 +83,7 @@ test.each([
   ["This and following", "Cancel 2 lessons", ["2027-01-19", "2027-01-26"]],
 ])("cancels the scope %j with a reason", async (scopeName, buttonName, bookingIds) => {
   const bookings = buildSeries([TUESDAY, "2027-01-19", "2027-01-26"]);
-  const { listQueuedDrafts } = await openDetail("emma", { id: "2027-01-19" }, { bookings });
+  const { listQueuedDrafts } = await renderDetail("emma", { id: "2027-01-19" }, { bookings });
 
   await pressButton("Cancel booking");
   await userEvent.press(screen.getByRole("radio", { name: scopeName }));
@@ -85,7 +103,7 @@ test.each([
 ])(
   "26 hours ahead, %s with %i hours' notice gets %i late warnings",
   async (profileId, cancellationNoticeHours, expectedCount) => {
-    await openDetail(
+    await renderDetail(
       profileId,
       {},
       { barnHours: { ...buildStamp(), weekly: [], cancellationNoticeHours } },
@@ -98,21 +116,21 @@ test.each([
 );
 
 test("tells a client why a started lesson cannot be cancelled", async () => {
-  await openDetail("emma", { date: MONDAY, start: "07:30" });
+  await renderDetail("emma", { date: MONDAY, start: "07:30" });
 
   expect(screen.getByText(/It has started/)).toBeVisible();
   expect(screen.queryByRole("button", { name: "Cancel booking" })).toBeNull();
 });
 
 test("offers a read-only client no changes", async () => {
-  await openDetail("emma", {}, { profiles: [buildProfile({ id: "emma", state: "expired" })] });
+  await renderDetail("emma", {}, { profiles: [buildProfile({ id: "emma", state: "expired" })] });
 
   expect(screen.getByText(/read-only/)).toBeVisible();
   expect(screen.queryByRole("button", { name: /Cancel|Move|note|Book again/ })).toBeNull();
 });
 
 test("assigns a horse", async () => {
-  const { listQueuedDrafts } = await openDetail(
+  const { listQueuedDrafts } = await renderDetail(
     "sarah",
     {},
     { horses: [buildHorse({ id: "juniper" })] },
@@ -131,7 +149,7 @@ test.each([
   ["shows a saved note", " Bring spurs ", "Bring spurs"],
   ["refuses a note that is too long", "x".repeat(301), "Use at most 300 characters."],
 ])("%s", async (_, note, expectedText) => {
-  await openDetail("emma");
+  await renderDetail("emma");
 
   await pressButton(/Add a note/);
   fireEvent.changeText(screen.getByLabelText("Anything to know?"), note);
@@ -141,7 +159,7 @@ test.each([
 });
 
 test("marks a no-show on a booking that is only in SQLite", async () => {
-  await openDetail("sarah", { date: "2026-06-02" });
+  await renderDetail("sarah", { date: "2026-06-02" });
 
   await userEvent.press(await screen.findByRole("switch", { name: /Mark as no-show/ }));
 
@@ -149,7 +167,7 @@ test("marks a no-show on a booking that is only in SQLite", async () => {
 });
 
 test("adds the lesson to the phone's calendar", async () => {
-  const { services } = await openDetail("emma");
+  const { services } = await renderDetail("emma");
 
   await pressButton(/Add to calendar/);
 
@@ -162,7 +180,7 @@ test("adds the lesson to the phone's calendar", async () => {
 });
 
 test("opens the Lesson tab to book again", async () => {
-  await openDetail("emma", { date: "2027-01-05" });
+  await renderDetail("emma", { date: "2027-01-05" });
 
   await pressButton("Book again");
 
@@ -173,7 +191,7 @@ test.each([
   ["emma", "Move"],
   ["owner", "Trainer · tap to change"],
 ])("%s opens the move screen with %j", async (profileId, buttonName) => {
-  await openDetail(profileId);
+  await renderDetail(profileId);
 
   await pressButton(buttonName);
 

@@ -11,6 +11,7 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { useBookAgain } from "@/hooks/useBookAgain";
 import { useAccess } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
@@ -26,7 +27,6 @@ import { CancellationDetails } from "@/screens/booking-detail/CancellationDetail
 import { ChangeButtons } from "@/screens/booking-detail/ChangeButtons";
 import { NearestFreeTimes } from "@/screens/booking-detail/NearestFreeTimes";
 import { NoShowSwitch } from "@/screens/booking-detail/NoShowSwitch";
-import { useBookAgain } from "@/screens/booking-detail/useBookAgain";
 import { useBooking } from "@/screens/booking-detail/useBooking";
 import type { BookingRecord } from "@/services/api/types.generated";
 
@@ -55,7 +55,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
   const { barn } = useRecords();
   const context = useRuleContext();
   const permissions = getBookingPermissions(booking, context, canWrite(useAccess()));
-  const bookAgain = useBookAgain(booking);
+  const bookAgain = useBookAgain();
   const canReplace = permissions.canBookAgain && booking.conflictCode !== null;
   // Staff can still change an ended booking, but that is no longer the screen's main action.
   const isChangePrimary = permissions.canCancel && !hasEnded(booking, context.now);
@@ -64,7 +64,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
   function renderFooter(): ReactNode {
     if (isChangePrimary) return changeButtons;
     if (canReplace || !permissions.canBookAgain) return null;
-    return <Button label="Book again" icon="repeat" onPress={bookAgain} />;
+    return <Button label="Book again" icon="repeat" onPress={() => bookAgain(booking)} />;
   }
 
   return (
@@ -91,7 +91,11 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
         <RowGroup>
           {permissions.canAddToCalendar && <CalendarRow booking={booking} />}
           {isChangePrimary && (
-            <ListRow leading={<IconTile icon="repeat" />} title="Book again" onPress={bookAgain} />
+            <ListRow
+              leading={<IconTile icon="repeat" />}
+              title="Book again"
+              onPress={() => bookAgain(booking)}
+            />
           )}
         </RowGroup>
       )}

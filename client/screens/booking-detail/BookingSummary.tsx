@@ -6,9 +6,9 @@ import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
-import { getDetailStatus } from "@/lib/booking-detail/descriptions";
+import { getDetailHeading, getDetailStatus } from "@/lib/booking-detail/descriptions";
 import { countMinutesBetween } from "@/lib/dates";
-import { formatBookingTime, getActivityName, getBookingTone } from "@/lib/format/bookings";
+import { formatBookingTime, getBookingTone } from "@/lib/format/bookings";
 import { formatDate } from "@/lib/format/dates";
 import { REPEAT_LABELS } from "@/lib/format/series";
 import { joinDetails } from "@/lib/format/text";
@@ -40,7 +40,7 @@ export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNo
         </Box>
         <Box flex={1} gap="xs">
           <Text role="heading" variant="title">
-            {getActivityName(records, booking)}
+            {getDetailHeading(records, booking)}
           </Text>
           <Text
             variant="strong"

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
+import { Banner } from "@/components/Banner";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
@@ -8,17 +9,18 @@ import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAction } from "@/hooks/useAction";
-import { useProfileSession } from "@/hooks/useProfileSession";
+import { useBookAgain } from "@/hooks/useBookAgain";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
 import { formatStart } from "@/lib/booking-detail/descriptions";
 import {
   buildReplacement,
+  findReplacement,
   type FreeTime,
   listNearestFreeTimes,
 } from "@/lib/booking-detail/nearest-free-times";
 import { formatDate, formatTime } from "@/lib/format/dates";
 import { listFailedMutations } from "@/lib/mutations/queue";
-import { useBookAgain } from "@/screens/booking-detail/useBookAgain";
 import type { BookingRecord } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
 import type { Replica } from "@/services/sync/replica";
@@ -35,7 +37,8 @@ function dismissConflict(replica: Replica, bookingId: string): Promise<void> {
 export function NearestFreeTimes({ booking }: { booking: BookingRecord }): ReactNode {
   const navigation = useNavigation();
   const session = useProfileSession();
-  const bookAgain = useBookAgain(booking);
+  const bookAgain = useBookAgain();
+  const replacement = findReplacement(useRecords().bookings, booking);
   const freeTimes = listNearestFreeTimes(booking, useRuleContext());
   const [selection, setSelection] = useState<FreeTime>();
   // A sync can take the selected time away.
@@ -44,17 +47,33 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
   );
 
   const rebooking = useAction(async (time: FreeTime) => {
-    const replacement = buildReplacement(booking, time, generateId());
-    await session.confirmBookings([replacement]);
-    navigation.navigate("BookingConfirmation", { bookingIds: [replacement.id] });
+    const newBooking = buildReplacement(booking, time, generateId());
+    await session.confirmBookings([newBooking]);
+    navigation.navigate("BookingConfirmation", { bookingIds: [newBooking.id] });
     await dismissConflict(session.replica, booking.id);
   });
 
+  if (replacement) {
+    return (
+      <Banner
+        tone="primary"
+        icon="calendar-outline"
+        message={`New booking: ${formatStart(replacement)}`}
+        action={{
+          label: "View",
+          onPress: () => navigation.navigate("BookingDetail", { bookingId: replacement.id }),
+        }}
+      />
+    );
+  }
   if (freeTimes.length === 0) {
-    return <Button label="Find another time" variant="tinted" onPress={bookAgain} />;
+    return <Button label="Find another time" variant="tinted" onPress={() => bookAgain(booking)} />;
   }
   return (
-    <Section title="Nearest free times" action={{ label: "See all", onPress: bookAgain }}>
+    <Section
+      title="Nearest free times"
+      action={{ label: "See all", onPress: () => bookAgain(booking) }}
+    >
       <Box role="radiogroup" flexDirection="row" flexWrap="wrap" gap="s">
         {freeTimes.map((time) => (
           <FreeTimeTile

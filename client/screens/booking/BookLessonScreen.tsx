@@ -16,6 +16,7 @@ import { LessonFooter } from "@/screens/booking/lesson/LessonFooter";
 import { LessonOptions } from "@/screens/booking/lesson/LessonOptions";
 import { LessonParticipants } from "@/screens/booking/lesson/LessonParticipants";
 import { SlotPicker } from "@/screens/booking/lesson/SlotPicker";
+import { useIsWindowTall } from "@/screens/booking/useIsWindowTall";
 
 const TITLE = "Book lesson";
 
@@ -23,6 +24,7 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
   const navigation = useNavigation();
   const context = useBookingContext();
   const accessBlocker = useAccessBlocker();
+  const isWindowTall = useIsWindowTall();
   const state = useBookingForm(route.params);
   const trainer = findLessonTrainer(context, state.edits);
 
@@ -60,7 +62,10 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
       }),
   };
   return (
-    <TabScreen title={TITLE} footer={start !== null && <LessonFooter form={form} state={state} />}>
+    <TabScreen
+      title={TITLE}
+      footer={(isWindowTall || start !== null) && <LessonFooter form={form} state={state} />}
+    >
       {participants}
       <SlotPicker
         query={query}

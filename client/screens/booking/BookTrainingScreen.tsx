@@ -17,12 +17,14 @@ import {
   hasHorseLimit,
   resolveTrainingForm,
 } from "@/lib/booking-forms/training";
+import { toggleItem } from "@/lib/collections";
 import { formatDateList } from "@/lib/format/series";
 import type { TabRoutes } from "@/navigation/stack";
 import { NoteField } from "@/screens/booking/NoteField";
 import { TrainingCalendar } from "@/screens/booking/training/TrainingCalendar";
 import { TrainingFooter } from "@/screens/booking/training/TrainingFooter";
 import { TrainingParticipants } from "@/screens/booking/training/TrainingParticipants";
+import { useIsWindowTall } from "@/screens/booking/useIsWindowTall";
 
 const TITLE = "Book training";
 
@@ -31,6 +33,7 @@ export function BookTrainingScreen({
 }: BottomTabScreenProps<TabRoutes, "Training">): ReactNode {
   const context = useBookingContext();
   const accessBlocker = useAccessBlocker();
+  const isWindowTall = useIsWindowTall();
   const state = useBookingForm(route.params);
   const { edits, updateEdits } = state;
   const horse = findTrainingHorse(context, edits);
@@ -62,17 +65,13 @@ export function BookTrainingScreen({
   const { dates } = form;
   const firstDate = dates[0] ?? context.now.date;
   const toggleDate = (date: string): void =>
-    // Fixes the preselected horse, which a sync could otherwise replace under the selected dates.
-    updateEdits({
-      horseId: horse.id,
-      dates: dates.includes(date)
-        ? dates.filter((other) => other !== date)
-        : [...dates, date].sort(),
-    });
+    // Stores the preselected horse, which a sync could otherwise replace under the selected dates.
+    updateEdits({ horseId: horse.id, dates: toggleItem(dates, date).sort() });
+
   return (
     <TabScreen
       title={TITLE}
-      footer={dates.length > 0 && <TrainingFooter form={form} state={state} />}
+      footer={(isWindowTall || dates.length > 0) && <TrainingFooter form={form} state={state} />}
     >
       <TrainingParticipants horse={horse} trainer={trainer} onChange={updateEdits}>
         <LocationRows location={form.location} onChange={updateEdits} />

@@ -80,12 +80,13 @@ export class ProfileSession {
     return this.syncLoop.requestSync();
   }
 
-  /** Stores `drafts` together and sends them when it can; rejects if access has ended. */
-  async enqueueMutations(...drafts: MutationDraft[]): Promise<void> {
+  /** Queues `drafts` together and returns their mutation ids; rejects if access has ended. */
+  async enqueueMutations(...drafts: MutationDraft[]): Promise<string[]> {
     this.checkWriteAccess();
     const mutations = drafts.flatMap(splitOversizedDraft).map((draft) => this.buildMutation(draft));
     await this.replica.appendToQueue(mutations.map((mutation) => ({ mutation, outcome: null })));
     void this.requestSync();
+    return mutations.map(({ id }) => id);
   }
 
   /**
@@ -95,7 +96,8 @@ export class ProfileSession {
   async confirmBookings(bookings: NewBooking[]): Promise<void> {
     const draft: MutationDraft = { type: "createBookings", payload: { bookings } };
     if (listUnsentMutations(this.store.getState().queue).length > 0) {
-      return this.enqueueMutations(draft);
+      await this.enqueueMutations(draft);
+      return;
     }
     try {
       const { revision } = await postBookings(this.api, bookings);

@@ -7,23 +7,23 @@ import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene"
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import type { AgendaItem } from "@/lib/agenda";
 import type { CancellationFilter } from "@/lib/availability/cancellable-items";
 import { summarizeItems } from "@/lib/members/upcoming";
-import { useQueueStatus } from "@/screens/availability/editor/useQueueStatus";
+import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
+import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 
-interface BulkCancellationResultProps {
-  items: AgendaItem[];
+interface BulkCancellationResultProps extends SaveResult {
   filter: CancellationFilter;
 }
 
 export function BulkCancellationResult({
-  items,
+  mutationIds,
+  cancelledItems,
   filter: { trainerProfileId, venueId },
 }: BulkCancellationResultProps): ReactNode {
   const navigation = useNavigation();
-  const queueStatus = useQueueStatus();
-  const itemCounts = summarizeItems(items);
+  const mutationStatus = useMutationStatus(mutationIds);
+  const itemCounts = summarizeItems(cancelledItems);
   const outcome = {
     sent: {
       title: "Cancelled",
@@ -34,10 +34,10 @@ export function BulkCancellationResult({
       message: `${itemCounts} cancelled on this phone. Nobody is told until you have signal.`,
     },
     failed: {
-      title: "Check your changes",
-      message: "A change didn’t go through. Review it to see whether it was this one.",
+      title: "Not cancelled",
+      message: "The cancellation didn’t go through. Review it to see why.",
     },
-  }[queueStatus];
+  }[mutationStatus];
 
   function openAvailabilityEditor(): void {
     if (trainerProfileId) navigation.navigate("LessonHours", { trainerProfileId });
@@ -49,14 +49,16 @@ export function BulkCancellationResult({
     <>
       <UnsavedChangesBanner />
       <IllustratedMessage illustration={<RainyPaddockScene />} {...outcome} />
-      <RowGroup>
-        <ListRow
-          title="Stop new bookings"
-          subtitle="The freed times can be booked again until you close these days."
-          leading={<IconTile icon="lock-closed-outline" tone="warning" />}
-          onPress={openAvailabilityEditor}
-        />
-      </RowGroup>
+      {mutationStatus !== "failed" && (
+        <RowGroup>
+          <ListRow
+            title="Stop new bookings"
+            subtitle="The freed times can be booked again until you close these days."
+            leading={<IconTile icon="lock-closed-outline" tone="warning" />}
+            onPress={openAvailabilityEditor}
+          />
+        </RowGroup>
+      )}
     </>
   );
 }

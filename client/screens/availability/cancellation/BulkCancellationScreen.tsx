@@ -22,6 +22,7 @@ import { BulkCancellationResult } from "@/screens/availability/cancellation/Bulk
 import { BulkCancellationSheet } from "@/screens/availability/cancellation/BulkCancellationSheet";
 import { CancellationFilterFields } from "@/screens/availability/cancellation/CancellationFilterFields";
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
+import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 
 const TITLE = "Cancel bookings";
 
@@ -42,21 +43,23 @@ export function BulkCancellationScreen({
   });
   // A snapshot, so that a booking which arrives during the confirmation is not cancelled unseen.
   const [reviewedItems, setReviewedItems] = useState<AgendaItem[]>([]);
-  const [cancelledItems, setCancelledItems] = useState<AgendaItem[]>();
+  const [result, setResult] = useState<SaveResult>();
   const items = listCancellableItems(records, profile, now).filter((item) =>
     matchesFilter(item, filter),
   );
   const hasItems = items.length > 0;
 
   async function cancelItems(reason: string): Promise<void> {
-    await session.enqueueMutations(buildCancellationDraft(reviewedItems, reason));
-    setCancelledItems(reviewedItems);
+    const mutationIds = await session.enqueueMutations(
+      buildCancellationDraft(reviewedItems, reason),
+    );
+    setResult({ mutationIds, cancelledItems: reviewedItems });
   }
 
-  if (cancelledItems) {
+  if (result) {
     return (
       <Screen title={TITLE} footer={<Button label="Done" onPress={navigation.goBack} />}>
-        <BulkCancellationResult items={cancelledItems} filter={filter} />
+        <BulkCancellationResult {...result} filter={filter} />
       </Screen>
     );
   }

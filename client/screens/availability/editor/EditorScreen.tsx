@@ -7,10 +7,9 @@ import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import type { AgendaItem } from "@/lib/agenda";
 import { SavedBanner } from "@/screens/availability/editor/SavedBanner";
 import type { DraftState } from "@/screens/availability/editor/useDrafts";
-import { useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
+import { type SaveResult, useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
 
 interface EditorScreenProps {
   title: string;
@@ -28,10 +27,10 @@ export function EditorScreen({
   ...headerProps
 }: EditorScreenProps): ReactNode {
   const navigation = useNavigation();
-  const [lastSave, setLastSave] = useState<{ cancelledItems: AgendaItem[] }>();
-  const { saveDrafts, reviewSheet } = useReviewedSave((cancelledItems) => {
+  const [lastSave, setLastSave] = useState<SaveResult>();
+  const { saveDrafts, reviewSheet } = useReviewedSave((result) => {
     clearDrafts();
-    setLastSave({ cancelledItems });
+    setLastSave(result);
   });
   const { run: save, isPending, errorMessage } = useAction(() => saveDrafts(drafts));
   const hasEdits = drafts.length > 0;

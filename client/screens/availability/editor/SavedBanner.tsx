@@ -2,19 +2,15 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/Banner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import type { AgendaItem } from "@/lib/agenda";
 import { summarizeItems } from "@/lib/members/upcoming";
-import { useQueueStatus } from "@/screens/availability/editor/useQueueStatus";
+import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
+import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 
-interface SavedBannerProps {
-  cancelledItems: AgendaItem[];
-}
-
-export function SavedBanner({ cancelledItems }: SavedBannerProps): ReactNode {
-  const queueStatus = useQueueStatus();
+export function SavedBanner({ mutationIds, cancelledItems }: SaveResult): ReactNode {
+  const mutationStatus = useMutationStatus(mutationIds);
   const cancellationNote =
     cancelledItems.length > 0 ? ` ${summarizeItems(cancelledItems)} cancelled.` : "";
-  switch (queueStatus) {
+  switch (mutationStatus) {
     case "unsent":
       return (
         <Banner

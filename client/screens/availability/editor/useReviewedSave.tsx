@@ -9,6 +9,11 @@ import { listAffectedItems } from "@/lib/availability/affected-items";
 import { buildCancellationDraft } from "@/lib/availability/cancellable-items";
 import type { MutationDraft } from "@/lib/mutations/queue";
 
+export interface SaveResult {
+  mutationIds: string[];
+  cancelledItems: AgendaItem[];
+}
+
 interface ReviewedSave {
   /** Queues `drafts`, or opens `reviewSheet` if they would break any booking or class. */
   saveDrafts: (drafts: MutationDraft[]) => Promise<void>;
@@ -20,7 +25,7 @@ interface Review {
   affectedItems: AgendaItem[];
 }
 
-export function useReviewedSave(onSaved: (cancelledItems: AgendaItem[]) => void): ReviewedSave {
+export function useReviewedSave(onSaved: (result: SaveResult) => void): ReviewedSave {
   const session = useProfileSession();
   const records = useRecords();
   const profile = useProfile();
@@ -32,9 +37,9 @@ export function useReviewedSave(onSaved: (cancelledItems: AgendaItem[]) => void)
     drafts: MutationDraft[],
     cancelledItems: AgendaItem[],
   ): Promise<void> {
-    await session.enqueueMutations(...drafts);
+    const mutationIds = await session.enqueueMutations(...drafts);
     setReview(undefined);
-    onSaved(cancelledItems);
+    onSaved({ mutationIds, cancelledItems });
   }
 
   async function saveDrafts(drafts: MutationDraft[]): Promise<void> {

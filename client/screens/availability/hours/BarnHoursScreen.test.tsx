@@ -21,7 +21,7 @@ test("saves the cancellation notice with the unchanged weekly hours", async () =
 
 test.each([
   ["closed dates", "Add days", []],
-  ["special hours", "Add a date", [{ start: "09:00", end: "17:00" }]],
+  ["different hours", "Add a date", [{ start: "09:00", end: "17:00" }]],
 ])("saves %s for the whole barn", async (_, addLabel, ranges) => {
   const { listQueuedDrafts } = await renderApp({ profileId: "owner", route });
 

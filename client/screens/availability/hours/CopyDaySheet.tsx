@@ -8,6 +8,7 @@ import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { FIRST_WEEKDAY } from "@/constants/locale";
 import { listDayRanges, replaceDayRanges } from "@/lib/availability/hours";
+import { toggleItem } from "@/lib/collections";
 import { listWeekdays } from "@/lib/dates";
 import { formatCompactRange } from "@/lib/format/availability";
 import { formatWeekday } from "@/lib/format/dates";
@@ -35,11 +36,6 @@ export function CopyDaySheet({
   const [checkedWeekdays, setCheckedWeekdays] = useState<number[]>([]);
   const sourceRanges = listDayRanges(weekly, sourceWeekday);
   const targetWeekdays = checkedWeekdays.filter((weekday) => weekday !== sourceWeekday);
-
-  function toggleWeekday(weekday: number): void {
-    const others = checkedWeekdays.filter((other) => other !== weekday);
-    setCheckedWeekdays(checkedWeekdays.includes(weekday) ? others : [...others, weekday]);
-  }
 
   function copyRanges(): void {
     onClose();
@@ -70,7 +66,7 @@ export function CopyDaySheet({
         hint="Replaces the hours of these days"
         weekdays={WEEKDAYS.filter((weekday) => weekday !== sourceWeekday)}
         selectedWeekdays={targetWeekdays}
-        onPress={toggleWeekday}
+        onPress={(weekday) => setCheckedWeekdays(toggleItem(checkedWeekdays, weekday))}
       />
     </Sheet>
   );

@@ -44,7 +44,7 @@ const BARN_LABELS: ExceptionLabels = {
     tone: "offSite",
   },
   specialHours: {
-    title: "Special hours",
+    title: "Different hours",
     addLabel: "Add a date",
     emptyMessage: "None planned. Open late or close early on a date.",
     icon: "time-outline",

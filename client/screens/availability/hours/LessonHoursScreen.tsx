@@ -1,17 +1,15 @@
 import type { ReactNode } from "react";
 
 import { RowGroup } from "@/components/RowGroup";
-import { findByTrainerId } from "@/lib/availability/drafts";
+import { DEFAULT_SLOT_MINUTES } from "@/lib/booking-forms/lesson";
+import { findByTrainerId } from "@/lib/collections";
 import type { ScreenProps } from "@/navigation/stack";
 import {
   TrainerEditorScreen,
   type TrainerFieldsProps,
 } from "@/screens/availability/editor/TrainerEditorScreen";
 import { HoursExceptionSections } from "@/screens/availability/hours/HoursExceptionSections";
-import {
-  DEFAULT_SLOT_MINUTES,
-  LessonLengthRow,
-} from "@/screens/availability/hours/LessonLengthRow";
+import { LessonLengthRow } from "@/screens/availability/hours/LessonLengthRow";
 import { OutsideBarnHoursBanner } from "@/screens/availability/hours/OutsideBarnHoursBanner";
 import { WeeklyHoursSection } from "@/screens/availability/hours/WeeklyHoursSection";
 import type { SaveTrainerHoursPayload } from "@/services/api/types.generated";

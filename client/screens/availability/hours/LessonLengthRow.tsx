@@ -6,8 +6,6 @@ const PRESET_MINUTES = [
   15, 20, 25, 30, 35, 40, 45, 50, 55, 60, 75, 90, 105, 120, 150, 180, 210, 240,
 ];
 
-export const DEFAULT_SLOT_MINUTES = 60;
-
 interface LessonLengthRowProps {
   slotMinutes: number;
   onChange: (slotMinutes: number) => void;

@@ -3,12 +3,10 @@ import type { ReactNode } from "react";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
+import { DEFAULT_SLOT_MINUTES } from "@/lib/booking-forms/lesson";
 import { EditorScreen } from "@/screens/availability/editor/EditorScreen";
 import { useDrafts } from "@/screens/availability/editor/useDrafts";
-import {
-  DEFAULT_SLOT_MINUTES,
-  LessonLengthRow,
-} from "@/screens/availability/hours/LessonLengthRow";
+import { LessonLengthRow } from "@/screens/availability/hours/LessonLengthRow";
 import { OutsideBarnHoursBanner } from "@/screens/availability/hours/OutsideBarnHoursBanner";
 import { WeeklyHoursSection } from "@/screens/availability/hours/WeeklyHoursSection";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";

@@ -10,8 +10,9 @@ import { Text } from "@/components/Text";
 import { useBarnTime } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
 import { listCurrentPeriods } from "@/lib/availability/hours";
+import { describeVenue } from "@/lib/format/availability";
 import { formatDateRange } from "@/lib/format/dates";
-import { formatCount, joinDetails } from "@/lib/format/text";
+import { joinDetails } from "@/lib/format/text";
 import type { VenueRecord } from "@/services/api/types.generated";
 
 interface VenueCardProps {
@@ -30,10 +31,7 @@ export function VenueCard({ venue, onPress }: VenueCardProps): ReactNode {
     <Card accent={tone} padding="none">
       <ListRow
         title={venue.name}
-        subtitle={joinDetails(
-          venue.offSite && "Off-site",
-          `Up to ${formatCount(venue.capacity, "rider")}`,
-        )}
+        subtitle={describeVenue(venue)}
         leading={
           <IconTile icon={venue.offSite ? "trail-sign-outline" : "location-outline"} tone={tone} />
         }

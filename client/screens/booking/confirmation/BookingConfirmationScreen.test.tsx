@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 
 import { buildSeries } from "@/testing/booking-builders";
@@ -17,6 +17,7 @@ const CONFLICT_FIELDS = { state: "cancelled", conflictCode: "trainer_busy" } as 
 async function bookOffline() {
   const app = await renderTab("Lesson", "emma");
   await pressControl("radio", "4:00 PM");
+  fireEvent.changeText(screen.getByLabelText("Note (optional)"), "Canter work");
   const [booking] = await submitBookings(app);
   return { ...app, booking: buildBooking(booking) };
 }
@@ -66,6 +67,14 @@ test("leads from a conflict to the same day’s free times", async () => {
   await pressControl("button", "Pick another time");
 
   expect(screen.getByRole("radio", { name: /^Monday, January 11/ })).toBeChecked();
+});
+
+test("keeps the note of a booking that conflicted", async () => {
+  await bookAndReconnect("conflict");
+
+  await pressControl("button", "Pick another time");
+
+  expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("Canter work");
 });
 
 test("names the dates of a series that conflicted", async () => {

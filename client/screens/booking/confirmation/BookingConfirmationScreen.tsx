@@ -7,14 +7,14 @@ import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
+import { useBookAgain } from "@/hooks/useBookAgain";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { type ConfirmationStatus, summarizeConfirmation } from "@/lib/booking-forms/confirmation";
 import { findById } from "@/lib/collections";
 import type { ScreenProps } from "@/navigation/stack";
-import { BookingSummary } from "@/screens/booking/confirmation/BookingSummary";
+import { ConfirmationDetails } from "@/screens/booking/confirmation/ConfirmationDetails";
 import { ConfirmationHeading } from "@/screens/booking/confirmation/ConfirmationHeading";
-import type { BookingRecord } from "@/services/api/types.generated";
 
 const FEEDBACK_TYPES: Record<ConfirmationStatus, NotificationFeedbackType> = {
   unsent: NotificationFeedbackType.Success,
@@ -28,6 +28,7 @@ export function BookingConfirmationScreen({
   route,
 }: ScreenProps<"BookingConfirmation">): ReactNode {
   const openTab = useOpenTab();
+  const bookAgain = useBookAgain();
   const records = useRecords();
   const unsentIds = useProfileState((state) => state.unsentIds);
   const { status, bookings, conflicts } = summarizeConfirmation(
@@ -42,21 +43,10 @@ export function BookingConfirmationScreen({
     void notificationAsync(FEEDBACK_TYPES[status]);
   }, [status]);
 
-  function reopenForm(booking: BookingRecord): void {
-    const { clientProfileId, trainerProfileId, categoryId, venueId, offSiteText, horseId, date } =
-      booking;
-    const params = { clientProfileId, trainerProfileId, categoryId, venueId, offSiteText, horseId };
-    openTab(
-      booking.kind === "training"
-        ? { screen: "Training", params }
-        : { screen: "Lesson", params: { ...params, date } },
-    );
-  }
-
   const footer = refusedBooking ? (
     <Button
       label={refusedBooking.kind === "training" ? "Pick another day" : "Pick another time"}
-      onPress={() => reopenForm(refusedBooking)}
+      onPress={() => bookAgain(refusedBooking)}
     />
   ) : (
     <Button label="Done" onPress={() => openTab({ screen: "Home" })} />
@@ -68,13 +58,13 @@ export function BookingConfirmationScreen({
       <SkippedDates title="No longer free" skipped={conflicts} />
       {status === "notBooked" &&
         (refusedBooking ? (
-          <BookingSummary booking={refusedBooking} dates={conflicts.map(({ date }) => date)} />
+          <ConfirmationDetails booking={refusedBooking} dates={conflicts.map(({ date }) => date)} />
         ) : (
           <UnsavedChangesBanner />
         ))}
       {firstBooking && (
         <>
-          <BookingSummary booking={firstBooking} dates={bookings.map(({ date }) => date)} />
+          <ConfirmationDetails booking={firstBooking} dates={bookings.map(({ date }) => date)} />
           <TimeZoneNote />
           <Button
             variant="plain"

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
+import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Screen } from "@/components/layout/Screen";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
@@ -9,13 +10,12 @@ import {
   findExtensionBlocker,
   getDefaultUntilDate,
   getExtensionBounds,
-  listNextBookings,
-  type Series,
+  planNextBookings,
 } from "@/lib/booking-forms/extension";
 import type { BookingContext } from "@/lib/booking-forms/form";
+import type { Series } from "@/lib/booking-forms/series-pattern";
 import { getBookingTitle, getBookingTone } from "@/lib/format/bookings";
 import { formatBookingCount } from "@/lib/format/series";
-import { planBookings } from "@/lib/series";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
 import type { BookingRecord } from "@/services/api/types.generated";
@@ -33,7 +33,7 @@ export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps)
   const { records, viewer } = context;
   const bounds = getExtensionBounds(series, context);
   const [untilDate, setUntilDate] = useState(getDefaultUntilDate(bounds));
-  const plan = planBookings(listNextBookings(context, series, untilDate), context);
+  const plan = planNextBookings(context, series, untilDate);
 
   const extend = useAction(async () => {
     const bookings = plan.accepted.map((booking) => ({ ...booking, id: generateId() }));
@@ -69,6 +69,7 @@ export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps)
         bounds={bounds}
         onChangeUntilDate={setUntilDate}
       />
+      <SkippedDates title="A spot, but no horse yet" skipped={plan.horseConflicts} />
     </Screen>
   );
 }

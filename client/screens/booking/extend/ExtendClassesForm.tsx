@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import { Avatar } from "@/components/Avatar";
 import { BookingFooter } from "@/components/booking/BookingFooter";
-import { SkippedDates } from "@/components/booking/SkippedDates";
+import { SeatWarnings } from "@/components/booking/SeatWarnings";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { Screen } from "@/components/layout/Screen";
 import { RowGroup } from "@/components/RowGroup";
@@ -11,42 +11,24 @@ import { Section } from "@/components/Section";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import {
+  buildExtensionPayload,
   getDefaultUntilDate,
   getExtensionBounds,
   listNextClasses,
   listNextSeats,
   listRegularSeats,
-  type Series,
 } from "@/lib/booking-forms/extension";
 import type { BookingContext } from "@/lib/booking-forms/form";
+import type { Series } from "@/lib/booking-forms/series-pattern";
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
-import { formatCount } from "@/lib/format/text";
+import { toggleItem } from "@/lib/collections";
+import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { planSeats } from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
-import { planBookings, planEntries } from "@/lib/series";
+import { planEntries } from "@/lib/series";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
-import type {
-  CreateGroupClassesPayload,
-  GroupClassRecord,
-  NewBooking,
-  NewGroupClass,
-} from "@/services/api/types.generated";
+import type { GroupClassRecord } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
-
-/** Replaces the drafts' placeholder ids, keeping each seat with its class. */
-function buildPayload(
-  groupClasses: NewGroupClass[],
-  seats: NewBooking[],
-): CreateGroupClassesPayload {
-  const drafts = groupClasses.map((draft) => ({ draft, id: generateId() }));
-  return {
-    groupClasses: drafts.map(({ draft, id }) => ({ ...draft, id })),
-    seats: drafts.flatMap(({ draft, id }) =>
-      seats
-        .filter(({ groupClassId }) => groupClassId === draft.id)
-        .map((seat) => ({ ...seat, id: generateId(), groupClassId: id })),
-    ),
-  };
-}
 
 interface ExtendClassesFormProps {
   series: Series<GroupClassRecord>;
@@ -68,7 +50,7 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
     buildGroupClassEntry,
     context,
   );
-  const seatPlan = planBookings(
+  const seatPlan = planSeats(
     regularSeats
       .filter(({ clientProfileId }) => !excludedRiderIds.includes(clientProfileId))
       .flatMap((seat) => listNextSeats(records, seat, classPlan.accepted)),
@@ -78,22 +60,14 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
   const extend = useAction(async () => {
     await session.enqueueMutations({
       type: "createGroupClasses",
-      payload: buildPayload(classPlan.accepted, seatPlan.accepted),
+      payload: buildExtensionPayload(classPlan.accepted, seatPlan.accepted, generateId),
     });
     navigation.goBack();
   });
 
-  function toggleRider(riderId: string): void {
-    setExcludedRiderIds(
-      excludedRiderIds.includes(riderId)
-        ? excludedRiderIds.filter((id) => id !== riderId)
-        : [...excludedRiderIds, riderId],
-    );
-  }
-
   const footer = (
     <BookingFooter
-      label={`Add ${formatCount(classPlan.accepted.length, "class", "classes")}`}
+      label={`Add ${formatClassCount(classPlan.accepted.length)}`}
       status={extend}
       missingStep={classPlan.accepted.length === 0 ? "Pick a later date" : undefined}
       onPress={extend.run}
@@ -120,16 +94,12 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
                 description={horseName ? `On ${horseName}` : "No horse yet"}
                 leading={<Avatar name={getProfileName(records, clientProfileId)} size={38} />}
                 isSelected={!excludedRiderIds.includes(clientProfileId)}
-                onPress={() => toggleRider(clientProfileId)}
+                onPress={() => setExcludedRiderIds(toggleItem(excludedRiderIds, clientProfileId))}
               />
             ))}
           </RowGroup>
-          {regularSeats.map(({ clientProfileId }) => (
-            <SkippedDates
-              key={clientProfileId}
-              title={`${getProfileName(records, clientProfileId)} will miss`}
-              skipped={seatPlan.skipped.filter((seat) => seat.clientProfileId === clientProfileId)}
-            />
+          {regularSeats.map((seat) => (
+            <SeatWarnings key={seat.clientProfileId} rider={seat} plan={seatPlan} />
           ))}
         </Section>
       )}

@@ -56,13 +56,25 @@ test("leaves out a rider who is unchecked", async () => {
   expect(await submitClasses(app)).toMatchObject([{ seats: [] }]);
 });
 
-test("names the dates that a rider will miss", async () => {
-  await renderExtension("owner", "classes", {
-    ...CLASS_RECORDS,
-    horseRestPeriods: [buildRestDay("biscuit", "2027-01-26")],
+describe("when a rider's horse rests on one date", () => {
+  const records = { ...CLASS_RECORDS, horseRestPeriods: [buildRestDay("biscuit", "2027-01-26")] };
+
+  test("names the date", async () => {
+    await renderExtension("owner", "classes", records);
+
+    expect(screen.getByText("Jan 26: The horse isn’t available that day.")).toBeVisible();
   });
 
-  expect(screen.getByText("Jan 26: The horse isn’t available that day.")).toBeVisible();
+  test("keeps the rider's seat without the horse", async () => {
+    const app = await renderExtension("owner", "classes", records);
+
+    const [payload] = await submitClasses(app);
+
+    expect(payload).toHaveProperty(
+      "seats.1",
+      expect.objectContaining({ date: "2027-01-26", horseId: null }),
+    );
+  });
 });
 
 test("does not let a client extend a class", async () => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useBookingContext } from "@/hooks/useBookingContext";
-import { findSeries } from "@/lib/booking-forms/extension";
+import { findSeries } from "@/lib/booking-forms/series-pattern";
 import type { ScreenProps } from "@/navigation/stack";
 import { ExtendBookingsForm } from "@/screens/booking/extend/ExtendBookingsForm";
 import { ExtendClassesForm } from "@/screens/booking/extend/ExtendClassesForm";

@@ -12,7 +12,7 @@ import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import type { Tone } from "@/constants/theme";
 import { useRecords } from "@/hooks/useProfileSession";
-import type { Series } from "@/lib/booking-forms/extension";
+import type { Series } from "@/lib/booking-forms/series-pattern";
 import type { DateRange } from "@/lib/dates";
 import { findLocationName } from "@/lib/format/bookings";
 import { formatDate, formatTime } from "@/lib/format/dates";
@@ -23,7 +23,7 @@ import type { Occurrence, Plan } from "@/lib/series";
 
 interface ExtensionPreviewProps {
   series: Series<Occurrence>;
-  plan: Plan<{ date: string }>;
+  plan: Omit<Plan<{ date: string }>, "context">;
   tone: Tone;
   untilDate: string;
   bounds: DateRange;

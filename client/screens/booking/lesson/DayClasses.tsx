@@ -4,11 +4,14 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { StatusChip } from "@/components/StatusChip";
+import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { sortChronologically } from "@/lib/collections";
 import { formatInterval } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
 import { formatCount } from "@/lib/format/text";
+import { getClassStatus } from "@/lib/group-classes/descriptions";
+import { hasClassStarted } from "@/lib/group-classes/roster";
 import { countTakenSeats } from "@/lib/selectors";
 import type { GroupClassRecord } from "@/services/api/types.generated";
 
@@ -18,6 +21,7 @@ export function DayClasses({ date, trainerProfileId }: DayClassesProps): ReactNo
   const navigation = useNavigation();
   const records = useRecords();
   const viewer = useProfile();
+  const now = useBarnTime();
   const groupClasses = records.groupClasses.filter(
     (groupClass) =>
       groupClass.state === "booked" &&
@@ -25,7 +29,9 @@ export function DayClasses({ date, trainerProfileId }: DayClassesProps): ReactNo
       groupClass.trainerProfileId === trainerProfileId,
   );
 
-  function describeSeats({ id, capacity }: GroupClassRecord): StatusLabel {
+  function describeSeats(groupClass: GroupClassRecord): StatusLabel {
+    const { id, capacity } = groupClass;
+    if (hasClassStarted(groupClass, now)) return getClassStatus(groupClass, false, now);
     const hasSeat = records.bookings.some(
       (seat) =>
         seat.groupClassId === id && seat.clientProfileId === viewer.id && seat.state === "booked",

@@ -13,13 +13,18 @@ function describeConflict(code: ConflictCode, wasOffered = false): string {
   return isTaken ? "That time was just taken. Pick another." : CONFLICT_MESSAGES[code];
 }
 
+function findMissingStep({ query, start, location }: LessonForm): string | undefined {
+  if (query.clientProfileId === null) return "Pick a rider";
+  return start === null ? "Pick a time" : findLocationStep(location);
+}
+
 interface LessonFooterProps {
   form: LessonForm;
   state: BookingFormState;
 }
 
 export function LessonFooter({ form, state: { edits, submit } }: LessonFooterProps): ReactNode {
-  const { date, start, clientProfileId } = form.entry;
+  const { date, start } = form.entry;
   const { accepted = [], skipped = [] } = form.plan ?? {};
   const conflict = skipped.find((entry) => entry.date === date);
   const subject = accepted.length > 1 ? `${accepted.length} lessons` : formatDate(date, "short");
@@ -27,7 +32,7 @@ export function LessonFooter({ form, state: { edits, submit } }: LessonFooterPro
     <BookingFooter
       label={`Book ${subject} at ${formatTime(start)}`}
       status={submit}
-      missingStep={clientProfileId === null ? "Pick a rider" : findLocationStep(form.location)}
+      missingStep={findMissingStep(form)}
       conflictMessage={conflict && describeConflict(conflict.code, edits.wasOffered)}
       onPress={() => submit.run(accepted)}
     />

@@ -37,7 +37,7 @@ export function TrainingFooter({
     <BookingFooter
       label={`Book ${formatCount(plan.accepted.length + conflicts.length, "training day")}`}
       status={state.submit}
-      missingStep={findLocationStep(location)}
+      missingStep={dates.length === 0 ? "Pick one or more days" : findLocationStep(location)}
       conflictMessage={describeConflicts(conflicts)}
       conflictAction={{ label: "Remove", onPress: () => state.updateEdits({ dates: freeDates }) }}
       onPress={() => state.submit.run(plan.accepted)}

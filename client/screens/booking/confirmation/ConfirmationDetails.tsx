@@ -17,13 +17,13 @@ import { joinDetails } from "@/lib/format/text";
 import { getProfileName } from "@/lib/selectors";
 import type { BookingRecord } from "@/services/api/types.generated";
 
-interface BookingSummaryProps {
+interface ConfirmationDetailsProps {
   booking: BookingRecord;
   /** The dates of all the bookings that were made together with `booking`. */
   dates: string[];
 }
 
-export function BookingSummary({ booking, dates }: BookingSummaryProps): ReactNode {
+export function ConfirmationDetails({ booking, dates }: ConfirmationDetailsProps): ReactNode {
   const records = useRecords();
   const tone = getBookingTone(records, booking);
   const locationName = findLocationName(records, booking);

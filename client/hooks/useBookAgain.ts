@@ -1,0 +1,25 @@
+import { useOpenTab } from "@/hooks/useOpenTab";
+import type { BookingPrefill } from "@/navigation/stack";
+import type { BookingRecord } from "@/services/api/types.generated";
+
+/** Returns a function that opens the booking form with everything of a booking but its time. */
+export function useBookAgain(): (booking: BookingRecord) => void {
+  const openTab = useOpenTab();
+  return (booking) =>
+    openTab({
+      screen: booking.kind === "training" ? "Training" : "Lesson",
+      params: buildPrefill(booking),
+    });
+}
+
+function buildPrefill(booking: BookingRecord): BookingPrefill {
+  const { clientProfileId, trainerProfileId, categoryId, venueId, offSiteText, horseId } = booking;
+  const prefill = { clientProfileId, trainerProfileId, categoryId, venueId, offSiteText, horseId };
+  if (booking.conflictCode === null) return prefill;
+  // A refused booking is still needed, so its note and a lesson's date still apply.
+  return {
+    ...prefill,
+    note: booking.note,
+    date: booking.kind === "lesson" ? booking.date : undefined,
+  };
+}
