@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { Picker } from "@/components/forms/Picker";
+import { buildProfileOption } from "@/components/forms/profile-options";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/records";
 import { listMembers } from "@/lib/selectors";
-import { buildProfileOption } from "@/components/forms/profile-options";
 
 interface HorseBookingButtonsProps {
   horseId: string;
