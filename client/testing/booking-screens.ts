@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import type { BarnRecords } from "@/lib/records";
@@ -6,11 +6,8 @@ import type { NewBooking } from "@/services/api/types.generated";
 import { buildRecords } from "@/testing/builders";
 import type { FakePhone } from "@/testing/fake-phone";
 import { ErrorReply } from "@/testing/fake-server";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-
-export async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 export async function renderTab(
   tabName: string,
@@ -24,7 +21,7 @@ export async function renderTab(
 
 /** Presses the Book button on an offline phone, and returns the bookings that it queued. */
 export async function submitBookings({ listQueuedDrafts }: Awaited<ReturnType<typeof renderApp>>) {
-  await pressControl("button", /^Book (\d|\w{3},)/);
+  await pressButton(/^Book (\d|\w{3},)/);
   await screen.findByRole("heading", { name: "Not sent yet" });
   return listQueuedDrafts().flatMap(({ payload }) =>
     "bookings" in payload ? payload.bookings : [],

@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
+import { pressButton } from "@/testing/form-actions";
 
-import { pressControl } from "./booking-screens";
 import {
   buildBooking,
   buildGroupClass,
@@ -74,6 +74,6 @@ export function renderClassDetail(profileId: string, overrides: Partial<BarnReco
 }
 
 export async function pickClassTime(rowName: RegExp, time: string) {
-  await pressControl("button", rowName);
+  await pressButton(rowName);
   fireEvent.changeText(screen.getByLabelText("Time picker"), time);
 }

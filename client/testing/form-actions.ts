@@ -2,14 +2,22 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { formatDate } from "@/lib/format/dates";
 
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
 export function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole("button", { name }));
+  return pressControl("button", name);
+}
+
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 /** Opens the row or chip whose name matches `trigger`, and picks one of its options. */
 export async function pickOption(trigger: RegExp, name: string | RegExp) {
   await pressButton(trigger);
-  await userEvent.press(screen.getByRole("radio", { name }));
+  await pressControl("radio", name);
 }
 
 export async function pickTime(row: RegExp, time: string) {
@@ -19,5 +27,5 @@ export async function pickTime(row: RegExp, time: string) {
 
 export async function pickDate(row: RegExp, date: string) {
   await pressButton(row);
-  await userEvent.press(screen.getByRole("checkbox", { name: formatDate(date, "long") }));
+  await pressControl("checkbox", formatDate(date, "long"));
 }

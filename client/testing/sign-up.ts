@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent } from "@testing-library/react-native
 import type { ProfileRecord } from "@/services/api/types.generated";
 import { buildBarn, buildProfile } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
+import { fillField, pressButton } from "@/testing/form-actions";
 
 /** An online phone whose server accepts every sign-up; any account has `existingProfiles`. */
 export async function createSignUpPhone(existingProfiles: ProfileRecord[] = []) {
@@ -30,14 +31,6 @@ export async function createSignUpPhone(existingProfiles: ProfileRecord[] = []) 
 
 export function buildTokenResponse(accountId: string) {
   return { accountId, token: `token-of-${accountId}` };
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
-export async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 export async function submitEmail(email = "ann@example.com") {

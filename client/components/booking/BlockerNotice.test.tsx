@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import type { ProfileRecord } from "@/services/api/types.generated";
-import { pressControl, renderTab } from "@/testing/booking-screens";
+import { renderTab } from "@/testing/booking-screens";
 import { buildBarn, buildHorse, buildProfile } from "@/testing/builders";
+import { pressButton } from "@/testing/form-actions";
 
 function replaceTrainer(overrides: Partial<ProfileRecord>) {
   return { profiles: [buildProfile({ id: "sarah", role: "trainer", ...overrides })] };
@@ -76,7 +77,7 @@ test.each<[string, string, string, string, Partial<BarnRecords>]>([
 test("opens the tab that the next step names", async () => {
   await renderTab("Lesson", "emma", { assignments: [] });
 
-  await pressControl("button", "Open Network");
+  await pressButton("Open Network");
 
   expect(screen.getByRole("tab", { name: "Network" })).toBeSelected();
 });

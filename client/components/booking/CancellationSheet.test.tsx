@@ -1,8 +1,8 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { pressControl } from "@/testing/booking-screens";
 import { CLASS_DATES, renderClassDetail } from "@/testing/class-builders";
 import { TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 
 test.each([
   ["This one", "Cancel this class", [TUESDAY]],
@@ -10,9 +10,9 @@ test.each([
 ])("cancels whole classes in the scope %j", async (scopeName, buttonName, groupClassIds) => {
   const { listQueuedDrafts } = await renderClassDetail("sarah");
 
-  await pressControl("button", "Cancel class");
+  await pressButton("Cancel class");
   await pressControl("radio", scopeName);
-  await pressControl("button", buttonName);
+  await pressButton(buttonName);
 
   await waitFor(() =>
     expect(listQueuedDrafts()).toEqual([

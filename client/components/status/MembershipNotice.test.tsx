@@ -3,8 +3,8 @@ import { screen } from "@testing-library/react-native";
 import type { Profile } from "@/lib/records";
 import { buildProfile, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { pressButton } from "@/testing/sign-up";
 
 const WITHDRAW_ROUTE = "POST /memberships/leo/withdraw";
 

@@ -11,6 +11,7 @@ import {
   buildStamp,
 } from "@/testing/builders";
 import { getInstantInDays, MONDAY, TUESDAY } from "@/testing/dates";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 function renderDetail(
@@ -24,10 +25,6 @@ function renderDetail(
     records: buildRecords({ bookings: [booking], ...overrides }),
     route: { name: "BookingDetail", params: { bookingId: booking.id } },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 test.each<[string, Partial<BookingRecord>]>([

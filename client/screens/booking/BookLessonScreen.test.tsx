@@ -6,12 +6,7 @@ import {
   buildRestDay,
   buildTrainerHours,
 } from "@/testing/booking-builders";
-import {
-  pressControl,
-  renderTab,
-  setBookingConflict,
-  submitBookings,
-} from "@/testing/booking-screens";
+import { renderTab, setBookingConflict, submitBookings } from "@/testing/booking-screens";
 import {
   buildBarn,
   buildBooking,
@@ -22,6 +17,7 @@ import {
   buildWeekly,
 } from "@/testing/builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 
 const TAKEN_MESSAGE = "That time was just taken. Pick another.";
 
@@ -69,7 +65,7 @@ describe("a client", () => {
     const app = await renderTab("Lesson", "emma");
 
     await pressControl("radio", "4:00 PM");
-    await pressControl("button", /Main arena/);
+    await pressButton(/Main arena/);
     await pressControl("radio", /Somewhere off-site/);
     fireEvent.changeText(screen.getByLabelText("Where off-site?"), " County show ");
 
@@ -84,7 +80,7 @@ describe("a client", () => {
 
     await pressControl("radio", "4:00 PM");
     fireEvent.changeText(screen.getByLabelText("Note (optional)"), "Canter work");
-    await pressControl("button", "Book Mon, Jan 11 at 4:00 PM");
+    await pressButton("Book Mon, Jan 11 at 4:00 PM");
 
     expect(await screen.findByText(TAKEN_MESSAGE)).toBeVisible();
     expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("Canter work");
@@ -123,9 +119,9 @@ describe("a client", () => {
       trainerHours: [buildTrainerHours(buildWeekly([2], "10:00", "11:00"))],
       busyBookings: [buildBusyBooking({ date: TUESDAY })],
     });
-    await pressControl("button", "Previous week");
+    await pressButton("Previous week");
 
-    await pressControl("button", "Next free day: Tue, Jan 19");
+    await pressButton("Next free day: Tue, Jan 19");
 
     expect(screen.getByRole("radio", { name: "10:00 AM" })).toBeVisible();
   });
@@ -139,16 +135,16 @@ describe("a client", () => {
 
 describe("staff", () => {
   async function enterOtherTime(time: string) {
-    await pressControl("button", "Other time");
+    await pressButton("Other time");
     fireEvent.changeText(screen.getByLabelText("Time picker"), time);
   }
 
   test("book a rider at any start and length", async () => {
     const app = await renderTab("Lesson", "owner", { profiles: [buildProfile({ id: "leo" })] });
 
-    await pressControl("button", /Rider/);
+    await pressButton(/Rider/);
     await pressControl("radio", /Leo Grant/);
-    await pressControl("button", "Length: 60 min");
+    await pressButton("Length: 60 min");
     await pressControl("radio", "25 min");
     await enterOtherTime("09:10");
 
@@ -161,7 +157,7 @@ describe("staff", () => {
     await renderTab("Lesson", "sarah");
     await pressControl("radio", "2:00 PM");
 
-    await pressControl("button", "New class");
+    await pressButton("New class");
 
     expect(await screen.findByRole("button", { name: /Start/ })).toHaveTextContent(/2:00 PM/);
   });
@@ -186,7 +182,7 @@ describe("staff", () => {
       ],
     });
 
-    await pressControl("button", /No horse yet/);
+    await pressButton(/No horse yet/);
 
     const [first, second, third] = screen.getAllByRole("radio", { name: /that day/ });
     expect(first).toHaveTextContent(/PepperRode last time · 0 of 1 ride/);

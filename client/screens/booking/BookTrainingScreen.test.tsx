@@ -6,14 +6,10 @@ import {
   buildClosedDate,
   TRAINING_DAY_FIELDS,
 } from "@/testing/booking-builders";
-import {
-  pressControl,
-  renderTab,
-  setBookingConflict,
-  submitBookings,
-} from "@/testing/booking-screens";
+import { renderTab, setBookingConflict, submitBookings } from "@/testing/booking-screens";
 import { buildBooking, buildHorse, buildProfile, buildStamp } from "@/testing/builders";
 import { FRIDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 
 function renderTraining(overrides: Partial<BarnRecords> = {}) {
   return renderTab("Training", "emma", { horses: [buildHorse({ id: "juniper" })], ...overrides });
@@ -74,7 +70,7 @@ describe("when Friday has just filled", () => {
     await setBookingConflict(app, "2027-01-22", "training_limit_reached");
     for (const name of [/January 18/, /January 20/, /January 22/])
       await pressControl("checkbox", name);
-    await pressControl("button", "Book 3 training days");
+    await pressButton("Book 3 training days");
   }
 
   test("names Friday and keeps the selection", async () => {
@@ -87,7 +83,7 @@ describe("when Friday has just filled", () => {
   test("offers the other days once Friday is removed", async () => {
     await submitThreeDays();
 
-    await pressControl("button", "Remove");
+    await pressButton("Remove");
 
     expect(screen.getByRole("button", { name: "Book 2 training days" })).toBeEnabled();
   });

@@ -1,15 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildBarn, buildProfile } from "@/testing/builders";
+import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import {
-  createSignUpPhone,
-  fillField,
-  findTabHeader,
-  pressButton,
-  submitEmail,
-  verifyEmail,
-} from "@/testing/sign-up";
+import { createSignUpPhone, findTabHeader, submitEmail, verifyEmail } from "@/testing/sign-up";
 
 async function startSignIn(profiles = [buildProfile()]) {
   const app = await renderApp({ profileId: null, phone: await createSignUpPhone(profiles) });

@@ -1,13 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildProfile } from "@/testing/builders";
+import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import {
   buildTokenResponse,
   createSignUpPhone,
-  fillField,
   findTabHeader,
-  pressButton,
   verifyEmail,
 } from "@/testing/sign-up";
 

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import {
   buildTokenResponse,
   createSignUpPhone,
   findTabHeader,
-  pressButton,
   verifyEmail,
 } from "@/testing/sign-up";
 

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { createSignUpPhone, pressButton, submitEmail } from "@/testing/sign-up";
+import { createSignUpPhone, submitEmail } from "@/testing/sign-up";
 
 async function openEmailScreen() {
   const app = await renderApp({ profileId: null, phone: await createSignUpPhone() });

@@ -1,8 +1,9 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { buildBarn } from "@/testing/builders";
+import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { createSignUpPhone, fillField, pressButton } from "@/testing/sign-up";
+import { createSignUpPhone } from "@/testing/sign-up";
 
 function buildPage(name: string, nextCursor: string | null = null) {
   return { items: [buildBarn({ id: name, name })], nextCursor };

@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
+import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { createSignUpPhone, fillField, findTabHeader, pressButton } from "@/testing/sign-up";
+import { createSignUpPhone, findTabHeader } from "@/testing/sign-up";
 
 async function openJoinForm(profileId: string | null = null, choice = /I ride or own a horse/) {
   const route = { name: "Welcome", params: undefined } as const;

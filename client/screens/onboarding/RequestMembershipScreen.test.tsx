@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
 import { buildBarn } from "@/testing/builders";
+import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { createSignUpPhone, fillField, pressButton } from "@/testing/sign-up";
+import { createSignUpPhone } from "@/testing/sign-up";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn().mockResolvedValue({}) }));
 

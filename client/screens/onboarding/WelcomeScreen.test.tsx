@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { createSignUpPhone, findTabHeader, pressButton } from "@/testing/sign-up";
+import { createSignUpPhone, findTabHeader } from "@/testing/sign-up";
 
 const route = { name: "Welcome", params: undefined } as const;
 

@@ -1,7 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { fillField, findTabHeader, pressButton } from "@/testing/sign-up";
+import { findTabHeader } from "@/testing/sign-up";
 
 function renderEditor() {
   return renderApp({ profileId: "owner", route: { name: "EditListing", params: undefined } });

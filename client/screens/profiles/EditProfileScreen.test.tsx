@@ -1,8 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildProfile, buildRecords } from "@/testing/builders";
+import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { fillField, findTabHeader, pressButton } from "@/testing/sign-up";
+import { findTabHeader } from "@/testing/sign-up";
 
 function renderEditor(editorId: string, profileId: string, records = buildRecords()) {
   return renderApp({

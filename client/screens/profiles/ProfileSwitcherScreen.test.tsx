@@ -1,8 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildBarn, buildProfile, buildRecords } from "@/testing/builders";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { findTabHeader, pressButton } from "@/testing/sign-up";
+import { findTabHeader } from "@/testing/sign-up";
 
 function renderSwitcher() {
   const otherRecords = buildRecords({

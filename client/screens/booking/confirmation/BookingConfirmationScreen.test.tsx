@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 
 import { buildSeries } from "@/testing/booking-builders";
-import { pressControl, renderTab, submitBookings } from "@/testing/booking-screens";
+import { renderTab, submitBookings } from "@/testing/booking-screens";
 import { buildBooking, buildPullResponse, buildRecords } from "@/testing/builders";
 import { TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 jest.mock("expo-haptics", () => ({
@@ -40,7 +41,7 @@ test("confirms an accepted booking with a success haptic", async () => {
   server.setRoute("POST /bookings", () => ({ revision: 2 }));
 
   await pressControl("radio", "4:00 PM");
-  await pressControl("button", /^Book Mon/);
+  await pressButton(/^Book Mon/);
 
   expect(await screen.findByRole("heading", { name: "Booked" })).toBeVisible();
   expect(notificationAsync).toHaveBeenLastCalledWith("success");
@@ -64,7 +65,7 @@ test.each([
 test("leads from a conflict to the same day’s free times", async () => {
   await bookAndReconnect("conflict");
 
-  await pressControl("button", "Pick another time");
+  await pressButton("Pick another time");
 
   expect(screen.getByRole("radio", { name: /^Monday, January 11/ })).toBeChecked();
 });
@@ -72,7 +73,7 @@ test("leads from a conflict to the same day’s free times", async () => {
 test("keeps the note of a booking that conflicted", async () => {
   await bookAndReconnect("conflict");
 
-  await pressControl("button", "Pick another time");
+  await pressButton("Pick another time");
 
   expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("Canter work");
 });

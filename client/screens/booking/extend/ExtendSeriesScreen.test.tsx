@@ -2,9 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import { buildRestDay, buildSeries } from "@/testing/booking-builders";
-import { pressControl, submitBookings } from "@/testing/booking-screens";
+import { submitBookings } from "@/testing/booking-screens";
 import { buildGroupClass, buildHorse, buildRecords } from "@/testing/builders";
 import { TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const CLASS_RECORDS = {
@@ -22,7 +23,7 @@ function renderExtension(profileId: string, seriesId: string, overrides: Partial
 }
 
 async function submitClasses({ listQueuedDrafts }: Awaited<ReturnType<typeof renderApp>>) {
-  await pressControl("button", "Add 12 classes");
+  await pressButton("Add 12 classes");
   await screen.findByRole("tab", { name: "Home" });
   return listQueuedDrafts().map(({ payload }) => payload);
 }

@@ -2,9 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import type { GroupClassRecord } from "@/services/api/types.generated";
 import { buildBusyBooking } from "@/testing/booking-builders";
-import { pressControl, renderTab } from "@/testing/booking-screens";
+import { renderTab } from "@/testing/booking-screens";
 import { buildGroupClass } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
+import { pressButton } from "@/testing/form-actions";
 
 function renderClassWithOneRider(overrides: Partial<GroupClassRecord> = {}) {
   return renderTab("Lesson", "emma", {
@@ -27,7 +28,7 @@ test.each([
 test("opens a class from its card", async () => {
   await renderClassWithOneRider();
 
-  await pressControl("button", /Pony club/);
+  await pressButton(/Pony club/);
 
   expect(await screen.findByRole("heading", { name: "Pony club" })).toBeVisible();
 });

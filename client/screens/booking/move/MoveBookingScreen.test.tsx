@@ -7,9 +7,9 @@ import {
   buildTrainerHours,
   TRAINING_DAY_FIELDS,
 } from "@/testing/booking-builders";
-import { pressControl } from "@/testing/booking-screens";
 import { buildHorse, buildProfile, buildRecords, buildWeekly } from "@/testing/builders";
 import { FRIDAY, MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const SERIES_DATES = [TUESDAY, "2027-01-19"];
@@ -23,7 +23,7 @@ async function renderMove(overrides: Partial<BarnRecords>, profileId = "emma") {
 
   /** Returns the payload of each queued mutation. */
   async function submitMove() {
-    await pressControl("button", /^Move/);
+    await pressButton(/^Move/);
     await screen.findByRole("tab", { name: "Home" });
     return listQueuedDrafts().map(({ payload }) => payload);
   }
@@ -88,7 +88,7 @@ test("lets the barn change the trainer", async () => {
   };
   const { submitMove } = await renderMove(records, "owner");
 
-  await pressControl("button", "Trainer: Sarah Cole");
+  await pressButton("Trainer: Sarah Cole");
   await pressControl("radio", /Tom Reyes/);
 
   expect(await submitMove()).toMatchObject([

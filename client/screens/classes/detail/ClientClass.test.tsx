@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import { buildBusyBooking } from "@/testing/booking-builders";
-import { pressControl } from "@/testing/booking-screens";
 import { buildHorse, buildProfile } from "@/testing/builders";
 import {
   buildClassSeries,
@@ -12,6 +11,7 @@ import {
   renderClassDetail,
 } from "@/testing/class-builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 
 const FULL_CLASS = {
   groupClasses: buildClassSeries({ capacity: 1 }),
@@ -26,7 +26,7 @@ test("books a weekly seat on the client's own horse", async () => {
   const { listQueuedDrafts } = await renderClientClass();
   await pressControl("switch", /every Tuesday/);
 
-  await pressControl("button", "Take a spot in 2 classes");
+  await pressButton("Take a spot in 2 classes");
 
   await screen.findByRole("heading", { name: "Not sent yet" });
   expect(listQueuedDrafts()).toMatchObject([
@@ -53,7 +53,7 @@ test("skips a week that another trainer teaches", async () => {
 test("joins the waitlist of a full class while offline", async () => {
   await renderClientClass(FULL_CLASS);
 
-  await pressControl("button", "Join the waitlist");
+  await pressButton("Join the waitlist");
 
   expect(await screen.findByText("Joining the waitlist")).toBeVisible();
 });
@@ -61,7 +61,7 @@ test("joins the waitlist of a full class while offline", async () => {
 test("leaves the waitlist", async () => {
   await renderClientClass({ ...FULL_CLASS, waitlistEntries: [buildClassWaitlistEntry("emma", 1)] });
 
-  await pressControl("button", "Leave the waitlist");
+  await pressButton("Leave the waitlist");
 
   expect(await screen.findByRole("button", { name: "Join the waitlist" })).toBeVisible();
 });

@@ -2,7 +2,6 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import { buildRestDay } from "@/testing/booking-builders";
-import { pressControl } from "@/testing/booking-screens";
 import { buildBarn, buildBooking, buildHorse } from "@/testing/builders";
 import {
   buildClassSeries,
@@ -13,6 +12,7 @@ import {
   renderClassDetail,
 } from "@/testing/class-builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 
 const SEATS = buildSeatSeries("emma", { horseId: "clover", horseName: "Clover" });
 const EARLIER_RIDE = buildBooking({
@@ -39,12 +39,12 @@ test("assigns a horse only to the following seats on which it is free", async ()
     bookings: buildSeatSeries("emma"),
     horseRestPeriods: [buildRestDay("clover", NEXT_TUESDAY)],
   });
-  await pressControl("button", /No horse yet/);
+  await pressButton(/No horse yet/);
   await pressControl("radio", "This and following");
-  await pressControl("button", /Pick one later/);
+  await pressButton(/Pick one later/);
   await pressControl("radio", /Clover/);
 
-  await pressControl("button", "Save horse for 1 class");
+  await pressButton("Save horse for 1 class");
 
   await waitFor(() =>
     expect(listQueuedDrafts()).toMatchObject([
@@ -57,10 +57,10 @@ test("removes one rider from this and following classes", async () => {
   const { listQueuedDrafts } = await renderClassDetail("sarah", {
     bookings: [...SEATS, ...buildSeatSeries("leo")],
   });
-  await pressControl("button", /Only ride/);
+  await pressButton(/Only ride/);
   await pressControl("radio", "This and following");
 
-  await pressControl("button", "Remove from 2 classes");
+  await pressButton("Remove from 2 classes");
 
   await screen.findByText("Riders · 1 of 4");
   expect(listQueuedDrafts()).toEqual([
@@ -70,12 +70,12 @@ test("removes one rider from this and following classes", async () => {
 
 test("adds a rider to this and following classes", async () => {
   const { listQueuedDrafts } = await renderClassDetail("sarah");
-  await pressControl("button", "Add a rider");
+  await pressButton("Add a rider");
   await pressControl("radio", "This and following");
-  await pressControl("button", /Tap to choose/);
+  await pressButton(/Tap to choose/);
   await pressControl("radio", /Leo Grant/);
 
-  await pressControl("button", "Add to 2 classes");
+  await pressButton("Add to 2 classes");
 
   await screen.findByText("Riders · 1 of 4");
   expect(listQueuedDrafts()).toMatchObject([
@@ -97,7 +97,7 @@ test("marks the unmarked riders present once the class has started", async () =>
     bookings: [...SEATS, ...buildSeatSeries("leo", { attendance: "noShow" })],
   });
 
-  await pressControl("button", "Mark the rest present");
+  await pressButton("Mark the rest present");
 
   await screen.findByRole("checkbox", { name: "Emma Ward: Present", checked: true });
   expect(listQueuedDrafts()).toHaveLength(1);
@@ -121,21 +121,21 @@ test("adds a rider to the end of the waitlist", async () => {
     bookings: SEATS,
     waitlistEntries: [buildClassWaitlistEntry("other", 1)],
   });
-  await pressControl("button", "Add to waitlist");
-  await pressControl("button", /Tap to choose/);
+  await pressButton("Add to waitlist");
+  await pressButton(/Tap to choose/);
   await pressControl("radio", /Leo Grant/);
 
-  await pressControl("button", "Put on the waitlist");
+  await pressButton("Put on the waitlist");
 
   expect(await screen.findByText("2nd in line · Not sent yet")).toBeVisible();
 });
 
 test("shows the reason after the class is cancelled", async () => {
   await renderClassDetail("owner");
-  await pressControl("button", "Cancel class");
+  await pressButton("Cancel class");
   fireEvent.changeText(screen.getByLabelText("Reason (optional)"), "Arena frozen");
 
-  await pressControl("button", "Cancel this class");
+  await pressButton("Cancel this class");
 
   expect(await screen.findByText("“Arena frozen”")).toBeVisible();
 });
@@ -147,7 +147,7 @@ test("refills the form from a class that the server refused", async () => {
     bookings: buildSeatSeries("emma", { ...refusal, horseId: "clover" }),
   });
 
-  await pressControl("button", "Set it up again");
+  await pressButton("Set it up again");
 
   expect(screen.getByLabelText("Class name")).toHaveDisplayValue("Pony club");
   expect(screen.getByRole("button", { name: "Horse for Emma Ward: Clover" })).toBeVisible();

@@ -2,10 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import { buildRestDay } from "@/testing/booking-builders";
-import { pressControl } from "@/testing/booking-screens";
 import { buildProfile } from "@/testing/builders";
 import { buildClassRecords, NEXT_TUESDAY, pickClassTime } from "@/testing/class-builders";
 import { TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 function renderForm(overrides: Partial<BarnRecords> = {}, profileId = "owner") {
@@ -17,10 +17,10 @@ function renderForm(overrides: Partial<BarnRecords> = {}, profileId = "owner") {
 }
 
 async function addEmmaOnClover() {
-  await pressControl("button", /Choose riders/);
+  await pressButton(/Choose riders/);
   await pressControl("checkbox", /Emma Ward/);
-  await pressControl("button", /^Done/);
-  await pressControl("button", /^Horse for Emma Ward/);
+  await pressButton(/^Done/);
+  await pressButton(/^Horse for Emma Ward/);
   await pressControl("radio", /Clover/);
 }
 
@@ -30,7 +30,7 @@ test("queues a weekly class and its seats as one mutation", async () => {
   await pressControl("switch", /Repeat/);
   await addEmmaOnClover();
 
-  await pressControl("button", "Create 12 classes");
+  await pressButton("Create 12 classes");
 
   await screen.findByText("Not sent yet");
   expect(listQueuedDrafts()).toMatchObject([
@@ -57,7 +57,7 @@ test("names the date on which a rider's horse does not fit", async () => {
 test("requires a title", async () => {
   await renderForm();
 
-  await pressControl("button", "Create class");
+  await pressButton("Create class");
 
   expect(await screen.findByText("Give the class a name.")).toBeVisible();
 });
@@ -78,7 +78,7 @@ test.each([
 test("offers to edit a venue that is smaller than the class", async () => {
   await renderForm();
 
-  await pressControl("button", "Increase Spots");
+  await pressButton("Increase Spots");
 
   expect(screen.getByText(/^Main arena holds 6 riders/)).toBeVisible();
   expect(screen.getByRole("button", { name: "Edit venue" })).toBeVisible();

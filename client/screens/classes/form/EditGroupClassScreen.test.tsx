@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
-import { pressControl } from "@/testing/booking-screens";
 import { buildBooking } from "@/testing/builders";
 import {
   buildSeatSeries,
@@ -10,10 +9,11 @@ import {
   pickClassTime,
   renderClassDetail,
 } from "@/testing/class-builders";
+import { pressButton, pressControl } from "@/testing/form-actions";
 
 async function moveSeriesToAfternoon(overrides: Partial<BarnRecords>) {
   const app = await renderClassDetail("owner", overrides);
-  await pressControl("button", /^Edit, move/);
+  await pressButton(/^Edit, move/);
   await pressControl("radio", "This and following");
   await pickClassTime(/Starts/, "14:00");
   return app;
@@ -22,7 +22,7 @@ async function moveSeriesToAfternoon(overrides: Partial<BarnRecords>) {
 test("moves this and following classes in one mutation", async () => {
   const { listQueuedDrafts } = await moveSeriesToAfternoon({ bookings: buildSeatSeries("emma") });
 
-  await pressControl("button", "Save 2 classes");
+  await pressButton("Save 2 classes");
 
   await screen.findByText("Tomorrow, 2:00 – 3:00 PM");
   expect(listQueuedDrafts()).toMatchObject([

@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { Profile } from "@/lib/records";
 import { buildBarn, buildProfile, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const REMOVE_LABEL = "Remove profile from this phone";
@@ -44,10 +45,6 @@ async function renderSettings({
     listProfileIds: () => runtime.store.getState().sessions.map(({ profileId }) => profileId),
     getConfirmationMessage: () => phone.services.confirmAction.mock.lastCall[0].message,
   };
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole("button", { name }));
 }
 
 test.each([

@@ -5,6 +5,7 @@ import { buildProfile, buildPullResponse, buildRecords } from "@/testing/builder
 import { getInstantInDays } from "@/testing/dates";
 import { createFakePhone } from "@/testing/fake-phone";
 import type { FakeServer } from "@/testing/fake-server";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const route = { name: "Subscription", params: undefined } as const;
@@ -32,10 +33,6 @@ async function renderOnline(profileId = "emma") {
     return ACTIVE_STATUS;
   });
   return renderApp({ profileId, route, phone });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 test.each([
