@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 
 import { Box } from "@/components/Box";
 import { SIZES } from "@/constants/theme";
+import { HasFooterContext } from "@/contexts/HasFooterContext";
 import { useBottomInset } from "@/hooks/useBottomInset";
 
 export const CENTERED_COLUMN = {
@@ -35,7 +36,9 @@ export function ScreenBody({
   return (
     <>
       {hasOwnScrolling ? (
-        <Box flex={1}>{children}</Box>
+        <HasFooterContext value={Boolean(footer)}>
+          <Box flex={1}>{children}</Box>
+        </HasFooterContext>
       ) : (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + SIZES.field}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/Box";
+import { ListCell } from "@/components/layout/ListCell";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -17,6 +18,7 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemGap}
         contentContainerStyle={{ padding: GUTTER, paddingBottom: GUTTER + bottomInset }}
         {...props}

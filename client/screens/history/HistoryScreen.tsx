@@ -3,7 +3,6 @@ import { type ReactNode, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { Box } from "@/components/Box";
 import { ErrorBanner } from "@/components/ErrorBanner";
-import { ListCell } from "@/components/layout/ListCell";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { SkeletonList } from "@/components/SkeletonList";
@@ -73,7 +72,6 @@ function HistoryList(): ReactNode {
     <ScreenList
       aria-label="Past and cancelled bookings"
       data={rows}
-      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       refreshControl={refreshControl}

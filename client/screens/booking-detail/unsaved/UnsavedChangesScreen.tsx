@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/Box";
 import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { RosetteScene } from "@/components/illustrations/RosetteScene";
-import { ListCell } from "@/components/layout/ListCell";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { AccessBanner } from "@/components/status/AccessBanner";
@@ -42,7 +41,6 @@ export function UnsavedChangesScreen({ navigation }: ScreenProps<"UnsavedChanges
     >
       <ScreenList
         data={items}
-        CellRendererComponent={ListCell}
         keyExtractor={({ mutation }) => mutation.id}
         ListHeaderComponent={
           <Box gap="m">
