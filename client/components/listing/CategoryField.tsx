@@ -9,7 +9,8 @@ import { FieldError } from "@/components/forms/FieldError";
 import { TextField } from "@/components/forms/TextField";
 import { Text } from "@/components/Text";
 import { sortByName } from "@/lib/collections";
-import { addCategoryName, MAX_CATEGORY_NAME_LENGTH } from "@/lib/listing/categories";
+import { addCategoryName } from "@/lib/listing/categories";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
 import type { ListingValues } from "@/lib/listing/listing-form";
 
 interface CategoryFieldProps {
@@ -60,7 +61,7 @@ export function CategoryField({ control, knownNames }: CategoryFieldProps): Reac
           label="Add your own"
           value={typedName}
           onChangeText={setTypedName}
-          maxLength={MAX_CATEGORY_NAME_LENGTH}
+          maxLength={FIELD_LIMITS.BarnListing.newCategoryNames.items.maxLength}
           enterKeyHint="done"
           onSubmitEditing={addTypedName}
         />

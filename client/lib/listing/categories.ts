@@ -1,6 +1,3 @@
-// `FIELD_LIMITS` has no limits for the items of a list.
-export const MAX_CATEGORY_NAME_LENGTH = 40;
-
 /** Ignores case, as the server does. */
 function isSameName(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
