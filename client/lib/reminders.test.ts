@@ -17,7 +17,7 @@ test("names the lesson, its people and its venue", () => {
 
   expect(listReminders([{ profile: client, records }], 120, NOW_MS)).toMatchObject([
     {
-      title: "Jumping · Today at 10:00 AM",
+      title: "Jumping · Today at 10:00\u00A0AM",
       body: "Emma Ward on Dot with Sarah Cole · Main arena · Maple Stables",
       subject: { profileId: "emma", subjectType: "booking", subjectId: "lesson" },
     },
@@ -29,7 +29,7 @@ test("says tomorrow in a reminder that is due the day before", () => {
 
   const [reminder] = listReminders([{ profile: client, records }], 1440, NOW_MS);
 
-  expect(reminder?.title).toBe("Jumping · Tomorrow at 10:00 AM");
+  expect(reminder?.title).toBe("Jumping · Tomorrow at 10:00\u00A0AM");
 });
 
 test.each([

@@ -27,7 +27,7 @@ test("lists each rider of a class beside their horse", () => {
   });
 
   expect(renderSheet(records)).toMatch(
-    /10:00 – 11:00 AM.*Pony club.*Emma Ward.*Clover.*Leo Grant.*Dot/,
+    /10:00 – 11:00\sAM.*Pony club.*Emma Ward.*Clover.*Leo Grant.*Dot/,
   );
 });
 

@@ -41,6 +41,7 @@ const RELATIVE_DAY_NAMES = new Map([
   [0, "Today"],
   [1, "Tomorrow"],
 ]);
+const NO_BREAK_SPACE = "\u00A0";
 const REFERENCE_SUNDAY = "2023-01-01";
 
 export function formatDate(date: string, style: keyof typeof DATE_FORMATTERS): string {
@@ -61,8 +62,8 @@ export function formatWeekday(weekday: number, style: "weekday" | "longWeekday")
 }
 
 export function formatTime(time: string): string {
-  // Some platforms put a narrow space before "PM", which the bundled font lacks.
-  return TIME_FORMATTER.format(convertTimeToMinutes(time) * 60_000).replace(/\s/g, " ");
+  // Before "PM", platforms put either a space that can break or a narrow one that the font lacks.
+  return TIME_FORMATTER.format(convertTimeToMinutes(time) * 60_000).replace(/\s/g, NO_BREAK_SPACE);
 }
 
 /** Splits "4:00 PM" into its digits and its period, which is empty on a 24-hour clock. */

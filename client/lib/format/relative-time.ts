@@ -1,6 +1,6 @@
 import type { BarnTime } from "@/lib/barn-time";
 import { countDaysBetween, countMinutesBetween } from "@/lib/dates";
-import { formatDate, formatTime } from "@/lib/format/dates";
+import { formatDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
 
 /** Gives "now", "in 20 minutes", "in 2 hours" or "in 3 days". */
@@ -17,9 +17,4 @@ export function formatCountdown(target: BarnTime, now: BarnTime): string {
 /** Gives "today", "tomorrow" or "on Thu, Jan 14", for the middle of a sentence. */
 export function formatDatePhrase(date: string, today: string): string {
   return ["today", "tomorrow"][countDaysBetween(today, date)] ?? `on ${formatDate(date, "short")}`;
-}
-
-/** Joins a time to its period with a no-break space, for text that wraps. */
-export function formatUnbreakableTime(time: string): string {
-  return formatTime(time).replace(" ", "\u00A0");
 }

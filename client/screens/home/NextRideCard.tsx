@@ -8,8 +8,8 @@ import { Touchable } from "@/components/Touchable";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { findLocationName, getActivityName, UNSENT_STATUS } from "@/lib/format/bookings";
-import { formatRelativeDate } from "@/lib/format/dates";
-import { formatCountdown, formatUnbreakableTime } from "@/lib/format/relative-time";
+import { formatRelativeDate, formatTime } from "@/lib/format/dates";
+import { formatCountdown } from "@/lib/format/relative-time";
 import { REPEAT_LABELS } from "@/lib/format/series";
 import { WHOLE_DAY } from "@/lib/intervals";
 import { getProfileName } from "@/lib/selectors";
@@ -33,7 +33,7 @@ export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode
           {badgeLabel ? <Badge label={badgeLabel} /> : null}
         </Box>
         <Text variant="display" color="onBrand">
-          {formatRelativeDate(start.date, now.date)}, {formatUnbreakableTime(start.time)}
+          {formatRelativeDate(start.date, now.date)}, {formatTime(start.time)}
         </Text>
         <Text color="onBrand">
           {getActivityName(records, booking)} with{" "}

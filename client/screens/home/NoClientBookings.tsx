@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
-import { formatDatePhrase, formatUnbreakableTime } from "@/lib/format/relative-time";
+import { formatTime } from "@/lib/format/dates";
+import { formatDatePhrase } from "@/lib/format/relative-time";
 import { getFirstName } from "@/lib/format/text";
 import { findNextFreeLesson } from "@/lib/next-free-lesson";
 import { findAssignedTrainer } from "@/lib/selectors";
@@ -34,7 +35,7 @@ export function NoClientBookings(): ReactNode {
     context,
   );
   const message = lesson
-    ? `${trainerName}’s next free lesson is ${formatDatePhrase(lesson.date, context.now.date)} at ${formatUnbreakableTime(lesson.start)}.`
+    ? `${trainerName}’s next free lesson is ${formatDatePhrase(lesson.date, context.now.date)} at ${formatTime(lesson.start)}.`
     : `${trainerName} has no free lessons right now.`;
   return (
     <NoBookings message={message} onBook={() => openTab({ screen: "Lesson", params: lesson })} />

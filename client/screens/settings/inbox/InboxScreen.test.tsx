@@ -24,7 +24,7 @@ test("groups messages by the barn’s day, newest first", async () => {
   const texts = screen
     .getAllByText(/^(Today|Yesterday|.* [AP]M)$/)
     .map(({ props }) => props.children);
-  expect(texts).toEqual(["Today", "7:00 AM", "6:00 AM", "Yesterday", "10:00 PM"]);
+  expect(texts).toEqual(["Today", "7:00\u00A0AM", "6:00\u00A0AM", "Yesterday", "10:00\u00A0PM"]);
 });
 
 test("marks a new message as unread during the first visit", async () => {
