@@ -1,3 +1,5 @@
+import { Mutex } from "async-mutex";
+
 import { isClosedProfile } from "@/lib/profile-rules";
 import type { StackRoute } from "@/navigation/subject-route";
 import { Accounts } from "@/services/accounts";
@@ -30,6 +32,7 @@ export class Runtime {
   readonly accounts: Accounts;
   /** An anonymous account that a sign-up attempt created, until it gets its first profile. */
   private emptyAccountId: string | null = null;
+  private readonly deletedProfilesMutex = new Mutex();
 
   constructor(
     readonly services: Services,
@@ -141,6 +144,17 @@ export class Runtime {
     return this.openSession(deviceProfile);
   }
 
+  activateLastUsedProfile(): void {
+    const getLastUsedAtMs = ({ store }: ProfileSession): number =>
+      store.getState().deviceProfile.lastUsedAtMs;
+    const [session] = [...this.store.getState().sessions].sort(
+      (first, second) => getLastUsedAtMs(second) - getLastUsedAtMs(first),
+    );
+    this.store.setState({
+      activation: session ? { id: generateId(), session, route: null } : null,
+    });
+  }
+
   private async importMatchingProfiles(
     accountId: string,
     isMatch: (profile: ProfileRecord) => boolean,
@@ -162,20 +176,21 @@ export class Runtime {
       services: this.services,
       accounts: this.accounts,
       replica: await loadReplica(this.database, deviceProfile),
-      onProfileDeleted: () => this.removeProfile(session),
+      onProfileDeleted: () => this.removeDeletedProfile(session),
     });
     this.store.setState(({ sessions }) => ({ sessions: [...sessions, session] }));
     return session;
   }
 
-  private activateLastUsedProfile(): void {
-    const getLastUsedAtMs = ({ store }: ProfileSession): number =>
-      store.getState().deviceProfile.lastUsedAtMs;
-    const [session] = [...this.store.getState().sessions].sort(
-      (first, second) => getLastUsedAtMs(second) - getLastUsedAtMs(first),
-    );
-    this.store.setState({
-      activation: session ? { id: generateId(), session, route: null } : null,
+  private async removeDeletedProfile(session: ProfileSession): Promise<void> {
+    const { profile, records } = session.store.getState();
+    const { id, displayName, role } = profile;
+    await this.removeProfile(session);
+    // The profiles of one barn or account are deleted at the same moment.
+    await this.deletedProfilesMutex.runExclusive(() => {
+      const { deletedProfiles } = this.store.getState().preferences;
+      const deletedProfile = { id, displayName, role, barnName: records.barn.name };
+      return this.updatePreferences({ deletedProfiles: [...deletedProfiles, deletedProfile] });
     });
   }
 }

@@ -2,7 +2,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { findById } from "@/lib/collections";
 import { applyMutations } from "@/lib/mutations/apply-mutations";
-import { listScheduleIds, listUnsentMutations, type QueuedMutation } from "@/lib/mutations/queue";
+import {
+  isAccepted,
+  listScheduleIds,
+  listUnsentMutations,
+  type QueuedMutation,
+} from "@/lib/mutations/queue";
 import type { BarnRecords, Profile } from "@/lib/records";
 import type { DeviceProfile } from "@/services/database/device-profiles";
 
@@ -33,8 +38,7 @@ export type ProfileStore = StoreApi<ProfileState>;
 /** An accepted mutation stays on top until a pull brings its effects, so that nothing flickers. */
 function isPending({ outcome }: QueuedMutation, deviceProfile: DeviceProfile): boolean {
   if (outcome === null) return !deviceProfile.isQueueBlocked;
-  const isAccepted = outcome.status === "applied" || outcome.status === "conflict";
-  return isAccepted && outcome.revision > (deviceProfile.revision ?? 0);
+  return isAccepted(outcome) && outcome.revision > (deviceProfile.revision ?? 0);
 }
 
 /** Applies the queue to `records`, which are the confirmed ones or a page of them from SQLite. */

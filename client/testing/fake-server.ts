@@ -17,7 +17,7 @@ type FakeRequest = ReturnType<typeof parseRequest>;
 export class ErrorReply extends Error {
   constructor(
     readonly status: number,
-    readonly body: Partial<ErrorResponse>,
+    readonly body: Partial<ErrorResponse> | string,
   ) {
     super(`status ${status}`);
   }
@@ -32,7 +32,7 @@ export class FakeServer {
     this.handlers.set(route, handleRequest);
   }
 
-  setError(route: string, status: number, body: Partial<ErrorResponse>) {
+  setError(route: string, status: number, body: Partial<ErrorResponse> | string) {
     this.setRoute(route, () => Promise.reject(new ErrorReply(status, body)));
   }
 

@@ -10,8 +10,8 @@ import { TextField } from "@/components/forms/TextField";
 import { Text } from "@/components/Text";
 import { sortByName } from "@/lib/collections";
 import { addCategoryName } from "@/lib/listing/categories";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
 import type { ListingValues } from "@/lib/listing/listing-form";
+import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 interface CategoryFieldProps {
   control: Control<ListingValues>;

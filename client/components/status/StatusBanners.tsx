@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { AccessBanner } from "@/components/status/AccessBanner";
+import { DeletedProfileBanners } from "@/components/status/DeletedProfileBanners";
 import { SyncBanner } from "@/components/status/SyncBanner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
 
@@ -10,6 +11,7 @@ export function StatusBanners(): ReactNode {
       <AccessBanner />
       <SyncBanner />
       <UnsavedChangesBanner />
+      <DeletedProfileBanners />
     </>
   );
 }

@@ -22,6 +22,31 @@ export interface FailedMutation extends QueuedMutation {
   outcome: MutationOutcome;
 }
 
+export function buildRejection({ id }: Mutation, code: MutationOutcome["code"]): MutationOutcome {
+  return { id, status: "rejected", code, conflicts: [], revision: 0 };
+}
+
+/** True if the server stored the mutation's effects, or some of them. */
+export function isAccepted(outcome: MutationOutcome | null): boolean {
+  return outcome?.status === "applied" || outcome?.status === "conflict";
+}
+
+/** Returns what remains of `queue` after a pull has reached `revision`. */
+export function settleQueue(queue: QueuedMutation[], revision: number): QueuedMutation[] {
+  if (revision > 0) {
+    return queue.filter(
+      ({ outcome }) => outcome?.status !== "applied" || outcome.revision > revision,
+    );
+  }
+  // Revision 0 means that the profile is not a member: it pulls no effects and can push nothing.
+  return queue
+    .filter(({ outcome }) => !isAccepted(outcome))
+    .map(({ mutation, outcome }) => ({
+      mutation,
+      outcome: outcome ?? buildRejection(mutation, "forbidden"),
+    }));
+}
+
 export function listUnsentMutations(queue: QueuedMutation[]): Mutation[] {
   return queue.filter(({ outcome }) => outcome === null).map(({ mutation }) => mutation);
 }

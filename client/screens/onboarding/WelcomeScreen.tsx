@@ -9,6 +9,7 @@ import { ErrorBanner } from "@/components/ErrorBanner";
 import { IconTile } from "@/components/IconTile";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { ListRow } from "@/components/ListRow";
+import { DeletedProfileBanners } from "@/components/status/DeletedProfileBanners";
 import { Text } from "@/components/Text";
 import { LIGHT_THEME } from "@/constants/theme";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
@@ -52,6 +53,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
         style={{ marginTop: -SHEET_OVERLAP, paddingBottom: bottomInset }}
       >
         <Box {...CENTERED_COLUMN} padding="l" gap="m">
+          <DeletedProfileBanners />
           {signedInAccount && (
             <Banner
               tone="primary"

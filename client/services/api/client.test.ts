@@ -41,6 +41,20 @@ test("a proxy's error page is reported as service_unavailable", async () => {
   await expect(api.post("/join")).rejects.toMatchObject({ code: "service_unavailable" });
 });
 
+test("a proxy's page with status 200 is not taken for success", async () => {
+  const { api, server } = await createClient();
+  server.setRoute("POST /bookings", () => "<html>Sign in to this network</html>");
+
+  await expect(api.post("/bookings")).rejects.toMatchObject({ code: "service_unavailable" });
+});
+
+test("a proxy's 413 is reported as body_too_large, which is not retried", async () => {
+  const { api, server } = await createClient();
+  server.setError("POST /sync", 413, "<html>Request Entity Too Large</html>");
+
+  await expect(api.post("/sync")).rejects.toMatchObject({ code: "body_too_large" });
+});
+
 test("an error code from a newer server gets a general message", async () => {
   const { api, server } = await createClient();
   server.setError("POST /join", 409, JSON.parse('{"code": "barn_is_full"}'));

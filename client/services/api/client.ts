@@ -1,4 +1,4 @@
-import { type AxiosInstance, create as createAxios, isAxiosError } from "axios";
+import { type AxiosInstance, create as createAxios, HttpStatusCode, isAxiosError } from "axios";
 import configureRetry, { exponentialDelay, isSafeRequestError } from "axios-retry";
 
 import { ApiError } from "@/services/api/api-error";
@@ -25,6 +25,9 @@ export function createApiClient({
     baseURL: apiUrl,
     adapter: network.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
+    // Otherwise a truncated body, or a proxy's page with status 200, counts as the server's answer.
+    responseType: "json",
+    transitional: { silentJSONParsing: false },
   });
   client.interceptors.request.use(async (request) => {
     if (!isOnline()) {
@@ -50,5 +53,8 @@ function throwApiError(error: unknown): never {
   const { response, message } = error;
   if (response?.data?.code) throw new ApiError(response.data);
   // A response without the API's error body came from a proxy or a captive portal.
+  if (response?.status === HttpStatusCode.PayloadTooLarge) {
+    throw new ApiError({ code: "body_too_large", message });
+  }
   throw new ApiError({ code: response ? "service_unavailable" : "network_unreachable", message });
 }

@@ -1,13 +1,24 @@
+import type { Profile } from "@/lib/records";
 import type { Database } from "@/services/database/database";
+
+export interface DeletedProfile extends Pick<Profile, "id" | "displayName" | "role"> {
+  barnName: string;
+}
 
 /** The settings of this phone, shared by its profiles. */
 export interface Preferences {
   /** Null until the user has been asked. */
   notificationsEnabled: boolean | null;
   reminderLeadMinutes: number;
+  /** Profiles that the server deleted, until the user dismisses their notices. */
+  deletedProfiles: DeletedProfile[];
 }
 
-const DEFAULT_PREFERENCES: Preferences = { notificationsEnabled: null, reminderLeadMinutes: 120 };
+const DEFAULT_PREFERENCES: Preferences = {
+  notificationsEnabled: null,
+  reminderLeadMinutes: 120,
+  deletedProfiles: [],
+};
 
 export async function loadPreferences(database: Database): Promise<Preferences> {
   const rows = await database.queryRows<{ name: string; value: string }>(

@@ -1,6 +1,15 @@
 import { type BarnRecords, buildEmptyRecords } from "@/lib/records";
 import type { Database, SqlConnection } from "@/services/database/database";
 
+/** The field that fills the `date` column, for the collections whose old records are not loaded. */
+const DATE_FIELDS: Record<string, string> = {
+  bookings: "date",
+  busyBookings: "date",
+  groupClasses: "date",
+  horseLimitOverrides: "date",
+  notifications: "createdAt",
+} satisfies Partial<Record<keyof BarnRecords, string>>;
+
 /** Loads the records that have no date, and those dated `firstDate` or later. */
 export async function loadRecords(
   database: Database,
@@ -39,9 +48,9 @@ export async function saveRecords(
     if (list.length === 0) continue;
     await connection.runAsync(
       `REPLACE INTO records (profile_id, collection, id, date, data)
-       SELECT ?, ?, value ->> 'id', coalesce(value ->> 'date', date(value ->> 'createdAt')), value
+       SELECT ?, ?, value ->> 'id', date(value ->> ?), value
        FROM json_each(?)`,
-      [profileId, collection, JSON.stringify(list)],
+      [profileId, collection, DATE_FIELDS[collection] ?? null, JSON.stringify(list)],
     );
   }
 }

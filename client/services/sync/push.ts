@@ -1,5 +1,10 @@
 import { takeBatch } from "@/lib/mutations/limits";
-import { listUnsentMutations, type Mutation, type MutationOutcome } from "@/lib/mutations/queue";
+import {
+  buildRejection,
+  listUnsentMutations,
+  type Mutation,
+  type MutationOutcome,
+} from "@/lib/mutations/queue";
 import { type ApiError, hasErrorCode } from "@/services/api/api-error";
 import type { ApiClient } from "@/services/api/client";
 import { postMutations } from "@/services/api/sync";
@@ -47,5 +52,5 @@ function listInvalidMutations(batch: Mutation[], error: ApiError): Mutation[] {
 }
 
 function rejectMutations(mutations: Mutation[], code: MutationOutcome["code"]): MutationOutcome[] {
-  return mutations.map(({ id }) => ({ id, status: "rejected", code, conflicts: [], revision: 0 }));
+  return mutations.map((mutation) => buildRejection(mutation, code));
 }

@@ -1,11 +1,8 @@
 import { Mutex } from "async-mutex";
 
-import { convertToBarnTime } from "@/lib/barn-time";
-import { MAX_STAFF_DAYS_BACK } from "@/lib/booking-rules/rules";
 import { findById } from "@/lib/collections";
-import { shiftDate } from "@/lib/dates";
 import { addMissingRecords } from "@/lib/mutations/list-edits";
-import type { MutationOutcome, QueuedMutation } from "@/lib/mutations/queue";
+import { type MutationOutcome, type QueuedMutation, settleQueue } from "@/lib/mutations/queue";
 import { buildEmptyRecords, mergePulledChanges } from "@/lib/records";
 import type { BookingPage, PullResponse } from "@/services/api/types.generated";
 import type { Database, SqlConnection } from "@/services/database/database";
@@ -21,20 +18,14 @@ import {
   loadRecords,
   saveRecords,
 } from "@/services/database/records";
+import { estimateClockOffset } from "@/services/sync/clock-offset";
+import { applyRetention, getFirstLoadedDate } from "@/services/sync/retention";
 import {
   createProfileStore,
   deriveProfileState,
   type ProfileStore,
   type StoredProfileState,
 } from "@/stores/profile-store";
-
-/** Older records stay in SQLite only. The extra day covers every barn's time zone. */
-function getFirstLoadedDate({ clockOffsetMs }: DeviceProfile): string {
-  return shiftDate(
-    convertToBarnTime(Date.now() + clockOffsetMs, "UTC").date,
-    -MAX_STAFF_DAYS_BACK - 1,
-  );
-}
 
 /** One profile's local copy. Every change is committed to SQLite before `store` shows it. */
 export class Replica {
@@ -72,14 +63,10 @@ export class Replica {
     }));
   }
 
-  applyPull(changes: PullResponse): Promise<void> {
-    const { revision, isSnapshot } = changes;
-    const clockOffsetMs = Date.parse(changes.serverTime) - Date.now();
-    // Revision 0 means that the profile is not a member, so none of its changes can apply.
-    const isSettled = ({ outcome }: QueuedMutation): boolean =>
-      revision === 0 || (outcome?.status === "applied" && outcome.revision <= revision);
-
+  applyPull(response: PullResponse, requestedAtMs = Date.now()): Promise<void> {
+    const { revision, isSnapshot, serverTime } = response;
     return this.commitChange(async ({ deviceProfile, confirmedRecords, queue }, connection) => {
+      const changes = applyRetention(response, confirmedRecords);
       if (isSnapshot) await deleteAllRecords(connection, this.profileId);
       await deleteRecords(connection, this.profileId, changes.removedIds);
       await saveRecords(
@@ -88,18 +75,23 @@ export class Replica {
         mergePulledChanges(buildEmptyRecords(confirmedRecords.barn), changes),
       );
       const backfill = isSnapshot ? { cursor: null } : deviceProfile.backfill;
-      const hasChanges = isSnapshot || revision !== deviceProfile.revision;
+      const hasChanges =
+        isSnapshot || revision !== deviceProfile.revision || changes.removedIds.length > 0;
       return {
         deviceProfile: {
           ...deviceProfile,
           revision,
-          clockOffsetMs,
+          clockOffsetMs: estimateClockOffset(
+            deviceProfile.clockOffsetMs,
+            serverTime,
+            requestedAtMs,
+          ),
           backfill: revision === 0 ? null : backfill,
         },
         confirmedRecords: hasChanges
           ? mergePulledChanges(confirmedRecords, changes)
           : confirmedRecords,
-        queue: queue.filter((item) => !isSettled(item)),
+        queue: settleQueue(queue, revision),
       };
     });
   }
@@ -107,7 +99,7 @@ export class Replica {
   applyBackfillPage({ items, nextCursor }: BookingPage): Promise<void> {
     return this.commitChange(async ({ deviceProfile, confirmedRecords }, connection) => {
       await saveRecords(connection, this.profileId, { bookings: items });
-      const firstDate = getFirstLoadedDate(deviceProfile);
+      const firstDate = getFirstLoadedDate(Date.now() + deviceProfile.clockOffsetMs);
       const recentBookings = items.filter(({ date }) => date >= firstDate);
       return {
         deviceProfile: { ...deviceProfile, backfill: nextCursor ? { cursor: nextCursor } : null },
@@ -157,7 +149,7 @@ export async function loadReplica(
   const confirmedRecords = await loadRecords(
     database,
     profileId,
-    getFirstLoadedDate(deviceProfile),
+    getFirstLoadedDate(Date.now() + deviceProfile.clockOffsetMs),
   );
   const queue = await loadQueue(database, profileId);
   return new Replica(

@@ -52,7 +52,8 @@ export class SyncLoop {
     } finally {
       // A failing push must not keep other people's changes from arriving.
       const since = replica.store.getState().deviceProfile.revision ?? 0;
-      await replica.applyPull(await fetchChanges(api, since));
+      const requestedAtMs = Date.now();
+      await replica.applyPull(await fetchChanges(api, since), requestedAtMs);
     }
     const { backfill } = replica.store.getState().deviceProfile;
     if (backfill) {
@@ -67,7 +68,8 @@ export class SyncLoop {
 
   private async handleFailure(error: unknown): Promise<void> {
     if (hasErrorCode(error, "account_deleted", "profile_deleted")) {
-      await this.onProfileDeleted();
+      // This phone disables the loop when it has deleted the profile itself.
+      if (this.isEnabled) await this.onProfileDeleted();
     } else if (hasErrorCode(error, "invalid_token", "forbidden")) {
       this.replica.store.setState({ syncStatus: "signedOut" });
     } else {

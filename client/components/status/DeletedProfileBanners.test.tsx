@@ -1,0 +1,33 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { buildRecords } from "@/testing/builders";
+import { pressButton } from "@/testing/form-actions";
+import { renderApp } from "@/testing/render-app";
+
+const EMMA_NOTICE = /^Emma Ward’s profile at Maple Stables has been deleted/;
+
+async function deleteProfilesOnServer({
+  server,
+  setOnline,
+}: Awaited<ReturnType<typeof renderApp>>) {
+  server.setError("GET /sync", 410, { code: "profile_deleted" });
+  await act(async () => setOnline(true));
+  await screen.findByText(EMMA_NOTICE);
+}
+
+test("names each profile that the server deleted", async () => {
+  const otherProfiles = [{ profileId: "sarah", records: buildRecords() }];
+
+  await deleteProfilesOnServer(await renderApp({ profileId: "emma", otherProfiles }));
+
+  expect(screen.getByText(EMMA_NOTICE)).toBeVisible();
+  expect(screen.getByText(/^Sarah Cole’s profile at Maple Stables/)).toBeVisible();
+});
+
+test("a dismissed notice disappears", async () => {
+  await deleteProfilesOnServer(await renderApp({ profileId: "emma" }));
+
+  await pressButton("Dismiss");
+
+  expect(screen.queryByText(EMMA_NOTICE)).toBeNull();
+});

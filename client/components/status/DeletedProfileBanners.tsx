@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/Banner";
+import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
+import { removeRecord } from "@/lib/mutations/list-edits";
+import type { DeletedProfile } from "@/services/database/preferences";
+
+function describeDeletion({ displayName, role, barnName }: DeletedProfile): string {
+  const subject = role === "barn" ? barnName : `${displayName}’s profile at ${barnName}`;
+  return `${subject} has been deleted, so it’s no longer on this phone.`;
+}
+
+/** Explains each profile that left the phone without the user removing it. */
+export function DeletedProfileBanners(): ReactNode {
+  const runtime = useRuntime();
+  const deletedProfiles = useDeviceState(({ preferences }) => preferences.deletedProfiles);
+
+  function dismissNotice(profileId: string): void {
+    void runtime.updatePreferences({ deletedProfiles: removeRecord(deletedProfiles, profileId) });
+  }
+
+  return deletedProfiles.map((profile) => (
+    <Banner
+      key={profile.id}
+      tone="warning"
+      icon="person-remove-outline"
+      message={describeDeletion(profile)}
+      action={{ label: "Dismiss", onPress: () => dismissNotice(profile.id) }}
+    />
+  ));
+}
