@@ -14,6 +14,7 @@ import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import { RuntimeProvider } from "@/contexts/RuntimeProvider";
 import { Navigation } from "@/navigation/Navigation";
+import { NavigationErrorBoundary } from "@/navigation/NavigationErrorBoundary";
 import type { Services } from "@/services/services";
 
 const FONT_SOURCES = { Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold, ...Ionicons.font };
@@ -37,8 +38,10 @@ export function App({ services, onRenderError, children }: AppProps): ReactNode 
           <StatusBar style="light" />
           <ErrorBoundary onError={onRenderError}>
             <RuntimeProvider services={services}>
-              <Navigation />
-              {children}
+              <NavigationErrorBoundary onError={onRenderError}>
+                <Navigation />
+                {children}
+              </NavigationErrorBoundary>
             </RuntimeProvider>
           </ErrorBoundary>
         </KeyboardProvider>

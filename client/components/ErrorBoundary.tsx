@@ -7,7 +7,7 @@ import { Logo } from "@/components/illustrations/Logo";
 import { Header, HeaderText } from "@/components/layout/Header";
 import { ScreenBody } from "@/components/layout/ScreenBody";
 
-interface ErrorBoundaryProps {
+export interface ErrorBoundaryProps {
   onError: ((error: Error) => void) | undefined;
   children: ReactNode;
 }

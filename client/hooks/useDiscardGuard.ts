@@ -1,21 +1,23 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 
-import { useServices } from "@/hooks/useRuntime";
+import { DISCARD_CONFIRMATION } from "@/constants/confirmations";
+import { useRuntime } from "@/hooks/useRuntime";
 
 /** Returns a function that runs `discard`, after asking if there are unsaved edits. */
 export function useConfirmDiscard(hasEdits: boolean): (discard: () => void) => Promise<void> {
-  const { confirmAction } = useServices();
+  const { services, store } = useRuntime();
+
+  useEffect(() => {
+    if (!hasEdits) return;
+    const addToCount = (increment: number): void =>
+      store.setState(({ editedFormCount }) => ({ editedFormCount: editedFormCount + increment }));
+    addToCount(1);
+    return () => addToCount(-1);
+  }, [hasEdits, store]);
+
   return async (discard) => {
-    const isConfirmed =
-      !hasEdits ||
-      (await confirmAction({
-        title: "Discard your changes?",
-        message: "They haven’t been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-      }));
-    if (isConfirmed) discard();
+    if (!hasEdits || (await services.confirmAction(DISCARD_CONFIRMATION))) discard();
   };
 }
 

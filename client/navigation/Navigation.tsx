@@ -5,6 +5,7 @@ import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useColors } from "@/hooks/useColors";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { AppStack } from "@/navigation/AppStack";
+import { navigationRef } from "@/navigation/navigation-ref";
 
 /** Remounts for each activation, so that no screen outlives the profile that it was opened for. */
 export function Navigation(): ReactNode {
@@ -13,6 +14,7 @@ export function Navigation(): ReactNode {
   return (
     <ProfileSessionContext key={activation?.id} value={activation?.session ?? null}>
       <NavigationContainer
+        ref={navigationRef}
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
         initialState={
           activation?.route ? { routes: [{ name: "Tabs" }, activation.route] } : undefined

@@ -16,6 +16,8 @@ export interface DeviceState {
   sessions: ProfileSession[];
   /** Null while the phone has no profile. */
   activation: Activation | null;
+  /** The open forms that have unsaved edits. */
+  editedFormCount: number;
   preferences: Preferences;
   isOnline: boolean;
   /** The phone's clock, refreshed often enough for screens that show minutes. */
@@ -28,6 +30,7 @@ export function createDeviceStore(preferences: Preferences): DeviceStore {
   return createStore<DeviceState>(() => ({
     sessions: [],
     activation: null,
+    editedFormCount: 0,
     preferences,
     isOnline: true,
     clockMs: Date.now(),

@@ -1,8 +1,13 @@
+import { StackActions } from "@react-navigation/native";
+
+import { DISCARD_CONFIRMATION } from "@/constants/confirmations";
 import { sortByKey } from "@/lib/collections";
+import { navigationRef } from "@/navigation/navigation-ref";
 import { getSubjectRoute } from "@/navigation/subject-route";
 import type { NotificationRecord } from "@/services/api/types.generated";
 import { subscribeToProfiles } from "@/services/notifications/profile-changes";
 import type { Runtime } from "@/services/runtime";
+import type { NotificationSubject } from "@/services/services";
 import type { ProfileState } from "@/stores/profile-store";
 
 function listNewNotifications(
@@ -28,9 +33,20 @@ export function startShowingMessages({ services, store }: Runtime): () => void {
   });
 }
 
+async function openSubject(runtime: Runtime, subject: NotificationSubject): Promise<void> {
+  const route = getSubjectRoute(subject);
+  const { activation, editedFormCount } = runtime.store.getState();
+  if (subject.profileId === activation?.session.profileId && navigationRef.isReady()) {
+    navigationRef.dispatch(StackActions.push(route.name, route.params));
+    return;
+  }
+  // Activating a profile closes every open form.
+  if (editedFormCount === 0 || (await runtime.services.confirmAction(DISCARD_CONFIRMATION))) {
+    await runtime.activateProfile(subject.profileId, route);
+  }
+}
+
 /** Opens the subject of each tapped message under its profile; returns the function that stops it. */
 export function startOpeningMessages(runtime: Runtime): () => void {
-  return runtime.services.push.onMessage(({ subject }) => {
-    void runtime.activateProfile(subject.profileId, getSubjectRoute(subject));
-  });
+  return runtime.services.push.onMessage(({ subject }) => void openSubject(runtime, subject));
 }
