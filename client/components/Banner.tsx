@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
+import { AnnouncedText } from "@/components/AnnouncedText";
 import { Box } from "@/components/Box";
 import { Icon, type IconName } from "@/components/Icon";
-import { Text } from "@/components/Text";
 import { type LabelledAction, TextButton } from "@/components/TextButton";
 import type { Tone } from "@/constants/theme";
 
@@ -24,16 +24,9 @@ export function Banner({ tone, icon, message, action }: BannerProps): ReactNode 
       backgroundColor={`${tone}Tint`}
     >
       <Icon name={icon} color={tone} />
-      <Text
-        aria-live="polite"
-        variant="label"
-        color={tone}
-        flex={1}
-        minWidth={0}
-        paddingVertical="m"
-      >
+      <AnnouncedText variant="label" color={tone} flex={1} minWidth={0} paddingVertical="m">
         {message}
-      </Text>
+      </AnnouncedText>
       {action && <TextButton {...action} tone={tone} isUnderlined />}
     </Box>
   );

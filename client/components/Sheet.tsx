@@ -30,6 +30,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
       <Box
         flex={1}
         backgroundColor="backdrop"
+        onAccessibilityEscape={() => onClose()}
         style={{ paddingTop: insets.top + SIZES.touchTarget }}
       >
         <Pressable

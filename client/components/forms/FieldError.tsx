@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Text } from "@/components/Text";
+import { AnnouncedText } from "@/components/AnnouncedText";
 
 interface FieldErrorProps {
   message: string | undefined;
@@ -9,8 +9,8 @@ interface FieldErrorProps {
 export function FieldError({ message }: FieldErrorProps): ReactNode {
   if (!message) return null;
   return (
-    <Text role="alert" variant="label" color="danger">
+    <AnnouncedText role="alert" variant="label" color="danger">
       {message}
-    </Text>
+    </AnnouncedText>
   );
 }

@@ -11,6 +11,7 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { BRAND_GRADIENT, LIGHT_THEME, SIZES } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { matchesQuery } from "@/lib/search";
 
 const MIN_SEARCHABLE_OPTION_COUNT = 10;
 
@@ -43,7 +44,13 @@ export function Picker<Value>({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
+  const [query, setQuery] = useState("");
   const selectedOption = options.find((option) => option.value === value);
+
+  function openPicker(): void {
+    setQuery("");
+    setIsOpen(true);
+  }
 
   function renderOption(index: number): ReactNode {
     const option = options[index];
@@ -64,7 +71,7 @@ export function Picker<Value>({
 
   return (
     <>
-      {renderTrigger(() => setIsOpen(true), selectedOption)}
+      {renderTrigger(openPicker, selectedOption)}
       {isOpen && (
         <DropDownPicker
           open
@@ -72,7 +79,9 @@ export function Picker<Value>({
           listMode="MODAL"
           dropDownDirection="BOTTOM"
           // The library takes only strings and numbers, so it gets indexes, and each row selects itself.
-          items={options.map(({ label }, index) => ({ label, value: index }))}
+          items={options
+            .map(({ label }, index) => ({ label, value: index }))
+            .filter(({ label }) => matchesQuery(label, query))}
           value={null}
           setValue={() => undefined}
           renderListItem={(item) => (
@@ -99,7 +108,9 @@ export function Picker<Value>({
             keyboardDismissMode: "on-drag",
           }}
           searchable={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
-          searchWithRegionalAccents
+          disableLocalSearch
+          onChangeSearchText={setQuery}
+          searchTextInputProps={{ autoCorrect: false, enterKeyHint: "search" }}
           searchPlaceholder={`${title}: search by name`}
           searchPlaceholderTextColor={colors.secondaryText}
           searchContainerStyle={styles.header}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { Box } from "@/components/Box";
 import { IconButton } from "@/components/IconButton";
@@ -20,6 +21,11 @@ export function StepperRow({
   limits,
   onChange,
 }: StepperRowProps): ReactNode {
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
+
   const stepper = (
     <Box flexDirection="row" alignItems="center">
       <IconButton
@@ -27,9 +33,9 @@ export function StepperRow({
         label={`Decrease ${title}`}
         backgroundColor="primaryTint"
         isDisabled={value <= limits.minimum}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text aria-live="polite" variant="section" textAlign="center" minWidth={40}>
+      <Text variant="section" textAlign="center" minWidth={40}>
         {value}
       </Text>
       <IconButton
@@ -37,7 +43,7 @@ export function StepperRow({
         label={`Increase ${title}`}
         backgroundColor="primaryTint"
         isDisabled={value >= limits.maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Box>
   );
