@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
-import { execSync } from "node:child_process";
 
+import { getChromiumPath } from "./e2e/support/chromium";
 import { API_PORT, IN_MEMORY_API_PORT, PREVIEW_PORT } from "./e2e/support/ports";
 
 const PYTHON_PATH = "server/.venv/bin/python";
@@ -27,10 +27,7 @@ export default defineConfig({
     locale: "en-US",
     timezoneId: "America/New_York",
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ?? execSync("command -v chromium", { encoding: "utf8" }).trim(),
-    },
+    launchOptions: { executablePath: getChromiumPath() },
   },
   webServer: [
     ...API_SERVERS.map(({ storage, port }) => ({

@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
+import type { MutationDraft } from "@/lib/mutations/queue";
 import type { StackRoute } from "@/navigation/subject-route";
 
 import type { Login } from "./server";
@@ -28,7 +29,7 @@ export class Phone {
     return this.page.getByRole("tab", { name }).click();
   }
 
-  /** Opens a screen on top of Home, as a tapped notification does. */
+  /** Opens a screen on top of Home, after closing any others. */
   openRoute(route: StackRoute) {
     return this.page.evaluate((target) => {
       const runtime = window.tackboard?.runtime;
@@ -47,6 +48,15 @@ export class Phone {
     );
     await expect(this.page.getByRole("tablist")).toBeVisible();
     await expect(this.page.getByRole("progressbar", { name: "Loading" })).toBeHidden();
+  }
+
+  /** Queues changes for the active profile without going through a form. */
+  enqueueMutations(...drafts: MutationDraft[]) {
+    return this.page.evaluate(
+      (values) =>
+        window.tackboard?.runtime.store.getState().activation?.session.enqueueMutations(...values),
+      drafts,
+    );
   }
 
   changeDevSettings(settings: Partial<DevSettings>) {
