@@ -2,21 +2,11 @@ import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import { listWeekdays, shiftDate } from "@/lib/dates";
-import type { MutationDraft } from "@/lib/mutations/queue";
 
 import { captureScreen } from "./capture";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { buildLesson, createLesson } from "../support/history";
-import type { Phone } from "../support/phone";
-
-function enqueueMutations({ page }: Phone, ...drafts: MutationDraft[]) {
-  return page.evaluate(
-    (values) =>
-      window.tackboard?.runtime.store.getState().activation?.session.enqueueMutations(...values),
-    drafts,
-  );
-}
 
 test("a client's lesson, from booked to cancelled late", async ({ openPhone, server }) => {
   const barn = await server.createStaffedBarn();
@@ -84,8 +74,7 @@ test("unsaved changes", async ({ openPhone, server }) => {
     type: "updateBookingNote",
     payload: { bookingId, note: "Running late" },
   } as const;
-  await enqueueMutations(
-    phone,
+  await phone.enqueueMutations(
     { type: "createBookings", payload: { bookings: [refusedLesson] } },
     noteDraft,
   );
@@ -105,7 +94,7 @@ test("unsaved changes", async ({ openPhone, server }) => {
   await captureScreen(phone, "history/unsaved-client-empty");
 
   await phone.setAirplaneMode(true);
-  await enqueueMutations(phone, noteDraft, {
+  await phone.enqueueMutations(noteDraft, {
     type: "cancelBookings",
     payload: { bookingIds: [bookingId] },
   });
