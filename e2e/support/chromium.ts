@@ -11,7 +11,7 @@ const MACOS_PATHS = [
 export function getChromiumPath() {
   const { CHROMIUM_PATH, PATH = "" } = process.env;
   const commandPaths = COMMAND_NAMES.flatMap((name) =>
-    PATH.split(delimiter).map((directory) => join(directory, name)),
+    PATH.split(delimiter).map((directory: string) => join(directory, name)),
   );
   const candidatePaths = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...commandPaths, ...MACOS_PATHS];
   const executablePath = candidatePaths.find(existsSync);

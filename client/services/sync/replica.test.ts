@@ -1,5 +1,6 @@
 import { listFailedMutations } from "@/lib/mutations/queue";
-import { buildBarn, buildBooking, buildProfile, buildPullResponse } from "@/testing/builders";
+import { buildBusyBooking } from "@/testing/booking-builders";
+import { buildBarn, buildProfile, buildPullResponse } from "@/testing/builders";
 import { getInstantInDays, NOW_MS, TUESDAY } from "@/testing/dates";
 import { buildSaveHorse, launchRuntime, launchSyncedPhone } from "@/testing/launch-runtime";
 import { buildNotification } from "@/testing/notifications";
@@ -36,7 +37,7 @@ test.each([
   "a busy record lasts until the barn's midnight: $expectedCount at $serverTime",
   async ({ serverTime, expectedCount }) => {
     const { runtime, session, getState } = await launchSyncedPhone({ isOnline: false });
-    const busyBookings = [buildBooking({ id: "busy", date: TUESDAY })];
+    const busyBookings = [buildBusyBooking({ id: "busy", date: TUESDAY })];
     await session.replica.applyPull(buildPullResponse({ revision: 2, busyBookings }));
 
     await session.replica.applyPull(buildPullResponse({ revision: 2, serverTime }));
