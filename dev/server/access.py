@@ -3,9 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from tackboard.barns.writes import lock_barn, open_transaction
+from tackboard.barns.writes import open_transaction
 from tackboard.collaborators import Collaborators
-from tackboard.memberships.models import Profile
 from tackboard.schemas import RequestModel
 from tackboard.subscriptions import service as subscriptions
 
@@ -20,9 +19,7 @@ class AccessChange(RequestModel):
 
 def change_access(collaborators: Collaborators, change: AccessChange) -> None:
     with open_transaction(collaborators) as session:
-        profile = session.get_one(Profile, change.profile_id)
-        write = lock_barn(session, profile.barn_id)
-        subscriber = subscriptions.get_subscriber(write, profile)
+        write, subscriber = subscriptions.lock_subscriber(session, change.profile_id)
         if change.subscription_days is not None:
             subscriptions.set_subscription_end(
                 write, subscriber, write.now + timedelta(days=change.subscription_days)

@@ -19,16 +19,16 @@ def build_database_url(database_name: str) -> str:
     return url.render_as_string(hide_password=False)
 
 
-def execute_database_command(template: sql.SQL, database_name: str) -> None:
+def execute_database_command(template: sql.SQL, *database_names: str) -> None:
     with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
-        connection.execute(template.format(sql.Identifier(database_name)))
+        connection.execute(template.format(*map(sql.Identifier, database_names)))
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of an empty database that is dropped on exit."""
+def create_temporary_database(source_name: str = "template1") -> Iterator[str]:
+    """Yield the URL of a copy of database `source_name` that is dropped on exit."""
     database_name = f"tackboard_test_{uuid4().hex}"
-    execute_database_command(sql.SQL("CREATE DATABASE {}"), database_name)
+    execute_database_command(sql.SQL("CREATE DATABASE {} TEMPLATE {}"), database_name, source_name)
     try:
         yield build_database_url(database_name)
     finally:

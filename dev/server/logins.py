@@ -6,8 +6,8 @@ from sqlalchemy import select
 
 from tackboard.auth import service as auth_service
 from tackboard.auth.models import Account
+from tackboard.auth.router import issue_token
 from tackboard.auth.schemas import TokenResponse
-from tackboard.auth.tokens import encode_token
 from tackboard.barns.models import Barn
 from tackboard.collaborators import Collaborators
 from tackboard.errors import ApiError
@@ -52,6 +52,4 @@ def issue_test_token(collaborators: Collaborators, email: str | None) -> TokenRe
         account = auth_service.find_account(session, email) if email else None
         account = account or auth_service.create_account(session, email)
         auth_session_id = auth_service.create_auth_session(session, account)
-        return TokenResponse(
-            token=encode_token(auth_session_id, collaborators.jwt_secret), account_id=account.id
-        )
+        return issue_token(collaborators, account, auth_session_id)

@@ -10,9 +10,9 @@ import click
 
 from tackboard.app import build_api
 from tackboard.barns.models import Barn
-from tackboard.barns.writes import BarnWrite, lock_barn, open_transaction
+from tackboard.barns.writes import BarnWrite, open_transaction
 from tackboard.database import create_database_engine
-from tackboard.errors import ApiError, NotFoundError
+from tackboard.errors import ApiError
 from tackboard.memberships.models import Profile
 from tackboard.migrations.runner import upgrade_database
 from tackboard.production import build_collaborators
@@ -42,12 +42,7 @@ def edit_subscriber(profile_id: UUID) -> Iterator[tuple[BarnWrite, Barn | Profil
     """Yield the barn or member that `profile_id` addresses, and print its state once committed."""
     try:
         with open_transaction(build_collaborators(Settings())) as session:
-            profile = session.get(Profile, profile_id)
-            if profile is None:
-                raise NotFoundError(Profile, profile_id)
-            write = lock_barn(session, profile.barn_id)
-            session.refresh(profile)
-            subscriber = subscriptions.get_subscriber(write, profile)
+            write, subscriber = subscriptions.lock_subscriber(session, profile_id)
             yield write, subscriber
             summary = (
                 f"{type(subscriber).__name__} {subscriber.id} is {subscriber.state}; "

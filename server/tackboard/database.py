@@ -17,6 +17,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
+# Releases the barn locks of a host that stopped without closing its connections.
+IDLE_TRANSACTION_TIMEOUT = "2min"
+
 
 class Base(DeclarativeBase):
     registry = registry(
@@ -64,9 +67,10 @@ def build_revision_index() -> Index:
 
 
 def create_database_engine(database_url: str) -> Engine:
+    options = f"-c timezone=UTC -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT}"
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 3},
+        connect_args={"options": options, "connect_timeout": 3},
         # Parameters include email addresses, which must not reach the logs through an error.
         hide_parameters=True,
         pool_pre_ping=True,

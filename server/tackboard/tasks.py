@@ -4,6 +4,7 @@ import logging
 from datetime import timedelta
 
 from celery import Celery
+from celery.schedules import crontab
 
 from tackboard.auth import jobs as auth_jobs
 from tackboard.collaborators import Collaborators
@@ -12,8 +13,10 @@ from tackboard.mail import MailError, MailRejectedError
 from tackboard.notifications import jobs as notification_jobs
 from tackboard.settings import Settings
 from tackboard.subscriptions import jobs as subscription_jobs
+from tackboard.sync import jobs as sync_jobs
 
-SCHEDULE_INTERVAL = timedelta(minutes=1)
+EVERY_MINUTE = timedelta(minutes=1)
+EVERY_DAY = crontab(hour=7, minute=0)
 
 
 def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
@@ -49,12 +52,17 @@ def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
     def store_due_state_changes() -> None:
         subscription_jobs.store_due_state_changes(collaborators)
 
+    @worker.task(name="prune_obsolete_rows", shared=False)
+    def prune_obsolete_rows() -> None:
+        sync_jobs.prune_obsolete_rows(collaborators)
+
     worker.conf.beat_schedule = {
-        task.name: {"task": task.name, "schedule": SCHEDULE_INTERVAL}
-        for task in (
-            send_notification_emails,
-            delete_expired_sign_in_codes,
-            store_due_state_changes,
+        task.name: {"task": task.name, "schedule": schedule}
+        for task, schedule in (
+            (send_notification_emails, EVERY_MINUTE),
+            (delete_expired_sign_in_codes, EVERY_MINUTE),
+            (store_due_state_changes, EVERY_MINUTE),
+            (prune_obsolete_rows, EVERY_DAY),
         )
     }
     return worker

@@ -2,9 +2,10 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, ForeignKey, Index, Table
+from sqlalchemy import BigInteger, Column, ForeignKey, Index, Table, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from tackboard.clock import get_current_instant
 from tackboard.database import Base, build_revision_index
 from tackboard.subscriptions.models import Subscriber
 
@@ -31,7 +32,8 @@ class Category(Base):
 
 class Barn(Subscriber, Base):
     __tablename__ = "barns"
-    __table_args__ = (Index(None, "state", "name"),)
+    # The order of the public list.
+    __table_args__ = (Index("ix_barns_lower_name_id", text("lower(name)"), "id"),)
 
     # The counter that every write to the barn increments.
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
@@ -45,7 +47,7 @@ class Barn(Subscriber, Base):
     website_url: Mapped[str | None]
     locale: Mapped[str] = mapped_column(default="")
     time_zone: Mapped[str]
-    cover_photo_id: Mapped[UUID | None]
+    cover_photo_id: Mapped[UUID | None] = mapped_column(index=True)
     state: Mapped[BarnState]
     join_code: Mapped[str] = mapped_column(unique=True)
 
@@ -55,7 +57,9 @@ class Barn(Subscriber, Base):
 
     @property
     def listed(self) -> bool:
-        return self.state == "active"
+        """Follow the clock, because `state` lags behind it until the scheduled job runs."""
+        now = get_current_instant()
+        return not self.is_in_trial(now) and self.is_subscribed(now)
 
     @property
     def category_ids(self) -> list[UUID]:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
+from tackboard.barns.models import Barn
 from tackboard.barns.writes import BarnWrite, ProfileWrite
 from tackboard.database import BarnRow, DeletableBarnRow, is_tombstone
 from tackboard.errors import ApiError, NotFoundError
@@ -60,7 +61,13 @@ def get_member(write: BarnWrite, profile_id: UUID, *roles: Role) -> Profile:
 
 def advance_updated_at(write: ProfileWrite, row: BarnRow) -> None:
     """Apply last-write-wins before an edit of `row`; no edit reverses a deletion."""
-    if is_tombstone(row) or row.updated_at > write.updated_at:
+    if is_tombstone(row):
+        raise SupersededError(f"{type(row).__name__} {row.id} was deleted")
+    apply_last_write_wins(write, row)
+
+
+def apply_last_write_wins(write: ProfileWrite, row: Barn | BarnRow) -> None:
+    if row.updated_at > write.updated_at:
         raise SupersededError(f"{type(row).__name__} {row.id} was changed at {row.updated_at}")
     row.updated_at = write.updated_at
 

@@ -50,9 +50,8 @@ def search_barns(session: Session, search: BarnSearch) -> BarnPage:
 
 
 def build_listed_condition(now: datetime) -> ColumnElement[bool]:
-    """Compare with `now` too, so that a barn leaves the list before a job stores its expiry."""
-    has_access = or_(Barn.trial_ends_at > now, Barn.subscription_expires_at > now)
-    return and_(Barn.state == "active", has_access)
+    """Express `Barn.listed` in SQL."""
+    return and_(Barn.trial_ends_at <= now, Barn.subscription_expires_at > now)
 
 
 def build_word_condition(word: str) -> ColumnElement[bool]:

@@ -10,9 +10,10 @@ from tackboard.barns.access import require_role
 from tackboard.barns.categories import resolve_categories
 from tackboard.barns.join_codes import generate_join_code
 from tackboard.barns.models import Barn
-from tackboard.barns.rows import SupersededError
+from tackboard.barns.rows import apply_last_write_wins, restamp_rows
 from tackboard.barns.schemas import BarnListing, CreateBarnRequest
 from tackboard.barns.writes import BarnWrite, ProfileWrite, lock_barn
+from tackboard.bookings.models import Booking
 from tackboard.clock import get_current_instant
 from tackboard.errors import ApiError
 from tackboard.memberships.models import Profile
@@ -62,11 +63,12 @@ def insert_barn(session: Session, account: Account, request: CreateBarnRequest) 
 
 def save_barn(write: ProfileWrite, listing: BarnListing) -> None:
     require_role(write.actor, "barn")
-    if write.barn.updated_at > write.updated_at:
-        raise SupersededError(f"Barn {write.barn.id} was changed at {write.barn.updated_at}")
-    write.barn.updated_at = write.updated_at
+    apply_last_write_wins(write, write.barn)
+    previous_date = write.barn_time.date
     apply_listing(write, listing)
     write.actor.display_name = listing.name
+    # A new time zone can make a past date current again, and phones lack its busy records.
+    restamp_rows(write, Booking, Booking.date >= write.barn_time.date, Booking.date < previous_date)
 
 
 def apply_listing(write: BarnWrite, listing: BarnListing) -> None:

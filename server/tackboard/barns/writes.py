@@ -96,8 +96,12 @@ def lock_barn_as_profile(session: Session, credentials: ProfileCredentials) -> P
     write = lock_barn(session, actor.barn_id)
     # Read the profile again under the lock, so that a concurrent removal is seen.
     session.refresh(actor)
+    return build_profile_write(write, actor)
+
+
+def build_profile_write(write: BarnWrite, actor: Profile) -> ProfileWrite:
     return ProfileWrite(
-        session=session, barn=write.barn, now=write.now, actor=actor, updated_at=write.now
+        session=write.session, barn=write.barn, now=write.now, actor=actor, updated_at=write.now
     )
 
 

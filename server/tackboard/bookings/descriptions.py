@@ -22,7 +22,7 @@ NOUNS = {
     "lesson": ("lesson", "lessons"),
     "training": ("training day", "training days"),
     "class": ("class", "classes"),
-    "seat": ("class seat", "class seats"),
+    "seat": ("class spot", "class spots"),
     None: ("session", "sessions"),
 }
 
@@ -68,7 +68,7 @@ def describe_subject(rows: Sequence[ScheduledRow]) -> str:
     if kind == "class":
         return describe_classes(rows)
     if kind == "seat" and len({seat.client_profile_id for seat in bookings}) == 1:
-        return f"a seat in {describe_classes(rows)}"
+        return f"a spot in {describe_classes(rows)}"
     singular, plural = NOUNS[kind]
     subject = f"a {singular}" if len(rows) == 1 else f"{len(rows)} {plural}"
     horse_name = find_shared_value(booking.horse_name for booking in bookings)

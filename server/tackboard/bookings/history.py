@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, false, func, select, tuple_
+from sqlalchemy import ColumnElement, false, func, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from tackboard.availability.intervals import WHOLE_DAY
@@ -49,14 +49,17 @@ def encode_history_page(session: Session, profile: Profile, cursor: str | None) 
 
 
 def build_visibility_filter(profile: Profile) -> ColumnElement[bool]:
-    """Express `can_see_booking` on the one column whose index serves the role."""
+    """Express `can_see_booking` on the columns whose indexes serve the role."""
     if not profile.is_member:
         return false()
     match profile.role:
         case "barn":
             return Booking.barn_id == profile.barn_id
         case "trainer":
-            return Booking.trainer_profile_id == profile.id
+            # A trainer is the client of their own horse's training days.
+            return or_(
+                Booking.trainer_profile_id == profile.id, Booking.client_profile_id == profile.id
+            )
         case "client":
             return Booking.client_profile_id == profile.id
 

@@ -29,7 +29,7 @@ CONFLICT_EXPLANATIONS: dict[ConflictCode, str] = {
     "venue_unavailable": "The venue isn’t available then.",
     "trainer_busy": "That time was already taken.",
     "venue_full": "The venue is full then.",
-    "class_full": "The class has no seats left.",
+    "class_full": "The class has no spots left.",
     "client_busy": "The rider already has a lesson then.",
     "horse_unavailable": "The horse isn’t available that day.",
     "horse_busy": "The horse is already booked.",
@@ -140,7 +140,7 @@ def build_promotion_messages(write: BarnWrite, seats: Sequence[Booking]) -> list
     for recipient, rows in group_by_recipient(write, participations, excluded=None).items():
         description = describe_rows(write, rows, omitted_profiles=[recipient])
         body = f"You’re off the waitlist and have {description}."
-        messages.append(Message(recipient, "waitlistPromoted", "A seat opened up", body, rows[0]))
+        messages.append(Message(recipient, "waitlistPromoted", "A spot opened up", body, rows[0]))
     return messages
 
 

@@ -1,4 +1,6 @@
-from fastapi import APIRouter, Response
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
 
 from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile
 from tackboard.barns.writes import open_profile_write
@@ -24,7 +26,7 @@ def create_bookings(
 def list_past_bookings(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
-    cursor: str | None = None,
+    cursor: Annotated[str | None, Query(max_length=100)] = None,
 ) -> Response:
     with collaborators.read_sessions.begin() as session:
         profile = authenticate_profile(session, credentials)

@@ -85,7 +85,7 @@ def build_uniqueness_validator(id_attribute: str) -> AfterValidator:
     return AfterValidator(check_unique_ids)
 
 
-def build_field_error(field: str, message: str) -> ValidationError:
+def build_validation_error(field: str, message: str) -> ValidationError:
     """Build the error with which a model validator names one field instead of the whole model."""
     return ValidationError.from_exception_data(
         field, [{"type": "value_error", "loc": (field,), "input": None, "ctx": {"error": message}}]
@@ -94,9 +94,9 @@ def build_field_error(field: str, message: str) -> ValidationError:
 
 def check_optional_time_range(start: str | None, end: str | None) -> None:
     if start is None and end is not None:
-        raise build_field_error("end", f"end must be null when start is null, got {end}")
+        raise build_validation_error("end", f"end must be null when start is null, got {end}")
     if start is not None and (end is None or end <= start):
-        raise build_field_error("end", f"end must be after start {start}, got {end}")
+        raise build_validation_error("end", f"end must be after start {start}, got {end}")
 
 
 UNIQUE_IDS = build_uniqueness_validator("id")
@@ -130,14 +130,14 @@ class NewBooking(RequestModel):
     def check_fields_match_kind(self) -> Self:
         if self.kind == "training":
             if self.horse_id is None:
-                raise build_field_error("horseId", "horseId is required when kind is training")
+                raise build_validation_error("horseId", "horseId is required when kind is training")
             for field, value in (("start", self.start), ("groupClassId", self.group_class_id)):
                 if value is not None:
-                    raise build_field_error(
+                    raise build_validation_error(
                         field, f"{field} must be null when kind is training, got {value}"
                     )
         elif self.start is None and self.group_class_id is None:
-            raise build_field_error("start", "start is required when kind is lesson")
+            raise build_validation_error("start", "start is required when kind is lesson")
         check_optional_time_range(self.start, self.end)
         return self
 

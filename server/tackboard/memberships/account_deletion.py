@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tackboard.auth.models import Account, SignInCode
 from tackboard.barns.models import Barn
 from tackboard.barns.rows import delete_rows, list_rows, restamp_rows
-from tackboard.barns.writes import BarnWrite, ProfileWrite, lock_barn
+from tackboard.barns.writes import BarnWrite, ProfileWrite, build_profile_write, lock_barn
 from tackboard.bookings.models import Booking
 from tackboard.group_classes.models import GroupClass
 from tackboard.horses.models import Horse, HorseRestPeriod
@@ -51,13 +51,7 @@ def leave_barn(write: BarnWrite, account: Account) -> None:
         for earlier_profile in list_earlier_profiles(write, profile):
             erase_profile(write, earlier_profile)
     for profile in profiles:
-        profile_write = ProfileWrite(
-            session=write.session,
-            barn=write.barn,
-            now=write.now,
-            actor=profile,
-            updated_at=write.now,
-        )
+        profile_write = build_profile_write(write, profile)
         release_former_member(profile_write, profile)
         erase_horses(profile_write)
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from tackboard.barns.access import require_role
-from tackboard.barns.rows import SupersededError, get_member
+from tackboard.barns.rows import apply_last_write_wins, get_member
 from tackboard.barns.writes import BarnWrite, ProfileWrite
 from tackboard.memberships.models import Assignment, Profile
 from tackboard.memberships.schemas import AssignClientTrainerPayload
@@ -26,9 +26,7 @@ def set_client_trainer(write: ProfileWrite, client: Profile, trainer_id: UUID | 
             write.add_row(Assignment(client_profile_id=client.id, trainer_profile_id=trainer_id))
         return
     # Not `advance_updated_at`: here a tombstone means "no trainer", which a later edit may change.
-    if assignment.updated_at > write.updated_at:
-        raise SupersededError(f"Assignment {assignment.id} was changed at {assignment.updated_at}")
-    assignment.updated_at = write.updated_at
+    apply_last_write_wins(write, assignment)
     assignment.is_deleted = trainer_id is None
     assignment.trainer_profile_id = trainer_id or assignment.trainer_profile_id
 

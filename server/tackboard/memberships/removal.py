@@ -61,7 +61,12 @@ def get_replacement(write: ProfileWrite, member: Profile, replacement_id: UUID) 
 
 def transfer_trainer_work(write: ProfileWrite, trainer: Profile, replacement: Profile) -> None:
     """Give `replacement` the upcoming bookings and classes, clients and horses of `trainer`."""
-    rows = list_upcoming_rows(write, trainer)
+    # The training days of the trainer's own horses are cancelled instead, as a client's are.
+    rows = [
+        row
+        for row in list_upcoming_rows(write, trainer)
+        if isinstance(row, GroupClass) or row.client_profile_id != trainer.id
+    ]
     change = {"trainer_profile_id": replacement.id}
     placements = {row: Placement.model_validate(row).model_copy(update=change) for row in rows}
     send_messages(write, build_move_messages(write, write.actor, placements))

@@ -49,7 +49,7 @@ def delete_account(
         account_deletion.delete_account(session, lock_account(session, auth_session_id))
 
 
-@router.post("/join", status_code=201, responses=WRITE_ERRORS | declare_errors(429, 503))
+@router.post("/join", status_code=201, responses=WRITE_ERRORS | declare_errors(429))
 def join_barn(
     collaborators: CollaboratorsDependency,
     auth_session_id: AuthSessionIdDependency,
@@ -77,7 +77,7 @@ def replace_join_code(
         return BarnRecord.model_validate(write.barn)
 
 
-@router.post("/memberships", status_code=201, responses=WRITE_ERRORS)
+@router.post("/memberships", status_code=201, responses=WRITE_ERRORS | declare_errors(429))
 def request_membership(
     collaborators: CollaboratorsDependency,
     auth_session_id: AuthSessionIdDependency,
@@ -86,7 +86,10 @@ def request_membership(
     """Ask to join a listed barn; any other barn is not found."""
     with open_transaction(collaborators) as session:
         account = lock_account(session, auth_session_id)
-        return ProfileRecord.model_validate(sign_up.request_membership(session, request, account))
+        profile = sign_up.request_membership(
+            session, request, account=account, rate_limiter=collaborators.rate_limiter
+        )
+        return ProfileRecord.model_validate(profile)
 
 
 @router.post("/memberships/riders", status_code=201, responses=WRITE_ERRORS)

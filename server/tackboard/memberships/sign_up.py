@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from limits import RateLimitItemPerHour
+from limits import RateLimitItemPerDay, RateLimitItemPerHour
 from limits.strategies import RateLimiter
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -32,10 +32,11 @@ from tackboard.memberships.schemas import (
     NewRider,
 )
 from tackboard.rate_limits import check_rate_limit, count_attempt
-from tackboard.subscriptions.states import derive_barn_state
 
 WRONG_CODES_PER_ACCOUNT = RateLimitItemPerHour(10, namespace="wrong-join-codes-per-account")
 WRONG_CODES_PER_ADDRESS = RateLimitItemPerHour(100, namespace="wrong-join-codes-per-address")
+# Each application emails a barn's owner. A whole barn may sign up on one shared account.
+APPLICATIONS_PER_ACCOUNT = RateLimitItemPerDay(100, namespace="applications-per-account")
 
 
 def join_barn(
@@ -56,17 +57,21 @@ def join_barn(
         for limit, key in limits:
             count_attempt(rate_limiter, limit, key)
         raise ApiError("invalid_join_code", f"no barn has joinCode {request.join_code}")
+    count_attempt(rate_limiter, APPLICATIONS_PER_ACCOUNT, str(account.id))
     write = lock_barn(session, barn_id)
     if write.barn.has_access_ended(write.now):
         raise ApiError("barn_expired", f"the barn with joinCode {request.join_code} has expired")
     return add_applicant(write, request, account)
 
 
-def request_membership(session: Session, request: MembershipRequest, account: Account) -> Profile:
+def request_membership(
+    session: Session, request: MembershipRequest, *, account: Account, rate_limiter: RateLimiter
+) -> Profile:
     if profile := session.get(Profile, request.id):
         return require_same_account(profile, account.id)
+    count_attempt(rate_limiter, APPLICATIONS_PER_ACCOUNT, str(account.id))
     write = lock_barn(session, request.barn_id)
-    if derive_barn_state(write.barn, write.now) != "active":
+    if not write.barn.listed:
         raise NotFoundError(Barn, request.barn_id)
     return add_applicant(write, request, account)
 

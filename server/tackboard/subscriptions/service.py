@@ -1,10 +1,13 @@
 """Changes to the end of a trial or a subscription, by a purchase or by the operator."""
 
 from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
 
 from tackboard.barns.models import Barn
-from tackboard.barns.writes import BarnWrite, ProfileWrite
-from tackboard.errors import ApiError
+from tackboard.barns.writes import BarnWrite, ProfileWrite, lock_barn
+from tackboard.errors import ApiError, NotFoundError
 from tackboard.memberships.models import Profile
 from tackboard.subscriptions.schemas import SubscriptionStatus
 from tackboard.subscriptions.states import store_derived_state
@@ -13,6 +16,16 @@ from tackboard.subscriptions.states import store_derived_state
 def get_subscriber(write: BarnWrite, profile: Profile) -> Barn | Profile:
     """Return the row that holds the trial and subscription of `profile`."""
     return write.barn if profile.role == "barn" else profile
+
+
+def lock_subscriber(session: Session, profile_id: UUID) -> tuple[BarnWrite, Barn | Profile]:
+    """Lock the barn of `profile_id` without credentials, for a change by the operator."""
+    profile = session.get(Profile, profile_id)
+    if profile is None:
+        raise NotFoundError(Profile, profile_id)
+    write = lock_barn(session, profile.barn_id)
+    session.refresh(profile)
+    return write, get_subscriber(write, profile)
 
 
 def record_verified_status(write: ProfileWrite, status: SubscriptionStatus) -> None:

@@ -164,7 +164,7 @@ def add_notifications(pull: Pull) -> None:
     is_own = Notification.profile_id == pull.viewer.profile.id
     latest_ids = (
         select(Notification.id)
-        .where(is_own)
+        .where(is_own, ~Notification.is_deleted)
         .order_by(Notification.created_at.desc())
         .limit(MAX_NOTIFICATION_COUNT)
     )

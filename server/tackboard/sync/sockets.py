@@ -1,12 +1,15 @@
 """`WS /sync/updates`, which tells a phone when its barn has a new revision to pull."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable
 from contextlib import suppress
 from dataclasses import dataclass
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import SecretStr, ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from tackboard.auth.credentials import ProfileCredentials
 from tackboard.auth.tokens import decode_token
@@ -18,6 +21,8 @@ from tackboard.sync.socket_status import SocketStatusLoader
 
 CREDENTIALS_TIMEOUT_SECONDS = 10
 STATUS_POLL_INTERVAL_SECONDS = 60
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass
@@ -61,7 +66,7 @@ class UpdateSocket:
 async def serve_socket(
     websocket: WebSocket, collaborators: Collaborators, status_loader: SocketStatusLoader
 ) -> None:
-    """Close with 1008 and an error code as the reason on a refusal, or 1013 on a channel fault."""
+    """Close with 1008 and an error code as the reason on a refusal, or 1013 on an outage."""
     with suppress(WebSocketDisconnect):
         await websocket.accept()
         try:
@@ -74,6 +79,9 @@ async def serve_socket(
             )
         except ApiError as error:
             await websocket.close(status.WS_1008_POLICY_VIOLATION, error.body.code)
+        except (OperationalError, PoolTimeoutError) as error:
+            logger.error("a socket was closed because the database is unavailable: %s", error)
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
         else:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 

@@ -41,7 +41,8 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_barns")),
         sa.UniqueConstraint("join_code", name=op.f("uq_barns_join_code")),
     )
-    op.create_index(op.f("ix_barns_state_name"), "barns", ["state", "name"], unique=False)
+    op.create_index(op.f("ix_barns_cover_photo_id"), "barns", ["cover_photo_id"], unique=False)
+    op.create_index("ix_barns_lower_name_id", "barns", [sa.text("lower(name)"), "id"], unique=False)
     op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,56 @@
+"""The scheduled job that deletes the rows that no phone needs any longer."""
+
+from contextlib import suppress
+from datetime import timedelta
+
+from sqlalchemy import and_, delete, select
+from sqlalchemy.orm import Session
+
+from tackboard.barns.models import Barn
+from tackboard.barns.rows import restamp_rows
+from tackboard.barns.writes import lock_barn, open_transaction
+from tackboard.clock import get_current_instant
+from tackboard.collaborators import Collaborators
+from tackboard.errors import NotFoundError
+from tackboard.memberships.models import Profile
+from tackboard.notifications.models import Notification
+from tackboard.sync.models import ProcessedMutation
+from tackboard.sync.pull import MAX_REVISION_GAP
+
+NOTIFICATION_LIFETIME = timedelta(days=90)
+
+
+def prune_obsolete_rows(collaborators: Collaborators) -> None:
+    expire_notifications(collaborators)
+    with collaborators.write_sessions.begin() as session:
+        delete_notification_tombstones(session)
+        delete_results_of_removed_profiles(session)
+
+
+def expire_notifications(collaborators: Collaborators) -> None:
+    """Leave tombstones, so that phones drop the text too."""
+    cutoff = get_current_instant() - NOTIFICATION_LIFETIME
+    is_expired = and_(Notification.created_at <= cutoff, ~Notification.is_deleted)
+    with collaborators.read_sessions.begin() as session:
+        barn_ids = session.scalars(select(Notification.barn_id).where(is_expired).distinct()).all()
+    for barn_id in barn_ids:
+        # A barn that was deleted after the query has no notifications left.
+        with suppress(NotFoundError), open_transaction(collaborators) as session:
+            write = lock_barn(session, barn_id)
+            restamp_rows(write, Notification, is_expired, is_deleted=True, body="")
+
+
+def delete_notification_tombstones(session: Session) -> None:
+    """A phone that has not pulled one of these is far enough behind to get a snapshot."""
+    barn_revision = select(Barn.revision).where(Barn.id == Notification.barn_id).scalar_subquery()
+    session.execute(
+        delete(Notification).where(
+            Notification.is_deleted, Notification.revision <= barn_revision - MAX_REVISION_GAP
+        )
+    )
+
+
+def delete_results_of_removed_profiles(session: Session) -> None:
+    """Only removal rules out a replay: a member's phone may resend its queue at any time."""
+    removed_ids = select(Profile.id).where(Profile.state == "removed")
+    session.execute(delete(ProcessedMutation).where(ProcessedMutation.profile_id.in_(removed_ids)))
