@@ -11,12 +11,13 @@ from sqlalchemy import delete
 from sqlalchemy.orm import sessionmaker
 
 from dev.server.databases import REDIS_URL, create_temporary_database
-from tackboard.app import create_app
+from tackboard.app import build_api
 from tackboard.auth.models import Account, AuthSession, SignInCode
 from tackboard.barns.models import Barn
 from tackboard.collaborators import Collaborators
 from tackboard.database import create_database_engine
 from tackboard.migrations.runner import upgrade_database
+from tackboard.production import build_collaborators
 from tackboard.settings import Settings
 from tackboard.subscriptions.verifier import RefusingSubscriptionVerifier
 from tackboard.sync.redis_channel import RedisRevisionChannel
@@ -69,9 +70,16 @@ def collaborators(engine, clock, tmp_path):
     )
 
 
+@pytest.fixture(scope="session")
+def app():
+    """Shared, because building the routes takes longer than most tests."""
+    return build_api()
+
+
 @pytest.fixture
-def api(collaborators):
-    with TestClient(create_app(collaborators)) as client:
+def api(app, collaborators):
+    app.state.collaborators = collaborators
+    with TestClient(app) as client:
         yield client
 
 
@@ -107,3 +115,28 @@ def unused_socket():
     with socket.socket() as bound_socket:
         bound_socket.bind((LOOPBACK_HOST, 0))
         yield bound_socket
+
+
+@pytest.fixture
+def install_collaborators(api, settings):
+    """Return a function that gives `api` the production collaborators, with changed settings."""
+
+    def install_with_overrides(**overrides):
+        api.app.state.collaborators = build_collaborators(settings.model_copy(update=overrides))
+        return api.app.state.collaborators
+
+    yield install_with_overrides
+    api.app.state.collaborators.write_sessions().get_bind().dispose()
+
+
+@pytest.fixture
+def environment(collaborators, database_url):
+    """The environment variables of a process that shares the test's database and tokens."""
+    return {
+        "DATABASE_URL": database_url,
+        "REDIS_URL": REDIS_URL,
+        "JWT_SECRET": collaborators.jwt_secret.get_secret_value(),
+        "SMTP_HOST": LOOPBACK_HOST,
+        "MAIL_FROM": "tackboard@example.com",
+        "UPLOAD_DIRECTORY": str(collaborators.upload_directory),
+    }

@@ -4,28 +4,20 @@ import pytest
 from click.testing import CliRunner
 from sqlalchemy import update
 
-from dev.server.databases import REDIS_URL
 from tackboard.barns.models import Barn
 from tackboard.cli import main
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tests.support.factories import create_barn
-from tests.support.memberships import add_applicant, create_listed_barn, pull_record, pull_values
+from tests.support.memberships import add_applicant, create_listed_barn
 from tests.support.profile_client import generate_id
+from tests.support.records import pull_record, pull_values
 
 PAST_DATE = "2027-01-01"
 FUTURE_DATE = "2027-06-01"
 
 
 @pytest.fixture
-def run_command(collaborators, database_url):
-    environment = {
-        "DATABASE_URL": database_url,
-        "REDIS_URL": REDIS_URL,
-        "JWT_SECRET": collaborators.jwt_secret.get_secret_value(),
-        "SMTP_HOST": "localhost",
-        "MAIL_FROM": "tackboard@example.com",
-        "UPLOAD_DIRECTORY": str(collaborators.upload_directory),
-    }
+def run_command(environment):
     return lambda command_line: CliRunner(env=environment).invoke(main, command_line)
 
 

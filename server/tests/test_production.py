@@ -1,31 +1,22 @@
-"""The production collaborators while PostgreSQL or Redis is unavailable."""
+"""The production collaborators while PostgreSQL, Redis or SMTP is unavailable."""
 
 import pytest
+from starlette.status import WS_1013_TRY_AGAIN_LATER
 
 from tackboard.errors import ApiError
+from tackboard.mail import MailError
 from tackboard.notifications.jobs import send_notification_emails
-from tackboard.production import build_collaborators
 from tests.support.accounts import EMAIL
-from tests.support.listings import save_listing
-from tests.support.notifications import notify_profile
+from tests.support.factories import build_lesson
+from tests.support.records import get_revision
 from tests.support.responses import get_error
+from tests.support.scheduling import post_bookings
+from tests.support.sockets import open_socket, receive_close
 
 
 def build_url(scheme, bound_socket):
     host, port = bound_socket.getsockname()
     return f"{scheme}://{host}:{port}/0"
-
-
-@pytest.fixture
-def install_collaborators(api, settings):
-    """Return a function that gives `api` the production collaborators, with changed settings."""
-
-    def install_with_overrides(**overrides):
-        api.app.state.collaborators = build_collaborators(settings.model_copy(update=overrides))
-        return api.app.state.collaborators
-
-    yield install_with_overrides
-    api.app.state.collaborators.write_sessions().get_bind().dispose()
 
 
 @pytest.fixture(params=["refusing", "unresponsive"])
@@ -68,13 +59,37 @@ def test_sign_in_email_cannot_be_enqueued_without_redis(collaborators_without_re
     assert error.value.body.code == "service_unavailable"
 
 
-def test_write_succeeds_without_redis(barn, collaborators_without_redis):
-    assert save_listing(barn)["status"] == "applied"
+def test_booking_succeeds_without_redis_and_its_email_follows(
+    barn, collaborators_without_redis, smtp_server
+):
+    client = barn.add_profile("client", "Leo Grant", email=EMAIL)
 
-
-def test_email_created_without_redis_is_sent_later(barn, collaborators_without_redis, smtp_server):
-    notify_profile(barn, barn.add_profile("client", "Leo Grant", email=EMAIL))
-
+    response = post_bookings(barn.owner, build_lesson(barn, clientProfileId=client.id))
     send_notification_emails(collaborators_without_redis, smtp_server.settings)
 
-    assert smtp_server.recipients == [EMAIL]
+    assert (response.status_code, smtp_server.recipients) == (201, [EMAIL])
+
+
+def test_socket_sends_the_current_revision_and_closes_without_redis(
+    barn, install_collaborators, unused_socket
+):
+    install_collaborators(redis_url=build_url("redis", unused_socket))
+
+    with open_socket(barn.client) as socket:
+        assert socket.receive_json() == {"revision": get_revision(barn)}
+        assert receive_close(socket) == (WS_1013_TRY_AGAIN_LATER, "")
+
+
+def test_booking_succeeds_without_smtp_and_its_email_follows(
+    barn, collaborators, smtp_server, unused_socket
+):
+    closed_port = unused_socket.getsockname()[1]
+    outage_settings = smtp_server.settings.model_copy(update={"smtp_port": closed_port})
+    client = barn.add_client(email=EMAIL)
+
+    response = post_bookings(barn.owner, build_lesson(barn, clientProfileId=client.id))
+    with pytest.raises(MailError):
+        send_notification_emails(collaborators, outage_settings)
+    send_notification_emails(collaborators, smtp_server.settings)
+
+    assert (response.status_code, smtp_server.recipients) == (201, [EMAIL])

@@ -9,6 +9,7 @@ from uuid import uuid4
 
 import pytest
 from celery.contrib.testing.worker import start_worker
+from celery.schedules import crontab
 
 from tackboard.job_queue import SIGN_IN_EMAIL_TASK, CeleryJobQueue, create_producer
 from tackboard.tasks import create_worker
@@ -85,13 +86,14 @@ def test_notification_is_emailed_after_its_commit(api, barn, smtp_server, worker
         assert smtp_server.wait_for_message()["To"] == EMAIL
 
 
-def test_periodic_jobs_are_scheduled_every_minute(worker):
+def test_periodic_jobs_are_scheduled(worker):
     schedule = {entry["task"]: entry["schedule"] for entry in worker.conf.beat_schedule.values()}
 
     assert schedule == {
         "send_notification_emails": timedelta(minutes=1),
         "delete_expired_sign_in_codes": timedelta(minutes=1),
         "store_due_state_changes": timedelta(minutes=1),
+        "prune_obsolete_rows": crontab(hour=7, minute=0),
     }
 
 

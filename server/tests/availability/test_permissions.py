@@ -2,10 +2,7 @@ import pytest
 
 from tests.support import payloads
 from tests.support.actors import resolve_actor
-from tests.support.records import (
-    apply_mutation,
-    get_outcome,
-)
+from tests.support.records import apply_mutation, get_outcome
 
 BARN_ONLY_OUTCOMES = [("owner", "applied"), ("trainer", "forbidden"), ("client", "forbidden")]
 TRAINER_RECORD_OUTCOMES = [

@@ -1,20 +1,18 @@
 import pytest
 
 from tests.support import payloads
-from tests.support.dates import FRIDAY, MONDAY, WEDNESDAY
+from tests.support.dates import FRIDAY, MONDAY, ONE_HOUR_AGO, WEDNESDAY
 from tests.support.factories import create_barn
-from tests.support.memberships import (
-    store_lesson,
-)
 from tests.support.profile_client import build_mutation
 from tests.support.records import (
     apply_mutation,
     contains_fields,
     get_outcome,
+    get_revision,
     list_ids,
 )
 from tests.support.responses import list_invalid_fields
-from tests.support.scheduling import ONE_HOUR_AGO, get_revision
+from tests.support.rows import store_lesson
 
 UNIQUE_ROW_SAVES = [
     ("saveBarnHours", payloads.build_barn_hours, lambda changes: [changes["barnHours"]]),

@@ -6,20 +6,17 @@ from dataclasses import dataclass
 import pytest
 
 from tests.support import payloads
-from tests.support.dates import FRIDAY
+from tests.support.dates import FRIDAY, ONE_HOUR_AGO
 from tests.support.factories import create_barn
-from tests.support.memberships import (
-    pull_record,
-    store_lesson,
-)
 from tests.support.profile_client import generate_id
 from tests.support.records import (
     apply_mutation,
     contains_fields,
     create_horse,
     get_outcome,
+    pull_record,
 )
-from tests.support.scheduling import ONE_HOUR_AGO
+from tests.support.rows import store_lesson
 
 
 @dataclass(frozen=True)

@@ -2,9 +2,11 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.dates import START_INSTANT
+from tests.support.dates import START_INSTANT, TODAY
 from tests.support.factories import create_barn
 from tests.support.listings import build_listing, get_built_in_category_id, save_listing
+from tests.support.records import get_revision, pull_values
+from tests.support.rows import store_lesson
 
 
 def pull_barn(barn):
@@ -105,3 +107,14 @@ def test_public_categories_exclude_those_of_a_barn(api, barn):
     save_listing(barn, newCategoryNames=["Polo"])
 
     assert {category["barnId"] for category in api.get("/categories").json()} == {None}
+
+
+def test_time_zone_that_makes_a_past_date_current_sends_its_busy_records(api):
+    barn = create_barn(api, time_zone="Pacific/Auckland")
+    viewer = barn.add_client()
+    lesson_id = store_lesson(barn, date=TODAY)
+    revision = get_revision(barn)
+
+    save_listing(barn, timeZone="America/New_York")
+
+    assert pull_values(viewer, "busyBookings", "id", since=revision) == [lesson_id]

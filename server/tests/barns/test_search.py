@@ -3,9 +3,12 @@ from datetime import timedelta
 import pytest
 
 from tackboard.barns import search
+from tackboard.subscriptions.models import TRIAL_DURATION
+from tests.support.dates import PAID_UNTIL, START_INSTANT
 from tests.support.factories import create_barn
 from tests.support.listings import get_built_in_category_id, save_listing
-from tests.support.memberships import PAID_UNTIL, create_listed_barn
+from tests.support.memberships import create_listed_barn
+from tests.support.photos import COVER_PHOTO_PATH, upload_photo
 from tests.support.responses import list_invalid_fields
 
 
@@ -34,20 +37,24 @@ def page_size_of_two(monkeypatch):
     monkeypatch.setattr(search, "PAGE_SIZE", 2)
 
 
-@pytest.mark.parametrize("state", ["trial", "expired"])
-def test_barn_that_is_not_active_is_not_listed(api, state):
-    create_barn(api, state=state, subscription_expires_at=PAID_UNTIL)
+@pytest.mark.parametrize(
+    ("instant", "is_listed"),
+    [
+        (START_INSTANT + TRIAL_DURATION - timedelta(seconds=1), False),
+        (START_INSTANT + TRIAL_DURATION, True),
+        (PAID_UNTIL - timedelta(seconds=1), True),
+        (PAID_UNTIL, False),
+    ],
+)
+def test_listing_follows_the_clock_without_the_scheduled_job(api, clock, instant, is_listed):
+    barn = create_barn(api, subscription_expires_at=PAID_UNTIL)
+    photo_id = upload_photo(barn.owner, COVER_PHOTO_PATH)
 
-    assert list_barn_names(api) == []
+    clock.move_to(instant)
 
-
-@pytest.mark.parametrize(("remaining_seconds", "expected_names"), [(1, ["Oak Hill"]), (0, [])])
-def test_barn_is_listed_until_its_access_ends(api, clock, remaining_seconds, expected_names):
-    create_barn_with_listing(api, "Oak Hill")
-
-    clock.move_to(PAID_UNTIL - timedelta(seconds=remaining_seconds))
-
-    assert list_barn_names(api) == expected_names
+    assert ("Maple Stables" in list_barn_names(api)) is is_listed
+    assert barn.owner.pull_changes()["barn"]["listed"] is is_listed
+    assert api.get(f"/photos/{photo_id}").is_success is is_listed
 
 
 def test_listed_barn_has_no_private_fields(api):

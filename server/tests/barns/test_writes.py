@@ -16,11 +16,9 @@ from tests.support.factories import create_barn
 from tests.support.notifications import notify_profile
 from tests.support.payloads import build_horse
 from tests.support.profile_client import build_mutation
-from tests.support.records import (
-    set_profile_state,
-)
+from tests.support.records import get_revision
 from tests.support.responses import get_error
-from tests.support.scheduling import get_revision
+from tests.support.rows import set_profile_state
 
 ONE_SECOND = timedelta(seconds=1)
 ACCESS_ENDS_AT = START_INSTANT + timedelta(days=10)

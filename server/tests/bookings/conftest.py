@@ -1,9 +1,7 @@
 import pytest
 
 from tests.support.factories import build_lesson
-from tests.support.scheduling import (
-    create_booking,
-)
+from tests.support.scheduling import create_booking
 
 
 @pytest.fixture

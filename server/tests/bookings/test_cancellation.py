@@ -5,22 +5,17 @@ import pytest
 from tackboard.availability.models import (
     BarnHours,
 )
-from tests.support.dates import TUESDAY
+from tests.support.dates import ONE_HOUR_AGO, TUESDAY
 from tests.support.factories import create_barn
 from tests.support.profile_client import build_mutation
+from tests.support.records import get_booking, get_revision, list_bookings, list_notification_bodies
+from tests.support.rows import store_horse, update_row
 from tests.support.scheduling import (
-    ONE_HOUR_AGO,
     build_training_day,
     cancel_bookings,
     create_booking,
     create_group_class,
-    get_booking,
-    get_revision,
-    list_bookings,
-    list_notification_bodies,
     list_weekly_dates,
-    store_horse,
-    update_row,
 )
 
 

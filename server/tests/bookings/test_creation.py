@@ -6,20 +6,17 @@ import pytest
 from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
 from tests.support.factories import build_lesson, create_barn
 from tests.support.profile_client import generate_id
+from tests.support.records import get_revision, list_bookings, list_notification_bodies
 from tests.support.responses import list_invalid_fields
+from tests.support.rows import store_closed_date, store_horse
 from tests.support.scheduling import (
     build_training_day,
     cancel_bookings,
     create_booking,
     create_group_class,
     get_placement,
-    get_revision,
-    list_bookings,
-    list_notification_bodies,
     move_booking,
     post_bookings,
-    store_closed_date,
-    store_horse,
 )
 
 

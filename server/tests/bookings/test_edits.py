@@ -2,19 +2,15 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.dates import TUESDAY
+from tests.support.dates import ONE_HOUR_AGO, TUESDAY
 from tests.support.factories import build_lesson, create_barn
+from tests.support.records import get_booking, list_bookings
+from tests.support.rows import store_closed_date, store_horse, store_rest_day
 from tests.support.scheduling import (
-    ONE_HOUR_AGO,
     build_training_day,
     cancel_bookings,
     create_booking,
-    get_booking,
-    list_bookings,
     list_conflict_codes,
-    store_closed_date,
-    store_horse,
-    store_rest_day,
 )
 
 

@@ -5,13 +5,12 @@ import pytest
 
 from tackboard.bookings.models import Booking
 from tackboard.memberships.models import Profile
-from tests.support.dates import MONDAY, START_INSTANT
+from tests.support.dates import MONDAY, START_INSTANT, YESTERDAY
 from tests.support.factories import build_lesson, create_barn
+from tests.support.records import list_ids
 from tests.support.responses import list_invalid_fields
-from tests.support.scheduling import (
-    create_booking,
-    update_row,
-)
+from tests.support.rows import store_training_day, update_row
+from tests.support.scheduling import create_booking
 
 LAST_THURSDAY = "2027-01-07"
 LAST_FRIDAY = "2027-01-08"
@@ -119,3 +118,12 @@ def test_malformed_cursor_gets_a_field_error(barn, cursor):
     response = barn.client.request("GET", "/bookings", params={"cursor": cursor})
 
     assert list_invalid_fields(response) == ["cursor"]
+
+
+def test_trainer_receives_a_past_training_day_of_their_own_horse(barn):
+    horse_owner = barn.add_trainer()
+    booking_id = store_training_day(barn, client_profile_id=horse_owner.id, date=YESTERDAY)
+
+    page = horse_owner.request("GET", "/bookings").json()
+
+    assert list_ids(page["items"]) == [booking_id]

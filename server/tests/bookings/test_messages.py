@@ -10,21 +10,17 @@ from tackboard.bookings.messages import CONFLICT_EXPLANATIONS
 from tackboard.memberships.models import Profile
 from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
 from tests.support.factories import build_lesson
+from tests.support.records import get_revision, list_bookings, list_notification_bodies
+from tests.support.rows import store_horse, store_row, update_row
 from tests.support.scheduling import (
     build_seat,
     build_training_day,
     cancel_bookings,
     create_booking,
     create_group_class,
-    get_revision,
-    list_bookings,
-    list_notification_bodies,
     list_weekly_dates,
     move_booking,
     post_bookings,
-    store_horse,
-    store_row,
-    update_row,
 )
 
 
@@ -72,7 +68,7 @@ def test_seat_names_its_class(barn):
     create_booking(barn.client, build_seat(group_class, barn.client))
 
     assert list_notification_bodies(barn.trainer, revision) == [
-        "Emma Ward booked a seat in Beginner Jumping on Tue, Jan 12 at 4:00 PM."
+        "Emma Ward booked a spot in Beginner Jumping on Tue, Jan 12 at 4:00 PM."
     ]
 
 
@@ -112,7 +108,7 @@ def test_move_says_what_changed(barn, lesson, changes, expected_verb, expected_o
 
 
 def test_venue_change_names_the_new_venue(barn, lesson):
-    venue_id = store_row(barn, Venue(name="Outdoor ring", capacity=2))
+    venue_id = store_row(barn, Venue, name="Outdoor ring", capacity=2)
 
     move_booking(barn.trainer, lesson, venueId=venue_id)
 

@@ -2,25 +2,21 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
+from tests.support.dates import FRIDAY, ONE_HOUR_AGO, TUESDAY, WEDNESDAY
 from tests.support.factories import build_lesson, create_barn
 from tests.support.profile_client import build_mutation
+from tests.support.records import get_booking, get_revision, list_bookings
+from tests.support.rows import store_closed_date, store_horse
 from tests.support.scheduling import (
-    ONE_HOUR_AGO,
     build_move,
     build_seat,
     build_training_day,
     cancel_bookings,
     create_booking,
     create_group_class,
-    get_booking,
-    get_revision,
-    list_bookings,
     list_conflict_codes,
     list_weekly_dates,
     move_booking,
-    store_closed_date,
-    store_horse,
 )
 
 

@@ -1,5 +1,4 @@
 from datetime import date
-from uuid import UUID
 
 import pytest
 
@@ -12,16 +11,13 @@ from tackboard.availability.models import (
 from tackboard.memberships.models import Profile
 from tests.support.dates import FRIDAY, MONDAY, START_INSTANT, TUESDAY
 from tests.support.factories import build_lesson, create_barn
+from tests.support.rows import store_closed_date, store_horse, store_row, update_row
 from tests.support.scheduling import (
     build_training_day,
     cancel_bookings,
     create_booking,
     create_group_class,
     list_conflict_codes,
-    store_closed_date,
-    store_horse,
-    store_row,
-    update_row,
 )
 
 TUESDAY_DATE = date.fromisoformat(TUESDAY)
@@ -64,7 +60,7 @@ def test_closed_date_gives_barn_closed(barn):
 
 
 def test_deleted_closed_date_is_ignored(barn):
-    store_row(barn, HoursException(ranges=[], is_deleted=True, **SURROUNDING_DATES))
+    store_row(barn, HoursException, ranges=[], is_deleted=True, **SURROUNDING_DATES)
 
     assert request_conflict_codes(barn.client, build_lesson(barn)) == []
 
@@ -82,8 +78,8 @@ def test_lesson_outside_trainer_hours_gives_trainer_unavailable(barn):
 
 
 def test_trainers_days_away_give_trainer_unavailable(barn):
-    trainer_id = UUID(barn.trainer.id)
-    store_row(barn, HoursException(trainer_profile_id=trainer_id, ranges=[], **SURROUNDING_DATES))
+    trainer_id = barn.trainer.id
+    store_row(barn, HoursException, trainer_profile_id=trainer_id, ranges=[], **SURROUNDING_DATES)
 
     assert request_conflict_codes(barn.client, build_lesson(barn)) == ["trainer_unavailable"]
 
@@ -98,8 +94,8 @@ def test_trainer_who_takes_no_lessons_gives_trainer_unavailable(barn, columns):
 
 
 def test_blocked_venue_gives_venue_unavailable(barn):
-    venue_id = UUID(barn.venue_id)
-    store_row(barn, VenueBlock(venue_id=venue_id, start="18:00", end="08:00", **SURROUNDING_DATES))
+    venue_id = barn.venue_id
+    store_row(barn, VenueBlock, venue_id=venue_id, start="18:00", end="08:00", **SURROUNDING_DATES)
 
     assert request_conflict_codes(barn.client, build_lesson(barn)) == ["venue_unavailable"]
 
@@ -143,8 +139,8 @@ def test_second_training_day_on_one_date_gives_horse_busy(barn):
 
 
 def test_override_of_zero_closes_a_training_day(barn):
-    trainer_id = UUID(barn.trainer.id)
-    store_row(barn, HorseLimitOverride(trainer_profile_id=trainer_id, date=TUESDAY_DATE, limit=0))
+    trainer_id = barn.trainer.id
+    store_row(barn, HorseLimitOverride, trainer_profile_id=trainer_id, date=TUESDAY_DATE, limit=0)
     training_day = build_training_day(barn, store_horse(barn, barn.client))
 
     assert request_conflict_codes(barn.client, training_day) == ["training_limit_reached"]

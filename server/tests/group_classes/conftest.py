@@ -1,9 +1,6 @@
 import pytest
 
-from tests.support.scheduling import (
-    create_group_class,
-    join_waitlist,
-)
+from tests.support.scheduling import create_group_class, join_waitlist
 
 
 @pytest.fixture

@@ -3,17 +3,14 @@ import pytest
 from tests.support.dates import TUESDAY
 from tests.support.factories import build_lesson, create_barn
 from tests.support.profile_client import build_mutation, generate_id
+from tests.support.records import get_revision, list_bookings, list_notification_bodies
+from tests.support.rows import store_closed_date, store_horse
 from tests.support.scheduling import (
     build_group_class,
     build_seat,
     create_group_class,
-    get_revision,
-    list_bookings,
-    list_notification_bodies,
     list_weekly_dates,
     push_group_classes,
-    store_closed_date,
-    store_horse,
 )
 
 

@@ -5,18 +5,16 @@ import pytest
 from tackboard.horses.models import Horse
 from tackboard.memberships.models import Profile
 from tests.support.factories import build_lesson
+from tests.support.records import list_bookings, list_notification_bodies
+from tests.support.rows import store_horse, update_row
 from tests.support.scheduling import (
     build_seat,
     cancel_bookings,
     create_booking,
     create_group_class,
     join_waitlist,
-    list_bookings,
-    list_notification_bodies,
     list_waitlist_positions,
-    store_horse,
     update_group_class,
-    update_row,
 )
 
 
@@ -54,7 +52,7 @@ def test_promoted_client_is_notified(barn, waiting_clients):
     assert notification["type"] == "waitlistPromoted"
     assert notification["subjectId"] == changes["bookings"][0]["id"]
     assert notification["body"] == (
-        "You’re off the waitlist and have a seat in Beginner Jumping with Sarah Cole "
+        "You’re off the waitlist and have a spot in Beginner Jumping with Sarah Cole "
         "on Tue, Jan 12 at 4:00 PM."
     )
 

@@ -4,15 +4,14 @@ import pytest
 
 from tests.support.dates import FRIDAY
 from tests.support.factories import build_lesson
+from tests.support.records import get_revision, list_bookings
 from tests.support.scheduling import (
     build_seat,
     cancel_bookings,
     create_booking,
     create_group_class,
     get_placement,
-    get_revision,
     join_waitlist,
-    list_bookings,
     list_conflict_codes,
     post_bookings,
 )

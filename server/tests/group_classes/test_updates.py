@@ -2,24 +2,19 @@ from itertools import pairwise
 
 import pytest
 
-from tests.support.dates import FRIDAY, TUESDAY
+from tests.support.dates import FRIDAY, ONE_HOUR_AGO, TUESDAY
 from tests.support.factories import build_lesson
 from tests.support.profile_client import generate_id
+from tests.support.records import get_revision, list_bookings, list_notification_bodies
+from tests.support.rows import store_closed_date, store_horse, store_rest_day
 from tests.support.scheduling import (
-    ONE_HOUR_AGO,
     build_seat,
     cancel_bookings,
     create_booking,
     create_group_class,
-    get_revision,
     join_waitlist,
-    list_bookings,
     list_conflict_codes,
-    list_notification_bodies,
     list_weekly_dates,
-    store_closed_date,
-    store_horse,
-    store_rest_day,
     update_group_class,
 )
 

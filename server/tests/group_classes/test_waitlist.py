@@ -2,14 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.scheduling import (
-    cancel_bookings,
-    join_waitlist,
-    list_bookings,
-    list_notification_bodies,
-    list_waitlist_positions,
-    store_horse,
-)
+from tests.support.records import list_bookings, list_notification_bodies
+from tests.support.rows import store_horse
+from tests.support.scheduling import cancel_bookings, join_waitlist, list_waitlist_positions
 
 
 def get_entry_id(client):

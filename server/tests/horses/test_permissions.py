@@ -3,11 +3,7 @@ import pytest
 from tests.support.actors import resolve_actor
 from tests.support.payloads import build_rest_period
 from tests.support.profile_client import generate_id
-from tests.support.records import (
-    apply_mutation,
-    create_horse,
-    get_outcome,
-)
+from tests.support.records import apply_mutation, create_horse, get_outcome
 
 MUTATION_BUILDERS = {
     "create horse": lambda horse, _period: ("saveHorse", horse | {"id": generate_id()}),

@@ -3,16 +3,11 @@ from datetime import date
 import pytest
 
 from tests.support.actors import resolve_actor
+from tests.support.dates import ONE_HOUR_AGO
 from tests.support.payloads import build_horse, build_rest_period
-from tests.support.records import (
-    apply_mutation,
-    create_horse,
-    get_outcome,
-    list_ids,
-    set_profile_state,
-    store_lesson_with_horse,
-)
-from tests.support.scheduling import ONE_HOUR_AGO, create_group_class, get_revision, join_waitlist
+from tests.support.records import apply_mutation, create_horse, get_outcome, get_revision, list_ids
+from tests.support.rows import set_profile_state, store_lesson_with_horse
+from tests.support.scheduling import create_group_class, join_waitlist
 
 
 @pytest.fixture

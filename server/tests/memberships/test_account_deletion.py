@@ -9,23 +9,23 @@ from tackboard.horses.models import HorseRestPeriod
 from tackboard.photos.storage import get_photo_path
 from tackboard.subscriptions.models import TRIAL_DURATION
 from tests.support.accounts import EMAIL, request_code, sign_in
+from tests.support.dates import TOMORROW, YESTERDAY
 from tests.support.factories import build_lesson, create_barn
 from tests.support.memberships import (
-    TOMORROW,
-    YESTERDAY,
     add_applicant,
     add_profile_to_account,
     create_listed_barn,
-    create_row,
     post_decision,
-    pull_record,
-    pull_values,
+)
+from tests.support.records import pull_record, pull_values
+from tests.support.responses import get_error
+from tests.support.rows import (
     store_class,
+    store_horse,
     store_lesson,
+    store_row,
     store_waitlist_entry,
 )
-from tests.support.responses import get_error
-from tests.support.scheduling import store_horse
 
 PRIVATE_TEXT = "Zebulon"
 
@@ -91,7 +91,7 @@ def test_horse_notes_and_off_site_addresses_are_erased(barn, engine):
     dates = {"start_date": TOMORROW, "end_date": TOMORROW}
     horse_id = store_horse(barn, barn.client, notes=PRIVATE_TEXT)
     store_horse(barn, barn.client, notes=PRIVATE_TEXT, is_deleted=True)
-    create_row(barn, HorseRestPeriod, horse_id=horse_id, reason=PRIVATE_TEXT, **dates)
+    store_row(barn, HorseRestPeriod, horse_id=horse_id, reason=PRIVATE_TEXT, **dates)
     store_lesson(barn, date=YESTERDAY, off_site_text=PRIVATE_TEXT)
 
     delete_account(barn.client)

@@ -1,8 +1,9 @@
 import pytest
 
 from tests.support.factories import create_barn
-from tests.support.memberships import post_decision, pull_record, pull_values
+from tests.support.memberships import post_decision
 from tests.support.profile_client import ProfileClient, generate_id
+from tests.support.records import pull_record, pull_values
 from tests.support.responses import get_error
 
 PROFILE_KINDS = ["riders", "owner-trainer"]

@@ -4,7 +4,8 @@ import pytest
 
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
-from tests.support.memberships import add_applicant, pull_values
+from tests.support.memberships import add_applicant
+from tests.support.records import pull_values
 
 
 def assign_trainer(actor, client, trainer, **overrides):

@@ -3,14 +3,10 @@ from datetime import timedelta
 import pytest
 
 from tackboard.subscriptions.models import TRIAL_DURATION
+from tests.support.dates import PAID_UNTIL
 from tests.support.factories import create_barn
-from tests.support.memberships import (
-    PAID_UNTIL,
-    add_applicant,
-    post_decision,
-    pull_record,
-    pull_values,
-)
+from tests.support.memberships import add_applicant, post_decision
+from tests.support.records import pull_record, pull_values
 from tests.support.responses import get_error, list_invalid_fields
 
 

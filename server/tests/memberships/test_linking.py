@@ -1,6 +1,5 @@
 from datetime import timedelta
 from itertools import chain
-from uuid import UUID
 
 import pytest
 
@@ -16,24 +15,19 @@ from tackboard.memberships.linking import REASSIGNED_COLUMNS
 from tackboard.memberships.models import Assignment, Profile
 from tackboard.notifications.models import Notification
 from tackboard.sync.models import ProcessedMutation
-from tests.support.dates import START_INSTANT
+from tests.support.dates import PAID_UNTIL, START_INSTANT, TOMORROW, YESTERDAY
 from tests.support.factories import create_barn
-from tests.support.memberships import (
-    PAID_UNTIL,
-    TOMORROW,
-    YESTERDAY,
-    add_applicant,
-    create_row,
-    post_decision,
-    pull_record,
-    pull_values,
+from tests.support.memberships import add_applicant, post_decision
+from tests.support.records import pull_record, pull_values
+from tests.support.responses import get_error
+from tests.support.rows import (
     store_class,
+    store_horse,
     store_lesson,
+    store_row,
     store_training_day,
     store_waitlist_entry,
 )
-from tests.support.responses import get_error
-from tests.support.scheduling import store_horse
 
 DATE_RANGE = {"start_date": TOMORROW, "end_date": TOMORROW}
 
@@ -53,7 +47,7 @@ def link_profiles(barn, old_profile, new_profile):
 
 
 def store_override(barn, trainer, limit):
-    create_row(barn, HorseLimitOverride, trainer_profile_id=trainer.id, date=TOMORROW, limit=limit)
+    store_row(barn, HorseLimitOverride, trainer_profile_id=trainer.id, date=TOMORROW, limit=limit)
 
 
 def test_linking_handles_every_foreign_key_to_profiles():
@@ -76,7 +70,7 @@ def test_linking_handles_every_foreign_key_to_profiles():
 
 
 def test_new_client_receives_everything_in_an_incremental_pull(barn, new_client):
-    create_row(barn, HorseRestPeriod, horse_id=store_horse(barn, barn.client), **DATE_RANGE)
+    store_row(barn, HorseRestPeriod, horse_id=store_horse(barn, barn.client), **DATE_RANGE)
     store_lesson(barn, date=YESTERDAY, created_by=barn.client.id)
     store_lesson(barn, start="09:00", state="cancelled", cancelled_by=barn.client.id)
     store_lesson(barn)
@@ -95,8 +89,8 @@ def test_new_client_receives_everything_in_an_incremental_pull(barn, new_client)
 def test_no_record_refers_to_the_old_trainer(barn, new_trainer):
     store_lesson(barn, created_by=barn.trainer.id)
     store_class(barn, start="12:00", end="13:00", created_by=barn.trainer.id)
-    store_horse(barn, barn.client, assigned_trainer_id=UUID(barn.trainer.id))
-    create_row(barn, HoursException, trainer_profile_id=barn.trainer.id, ranges=[], **DATE_RANGE)
+    store_horse(barn, barn.client, assigned_trainer_id=barn.trainer.id)
+    store_row(barn, HoursException, trainer_profile_id=barn.trainer.id, ranges=[], **DATE_RANGE)
 
     link_profiles(barn, barn.trainer, new_trainer)
 

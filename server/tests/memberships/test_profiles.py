@@ -4,7 +4,8 @@ import pytest
 
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
-from tests.support.memberships import add_profile_to_account, create_listed_barn, pull_record
+from tests.support.memberships import add_profile_to_account, create_listed_barn
+from tests.support.records import pull_record
 
 
 def build_edit(member, **fields):

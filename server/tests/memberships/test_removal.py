@@ -1,24 +1,18 @@
-from uuid import UUID
-
 import pytest
 
 from tackboard.availability.models import HorseLimitOverride
-from tests.support.dates import START_INSTANT
-from tests.support.memberships import (
-    TODAY,
-    TOMORROW,
-    YESTERDAY,
-    create_row,
-    post_decision,
-    pull_record,
-    pull_values,
+from tests.support.dates import START_INSTANT, TODAY, TOMORROW, YESTERDAY
+from tests.support.memberships import post_decision
+from tests.support.records import pull_record, pull_values
+from tests.support.responses import get_error, list_invalid_fields
+from tests.support.rows import (
     store_class,
+    store_horse,
     store_lesson,
+    store_row,
     store_training_day,
     store_waitlist_entry,
 )
-from tests.support.responses import get_error, list_invalid_fields
-from tests.support.scheduling import store_horse
 
 
 @pytest.fixture
@@ -110,7 +104,7 @@ def test_removing_a_trainer_cancels_their_classes_and_seats(barn):
 
 
 def test_removing_a_trainer_unassigns_their_horses(barn):
-    store_horse(barn, barn.client, assigned_trainer_id=UUID(barn.trainer.id))
+    store_horse(barn, barn.client, assigned_trainer_id=barn.trainer.id)
 
     post_decision(barn.owner, "remove", barn.trainer)
 
@@ -126,7 +120,7 @@ def test_replacement_receives_bookings_classes_clients_and_horses(barn, replacem
     store_lesson(barn, group_class_id=class_id)
     store_lesson(barn, start="11:00", end="12:00")
     store_training_day(barn)
-    store_horse(barn, barn.client, assigned_trainer_id=UUID(barn.trainer.id))
+    store_horse(barn, barn.client, assigned_trainer_id=barn.trainer.id)
     entry_id = store_waitlist_entry(barn, class_id, barn.add_profile("client", "Nina Park"))
     revision = replacement.pull_changes()["revision"]
 
@@ -174,7 +168,7 @@ def test_transfer_that_double_books_is_refused(
 
 def test_transfer_past_the_horse_limit_is_refused(barn, replacement):
     booking_id = store_training_day(barn)
-    create_row(barn, HorseLimitOverride, trainer_profile_id=replacement.id, date=TOMORROW, limit=0)
+    store_row(barn, HorseLimitOverride, trainer_profile_id=replacement.id, date=TOMORROW, limit=0)
 
     response = replace_member(barn, barn.trainer, replacement)
 
@@ -197,3 +191,13 @@ def test_invalid_replacement_returns_422(barn, create_pair):
     response = replace_member(barn, *create_pair(barn))
 
     assert list_invalid_fields(response) == ["replacementTrainerProfileId"]
+
+
+def test_training_day_of_the_replaced_trainers_own_horse_is_cancelled_not_transferred(barn):
+    horse_owner, replacement = barn.add_trainer(), barn.add_trainer("Ivy Ross")
+    booking_id = store_training_day(barn, client_profile_id=horse_owner.id)
+
+    post_decision(barn.owner, "remove", horse_owner, replacementTrainerProfileId=replacement.id)
+
+    booking = pull_record(barn.owner, "bookings", booking_id)
+    assert (booking["trainerProfileId"], booking["state"]) == (barn.trainer.id, "cancelled")

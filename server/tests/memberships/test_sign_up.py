@@ -5,10 +5,11 @@ import pytest
 
 from tackboard.subscriptions.models import TRIAL_DURATION
 from tests.support.accounts import build_auth_headers, create_anonymous_account
-from tests.support.dates import START_INSTANT
+from tests.support.dates import PAID_UNTIL, START_INSTANT
 from tests.support.factories import create_barn
-from tests.support.memberships import PAID_UNTIL, create_listed_barn, pull_values
+from tests.support.memberships import create_listed_barn
 from tests.support.profile_client import generate_id
+from tests.support.records import pull_values
 from tests.support.responses import get_error, list_invalid_fields
 
 # Generated codes never contain a zero.
@@ -137,6 +138,16 @@ def test_address_may_try_a_hundred_wrong_codes_an_hour(api, post_application):
 
     assert {response.status_code for response in responses} == {404}
     assert get_error(post_application("/join", joinCode=WRONG_CODE)) == (429, "rate_limited")
+
+
+@pytest.mark.parametrize("path", ["/join", "/memberships"])
+def test_account_may_apply_a_hundred_times_a_day(api, post_application, path):
+    barn = create_listed_barn(api)
+    fields = {"joinCode": barn.join_code, "barnId": barn.id}
+    responses = [post_application(path, **fields) for _ in range(100)]
+
+    assert {response.status_code for response in responses} == {201}
+    assert get_error(post_application(path, **fields)) == (429, "rate_limited")
 
 
 def test_correct_codes_do_not_count_towards_the_limit(barn, post_application):

@@ -12,13 +12,9 @@ from tests.support.photos import (
     put_photo,
     upload_photo,
 )
-from tests.support.records import (
-    apply_mutation,
-    create_horse,
-    set_profile_state,
-)
+from tests.support.records import apply_mutation, create_horse, get_revision
 from tests.support.responses import get_error, list_invalid_fields
-from tests.support.scheduling import get_revision
+from tests.support.rows import set_profile_state
 
 
 @pytest.fixture

@@ -6,8 +6,7 @@ from tackboard.subscriptions.jobs import TRIAL_REMINDER_LEAD_TIME, store_due_sta
 from tackboard.subscriptions.models import TRIAL_DURATION
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
-from tests.support.memberships import pull_record
-from tests.support.scheduling import list_notification_bodies
+from tests.support.records import list_notification_bodies, pull_record
 
 SECOND = timedelta(seconds=1)
 PAID_DURATION = timedelta(days=60)

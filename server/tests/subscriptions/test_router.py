@@ -5,8 +5,8 @@ import pytest
 
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tackboard.subscriptions.models import TRIAL_DURATION
-from tests.support.dates import START_INSTANT
-from tests.support.memberships import PAID_UNTIL, create_listed_barn
+from tests.support.dates import PAID_UNTIL, START_INSTANT
+from tests.support.memberships import create_listed_barn
 from tests.support.responses import get_error, list_invalid_fields
 
 EXPIRES_AT = "2027-04-11T13:00:00Z"

@@ -1,9 +1,6 @@
 """Arranging records, and reading them back as a phone would."""
 
-from tackboard.memberships.models import Profile
-from tests.support.memberships import store_lesson
 from tests.support.payloads import build_horse
-from tests.support.scheduling import update_row
 
 
 def apply_mutation(profile, mutation_type, payload, **overrides):
@@ -30,9 +27,26 @@ def create_horse(barn, **overrides):
     return apply_mutation(barn.owner, "saveHorse", build_horse(barn, **overrides))
 
 
-def set_profile_state(barn, profile, state):
-    update_row(barn, Profile, profile.id, state=state)
+def pull_record(viewer, collection, record_id, since=0):
+    records = viewer.pull_changes(since)[collection]
+    return next((record for record in records if record["id"] == record_id), None)
 
 
-def store_lesson_with_horse(barn, horse, **columns):
-    return store_lesson(barn, horse_id=horse["id"], horse_name=horse["name"], **columns)
+def pull_values(viewer, collection, field, since=0):
+    return [record[field] for record in viewer.pull_changes(since)[collection]]
+
+
+def get_revision(barn):
+    return barn.owner.pull_changes()["revision"]
+
+
+def list_bookings(viewer):
+    return viewer.pull_changes()["bookings"]
+
+
+def get_booking(viewer, booking):
+    return pull_record(viewer, "bookings", booking["id"])
+
+
+def list_notification_bodies(viewer, since=0):
+    return pull_values(viewer, "notifications", "body", since)

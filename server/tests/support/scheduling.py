@@ -1,49 +1,17 @@
 """Builders and shortcuts for tests of bookings and group classes."""
 
 from datetime import date, timedelta
-from uuid import UUID
 
-from tackboard.availability.models import HoursException
-from tackboard.horses.models import Horse, HorseRestPeriod
-from tests.support.dates import START_INSTANT, TUESDAY
+from tests.support.dates import TUESDAY
 from tests.support.factories import build_lesson
 from tests.support.profile_client import generate_id
 
-ONE_HOUR_AGO = (START_INSTANT - timedelta(hours=1)).isoformat()
 PLACEMENT_FIELDS = ("trainerProfileId", "date", "start", "end", "venueId", "offSiteText")
 
 
 def list_weekly_dates(first_date, week_count):
     first_day = date.fromisoformat(first_date)
     return [str(first_day + timedelta(weeks=index)) for index in range(week_count)]
-
-
-def store_row(barn, row):
-    with barn.open_write() as write:
-        write.add_row(row)
-        write.session.flush()
-        return str(row.id)
-
-
-def update_row(barn, model, row_id, **columns):
-    with barn.open_write() as write:
-        row = write.session.get_one(model, UUID(row_id))
-        for name, value in columns.items():
-            setattr(row, name, value)
-
-
-def store_horse(barn, owner, name="Biscuit", **columns):
-    return store_row(barn, Horse(owner_profile_id=UUID(owner.id), name=name, **columns))
-
-
-def store_rest_day(barn, horse_id, iso_date):
-    day = date.fromisoformat(iso_date)
-    store_row(barn, HorseRestPeriod(horse_id=UUID(horse_id), start_date=day, end_date=day))
-
-
-def store_closed_date(barn, iso_date):
-    day = date.fromisoformat(iso_date)
-    store_row(barn, HoursException(start_date=day, end_date=day, ranges=[]))
 
 
 def build_training_day(barn, horse_id, **overrides):
@@ -126,23 +94,6 @@ def update_group_class(actor, group_class, **changes):
 def join_waitlist(actor, group_class, **overrides):
     payload = {"id": generate_id(), "groupClassId": group_class["id"], "clientProfileId": actor.id}
     return actor.push_mutation("joinWaitlist", payload | overrides)
-
-
-def list_bookings(viewer):
-    return viewer.pull_changes()["bookings"]
-
-
-def get_booking(viewer, booking):
-    [record] = [record for record in list_bookings(viewer) if record["id"] == booking["id"]]
-    return record
-
-
-def get_revision(barn):
-    return barn.owner.pull_changes()["revision"]
-
-
-def list_notification_bodies(viewer, since=0):
-    return [notification["body"] for notification in viewer.pull_changes(since)["notifications"]]
 
 
 def list_conflict_codes(result):

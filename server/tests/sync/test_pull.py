@@ -3,24 +3,19 @@ from datetime import timedelta
 import pytest
 
 from tackboard.database import BarnRow, Base
+from tackboard.notifications.models import Notification
 from tackboard.sync import pull
 from tackboard.sync.models import ProcessedMutation
 from tackboard.sync.tables import SYNCED_MODELS
 from tests.support.actors import resolve_actor
+from tests.support.dates import TODAY, YESTERDAY
 from tests.support.factories import create_barn
 from tests.support.listings import save_listing
-from tests.support.memberships import TODAY, YESTERDAY, pull_values, store_lesson
 from tests.support.notifications import notify_profile
 from tests.support.profile_client import generate_id
-from tests.support.records import (
-    apply_mutation,
-    create_horse,
-    list_ids,
-    set_profile_state,
-    store_lesson_with_horse,
-)
+from tests.support.records import apply_mutation, create_horse, get_revision, list_ids, pull_values
 from tests.support.responses import get_error, list_invalid_fields
-from tests.support.scheduling import get_revision
+from tests.support.rows import set_profile_state, store_lesson, store_lesson_with_horse, update_row
 
 
 def list_populated_fields(changes):
@@ -207,3 +202,16 @@ def test_pull_as_a_profile_that_no_longer_exists_returns_410(barn):
     barn.client.id = generate_id()
 
     assert get_error(barn.client.request("GET", "/sync")) == (410, "profile_deleted")
+
+
+def test_deleted_notification_does_not_count_towards_the_snapshots_limit(barn, clock, monkeypatch):
+    monkeypatch.setattr("tackboard.sync.pull.MAX_NOTIFICATION_COUNT", 1)
+    notify_profile(barn, barn.client)
+    expected_ids = pull_values(barn.client, "notifications", "id")
+    clock.shift(timedelta(minutes=1))
+    notify_profile(barn, barn.client)
+    [latest_id] = pull_values(barn.client, "notifications", "id")
+
+    update_row(barn, Notification, latest_id, is_deleted=True)
+
+    assert pull_values(barn.client, "notifications", "id") == expected_ids

@@ -5,17 +5,11 @@ from unittest.mock import Mock
 import pytest
 
 from tackboard.availability import service as availability_service
-from tests.support.dates import START_INSTANT, WEDNESDAY
+from tests.support.dates import ONE_HOUR_AGO, START_INSTANT, WEDNESDAY
 from tests.support.payloads import build_horse, build_horse_limit_override, build_venue
 from tests.support.profile_client import build_mutation
-from tests.support.records import (
-    apply_mutation,
-    create_horse,
-    get_outcome,
-    list_ids,
-)
+from tests.support.records import apply_mutation, create_horse, get_outcome, get_revision, list_ids
 from tests.support.responses import get_error, list_invalid_fields
-from tests.support.scheduling import ONE_HOUR_AGO, get_revision
 
 
 def post_mutations(profile, mutations):

@@ -11,11 +11,8 @@ from tackboard.sync import sockets
 from tackboard.sync.socket_status import SocketStatusLoader
 from tests.support.actors import resolve_actor
 from tests.support.factories import create_barn
-from tests.support.records import (
-    create_horse,
-    set_profile_state,
-)
-from tests.support.scheduling import get_revision
+from tests.support.records import create_horse, get_revision
+from tests.support.rows import set_profile_state
 from tests.support.sockets import open_socket, receive_close
 
 POLICY_VIOLATION = 1008

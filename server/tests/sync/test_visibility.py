@@ -4,22 +4,15 @@ import pytest
 
 from tests.support import payloads
 from tests.support.actors import resolve_actor
-from tests.support.memberships import (
-    TODAY,
-    YESTERDAY,
-    pull_record,
+from tests.support.dates import TODAY, YESTERDAY
+from tests.support.notifications import notify_profile
+from tests.support.records import apply_mutation, create_horse, get_revision, list_ids, pull_record
+from tests.support.rows import (
     store_class,
     store_lesson,
+    store_lesson_with_horse,
     store_waitlist_entry,
 )
-from tests.support.notifications import notify_profile
-from tests.support.records import (
-    apply_mutation,
-    create_horse,
-    list_ids,
-    store_lesson_with_horse,
-)
-from tests.support.scheduling import get_revision
 
 STAFF = {"owner", "trainer", "other_trainer"}
 MEMBERS = STAFF | {"client", "other_client"}

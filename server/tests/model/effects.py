@@ -1,0 +1,53 @@
+"""What the barn's records must show right after a mutation was stored."""
+
+from tests.support.records import contains_fields
+from tests.support.scheduling import get_placement
+
+
+def assert_effect(mutation, result, records_by_id):
+    mutation_type, payload = mutation["type"], mutation["payload"]
+    if mutation_type.startswith(("delete", "leave")):
+        [record_id] = payload.values()
+        assert record_id not in records_by_id or records_by_id[record_id]["isDeleted"], mutation
+        return
+    for fields in list_expected_records(mutation_type, payload, result):
+        assert any(contains_fields(record, fields) for record in records_by_id.values()), mutation
+
+
+def list_expected_records(mutation_type, payload, result):
+    match mutation_type:
+        case "createBookings" | "createGroupClasses":
+            refused_ids = {conflict["bookingId"] for conflict in result["conflicts"]}
+            return [
+                {"id": row["id"], "state": "cancelled" if row["id"] in refused_ids else "booked"}
+                for rows in payload.values()
+                for row in rows
+            ]
+        case "cancelBookings":
+            row_ids = payload["bookingIds"] + payload["groupClassIds"]
+            return [{"id": row_id, "state": "cancelled"} for row_id in row_ids]
+        case "moveBookings":
+            return [{"id": move["bookingId"]} | get_placement(move) for move in payload["moves"]]
+        case "updateGroupClasses":
+            return payload["groupClasses"]
+        case "updateBookingNote":
+            return [{"id": payload["bookingId"], "note": payload["note"]}]
+        case "setAttendance":
+            return [{"id": payload["bookingId"], "attendance": payload["attendance"]}]
+        case "assignBookingHorse":
+            return [{"id": payload["bookingIds"][0], "horseId": payload["horseId"]}]
+        case "assignHorseTrainer":
+            return [{"id": payload["horseId"], "assignedTrainerId": payload["trainerProfileId"]}]
+        case "joinWaitlist":
+            # Matches the waitlist entry, or the seat that it became at once.
+            return [select_fields(payload, "groupClassId", "clientProfileId")]
+        case "saveProfile":
+            return [select_fields(payload, "id", "displayName")]
+        case "saveBarn":
+            return [select_fields(payload, "name", "timeZone")]
+        case _:
+            return [payload]
+
+
+def select_fields(payload, *fields):
+    return {field: payload[field] for field in fields}
