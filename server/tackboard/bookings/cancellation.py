@@ -15,7 +15,11 @@ from tackboard.bookings.messages import (
     send_messages,
 )
 from tackboard.bookings.models import Booking
-from tackboard.bookings.permissions import require_not_started, require_participant
+from tackboard.bookings.permissions import (
+    is_staff_for_booking,
+    require_not_started,
+    require_participant,
+)
 from tackboard.bookings.schedule import get_start_time
 from tackboard.bookings.schedule_loader import load_rule_context
 from tackboard.bookings.schemas import CancelBookingsPayload
@@ -37,8 +41,13 @@ def cancel_bookings(write: ProfileWrite, payload: CancelBookingsPayload) -> None
         require_participant(write.actor, booking)
     for group_class in group_classes:
         require_barn_or_self(write.actor, group_class.trainer_profile_id)
-    if write.actor.role == "client":
-        apply_notice_rules(write, [booking for booking in bookings if booking.state == "booked"])
+    bookings_as_client = [
+        booking
+        for booking in bookings
+        if booking.state == "booked" and not is_staff_for_booking(write.actor, booking)
+    ]
+    if bookings_as_client:
+        apply_notice_rules(write, bookings_as_client)
     cancel_rows(
         write,
         bookings=bookings,

@@ -11,6 +11,7 @@ from tackboard.bookings.lookups import check_placement_ids, get_rows
 from tackboard.bookings.messages import build_move_messages, send_messages
 from tackboard.bookings.models import Booking
 from tackboard.bookings.permissions import (
+    is_staff_for_booking,
     require_booked,
     require_not_started,
     require_participant,
@@ -37,7 +38,7 @@ def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
         apply_placement(booking, placements[booking])
     new_entries = [build_entry(booking) for booking in bookings]
 
-    is_staff = write.actor.role != "client"
+    is_staff = all(is_staff_for_booking(write.actor, booking) for booking in bookings)
     context = load_rule_context(write, [*old_entries, *new_entries], is_staff=is_staff)
     if not is_staff:
         require_not_started(old_entries, context)

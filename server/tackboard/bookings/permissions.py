@@ -24,6 +24,11 @@ def require_participant(actor: Profile, booking: Booking) -> None:
         )
 
 
+def is_staff_for_booking(actor: Profile, booking: Booking) -> bool:
+    """A trainer whose horse another trainer trains is only that booking's client."""
+    return actor.role == "barn" or actor.id == booking.trainer_profile_id
+
+
 def require_booked(row: ScheduledRow) -> None:
     if row.state != "booked":
         raise ApiError("booking_cancelled", f"{type(row).__name__} {row.id} is cancelled")

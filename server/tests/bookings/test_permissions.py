@@ -4,14 +4,16 @@ import pytest
 
 from tackboard.barns.models import Category
 from tackboard.memberships.models import Assignment, Profile
-from tests.support.dates import START_INSTANT
+from tests.support.dates import MONDAY, START_INSTANT
 from tests.support.factories import build_lesson, create_barn
 from tests.support.profile_client import generate_id
 from tests.support.rows import store_horse, update_row
 from tests.support.scheduling import (
     build_training_day,
+    cancel_bookings,
     create_booking,
     create_group_class,
+    move_booking,
     post_bookings,
 )
 
@@ -141,3 +143,12 @@ def test_lesson_takes_a_category_that_the_barn_can_use(barn, get_category_id):
     record = create_booking(barn.client, build_lesson(barn, categoryId=category_id))
 
     assert record["categoryId"] == category_id
+
+
+@pytest.mark.parametrize("change_booking", [cancel_bookings, move_booking])
+def test_trainer_is_only_a_client_of_their_horses_day_with_another_trainer(barn, change_booking):
+    horse_owner = barn.add_trainer()
+    training_day = build_training_day(barn, store_horse(barn, horse_owner), date=MONDAY)
+    create_booking(barn.trainer, training_day)
+
+    assert change_booking(horse_owner, training_day)["code"] == "booking_started"
