@@ -11,7 +11,7 @@ from schemathesis.checks import not_a_server_error
 from tests.support.openapi import get_openapi_document
 from tests.support.writes import list_leaves, prepare_barn_writes, replace_leaf
 
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "5"))
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "15"))
 UUID_PATTERN = re.compile(r"[0-9a-f-]{36}", re.IGNORECASE)
 
 config = schemathesis.Config.from_dict({"phases": {"coverage": {"enabled": False}}})

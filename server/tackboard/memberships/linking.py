@@ -14,6 +14,7 @@ from tackboard.availability.models import (
 from tackboard.barns.access import require_role
 from tackboard.barns.rows import delete_rows, get_row, list_rows, restamp_rows
 from tackboard.barns.writes import BarnWrite, ProfileWrite
+from tackboard.bookings.entries import ScheduledRow
 from tackboard.bookings.models import Booking
 from tackboard.database import BarnRow
 from tackboard.errors import InvalidFieldError
@@ -92,11 +93,7 @@ def list_earlier_profiles(write: BarnWrite, profile: Profile) -> list[Profile]:
 
 
 def move_records(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
-    # On any other date the link changes nothing, even if a limit is already exceeded there.
-    new_profile_dates = {row.date for row in list_upcoming_rows(write, new_profile)}
-    rows_to_check = [
-        row for row in list_upcoming_rows(write, old_profile) if row.date in new_profile_dates
-    ]
+    rows_to_check = list_rows_to_check(write, old_profile, new_profile)
     copy_assignment(write, old_profile, new_profile)
     copy_hours_and_limit(write, old_profile, new_profile)
     delete_replaced_overrides(write, old_profile, new_profile)
@@ -106,6 +103,20 @@ def move_records(write: ProfileWrite, old_profile: Profile, new_profile: Profile
     require_no_double_booking(write, new_profile, rows_to_check)
     remove_redundant_waitlist_entries(write, new_profile)
     restamp_newly_visible_rows(write, new_profile)
+
+
+def list_rows_to_check(
+    write: ProfileWrite, old_profile: Profile, new_profile: Profile
+) -> list[ScheduledRow]:
+    """Return the upcoming rows that the link could double-book; past ones may overlap."""
+    new_rows = list_upcoming_rows(write, new_profile)
+    new_dates = {row.date for row in new_rows}
+    return [
+        # These can overlap a lesson of the old profile that is in progress.
+        *(row for row in new_rows if row.start and row.date == write.barn_time.date),
+        # On any other date the link changes nothing, even if a limit is already exceeded there.
+        *(row for row in list_upcoming_rows(write, old_profile) if row.date in new_dates),
+    ]
 
 
 def copy_assignment(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:

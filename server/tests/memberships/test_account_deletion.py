@@ -1,5 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import select
@@ -46,7 +46,7 @@ def list_tables_containing(engine, text):
 def store_photo_file(upload_directory):
     photo_id = uuid4()
     get_photo_path(upload_directory, photo_id).write_bytes(b"photo")
-    return photo_id
+    return str(photo_id)
 
 
 def test_phones_of_a_deleted_account_get_410(barn):
@@ -201,7 +201,7 @@ def test_only_the_members_own_photos_are_deleted(barn, tmp_path):
 
     delete_account(barn.client)
 
-    assert [path.stem for path in tmp_path.iterdir()] == [str(kept_photo_id)]
+    assert [path.stem for path in tmp_path.iterdir()] == [kept_photo_id]
 
 
 def test_deletion_by_the_owner_deletes_every_row_of_the_barn(barn, engine):
@@ -216,7 +216,7 @@ def test_deletion_by_the_owner_deletes_every_row_of_the_barn(barn, engine):
 
 
 def test_deletion_by_the_owner_deletes_the_photos_of_the_barn(api, tmp_path):
-    barn = create_barn(api, cover_photo_id=store_photo_file(tmp_path))
+    barn = create_barn(api, cover_photo_id=UUID(store_photo_file(tmp_path)))
     store_horse(barn, barn.client, photo_id=store_photo_file(tmp_path))
 
     delete_account(barn.owner)

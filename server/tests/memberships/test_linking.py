@@ -15,7 +15,7 @@ from tackboard.memberships.linking import REASSIGNED_COLUMNS
 from tackboard.memberships.models import Assignment, Profile
 from tackboard.notifications.models import Notification
 from tackboard.sync.models import ProcessedMutation
-from tests.support.dates import PAID_UNTIL, START_INSTANT, TOMORROW, YESTERDAY
+from tests.support.dates import PAID_UNTIL, START_INSTANT, TODAY, TOMORROW, YESTERDAY
 from tests.support.factories import create_barn
 from tests.support.memberships import add_applicant, post_decision
 from tests.support.records import pull_record, pull_values
@@ -230,3 +230,14 @@ def test_member_cannot_link_profiles(barn, new_client):
     response = post_decision(new_client, "link", new_client, linkedFromProfileId=barn.client.id)
 
     assert get_error(response) == (403, "forbidden")
+
+
+@pytest.mark.parametrize(("new_start", "expected_status"), [("08:00", 200), ("08:15", 409)])
+def test_lesson_in_progress_conflicts_only_with_an_upcoming_one(barn, new_start, expected_status):
+    new_client = barn.add_client()
+    store_lesson(barn, date=TODAY, start="07:30", end="08:30")
+    store_lesson(barn, date=TODAY, start=new_start, client_profile_id=new_client.id)
+
+    response = post_decision(barn.owner, "link", new_client, linkedFromProfileId=barn.client.id)
+
+    assert response.status_code == expected_status

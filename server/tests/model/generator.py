@@ -48,7 +48,8 @@ class PayloadGenerator:
         return self.choose_id("profiles", role=role)
 
     def choose_date(self):
-        return str(self.replica.get_today() + timedelta(self.random.choice([-1, 0, 1, 1, 2, 3])))
+        today = self.replica.get_barn_time().date
+        return str(today + timedelta(self.random.choice([-1, 0, 1, 1, 2, 3])))
 
     def build_text(self):
         return f"Text {self.random.randrange(10**9)}"

@@ -37,6 +37,7 @@ class Simulation:
         self.observer = Replica(barn.owner)
         self.sent_batches = []
         self.results_by_id = {}
+        self.linked_past_ids = set()
 
     def run_step(self):
         weights_by_action = {
@@ -104,7 +105,18 @@ class Simulation:
         )
         path = f"/memberships/{subject['id']}/{decision}"
         response = self.barn.owner.request("POST", path, json=body)
+        if decision == "link" and response.is_success:
+            self.linked_past_ids |= self.list_started_ids()
         self.observe_write(may_change_records=response.is_success)
+
+    def list_started_ids(self):
+        now = self.observer.get_barn_time()
+        return {
+            row["id"]
+            for collection in ("bookings", "groupClasses")
+            for row in self.observer.list_records(collection)
+            if row["start"] and (row["date"], row["start"]) <= (str(now.date), now.time)
+        }
 
     def push_queue(self, phone):
         if phone.queue:
@@ -133,6 +145,6 @@ class Simulation:
     def observe_write(self, *, may_change_records):
         previous_entries = dict(self.observer.entries_by_id)
         self.observer.pull_changes()
-        assert_booking_rules(self.observer)
+        assert_booking_rules(self.observer, self.linked_past_ids)
         if not may_change_records:
             assert self.observer.entries_by_id == previous_entries

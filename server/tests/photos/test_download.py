@@ -79,11 +79,15 @@ def test_removed_member_loses_their_own_horses_photo(barn, horse_photo_url):
 
 
 @pytest.mark.parametrize(
-    ("barn_state", "viewer_name", "is_sent"),
-    [("trial", "pending", True), ("trial", "removed", False), ("active", "removed", True)],
+    ("barn_factory", "viewer_name", "is_sent"),
+    [
+        (create_barn, "pending", True),
+        (create_barn, "removed", False),
+        (create_listed_barn, "removed", True),
+    ],
 )
-def test_barn_card_names_only_a_cover_that_is_served(api, barn_state, viewer_name, is_sent):
-    barn = create_barn(api, state=barn_state)
+def test_barn_card_names_only_a_cover_that_is_served(api, barn_factory, viewer_name, is_sent):
+    barn = barn_factory(api)
     photo_id = upload_photo(barn.owner, COVER_PHOTO_PATH)
 
     card = resolve_actor(barn, viewer_name).pull_changes()["barn"]

@@ -41,13 +41,13 @@ class Replica:
             if record_collection == collection and fields.items() <= record.items()
         ]
 
-    def get_today(self):
+    def get_barn_time(self):
         [barn] = self.list_records("barn")
-        return convert_to_barn_time(get_current_instant(), barn["timeZone"]).date
+        return convert_to_barn_time(get_current_instant(), barn["timeZone"])
 
     def get_records_by_id(self):
         """Omit past busy records, which expire with the date and not through a pull."""
-        today = str(self.get_today())
+        today = str(self.get_barn_time().date)
         return {
             record["id"]: record
             for collection, record in self.entries_by_id.values()
