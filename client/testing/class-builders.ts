@@ -2,8 +2,6 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
-import { pressButton } from "@/testing/form-actions";
-
 import {
   buildBooking,
   buildGroupClass,
@@ -11,9 +9,10 @@ import {
   buildProfile,
   buildRecords,
   buildStamp,
-} from "./builders";
-import { TUESDAY } from "./dates";
-import { renderApp } from "./render-app";
+} from "@/testing/builders";
+import { TUESDAY } from "@/testing/dates";
+import { pressButton } from "@/testing/form-actions";
+import { renderApp } from "@/testing/render-app";
 
 export const NEXT_TUESDAY = "2027-01-19";
 export const CLASS_DATES = [TUESDAY, NEXT_TUESDAY];

@@ -1,13 +1,16 @@
 import { groupByKey } from "@/lib/collections";
+import {
+  buildClassInterval,
+  buildCreationPayload,
+  planClassCreation,
+} from "@/lib/group-classes/creation";
+import type { Rider } from "@/lib/group-classes/seats";
 import type { BarnRecords } from "@/lib/records";
 import { generateId } from "@/services/ids";
 import { buildClosedDate, buildRestDay, buildRuleContext } from "@/testing/booking-builders";
 import { buildBooking, buildGroupClass } from "@/testing/builders";
 import { buildClassRecords, NEXT_TUESDAY } from "@/testing/class-builders";
 import { TUESDAY } from "@/testing/dates";
-
-import { buildClassInterval, buildCreationPayload, planClassCreation } from "./creation";
-import type { Rider } from "./seats";
 
 const REPEAT = { repeatWeeks: 1, untilDate: NEXT_TUESDAY } as const;
 const EMMA = { clientProfileId: "emma", horseId: "clover" };

@@ -5,6 +5,13 @@ import type { RuleContext } from "@/lib/booking-rules/rules";
 import { findNextFreeDate, listFreeSlots } from "@/lib/booking-rules/slots";
 import { findById } from "@/lib/collections";
 import { countMinutesBetween, shiftTime } from "@/lib/dates";
+import {
+  assignSeatIds,
+  buildSeat,
+  planSeats,
+  type Rider,
+  type SeatPlan,
+} from "@/lib/group-classes/seats";
 import { WHOLE_DAY } from "@/lib/intervals";
 import { normalizeLocation } from "@/lib/location";
 import { listBarnCategories } from "@/lib/selectors";
@@ -15,8 +22,6 @@ import type {
   NewGroupClass,
   TimeRange,
 } from "@/services/api/types.generated";
-
-import { assignSeatIds, buildSeat, planSeats, type Rider, type SeatPlan } from "./seats";
 
 const DEFAULT_CAPACITY = 6;
 const DEFAULT_START = "09:00";

@@ -1,4 +1,4 @@
-import { formatOrdinal } from "./descriptions";
+import { formatOrdinal } from "@/lib/group-classes/descriptions";
 
 test.each([
   [1, "1st"],

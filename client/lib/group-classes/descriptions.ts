@@ -8,10 +8,9 @@ import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/format/bookings";
 import { formatDate } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
 import { formatCount } from "@/lib/format/text";
+import { hasClassStarted } from "@/lib/group-classes/roster";
 import { findRestPeriod, needsHorse } from "@/lib/lesson-horses";
 import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
-
-import { hasClassStarted } from "./roster";
 
 const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
 

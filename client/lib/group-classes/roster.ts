@@ -1,5 +1,6 @@
 import { type BarnTime, isAtOrBefore } from "@/lib/barn-time";
 import { findById, sortByName } from "@/lib/collections";
+import type { Rider } from "@/lib/group-classes/seats";
 import type { BarnRecords, Profile } from "@/lib/records";
 import { countTakenSeats, getProfileName, listMembers } from "@/lib/selectors";
 import type {
@@ -7,8 +8,6 @@ import type {
   GroupClassRecord,
   WaitlistEntryRecord,
 } from "@/services/api/types.generated";
-
-import type { Rider } from "./seats";
 
 export function canManageClass(viewer: Profile, groupClass: GroupClassRecord): boolean {
   return viewer.role === "barn" || viewer.id === groupClass.trainerProfileId;

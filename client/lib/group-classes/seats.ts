@@ -5,6 +5,7 @@ import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findHorseConflict, type RuleContext } from "@/lib/booking-rules/rules";
 import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { findById, groupByKey, sortChronologically } from "@/lib/collections";
+import { findSeat } from "@/lib/group-classes/roster";
 import { listHorseChoices } from "@/lib/horse-choices";
 import {
   listOccurrencesInScope,
@@ -19,8 +20,6 @@ import type {
   NewBooking,
   NewGroupClass,
 } from "@/services/api/types.generated";
-
-import { findSeat } from "./roster";
 
 export type Rider = Pick<BookingRecord, "clientProfileId" | "horseId">;
 

@@ -1,11 +1,10 @@
+import { type ClassEdits, planClassUpdate } from "@/lib/group-classes/update";
 import type { BarnRecords } from "@/lib/records";
 import type { GroupClassRecord } from "@/services/api/types.generated";
 import { buildClosedDate, buildRuleContext } from "@/testing/booking-builders";
 import { buildGroupClass, buildProfile } from "@/testing/builders";
 import { buildClassRecords, buildSeatSeries, NEXT_TUESDAY } from "@/testing/class-builders";
 import { TUESDAY, WEDNESDAY } from "@/testing/dates";
-
-import { type ClassEdits, planClassUpdate } from "./update";
 
 function planSeriesUpdate(
   edits: ClassEdits,

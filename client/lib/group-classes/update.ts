@@ -3,6 +3,8 @@
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import { countDaysBetween, shiftDate } from "@/lib/dates";
+import { extractClassDetails } from "@/lib/group-classes/creation";
+import { canManageClass, listClassSeats } from "@/lib/group-classes/roster";
 import { countTakenSeats } from "@/lib/selectors";
 import {
   listOccurrencesInScope,
@@ -12,9 +14,6 @@ import {
   type SkippedEntry,
 } from "@/lib/series";
 import type { GroupClassDetails, GroupClassRecord } from "@/services/api/types.generated";
-
-import { extractClassDetails } from "./creation";
-import { canManageClass, listClassSeats } from "./roster";
 
 const TIME_FIELDS = ["date", "start", "end"] as const;
 const PLACEMENT_FIELDS = [...TIME_FIELDS, "trainerProfileId", "venueId", "offSiteText"] as const;

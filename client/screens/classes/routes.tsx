@@ -1,9 +1,8 @@
 import type { ClassPrefill } from "@/lib/group-classes/creation";
 import { Stack } from "@/navigation/stack";
-
-import { GroupClassDetailScreen } from "./detail/GroupClassDetailScreen";
-import { CreateGroupClassScreen } from "./form/CreateGroupClassScreen";
-import { EditGroupClassScreen } from "./form/EditGroupClassScreen";
+import { GroupClassDetailScreen } from "@/screens/classes/detail/GroupClassDetailScreen";
+import { CreateGroupClassScreen } from "@/screens/classes/form/CreateGroupClassScreen";
+import { EditGroupClassScreen } from "@/screens/classes/form/EditGroupClassScreen";
 
 export type ClassRoutes = {
   GroupClassDetail: { groupClassId: string };

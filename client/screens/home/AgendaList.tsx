@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/Box";
 import { ScreenBody } from "@/components/layout/ScreenBody";
 import { ScreenList } from "@/components/layout/ScreenList";
+import { ListHeading } from "@/components/ListHeading";
 import { AgendaCard } from "@/components/schedule/AgendaCard";
 import type { ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
@@ -10,7 +11,6 @@ import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { type AgendaItem, getDetailRoute, insertDateHeadings } from "@/lib/agenda";
 import { getMonthStart } from "@/lib/dates";
 import { formatDate, formatRelativeDate } from "@/lib/format/dates";
-import { AgendaHeading } from "@/screens/home/AgendaHeading";
 
 interface AgendaListProps extends Pick<ScheduleCardOptions, "lead"> {
   items: AgendaItem[];
@@ -42,7 +42,7 @@ export function AgendaList({ items, lead, today, children }: AgendaListProps): R
       ListHeaderComponent={<Box gap="m">{children}</Box>}
       renderItem={({ item: row }) =>
         row.type === "heading" ? (
-          <AgendaHeading title={formatHeading(row.date)} />
+          <ListHeading title={formatHeading(row.date)} />
         ) : (
           <AgendaCard item={row} lead={lead} onPress={() => openRoute(getDetailRoute(row))} />
         )

@@ -4,13 +4,13 @@ import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { WhiteboardScene } from "@/components/illustrations/WhiteboardScene";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
+import { ListHeading } from "@/components/ListHeading";
 import { useAccess, useBarnTime, useNowMs } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { canWrite } from "@/lib/access";
 import { insertDateHeadings } from "@/lib/agenda";
 import { findTrainerOverlaps, listCombinedEntries } from "@/lib/combined-schedule";
 import { formatRelativeDate } from "@/lib/format/dates";
-import { AgendaHeading } from "@/screens/home/AgendaHeading";
 import { CombinedEntryCard } from "@/screens/home/CombinedEntryCard";
 import { useAllProfileStates } from "@/screens/home/useAllProfileStates";
 
@@ -36,7 +36,7 @@ export function CombinedScheduleScreen(): ReactNode {
           getItemType={({ type }) => type}
           renderItem={({ item: row }) =>
             row.type === "heading" ? (
-              <AgendaHeading title={formatRelativeDate(row.date, today)} />
+              <ListHeading title={formatRelativeDate(row.date, today)} />
             ) : (
               <CombinedEntryCard entry={row} overlappingEntry={overlaps.get(row.id)} />
             )

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { Box } from "@/components/Box";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { StaffBoard } from "@/screens/board/StaffBoard";
+import { StaffBoard } from "@/screens/home/board/StaffBoard";
 import { StaffOverview } from "@/screens/home/StaffOverview";
 
 type HomeView = "overview" | "board";

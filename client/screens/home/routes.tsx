@@ -1,5 +1,5 @@
 import { Stack } from "@/navigation/stack";
-import { VenueBoardScreen } from "@/screens/board/VenueBoardScreen";
+import { VenueBoardScreen } from "@/screens/home/board/VenueBoardScreen";
 import { CombinedScheduleScreen } from "@/screens/home/CombinedScheduleScreen";
 
 export type HomeRoutes = {

@@ -11,11 +11,10 @@ import { formatClassCount } from "@/lib/group-classes/descriptions";
 import { assignSeatIds, planEnrollment, type Rider } from "@/lib/group-classes/seats";
 import { listMembers } from "@/lib/selectors";
 import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";
+import { RiderFields } from "@/screens/classes/detail/RiderFields";
+import { NoClientsSheet } from "@/screens/classes/NoClientsSheet";
+import type { GroupClassSheetProps } from "@/screens/classes/props";
 import { generateId } from "@/services/ids";
-
-import { NoClientsSheet } from "../NoClientsSheet";
-import type { GroupClassSheetProps } from "../props";
-import { RiderFields } from "./RiderFields";
 
 export function AddSeatSheet({ groupClass, context, onClose }: GroupClassSheetProps): ReactNode {
   const session = useProfileSession();

@@ -9,9 +9,8 @@ import { useOpenTab } from "@/hooks/useOpenTab";
 import { canWrite } from "@/lib/access";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { canManageClass } from "@/lib/group-classes/roster";
-
-import type { GroupClassProps } from "../props";
-import { ClassFrame } from "./ClassFrame";
+import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 export function CancelledClass({ groupClass, context }: GroupClassProps): ReactNode {
   const navigation = useNavigation();

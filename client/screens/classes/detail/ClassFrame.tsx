@@ -14,8 +14,7 @@ import { formatInterval, formatRelativeDate } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
 import { describeClassRepeat, getClassStatus } from "@/lib/group-classes/descriptions";
 import { getProfileName } from "@/lib/selectors";
-
-import type { GroupClassProps } from "../props";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 /** The header of a small phone truncates a longer title, so the body repeats it in full. */
 const MAX_HEADER_TITLE_LENGTH = 22;

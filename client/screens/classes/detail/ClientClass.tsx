@@ -13,14 +13,13 @@ import { canWrite } from "@/lib/access";
 import { formatOrdinal } from "@/lib/group-classes/descriptions";
 import { findSeat, findWaitlistEntry, hasClassStarted } from "@/lib/group-classes/roster";
 import { findAssignedTrainer } from "@/lib/selectors";
+import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
+import { EnrollmentForm } from "@/screens/classes/detail/EnrollmentForm";
+import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
+import { useLeaveWaitlist } from "@/screens/classes/detail/useWaitlistActions";
+import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
+import type { GroupClassProps } from "@/screens/classes/props";
 import type { BookingRecord, WaitlistEntryRecord } from "@/services/api/types.generated";
-
-import type { GroupClassProps } from "../props";
-import { ClassFrame } from "./ClassFrame";
-import { EnrollmentForm } from "./EnrollmentForm";
-import { SeatCountCard } from "./SeatCountCard";
-import { useLeaveWaitlist } from "./useWaitlistActions";
-import { WaitlistNote } from "./WaitlistNote";
 
 /** A booked class as a client sees it. */
 export function ClientClass(props: GroupClassProps): ReactNode {

@@ -13,13 +13,12 @@ import { describeClassRepeat, formatClassCount } from "@/lib/group-classes/descr
 import { countFreeSeats } from "@/lib/group-classes/roster";
 import { buildRider, buildSeatEntry, planEnrollment } from "@/lib/group-classes/seats";
 import { listOccurrencesInScope } from "@/lib/series";
-
-import type { GroupClassProps } from "../props";
-import { ClassFrame } from "./ClassFrame";
-import { SeatCountCard } from "./SeatCountCard";
-import { SeatHorseRow } from "./SeatHorseRow";
-import { useJoinWaitlist } from "./useWaitlistActions";
-import { WaitlistNote } from "./WaitlistNote";
+import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
+import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
+import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
+import { useJoinWaitlist } from "@/screens/classes/detail/useWaitlistActions";
+import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 const CLIENT_CONFLICT_MESSAGES = {
   ...CONFLICT_MESSAGES,

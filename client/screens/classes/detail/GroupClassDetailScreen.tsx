@@ -6,12 +6,11 @@ import { useBookingContext } from "@/hooks/useBookingContext";
 import { findById } from "@/lib/collections";
 import { canManageClass } from "@/lib/group-classes/roster";
 import type { ScreenProps } from "@/navigation/stack";
-
-import { CancelledClass } from "./CancelledClass";
-import { ClassFrame } from "./ClassFrame";
-import { ClientClass } from "./ClientClass";
-import { ManagedClass } from "./ManagedClass";
-import { SeatCountCard } from "./SeatCountCard";
+import { CancelledClass } from "@/screens/classes/detail/CancelledClass";
+import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
+import { ClientClass } from "@/screens/classes/detail/ClientClass";
+import { ManagedClass } from "@/screens/classes/detail/ManagedClass";
+import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
 
 export function GroupClassDetailScreen({ route }: ScreenProps<"GroupClassDetail">): ReactNode {
   const context = useBookingContext();

@@ -6,11 +6,10 @@ import { Button } from "@/components/Button";
 import { useAccess } from "@/hooks/useClock";
 import { canWrite } from "@/lib/access";
 import { hasClassStarted } from "@/lib/group-classes/roster";
-
-import type { GroupClassProps } from "../props";
-import { ClassFrame } from "./ClassFrame";
-import { RosterSection } from "./RosterSection";
-import { WaitlistSection } from "./WaitlistSection";
+import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
+import { RosterSection } from "@/screens/classes/detail/RosterSection";
+import { WaitlistSection } from "@/screens/classes/detail/WaitlistSection";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 /** A booked class as the barn and its own trainer see it. */
 export function ManagedClass(props: GroupClassProps): ReactNode {

@@ -9,9 +9,8 @@ import { buildRider, buildSeatEntry, type Rider } from "@/lib/group-classes/seat
 import { describeRosterMember } from "@/lib/members/roster";
 import type { Profile } from "@/lib/records";
 import { listMembers } from "@/lib/selectors";
-
-import type { GroupClassProps } from "../props";
-import { SeatHorseRow } from "./SeatHorseRow";
+import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 interface RiderFieldsProps extends GroupClassProps {
   rider: Rider | undefined;

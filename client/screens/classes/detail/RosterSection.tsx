@@ -10,10 +10,9 @@ import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { hasClassStarted, listClassSeats } from "@/lib/group-classes/roster";
 import type { MutationDraft } from "@/lib/mutations/queue";
-
-import type { GroupClassProps } from "../props";
-import { AddSeatSheet } from "./AddSeatSheet";
-import { SeatRow } from "./SeatRow";
+import { AddSeatSheet } from "@/screens/classes/detail/AddSeatSheet";
+import { SeatRow } from "@/screens/classes/detail/SeatRow";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 interface RosterSectionProps extends GroupClassProps {
   canEdit: boolean;

@@ -8,8 +8,7 @@ import { findById } from "@/lib/collections";
 import { countMinutesBetween } from "@/lib/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { countFreeSeats, hasClassStarted } from "@/lib/group-classes/roster";
-
-import type { GroupClassProps } from "../props";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 /** Shows how full a class is, for those who may not see its riders. */
 export function SeatCountCard({

@@ -17,10 +17,9 @@ import { joinDetails } from "@/lib/format/text";
 import { describeSeatHorse } from "@/lib/group-classes/descriptions";
 import type { MutationDraft } from "@/lib/mutations/queue";
 import { getProfileName } from "@/lib/selectors";
+import { SeatSheet } from "@/screens/classes/detail/SeatSheet";
+import { HorseChip } from "@/screens/classes/HorseChip";
 import type { BookingRecord } from "@/services/api/types.generated";
-
-import { HorseChip } from "../HorseChip";
-import { SeatSheet } from "./SeatSheet";
 
 const AVATAR_SIZE = 38;
 const NAME_INDENT = LIGHT_THEME.spacing.l + AVATAR_SIZE + LIGHT_THEME.spacing.m;

@@ -19,9 +19,8 @@ import { formatClassCount } from "@/lib/group-classes/descriptions";
 import { planHorseAssignment } from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
 import { hasFollowingOccurrences, listOccurrencesInScope, type SeriesScope } from "@/lib/series";
+import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
 import type { BookingRecord } from "@/services/api/types.generated";
-
-import { SeatHorseRow } from "./SeatHorseRow";
 
 interface SeatSheetProps {
   seat: BookingRecord;

@@ -4,8 +4,7 @@ import { Banner } from "@/components/Banner";
 import { IconNote } from "@/components/IconNote";
 import { isClientBusy, listOtherEntries } from "@/lib/booking-rules/rules";
 import { buildSeatEntry, type Rider } from "@/lib/group-classes/seats";
-
-import type { GroupClassProps } from "../props";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 interface WaitlistNoteProps extends GroupClassProps {
   rider: Rider;

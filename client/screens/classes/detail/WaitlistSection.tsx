@@ -17,12 +17,11 @@ import { formatOrdinal } from "@/lib/group-classes/descriptions";
 import { countFreeSeats, listWaitlist } from "@/lib/group-classes/roster";
 import type { Rider } from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
+import { RiderFields } from "@/screens/classes/detail/RiderFields";
+import { useJoinWaitlist, useLeaveWaitlist } from "@/screens/classes/detail/useWaitlistActions";
+import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
+import type { GroupClassProps, GroupClassSheetProps } from "@/screens/classes/props";
 import type { WaitlistEntryRecord } from "@/services/api/types.generated";
-
-import type { GroupClassProps, GroupClassSheetProps } from "../props";
-import { RiderFields } from "./RiderFields";
-import { useJoinWaitlist, useLeaveWaitlist } from "./useWaitlistActions";
-import { WaitlistNote } from "./WaitlistNote";
 
 interface WaitlistSectionProps extends GroupClassProps {
   canEdit: boolean;

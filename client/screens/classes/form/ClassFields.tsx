@@ -17,9 +17,8 @@ import { findById } from "@/lib/collections";
 import { countMinutesBetween } from "@/lib/dates";
 import { buildClassInterval } from "@/lib/group-classes/creation";
 import { listBarnCategories } from "@/lib/selectors";
+import type { ClassForm } from "@/screens/classes/form/useClassForm";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
-
-import type { ClassForm } from "./useClassForm";
 
 const CAPACITY_LIMITS = FIELD_LIMITS.NewGroupClass.capacity;
 

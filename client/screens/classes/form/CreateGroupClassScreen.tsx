@@ -25,13 +25,12 @@ import { listRefusedRiders } from "@/lib/group-classes/roster";
 import type { Rider } from "@/lib/group-classes/seats";
 import type { Repeat } from "@/lib/series";
 import type { ScreenProps } from "@/navigation/stack";
+import { ClassFields } from "@/screens/classes/form/ClassFields";
+import { ClassFormFooter } from "@/screens/classes/form/ClassFormFooter";
+import { RegularRiders } from "@/screens/classes/form/RegularRiders";
+import { useClassForm } from "@/screens/classes/form/useClassForm";
 import type { GroupClassRecord } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
-
-import { ClassFields } from "./ClassFields";
-import { ClassFormFooter } from "./ClassFormFooter";
-import { RegularRiders } from "./RegularRiders";
-import { useClassForm } from "./useClassForm";
 
 const TITLE = "New class";
 

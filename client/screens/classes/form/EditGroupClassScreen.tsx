@@ -17,11 +17,10 @@ import { planClassUpdate } from "@/lib/group-classes/update";
 import { countTakenSeats } from "@/lib/selectors";
 import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";
 import type { ScreenProps } from "@/navigation/stack";
-
-import type { GroupClassProps } from "../props";
-import { ClassFields } from "./ClassFields";
-import { ClassFormFooter } from "./ClassFormFooter";
-import { useClassForm } from "./useClassForm";
+import { ClassFields } from "@/screens/classes/form/ClassFields";
+import { ClassFormFooter } from "@/screens/classes/form/ClassFormFooter";
+import { useClassForm } from "@/screens/classes/form/useClassForm";
+import type { GroupClassProps } from "@/screens/classes/props";
 
 const TITLE = "Edit class";
 

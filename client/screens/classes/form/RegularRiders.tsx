@@ -18,10 +18,9 @@ import {
   type SeatPlan,
 } from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
+import { RiderSelectionSheet } from "@/screens/classes/form/RiderSelectionSheet";
+import { HorseChip } from "@/screens/classes/HorseChip";
 import type { NewGroupClass } from "@/services/api/types.generated";
-
-import { HorseChip } from "../HorseChip";
-import { RiderSelectionSheet } from "./RiderSelectionSheet";
 
 interface RegularRidersProps {
   title: string;

@@ -12,9 +12,8 @@ import { formatCount, joinDetails } from "@/lib/format/text";
 import { describeRosterMember, searchProfiles } from "@/lib/members/roster";
 import type { Profile } from "@/lib/records";
 import { listMembers } from "@/lib/selectors";
+import { NoClientsSheet } from "@/screens/classes/NoClientsSheet";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
-
-import { NoClientsSheet } from "../NoClientsSheet";
 
 /** A sheet renders all of its rows, so a long list is shown a page at a time. */
 const PAGE_SIZE = 30;

@@ -6,6 +6,7 @@ import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { RosetteScene } from "@/components/illustrations/RosetteScene";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
+import { ListHeading } from "@/components/ListHeading";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useBarnTime } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
@@ -14,7 +15,6 @@ import { formatRelativeDate } from "@/lib/format/dates";
 import { describeMissingHorse } from "@/lib/horses/assignment";
 import { listLessonsWithoutHorse } from "@/lib/lesson-horses";
 import type { ScreenProps } from "@/navigation/stack";
-import { AgendaHeading } from "@/screens/home/AgendaHeading";
 import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
 
@@ -69,7 +69,7 @@ export function RidersWithoutHorseScreen({
               onAssign={assignHorse}
             />
           ) : (
-            <AgendaHeading title={formatRelativeDate(item.date, now.date)} />
+            <ListHeading title={formatRelativeDate(item.date, now.date)} />
           )
         }
       />

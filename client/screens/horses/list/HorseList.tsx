@@ -5,11 +5,11 @@ import { SearchField } from "@/components/forms/SearchField";
 import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { StallScene } from "@/components/illustrations/StallScene";
 import { ScreenList } from "@/components/layout/ScreenList";
+import { ListHeading } from "@/components/ListHeading";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
 import { listHorseRows } from "@/lib/horses/horse-list";
 import { getDayLoad } from "@/lib/horses/workload";
-import { AgendaHeading } from "@/screens/home/AgendaHeading";
 import { HorseCard } from "@/screens/horses/list/HorseCard";
 
 export function HorseList({ header }: { header: ReactNode }): ReactNode {
@@ -24,7 +24,7 @@ export function HorseList({ header }: { header: ReactNode }): ReactNode {
       getItemType={(row) => ("title" in row ? "heading" : "horse")}
       renderItem={({ item }) =>
         "title" in item ? (
-          <AgendaHeading title={item.title} />
+          <ListHeading title={item.title} />
         ) : (
           <HorseCard horse={item} load={getDayLoad(schedule, item, now.date)} />
         )

@@ -10,8 +10,8 @@ import type { Block } from "@/lib/board/layout";
 import { countMinutesBetween } from "@/lib/dates";
 import { UNSENT_STATUS } from "@/lib/format/bookings";
 import { formatInterval } from "@/lib/format/dates";
-import { BoardText } from "@/screens/board/BoardText";
-import { useBoardMetrics } from "@/screens/board/useBoardMetrics";
+import { BoardText } from "@/screens/home/board/BoardText";
+import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
 
 const BLOCK_STYLE = {
   margin: 2,

@@ -10,7 +10,7 @@ import { Touchable } from "@/components/Touchable";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { BoardColumn } from "@/lib/board/columns";
 import { findById } from "@/lib/collections";
-import { BoardText } from "@/screens/board/BoardText";
+import { BoardText } from "@/screens/home/board/BoardText";
 
 const HEADER_LAYOUT = { alignItems: "center", gap: "xs", paddingVertical: "s" } as const;
 

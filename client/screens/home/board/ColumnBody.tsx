@@ -12,10 +12,10 @@ import { type Block, clipIntervals, listFreeCells } from "@/lib/board/layout";
 import type { BoardShade } from "@/lib/board/shades";
 import { countMinutesBetween } from "@/lib/dates";
 import { formatInterval, formatTime } from "@/lib/format/dates";
-import { BoardText } from "@/screens/board/BoardText";
-import { EntryBlock } from "@/screens/board/EntryBlock";
-import { HourLines } from "@/screens/board/TimeAxis";
-import { useBoardMetrics } from "@/screens/board/useBoardMetrics";
+import { BoardText } from "@/screens/home/board/BoardText";
+import { EntryBlock } from "@/screens/home/board/EntryBlock";
+import { HourLines } from "@/screens/home/board/TimeAxis";
+import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
 import type { TimeRange } from "@/services/api/types.generated";
 
 /** A long shade repeats its label, so that one is in view at any scroll offset. */

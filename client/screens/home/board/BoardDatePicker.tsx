@@ -11,7 +11,7 @@ import { getBookingWindow, occupiesTrainerAndVenue } from "@/lib/booking-rules/r
 import { listEntries } from "@/lib/booking-rules/schedule";
 import { formatDate, formatRelativeDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
-import type { BoardDayState } from "@/screens/board/useBoardDay";
+import type { BoardDayState } from "@/screens/home/board/useBoardDay";
 
 const MIN_REGULAR_HEIGHT = 700;
 

@@ -6,11 +6,11 @@ import { PickerChip } from "@/components/forms/PickerChip";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import type { BoardGrouping } from "@/lib/board/columns";
-import { BoardDatePicker, useIsCompactBoard } from "@/screens/board/BoardDatePicker";
-import { BoardGrid } from "@/screens/board/BoardGrid";
-import { DaySheetButton } from "@/screens/board/DaySheetButton";
-import { EmptyBoard } from "@/screens/board/EmptyBoard";
-import { useBoardDay } from "@/screens/board/useBoardDay";
+import { BoardDatePicker, useIsCompactBoard } from "@/screens/home/board/BoardDatePicker";
+import { BoardGrid } from "@/screens/home/board/BoardGrid";
+import { DaySheetButton } from "@/screens/home/board/DaySheetButton";
+import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
+import { useBoardDay } from "@/screens/home/board/useBoardDay";
 
 const GROUPING_OPTIONS: { value: BoardGrouping; label: string }[] = [
   { value: "trainer", label: "Trainers" },

@@ -4,10 +4,10 @@ import { Box } from "@/components/Box";
 import { Screen } from "@/components/layout/Screen";
 import { SyncBanner } from "@/components/status/SyncBanner";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
-import { BoardDatePicker } from "@/screens/board/BoardDatePicker";
-import { BoardGrid } from "@/screens/board/BoardGrid";
-import { EmptyBoard } from "@/screens/board/EmptyBoard";
-import { useBoardDay } from "@/screens/board/useBoardDay";
+import { BoardDatePicker } from "@/screens/home/board/BoardDatePicker";
+import { BoardGrid } from "@/screens/home/board/BoardGrid";
+import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
+import { useBoardDay } from "@/screens/home/board/useBoardDay";
 
 export function VenueBoardScreen(): ReactNode {
   const day = useBoardDay("venue");

@@ -5,8 +5,8 @@ import { useBarnTime } from "@/hooks/useClock";
 import { countMinutesBetween } from "@/lib/dates";
 import { formatTime, formatTimeParts } from "@/lib/format/dates";
 import { splitInterval } from "@/lib/intervals";
-import { BoardText } from "@/screens/board/BoardText";
-import { useBoardMetrics } from "@/screens/board/useBoardMetrics";
+import { BoardText } from "@/screens/home/board/BoardText";
+import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
 import type { TimeRange } from "@/services/api/types.generated";
 
 interface TimeAxisProps {

@@ -12,11 +12,11 @@ import { LIGHT_THEME } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { getColumnWidth, layOutBlocks } from "@/lib/board/layout";
 import { countMinutesBetween } from "@/lib/dates";
-import { ColumnBody } from "@/screens/board/ColumnBody";
-import { ColumnHeader } from "@/screens/board/ColumnHeader";
-import { CurrentTimeLine, HourLabels } from "@/screens/board/TimeAxis";
-import type { BoardDayState } from "@/screens/board/useBoardDay";
-import { useBoardMetrics } from "@/screens/board/useBoardMetrics";
+import { ColumnBody } from "@/screens/home/board/ColumnBody";
+import { ColumnHeader } from "@/screens/home/board/ColumnHeader";
+import { CurrentTimeLine, HourLabels } from "@/screens/home/board/TimeAxis";
+import type { BoardDayState } from "@/screens/home/board/useBoardDay";
+import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
 
 /** Leaves room for the half of the first hour label that lies above its line. */
 const GRID_PADDING = LIGHT_THEME.spacing.l;

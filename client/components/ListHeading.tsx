@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Text } from "@/components/Text";
 
-export function AgendaHeading({ title }: { title: string }): ReactNode {
+export function ListHeading({ title }: { title: string }): ReactNode {
   return (
     <Text role="heading" variant="section" paddingTop="m">
       {title}
