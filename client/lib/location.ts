@@ -3,10 +3,6 @@ import type { BookingRecord } from "@/services/api/types.generated";
 /** A venue, or free text for a place off-site. A form holds "" until that text is typed. */
 export type BookingLocation = Pick<BookingRecord, "venueId" | "offSiteText">;
 
-export function isLocationComplete({ offSiteText }: BookingLocation): boolean {
-  return offSiteText?.trim() !== "";
-}
-
 /** Returns only the location fields, as the API takes them. */
 export function normalizeLocation({ venueId, offSiteText }: BookingLocation): BookingLocation {
   return { venueId, offSiteText: offSiteText?.trim() || null };
@@ -14,5 +10,5 @@ export function normalizeLocation({ venueId, offSiteText }: BookingLocation): Bo
 
 /** Returns the user's text for what `location` lacks, or undefined if it is complete. */
 export function findLocationStep(location: BookingLocation): string | undefined {
-  return isLocationComplete(location) ? undefined : "Say where off-site";
+  return location.offSiteText?.trim() === "" ? "Say where off-site" : undefined;
 }

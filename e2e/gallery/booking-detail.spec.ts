@@ -24,27 +24,27 @@ test("a client's lesson, from booked to cancelled late", async ({ openPhone, ser
   await createLesson(server, barn, { ...series, date: shiftDate(date, 7) });
   const phone = await openPhone(barn.client);
   await phone.openRoute({ name: "BookingDetail", params: { bookingId } });
-  await captureScreen(phone, "history/lesson-client-upcoming");
+  await captureScreen(phone, "booking-detail/lesson-client-upcoming");
   await phone.getText("Add a note").click();
   await phone.getField("Anything to know?").fill("Heels down. ".repeat(30));
   await phone.getButton("Save note").click();
-  await captureScreen(phone, "history/note-client-invalid");
+  await captureScreen(phone, "booking-detail/note-client-invalid");
   await phone.getButton("Close").click();
   await phone.getButton("Cancel booking").click();
   await phone.getText("This and following").click();
-  await captureScreen(phone, "history/cancel-client-late");
+  await captureScreen(phone, "booking-detail/cancel-client-late");
   await phone.setAirplaneMode(true);
   await phone.getButton("Cancel 2 lessons").click();
   await expect(phone.getText("Cancelled by you")).toBeVisible();
-  await captureScreen(phone, "history/lesson-client-unsent");
+  await captureScreen(phone, "booking-detail/lesson-client-unsent");
   await phone.setAirplaneMode(false);
   await expect(phone.getText("Cancelled late")).toBeVisible();
   await server.changeAccess(barn.client, { trialDays: -1 });
   await expect(phone.getText(/read-only/)).toBeVisible();
-  await captureScreen(phone, "history/lesson-client-read-only");
+  await captureScreen(phone, "booking-detail/lesson-client-read-only");
   await phone.openRoute({ name: "BookingDetail", params: { bookingId: randomUUID() } });
   await expect(phone.getText("This booking isn’t here")).toBeVisible();
-  await captureScreen(phone, "history/booking-client-missing");
+  await captureScreen(phone, "booking-detail/booking-client-missing");
 });
 
 test("a trainer's lesson with long names", async ({ openPhone, server }) => {
@@ -61,7 +61,7 @@ test("a trainer's lesson with long names", async ({ openPhone, server }) => {
   });
   const phone = await openPhone(barn.trainer);
   await phone.openRoute({ name: "BookingDetail", params: { bookingId } });
-  await captureScreen(phone, "history/lesson-trainer-long-names");
+  await captureScreen(phone, "booking-detail/lesson-trainer-long-names");
 });
 
 test("unsaved changes", async ({ openPhone, server }) => {
@@ -82,16 +82,22 @@ test("unsaved changes", async ({ openPhone, server }) => {
   await phone.setAirplaneMode(false);
   await phone.getButton("Review").click();
   await phone.page.getByRole("radio", { name: /at 11:00 AM/ }).click();
-  await captureScreen(phone, "history/unsaved-client-conflict");
+  await captureScreen(phone, "booking-detail/unsaved-client-conflict");
   await phone.openRoute({ name: "BookingDetail", params: { bookingId: refusedLesson.id } });
-  await captureScreen(phone, "history/lesson-client-conflict");
+  await captureScreen(phone, "booking-detail/lesson-client-conflict");
 
   await phone.getButton("Review").click();
   await phone.getButton("Dismiss").first().click();
   await expect(phone.getButton("Dismiss")).toHaveCount(1);
   await phone.getButton("Dismiss").click();
   await expect(phone.getText("All caught up")).toBeVisible();
-  await captureScreen(phone, "history/unsaved-client-empty");
+  await captureScreen(phone, "booking-detail/unsaved-client-empty");
+
+  await createLesson(server, barn, { start: "13:00", end: "14:00" });
+  await phone.openRoute({ name: "BookingDetail", params: { bookingId: refusedLesson.id } });
+  await expect(phone.getText(/^New booking/)).toBeVisible();
+  await captureScreen(phone, "booking-detail/lesson-client-rebooked");
+  await phone.openRoute({ name: "UnsavedChanges", params: undefined });
 
   await phone.setAirplaneMode(true);
   await phone.enqueueMutations(noteDraft, {
@@ -101,5 +107,5 @@ test("unsaved changes", async ({ openPhone, server }) => {
   await server.changeAccess(barn.client, { trialDays: -1 });
   await phone.setAirplaneMode(false);
   await expect(phone.getText(/read-only/)).toBeVisible();
-  await captureScreen(phone, "history/unsaved-client-read-only");
+  await captureScreen(phone, "booking-detail/unsaved-client-read-only");
 });

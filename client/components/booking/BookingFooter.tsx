@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
+import { Text } from "@/components/Text";
 import type { LabelledAction } from "@/components/TextButton";
 import type { Action } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
@@ -15,6 +16,8 @@ interface BookingFooterProps extends LabelledAction {
   /** Why the selection breaks a rule. It disables the button. */
   conflictMessage?: string;
   conflictAction?: LabelledAction;
+  /** What the user may not intend about a selection that the rules allow. */
+  warning?: string;
 }
 
 export function BookingFooter({
@@ -24,6 +27,7 @@ export function BookingFooter({
   missingStep,
   conflictMessage,
   conflictAction,
+  warning,
 }: BookingFooterProps): ReactNode {
   const access = useAccess();
   // While it is being saved, a selection conflicts with its own stored copy.
@@ -39,6 +43,11 @@ export function BookingFooter({
         />
       ) : (
         <ErrorBanner message={status.errorMessage} />
+      )}
+      {warning !== undefined && !hasConflict && (
+        <Text aria-live="polite" variant="label" color="warning" textAlign="center">
+          {warning}
+        </Text>
       )}
       <Button
         label={missingStep ?? label}

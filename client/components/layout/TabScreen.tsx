@@ -9,6 +9,7 @@ import { SkeletonList } from "@/components/SkeletonList";
 import { MembershipNotice } from "@/components/status/MembershipNotice";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { Touchable } from "@/components/Touchable";
+import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { ROLE_NAMES } from "@/lib/format/labels";
@@ -60,6 +61,7 @@ export function TabScreen({
 function TabHeader({ title, subtitle }: Pick<TabScreenProps, "title" | "subtitle">): ReactNode {
   const navigation = useNavigation();
   const profile = useProfile();
+  const isNarrow = useIsWindowNarrow();
   const barnName = useProfileState(({ records }) => records.barn.name);
   const hasUnread = useProfileState(({ records, deviceProfile }) =>
     records.notifications.some(
@@ -80,7 +82,7 @@ function TabHeader({ title, subtitle }: Pick<TabScreenProps, "title" | "subtitle
         alignItems="center"
         gap="s"
       >
-        <Logo size={38} />
+        {!isNarrow && <Logo size={38} />}
         <HeaderText title={title} subtitle={subtitle ?? profileSummary} hasDropdownIcon />
       </Touchable>
       <Box>

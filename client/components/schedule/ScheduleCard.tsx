@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Box } from "@/components/Box";
 import { Card } from "@/components/Card";
@@ -9,10 +8,9 @@ import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { Tone } from "@/constants/theme";
+import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
 import { formatDate, formatTimeParts } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
-
-const MIN_WIDTH_FOR_TRAILING_STATUS = 350;
 
 /** The props that a list sets, whichever record the card shows. */
 export interface ScheduleCardOptions {
@@ -43,8 +41,7 @@ export function ScheduleCard({
   footer,
   onPress,
 }: ScheduleCardProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_STATUS;
+  const isNarrow = useIsWindowNarrow();
   const statusChip = status && <StatusChip {...status} />;
   const chevron = onPress && <Icon name="chevron-forward" color="secondaryText" size={18} />;
   const content = (

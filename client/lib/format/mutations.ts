@@ -179,6 +179,10 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
 export function describeFailure({ mutation, outcome }: FailedMutation): string {
   const { status, code, conflicts } = outcome;
   if (status === "superseded") return "A newer change from another phone was kept instead.";
+  // The form offers only what is permitted, so the permission changed while this was queued.
+  if (mutation.type === "createBookings" && code === "forbidden") {
+    return "The trainer, horse or lesson length has changed. Please book again.";
+  }
   const itemCount = listScheduleIds(mutation).length;
   if (status === "conflict" && itemCount > 1) {
     return conflicts.length < itemCount

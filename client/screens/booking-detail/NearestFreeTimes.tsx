@@ -2,12 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/Banner";
-import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
+import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
 import { useAction } from "@/hooks/useAction";
 import { useBookAgain } from "@/hooks/useBookAgain";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
@@ -74,16 +72,19 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
       title="Nearest free times"
       action={{ label: "See all", onPress: () => bookAgain(booking) }}
     >
-      <Box role="radiogroup" flexDirection="row" flexWrap="wrap" gap="s">
+      <TileGrid role="radiogroup" label="Nearest free times" columnCount={2}>
         {freeTimes.map((time) => (
-          <FreeTimeTile
+          <Tile
             key={`${time.date} ${time.start}`}
-            time={time}
+            role="radio"
+            caption={formatDate(time.date, "short")}
+            label={time.start ? formatTime(time.start) : "All day"}
+            accessibilityLabel={formatStart(time)}
             isSelected={time === selectedTime}
             onPress={() => setSelection(time)}
           />
         ))}
-      </Box>
+      </TileGrid>
       <ErrorBanner message={rebooking.errorMessage} />
       {selectedTime && (
         <Button
@@ -93,37 +94,5 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
         />
       )}
     </Section>
-  );
-}
-
-interface FreeTimeTileProps {
-  time: FreeTime;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function FreeTimeTile({ time, isSelected, onPress }: FreeTimeTileProps): ReactNode {
-  return (
-    <Touchable
-      role="radio"
-      aria-label={formatStart(time)}
-      aria-checked={isSelected}
-      onPress={onPress}
-      flexBasis="40%"
-      flexGrow={1}
-      alignItems="center"
-      padding="s"
-      borderWidth={1.5}
-      borderRadius="card"
-      borderColor={isSelected ? "primary" : "border"}
-      backgroundColor={isSelected ? "primary" : "card"}
-    >
-      <Text variant="caption" color={isSelected ? "onPrimary" : "secondaryText"}>
-        {formatDate(time.date, "short")}
-      </Text>
-      <Text variant="strong" color={isSelected ? "onPrimary" : "text"}>
-        {time.start ? formatTime(time.start) : "All day"}
-      </Text>
-    </Touchable>
   );
 }

@@ -162,6 +162,16 @@ describe("staff", () => {
     expect(await screen.findByRole("button", { name: /Start/ })).toHaveTextContent(/2:00 PM/);
   });
 
+  test("are warned before they book a time that has passed", async () => {
+    await renderTab("Lesson", "sarah");
+
+    await pressControl("button", "Previous week");
+    await pressControl("radio", "2:00 PM");
+
+    expect(screen.getByText("That time has already passed.")).toBeVisible();
+    expect(screen.getByRole("button", { name: /^Book Mon, Jan 4/ })).toBeEnabled();
+  });
+
   test("are told why a time of their own cannot be booked", async () => {
     await renderTab("Lesson", "sarah");
 

@@ -64,6 +64,14 @@ test("books a date once when it is both selected and a repeat", async () => {
   expect(await submitBookings(app)).toHaveLength(12);
 });
 
+test("warns a trainer who picks a day that has passed", async () => {
+  await renderTab("Training", "sarah", { horses: [buildHorse()] });
+
+  await pressControl("checkbox", /January 8/);
+
+  expect(screen.getByText("You’ve picked a day that has passed.")).toBeVisible();
+});
+
 describe("when Friday has just filled", () => {
   async function submitThreeDays() {
     const app = await renderTraining();

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
-import { Chip } from "@/components/Chip";
+import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { ValueRow } from "@/components/forms/ValueRow";
 import type { IconName } from "@/components/Icon";
 import { Sheet } from "@/components/Sheet";
@@ -46,24 +45,18 @@ export function DurationRow({
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           <Text color="secondaryText">{description}</Text>
-          <Box
-            role="radiogroup"
-            aria-label={title}
-            flexDirection="row"
-            flexWrap="wrap"
-            columnGap="s"
-          >
+          <TileGrid role="radiogroup" label={title} columnCount={3}>
             {options.map((option) => (
-              <Chip
+              <Tile
                 key={option}
                 role="radio"
-                tone="primary"
+
                 label={formatValue(option)}
                 isSelected={option === value}
                 onPress={() => selectOption(option)}
               />
             ))}
-          </Box>
+          </TileGrid>
         </Sheet>
       )}
     </>

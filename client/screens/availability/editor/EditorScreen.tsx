@@ -6,7 +6,10 @@ import { ErrorBanner } from "@/components/ErrorBanner";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useAction } from "@/hooks/useAction";
+import { useAccess } from "@/hooks/useClock";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { canWrite } from "@/lib/access";
+import { describeAccess } from "@/lib/format/labels";
 import { SavedBanner } from "@/screens/availability/editor/SavedBanner";
 import type { DraftState } from "@/screens/availability/editor/useDrafts";
 import { type SaveResult, useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
@@ -27,12 +30,15 @@ export function EditorScreen({
   ...headerProps
 }: EditorScreenProps): ReactNode {
   const navigation = useNavigation();
+  const access = useAccess();
   const [lastSave, setLastSave] = useState<SaveResult>();
   const { saveDrafts, reviewSheet } = useReviewedSave((result) => {
     clearDrafts();
     setLastSave(result);
   });
   const { run: save, isPending, errorMessage } = useAction(() => saveDrafts(drafts));
+  // `AccessBanner` already gives the full text for ended access.
+  const failureReason = canWrite(access) ? errorMessage : `${describeAccess(access).label}.`;
   const hasEdits = drafts.length > 0;
   useDiscardGuard(hasEdits);
 
@@ -44,7 +50,7 @@ export function EditorScreen({
       </>
     ) : (
       <>
-        <ErrorBanner message={errorMessage && `Not saved. ${errorMessage}`} />
+        <ErrorBanner message={errorMessage && `Not saved. ${failureReason}`} />
         <Button label={saveLabel} isPending={isPending} onPress={save} />
       </>
     );

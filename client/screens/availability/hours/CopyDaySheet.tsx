@@ -2,8 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Chip } from "@/components/Chip";
+import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { FIRST_WEEKDAY } from "@/constants/locale";
@@ -52,7 +51,7 @@ export function CopyDaySheet({
       onClose={onClose}
       footer={<Button label={copyLabel} isDisabled={!hasTargets} onPress={copyRanges} />}
     >
-      <WeekdayChips
+      <WeekdayTiles
         title="Copy from"
         role="radio"
         weekdays={WEEKDAYS}
@@ -60,7 +59,7 @@ export function CopyDaySheet({
         onPress={setSourceWeekday}
         hint={sourceRanges.map(formatCompactRange).join(", ") || emptyLabel}
       />
-      <WeekdayChips
+      <WeekdayTiles
         title="Copy to"
         role="checkbox"
         hint="Replaces the hours of these days"
@@ -72,7 +71,7 @@ export function CopyDaySheet({
   );
 }
 
-interface WeekdayChipsProps {
+interface WeekdayTilesProps {
   title: string;
   hint: string;
   role: "radio" | "checkbox";
@@ -81,23 +80,25 @@ interface WeekdayChipsProps {
   onPress: (weekday: number) => void;
 }
 
-function WeekdayChips({
+function WeekdayTiles({
   title,
   hint,
   role,
   weekdays,
   selectedWeekdays,
   onPress,
-}: WeekdayChipsProps): ReactNode {
+}: WeekdayTilesProps): ReactNode {
   return (
-    <Card paddingVertical="m">
+    <Box>
       <Text role="heading" variant="strong">
         {title}
       </Text>
-      <Text variant="secondary">{hint}</Text>
-      <Box flexDirection="row" flexWrap="wrap" columnGap="s" marginTop="xs">
+      <Text variant="secondary" marginBottom="s">
+        {hint}
+      </Text>
+      <TileGrid role={role === "radio" ? "radiogroup" : "group"} label={title} columnCount={4}>
         {weekdays.map((weekday) => (
-          <Chip
+          <Tile
             key={weekday}
             role={role}
             label={formatWeekday(weekday, "weekday")}
@@ -106,7 +107,7 @@ function WeekdayChips({
             onPress={() => onPress(weekday)}
           />
         ))}
-      </Box>
-    </Card>
+      </TileGrid>
+    </Box>
   );
 }

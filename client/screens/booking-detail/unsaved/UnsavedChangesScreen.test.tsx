@@ -21,7 +21,7 @@ const CONFLICT: Partial<MutationOutcome> = {
 };
 
 /** A null `result` stands for a queue that expired access has blocked. */
-async function openUnsavedChanges(
+async function renderUnsavedChanges(
   draft: MutationDraft,
   result: Partial<MutationOutcome> | null,
   overrides: Partial<BarnRecords> = {},
@@ -61,7 +61,7 @@ test.each<[string, string, MutationDraft]>([
     { type: "assignHorseTrainer", payload: { horseId: "deleted", trainerProfileId: "sarah" } },
   ],
 ])("describes the change %j", async (expectedTitle, expectedSubtitle, draft) => {
-  await openUnsavedChanges(draft, { code: "forbidden" });
+  await renderUnsavedChanges(draft, { code: "forbidden" });
 
   expect(screen.getByText(expectedTitle)).toBeVisible();
   expect(screen.getByText(expectedSubtitle)).toBeVisible();
@@ -72,13 +72,22 @@ test.each<[Partial<MutationOutcome>, RegExp]>([
   [{ status: "rejected", code: "booking_started" }, /already started/],
   [CONFLICT, /The trainer is already booked then/],
 ])("explains the outcome %j", async (result, expectedReason) => {
-  await openUnsavedChanges(NOTE_DRAFT, result);
+  await renderUnsavedChanges(NOTE_DRAFT, result);
 
   expect(screen.getByText(expectedReason)).toBeVisible();
 });
 
+test("explains a queued booking that is no longer permitted", async () => {
+  await renderUnsavedChanges(
+    { type: "createBookings", payload: { bookings: [buildBooking()] } },
+    { code: "forbidden" },
+  );
+
+  expect(screen.getByText(/lesson length has changed/)).toBeVisible();
+});
+
 test("removes a dismissed change", async () => {
-  await openUnsavedChanges(NOTE_DRAFT, { status: "superseded" });
+  await renderUnsavedChanges(NOTE_DRAFT, { status: "superseded" });
 
   await userEvent.press(screen.getByRole("button", { name: "Dismiss" }));
 
@@ -87,7 +96,7 @@ test("removes a dismissed change", async () => {
 
 test("replaces a conflict with a booking at an offered time", async () => {
   const bookings = [REFUSED_LESSON];
-  const { listQueuedDrafts } = await openUnsavedChanges(
+  const { listQueuedDrafts } = await renderUnsavedChanges(
     { type: "createBookings", payload: { bookings } },
     CONFLICT,
     { bookings },
@@ -105,7 +114,7 @@ test("replaces a conflict with a booking at an offered time", async () => {
 
 test("links each refused date of a series to its free times", async () => {
   const bookings = [REFUSED_LESSON, buildBooking({ date: "2027-01-19" })];
-  await openUnsavedChanges({ type: "createBookings", payload: { bookings } }, CONFLICT, {
+  await renderUnsavedChanges({ type: "createBookings", payload: { bookings } }, CONFLICT, {
     bookings,
   });
 
@@ -114,23 +123,23 @@ test("links each refused date of a series to its free times", async () => {
   expect(screen.getByRole("heading", { name: "Nearest free times" })).toBeVisible();
 });
 
-describe("a change that expired access holds back", () => {
+describe("a mutation in a blocked queue", () => {
   const profiles = [buildProfile({ id: "emma", state: "expired" })];
 
   test("waits for the renewal", async () => {
-    await openUnsavedChanges(NOTE_DRAFT, null, { profiles });
+    await renderUnsavedChanges(NOTE_DRAFT, null, { profiles });
 
     expect(screen.getByText("We’ll send it as soon as you renew.")).toBeVisible();
   });
 
   test("can be sent after the renewal", async () => {
-    await openUnsavedChanges(NOTE_DRAFT, null);
+    await renderUnsavedChanges(NOTE_DRAFT, null);
 
     expect(screen.getByRole("button", { name: "Send my changes" })).toBeEnabled();
   });
 
   test("can be discarded", async () => {
-    const { listQueuedDrafts } = await openUnsavedChanges(NOTE_DRAFT, null, { profiles });
+    const { listQueuedDrafts } = await renderUnsavedChanges(NOTE_DRAFT, null, { profiles });
 
     await userEvent.press(screen.getByRole("button", { name: "Discard" }));
 

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import type { BookingFormState } from "@/hooks/useBookingForm";
+import { useBarnTime } from "@/hooks/useClock";
+import { isAtOrBefore } from "@/lib/barn-time";
 import type { LessonForm } from "@/lib/booking-forms/lesson";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import { formatDate, formatTime } from "@/lib/format/dates";
@@ -24,7 +26,9 @@ interface LessonFooterProps {
 }
 
 export function LessonFooter({ form, state: { edits, submit } }: LessonFooterProps): ReactNode {
+  const now = useBarnTime();
   const { date, start } = form.entry;
+  const isPast = form.start !== null && isAtOrBefore({ date, time: start }, now);
   const { accepted = [], skipped = [] } = form.plan ?? {};
   const conflict = skipped.find((entry) => entry.date === date);
   const subject = accepted.length > 1 ? `${accepted.length} lessons` : formatDate(date, "short");
@@ -34,6 +38,7 @@ export function LessonFooter({ form, state: { edits, submit } }: LessonFooterPro
       status={submit}
       missingStep={findMissingStep(form)}
       conflictMessage={conflict && describeConflict(conflict.code, edits.wasOffered)}
+      warning={isPast ? "That time has already passed." : undefined}
       onPress={() => submit.run(accepted)}
     />
   );

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/Box";
 import { WeekStrip } from "@/components/calendar/WeekStrip";
+import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Section } from "@/components/Section";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import type { LabelledAction } from "@/components/TextButton";
@@ -11,10 +12,9 @@ import { findBookingConflict, getBookingWindow, type RuleContext } from "@/lib/b
 import { listEntries } from "@/lib/booking-rules/schedule";
 import { buildLessonEntry, listFreeSlots, type SlotQuery } from "@/lib/booking-rules/slots";
 import { shiftTime } from "@/lib/dates";
-import { formatDate } from "@/lib/format/dates";
+import { formatDate, formatTime } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { NoSlotsCard } from "@/screens/booking/lesson/NoSlotsCard";
-import { SlotGrid } from "@/screens/booking/lesson/SlotGrid";
 
 /** Lists the free slots' starts, with `selectedStart` if it lies between them and can be booked. */
 function listStartTimes(
@@ -86,12 +86,20 @@ export function SlotPicker({
         {startTimes.length === 0 && (
           <NoSlotsCard query={query} context={context} onChangeDate={onChangeDate} />
         )}
-        <SlotGrid
-          startTimes={startTimes}
-          selectedStart={start}
-          onSelect={(time) => onChangeStart(time, true)}
-          onPressOtherTime={context.isStaff ? () => setIsTimePickerOpen(true) : undefined}
-        />
+        <TileGrid role="radiogroup" label="Free times" columnCount={3}>
+          {startTimes.map((time) => (
+            <Tile
+              key={time}
+              role="radio"
+              label={formatTime(time)}
+              isSelected={time === start}
+              onPress={() => onChangeStart(time, true)}
+            />
+          ))}
+          {context.isStaff && (
+            <Tile role="button" label="Other time" onPress={() => setIsTimePickerOpen(true)} />
+          )}
+        </TileGrid>
       </Section>
       {isTimePickerOpen && (
         <TimePicker

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import type { BookingFormState } from "@/hooks/useBookingForm";
+import { useBarnTime } from "@/hooks/useClock";
 import type { TrainingForm } from "@/lib/booking-forms/training";
 import { formatDate } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
@@ -30,6 +31,8 @@ export function TrainingFooter({
   form: { dates, location, plan },
   state,
 }: TrainingFooterProps): ReactNode {
+  const today = useBarnTime().date;
+  const hasPastDate = dates.some((date) => date < today);
   // A repeat may be skipped, but a date that the user tapped is never dropped without asking.
   const conflicts = plan.skipped.filter(({ date }) => dates.includes(date));
   const freeDates = dates.filter((date) => !conflicts.some((conflict) => conflict.date === date));
@@ -40,6 +43,7 @@ export function TrainingFooter({
       missingStep={dates.length === 0 ? "Pick one or more days" : findLocationStep(location)}
       conflictMessage={describeConflicts(conflicts)}
       conflictAction={{ label: "Remove", onPress: () => state.updateEdits({ dates: freeDates }) }}
+      warning={hasPastDate ? "You’ve picked a day that has passed." : undefined}
       onPress={() => state.submit.run(plan.accepted)}
     />
   );

@@ -28,7 +28,7 @@ export function TrainingParticipants({
   children,
 }: TrainingParticipantsProps): ReactNode {
   const context = useBookingContext();
-  const { records, isStaff } = context;
+  const { records, isStaff, viewer } = context;
   const trainers = listTrainerChoices(context, { kind: "training", horseId: horse.id });
   const hasTrainerChoice = trainers.length > 1;
 
@@ -56,7 +56,9 @@ export function TrainingParticipants({
           <ListRow
             title={horse.name}
             subtitle={
-              trainer && !hasTrainerChoice ? `With ${trainer.displayName}` : option?.description
+              trainer && !hasTrainerChoice && trainer.id !== viewer.id
+                ? `With ${trainer.displayName}`
+                : option?.description
             }
             leading={option?.leading}
             onPress={openPicker}

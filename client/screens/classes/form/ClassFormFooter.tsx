@@ -7,7 +7,7 @@ import { findRangeError } from "@/lib/availability/validation";
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { formatDate } from "@/lib/format/dates";
 import { explainClassConflict } from "@/lib/group-classes/conflict-messages";
-import { isLocationComplete } from "@/lib/location";
+import { findLocationStep } from "@/lib/location";
 import type { SkippedEntry } from "@/lib/series";
 import type { GroupClassDetails } from "@/services/api/types.generated";
 
@@ -40,7 +40,7 @@ export function ClassFormFooter({
     <BookingFooter
       label={label}
       status={submit}
-      missingStep={isLocationComplete(details) ? missingStep : "Say where off-site"}
+      missingStep={findLocationStep(details) ?? missingStep}
       conflictMessage={explanation ? datePrefix + explanation.message : rangeError}
       conflictAction={
         nextStep && { label: nextStep.label, onPress: () => openRoute(nextStep.route) }
