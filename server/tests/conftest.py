@@ -6,11 +6,12 @@ import time_machine
 from fastapi.testclient import TestClient
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
+from psycopg import sql
 from pydantic import SecretStr
-from sqlalchemy import delete
+from sqlalchemy import delete, make_url
 from sqlalchemy.orm import sessionmaker
 
-from dev.server.databases import REDIS_URL, create_temporary_database
+from dev.server.databases import REDIS_URL, create_temporary_database, execute_database_command
 from tackboard.app import build_api
 from tackboard.auth.models import Account, AuthSession, SignInCode
 from tackboard.barns.models import Barn
@@ -30,6 +31,9 @@ from tests.support.smtp import LOOPBACK_HOST, SmtpServer
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
+        # No test crashes PostgreSQL itself, so commits need not wait for the disk.
+        command = sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
+        execute_database_command(command, make_url(url).database)
         yield url
 
 
