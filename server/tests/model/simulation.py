@@ -115,7 +115,7 @@ class Simulation:
             row["id"]
             for collection in ("bookings", "groupClasses")
             for row in self.observer.list_records(collection)
-            if row["start"] and (row["date"], row["start"]) <= (str(now.date), now.time)
+            if (row["date"], row["start"] or "00:00") <= (str(now.date), now.time)
         }
 
     def push_queue(self, phone):
