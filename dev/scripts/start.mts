@@ -1,5 +1,5 @@
 // Starts the development server and Expo together. Arguments go to the server.
-import concurrently from "concurrently";
+import { createConcurrently, KillOthers, Logger } from "concurrently";
 import { existsSync } from "node:fs";
 
 const PYTHON_PATH = "server/.venv/bin/python";
@@ -10,11 +10,18 @@ if (!existsSync(PYTHON_PATH)) {
 }
 
 // Raw output leaves Expo the terminal, which it needs for its QR code and keyboard commands.
-const { result } = concurrently(
+const logger = new Logger({ raw: true });
+const { commands, result } = createConcurrently(
   [[PYTHON_PATH, "-m dev.server", ...process.argv.slice(2)].join(" "), "expo start dev"],
   {
     raw: true,
-    killOthersOn: ["failure", "success"],
+    controllers: [
+      new KillOthers({ logger, conditions: ["failure", "success"], killSignal: "SIGTERM" }),
+    ],
   },
 );
+// Ctrl-C already reaches both commands, and uvicorn takes a second SIGINT for a forced exit.
+for (const signal of ["SIGINT", "SIGTERM"]) {
+  process.on(signal, () => commands.forEach((command) => command.kill("SIGTERM")));
+}
 await result.catch(() => process.exit(1));
