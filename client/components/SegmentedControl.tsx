@@ -26,7 +26,8 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            flex={1}
+            flexGrow={1}
+            flexShrink={1}
             minHeight={SIZES.touchTarget}
             padding="xs"
           >
