@@ -9,11 +9,12 @@ const MACOS_PATHS = [
 
 /** Exits with one line if there is no browser. */
 export function getChromiumPath() {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const directories: string[] = process.env.PATH?.split(delimiter) ?? [];
   const commandPaths = COMMAND_NAMES.flatMap((name) =>
-    PATH.split(delimiter).map((directory: string) => join(directory, name)),
+    directories.map((directory) => join(directory, name)),
   );
-  const candidatePaths = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...commandPaths, ...MACOS_PATHS];
+  const candidatePaths = configuredPath ? [configuredPath] : [...commandPaths, ...MACOS_PATHS];
   const executablePath = candidatePaths.find(existsSync);
   if (!executablePath) {
     console.error("Cannot find Chromium; install it or set CHROMIUM_PATH to its executable.");
