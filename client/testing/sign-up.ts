@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { ProfileRecord } from "@/services/api/types.generated";
 import { buildBarn, buildProfile } from "@/testing/builders";
