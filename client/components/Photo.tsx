@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { type ReactNode, use, useEffect, useState } from "react";
+import { type ReactNode, use } from "react";
 import { StyleSheet } from "react-native";
 
 import { Box } from "@/components/Box";
@@ -28,14 +28,7 @@ export function Photo({ photoId, label, children }: PhotoProps): ReactNode {
 
 function ServerImage({ photoId, label }: { photoId: string; label: string }): ReactNode {
   const { apiUrl } = useServices();
-  const session = use(ProfileSessionContext);
-  const [headers, setHeaders] = useState<Record<string, string>>();
-
-  useEffect(() => {
-    void session?.getHeaders().then(setHeaders);
-  }, [session]);
-
-  if (session && !headers) return null;
+  const headers = use(ProfileSessionContext)?.getHeaders();
   return (
     <Image
       accessible

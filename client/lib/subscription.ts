@@ -1,7 +1,6 @@
 import { getAccess } from "@/lib/access";
-import { convertToBarnTime } from "@/lib/barn-time";
-import { formatDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
+import { formatBarnDate } from "@/lib/members/descriptions";
 import type { Barn, Profile } from "@/lib/records";
 
 export interface SubscriptionSummary {
@@ -21,7 +20,7 @@ function formatFutureDate(
   nowMs: number,
 ): string | undefined {
   if (!instant || Date.parse(instant) <= nowMs) return undefined;
-  return formatDate(convertToBarnTime(Date.parse(instant), barn.timeZone).date, "monthDayYear");
+  return formatBarnDate(instant, barn);
 }
 
 export function describeSubscription(

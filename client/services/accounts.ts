@@ -1,3 +1,5 @@
+import { createStore } from "zustand/vanilla";
+
 import {
   addAccountEmail,
   createAnonymousAccount,
@@ -11,13 +13,17 @@ import type { Services } from "@/services/services";
 
 const TOKEN_REFRESH_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
-interface StoredToken {
+interface Credentials {
   token: string;
   issuedAtMs: number;
+  /** Null for an anonymous account. Only this phone can add an email, and none ever changes. */
+  email: string | null;
 }
 
-/** The tokens of the accounts on this phone, and the API clients that send them. */
+/** The credentials of the accounts on this phone, and the API clients that send their tokens. */
 export class Accounts {
+  /** Keyed by account id. */
+  readonly store = createStore<Record<string, Credentials | undefined>>(() => ({}));
   /** For the routes that need no token. */
   readonly publicApi: ApiClient;
 
@@ -25,10 +31,10 @@ export class Accounts {
     private readonly services: Services,
     private readonly isOnline: () => boolean,
   ) {
-    this.publicApi = this.createApi(async () => ({}));
+    this.publicApi = this.createApi(() => ({}));
   }
 
-  createApi(getHeaders: () => Promise<Record<string, string>>): ApiClient {
+  createApi(getHeaders: () => Record<string, string>): ApiClient {
     return createApiClient({ ...this.services, isOnline: this.isOnline, getHeaders });
   }
 
@@ -36,54 +42,73 @@ export class Accounts {
     return this.createApi(() => this.getHeaders(accountId));
   }
 
-  async getHeaders(accountId: string): Promise<Record<string, string>> {
-    const token = await this.getToken(accountId);
+  getHeaders(accountId: string): Record<string, string> {
+    const token = this.getToken(accountId);
     return token ? { Authorization: `Bearer ${token}` } : {};
   }
 
-  async getToken(accountId: string): Promise<string | null> {
-    return (await this.loadStoredToken(accountId))?.token ?? null;
+  getToken(accountId: string): string | null {
+    return this.store.getState()[accountId]?.token ?? null;
+  }
+
+  getEmail(accountId: string): string | null {
+    return this.store.getState()[accountId]?.email ?? null;
   }
 
   /** Returns the id of the email's account, which the server creates if there is none. */
   async signIn(verification: EmailVerification): Promise<string> {
-    return this.saveToken(await verifySignInCode(this.publicApi, verification));
+    const response = await verifySignInCode(this.publicApi, verification);
+    this.setCredentials(response, verification.email);
+    return response.accountId;
   }
 
   /** Returns the id of a new account that has no email. */
   async signInAnonymously(): Promise<string> {
-    return this.saveToken(await createAnonymousAccount(this.publicApi));
+    const response = await createAnonymousAccount(this.publicApi);
+    this.setCredentials(response, null);
+    return response.accountId;
   }
 
   /** Returns `accountId`, or the id of the email's existing account, which absorbs this one. */
   async addEmail(accountId: string, verification: EmailVerification): Promise<string> {
-    return this.saveToken(await addAccountEmail(this.createAccountApi(accountId), verification));
+    const response = await addAccountEmail(this.createAccountApi(accountId), verification);
+    this.setCredentials(response, verification.email);
+    await this.persistCredentials(response.accountId);
+    return response.accountId;
   }
 
-  /** Returns the id of the token's account. */
-  async saveToken({ accountId, token }: TokenResponse): Promise<string> {
-    const storedToken: StoredToken = { token, issuedAtMs: Date.now() };
-    await this.services.tokenStore.setItem(accountId, JSON.stringify(storedToken));
-    return accountId;
+  /** In memory only until `persistCredentials`, so that an abandoned sign-up leaves no token. */
+  setCredentials({ accountId, token }: TokenResponse, email: string | null): void {
+    this.store.setState({ [accountId]: { token, email, issuedAtMs: Date.now() } });
   }
 
-  deleteToken(accountId: string): Promise<void> {
+  async persistCredentials(accountId: string): Promise<void> {
+    const credentials = this.store.getState()[accountId];
+    if (credentials) await this.services.tokenStore.setItem(accountId, JSON.stringify(credentials));
+  }
+
+  async restoreCredentials(accountId: string): Promise<void> {
+    const json = await this.services.tokenStore.getItem(accountId);
+    if (json) this.store.setState({ [accountId]: JSON.parse(json) });
+  }
+
+  deleteCredentials(accountId: string): Promise<void> {
+    this.store.setState({ [accountId]: undefined });
     return this.services.tokenStore.deleteItem(accountId);
   }
 
   async refreshTokenIfDue(accountId: string): Promise<void> {
-    const storedToken = await this.loadStoredToken(accountId);
-    if (!storedToken || Date.now() - storedToken.issuedAtMs < TOKEN_REFRESH_AGE_MS) return;
+    const credentials = this.store.getState()[accountId];
+    if (!credentials || Date.now() - credentials.issuedAtMs < TOKEN_REFRESH_AGE_MS) return;
     try {
       const { token } = await refreshToken(this.createAccountApi(accountId));
-      await this.saveToken({ accountId, token });
+      // The user can sign out, or in again, while the request runs.
+      if (this.getToken(accountId) !== credentials.token) return;
+      this.setCredentials({ accountId, token }, credentials.email);
+      await this.persistCredentials(accountId);
     } catch (error) {
       // The old token stays valid until the next attempt, and the sync loop reports a revoked one.
       if (!(error instanceof ApiError)) throw error;
     }
-  }
-
-  private async loadStoredToken(accountId: string): Promise<StoredToken | null> {
-    return JSON.parse((await this.services.tokenStore.getItem(accountId)) ?? "null");
   }
 }

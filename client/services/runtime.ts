@@ -48,6 +48,7 @@ export class Runtime {
 
   async restoreSessions(): Promise<void> {
     for (const deviceProfile of await loadDeviceProfiles(this.database)) {
+      await this.accounts.restoreCredentials(deviceProfile.accountId);
       await this.openSession(deviceProfile);
     }
     this.activateLastUsedProfile();
@@ -88,7 +89,7 @@ export class Runtime {
     for (const { replica } of sessions) {
       await replica.updateDeviceProfile({ accountId: targetAccountId });
     }
-    await this.accounts.deleteToken(accountId);
+    await this.accounts.deleteCredentials(accountId);
     return targetAccountId;
   }
 
@@ -115,7 +116,7 @@ export class Runtime {
     this.store.setState({ sessions });
     if (this.store.getState().activation?.session === session) this.activateLastUsedProfile();
     if (!sessions.some(({ accountId }) => accountId === session.accountId)) {
-      await this.accounts.deleteToken(session.accountId);
+      await this.accounts.deleteCredentials(session.accountId);
     }
   }
 
@@ -161,6 +162,7 @@ export class Runtime {
   ): Promise<string[]> {
     const accountProfiles = await fetchAccountProfiles(this.accounts.createAccountApi(accountId));
     const selectedProfiles = accountProfiles.filter(({ profile }) => isMatch(profile));
+    if (selectedProfiles.length > 0) await this.accounts.persistCredentials(accountId);
     for (const accountProfile of selectedProfiles) {
       const session =
         this.findSession(accountProfile.profile.id) ??

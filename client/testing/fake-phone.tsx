@@ -86,10 +86,16 @@ function createAsyncMock() {
 }
 
 /** Puts a profile on the phone as if it had pulled `records` and its history, at revision 1. */
-export async function installProfile(runtime: Runtime, profileId: string, records: BarnRecords) {
+export async function installProfile(
+  runtime: Runtime,
+  profileId: string,
+  records: BarnRecords,
+  email: string | null = "ward@example.com",
+) {
   const profile = buildProfile(findById(records.profiles, profileId));
   const accountId = profile.accountId ?? "account";
-  await runtime.accounts.saveToken({ accountId, token: `token-of-${accountId}` });
+  runtime.accounts.setCredentials({ accountId, token: `token-of-${accountId}` }, email);
+  await runtime.accounts.persistCredentials(accountId);
   const session = await runtime.addProfile(accountId, { profile, barn: records.barn });
   await session.replica.applyPull(buildPullResponse({ ...records, isSnapshot: true }));
   await session.replica.applyBackfillPage({ items: [], nextCursor: null });

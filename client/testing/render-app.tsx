@@ -13,6 +13,8 @@ interface RenderOptions {
   /** The active profile; null for a fresh install. */
   profileId: string | null;
   records?: BarnRecords;
+  /** The email of each account on the phone; null makes them anonymous. */
+  email?: string | null;
   /** Further profiles on the phone. */
   otherProfiles?: { profileId: string; records: BarnRecords }[];
   /** The screen to open on top of Home. */
@@ -29,12 +31,12 @@ function RuntimeProbe({ onRuntime }: { onRuntime: (runtime: Runtime) => void }) 
 
 /** Launches the whole app on a fake phone that already holds `records`. */
 export async function renderApp(options: RenderOptions) {
-  const { profileId, records = buildRecords(), otherProfiles = [], route } = options;
+  const { profileId, records = buildRecords(), email, otherProfiles = [], route } = options;
   const phone = options.phone ?? (await createFakePhone());
   const installer = await createRuntime(phone.services);
-  if (profileId) await installProfile(installer, profileId, records);
+  if (profileId) await installProfile(installer, profileId, records, email);
   for (const other of otherProfiles)
-    await installProfile(installer, other.profileId, other.records);
+    await installProfile(installer, other.profileId, other.records, email);
 
   const runtimes: Runtime[] = [];
   render(

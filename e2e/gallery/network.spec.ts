@@ -49,7 +49,8 @@ test("the barn's Network tab", async ({ server, openPhone }) => {
 });
 
 test("a new barn", async ({ server, openPhone }) => {
-  const phone = await openPhone(await server.createBarn());
+  const owner = await server.createBarn();
+  const phone = await openPhone(owner);
   await phone.openTab("Network");
   await captureAt(phone, "Share the code", "network-barn-empty");
   await phone.getButton("Add myself as a trainer").click();
@@ -60,6 +61,13 @@ test("a new barn", async ({ server, openPhone }) => {
   await phone.getButton("Add a rider").click();
   await phone.getButton("Add rider").click();
   await captureAt(phone, "Enter a name.", "add-rider-barn-invalid");
+  await phone.getField("Rider’s name").fill("Walt Brandt");
+  await phone.getButton("Add rider").click();
+  await server.joinBarn(owner, "client", "Walter Brandt");
+  await phone.getButton("Walt Brandt").click();
+  await phone.getButton("Link an earlier profile").click();
+  await selectOption(phone, /^Earlier profile/, /^Walter Brandt/);
+  await captureAt(phone, "would lose the app", "link-barn-no-phone");
 });
 
 test("a listed barn with long names", async ({ server, openPhone }) => {
@@ -84,9 +92,9 @@ test("the barn manages a client", async ({ server, openPhone }) => {
   const getLogin = await server.createSampleBarns();
   const phone = await openPhone(getLogin("Maple Stables"));
   await openMember(phone, getLogin("Emma Ward"));
-  await captureAt(phone, "Free trial", "member-barn-client");
+  await captureAt(phone, "Free month ends", "member-barn-client");
   await openMember(phone, getLogin("Nora Patel"));
-  await captureAt(phone, "Free trial", "member-barn-unassigned");
+  await captureAt(phone, "Free month ends", "member-barn-unassigned");
   await phone.getButton("Assign a trainer").click();
   await captureAt(phone, "Priya Shah", "trainer-picker-barn-filled");
   await phone.getButton("Close").click();
@@ -104,7 +112,7 @@ test("the barn manages a trainer", async ({ server, openPhone }) => {
   const getLogin = await server.createSampleBarns();
   const phone = await openPhone(getLogin("Maple Stables"));
   await openMember(phone, getLogin("Sarah Cole"));
-  await captureAt(phone, "Free trial", "member-barn-trainer");
+  await captureAt(phone, "Free month ends", "member-barn-trainer");
   await phone.getButton("See all").click();
   await captureAt(phone, /^\w+ \d{4}$/, "schedule-barn-filled");
   await phone.getButton("Back").click();

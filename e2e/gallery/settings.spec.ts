@@ -79,6 +79,19 @@ test("subscription", async ({ server, openPhone }) => {
   await captureRoute(phone, "Subscription", "client-barn-paused", "restart the barn");
 });
 
+test.describe("a 24-hour clock and day-first dates", () => {
+  test.use({ locale: "en-GB" });
+
+  test("inbox, subscription and member", async ({ server, openPhone }) => {
+    const emma = (await server.createSampleBarns())("Emma Ward");
+    const phone = await openPhone(emma);
+    await captureRoute(phone, "Inbox", "client-en-gb", "Today");
+    await captureRoute(phone, "Subscription", "client-en-gb", "Your free month ends");
+    await phone.openRoute({ name: "MemberDetail", params: { profileId: emma.profileId } });
+    await captureState(phone, "member-client-en-gb", "Coming up");
+  });
+});
+
 test("error screen", async ({ server, openPhone }) => {
   const phone = await openPhone(await server.createBarn());
   // An invalid clock makes every screen that shows a date throw.

@@ -9,7 +9,7 @@ import { Sheet } from "@/components/Sheet";
 import { useAction } from "@/hooks/useAction";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import type { AgendaItem } from "@/lib/agenda";
-import { summarizeItems } from "@/lib/members/upcoming";
+import { summarizeItems } from "@/lib/format/item-counts";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 const PAGE_SIZE = 20;

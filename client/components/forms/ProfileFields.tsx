@@ -13,12 +13,19 @@ import type { ProfileValues } from "@/lib/profile-form";
 interface ProfileFieldsProps {
   nameLabel: string;
   nameHint?: string;
+  /** Lets the phone suggest its owner's name. */
+  isOwnName: boolean;
   /** Set for a trainer. */
   hasOffers: boolean;
 }
 
 /** The fields of `PROFILE_SCHEMA`, for the form of the enclosing `FormProvider`. */
-export function ProfileFields({ nameLabel, nameHint, hasOffers }: ProfileFieldsProps): ReactNode {
+export function ProfileFields({
+  nameLabel,
+  nameHint,
+  isOwnName,
+  hasOffers,
+}: ProfileFieldsProps): ReactNode {
   const { control } = useFormContext<ProfileValues>();
   return (
     <>
@@ -27,7 +34,7 @@ export function ProfileFields({ nameLabel, nameHint, hasOffers }: ProfileFieldsP
         name="displayName"
         label={nameLabel}
         hint={nameHint}
-        autoComplete="name"
+        autoComplete={isOwnName ? "name" : "off"}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"

@@ -1,7 +1,7 @@
 import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 
-import { BarnCover } from "@/components/BarnCover";
+import { BarnCover } from "@/components/listing/BarnCover";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";

@@ -6,7 +6,7 @@ import { getInstantInDays, NOW_MS } from "@/testing/dates";
 test.each([
   { overrides: {}, expected: "Subscribe to be listed from Jan 23, 2027." },
   {
-    overrides: { accessEndsAt: getInstantInDays(40) },
+    overrides: { subscriptionActive: true },
     expected: "Will be listed on Jan 23, 2027.",
   },
   {
@@ -26,7 +26,7 @@ test.each([
 });
 
 test.each([
-  { overrides: {}, expected: "Free trial until Jan 23, 2027." },
+  { overrides: {}, expected: "Free month ends on Jan 23, 2027." },
   {
     overrides: { accessEndsAt: "2027-03-01T02:00:00Z" },
     expected: "Subscribed until Feb 28, 2027.",

@@ -5,7 +5,7 @@ import { formatDate } from "@/lib/format/dates";
 import { describeAccess, type StatusLabel } from "@/lib/format/labels";
 import type { Barn, Profile, Role } from "@/lib/records";
 
-function formatBarnDate(instant: string, barn: Barn): string {
+export function formatBarnDate(instant: string, barn: Barn): string {
   return formatDate(convertToBarnTime(Date.parse(instant), barn.timeZone).date, "monthDayYear");
 }
 
@@ -20,9 +20,9 @@ export function describeListing(barn: Barn, ownerAccess: Access): string {
   if (ownerAccess.status === "barn_expired") return "Not listed while the barn is paused.";
   if (barn.listed || !barn.trialEndsAt) return "Listed, and open to requests.";
   const listingDate = formatBarnDate(barn.trialEndsAt, barn);
-  return ownerAccess.status === "trial"
-    ? `Subscribe to be listed from ${listingDate}.`
-    : `Will be listed on ${listingDate}.`;
+  return barn.subscriptionActive
+    ? `Will be listed on ${listingDate}.`
+    : `Subscribe to be listed from ${listingDate}.`;
 }
 
 /** Returns undefined if the viewer's phone does not hold the dates of `member`. */
@@ -37,7 +37,7 @@ export function describeMemberAccess(
   const endDate = formatBarnDate(member.accessEndsAt, barn);
   switch (getAccess(barn, member, nowMs).status) {
     case "trial":
-      return `Free trial until ${endDate}.`;
+      return `Free month ends on ${endDate}.`;
     case "active":
       return `Subscribed until ${endDate}.`;
     case "member_expired":

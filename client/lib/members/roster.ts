@@ -3,21 +3,11 @@ import { describeAccess, type StatusLabel } from "@/lib/format/labels";
 import { joinDetails } from "@/lib/format/text";
 import { describeOffers, describeTrainerWorkload } from "@/lib/members/trainers";
 import type { BarnRecords, Profile } from "@/lib/records";
+import { matchesQuery } from "@/lib/search";
 import { findAssignedTrainer } from "@/lib/selectors";
 
-// Accents, apostrophes and hyphens, which people leave out or type in another form.
-const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f]|['’-]/g;
-
-function buildSearchKey(text: string): string {
-  return text.normalize("NFD").replace(IGNORED_CHARACTER_PATTERN, "").toLowerCase();
-}
-
-/** Keeps the profiles whose name contains every word of `query`. */
 export function searchProfiles(profiles: Profile[], query: string): Profile[] {
-  const words = buildSearchKey(query).split(/\s+/);
-  return profiles.filter(({ displayName }) =>
-    words.every((word) => buildSearchKey(displayName).includes(word)),
-  );
+  return profiles.filter(({ displayName }) => matchesQuery(displayName, query));
 }
 
 export function listPendingProfiles(records: BarnRecords): Profile[] {

@@ -1,6 +1,6 @@
 import type { BookingItem } from "@/lib/agenda";
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
-import { listUnavailableItems, listUpcomingItems, summarizeItems } from "@/lib/members/upcoming";
+import { listUnavailableItems, listUpcomingItems } from "@/lib/members/upcoming";
 import type { BarnRecords } from "@/lib/records";
 import { buildBooking, buildGroupClass, buildProfile, buildRecords } from "@/testing/builders";
 import { FRIDAY, MONDAY } from "@/testing/dates";
@@ -29,12 +29,16 @@ test.each([
   expect(items.map(({ id }) => id)).toEqual(expectedIds);
 });
 
-test("listUnavailableItems keeps only the items outside the trainer's hours", () => {
+test.each([
+  { start: "18:00", end: "19:00" },
+  // The barn is closed then too.
+  { start: "22:00", end: "23:00" },
+])("listUnavailableItems keeps only the lesson at $start, outside the trainer's hours", (times) => {
   const morningLesson: BookingItem = {
     ...buildBooking({ trainerProfileId: "tom" }),
     type: "booking",
   };
-  const eveningLesson = { ...morningLesson, start: "18:00", end: "19:00" };
+  const eveningLesson = { ...morningLesson, ...times };
 
   const items = listUnavailableItems(
     [morningLesson, eveningLesson],
@@ -43,15 +47,4 @@ test("listUnavailableItems keeps only the items outside the trainer's hours", ()
   );
 
   expect(items).toEqual([eveningLesson]);
-});
-
-test("summarizeItems counts each kind", () => {
-  const items = [
-    buildBooking(),
-    buildGroupClass(),
-    buildGroupClass(),
-    buildBooking({ kind: "training" }),
-  ];
-
-  expect(summarizeItems(items)).toBe("1 lesson, 2 classes and 1 training day");
 });

@@ -1,37 +1,25 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { buildBooking, buildPullResponse, buildRecords } from "@/testing/builders";
-import { createFakePhone } from "@/testing/fake-phone";
+import { buildBooking, buildRecords } from "@/testing/builders";
 import { renderApp } from "@/testing/render-app";
 
 const records = buildRecords({ bookings: [buildBooking({ seriesId: "series", repeatWeeks: 1 })] });
 
-async function createOnlinePhone(email: string | null) {
-  const phone = await createFakePhone({ isOnline: true });
-  phone.server.setRoute("GET /sync", () => buildPullResponse());
-  phone.server.setRoute("GET /account", () => ({ email }));
-  return phone;
-}
-
 test("suggests nothing before the first booking", async () => {
-  await renderApp({ profileId: "emma", phone: await createOnlinePhone(null) });
+  await renderApp({ profileId: "emma", email: null });
 
   expect(screen.queryByRole("button", { name: "Not now" })).toBeNull();
 });
 
 test("suggests only an email to an account that has none", async () => {
-  await renderApp({ profileId: "emma", records, phone: await createOnlinePhone(null) });
+  await renderApp({ profileId: "emma", records, email: null });
 
   expect(await screen.findByRole("button", { name: /Add your email/ })).toBeVisible();
   expect(screen.getAllByRole("button", { name: "Not now" })).toHaveLength(1);
 });
 
 test("suggests reminders to an account that has an email", async () => {
-  await renderApp({
-    profileId: "emma",
-    records,
-    phone: await createOnlinePhone("emma@example.com"),
-  });
+  await renderApp({ profileId: "emma", records, email: "emma@example.com" });
 
   expect(await screen.findByRole("button", { name: /Turn on reminders/ })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { useAccountEmail } from "@/hooks/useAccountEmail";
 import { useAccess, useBarnTime } from "@/hooks/useClock";
 import { useEnableNotifications } from "@/hooks/useEnableNotifications";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
@@ -10,7 +11,6 @@ import { getBookingTitle } from "@/lib/format/bookings";
 import { formatDatePhrase } from "@/lib/format/relative-time";
 import { type EndingSeries, listEndingSeries } from "@/lib/series";
 import { type Prompt, PromptCard } from "@/screens/home/PromptCard";
-import { useIsEmailMissing } from "@/screens/home/useIsEmailMissing";
 import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
 
 const EMAIL_PROMPT_ID = "addEmail";
@@ -31,8 +31,8 @@ export function HomePrompt(): ReactNode {
 
 function useEmailPrompt(isEnabled: boolean): Prompt | null {
   const navigation = useNavigation();
-  const isEmailMissing = useIsEmailMissing(isEnabled);
-  if (!isEmailMissing) return null;
+  const email = useAccountEmail();
+  if (!isEnabled || email !== null) return null;
   return {
     id: EMAIL_PROMPT_ID,
     icon: "mail-outline",

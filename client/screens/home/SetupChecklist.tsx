@@ -10,7 +10,7 @@ import { StatusChip } from "@/components/StatusChip";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useRecords } from "@/hooks/useProfileSession";
 import { getSetupProgress } from "@/lib/staff-tasks";
-import { JoinCodeButton } from "@/screens/network/JoinCodeButton";
+import { JoinCodeButton } from "@/components/membership/JoinCodeButton";
 
 export function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const navigation = useNavigation();

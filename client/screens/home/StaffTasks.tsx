@@ -5,7 +5,7 @@ import { Card } from "@/components/Card";
 import type { IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
-import { MembershipRequestCard } from "@/components/MembershipRequestCard";
+import { MembershipRequestCard } from "@/components/membership/MembershipRequestCard";
 import { Section } from "@/components/Section";
 import { useBarnTime } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenTab";

@@ -40,7 +40,12 @@ export function AddOwnerTrainerScreen(): ReactNode {
       submitLabel="Add me as a trainer"
       createMember={createTrainer}
     >
-      <ProfileFields nameLabel="Your name" nameHint="Clients see it when they book." hasOffers />
+      <ProfileFields
+        nameLabel="Your name"
+        nameHint="Clients see it when they book."
+        isOwnName
+        hasOffers
+      />
     </NewMemberForm>
   );
 }

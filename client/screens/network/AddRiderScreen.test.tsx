@@ -23,6 +23,12 @@ test("requires a name", async () => {
   expect(screen.getByText("Enter a name.")).toBeVisible();
 });
 
+test("does not suggest the owner's name for the rider", async () => {
+  await renderForm();
+
+  expect(screen.getByLabelText("Rider’s name")).toHaveProp("autoComplete", "off");
+});
+
 test("adds the rider with the barn's only trainer", async () => {
   const { server } = await renderForm();
   server.setRoute(RIDER_ROUTE, () => buildProfile());

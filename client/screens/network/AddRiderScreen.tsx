@@ -22,7 +22,7 @@ export function AddRiderScreen(): ReactNode {
       submitLabel="Add rider"
       createMember={({ displayName }) => addRider(api, { id, displayName, trainerProfileId })}
     >
-      <ProfileFields nameLabel="Rider’s name" hasOffers={false} />
+      <ProfileFields nameLabel="Rider’s name" isOwnName={false} hasOffers={false} />
       {trainerOptions.length > 0 && (
         <RowGroup>
           <PickerRow

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { BarnCover } from "@/components/BarnCover";
+import { BarnCover } from "@/components/listing/BarnCover";
 import { Box } from "@/components/Box";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
@@ -10,7 +10,7 @@ import { useAccess } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { describeBarnStatus } from "@/lib/members/descriptions";
 import { CoverPhotoButton } from "@/screens/network/CoverPhotoButton";
-import { JoinCodeButton } from "@/screens/network/JoinCodeButton";
+import { JoinCodeButton } from "@/components/membership/JoinCodeButton";
 import { ListingRow } from "@/screens/network/ListingRow";
 import { useCanManageBarn } from "@/screens/network/usePermissions";
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { BarnCover } from "@/components/BarnCover";
+import { BarnCover } from "@/components/listing/BarnCover";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";

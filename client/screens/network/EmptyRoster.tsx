@@ -9,7 +9,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
 import { useRecords } from "@/hooks/useProfileSession";
 import { NoteCard } from "@/screens/network/NoteCard";
-import { ShareCodeButton } from "@/screens/network/ShareCodeButton";
+import { ShareCodeButton } from "@/components/membership/ShareCodeButton";
 import { useCanManageBarn } from "@/screens/network/usePermissions";
 
 /** Shows a new barn the three ways to its first member. */

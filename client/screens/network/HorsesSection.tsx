@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
+import { HorseAvatar } from "@/components/HorseAvatar";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
@@ -44,7 +44,7 @@ export function HorsesSection({ member }: HorsesSectionProps): ReactNode {
               key={horse.id}
               title={horse.name}
               subtitle={describeHorse(horse)}
-              leading={<Avatar name={horse.name} />}
+              leading={<HorseAvatar horse={horse} size={44} />}
               onPress={() => navigation.navigate("HorseDetail", { horseId: horse.id })}
             />
           ))}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import type { ProfileRecord } from "@/services/api/types.generated";
 import {
   buildBooking,
   buildHorse,
@@ -13,11 +14,11 @@ import { renderApp } from "@/testing/render-app";
 const LINK_ROUTE = "POST /memberships/applicant/link";
 
 /** Opens the screen for a pending client, and selects Emma as the earlier profile. */
-async function renderLink() {
+async function renderLink(overrides: Partial<ProfileRecord> = {}) {
   const app = await renderApp({
     profileId: "owner",
     records: buildRecords({
-      profiles: [buildProfile({ id: "applicant", state: "pending" })],
+      profiles: [buildProfile({ id: "applicant", state: "pending", ...overrides })],
       horses: [buildHorse()],
       bookings: [buildBooking({ id: "lesson" })],
     }),
@@ -35,6 +36,12 @@ test("shows the bookings, horses and trainer that will move", async () => {
   expect(screen.getByText("1 lesson")).toBeVisible();
   expect(screen.getByText("Juniper")).toBeVisible();
   expect(screen.getByText("Sarah Cole")).toBeVisible();
+});
+
+test("warns that keeping a profile without an account ends the other one's access", async () => {
+  await renderLink({ state: "active", accountId: null });
+
+  expect(screen.getByText(/Emma Ward would lose the app/)).toBeVisible();
 });
 
 test("links the selected profile", async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Avatar } from "@/components/Avatar";
+import { Banner } from "@/components/Banner";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
@@ -56,7 +57,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
     value: candidate.id,
     label: candidate.displayName,
     description: joinDetails(
-      candidate.faceToFace && "Face-to-face",
+      candidate.accountId === null ? "No phone" : candidate.faceToFace && "Face-to-face",
       describeRosterMember(records, viewer, candidate),
     ),
     leading: <Avatar name={candidate.displayName} />,
@@ -112,6 +113,13 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
           leading={<Avatar name={displayName} />}
         />
       </RowGroup>
+      {oldProfile?.accountId && newProfile.accountId === null ? (
+        <Banner
+          tone="warning"
+          icon="phone-portrait-outline"
+          message={`The profile to keep has no phone, so ${oldProfile.displayName} would lose the app. To avoid that, open the other profile and link from there.`}
+        />
+      ) : null}
       <ConflictSection upcomingItems={upcomingItems} conflicts={transfer.conflicts} />
       {oldProfile && (
         <EffectSection

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/Banner";
 import { Screen } from "@/components/layout/Screen";
-import { MembershipDecision } from "@/components/MembershipDecision";
+import { MembershipDecision } from "@/components/membership/MembershipDecision";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { AccessBanner } from "@/components/status/AccessBanner";

@@ -6,7 +6,7 @@ import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { OpenGateScene } from "@/components/illustrations/OpenGateScene";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { TabScreen } from "@/components/layout/TabScreen";
-import { MembershipRequestCard } from "@/components/MembershipRequestCard";
+import { MembershipRequestCard } from "@/components/membership/MembershipRequestCard";
 import { Section } from "@/components/Section";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useRecords } from "@/hooks/useProfileSession";

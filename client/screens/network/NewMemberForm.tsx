@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, useFormState } from "react-hook-form";
 
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
@@ -36,16 +36,17 @@ export function NewMemberForm({
     resolver: zodResolver(PROFILE_SCHEMA),
     defaultValues: NEW_PROFILE_VALUES,
   });
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const { control } = form;
+  const closeScreen = useDiscardGuard(useFormState({ control }).isDirty);
   const submission = useFormSubmit(form, async (values) => {
     await createMember(values);
     await session.requestSync();
-    leaveScreen();
+    closeScreen();
   });
   const footer = (
     <SubmitFooter
       label={submitLabel}
-      control={form.control}
+      control={control}
       submit={submission}
       isDisabled={!canManageBarn}
     />

@@ -17,6 +17,7 @@ export function ApplicantFields({ role, accountSwitch }: ApplicantFieldsProps): 
       <ProfileFields
         nameLabel="Your name"
         nameHint={role === "client" ? "Signing up a child? Enter their name." : undefined}
+        isOwnName
         hasOffers={role === "trainer"}
       />
       {accountSwitch && <SeparateAccountSwitch {...accountSwitch} />}

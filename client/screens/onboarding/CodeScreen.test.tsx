@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { createRuntime } from "@/services/runtime";
 import { buildBarn, buildProfile } from "@/testing/builders";
 import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
@@ -40,6 +41,25 @@ test("signs up under an account that has no profile", async () => {
   expect(server.listRequests("POST /join")[0]?.headers.Authorization).toBe(
     "Bearer token-of-verified",
   );
+});
+
+test("stays signed in after a restart", async () => {
+  const { services } = await startSignIn();
+  await verifyEmail();
+  await findTabHeader("Leo");
+
+  const { accounts } = await createRuntime(services);
+
+  expect(accounts.getToken("verified")).toBe("token-of-verified");
+});
+
+test("stores no token for an account that has no profile", async () => {
+  const { services } = await startSignIn([]);
+
+  await verifyEmail();
+
+  await screen.findByText(/Signed in as ann@example.com/);
+  expect(await services.tokenStore.getItem("verified")).toBeNull();
 });
 
 test("clears a wrong code and says so", async () => {

@@ -51,9 +51,13 @@ test("requires a name and a category", async () => {
 
 test("gives the email and the barn to an active account that has no email", async () => {
   const phone = await createSignUpPhone();
-  phone.server.setRoute("GET /account", () => ({ email: null }));
   phone.server.setRoute("POST /account/email", () => buildTokenResponse("account"));
-  await renderApp({ profileId: "emma", route: { name: "Welcome", params: undefined }, phone });
+  await renderApp({
+    profileId: "emma",
+    email: null,
+    route: { name: "Welcome", params: undefined },
+    phone,
+  });
   await openBarnForm();
 
   await submitBarn();

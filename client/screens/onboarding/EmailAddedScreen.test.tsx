@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "@/testing/form-actions";
+import { createRuntime } from "@/services/runtime";
 import { renderApp } from "@/testing/render-app";
 import {
   buildTokenResponse,
@@ -13,7 +14,7 @@ async function addEmail(resultingAccountId: string) {
   const phone = await createSignUpPhone();
   phone.server.setRoute("POST /account/email", () => buildTokenResponse(resultingAccountId));
   const route = { name: "Email", params: { purpose: "addEmail" } } as const;
-  const app = await renderApp({ profileId: "emma", route, phone });
+  const app = await renderApp({ profileId: "emma", email: null, route, phone });
   await verifyEmail();
   await screen.findByRole("heading", { name: "Email added" });
   return app;
@@ -32,7 +33,7 @@ test.each(["account", "existing"])(
   async (accountId) => {
     const { runtime } = await addEmail(accountId);
 
-    expect(await runtime.findSession("emma")?.getHeaders()).toMatchObject({
+    expect(runtime.findSession("emma")?.getHeaders()).toMatchObject({
       Authorization: `Bearer token-of-${accountId}`,
     });
   },
@@ -41,5 +42,13 @@ test.each(["account", "existing"])(
 test("deletes the token of an account that was merged", async () => {
   const { runtime } = await addEmail("existing");
 
-  expect(await runtime.accounts.getToken("account")).toBeNull();
+  expect(runtime.accounts.getToken("account")).toBeNull();
+});
+
+test("knows the account's email after a restart", async () => {
+  const { services } = await addEmail("account");
+
+  const { accounts } = await createRuntime(services);
+
+  expect(accounts.getEmail("account")).toBe("ann@example.com");
 });

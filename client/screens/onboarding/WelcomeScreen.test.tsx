@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import { createSignUpPhone, findTabHeader } from "@/testing/sign-up";
+import { findTabHeader } from "@/testing/sign-up";
 
 const route = { name: "Welcome", params: undefined } as const;
 
@@ -22,9 +22,7 @@ test("goes back to the active profile", async () => {
 });
 
 test("does not ask an owner for an email that the active account already has", async () => {
-  const phone = await createSignUpPhone();
-  phone.server.setRoute("GET /account", () => ({ email: "ann@example.com" }));
-  await renderApp({ profileId: "emma", route, phone });
+  await renderApp({ profileId: "emma", email: "ann@example.com", route });
 
   await pressButton(/I run a barn/);
 

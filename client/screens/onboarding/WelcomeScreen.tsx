@@ -1,11 +1,10 @@
 import { type ReactNode, use } from "react";
-import { ActivityIndicator, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { ErrorBanner } from "@/components/ErrorBanner";
 import { IconTile } from "@/components/IconTile";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { ListRow } from "@/components/ListRow";
@@ -13,12 +12,10 @@ import { DeletedProfileBanners } from "@/components/status/DeletedProfileBanners
 import { Text } from "@/components/Text";
 import { LIGHT_THEME } from "@/constants/theme";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
-import { useAction } from "@/hooks/useAction";
 import { useBottomInset } from "@/hooks/useBottomInset";
-import { useColors } from "@/hooks/useColors";
+import { useRuntime } from "@/hooks/useRuntime";
 import type { ScreenProps } from "@/navigation/stack";
 import { WelcomeHero } from "@/screens/onboarding/WelcomeHero";
-import { fetchAccount } from "@/services/api/account";
 
 const SHEET_OVERLAP = LIGHT_THEME.borderRadii.highlight;
 
@@ -26,22 +23,18 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
   const signedInAccount = route.params;
   const accountId = signedInAccount?.accountId;
   const session = use(ProfileSessionContext);
-  const colors = useColors();
+  const { accounts } = useRuntime();
   const bottomInset = useBottomInset();
 
-  const startBarnSignUp = useAction(async () => {
+  function startBarnSignUp(): void {
     if (signedInAccount) return navigation.navigate("CreateBarn", signedInAccount);
     if (!session || session.store.getState().syncStatus === "signedOut") {
       return navigation.navigate("Email", { purpose: "createBarn" });
     }
-    const { email } = await fetchAccount(session.api);
-    if (email) navigation.navigate("CreateBarn", { accountId: session.accountId, email });
-    else
-      navigation.navigate("Email", {
-        purpose: "createBarn",
-        anonymousAccountId: session.accountId,
-      });
-  });
+    const email = accounts.getEmail(session.accountId);
+    if (email) return navigation.navigate("CreateBarn", { accountId: session.accountId, email });
+    navigation.navigate("Email", { purpose: "createBarn", anonymousAccountId: session.accountId });
+  }
 
   return (
     <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
@@ -64,7 +57,6 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
           <Text role="heading" variant="section">
             How will you use it?
           </Text>
-          <ErrorBanner message={startBarnSignUp.errorMessage} onRetry={startBarnSignUp.run} />
           <Card padding="none">
             <ListRow
               title="I ride or own a horse"
@@ -86,8 +78,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
               title="I run a barn"
               subtitle="Free for the first month"
               leading={<IconTile icon="home-outline" tone="class" />}
-              trailing={startBarnSignUp.isPending && <ActivityIndicator color={colors.primary} />}
-              onPress={startBarnSignUp.run}
+              onPress={startBarnSignUp}
             />
           </Card>
           <Box>

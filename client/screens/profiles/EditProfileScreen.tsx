@@ -42,6 +42,7 @@ export function EditProfileScreen({ navigation, route }: ScreenProps<"EditProfil
 
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const { id, role, displayName, offersLessons, offersTraining } = profile;
+  const editor = useProfile();
   const isTrainer = role === "trainer";
   const storedOffers = { offersLessons, offersTraining };
   const form = useForm({
@@ -66,6 +67,7 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
       <ProfileFields
         nameLabel="Name"
         nameHint="Everyone at the barn sees this name."
+        isOwnName={editor.id === id}
         hasOffers={isTrainer}
       />
     </MutationFormScreen>

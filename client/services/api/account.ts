@@ -4,6 +4,7 @@ import type {
   AccountRecord,
   EmailVerification,
   TokenResponse,
+  UpdateAccountRequest,
 } from "@/services/api/types.generated";
 
 export async function createAnonymousAccount(api: ApiClient): Promise<TokenResponse> {
@@ -38,4 +39,19 @@ export async function addAccountEmail(
 
 export async function fetchAccountProfiles(api: ApiClient): Promise<AccountProfile[]> {
   return (await api.get<AccountProfile[]>("/profiles")).data;
+}
+
+export async function updateAccount(
+  api: ApiClient,
+  request: UpdateAccountRequest,
+): Promise<AccountRecord> {
+  return (await api.patch<AccountRecord>("/account", request)).data;
+}
+
+export async function revokeToken(api: ApiClient): Promise<void> {
+  await api.post("/auth/sign-out");
+}
+
+export async function deleteAccount(api: ApiClient): Promise<void> {
+  await api.delete("/account");
 }

@@ -7,7 +7,7 @@ async function createClient({ isOnline = true } = {}) {
   const { services, server } = await createFakePhone();
   return {
     server,
-    api: createApiClient({ ...services, isOnline: () => isOnline, getHeaders: async () => ({}) }),
+    api: createApiClient({ ...services, isOnline: () => isOnline, getHeaders: () => ({}) }),
   };
 }
 

@@ -12,7 +12,7 @@ export type ApiClient = AxiosInstance;
 
 interface ApiClientOptions extends Pick<Services, "apiUrl" | "network"> {
   isOnline: () => boolean;
-  getHeaders: () => Promise<Record<string, string>>;
+  getHeaders: () => Record<string, string>;
 }
 
 export function createApiClient({
@@ -29,14 +29,14 @@ export function createApiClient({
     responseType: "json",
     transitional: { silentJSONParsing: false },
   });
-  client.interceptors.request.use(async (request) => {
+  client.interceptors.request.use((request) => {
     if (!isOnline()) {
       throw new ApiError({
         code: "network_unreachable",
         message: `offline; ${request.url} was not sent`,
       });
     }
-    request.headers.set(await getHeaders());
+    request.headers.set(getHeaders());
     return request;
   });
   configureRetry(client, {

@@ -43,7 +43,7 @@ export class ProfileSession {
     this.revisionSocket = new RevisionSocket({
       apiUrl: services.apiUrl,
       network: services.network,
-      getCredentials: async () => ({ token: await accounts.getToken(this.accountId), profileId }),
+      getCredentials: () => ({ token: accounts.getToken(this.accountId), profileId }),
       shouldReconnect: () => {
         const { syncStatus, profile } = store.getState();
         return (
@@ -62,8 +62,8 @@ export class ProfileSession {
     return this.store.getState().deviceProfile.accountId;
   }
 
-  async getHeaders(): Promise<Record<string, string>> {
-    return { ...(await this.accounts.getHeaders(this.accountId)), "X-Profile-Id": this.profileId };
+  getHeaders(): Record<string, string> {
+    return { ...this.accounts.getHeaders(this.accountId), "X-Profile-Id": this.profileId };
   }
 
   /** Returns the phone's clock, corrected by its last known offset from the server's. */

@@ -7,7 +7,7 @@ const HEALTHY_DURATION_MS = 30_000;
 interface RevisionSocketOptions {
   apiUrl: string;
   network: Network;
-  getCredentials: () => Promise<{ token: string | null; profileId: string }>;
+  getCredentials: () => { token: string | null; profileId: string };
   shouldReconnect: () => boolean;
   onRevision: (revision: number) => void;
   onDisconnect: () => void;
@@ -36,9 +36,8 @@ export class RevisionSocket {
     const openedAtMs = Date.now();
     const socket = network.openSocket(`${apiUrl.replace(/^http/, "ws")}/sync/updates`);
     this.socket = socket;
-    socket.onopen = async () => {
-      const credentials = await getCredentials();
-      if (this.socket === socket) socket.send(JSON.stringify(credentials));
+    socket.onopen = () => {
+      if (this.socket === socket) socket.send(JSON.stringify(getCredentials()));
     };
     socket.onmessage = ({ data }) => onRevision(JSON.parse(data).revision);
     socket.onclose = () => {

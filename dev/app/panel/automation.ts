@@ -19,7 +19,7 @@ declare global {
 /** Signs in to a test account without a code, and activates one of its profiles. */
 export async function signInAs(runtime: Runtime, email: string, profileId: string): Promise<void> {
   const { data } = await runtime.accounts.publicApi.post<TokenResponse>("/dev/tokens", { email });
-  await runtime.accounts.saveToken(data);
+  runtime.accounts.setCredentials(data, email);
   await runtime.importProfiles(data.accountId);
   await runtime.activateProfile(profileId);
 }

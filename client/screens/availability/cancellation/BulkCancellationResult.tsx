@@ -8,7 +8,7 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
 import type { CancellationFilter } from "@/lib/availability/cancellable-items";
-import { summarizeItems } from "@/lib/members/upcoming";
+import { summarizeItems } from "@/lib/format/item-counts";
 import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 

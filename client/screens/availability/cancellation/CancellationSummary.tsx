@@ -8,7 +8,7 @@ import { useRecords } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/agenda";
 import { listClientNames } from "@/lib/availability/cancellable-items";
 import { formatCount, formatList } from "@/lib/format/text";
-import { summarizeItems } from "@/lib/members/upcoming";
+import { summarizeItems } from "@/lib/format/item-counts";
 
 interface CancellationSummaryProps {
   items: AgendaItem[];

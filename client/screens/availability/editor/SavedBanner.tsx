@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/Banner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import { summarizeItems } from "@/lib/members/upcoming";
+import { summarizeItems } from "@/lib/format/item-counts";
 import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 

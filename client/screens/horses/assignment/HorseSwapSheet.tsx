@@ -13,7 +13,7 @@ import { insertDateHeadings } from "@/lib/agenda";
 import { formatRelativeDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
 import type { AffectedBookings } from "@/lib/horses/affected-bookings";
-import { summarizeItems } from "@/lib/members/upcoming";
+import { summarizeItems } from "@/lib/format/item-counts";
 import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
 

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { Box } from "@/components/Box";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { ROW_LAYOUT } from "@/components/ListRow";
-import { Photo } from "@/components/Photo";
+import { HorseAvatar } from "@/components/HorseAvatar";
 import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -31,17 +30,7 @@ export function HorseCard({ horse, load }: { horse: HorseRecord; load: DayLoad }
         {...ROW_LAYOUT}
         onPress={() => navigation.navigate("HorseDetail", { horseId: horse.id })}
       >
-        <Box
-          aria-hidden
-          width={PHOTO_SIZE}
-          height={PHOTO_SIZE}
-          borderRadius="round"
-          overflow="hidden"
-        >
-          <Photo photoId={horse.photoId} label={horse.name}>
-            <Avatar name={horse.name} size={PHOTO_SIZE} />
-          </Photo>
-        </Box>
+        <HorseAvatar horse={horse} size={PHOTO_SIZE} />
         <Box flex={1}>
           <Text variant="strong">{horse.name}</Text>
           {!isOwnedByBarn && (

@@ -8,14 +8,9 @@ import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { useColors } from "@/hooks/useColors";
 import { useAccountActions } from "@/screens/settings/account/useAccountActions";
-import type { AccountRecord } from "@/services/api/types.generated";
 
-interface AccountSectionProps {
-  account: AccountRecord | undefined;
-}
-
-export function AccountSection({ account }: AccountSectionProps): ReactNode {
-  const { signOut, removeProfile, eraseAccount } = useAccountActions(account);
+export function AccountSection(): ReactNode {
+  const { signOut, removeProfile, eraseAccount } = useAccountActions();
   const spinner = <ActivityIndicator color={useColors().secondaryText} />;
   return (
     <Section title="Account">

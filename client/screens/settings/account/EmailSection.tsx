@@ -7,60 +7,61 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
-import { useDeviceState } from "@/hooks/useRuntime";
-import type { AccountSettings } from "@/screens/settings/account/useAccountSettings";
+import { useAccountEmail } from "@/hooks/useAccountEmail";
+import { useProfileState } from "@/hooks/useProfileSession";
+import { useEmailUpdates } from "@/screens/settings/account/useEmailUpdates";
 
-export function EmailSection(accountSettings: AccountSettings): ReactNode {
-  const { loadAccount, setEmailNotifications } = accountSettings;
+const ADDRESS_ICON = <IconTile icon="at-outline" tone="class" />;
+const UPDATES_ICON = <IconTile icon="mail-outline" tone="class" />;
+
+export function EmailSection(): ReactNode {
+  const navigation = useNavigation();
+  const email = useAccountEmail();
+  const isSignedOut = useProfileState(({ syncStatus }) => syncStatus === "signedOut");
   return (
     <Section title="Email">
-      {loadAccount.errorMessage ? (
-        <ErrorBanner message={loadAccount.errorMessage} onRetry={loadAccount.run} />
+      {email !== null && !isSignedOut ? (
+        <SignedInRows email={email} />
       ) : (
-        <EmailRows {...accountSettings} />
+        <RowGroup>
+          <ListRow
+            title={isSignedOut ? "Sign in again" : "Add your email"}
+            subtitle={email ?? "To sign in on another phone, or if you lose this one"}
+            leading={ADDRESS_ICON}
+            onPress={() =>
+              navigation.navigate("Email", { purpose: isSignedOut ? "signIn" : "addEmail" })
+            }
+          />
+        </RowGroup>
       )}
-      <ErrorBanner message={setEmailNotifications.errorMessage} />
     </Section>
   );
 }
 
-function EmailRows({ account, setEmailNotifications }: AccountSettings): ReactNode {
-  const navigation = useNavigation();
-  const isOnline = useDeviceState((state) => state.isOnline);
-  const addressIcon = <IconTile icon="at-outline" tone="class" />;
-  if (!account) {
-    return (
-      <RowGroup>
-        <ListRow
-          title="Your email"
-          subtitle={isOnline ? "Checking…" : "Shows when you have signal"}
-          leading={addressIcon}
-        />
-      </RowGroup>
-    );
-  }
-  if (!account.email) {
-    return (
-      <RowGroup>
-        <ListRow
-          title="Add your email"
-          subtitle="To sign in on another phone, or if you lose this one"
-          leading={addressIcon}
-          onPress={() => navigation.navigate("Email", { purpose: "addEmail" })}
-        />
-      </RowGroup>
-    );
-  }
+function SignedInRows({ email }: { email: string }): ReactNode {
+  const { isEnabled, load, save } = useEmailUpdates();
   return (
-    <RowGroup>
-      <ListRow title="Your email" subtitle={account.email} leading={addressIcon} />
-      <SwitchRow
-        title="Email updates"
-        subtitle="A copy of each inbox message"
-        leading={<IconTile icon="mail-outline" tone="class" />}
-        isOn={account.emailNotificationsEnabled}
-        onChange={setEmailNotifications.run}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <ListRow title="Your email" subtitle={email} leading={ADDRESS_ICON} />
+        {isEnabled === undefined ? (
+          <ListRow
+            title="Email updates"
+            subtitle={load.isPending ? "Checking…" : "Change this when you have signal"}
+            leading={UPDATES_ICON}
+          />
+        ) : (
+          <SwitchRow
+            title="Email updates"
+            subtitle="A copy of each inbox message"
+            leading={UPDATES_ICON}
+            isOn={isEnabled}
+            onChange={save.run}
+          />
+        )}
+      </RowGroup>
+      <ErrorBanner message={load.errorMessage} onRetry={load.run} />
+      <ErrorBanner message={save.errorMessage} />
+    </>
   );
 }

@@ -6,9 +6,9 @@ import { renderApp } from "@/testing/render-app";
 const route = { name: "Settings", params: undefined } as const;
 const account = { email: "emma@example.com", emailNotificationsEnabled: true };
 
-async function renderOnline(accountRecord: object) {
+async function renderOnline() {
   const phone = await createFakePhone({ isOnline: true });
-  phone.server.setRoute("GET /account", () => accountRecord);
+  phone.server.setRoute("GET /account", () => account);
   return renderApp({ profileId: "emma", route, phone });
 }
 
@@ -47,13 +47,13 @@ test("stores the chosen reminder lead time", async () => {
 });
 
 test("offers to add an email to an account that has none", async () => {
-  await renderOnline({ ...account, email: null });
+  await renderApp({ profileId: "emma", email: null, route });
 
   expect(await screen.findByRole("button", { name: /Add your email/ })).toBeVisible();
 });
 
 test("turns email updates off", async () => {
-  const { server } = await renderOnline(account);
+  const { server } = await renderOnline();
   server.setRoute("PATCH /account", ({ body }) => ({ ...account, ...body }));
 
   await userEvent.press(await screen.findByRole("switch", { name: /Email updates/ }));
@@ -62,7 +62,7 @@ test("turns email updates off", async () => {
 });
 
 test("keeps email updates on and says why if the change fails", async () => {
-  await renderOnline(account);
+  await renderOnline();
 
   await userEvent.press(await screen.findByRole("switch", { name: /Email updates/ }));
 
@@ -70,8 +70,17 @@ test("keeps email updates on and says why if the change fails", async () => {
   expect(screen.getByRole("switch", { name: /Email updates/ })).toBeChecked();
 });
 
-test("says that the email needs signal when offline", async () => {
-  await renderApp({ profileId: "emma", route });
+test("shows the account's email when offline", async () => {
+  await renderApp({ profileId: "emma", email: account.email, route });
 
-  expect(screen.getByText("Shows when you have signal")).toBeVisible();
+  expect(screen.getByText(account.email)).toBeVisible();
+});
+
+test("offers to sign in again once the server refuses the token", async () => {
+  const phone = await createFakePhone({ isOnline: true });
+  phone.server.setError("GET /sync", 401, { code: "invalid_token" });
+
+  await renderApp({ profileId: "emma", route, phone });
+
+  expect(await screen.findByRole("button", { name: /Sign in again/ })).toBeVisible();
 });

@@ -16,18 +16,15 @@ import type { ScreenProps } from "@/navigation/stack";
 import { AccountSection } from "@/screens/settings/account/AccountSection";
 import { EmailSection } from "@/screens/settings/account/EmailSection";
 import { NotificationSection } from "@/screens/settings/account/NotificationSection";
-import { useAccountSettings } from "@/screens/settings/account/useAccountSettings";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
   const profile = useProfile();
   const { barn } = useRecords();
   const accessLabel = describeAccess(useAccess());
-  const accountSettings = useAccountSettings();
   const isBarn = profile.role === "barn";
 
   function openProfileEditor(): void {
-    if (isBarn) navigation.navigate("EditListing");
-    else navigation.navigate("EditProfile", { profileId: profile.id });
+    navigation.navigate("EditProfile", { profileId: profile.id });
   }
 
   return (
@@ -47,8 +44,8 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
         />
       </RowGroup>
       <NotificationSection />
-      <EmailSection {...accountSettings} />
-      <AccountSection account={accountSettings.account} />
+      <EmailSection />
+      <AccountSection />
       <Text variant="secondary" textAlign="center" paddingVertical="m">
         Tackboard {APP_VERSION}
       </Text>

@@ -1,7 +1,7 @@
 import { formatCount, formatList } from "@/lib/format/text";
 import { listUnsentMutations } from "@/lib/mutations/queue";
 import type { Barn, Profile } from "@/lib/records";
-import type { AccountProfile, AccountRecord } from "@/services/api/types.generated";
+import type { AccountProfile } from "@/services/api/types.generated";
 import type { ConfirmationRequest } from "@/services/services";
 import type { ProfileState } from "@/stores/profile-store";
 
@@ -9,32 +9,30 @@ function formatProfileName(profile: Profile, barn: Barn): string {
   return profile.role === "barn" ? barn.name : `${profile.displayName} at ${barn.name}`;
 }
 
-/** `account` is undefined if the server could not be asked. */
-function describeRecovery(account: AccountRecord | undefined): string {
-  if (!account) return "You can only sign back in if you’ve added an email to this account.";
-  return account.email
-    ? `You can sign back in with ${account.email}.`
+function describeRecovery(email: string | null): string {
+  return email
+    ? `You can sign back in with ${email}.`
     : "This account has no email, so you won’t be able to sign back in. Add one first to keep it.";
 }
 
-function describeLocalErasure(states: ProfileState[], account: AccountRecord | undefined): string {
+function describeLocalErasure(states: ProfileState[], email: string | null): string {
   const names = states.map(({ profile, records }) => formatProfileName(profile, records.barn));
   const unsentCount = states.flatMap(({ queue }) => listUnsentMutations(queue)).length;
   const paragraphs = [
     `This takes ${formatList(names)} off this phone. Bookings stay with the barn.`,
     unsentCount > 0 && `${formatCount(unsentCount, "change")} not sent yet will be lost.`,
-    describeRecovery(account),
+    describeRecovery(email),
   ];
   return paragraphs.filter(Boolean).join("\n\n");
 }
 
 export function buildSignOutConfirmation(
   states: ProfileState[],
-  account: AccountRecord | undefined,
+  email: string | null,
 ): ConfirmationRequest {
   return {
     title: "Sign out?",
-    message: describeLocalErasure(states, account),
+    message: describeLocalErasure(states, email),
     confirmLabel: "Sign out",
     cancelLabel: "Stay signed in",
   };
@@ -42,11 +40,11 @@ export function buildSignOutConfirmation(
 
 export function buildRemovalConfirmation(
   state: ProfileState,
-  account: AccountRecord | undefined,
+  email: string | null,
 ): ConfirmationRequest {
   return {
     title: "Remove this profile?",
-    message: describeLocalErasure([state], account),
+    message: describeLocalErasure([state], email),
     confirmLabel: "Remove",
     cancelLabel: "Keep profile",
   };

@@ -1,3 +1,4 @@
+import { useAccountEmail } from "@/hooks/useAccountEmail";
 import { type Action, useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
@@ -6,10 +7,8 @@ import {
   buildRemovalConfirmation,
   buildSignOutConfirmation,
 } from "@/screens/settings/account/confirmations";
-import { fetchAccountProfiles } from "@/services/api/account";
-import { deleteAccount, revokeToken } from "@/services/api/account-settings";
+import { deleteAccount, fetchAccountProfiles, revokeToken } from "@/services/api/account";
 import { ApiError } from "@/services/api/api-error";
-import type { AccountRecord } from "@/services/api/types.generated";
 import type { ProfileSession } from "@/services/sync/profile-session";
 
 interface AccountActions {
@@ -19,9 +18,10 @@ interface AccountActions {
 }
 
 /** Returns the actions that take profiles off the phone. Each asks for confirmation first. */
-export function useAccountActions(account: AccountRecord | undefined): AccountActions {
+export function useAccountActions(): AccountActions {
   const runtime = useRuntime();
   const session = useProfileSession();
+  const email = useAccountEmail();
   const { confirmAction } = runtime.services;
 
   /** The active session is last, so that removing them in order switches profile only once. */
@@ -39,7 +39,7 @@ export function useAccountActions(account: AccountRecord | undefined): AccountAc
 
   const signOut = useAction(async () => {
     const states = listAccountSessions().map(({ store }) => store.getState());
-    if (!(await confirmAction(buildSignOutConfirmation(states, account)))) return;
+    if (!(await confirmAction(buildSignOutConfirmation(states, email)))) return;
     await revokeToken(session.api).catch((error: unknown) => {
       // The only copy of the token is erased next, so signing out needs no connection.
       if (!(error instanceof ApiError)) throw error;
@@ -48,7 +48,7 @@ export function useAccountActions(account: AccountRecord | undefined): AccountAc
   });
 
   const removeProfile = useAction(async () => {
-    if (!(await confirmAction(buildRemovalConfirmation(session.store.getState(), account)))) return;
+    if (!(await confirmAction(buildRemovalConfirmation(session.store.getState(), email)))) return;
     await runtime.removeProfile(session);
   });
 

@@ -24,7 +24,7 @@ export const OFFLINE_TOPIC: HelpTopic = {
     {
       question: "What needs signal?",
       answer:
-        "Signing in, joining a barn, deciding on members, subscribing, adding photos, and changing or deleting your account.",
+        "Signing in, joining or creating a barn, subscribing, changing photos, and changing or deleting your account. A barn also needs it to add, approve, link or remove members, and to replace its join code.",
     },
     {
       question: "Will I still get reminders?",

@@ -17,6 +17,11 @@ export const RIDER_TOPIC: HelpTopic = {
         "Open the Lesson tab, pick a day and a free time, and tap Book. You only see times when your trainer and the venue are free. For a regular time, repeat the lesson every week or two.",
     },
     {
+      question: "When is the arena free?",
+      answer:
+        "Tap “Venue board” on Home to see each venue’s day. Other people’s lessons show only as Busy.",
+    },
+    {
       question: "How do classes and waitlists work?",
       answer:
         "Your trainer’s classes appear in the Lesson tab with the spots left. If a class is full, join its waitlist. When a spot opens, it goes to the first rider waiting who is free then, and they get a message.",
@@ -73,7 +78,7 @@ export const TRAINER_TOPIC: HelpTopic = {
     {
       question: "How do I run a class?",
       answer:
-        "Tap New class in the Lesson tab. Set its time, venue and number of spots, add your regulars, and repeat it weekly. Your clients can take the spots that are left. Open the class to give each rider a horse and mark who came.",
+        "Tap “New class” in the Lesson tab. Set its time, venue and number of spots, add your regulars, and repeat it weekly. Your clients can take the spots that are left. Open the class to give each rider a horse and mark who came.",
     },
     {
       question: "What about bad weather or illness?",
@@ -97,7 +102,7 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
     {
       question: "What do I set up first?",
       answer:
-        "A new barn already has opening hours, a main arena and default trainer hours. Change them under Barn hours, Venues and Trainer defaults in the menu. Then bring in a trainer. If you teach, add yourself as one from Network.",
+        "A new barn already has opening hours, a main arena and default trainer hours. Change them under Barn hours, Venues and Trainer defaults in the menu. Then bring in a trainer. If you teach, tap “Add myself” in Network.",
     },
     {
       question: "How do people join?",
@@ -112,12 +117,12 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
     {
       question: "What about a rider with no phone?",
       answer:
-        "Add them from Network. You and your trainers book for them, and they need no subscription. If they join later, link the two profiles, and their horses and bookings move over.",
+        "Tap “Add a rider” in Network. You and your trainers book for them, and they need no subscription. If they get the app later, open their new profile and tap “Link an earlier profile”. Their horses and bookings move over.",
     },
     {
       question: "How do lesson horses work?",
       answer:
-        "Add them under Horses with the barn as the owner, and set the most lessons each can do in a day. Rest a horse, and you see the lessons that need another. Home tells you which riders still need a horse.",
+        "Add one under Horses in the menu, with “Lesson horse” on, and set its daily maximum. Add rest days, and you see the lessons that need another horse. Home tells you which riders still need a horse.",
     },
     {
       question: "How do I close the barn or an arena?",

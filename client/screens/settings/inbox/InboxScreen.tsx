@@ -1,4 +1,4 @@
-import { CommonActions, useIsFocused } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import { Box } from "@/components/Box";
@@ -8,6 +8,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { Text } from "@/components/Text";
 import { useBarnTime } from "@/hooks/useClock";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { type BarnTime, convertToBarnTime } from "@/lib/barn-time";
@@ -34,6 +35,7 @@ function useReadMarker(newest: NotificationRecord | undefined): number {
 }
 
 export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactNode {
+  const openRoute = useOpenRoute();
   const records = useRecords();
   const displayName = useProfileState(({ profile }) => profile.displayName);
   const today = useBarnTime().date;
@@ -48,7 +50,6 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactNode {
     const { date, time } = getCreationTime(notification);
     const previous = notifications[index - 1];
     const isFirstOfDay = !previous || getCreationTime(previous).date !== date;
-    const route = getSubjectRoute(notification);
     return (
       <Box gap="m">
         {isFirstOfDay && (
@@ -60,7 +61,7 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactNode {
           notification={notification}
           time={time}
           isUnread={Date.parse(notification.createdAt) > readAtMs}
-          onPress={() => navigation.dispatch(CommonActions.navigate(route.name, route.params))}
+          onPress={() => openRoute(getSubjectRoute(notification))}
         />
       </Box>
     );

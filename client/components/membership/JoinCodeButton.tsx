@@ -5,7 +5,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SIZES } from "@/constants/theme";
 import { formatJoinCode } from "@/lib/members/descriptions";
-import { JoinCodeSheet } from "@/screens/network/JoinCodeSheet";
+import { JoinCodeSheet } from "@/components/membership/JoinCodeSheet";
 
 interface JoinCodeButtonProps {
   joinCode: string;

@@ -5,7 +5,7 @@ import { Avatar } from "@/components/Avatar";
 import { Box } from "@/components/Box";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
-import { MembershipDecision } from "@/components/MembershipDecision";
+import { MembershipDecision } from "@/components/membership/MembershipDecision";
 import type { Profile } from "@/lib/records";
 
 interface MembershipRequestCardProps {

@@ -9,7 +9,7 @@ import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { formatJoinCode } from "@/lib/members/descriptions";
-import { ShareCodeButton } from "@/screens/network/ShareCodeButton";
+import { ShareCodeButton } from "@/components/membership/ShareCodeButton";
 import { replaceJoinCode } from "@/services/api/members";
 
 interface JoinCodeSheetProps {
@@ -69,7 +69,7 @@ export function JoinCodeSheet({ joinCode, onClose }: JoinCodeSheetProps): ReactN
       </BrandGradient>
       <Text color="secondaryText" textAlign="center">
         {barn.state === "trial"
-          ? "During your trial, a client who types this code is in at once. A trainer waits for your approval."
+          ? "During your free month, a client who types this code is in at once. A trainer waits for your approval."
           : "Whoever types this code sends you a request to approve."}
       </Text>
     </Sheet>
