@@ -95,7 +95,9 @@ function buildConfig(assetDirectory) {
     extra: {
       apiUrl: process.env.TACKBOARD_API_URL,
       bugsnagApiKey: process.env.TACKBOARD_BUGSNAG_API_KEY,
-      appStoreUrl: process.env.TACKBOARD_APP_STORE_URL,
+      // The App Store assigns the address of a page only once the app is registered there.
+      appStoreUrl:
+        process.env.TACKBOARD_APP_STORE_URL ?? "https://apps.apple.com/search?term=Tackboard",
       playStoreUrl: "https://play.google.com/store/apps/details?id=app.tackboard",
     },
   };

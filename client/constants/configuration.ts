@@ -6,7 +6,6 @@ const extra: Partial<Record<string, string>> = Constants.expoConfig?.extra ?? {}
 
 export const APP_VERSION = Constants.expoConfig?.version;
 export const BUGSNAG_API_KEY = extra.bugsnagApiKey;
-/** Undefined on iOS until the App Store has given the app its address. */
 export const STORE_URL = Platform.OS === "ios" ? extra.appStoreUrl : extra.playStoreUrl;
 
 export function getApiUrl(): string {

@@ -59,7 +59,10 @@ test("join by code and add an email", async ({ openPhone, server }) => {
   await phone.getButton("I run a barn").click();
   await expect(phone.getField("Email")).toBeVisible();
   await captureScreen(phone, "onboarding/email-client-create-barn");
-  await phone.openRoute({ name: "Email", params: { purpose: "addEmail" } });
+  await phone.openRoute({ name: "Settings", params: undefined });
+  await expect(phone.getButton("Add your email")).toBeVisible();
+  await captureScreen(phone, "settings/settings-client-no-email");
+  await phone.getButton("Add your email").click();
   await verifyEmail(phone, server, generateEmail());
   await expect(phone.getText("Email added")).toBeVisible();
   await captureScreen(phone, "onboarding/email-added-client-done");

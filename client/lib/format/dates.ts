@@ -31,7 +31,8 @@ const DATE_FORMATTERS = {
 };
 
 const TIME_FORMATTER = createFormatter({
-  hour: "numeric",
+  // On a 24-hour clock, "2:30" could be taken for the afternoon.
+  hour: USES_24_HOUR_CLOCK ? "2-digit" : "numeric",
   minute: "2-digit",
   ...(USES_24_HOUR_CLOCK !== null && { hourCycle: USES_24_HOUR_CLOCK ? "h23" : "h12" }),
 });

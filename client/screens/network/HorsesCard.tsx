@@ -5,17 +5,19 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { formatCount } from "@/lib/format/text";
+import { formatList } from "@/lib/format/text";
+import { listHorses } from "@/lib/selectors";
 
 export function HorsesCard(): ReactNode {
   const navigation = useNavigation();
-  const { horses } = useRecords();
-  const { role } = useProfile();
+  const horseNames = listHorses(useRecords()).map(({ name }) => name);
+  const isClient = useProfile().role === "client";
+  const summary = isClient ? formatList(horseNames) : `${horseNames.length} at the barn`;
   return (
     <RowGroup>
       <ListRow
-        title={role === "client" ? "Your horses" : "Horses"}
-        subtitle={horses.length > 0 ? formatCount(horses.length, "horse") : "None yet"}
+        title={isClient ? "Your horses" : "Horses"}
+        subtitle={horseNames.length > 0 ? summary : "None yet"}
         leading={<IconTile icon="heart-outline" tone="training" />}
         onPress={() => navigation.navigate("Horses")}
       />

@@ -21,11 +21,27 @@ export function ListingRow(): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = isOwner ? "Your listing" : "About this barn";
 
-  function openEditor(): void {
+  function openScreen(routeName: "EditListing" | "Subscription"): void {
     setIsSheetOpen(false);
-    navigation.navigate("EditListing");
+    navigation.navigate(routeName);
   }
 
+  const footer = (
+    <>
+      {!barn.subscriptionActive && (
+        <Button
+          label="Subscribe to be listed"
+          variant="tinted"
+          onPress={() => openScreen("Subscription")}
+        />
+      )}
+      <Button
+        label="Edit listing"
+        icon="create-outline"
+        onPress={() => openScreen("EditListing")}
+      />
+    </>
+  );
   return (
     <>
       <ListRow
@@ -34,15 +50,7 @@ export function ListingRow(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet
-          title={title}
-          onClose={() => setIsSheetOpen(false)}
-          footer={
-            canManageBarn && (
-              <Button label="Edit listing" icon="create-outline" onPress={openEditor} />
-            )
-          }
-        >
+        <Sheet title={title} onClose={() => setIsSheetOpen(false)} footer={canManageBarn && footer}>
           <ListingCard barn={barn} />
         </Sheet>
       )}

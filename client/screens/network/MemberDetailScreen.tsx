@@ -79,7 +79,7 @@ function CurrentMemberScreen({ member }: { member: Profile }): ReactNode {
   return (
     <Screen
       title={ROLE_NAMES[member.role]}
-      subtitle={records.barn.name}
+      subtitle={member.displayName}
       footer={canBook && <BookingButtons member={member} {...bookableKinds} />}
     >
       <AccessBanner />

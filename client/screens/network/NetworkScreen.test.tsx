@@ -4,6 +4,7 @@ import { openBrowserAsync } from "expo-web-browser";
 import type { StackRoute } from "@/navigation/subject-route";
 import { buildBarn, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn().mockResolvedValue({}) }));
@@ -62,6 +63,15 @@ test("opens the barn's website", async () => {
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Visit website" })));
 
   expect(openBrowserAsync).toHaveBeenCalledWith("https://maple.example.com");
+});
+
+test("leads from an unlisted barn's listing to its subscription", async () => {
+  await renderApp({ profileId: "owner", route });
+
+  await pressButton(/^Your listing/);
+  await pressButton("Subscribe to be listed");
+
+  expect(await screen.findByRole("button", { name: "Subscribe monthly" })).toBeVisible();
 });
 
 test("lets a barn without members share its join code", async () => {

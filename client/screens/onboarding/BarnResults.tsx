@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { Box } from "@/components/Box";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene";
 import { SignpostScene } from "@/components/illustrations/SignpostScene";
 import { ScreenBody } from "@/components/layout/ScreenBody";
 import { ScreenList } from "@/components/layout/ScreenList";
@@ -62,6 +63,7 @@ export function BarnResults({
         <IllustratedMessage
           title="The barn list didn’t load"
           message={loadPage.errorMessage}
+          illustration={<RainyPaddockScene />}
           action={{ label: "Retry", onPress: retrySearch }}
         />
       );

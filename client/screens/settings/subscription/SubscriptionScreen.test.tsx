@@ -68,6 +68,19 @@ test("lets a subscriber change plan", async () => {
   expect(billing.purchase).toHaveBeenLastCalledWith("memberYearly");
 });
 
+test("stops offering plans once the plan has changed", async () => {
+  const { server, billing } = await renderOnline();
+  acceptReports(server);
+  await pressButton("Subscribe monthly");
+  billing.purchase.mockResolvedValue({ active: true, expiresAt: getInstantInDays(365) });
+
+  await pressButton("Change plan");
+  await userEvent.press(screen.getByRole("radio", { name: /Yearly/ }));
+  await pressButton("Subscribe yearly");
+
+  expect(await screen.findByRole("button", { name: "Change plan" })).toBeVisible();
+});
+
 test("reports nothing after a cancelled purchase", async () => {
   const { server, billing } = await renderOnline();
   billing.purchase.mockResolvedValue(INACTIVE_STATUS);

@@ -21,14 +21,16 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
   const { barn } = useRecords();
   const nowMs = useNowMs();
   const isOnline = useDeviceState((state) => state.isOnline);
-  const transaction = useStoreTransaction();
   const [period, setPeriod] = useState<BillingPeriod>("Monthly");
   const [isChangingPlan, setIsChangingPlan] = useState(false);
+  const transaction = useStoreTransaction(() => setIsChangingPlan(false));
   const plan = `${profile.role === "barn" ? "barn" : "member"}${period}` as const;
   const canSubscribe = isMember(profile) && !profile.coveredByBarn;
   const { subscriptionExpiresAt } = getSubscriber(barn, profile);
   const isSubscribed = subscriptionExpiresAt ? Date.parse(subscriptionExpiresAt) > nowMs : false;
   const arePlansShown = canSubscribe && (!isSubscribed || isChangingPlan);
+  const hasStatus = !isOnline || Boolean(transaction.notice ?? transaction.errorMessage);
+  const hasFooter = arePlansShown || (canSubscribe && hasStatus);
 
   const footer = (
     <>
@@ -50,7 +52,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
     </>
   );
   return (
-    <Screen title="Subscription" subtitle={profile.displayName} footer={canSubscribe && footer}>
+    <Screen title="Subscription" subtitle={profile.displayName} footer={hasFooter && footer}>
       <SubscriptionCard {...describeSubscription(barn, profile, nowMs)} barnName={barn.name} />
       {arePlansShown && <PlanChoice period={period} onChange={setPeriod} />}
       <BenefitList role={profile.role} />
@@ -60,7 +62,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
       {canSubscribe && (
         <Button
           label="Restore a purchase"
-          variant="neutral"
+          variant="plain"
           isDisabled={!isOnline}
           isPending={transaction.pendingRequest === "restore"}
           onPress={() => transaction.sendRequest("restore")}

@@ -37,7 +37,7 @@ interface StoreTransaction {
 }
 
 /** Runs one purchase or restore at a time for the active profile. */
-export function useStoreTransaction(): StoreTransaction {
+export function useStoreTransaction(onPurchased: () => void): StoreTransaction {
   const session = useProfileSession();
   const { createBilling } = useServices();
   const [lastRequest, setLastRequest] = useState<StoreRequest>();
@@ -51,6 +51,7 @@ export function useStoreTransaction(): StoreTransaction {
       setNotice(NOTICES[await restorePurchase(session, billing)]);
     } else if ((await purchasePlan(session, billing, request)) === "recorded") {
       setNotice(NOTICES.recorded);
+      onPurchased();
     }
   });
 
