@@ -1,11 +1,11 @@
 import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 
-import { BarnCover } from "@/components/listing/BarnCover";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ErrorBanner } from "@/components/ErrorBanner";
+import { BarnCover } from "@/components/listing/BarnCover";
 import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { useAction } from "@/hooks/useAction";

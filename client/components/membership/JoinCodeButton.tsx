@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 
 import { Icon } from "@/components/Icon";
+import { JoinCodeSheet } from "@/components/membership/JoinCodeSheet";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SIZES } from "@/constants/theme";
 import { formatJoinCode } from "@/lib/members/descriptions";
-import { JoinCodeSheet } from "@/components/membership/JoinCodeSheet";
 
 interface JoinCodeButtonProps {
   joinCode: string;

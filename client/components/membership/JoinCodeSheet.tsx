@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { BrandGradient } from "@/components/BrandGradient";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
+import { ShareCodeButton } from "@/components/membership/ShareCodeButton";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { formatJoinCode } from "@/lib/members/descriptions";
-import { ShareCodeButton } from "@/components/membership/ShareCodeButton";
 import { replaceJoinCode } from "@/services/api/members";
 
 interface JoinCodeSheetProps {

@@ -1,8 +1,8 @@
 import type { AgendaItem } from "@/lib/agenda";
+import { summarizeItems } from "@/lib/format/item-counts";
 import { formatCount, formatList } from "@/lib/format/text";
 import { listMemberHorses } from "@/lib/members/horses";
 import { listTrainerClients } from "@/lib/members/trainers";
-import { summarizeItems } from "@/lib/format/item-counts";
 import type { BarnRecords, Profile } from "@/lib/records";
 import { findAssignedTrainer, listMembers } from "@/lib/selectors";
 

@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import type { IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { JoinCodeButton } from "@/components/membership/JoinCodeButton";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { StatusChip } from "@/components/StatusChip";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useRecords } from "@/hooks/useProfileSession";
 import { getSetupProgress } from "@/lib/staff-tasks";
-import { JoinCodeButton } from "@/components/membership/JoinCodeButton";
 
 export function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const navigation = useNavigation();

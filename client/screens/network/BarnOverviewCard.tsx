@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-import { BarnCover } from "@/components/listing/BarnCover";
 import { Box } from "@/components/Box";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
+import { BarnCover } from "@/components/listing/BarnCover";
+import { JoinCodeButton } from "@/components/membership/JoinCodeButton";
 import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { describeBarnStatus } from "@/lib/members/descriptions";
 import { CoverPhotoButton } from "@/screens/network/CoverPhotoButton";
-import { JoinCodeButton } from "@/components/membership/JoinCodeButton";
 import { ListingRow } from "@/screens/network/ListingRow";
 import { useCanManageBarn } from "@/screens/network/usePermissions";
 

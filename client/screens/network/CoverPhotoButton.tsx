@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 
-import { BarnCover } from "@/components/listing/BarnCover";
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { IconButton } from "@/components/IconButton";
+import { BarnCover } from "@/components/listing/BarnCover";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { usePhotoActions } from "@/hooks/usePhotoActions";

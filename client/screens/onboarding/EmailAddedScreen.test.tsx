@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "@/testing/form-actions";
 import { createRuntime } from "@/services/runtime";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import {
   buildTokenResponse,

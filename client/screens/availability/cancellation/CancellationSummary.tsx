@@ -7,8 +7,8 @@ import { Text } from "@/components/Text";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/agenda";
 import { listClientNames } from "@/lib/availability/cancellable-items";
-import { formatCount, formatList } from "@/lib/format/text";
 import { summarizeItems } from "@/lib/format/item-counts";
+import { formatCount, formatList } from "@/lib/format/text";
 
 interface CancellationSummaryProps {
   items: AgendaItem[];

@@ -11,9 +11,9 @@ import { useAction } from "@/hooks/useAction";
 import { useBarnTime } from "@/hooks/useClock";
 import { insertDateHeadings } from "@/lib/agenda";
 import { formatRelativeDate } from "@/lib/format/dates";
+import { summarizeItems } from "@/lib/format/item-counts";
 import { formatCount } from "@/lib/format/text";
 import type { AffectedBookings } from "@/lib/horses/affected-bookings";
-import { summarizeItems } from "@/lib/format/item-counts";
 import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
 

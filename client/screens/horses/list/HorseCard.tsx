@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/Box";
 import { Card } from "@/components/Card";
+import { HorseAvatar } from "@/components/HorseAvatar";
 import { Icon } from "@/components/Icon";
 import { ROW_LAYOUT } from "@/components/ListRow";
-import { HorseAvatar } from "@/components/HorseAvatar";
 import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
