@@ -8,16 +8,26 @@ import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { SIZES } from "@/constants/theme";
 
+const CONTENT_LAYOUT = { padding: "l", paddingTop: "s", gap: "m" } as const;
+
 interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** Set when `children` hold a virtualized list, which needs the sheet at its full height. */
+  hasOwnScrolling?: boolean;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  hasOwnScrolling = false,
+}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -41,6 +51,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
         />
         <KeyboardAvoidingView behavior="padding" style={styles.keyboardAvoidingView}>
           <Box
+            flexGrow={hasOwnScrolling ? 1 : 0}
             flexShrink={1}
             width="100%"
             maxWidth={SIZES.maxContentWidth}
@@ -62,11 +73,15 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
               </Text>
               <IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
             </Box>
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <Box padding="l" paddingTop="s" gap="m">
+            {hasOwnScrolling ? (
+              <Box {...CONTENT_LAYOUT} flex={1}>
                 {children}
               </Box>
-            </ScrollView>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled">
+                <Box {...CONTENT_LAYOUT}>{children}</Box>
+              </ScrollView>
+            )}
             {footer ? (
               <Box padding="l" paddingTop="xs" gap="s">
                 {footer}

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import type { BarnRecords } from "@/lib/records";
 import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
 import {
@@ -11,7 +9,6 @@ import {
   buildStamp,
 } from "@/testing/builders";
 import { TUESDAY } from "@/testing/dates";
-import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 export const NEXT_TUESDAY = "2027-01-19";
@@ -70,9 +67,4 @@ export function renderClassDetail(profileId: string, overrides: Partial<BarnReco
     records: buildClassRecords({ groupClasses: buildClassSeries(), ...overrides }),
     route: { name: "GroupClassDetail", params: { groupClassId: TUESDAY } },
   });
-}
-
-export async function pickClassTime(rowName: RegExp, time: string) {
-  await pressButton(rowName);
-  fireEvent.changeText(screen.getByLabelText("Time picker"), time);
 }

@@ -24,9 +24,9 @@ test("the barn creates a class", async ({ server, openPhone }) => {
   await pickRegularRiders(phone, {
     "Ava Lin": "Clover",
     "Leo Grant": "Dot",
-    "Grace Okafor": "Dot",
+    "Grace Okafor": "Finn",
   });
-  await captureState(phone, "already booked then", "create-barn-riders");
+  await captureState(phone, "Add or remove riders", "create-barn-riders");
   await phone.getButton("Create 12 classes").click();
   await phone.getButton("Increase Spots").click();
   await captureState(phone, "Give the class a name.", "create-barn-invalid");
@@ -37,10 +37,15 @@ test("the barn creates a class", async ({ server, openPhone }) => {
   await captureState(phone, "Not sent yet", "detail-barn-unsent");
 });
 
-test("a new barn has no trainer for a class", async ({ server, openPhone }) => {
-  const phone = await openPhone(await server.createBarn());
-  await phone.openRoute({ name: "CreateGroupClass", params: {} });
+test("a new barn has no trainer or rider for a class", async ({ server, openPhone }) => {
+  const owner = await server.createBarn();
+  const phone = await openPhone(owner);
+  await phone.getButton("New class").click();
   await captureState(phone, "No trainer for lessons", "create-barn-no-trainer");
+  const trainer = await server.joinBarn(owner, "trainer", "Sarah Cole");
+  await server.sendAs(owner, "POST", `/memberships/${trainer.profileId}/approve`);
+  await phone.getButton("Choose riders").click();
+  await captureScreen(phone, "classes/rider-selection-barn-empty");
 });
 
 test("the barn manages a roster", async ({ server, openPhone }) => {

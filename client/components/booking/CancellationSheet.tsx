@@ -7,7 +7,7 @@ import { ErrorBanner } from "@/components/ErrorBanner";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
-import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
@@ -15,6 +15,7 @@ import { formatStart, getBookingTypeName } from "@/lib/booking-detail/descriptio
 import { isLateToCancel } from "@/lib/booking-detail/permissions";
 import { formatDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
+import { listManagedClasses } from "@/lib/group-classes/roster";
 import {
   hasFollowingOccurrences,
   listOccurrencesInScope,
@@ -33,11 +34,14 @@ interface CancellationSheetProps {
 export function CancellationSheet({ occurrence, onClose }: CancellationSheetProps): ReactNode {
   const session = useProfileSession();
   const records = useRecords();
+  const viewer = useProfile();
   const context = useRuleContext();
   const isOnline = useDeviceState((state) => state.isOnline);
   const [scope, setScope] = useState<SeriesScope>("single");
   const isBooking = "kind" in occurrence;
-  const candidates: Occurrence[] = isBooking ? records.bookings : records.groupClasses;
+  const candidates: Occurrence[] = isBooking
+    ? records.bookings
+    : listManagedClasses(records, viewer);
   const targets = listOccurrencesInScope(candidates, occurrence, scope);
   const lastDate = targets.slice(1).at(-1)?.date;
   const noun = getBookingTypeName(occurrence).toLowerCase();

@@ -6,7 +6,7 @@ import { IconTile } from "@/components/IconTile";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
-import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
+import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { type HorseChoice, listHorseChoices } from "@/lib/horse-choices";
 import { getProfileName, isLessonHorse } from "@/lib/selectors";
@@ -26,6 +26,8 @@ function describeLoad({ horse, rideCount }: HorseChoice): string {
 interface HorsePickerProps {
   /** The lesson or class seat; its `horseId` is the selected horse. */
   entry: ScheduleEntry;
+  /** Replaces the stored schedule in a form that has unsaved seats. */
+  draftSchedule?: Schedule;
   onChange: (horseId: string | null) => void;
   renderTrigger: (
     openPicker: () => void,
@@ -33,7 +35,7 @@ interface HorsePickerProps {
   ) => ReactNode;
 }
 
-export function HorsePicker({ entry, ...pickerProps }: HorsePickerProps): ReactNode {
+export function HorsePicker({ entry, draftSchedule, ...pickerProps }: HorsePickerProps): ReactNode {
   const records = useRecords();
   const { schedule, isStaff } = useRuleContext();
 
@@ -42,17 +44,19 @@ export function HorsePicker({ entry, ...pickerProps }: HorsePickerProps): ReactN
     return `${getProfileName(records, ownerProfileId)}’s horse`;
   }
 
-  const horseOptions = listHorseChoices(records, schedule, entry).map((choice) => ({
-    value: choice.horse.id,
-    label: choice.horse.name,
-    description: joinDetails(
-      choice.conflictCode && UNAVAILABLE_REASONS[choice.conflictCode],
-      choice.isLastRidden && "Rode last time",
-      isLessonHorse(records, choice.horse) ? describeLoad(choice) : describeOwner(choice),
-    ),
-    leading: <Avatar name={choice.horse.name} size={38} />,
-    isDisabled: choice.conflictCode !== null,
-  }));
+  const horseOptions = listHorseChoices(records, draftSchedule ?? schedule, entry).map(
+    (choice) => ({
+      value: choice.horse.id,
+      label: choice.horse.name,
+      description: joinDetails(
+        choice.conflictCode && UNAVAILABLE_REASONS[choice.conflictCode],
+        choice.isLastRidden && "Rode last time",
+        isLessonHorse(records, choice.horse) ? describeLoad(choice) : describeOwner(choice),
+      ),
+      leading: <Avatar name={choice.horse.name} size={38} />,
+      isDisabled: choice.conflictCode !== null,
+    }),
+  );
   const noHorseOption = {
     value: null,
     label: "No horse yet",

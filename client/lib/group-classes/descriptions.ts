@@ -2,15 +2,15 @@ import { hasEnded } from "@/lib/agenda";
 import type { BarnTime } from "@/lib/barn-time";
 import type { BookingContext } from "@/lib/booking-forms/form";
 import type { RuleContext } from "@/lib/booking-rules/rules";
-import { listEntries } from "@/lib/booking-rules/schedule";
-import { findById, sortChronologically } from "@/lib/collections";
+import { findById } from "@/lib/collections";
 import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/format/bookings";
 import { formatDate } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
 import { formatCount } from "@/lib/format/text";
 import { hasClassStarted } from "@/lib/group-classes/roster";
+import { listRides } from "@/lib/horses/workload";
 import { findRestPeriod, needsHorse } from "@/lib/lesson-horses";
-import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
+import type { BookingRecord, GroupClassRecord, HorseRecord } from "@/services/api/types.generated";
 
 const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
 
@@ -58,7 +58,7 @@ export function describeSeatHorse(
   if (!horse)
     return {
       chip: prompt,
-      detail: seat.horseName ? `${seat.horseName} has left the barn` : "No horse yet",
+      detail: seat.horseName ? `${seat.horseName} is no longer at the barn` : "No horse yet",
     };
   if (findRestPeriod(records, seat)) return { chip: prompt, detail: `${horse.name} is resting` };
   return {
@@ -66,19 +66,18 @@ export function describeSeatHorse(
     detail:
       horse.ownerProfileId === seat.clientProfileId
         ? "Own horse"
-        : describeRideOrder(context, seat),
+        : describeRideOrder(context, seat, horse),
   };
 }
 
-/** Gives "2nd of 3 rides today", counting the lessons that the seat's horse has on its date. */
-function describeRideOrder({ schedule, now }: RuleContext, seat: BookingRecord): string {
-  const dayName = seat.date === now.date ? "today" : "that day";
-  const rides = sortChronologically(
-    listEntries(schedule, seat.date).filter(
-      ({ kind, horseId }) => kind !== "training" && horseId === seat.horseId,
-    ),
-  );
-  if (rides.length === 1) return `Only ride ${dayName}`;
+/** Gives "Clover’s 2nd ride today". It has no "of 3", which elsewhere is the daily maximum. */
+function describeRideOrder(
+  { schedule, now }: RuleContext,
+  seat: BookingRecord,
+  horse: HorseRecord,
+): string {
+  const rides = listRides(schedule, horse.id, seat.date);
   const position = rides.findIndex(({ id }) => id === seat.id) + 1;
-  return `${formatOrdinal(position)} of ${rides.length} rides ${dayName}`;
+  const ordinal = rides.length === 1 ? "only" : formatOrdinal(position);
+  return `${horse.name}’s ${ordinal} ride ${seat.date === now.date ? "today" : "that day"}`;
 }

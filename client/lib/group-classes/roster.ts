@@ -13,6 +13,11 @@ export function canManageClass(viewer: Profile, groupClass: GroupClassRecord): b
   return viewer.role === "barn" || viewer.id === groupClass.trainerProfileId;
 }
 
+/** For a trainer, leaves out the dates of their series that were handed to another trainer. */
+export function listManagedClasses(records: BarnRecords, viewer: Profile): GroupClassRecord[] {
+  return records.groupClasses.filter((groupClass) => canManageClass(viewer, groupClass));
+}
+
 export function hasClassStarted({ date, start }: GroupClassRecord, now: BarnTime): boolean {
   return isAtOrBefore({ date, time: start }, now);
 }

@@ -3,7 +3,7 @@
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findHorseConflict, type RuleContext } from "@/lib/booking-rules/rules";
-import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
+import { listEntries, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { findById, groupByKey, sortChronologically } from "@/lib/collections";
 import { findSeat } from "@/lib/group-classes/roster";
 import { listHorseChoices } from "@/lib/horse-choices";
@@ -45,6 +45,19 @@ export function buildSeat(groupClass: NewGroupClass, rider: Rider): NewBooking {
 
 export function buildSeatEntry(groupClass: NewGroupClass, rider: Rider): ScheduleEntry {
   return buildBookingEntry(buildSeat(groupClass, rider));
+}
+
+/** Returns a copy of `schedule` in which `riders` have their unsaved seats in `groupClass`. */
+export function addSeatsToSchedule(
+  schedule: Schedule,
+  groupClass: NewGroupClass,
+  riders: Rider[],
+): Schedule {
+  const entriesByDate = new Map(schedule.entriesByDate).set(groupClass.date, [
+    ...listEntries(schedule, groupClass.date),
+    ...riders.map((rider) => buildSeatEntry(groupClass, rider)),
+  ]);
+  return { ...schedule, entriesByDate };
 }
 
 /** Preselects a free horse that the client owns, preferring the one that they rode last. */

@@ -4,7 +4,7 @@ import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import { countDaysBetween, shiftDate } from "@/lib/dates";
 import { extractClassDetails } from "@/lib/group-classes/creation";
-import { canManageClass, listClassSeats } from "@/lib/group-classes/roster";
+import { listClassSeats, listManagedClasses } from "@/lib/group-classes/roster";
 import { countTakenSeats } from "@/lib/selectors";
 import {
   listOccurrencesInScope,
@@ -39,16 +39,15 @@ export function planClassUpdate(
   scope: SeriesScope,
 ): ClassUpdate {
   const dayCount = countDaysBetween(groupClass.date, edits.date ?? groupClass.date);
-  const changes = listOccurrencesInScope(context.records.groupClasses, groupClass, scope)
-    .filter((original) => canManageClass(context.viewer, original))
-    .map((original) => ({
-      original,
-      target: extractClassDetails({
-        ...original,
-        ...edits,
-        date: shiftDate(original.date, dayCount),
-      }),
-    }));
+  const managedClasses = listManagedClasses(context.records, context.viewer);
+  const changes = listOccurrencesInScope(managedClasses, groupClass, scope).map((original) => ({
+    original,
+    target: extractClassDetails({
+      ...original,
+      ...edits,
+      date: shiftDate(original.date, dayCount),
+    }),
+  }));
   return {
     targets: changes.map(({ target }) => target),
     conflicts: listUpdateConflicts(changes, context),

@@ -1,25 +1,21 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 
 import { HorsePicker } from "@/components/booking/HorsePicker";
 import { StatusChip } from "@/components/StatusChip";
 import { Touchable } from "@/components/Touchable";
 import { SIZES } from "@/constants/theme";
-import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import type { StatusLabel } from "@/lib/format/labels";
 
-interface HorseChipProps {
-  entry: ScheduleEntry;
+interface HorseChipProps extends Omit<ComponentProps<typeof HorsePicker>, "renderTrigger"> {
   riderName: string;
   chip: StatusLabel;
-  onChange: (horseId: string | null) => void;
 }
 
 /** A rider's horse at the end of their row. It opens the horse picker. */
-export function HorseChip({ entry, riderName, chip, onChange }: HorseChipProps): ReactNode {
+export function HorseChip({ riderName, chip, ...pickerProps }: HorseChipProps): ReactNode {
   return (
     <HorsePicker
-      entry={entry}
-      onChange={onChange}
+      {...pickerProps}
       renderTrigger={(openPicker) => (
         <Touchable
           aria-label={`Horse for ${riderName}: ${chip.label}`}

@@ -23,8 +23,8 @@ const EARLIER_RIDE = buildBooking({
 });
 
 test.each<[string, Partial<BarnRecords>]>([
-  ["Only ride that day", {}],
-  ["2nd of 2 rides that day", { bookings: [...SEATS, EARLIER_RIDE] }],
+  ["Clover’s only ride that day", {}],
+  ["Clover’s 2nd ride that day", { bookings: [...SEATS, EARLIER_RIDE] }],
   ["Own horse", { horses: [buildHorse({ id: "clover" })] }],
   ["Clover is resting", { horseRestPeriods: [buildRestDay("clover", TUESDAY)] }],
   ["No horse yet", { bookings: buildSeatSeries("emma") }],
@@ -53,11 +53,22 @@ test("assigns a horse only to the following seats on which it is free", async ()
   );
 });
 
+test("does not offer to clear the later horses of a rider who has none in this class", async () => {
+  await renderClassDetail("sarah", {
+    bookings: [...buildSeatSeries("emma").slice(0, 1), ...SEATS.slice(1)],
+  });
+  await pressButton(/No horse yet/);
+
+  await pressControl("radio", "This and following");
+
+  expect(screen.queryByRole("button", { name: /^Save horse/ })).toBeNull();
+});
+
 test("removes one rider from this and following classes", async () => {
   const { listQueuedDrafts } = await renderClassDetail("sarah", {
     bookings: [...SEATS, ...buildSeatSeries("leo")],
   });
-  await pressButton(/Only ride/);
+  await pressButton(/only ride/);
   await pressControl("radio", "This and following");
 
   await pressButton("Remove from 2 classes");
@@ -139,6 +150,20 @@ test("shows the reason after the class is cancelled", async () => {
 
   expect(await screen.findByText("“Arena frozen”")).toBeVisible();
 });
+
+test.each(["Cancel class", "Edit or move"])(
+  "%s offers a trainer no following dates that another trainer teaches",
+  async (buttonName) => {
+    const substituteClasses = buildClassSeries({ trainerProfileId: "tom" }).slice(1);
+    await renderClassDetail("sarah", {
+      groupClasses: [...buildClassSeries().slice(0, 1), ...substituteClasses],
+    });
+
+    await pressButton(buttonName);
+
+    expect(screen.queryByRole("radio", { name: "This and following" })).toBeNull();
+  },
+);
 
 test("refills the form from a class that the server refused", async () => {
   const refusal = { state: "cancelled", conflictCode: "trainer_busy" } as const;

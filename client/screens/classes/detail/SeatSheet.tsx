@@ -38,11 +38,14 @@ export function SeatSheet({
   const session = useProfileSession();
   const services = useServices();
   const [scope, setScope] = useState<SeriesScope>("single");
-  const [horseId, setHorseId] = useState(seat.horseId);
+  const [pickedHorseId, setPickedHorseId] = useState<string | null>();
+  const horseId = pickedHorseId === undefined ? seat.horseId : pickedHorseId;
   const name = getProfileName(records, seat.clientProfileId);
   const seats = listOccurrencesInScope(records.bookings, seat, scope);
   const scopeName = seats.length > 1 ? formatClassCount(seats.length) : "this class";
   const { accepted, skipped } = planHorseAssignment(seats, horseId, schedule);
+  // A seat that merely has no horse yet must not offer to clear the horses of the later seats.
+  const hasHorseChoice = pickedHorseId !== undefined || horseId !== null;
 
   const assignment = useAction(async () => {
     const bookingIds = accepted.map(({ id }) => id);
@@ -75,7 +78,7 @@ export function SeatSheet({
   const footer = (
     <>
       <ErrorBanner message={assignment.errorMessage ?? removal.errorMessage} />
-      {accepted.length > 0 && (
+      {hasHorseChoice && accepted.length > 0 && (
         <Button
           label={
             seats.length > 1 ? `Save horse for ${formatClassCount(accepted.length)}` : "Save horse"
@@ -100,7 +103,10 @@ export function SeatSheet({
       )}
       <RowGroup>
         {records.horses.length > 0 && (
-          <SeatHorseRow entry={buildBookingEntry({ ...seat, horseId })} onChange={setHorseId} />
+          <SeatHorseRow
+            entry={buildBookingEntry({ ...seat, horseId })}
+            onChange={setPickedHorseId}
+          />
         )}
         <ListRow
           leading={<IconTile icon="document-text-outline" tone="neutral" />}

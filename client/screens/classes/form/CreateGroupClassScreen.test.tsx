@@ -3,9 +3,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { BarnRecords } from "@/lib/records";
 import { buildRestDay } from "@/testing/booking-builders";
 import { buildProfile } from "@/testing/builders";
-import { buildClassRecords, NEXT_TUESDAY, pickClassTime } from "@/testing/class-builders";
+import { buildClassRecords, NEXT_TUESDAY } from "@/testing/class-builders";
 import { TUESDAY } from "@/testing/dates";
-import { pressButton, pressControl } from "@/testing/form-actions";
+import { pickTime, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 function renderForm(overrides: Partial<BarnRecords> = {}, profileId = "owner") {
@@ -54,6 +54,18 @@ test("names the date on which a rider's horse does not fit", async () => {
   expect(screen.getByText("Jan 19: The horse isn’t available that day.")).toBeVisible();
 });
 
+test("disables a horse that another rider in the form has", async () => {
+  await renderForm();
+  await addEmmaOnClover();
+  await pressButton(/Add or remove riders/);
+  await pressControl("checkbox", /Leo Grant/);
+  await pressButton(/^Done/);
+
+  await pressButton(/^Horse for Leo Grant/);
+
+  expect(screen.getByRole("radio", { name: /Clover/ })).toBeDisabled();
+});
+
 test("requires a title", async () => {
   await renderForm();
 
@@ -69,7 +81,7 @@ test.each([
 ])("blocks saving with a reason when %s is %s", async (rowName, time, expectedMessage) => {
   await renderForm();
 
-  await pickClassTime(rowName, time);
+  await pickTime(rowName, time);
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
   expect(screen.getByRole("button", { name: "Create class" })).toBeDisabled();

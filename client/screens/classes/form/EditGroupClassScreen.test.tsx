@@ -6,16 +6,15 @@ import {
   buildSeatSeries,
   CLASS_DATES,
   NEXT_TUESDAY,
-  pickClassTime,
   renderClassDetail,
 } from "@/testing/class-builders";
-import { pressButton, pressControl } from "@/testing/form-actions";
+import { pickTime, pressButton, pressControl } from "@/testing/form-actions";
 
 async function moveSeriesToAfternoon(overrides: Partial<BarnRecords>) {
   const app = await renderClassDetail("owner", overrides);
   await pressButton(/^Edit, move/);
   await pressControl("radio", "This and following");
-  await pickClassTime(/Starts/, "14:00");
+  await pickTime(/Starts/, "14:00");
   return app;
 }
 

@@ -12,7 +12,7 @@ import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatStart } from "@/lib/booking-detail/descriptions";
 import { findById } from "@/lib/collections";
 import { formatClassCount } from "@/lib/group-classes/descriptions";
-import { canManageClass } from "@/lib/group-classes/roster";
+import { canManageClass, listManagedClasses } from "@/lib/group-classes/roster";
 import { planClassUpdate } from "@/lib/group-classes/update";
 import { countTakenSeats } from "@/lib/selectors";
 import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";
@@ -42,7 +42,7 @@ export function EditGroupClassScreen({ route }: ScreenProps<"EditGroupClass">): 
 
 function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
   const session = useProfileSession();
-  const { records } = context;
+  const { records, viewer } = context;
   const form = useClassForm(groupClass);
   const [scope, setScope] = useState<SeriesScope>("single");
   const leaveScreen = useDiscardGuard(form.hasEdits);
@@ -71,7 +71,7 @@ function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
   return (
     <Screen title={TITLE} subtitle={formatStart(groupClass)} footer={footer}>
       <AccessBanner />
-      {hasFollowingOccurrences(records.groupClasses, groupClass) && (
+      {hasFollowingOccurrences(listManagedClasses(records, viewer), groupClass) && (
         <SeriesScopeControl scope={scope} onChange={setScope} />
       )}
       <ClassFields form={form} context={context} riderCount={riderCount} />

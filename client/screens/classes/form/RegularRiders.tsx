@@ -11,6 +11,7 @@ import { findById } from "@/lib/collections";
 import { joinDetails } from "@/lib/format/text";
 import { formatClassCount } from "@/lib/group-classes/descriptions";
 import {
+  addSeatsToSchedule,
   buildRider,
   buildSeatEntry,
   getRiderConflicts,
@@ -43,12 +44,13 @@ export function RegularRiders({
   const { records } = context;
   const [isChoosing, setIsChoosing] = useState(false);
   const riderIds = riders.map(({ clientProfileId }) => clientProfileId);
+  const schedule = addSeatsToSchedule(context.schedule, firstClass, riders);
 
   function toggleRider(profileId: string): void {
     onChange(
       riderIds.includes(profileId)
         ? riders.filter(({ clientProfileId }) => clientProfileId !== profileId)
-        : [...riders, buildRider(context, firstClass, profileId)],
+        : [...riders, buildRider({ ...context, schedule }, firstClass, profileId)],
     );
   }
 
@@ -64,6 +66,7 @@ export function RegularRiders({
     const horseChip = (
       <HorseChip
         entry={buildSeatEntry(firstClass, rider)}
+        draftSchedule={schedule}
         riderName={name}
         chip={{ label: horse?.name ?? "Pick a horse", tone }}
         onChange={(horseId) =>

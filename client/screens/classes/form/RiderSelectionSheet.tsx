@@ -1,11 +1,12 @@
-import { type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 
 import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { SearchField } from "@/components/forms/SearchField";
 import { IconNote } from "@/components/IconNote";
-import { RowGroup } from "@/components/RowGroup";
+import { ScreenList } from "@/components/layout/ScreenList";
 import { Sheet } from "@/components/Sheet";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { formatCount, joinDetails } from "@/lib/format/text";
@@ -15,8 +16,6 @@ import { listMembers } from "@/lib/selectors";
 import { NoClientsSheet } from "@/screens/classes/NoClientsSheet";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
-/** A sheet renders all of its rows, so a long list is shown a page at a time. */
-const PAGE_SIZE = 30;
 const MAX_RIDER_COUNT = FIELD_LIMITS.NewGroupClass.capacity.maximum;
 
 interface RiderSelectionSheetProps {
@@ -33,16 +32,14 @@ export function RiderSelectionSheet({
   const records = useRecords();
   const viewer = useProfile();
   const [query, setQuery] = useState("");
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const clients = listMembers(records, "client");
   const matches = searchProfiles(clients, query);
 
-  function renderClient(client: Profile): ReactNode {
+  function renderClient(client: Profile): ReactElement {
     const isSelected = selectedIds.includes(client.id);
     const isDisabled = !isSelected && selectedIds.length >= MAX_RIDER_COUNT;
     return (
       <ChoiceRow
-        key={client.id}
         {...buildProfileOption(client)}
         role="checkbox"
         description={
@@ -66,21 +63,23 @@ export function RiderSelectionSheet({
   return (
     <Sheet
       title="Choose riders"
+      hasOwnScrolling
       footer={<Button label={doneLabel} onPress={onClose} />}
       onClose={onClose}
     >
       <SearchField placeholder="Search by name" query={query} onChangeQuery={setQuery} />
       {matches.length > 0 ? (
-        <RowGroup>{matches.slice(0, visibleCount).map(renderClient)}</RowGroup>
+        <Card flex={1} padding="none" overflow="hidden">
+          <ScreenList
+            data={matches}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => renderClient(item)}
+            ItemSeparatorComponent={Divider}
+            contentContainerStyle={{ padding: 0 }}
+          />
+        </Card>
       ) : (
         <IconNote icon="search" text="No client has that name. Check the spelling." />
-      )}
-      {matches.length > visibleCount && (
-        <Button
-          label="Show more"
-          variant="plain"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
       )}
     </Sheet>
   );
