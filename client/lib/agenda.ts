@@ -1,5 +1,6 @@
 import { type BarnTime, isAtOrBefore } from "@/lib/barn-time";
 import { findById, groupByKey, sortChronologically } from "@/lib/collections";
+import { canManageClass } from "@/lib/group-classes/roster";
 import { WHOLE_DAY } from "@/lib/intervals";
 import type { BarnRecords, Profile } from "@/lib/records";
 import type { StackRoute } from "@/navigation/subject-route";
@@ -46,10 +47,11 @@ export function listAgendaItems(
     });
     return sortChronologically([...bookings, ...waitlistItems]);
   }
-  const items = [...bookings.filter(({ groupClassId }) => groupClassId === null), ...groupClasses];
-  return sortChronologically(
-    items.filter((item) => profile.role === "barn" || item.trainerProfileId === profile.id),
-  );
+  // A trainer's bookings are all their own: those they teach, and those of a horse that they own.
+  return sortChronologically([
+    ...bookings.filter(({ groupClassId }) => groupClassId === null),
+    ...groupClasses.filter((groupClass) => canManageClass(profile, groupClass)),
+  ]);
 }
 
 export function hasEnded({ date, end }: Timing, now: BarnTime): boolean {

@@ -29,7 +29,7 @@ test("a new owner sets up a weekly class with five regulars and their horses in 
   }
   const phone = await openPhone(owner);
 
-  await phone.openTab("Lesson");
+  await phone.page.getByRole("radio", { name: "Board" }).click();
   await pickLessonDate(phone, getNextWeekday(2));
   await phone.getButton("New class").click();
   await phone.getField("Class name").fill("Pony club");

@@ -107,7 +107,12 @@ test("the day sheet", async ({ server, openPhone, page }) => {
 });
 
 test("the Board of a new barn", async ({ server, openPhone }) => {
-  const phone = await openPhone(await server.createBarn());
+  const owner = await server.createBarn();
+  const phone = await openPhone(owner);
   await openBoard(phone);
   await captureScreen(phone, "board/board-barn-empty");
+  await selectOption(phone, "Venues");
+  await server.changeAccess(owner, { trialDays: -1 });
+  await phone.getText(/^Barn paused/).waitFor();
+  await captureScreen(phone, "board/board-barn-paused");
 });

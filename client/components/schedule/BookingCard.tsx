@@ -20,12 +20,12 @@ interface BookingCardProps extends ScheduleCardOptions {
 
 export function BookingCard({ booking, lead, ...options }: BookingCardProps): ReactNode {
   const records = useRecords();
-  const { role } = useProfile();
+  const { id: viewerId, role } = useProfile();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
   const subtitle = joinDetails(
     lead === "date" && (booking.start ? formatTime(booking.start) : "All day"),
     role === "trainer" && booking.kind === "lesson" && getActivityName(records, booking),
-    role !== "trainer" && getProfileName(records, booking.trainerProfileId),
+    booking.trainerProfileId !== viewerId && getProfileName(records, booking.trainerProfileId),
     (lead === "time" || role === "trainer") && findLocationName(records, booking),
   );
   return (

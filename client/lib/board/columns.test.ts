@@ -123,3 +123,14 @@ describe("shades", () => {
     expect(describeShades(buildBoardColumns(records, "owner", grouping))).toContain(expectedShade);
   });
 });
+
+test("shows a trainer the details of their own horse's training day with another trainer", () => {
+  const records = buildRecords({
+    profiles: [ADAM],
+    bookings: [buildBooking({ kind: "training", start: null, end: null, clientProfileId: "adam" })],
+  });
+
+  const entries = buildBoardColumns(records, "adam", "trainer").flatMap((column) => column.entries);
+
+  expect(entries).toMatchObject([{ details: { activityName: "Training day" } }]);
+});

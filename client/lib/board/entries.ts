@@ -49,7 +49,8 @@ export function listBoardEntries(
   const busyBookings = records.busyBookings.filter((booking) => booking.date === date);
 
   function buildEntry(entry: ScheduleEntry, details: EntryDetails | null): BoardEntry {
-    const isVisible = viewer.role === "barn" || entry.trainerProfileId === viewer.id;
+    const isParticipant = [entry.trainerProfileId, entry.clientProfileId].includes(viewer.id);
+    const isVisible = viewer.role === "barn" || (viewer.role === "trainer" && isParticipant);
     const trainerName = getProfileName(records, entry.trainerProfileId);
     return { ...entry, trainerName, details: isVisible ? details : null };
   }

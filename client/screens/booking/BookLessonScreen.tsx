@@ -51,6 +51,10 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
     );
   }
 
+  const venueBoardAction = {
+    label: "Venue board",
+    onPress: () => navigation.navigate("VenueBoard", { date: query.date }),
+  };
   const newClassAction = {
     label: "New class",
     onPress: () =>
@@ -71,7 +75,7 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
         query={query}
         context={context}
         start={start}
-        action={context.isStaff ? newClassAction : undefined}
+        action={context.isStaff ? newClassAction : venueBoardAction}
         onChangeDate={(date) => state.updateEdits({ date, start: null })}
         onChangeStart={(time, wasOffered) =>
           state.updateEdits({ date: query.date, start: time, wasOffered })

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { Box } from "@/components/Box";
 import { ScreenBody } from "@/components/layout/ScreenBody";
@@ -12,27 +12,52 @@ import { type AgendaItem, getDetailRoute, insertDateHeadings } from "@/lib/agend
 import { getMonthStart } from "@/lib/dates";
 import { formatDate, formatRelativeDate } from "@/lib/format/dates";
 
+const FOOTER_ROW = { type: "footer", id: "today" } as const;
+
 interface AgendaListProps extends Pick<ScheduleCardOptions, "lead"> {
   items: AgendaItem[];
   today: string;
   /** Scrolls above the items, and ends with the heading of the current day or month. */
   children: ReactNode;
+  /** Scrolls between today's items and the later ones. */
+  todayFooter?: ReactNode;
 }
 
 /** Cards that lead with the time are grouped by day, and those that lead with the date by month. */
-export function AgendaList({ items, lead, today, children }: AgendaListProps): ReactNode {
+export function AgendaList({
+  items,
+  lead,
+  today,
+  children,
+  todayFooter,
+}: AgendaListProps): ReactNode {
   const openRoute = useOpenRoute();
   const refreshControl = useRefreshControl();
   // Unlike a list's header, this fills the screen, so that an empty state is centred.
   if (items.length === 0)
-    return <ScreenBody refreshControl={refreshControl}>{children}</ScreenBody>;
+    return (
+      <ScreenBody refreshControl={refreshControl}>
+        {children}
+        {todayFooter}
+      </ScreenBody>
+    );
 
   const getHeadingDate = (date: string): string => (lead === "time" ? date : getMonthStart(date));
   const formatHeading = (date: string): string =>
     lead === "time" ? formatRelativeDate(date, today) : formatDate(date, "monthYear");
-  const rows = insertDateHeadings(items, ({ date }) => getHeadingDate(date)).filter(
-    (row) => row.type !== "heading" || row.date !== getHeadingDate(today),
-  );
+  const currentItems = items.filter(({ date }) => getHeadingDate(date) === getHeadingDate(today));
+  const rows = [
+    ...currentItems,
+    ...(todayFooter ? [FOOTER_ROW] : []),
+    ...insertDateHeadings(items.slice(currentItems.length), ({ date }) => getHeadingDate(date)),
+  ];
+
+  function renderRow(row: (typeof rows)[number]): ReactElement {
+    if (row.type === "heading") return <ListHeading title={formatHeading(row.date)} />;
+    if (row.type === "footer") return <Box gap="m">{todayFooter}</Box>;
+    return <AgendaCard item={row} lead={lead} onPress={() => openRoute(getDetailRoute(row))} />;
+  }
+
   return (
     <ScreenList
       data={rows}
@@ -40,13 +65,7 @@ export function AgendaList({ items, lead, today, children }: AgendaListProps): R
       getItemType={({ type }) => type}
       refreshControl={refreshControl}
       ListHeaderComponent={<Box gap="m">{children}</Box>}
-      renderItem={({ item: row }) =>
-        row.type === "heading" ? (
-          <ListHeading title={formatHeading(row.date)} />
-        ) : (
-          <AgendaCard item={row} lead={lead} onPress={() => openRoute(getDetailRoute(row))} />
-        )
-      }
+      renderItem={({ item }) => renderRow(item)}
     />
   );
 }

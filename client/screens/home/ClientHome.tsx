@@ -5,9 +5,9 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { hasEnded, isLessonItem, listAgendaItems } from "@/lib/agenda";
 import { AgendaList } from "@/screens/home/AgendaList";
-import { ClientShortcuts } from "@/screens/home/ClientShortcuts";
 import { HomeBanners } from "@/screens/home/HomeBanners";
 import { HomePrompt } from "@/screens/home/HomePrompt";
+import { HomeShortcuts } from "@/screens/home/HomeShortcuts";
 import { NextRideCard } from "@/screens/home/NextRideCard";
 import { NoClientBookings } from "@/screens/home/NoClientBookings";
 
@@ -23,7 +23,7 @@ export function ClientHome(): ReactNode {
       <HomeBanners />
       {items.length === 0 && <NoClientBookings />}
       {nextRide && <NextRideCard booking={nextRide} />}
-      <ClientShortcuts />
+      <HomeShortcuts />
       <HomePrompt />
       {otherItems.length > 0 && <Section title="Coming up" />}
     </AgendaList>

@@ -1,23 +1,34 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { useProfile } from "@/hooks/useProfileSession";
+import type { StackRoute } from "@/navigation/subject-route";
+import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
 
-export function ClientShortcuts(): ReactNode {
-  const navigation = useNavigation();
+export function HomeShortcuts(): ReactNode {
+  const isClient = useProfile().role === "client";
+  const canScheduleLessons = useCanScheduleLessons();
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="m">
-      <Box flexGrow={1}>
-        <Button variant="tinted" label="My horses" onPress={() => navigation.navigate("Horses")} />
-      </Box>
-      <Box flexGrow={1}>
-        <Button
-          variant="tinted"
-          label="Venue board"
-          onPress={() => navigation.navigate("VenueBoard")}
-        />
-      </Box>
+      <Shortcut
+        label={isClient ? "My horses" : "Horses"}
+        route={{ name: "Horses", params: undefined }}
+      />
+      {isClient && <Shortcut label="Venue board" route={{ name: "VenueBoard", params: {} }} />}
+      {canScheduleLessons && (
+        <Shortcut label="New class" route={{ name: "CreateGroupClass", params: {} }} />
+      )}
+    </Box>
+  );
+}
+
+function Shortcut({ label, route }: { label: string; route: StackRoute }): ReactNode {
+  const openRoute = useOpenRoute();
+  return (
+    <Box flexGrow={1}>
+      <Button variant="tinted" label={label} onPress={() => openRoute(route)} />
     </Box>
   );
 }

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import {
   buildBooking,
@@ -8,6 +8,7 @@ import {
   buildRecords,
 } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 describe("today", () => {
@@ -17,7 +18,7 @@ describe("today", () => {
       buildBooking({ date: MONDAY, groupClassId: "class" }),
       buildBooking({ date: MONDAY, start: "07:00", end: "08:00", horseName: "Dot" }),
       buildBooking({ date: MONDAY, start: "15:00", end: "16:00", horseName: "Clover" }),
-      buildBooking({ date: MONDAY, kind: "training", start: null, end: null }),
+      buildBooking({ date: MONDAY, kind: "training", start: null, end: null, horseName: "Finn" }),
       buildBooking({ horseName: "Biscuit" }),
     ],
   });
@@ -44,6 +45,18 @@ describe("today", () => {
     expect(screen.queryByText("Emma Ward on Dot")).toBeNull();
   });
 
+  test("lists lessons, then training days, then suggestions", async () => {
+    await renderApp({ profileId: "owner", records });
+
+    const [first, second, third] = screen.getAllByRole("button", {
+      name: /on Clover|in training|Turn on/,
+    });
+
+    expect(first).toHaveTextContent(/on Clover/);
+    expect(second).toHaveTextContent(/in training/);
+    expect(third).toHaveTextContent(/Turn on notifications/);
+  });
+
   test("moves on when midnight passes", async () => {
     jest.setSystemTime(Date.parse("2027-01-11T23:59:30-05:00"));
     await renderApp({ profileId: "owner", records });
@@ -53,6 +66,25 @@ describe("today", () => {
     expect(screen.getByText("Barn · Tue, Jan 12")).toBeVisible();
     expect(screen.getByLabelText("1 lesson today")).toBeVisible();
   });
+});
+
+test("shows a trainer their own horse's training day with another trainer", async () => {
+  const records = buildRecords({
+    profiles: [buildProfile({ id: "tom", role: "trainer" })],
+    bookings: [
+      buildBooking({
+        kind: "training",
+        start: null,
+        end: null,
+        clientProfileId: "tom",
+        horseName: "Finn",
+      }),
+    ],
+  });
+
+  await renderApp({ profileId: "tom", records });
+
+  expect(screen.getByRole("button", { name: /Finn in training/ })).toHaveTextContent(/Sarah Cole/);
 });
 
 describe("Needs you", () => {
@@ -77,11 +109,40 @@ describe("Needs you", () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
+  test("shows one of several requests, with a link to all", async () => {
+    const profiles = ["nora", "dana"].map((id) => buildProfile({ id, state: "pending" }));
+
+    await renderApp({ profileId: "owner", records: buildRecords({ profiles }) });
+
+    expect(screen.getAllByText("Asked to join as a client")).toHaveLength(1);
+    expect(screen.getByRole("button", { name: "See 2 requests" })).toBeVisible();
+  });
+
   test("tells a trainer only about horses", async () => {
     await renderApp({ profileId: "sarah", records });
 
     expect(screen.getByText("1 rider needs a horse")).toBeVisible();
     expect(screen.queryByText(/Asked to join|needs a trainer|can’t take bookings/)).toBeNull();
+  });
+});
+
+describe("New class", () => {
+  test("opens the form before the barn has a client", async () => {
+    const records = buildRecords();
+    const profiles = records.profiles.filter(({ role }) => role !== "client");
+    await renderApp({ profileId: "owner", records: { ...records, profiles, assignments: [] } });
+
+    await pressButton("New class");
+
+    expect(screen.getByRole("button", { name: "Create class" })).toBeEnabled();
+  });
+
+  test("is hidden from a trainer who offers no lessons", async () => {
+    const profiles = [buildProfile({ id: "sarah", role: "trainer", offersLessons: false })];
+
+    await renderApp({ profileId: "sarah", records: buildRecords({ profiles }) });
+
+    expect(screen.queryByRole("button", { name: "New class" })).toBeNull();
   });
 });
 
@@ -108,7 +169,7 @@ describe("the set-up checklist", () => {
   test("can be hidden", async () => {
     await renderApp({ profileId: "owner" });
 
-    await userEvent.press(screen.getByRole("button", { name: "Hide" }));
+    await pressButton("Hide");
 
     expect(await screen.findByRole("heading", { name: "No bookings yet" })).toBeVisible();
   });

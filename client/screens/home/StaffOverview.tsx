@@ -8,11 +8,14 @@ import { useOpenTab } from "@/hooks/useOpenTab";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { canWrite } from "@/lib/access";
 import { hasEnded, listAgendaItems } from "@/lib/agenda";
+import { sortByKey } from "@/lib/collections";
+import { WHOLE_DAY } from "@/lib/intervals";
 import { getSetupProgress } from "@/lib/staff-tasks";
 import { AgendaList } from "@/screens/home/AgendaList";
 import { DayStatistics } from "@/screens/home/DayStatistics";
 import { HomeBanners } from "@/screens/home/HomeBanners";
 import { HomePrompt } from "@/screens/home/HomePrompt";
+import { HomeShortcuts } from "@/screens/home/HomeShortcuts";
 import { NoBookings } from "@/screens/home/NoBookings";
 import { SetupChecklist } from "@/screens/home/SetupChecklist";
 import { StaffTasks } from "@/screens/home/StaffTasks";
@@ -25,24 +28,37 @@ export function StaffOverview({ onOpenBoard }: { onOpenBoard: () => void }): Rea
   const records = useRecords();
   const profile = useProfile();
   const now = useBarnTime();
-  const isWritable = canWrite(useAccess());
+  const hasWriteAccess = canWrite(useAccess());
   const { isDismissed, dismissPrompt } = usePromptDismissal();
 
   const items = listAgendaItems(records, profile, now.date);
   const todayItems = items.filter(({ date }) => date === now.date);
-  const upcomingItems = items.filter((item) => !hasEnded(item, now));
+  // Training days sort last, or they would hide the next lesson for the whole day.
+  const upcomingItems = sortByKey(
+    items.filter((item) => !hasEnded(item, now)),
+    ({ date, start }) => `${date} ${start ?? WHOLE_DAY.end}`,
+  );
   const isSettingUp =
     profile.role === "barn" &&
-    isWritable &&
+    hasWriteAccess &&
     !isDismissed(SETUP_PROMPT_ID) &&
     !getSetupProgress(records).hasBooking;
 
   return (
-    <AgendaList items={upcomingItems} lead="time" today={now.date}>
+    <AgendaList
+      items={upcomingItems}
+      lead="time"
+      today={now.date}
+      todayFooter={
+        <>
+          <HomeShortcuts />
+          <HomePrompt />
+        </>
+      }
+    >
       <HomeBanners />
       {items.length > 0 && <DayStatistics items={todayItems} />}
-      {isWritable && <StaffTasks />}
-      <HomePrompt />
+      {hasWriteAccess && <StaffTasks />}
       {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
       {items.length === 0 && !isSettingUp && (
         <NoBookings

@@ -4,7 +4,7 @@ import { CombinedScheduleScreen } from "@/screens/home/CombinedScheduleScreen";
 
 export type HomeRoutes = {
   CombinedSchedule: undefined;
-  VenueBoard: undefined;
+  VenueBoard: { date?: string };
 };
 
 export const HOME_SCREENS = (

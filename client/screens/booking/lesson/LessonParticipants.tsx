@@ -7,6 +7,7 @@ import { buildProfileOption } from "@/components/forms/profile-options";
 import { RowGroup } from "@/components/RowGroup";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { LessonEdits, LessonForm } from "@/lib/booking-forms/lesson";
+import { findById } from "@/lib/collections";
 import { getProfileName, listBarnCategories, listMembers } from "@/lib/selectors";
 import { LengthChip } from "@/screens/booking/lesson/LengthChip";
 import { OwnTrainerCard } from "@/screens/booking/lesson/OwnTrainerCard";
@@ -32,10 +33,12 @@ export function LessonParticipants({ form, onChange }: LessonParticipantsProps):
   );
 
   function changeRider(riderId: string): void {
+    const horse = findById(records.horses, form.query.horseId);
+    const isPreviousRidersHorse = horse?.ownerProfileId === clientProfileId;
     // A picked time belongs to the current trainer, so the rider's own trainer must not take over.
     onChange({
       clientProfileId: riderId,
-      horseId: undefined,
+      horseId: isPreviousRidersHorse ? undefined : horse?.id,
       wasOffered: false,
       ...(form.start !== null && { trainerProfileId }),
     });

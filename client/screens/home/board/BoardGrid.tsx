@@ -10,6 +10,7 @@ import { Box } from "@/components/Box";
 import { Card } from "@/components/Card";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { getColumnWidth, layOutBlocks } from "@/lib/board/layout";
 import { countMinutesBetween } from "@/lib/dates";
 import { ColumnBody } from "@/screens/home/board/ColumnBody";
@@ -29,6 +30,7 @@ export function BoardGrid({ day }: { day: BoardDayState }): ReactNode {
   const { date, range, focusTime } = day;
   const metrics = useBoardMetrics();
   const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [viewportWidth, setViewportWidth] = useState(0);
   const scrollViewRef = useRef<Animated.ScrollView>(null);
@@ -91,6 +93,7 @@ export function BoardGrid({ day }: { day: BoardDayState }): ReactNode {
           <Animated.ScrollView
             ref={scrollViewRef}
             nestedScrollEnabled
+            refreshControl={refreshControl}
             onScroll={handleScroll}
             onContentSizeChange={scrollToFocusTime}
             style={{ flex: 1 }}

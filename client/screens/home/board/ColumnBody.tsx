@@ -2,10 +2,8 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, type ViewStyle } from "react-native";
 
 import { Box } from "@/components/Box";
-import { useAccess } from "@/hooks/useClock";
 import { useColors } from "@/hooks/useColors";
 import { useOpenTab } from "@/hooks/useOpenTab";
-import { canWrite } from "@/lib/access";
 import type { BoardColumn } from "@/lib/board/columns";
 import type { BoardEntry } from "@/lib/board/entries";
 import { type Block, clipIntervals, listFreeCells } from "@/lib/board/layout";
@@ -16,6 +14,7 @@ import { BoardText } from "@/screens/home/board/BoardText";
 import { EntryBlock } from "@/screens/home/board/EntryBlock";
 import { HourLines } from "@/screens/home/board/TimeAxis";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
+import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
 import type { TimeRange } from "@/services/api/types.generated";
 
 /** A long shade repeats its label, so that one is in view at any scroll offset. */
@@ -31,10 +30,11 @@ interface ColumnBodyProps {
 export function ColumnBody({ column, blocks, date, range }: ColumnBodyProps): ReactNode {
   const openTab = useOpenTab();
   const colors = useColors();
-  const access = useAccess();
+  const canScheduleLessons = useCanScheduleLessons();
   const { minuteHeight } = useBoardMetrics();
   const { title, shades, prefill } = column;
-  const freeCells = prefill && canWrite(access) ? listFreeCells(range, [...shades, ...blocks]) : [];
+  const freeCells =
+    prefill && canScheduleLessons ? listFreeCells(range, [...shades, ...blocks]) : [];
 
   function getFrame({ start, end }: TimeRange): ViewStyle {
     return {

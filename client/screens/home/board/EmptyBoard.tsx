@@ -6,6 +6,7 @@ import { WhiteboardScene } from "@/components/illustrations/WhiteboardScene";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
 import type { BoardGrouping } from "@/lib/board/columns";
 import type { StackRoute } from "@/navigation/subject-route";
 
@@ -19,15 +20,20 @@ export function EmptyBoard({ grouping }: { grouping: BoardGrouping }): ReactNode
   const openRoute = useOpenRoute();
   const { role } = useProfile();
   const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl();
   const noun = grouping === "horse" ? "lesson horse" : grouping;
+  const canAdd = role === "barn" || grouping === "horse";
   const action = { label: `Add a ${noun}`, onPress: () => openRoute(SETUP_ROUTES[grouping]) };
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}>
+    <ScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+    >
       <IllustratedMessage
         illustration={<WhiteboardScene />}
         title={`No ${noun}s yet`}
         message={`Each ${noun} that the barn adds gets a column here.`}
-        action={role === "barn" ? action : undefined}
+        action={canAdd ? action : undefined}
       />
     </ScrollView>
   );

@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildBarn, buildBooking, buildProfile, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const RECORDS = buildRecords({
@@ -20,7 +21,7 @@ function setWindowSize(width: number, height: number) {
 
 async function renderBoard(profileId = "owner", records = RECORDS) {
   const app = await renderApp({ profileId, records });
-  await userEvent.press(screen.getByRole("radio", { name: "Board" }));
+  await pressControl("radio", "Board");
   return app;
 }
 
@@ -29,7 +30,7 @@ beforeEach(() => setWindowSize(390, 844));
 test("opens a lesson from its block", async () => {
   await renderBoard();
 
-  await userEvent.press(screen.getByRole("button", { name: /^Emma Ward, Biscuit/ }));
+  await pressButton(/^Emma Ward, Biscuit/);
 
   expect(screen.getByText("Bring a crop")).toBeVisible();
 });
@@ -37,7 +38,7 @@ test("opens a lesson from its block", async () => {
 test("lists a column's training days", async () => {
   await renderBoard();
 
-  await userEvent.press(screen.getByRole("button", { name: "Sarah Cole, 1 in training" }));
+  await pressButton("Sarah Cole, 1 in training");
 
   expect(screen.getByRole("button", { name: /Juniper in training/ })).toBeVisible();
 });
@@ -45,9 +46,18 @@ test("lists a column's training days", async () => {
 test("starts a booking from free time", async () => {
   await renderBoard();
 
-  await userEvent.press(screen.getByRole("button", { name: "Book Sarah Cole at 11:00 AM" }));
+  await pressButton("Book Sarah Cole at 11:00 AM");
 
   expect(screen.getByRole("tab", { name: "Lesson" })).toBeSelected();
+});
+
+test("starts a class on the selected day", async () => {
+  await renderBoard();
+  await pressControl("radio", /^Wednesday, January 13/);
+
+  await pressButton("New class on this day");
+
+  expect(screen.getByRole("button", { name: /Wed, Jan 13/ })).toBeVisible();
 });
 
 test("offers no free time while the barn is paused", async () => {
@@ -71,7 +81,7 @@ test("shows a trainer another's column as busy time that cannot be opened or boo
 test("groups the columns by venue", async () => {
   await renderBoard();
 
-  await userEvent.press(screen.getByRole("radio", { name: "Venues" }));
+  await pressControl("radio", "Venues");
 
   expect(screen.getByRole("button", { name: "Book Main arena at 7:00 AM" })).toBeVisible();
 });
@@ -80,7 +90,7 @@ test("marks the current time only on today", async () => {
   await renderBoard();
   expect(screen.getByLabelText("Now, 8:00 AM")).toBeVisible();
 
-  await userEvent.press(screen.getByRole("radio", { name: /^Tuesday, January 12/ }));
+  await pressControl("radio", /^Tuesday, January 12/);
 
   expect(screen.queryByLabelText(/^Now/)).toBeNull();
 });
@@ -98,8 +108,8 @@ test("picks the date from a calendar on a small phone", async () => {
   setWindowSize(320, 568);
   await renderBoard();
 
-  await userEvent.press(screen.getByRole("button", { name: "Pick a date: Today" }));
-  await userEvent.press(screen.getByRole("checkbox", { name: "Tuesday, January 12" }));
+  await pressButton("Pick a date: Today");
+  await pressControl("checkbox", "Tuesday, January 12");
 
   expect(screen.getByRole("button", { name: /^Emma Ward, Clover/ })).toBeVisible();
 });
@@ -107,7 +117,7 @@ test("picks the date from a calendar on a small phone", async () => {
 test("says what to add when there are no columns", async () => {
   await renderBoard("owner", buildRecords());
 
-  await userEvent.press(screen.getByRole("radio", { name: "Horses" }));
+  await pressControl("radio", "Horses");
 
   expect(screen.getByRole("button", { name: "Add a lesson horse" })).toBeVisible();
 });
@@ -115,8 +125,8 @@ test("says what to add when there are no columns", async () => {
 test("prints the day's sheet", async () => {
   const { services } = await renderBoard();
 
-  await userEvent.press(screen.getByRole("button", { name: "Print or share this day" }));
-  await userEvent.press(screen.getByRole("button", { name: "Print" }));
+  await pressButton("Print or share this day");
+  await pressButton("Print");
 
   expect(services.sharing.printHtml).toHaveBeenCalledWith(expect.stringContaining("Biscuit"));
 });
@@ -124,8 +134,8 @@ test("prints the day's sheet", async () => {
 test("shares the day's sheet as a PDF", async () => {
   const { services } = await renderBoard();
 
-  await userEvent.press(screen.getByRole("button", { name: "Print or share this day" }));
-  await userEvent.press(screen.getByRole("button", { name: "Share as PDF" }));
+  await pressButton("Print or share this day");
+  await pressButton("Share as PDF");
 
   expect(services.sharing.sharePdf).toHaveBeenCalledWith(
     "day-sheet-2027-01-11.pdf",

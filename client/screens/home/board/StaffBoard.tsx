@@ -1,8 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/Box";
 import { Chip } from "@/components/Chip";
 import { PickerChip } from "@/components/forms/PickerChip";
+import { IconButton } from "@/components/IconButton";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import type { BoardGrouping } from "@/lib/board/columns";
@@ -11,6 +13,7 @@ import { BoardGrid } from "@/screens/home/board/BoardGrid";
 import { DaySheetButton } from "@/screens/home/board/DaySheetButton";
 import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
 import { useBoardDay } from "@/screens/home/board/useBoardDay";
+import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
 
 const GROUPING_OPTIONS: { value: BoardGrouping; label: string }[] = [
   { value: "trainer", label: "Trainers" },
@@ -19,6 +22,8 @@ const GROUPING_OPTIONS: { value: BoardGrouping; label: string }[] = [
 ];
 
 export function StaffBoard(): ReactNode {
+  const navigation = useNavigation();
+  const canScheduleLessons = useCanScheduleLessons();
   const [grouping, setGrouping] = useState<BoardGrouping>("trainer");
   const day = useBoardDay(grouping);
   const isCompact = useIsCompactBoard();
@@ -54,7 +59,16 @@ export function StaffBoard(): ReactNode {
               ))}
             </Box>
           )}
-          <DaySheetButton date={day.date} columns={day.columns} />
+          <Box flexDirection="row">
+            {canScheduleLessons && (
+              <IconButton
+                icon="add-circle-outline"
+                label="New class on this day"
+                onPress={() => navigation.navigate("CreateGroupClass", { date: day.date })}
+              />
+            )}
+            <DaySheetButton date={day.date} columns={day.columns} />
+          </Box>
         </Box>
       </Box>
       {day.columns.length > 0 ? (

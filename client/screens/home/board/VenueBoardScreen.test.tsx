@@ -1,8 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildBusyBooking, buildBusyTrainingDay } from "@/testing/booking-builders";
+import { renderTab } from "@/testing/booking-screens";
 import { buildGroupClass, buildRecords } from "@/testing/builders";
-import { MONDAY } from "@/testing/dates";
+import { MONDAY, TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 async function renderVenueBoard() {
@@ -11,7 +13,7 @@ async function renderVenueBoard() {
     groupClasses: [buildGroupClass({ date: MONDAY, start: "14:00", end: "15:00" })],
   });
   await renderApp({ profileId: "emma", records });
-  await userEvent.press(screen.getByRole("button", { name: "Venue board" }));
+  await pressButton("Venue board");
 }
 
 test("shows a client when the arena is busy", async () => {
@@ -25,4 +27,13 @@ test("does not say who or what keeps it busy", async () => {
   await renderVenueBoard();
 
   expect(screen.queryByText(/Sarah|Pony club|in training/)).toBeNull();
+});
+
+test("opens from Book lesson on the date selected there", async () => {
+  await renderTab("Lesson", "emma", { busyBookings: [buildBusyBooking({ date: TUESDAY })] });
+  await pressControl("radio", /^Tuesday, January 12/);
+
+  await pressButton("Venue board");
+
+  expect(screen.getByLabelText("Busy, 10:00 – 11:00 AM, Main arena")).toBeVisible();
 });

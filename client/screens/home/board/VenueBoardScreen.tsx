@@ -4,13 +4,14 @@ import { Box } from "@/components/Box";
 import { Screen } from "@/components/layout/Screen";
 import { SyncBanner } from "@/components/status/SyncBanner";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import type { ScreenProps } from "@/navigation/stack";
 import { BoardDatePicker } from "@/screens/home/board/BoardDatePicker";
 import { BoardGrid } from "@/screens/home/board/BoardGrid";
 import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
 import { useBoardDay } from "@/screens/home/board/useBoardDay";
 
-export function VenueBoardScreen(): ReactNode {
-  const day = useBoardDay("venue");
+export function VenueBoardScreen({ route }: ScreenProps<"VenueBoard">): ReactNode {
+  const day = useBoardDay("venue", route.params.date);
   return (
     <Screen title="Venue board" subtitle="See when each venue is free" hasOwnScrolling>
       <Box flex={1} paddingHorizontal="l" paddingTop="s" gap="s">

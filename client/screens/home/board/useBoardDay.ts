@@ -19,13 +19,13 @@ export interface BoardDayState {
   selectDate: (date: string) => void;
 }
 
-export function useBoardDay(grouping: BoardGrouping): BoardDayState {
+export function useBoardDay(grouping: BoardGrouping, initialDate?: string): BoardDayState {
   const records = useRecords();
   const viewer = useProfile();
   const context = useRuleContext();
   const { schedule, now } = context;
-  // Null stands for today, so that the Board moves on at midnight.
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  // Undefined stands for today, so that the Board moves on at midnight.
+  const [selectedDate, setSelectedDate] = useState(initialDate);
   const date = clampDate(selectedDate ?? now.date, getBookingWindow(context));
   const entries = listBoardEntries(records, viewer, date);
   const timedEntries = entries.filter(({ kind }) => kind !== "training");
@@ -46,6 +46,6 @@ export function useBoardDay(grouping: BoardGrouping): BoardDayState {
     columns: listBoardColumns(day, grouping),
     range,
     focusTime: date === now.date ? now.time : (timedEntries[0]?.start ?? range.start),
-    selectDate: (value) => setSelectedDate(value === now.date ? null : value),
+    selectDate: (value) => setSelectedDate(value === now.date ? undefined : value),
   };
 }

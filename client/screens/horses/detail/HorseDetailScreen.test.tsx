@@ -63,7 +63,8 @@ test("says so when the horse has been deleted", async () => {
 test("opens the lesson form with a lesson horse and the chosen rider", async () => {
   await renderDetail("owner", "pepper", { profiles: [buildProfile({ id: "leo" })] });
 
-  await pickOption(/Book lesson/, /Leo Grant/);
+  await pressButton("Book lesson");
+  await pickOption(/Rider/, /Leo Grant/);
 
   expect(await screen.findByRole("button", { name: /Leo Grant/ })).toBeVisible();
   expect(screen.getByRole("button", { name: /Pepper/ })).toBeVisible();

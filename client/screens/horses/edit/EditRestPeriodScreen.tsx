@@ -87,7 +87,7 @@ export function EditRestPeriodScreen({ route }: ScreenProps<"EditRestPeriod">): 
         control={control}
         name="reason"
         label="Reason (optional)"
-        placeholder="Lost a shoe"
+        placeholder="Such as a lost shoe"
         enterKeyHint="done"
       />
       <IconNote

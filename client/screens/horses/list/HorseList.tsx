@@ -45,11 +45,13 @@ export function HorseList({ header }: { header: ReactNode }): ReactNode {
         </Box>
       }
       ListEmptyComponent={
-        <IllustratedMessage
-          illustration={<StallScene />}
-          title="No horses match"
-          message="Check the spelling, or try the owner’s name."
-        />
+        <Box paddingTop="l">
+          <IllustratedMessage
+            illustration={<StallScene />}
+            title="No horses match"
+            message="Check the spelling, or try the owner’s name."
+          />
+        </Box>
       }
     />
   );
