@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { useOpenTab } from "@/hooks/useOpenTab";
+import { BookingButtonRow } from "@/components/booking/BookingButtonRow";
 import { useRecords } from "@/hooks/useProfileSession";
 import { listMemberHorses } from "@/lib/members/horses";
 import type { Profile } from "@/lib/records";
@@ -18,27 +16,14 @@ export function BookingButtons({
   canBookLesson,
   canBookTraining,
 }: BookingButtonsProps): ReactNode {
-  const openTab = useOpenTab();
   const records = useRecords();
   const params =
     member.role === "trainer" ? { trainerProfileId: member.id } : { clientProfileId: member.id };
   const horseId = listMemberHorses(records, member.id)[0]?.id;
   return (
-    <Box flexDirection="row" gap="s">
-      {canBookTraining && (
-        <Box flex={1}>
-          <Button
-            label="Book training"
-            variant={canBookLesson ? "tinted" : "primary"}
-            onPress={() => openTab({ screen: "Training", params: { ...params, horseId } })}
-          />
-        </Box>
-      )}
-      {canBookLesson && (
-        <Box flex={1}>
-          <Button label="Book lesson" onPress={() => openTab({ screen: "Lesson", params })} />
-        </Box>
-      )}
-    </Box>
+    <BookingButtonRow
+      lessonPrefill={canBookLesson ? params : null}
+      trainingPrefill={canBookTraining ? { ...params, horseId } : null}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Divider } from "@/components/Divider";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { SearchField } from "@/components/forms/SearchField";

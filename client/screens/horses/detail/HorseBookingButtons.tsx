@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { useOpenTab } from "@/hooks/useOpenTab";
+import { BookingButtonRow } from "@/components/booking/BookingButtonRow";
 import { useProfile } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/records";
 
@@ -12,30 +10,14 @@ interface HorseBookingButtonsProps {
 }
 
 export function HorseBookingButtons({ horseId, owner }: HorseBookingButtonsProps): ReactNode {
-  const openTab = useOpenTab();
   const { role, offersLessons, offersTraining } = useProfile();
   const canBookLesson = role !== "trainer" || offersLessons;
   const canBookTraining = role !== "trainer" || offersTraining;
   const clientProfileId = owner.role === "client" ? owner.id : undefined;
   return (
-    <Box flexDirection="row" gap="s">
-      {canBookTraining && (
-        <Box flex={1}>
-          <Button
-            label="Book training"
-            variant={canBookLesson ? "tinted" : "primary"}
-            onPress={() => openTab({ screen: "Training", params: { horseId } })}
-          />
-        </Box>
-      )}
-      {canBookLesson && (
-        <Box flex={1}>
-          <Button
-            label="Book lesson"
-            onPress={() => openTab({ screen: "Lesson", params: { horseId, clientProfileId } })}
-          />
-        </Box>
-      )}
-    </Box>
+    <BookingButtonRow
+      lessonPrefill={canBookLesson ? { horseId, clientProfileId } : null}
+      trainingPrefill={canBookTraining ? { horseId } : null}
+    />
   );
 }
