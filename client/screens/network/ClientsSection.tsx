@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { NoteCard } from "@/components/NoteCard";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { useRecords } from "@/hooks/useProfileSession";
 import { listTrainerClients } from "@/lib/members/trainers";
 import type { Profile } from "@/lib/records";
 import { MemberRow } from "@/screens/network/MemberRow";
-import { NoteCard } from "@/screens/network/NoteCard";
 
 const PREVIEW_CLIENT_COUNT = 4;
 

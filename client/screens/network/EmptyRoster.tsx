@@ -6,10 +6,10 @@ import { IconTile } from "@/components/IconTile";
 import { OpenGateScene } from "@/components/illustrations/OpenGateScene";
 import { ListRow } from "@/components/ListRow";
 import { ShareCodeButton } from "@/components/membership/ShareCodeButton";
+import { NoteCard } from "@/components/NoteCard";
 import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
 import { useRecords } from "@/hooks/useProfileSession";
-import { NoteCard } from "@/screens/network/NoteCard";
 import { useCanManageBarn } from "@/screens/network/usePermissions";
 
 /** Shows a new barn the three ways to its first member. */

@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 
 import { HorseAvatar } from "@/components/HorseAvatar";
 import { ListRow } from "@/components/ListRow";
+import { NoteCard } from "@/components/NoteCard";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { useRecords } from "@/hooks/useProfileSession";
 import { listMemberHorses } from "@/lib/members/horses";
 import type { Profile } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";
-import { NoteCard } from "@/screens/network/NoteCard";
 import { useCanEditMember } from "@/screens/network/usePermissions";
 import type { HorseRecord } from "@/services/api/types.generated";
 

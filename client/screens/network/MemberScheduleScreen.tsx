@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
+import { NoteCard } from "@/components/NoteCard";
 import { AgendaCard } from "@/components/schedule/AgendaCard";
 import { Section } from "@/components/Section";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
@@ -14,7 +15,6 @@ import { formatDate } from "@/lib/format/dates";
 import { listUpcomingItems } from "@/lib/members/upcoming";
 import type { ScreenProps } from "@/navigation/stack";
 import { MissingMemberScreen } from "@/screens/network/MissingMemberScreen";
-import { NoteCard } from "@/screens/network/NoteCard";
 
 export function MemberScheduleScreen({ route }: ScreenProps<"MemberSchedule">): ReactNode {
   const openRoute = useOpenRoute();

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/Box";
+import { NoteCard } from "@/components/NoteCard";
 import { Section } from "@/components/Section";
 import { useRecords } from "@/hooks/useProfileSession";
 import { findOwnerTrainer } from "@/lib/members/trainers";
-import { NoteCard } from "@/screens/network/NoteCard";
 import { useCanManageBarn } from "@/screens/network/usePermissions";
 
 export const ROSTER_ROLES = ["trainer", "client"] as const;

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
+import { NoteCard } from "@/components/NoteCard";
 import { useRecords } from "@/hooks/useProfileSession";
 import { listTrainerClients } from "@/lib/members/trainers";
 import { getProfileName } from "@/lib/selectors";
 import type { ScreenProps } from "@/navigation/stack";
 import { MemberCell } from "@/screens/network/MemberCell";
-import { NoteCard } from "@/screens/network/NoteCard";
 
 export function TrainerClientsScreen({ route }: ScreenProps<"TrainerClients">): ReactNode {
   const { profileId } = route.params;

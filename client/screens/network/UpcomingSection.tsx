@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { NoteCard } from "@/components/NoteCard";
 import { AgendaCard } from "@/components/schedule/AgendaCard";
 import { Section } from "@/components/Section";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
@@ -8,7 +9,6 @@ import { useRuleContext } from "@/hooks/useRuleContext";
 import { getDetailRoute } from "@/lib/agenda";
 import { listUpcomingItems } from "@/lib/members/upcoming";
 import type { Profile } from "@/lib/records";
-import { NoteCard } from "@/screens/network/NoteCard";
 
 const PREVIEW_ITEM_COUNT = 3;
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/Button";
+import { NoteCard } from "@/components/NoteCard";
 import { BookingCard } from "@/components/schedule/BookingCard";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
@@ -11,7 +12,6 @@ import { insertDateHeadings } from "@/lib/agenda";
 import { getMonthStart } from "@/lib/dates";
 import { formatDate } from "@/lib/format/dates";
 import { listHorseBookings } from "@/lib/horses/affected-bookings";
-import { NoteCard } from "@/screens/network/NoteCard";
 
 const INITIAL_COUNT = 3;
 const PAGE_SIZE = 10;

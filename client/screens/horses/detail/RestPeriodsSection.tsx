@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { NoteCard } from "@/components/NoteCard";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { useBarnTime } from "@/hooks/useClock";
@@ -10,7 +11,6 @@ import { useRecords } from "@/hooks/useProfileSession";
 import { sortByKey } from "@/lib/collections";
 import { formatDateRange } from "@/lib/format/dates";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
-import { NoteCard } from "@/screens/network/NoteCard";
 
 interface RestPeriodsSectionProps {
   horseId: string;
