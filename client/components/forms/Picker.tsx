@@ -103,7 +103,9 @@ export function Picker<Value>({
             Platform.OS === "android" && { paddingTop: insets.top, paddingBottom: insets.bottom },
           ]}
           flatListProps={{
-            style: { backgroundColor: colors.card },
+            // The list runs on under the home bar.
+            style: { backgroundColor: colors.card, marginBottom: -insets.bottom },
+            contentContainerStyle: { paddingBottom: insets.bottom },
             keyboardShouldPersistTaps: "handled",
             keyboardDismissMode: "on-drag",
           }}
