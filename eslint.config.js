@@ -3,9 +3,14 @@ const { defineConfig } = require("eslint/config");
 
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "**/*.generated.ts", "server/"] },
-  expoConfig,
+  // Expo's TypeScript settings leave out ES module scripts.
+  expoConfig.map((config) =>
+    config.files?.includes("**/*.ts")
+      ? { ...config, files: [...config.files, "**/*.mts"] }
+      : config,
+  ),
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     rules: {
       "@typescript-eslint/consistent-type-assertions": ["error", { assertionStyle: "never" }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
@@ -43,7 +48,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.test.{ts,tsx}", "client/testing/**", "e2e/**"],
+    files: ["**/*.test.{ts,tsx,mts}", "client/testing/**", "e2e/**"],
     rules: { "@typescript-eslint/explicit-function-return-type": "off" },
   },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
