@@ -136,6 +136,33 @@ test("an interrupted backfill continues from its cursor after a restart", async 
   });
 });
 
+describe("a backfill of ten pages", () => {
+  async function startBackfill() {
+    const { phone, session, getState } = await launchSyncedPhone();
+    phone.server.setRoute("GET /bookings", ({ params }) => {
+      phone.server.setRoute("GET /sync", () => buildPullResponse());
+      const pageNumber = Number(params.cursor ?? 1);
+      return { items: [], nextCursor: pageNumber < 10 ? String(pageNumber + 1) : null };
+    });
+    await session.requestSync();
+    return () => getState().deviceProfile.backfill;
+  }
+
+  test("does not delay requestSync", async () => {
+    const getBackfill = await startBackfill();
+
+    expect(getBackfill()).not.toBeNull();
+  });
+
+  test("finishes without another call of requestSync", async () => {
+    const getBackfill = await startBackfill();
+
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getBackfill()).toBeNull();
+  });
+});
+
 test("a change is dated by the server's clock on a phone that is an hour slow", async () => {
   const { phone, session, syncServer } = await launchSyncedPhone();
   const serverTime = new Date(NOW_MS + HOUR_MS).toISOString();

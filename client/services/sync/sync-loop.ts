@@ -1,3 +1,5 @@
+import { Mutex } from "async-mutex";
+
 import { ApiError, hasErrorCode } from "@/services/api/api-error";
 import type { ApiClient } from "@/services/api/client";
 import { fetchChanges, fetchPastBookings } from "@/services/api/sync";
@@ -8,9 +10,10 @@ import type { Replica } from "@/services/sync/replica";
 /** Pushes, pulls and backfills one profile, one request at a time, and retries after a failure. */
 export class SyncLoop {
   private readonly backoffTimer = new BackoffTimer();
+  private readonly mutex = new Mutex();
   private isEnabled = false;
-  private isCycleRequested = false;
-  private currentRun: Promise<void> | null = null;
+  /** The cycle that is requested but has not started, which further requests share. */
+  private nextCycle: Promise<void> | null = null;
 
   constructor(
     private readonly api: ApiClient,
@@ -25,24 +28,15 @@ export class SyncLoop {
     void this.requestSync();
   }
 
-  /** Resolves after a cycle that started after this call; its result is in `syncStatus`. */
-  async requestSync(): Promise<void> {
-    if (!this.isEnabled) return;
-    this.isCycleRequested = true;
-    this.currentRun ??= this.runRequestedCycles();
-    await this.currentRun;
-  }
-
-  private async runRequestedCycles(): Promise<void> {
-    try {
-      while (this.isCycleRequested && this.isEnabled) {
-        this.isCycleRequested = false;
-        this.backoffTimer.cancelRetry();
-        await this.runCycle().catch((error: unknown) => this.handleFailure(error));
-      }
-    } finally {
-      this.currentRun = null;
-    }
+  /** Resolves after the first cycle that starts after this call; its result is in `syncStatus`. */
+  requestSync(): Promise<void> {
+    this.nextCycle ??= this.mutex.runExclusive(async () => {
+      this.nextCycle = null;
+      if (!this.isEnabled) return;
+      this.backoffTimer.cancelRetry();
+      await this.runCycle().catch((error: unknown) => this.handleFailure(error));
+    });
+    return this.nextCycle;
   }
 
   private async runCycle(): Promise<void> {
@@ -59,8 +53,8 @@ export class SyncLoop {
     if (backfill) {
       const page = await fetchPastBookings(api, backfill.cursor);
       await replica.applyBackfillPage(page);
-      // One page a cycle, so that a long history does not hold up the queue.
-      this.isCycleRequested ||= page.nextCursor !== null;
+      // One page a cycle, so that a long history delays neither the queue nor `requestSync`.
+      if (page.nextCursor !== null) void this.requestSync();
     }
     this.backoffTimer.resetDelay();
     replica.store.setState({ syncStatus: "ok" });
@@ -68,7 +62,7 @@ export class SyncLoop {
 
   private async handleFailure(error: unknown): Promise<void> {
     if (hasErrorCode(error, "account_deleted", "profile_deleted")) {
-      // This phone disables the loop when it has deleted the profile itself.
+      // A profile that has already left the phone has its loop disabled.
       if (this.isEnabled) await this.onProfileDeleted();
     } else if (hasErrorCode(error, "invalid_token", "forbidden")) {
       this.replica.store.setState({ syncStatus: "signedOut" });
