@@ -3,7 +3,8 @@ import { Mutex } from "async-mutex";
 import { isClosedProfile } from "@/lib/profile-rules";
 import type { StackRoute } from "@/navigation/subject-route";
 import { Accounts } from "@/services/accounts";
-import { fetchAccountProfiles } from "@/services/api/account";
+import { deleteAccount, fetchAccountProfiles, revokeToken } from "@/services/api/account";
+import { ApiError } from "@/services/api/api-error";
 import type {
   AccountProfile,
   EmailVerification,
@@ -32,6 +33,8 @@ export class Runtime {
   readonly accounts: Accounts;
   /** An anonymous account that a sign-up attempt created, until it gets its first profile. */
   private emptyAccountId: string | null = null;
+  /** The account that this phone is deleting, whose profiles need no deletion notice. */
+  private deletingAccountId: string | null = null;
   private readonly deletedProfilesMutex = new Mutex();
 
   constructor(
@@ -44,6 +47,16 @@ export class Runtime {
 
   findSession(profileId: string): ProfileSession | undefined {
     return this.store.getState().sessions.find((session) => session.profileId === profileId);
+  }
+
+  /** The active session is last, so that removing them in order switches profile only once. */
+  listAccountSessions(accountId: string): ProfileSession[] {
+    const { sessions, activation } = this.store.getState();
+    const accountSessions = sessions.filter((session) => session.accountId === accountId);
+    return [
+      ...accountSessions.filter((session) => session !== activation?.session),
+      ...accountSessions.filter((session) => session === activation?.session),
+    ];
   }
 
   async restoreSessions(): Promise<void> {
@@ -83,10 +96,7 @@ export class Runtime {
   async addAccountEmail(accountId: string, verification: EmailVerification): Promise<string> {
     const targetAccountId = await this.accounts.addEmail(accountId, verification);
     if (targetAccountId === accountId) return accountId;
-    const sessions = this.store
-      .getState()
-      .sessions.filter((session) => session.accountId === accountId);
-    for (const { replica } of sessions) {
+    for (const { replica } of this.listAccountSessions(accountId)) {
       await replica.updateDeviceProfile({ accountId: targetAccountId });
     }
     await this.accounts.deleteCredentials(accountId);
@@ -117,6 +127,25 @@ export class Runtime {
     if (this.store.getState().activation?.session === session) this.activateLastUsedProfile();
     if (!sessions.some(({ accountId }) => accountId === session.accountId)) {
       await this.accounts.deleteCredentials(session.accountId);
+    }
+  }
+
+  async signOut(accountId: string): Promise<void> {
+    await revokeToken(this.accounts.createAccountApi(accountId)).catch((error: unknown) => {
+      // The only copy of the token is erased next, so signing out needs no connection.
+      if (!(error instanceof ApiError)) throw error;
+    });
+    await this.removeAccountProfiles(accountId);
+  }
+
+  async deleteAccount(accountId: string): Promise<void> {
+    // A sync can learn of the deletion before its response arrives.
+    this.deletingAccountId = accountId;
+    try {
+      await deleteAccount(this.accounts.createAccountApi(accountId));
+      await this.removeAccountProfiles(accountId);
+    } finally {
+      this.deletingAccountId = null;
     }
   }
 
@@ -184,7 +213,12 @@ export class Runtime {
     return session;
   }
 
+  private async removeAccountProfiles(accountId: string): Promise<void> {
+    for (const session of this.listAccountSessions(accountId)) await this.removeProfile(session);
+  }
+
   private async removeDeletedProfile(session: ProfileSession): Promise<void> {
+    if (session.accountId === this.deletingAccountId) return this.removeProfile(session);
     const { profile, records } = session.store.getState();
     const { id, displayName, role } = profile;
     await this.removeProfile(session);

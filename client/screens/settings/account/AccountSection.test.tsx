@@ -124,6 +124,20 @@ test.each(["pending", "rejected", "removed", "expired"] as const)(
   },
 );
 
+test("shows no deletion notice if a sync learns of the user’s own deletion first", async () => {
+  const { server, runtime } = await renderSettings();
+  server.setRoute("DELETE /account", async () => {
+    server.setError("GET /sync", 410, { code: "account_deleted" });
+    await runtime.findSession("jack")?.requestSync();
+    server.setError("GET /sync", 503, { code: "service_unavailable" });
+  });
+
+  await pressButton("Delete account");
+
+  await screen.findByRole("tab", { name: "Home" });
+  expect(screen.queryByText(/has been deleted/)).toBeNull();
+});
+
 test("keeps every profile and says why if the deletion fails", async () => {
   const { server, listProfileIds } = await renderSettings();
   server.setError("DELETE /account", 503, { code: "service_unavailable" });

@@ -10,12 +10,12 @@ import { useColors } from "@/hooks/useColors";
 import { useAccountActions } from "@/screens/settings/account/useAccountActions";
 
 export function AccountSection(): ReactNode {
-  const { signOut, removeProfile, eraseAccount } = useAccountActions();
+  const { signOut, removeProfile, deleteAccount } = useAccountActions();
   const spinner = <ActivityIndicator color={useColors().secondaryText} />;
   return (
     <Section title="Account">
       <ErrorBanner
-        message={eraseAccount.errorMessage ?? signOut.errorMessage ?? removeProfile.errorMessage}
+        message={deleteAccount.errorMessage ?? signOut.errorMessage ?? removeProfile.errorMessage}
       />
       <RowGroup>
         <ListRow
@@ -33,8 +33,8 @@ export function AccountSection(): ReactNode {
           title="Delete account"
           titleColor="danger"
           leading={<IconTile icon="trash-outline" tone="danger" />}
-          trailing={eraseAccount.isPending && spinner}
-          onPress={eraseAccount.run}
+          trailing={deleteAccount.isPending && spinner}
+          onPress={deleteAccount.run}
         />
       </RowGroup>
     </Section>
