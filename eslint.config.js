@@ -1,5 +1,13 @@
 const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const { readdirSync } = require("node:fs");
+
+const SCREEN_AREA_ZONES = readdirSync(`${__dirname}/client/screens`).map((area) => ({
+  target: `client/screens/${area}`,
+  from: "client/screens",
+  except: [area],
+  message: "Move what two areas share to components/, hooks/ or lib/.",
+}));
 
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "**/*.generated.ts", "server/"] },
@@ -44,6 +52,7 @@ module.exports = defineConfig([
           ],
         },
       ],
+      "import/no-restricted-paths": ["error", { zones: SCREEN_AREA_ZONES }],
       "no-restricted-globals": ["error", "__DEV__"],
     },
   },
