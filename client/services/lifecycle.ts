@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 
 import { startOpeningMessages, startShowingMessages } from "@/services/notifications/messages";
 import { startSchedulingReminders } from "@/services/notifications/reminders";
+import { startClearingPhotoCache } from "@/services/photo-cache";
 import type { Runtime } from "@/services/runtime";
 import { reconcileSubscription } from "@/services/subscriptions";
 
@@ -50,6 +51,7 @@ export function startLifecycle(runtime: Runtime): () => void {
     startShowingMessages(runtime),
     startOpeningMessages(runtime),
     startSchedulingReminders(runtime),
+    startClearingPhotoCache(runtime),
     startSyncing(runtime),
   ];
   return () => stopFunctions.forEach((stopTask) => stopTask());

@@ -19,6 +19,7 @@ export interface Services {
   addCalendarEvent: (event: CalendarEvent) => Promise<void>;
   /** Resolves to a form whose `file` field is the chosen photo, or to null if none was chosen. */
   pickPhoto: () => Promise<FormData | null>;
+  clearPhotoCache: () => Promise<unknown>;
 }
 
 export interface Network {

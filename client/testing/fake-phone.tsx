@@ -69,6 +69,7 @@ export async function createFakePhone({ isOnline = false } = {}) {
     },
     addCalendarEvent: createAsyncMock(),
     pickPhoto: jest.fn().mockResolvedValue(new FormData()),
+    clearPhotoCache: createAsyncMock(),
   } satisfies Services;
   return {
     services,

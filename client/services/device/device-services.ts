@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { openDatabaseAsync } from "expo-sqlite";
 
 import { addCalendarEvent } from "@/services/device/calendar";
@@ -22,4 +23,5 @@ export const DEVICE_SERVICES: Omit<
   sharing,
   addCalendarEvent,
   pickPhoto,
+  clearPhotoCache: () => Image.clearDiskCache(),
 };

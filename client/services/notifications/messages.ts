@@ -5,9 +5,9 @@ import { sortByKey } from "@/lib/collections";
 import { navigationRef } from "@/navigation/navigation-ref";
 import { getSubjectRoute } from "@/navigation/subject-route";
 import type { NotificationRecord } from "@/services/api/types.generated";
-import { subscribeToProfiles } from "@/services/notifications/profile-changes";
 import type { Runtime } from "@/services/runtime";
 import type { NotificationSubject } from "@/services/services";
+import { subscribeToProfiles } from "@/stores/profile-changes";
 import type { ProfileState } from "@/stores/profile-store";
 
 function listNewNotifications(

@@ -1,8 +1,8 @@
 import { isSameHour } from "date-fns";
 
 import { listReminders } from "@/lib/reminders";
-import { subscribeToProfiles } from "@/services/notifications/profile-changes";
 import type { Runtime } from "@/services/runtime";
+import { subscribeToProfiles } from "@/stores/profile-changes";
 
 /** Keeps the scheduled reminders equal to the profiles' lessons; returns the function that stops it. */
 export function startSchedulingReminders({ services, store }: Runtime): () => void {
