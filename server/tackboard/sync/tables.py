@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select, union_all
+from sqlalchemy import bindparam, func, select, union_all
 from sqlalchemy.orm import Session
 
 from tackboard.availability.models import (
@@ -44,9 +44,12 @@ SYNCED_MODELS: tuple[type[BarnRow], ...] = (
 )
 
 # These statements are built once, because building one takes longer than running it.
+# max() reads one index entry, whereas the generic plan of an EXISTS scans the whole table.
 CHANGE_FLAGS_QUERY = select(
     *(
-        exists().where(model.barn_id == bindparam("barn_id"), model.revision > bindparam("since"))
+        select(func.max(model.revision) > bindparam("since"))
+        .where(model.barn_id == bindparam("barn_id"))
+        .scalar_subquery()
         for model in SYNCED_MODELS
     )
 )
