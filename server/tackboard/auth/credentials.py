@@ -10,7 +10,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from tackboard.auth.models import Account, AuthSession
@@ -22,6 +22,14 @@ from tackboard.memberships.models import Profile
 BearerDependency = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
+
+# Built once, because building it takes longer than running it.
+ACCOUNT_AND_PROFILE_QUERY = (
+    select(Account, Profile)
+    .join_from(Account, AuthSession)
+    .outerjoin(Profile, Profile.id == bindparam("profile_id"))
+    .where(AuthSession.id == bindparam("auth_session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -64,9 +72,8 @@ def lock_account(session: Session, auth_session_id: UUID) -> Account:
 def authenticate_profile(session: Session, credentials: ProfileCredentials) -> Profile:
     # One statement, so that a concurrent merge of accounts is seen in both rows or in neither.
     account, profile = session.execute(
-        select_account(credentials.auth_session_id)
-        .add_columns(Profile)
-        .outerjoin(Profile, Profile.id == credentials.profile_id),
+        ACCOUNT_AND_PROFILE_QUERY,
+        {"auth_session_id": credentials.auth_session_id, "profile_id": credentials.profile_id},
         execution_options={"populate_existing": True},
     ).one_or_none() or (None, None)
     return require_own_profile(require_valid_account(account), profile, credentials.profile_id)
