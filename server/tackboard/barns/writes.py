@@ -25,6 +25,7 @@ from tackboard.sync.tables import check_ids_unused
 LOCKED_BARN_REVISIONS = "locked_barn_revisions"
 HAS_PENDING_EMAILS = "has_pending_emails"
 DISCARDED_PHOTO_IDS = "discarded_photo_ids"
+LOADED_ROWS = "loaded_rows"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -121,6 +122,13 @@ def get_locked_revision(session: Session, barn_id: UUID | None) -> int:
     if revision is None:
         raise RuntimeError(f"a row of barn {barn_id} changed without lock_barn")
     return revision
+
+
+@event.listens_for(Session, "loaded_as_persistent")
+def retain_loaded_row(session: Session, row: object) -> None:
+    """Keep `row` in the identity map, which is weak, so that `get_row` does not load it again."""
+    if LOCKED_BARN_REVISIONS in session.info:
+        session.info.setdefault(LOADED_ROWS, []).append(row)
 
 
 @event.listens_for(Session, "before_flush")
