@@ -1,12 +1,7 @@
 // Arithmetic on `YYYY-MM-DD` dates and `HH:mm` times, which belong to no time zone.
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  formatISO,
-  getDay,
-  parseISO,
-} from "date-fns";
+// `Date` parses a date as midnight UTC, where every day has the same length.
+import { addMonths, formatISO, parseISO } from "date-fns";
+import { millisecondsInDay } from "date-fns/constants";
 
 /** Includes both of its dates. */
 export interface DateRange {
@@ -32,16 +27,16 @@ export function shiftMonth(date: string, monthCount: number): string {
 }
 
 export function shiftDate(date: string, dayCount: number): string {
-  return formatISO(addDays(parseISO(date), dayCount), { representation: "date" });
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Returns 0 for Sunday. */
 export function getWeekday(date: string): number {
-  return getDay(parseISO(date));
+  return new Date(date).getUTCDay();
 }
 
 export function listWeekdays(firstWeekday: number): number[] {
