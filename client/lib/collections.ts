@@ -32,11 +32,10 @@ export function groupByKey<T>(items: readonly T[], getKey: (item: T) => string):
 
 /** Sorts by code point, which is chronological for ISO dates and `HH:mm` times. */
 export function sortByKey<T>(items: readonly T[], getKey: (item: T) => string): T[] {
-  return [...items].sort((first, second) => {
-    const firstKey = getKey(first);
-    const secondKey = getKey(second);
-    return Number(firstKey > secondKey) - Number(firstKey < secondKey);
-  });
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
 }
 
 export function sortByName<T>(items: readonly T[], getName: (item: T) => string): T[] {
