@@ -25,6 +25,8 @@ from tackboard.horses.schemas import (
     SaveHorsePayload,
     SaveHorseRestPeriodPayload,
 )
+from tackboard.memberships.models import Profile
+from tackboard.memberships.upcoming import list_upcoming_rows
 
 
 def save_horse(write: ProfileWrite, payload: SaveHorsePayload) -> None:
@@ -36,6 +38,7 @@ def save_horse(write: ProfileWrite, payload: SaveHorsePayload) -> None:
         if payload.owner_profile_id != stored_horse.owner_profile_id:
             require_role(write.actor, "barn")
             check_new_owner(write, payload.owner_profile_id)
+            transfer_training_days(write, stored_horse, payload.owner_profile_id)
             restamp_owner_dependent_rows(write, payload.id)
         if payload.name != stored_horse.name:
             restamp_rows(write, Booking, Booking.horse_id == payload.id, horse_name=payload.name)
@@ -93,6 +96,13 @@ def require_rest_period_editor(write: ProfileWrite, rest_period: HorseRestPeriod
 def check_new_owner(write: ProfileWrite, owner_profile_id: UUID) -> None:
     """Only a new owner must be a member, so that a former member's horse stays editable."""
     get_member(write, owner_profile_id, "barn", "trainer", "client")
+
+
+def transfer_training_days(write: ProfileWrite, horse: Horse, new_owner_id: UUID) -> None:
+    """A training day's client is the horse's owner; one that has started stays in its history."""
+    for row in list_upcoming_rows(write, get_row(write, Profile, horse.owner_profile_id)):
+        if isinstance(row, Booking) and row.kind == "training" and row.horse_id == horse.id:
+            row.client_profile_id = new_owner_id
 
 
 def restamp_owner_dependent_rows(write: ProfileWrite, horse_id: UUID) -> None:

@@ -3,10 +3,17 @@ from datetime import date
 import pytest
 
 from tests.support.actors import resolve_actor
-from tests.support.dates import ONE_HOUR_AGO
+from tests.support.dates import ONE_HOUR_AGO, TODAY, YESTERDAY
 from tests.support.payloads import build_horse, build_rest_period
-from tests.support.records import apply_mutation, create_horse, get_outcome, get_revision, list_ids
-from tests.support.rows import set_profile_state, store_lesson_with_horse
+from tests.support.records import (
+    apply_mutation,
+    create_horse,
+    get_outcome,
+    get_revision,
+    list_ids,
+    pull_values,
+)
+from tests.support.rows import set_profile_state, store_lesson_with_horse, store_training_day
 from tests.support.scheduling import create_group_class, join_waitlist
 
 
@@ -85,6 +92,36 @@ def test_previous_owner_loses_the_horse_and_its_rest_periods(barn, horse):
     apply_mutation(barn.owner, "saveHorse", horse | {"ownerProfileId": barn.owner.id})
 
     assert set(barn.client.pull_changes(revision)["removedIds"]) == {horse["id"], rest_period["id"]}
+
+
+def test_upcoming_training_day_goes_to_the_new_owner(barn, horse):
+    booking_id = store_training_day(barn, horse_id=horse["id"])
+    new_owner = barn.add_client()
+    revision = get_revision(barn)
+
+    apply_mutation(barn.owner, "saveHorse", horse | {"ownerProfileId": new_owner.id})
+
+    assert pull_values(new_owner, "bookings", "id", revision) == [booking_id]
+    assert pull_values(barn.client, "busyBookings", "id", revision) == [booking_id]
+
+
+@pytest.mark.parametrize("columns", [{"date": YESTERDAY}, {"date": TODAY}, {"state": "cancelled"}])
+def test_started_or_cancelled_training_day_stays_with_the_previous_owner(barn, horse, columns):
+    revision = get_revision(barn)
+    store_training_day(barn, horse_id=horse["id"], **columns)
+
+    apply_mutation(barn.owner, "saveHorse", horse | {"ownerProfileId": barn.add_client().id})
+
+    assert pull_values(barn.owner, "bookings", "clientProfileId", revision) == [barn.client.id]
+
+
+def test_previous_owner_keeps_lessons_and_other_horses_training_days(barn, horse):
+    store_lesson_with_horse(barn, horse)
+    store_training_day(barn, horse_id=create_horse(barn, name="Pepper")["id"])
+
+    apply_mutation(barn.owner, "saveHorse", horse | {"ownerProfileId": barn.add_client().id})
+
+    assert pull_values(barn.owner, "bookings", "clientProfileId") == [barn.client.id] * 2
 
 
 def test_busy_records_name_a_horse_that_becomes_a_lesson_horse(barn, horse):
