@@ -184,6 +184,11 @@ def restamp_newly_visible_rows(write: ProfileWrite, profile: Profile) -> None:
 
 
 def move_paid_time(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
+    # The barn's subscription covers only its owner, so it never passes to another account.
+    if old_profile.covered_by_barn and new_profile.account_id == old_profile.account_id:
+        old_profile.covered_by_barn = False
+        new_profile.covered_by_barn = True
+        new_profile.trial_ends_at = None
     if old_profile.subscription_expires_at is not None:
         new_profile.extend_subscription(old_profile.subscription_expires_at)
         old_profile.subscription_expires_at = None

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.factories import create_barn
-from tests.support.memberships import post_decision
+from tests.support.memberships import add_profile_to_account, post_decision
 from tests.support.profile_client import ProfileClient, generate_id
 from tests.support.records import pull_record, pull_values
 from tests.support.responses import get_error
@@ -94,3 +94,21 @@ def test_profile_id_of_another_barn_is_refused(api, barn, kind):
 @pytest.mark.parametrize("kind", PROFILE_KINDS)
 def test_trainer_cannot_add_a_profile(barn, kind):
     assert get_error(post_profile(barn.trainer, kind)) == (403, "forbidden")
+
+
+def test_link_within_the_owners_account_keeps_the_barns_cover(barn):
+    old_trainer = add_owner_trainer(barn)
+    new_trainer = add_profile_to_account(barn, barn.owner, "Nina P.", role="trainer")
+
+    response = post_decision(barn.owner, "link", new_trainer, linkedFromProfileId=old_trainer.id)
+
+    assert (response.json()["coveredByBarn"], response.json()["accessEndsAt"]) == (True, None)
+
+
+def test_link_to_another_account_does_not_pass_on_the_barns_cover(barn):
+    old_trainer = add_owner_trainer(barn)
+
+    response = post_decision(barn.owner, "link", barn.trainer, linkedFromProfileId=old_trainer.id)
+
+    assert response.json()["coveredByBarn"] is False
+    assert response.json()["accessEndsAt"] is not None

@@ -16,12 +16,12 @@ def add_applicant(barn, role="client", display_name="Nina Park"):
     return barn.add_profile(role, display_name, state="pending", trial_ends_at=None)
 
 
-def add_profile_to_account(barn, member, display_name):
-    """Add a client profile to the account of `member`."""
+def add_profile_to_account(barn, member, display_name, role="client"):
+    """Add a profile to the account of `member`."""
     body = {
         "id": generate_id(),
         "joinCode": barn.join_code,
-        "role": "client",
+        "role": role,
         "displayName": display_name,
     }
     barn.api.post("/join", json=body, headers=build_auth_headers(member.token)).raise_for_status()
