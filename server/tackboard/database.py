@@ -76,4 +76,6 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         pool_size=10,
         max_overflow=0,
+        # The connection that was used last has the statements prepared.
+        pool_use_lifo=True,
     )

@@ -7,5 +7,7 @@ from tackboard.production import build_collaborators
 from tackboard.settings import ProductionSettings
 
 app = create_app(build_collaborators(ProductionSettings()))
-# Otherwise each large response triggers a full collection that visits every imported object.
+# A garbage collection pauses every request and socket of the process. Exclude the imported objects
+# from it, and let a large response finish, and free its objects, before one starts.
 gc.freeze()
+gc.set_threshold(50_000)

@@ -32,6 +32,8 @@ class ResponseModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
+        # Looking for each alias among a row's attributes would double the time of validation.
+        validate_by_alias=False,
         serialize_by_alias=True,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,

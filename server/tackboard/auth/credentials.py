@@ -15,6 +15,7 @@ from sqlalchemy.orm import Session
 
 from tackboard.auth.models import Account, AuthSession
 from tackboard.auth.tokens import decode_token
+from tackboard.barns.models import Barn
 from tackboard.collaborators import CollaboratorsDependency
 from tackboard.errors import ApiError
 from tackboard.memberships.models import Profile
@@ -23,13 +24,20 @@ BearerDependency = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
 
-# Built once, because building it takes longer than running it.
-ACCOUNT_AND_PROFILE_QUERY = (
-    select(Account, Profile)
+# One statement, so that a concurrent merge of accounts is seen in every row or in none.
+AUTHENTICATION_QUERY = (
+    select(Account, Profile, Barn)
     .join_from(Account, AuthSession)
     .outerjoin(Profile, Profile.id == bindparam("profile_id"))
+    .outerjoin(Barn, Barn.id == Profile.barn_id)
     .where(AuthSession.id == bindparam("auth_session_id"))
+    .execution_options(populate_existing=True)
 )
+
+
+class RevokedTokenError(ApiError):
+    def __init__(self) -> None:
+        super().__init__("invalid_token", "the bearer token was revoked")
 
 
 @dataclass(frozen=True)
@@ -70,13 +78,23 @@ def lock_account(session: Session, auth_session_id: UUID) -> Account:
 
 
 def authenticate_profile(session: Session, credentials: ProfileCredentials) -> Profile:
-    # One statement, so that a concurrent merge of accounts is seen in both rows or in neither.
-    account, profile = session.execute(
-        ACCOUNT_AND_PROFILE_QUERY,
+    profile, _barn = authenticate_profile_with_barn(session, credentials)
+    return profile
+
+
+def authenticate_profile_with_barn(
+    session: Session, credentials: ProfileCredentials
+) -> tuple[Profile, Barn]:
+    row = session.execute(
+        AUTHENTICATION_QUERY,
         {"auth_session_id": credentials.auth_session_id, "profile_id": credentials.profile_id},
-        execution_options={"populate_existing": True},
-    ).one_or_none() or (None, None)
-    return require_own_profile(require_valid_account(account), profile, credentials.profile_id)
+    ).one_or_none()
+    if row is None:
+        raise RevokedTokenError
+    account, profile, barn = row
+    return require_own_profile(
+        require_valid_account(account), profile, credentials.profile_id
+    ), barn
 
 
 def select_account(auth_session_id: UUID) -> Select[Account]:
@@ -85,7 +103,7 @@ def select_account(auth_session_id: UUID) -> Select[Account]:
 
 def require_valid_account(account: Account | None) -> Account:
     if account is None:
-        raise ApiError("invalid_token", "the bearer token was revoked")
+        raise RevokedTokenError
     if account.is_deleted:
         raise ApiError("account_deleted", f"account {account.id} was deleted")
     return account

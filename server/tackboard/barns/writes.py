@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import event, update
+from sqlalchemy import bindparam, event, select, update
 from sqlalchemy.orm import Session
 
 from tackboard.auth.credentials import ProfileCredentials, authenticate_profile
@@ -26,6 +26,19 @@ LOCKED_BARN_REVISIONS = "locked_barn_revisions"
 HAS_PENDING_EMAILS = "has_pending_emails"
 DISCARDED_PHOTO_IDS = "discarded_photo_ids"
 LOADED_ROWS = "loaded_rows"
+
+LOCK_BARN_STATEMENT = (
+    update(Barn)
+    .where(Barn.id == bindparam("barn_id"))
+    .values(revision=Barn.revision + 1)
+    .returning(Barn)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
+RELOAD_PROFILE_QUERY = (
+    select(Profile)
+    .where(Profile.id == bindparam("profile_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -81,10 +94,7 @@ def lock_barn(session: Session, barn_id: UUID) -> BarnWrite:
     The lock makes check-then-insert safe, and makes revisions commit in order, so that a pull
     never skips a change.
     """
-    barn = session.scalar(
-        update(Barn).where(Barn.id == barn_id).values(revision=Barn.revision + 1).returning(Barn),
-        execution_options={"populate_existing": True, "synchronize_session": False},
-    )
+    barn = session.scalar(LOCK_BARN_STATEMENT, {"barn_id": barn_id})
     if barn is None:
         raise NotFoundError(Barn, barn_id)
     session.info.setdefault(LOCKED_BARN_REVISIONS, {})[barn.id] = barn.revision
@@ -96,7 +106,7 @@ def lock_barn_as_profile(session: Session, credentials: ProfileCredentials) -> P
     actor = authenticate_profile(session, credentials)
     write = lock_barn(session, actor.barn_id)
     # Read the profile again under the lock, so that a concurrent removal is seen.
-    session.refresh(actor)
+    actor = session.scalars(RELOAD_PROFILE_QUERY, {"profile_id": actor.id}).one()
     return build_profile_write(write, actor)
 
 

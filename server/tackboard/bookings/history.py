@@ -6,12 +6,13 @@ from uuid import UUID
 from pydantic import TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, false, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, false, func, or_, tuple_
 from sqlalchemy.orm import Session
 
 from tackboard.availability.intervals import WHOLE_DAY
 from tackboard.barns.models import Barn
 from tackboard.bookings.models import Booking
+from tackboard.bookings.records import BOOKING_RECORDS_QUERY
 from tackboard.bookings.schemas import BookingRecord
 from tackboard.clock import convert_to_barn_time, get_current_instant
 from tackboard.errors import InvalidFieldError
@@ -23,19 +24,19 @@ PAGE_SIZE = 1000
 SORT_COLUMNS = (Booking.date, func.coalesce(Booking.start, WHOLE_DAY.start), Booking.id)
 CURSOR_ADAPTER = TypeAdapter(tuple[CalendarDate, StartTime, UUID])
 
-RECORD_QUERY = select(*(Booking.__table__.columns[name] for name in BookingRecord.model_fields))
 RECORD_KEYS = [to_camel(name) for name in BookingRecord.model_fields]
 
 
-def encode_history_page(session: Session, profile: Profile, cursor: str | None) -> bytes:
+def encode_history_page(
+    session: Session, barn: Barn, profile: Profile, cursor: str | None
+) -> bytes:
     """Return the JSON of the `BookingPage` after `cursor`: bookings before today, newest first.
 
     The rows are encoded directly, because validating 1,000 records adds half again to the time.
     """
-    barn = session.get_one(Barn, profile.barn_id)
     today = convert_to_barn_time(get_current_instant(), barn.time_zone).date
     query = (
-        RECORD_QUERY.where(build_visibility_filter(profile), Booking.date < today)
+        BOOKING_RECORDS_QUERY.where(build_visibility_filter(profile), Booking.date < today)
         .order_by(*(column.desc() for column in SORT_COLUMNS))
         # The extra row tells whether another page follows.
         .limit(PAGE_SIZE + 1)

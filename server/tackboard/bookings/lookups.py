@@ -4,6 +4,8 @@ from collections.abc import Collection
 from typing import get_args
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from tackboard.availability.models import Venue
 from tackboard.barns.models import Category
 from tackboard.barns.rows import RowT, get_member, get_row, list_rows
@@ -13,6 +15,13 @@ from tackboard.bookings.models import Booking
 from tackboard.bookings.placement import Placement
 from tackboard.errors import NotFoundError
 from tackboard.memberships.models import Profile, Role
+
+CREATED_IDS_QUERIES = {
+    model: select(model.id).where(
+        model.id.in_(bindparam("row_ids")), model.created_by == bindparam("actor_id")
+    )
+    for model in get_args(ScheduledRow)
+}
 
 
 def get_rows(write: BarnWrite, model: type[RowT], row_ids: Collection[UUID]) -> list[RowT]:
@@ -28,8 +37,8 @@ def find_replayed_ids(
     write: ProfileWrite, model: type[ScheduledRow], row_ids: Collection[UUID]
 ) -> set[UUID]:
     """Return the ids that the actor already created; the flush refuses any other id in use."""
-    rows = list_rows(write, model, model.id.in_(row_ids), model.created_by == write.actor.id)
-    return {row.id for row in rows}
+    parameters = {"row_ids": list(row_ids), "actor_id": write.actor.id}
+    return set(write.session.scalars(CREATED_IDS_QUERIES[model], parameters))
 
 
 def check_placement_ids(write: BarnWrite, placements: Collection[Placement | ScheduledRow]) -> None:

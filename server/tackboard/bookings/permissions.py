@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tackboard.barns.access import require_barn_or_self
 from tackboard.barns.rows import get_row
@@ -15,6 +15,10 @@ from tackboard.errors import ApiError
 from tackboard.horses.models import Horse
 from tackboard.memberships.models import Assignment, Profile
 from tackboard.sync.visibility import can_see_booking
+
+TRAINER_ID_QUERY = select(Assignment.trainer_profile_id).where(
+    Assignment.client_profile_id == bindparam("client_id"), ~Assignment.is_deleted
+)
 
 
 def require_participant(actor: Profile, booking: Booking) -> None:
@@ -46,11 +50,7 @@ def require_booking_permission(write: ProfileWrite, bookings: Sequence[Booking])
         for booking in bookings:
             require_barn_or_self(write.actor, booking.trainer_profile_id)
         return
-    assigned_trainer_id = write.session.scalar(
-        select(Assignment.trainer_profile_id).where(
-            Assignment.client_profile_id == write.actor.id, ~Assignment.is_deleted
-        )
-    )
+    assigned_trainer_id = write.session.scalar(TRAINER_ID_QUERY, {"client_id": write.actor.id})
     for booking in bookings:
         require_barn_or_self(write.actor, booking.client_profile_id)
         allowed_trainer_ids = [assigned_trainer_id]

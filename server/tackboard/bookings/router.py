@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile
+from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
 from tackboard.barns.writes import open_profile_write
 from tackboard.bookings import creation, history
 from tackboard.bookings.schemas import BookingPage, CreateBookingsPayload, CreateBookingsResponse
@@ -29,6 +29,6 @@ def list_past_bookings(
     cursor: Annotated[str | None, Query(max_length=100)] = None,
 ) -> Response:
     with collaborators.read_sessions.begin() as session:
-        profile = authenticate_profile(session, credentials)
-        page_json = history.encode_history_page(session, profile, cursor)
+        profile, barn = authenticate_profile_with_barn(session, credentials)
+        page_json = history.encode_history_page(session, barn, profile, cursor)
     return Response(page_json, media_type="application/json")

@@ -19,7 +19,13 @@ from tackboard.availability.models import (
 )
 from tackboard.barns.rows import RowT
 from tackboard.barns.writes import BarnWrite
-from tackboard.bookings.entries import ScheduledRow, build_entry
+from tackboard.bookings.entries import (
+    BOOKING_ENTRY_COLUMNS,
+    CLASS_ENTRY_COLUMNS,
+    ScheduledRow,
+    build_booking_entry,
+    build_class_entry,
+)
 from tackboard.bookings.models import Booking
 from tackboard.bookings.rules import RuleContext
 from tackboard.bookings.schedule import Schedule, ScheduleEntry
@@ -93,8 +99,8 @@ HORSES_QUERY = (
     )
     .where(Horse.id.in_(bindparam("keys")), build_undeleted_filter(Horse))
 )
-BOOKINGS_QUERY = select(Booking).where(build_booked_filter(Booking))
-CLASSES_QUERY = select(GroupClass).where(build_booked_filter(GroupClass))
+BOOKINGS_QUERY = select(*BOOKING_ENTRY_COLUMNS).where(build_booked_filter(Booking))
+CLASSES_QUERY = select(*CLASS_ENTRY_COLUMNS).where(build_booked_filter(GroupClass))
 
 
 def load_rule_context(
@@ -159,11 +165,11 @@ def load_entries_by_date(
     write: BarnWrite, dates: set[date]
 ) -> defaultdict[date, list[ScheduleEntry]]:
     parameters = {"barn_id": write.barn.id, "dates": list(dates)}
-    rows: list[ScheduledRow] = [
-        *write.session.scalars(BOOKINGS_QUERY, parameters),
-        *write.session.scalars(CLASSES_QUERY, parameters),
+    entries = [
+        *map(build_booking_entry, write.session.execute(BOOKINGS_QUERY, parameters).all()),
+        *map(build_class_entry, write.session.execute(CLASSES_QUERY, parameters).all()),
     ]
     entries_by_date = defaultdict(list)
-    for row in rows:
-        entries_by_date[row.date].append(build_entry(row))
+    for entry in entries:
+        entries_by_date[entry.date].append(entry)
     return entries_by_date

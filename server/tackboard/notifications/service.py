@@ -1,12 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tackboard.auth.models import Account
 from tackboard.barns.writes import BarnWrite
 from tackboard.memberships.models import Profile
 from tackboard.notifications.models import Notification, NotificationType, SubjectType
+
+RECIPIENT_EMAIL_QUERY = (
+    select(Account.email)
+    .join(Profile)
+    .where(Profile.id == bindparam("profile_id"), Account.email_notifications_enabled)
+)
 
 
 def create_notification(
@@ -35,8 +41,4 @@ def create_notification(
 
 
 def find_recipient_email(session: Session, profile_id: UUID) -> str | None:
-    return session.scalar(
-        select(Account.email)
-        .join(Profile)
-        .where(Profile.id == profile_id, Account.email_notifications_enabled)
-    )
+    return session.scalar(RECIPIENT_EMAIL_QUERY, {"profile_id": profile_id})

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import timedelta
 from functools import cached_property
 from typing import TypeVar
 from uuid import UUID
@@ -33,6 +34,8 @@ from tackboard.barns.models import Barn, Category
 from tackboard.barns.rows import RowT
 from tackboard.barns.schemas import CategoryRecord
 from tackboard.bookings.models import Booking
+from tackboard.bookings.records import list_changed_bookings, list_current_bookings
+from tackboard.bookings.rules import MAX_STAFF_DAYS_BACK
 from tackboard.bookings.schemas import BookingRecord, BusyBookingRecord
 from tackboard.clock import convert_to_barn_time, get_current_instant
 from tackboard.database import BarnRow, is_tombstone
@@ -46,7 +49,7 @@ from tackboard.notifications.models import Notification
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.schemas import ResponseModel
 from tackboard.sync.schemas import PullResponse
-from tackboard.sync.tables import list_changed_models
+from tackboard.sync.tables import LAST_DATE_COLUMNS, list_changed_models
 from tackboard.sync.visibility import (
     Viewer,
     build_barn_view,
@@ -58,6 +61,8 @@ from tackboard.sync.visibility import (
 # A phone that is further behind than this takes a snapshot.
 MAX_REVISION_GAP = 2000
 MAX_NOTIFICATION_COUNT = 200
+# As far back as staff can book. The extra day covers every barn's offset from UTC.
+SNAPSHOT_LOOKBACK = timedelta(days=MAX_STAFF_DAYS_BACK + 1)
 
 RecordT = TypeVar("RecordT", bound=ResponseModel)
 
@@ -75,8 +80,7 @@ class Pull:
         return list_changed_models(self.viewer.session, self.viewer.barn.id, self.since)
 
 
-def pull_changes(session: Session, profile: Profile, since: int) -> PullResponse:
-    barn = session.get_one(Barn, profile.barn_id)
+def pull_changes(session: Session, barn: Barn, profile: Profile, since: int) -> PullResponse:
     now = get_current_instant()
     today = convert_to_barn_time(now, barn.time_zone).date
     viewer = Viewer(session=session, barn=barn, profile=profile, today=today)
@@ -146,9 +150,7 @@ def add_members(pull: Pull) -> None:
 
 def add_schedule(pull: Pull) -> None:
     response = pull.response
-    # After a snapshot, the phone pages through past bookings with GET /bookings.
-    conditions = [Booking.date >= pull.viewer.today] if response.is_snapshot else []
-    for booking in list_changed_rows(pull, Booking, *conditions):
+    for booking in list_bookings(pull):
         match build_booking_view(pull.viewer, booking):
             case BookingRecord() as record:
                 response.bookings.append(record)
@@ -160,15 +162,25 @@ def add_schedule(pull: Pull) -> None:
     response.waitlist_entries = collect_records(pull, WaitlistEntry, WaitlistEntryRecord)
 
 
+def list_bookings(pull: Pull) -> list[BookingRecord]:
+    viewer = pull.viewer
+    if pull.response.is_snapshot:
+        # After a snapshot, the phone pages through past bookings with GET /bookings.
+        return list_current_bookings(viewer.session, viewer.barn.id, viewer.today)
+    if Booking in pull.changed_models:
+        return list_changed_bookings(viewer.session, viewer.barn.id, pull.since)
+    return []
+
+
 def add_notifications(pull: Pull) -> None:
-    is_own = Notification.profile_id == pull.viewer.profile.id
-    latest_ids = (
-        select(Notification.id)
-        .where(is_own, ~Notification.is_deleted)
-        .order_by(Notification.created_at.desc())
-        .limit(MAX_NOTIFICATION_COUNT)
-    )
-    condition = Notification.id.in_(latest_ids) if pull.response.is_snapshot else is_own
+    condition = Notification.profile_id == pull.viewer.profile.id
+    if pull.response.is_snapshot:
+        condition = Notification.id.in_(
+            select(Notification.id)
+            .where(condition, ~Notification.is_deleted)
+            .order_by(Notification.created_at.desc())
+            .limit(MAX_NOTIFICATION_COUNT)
+        )
     pull.response.notifications = collect_records(pull, Notification, NotificationRecord, condition)
 
 
@@ -177,6 +189,9 @@ def list_changed_rows(
 ) -> Sequence[RowT]:
     if model not in pull.changed_models:
         return []
+    if pull.response.is_snapshot and model in LAST_DATE_COLUMNS:
+        first_date = pull.response.server_time.date() - SNAPSHOT_LOOKBACK
+        conditions += (LAST_DATE_COLUMNS[model] >= first_date,)
     return pull.viewer.session.scalars(
         select(model).where(
             model.barn_id == pull.viewer.barn.id, model.revision > pull.since, *conditions

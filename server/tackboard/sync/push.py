@@ -23,7 +23,8 @@ def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushRespon
         )
     )
     results_by_id = {
-        row.mutation_id: MutationResult.model_validate(row.result) for row in processed_mutations
+        row.mutation_id: MutationResult.model_validate(row.result, by_alias=True)
+        for row in processed_mutations
     }
     for mutation in mutations:
         if mutation.id in results_by_id:

@@ -2,9 +2,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Query, WebSocket
+from fastapi import APIRouter, FastAPI, Query, Response, WebSocket
 
-from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile
+from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
 from tackboard.barns.writes import open_profile_write
 from tackboard.collaborators import CollaboratorsDependency
 from tackboard.errors import declare_errors
@@ -27,14 +27,17 @@ router = APIRouter(
 )
 
 
-@router.get("/sync")
+@router.get("/sync", response_model=PullResponse)
 def pull_changes(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     since: Annotated[int, Query(ge=0)] = 0,
-) -> PullResponse:
+) -> Response:
     with collaborators.read_sessions.begin() as session:
-        return pull.pull_changes(session, authenticate_profile(session, credentials), since)
+        profile, barn = authenticate_profile_with_barn(session, credentials)
+        changes = pull.pull_changes(session, barn, profile, since)
+    # FastAPI would encode it on the event loop, where a snapshot delays every socket.
+    return Response(changes.model_dump_json(), media_type="application/json")
 
 
 @router.post("/sync")

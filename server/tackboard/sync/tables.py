@@ -1,9 +1,10 @@
 """Queries that span every table whose rows reach phones."""
 
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, union_all
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tackboard.availability.models import (
     BarnHours,
@@ -42,8 +43,15 @@ SYNCED_MODELS: tuple[type[BarnRow], ...] = (
     VenueBlock,
     WaitlistEntry,
 )
+# The last date on which a row matters to the booking rules.
+LAST_DATE_COLUMNS: dict[type[BarnRow], InstrumentedAttribute[date]] = {
+    GroupClass: GroupClass.date,
+    HorseLimitOverride: HorseLimitOverride.date,
+    HorseRestPeriod: HorseRestPeriod.end_date,
+    HoursException: HoursException.end_date,
+    VenueBlock: VenueBlock.end_date,
+}
 
-# These statements are built once, because building one takes longer than running it.
 # max() reads one index entry, whereas the generic plan of an EXISTS scans the whole table.
 CHANGE_FLAGS_QUERY = select(
     *(

@@ -69,10 +69,10 @@ def build_profile_view(viewer: Viewer, profile: Profile) -> ProfileRecord | Prof
 
 
 def build_booking_view(
-    viewer: Viewer, booking: Booking
+    viewer: Viewer, booking: BookingRecord
 ) -> BookingRecord | BusyBookingRecord | None:
     if can_see_booking(viewer.profile, booking):
-        return BookingRecord.model_validate(booking)
+        return booking
     if booking.state != "booked" or booking.date < viewer.today:
         return None
     if viewer.profile.role == "trainer" and booking.horse_id in viewer.lesson_horse_ids:
@@ -80,7 +80,7 @@ def build_booking_view(
     return BusyBookingRecord.model_validate(booking)
 
 
-def can_see_booking(profile: Profile, booking: Booking) -> bool:
+def can_see_booking(profile: Profile, booking: Booking | BookingRecord) -> bool:
     participant_ids = (booking.trainer_profile_id, booking.client_profile_id)
     return profile.role == "barn" or profile.id in participant_ids
 

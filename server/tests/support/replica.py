@@ -1,8 +1,19 @@
 """A profile's local copy of its barn, kept as the app keeps it."""
 
+from datetime import timedelta
+
 from tackboard.clock import convert_to_barn_time, get_current_instant
 
 METADATA_FIELDS = ("revision", "isSnapshot", "serverTime", "removedIds")
+# The app reads these collections only within `LOADED_PERIOD` before the date in UTC.
+LAST_DATE_FIELDS = {
+    "groupClasses": "date",
+    "horseLimitOverrides": "date",
+    "horseRestPeriods": "endDate",
+    "hoursExceptions": "endDate",
+    "venueBlocks": "endDate",
+}
+LOADED_PERIOD = timedelta(days=31)
 
 
 class Replica:
@@ -46,10 +57,16 @@ class Replica:
         return convert_to_barn_time(get_current_instant(), barn["timeZone"])
 
     def get_records_by_id(self):
-        """Omit past busy records, which expire with the date and not through a pull."""
+        """Omit the records that expire with the date and not through a pull."""
         today = str(self.get_barn_time().date)
         return {
             record["id"]: record
             for collection, record in self.entries_by_id.values()
-            if collection != "busyBookings" or record["date"] >= today
+            if not is_expired(collection, record, today)
         }
+
+
+def is_expired(collection, record, today):
+    if field := LAST_DATE_FIELDS.get(collection):
+        return record[field] < str(get_current_instant().date() - LOADED_PERIOD)
+    return collection == "busyBookings" and record["date"] < today

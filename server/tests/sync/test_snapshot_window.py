@@ -1,0 +1,37 @@
+from datetime import timedelta
+
+import pytest
+
+from tackboard.availability.models import HorseLimitOverride, HoursException, VenueBlock
+from tackboard.horses.models import HorseRestPeriod
+from tests.support.dates import TODAY
+from tests.support.replica import LAST_DATE_FIELDS, Replica
+from tests.support.rows import store_class, store_horse, store_row
+
+
+def store_dated_rows(barn, last_date):
+    period = {"start_date": last_date - timedelta(days=10), "end_date": last_date}
+    store_class(barn, date=last_date)
+    store_row(barn, HorseLimitOverride, trainer_profile_id=barn.trainer.id, date=last_date, limit=1)
+    store_row(barn, HorseRestPeriod, horse_id=store_horse(barn, barn.client), **period)
+    store_row(barn, HoursException, ranges=[], **period)
+    store_row(barn, VenueBlock, venue_id=barn.venue_id, start="09:00", end="12:00", **period)
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(31, 1), (32, 0)])
+def test_snapshot_omits_dated_records_that_ended_over_31_days_ago(barn, age_days, expected_count):
+    store_dated_rows(barn, TODAY - timedelta(days=age_days))
+
+    snapshot = barn.owner.pull_changes()
+
+    assert {len(snapshot[collection]) for collection in LAST_DATE_FIELDS} == {expected_count}
+
+
+@pytest.mark.parametrize("age_days", [31, 32])
+def test_snapshot_and_incremental_pulls_load_the_same_records(barn, age_days):
+    replica = Replica(barn.owner)
+    store_dated_rows(barn, TODAY - timedelta(days=age_days))
+
+    replica.pull_changes()
+
+    assert replica.get_records_by_id() == Replica(barn.owner).get_records_by_id()
