@@ -6,10 +6,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, event, select, update
+from sqlalchemy import bindparam, event, update
 from sqlalchemy.orm import Session
 
-from tackboard.auth.credentials import ProfileCredentials, authenticate_profile
+from tackboard.auth.credentials import ProfileCredentials, authenticate_profile_with_barn
 from tackboard.barns.access import check_write_access
 from tackboard.barns.models import Barn, Category
 from tackboard.clock import BarnTime, convert_to_barn_time, get_current_instant
@@ -33,11 +33,6 @@ LOCK_BARN_STATEMENT = (
     .values(revision=Barn.revision + 1)
     .returning(Barn)
     .execution_options(populate_existing=True, synchronize_session=False)
-)
-RELOAD_PROFILE_QUERY = (
-    select(Profile)
-    .where(Profile.id == bindparam("profile_id"))
-    .execution_options(populate_existing=True)
 )
 
 
@@ -103,10 +98,12 @@ def lock_barn(session: Session, barn_id: UUID) -> BarnWrite:
 
 def lock_barn_as_profile(session: Session, credentials: ProfileCredentials) -> ProfileWrite:
     """Lock the barn of the acting profile, whatever the state of either."""
-    actor = authenticate_profile(session, credentials)
-    write = lock_barn(session, actor.barn_id)
-    # Read the profile again under the lock, so that a concurrent removal is seen.
-    actor = session.scalars(RELOAD_PROFILE_QUERY, {"profile_id": actor.id}).one()
+    actor, barn = authenticate_profile_with_barn(session, credentials)
+    expected_revision = barn.revision + 1
+    write = lock_barn(session, barn.id)
+    if write.barn.revision != expected_revision:
+        # Another write committed after the profile was read, and may have removed it.
+        session.refresh(actor)
     return build_profile_write(write, actor)
 
 
