@@ -31,7 +31,7 @@ export interface SlotQuery extends Pick<
 
 /** Lists the times on `query.date` at which the lesson would pass `findBookingConflict`. */
 export function listFreeSlots(query: SlotQuery, context: RuleContext): TimeRange[] {
-  const { schedule } = context;
+  const schedule = narrowSchedule(context.schedule, query);
   if (!findById(schedule.trainers, query.trainerProfileId)?.offersLessons) return [];
   const others = listOtherEntries(query, schedule);
   const lessons = listFreeIntervals(query, others, schedule)
@@ -59,6 +59,15 @@ export function findNextFreeDate(query: SlotQuery, context: RuleContext): string
     if (listFreeSlots({ ...query, date }, context).length > 0) return date;
   }
   return undefined;
+}
+
+/** Keeps only the horse and venue of `query`, because the rules look them up for each slot. */
+function narrowSchedule(schedule: Schedule, { horseId, venueId }: SlotQuery): Schedule {
+  return {
+    ...schedule,
+    horses: schedule.horses.filter(({ id }) => id === horseId),
+    venues: schedule.venues.filter(({ id }) => id === venueId),
+  };
 }
 
 function listFreeIntervals(
