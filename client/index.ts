@@ -3,7 +3,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 
 import { App } from "@/App";
-import { BUGSNAG_API_KEY, getApiUrl } from "@/constants/configuration";
+import { BUGSNAG_API_KEY, requireConfiguredApiUrl } from "@/constants/configuration";
 import { startCrashReporting } from "@/services/device/crash-reporting";
 import { DEVICE_SERVICES } from "@/services/device/device-services";
 import { devicePush, localNotifications } from "@/services/device/notifications";
@@ -16,7 +16,7 @@ void preventAutoHideAsync();
 
 const services: Services = {
   ...DEVICE_SERVICES,
-  apiUrl: getApiUrl(),
+  apiUrl: requireConfiguredApiUrl(),
   createBilling: createUnavailableBilling,
   push: devicePush,
   localNotifications,

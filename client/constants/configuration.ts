@@ -8,7 +8,7 @@ export const APP_VERSION = Constants.expoConfig?.version;
 export const BUGSNAG_API_KEY = extra.bugsnagApiKey;
 export const STORE_URL = Platform.OS === "ios" ? extra.appStoreUrl : extra.playStoreUrl;
 
-export function getApiUrl(): string {
+export function requireConfiguredApiUrl(): string {
   if (!extra.apiUrl) throw new Error("TACKBOARD_API_URL must be set when the app is built");
   return extra.apiUrl;
 }

@@ -8,7 +8,7 @@ import type { LessonEdits } from "@/lib/booking-forms/lesson";
 import type { TrainingEdits } from "@/lib/booking-forms/training";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findById } from "@/lib/collections";
-import { formatDateList } from "@/lib/format/series";
+import { formatDateList } from "@/lib/format/dates";
 import type { BookingPrefill } from "@/navigation/stack";
 import { hasErrorCode } from "@/services/api/api-error";
 import type { NewBooking } from "@/services/api/types.generated";

@@ -1,10 +1,10 @@
 // Values that depend on the time. They follow the server's clock and change once a minute.
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { type Access, getAccess } from "@/lib/access";
 import { type BarnTime, convertToBarnTime } from "@/lib/barn-time";
-
-const MINUTE_MS = 60_000;
 
 export function useNowMs(): number {
   // Whole seconds, so that the jitter of each pull does not re-render every screen.
@@ -12,7 +12,8 @@ export function useNowMs(): number {
     Math.round(deviceProfile.clockOffsetMs / 1000),
   );
   return useDeviceState(
-    ({ clockMs }) => Math.floor((clockMs + offsetSeconds * 1000) / MINUTE_MS) * MINUTE_MS,
+    ({ clockMs }) =>
+      Math.floor((clockMs + offsetSeconds * 1000) / millisecondsInMinute) * millisecondsInMinute,
   );
 }
 

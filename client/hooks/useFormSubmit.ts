@@ -1,7 +1,7 @@
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
 import { type Action, useAction } from "@/hooks/useAction";
-import { describeInvalidField } from "@/lib/field-schemas";
+import { describeInvalidField } from "@/lib/input/field-schemas";
 import { hasErrorCode } from "@/services/api/api-error";
 
 /** Validates and submits `form`, and shows the server's field errors under the fields they name. */

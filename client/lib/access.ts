@@ -1,6 +1,6 @@
-import type { Barn, Profile } from "@/lib/records";
+import { millisecondsInDay } from "date-fns/constants";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+import type { Barn, Profile } from "@/lib/records";
 
 export type Access =
   | { status: "trial"; daysLeft: number }
@@ -19,14 +19,19 @@ export function getAccess(barn: Barn, profile: Profile, nowMs: number): Access {
   if (state === "expired" || hasPassed(profile.accessEndsAt, nowMs))
     return { status: "member_expired" };
 
-  const { trialEndsAt, accessEndsAt } = profile.role === "barn" ? barn : profile;
+  const { trialEndsAt, accessEndsAt } = getSubscriber(barn, profile);
   if (!trialEndsAt || trialEndsAt !== accessEndsAt) return { status: "active" };
   return {
     status: "trial",
-    daysLeft: Math.max(1, Math.round((Date.parse(trialEndsAt) - nowMs) / DAY_MS)),
+    daysLeft: Math.max(1, Math.round((Date.parse(trialEndsAt) - nowMs) / millisecondsInDay)),
   };
 }
 
 export function canWrite({ status }: Access): boolean {
   return status === "active" || status === "trial";
+}
+
+/** Returns the record that holds the trial and the subscription of `profile`. */
+export function getSubscriber(barn: Barn, profile: Profile): Barn | Profile {
+  return profile.role === "barn" ? barn : profile;
 }

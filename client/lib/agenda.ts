@@ -1,9 +1,11 @@
 import { type BarnTime, isAtOrBefore } from "@/lib/barn-time";
+import { buildBookingEntry, buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
+import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { findById, groupByKey, sortChronologically } from "@/lib/collections";
 import { canManageClass } from "@/lib/group-classes/roster";
 import { WHOLE_DAY } from "@/lib/intervals";
 import type { BarnRecords, Profile } from "@/lib/records";
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import type {
   BookingRecord,
   GroupClassRecord,
@@ -33,12 +35,8 @@ export function listAgendaItems(
 ): AgendaItem[] {
   const isIncluded = ({ state, date }: BookingRecord | GroupClassRecord): boolean =>
     state === "booked" && date >= firstDate;
-  const bookings = records.bookings
-    .filter(isIncluded)
-    .map((booking): BookingItem => ({ ...booking, type: "booking" }));
-  const groupClasses = records.groupClasses
-    .filter(isIncluded)
-    .map((groupClass): GroupClassItem => ({ ...groupClass, type: "groupClass" }));
+  const bookings = records.bookings.filter(isIncluded).map(buildBookingItem);
+  const groupClasses = records.groupClasses.filter(isIncluded).map(buildGroupClassItem);
 
   if (profile.role === "client") {
     const waitlistItems = records.waitlistEntries.flatMap((entry): WaitlistItem[] => {
@@ -52,6 +50,27 @@ export function listAgendaItems(
     ...bookings.filter(({ groupClassId }) => groupClassId === null),
     ...groupClasses.filter((groupClass) => canManageClass(profile, groupClass)),
   ]);
+}
+
+/** Lists the part of the profile's schedule that has not ended. */
+export function listUnfinishedItems(
+  records: BarnRecords,
+  profile: Profile,
+  now: BarnTime,
+): AgendaItem[] {
+  return listAgendaItems(records, profile, now.date).filter((item) => !hasEnded(item, now));
+}
+
+export function buildBookingItem(booking: BookingRecord): BookingItem {
+  return { ...booking, type: "booking" };
+}
+
+export function buildGroupClassItem(groupClass: GroupClassRecord): GroupClassItem {
+  return { ...groupClass, type: "groupClass" };
+}
+
+export function buildItemEntry(item: AgendaItem): ScheduleEntry {
+  return item.type === "booking" ? buildBookingEntry(item) : buildGroupClassEntry(item);
 }
 
 export function hasEnded({ date, end }: Timing, now: BarnTime): boolean {

@@ -24,6 +24,11 @@ export interface BarnRecords extends PulledRecords {
   busyBookings: BusyBooking[];
 }
 
+export interface ProfileRecords {
+  profile: Profile;
+  records: BarnRecords;
+}
+
 export function buildEmptyRecords(barn: Barn): BarnRecords {
   return {
     barn,

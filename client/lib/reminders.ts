@@ -1,9 +1,11 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { convertToBarnTime, convertToInstantMs, isAtOrBefore } from "@/lib/barn-time";
 import { sortChronologically } from "@/lib/collections";
 import { findLocationName, getActivityName, getBookingTitle } from "@/lib/format/bookings";
 import { formatRelativeDate, formatTime } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
-import type { BarnRecords, Profile } from "@/lib/records";
+import type { ProfileRecords } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";
 import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
 import type { Reminder } from "@/services/services";
@@ -11,15 +13,10 @@ import type { Reminder } from "@/services/services";
 // iOS keeps at most 64 scheduled notifications for an app.
 const MAX_REMINDER_COUNT = 60;
 
-interface ProfileRecords {
-  profile: Profile;
-  records: BarnRecords;
-}
-
-type Appointment = (BookingRecord & { start: string }) | GroupClassRecord;
+type TimedOccurrence = (BookingRecord & { start: string }) | GroupClassRecord;
 
 /** Lists the lessons and classes that the profile rides in or teaches. */
-function listAppointments({ profile, records }: ProfileRecords): Appointment[] {
+function listTimedOccurrences({ profile, records }: ProfileRecords): TimedOccurrence[] {
   const lessons = records.bookings
     .filter(
       ({ clientProfileId, trainerProfileId, groupClassId }) =>
@@ -34,17 +31,17 @@ function listAppointments({ profile, records }: ProfileRecords): Appointment[] {
 
 function buildReminder(
   { profile, records }: ProfileRecords,
-  appointment: Appointment,
+  occurrence: TimedOccurrence,
   leadMs: number,
 ): Reminder {
-  const { id, date, start, trainerProfileId } = appointment;
+  const { id, date, start, trainerProfileId } = occurrence;
   const { timeZone, name: barnName } = records.barn;
   const triggerAtMs = convertToInstantMs({ date, time: start }, timeZone) - leadMs;
   const triggerDate = convertToBarnTime(triggerAtMs, timeZone).date;
-  const isBooking = "kind" in appointment;
-  const activityName = isBooking ? getActivityName(records, appointment) : appointment.title;
+  const isBooking = "kind" in occurrence;
+  const activityName = isBooking ? getActivityName(records, occurrence) : occurrence.title;
   // Names the rider too, because one phone can hold several riders' profiles.
-  const participant = isBooking ? getBookingTitle(records, appointment, "trainer") : "Class";
+  const participant = isBooking ? getBookingTitle(records, occurrence, "trainer") : "Class";
   return {
     id: `reminder-${profile.id}-${id}`,
     title: joinDetails(
@@ -53,7 +50,7 @@ function buildReminder(
     ),
     body: joinDetails(
       `${participant} with ${getProfileName(records, trainerProfileId)}`,
-      findLocationName(records, appointment),
+      findLocationName(records, occurrence),
       barnName,
     ),
     subject: {
@@ -71,16 +68,16 @@ export function listReminders(
   leadMinutes: number,
   nowMs: number,
 ): Reminder[] {
-  const leadMs = leadMinutes * 60_000;
+  const leadMs = leadMinutes * millisecondsInMinute;
   const reminders = profiles.flatMap((profileRecords) => {
     const cutoff = convertToBarnTime(nowMs + leadMs, profileRecords.records.barn.timeZone);
-    const appointments = listAppointments(profileRecords).filter(
+    const occurrences = listTimedOccurrences(profileRecords).filter(
       ({ date, start }) => !isAtOrBefore({ date, time: start }, cutoff),
     );
     // Limited before the time zone conversions, which are slow on Hermes.
-    return sortChronologically(appointments)
+    return sortChronologically(occurrences)
       .slice(0, MAX_REMINDER_COUNT)
-      .map((appointment) => buildReminder(profileRecords, appointment, leadMs));
+      .map((occurrence) => buildReminder(profileRecords, occurrence, leadMs));
   });
   return reminders
     .sort((first, second) => first.triggerAtMs - second.triggerAtMs)

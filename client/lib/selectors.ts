@@ -7,6 +7,11 @@ export function isMember({ state }: Profile): boolean {
   return state === "active" || state === "trialFaceToFace" || state === "expired";
 }
 
+/** True if the profile can never be a member again. */
+export function isClosedProfile({ state }: Profile): boolean {
+  return state === "rejected" || state === "removed";
+}
+
 export function listMembers(records: BarnRecords, role: Role): Profile[] {
   const members = records.profiles.filter((profile) => profile.role === role && isMember(profile));
   return sortByName(members, (member) => member.displayName);

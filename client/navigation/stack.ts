@@ -53,6 +53,11 @@ export type StackRoutes = {
   ProfileRoutes &
   SettingsRoutes;
 
+/** The name of a stack screen with its parameters. */
+export type StackRoute = {
+  [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] };
+}[keyof StackRoutes];
+
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
 export const Stack = createNativeStackNavigator<StackRoutes>();

@@ -1,10 +1,5 @@
-import type { StackRoutes } from "@/navigation/stack";
+import type { StackRoute } from "@/navigation/stack";
 import type { NotificationSubject } from "@/services/services";
-
-/** The name of a stack screen with its parameters. */
-export type StackRoute = {
-  [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] };
-}[keyof StackRoutes];
 
 export function getSubjectRoute({ subjectType, subjectId }: NotificationSubject): StackRoute {
   switch (subjectType) {

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { createStore } from "zustand/vanilla";
 
 import {
@@ -11,7 +12,7 @@ import { type ApiClient, createApiClient } from "@/services/api/client";
 import type { EmailVerification, TokenResponse } from "@/services/api/types.generated";
 import type { Services } from "@/services/services";
 
-const TOKEN_REFRESH_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const TOKEN_REFRESH_AGE_MS = 30 * millisecondsInDay;
 
 interface Credentials {
   token: string;

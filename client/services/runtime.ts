@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 
-import { isClosedProfile } from "@/lib/profile-rules";
-import type { StackRoute } from "@/navigation/subject-route";
+import { isClosedProfile } from "@/lib/selectors";
+import type { StackRoute } from "@/navigation/stack";
 import { Accounts } from "@/services/accounts";
 import { deleteAccount, fetchAccountProfiles, revokeToken } from "@/services/api/account";
 import { ApiError } from "@/services/api/api-error";

@@ -1,5 +1,5 @@
 // Carries what the store knows about a profile's subscription to the server.
-import { getSubscriber } from "@/lib/subscription";
+import { getSubscriber } from "@/lib/access";
 import { ApiError } from "@/services/api/api-error";
 import { putSubscription } from "@/services/api/subscriptions";
 import type { SubscriptionStatus } from "@/services/api/types.generated";

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import type { Preferences } from "@/services/database/preferences";
 import type { ProfileSession } from "@/services/sync/profile-session";
 

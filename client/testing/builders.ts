@@ -182,3 +182,7 @@ export function buildPullResponse(overrides: Partial<PullResponse> = {}): PullRe
     ...overrides,
   };
 }
+
+export function buildTokenResponse(accountId: string) {
+  return { accountId, token: `token-of-${accountId}` };
+}

@@ -8,10 +8,9 @@ import {
   buildRecords,
   buildStamp,
 } from "@/testing/builders";
-import { TUESDAY } from "@/testing/dates";
+import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";
 
-export const NEXT_TUESDAY = "2027-01-19";
 export const CLASS_DATES = [TUESDAY, NEXT_TUESDAY];
 
 /** Sarah's weekly class from 10:00 to 11:00 on CLASS_DATES. Each class's id is its date. */

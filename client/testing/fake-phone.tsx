@@ -5,7 +5,7 @@ import { findById } from "@/lib/collections";
 import type { BarnRecords } from "@/lib/records";
 import type { Runtime } from "@/services/runtime";
 import type { Network, Services, TimePickerProps } from "@/services/services";
-import { buildProfile, buildPullResponse } from "@/testing/builders";
+import { buildProfile, buildPullResponse, buildTokenResponse } from "@/testing/builders";
 import { FakeServer } from "@/testing/fake-server";
 import { openTestDatabase } from "@/testing/sqlite";
 
@@ -95,7 +95,7 @@ export async function installProfile(
 ) {
   const profile = buildProfile(findById(records.profiles, profileId));
   const accountId = profile.accountId ?? "account";
-  runtime.accounts.setCredentials({ accountId, token: `token-of-${accountId}` }, email);
+  runtime.accounts.setCredentials(buildTokenResponse(accountId), email);
   await runtime.accounts.persistCredentials(accountId);
   const session = await runtime.addProfile(accountId, { profile, barn: records.barn });
   await session.replica.applyPull(buildPullResponse({ ...records, isSnapshot: true }));

@@ -2,12 +2,16 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { formatDate } from "@/lib/format/dates";
 
-export async function pressControl(role: string, name: string | RegExp) {
+async function pressByRole(role: string, name: string | RegExp) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export function pressButton(name: string | RegExp) {
-  return pressControl("button", name);
+  return pressByRole("button", name);
+}
+
+export function pressControl(role: "radio" | "checkbox" | "switch" | "tab", name: string | RegExp) {
+  return pressByRole(role, name);
 }
 
 export async function fillField(label: string, text: string) {

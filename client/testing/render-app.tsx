@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { App } from "@/App";
 import { useRuntime } from "@/hooks/useRuntime";
 import type { BarnRecords } from "@/lib/records";
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import { createRuntime, type Runtime } from "@/services/runtime";
 import { buildRecords } from "@/testing/builders";
 import { createFakePhone, type FakePhone, installProfile } from "@/testing/fake-phone";

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { ProfileRecord } from "@/services/api/types.generated";
-import { buildBarn, buildProfile } from "@/testing/builders";
+import { buildBarn, buildProfile, buildTokenResponse } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
 import { fillField, pressButton } from "@/testing/form-actions";
 
@@ -27,10 +27,6 @@ export async function createSignUpPhone(existingProfiles: ProfileRecord[] = []) 
   server.setRoute("POST /memberships", ({ body }) => addProfile({ ...body, state: "pending" }));
   server.setRoute("POST /barns", () => ({ barn, profile: addProfile({ role: "barn" }) }));
   return phone;
-}
-
-export function buildTokenResponse(accountId: string) {
-  return { accountId, token: `token-of-${accountId}` };
 }
 
 export async function submitEmail(email = "ann@example.com") {

@@ -1,11 +1,12 @@
 // The development entry: the real app, with fakes handed in and the dev panel on top.
-import { App } from "@/App";
-import { DEVICE_SERVICES } from "@/services/device/device-services";
-import type { Services } from "@/services/services";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { createElement } from "react";
 import { Platform } from "react-native";
+
+import { App } from "@/App";
+import { DEVICE_SERVICES } from "@/services/device/device-services";
+import type { Services } from "@/services/services";
 
 import { BROWSER_SERVICES } from "./browser/browser-services";
 import { addAirplaneMode } from "./fakes/airplane-mode";
@@ -17,7 +18,7 @@ const API_PORT = 8000;
 const isBrowser = Platform.OS === "web";
 
 /** The API runs beside Expo, unless the preview's address has an `apiUrl` parameter. */
-function getApiUrl(): string {
+function resolveDevServerUrl(): string {
   const expoUrl = new URL(
     isBrowser ? window.location.href : `http://${Constants.expoConfig?.hostUri}`,
   );
@@ -27,7 +28,7 @@ function getApiUrl(): string {
 const services: Services = {
   ...DEVICE_SERVICES,
   ...(isBrowser && BROWSER_SERVICES),
-  apiUrl: getApiUrl(),
+  apiUrl: resolveDevServerUrl(),
   network: addAirplaneMode(DEVICE_SERVICES.network),
   createBilling: createFakeBilling,
   push: fakePush,

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import type { MutationDraft } from "@/lib/mutations/queue";
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 
 import type { Login } from "./server";
 import type { DevSettings } from "../../dev/app/dev-store";

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { type BlockerSubject, describeBlocker } from "@/components/booking/blocker-messages";
 import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { ClosedGateScene } from "@/components/illustrations/ClosedGateScene";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
 import { StallScene } from "@/components/illustrations/StallScene";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
+import { type BlockerSubject, describeBlocker } from "@/lib/booking-forms/blocker-messages";
 
 function renderIllustration({ blocker, kind }: BlockerSubject): ReactNode {
   if (blocker === "barnExpired" || blocker === "memberExpired") return <ClosedGateScene />;

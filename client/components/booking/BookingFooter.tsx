@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
+import { AnnouncedText } from "@/components/AnnouncedText";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ErrorBanner } from "@/components/ErrorBanner";
-import { Text } from "@/components/Text";
 import type { LabelledAction } from "@/components/TextButton";
 import type { Action } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
@@ -45,9 +45,9 @@ export function BookingFooter({
         <ErrorBanner message={status.errorMessage} />
       )}
       {warning !== undefined && !hasConflict && (
-        <Text aria-live="polite" variant="label" color="warning" textAlign="center">
+        <AnnouncedText variant="label" color="warning" textAlign="center">
           {warning}
-        </Text>
+        </AnnouncedText>
       )}
       <Button
         label={missingStep ?? label}

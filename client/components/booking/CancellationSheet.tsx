@@ -11,9 +11,9 @@ import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSes
 import { useRuleContext } from "@/hooks/useRuleContext";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
-import { formatStart, getBookingTypeName } from "@/lib/booking-detail/descriptions";
 import { isLateToCancel } from "@/lib/booking-detail/permissions";
-import { formatDate } from "@/lib/format/dates";
+import { getBookingTypeName } from "@/lib/format/bookings";
+import { formatDate, formatStart } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
 import { listManagedClasses } from "@/lib/group-classes/roster";
 import {

@@ -7,8 +7,9 @@ import { useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { formatCount, joinDetails } from "@/lib/format/text";
-import { type HorseChoice, listHorseChoices } from "@/lib/horse-choices";
+import { joinDetails } from "@/lib/format/text";
+import { type HorseChoice, listHorseChoices } from "@/lib/horses/choices";
+import { formatRideCount } from "@/lib/horses/workload";
 import { getProfileName, isLessonHorse } from "@/lib/selectors";
 
 const UNAVAILABLE_REASONS: Partial<Record<ConflictCode, string>> = {
@@ -18,9 +19,7 @@ const UNAVAILABLE_REASONS: Partial<Record<ConflictCode, string>> = {
 };
 
 function describeLoad({ horse, rideCount }: HorseChoice): string {
-  return horse.maxLessonsPerDay === null
-    ? `${formatCount(rideCount, "ride")} that day`
-    : `${rideCount} of ${formatCount(horse.maxLessonsPerDay, "ride")} that day`;
+  return `${formatRideCount(rideCount, horse.maxLessonsPerDay)} that day`;
 }
 
 interface HorsePickerProps {

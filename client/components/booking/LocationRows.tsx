@@ -6,8 +6,8 @@ import { PickerRow } from "@/components/forms/PickerRow";
 import { TextField } from "@/components/forms/TextField";
 import { IconTile } from "@/components/IconTile";
 import { useRecords } from "@/hooks/useProfileSession";
+import type { BookingLocation } from "@/lib/booking-forms/location";
 import { describeVenue } from "@/lib/format/availability";
-import type { BookingLocation } from "@/lib/location";
 import { listVenues } from "@/lib/selectors";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 

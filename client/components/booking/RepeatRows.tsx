@@ -9,7 +9,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { useBarnTime } from "@/hooks/useClock";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
 import { clampDate, shiftDate } from "@/lib/dates";
-import { REPEAT_LABELS } from "@/lib/format/series";
+import { REPEAT_LABELS } from "@/lib/format/labels";
 import { DEFAULT_REPEAT_WEEK_COUNT, type Repeat, type SkippedEntry } from "@/lib/series";
 
 const INTERVAL_OPTIONS = [

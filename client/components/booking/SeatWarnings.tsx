@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/collections";
-import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { formatClassCount } from "@/lib/format/item-counts";
 import { getRiderConflicts, type Rider, type SeatPlan } from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
 

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/Box";
 import { Text } from "@/components/Text";
 import { groupByKey } from "@/lib/collections";
+import { formatDateList } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatDateList } from "@/lib/format/series";
 import { formatCount } from "@/lib/format/text";
 import type { SkippedEntry } from "@/lib/series";
 

@@ -6,6 +6,7 @@ import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { Touchable } from "@/components/Touchable";
+import { FIRST_WEEKDAY } from "@/constants/locale";
 import { useBarnTime } from "@/hooks/useClock";
 import {
   clampDate,
@@ -19,8 +20,6 @@ import { formatDate } from "@/lib/format/dates";
 
 interface WeekStripProps {
   date: string;
-  /** The weekday in the first cell; 0 is Sunday. */
-  firstWeekday: number;
   /** The dates that can be picked. */
   bounds: DateRange;
   /** Returns what a date's dot means, such as "3 free times", or undefined for no dot. */
@@ -29,16 +28,10 @@ interface WeekStripProps {
 }
 
 /** The seven days around `date`, under a heading that pages by week and opens a month calendar. */
-export function WeekStrip({
-  date,
-  firstWeekday,
-  bounds,
-  describeMarker,
-  onChange,
-}: WeekStripProps): ReactNode {
+export function WeekStrip({ date, bounds, describeMarker, onChange }: WeekStripProps): ReactNode {
   const today = useBarnTime().date;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const weekStart = getWeekStart(date, firstWeekday);
+  const weekStart = getWeekStart(date, FIRST_WEEKDAY);
   const shiftWeek = (weekCount: number): void =>
     onChange(clampDate(shiftDate(date, 7 * weekCount), bounds));
   return (

@@ -11,7 +11,7 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { BRAND_GRADIENT, LIGHT_THEME, SIZES } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-import { matchesQuery } from "@/lib/search";
+import { containsEveryWord } from "@/lib/input/search";
 
 const MIN_SEARCHABLE_OPTION_COUNT = 10;
 
@@ -81,7 +81,7 @@ export function Picker<Value>({
           // The library takes only strings and numbers, so it gets indexes, and each row selects itself.
           items={options
             .map(({ label }, index) => ({ label, value: index }))
-            .filter(({ label }) => matchesQuery(label, query))}
+            .filter(({ label }) => containsEveryWord(label, query))}
           value={null}
           setValue={() => undefined}
           renderListItem={(item) => (

@@ -8,7 +8,7 @@ import { FormTextField } from "@/components/forms/FormTextField";
 import { IconTile } from "@/components/IconTile";
 import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
-import type { ProfileValues } from "@/lib/profile-form";
+import type { ProfileValues } from "@/lib/members/profile-form";
 
 interface ProfileFieldsProps {
   nameLabel: string;

@@ -8,7 +8,7 @@ import { Chip } from "@/components/Chip";
 import { FieldError } from "@/components/forms/FieldError";
 import { TextField } from "@/components/forms/TextField";
 import { Text } from "@/components/Text";
-import { sortByName } from "@/lib/collections";
+import { sortByName, toggleItem } from "@/lib/collections";
 import { addCategoryName } from "@/lib/listing/categories";
 import type { ListingValues } from "@/lib/listing/listing-form";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
@@ -28,14 +28,6 @@ export function CategoryField({ control, knownNames }: CategoryFieldProps): Reac
   } = useController({ control, name: "newCategoryName", rules: { deps: "categoryNames" } });
   const names = new Set([...sortByName(knownNames, (name) => name), ...selectedNames]);
 
-  function toggleName(name: string): void {
-    setSelectedNames(
-      selectedNames.includes(name)
-        ? selectedNames.filter((other) => other !== name)
-        : [...selectedNames, name],
-    );
-  }
-
   function addTypedName(): void {
     setSelectedNames(addCategoryName(selectedNames, typedName, knownNames));
     setTypedName("");
@@ -53,7 +45,7 @@ export function CategoryField({ control, knownNames }: CategoryFieldProps): Reac
               role="checkbox"
               label={name}
               isSelected={selectedNames.includes(name)}
-              onPress={() => toggleName(name)}
+              onPress={() => setSelectedNames(toggleItem(selectedNames, name))}
             />
           ))}
         </Box>

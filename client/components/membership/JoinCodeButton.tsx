@@ -5,7 +5,7 @@ import { JoinCodeSheet } from "@/components/membership/JoinCodeSheet";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SIZES } from "@/constants/theme";
-import { formatJoinCode } from "@/lib/members/descriptions";
+import { formatJoinCode } from "@/lib/members/invitation";
 
 interface JoinCodeButtonProps {
   joinCode: string;

@@ -9,7 +9,7 @@ import { Text } from "@/components/Text";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { formatJoinCode } from "@/lib/members/descriptions";
+import { formatJoinCode } from "@/lib/members/invitation";
 import { replaceJoinCode } from "@/services/api/members";
 
 interface JoinCodeSheetProps {

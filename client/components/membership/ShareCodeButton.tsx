@@ -5,7 +5,7 @@ import { ErrorBanner } from "@/components/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { buildInvitation } from "@/lib/members/descriptions";
+import { buildInvitation } from "@/lib/members/invitation";
 
 interface ShareCodeButtonProps {
   joinCode: string;

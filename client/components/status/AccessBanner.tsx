@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/Banner";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile } from "@/hooks/useProfileSession";
-import { describeRefusal } from "@/lib/format/errors";
+import { ERROR_MESSAGES } from "@/lib/format/errors";
 
 /** Says why nothing can be changed, if the profile's or the barn's access has ended. */
 export function AccessBanner(): ReactNode {
@@ -17,7 +17,7 @@ export function AccessBanner(): ReactNode {
     <Banner
       tone="danger"
       icon={status === "barn_expired" ? "pause-circle-outline" : "lock-closed-outline"}
-      message={describeRefusal({ code: status, conflicts: [] })}
+      message={ERROR_MESSAGES[status]}
       action={
         canRenew
           ? { label: "Renew", onPress: () => navigation.navigate("Subscription") }

@@ -1,13 +1,8 @@
-import type { AgendaItem } from "@/lib/agenda";
-import { listCancellableItems } from "@/lib/availability/cancellable-items";
+import { type AgendaItem, buildItemEntry, listUnfinishedItems } from "@/lib/agenda";
 import { previewDrafts } from "@/lib/availability/drafts";
 import { countTrainingDays } from "@/lib/availability/training-load";
 import type { BarnTime } from "@/lib/barn-time";
-import {
-  buildBookingEntry,
-  buildGroupClassEntry,
-  buildSchedule,
-} from "@/lib/booking-rules/build-schedule";
+import { buildSchedule } from "@/lib/booking-rules/build-schedule";
 import {
   isBarnOpen,
   isTrainerAvailable,
@@ -47,7 +42,7 @@ export function listAffectedItems(
 ): AgendaItem[] {
   const before = buildSchedule(records);
   const after = buildSchedule(previewDrafts(records, drafts));
-  const items = listCancellableItems(records, profile, now);
+  const items = listUnfinishedItems(records, profile, now);
   const affectedIds = new Set<string>();
   for (const dayItems of groupByKey(items, ({ date }) => date).values()) {
     const keptEntries: ScheduleEntry[] = [];
@@ -66,7 +61,7 @@ export function listAffectedItems(
 /** Under a lowered limit, classes are kept first, then the bookings with the oldest `updatedAt`. */
 function listEntriesByPriority(items: AgendaItem[]): ScheduleEntry[] {
   return sortByKey(items, (item) => `${item.type === "booking" ? 1 : 0} ${item.updatedAt}`).map(
-    (item) => (item.type === "booking" ? buildBookingEntry(item) : buildGroupClassEntry(item)),
+    buildItemEntry,
   );
 }
 

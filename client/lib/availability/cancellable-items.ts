@@ -1,24 +1,14 @@
-import { type AgendaItem, hasEnded, listAgendaItems } from "@/lib/agenda";
-import type { BarnTime } from "@/lib/barn-time";
+import type { AgendaItem } from "@/lib/agenda";
 import { sortByName } from "@/lib/collections";
 import { type DateRange, includesDate } from "@/lib/dates";
 import type { MutationDraft } from "@/lib/mutations/queue";
-import type { BarnRecords, Profile } from "@/lib/records";
+import type { BarnRecords } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";
 
 /** A null id matches every trainer or venue. */
 export interface CancellationFilter extends DateRange {
   trainerProfileId: string | null;
   venueId: string | null;
-}
-
-/** Lists a barn's or trainer's items that have not ended; a class stands for its seats. */
-export function listCancellableItems(
-  records: BarnRecords,
-  profile: Profile,
-  now: BarnTime,
-): AgendaItem[] {
-  return listAgendaItems(records, profile, now.date).filter((item) => !hasEnded(item, now));
 }
 
 export function matchesFilter(item: AgendaItem, filter: CancellationFilter): boolean {

@@ -10,10 +10,10 @@ import {
   isOffSite,
 } from "@/lib/format/bookings";
 import { formatCount } from "@/lib/format/text";
-import { needsHorse } from "@/lib/lesson-horses";
+import { needsHorse } from "@/lib/horses/missing-horses";
 import type { BarnRecords, Profile } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
 
 export interface BoardRider {

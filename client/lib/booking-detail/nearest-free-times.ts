@@ -1,3 +1,5 @@
+import { minutesInDay } from "date-fns/constants";
+
 import { getSlotMinutes } from "@/lib/booking-forms/lesson";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findBookingConflict, hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
@@ -8,7 +10,6 @@ import type { BookingRecord, NewBooking } from "@/services/api/types.generated";
 
 const SEARCH_RADIUS_DAYS = 7;
 const MAX_RESULT_COUNT = 4;
-const DAY_MINUTES = 24 * 60;
 
 export type FreeTime = Pick<BookingRecord, "date" | "start" | "end">;
 
@@ -24,7 +25,7 @@ export function listNearestFreeTimes(booking: BookingRecord, context: RuleContex
 
   function getDistanceMinutes({ date, start }: FreeTime): number {
     const minuteCount = countMinutesBetween(original.start, start ?? original.start);
-    return Math.abs(countDaysBetween(original.date, date) * DAY_MINUTES + minuteCount);
+    return Math.abs(countDaysBetween(original.date, date) * minutesInDay + minuteCount);
   }
 
   const times = listDates(shiftDate(booking.date, -SEARCH_RADIUS_DAYS), 2 * SEARCH_RADIUS_DAYS + 1)

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { hasEnded } from "@/lib/agenda";
 import { convertToInstantMs } from "@/lib/barn-time";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
@@ -6,8 +8,6 @@ import { getStartTime } from "@/lib/booking-rules/schedule";
 import { includesDate } from "@/lib/dates";
 import type { BarnRecords } from "@/lib/records";
 import type { BookingRecord } from "@/services/api/types.generated";
-
-const HOUR_MS = 60 * 60 * 1000;
 
 export interface BookingPermissions {
   canMove: boolean;
@@ -56,5 +56,5 @@ export function isLateToCancel(
   const start = { date: booking.date, time: getStartTime(schedule, buildBookingEntry(booking)) };
   const remainingMs = convertToInstantMs(start, timeZone) - convertToInstantMs(now, timeZone);
   // `now` is rounded down to the minute, so equality means that the deadline has just passed.
-  return remainingMs <= noticeHours * HOUR_MS;
+  return remainingMs <= noticeHours * millisecondsInHour;
 }

@@ -1,9 +1,9 @@
 // What the lesson form and the training form share. A form stores only the user's edits and derives
 // every other value, so its preselections follow the records as they sync.
+import type { BookingLocation } from "@/lib/booking-forms/location";
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { findById, sortChronologically } from "@/lib/collections";
 import { isOffSite } from "@/lib/format/bookings";
-import type { BookingLocation } from "@/lib/location";
 import type { BarnRecords, Profile } from "@/lib/records";
 import { listVenues } from "@/lib/selectors";
 import {

@@ -5,6 +5,7 @@ import {
   planRepeats,
   resolveLocation,
 } from "@/lib/booking-forms/form";
+import { type BookingLocation, normalizeLocation } from "@/lib/booking-forms/location";
 import { listTrainerChoices } from "@/lib/booking-forms/trainers";
 import { findHorseConflict, getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
 import {
@@ -22,7 +23,6 @@ import {
 } from "@/lib/booking-rules/slots";
 import { findById, findByTrainerId } from "@/lib/collections";
 import { includesDate, shiftTime } from "@/lib/dates";
-import { type BookingLocation, normalizeLocation } from "@/lib/location";
 import type { Profile } from "@/lib/records";
 import { findAssignedTrainer, listBarnCategories, listMembers } from "@/lib/selectors";
 import type { Plan } from "@/lib/series";

@@ -1,8 +1,8 @@
 import type { BookingContext } from "@/lib/booking-forms/form";
 import type { LessonEdits } from "@/lib/booking-forms/lesson";
+import { normalizeLocation } from "@/lib/booking-forms/location";
 import { findById } from "@/lib/collections";
 import { countDaysBetween, countMinutesBetween, shiftDate, shiftTime } from "@/lib/dates";
-import { normalizeLocation } from "@/lib/location";
 import { listOccurrencesInScope, type Plan, planBookings, type SeriesScope } from "@/lib/series";
 import type { BookingMove, BookingRecord } from "@/services/api/types.generated";
 

@@ -5,12 +5,12 @@ import {
   planRepeats,
   resolveLocation,
 } from "@/lib/booking-forms/form";
+import { type BookingLocation, normalizeLocation } from "@/lib/booking-forms/location";
 import { listTrainerChoices } from "@/lib/booking-forms/trainers";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { findById } from "@/lib/collections";
-import { type BookingLocation, normalizeLocation } from "@/lib/location";
 import type { Profile } from "@/lib/records";
 import { findAssignedTrainer, isMember, listHorses } from "@/lib/selectors";
 import type { Plan } from "@/lib/series";

@@ -1,10 +1,11 @@
 import type { Tone } from "@/constants/theme";
+import type { BookingLocation } from "@/lib/booking-forms/location";
 import { findById } from "@/lib/collections";
 import { formatInterval } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
-import type { BookingLocation } from "@/lib/location";
 import type { BarnRecords, Role } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";
+import type { Occurrence } from "@/lib/series";
 import type { BookingRecord } from "@/services/api/types.generated";
 
 export const UNSENT_STATUS: StatusLabel = { label: "Not sent yet", tone: "neutral" };
@@ -67,4 +68,14 @@ export function findBookingStatus(
   if (booking.attendance === "noShow") return { label: "No-show", tone: "warning" };
   if (isOffSite(records, booking)) return { label: "Off-site", tone: "offSite" };
   return undefined;
+}
+
+export function getBookingTypeName(occurrence: Occurrence): string {
+  if (!("kind" in occurrence)) return "Class";
+  if (occurrence.kind === "training") return "Training day";
+  return occurrence.groupClassId ? "Class spot" : "Lesson";
+}
+
+export function describeRiderHorse(horseName: string | null): string {
+  return horseName ? `On ${horseName}` : "No horse yet";
 }

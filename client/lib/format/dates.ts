@@ -1,9 +1,14 @@
 // Wall-clock dates and times in the phone's locale. They are formatted as UTC, so that the phone's
 // own time zone never shifts them.
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { LANGUAGE_TAG, USES_24_HOUR_CLOCK } from "@/constants/locale";
+import { convertToBarnTime } from "@/lib/barn-time";
 import { convertTimeToMinutes, countDaysBetween, shiftDate } from "@/lib/dates";
+import { formatList, preventLineBreaks } from "@/lib/format/text";
 import { WHOLE_DAY } from "@/lib/intervals";
-import type { TimeRange } from "@/services/api/types.generated";
+import type { Barn } from "@/lib/records";
+import type { NewBooking, TimeRange } from "@/services/api/types.generated";
 
 function createFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat(LANGUAGE_TAG, { ...options, timeZone: "UTC" });
@@ -42,7 +47,6 @@ const RELATIVE_DAY_NAMES = new Map([
   [0, "Today"],
   [1, "Tomorrow"],
 ]);
-const NO_BREAK_SPACE = "\u00A0";
 const REFERENCE_SUNDAY = "2023-01-01";
 
 export function formatDate(date: string, style: keyof typeof DATE_FORMATTERS): string {
@@ -64,7 +68,9 @@ export function formatWeekday(weekday: number, style: "weekday" | "longWeekday")
 
 export function formatTime(time: string): string {
   // Before "PM", platforms put either a space that can break or a narrow one that the font lacks.
-  return TIME_FORMATTER.format(convertTimeToMinutes(time) * 60_000).replace(/\s/g, NO_BREAK_SPACE);
+  return preventLineBreaks(
+    TIME_FORMATTER.format(convertTimeToMinutes(time) * millisecondsInMinute),
+  );
 }
 
 /** Splits "4:00 PM" into its digits and its period, which is empty on a 24-hour clock. */
@@ -80,4 +86,24 @@ export function formatInterval({ start, end }: TimeRange): string {
   // 24:00 has the morning's period, but belongs to the next day.
   const sharesPeriod = end !== WHOLE_DAY.end && startParts.period === formatTimeParts(end).period;
   return `${sharesPeriod ? startParts.digits : formatTime(start)} – ${formatTime(end)}`;
+}
+
+/** Gives "Tue, Jan 12 at 10:00 AM", or only the date for a training day. */
+export function formatStart({ date, start }: Pick<NewBooking, "date" | "start">): string {
+  const dateText = formatDate(date, "short");
+  return start ? `${dateText} at ${formatTime(start)}` : dateText;
+}
+
+export function formatInstant(instant: string, timeZone: string): string {
+  const { date, time } = convertToBarnTime(Date.parse(instant), timeZone);
+  return formatStart({ date, start: time });
+}
+
+export function formatBarnDate(instant: string, barn: Barn): string {
+  return formatDate(convertToBarnTime(Date.parse(instant), barn.timeZone).date, "monthDayYear");
+}
+
+/** Gives "Jan 18, Jan 20 and Jan 25", with no line break inside a date. */
+export function formatDateList(dates: string[]): string {
+  return formatList(dates.map((date) => preventLineBreaks(formatDate(date, "monthDay"))));
 }

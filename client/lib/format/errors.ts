@@ -19,7 +19,7 @@ export const CONFLICT_MESSAGES: Record<ConflictCode, string> = {
   training_limit_reached: "The trainer is full that day.",
 };
 
-const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
+export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   account_deleted: "This account has been deleted.",
   barn_expired: "Barn paused. You can look back, but nothing can be booked or changed.",
   billing_unavailable: "Subscriptions can’t be bought in the app right now.",

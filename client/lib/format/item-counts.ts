@@ -1,5 +1,5 @@
 import { formatCount, formatList } from "@/lib/format/text";
-import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
+import type { BookingRecord, GroupClassRecord, NewBooking } from "@/services/api/types.generated";
 
 type Item = BookingRecord | GroupClassRecord;
 
@@ -23,4 +23,17 @@ export function summarizeItems(items: Item[]): string {
       return count > 0 ? [formatCount(count, singular, plural)] : [];
     }),
   );
+}
+
+export function formatClassCount(count: number): string {
+  return formatCount(count, "class", "classes");
+}
+
+/** Gives "3 lessons", "1 training day" or "2 spots". */
+export function formatBookingCount(
+  count: number,
+  { kind, groupClassId }: Pick<NewBooking, "kind" | "groupClassId">,
+): string {
+  if (kind === "training") return formatCount(count, "training day");
+  return formatCount(count, groupClassId ? "spot" : "lesson");
 }

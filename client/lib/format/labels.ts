@@ -2,6 +2,7 @@ import type { Tone } from "@/constants/theme";
 import type { Access } from "@/lib/access";
 import { formatCount } from "@/lib/format/text";
 import type { Role } from "@/lib/records";
+import type { RepeatWeeks } from "@/lib/series";
 
 export interface StatusLabel {
   label: string;
@@ -13,6 +14,8 @@ export const ROLE_NAMES: Record<Role, string> = {
   trainer: "Trainer",
   client: "Client",
 };
+
+export const REPEAT_LABELS: Record<RepeatWeeks, string> = { 1: "Every week", 2: "Every 2 weeks" };
 
 const ACCESS_LABELS: Record<Exclude<Access["status"], "trial">, StatusLabel> = {
   active: { label: "Active", tone: "primary" },

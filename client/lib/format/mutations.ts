@@ -1,6 +1,5 @@
-import { formatStart } from "@/lib/booking-detail/descriptions";
 import { findById } from "@/lib/collections";
-import { formatDate, formatDateRange } from "@/lib/format/dates";
+import { formatDate, formatDateRange, formatStart } from "@/lib/format/dates";
 import { describeRefusal } from "@/lib/format/errors";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { type FailedMutation, listScheduleIds, type MutationDraft } from "@/lib/mutations/queue";

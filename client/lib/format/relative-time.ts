@@ -1,3 +1,5 @@
+import { minutesInDay } from "date-fns/constants";
+
 import type { BarnTime } from "@/lib/barn-time";
 import { countDaysBetween, countMinutesBetween } from "@/lib/dates";
 import { formatDate } from "@/lib/format/dates";
@@ -6,7 +8,7 @@ import { formatCount } from "@/lib/format/text";
 /** Gives "now", "in 20 minutes", "in 2 hours" or "in 3 days". */
 export function formatCountdown(target: BarnTime, now: BarnTime): string {
   const dayCount = countDaysBetween(now.date, target.date);
-  const minuteCount = dayCount * 24 * 60 + countMinutesBetween(now.time, target.time);
+  const minuteCount = dayCount * minutesInDay + countMinutesBetween(now.time, target.time);
   const hourCount = Math.round(minuteCount / 60);
   if (minuteCount <= 0) return "now";
   if (minuteCount < 60) return `in ${formatCount(minuteCount, "minute")}`;

@@ -1,3 +1,6 @@
+const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
+const NO_BREAK_SPACE = "\u00A0";
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
@@ -24,4 +27,13 @@ export function formatInitials(name: string): string {
     .map(([initial]) => initial)
     .join("")
     .toUpperCase();
+}
+
+export function formatOrdinal(value: number): string {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  return `${value}${ORDINAL_SUFFIXES[isTeen ? 0 : value % 10] ?? "th"}`;
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, NO_BREAK_SPACE);
 }

@@ -8,7 +8,7 @@ import { formatCount, formatList } from "@/lib/format/text";
 import { mergeIntervals } from "@/lib/intervals";
 import { getProfileName } from "@/lib/selectors";
 import type { SkippedEntry } from "@/lib/series";
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import type { TimeRange } from "@/services/api/types.generated";
 
 interface ConflictExplanation {

@@ -9,8 +9,8 @@ import type { BarnRecords } from "@/lib/records";
 import { generateId } from "@/services/ids";
 import { buildClosedDate, buildRestDay, buildRuleContext } from "@/testing/booking-builders";
 import { buildBooking, buildGroupClass } from "@/testing/builders";
-import { buildClassRecords, NEXT_TUESDAY } from "@/testing/class-builders";
-import { TUESDAY } from "@/testing/dates";
+import { buildClassRecords } from "@/testing/class-builders";
+import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 
 const REPEAT = { repeatWeeks: 1, untilDate: NEXT_TUESDAY } as const;
 const EMMA = { clientProfileId: "emma", horseId: "clover" };

@@ -1,5 +1,6 @@
 import { type BookingContext, resolveLocation } from "@/lib/booking-forms/form";
 import { getSlotMinutes } from "@/lib/booking-forms/lesson";
+import { normalizeLocation } from "@/lib/booking-forms/location";
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { findNextFreeDate, listFreeSlots } from "@/lib/booking-rules/slots";
@@ -13,7 +14,6 @@ import {
   type SeatPlan,
 } from "@/lib/group-classes/seats";
 import { WHOLE_DAY } from "@/lib/intervals";
-import { normalizeLocation } from "@/lib/location";
 import { listBarnCategories } from "@/lib/selectors";
 import { listRepeatDates, type Plan, planEntries, type Repeat } from "@/lib/series";
 import type {

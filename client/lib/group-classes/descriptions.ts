@@ -6,26 +6,15 @@ import { findById } from "@/lib/collections";
 import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/format/bookings";
 import { formatDate } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
-import { formatCount } from "@/lib/format/text";
+import { formatOrdinal } from "@/lib/format/text";
 import { hasClassStarted } from "@/lib/group-classes/roster";
+import { findRestPeriod, needsHorse } from "@/lib/horses/missing-horses";
 import { listRides } from "@/lib/horses/workload";
-import { findRestPeriod, needsHorse } from "@/lib/lesson-horses";
 import type { BookingRecord, GroupClassRecord, HorseRecord } from "@/services/api/types.generated";
-
-const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
 
 interface SeatHorseDescription {
   chip: StatusLabel;
   detail: string;
-}
-
-export function formatOrdinal(value: number): string {
-  const isTeen = Math.floor(value / 10) % 10 === 1;
-  return `${value}${ORDINAL_SUFFIXES[isTeen ? 0 : value % 10] ?? "th"}`;
-}
-
-export function formatClassCount(count: number): string {
-  return formatCount(count, "class", "classes");
 }
 
 /** Gives "every Tuesday" or "every other Tuesday". */

@@ -2,11 +2,11 @@
 
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import { findHorseConflict, type RuleContext } from "@/lib/booking-rules/rules";
+import type { RuleContext } from "@/lib/booking-rules/rules";
 import { listEntries, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { findById, groupByKey, sortChronologically } from "@/lib/collections";
 import { findSeat } from "@/lib/group-classes/roster";
-import { listHorseChoices } from "@/lib/horse-choices";
+import { listHorseChoices } from "@/lib/horses/choices";
 import {
   listOccurrencesInScope,
   type Plan,
@@ -123,22 +123,6 @@ export function planPermittedSeats(
 
   const plan = planSeats(seats.filter(isPermitted), context);
   return { ...plan, skipped: sortChronologically([...plan.skipped, ...forbiddenSeats]) };
-}
-
-/** Splits the `seats` that have another horse into those that can take `horseId` and the rest. */
-export function planHorseAssignment(
-  seats: BookingRecord[],
-  horseId: string | null,
-  schedule: Schedule,
-): Omit<Plan<ScheduleEntry>, "context"> {
-  const entries = seats
-    .filter((seat) => seat.horseId !== horseId)
-    .map((seat) => buildBookingEntry({ ...seat, horseId }));
-  const skipped = entries.flatMap((entry) => {
-    const code = findHorseConflict(entry, schedule);
-    return code ? [{ ...entry, code }] : [];
-  });
-  return { accepted: entries.filter(({ id }) => !findById(skipped, id)), skipped };
 }
 
 /** Replaces the placeholder ids, and makes each rider's repeating seats a series of their own. */

@@ -3,8 +3,8 @@ import type { BarnRecords } from "@/lib/records";
 import type { GroupClassRecord } from "@/services/api/types.generated";
 import { buildClosedDate, buildRuleContext } from "@/testing/booking-builders";
 import { buildGroupClass, buildProfile } from "@/testing/builders";
-import { buildClassRecords, buildSeatSeries, NEXT_TUESDAY } from "@/testing/class-builders";
-import { TUESDAY, WEDNESDAY } from "@/testing/dates";
+import { buildClassRecords, buildSeatSeries } from "@/testing/class-builders";
+import { NEXT_TUESDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
 
 function planSeriesUpdate(
   edits: ClassEdits,

@@ -1,10 +1,9 @@
 import { unparse } from "papaparse";
 
 import { convertToBarnTime } from "@/lib/barn-time";
-import { getBookingTypeName } from "@/lib/booking-detail/descriptions";
 import { findById, sortChronologically } from "@/lib/collections";
 import { countMinutesBetween } from "@/lib/dates";
-import { findLocationName } from "@/lib/format/bookings";
+import { findLocationName, getBookingTypeName } from "@/lib/format/bookings";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import type { BarnRecords } from "@/lib/records";
 import { getProfileName } from "@/lib/selectors";

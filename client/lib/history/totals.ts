@@ -1,4 +1,4 @@
-import { formatCount, joinDetails } from "@/lib/format/text";
+import { formatCount, joinDetails, preventLineBreaks } from "@/lib/format/text";
 
 /** Each booking is in exactly one of the counts. A class seat counts as a lesson. */
 export interface MonthTotals {
@@ -17,6 +17,5 @@ export function formatMonthTotals(totals: MonthTotals): string {
     noShowCount > 0 && formatCount(noShowCount, "no-show"),
     cancelledCount > 0 && `${cancelledCount} cancelled`,
   ];
-  // Non-breaking spaces keep each number on the line of its noun.
-  return joinDetails(...counts.map((text) => text && text.replace(/ /g, "\u00A0")));
+  return joinDetails(...counts.map((text) => text && preventLineBreaks(text)));
 }

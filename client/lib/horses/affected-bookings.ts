@@ -1,4 +1,4 @@
-import { type BookingItem, hasEnded } from "@/lib/agenda";
+import { type BookingItem, buildBookingItem, hasEnded } from "@/lib/agenda";
 import { previewDrafts } from "@/lib/availability/drafts";
 import type { BarnTime } from "@/lib/barn-time";
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
@@ -25,7 +25,7 @@ export function listHorseBookings(
     (booking) =>
       booking.horseId === horseId && booking.state === "booked" && !hasEnded(booking, now),
   );
-  return sortChronologically(bookings).map((booking) => ({ ...booking, type: "booking" }));
+  return sortChronologically(bookings).map(buildBookingItem);
 }
 
 /** Finds the bookings that `drafts` would newly break by resting, deleting or limiting the horse. */

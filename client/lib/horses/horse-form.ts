@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { buildOptionalTextSchema, buildRequiredTextSchema } from "@/lib/field-schemas";
+import { buildOptionalTextSchema, buildRequiredTextSchema } from "@/lib/input/field-schemas";
 import type { MutationDraft } from "@/lib/mutations/queue";
 import type { BarnRecords } from "@/lib/records";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";

@@ -1,5 +1,5 @@
+import { containsEveryWord } from "@/lib/input/search";
 import type { BarnRecords, Profile } from "@/lib/records";
-import { matchesQuery } from "@/lib/search";
 import { getProfileName, isLessonHorse, listHorses } from "@/lib/selectors";
 import type { HorseRecord } from "@/services/api/types.generated";
 
@@ -18,7 +18,7 @@ export function listHorseRows(
     const ownerName = isLessonHorse(records, horse)
       ? ""
       : getProfileName(records, horse.ownerProfileId);
-    return matchesQuery(`${horse.name} ${ownerName}`, query);
+    return containsEveryWord(`${horse.name} ${ownerName}`, query);
   });
   if (viewer.role === "client") return horses;
   const groups = {

@@ -41,8 +41,13 @@ export function getLoadLevel({ rideCount, maxRideCount, isResting }: DayLoad): L
   return rideCount === maxRideCount ? "full" : "available";
 }
 
-/** Gives "2 of 3 rides", or "2 rides" on a rest day or without a daily maximum. */
-export function formatRideCount({ rideCount, maxRideCount, isResting }: DayLoad): string {
-  if (maxRideCount === null || isResting) return formatCount(rideCount, "ride");
+/** Gives "2 of 3 rides", or "2 rides" without a daily maximum. */
+export function formatRideCount(rideCount: number, maxRideCount: number | null): string {
+  if (maxRideCount === null) return formatCount(rideCount, "ride");
   return `${rideCount} of ${formatCount(maxRideCount, "ride")}`;
+}
+
+/** Omits the daily maximum on a rest day. */
+export function formatDayLoad({ rideCount, maxRideCount, isResting }: DayLoad): string {
+  return formatRideCount(rideCount, isResting ? null : maxRideCount);
 }

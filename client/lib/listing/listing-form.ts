@@ -4,7 +4,7 @@ import {
   buildOptionalTextSchema,
   buildRequiredTextSchema,
   describeInvalidField,
-} from "@/lib/field-schemas";
+} from "@/lib/input/field-schemas";
 import { addCategoryName } from "@/lib/listing/categories";
 import { parseWebsiteUrl } from "@/lib/listing/website-url";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";

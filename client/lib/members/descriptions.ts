@@ -1,13 +1,8 @@
-// Sentences about a barn's listing, its invitation and its members' access.
+// Sentences about a barn's listing and its members' access.
 import { type Access, getAccess } from "@/lib/access";
-import { convertToBarnTime } from "@/lib/barn-time";
-import { formatDate } from "@/lib/format/dates";
+import { formatBarnDate } from "@/lib/format/dates";
 import { describeAccess, type StatusLabel } from "@/lib/format/labels";
 import type { Barn, Profile, Role } from "@/lib/records";
-
-export function formatBarnDate(instant: string, barn: Barn): string {
-  return formatDate(convertToBarnTime(Date.parse(instant), barn.timeZone).date, "monthDayYear");
-}
 
 /** Only the owner sees the days left, which a member would take for their own. */
 export function describeBarnStatus(barn: Barn, viewerRole: Role, access: Access): StatusLabel {
@@ -45,12 +40,4 @@ export function describeMemberAccess(
     default:
       return undefined;
   }
-}
-
-export function formatJoinCode(joinCode: string): string {
-  return `${joinCode.slice(0, 3)} ${joinCode.slice(3)}`;
-}
-
-export function buildInvitation(barnName: string, joinCode: string): string {
-  return `Join ${barnName} on Tackboard to book lessons and training. Open the app and enter the join code ${formatJoinCode(joinCode)}.`;
 }

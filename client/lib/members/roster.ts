@@ -1,23 +1,19 @@
 import { sortByName } from "@/lib/collections";
 import { describeAccess, type StatusLabel } from "@/lib/format/labels";
 import { joinDetails } from "@/lib/format/text";
+import { containsEveryWord } from "@/lib/input/search";
+import { canSeeRecordsOf } from "@/lib/members/permissions";
 import { describeOffers, describeTrainerWorkload } from "@/lib/members/trainers";
 import type { BarnRecords, Profile } from "@/lib/records";
-import { matchesQuery } from "@/lib/search";
 import { findAssignedTrainer } from "@/lib/selectors";
 
 export function searchProfiles(profiles: Profile[], query: string): Profile[] {
-  return profiles.filter(({ displayName }) => matchesQuery(displayName, query));
+  return profiles.filter(({ displayName }) => containsEveryWord(displayName, query));
 }
 
 export function listPendingProfiles(records: BarnRecords): Profile[] {
   const pendingProfiles = records.profiles.filter(({ state }) => state === "pending");
   return sortByName(pendingProfiles, ({ displayName }) => displayName);
-}
-
-/** A client's phone holds no assignments, horses or bookings of another client. */
-export function canSeeRecordsOf(viewer: Profile, member: Profile): boolean {
-  return viewer.role !== "client" || viewer.id === member.id;
 }
 
 export function describeMemberState({ state, accountId }: Profile): StatusLabel {

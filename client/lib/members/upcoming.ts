@@ -1,12 +1,6 @@
-import { type AgendaItem, listAgendaItems } from "@/lib/agenda";
-import { buildBookingEntry, buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
+import { type AgendaItem, buildItemEntry, listAgendaItems } from "@/lib/agenda";
 import { hasStarted, isTrainerAvailable, type RuleContext } from "@/lib/booking-rules/rules";
-import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import type { BarnRecords, Profile } from "@/lib/records";
-
-function buildEntry(item: AgendaItem): ScheduleEntry {
-  return item.type === "booking" ? buildBookingEntry(item) : buildGroupClassEntry(item);
-}
 
 /** Lists what `member` rides in or teaches that has not started, as far as `records` hold it. */
 export function listUpcomingItems(
@@ -18,7 +12,7 @@ export function listUpcomingItems(
     item.trainerProfileId === member.id ||
     (item.type === "booking" && item.clientProfileId === member.id);
   return listAgendaItems(records, member, context.now.date).filter(
-    (item) => involvesMember(item) && !hasStarted(buildEntry(item), context),
+    (item) => involvesMember(item) && !hasStarted(buildItemEntry(item), context),
   );
 }
 
@@ -29,6 +23,6 @@ export function listUnavailableItems(
   { schedule }: RuleContext,
 ): AgendaItem[] {
   return items.filter(
-    (item) => !isTrainerAvailable({ ...buildEntry(item), trainerProfileId }, schedule),
+    (item) => !isTrainerAvailable({ ...buildItemEntry(item), trainerProfileId }, schedule),
   );
 }

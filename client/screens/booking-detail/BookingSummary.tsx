@@ -10,7 +10,7 @@ import { getDetailHeading, getDetailStatus } from "@/lib/booking-detail/descript
 import { countMinutesBetween } from "@/lib/dates";
 import { formatBookingTime, getBookingTone } from "@/lib/format/bookings";
 import { formatDate } from "@/lib/format/dates";
-import { REPEAT_LABELS } from "@/lib/format/series";
+import { REPEAT_LABELS } from "@/lib/format/labels";
 import { joinDetails } from "@/lib/format/text";
 import type { BookingRecord } from "@/services/api/types.generated";
 

@@ -4,7 +4,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { formatInstant } from "@/lib/booking-detail/descriptions";
+import { formatInstant } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { getProfileName } from "@/lib/selectors";
 import type { BookingRecord } from "@/services/api/types.generated";

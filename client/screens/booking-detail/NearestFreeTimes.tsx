@@ -10,14 +10,13 @@ import { useAction } from "@/hooks/useAction";
 import { useBookAgain } from "@/hooks/useBookAgain";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
-import { formatStart } from "@/lib/booking-detail/descriptions";
 import {
   buildReplacement,
   findReplacement,
   type FreeTime,
   listNearestFreeTimes,
 } from "@/lib/booking-detail/nearest-free-times";
-import { formatDate, formatTime } from "@/lib/format/dates";
+import { formatDate, formatStart, formatTime } from "@/lib/format/dates";
 import { listFailedMutations } from "@/lib/mutations/queue";
 import type { BookingRecord } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";

@@ -165,7 +165,7 @@ describe("staff", () => {
   test("are warned before they book a time that has passed", async () => {
     await renderTab("Lesson", "sarah");
 
-    await pressControl("button", "Previous week");
+    await pressButton("Previous week");
     await pressControl("radio", "2:00 PM");
 
     expect(screen.getByText("That time has already passed.")).toBeVisible();

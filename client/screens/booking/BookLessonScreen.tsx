@@ -7,6 +7,7 @@ import { TabScreen } from "@/components/layout/TabScreen";
 import { useAccessBlocker } from "@/hooks/useAccessBlocker";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useBookingForm } from "@/hooks/useBookingForm";
+import { useIsWindowTall } from "@/hooks/useIsWindowTall";
 import { findLessonTrainer, hasLessonHours, resolveLessonForm } from "@/lib/booking-forms/lesson";
 import { getTrainerBlocker } from "@/lib/booking-forms/trainers";
 import { listMembers } from "@/lib/selectors";
@@ -16,7 +17,6 @@ import { LessonFooter } from "@/screens/booking/lesson/LessonFooter";
 import { LessonOptions } from "@/screens/booking/lesson/LessonOptions";
 import { LessonParticipants } from "@/screens/booking/lesson/LessonParticipants";
 import { SlotPicker } from "@/screens/booking/lesson/SlotPicker";
-import { useIsWindowTall } from "@/screens/booking/useIsWindowTall";
 
 const TITLE = "Book lesson";
 

@@ -10,6 +10,7 @@ import { Text } from "@/components/Text";
 import { useAccessBlocker } from "@/hooks/useAccessBlocker";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useBookingForm } from "@/hooks/useBookingForm";
+import { useIsWindowTall } from "@/hooks/useIsWindowTall";
 import { getTrainerBlocker } from "@/lib/booking-forms/trainers";
 import {
   findTrainingHorse,
@@ -18,13 +19,12 @@ import {
   resolveTrainingForm,
 } from "@/lib/booking-forms/training";
 import { toggleItem } from "@/lib/collections";
-import { formatDateList } from "@/lib/format/series";
+import { formatDateList } from "@/lib/format/dates";
 import type { TabRoutes } from "@/navigation/stack";
 import { NoteField } from "@/screens/booking/NoteField";
 import { TrainingCalendar } from "@/screens/booking/training/TrainingCalendar";
 import { TrainingFooter } from "@/screens/booking/training/TrainingFooter";
 import { TrainingParticipants } from "@/screens/booking/training/TrainingParticipants";
-import { useIsWindowTall } from "@/screens/booking/useIsWindowTall";
 
 const TITLE = "Book training";
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { describeBlocker } from "@/components/booking/blocker-messages";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
+import { describeBlocker } from "@/lib/booking-forms/blocker-messages";
 
 export function NoClientsSheet({ onClose }: { onClose: () => void }): ReactNode {
   const openRoute = useOpenRoute();

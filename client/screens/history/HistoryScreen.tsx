@@ -8,7 +8,7 @@ import { TabScreen } from "@/components/layout/TabScreen";
 import { SkeletonList } from "@/components/SkeletonList";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { type BookingItem, insertDateHeadings } from "@/lib/agenda";
+import { buildBookingItem, insertDateHeadings } from "@/lib/agenda";
 import { getMonthStart } from "@/lib/dates";
 import { EMPTY_FILTER, isFilterEmpty } from "@/lib/history/filter";
 import { EmptyHistory } from "@/screens/history/EmptyHistory";
@@ -34,9 +34,8 @@ function HistoryList(): ReactNode {
   const { bookings = [], monthTotals = [] } = history ?? {};
   const hasBookings = bookings.length > 0;
   const isFiltered = !isFilterEmpty(filter);
-  const rows = insertDateHeadings(
-    bookings.map((booking): BookingItem => ({ ...booking, type: "booking" })),
-    ({ date }) => getMonthStart(date),
+  const rows = insertDateHeadings(bookings.map(buildBookingItem), ({ date }) =>
+    getMonthStart(date),
   );
 
   const header = (

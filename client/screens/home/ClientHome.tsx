@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Section } from "@/components/Section";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { hasEnded, isLessonItem, listAgendaItems } from "@/lib/agenda";
+import { isLessonItem, listUnfinishedItems } from "@/lib/agenda";
 import { AgendaList } from "@/screens/home/AgendaList";
 import { HomeBanners } from "@/screens/home/HomeBanners";
 import { HomePrompt } from "@/screens/home/HomePrompt";
@@ -15,7 +15,7 @@ export function ClientHome(): ReactNode {
   const records = useRecords();
   const profile = useProfile();
   const now = useBarnTime();
-  const items = listAgendaItems(records, profile, now.date).filter((item) => !hasEnded(item, now));
+  const items = listUnfinishedItems(records, profile, now);
   const nextRide = items.find(isLessonItem);
   const otherItems = items.filter((item) => item !== nextRide);
   return (

@@ -13,10 +13,10 @@ import { useProfile } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
 import { getDetailRoute } from "@/lib/agenda";
 import { convertToBarnTime } from "@/lib/barn-time";
-import type { CombinedEntry } from "@/lib/combined-schedule";
 import { formatTime } from "@/lib/format/dates";
 import { ROLE_NAMES } from "@/lib/format/labels";
 import { joinDetails } from "@/lib/format/text";
+import type { CombinedEntry } from "@/lib/home/combined-schedule";
 
 interface CombinedEntryCardProps {
   entry: CombinedEntry;

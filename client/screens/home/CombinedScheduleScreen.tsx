@@ -9,8 +9,8 @@ import { useAccess, useBarnTime, useNowMs } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { canWrite } from "@/lib/access";
 import { insertDateHeadings } from "@/lib/agenda";
-import { findTrainerOverlaps, listCombinedEntries } from "@/lib/combined-schedule";
 import { formatRelativeDate } from "@/lib/format/dates";
+import { findTrainerOverlaps, listCombinedEntries } from "@/lib/home/combined-schedule";
 import { CombinedEntryCard } from "@/screens/home/CombinedEntryCard";
 import { useAllProfileStates } from "@/screens/home/useAllProfileStates";
 

@@ -19,10 +19,10 @@ const EMAIL_PROMPT_ID = "addEmail";
 export function HomePrompt(): ReactNode {
   const { isDismissed, dismissPrompt } = usePromptDismissal();
   const hasBookings = useRecords().bookings.length > 0;
-  const isWritable = canWrite(useAccess());
+  const hasWriteAccess = canWrite(useAccess());
   const emailPrompt = useEmailPrompt(hasBookings && !isDismissed(EMAIL_PROMPT_ID));
-  const remindersPrompt = useRemindersPrompt(hasBookings && isWritable);
-  const seriesPrompts = useSeriesPrompts(isWritable);
+  const remindersPrompt = useRemindersPrompt(hasBookings && hasWriteAccess);
+  const seriesPrompts = useSeriesPrompts(hasWriteAccess);
   const prompt = [emailPrompt, remindersPrompt, ...seriesPrompts].find(
     (candidate) => candidate && !isDismissed(candidate.id),
   );

@@ -4,7 +4,7 @@ import { Box } from "@/components/Box";
 import { Button } from "@/components/Button";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
 
 export function HomeShortcuts(): ReactNode {

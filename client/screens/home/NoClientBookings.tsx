@@ -6,7 +6,7 @@ import { useRuleContext } from "@/hooks/useRuleContext";
 import { formatTime } from "@/lib/format/dates";
 import { formatDatePhrase } from "@/lib/format/relative-time";
 import { getFirstName } from "@/lib/format/text";
-import { findNextFreeLesson } from "@/lib/next-free-lesson";
+import { findNextFreeLesson } from "@/lib/home/next-free-lesson";
 import { findAssignedTrainer } from "@/lib/selectors";
 import { NoBookings } from "@/screens/home/NoBookings";
 

@@ -10,7 +10,7 @@ import { Section } from "@/components/Section";
 import { StatusChip } from "@/components/StatusChip";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useRecords } from "@/hooks/useProfileSession";
-import { getSetupProgress } from "@/lib/staff-tasks";
+import { getSetupProgress } from "@/lib/home/setup-progress";
 
 export function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const navigation = useNavigation();

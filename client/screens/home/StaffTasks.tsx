@@ -9,8 +9,8 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { listStaffTasks } from "@/lib/home/staff-tasks";
 import { listPendingProfiles } from "@/lib/members/roster";
-import { listStaffTasks } from "@/lib/staff-tasks";
 
 /** Shows one membership request at a time, so that today's schedule stays near the top. */
 export function StaffTasks(): ReactNode {

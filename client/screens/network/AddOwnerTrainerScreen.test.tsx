@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import { buildBarn, buildProfile, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
 import { renderApp } from "@/testing/render-app";

@@ -13,7 +13,7 @@ import { canWrite } from "@/lib/access";
 import { findById } from "@/lib/collections";
 import { ROLE_NAMES } from "@/lib/format/labels";
 import { getBookableKinds } from "@/lib/members/bookable-kinds";
-import { canSeeRecordsOf } from "@/lib/members/roster";
+import { canSeeRecordsOf } from "@/lib/members/permissions";
 import type { Profile } from "@/lib/records";
 import { isMember } from "@/lib/selectors";
 import type { ScreenProps } from "@/navigation/stack";

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import { buildBarn, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
 import { pressButton } from "@/testing/form-actions";

@@ -9,7 +9,7 @@ import { Text } from "@/components/Text";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { NEW_PROFILE_VALUES, PROFILE_SCHEMA, type ProfileValues } from "@/lib/profile-form";
+import { NEW_PROFILE_VALUES, PROFILE_SCHEMA, type ProfileValues } from "@/lib/members/profile-form";
 import { useCanManageBarn } from "@/screens/network/usePermissions";
 
 interface NewMemberFormProps {
@@ -37,11 +37,11 @@ export function NewMemberForm({
     defaultValues: NEW_PROFILE_VALUES,
   });
   const { control } = form;
-  const closeScreen = useDiscardGuard(useFormState({ control }).isDirty);
+  const leaveScreen = useDiscardGuard(useFormState({ control }).isDirty);
   const submission = useFormSubmit(form, async (values) => {
     await createMember(values);
     await session.requestSync();
-    closeScreen();
+    leaveScreen();
   });
   const footer = (
     <SubmitFooter

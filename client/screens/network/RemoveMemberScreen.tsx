@@ -20,13 +20,11 @@ import { listUnavailableItems, listUpcomingItems } from "@/lib/members/upcoming"
 import type { Profile } from "@/lib/records";
 import { isMember } from "@/lib/selectors";
 import type { ScreenProps } from "@/navigation/stack";
+import { AffectedItemSection } from "@/screens/network/AffectedItemSection";
+import { ConflictSection } from "@/screens/network/ConflictSection";
+import { EffectSection } from "@/screens/network/EffectSection";
 import { MissingMemberScreen } from "@/screens/network/MissingMemberScreen";
 import { OutcomeScreen } from "@/screens/network/OutcomeScreen";
-import {
-  AffectedItemSection,
-  ConflictSection,
-  EffectSection,
-} from "@/screens/network/TransferSections";
 import { useCanManageBarn } from "@/screens/network/usePermissions";
 import { useTransfer } from "@/screens/network/useTransfer";
 import { removeMember } from "@/services/api/members";

@@ -1,7 +1,7 @@
 import { useAccess } from "@/hooks/useClock";
 import { useProfile } from "@/hooks/useProfileSession";
 import { canWrite } from "@/lib/access";
-import { canEditProfile } from "@/lib/profile-rules";
+import { canEditProfile } from "@/lib/members/permissions";
 import type { Profile } from "@/lib/records";
 
 /** True for the barn profile, unless the barn is paused. */

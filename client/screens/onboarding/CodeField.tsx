@@ -7,7 +7,7 @@ import { FieldError } from "@/components/forms/FieldError";
 import { Text } from "@/components/Text";
 import { FONTS } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-import { CODE_LENGTH, extractJoinCode, extractSignInCode } from "@/lib/codes";
+import { CODE_LENGTH, extractJoinCode, extractSignInCode } from "@/lib/input/codes";
 
 const CODE_KINDS = {
   signIn: {

@@ -1,14 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { buildProfile } from "@/testing/builders";
+import { buildProfile, buildTokenResponse } from "@/testing/builders";
 import { fillField, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import {
-  buildTokenResponse,
-  createSignUpPhone,
-  findTabHeader,
-  verifyEmail,
-} from "@/testing/sign-up";
+import { createSignUpPhone, findTabHeader, verifyEmail } from "@/testing/sign-up";
 
 async function openBarnForm() {
   await pressButton(/I run a barn/);

@@ -1,14 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { createRuntime } from "@/services/runtime";
+import { buildTokenResponse } from "@/testing/builders";
 import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
-import {
-  buildTokenResponse,
-  createSignUpPhone,
-  findTabHeader,
-  verifyEmail,
-} from "@/testing/sign-up";
+import { createSignUpPhone, findTabHeader, verifyEmail } from "@/testing/sign-up";
 
 async function addEmail(resultingAccountId: string) {
   const phone = await createSignUpPhone();

@@ -10,7 +10,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRuntime } from "@/hooks/useRuntime";
-import { buildOptionalTextSchema, describeInvalidField } from "@/lib/field-schemas";
+import { buildOptionalTextSchema, describeInvalidField } from "@/lib/input/field-schemas";
 import type { ScreenProps } from "@/navigation/stack";
 import { FormIntroduction } from "@/screens/onboarding/FormIntroduction";
 import type { EmailPurpose } from "@/screens/onboarding/routes";

@@ -8,7 +8,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ListingCard } from "@/components/listing/ListingCard";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
-import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profile-form";
+import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/members/profile-form";
 import type { ScreenProps } from "@/navigation/stack";
 import { ApplicantFields } from "@/screens/onboarding/ApplicantFields";
 import { useSignUp } from "@/screens/onboarding/useSignUp";

@@ -5,35 +5,32 @@ import { useForm, useWatch } from "react-hook-form";
 import { Avatar } from "@/components/Avatar";
 import { Box } from "@/components/Box";
 import { ProfileFields } from "@/components/forms/ProfileFields";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
-import { Screen } from "@/components/layout/Screen";
+import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { StatusChip } from "@/components/StatusChip";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/collections";
 import { ROLE_NAMES } from "@/lib/format/labels";
-import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profile-form";
-import { canEditProfile } from "@/lib/profile-rules";
+import { canEditProfile } from "@/lib/members/permissions";
+import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/members/profile-form";
 import type { Profile } from "@/lib/records";
 import type { ScreenProps } from "@/navigation/stack";
 import { EditListingScreen } from "@/screens/profiles/EditListingScreen";
 import { MutationFormScreen } from "@/screens/profiles/MutationFormScreen";
 
-export function EditProfileScreen({ navigation, route }: ScreenProps<"EditProfile">): ReactNode {
+export function EditProfileScreen({ route }: ScreenProps<"EditProfile">): ReactNode {
   const editor = useProfile();
   const profile = findById(useRecords().profiles, route.params.profileId);
   if (!profile || !canEditProfile(editor, profile)) {
     return (
-      <Screen title="Edit profile">
-        <IllustratedMessage
-          title="This profile can’t be edited"
-          message={
-            editor.state === "pending"
-              ? "You can change it once the barn approves your request."
-              : "Only a current member’s profile can be changed, by that member or the barn."
-          }
-          action={{ label: "Go back", onPress: navigation.goBack }}
-        />
-      </Screen>
+      <UnavailableScreen
+        screenTitle="Edit profile"
+        title="This profile can’t be edited"
+        message={
+          editor.state === "pending"
+            ? "You can change it once the barn approves your request."
+            : "Only a current member’s profile can be changed, by that member or the barn."
+        }
+      />
     );
   }
   // A barn profile takes its name from the listing.

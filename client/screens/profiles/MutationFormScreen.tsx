@@ -32,11 +32,11 @@ export function MutationFormScreen<Values extends FieldValues>({
   const access = useAccess();
   const { control } = form;
   const { isDirty } = useFormState({ control });
-  const closeScreen = useDiscardGuard(isDirty);
+  const leaveScreen = useDiscardGuard(isDirty);
   const save = useFormSubmit(form, async (values) => {
     // An unchanged form must not overwrite a newer edit from another phone.
     if (isDirty) await session.enqueueMutations(buildDraft(values));
-    closeScreen();
+    leaveScreen();
   });
   return (
     <Screen

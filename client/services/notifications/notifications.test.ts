@@ -10,7 +10,7 @@ import {
 } from "@/testing/builders";
 import { WEDNESDAY } from "@/testing/dates";
 import { createFakePhone, installProfile } from "@/testing/fake-phone";
-import { buildNotification } from "@/testing/notifications";
+import { buildNotification } from "@/testing/notification-builders";
 
 const lesson = buildBooking();
 

@@ -1,6 +1,7 @@
 import { canWrite, getAccess } from "@/lib/access";
 import { splitOversizedDraft } from "@/lib/mutations/limits";
 import { listUnsentMutations, type Mutation, type MutationDraft } from "@/lib/mutations/queue";
+import { isClosedProfile } from "@/lib/selectors";
 import type { Accounts } from "@/services/accounts";
 import { ApiError, hasErrorCode, isTransientError } from "@/services/api/api-error";
 import type { ApiClient } from "@/services/api/client";
@@ -46,9 +47,7 @@ export class ProfileSession {
       getCredentials: () => ({ token: accounts.getToken(this.accountId), profileId }),
       shouldReconnect: () => {
         const { syncStatus, profile } = store.getState();
-        return (
-          syncStatus !== "signedOut" && profile.state !== "removed" && profile.state !== "rejected"
-        );
+        return syncStatus !== "signedOut" && !isClosedProfile(profile);
       },
       onRevision: (revision) => {
         if (revision !== store.getState().deviceProfile.revision) void this.requestSync();

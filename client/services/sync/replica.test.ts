@@ -3,7 +3,7 @@ import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildBarn, buildProfile, buildPullResponse } from "@/testing/builders";
 import { getInstantInDays, NOW_MS, TUESDAY } from "@/testing/dates";
 import { buildSaveHorse, launchRuntime, launchSyncedPhone } from "@/testing/launch-runtime";
-import { buildNotification } from "@/testing/notifications";
+import { buildNotification } from "@/testing/notification-builders";
 
 function buildRemovalResponse() {
   const profiles = [buildProfile({ id: "emma", state: "removed" })];

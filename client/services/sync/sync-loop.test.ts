@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { createRuntime } from "@/services/runtime";
 import {
   buildBarn,
@@ -16,8 +18,6 @@ import {
   launchSyncedPhone,
   listHorseNames,
 } from "@/testing/launch-runtime";
-
-const HOUR_MS = 60 * 60 * 1000;
 
 test("the pull runs although the push failed", async () => {
   const { phone, session, syncServer, getState } = await launchSyncedPhone();
@@ -165,7 +165,7 @@ describe("a backfill of ten pages", () => {
 
 test("a change is dated by the server's clock on a phone that is an hour slow", async () => {
   const { phone, session, syncServer } = await launchSyncedPhone();
-  const serverTime = new Date(NOW_MS + HOUR_MS).toISOString();
+  const serverTime = new Date(NOW_MS + millisecondsInHour).toISOString();
   phone.server.setRoute("GET /sync", () => buildPullResponse({ serverTime }));
   await session.requestSync();
 

@@ -9,11 +9,10 @@ import { AccessBanner } from "@/components/status/AccessBanner";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useUpcomingDates } from "@/hooks/useUpcomingDates";
-import type { AgendaItem } from "@/lib/agenda";
+import { type AgendaItem, listUnfinishedItems } from "@/lib/agenda";
 import {
   buildCancellationDraft,
   type CancellationFilter,
-  listCancellableItems,
   matchesFilter,
 } from "@/lib/availability/cancellable-items";
 import { clampDate } from "@/lib/dates";
@@ -44,7 +43,7 @@ export function BulkCancellationScreen({
   // A snapshot, so that a booking which arrives during the confirmation is not cancelled unseen.
   const [reviewedItems, setReviewedItems] = useState<AgendaItem[]>([]);
   const [result, setResult] = useState<SaveResult>();
-  const items = listCancellableItems(records, profile, now).filter((item) =>
+  const items = listUnfinishedItems(records, profile, now).filter((item) =>
     matchesFilter(item, filter),
   );
   const hasItems = items.length > 0;

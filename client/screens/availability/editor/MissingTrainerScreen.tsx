@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { HelmetOnFenceScene } from "@/components/illustrations/HelmetOnFenceScene";
 import { Screen } from "@/components/layout/Screen";
+import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { useOpenTab } from "@/hooks/useOpenTab";
 
 interface MissingTrainerScreenProps {
@@ -18,14 +19,12 @@ export function MissingTrainerScreen({ title, wasRemoved }: MissingTrainerScreen
   const openTab = useOpenTab();
   if (wasRemoved) {
     return (
-      <Screen title={title}>
-        <IllustratedMessage
-          illustration={<HelmetOnFenceScene />}
-          title="No longer a trainer here"
-          message="This trainer has left the barn, so there’s nothing to set."
-          action={{ label: "Go back", onPress: navigation.goBack }}
-        />
-      </Screen>
+      <UnavailableScreen
+        screenTitle={title}
+        illustration={<HelmetOnFenceScene />}
+        title="No longer a trainer here"
+        message="This trainer has left the barn, so there’s nothing to set."
+      />
     );
   }
   const footer = (

@@ -9,9 +9,9 @@ import { ErrorBanner } from "@/components/ErrorBanner";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
 import { Screen } from "@/components/layout/Screen";
+import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { RowGroup } from "@/components/RowGroup";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useAction } from "@/hooks/useAction";
@@ -20,7 +20,7 @@ import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { findById } from "@/lib/collections";
-import { buildRequiredTextSchema } from "@/lib/field-schemas";
+import { buildRequiredTextSchema } from "@/lib/input/field-schemas";
 import type { MutationDraft } from "@/lib/mutations/queue";
 import { listVenues } from "@/lib/selectors";
 import type { ScreenProps } from "@/navigation/stack";
@@ -39,18 +39,16 @@ const VENUE_SCHEMA = z.object({
   offSite: z.boolean(),
 });
 
-export function EditVenueScreen({ navigation, route }: ScreenProps<"EditVenue">): ReactNode {
+export function EditVenueScreen({ route }: ScreenProps<"EditVenue">): ReactNode {
   const venue = findById(listVenues(useRecords()), route.params?.venueId);
   if (route.params && !venue) {
     return (
-      <Screen title="Venue">
-        <IllustratedMessage
-          illustration={<EmptyArenaScene />}
-          title="Venue deleted"
-          message="Past bookings keep its name in History."
-          action={{ label: "Go back", onPress: navigation.goBack }}
-        />
-      </Screen>
+      <UnavailableScreen
+        screenTitle="Venue"
+        illustration={<EmptyArenaScene />}
+        title="Venue deleted"
+        message="Past bookings keep its name in History."
+      />
     );
   }
   return <VenueForm venue={venue} />;

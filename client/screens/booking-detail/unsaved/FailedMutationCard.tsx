@@ -9,9 +9,14 @@ import { useAccess } from "@/hooks/useClock";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { canWrite } from "@/lib/access";
-import { type AgendaItem, getDetailRoute } from "@/lib/agenda";
-import { formatStart } from "@/lib/booking-detail/descriptions";
+import {
+  type AgendaItem,
+  buildBookingItem,
+  buildGroupClassItem,
+  getDetailRoute,
+} from "@/lib/agenda";
 import { sortChronologically } from "@/lib/collections";
+import { formatStart } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
 import { describeFailure } from "@/lib/format/mutations";
 import { type FailedMutation, listScheduleIds } from "@/lib/mutations/queue";
@@ -22,8 +27,8 @@ import { MutationCard } from "@/screens/booking-detail/unsaved/MutationCard";
 function listItemsById({ bookings, groupClasses }: BarnRecords, ids: string[]): AgendaItem[] {
   const isListed = ({ id }: { id: string }): boolean => ids.includes(id);
   return sortChronologically([
-    ...groupClasses.filter(isListed).map((item): AgendaItem => ({ ...item, type: "groupClass" })),
-    ...bookings.filter(isListed).map((item): AgendaItem => ({ ...item, type: "booking" })),
+    ...groupClasses.filter(isListed).map(buildGroupClassItem),
+    ...bookings.filter(isListed).map(buildBookingItem),
   ]);
 }
 

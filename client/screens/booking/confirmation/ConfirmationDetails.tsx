@@ -6,13 +6,15 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useRecords } from "@/hooks/useProfileSession";
 import {
+  describeRiderHorse,
   findLocationName,
   formatBookingTime,
   getActivityName,
   getBookingTone,
 } from "@/lib/format/bookings";
-import { formatDate } from "@/lib/format/dates";
-import { formatBookingCount, formatDateList, REPEAT_LABELS } from "@/lib/format/series";
+import { formatDate, formatDateList } from "@/lib/format/dates";
+import { formatBookingCount } from "@/lib/format/item-counts";
+import { REPEAT_LABELS } from "@/lib/format/labels";
 import { joinDetails } from "@/lib/format/text";
 import { getProfileName } from "@/lib/selectors";
 import type { BookingRecord } from "@/services/api/types.generated";
@@ -58,7 +60,7 @@ export function ConfirmationDetails({ booking, dates }: ConfirmationDetailsProps
       {booking.kind === "lesson" && (
         <ListRow
           title={riderName}
-          subtitle={booking.horseName ? `On ${booking.horseName}` : "No horse yet"}
+          subtitle={describeRiderHorse(booking.horseName)}
           leading={<Avatar name={riderName} size={38} />}
         />
       )}

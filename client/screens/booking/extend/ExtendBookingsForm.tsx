@@ -15,7 +15,7 @@ import {
 import type { BookingContext } from "@/lib/booking-forms/form";
 import type { Series } from "@/lib/booking-forms/series-pattern";
 import { getBookingTitle, getBookingTone } from "@/lib/format/bookings";
-import { formatBookingCount } from "@/lib/format/series";
+import { formatBookingCount } from "@/lib/format/item-counts";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
 import type { BookingRecord } from "@/services/api/types.generated";

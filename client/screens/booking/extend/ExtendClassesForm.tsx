@@ -22,7 +22,8 @@ import type { BookingContext } from "@/lib/booking-forms/form";
 import type { Series } from "@/lib/booking-forms/series-pattern";
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import { toggleItem } from "@/lib/collections";
-import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { describeRiderHorse } from "@/lib/format/bookings";
+import { formatClassCount } from "@/lib/format/item-counts";
 import { planSeats } from "@/lib/group-classes/seats";
 import { getProfileName } from "@/lib/selectors";
 import { planEntries } from "@/lib/series";
@@ -91,7 +92,7 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
                 key={clientProfileId}
                 role="checkbox"
                 label={getProfileName(records, clientProfileId)}
-                description={horseName ? `On ${horseName}` : "No horse yet"}
+                description={describeRiderHorse(horseName)}
                 leading={<Avatar name={getProfileName(records, clientProfileId)} size={38} />}
                 isSelected={!excludedRiderIds.includes(clientProfileId)}
                 onPress={() => setExcludedRiderIds(toggleItem(excludedRiderIds, clientProfileId))}

@@ -16,7 +16,7 @@ import type { Series } from "@/lib/booking-forms/series-pattern";
 import type { DateRange } from "@/lib/dates";
 import { findLocationName } from "@/lib/format/bookings";
 import { formatDate, formatTime } from "@/lib/format/dates";
-import { REPEAT_LABELS } from "@/lib/format/series";
+import { REPEAT_LABELS } from "@/lib/format/labels";
 import { formatList, joinDetails } from "@/lib/format/text";
 import { getProfileName } from "@/lib/selectors";
 import type { Occurrence, Plan } from "@/lib/series";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { UnavailableScreen } from "@/components/booking/UnavailableScreen";
+import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import type { ExtensionBlocker } from "@/lib/booking-forms/extension";
 
 const BLOCKER_MESSAGES: Record<ExtensionBlocker, string> = {

@@ -11,8 +11,7 @@ import { formatInterval } from "@/lib/format/dates";
 import type { StatusLabel } from "@/lib/format/labels";
 import { formatCount } from "@/lib/format/text";
 import { getClassStatus } from "@/lib/group-classes/descriptions";
-import { hasClassStarted } from "@/lib/group-classes/roster";
-import { countTakenSeats } from "@/lib/selectors";
+import { countFreeSeats, findSeat, hasClassStarted } from "@/lib/group-classes/roster";
 import type { GroupClassRecord } from "@/services/api/types.generated";
 
 type DayClassesProps = Pick<GroupClassRecord, "date" | "trainerProfileId">;
@@ -30,15 +29,11 @@ export function DayClasses({ date, trainerProfileId }: DayClassesProps): ReactNo
   );
 
   function describeSeats(groupClass: GroupClassRecord): StatusLabel {
-    const { id, capacity } = groupClass;
     if (hasClassStarted(groupClass, now)) return getClassStatus(groupClass, false, now);
-    const hasSeat = records.bookings.some(
-      (seat) =>
-        seat.groupClassId === id && seat.clientProfileId === viewer.id && seat.state === "booked",
-    );
-    if (hasSeat) return { label: "Your class", tone: "primary" };
-    const freeSeatCount = capacity - countTakenSeats(records, id);
-    if (freeSeatCount <= 0) return { label: "Full", tone: "neutral" };
+    if (findSeat(records, groupClass.id, viewer.id))
+      return { label: "Your class", tone: "primary" };
+    const freeSeatCount = countFreeSeats(records, groupClass);
+    if (freeSeatCount === 0) return { label: "Full", tone: "neutral" };
     return { label: `${formatCount(freeSeatCount, "spot")} left`, tone: "class" };
   }
 

@@ -5,10 +5,10 @@ import type { BookingFormState } from "@/hooks/useBookingForm";
 import { useBarnTime } from "@/hooks/useClock";
 import { isAtOrBefore } from "@/lib/barn-time";
 import type { LessonForm } from "@/lib/booking-forms/lesson";
+import { findLocationStep } from "@/lib/booking-forms/location";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import { formatDate, formatTime } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { findLocationStep } from "@/lib/location";
 
 function describeConflict(code: ConflictCode, wasOffered = false): string {
   const isTaken = wasOffered && (code === "trainer_busy" || code === "venue_full");

@@ -6,13 +6,13 @@ import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Section } from "@/components/Section";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import type { LabelledAction } from "@/components/TextButton";
-import { FIRST_WEEKDAY } from "@/constants/locale";
 import { useServices } from "@/hooks/useRuntime";
 import { findBookingConflict, getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
 import { listEntries } from "@/lib/booking-rules/schedule";
 import { buildLessonEntry, listFreeSlots, type SlotQuery } from "@/lib/booking-rules/slots";
 import { shiftTime } from "@/lib/dates";
 import { formatDate, formatTime } from "@/lib/format/dates";
+import { formatClassCount } from "@/lib/format/item-counts";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { NoSlotsCard } from "@/screens/booking/lesson/NoSlotsCard";
 
@@ -39,7 +39,7 @@ function describeAvailability(query: SlotQuery, context: RuleContext): string | 
   if (slotCount + classCount === 0) return undefined;
   return joinDetails(
     slotCount > 0 && formatCount(slotCount, "free time"),
-    classCount > 0 && formatCount(classCount, "class", "classes"),
+    classCount > 0 && formatClassCount(classCount),
   );
 }
 
@@ -76,7 +76,7 @@ export function SlotPicker({
     <Box gap="s">
       <WeekStrip
         date={query.date}
-        firstWeekday={FIRST_WEEKDAY}
+
         bounds={getBookingWindow(context)}
         describeMarker={(date) => describeAvailability({ ...query, date }, context)}
         onChange={onChangeDate}

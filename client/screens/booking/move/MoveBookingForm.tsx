@@ -12,16 +12,16 @@ import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import type { BookingContext } from "@/lib/booking-forms/form";
+import { findLocationStep } from "@/lib/booking-forms/location";
 import {
   buildBookingMove,
   type MoveEdits,
   type MoveForm,
   resolveMoveForm,
 } from "@/lib/booking-forms/move";
-import { formatDate, formatTime } from "@/lib/format/dates";
+import { formatDate, formatDateList, formatStart } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatBookingCount, formatDateList } from "@/lib/format/series";
-import { findLocationStep } from "@/lib/location";
+import { formatBookingCount } from "@/lib/format/item-counts";
 import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/series";
 import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
 import type { BookingRecord } from "@/services/api/types.generated";
@@ -30,8 +30,7 @@ const MAX_NAMED_DATE_COUNT = 3;
 
 function formatSubmitLabel({ target, targets }: MoveForm): string {
   if (targets.length > 1) return `Move ${formatBookingCount(targets.length, target)}`;
-  const label = `Move to ${formatDate(target.date, "short")}`;
-  return target.start ? `${label} at ${formatTime(target.start)}` : label;
+  return `Move to ${formatStart(target)}`;
 }
 
 function describeConflicts({ target, plan: { skipped } }: MoveForm): string | undefined {

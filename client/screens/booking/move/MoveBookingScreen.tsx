@@ -1,22 +1,21 @@
 import type { ReactNode } from "react";
 
-import { UnavailableScreen } from "@/components/booking/UnavailableScreen";
+import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
 import { findById } from "@/lib/collections";
-import { describeRefusal } from "@/lib/format/errors";
+import { ERROR_MESSAGES } from "@/lib/format/errors";
 import type { ScreenProps } from "@/navigation/stack";
 import { MoveBookingForm } from "@/screens/booking/move/MoveBookingForm";
 import type { BookingRecord } from "@/services/api/types.generated";
 
 function findRefusalMessage(booking: BookingRecord, context: RuleContext): string | undefined {
-  if (booking.state === "cancelled")
-    return describeRefusal({ code: "booking_cancelled", conflicts: [] });
+  if (booking.state === "cancelled") return ERROR_MESSAGES.booking_cancelled;
   if (booking.groupClassId)
     return "A spot moves only with its class. Cancel it and take a spot in another class.";
   if (!context.isStaff && hasStarted(buildBookingEntry(booking), context)) {
-    return describeRefusal({ code: "booking_started", conflicts: [] });
+    return ERROR_MESSAGES.booking_started;
   }
   return undefined;
 }

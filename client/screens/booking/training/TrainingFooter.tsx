@@ -3,12 +3,11 @@ import type { ReactNode } from "react";
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import type { BookingFormState } from "@/hooks/useBookingForm";
 import { useBarnTime } from "@/hooks/useClock";
+import { findLocationStep } from "@/lib/booking-forms/location";
 import type { TrainingForm } from "@/lib/booking-forms/training";
-import { formatDate } from "@/lib/format/dates";
+import { formatDate, formatDateList } from "@/lib/format/dates";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatDateList } from "@/lib/format/series";
 import { formatCount } from "@/lib/format/text";
-import { findLocationStep } from "@/lib/location";
 import type { SkippedEntry } from "@/lib/series";
 
 function describeConflicts(conflicts: SkippedEntry[]): string | undefined {

@@ -7,7 +7,7 @@ import { Sheet } from "@/components/Sheet";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { formatClassCount } from "@/lib/format/item-counts";
 import { assignSeatIds, planEnrollment, type Rider } from "@/lib/group-classes/seats";
 import { listMembers } from "@/lib/selectors";
 import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";

@@ -10,7 +10,8 @@ import { RowGroup } from "@/components/RowGroup";
 import { useAccess } from "@/hooks/useClock";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { canWrite } from "@/lib/access";
-import { formatOrdinal } from "@/lib/group-classes/descriptions";
+import { describeRiderHorse } from "@/lib/format/bookings";
+import { formatOrdinal } from "@/lib/format/text";
 import { findSeat, findWaitlistEntry, hasClassStarted } from "@/lib/group-classes/roster";
 import { findAssignedTrainer } from "@/lib/selectors";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
@@ -66,7 +67,7 @@ function SeatedClass({ seat, ...props }: GroupClassProps & { seat: BookingRecord
             )
           }
           title={isUnsent ? "Your spot isn’t sent yet" : "You’re in this class"}
-          subtitle={seat.horseName ? `On ${seat.horseName}` : "No horse yet"}
+          subtitle={describeRiderHorse(seat.horseName)}
         />
       </RowGroup>
       <SeatCountCard {...props} />

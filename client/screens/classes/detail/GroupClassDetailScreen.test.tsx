@@ -8,10 +8,9 @@ import {
   buildClassWaitlistEntry,
   buildSeatSeries,
   CLASS_DATES,
-  NEXT_TUESDAY,
   renderClassDetail,
 } from "@/testing/class-builders";
-import { MONDAY, TUESDAY } from "@/testing/dates";
+import { MONDAY, NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";
 
 const SEATS = buildSeatSeries("emma", { horseId: "clover", horseName: "Clover" });

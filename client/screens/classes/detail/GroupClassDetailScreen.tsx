@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { UnavailableScreen } from "@/components/booking/UnavailableScreen";
 import { IconNote } from "@/components/IconNote";
+import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { findById } from "@/lib/collections";
 import { canManageClass } from "@/lib/group-classes/roster";

@@ -54,7 +54,7 @@ export function SeatRow({ seat, context, canEdit, isStarted }: SeatRowProps): Re
       change.run({ type: "assignBookingHorse", payload: { bookingIds: [seat.id], horseId } });
   }
 
-  function toggleAttendance(value: BookingRecord["attendance"]): void {
+  function setOrClearAttendance(value: BookingRecord["attendance"]): void {
     const attendance = value === seat.attendance ? null : value;
     change.run({ type: "setAttendance", payload: { bookingId: seat.id, attendance } });
   }
@@ -104,7 +104,7 @@ export function SeatRow({ seat, context, canEdit, isStarted }: SeatRowProps): Re
               label={label}
               accessibilityLabel={`${name}: ${label}`}
               isSelected={seat.attendance === value}
-              onPress={() => toggleAttendance(value)}
+              onPress={() => setOrClearAttendance(value)}
             />
           ))}
         </Box>

@@ -5,9 +5,9 @@ import type { Action } from "@/hooks/useAction";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { findRangeError } from "@/lib/availability/validation";
 import type { BookingContext } from "@/lib/booking-forms/form";
+import { findLocationStep } from "@/lib/booking-forms/location";
 import { formatDate } from "@/lib/format/dates";
 import { explainClassConflict } from "@/lib/group-classes/conflict-messages";
-import { findLocationStep } from "@/lib/location";
 import type { SkippedEntry } from "@/lib/series";
 import type { GroupClassDetails } from "@/services/api/types.generated";
 

@@ -3,8 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { BarnRecords } from "@/lib/records";
 import { buildRestDay } from "@/testing/booking-builders";
 import { buildProfile } from "@/testing/builders";
-import { buildClassRecords, NEXT_TUESDAY } from "@/testing/class-builders";
-import { TUESDAY } from "@/testing/dates";
+import { buildClassRecords } from "@/testing/class-builders";
+import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { pickTime, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 

@@ -14,13 +14,13 @@ import type { BookingContext } from "@/lib/booking-forms/form";
 import { findLessonTrainer } from "@/lib/booking-forms/lesson";
 import { getTrainerBlocker } from "@/lib/booking-forms/trainers";
 import { findById } from "@/lib/collections";
+import { formatClassCount } from "@/lib/format/item-counts";
 import {
   buildCreationPayload,
   buildDefaultClass,
   type ClassPrefill,
   planClassCreation,
 } from "@/lib/group-classes/creation";
-import { formatClassCount } from "@/lib/group-classes/descriptions";
 import { listRefusedRiders } from "@/lib/group-classes/roster";
 import type { Rider } from "@/lib/group-classes/seats";
 import type { Repeat } from "@/lib/series";

@@ -2,12 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/records";
 import { buildBooking } from "@/testing/builders";
-import {
-  buildSeatSeries,
-  CLASS_DATES,
-  NEXT_TUESDAY,
-  renderClassDetail,
-} from "@/testing/class-builders";
+import { buildSeatSeries, CLASS_DATES, renderClassDetail } from "@/testing/class-builders";
+import { NEXT_TUESDAY } from "@/testing/dates";
 import { pickTime, pressButton, pressControl } from "@/testing/form-actions";
 
 async function moveSeriesToAfternoon(overrides: Partial<BarnRecords>) {

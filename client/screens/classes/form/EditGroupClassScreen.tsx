@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from "react";
 
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
-import { UnavailableScreen } from "@/components/booking/UnavailableScreen";
 import { IconNote } from "@/components/IconNote";
 import { Screen } from "@/components/layout/Screen";
+import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { formatStart } from "@/lib/booking-detail/descriptions";
 import { findById } from "@/lib/collections";
-import { formatClassCount } from "@/lib/group-classes/descriptions";
+import { formatStart } from "@/lib/format/dates";
+import { formatClassCount } from "@/lib/format/item-counts";
 import { canManageClass, listManagedClasses } from "@/lib/group-classes/roster";
 import { planClassUpdate } from "@/lib/group-classes/update";
 import { countTakenSeats } from "@/lib/selectors";

@@ -8,8 +8,8 @@ import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import type { BookingContext } from "@/lib/booking-forms/form";
 import { findById } from "@/lib/collections";
+import { formatClassCount } from "@/lib/format/item-counts";
 import { joinDetails } from "@/lib/format/text";
-import { formatClassCount } from "@/lib/group-classes/descriptions";
 import {
   addSeatsToSchedule,
   buildRider,

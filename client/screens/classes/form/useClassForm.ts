@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { z } from "zod";
 
-import { buildRequiredTextSchema } from "@/lib/field-schemas";
 import type { ClassEdits } from "@/lib/group-classes/update";
+import { buildRequiredTextSchema } from "@/lib/input/field-schemas";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 import type { GroupClassDetails } from "@/services/api/types.generated";
 

@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Box } from "@/components/Box";
 import { DateSheet } from "@/components/calendar/DateSheet";
 import { WeekStrip } from "@/components/calendar/WeekStrip";
 import { Chip } from "@/components/Chip";
-import { FIRST_WEEKDAY } from "@/constants/locale";
+import { useIsWindowTall } from "@/hooks/useIsWindowTall";
 import { useRuleContext } from "@/hooks/useRuleContext";
 import { getBookingWindow, occupiesTrainerAndVenue } from "@/lib/booking-rules/rules";
 import { listEntries } from "@/lib/booking-rules/schedule";
@@ -13,17 +12,9 @@ import { formatDate, formatRelativeDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
 import type { BoardDayState } from "@/screens/home/board/useBoardDay";
 
-const MIN_REGULAR_HEIGHT = 700;
-
-/** True on a short screen or with large text, where full controls would leave the grid no room. */
-export function useIsCompactBoard(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_REGULAR_HEIGHT;
-}
-
 export function BoardDatePicker({ day }: { day: BoardDayState }): ReactNode {
   const context = useRuleContext();
-  const isCompact = useIsCompactBoard();
+  const isCompact = !useIsWindowTall();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const selection = { date: day.date, bounds: getBookingWindow(context), onChange: day.selectDate };
 
@@ -35,7 +26,7 @@ export function BoardDatePicker({ day }: { day: BoardDayState }): ReactNode {
   if (!isCompact) {
     return (
       <Box flexGrow={12} flexShrink={1} flexBasis={340} paddingBottom="xs">
-        <WeekStrip {...selection} firstWeekday={FIRST_WEEKDAY} describeMarker={describeMarker} />
+        <WeekStrip {...selection} describeMarker={describeMarker} />
       </Box>
     );
   }

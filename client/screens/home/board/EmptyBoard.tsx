@@ -8,7 +8,7 @@ import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import type { BoardGrouping } from "@/lib/board/columns";
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 
 const SETUP_ROUTES: Record<BoardGrouping, StackRoute> = {
   trainer: { name: "Tabs", params: { screen: "Network" } },

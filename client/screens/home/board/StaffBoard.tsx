@@ -7,8 +7,9 @@ import { PickerChip } from "@/components/forms/PickerChip";
 import { IconButton } from "@/components/IconButton";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { useIsWindowTall } from "@/hooks/useIsWindowTall";
 import type { BoardGrouping } from "@/lib/board/columns";
-import { BoardDatePicker, useIsCompactBoard } from "@/screens/home/board/BoardDatePicker";
+import { BoardDatePicker } from "@/screens/home/board/BoardDatePicker";
 import { BoardGrid } from "@/screens/home/board/BoardGrid";
 import { DaySheetButton } from "@/screens/home/board/DaySheetButton";
 import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
@@ -26,7 +27,7 @@ export function StaffBoard(): ReactNode {
   const canScheduleLessons = useCanScheduleLessons();
   const [grouping, setGrouping] = useState<BoardGrouping>("trainer");
   const day = useBoardDay(grouping);
-  const isCompact = useIsCompactBoard();
+  const isCompact = !useIsWindowTall();
   return (
     <Box flex={1} paddingHorizontal="l" paddingTop="xs" gap="xs">
       <StatusBanners />

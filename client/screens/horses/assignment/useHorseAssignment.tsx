@@ -5,8 +5,11 @@ import { ErrorBanner } from "@/components/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuleContext } from "@/hooks/useRuleContext";
-import { planHorseAssignment } from "@/lib/group-classes/seats";
-import { describeHorseAssignment, type HorseAssignment } from "@/lib/horses/assignment";
+import {
+  describeHorseAssignment,
+  type HorseAssignment,
+  planHorseAssignment,
+} from "@/lib/horses/assignment";
 import type { BookingRecord } from "@/services/api/types.generated";
 
 interface HorseAssignmentAction {

@@ -11,7 +11,7 @@ import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { formatDate } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { describeHorseOwner } from "@/lib/horses/horse-list";
-import { findRestPeriod } from "@/lib/lesson-horses";
+import { findRestPeriod } from "@/lib/horses/missing-horses";
 import { getProfileName } from "@/lib/selectors";
 import { PhotoControls } from "@/screens/horses/detail/PhotoControls";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";

@@ -8,7 +8,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { useBarnTime } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
-import { sortByKey } from "@/lib/collections";
+import { listCurrentPeriods } from "@/lib/availability/hours";
 import { formatDateRange } from "@/lib/format/dates";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
 
@@ -20,11 +20,8 @@ interface RestPeriodsSectionProps {
 export function RestPeriodsSection({ horseId, canEdit }: RestPeriodsSectionProps): ReactNode {
   const navigation = useNavigation();
   const now = useBarnTime();
-  const periods = sortByKey(
-    useRecords().horseRestPeriods.filter(
-      (period) => period.horseId === horseId && period.endDate >= now.date,
-    ),
-    ({ startDate }) => startDate,
+  const periods = listCurrentPeriods(useRecords().horseRestPeriods, now.date).filter(
+    (period) => period.horseId === horseId,
   );
   const openEditor = (restPeriodId?: string): void =>
     navigation.navigate("EditRestPeriod", { horseId, restPeriodId });

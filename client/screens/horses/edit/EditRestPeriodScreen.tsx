@@ -18,7 +18,7 @@ import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { useUpcomingDates } from "@/hooks/useUpcomingDates";
 import { findById } from "@/lib/collections";
-import { buildOptionalTextSchema } from "@/lib/field-schemas";
+import { buildOptionalTextSchema } from "@/lib/input/field-schemas";
 import type { ScreenProps } from "@/navigation/stack";
 import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
 import { MissingHorseScreen } from "@/screens/horses/MissingHorseScreen";

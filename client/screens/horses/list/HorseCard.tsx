@@ -11,7 +11,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { describeHorseOwner } from "@/lib/horses/horse-list";
-import { type DayLoad, formatRideCount, getLoadLevel } from "@/lib/horses/workload";
+import { type DayLoad, formatDayLoad, getLoadLevel } from "@/lib/horses/workload";
 import { getProfileName, isLessonHorse } from "@/lib/selectors";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
 import type { HorseRecord } from "@/services/api/types.generated";
@@ -46,7 +46,7 @@ export function HorseCard({ horse, load }: { horse: HorseRecord; load: DayLoad }
               {load.isResting && <StatusChip label="Resting" tone={LOAD_TONES.resting} />}
               {showsLoad && (
                 <StatusChip
-                  label={`${formatRideCount(load)} today`}
+                  label={`${formatDayLoad(load)} today`}
                   tone={LOAD_TONES[getLoadLevel(load)]}
                 />
               )}

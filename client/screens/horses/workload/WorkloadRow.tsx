@@ -7,7 +7,7 @@ import { Touchable } from "@/components/Touchable";
 import { SIZES } from "@/constants/theme";
 import { formatDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
-import { type DayLoad, formatRideCount, getLoadLevel } from "@/lib/horses/workload";
+import { type DayLoad, formatDayLoad, getLoadLevel } from "@/lib/horses/workload";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
 
 interface WorkloadRowProps {
@@ -55,7 +55,7 @@ function formatCellText({ rideCount, maxRideCount, isResting }: DayLoad): string
 function LoadCell({ load }: { load: DayLoad }): ReactNode {
   const level = getLoadLevel(load);
   const tone = LOAD_TONES[level];
-  const label = `${formatDate(load.date, "long")}: ${formatRideCount(load)}`;
+  const label = `${formatDate(load.date, "long")}: ${formatDayLoad(load)}`;
   return (
     <Box
       accessible

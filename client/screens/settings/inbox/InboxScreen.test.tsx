@@ -2,7 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import type { NotificationRecord } from "@/services/api/types.generated";
 import { buildRecords } from "@/testing/builders";
-import { buildNotification } from "@/testing/notifications";
+import { buildNotification } from "@/testing/notification-builders";
 import { renderApp } from "@/testing/render-app";
 
 function renderInbox(...notifications: NotificationRecord[]) {

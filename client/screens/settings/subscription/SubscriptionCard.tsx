@@ -4,7 +4,7 @@ import { Box } from "@/components/Box";
 import { BrandGradient } from "@/components/BrandGradient";
 import { Logo } from "@/components/illustrations/Logo";
 import { Text } from "@/components/Text";
-import type { SubscriptionSummary } from "@/lib/subscription";
+import type { SubscriptionSummary } from "@/lib/members/subscription";
 
 interface SubscriptionCardProps extends SubscriptionSummary {
   barnName: string;

@@ -1,6 +1,7 @@
 import { type ConflictCode, findHorseConflict } from "@/lib/booking-rules/rules";
-import { listEntries, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
+import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { sortChronologically } from "@/lib/collections";
+import { listRides } from "@/lib/horses/workload";
 import type { BarnRecords } from "@/lib/records";
 import { isLessonHorse, listHorses } from "@/lib/selectors";
 import type { HorseRecord } from "@/services/api/types.generated";
@@ -23,7 +24,6 @@ export function listHorseChoices(
   entry: ScheduleEntry,
 ): HorseChoice[] {
   const lastHorseId = findLastHorseId(records, entry);
-  const rides = listEntries(schedule, entry.date).filter(({ kind }) => kind !== "training");
 
   function getRank(horse: HorseRecord): number {
     if (horse.id === lastHorseId) return 0;
@@ -36,7 +36,7 @@ export function listHorseChoices(
     .map((horse) => ({
       horse,
       isLastRidden: horse.id === lastHorseId,
-      rideCount: rides.filter(({ horseId }) => horseId === horse.id).length,
+      rideCount: listRides(schedule, horse.id, entry.date).length,
       conflictCode: findHorseConflict({ ...entry, horseId: horse.id }, schedule),
     }));
 }

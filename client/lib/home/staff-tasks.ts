@@ -1,11 +1,10 @@
 import type { BarnTime } from "@/lib/barn-time";
 import { formatDatePhrase } from "@/lib/format/relative-time";
 import { formatCount } from "@/lib/format/text";
-import { describeMissingHorse } from "@/lib/horses/assignment";
-import { listLessonsWithoutHorse } from "@/lib/lesson-horses";
+import { describeMissingHorse, listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
 import type { BarnRecords, Profile } from "@/lib/records";
-import { getProfileName, listBookableTrainers, listMembers } from "@/lib/selectors";
-import type { StackRoute } from "@/navigation/subject-route";
+import { getProfileName, listMembers } from "@/lib/selectors";
+import type { StackRoute } from "@/navigation/stack";
 
 interface StaffTask {
   id: string;
@@ -13,22 +12,6 @@ interface StaffTask {
   title: string;
   subtitle: string;
   route: StackRoute;
-}
-
-interface SetupProgress {
-  hasTrainer: boolean;
-  hasClient: boolean;
-  hasAssignment: boolean;
-  hasBooking: boolean;
-}
-
-export function getSetupProgress(records: BarnRecords): SetupProgress {
-  return {
-    hasTrainer: listBookableTrainers(records).length > 0,
-    hasClient: listMembers(records, "client").length > 0,
-    hasAssignment: records.assignments.length > 0,
-    hasBooking: records.bookings.length > 0 || records.groupClasses.length > 0,
-  };
 }
 
 /** Lists what needs the viewer, apart from membership requests. Only the barn acts on members. */

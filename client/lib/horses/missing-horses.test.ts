@@ -1,4 +1,4 @@
-import { listLessonsWithoutHorse } from "@/lib/lesson-horses";
+import { listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
 import type { BookingRecord } from "@/services/api/types.generated";
 import { buildBooking, buildHorse, buildRecords, buildStamp } from "@/testing/builders";
 import { MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";

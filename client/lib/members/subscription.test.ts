@@ -1,4 +1,4 @@
-import { describeSubscription } from "@/lib/subscription";
+import { describeSubscription } from "@/lib/members/subscription";
 import { buildBarn, buildProfile } from "@/testing/builders";
 import { getInstantInDays, NOW_MS } from "@/testing/dates";
 

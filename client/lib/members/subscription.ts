@@ -1,16 +1,11 @@
-import { getAccess } from "@/lib/access";
+import { getAccess, getSubscriber } from "@/lib/access";
+import { formatBarnDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
-import { formatBarnDate } from "@/lib/members/descriptions";
 import type { Barn, Profile } from "@/lib/records";
 
 export interface SubscriptionSummary {
   title: string;
   message: string;
-}
-
-/** Returns the record that holds the trial and the subscription of `profile`. */
-export function getSubscriber(barn: Barn, profile: Profile): Barn | Profile {
-  return profile.role === "barn" ? barn : profile;
 }
 
 /** Formats the barn's date at `instant`; returns undefined unless `instant` is in the future. */

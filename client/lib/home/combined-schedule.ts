@@ -1,18 +1,14 @@
-import { type AgendaItem, hasEnded, listAgendaItems } from "@/lib/agenda";
+import { millisecondsInMinute } from "date-fns/constants";
+
+import { type AgendaItem, listUnfinishedItems } from "@/lib/agenda";
 import { convertToBarnTime, convertToInstantMs } from "@/lib/barn-time";
 import { groupByKey, sortByKey } from "@/lib/collections";
 import { countMinutesBetween } from "@/lib/dates";
-import type { Barn, BarnRecords, Profile, Role } from "@/lib/records";
+import type { Barn, Profile, ProfileRecords, Role } from "@/lib/records";
 
-const MINUTE_MS = 60_000;
 const NOON = "12:00";
 /** An item that several profiles see belongs to the one that takes part in it most directly. */
 const ROLE_PRECEDENCE: Role[] = ["trainer", "client", "barn"];
-
-interface ProfileRecords {
-  profile: Profile;
-  records: BarnRecords;
-}
 
 export interface CombinedEntry {
   type: "entry";
@@ -62,12 +58,12 @@ export function findTrainerOverlaps(entries: CombinedEntry[]): Map<string, Combi
 function listProfileEntries({ profile, records }: ProfileRecords, nowMs: number): CombinedEntry[] {
   const { barn } = records;
   const now = convertToBarnTime(nowMs, barn.timeZone);
-  const items = listAgendaItems(records, profile, now.date).filter((item) => !hasEnded(item, now));
+  const items = listUnfinishedItems(records, profile, now);
   return [...groupByKey(items, ({ date }) => date)].flatMap(([date, dayItems]) => {
     // Converting is slow on Hermes and offsets change at night, so convert once for each date.
     const noonMs = convertToInstantMs({ date, time: NOON }, barn.timeZone);
     const getInstantMs = (time: string): number =>
-      noonMs + countMinutesBetween(NOON, time) * MINUTE_MS;
+      noonMs + countMinutesBetween(NOON, time) * millisecondsInMinute;
     return dayItems.map((item): CombinedEntry => {
       const { start, end } = item;
       const id = item.type === "waitlist" ? item.entry.id : item.id;

@@ -1,5 +1,5 @@
-import { extractJoinCode, extractSignInCode } from "@/lib/codes";
-import { buildInvitation } from "@/lib/members/descriptions";
+import { extractJoinCode, extractSignInCode } from "@/lib/input/codes";
+import { buildInvitation } from "@/lib/members/invitation";
 
 test.each([
   ["k7m", "k7m"],

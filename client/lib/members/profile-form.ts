@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { buildRequiredTextSchema } from "@/lib/field-schemas";
+import { buildRequiredTextSchema } from "@/lib/input/field-schemas";
 import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 export const PROFILE_SCHEMA = z

@@ -1,4 +1,4 @@
-import { canEditProfile } from "@/lib/profile-rules";
+import { canEditProfile } from "@/lib/members/permissions";
 import { buildProfile } from "@/testing/builders";
 
 const owner = buildProfile({ role: "barn" });

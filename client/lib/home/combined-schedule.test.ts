@@ -1,5 +1,5 @@
 import { findById } from "@/lib/collections";
-import { findTrainerOverlaps, listCombinedEntries } from "@/lib/combined-schedule";
+import { findTrainerOverlaps, listCombinedEntries } from "@/lib/home/combined-schedule";
 import type { BarnRecords } from "@/lib/records";
 import type { BookingRecord, ProfileRecord } from "@/services/api/types.generated";
 import {

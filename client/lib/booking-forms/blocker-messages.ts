@@ -1,6 +1,6 @@
 import type { FormBlocker } from "@/lib/booking-forms/form";
 import type { Profile } from "@/lib/records";
-import type { StackRoute } from "@/navigation/subject-route";
+import type { StackRoute } from "@/navigation/stack";
 import type { NewBooking } from "@/services/api/types.generated";
 
 export interface BlockerSubject {

@@ -9,11 +9,13 @@ interface UnavailableScreenProps {
   screenTitle: string;
   title: string;
   message: string;
+  illustration?: ReactNode;
 }
 
-/** Replaces a form whose record is gone or can no longer be changed. */
+/** Replaces a screen whose record is gone or can no longer be changed. */
 export function UnavailableScreen({
   screenTitle,
+  illustration = <ClosedGateScene />,
   ...messageProps
 }: UnavailableScreenProps): ReactNode {
   const navigation = useNavigation();
@@ -21,7 +23,7 @@ export function UnavailableScreen({
     <Screen title={screenTitle}>
       <IllustratedMessage
         {...messageProps}
-        illustration={<ClosedGateScene />}
+        illustration={illustration}
         action={{ label: "Go back", onPress: navigation.goBack }}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { findNextFreeDate, listFreeSlots } from "@/lib/booking-rules/slots";
-import { findById, sortChronologically } from "@/lib/collections";
+import { findById, findByTrainerId, sortChronologically } from "@/lib/collections";
 
 interface FreeLesson {
   date: string;
@@ -15,7 +15,7 @@ export function findNextFreeLesson(
 ): FreeLesson | undefined {
   const { schedule, now } = context;
   const trainer = findById(schedule.trainers, participants.trainerProfileId);
-  const hours = schedule.trainerHours.find((other) => other.trainerProfileId === trainer?.id);
+  const hours = findByTrainerId(schedule.trainerHours, participants.trainerProfileId);
   if (!trainer?.offersLessons || !hours) return undefined;
 
   const { slotMinutes } = hours;

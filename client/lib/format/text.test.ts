@@ -1,4 +1,4 @@
-import { formatOrdinal } from "@/lib/group-classes/descriptions";
+import { formatOrdinal } from "@/lib/format/text";
 
 test.each([
   [1, "1st"],

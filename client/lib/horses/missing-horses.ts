@@ -2,6 +2,7 @@ import { hasEnded } from "@/lib/agenda";
 import type { BarnTime } from "@/lib/barn-time";
 import { findById, sortChronologically } from "@/lib/collections";
 import { includesDate, shiftDate } from "@/lib/dates";
+import { formatDate } from "@/lib/format/dates";
 import type { BarnRecords } from "@/lib/records";
 import { isLessonHorse } from "@/lib/selectors";
 import type { BookingRecord, HorseRestPeriodRecord } from "@/services/api/types.generated";
@@ -36,4 +37,13 @@ export function listLessonsWithoutHorse(records: BarnRecords, now: BarnTime): Bo
         booking.date < endDate && !hasEnded(booking, now) && needsHorse(records, booking),
     ),
   );
+}
+
+/** Says why `needsHorse` is true for `lesson`. */
+export function describeMissingHorse(records: BarnRecords, lesson: BookingRecord): string {
+  if (lesson.horseName === null) return "No horse picked yet";
+  const restPeriod = findRestPeriod(records, lesson);
+  return restPeriod && findById(records.horses, lesson.horseId)
+    ? `${lesson.horseName} is resting until ${formatDate(restPeriod.endDate, "monthDay")}`
+    : `${lesson.horseName} is no longer at the barn`;
 }

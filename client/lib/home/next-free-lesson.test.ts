@@ -1,5 +1,5 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
-import { findNextFreeLesson } from "@/lib/next-free-lesson";
+import { findNextFreeLesson } from "@/lib/home/next-free-lesson";
 import type { BarnRecords } from "@/lib/records";
 import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildProfile, buildRecords } from "@/testing/builders";
