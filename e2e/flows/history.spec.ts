@@ -2,9 +2,9 @@ import { expect } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 
 import { getBookButton, getFreeTimes, pickLessonDate } from "../support/booking";
-import { getNextWeekday } from "../support/dates";
+import { getNextWeekday, getPastTuesday } from "../support/dates";
 import { test } from "../support/fixtures";
-import { createLesson, getPastTuesday } from "../support/history";
+import { createLesson } from "../support/lessons";
 import type { Phone } from "../support/phone";
 
 async function bookTuesdayOffline(phone: Phone) {

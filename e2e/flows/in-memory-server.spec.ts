@@ -1,8 +1,7 @@
 import { expect } from "@playwright/test";
-import { randomUUID } from "node:crypto";
 
-import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
+import { buildLesson } from "../support/lessons";
 import { IN_MEMORY_API_PORT } from "../support/ports";
 
 test.use({ apiPort: IN_MEMORY_API_PORT });
@@ -14,19 +13,7 @@ test("the in-memory server delivers a booking to the trainer's phone", async ({
   const { trainer, client } = await server.createStaffedBarn();
   const phone = await openPhone(trainer);
 
-  await server.sendAs(client, "POST", "/bookings", {
-    bookings: [
-      {
-        id: randomUUID(),
-        kind: "lesson",
-        trainerProfileId: trainer.profileId,
-        clientProfileId: client.profileId,
-        date: getNextWeekday(2),
-        start: "10:00",
-        end: "11:00",
-      },
-    ],
-  });
+  await server.createBookings(client, buildLesson({ trainer, client }));
 
   await expect(phone.getButton(/Emma Ward/)).toBeVisible();
 });

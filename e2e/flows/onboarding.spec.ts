@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import type { AccountProfile } from "@/services/api/types.generated";
 
 import { test } from "../support/fixtures";
-import { fetchBarn, submitJoinForm, verifyEmail } from "../support/onboarding";
+import { submitJoinForm, verifyEmail } from "../support/onboarding";
 import type { Phone } from "../support/phone";
 import { generateEmail } from "../support/server";
 
@@ -47,7 +47,7 @@ test("acceptance check 2: a client joins a trial barn face to face", async ({
   server,
 }) => {
   const owner = await server.createBarn();
-  const { joinCode } = await fetchBarn(server, owner);
+  const { joinCode } = await server.fetchBarn(owner);
   const phone = await openPhone(owner);
 
   await phone.getButton("Menu").click();

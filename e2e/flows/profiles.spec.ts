@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
-import { fetchBarn, submitJoinForm, verifyEmail } from "../support/onboarding";
+import { submitJoinForm, verifyEmail } from "../support/onboarding";
 import type { Phone } from "../support/phone";
 import { generateEmail, type Login, type Server } from "../support/server";
 
 async function joinAndAddEmail(phone: Phone, server: Server, owner: Login, email: string) {
   await phone.getButton("I ride or own a horse").click();
-  await submitJoinForm(phone, (await fetchBarn(server, owner)).joinCode, "Emma Ward");
+  await submitJoinForm(phone, (await server.fetchBarn(owner)).joinCode, "Emma Ward");
   await expect(phone.getButton("Switch profile")).toBeVisible();
   await phone.openRoute({ name: "Email", params: { purpose: "addEmail" } });
   await verifyEmail(phone, server, email);

@@ -1,11 +1,11 @@
 import { expect } from "@playwright/test";
-import { randomUUID } from "node:crypto";
 
 import { shiftDate } from "@/lib/dates";
 
 import { getFreeTimes } from "../support/booking";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
+import { buildLesson } from "../support/lessons";
 import type { Phone } from "../support/phone";
 import type { Login, Server } from "../support/server";
 
@@ -13,17 +13,8 @@ const READ_ONLY_TEXT = "Your profile is read-only.";
 const LESSON_NOTE = "Bring your jumping saddle";
 
 function bookLessonAsTrainer(server: Server, trainer: Login, client: Login, date: string) {
-  const booking = {
-    id: randomUUID(),
-    kind: "lesson",
-    trainerProfileId: trainer.profileId,
-    clientProfileId: client.profileId,
-    date,
-    start: "10:00",
-    end: "11:00",
-    note: LESSON_NOTE,
-  };
-  return server.sendAs(trainer, "POST", "/bookings", { bookings: [booking] });
+  const lesson = buildLesson({ trainer, client }, { date, note: LESSON_NOTE });
+  return server.createBookings(trainer, lesson);
 }
 
 async function openSettings(phone: Phone) {

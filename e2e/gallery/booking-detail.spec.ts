@@ -6,7 +6,7 @@ import { listWeekdays, shiftDate } from "@/lib/dates";
 import { captureScreen } from "./capture";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
-import { buildLesson, createLesson } from "../support/history";
+import { buildLesson, createLesson } from "../support/lessons";
 
 test("a client's lesson, from booked to cancelled late", async ({ openPhone, server }) => {
   const barn = await server.createStaffedBarn();

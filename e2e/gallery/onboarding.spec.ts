@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { captureScreen } from "./capture";
 import { test } from "../support/fixtures";
-import { requestEmailCode, submitJoinForm, verifyEmail, fetchBarn } from "../support/onboarding";
+import { requestEmailCode, submitJoinForm, verifyEmail } from "../support/onboarding";
 import { generateEmail } from "../support/server";
 
 test("welcome and sign-in", async ({ openPhone, server }) => {
@@ -42,7 +42,7 @@ test("create a barn", async ({ openPhone, server }) => {
 });
 
 test("join by code and add an email", async ({ openPhone, server }) => {
-  const { joinCode } = await fetchBarn(server, await server.createBarn());
+  const { joinCode } = await server.fetchBarn(await server.createBarn());
   const phone = await openPhone();
   await phone.getButton("I ride or own a horse").click();
   await captureScreen(phone, "onboarding/join-client-empty");

@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { shiftTime } from "@/lib/dates";
 
+import { createLesson } from "./lessons";
 import type { Phone } from "./phone";
-import type { Login, Server } from "./server";
+import type { Login, Server, StaffedBarn } from "./server";
 
 function formatDate(date: string, options: Intl.DateTimeFormatOptions) {
   return new Date(date).toLocaleDateString("en-US", { ...options, timeZone: "UTC" });
@@ -35,21 +36,16 @@ export async function pickLessonDate(phone: Phone, date: string) {
 /** Books an hour of the trainer's time for a new client. */
 export async function bookOtherClient(
   server: Server,
-  { owner, trainer }: Record<"owner" | "trainer", Login>,
+  { owner, trainer }: Omit<StaffedBarn, "client">,
   date: string,
   start: string,
 ) {
   const client = await server.joinBarn(owner, "client", "Leo Grant");
-  const booking = {
-    id: randomUUID(),
-    kind: "lesson",
-    trainerProfileId: trainer.profileId,
-    clientProfileId: client.profileId,
-    date,
-    start,
-    end: shiftTime(start, 60),
-  };
-  await server.sendAs(owner, "POST", "/bookings", { bookings: [booking] });
+  await createLesson(
+    server,
+    { owner, trainer, client },
+    { date, start, end: shiftTime(start, 60) },
+  );
 }
 
 export async function createHorse(server: Server, owner: Login, name: string) {
@@ -64,7 +60,7 @@ export async function createHorse(server: Server, owner: Login, name: string) {
 /** Sets the trainer's horse limit to 2, and books two of the barn's horses on `date`. */
 export async function fillTrainingDay(
   server: Server,
-  { owner, trainer }: Record<"owner" | "trainer", Login>,
+  { owner, trainer }: Omit<StaffedBarn, "client">,
   date: string,
 ) {
   const trainerProfileId = trainer.profileId;
@@ -74,14 +70,13 @@ export async function fillTrainingDay(
   });
   for (const name of ["Biscuit", "Clover"]) {
     const horseId = await createHorse(server, owner, name);
-    const booking = {
+    await server.createBookings(owner, {
       id: randomUUID(),
       kind: "training",
       trainerProfileId,
       clientProfileId: owner.profileId,
       horseId,
       date,
-    };
-    await server.sendAs(owner, "POST", "/bookings", { bookings: [booking] });
+    });
   }
 }

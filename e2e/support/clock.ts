@@ -1,11 +1,11 @@
 import { convertToInstantMs } from "@/lib/barn-time";
 
-import { getBarnDate } from "./dates";
+import { BARN_TIME_ZONE, getBarnDate } from "./dates";
 import type { Phone } from "./phone";
 
 /** Makes the active profile's screens show `time` today, until its next pull corrects the clock. */
 export function setBarnClock({ page }: Phone, time: string) {
-  const instantMs = convertToInstantMs({ date: getBarnDate(0), time }, "America/New_York");
+  const instantMs = convertToInstantMs({ date: getBarnDate(0), time }, BARN_TIME_ZONE);
   return page.evaluate(async (targetMs) => {
     const session = window.tackboard?.runtime.store.getState().activation?.session;
     await session?.requestSync();

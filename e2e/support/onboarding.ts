@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import type { Phone } from "./phone";
-import type { Login, Server } from "./server";
+import type { Server } from "./server";
 
 /** Submits the Email screen, and returns the code from the message that arrives over SMTP. */
 export async function requestEmailCode(phone: Phone, server: Server, email: string) {
@@ -21,14 +21,6 @@ export async function requestEmailCode(phone: Phone, server: Server, email: stri
 /** Completes the Email and Code screens. */
 export async function verifyEmail(phone: Phone, server: Server, email: string) {
   await phone.getField("Six-digit code").fill(await requestEmailCode(phone, server, email));
-}
-
-export async function fetchBarn(server: Server, owner: Login) {
-  const { barn } = await server.pullSnapshot(owner);
-  if (!barn || !("joinCode" in barn) || !barn.joinCode) {
-    throw new Error(`profile ${owner.profileId} must have role barn`);
-  }
-  return { ...barn, joinCode: barn.joinCode };
 }
 
 export async function submitJoinForm(phone: Phone, joinCode: string, displayName: string) {

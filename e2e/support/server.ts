@@ -4,14 +4,17 @@ import { randomUUID } from "node:crypto";
 import type { MutationDraft } from "@/lib/mutations/queue";
 import type {
   CreateBarnResponse,
+  NewBooking,
   PullResponse,
   PushResponse,
   TokenResponse,
 } from "@/services/api/types.generated";
 
+import { BARN_TIME_ZONE } from "./dates";
 import type { TestLogin } from "../../dev/app/panel/TestLoginList";
 
 export type Login = Pick<TestLogin, "email" | "profileId">;
+export type StaffedBarn = Record<"owner" | "trainer" | "client", Login>;
 
 /** Arranges and inspects data through the development server's API. */
 export class Server {
@@ -38,7 +41,7 @@ export class Server {
     const listing = {
       id: randomUUID(),
       name,
-      timeZone: "America/New_York",
+      timeZone: BARN_TIME_ZONE,
       newCategoryNames: ["Jumping"],
     };
     const { profile } = await this.sendAs<CreateBarnResponse>(
@@ -57,12 +60,12 @@ export class Server {
     displayName: string,
     email = generateEmail(),
   ) {
-    const { barn } = await this.pullSnapshot(owner);
+    const { joinCode } = await this.fetchBarn(owner);
     const login = { email, profileId: randomUUID() };
     const isTrainer = role === "trainer";
     await this.sendAs(login, "POST", "/join", {
       id: login.profileId,
-      joinCode: barn && "joinCode" in barn && barn.joinCode,
+      joinCode,
       role,
       displayName,
       offersLessons: isTrainer,
@@ -72,7 +75,7 @@ export class Server {
   }
 
   /** Creates a trial barn with the trainer Sarah Cole and her client Emma Ward. */
-  async createStaffedBarn() {
+  async createStaffedBarn(): Promise<StaffedBarn> {
     const owner = await this.createBarn();
     const trainer = await this.joinBarn(owner, "trainer", "Sarah Cole");
     await this.sendAs(owner, "POST", `/memberships/${trainer.profileId}/approve`);
@@ -99,6 +102,18 @@ export class Server {
 
   pullSnapshot(login: Login) {
     return this.sendAs<PullResponse>(login, "GET", "/sync");
+  }
+
+  async fetchBarn(owner: Login) {
+    const { barn } = await this.pullSnapshot(owner);
+    if (!barn || !("joinCode" in barn) || !barn.joinCode) {
+      throw new Error(`profile ${owner.profileId} must have role barn`);
+    }
+    return { ...barn, joinCode: barn.joinCode };
+  }
+
+  createBookings(login: Login, ...bookings: NewBooking[]) {
+    return this.sendAs(login, "POST", "/bookings", { bookings });
   }
 
   async pushMutations(login: Login, ...drafts: MutationDraft[]) {

@@ -1,20 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import { shiftDate } from "@/lib/dates";
 import type { NewBooking } from "@/services/api/types.generated";
 
 import { getNextWeekday } from "./dates";
-import type { Login, Server } from "./server";
-
-type StaffedBarn = Record<"owner" | "trainer" | "client", Login>;
-
-export function getPastTuesday() {
-  return shiftDate(getNextWeekday(2), -14);
-}
+import type { Server, StaffedBarn } from "./server";
 
 /** The client's lesson with the trainer next Tuesday from 10:00 to 11:00. */
 export function buildLesson(
-  { trainer, client }: StaffedBarn,
+  { trainer, client }: Omit<StaffedBarn, "owner">,
   overrides: Partial<NewBooking> = {},
 ): NewBooking {
   return {
@@ -36,6 +29,6 @@ export async function createLesson(
   overrides: Partial<NewBooking> = {},
 ) {
   const lesson = buildLesson(barn, overrides);
-  await server.sendAs(barn.owner, "POST", "/bookings", { bookings: [lesson] });
+  await server.createBookings(barn.owner, lesson);
   return lesson.id;
 }
