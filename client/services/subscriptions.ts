@@ -1,4 +1,4 @@
-// Carries what the store knows about a profile's subscription to the server.
+// Reports the store's status of a profile's subscription to the server.
 import { getSubscriber } from "@/lib/access";
 import { ApiError } from "@/services/api/api-error";
 import { putSubscription } from "@/services/api/subscriptions";

@@ -14,7 +14,7 @@ interface StaffTask {
   route: StackRoute;
 }
 
-/** Lists what needs the viewer, apart from membership requests. Only the barn acts on members. */
+/** Lists the viewer's open tasks, apart from membership requests. Only the barn acts on members. */
 export function listStaffTasks(records: BarnRecords, viewer: Profile, now: BarnTime): StaffTask[] {
   const memberTasks =
     viewer.role === "barn"

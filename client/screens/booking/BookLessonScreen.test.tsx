@@ -100,16 +100,27 @@ describe("a client", () => {
     expect(screen.getByRole("button", { name: /^Book Mon/ })).toBeDisabled();
   });
 
-  test("repeats a lesson as one series without the skipped date", async () => {
+  async function repeatOverClosedDate() {
     const app = await renderTab("Lesson", "emma", {
       hoursExceptions: [buildClosedDate("2027-01-25")],
     });
-
     await pressControl("radio", "4:00 PM");
     await pressControl("switch", /Repeat/);
+    return app;
+  }
+
+  test("is told which date a repeat skips", async () => {
+    await repeatOverClosedDate();
 
     expect(screen.getByText("Jan 25: The barn is closed then.")).toBeVisible();
-    const seriesIds = (await submitBookings(app)).map(({ seriesId }) => seriesId);
+  });
+
+  test("repeats a lesson as one series without the skipped date", async () => {
+    const app = await repeatOverClosedDate();
+
+    const bookings = await submitBookings(app);
+
+    const seriesIds = bookings.map(({ seriesId }) => seriesId);
     expect(seriesIds).toHaveLength(11);
     expect([...new Set(seriesIds)]).toEqual([expect.any(String)]);
   });

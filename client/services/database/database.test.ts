@@ -20,7 +20,7 @@ test("reopening a database keeps its data", async () => {
   expect(preferences.reminderLeadMinutes).toBe(30);
 });
 
-test("a failed transaction does not undo one that was started beside it", async () => {
+test("a failed transaction does not undo a concurrent one", async () => {
   const database = await prepareDatabase(await openTestDatabase());
 
   await Promise.allSettled([

@@ -49,7 +49,7 @@ export async function prepareHistoryQuery(
   };
 }
 
-/** Loads ended and cancelled bookings, newest first, starting behind the booking `after`. */
+/** Loads ended and cancelled bookings, newest first, starting after the booking `after`. */
 export function loadHistory(
   database: Database,
   query: HistoryQuery,

@@ -107,7 +107,7 @@ test.each(["member_expired", "barn_expired"] as const)(
   },
 );
 
-test("a queue held back by expiry is sent after renewal", async () => {
+test("a queue blocked by expiry is sent after renewal", async () => {
   const syncedPhone = await launchSyncedPhone();
   failNextPush(syncedPhone, new ErrorReply(403, { code: "member_expired" }));
   await syncedPhone.session.enqueueMutations(buildSaveHorse("Juniper"));

@@ -14,15 +14,26 @@ function renderEditor(profileId = "sarah", overrides: Partial<BarnRecords> = {})
   return renderApp({ profileId, route, records: buildRecords(overrides) });
 }
 
-test("queues an edited range without signal", async () => {
-  const { listQueuedDrafts } = await renderEditor();
-
+async function saveShorterMonday() {
   await pressButton("Monday hours: 9 AM – 5 PM");
   await pickTime(/End time/, "12:00");
   await pressButton("Update");
   await pressButton("Save hours");
+}
+
+test("says that hours saved offline are not sent yet", async () => {
+  await renderEditor();
+
+  await saveShorterMonday();
 
   expect(await screen.findByText("Saved on this phone. Not sent yet.")).toBeVisible();
+});
+
+test("queues an edited range while offline", async () => {
+  const { listQueuedDrafts } = await renderEditor();
+
+  await saveShorterMonday();
+
   const weekly = [
     ...buildWeekly([1], "09:00", "12:00"),
     ...buildWeekly([2, 3, 4, 5, 6], "09:00", "17:00"),

@@ -10,7 +10,7 @@ interface WaitlistNoteProps extends GroupClassProps {
   rider: Rider;
 }
 
-/** Says how the waitlist works, or why it would pass over `rider`. */
+/** Says how the waitlist works, or why it would skip `rider`. */
 export function WaitlistNote({
   groupClass,
   context: { schedule },

@@ -86,9 +86,14 @@ test("groups the columns by venue", async () => {
   expect(screen.getByRole("button", { name: "Book Main arena at 7:00 AM" })).toBeVisible();
 });
 
-test("marks the current time only on today", async () => {
+test("marks the current time on today", async () => {
   await renderBoard();
+
   expect(screen.getByLabelText("Now, 8:00 AM")).toBeVisible();
+});
+
+test("marks no current time on another day", async () => {
+  await renderBoard();
 
   await pressControl("radio", /^Tuesday, January 12/);
 

@@ -16,9 +16,14 @@ function getNotificationSwitch() {
   return screen.getByRole("switch", { name: /^Notifications/ });
 }
 
-test("asks for permission only when notifications are turned on", async () => {
+test("does not ask for permission when it opens", async () => {
   const { services } = await renderApp({ profileId: "emma", route });
+
   expect(services.push.requestPermission).not.toHaveBeenCalled();
+});
+
+test("asks for permission when notifications are turned on", async () => {
+  const { services } = await renderApp({ profileId: "emma", route });
 
   await userEvent.press(getNotificationSwitch());
 
