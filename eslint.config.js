@@ -33,6 +33,7 @@ module.exports = defineConfig([
         {
           groups: [["builtin", "external"], "internal", ["parent", "sibling"]],
           pathGroups: [{ pattern: "@/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
           alphabetize: { order: "asc", caseInsensitive: true },
           "newlines-between": "always",
         },

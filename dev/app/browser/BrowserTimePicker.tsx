@@ -1,7 +1,8 @@
+import { type ReactNode, useState } from "react";
+
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import type { TimePickerProps } from "@/services/services";
-import { type ReactNode, useState } from "react";
 
 export function BrowserTimePicker({
   title,

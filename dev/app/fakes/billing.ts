@@ -1,7 +1,8 @@
+import { addMonths, subDays } from "date-fns";
+
 import { ApiError } from "@/services/api/api-error";
 import type { SubscriptionStatus } from "@/services/api/types.generated";
 import type { Billing } from "@/services/services";
-import { addMonths, subDays } from "date-fns";
 
 import { devStore } from "../dev-store";
 

@@ -1,5 +1,6 @@
-import type { LocalNotifications, Push, PushMessage, Reminder } from "@/services/services";
 import { createStore } from "zustand/vanilla";
+
+import type { LocalNotifications, Push, PushMessage, Reminder } from "@/services/services";
 
 import { devStore } from "../dev-store";
 

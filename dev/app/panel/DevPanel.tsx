@@ -1,3 +1,6 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { useStore } from "zustand";
+
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { Icon } from "@/components/Icon";
 import { RowGroup } from "@/components/RowGroup";
@@ -6,8 +9,6 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { Sheet } from "@/components/Sheet";
 import { Touchable } from "@/components/Touchable";
 import { useRuntime } from "@/hooks/useRuntime";
-import { type ReactNode, useEffect, useState } from "react";
-import { useStore } from "zustand";
 
 import { type BillingOutcome, devStore } from "../dev-store";
 import { exposeAutomation } from "./automation";

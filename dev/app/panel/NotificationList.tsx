@@ -1,3 +1,6 @@
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
@@ -5,8 +8,6 @@ import { useDeviceState } from "@/hooks/useRuntime";
 import { formatCount } from "@/lib/format/text";
 import { generateId } from "@/services/ids";
 import type { PushMessage } from "@/services/services";
-import type { ReactNode } from "react";
-import { useStore } from "zustand";
 
 import { fakeLocalNotifications, notificationCenter, tapMessage } from "../fakes/push";
 

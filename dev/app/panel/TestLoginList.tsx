@@ -1,3 +1,5 @@
+import { type ReactNode, useEffect, useState } from "react";
+
 import { Avatar } from "@/components/Avatar";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { ListRow } from "@/components/ListRow";
@@ -7,7 +9,6 @@ import { useAction } from "@/hooks/useAction";
 import { useRuntime } from "@/hooks/useRuntime";
 import { describeError } from "@/lib/format/errors";
 import { joinDetails } from "@/lib/format/text";
-import { type ReactNode, useEffect, useState } from "react";
 
 import { signInAs } from "./automation";
 
