@@ -58,6 +58,7 @@ export function listOccurrencesInScope<T extends Occurrence>(
   if (scope === "single" || occurrence.seriesId === null) return [occurrence];
   const laterOccurrences = candidates.filter(
     (other) =>
+      other.seriesId === occurrence.seriesId &&
       other.id !== occurrence.id &&
       other.state === "booked" &&
       other.date >= occurrence.date &&
