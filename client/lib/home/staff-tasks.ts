@@ -3,45 +3,54 @@ import { formatDatePhrase } from "@/lib/format/relative-time";
 import { formatCount } from "@/lib/format/text";
 import { describeMissingHorse, listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
 import type { BarnRecords, Profile } from "@/lib/records";
-import { getProfileName, listMembers } from "@/lib/selectors";
+import { getProfileName, listBookableTrainers, listMembers } from "@/lib/selectors";
 import type { StackRoute } from "@/navigation/stack";
 
-interface StaffTask {
+/** Further clients without a trainer share one task, so that today's schedule stays near the top. */
+const MAX_CLIENT_TASK_COUNT = 2;
+
+export interface StaffTask {
   id: string;
   icon: "person-add-outline" | "lock-closed-outline" | "alert-circle-outline";
   title: string;
   subtitle: string;
-  route: StackRoute;
+  /** The screen to open, or the client whose trainer is picked in place. */
+  target: { route: StackRoute } | { client: Profile };
 }
 
 /** Lists the viewer's open tasks, apart from membership requests. Only the barn acts on members. */
 export function listStaffTasks(records: BarnRecords, viewer: Profile, now: BarnTime): StaffTask[] {
   const memberTasks =
     viewer.role === "barn"
-      ? [findUnassignedClientsTask(records), ...listExpiredTrainerTasks(records)]
+      ? [...listUnassignedClientTasks(records), ...listExpiredTrainerTasks(records)]
       : [];
   return [...memberTasks, findMissingHorsesTask(records, now)].filter((task) => task !== null);
 }
 
-function getMemberRoute({ id }: Profile): StackRoute {
-  return { name: "MemberDetail", params: { profileId: id } };
-}
-
-function findUnassignedClientsTask(records: BarnRecords): StaffTask | null {
+function listUnassignedClientTasks(records: BarnRecords): StaffTask[] {
   const assignedIds = new Set(records.assignments.map(({ clientProfileId }) => clientProfileId));
   const clients = listMembers(records, "client").filter(({ id }) => !assignedIds.has(id));
-  const [client] = clients;
-  if (!client) return null;
-  const isSingle = clients.length === 1;
-  return {
+  const hasTrainer = listBookableTrainers(records).length > 0;
+  const clientTasks = clients
+    .slice(0, hasTrainer ? MAX_CLIENT_TASK_COUNT : 0)
+    .map((client): StaffTask => ({
+      id: client.id,
+      icon: "person-add-outline",
+      title: `${client.displayName} needs a trainer`,
+      subtitle: "Assign one so they can book",
+      target: { client },
+    }));
+  if (clientTasks.length === clients.length) return clientTasks;
+  const summaryTask: StaffTask = {
     id: "unassignedClients",
     icon: "person-add-outline",
-    title: isSingle
-      ? `${client.displayName} needs a trainer`
-      : `${clients.length} clients need a trainer`,
-    subtitle: "Assign one so they can book",
-    route: isSingle ? getMemberRoute(client) : { name: "Tabs", params: { screen: "Network" } },
+    title: hasTrainer
+      ? `${formatCount(clients.length - clientTasks.length, "more client needs", "more clients need")} a trainer`
+      : `${formatCount(clients.length, "client needs", "clients need")} a trainer`,
+    subtitle: hasTrainer ? "See everyone in Network" : "Invite one, or add yourself if you teach",
+    target: { route: { name: "Tabs", params: { screen: "Network" } } },
   };
+  return [...clientTasks, summaryTask];
 }
 
 function listExpiredTrainerTasks(records: BarnRecords): StaffTask[] {
@@ -52,7 +61,7 @@ function listExpiredTrainerTasks(records: BarnRecords): StaffTask[] {
       icon: "lock-closed-outline",
       title: `${trainer.displayName} can’t take bookings`,
       subtitle: "Their free month or subscription has ended",
-      route: getMemberRoute(trainer),
+      target: { route: { name: "MemberDetail", params: { profileId: trainer.id } } },
     }));
 }
 
@@ -68,6 +77,6 @@ function findMissingHorsesTask(records: BarnRecords, now: BarnTime): StaffTask |
     subtitle: lesson.horseName
       ? describeMissingHorse(records, lesson)
       : `${getProfileName(records, lesson.clientProfileId)} rides ${formatDatePhrase(lesson.date, now.date)}`,
-    route: { name: "RidersWithoutHorse", params: undefined },
+    target: { route: { name: "RidersWithoutHorse", params: undefined } },
   };
 }

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import {
   buildBooking,
@@ -8,7 +8,7 @@ import {
   buildRecords,
 } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
-import { pressButton } from "@/testing/form-actions";
+import { pickOption, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 describe("today", () => {
@@ -107,6 +107,43 @@ describe("Needs you", () => {
     await renderApp({ profileId: "owner", records });
 
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test("assigns a client's trainer without leaving Home", async () => {
+    const { listQueuedDrafts } = await renderApp({
+      profileId: "owner",
+      records: { ...buildRecords(), assignments: [] },
+    });
+
+    await pickOption(/Emma Ward needs a trainer/, /Sarah Cole/);
+
+    await waitFor(() =>
+      expect(listQueuedDrafts()).toEqual([
+        {
+          type: "assignClientTrainer",
+          payload: { clientProfileId: "emma", trainerProfileId: "sarah" },
+        },
+      ]),
+    );
+  });
+
+  test("counts the clients without a trainer after the first two", async () => {
+    const profiles = ["ava", "leo", "mia"].map((id) => buildProfile({ id }));
+
+    await renderApp({ profileId: "owner", records: buildRecords({ profiles }) });
+
+    expect(screen.getByText("1 more client needs a trainer")).toBeVisible();
+  });
+
+  test("suggests inviting a trainer when there is none to assign", async () => {
+    const profiles = buildRecords().profiles.filter(({ role }) => role !== "trainer");
+
+    await renderApp({
+      profileId: "owner",
+      records: { ...buildRecords(), profiles, assignments: [] },
+    });
+
+    expect(screen.getByText("Invite one, or add yourself if you teach")).toBeVisible();
   });
 
   test("shows one of several requests, with a link to all", async () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { ClientTrainerPicker } from "@/components/membership/ClientTrainerPicker";
 import { MembershipRequestCard } from "@/components/membership/MembershipRequestCard";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
@@ -9,12 +10,11 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { listStaffTasks } from "@/lib/home/staff-tasks";
+import { listStaffTasks, type StaffTask } from "@/lib/home/staff-tasks";
 import { listPendingProfiles } from "@/lib/members/roster";
 
 /** Shows one membership request at a time, so that today's schedule stays near the top. */
 export function StaffTasks(): ReactNode {
-  const openRoute = useOpenRoute();
   const openTab = useOpenTab();
   const records = useRecords();
   const viewer = useProfile();
@@ -33,17 +33,26 @@ export function StaffTasks(): ReactNode {
       {pendingProfile && <MembershipRequestCard key={pendingProfile.id} profile={pendingProfile} />}
       {tasks.length > 0 && (
         <RowGroup>
-          {tasks.map(({ id, icon, title, subtitle, route }) => (
-            <ListRow
-              key={id}
-              title={title}
-              subtitle={subtitle}
-              leading={<IconTile icon={icon} tone="warning" />}
-              onPress={() => openRoute(route)}
-            />
+          {tasks.map((task) => (
+            <TaskRow key={task.id} task={task} />
           ))}
         </RowGroup>
       )}
     </Section>
   );
+}
+
+function TaskRow({ task }: { task: StaffTask }): ReactNode {
+  const { icon, title, subtitle, target } = task;
+  const openRoute = useOpenRoute();
+  const renderRow = (onPress: () => void): ReactNode => (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<IconTile icon={icon} tone="warning" />}
+      onPress={onPress}
+    />
+  );
+  if ("route" in target) return renderRow(() => openRoute(target.route));
+  return <ClientTrainerPicker client={target.client} renderTrigger={renderRow} />;
 }

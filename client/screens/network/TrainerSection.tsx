@@ -2,14 +2,12 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { Picker } from "@/components/forms/Picker";
+import { ClientTrainerPicker } from "@/components/membership/ClientTrainerPicker";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
-import { useAction } from "@/hooks/useAction";
-import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { NO_TRAINER_OPTION, useTrainerOptions } from "@/hooks/useTrainerOptions";
+import { useRecords } from "@/hooks/useProfileSession";
+import { useTrainerOptions } from "@/hooks/useTrainerOptions";
 import type { Profile } from "@/lib/records";
 import { findAssignedTrainer } from "@/lib/selectors";
 import { MemberRow } from "@/screens/network/MemberRow";
@@ -21,16 +19,9 @@ interface TrainerSectionProps {
 
 /** A client's trainer, whom the barn can change. */
 export function TrainerSection({ client }: TrainerSectionProps): ReactNode {
-  const session = useProfileSession();
   const trainer = findAssignedTrainer(useRecords(), client.id);
   const trainerOptions = useTrainerOptions();
   const canAssign = useCanManageBarn() && trainerOptions.length > 0;
-  const assignment = useAction((trainerProfileId: string | null) =>
-    session.enqueueMutations({
-      type: "assignClientTrainer",
-      payload: { clientProfileId: client.id, trainerProfileId },
-    }),
-  );
 
   function renderSection(openPicker: () => void): ReactNode {
     return (
@@ -50,18 +41,9 @@ export function TrainerSection({ client }: TrainerSectionProps): ReactNode {
             {canAssign && <Button label="Assign a trainer" variant="tinted" onPress={openPicker} />}
           </Card>
         )}
-        <ErrorBanner message={assignment.errorMessage} />
       </Section>
     );
   }
 
-  return (
-    <Picker
-      title={`Trainer for ${client.displayName}`}
-      options={[...trainerOptions, NO_TRAINER_OPTION]}
-      value={trainer?.id ?? null}
-      onChange={assignment.run}
-      renderTrigger={renderSection}
-    />
-  );
+  return <ClientTrainerPicker client={client} renderTrigger={renderSection} />;
 }

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Picker } from "@/components/forms/Picker";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { NO_TRAINER_OPTION, useTrainerOptions } from "@/hooks/useTrainerOptions";
+import type { Profile } from "@/lib/records";
+import { findAssignedTrainer } from "@/lib/selectors";
+
+interface ClientTrainerPickerProps {
+  client: Profile;
+  renderTrigger: (openPicker: () => void) => ReactNode;
+}
+
+/** Assigns the picked trainer to `client`. */
+export function ClientTrainerPicker({
+  client,
+  renderTrigger,
+}: ClientTrainerPickerProps): ReactNode {
+  const session = useProfileSession();
+  const trainer = findAssignedTrainer(useRecords(), client.id);
+  const trainerOptions = useTrainerOptions();
+  const assignment = useAction((trainerProfileId: string | null) =>
+    session.enqueueMutations({
+      type: "assignClientTrainer",
+      payload: { clientProfileId: client.id, trainerProfileId },
+    }),
+  );
+  return (
+    <>
+      <Picker
+        title={`Trainer for ${client.displayName}`}
+        options={[...trainerOptions, NO_TRAINER_OPTION]}
+        value={trainer?.id ?? null}
+        onChange={assignment.run}
+        renderTrigger={renderTrigger}
+      />
+      <ErrorBanner message={assignment.errorMessage} />
+    </>
+  );
+}
