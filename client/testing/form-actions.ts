@@ -31,5 +31,5 @@ export async function pickTime(row: RegExp, time: string) {
 
 export async function pickDate(row: RegExp, date: string) {
   await pressButton(row);
-  await pressControl("checkbox", formatDate(date, "long"));
+  await pressControl("radio", formatDate(date, "long"));
 }

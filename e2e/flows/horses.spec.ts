@@ -53,7 +53,7 @@ test("the barn rests a horse and swaps its lessons", async ({ server, openPhone 
   await phone.openRoute({ name: "HorseDetail", params: { horseId } });
   await phone.getButton("Add rest days").click();
   await phone.getButton("Last day").click();
-  await (await findCalendarDay(phone, date)).click();
+  await (await findCalendarDay(phone, date, "radio")).click();
   await phone.getButton("Save rest").click();
   for (const remainingCount of [1, 0]) {
     await phone.getButton("Swap horse").first().click();

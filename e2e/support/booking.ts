@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { DayRole } from "@/components/calendar/DayCell";
 import { shiftTime } from "@/lib/dates";
 
 import { createLesson } from "./lessons";
@@ -19,18 +20,19 @@ export function getBookButton(phone: Phone) {
 }
 
 /** Returns a date's cell in the month calendar, which must show its month or the one before. */
-export async function findCalendarDay(phone: Phone, date: string) {
+export async function findCalendarDay(phone: Phone, date: string, role: DayRole = "checkbox") {
   const monthName = await phone.page.getByRole("heading", { name: /^\w+ \d{4}$/ }).textContent();
   if (monthName !== formatDate(date, { month: "long", year: "numeric" })) {
     await phone.getButton("Next month").click();
   }
   const label = formatDate(date, { weekday: "long", month: "long", day: "numeric" });
-  return phone.page.getByRole("checkbox", { name: new RegExp(`^${label}(,|$)`) });
+  // The week strip under a date sheet has radios of the same names.
+  return phone.page.getByRole(role, { name: new RegExp(`^${label}(,|$)`) }).last();
 }
 
 export async function pickLessonDate(phone: Phone, date: string) {
   await phone.getButton("Pick a date").click();
-  await (await findCalendarDay(phone, date)).click();
+  await (await findCalendarDay(phone, date, "radio")).click();
 }
 
 /** Books an hour of the trainer's time for a new client. */

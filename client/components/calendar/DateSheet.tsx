@@ -24,6 +24,7 @@ export function DateSheet({ title, date, bounds, onChange, onClose }: DateSheetP
       <MonthCalendar
         initialDate={date}
         bounds={bounds}
+        dayRole="radio"
         selectedDates={[date]}
         onPressDate={selectDate}
       />

@@ -11,7 +11,11 @@ export interface DayStatus {
   caption?: string;
 }
 
+/** A radio is the only selected date, and a checkbox is one of any number. */
+export type DayRole = "radio" | "checkbox";
+
 interface DayCellProps extends DayStatus {
+  role: DayRole;
   date: string;
   isSelected: boolean;
   isToday: boolean;
@@ -34,12 +38,12 @@ function getDayColors({
 }
 
 export function DayCell(props: DayCellProps): ReactNode {
-  const { date, isSelected, isToday, isDisabled = false, caption, onPress } = props;
+  const { role, date, isSelected, isToday, isDisabled = false, caption, onPress } = props;
   const colors = getDayColors(props);
   const dateLabel = formatDate(date, "long");
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-label={caption ? `${dateLabel}, ${caption}` : dateLabel}
       aria-checked={isSelected}
       // A selected date that has become unavailable can still be deselected.

@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use, useState } from "react";
 import { Calendar, type DateData } from "react-native-calendars";
 
 import { Box } from "@/components/Box";
-import { DayCell, type DayStatus } from "@/components/calendar/DayCell";
+import { DayCell, type DayRole, type DayStatus } from "@/components/calendar/DayCell";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
@@ -18,6 +18,7 @@ interface MonthCalendarProps {
   initialDate: string;
   /** Dates outside these are disabled. */
   bounds: DateRange;
+  dayRole: DayRole;
   selectedDates: string[];
   getDayStatus?: (date: string) => DayStatus;
   onPressDate: (date: string) => void;
@@ -95,6 +96,7 @@ function CalendarDay({ date: dateData }: { date?: DateData }): ReactNode {
   return (
     <DayCell
       {...status}
+      role={props.dayRole}
       date={date}
       isToday={date === props.today}
       isSelected={props.selectedDates.includes(date)}

@@ -82,6 +82,7 @@ export function BookTrainingScreen({
         entry={form.entry}
         context={context}
         initialDate={firstDate}
+        dayRole="checkbox"
         selectedDates={dates}
         onPressDate={toggleDate}
       />

@@ -75,7 +75,7 @@ test("moves a training day", async () => {
     bookings: buildSeries([TUESDAY], TRAINING_DAY_FIELDS),
   });
 
-  await pressControl("checkbox", /January 15/);
+  await pressControl("radio", /January 15/);
 
   expect(await submitMove()).toMatchObject([{ moves: [{ date: FRIDAY, start: null, end: null }] }]);
 });

@@ -52,6 +52,7 @@ export function MoveTargetPicker({ target, context, onChange }: MoveTargetPicker
           entry={entry}
           context={context}
           initialDate={target.date}
+          dayRole="radio"
           selectedDates={[target.date]}
           onPressDate={(date) => onChange({ date })}
         />

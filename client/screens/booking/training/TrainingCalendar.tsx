@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { DayStatus } from "@/components/calendar/DayCell";
+import type { DayRole, DayStatus } from "@/components/calendar/DayCell";
 import { MonthCalendar } from "@/components/calendar/MonthCalendar";
 import { getTrainingLoad } from "@/lib/availability/training-load";
 import {
@@ -25,6 +25,7 @@ interface TrainingCalendarProps {
   entry: ScheduleEntry;
   context: RuleContext;
   initialDate: string;
+  dayRole: DayRole;
   selectedDates: string[];
   onPressDate: (date: string) => void;
 }

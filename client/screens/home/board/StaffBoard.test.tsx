@@ -114,7 +114,7 @@ test("picks the date from a calendar on a small phone", async () => {
   await renderBoard();
 
   await pressButton("Pick a date: Today");
-  await pressControl("checkbox", "Tuesday, January 12");
+  await pressControl("radio", "Tuesday, January 12");
 
   expect(screen.getByRole("button", { name: /^Emma Ward, Clover/ })).toBeVisible();
 });
