@@ -5,6 +5,7 @@ import { Box } from "@/components/Box";
 import { Icon, type IconName } from "@/components/Icon";
 import { type LabelledAction, TextButton } from "@/components/TextButton";
 import type { Tone } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 
 interface BannerProps {
   tone: Tone;
@@ -14,6 +15,8 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, message, action }: BannerProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
+  const button = action && <TextButton {...action} tone={tone} isUnderlined />;
   return (
     <Box
       flexDirection="row"
@@ -24,10 +27,13 @@ export function Banner({ tone, icon, message, action }: BannerProps): ReactNode 
       backgroundColor={`${tone}Tint`}
     >
       <Icon name={icon} color={tone} />
-      <AnnouncedText variant="label" color={tone} flex={1} minWidth={0} paddingVertical="m">
-        {message}
-      </AnnouncedText>
-      {action && <TextButton {...action} tone={tone} isUnderlined />}
+      <Box flex={1} alignItems="flex-start">
+        <AnnouncedText variant="label" color={tone} maxWidth="100%" paddingVertical="m">
+          {message}
+        </AnnouncedText>
+        {isTextLarge && button}
+      </Box>
+      {!isTextLarge && button}
     </Box>
   );
 }

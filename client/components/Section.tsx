@@ -15,8 +15,15 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Box>
-      <Box minHeight={SIZES.touchTarget} flexDirection="row" alignItems="center" gap="m">
-        <Text role="heading" variant="section" flex={1}>
+      <Box
+        minHeight={SIZES.touchTarget}
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="center"
+        alignContent="center"
+        columnGap="m"
+      >
+        <Text role="heading" variant="section" flexGrow={1} flexShrink={1}>
           {title}
         </Text>
         {action && <TextButton {...action} />}

@@ -1,19 +1,24 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Box } from "@/components/Box";
 import { Text } from "@/components/Text";
 import type { StatusLabel } from "@/lib/format/labels";
 
+const MAX_WIDTH = 150;
+const MAX_FONT_SCALE = 1.4;
+
 export function StatusChip({ label, tone }: StatusLabel): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Box
-      maxWidth={150}
+      maxWidth={MAX_WIDTH * Math.min(fontScale, MAX_FONT_SCALE)}
       paddingHorizontal="m"
       paddingVertical="xs"
       borderRadius="round"
       backgroundColor={`${tone}Tint`}
     >
-      <Text variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </Box>

@@ -37,10 +37,12 @@ export function WeekStrip({ date, bounds, describeMarker, onChange }: WeekStripP
   return (
     <Box>
       <Box flexDirection="row" alignItems="center">
-        <Text role="heading" variant="section" flex={1}>
-          {formatDate(date, "month")}
-        </Text>
-        <TextButton label="Pick a date" onPress={() => setIsCalendarOpen(true)} />
+        <Box flex={1} flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
+          <Text role="heading" variant="section" flexGrow={1}>
+            {formatDate(date, "month")}
+          </Text>
+          <TextButton label="Pick a date" onPress={() => setIsCalendarOpen(true)} />
+        </Box>
         <Box flexDirection="row" marginLeft="s">
           <IconButton
             icon="chevron-back"

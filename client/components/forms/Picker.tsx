@@ -112,7 +112,11 @@ export function Picker<Value>({
           searchable={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
           disableLocalSearch
           onChangeSearchText={setQuery}
-          searchTextInputProps={{ autoCorrect: false, enterKeyHint: "search" }}
+          searchTextInputProps={{
+            "aria-label": "Search by name",
+            autoCorrect: false,
+            enterKeyHint: "search",
+          }}
           searchPlaceholder={`${title}: search by name`}
           searchPlaceholderTextColor={colors.secondaryText}
           searchContainerStyle={styles.header}
@@ -157,5 +161,5 @@ const styles = StyleSheet.create({
   builtInTrigger: { position: "absolute", width: 0, height: 0, overflow: "hidden" },
   modal: { flex: 1, backgroundColor: BRAND_GRADIENT[1] },
   header: { padding: 16, borderBottomWidth: 0 },
-  searchInput: { borderWidth: 0, borderRadius: 12 },
+  searchInput: { minWidth: 0, borderWidth: 0, borderRadius: 12 },
 });

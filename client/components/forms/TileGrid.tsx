@@ -1,4 +1,5 @@
 import { Children, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Box } from "@/components/Box";
 import { Text } from "@/components/Text";
@@ -8,14 +9,17 @@ import { LIGHT_THEME, SIZES } from "@/constants/theme";
 interface TileGridProps {
   role: "radiogroup" | "group";
   label: string;
+  /** Applies at the default text size. Larger text gets fewer columns. */
   columnCount: number;
   children: ReactNode;
 }
 
 /** Lays out `Tile`s in columns of equal width. */
 export function TileGrid({ role, label, columnCount, children }: TileGridProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const scaledColumnCount = Math.max(1, Math.round(columnCount / Math.max(1, fontScale)));
   // Rounded down, so that a rounding error never wraps the last column.
-  const widthPercent = Math.floor(10_000 / columnCount) / 100;
+  const widthPercent = Math.floor(10_000 / scaledColumnCount) / 100;
   return (
     <Box
       role={role}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 
 interface ValueRowProps {
   icon: IconName;
@@ -13,8 +14,9 @@ interface ValueRowProps {
   onPress: () => void;
 }
 
-/** A setting with its short value on the right. */
+/** A setting with its short value on the right, or below the title when text is large. */
 export function ValueRow({ icon, title, value, onPress }: ValueRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const trailing = (
     <Box maxWidth="50%" flexDirection="row" alignItems="center" gap="s">
       <Text variant="strong" textAlign="right" flexShrink={1}>
@@ -26,8 +28,9 @@ export function ValueRow({ icon, title, value, onPress }: ValueRowProps): ReactN
   return (
     <ListRow
       title={title}
+      subtitle={isTextLarge ? value : undefined}
       leading={<IconTile icon={icon} />}
-      trailing={trailing}
+      trailing={!isTextLarge && trailing}
       onPress={onPress}
     />
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { Box } from "@/components/Box";
 import { Icon } from "@/components/Icon";
 import { JoinCodeSheet } from "@/components/membership/JoinCodeSheet";
 import { Text } from "@/components/Text";
@@ -31,10 +32,12 @@ export function JoinCodeButton({ joinCode }: JoinCodeButtonProps): ReactNode {
         <Text variant="label" color="primary" flexGrow={1}>
           Join code
         </Text>
-        <Text variant="title" color="primary" letterSpacing={2}>
-          {formatJoinCode(joinCode)}
-        </Text>
-        <Icon name="share-outline" color="primary" />
+        <Box flexDirection="row" alignItems="center" gap="s">
+          <Text variant="title" color="primary" letterSpacing={2}>
+            {formatJoinCode(joinCode)}
+          </Text>
+          <Icon name="share-outline" color="primary" />
+        </Box>
       </Touchable>
       {isSheetOpen && <JoinCodeSheet joinCode={joinCode} onClose={() => setIsSheetOpen(false)} />}
     </>

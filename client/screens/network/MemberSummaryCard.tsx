@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { useNowMs } from "@/hooks/useClock";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { ROLE_NAMES } from "@/lib/format/labels";
 import { joinDetails } from "@/lib/format/text";
@@ -23,11 +24,12 @@ export function MemberSummaryCard({ member }: MemberSummaryCardProps): ReactNode
   const { barn } = useRecords();
   const viewer = useProfile();
   const nowMs = useNowMs();
+  const isTextLarge = useIsTextLarge();
   const accessNote = isMember(member) ? describeMemberAccess(barn, member, nowMs) : undefined;
   return (
     <Card gap="m">
       <Box flexDirection="row" alignItems="center" gap="l">
-        <Avatar name={member.displayName} size={68} />
+        {!isTextLarge && <Avatar name={member.displayName} size={68} />}
         <Box flex={1} alignItems="flex-start" gap="xs">
           <Text role="heading" variant="title" maxWidth="100%">
             {member.displayName}
