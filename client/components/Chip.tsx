@@ -4,7 +4,7 @@ import { Box } from "@/components/Box";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { SIZES, type Tone } from "@/constants/theme";
+import { type ColorName, SIZES, type Tone } from "@/constants/theme";
 
 interface ChipProps {
   label: string;
@@ -25,6 +25,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const color = isSelected ? "onPrimary" : tone;
+  const backgroundColor: ColorName = isSelected ? "primary" : `${tone}Tint`;
   return (
     <Touchable
       role={role}
@@ -35,15 +36,20 @@ export function Chip({
       minWidth={SIZES.touchTarget}
       flexShrink={1}
       justifyContent="center"
+      paddingVertical="xs"
     >
       <Box
         flexDirection="row"
         alignItems="center"
         gap="xs"
-        paddingHorizontal="l"
+        paddingLeft={role === "button" ? "m" : "l"}
+        paddingRight={role === "button" ? "s" : "l"}
         paddingVertical="s"
         borderRadius="round"
-        backgroundColor={isSelected ? "primary" : `${tone}Tint`}
+        borderWidth={1}
+        // The neutral tint alone does not stand out from the page.
+        borderColor={backgroundColor === "neutralTint" ? "border" : backgroundColor}
+        backgroundColor={backgroundColor}
       >
         {role === "checkbox" && isSelected && <Icon name="checkmark" color={color} size={16} />}
         <Text variant="label" color={color} numberOfLines={1} flexShrink={1}>

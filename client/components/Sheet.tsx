@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Box } from "@/components/Box";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
-import { SIZES } from "@/constants/theme";
+import { LIGHT_THEME, SIZES } from "@/constants/theme";
 
-const CONTENT_LAYOUT = { padding: "l", paddingTop: "s", gap: "m" } as const;
+const CONTENT_LAYOUT = { paddingHorizontal: "l", paddingVertical: "s", gap: "m" } as const;
 
 interface SheetProps {
   title: string;
@@ -58,8 +58,11 @@ export function Sheet({
             alignSelf="center"
             borderTopLeftRadius="sheet"
             borderTopRightRadius="sheet"
+            // In the dark theme, the backdrop alone does not show the sheet's edge.
+            borderTopWidth={1}
+            borderColor="border"
             backgroundColor="page"
-            style={{ paddingBottom: insets.bottom }}
+            style={{ paddingBottom: insets.bottom + LIGHT_THEME.spacing.s }}
           >
             <Box
               flexDirection="row"
@@ -83,7 +86,7 @@ export function Sheet({
               </ScrollView>
             )}
             {footer ? (
-              <Box padding="l" paddingTop="xs" gap="s">
+              <Box paddingHorizontal="l" paddingTop="m" paddingBottom="s" gap="s">
                 {footer}
               </Box>
             ) : null}

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import type { RefreshControlProps } from "react-native";
+import { type RefreshControlProps, StyleSheet } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { Box } from "@/components/Box";
@@ -53,7 +53,12 @@ export function ScreenBody({
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <Box backgroundColor="page" style={{ paddingBottom: bottomInset }}>
+          <Box
+            borderTopWidth={StyleSheet.hairlineWidth}
+            borderColor="border"
+            backgroundColor="page"
+            style={{ paddingBottom: bottomInset }}
+          >
             <Box
               {...CENTERED_COLUMN}
               paddingHorizontal="l"

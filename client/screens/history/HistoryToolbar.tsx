@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
 
 import { Avatar } from "@/components/Avatar";
 import { Box } from "@/components/Box";
@@ -45,29 +46,35 @@ export function HistoryToolbar({ filter, onChange, canExport }: HistoryToolbarPr
 
   return (
     <>
-      <Box flexDirection="row" alignItems="flex-start">
-        <Box flex={1} flexDirection="row" flexWrap="wrap" columnGap="s">
-          <PeriodChip
-            period={filter.period}
-            onChange={(period) => onChange({ ...filter, period })}
-          />
-          <FilterChip
-            title="Horse"
-            emptyLabel="All horses"
-            options={horseOptions}
-            value={filter.horseId}
-            onChange={(horseId) => onChange({ ...filter, horseId })}
-          />
-          {role !== "client" && (
-            <FilterChip
-              title="Member"
-              emptyLabel="Everyone"
-              options={memberOptions}
-              value={filter.memberId}
-              onChange={(memberId) => onChange({ ...filter, memberId })}
+      <Box flexDirection="row" alignItems="center">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Box flexDirection="row" gap="xs">
+            <PeriodChip
+              period={filter.period}
+              onChange={(period) => onChange({ ...filter, period })}
             />
-          )}
-        </Box>
+            <FilterChip
+              title="Horse"
+              emptyLabel="All horses"
+              options={horseOptions}
+              value={filter.horseId}
+              onChange={(horseId) => onChange({ ...filter, horseId })}
+            />
+            {role !== "client" && (
+              <FilterChip
+                title="Member"
+                emptyLabel="Everyone"
+                options={memberOptions}
+                value={filter.memberId}
+                onChange={(memberId) => onChange({ ...filter, memberId })}
+              />
+            )}
+          </Box>
+        </ScrollView>
         <IconButton
           icon="share-outline"
           label="Export as a spreadsheet"
