@@ -82,7 +82,7 @@ test("the barn keeps a waitlist, edits and cancels", async ({ server, openPhone 
   await captureState(phone, "1st in line", "detail-barn-waitlist");
   await phone.getButton(/^Edit, move/).click();
   await captureState(phone, "Class name", "edit-barn-filled");
-  await phone.getButton("Starts").click();
+  await phone.getButton("Start time").click();
   await phone.page.getByLabel("Time picker").fill("13:00");
   await phone.getButton("Set time").click();
   await captureState(phone, "only teaches", "edit-barn-conflict");

@@ -40,7 +40,7 @@ test("a trainer rests a horse", async ({ server, openPhone }) => {
   await phone.getButton("Clover").click();
   await phone.getButton("Add rest days").click();
   await phone.getButton("Last day").click();
-  await (await findCalendarDay(phone, getBarnDate(10))).click();
+  await (await findCalendarDay(phone, getBarnDate(10), "radio")).click();
   await captureText(phone, "First day", "rest-trainer-new");
   await phone.getButton("Save rest").click();
   await captureText(phone, "Swap horses", "swap-trainer-filled");
@@ -70,7 +70,7 @@ test("a client's horses", async ({ server, openPhone }) => {
   await pickPhoto(phone, "Add a photo");
   await captureText(phone, "Change photo", "detail-client-long-names");
   await phone.setAirplaneMode(true);
-  await captureText(phone, "Photos need a connection.", "detail-client-offline");
+  await captureText(phone, "You need signal to change photos.", "detail-client-offline");
   await server.changeAccess(owner, { trialDays: -1 });
   await phone.setAirplaneMode(false);
   await phone.getButton("Back").click();

@@ -54,20 +54,20 @@ export function describeBlocker(
     case "noAssignedTrainer":
       return {
         title: "No trainer yet",
-        message: `Ask the barn to pair you with a trainer. Then you can book ${offer} here.`,
+        message: `Ask the barn to assign you a trainer. Then you can book ${offer} here.`,
         ...OPEN_NETWORK,
       };
     case "trainerExpired":
       return {
         title: "Your trainer isn’t taking bookings",
-        message: "They need to renew first. The barn can also pair you with another trainer.",
+        message: "They need to renew first. The barn can also assign you another trainer.",
         ...OPEN_NETWORK,
       };
     case "notOffered":
       return isClient
         ? {
             title: `Your trainer doesn’t offer ${offer}`,
-            message: "Ask the barn to pair you with a trainer who does.",
+            message: "Ask the barn to assign you a trainer who does.",
             ...OPEN_NETWORK,
           }
         : {

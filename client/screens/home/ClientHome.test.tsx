@@ -120,7 +120,9 @@ describe("without bookings", () => {
   test("says that the barn has yet to assign a trainer", async () => {
     await renderApp({ profileId: "emma", records: buildRecords({ assignments: [] }) });
 
-    expect(screen.getByText("You can book once Maple Stables gives you a trainer.")).toBeVisible();
+    expect(
+      screen.getByText("You can book once Maple Stables assigns you a trainer."),
+    ).toBeVisible();
   });
 
   test("offers an expired client History in place of Book", async () => {

@@ -27,7 +27,7 @@ export function HomeShortcuts(): ReactNode {
 function Shortcut({ label, route }: { label: string; route: StackRoute }): ReactNode {
   const openRoute = useOpenRoute();
   return (
-    <Box flexGrow={1}>
+    <Box flexGrow={1} minWidth="47%">
       <Button variant="tinted" label={label} onPress={() => openRoute(route)} />
     </Box>
   );

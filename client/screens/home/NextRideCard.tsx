@@ -40,7 +40,7 @@ export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode
           {getProfileName(records, booking.trainerProfileId)}
         </Text>
         <Box flexDirection="row" gap="s" marginTop="s">
-          <DetailTile label="Your horse" value={booking.horseName ?? "Not chosen"} />
+          <DetailTile label="Your horse" value={booking.horseName ?? "None yet"} />
           <DetailTile label="Where" value={findLocationName(records, booking) ?? "At the barn"} />
         </Box>
       </BrandGradient>

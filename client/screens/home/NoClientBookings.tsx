@@ -17,7 +17,7 @@ export function NoClientBookings(): ReactNode {
   const context = useRuleContext();
   const trainer = findAssignedTrainer(records, profile.id);
   if (!trainer) {
-    return <NoBookings message={`You can book once ${records.barn.name} gives you a trainer.`} />;
+    return <NoBookings message={`You can book once ${records.barn.name} assigns you a trainer.`} />;
   }
 
   const trainerName = getFirstName(trainer.displayName);

@@ -38,7 +38,7 @@ export function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactN
         />
         <SetupStep
           icon="people-outline"
-          title="Give your client a trainer"
+          title="Assign your client a trainer"
           subtitle="Clients book with their own trainer"
           isDone={progress.hasAssignment}
           onPress={() => openTab({ screen: "Network" })}

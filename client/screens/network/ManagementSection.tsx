@@ -50,7 +50,7 @@ export function ManagementSection({ member }: ManagementSectionProps): ReactNode
         {canManageBarn && listLinkCandidates(records, member).length > 0 && (
           <ListRow
             title="Link an earlier profile"
-            subtitle="From the trial or a lost phone"
+            subtitle="From the free month or a lost phone"
             leading={<IconTile icon="link-outline" tone="class" />}
             onPress={() => navigation.navigate("LinkMember", { profileId })}
           />

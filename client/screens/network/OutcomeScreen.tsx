@@ -20,7 +20,7 @@ export function OutcomeScreen({ screenTitle, title, message }: OutcomeScreenProp
         title={title}
         message={message}
         illustration={<OpenGateScene />}
-        action={{ label: "Go to Network", onPress: () => openTab({ screen: "Network" }) }}
+        action={{ label: "Open Network", onPress: () => openTab({ screen: "Network" }) }}
       />
     </Screen>
   );

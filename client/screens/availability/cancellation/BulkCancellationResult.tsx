@@ -27,7 +27,7 @@ export function BulkCancellationResult({
   const outcome = {
     sent: {
       title: "Cancelled",
-      message: `${itemCounts} cancelled. Each person gets one notification.`,
+      message: `${itemCounts} cancelled. Each person gets one message.`,
     },
     unsent: {
       title: "Not sent yet",

@@ -44,7 +44,7 @@ export function BulkCancellationSheet({
         name="text"
         label="Reason (optional)"
         placeholder="Snowstorm"
-        hint="Each person gets one notification. Cancelling can’t be undone."
+        hint="Each person gets one message. Cancelling can’t be undone."
         enterKeyHint="done"
       />
       <CancellationSummary items={items} />

@@ -57,7 +57,7 @@ export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps)
   );
   return (
     <Screen
-      title="Extend"
+      title="Add more weeks"
       subtitle={getBookingTitle(records, series.last, viewer.role)}
       footer={footer}
     >

@@ -75,7 +75,7 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
     />
   );
   return (
-    <Screen title="Extend" subtitle={series.last.title} footer={footer}>
+    <Screen title="Add more weeks" subtitle={series.last.title} footer={footer}>
       <ExtensionPreview
         series={series}
         plan={classPlan}

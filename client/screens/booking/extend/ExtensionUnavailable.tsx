@@ -14,7 +14,7 @@ const BLOCKER_MESSAGES: Record<ExtensionBlocker, string> = {
 export function ExtensionUnavailable({ blocker }: { blocker: ExtensionBlocker }): ReactNode {
   return (
     <UnavailableScreen
-      screenTitle="Extend"
+      screenTitle="Add more weeks"
       title="This repeat can’t be extended"
       message={BLOCKER_MESSAGES[blocker]}
     />

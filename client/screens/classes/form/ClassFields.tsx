@@ -86,9 +86,9 @@ export function ClassFields({
             bounds={getBookingWindow(context)}
             onChange={(date) => updateEdits({ date })}
           />
-          <TimeRow title="Starts" time={start} onChange={changeStart} />
+          <TimeRow title="Start time" time={start} onChange={changeStart} />
           <TimeRow
-            title="Ends"
+            title="End time"
             time={end}
             isEnd
             onChange={(time) => updateEdits({ start, end: time })}

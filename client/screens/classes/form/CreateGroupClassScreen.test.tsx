@@ -75,9 +75,9 @@ test("requires a title", async () => {
 });
 
 test.each([
-  [/Starts/, "18:00", "Sarah Cole only teaches 9 AM – 5 PM that day."],
-  [/Starts/, "21:00", "The barn is only open 7 AM – 8 PM that day."],
-  [/Ends/, "09:30", "The end time must be after the start time."],
+  [/Start time/, "18:00", "Sarah Cole only teaches 9 AM – 5 PM that day."],
+  [/Start time/, "21:00", "The barn is only open 7 AM – 8 PM that day."],
+  [/End time/, "09:30", "The end time must be after the start time."],
 ])("blocks saving with a reason when %s is %s", async (rowName, time, expectedMessage) => {
   await renderForm();
 

@@ -10,7 +10,7 @@ async function moveSeriesToAfternoon(overrides: Partial<BarnRecords>) {
   const app = await renderClassDetail("owner", overrides);
   await pressButton(/^Edit, move/);
   await pressControl("radio", "This and following");
-  await pickTime(/Starts/, "14:00");
+  await pickTime(/Start time/, "14:00");
   return app;
 }
 

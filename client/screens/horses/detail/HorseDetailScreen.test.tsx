@@ -37,7 +37,7 @@ test("says that a photo needs a connection", async () => {
   await renderDetail("emma", "juniper");
 
   expect(screen.getByRole("button", { name: "Add a photo" })).toBeDisabled();
-  expect(screen.getByText("Photos need a connection.")).toBeVisible();
+  expect(screen.getByText("You need signal to change photos.")).toBeVisible();
 });
 
 test("offers to cancel the training days of a horse that is deleted", async () => {

@@ -55,7 +55,7 @@ export function HorseSummaryCard({ horse, canEdit }: HorseSummaryCardProps): Rea
           text={
             assignedTrainerId
               ? `Trains with ${getProfileName(records, assignedTrainerId)}`
-              : "No trainer assigned"
+              : "No trainer yet"
           }
         />
         {restPeriod && (

@@ -39,7 +39,9 @@ export function PhotoControls({ horse }: { horse: HorseRecord }): ReactNode {
           />
         )}
       </Box>
-      {!isOnline && <IconNote icon="cloud-offline-outline" text="Photos need a connection." />}
+      {!isOnline && (
+        <IconNote icon="cloud-offline-outline" text="You need signal to change photos." />
+      )}
     </Box>
   );
 }

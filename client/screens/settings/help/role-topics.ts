@@ -9,7 +9,7 @@ export const RIDER_TOPIC: HelpTopic = {
     {
       question: "How do I join my barn?",
       answer:
-        "Choose Sign up in the menu. Type the six-character code that your barn shows you, or find the barn in the list and ask to join. Your name is all you need. The barn then gives you a trainer.",
+        "Choose Sign up in the menu. Type the six-character code that your barn shows you, or find the barn in the list and ask to join. Your name is all you need. The barn then assigns you a trainer.",
     },
     {
       question: "How do I book a lesson?",

@@ -61,7 +61,7 @@ const GROUPS_BY_ROLE: Record<Role, MenuItem[][]> = {
 const GENERAL_ITEMS: MenuItem[] = [
   {
     title: "Sign up",
-    subtitle: "Add a rider, trainer or barn",
+    subtitle: "Join or create a barn",
     icon: "person-add-outline",
     tone: "neutral",
     routeName: "Welcome",
