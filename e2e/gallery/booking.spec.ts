@@ -26,7 +26,9 @@ test("a client books a lesson and training days", async ({ server, openPhone }) 
   const phone = await openPhone((await server.createSampleBarns())("Emma Ward"));
   await phone.openTab("Lesson");
   await captureWithText(phone, "Your trainer", "lesson-client-empty");
-  await pickLessonDate(phone, getBarnDate(2));
+  await phone.getButton("Pick a date").click();
+  await captureScreen(phone, "booking/date-client-filled");
+  await (await findCalendarDay(phone, getBarnDate(2), "radio")).click();
   await getFreeTimes(phone).nth(3).click();
   await captureScreen(phone, "booking/lesson-client-filled");
   await phone.getButton(/Venue/).last().click();
@@ -44,6 +46,8 @@ test("a client books a lesson and training days", async ({ server, openPhone }) 
   for (const dayCount of [4, 5, 7])
     await (await findCalendarDay(phone, getBarnDate(dayCount))).click();
   await captureScreen(phone, "booking/training-client-filled");
+  await getBookButton(phone).click();
+  await captureWithText(phone, "It’s on the board.", "confirmation-client-training");
 });
 
 test("the barn books, moves and extends", async ({ server, openPhone }) => {
@@ -162,6 +166,10 @@ test("booking is blocked", async ({ server, openPhone }) => {
   await captureWithText(phone, "No trainer yet", "lesson-client-no-trainer");
   await server.changeAccess(client, { trialDays: -1 });
   await captureWithText(phone, "Renew to book again", "lesson-client-read-only");
+  await phone.openTab("Training");
+  await captureWithText(phone, "Renew to book again", "training-client-read-only");
   await server.changeAccess(owner, { trialDays: -1 });
+  await captureWithText(phone, "Booking is on hold", "training-client-barn-paused");
+  await phone.openTab("Lesson");
   await captureWithText(phone, "Booking is on hold", "lesson-client-barn-paused");
 });

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import { captureScreen } from "./capture";
 import { test } from "../support/fixtures";
+import { submitJoinForm } from "../support/onboarding";
 
 test("dev panel", async ({ server, openPhone }) => {
   const phone = await openPhone(await server.createBarn());
@@ -36,4 +37,27 @@ test("a member who was removed with an unsent change", async ({ server, openPhon
   await phone.getButton("Review").click();
   await expect(phone.getText("Save Juniper")).toBeVisible();
   await captureScreen(phone, "foundation/unsaved-changes-client-removed");
+});
+
+test("a new member's first sync", async ({ server, openPhone }) => {
+  const { joinCode } = await server.fetchBarn(await server.createBarn());
+  const phone = await openPhone();
+  await phone.page.route(`${server.url}/sync*`, (route) => route.abort());
+  await phone.getButton("I ride or own a horse").click();
+  await submitJoinForm(phone, joinCode, "Emma Ward");
+  await expect(phone.page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureScreen(phone, "foundation/home-client-first-sync");
+});
+
+test("records that no longer exist", async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.createBarn());
+  await phone.openRoute({ name: "HorseDetail", params: { horseId: randomUUID() } });
+  await expect(phone.getText("No longer here")).toBeVisible();
+  await captureScreen(phone, "foundation/horse-barn-missing");
+  await phone.openRoute({ name: "MemberDetail", params: { profileId: randomUUID() } });
+  await expect(phone.getText("Not in this barn")).toBeVisible();
+  await captureScreen(phone, "foundation/member-barn-missing");
+  await phone.openRoute({ name: "ExtendSeries", params: { seriesId: randomUUID() } });
+  await expect(phone.getText("This repeat can’t be extended")).toBeVisible();
+  await captureScreen(phone, "foundation/extend-barn-missing");
 });

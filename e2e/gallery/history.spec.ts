@@ -45,6 +45,14 @@ test("the barn's history and its filters", async ({ openPhone, server }) => {
   await captureScreen(phone, "history/history-barn-no-match");
 });
 
+test("a trainer's history without signal", async ({ openPhone, server }) => {
+  const phone = await openPhone((await server.createSampleBarns())("Sarah Cole"));
+  await phone.openTab("History");
+  await expect(phone.getButton("Export as a spreadsheet")).toBeEnabled();
+  await phone.setAirplaneMode(true);
+  await captureScreen(phone, "history/history-trainer-offline");
+});
+
 test("an empty history", async ({ openPhone, server }) => {
   const phone = await openPhone((await server.createStaffedBarn()).trainer);
   await phone.openTab("History");
