@@ -28,8 +28,9 @@ NOUNS = {
 
 
 def build_title(rows: Sequence[ScheduledRow], outcome: str) -> str:
-    singular, _ = NOUNS[find_shared_kind(rows)]
-    return f"{singular.capitalize()} {outcome}"
+    singular, plural = NOUNS[find_shared_kind(rows)]
+    noun = singular if len(rows) == 1 else plural
+    return f"{noun.capitalize()} {outcome}"
 
 
 def describe_rows(

@@ -146,7 +146,7 @@ def test_cancelling_twelve_weeks_is_one_message(barn, reason):
     cancel_bookings(barn.trainer, *lessons, reason=reason)
 
     [notification] = barn.client.pull_changes()["notifications"]
-    assert notification["title"] == "Lesson cancelled"
+    assert notification["title"] == "Lessons cancelled"
     assert notification["body"] == (
         "Sarah Cole cancelled 12 lessons, starting Tue, Jan 12 at 4:00 PM. Reason: arena frozen."
     )
