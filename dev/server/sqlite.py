@@ -2,8 +2,9 @@
 
 from collections.abc import Callable
 from datetime import UTC, datetime
+from uuid import UUID
 
-from sqlalchemy import Connection, DateTime, Dialect, Engine, QueuePool, create_engine, event
+from sqlalchemy import Connection, DateTime, Dialect, Engine, QueuePool, Uuid, create_engine, event
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.compiler import compiles
 
@@ -27,6 +28,18 @@ class UtcDateTime(DateTime):
         return lambda value: datetime.fromisoformat(value) if value else None
 
 
+class HyphenatedUuid(Uuid[UUID]):
+    """Stores a UUID with its hyphens, so that a cast to text gives what PostgreSQL's does."""
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[UUID | None], str | None]:
+        return lambda value: str(value) if value else None
+
+    def result_processor(
+        self, dialect: Dialect, coltype: object
+    ) -> Callable[[str | None], UUID | None]:
+        return lambda value: UUID(value) if value else None
+
+
 def create_sqlite_engine() -> Engine:
     # A pool of one connection serializes transactions, which stands in for the barn lock.
     engine = create_engine(
@@ -36,7 +49,11 @@ def create_sqlite_engine() -> Engine:
         max_overflow=0,
         connect_args={"check_same_thread": False, "isolation_level": None},
     )
-    engine.dialect.colspecs = {**engine.dialect.colspecs, DateTime: UtcDateTime}
+    engine.dialect.colspecs = {
+        **engine.dialect.colspecs,
+        DateTime: UtcDateTime,
+        Uuid: HyphenatedUuid,
+    }
 
     @event.listens_for(engine, "begin")
     def begin_transaction(connection: Connection) -> None:

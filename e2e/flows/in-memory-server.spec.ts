@@ -17,3 +17,12 @@ test("the in-memory server delivers a booking to the trainer's phone", async ({
 
   await expect(phone.getButton(/Emma Ward/)).toBeVisible();
 });
+
+test("the in-memory server fills History with past bookings", async ({ server, openPhone }) => {
+  const getLogin = await server.createSampleBarns();
+  const phone = await openPhone(getLogin("Emma Ward"));
+
+  await phone.openTab("History");
+
+  await expect(phone.getButton(/Juniper in training.*Sarah Cole/).first()).toBeVisible();
+});

@@ -6,13 +6,13 @@ from uuid import UUID
 from pydantic import TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, false, func, or_, tuple_
+from sqlalchemy import ColumnElement, Text, Uuid, cast, false, func, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from tackboard.availability.intervals import WHOLE_DAY
 from tackboard.barns.models import Barn
 from tackboard.bookings.models import Booking
-from tackboard.bookings.records import BOOKING_RECORDS_QUERY
+from tackboard.bookings.records import RECORD_COLUMNS
 from tackboard.bookings.schemas import BookingRecord
 from tackboard.clock import convert_to_barn_time, get_current_instant
 from tackboard.errors import InvalidFieldError
@@ -24,6 +24,13 @@ PAGE_SIZE = 1000
 SORT_COLUMNS = (Booking.date, func.coalesce(Booking.start, WHOLE_DAY.start), Booking.id)
 CURSOR_ADAPTER = TypeAdapter(tuple[CalendarDate, StartTime, UUID])
 
+# Ids stay text, because creating a page's 8,000 UUID objects only to print them is slow.
+PAGE_QUERY = select(
+    *(
+        cast(column, Text).label(None) if isinstance(column.type, Uuid) else column
+        for column in RECORD_COLUMNS
+    )
+)
 RECORD_KEYS = [to_camel(name) for name in BookingRecord.model_fields]
 
 
@@ -36,7 +43,7 @@ def encode_history_page(
     """
     today = convert_to_barn_time(get_current_instant(), barn.time_zone).date
     query = (
-        BOOKING_RECORDS_QUERY.where(build_visibility_filter(profile), Booking.date < today)
+        PAGE_QUERY.where(build_visibility_filter(profile), Booking.date < today)
         .order_by(*(column.desc() for column in SORT_COLUMNS))
         # The extra row tells whether another page follows.
         .limit(PAGE_SIZE + 1)

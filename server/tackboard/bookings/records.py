@@ -11,8 +11,8 @@ from tackboard.bookings.models import Booking
 from tackboard.bookings.schemas import BookingRecord
 
 FIELD_NAMES = list(BookingRecord.model_fields)
-BOOKING_RECORDS_QUERY = select(*(Booking.__table__.columns[name] for name in FIELD_NAMES))
-BARN_RECORDS_QUERY = BOOKING_RECORDS_QUERY.where(Booking.barn_id == bindparam("barn_id"))
+RECORD_COLUMNS = [Booking.__table__.columns[name] for name in FIELD_NAMES]
+BARN_RECORDS_QUERY = select(*RECORD_COLUMNS).where(Booking.barn_id == bindparam("barn_id"))
 CHANGED_RECORDS_QUERY = BARN_RECORDS_QUERY.where(Booking.revision > bindparam("since"))
 CURRENT_RECORDS_QUERY = BARN_RECORDS_QUERY.where(Booking.date >= bindparam("today"))
 
