@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 
 function buildProject(platform, testMatch) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/client"],
     testMatch,
