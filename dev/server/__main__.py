@@ -23,9 +23,9 @@ from dev.server.databases import (
 )
 from dev.server.environment import DEFAULT_DATA_DIRECTORY, set_default_environment
 from dev.server.mail_sink import run_mail_sink
-from tackboard.database import create_database_engine
+from tackboard.core.database import create_database_engine
+from tackboard.core.settings import Settings
 from tackboard.migrations.runner import upgrade_database
-from tackboard.settings import Settings
 
 APP_FACTORIES = {
     "persistent": "dev.server.api:create_postgres_app",
@@ -39,7 +39,7 @@ APP_FACTORIES = {
 @click.option("--host", default="0.0.0.0", help="The default lets a phone on the network connect.")
 @click.option("--port", default=8000)
 def main(storage: str, host: str, port: int) -> None:
-    # Leave through the exit stack, so that no child process or temporary database stays behind.
+    # Unwind the exit stack, so that no child process or temporary database leaks.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with ExitStack() as stack:
         is_persistent = storage == "persistent"

@@ -3,10 +3,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from tackboard.barns.writes import open_transaction
-from tackboard.collaborators import Collaborators
-from tackboard.schemas import RequestModel
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.schemas import RequestModel
 from tackboard.subscriptions import service as subscriptions
+from tackboard.transactions.transaction import open_transaction
 
 
 class AccessChange(RequestModel):
@@ -18,8 +18,8 @@ class AccessChange(RequestModel):
 
 
 def change_access(collaborators: Collaborators, change: AccessChange) -> None:
-    with open_transaction(collaborators) as session:
-        write, subscriber = subscriptions.lock_subscriber(session, change.profile_id)
+    with open_transaction(collaborators) as transaction:
+        write, subscriber = subscriptions.lock_subscriber(transaction, change.profile_id)
         if change.subscription_days is not None:
             subscriptions.set_subscription_end(
                 write, subscriber, write.now + timedelta(days=change.subscription_days)

@@ -8,8 +8,8 @@ from dev.server.logins import list_test_logins
 from dev.server.router import router
 from dev.server.seed.sample_barns import create_sample_barns
 from tackboard.app import create_app
-from tackboard.collaborators import Collaborators
-from tackboard.settings import Settings
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.settings import Settings
 
 
 def create_dev_app(collaborators: Collaborators) -> FastAPI:

@@ -7,11 +7,11 @@ from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
 from sqlalchemy import make_url
 
-from tackboard.collaborators import Collaborators
+from tackboard.core.billing import SubscriptionStatus
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.settings import Settings
 from tackboard.job_queue import CeleryJobQueue, create_producer
 from tackboard.production import build_collaborators
-from tackboard.settings import Settings
-from tackboard.subscriptions.schemas import SubscriptionStatus
 
 ENQUEUE_TIMEOUT_SECONDS = 5
 

@@ -1,4 +1,4 @@
-"""The development values of the settings; each yields to the environment."""
+"""The development values of the settings; an environment variable overrides each."""
 
 import os
 from pathlib import Path

@@ -16,10 +16,10 @@ from dev.server.api import create_dev_app
 from dev.server.collaborators import AcceptingSubscriptionVerifier
 from dev.server.sqlite import create_sqlite_engine
 from tackboard.auth.jobs import send_sign_in_email
-from tackboard.collaborators import Collaborators
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.settings import Settings
 from tackboard.migrations.runner import upgrade_database
 from tackboard.notifications.jobs import send_notification_emails
-from tackboard.settings import Settings
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tackboard.sync.subscribers import RevisionSubscribers
 

@@ -5,14 +5,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from tackboard.auth import service as auth_service
-from tackboard.auth.models import Account
 from tackboard.auth.router import issue_token
 from tackboard.auth.schemas import TokenResponse
-from tackboard.barns.models import Barn
-from tackboard.collaborators import Collaborators
-from tackboard.errors import ApiError
-from tackboard.memberships.models import Profile
-from tackboard.schemas import ResponseModel
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.errors import ApiError
+from tackboard.core.schemas import ResponseModel
+from tackboard.models import Account, Barn, Profile
 
 
 class TestLogin(ResponseModel):

@@ -11,8 +11,8 @@ from pathlib import Path
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Mailbox
 
-from tackboard.mail import Email
-from tackboard.settings import MailSettings
+from tackboard.core.mail import Email
+from tackboard.core.settings import MailSettings
 
 
 class PrintingMailbox(Mailbox):

@@ -10,8 +10,8 @@ from dev.server.logins import TestLogin, issue_test_token, list_test_logins
 from dev.server.mail_sink import list_received_emails
 from dev.server.seed.sample_barns import create_sample_barns
 from tackboard.auth.schemas import TokenResponse
-from tackboard.collaborators import CollaboratorsDependency
-from tackboard.mail import Email
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.mail import Email
 
 router = APIRouter(prefix="/dev", tags=["dev"])
 

@@ -1,7 +1,7 @@
 """The development worker and scheduler."""
 
 from dev.server.collaborators import build_dev_collaborators, get_queue_name
-from tackboard.settings import Settings
+from tackboard.core.settings import Settings
 from tackboard.tasks import create_worker
 
 settings = Settings()

@@ -7,9 +7,9 @@ from fastapi import FastAPI
 from tackboard.auth.router import router as auth_router
 from tackboard.barns.router import router as barns_router
 from tackboard.bookings.router import router as bookings_router
-from tackboard.collaborators import Collaborators
-from tackboard.error_handlers import register_error_handlers
-from tackboard.errors import declare_errors
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.error_handlers import register_error_handlers
+from tackboard.core.errors import declare_errors
 from tackboard.health import router as health_router
 from tackboard.memberships.router import router as memberships_router
 from tackboard.photos.router import router as photos_router

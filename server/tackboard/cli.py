@@ -9,17 +9,17 @@ from uuid import UUID
 import click
 
 from tackboard.app import build_api
-from tackboard.barns.models import Barn
-from tackboard.barns.writes import BarnWrite, open_transaction
-from tackboard.database import create_database_engine
-from tackboard.errors import ApiError
-from tackboard.memberships.models import Profile
+from tackboard.core.database import create_database_engine
+from tackboard.core.errors import ApiError
+from tackboard.core.schemas import check_date_bounds
+from tackboard.core.settings import DatabaseSettings, Settings
 from tackboard.migrations.runner import upgrade_database
+from tackboard.models import Barn, Profile
 from tackboard.production import build_collaborators
-from tackboard.schemas import check_date_bounds
-from tackboard.settings import DatabaseSettings, Settings
 from tackboard.subscriptions import service as subscriptions
 from tackboard.sync.reset import advance_all_revisions
+from tackboard.transactions.transaction import open_transaction
+from tackboard.transactions.writes import BarnWrite
 
 INSTANT_HELP = "An ISO 8601 date or time, such as 2027-03-01T00:00:00Z; UTC by default."
 
@@ -41,8 +41,8 @@ def parse_instant(text: str) -> datetime:
 def edit_subscriber(profile_id: UUID) -> Iterator[tuple[BarnWrite, Barn | Profile]]:
     """Yield the barn or member that `profile_id` addresses, and print its state once committed."""
     try:
-        with open_transaction(build_collaborators(Settings())) as session:
-            write, subscriber = subscriptions.lock_subscriber(session, profile_id)
+        with open_transaction(build_collaborators(Settings())) as transaction:
+            write, subscriber = subscriptions.lock_subscriber(transaction, profile_id)
             yield write, subscriber
             summary = (
                 f"{type(subscriber).__name__} {subscriber.id} is {subscriber.state}; "

@@ -5,8 +5,8 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from tackboard.collaborators import CollaboratorsDependency
-from tackboard.schemas import ResponseModel
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.schemas import ResponseModel
 
 router = APIRouter(tags=["health"])
 

@@ -1,12 +1,12 @@
-"""The `JobQueue` that hands jobs to the Celery worker through Redis."""
+"""The `JobQueue` that sends jobs to the Celery worker through Redis."""
 
 import logging
 
 from celery import Celery
 from kombu.exceptions import OperationalError
 
-from tackboard.auth.models import SIGN_IN_CODE_LIFETIME
-from tackboard.errors import ApiError
+from tackboard.core.errors import ApiError
+from tackboard.models.auth import SIGN_IN_CODE_LIFETIME
 
 SIGN_IN_EMAIL_TASK = "send_sign_in_email"
 NOTIFICATION_EMAILS_TASK = "send_notification_emails"

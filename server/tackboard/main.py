@@ -3,8 +3,8 @@
 import gc
 
 from tackboard.app import create_app
+from tackboard.core.settings import ProductionSettings
 from tackboard.production import build_collaborators
-from tackboard.settings import ProductionSettings
 
 app = create_app(build_collaborators(ProductionSettings()))
 # A garbage collection pauses every request and socket of the process. Exclude the imported objects

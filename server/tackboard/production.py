@@ -4,11 +4,11 @@ from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
 from sqlalchemy.orm import sessionmaker
 
-from tackboard.collaborators import Collaborators
-from tackboard.database import create_database_engine
+from tackboard.core.billing import RefusingSubscriptionVerifier
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.database import create_database_engine
+from tackboard.core.settings import Settings
 from tackboard.job_queue import CeleryJobQueue, create_producer
-from tackboard.settings import Settings
-from tackboard.subscriptions.verifier import RefusingSubscriptionVerifier
 from tackboard.sync.redis_channel import RedisRevisionChannel
 
 REDIS_TIMEOUT_SECONDS = 0.5

@@ -7,11 +7,11 @@ from celery import Celery
 from celery.schedules import crontab
 
 from tackboard.auth import jobs as auth_jobs
-from tackboard.collaborators import Collaborators
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.mail import MailError, MailRejectedError
+from tackboard.core.settings import Settings
 from tackboard.job_queue import NOTIFICATION_EMAILS_TASK, REDACTED_ARGUMENTS, SIGN_IN_EMAIL_TASK
-from tackboard.mail import MailError, MailRejectedError
 from tackboard.notifications import jobs as notification_jobs
-from tackboard.settings import Settings
 from tackboard.subscriptions import jobs as subscription_jobs
 from tackboard.sync import jobs as sync_jobs
 

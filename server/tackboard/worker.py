@@ -1,7 +1,7 @@
 """The production worker and scheduler: `celery -A tackboard.worker worker`, and `... beat`."""
 
+from tackboard.core.settings import Settings
 from tackboard.production import build_collaborators
-from tackboard.settings import Settings
 from tackboard.tasks import create_worker
 
 settings = Settings()

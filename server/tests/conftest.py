@@ -13,18 +13,18 @@ from sqlalchemy.orm import sessionmaker
 
 from dev.server.databases import REDIS_URL, create_temporary_database, execute_database_command
 from tackboard.app import build_api
-from tackboard.auth.models import Account, AuthSession, SignInCode
-from tackboard.barns.models import Barn
-from tackboard.collaborators import Collaborators
-from tackboard.database import create_database_engine
+from tackboard.core.billing import RefusingSubscriptionVerifier
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.database import create_database_engine
+from tackboard.core.settings import Settings
 from tackboard.migrations.runner import upgrade_database
+from tackboard.models import Account, AuthSession, Barn, SignInCode
 from tackboard.production import build_collaborators
-from tackboard.settings import Settings
-from tackboard.subscriptions.verifier import RefusingSubscriptionVerifier
 from tackboard.sync.redis_channel import RedisRevisionChannel
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
 from tests.support.fakes import RecordingJobQueue
+from tests.support.scheduling import create_group_class, join_waitlist
 from tests.support.smtp import LOOPBACK_HOST, SmtpServer
 
 
@@ -144,3 +144,18 @@ def environment(collaborators, database_url):
         "MAIL_FROM": "tackboard@example.com",
         "UPLOAD_DIRECTORY": str(collaborators.upload_directory),
     }
+
+
+@pytest.fixture
+def full_class(barn):
+    """A class on Tuesday at 16:00, 32 hours from now, whose only seat `barn.client` has."""
+    return create_group_class(barn, riders=[barn.client], capacity=1)
+
+
+@pytest.fixture
+def waiting_clients(barn, full_class):
+    """Three clients on the waitlist of `full_class`, in order of position."""
+    clients = [barn.add_client(name) for name in ("Ava Hill", "Ivy Ross", "Zoe Kim")]
+    for client in clients:
+        join_waitlist(client, full_class)
+    return clients

@@ -4,8 +4,8 @@ import pytest
 from click.testing import CliRunner
 from sqlalchemy import update
 
-from tackboard.barns.models import Barn
 from tackboard.cli import main
+from tackboard.models import Barn
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tests.support.factories import create_barn
 from tests.support.memberships import add_applicant, create_listed_barn

@@ -8,8 +8,9 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.server.databases import create_temporary_database
-from tackboard.database import Base, create_database_engine
+from tackboard.core.database import create_database_engine
 from tackboard.migrations.runner import build_alembic_config, upgrade_database
+from tackboard.models.base import Base
 
 RELEASED_DUMP_PATHS = sorted((Path(__file__).parent / "released").glob("*.sql"))
 

@@ -3,8 +3,8 @@
 import pytest
 from starlette.status import WS_1013_TRY_AGAIN_LATER
 
-from tackboard.errors import ApiError
-from tackboard.mail import MailError
+from tackboard.core.errors import ApiError
+from tackboard.core.mail import MailError
 from tackboard.notifications.jobs import send_notification_emails
 from tests.support.accounts import EMAIL
 from tests.support.factories import build_lesson

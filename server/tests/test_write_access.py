@@ -7,8 +7,7 @@ import pytest
 from sqlalchemy.orm import sessionmaker
 
 from dev.server.collaborators import AcceptingSubscriptionVerifier
-from tackboard.barns.models import Barn
-from tackboard.memberships.models import Profile
+from tackboard.models import Barn, Profile
 from tests.support.actors import resolve_actor
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn

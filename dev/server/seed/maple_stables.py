@@ -7,7 +7,7 @@ from uuid import UUID
 from dev.server.access import AccessChange, change_access
 from dev.server.seed import maple_data as data
 from dev.server.seed.seed_client import SeedClient, SeedProfile, generate_id
-from tackboard.clock import convert_to_barn_time, get_current_instant
+from tackboard.core.clock import convert_to_barn_time, get_current_instant
 
 
 @dataclass(frozen=True)

@@ -7,7 +7,7 @@ from dev.server.seed.maple_data import LOGINS, SARAH, TIME_ZONE
 from dev.server.seed.maple_schedule import add_schedule
 from dev.server.seed.maple_stables import create_maple_stables, get_date
 from dev.server.seed.seed_client import SeedClient, generate_id
-from tackboard.collaborators import Collaborators
+from tackboard.core.collaborators import Collaborators
 
 FOX_HOLLOW_LISTING = {
     "name": "Fox Hollow Farm",

@@ -8,8 +8,8 @@ from fastapi.testclient import TestClient
 
 from dev.server.logins import issue_test_token
 from tackboard.app import create_app
-from tackboard.clock import get_current_instant
-from tackboard.collaborators import Collaborators
+from tackboard.core.clock import get_current_instant
+from tackboard.core.collaborators import Collaborators
 
 Json = dict[str, Any]
 

@@ -4,11 +4,13 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
-from tackboard.auth.models import SIGN_IN_CODE_LIFETIME, SignInCode
-from tackboard.clock import get_current_instant
-from tackboard.collaborators import Collaborators
-from tackboard.mail import Email, send_email
-from tackboard.settings import MailSettings
+from tackboard.core.clock import get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.mail import Email, send_email
+from tackboard.core.settings import MailSettings
+from tackboard.models import SignInCode
+from tackboard.models.auth import SIGN_IN_CODE_LIFETIME
+from tackboard.transactions.transaction import open_transaction
 
 
 def send_sign_in_email(mail_settings: MailSettings, *, email: str, code: str) -> None:
@@ -23,5 +25,6 @@ def send_sign_in_email(mail_settings: MailSettings, *, email: str, code: str) ->
 
 
 def delete_expired_sign_in_codes(collaborators: Collaborators) -> None:
-    with collaborators.write_sessions.begin() as session:
-        session.execute(delete(SignInCode).where(SignInCode.expires_at <= get_current_instant()))
+    is_expired = SignInCode.expires_at <= get_current_instant()
+    with open_transaction(collaborators) as transaction:
+        transaction.session.execute(delete(SignInCode).where(is_expired))

@@ -4,7 +4,7 @@ from uuid import UUID
 from email_validator import validate_email
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
 
-from tackboard.schemas import RequestModel, ResponseModel
+from tackboard.core.schemas import RequestModel, ResponseModel
 
 
 def normalize_email(text: str) -> str:

@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from tackboard.auth.models import Account, AuthSession
-from tackboard.barns.writes import lock_barn
-from tackboard.clock import get_current_instant
-from tackboard.errors import ApiError
-from tackboard.memberships.models import Profile
+from tackboard.core.clock import get_current_instant
+from tackboard.core.errors import ApiError
+from tackboard.models import Account, AuthSession, Profile
+from tackboard.transactions.transaction import Transaction
+from tackboard.transactions.writes import lock_barn
 
 
 def create_account(session: Session, email: str | None) -> Account:
@@ -35,26 +35,27 @@ def revoke_auth_session(session: Session, auth_session_id: UUID) -> None:
     session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
 
 
-def add_email(session: Session, account: Account, email: str) -> Account:
+def add_email(transaction: Transaction, account: Account, email: str) -> Account:
     """Give the locked `account` a verified email, and return the account that has it."""
     if account.email == email:
         return account
     if account.email is not None:
         raise ApiError("invalid_state", f"account {account.id} already has another email")
-    if existing_account := find_account(session, email):
-        merge_accounts(session, source=account, target=existing_account)
+    if existing_account := find_account(transaction.session, email):
+        merge_accounts(transaction, source=account, target=existing_account)
         return existing_account
     account.email = email
     return account
 
 
-def merge_accounts(session: Session, *, source: Account, target: Account) -> None:
+def merge_accounts(transaction: Transaction, *, source: Account, target: Account) -> None:
+    session = transaction.session
     # Barns are locked in order of id, so that concurrent merges cannot deadlock.
     profiles = session.scalars(
         select(Profile).where(Profile.account_id == source.id).order_by(Profile.barn_id)
     ).all()
     for profile in profiles:
-        lock_barn(session, profile.barn_id)
+        lock_barn(transaction, profile.barn_id)
         profile.account_id = target.id
     session.execute(
         update(AuthSession).where(AuthSession.account_id == source.id).values(account_id=target.id)

@@ -10,13 +10,14 @@ from passlib.hash import pbkdf2_sha256
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tackboard.auth.models import SIGN_IN_CODE_LIFETIME, SignInCode
 from tackboard.auth.schemas import EmailVerification
-from tackboard.barns.writes import open_transaction
-from tackboard.clock import get_current_instant
-from tackboard.collaborators import Collaborators
-from tackboard.errors import ApiError
-from tackboard.rate_limits import check_rate_limit, count_attempt
+from tackboard.core.clock import get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.errors import ApiError
+from tackboard.core.rate_limits import check_rate_limit, count_attempt
+from tackboard.models import SignInCode
+from tackboard.models.auth import SIGN_IN_CODE_LIFETIME
+from tackboard.transactions.transaction import Transaction, open_transaction
 
 MAX_FAILED_ATTEMPTS = 5
 
@@ -27,7 +28,7 @@ DAILY_CODES_PER_EMAIL = RateLimitItemPerDay(20, namespace="codes-per-email")
 
 def count_code_request(rate_limiter: RateLimiter, *, email: str, client_address: str) -> None:
     count_attempt(rate_limiter, HOURLY_CODES_PER_ADDRESS, client_address)
-    # Checked before either is counted, so that a request refused by one limit uses up neither.
+    # Checked first, so that a request that one limit refuses counts against neither.
     check_rate_limit(rate_limiter, DAILY_CODES_PER_EMAIL, email)
     count_attempt(rate_limiter, HOURLY_CODES_PER_EMAIL, email)
     count_attempt(rate_limiter, DAILY_CODES_PER_EMAIL, email)
@@ -44,11 +45,11 @@ def create_sign_in_code(session: Session, email: str) -> str:
 @contextmanager
 def open_verified_transaction(
     collaborators: Collaborators, verification: EmailVerification
-) -> Iterator[Session]:
+) -> Iterator[Transaction]:
     """Open a transaction that redeems the code, so that a rollback leaves the code usable."""
-    with open_transaction(collaborators) as session:
-        if redeem_sign_in_code(session, verification):
-            yield session
+    with open_transaction(collaborators) as transaction:
+        if redeem_sign_in_code(transaction.session, verification):
+            yield transaction
             return
     # Raised after the commit, because a rollback would undo the count of failed attempts.
     raise ApiError("invalid_sign_in_code", "code is wrong, expired or already used")

@@ -2,28 +2,14 @@
 
 from typing import Literal
 
-from tackboard.availability import service
-from tackboard.availability.schemas import (
-    DeleteHorseLimitOverridePayload,
-    DeleteHoursExceptionPayload,
-    DeleteVenueBlockPayload,
-    DeleteVenuePayload,
-    SaveBarnHoursPayload,
-    SaveHorseLimitOverridePayload,
-    SaveHorseLimitPayload,
-    SaveHoursExceptionPayload,
-    SaveTrainerDefaultsPayload,
-    SaveTrainerHoursPayload,
-    SaveVenueBlockPayload,
-    SaveVenuePayload,
-)
-from tackboard.barns.writes import ProfileWrite
-from tackboard.sync.base_mutation import BaseMutation
+from tackboard.availability import schemas, service
+from tackboard.transactions.base_mutation import BaseMutation
+from tackboard.transactions.writes import ProfileWrite
 
 
 class SaveBarnHoursMutation(BaseMutation):
     type: Literal["saveBarnHours"]
-    payload: SaveBarnHoursPayload
+    payload: schemas.SaveBarnHoursPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_barn_hours(write, self.payload)
@@ -31,7 +17,7 @@ class SaveBarnHoursMutation(BaseMutation):
 
 class SaveTrainerDefaultsMutation(BaseMutation):
     type: Literal["saveTrainerDefaults"]
-    payload: SaveTrainerDefaultsPayload
+    payload: schemas.SaveTrainerDefaultsPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_trainer_defaults(write, self.payload)
@@ -39,7 +25,7 @@ class SaveTrainerDefaultsMutation(BaseMutation):
 
 class SaveTrainerHoursMutation(BaseMutation):
     type: Literal["saveTrainerHours"]
-    payload: SaveTrainerHoursPayload
+    payload: schemas.SaveTrainerHoursPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_trainer_hours(write, self.payload)
@@ -47,7 +33,7 @@ class SaveTrainerHoursMutation(BaseMutation):
 
 class SaveHoursExceptionMutation(BaseMutation):
     type: Literal["saveHoursException"]
-    payload: SaveHoursExceptionPayload
+    payload: schemas.SaveHoursExceptionPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_hours_exception(write, self.payload)
@@ -55,15 +41,15 @@ class SaveHoursExceptionMutation(BaseMutation):
 
 class DeleteHoursExceptionMutation(BaseMutation):
     type: Literal["deleteHoursException"]
-    payload: DeleteHoursExceptionPayload
+    payload: schemas.DeleteHoursExceptionPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
-        service.delete_hours_exception(write, self.payload)
+        service.delete_hours_exception(write, self.payload.hours_exception_id)
 
 
 class SaveHorseLimitMutation(BaseMutation):
     type: Literal["saveHorseLimit"]
-    payload: SaveHorseLimitPayload
+    payload: schemas.SaveHorseLimitPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_horse_limit(write, self.payload)
@@ -71,7 +57,7 @@ class SaveHorseLimitMutation(BaseMutation):
 
 class SaveHorseLimitOverrideMutation(BaseMutation):
     type: Literal["saveHorseLimitOverride"]
-    payload: SaveHorseLimitOverridePayload
+    payload: schemas.SaveHorseLimitOverridePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_horse_limit_override(write, self.payload)
@@ -79,15 +65,15 @@ class SaveHorseLimitOverrideMutation(BaseMutation):
 
 class DeleteHorseLimitOverrideMutation(BaseMutation):
     type: Literal["deleteHorseLimitOverride"]
-    payload: DeleteHorseLimitOverridePayload
+    payload: schemas.DeleteHorseLimitOverridePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
-        service.delete_horse_limit_override(write, self.payload)
+        service.delete_horse_limit_override(write, self.payload.horse_limit_override_id)
 
 
 class SaveVenueMutation(BaseMutation):
     type: Literal["saveVenue"]
-    payload: SaveVenuePayload
+    payload: schemas.SaveVenuePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_venue(write, self.payload)
@@ -95,15 +81,15 @@ class SaveVenueMutation(BaseMutation):
 
 class DeleteVenueMutation(BaseMutation):
     type: Literal["deleteVenue"]
-    payload: DeleteVenuePayload
+    payload: schemas.DeleteVenuePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
-        service.delete_venue(write, self.payload)
+        service.delete_venue(write, self.payload.venue_id)
 
 
 class SaveVenueBlockMutation(BaseMutation):
     type: Literal["saveVenueBlock"]
-    payload: SaveVenueBlockPayload
+    payload: schemas.SaveVenueBlockPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_venue_block(write, self.payload)
@@ -111,10 +97,10 @@ class SaveVenueBlockMutation(BaseMutation):
 
 class DeleteVenueBlockMutation(BaseMutation):
     type: Literal["deleteVenueBlock"]
-    payload: DeleteVenueBlockPayload
+    payload: schemas.DeleteVenueBlockPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
-        service.delete_venue_block(write, self.payload)
+        service.delete_venue_block(write, self.payload.venue_block_id)
 
 
 AvailabilityMutation = (

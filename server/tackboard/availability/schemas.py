@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from tackboard.schemas import (
+from tackboard.core.schemas import (
     CalendarDate,
     DateRange,
     EndTime,

@@ -3,36 +3,28 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from tackboard.availability import schemas
 from tackboard.availability.intervals import Interval, merge_intervals
-from tackboard.availability.models import (
+from tackboard.core.schemas import TimeRange
+from tackboard.models import (
     BarnHours,
     HorseLimit,
     HorseLimitOverride,
     HoursException,
-    StoredTimeRange,
-    StoredWeeklyRange,
+    Profile,
     TrainerDefaults,
     TrainerHours,
     Venue,
     VenueBlock,
 )
-from tackboard.availability.schemas import (
-    DeleteHorseLimitOverridePayload,
-    DeleteHoursExceptionPayload,
-    DeleteVenueBlockPayload,
-    DeleteVenuePayload,
-    SaveBarnHoursPayload,
-    SaveHorseLimitOverridePayload,
-    SaveHorseLimitPayload,
-    SaveHoursExceptionPayload,
-    SaveTrainerDefaultsPayload,
-    SaveTrainerHoursPayload,
-    SaveVenueBlockPayload,
-    SaveVenuePayload,
-    WeeklyRange,
+from tackboard.models.availability import StoredTimeRange, StoredWeeklyRange
+from tackboard.permissions import (
+    can_manage_barn,
+    can_manage_schedule,
+    is_trainer,
+    require_permission,
 )
-from tackboard.barns.access import require_barn_or_self, require_role
-from tackboard.barns.rows import (
+from tackboard.transactions.rows import (
     advance_updated_at,
     delete_rows,
     find_row,
@@ -43,57 +35,57 @@ from tackboard.barns.rows import (
     save_row,
     save_unique_row,
 )
-from tackboard.barns.writes import ProfileWrite
-from tackboard.memberships.models import Profile
-from tackboard.schemas import TimeRange
+from tackboard.transactions.writes import ProfileWrite
 
 
-def save_barn_hours(write: ProfileWrite, payload: SaveBarnHoursPayload) -> None:
-    require_role(write.actor, "barn")
+def save_barn_hours(write: ProfileWrite, payload: schemas.SaveBarnHoursPayload) -> None:
+    require_permission(can_manage_barn, write.actor)
     values = payload.model_dump() | {"weekly": merge_weekly_ranges(payload.weekly)}
     save_unique_row(write, BarnHours, values)
 
 
-def save_trainer_defaults(write: ProfileWrite, payload: SaveTrainerDefaultsPayload) -> None:
-    require_role(write.actor, "barn")
+def save_trainer_defaults(write: ProfileWrite, payload: schemas.SaveTrainerDefaultsPayload) -> None:
+    require_permission(can_manage_barn, write.actor)
     values = payload.model_dump() | {"weekly": merge_weekly_ranges(payload.weekly)}
     save_unique_row(write, TrainerDefaults, values)
 
 
-def save_trainer_hours(write: ProfileWrite, payload: SaveTrainerHoursPayload) -> None:
+def save_trainer_hours(write: ProfileWrite, payload: schemas.SaveTrainerHoursPayload) -> None:
     trainer = get_editable_trainer(write, payload.trainer_profile_id)
     values = payload.model_dump() | {"weekly": merge_weekly_ranges(payload.weekly)}
     save_unique_row(write, TrainerHours, values, TrainerHours.trainer_profile_id == trainer.id)
 
 
-def save_hours_exception(write: ProfileWrite, payload: SaveHoursExceptionPayload) -> None:
-    require_availability_editor(write.actor, payload.trainer_profile_id)
+def save_hours_exception(write: ProfileWrite, payload: schemas.SaveHoursExceptionPayload) -> None:
+    require_permission(can_manage_schedule, write.actor, payload.trainer_profile_id)
     if payload.trainer_profile_id is not None:
-        get_member(write, payload.trainer_profile_id, "trainer")
+        get_member(write, payload.trainer_profile_id, is_trainer)
     stored_exception = find_row(write, HoursException, payload.id)
     if stored_exception is not None:
-        require_availability_editor(write.actor, stored_exception.trainer_profile_id)
+        require_permission(can_manage_schedule, write.actor, stored_exception.trainer_profile_id)
     values = payload.model_dump() | {"ranges": merge_time_ranges(payload.ranges)}
     save_row(write, HoursException, stored_exception, values)
 
 
-def delete_hours_exception(write: ProfileWrite, payload: DeleteHoursExceptionPayload) -> None:
-    exception = get_row(write, HoursException, payload.hours_exception_id)
-    require_availability_editor(write.actor, exception.trainer_profile_id)
+def delete_hours_exception(write: ProfileWrite, hours_exception_id: UUID) -> None:
+    exception = get_row(write, HoursException, hours_exception_id)
+    require_permission(can_manage_schedule, write.actor, exception.trainer_profile_id)
     delete_rows(write, exception)
 
 
-def save_horse_limit(write: ProfileWrite, payload: SaveHorseLimitPayload) -> None:
+def save_horse_limit(write: ProfileWrite, payload: schemas.SaveHorseLimitPayload) -> None:
     trainer = get_editable_trainer(write, payload.trainer_profile_id)
     values = payload.model_dump()
     save_unique_row(write, HorseLimit, values, HorseLimit.trainer_profile_id == trainer.id)
 
 
-def save_horse_limit_override(write: ProfileWrite, payload: SaveHorseLimitOverridePayload) -> None:
+def save_horse_limit_override(
+    write: ProfileWrite, payload: schemas.SaveHorseLimitOverridePayload
+) -> None:
     trainer = get_editable_trainer(write, payload.trainer_profile_id)
     stored_override = find_row(write, HorseLimitOverride, payload.id)
     if stored_override is not None:
-        require_availability_editor(write.actor, stored_override.trainer_profile_id)
+        require_permission(can_manage_schedule, write.actor, stored_override.trainer_profile_id)
     replaced_overrides = list_rows(
         write,
         HorseLimitOverride,
@@ -109,48 +101,37 @@ def save_horse_limit_override(write: ProfileWrite, payload: SaveHorseLimitOverri
     save_row(write, HorseLimitOverride, stored_override, payload.model_dump())
 
 
-def delete_horse_limit_override(
-    write: ProfileWrite, payload: DeleteHorseLimitOverridePayload
-) -> None:
-    override = get_row(write, HorseLimitOverride, payload.horse_limit_override_id)
-    require_availability_editor(write.actor, override.trainer_profile_id)
+def delete_horse_limit_override(write: ProfileWrite, horse_limit_override_id: UUID) -> None:
+    override = get_row(write, HorseLimitOverride, horse_limit_override_id)
+    require_permission(can_manage_schedule, write.actor, override.trainer_profile_id)
     delete_rows(write, override)
 
 
-def save_venue(write: ProfileWrite, payload: SaveVenuePayload) -> None:
-    require_role(write.actor, "barn")
+def save_venue(write: ProfileWrite, payload: schemas.SaveVenuePayload) -> None:
+    require_permission(can_manage_barn, write.actor)
     save_row(write, Venue, find_row(write, Venue, payload.id), payload.model_dump())
 
 
-def delete_venue(write: ProfileWrite, payload: DeleteVenuePayload) -> None:
-    require_role(write.actor, "barn")
-    venue = get_row(write, Venue, payload.venue_id)
+def delete_venue(write: ProfileWrite, venue_id: UUID) -> None:
+    require_permission(can_manage_barn, write.actor)
+    venue = get_row(write, Venue, venue_id)
     delete_rows(write, venue, *list_rows(write, VenueBlock, VenueBlock.venue_id == venue.id))
 
 
-def save_venue_block(write: ProfileWrite, payload: SaveVenueBlockPayload) -> None:
-    require_role(write.actor, "barn")
+def save_venue_block(write: ProfileWrite, payload: schemas.SaveVenueBlockPayload) -> None:
+    require_permission(can_manage_barn, write.actor)
     get_undeleted_row(write, Venue, payload.venue_id)
     save_row(write, VenueBlock, find_row(write, VenueBlock, payload.id), payload.model_dump())
 
 
-def delete_venue_block(write: ProfileWrite, payload: DeleteVenueBlockPayload) -> None:
-    require_role(write.actor, "barn")
-    delete_rows(write, get_row(write, VenueBlock, payload.venue_block_id))
-
-
-def require_availability_editor(actor: Profile, trainer_profile_id: UUID | None) -> None:
-    """Let a trainer edit only their own records; `trainer_profile_id` is None for the barn's."""
-    if trainer_profile_id is None:
-        require_role(actor, "barn")
-    else:
-        require_role(actor, "barn", "trainer")
-        require_barn_or_self(actor, trainer_profile_id)
+def delete_venue_block(write: ProfileWrite, venue_block_id: UUID) -> None:
+    require_permission(can_manage_barn, write.actor)
+    delete_rows(write, get_row(write, VenueBlock, venue_block_id))
 
 
 def get_editable_trainer(write: ProfileWrite, trainer_profile_id: UUID) -> Profile:
-    require_availability_editor(write.actor, trainer_profile_id)
-    return get_member(write, trainer_profile_id, "trainer")
+    require_permission(can_manage_schedule, write.actor, trainer_profile_id)
+    return get_member(write, trainer_profile_id, is_trainer)
 
 
 def merge_time_ranges(time_ranges: Iterable[TimeRange]) -> list[StoredTimeRange]:
@@ -158,7 +139,7 @@ def merge_time_ranges(time_ranges: Iterable[TimeRange]) -> list[StoredTimeRange]
     return [{"start": start, "end": end} for start, end in merge_intervals(intervals)]
 
 
-def merge_weekly_ranges(weekly: list[WeeklyRange]) -> list[StoredWeeklyRange]:
+def merge_weekly_ranges(weekly: list[schemas.WeeklyRange]) -> list[StoredWeeklyRange]:
     return [
         {"weekday": weekday, **time_range}
         for weekday in range(7)

@@ -5,10 +5,10 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tackboard.barns.models import Category
 from tackboard.barns.schemas import MAX_CATEGORY_COUNT, BarnListing
-from tackboard.barns.writes import BarnWrite
-from tackboard.errors import InvalidFieldError, NotFoundError
+from tackboard.core.errors import InvalidFieldError, NotFoundError
+from tackboard.models import Category
+from tackboard.transactions.writes import BarnWrite
 
 
 def list_built_in_categories(session: Session) -> Sequence[Category]:

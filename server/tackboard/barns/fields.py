@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, HttpUrl
 
-from tackboard.schemas import PRINTABLE, SINGLE_LINE
+from tackboard.core.schemas import PRINTABLE, SINGLE_LINE
 
 TIME_ZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 # The lookahead keeps "example.com:8080" from being read as a scheme.

@@ -3,7 +3,7 @@ import secrets
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
-from tackboard.barns.models import Barn
+from tackboard.models import Barn
 
 # Without 0, O, 1, I and L, which are easily confused.
 JOIN_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"

@@ -4,8 +4,8 @@ from typing import Literal
 
 from tackboard.barns.schemas import BarnListing
 from tackboard.barns.service import save_barn
-from tackboard.barns.writes import ProfileWrite
-from tackboard.sync.base_mutation import BaseMutation
+from tackboard.transactions.base_mutation import BaseMutation
+from tackboard.transactions.writes import ProfileWrite
 
 
 class SaveBarnMutation(BaseMutation):

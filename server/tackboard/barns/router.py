@@ -2,7 +2,6 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from tackboard.auth.credentials import AuthSessionIdDependency, lock_account
 from tackboard.barns import search, service
 from tackboard.barns.categories import list_built_in_categories
 from tackboard.barns.schemas import (
@@ -13,10 +12,11 @@ from tackboard.barns.schemas import (
     CreateBarnRequest,
     CreateBarnResponse,
 )
-from tackboard.barns.writes import open_transaction
-from tackboard.collaborators import CollaboratorsDependency
-from tackboard.errors import declare_errors
-from tackboard.memberships.schemas import ProfileRecord
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.errors import declare_errors
+from tackboard.credentials import AuthSessionIdDependency, lock_account
+from tackboard.profiles.schemas import ProfileRecord
+from tackboard.transactions.transaction import open_transaction
 
 router = APIRouter(tags=["barns"])
 
@@ -27,10 +27,10 @@ def create_barn(
     auth_session_id: AuthSessionIdDependency,
     request: CreateBarnRequest,
 ) -> CreateBarnResponse:
-    with open_transaction(collaborators) as session:
+    with open_transaction(collaborators) as transaction:
         # A new barn has no row to lock, so the account's lock orders a request and its retry.
-        account = lock_account(session, auth_session_id)
-        barn, profile = service.create_barn(session, account, request)
+        account = lock_account(transaction.session, auth_session_id)
+        barn, profile = service.create_barn(transaction, account, request)
         return CreateBarnResponse(
             barn=BarnRecord.model_validate(barn), profile=ProfileRecord.model_validate(profile)
         )

@@ -3,9 +3,9 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from tackboard.barns.fields import CategoryName, TimeZoneName, WebsiteUrl
-from tackboard.barns.models import BarnState
-from tackboard.memberships.schemas import ProfileRecord
-from tackboard.schemas import LongText, Name, RequestModel, ResponseModel, ShortText
+from tackboard.core.schemas import LongText, Name, RequestModel, ResponseModel, ShortText
+from tackboard.models.barns import BarnState
+from tackboard.profiles.schemas import ProfileRecord
 
 MAX_CATEGORY_COUNT = 20
 
@@ -42,6 +42,13 @@ class BarnRecord(BarnCard):
     access_ends_at: AwareDatetime
     join_code: str | None
     updated_at: AwareDatetime
+
+
+class AccountProfile(ResponseModel):
+    """One of an account's profiles, with its barn as that profile may see it."""
+
+    profile: ProfileRecord
+    barn: BarnRecord | BarnCard
 
 
 class BarnListing(RequestModel):

@@ -8,11 +8,11 @@ from pydantic import BaseModel
 from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
 from sqlalchemy.orm import Mapped, Session, selectinload
 
-from tackboard.barns.models import Barn, Category
 from tackboard.barns.schemas import BarnCard, BarnPage, BarnSearch
-from tackboard.clock import get_current_instant
-from tackboard.errors import InvalidFieldError
-from tackboard.schemas import Name
+from tackboard.core.clock import get_current_instant
+from tackboard.core.errors import InvalidFieldError
+from tackboard.core.schemas import Name
+from tackboard.models import Barn, Category
 
 PAGE_SIZE = 30
 SORT_KEY = (func.lower(Barn.name), Barn.id)

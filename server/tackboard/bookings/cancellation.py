@@ -3,44 +3,32 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from tackboard.availability.models import BarnHours
-from tackboard.barns.access import require_barn_or_self
-from tackboard.barns.rows import list_rows
-from tackboard.barns.writes import BarnWrite, ProfileWrite
-from tackboard.bookings.entries import ScheduledRow, build_entry
-from tackboard.bookings.lookups import get_rows
+from tackboard.booking_rules.entries import ScheduledRow, build_entry
+from tackboard.booking_rules.schedule import get_start_time
+from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.messages import (
     build_cancellation_messages,
     build_promotion_messages,
     send_messages,
 )
-from tackboard.bookings.models import Booking
-from tackboard.bookings.permissions import (
-    is_staff_for_booking,
-    require_not_started,
-    require_participant,
-)
-from tackboard.bookings.schedule import get_start_time
-from tackboard.bookings.schedule_loader import load_rule_context
+from tackboard.bookings.preconditions import require_not_started
+from tackboard.bookings.promotion import promote_waiting_clients
+from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
 from tackboard.bookings.schemas import CancelBookingsPayload
-from tackboard.clock import BarnTime, convert_to_barn_time
-from tackboard.group_classes.models import GroupClass
-from tackboard.group_classes.promotion import promote_waiting_clients
-from tackboard.group_classes.roster import (
-    list_seats,
-    list_waitlist_entries,
-    remove_waitlist_entries,
-)
-from tackboard.memberships.models import Profile
+from tackboard.core.clock import BarnTime, convert_to_barn_time
+from tackboard.models import BarnHours, Booking, GroupClass, Profile
+from tackboard.permissions import can_see_booking, is_staff_for_booking, require_permission
+from tackboard.transactions.rows import get_rows, list_rows
+from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
 def cancel_bookings(write: ProfileWrite, payload: CancelBookingsPayload) -> None:
     bookings = get_rows(write, Booking, payload.booking_ids)
     group_classes = get_rows(write, GroupClass, payload.group_class_ids)
     for booking in bookings:
-        require_participant(write.actor, booking)
+        require_permission(can_see_booking, write.actor, booking)
     for group_class in group_classes:
-        require_barn_or_self(write.actor, group_class.trainer_profile_id)
+        require_permission(is_staff_for_booking, write.actor, group_class)
     bookings_as_client = [
         booking
         for booking in bookings
@@ -67,7 +55,7 @@ def cancel_rows(
 ) -> None:
     """Cancel the rows that are still booked, fill the freed seats and notify current members.
 
-    A class takes its seats and its waitlist with it. The caller checks permissions.
+    A class cascades to its seats and its waitlist. The caller checks permissions.
     """
     bookings = [booking for booking in bookings if booking.state == "booked"]
     group_classes = [group_class for group_class in group_classes if group_class.state == "booked"]

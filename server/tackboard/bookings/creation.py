@@ -2,11 +2,10 @@
 
 from collections.abc import Sequence
 
-from tackboard.barns.rows import get_row
-from tackboard.barns.writes import ProfileWrite
-from tackboard.bookings.batch_check import list_conflicts, require_no_conflicts
-from tackboard.bookings.conflicts import BookingConflict
-from tackboard.bookings.entries import ScheduledRow, build_entry
+from tackboard.booking_rules.batch_check import list_conflicts, require_no_conflicts
+from tackboard.booking_rules.entries import ScheduledRow, build_entry
+from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.bookings.insertion import build_booking, insert_bookings
 from tackboard.bookings.lookups import (
     check_category_ids,
     check_client_ids,
@@ -18,14 +17,13 @@ from tackboard.bookings.messages import (
     build_creation_messages,
     send_messages,
 )
-from tackboard.bookings.models import Booking
-from tackboard.bookings.permissions import require_booking_permission, require_slot_length
-from tackboard.bookings.schedule_loader import load_rule_context
+from tackboard.bookings.preconditions import require_booking_permission, require_slot_length
 from tackboard.bookings.schemas import BookingRecord, CreateBookingsResponse, NewBooking
-from tackboard.group_classes.models import GroupClass
-from tackboard.group_classes.roster import copy_class_to_seat, remove_seated_clients_from_waitlists
-from tackboard.horses.models import Horse
-from tackboard.sync.visibility import can_see_booking
+from tackboard.core.conflicts import BookingConflict
+from tackboard.models import Booking
+from tackboard.permissions import can_see_booking, is_staff
+from tackboard.transactions.rows import get_row
+from tackboard.transactions.writes import ProfileWrite
 
 
 def create_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> CreateBookingsResponse:
@@ -37,7 +35,7 @@ def create_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> Crea
     bookings = [get_row(write, Booking, request.id) for request in requests]
     return CreateBookingsResponse(
         revision=write.barn.revision,
-        # A replayed booking may have been handed to another trainer since it was created.
+        # A replayed booking may have been transferred to another trainer since it was created.
         bookings=[
             BookingRecord.model_validate(booking)
             for booking in bookings
@@ -59,11 +57,13 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
     """Check and add the bookings that the actor has not created before."""
     replayed_ids = find_replayed_ids(write, Booking, [request.id for request in requests])
     bookings = [
-        build_booking(write, request) for request in requests if request.id not in replayed_ids
+        build_booking(write, request, created_by=write.actor.id)
+        for request in requests
+        if request.id not in replayed_ids
     ]
     entries = [build_entry(booking) for booking in bookings]
     # Loaded first, so that the id checks find the trainers, venues and horses in the session.
-    context = load_rule_context(write, entries, is_staff=write.actor.role != "client")
+    context = load_rule_context(write, entries, is_staff=is_staff(write.actor))
 
     require_booking_permission(write, bookings)
     if not context.is_staff:
@@ -73,35 +73,21 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
     check_category_ids(write, {booking.category_id for booking in bookings})
     check_client_ids(write, bookings)
 
-    add_checked_rows(write, bookings, list_conflicts(entries, context))
-    remove_seated_clients_from_waitlists(write, bookings)
+    cancel_conflicting_rows(write, bookings, list_conflicts(entries, context))
+    insert_bookings(write, bookings)
     return bookings
 
 
-def build_booking(write: ProfileWrite, request: NewBooking) -> Booking:
-    booking = Booking(**request.model_dump(), state="booked", created_by=write.actor.id)
-    if request.group_class_id is not None:
-        copy_class_to_seat(get_row(write, GroupClass, request.group_class_id), booking)
-    if request.horse_id is not None:
-        horse = get_row(write, Horse, request.horse_id)
-        booking.horse_name = horse.name
-        if request.kind == "training":
-            booking.client_profile_id = horse.owner_profile_id
-    return booking
-
-
-def add_checked_rows(
-    write: ProfileWrite, rows: Sequence[ScheduledRow], conflicts: Sequence[BookingConflict]
+def cancel_conflicting_rows(
+    write: ProfileWrite, new_rows: Sequence[ScheduledRow], conflicts: Sequence[BookingConflict]
 ) -> None:
-    """Add new rows; those named in `conflicts` are added as cancelled, with their code."""
     codes_by_id = {conflict.booking_id: conflict.code for conflict in conflicts}
-    for row in rows:
+    for row in new_rows:
         if row.id in codes_by_id:
             row.state = "cancelled"
             row.conflict_code = codes_by_id[row.id]
             if isinstance(row, Booking):
                 row.cancelled_at = write.now
-        write.add_row(row)
 
 
 def send_creation_messages(write: ProfileWrite, rows: Sequence[ScheduledRow]) -> None:

@@ -7,13 +7,11 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from typing import TypeVar
 
-from tackboard.availability.models import Venue
-from tackboard.barns.rows import get_row
-from tackboard.barns.writes import BarnWrite
-from tackboard.bookings.entries import ScheduledRow, build_entry
-from tackboard.bookings.models import Booking
+from tackboard.booking_rules.entries import ScheduledRow, build_entry
 from tackboard.bookings.placement import Placement, is_rescheduled
-from tackboard.memberships.models import Profile
+from tackboard.models import Booking, Profile, Venue
+from tackboard.transactions.rows import get_row
+from tackboard.transactions.writes import BarnWrite
 
 ValueT = TypeVar("ValueT")
 

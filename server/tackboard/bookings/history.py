@@ -10,14 +10,13 @@ from sqlalchemy import ColumnElement, Text, Uuid, cast, false, func, or_, select
 from sqlalchemy.orm import Session
 
 from tackboard.availability.intervals import WHOLE_DAY
-from tackboard.barns.models import Barn
-from tackboard.bookings.models import Booking
 from tackboard.bookings.records import RECORD_COLUMNS
 from tackboard.bookings.schemas import BookingRecord
-from tackboard.clock import convert_to_barn_time, get_current_instant
-from tackboard.errors import InvalidFieldError
-from tackboard.memberships.models import Profile
-from tackboard.schemas import CalendarDate, StartTime
+from tackboard.core.clock import convert_to_barn_time, get_current_instant
+from tackboard.core.errors import InvalidFieldError
+from tackboard.core.schemas import CalendarDate, StartTime
+from tackboard.models import Barn, Booking, Profile
+from tackboard.permissions import can_manage_barn, is_client
 
 PAGE_SIZE = 1000
 
@@ -60,16 +59,12 @@ def build_visibility_filter(profile: Profile) -> ColumnElement[bool]:
     """Express `can_see_booking` on the columns whose indexes serve the role."""
     if not profile.is_member:
         return false()
-    match profile.role:
-        case "barn":
-            return Booking.barn_id == profile.barn_id
-        case "trainer":
-            # A trainer is the client of their own horse's training days.
-            return or_(
-                Booking.trainer_profile_id == profile.id, Booking.client_profile_id == profile.id
-            )
-        case "client":
-            return Booking.client_profile_id == profile.id
+    if can_manage_barn(profile):
+        return Booking.barn_id == profile.barn_id
+    if is_client(profile):
+        return Booking.client_profile_id == profile.id
+    # A trainer is the client of their own horse's training days.
+    return or_(Booking.trainer_profile_id == profile.id, Booking.client_profile_id == profile.id)
 
 
 def encode_cursor(record: Mapping[str, object]) -> str:

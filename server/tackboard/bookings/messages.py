@@ -4,11 +4,8 @@ from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 
-from tackboard.barns.writes import BarnWrite
-from tackboard.bookings.conflicts import ConflictCode
+from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.descriptions import build_title, describe_placement_change, describe_rows
-from tackboard.bookings.entries import ScheduledRow
-from tackboard.bookings.models import Booking
 from tackboard.bookings.placement import Placement, is_rescheduled
 from tackboard.bookings.recipients import (
     Participation,
@@ -17,10 +14,12 @@ from tackboard.bookings.recipients import (
     omit_seats_of_listed_classes,
     sort_by_start,
 )
-from tackboard.group_classes.models import GroupClass
-from tackboard.memberships.models import Profile
-from tackboard.notifications.models import NotificationType
+from tackboard.core.conflicts import ConflictCode
+from tackboard.models import Booking, GroupClass, Profile
+from tackboard.models.notifications import NotificationType
 from tackboard.notifications.service import create_notification
+from tackboard.permissions import is_client
+from tackboard.transactions.writes import BarnWrite
 
 CONFLICT_EXPLANATIONS: dict[ConflictCode, str] = {
     "outside_booking_window": "That time has passed or is too far ahead.",
@@ -71,7 +70,7 @@ def build_creation_messages(
     participations = list_participations(write, created_rows)
     messages = []
     for recipient, rows in group_by_recipient(write, participations, excluded=actor).items():
-        is_class_rider = recipient.role == "client" and isinstance(rows[0], GroupClass)
+        is_class_rider = is_client(recipient) and isinstance(rows[0], GroupClass)
         verb = "signed you up for" if is_class_rider else "booked"
         description = describe_rows(write, rows, omitted_profiles=[actor, recipient])
         body = f"{actor.display_name} {verb} {description}."

@@ -2,25 +2,28 @@
 
 from collections.abc import Sequence
 
-from tackboard.barns.access import require_role
-from tackboard.barns.rows import advance_updated_at
-from tackboard.barns.writes import ProfileWrite
-from tackboard.bookings.batch_check import list_conflicts, require_no_conflicts
-from tackboard.bookings.entries import build_entry, count_minutes
-from tackboard.bookings.lookups import check_placement_ids, get_rows
+from tackboard.booking_rules.batch_check import list_conflicts, require_no_conflicts
+from tackboard.booking_rules.entries import build_entry, count_minutes
+from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.bookings.lookups import check_placement_ids
 from tackboard.bookings.messages import build_move_messages, send_messages
-from tackboard.bookings.models import Booking
-from tackboard.bookings.permissions import (
-    is_staff_for_booking,
+from tackboard.bookings.placement import Placement, apply_placement, build_placements
+from tackboard.bookings.preconditions import (
     require_booked,
     require_not_started,
-    require_participant,
     require_slot_length,
 )
-from tackboard.bookings.placement import Placement, apply_placement, build_placements
-from tackboard.bookings.schedule_loader import load_rule_context
 from tackboard.bookings.schemas import BookingMove
-from tackboard.errors import ApiError, InvalidFieldError
+from tackboard.core.errors import ApiError, InvalidFieldError
+from tackboard.models import Booking
+from tackboard.permissions import (
+    can_manage_barn,
+    can_see_booking,
+    is_staff_for_booking,
+    require_permission,
+)
+from tackboard.transactions.rows import advance_updated_at, get_rows
+from tackboard.transactions.writes import ProfileWrite
 
 
 def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
@@ -51,9 +54,9 @@ def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
 
 
 def check_move(write: ProfileWrite, booking: Booking, placement: Placement) -> None:
-    require_participant(write.actor, booking)
+    require_permission(can_see_booking, write.actor, booking)
     if placement.trainer_profile_id != booking.trainer_profile_id:
-        require_role(write.actor, "barn")
+        require_permission(can_manage_barn, write.actor)
     require_booked(booking)
     if booking.group_class_id is not None:
         raise ApiError(

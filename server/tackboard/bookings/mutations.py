@@ -2,26 +2,19 @@
 
 from typing import Literal
 
-from tackboard.barns.writes import ProfileWrite
+from tackboard.bookings import schemas
 from tackboard.bookings.cancellation import cancel_bookings
-from tackboard.bookings.conflicts import BookingConflict
 from tackboard.bookings.creation import create_queued_bookings
 from tackboard.bookings.edits import assign_booking_horse, set_attendance, update_booking_note
 from tackboard.bookings.moves import move_bookings
-from tackboard.bookings.schemas import (
-    AssignBookingHorsePayload,
-    CancelBookingsPayload,
-    CreateBookingsPayload,
-    MoveBookingsPayload,
-    SetAttendancePayload,
-    UpdateBookingNotePayload,
-)
-from tackboard.sync.base_mutation import BaseMutation
+from tackboard.core.conflicts import BookingConflict
+from tackboard.transactions.base_mutation import BaseMutation
+from tackboard.transactions.writes import ProfileWrite
 
 
 class CreateBookingsMutation(BaseMutation):
     type: Literal["createBookings"]
-    payload: CreateBookingsPayload
+    payload: schemas.CreateBookingsPayload
 
     def apply_payload(self, write: ProfileWrite) -> list[BookingConflict]:
         return create_queued_bookings(write, self.payload.bookings)
@@ -29,7 +22,7 @@ class CreateBookingsMutation(BaseMutation):
 
 class MoveBookingsMutation(BaseMutation):
     type: Literal["moveBookings"]
-    payload: MoveBookingsPayload
+    payload: schemas.MoveBookingsPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         move_bookings(write, self.payload.moves)
@@ -37,7 +30,7 @@ class MoveBookingsMutation(BaseMutation):
 
 class CancelBookingsMutation(BaseMutation):
     type: Literal["cancelBookings"]
-    payload: CancelBookingsPayload
+    payload: schemas.CancelBookingsPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         cancel_bookings(write, self.payload)
@@ -45,7 +38,7 @@ class CancelBookingsMutation(BaseMutation):
 
 class UpdateBookingNoteMutation(BaseMutation):
     type: Literal["updateBookingNote"]
-    payload: UpdateBookingNotePayload
+    payload: schemas.UpdateBookingNotePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         update_booking_note(write, self.payload)
@@ -53,7 +46,7 @@ class UpdateBookingNoteMutation(BaseMutation):
 
 class AssignBookingHorseMutation(BaseMutation):
     type: Literal["assignBookingHorse"]
-    payload: AssignBookingHorsePayload
+    payload: schemas.AssignBookingHorsePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         assign_booking_horse(write, self.payload)
@@ -61,7 +54,7 @@ class AssignBookingHorseMutation(BaseMutation):
 
 class SetAttendanceMutation(BaseMutation):
     type: Literal["setAttendance"]
-    payload: SetAttendancePayload
+    payload: schemas.SetAttendancePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         set_attendance(write, self.payload)

@@ -6,8 +6,8 @@ from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
 
-from tackboard.bookings.entries import ScheduledRow
-from tackboard.bookings.models import Booking
+from tackboard.booking_rules.entries import ScheduledRow
+from tackboard.models import Booking
 
 
 class Placement(BaseModel):

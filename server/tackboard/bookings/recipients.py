@@ -5,13 +5,11 @@ from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from tackboard.barns.rows import get_row
-from tackboard.barns.writes import BarnWrite
-from tackboard.bookings.entries import ScheduledRow
-from tackboard.bookings.models import Booking
-from tackboard.group_classes.models import GroupClass, WaitlistEntry
-from tackboard.group_classes.roster import list_seats, list_waitlist_entries
-from tackboard.memberships.models import Profile
+from tackboard.booking_rules.entries import ScheduledRow
+from tackboard.bookings.roster import list_seats, list_waitlist_entries
+from tackboard.models import Booking, GroupClass, Profile, WaitlistEntry
+from tackboard.transactions.rows import get_row
+from tackboard.transactions.writes import BarnWrite
 
 
 class Participation(NamedTuple):
@@ -56,7 +54,7 @@ def group_by_recipient(
 
 
 def omit_seats_of_listed_classes(rows: Sequence[ScheduledRow]) -> list[ScheduledRow]:
-    """Let a class stand for its seats, so that a message counts it once."""
+    """Omit the seats of each class in `rows`, so that a message counts the class once."""
     class_ids = {row.id for row in rows if isinstance(row, GroupClass)}
     return [
         row for row in rows if isinstance(row, GroupClass) or row.group_class_id not in class_ids

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from tackboard.bookings.models import Booking
 from tackboard.bookings.schemas import BookingRecord
+from tackboard.models import Booking
 
 FIELD_NAMES = list(BookingRecord.model_fields)
 RECORD_COLUMNS = [Booking.__table__.columns[name] for name in FIELD_NAMES]

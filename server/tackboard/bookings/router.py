@@ -2,12 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
-from tackboard.barns.writes import open_profile_write
 from tackboard.bookings import creation, history
 from tackboard.bookings.schemas import BookingPage, CreateBookingsPayload, CreateBookingsResponse
-from tackboard.collaborators import CollaboratorsDependency
-from tackboard.errors import declare_errors
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.errors import declare_errors
+from tackboard.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
+from tackboard.transactions.writes import open_profile_write
 
 router = APIRouter(tags=["bookings"], responses=declare_errors(401, 403, 410, 422))
 

@@ -3,17 +3,10 @@ from collections import Counter
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import (
-    AfterValidator,
-    AwareDatetime,
-    Field,
-    ValidationError,
-    model_validator,
-)
+from pydantic import AfterValidator, AwareDatetime, Field, ValidationError, model_validator
 
-from tackboard.bookings.conflicts import ConflictCode
-from tackboard.bookings.models import Attendance, BookingKind, BookingState
-from tackboard.schemas import (
+from tackboard.core.conflicts import ConflictCode
+from tackboard.core.schemas import (
     CalendarDate,
     EndTime,
     Note,
@@ -23,6 +16,7 @@ from tackboard.schemas import (
     StartTime,
     SyncedRecord,
 )
+from tackboard.models.bookings import Attendance, BookingKind, BookingState
 
 MAX_BOOKING_COUNT = 1000
 

@@ -2,27 +2,27 @@
 
 from collections.abc import Sequence
 
-from tackboard.barns.access import require_barn_or_self, require_role
-from tackboard.barns.writes import ProfileWrite
-from tackboard.bookings.batch_check import list_row_conflicts
-from tackboard.bookings.conflicts import BookingConflict
+from tackboard.booking_rules.batch_check import list_row_conflicts
+from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.creation import (
     add_bookings,
-    add_checked_rows,
+    cancel_conflicting_rows,
     list_stored_conflicts,
     send_creation_messages,
 )
-from tackboard.bookings.entries import ScheduledRow
 from tackboard.bookings.lookups import check_category_ids, check_placement_ids, find_replayed_ids
-from tackboard.group_classes.models import GroupClass
+from tackboard.core.conflicts import BookingConflict
 from tackboard.group_classes.schemas import CreateGroupClassesPayload, NewGroupClass
+from tackboard.models import GroupClass
+from tackboard.permissions import is_staff, is_staff_for_booking, require_permission
+from tackboard.transactions.writes import ProfileWrite
 
 
 def create_group_classes(
     write: ProfileWrite, payload: CreateGroupClassesPayload
 ) -> list[BookingConflict]:
     """Store every class and seat, as cancelled if it breaks a rule, and return the conflicts."""
-    require_role(write.actor, "barn", "trainer")
+    require_permission(is_staff, write.actor)
     group_classes = add_group_classes(write, payload.group_classes)
     seats = add_bookings(write, payload.seats)
     # The rules give `class_full` for a seat in a cancelled class; the class's code is the cause.
@@ -44,8 +44,10 @@ def add_group_classes(write: ProfileWrite, requests: Sequence[NewGroupClass]) ->
         if request.id not in replayed_ids
     ]
     for group_class in group_classes:
-        require_barn_or_self(write.actor, group_class.trainer_profile_id)
+        require_permission(is_staff_for_booking, write.actor, group_class)
     check_placement_ids(write, group_classes)
     check_category_ids(write, {group_class.category_id for group_class in group_classes})
-    add_checked_rows(write, group_classes, list_row_conflicts(write, group_classes, is_staff=True))
+    conflicts = list_row_conflicts(write, group_classes, is_staff=True)
+    cancel_conflicting_rows(write, group_classes, conflicts)
+    write.add_rows(*group_classes)
     return group_classes

@@ -2,23 +2,18 @@
 
 from typing import Literal
 
-from tackboard.barns.writes import ProfileWrite
-from tackboard.bookings.conflicts import BookingConflict
+from tackboard.core.conflicts import BookingConflict
+from tackboard.group_classes import schemas
 from tackboard.group_classes.creation import create_group_classes
-from tackboard.group_classes.schemas import (
-    CreateGroupClassesPayload,
-    JoinWaitlistPayload,
-    LeaveWaitlistPayload,
-    UpdateGroupClassesPayload,
-)
 from tackboard.group_classes.updates import update_group_classes
 from tackboard.group_classes.waitlist import join_waitlist, leave_waitlist
-from tackboard.sync.base_mutation import BaseMutation
+from tackboard.transactions.base_mutation import BaseMutation
+from tackboard.transactions.writes import ProfileWrite
 
 
 class CreateGroupClassesMutation(BaseMutation):
     type: Literal["createGroupClasses"]
-    payload: CreateGroupClassesPayload
+    payload: schemas.CreateGroupClassesPayload
 
     def apply_payload(self, write: ProfileWrite) -> list[BookingConflict]:
         return create_group_classes(write, self.payload)
@@ -26,7 +21,7 @@ class CreateGroupClassesMutation(BaseMutation):
 
 class UpdateGroupClassesMutation(BaseMutation):
     type: Literal["updateGroupClasses"]
-    payload: UpdateGroupClassesPayload
+    payload: schemas.UpdateGroupClassesPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         update_group_classes(write, self.payload.group_classes)
@@ -34,7 +29,7 @@ class UpdateGroupClassesMutation(BaseMutation):
 
 class JoinWaitlistMutation(BaseMutation):
     type: Literal["joinWaitlist"]
-    payload: JoinWaitlistPayload
+    payload: schemas.JoinWaitlistPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         join_waitlist(write, self.payload)
@@ -42,7 +37,7 @@ class JoinWaitlistMutation(BaseMutation):
 
 class LeaveWaitlistMutation(BaseMutation):
     type: Literal["leaveWaitlist"]
-    payload: LeaveWaitlistPayload
+    payload: schemas.LeaveWaitlistPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         leave_waitlist(write, self.payload.waitlist_entry_id)

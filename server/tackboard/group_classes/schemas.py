@@ -4,10 +4,17 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from tackboard.bookings.conflicts import ConflictCode
-from tackboard.bookings.models import BookingState
 from tackboard.bookings.schemas import MAX_BOOKING_COUNT, UNIQUE_IDS, NewBooking, RepeatWeeks
-from tackboard.schemas import CalendarDate, Name, RequestModel, ShortText, SyncedRecord, TimeRange
+from tackboard.core.conflicts import ConflictCode
+from tackboard.core.schemas import (
+    CalendarDate,
+    Name,
+    RequestModel,
+    ShortText,
+    SyncedRecord,
+    TimeRange,
+)
+from tackboard.models.bookings import BookingState
 
 MAX_GROUP_CLASS_COUNT = 100
 

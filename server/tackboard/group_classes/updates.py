@@ -2,24 +2,24 @@
 
 from collections.abc import Sequence
 
-from tackboard.barns.access import require_barn_or_self
-from tackboard.barns.rows import advance_updated_at
-from tackboard.barns.writes import ProfileWrite
-from tackboard.bookings.batch_check import list_row_conflicts, require_no_conflicts
-from tackboard.bookings.conflicts import BookingConflict
-from tackboard.bookings.lookups import check_category_ids, check_placement_ids, get_rows
+from tackboard.booking_rules.batch_check import list_row_conflicts, require_no_conflicts
+from tackboard.bookings.lookups import check_category_ids, check_placement_ids
 from tackboard.bookings.messages import build_move_messages, build_promotion_messages, send_messages
-from tackboard.bookings.permissions import require_booked
 from tackboard.bookings.placement import (
     Placement,
     apply_placement,
     build_placements,
     is_rescheduled,
 )
-from tackboard.group_classes.models import GroupClass
-from tackboard.group_classes.promotion import promote_waiting_clients
-from tackboard.group_classes.roster import copy_class_to_seat, list_seats, restamp_waitlist_entries
+from tackboard.bookings.preconditions import require_booked
+from tackboard.bookings.promotion import promote_waiting_clients
+from tackboard.bookings.roster import copy_class_to_seat, list_seats, resync_waitlist_entries
+from tackboard.core.conflicts import BookingConflict
 from tackboard.group_classes.schemas import GroupClassDetails
+from tackboard.models import GroupClass
+from tackboard.permissions import can_manage_schedule, is_staff_for_booking, require_permission
+from tackboard.transactions.rows import advance_updated_at, get_rows
+from tackboard.transactions.writes import ProfileWrite
 
 
 def update_group_classes(write: ProfileWrite, updates: Sequence[GroupClassDetails]) -> None:
@@ -28,8 +28,8 @@ def update_group_classes(write: ProfileWrite, updates: Sequence[GroupClassDetail
     group_classes = get_rows(write, GroupClass, class_ids)
     placements = build_placements(group_classes, updates)
     for group_class, details in zip(group_classes, updates, strict=True):
-        require_barn_or_self(write.actor, group_class.trainer_profile_id)
-        require_barn_or_self(write.actor, details.trainer_profile_id)
+        require_permission(is_staff_for_booking, write.actor, group_class)
+        require_permission(can_manage_schedule, write.actor, details.trainer_profile_id)
         require_booked(group_class)
         advance_updated_at(write, group_class)
     check_placement_ids(write, placements.values())
@@ -53,7 +53,7 @@ def apply_class_updates(
         if is_moved or details.capacity > group_class.capacity:
             classes_to_check.append(group_class)
         if details.trainer_profile_id != group_class.trainer_profile_id:
-            restamp_waitlist_entries(write, [group_class.id])
+            resync_waitlist_entries(write, [group_class.id])
         apply_placement(group_class, placement)
         group_class.title = details.title
         group_class.category_id = details.category_id

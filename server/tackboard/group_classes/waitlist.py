@@ -2,20 +2,17 @@
 
 from uuid import UUID
 
-from tackboard.barns.rows import find_row, get_member, get_row
-from tackboard.barns.writes import ProfileWrite
 from tackboard.bookings.messages import build_promotion_messages, send_messages
-from tackboard.bookings.permissions import require_booked, require_booking_permission
-from tackboard.clock import BarnTime
-from tackboard.errors import ApiError
-from tackboard.group_classes.models import GroupClass, WaitlistEntry
-from tackboard.group_classes.promotion import build_seat, promote_waiting_clients
-from tackboard.group_classes.roster import (
-    list_seats,
-    list_waitlist_entries,
-    remove_waitlist_entries,
-)
+from tackboard.bookings.preconditions import require_booked, require_booking_permission
+from tackboard.bookings.promotion import build_seat, promote_waiting_clients
+from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
+from tackboard.core.clock import BarnTime
+from tackboard.core.errors import ApiError
 from tackboard.group_classes.schemas import JoinWaitlistPayload
+from tackboard.models import GroupClass, WaitlistEntry
+from tackboard.permissions import can_manage_waitlist_entry, is_client, require_permission
+from tackboard.transactions.rows import find_row, get_member, get_row
+from tackboard.transactions.writes import ProfileWrite
 
 
 def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
@@ -26,7 +23,7 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
     waitlist = list_waitlist_entries(write, [group_class.id])
     new_entry = WaitlistEntry(**payload.model_dump(), position=len(waitlist) + 1)
     require_booking_permission(write, [build_seat(write, new_entry)])
-    client = get_member(write, payload.client_profile_id, "client")
+    client = get_member(write, payload.client_profile_id, is_client)
 
     require_booked(group_class)
     if BarnTime(group_class.date, group_class.start) <= write.barn_time:
@@ -39,17 +36,15 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
             f"client {client.id} is already seated in or waiting for class {group_class.id}",
         )
 
-    write.add_row(new_entry)
+    write.add_rows(new_entry)
     promoted_seats = promote_waiting_clients(write, [group_class.id])
     send_messages(write, build_promotion_messages(write, promoted_seats))
 
 
 def leave_waitlist(write: ProfileWrite, waitlist_entry_id: UUID) -> None:
     entry = get_row(write, WaitlistEntry, waitlist_entry_id)
-    if not can_manage_entry(write, entry):
-        raise ApiError(
-            "forbidden", f"profile {write.actor.id} may not remove waitlist entry {entry.id}"
-        )
+    group_class = get_row(write, GroupClass, entry.group_class_id)
+    require_permission(can_manage_waitlist_entry, write.actor, entry, group_class)
     if not entry.is_deleted:
         remove_waitlist_entries(write, [entry])
 
@@ -63,12 +58,7 @@ def is_replay(write: ProfileWrite, payload: JoinWaitlistPayload) -> bool:
         entry.group_class_id == payload.group_class_id
         and entry.client_profile_id == payload.client_profile_id
     )
-    if not (is_same_entry and can_manage_entry(write, entry)):
+    group_class = get_row(write, GroupClass, entry.group_class_id)
+    if not (is_same_entry and can_manage_waitlist_entry(write.actor, entry, group_class)):
         raise ApiError("id_in_use", f"id {payload.id} is not available for a new WaitlistEntry")
     return True
-
-
-def can_manage_entry(write: ProfileWrite, entry: WaitlistEntry) -> bool:
-    group_class = get_row(write, GroupClass, entry.group_class_id)
-    participant_ids = (entry.client_profile_id, group_class.trainer_profile_id)
-    return write.actor.role == "barn" or write.actor.id in participant_ids

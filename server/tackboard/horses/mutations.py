@@ -2,21 +2,14 @@
 
 from typing import Literal
 
-from tackboard.barns.writes import ProfileWrite
-from tackboard.horses import service
-from tackboard.horses.schemas import (
-    AssignHorseTrainerPayload,
-    DeleteHorsePayload,
-    DeleteHorseRestPeriodPayload,
-    SaveHorsePayload,
-    SaveHorseRestPeriodPayload,
-)
-from tackboard.sync.base_mutation import BaseMutation
+from tackboard.horses import schemas, service
+from tackboard.transactions.base_mutation import BaseMutation
+from tackboard.transactions.writes import ProfileWrite
 
 
 class SaveHorseMutation(BaseMutation):
     type: Literal["saveHorse"]
-    payload: SaveHorsePayload
+    payload: schemas.SaveHorsePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_horse(write, self.payload)
@@ -24,15 +17,15 @@ class SaveHorseMutation(BaseMutation):
 
 class DeleteHorseMutation(BaseMutation):
     type: Literal["deleteHorse"]
-    payload: DeleteHorsePayload
+    payload: schemas.DeleteHorsePayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
-        service.delete_horse(write, self.payload)
+        service.delete_horse(write, self.payload.horse_id)
 
 
 class AssignHorseTrainerMutation(BaseMutation):
     type: Literal["assignHorseTrainer"]
-    payload: AssignHorseTrainerPayload
+    payload: schemas.AssignHorseTrainerPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.assign_horse_trainer(write, self.payload)
@@ -40,7 +33,7 @@ class AssignHorseTrainerMutation(BaseMutation):
 
 class SaveHorseRestPeriodMutation(BaseMutation):
     type: Literal["saveHorseRestPeriod"]
-    payload: SaveHorseRestPeriodPayload
+    payload: schemas.SaveHorseRestPeriodPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         service.save_horse_rest_period(write, self.payload)
@@ -48,10 +41,10 @@ class SaveHorseRestPeriodMutation(BaseMutation):
 
 class DeleteHorseRestPeriodMutation(BaseMutation):
     type: Literal["deleteHorseRestPeriod"]
-    payload: DeleteHorseRestPeriodPayload
+    payload: schemas.DeleteHorseRestPeriodPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
-        service.delete_horse_rest_period(write, self.payload)
+        service.delete_horse_rest_period(write, self.payload.horse_rest_period_id)
 
 
 HorseMutation = (

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tackboard.schemas import DateRange, LongText, Name, RequestModel, ShortText, SyncedRecord
+from tackboard.core.schemas import DateRange, LongText, Name, RequestModel, ShortText, SyncedRecord
 
 
 class HorseRecord(SyncedRecord):

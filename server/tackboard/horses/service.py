@@ -2,8 +2,15 @@
 
 from uuid import UUID
 
-from tackboard.barns.access import require_barn_or_self, require_role
-from tackboard.barns.rows import (
+from tackboard.bookings.upcoming import list_upcoming_rows
+from tackboard.horses.schemas import (
+    AssignHorseTrainerPayload,
+    SaveHorsePayload,
+    SaveHorseRestPeriodPayload,
+)
+from tackboard.models import Booking, Horse, HorseRestPeriod, Profile, WaitlistEntry
+from tackboard.permissions import can_edit_horse, can_manage_barn, is_trainer, require_permission
+from tackboard.transactions.rows import (
     advance_updated_at,
     delete_rows,
     find_row,
@@ -11,91 +18,67 @@ from tackboard.barns.rows import (
     get_row,
     get_undeleted_row,
     list_rows,
-    restamp_rows,
+    resync_rows,
     save_row,
 )
-from tackboard.barns.writes import ProfileWrite
-from tackboard.bookings.models import Booking
-from tackboard.group_classes.models import WaitlistEntry
-from tackboard.horses.models import Horse, HorseRestPeriod
-from tackboard.horses.schemas import (
-    AssignHorseTrainerPayload,
-    DeleteHorsePayload,
-    DeleteHorseRestPeriodPayload,
-    SaveHorsePayload,
-    SaveHorseRestPeriodPayload,
-)
-from tackboard.memberships.models import Profile
-from tackboard.memberships.upcoming import list_upcoming_rows
+from tackboard.transactions.writes import ProfileWrite
 
 
 def save_horse(write: ProfileWrite, payload: SaveHorsePayload) -> None:
-    require_horse_editor(write, payload.owner_profile_id)
+    require_permission(can_edit_horse, write.actor, write.barn, payload.owner_profile_id)
     stored_horse = find_row(write, Horse, payload.id)
+    # Only a new owner must be a member, so that a former member's horse stays editable.
     if stored_horse is None:
-        check_new_owner(write, payload.owner_profile_id)
+        get_member(write, payload.owner_profile_id)
     else:
         if payload.owner_profile_id != stored_horse.owner_profile_id:
-            require_role(write.actor, "barn")
-            check_new_owner(write, payload.owner_profile_id)
+            require_permission(can_manage_barn, write.actor)
+            get_member(write, payload.owner_profile_id)
             transfer_training_days(write, stored_horse, payload.owner_profile_id)
-            restamp_owner_dependent_rows(write, payload.id)
+            resync_owner_dependent_rows(write, payload.id)
         if payload.name != stored_horse.name:
-            restamp_rows(write, Booking, Booking.horse_id == payload.id, horse_name=payload.name)
+            resync_rows(write, Booking, Booking.horse_id == payload.id, horse_name=payload.name)
     save_row(write, Horse, stored_horse, payload.model_dump())
 
 
-def delete_horse(write: ProfileWrite, payload: DeleteHorsePayload) -> None:
-    horse = get_row(write, Horse, payload.horse_id)
-    require_horse_editor(write, horse.owner_profile_id)
+def delete_horse(write: ProfileWrite, horse_id: UUID) -> None:
+    horse = get_row(write, Horse, horse_id)
+    require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
     rest_periods = list_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse.id)
     delete_rows(write, horse, *rest_periods)
     # An entry that names a deleted horse would fail the rules at every promotion.
-    restamp_rows(write, WaitlistEntry, WaitlistEntry.horse_id == horse.id, horse_id=None)
+    resync_rows(write, WaitlistEntry, WaitlistEntry.horse_id == horse.id, horse_id=None)
     write.discard_photo(horse.photo_id)
     horse.photo_id = None
 
 
 def assign_horse_trainer(write: ProfileWrite, payload: AssignHorseTrainerPayload) -> None:
-    require_role(write.actor, "barn")
+    require_permission(can_manage_barn, write.actor)
     horse = get_row(write, Horse, payload.horse_id)
     if payload.trainer_profile_id is not None:
-        get_member(write, payload.trainer_profile_id, "trainer")
+        get_member(write, payload.trainer_profile_id, is_trainer)
     advance_updated_at(write, horse)
     horse.assigned_trainer_id = payload.trainer_profile_id
 
 
 def save_horse_rest_period(write: ProfileWrite, payload: SaveHorseRestPeriodPayload) -> None:
     horse = get_undeleted_row(write, Horse, payload.horse_id)
-    require_horse_editor(write, horse.owner_profile_id)
+    require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
     stored_period = find_row(write, HorseRestPeriod, payload.id)
     if stored_period is not None:
         require_rest_period_editor(write, stored_period)
     save_row(write, HorseRestPeriod, stored_period, payload.model_dump())
 
 
-def delete_horse_rest_period(write: ProfileWrite, payload: DeleteHorseRestPeriodPayload) -> None:
-    rest_period = get_row(write, HorseRestPeriod, payload.horse_rest_period_id)
+def delete_horse_rest_period(write: ProfileWrite, horse_rest_period_id: UUID) -> None:
+    rest_period = get_row(write, HorseRestPeriod, horse_rest_period_id)
     require_rest_period_editor(write, rest_period)
     delete_rows(write, rest_period)
 
 
-def require_horse_editor(write: ProfileWrite, owner_profile_id: UUID) -> None:
-    """Let members edit their own horses, trainers also the lesson horses, and the barn all."""
-    if owner_profile_id == write.barn.owner_profile_id:
-        require_role(write.actor, "barn", "trainer")
-    else:
-        require_barn_or_self(write.actor, owner_profile_id)
-
-
 def require_rest_period_editor(write: ProfileWrite, rest_period: HorseRestPeriod) -> None:
     horse = get_row(write, Horse, rest_period.horse_id)
-    require_horse_editor(write, horse.owner_profile_id)
-
-
-def check_new_owner(write: ProfileWrite, owner_profile_id: UUID) -> None:
-    """Only a new owner must be a member, so that a former member's horse stays editable."""
-    get_member(write, owner_profile_id, "barn", "trainer", "client")
+    require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
 
 
 def transfer_training_days(write: ProfileWrite, horse: Horse, new_owner_id: UUID) -> None:
@@ -105,7 +88,7 @@ def transfer_training_days(write: ProfileWrite, horse: Horse, new_owner_id: UUID
             row.client_profile_id = new_owner_id
 
 
-def restamp_owner_dependent_rows(write: ProfileWrite, horse_id: UUID) -> None:
+def resync_owner_dependent_rows(write: ProfileWrite, horse_id: UUID) -> None:
     """The owner decides who sees a rest period, and whether a busy record names the horse."""
-    restamp_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse_id)
-    restamp_rows(write, Booking, Booking.horse_id == horse_id, Booking.date >= write.barn_time.date)
+    resync_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse_id)
+    resync_rows(write, Booking, Booking.horse_id == horse_id, Booking.date >= write.barn_time.date)

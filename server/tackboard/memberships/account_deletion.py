@@ -1,48 +1,52 @@
-"""Deleting an account: its barns go, and its other profiles become anonymous former members."""
+"""Deleting an account and the barns that it owns, and anonymizing its other profiles."""
 
 import re
 from collections.abc import Sequence
 
 from sqlalchemy import delete, or_, select
-from sqlalchemy.orm import Session
 
-from tackboard.auth.models import Account, SignInCode
-from tackboard.barns.models import Barn
-from tackboard.barns.rows import delete_rows, list_rows, restamp_rows
-from tackboard.barns.writes import BarnWrite, ProfileWrite, build_profile_write, lock_barn
-from tackboard.bookings.models import Booking
-from tackboard.group_classes.models import GroupClass
-from tackboard.horses.models import Horse, HorseRestPeriod
-from tackboard.horses.schemas import DeleteHorsePayload
 from tackboard.horses.service import delete_horse
 from tackboard.memberships.decisions import close_request
 from tackboard.memberships.linking import list_earlier_profiles
-from tackboard.memberships.models import Profile
-from tackboard.memberships.removal import release_former_member
-from tackboard.notifications.models import Notification
+from tackboard.memberships.removal import cascade_member_removal
+from tackboard.models import (
+    Account,
+    Barn,
+    Booking,
+    GroupClass,
+    Horse,
+    HorseRestPeriod,
+    Notification,
+    Profile,
+    SignInCode,
+)
+from tackboard.permissions import can_manage_barn, is_trainer
+from tackboard.transactions.rows import delete_rows, list_rows, resync_rows
+from tackboard.transactions.transaction import Transaction
+from tackboard.transactions.writes import BarnWrite, ProfileWrite, build_profile_write, lock_barn
 
 FORMER_MEMBER_NAME = "Former member"
 ANONYMOUS_OFF_SITE_TEXT = "Off-site"
 
 
-def delete_account(session: Session, account: Account) -> None:
+def delete_account(transaction: Transaction, account: Account) -> None:
     # In id order, so that two deletions that share barns cannot deadlock.
-    barn_ids = session.scalars(
+    barn_ids = transaction.session.scalars(
         select(Barn.id)
         .where(Barn.id.in_(select(Profile.barn_id).where(Profile.account_id == account.id)))
         .order_by(Barn.id)
         .with_for_update(key_share=True)
     ).all()
     for barn_id in barn_ids:
-        leave_barn(lock_barn(session, barn_id), account)
-    session.execute(delete(SignInCode).where(SignInCode.email == account.email))
+        delete_account_from_barn(lock_barn(transaction, barn_id), account)
+    transaction.session.execute(delete(SignInCode).where(SignInCode.email == account.email))
     account.email = None
     account.is_deleted = True
 
 
-def leave_barn(write: BarnWrite, account: Account) -> None:
+def delete_account_from_barn(write: BarnWrite, account: Account) -> None:
     profiles = list_rows(write, Profile, Profile.account_id == account.id)
-    if any(profile.role == "barn" for profile in profiles):
+    if any(can_manage_barn(profile) for profile in profiles):
         delete_barn(write)
         return
     # All are erased first, so that no cancellation names, notifies or promotes one of them.
@@ -52,7 +56,7 @@ def leave_barn(write: BarnWrite, account: Account) -> None:
             erase_profile(write, earlier_profile)
     for profile in profiles:
         profile_write = build_profile_write(write, profile)
-        release_former_member(profile_write, profile)
+        cascade_member_removal(profile_write, profile)
         erase_horses(profile_write)
 
 
@@ -110,7 +114,7 @@ def list_related_notifications(write: BarnWrite, profile: Profile) -> Sequence[N
 
 def list_mentions(write: BarnWrite, profile: Profile) -> list[Notification]:
     """Find a trainer by name, since a booking that changed trainer no longer refers to them."""
-    if profile.role != "trainer" or profile.state == "rejected":
+    if not is_trainer(profile) or profile.state == "rejected":
         return []
     name_pattern = re.compile(rf"(?<!\w){re.escape(profile.display_name)}(?!\w)")
     candidates = list_rows(
@@ -121,14 +125,14 @@ def list_mentions(write: BarnWrite, profile: Profile) -> list[Notification]:
 
 def erase_booking_text(write: BarnWrite, profile: Profile) -> None:
     is_client = Booking.client_profile_id == profile.id
-    restamp_rows(
+    resync_rows(
         write,
         Booking,
         or_(is_client, Booking.created_by == profile.id),
         Booking.note != "",
         note="",
     )
-    restamp_rows(
+    resync_rows(
         write,
         Booking,
         or_(is_client, Booking.cancelled_by == profile.id),
@@ -136,7 +140,7 @@ def erase_booking_text(write: BarnWrite, profile: Profile) -> None:
         cancellation_reason=None,
     )
     # It may be the client's home address. A seat's text is its class's, which others share.
-    restamp_rows(
+    resync_rows(
         write,
         Booking,
         is_client,
@@ -144,13 +148,13 @@ def erase_booking_text(write: BarnWrite, profile: Profile) -> None:
         Booking.group_class_id.is_(None),
         off_site_text=ANONYMOUS_OFF_SITE_TEXT,
     )
-    restamp_rows(
+    resync_rows(
         write, GroupClass, GroupClass.trainer_profile_id == profile.id, cancellation_reason=None
     )
 
 
 def erase_horses(write: ProfileWrite) -> None:
     for horse in list_rows(write, Horse, Horse.owner_profile_id == write.actor.id):
-        delete_horse(write, DeleteHorsePayload(horse_id=horse.id))
+        delete_horse(write, horse.id)
         horse.notes = ""
-        restamp_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse.id, reason="")
+        resync_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse.id, reason="")

@@ -6,29 +6,28 @@ Repeating a decision changes nothing, so a phone can retry after a lost response
 from uuid import UUID
 
 from tackboard.availability.defaults import apply_trainer_defaults
-from tackboard.barns.access import require_role
-from tackboard.barns.rows import delete_rows, get_row, list_rows
-from tackboard.barns.writes import BarnWrite, ProfileWrite
-from tackboard.errors import ApiError, InvalidFieldError
-from tackboard.memberships.assignments import set_client_trainer
-from tackboard.memberships.models import Profile
+from tackboard.core.errors import ApiError, InvalidFieldError
 from tackboard.memberships.notifications import (
     MEMBERSHIP_APPROVED,
     MEMBERSHIP_REJECTED,
     notify_of_membership,
 )
-from tackboard.memberships.profiles import require_state
-from tackboard.notifications.models import Notification
-from tackboard.subscriptions.models import TRIAL_DURATION
+from tackboard.models import Notification, Profile
+from tackboard.models.subscriptions import TRIAL_DURATION
+from tackboard.permissions import can_manage_barn, is_client, is_trainer, require_permission
+from tackboard.profiles.assignments import set_client_trainer
+from tackboard.profiles.service import require_state
 from tackboard.subscriptions.states import derive_member_state
+from tackboard.transactions.rows import delete_rows, get_row, list_rows
+from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
 def approve_request(write: ProfileWrite, profile_id: UUID, trainer_id: UUID | None) -> Profile:
-    require_role(write.actor, "barn")
+    require_permission(can_manage_barn, write.actor)
     applicant = get_row(write, Profile, profile_id)
     if applicant.is_member:
         return applicant
-    if trainer_id is not None and applicant.role != "client":
+    if trainer_id is not None and not is_client(applicant):
         raise InvalidFieldError(
             "trainerProfileId", f"trainerProfileId requires role client, got {applicant.role}"
         )
@@ -39,7 +38,7 @@ def approve_request(write: ProfileWrite, profile_id: UUID, trainer_id: UUID | No
 
 
 def reject_request(write: ProfileWrite, profile_id: UUID) -> Profile:
-    require_role(write.actor, "barn")
+    require_permission(can_manage_barn, write.actor)
     applicant = get_row(write, Profile, profile_id)
     if applicant.state != "rejected":
         close_request(write, applicant)
@@ -61,12 +60,12 @@ def admit_applicant(write: BarnWrite, applicant: Profile) -> None:
     applicant.face_to_face = write.barn.is_in_trial(write.now)
     applicant.trial_ends_at = write.now + TRIAL_DURATION
     applicant.state = derive_member_state(applicant, write.now)
-    if applicant.role == "trainer":
+    if is_trainer(applicant):
         apply_trainer_defaults(write, applicant.id)
 
 
 def close_request(write: BarnWrite, applicant: Profile) -> None:
-    """End a request without membership, and take it out of the barn's inbox."""
+    """End a request without membership, and delete the notifications about it."""
     require_state(applicant, "pending")
     # Never "removed", which every member sees as a former member.
     applicant.state = "rejected"

@@ -1,45 +1,45 @@
-"""Linking: one person's new profile takes over everything of their old one, which is removed."""
+"""Linking: transferring the records of a person's old profile, which is removed, to a new one."""
 
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from tackboard.availability.models import (
-    HorseLimit,
-    HorseLimitOverride,
-    HoursException,
-    TrainerHours,
-)
-from tackboard.barns.access import require_role
-from tackboard.barns.rows import delete_rows, get_row, list_rows, restamp_rows
-from tackboard.barns.writes import BarnWrite, ProfileWrite
-from tackboard.bookings.entries import ScheduledRow
-from tackboard.bookings.models import Booking
-from tackboard.database import BarnRow
-from tackboard.errors import InvalidFieldError
-from tackboard.group_classes.models import GroupClass, WaitlistEntry
-from tackboard.group_classes.roster import (
-    list_seats,
-    remove_waitlist_entries,
-    restamp_waitlist_entries,
-)
-from tackboard.horses.models import Horse, HorseRestPeriod
-from tackboard.memberships.assignments import find_assignment, set_client_trainer
+from tackboard.booking_rules.entries import ScheduledRow
+from tackboard.bookings.roster import list_seats, remove_waitlist_entries, resync_waitlist_entries
+from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
+from tackboard.core.errors import InvalidFieldError
 from tackboard.memberships.decisions import admit_applicant
-from tackboard.memberships.models import MEMBER_STATES, Assignment, Profile
 from tackboard.memberships.notifications import (
     LINKED_FROM_PROFILE,
     LINKED_TO_PROFILE,
     notify_of_membership,
 )
-from tackboard.memberships.profiles import require_state
-from tackboard.memberships.removal import release_former_member
-from tackboard.memberships.upcoming import list_upcoming_rows, require_no_double_booking
+from tackboard.memberships.removal import cascade_member_removal
+from tackboard.models import (
+    Assignment,
+    Booking,
+    GroupClass,
+    Horse,
+    HorseLimit,
+    HorseLimitOverride,
+    HorseRestPeriod,
+    HoursException,
+    Profile,
+    TrainerHours,
+    WaitlistEntry,
+)
+from tackboard.models.base import BarnRow
+from tackboard.models.profiles import MEMBER_STATES
+from tackboard.permissions import can_link_profiles, can_manage_barn, require_permission
+from tackboard.profiles.assignments import find_assignment, set_client_trainer
+from tackboard.profiles.service import require_state
 from tackboard.subscriptions.states import store_derived_state
+from tackboard.transactions.rows import delete_rows, get_row, list_rows, resync_rows
+from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 # The foreign keys that are pointed at the new profile. Those that are unique per profile have
-# their rows' values copied instead; notifications and mutation results stay with their phone.
+# their rows' values copied instead; notifications and mutation results keep the old id.
 REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]] = {
     Assignment: [Assignment.trainer_profile_id],
     Booking: [
@@ -57,12 +57,12 @@ REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]
 
 
 def link_profiles(write: ProfileWrite, *, new_profile_id: UUID, old_profile_id: UUID) -> Profile:
-    require_role(write.actor, "barn")
+    require_permission(can_manage_barn, write.actor)
     new_profile = get_row(write, Profile, new_profile_id)
     old_profile = get_row(write, Profile, old_profile_id)
     if old_profile in list_earlier_profiles(write, new_profile):
         return new_profile
-    if old_profile is new_profile or old_profile.role != new_profile.role:
+    if not can_link_profiles(old_profile, new_profile):
         raise InvalidFieldError(
             "linkedFromProfileId",
             f"linkedFromProfileId must be another profile with role {new_profile.role}",
@@ -72,13 +72,13 @@ def link_profiles(write: ProfileWrite, *, new_profile_id: UUID, old_profile_id: 
         admit_applicant(write, new_profile)
 
     move_records(write, old_profile, new_profile)
-    move_paid_time(write, old_profile, new_profile)
+    transfer_subscription(write, old_profile, new_profile)
     # A person's profiles form one chain, so that deleting their account erases all of them.
     earliest_profile = [old_profile, *list_earlier_profiles(write, old_profile)][-1]
     earliest_profile.linked_from_profile_id = new_profile.linked_from_profile_id
     new_profile.linked_from_profile_id = old_profile.id
     old_profile.state = "removed"
-    release_former_member(write, old_profile)
+    cascade_member_removal(write, old_profile)
     notify_of_membership(write, old_profile, LINKED_FROM_PROFILE)
     notify_of_membership(write, new_profile, LINKED_TO_PROFILE)
     return new_profile
@@ -99,10 +99,10 @@ def move_records(write: ProfileWrite, old_profile: Profile, new_profile: Profile
     delete_replaced_overrides(write, old_profile, new_profile)
     for model, columns in REASSIGNED_COLUMNS.items():
         for column in columns:
-            restamp_rows(write, model, column == old_profile.id, **{column.key: new_profile.id})
+            resync_rows(write, model, column == old_profile.id, **{column.key: new_profile.id})
     require_no_double_booking(write, new_profile, rows_to_check)
     remove_redundant_waitlist_entries(write, new_profile)
-    restamp_newly_visible_rows(write, new_profile)
+    resync_newly_visible_rows(write, new_profile)
 
 
 def list_rows_to_check(
@@ -127,7 +127,7 @@ def copy_assignment(write: ProfileWrite, old_profile: Profile, new_profile: Prof
 
 def copy_hours_and_limit(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
     for hours in list_rows(write, TrainerHours, TrainerHours.trainer_profile_id == old_profile.id):
-        restamp_rows(
+        resync_rows(
             write,
             TrainerHours,
             TrainerHours.trainer_profile_id == new_profile.id,
@@ -135,7 +135,7 @@ def copy_hours_and_limit(write: ProfileWrite, old_profile: Profile, new_profile:
             slot_minutes=hours.slot_minutes,
         )
     for limit in list_rows(write, HorseLimit, HorseLimit.trainer_profile_id == old_profile.id):
-        restamp_rows(
+        resync_rows(
             write,
             HorseLimit,
             HorseLimit.trainer_profile_id == new_profile.id,
@@ -175,16 +175,16 @@ def remove_redundant_waitlist_entries(write: ProfileWrite, client: Profile) -> N
         class_ids.add(entry.group_class_id)
 
 
-def restamp_newly_visible_rows(write: ProfileWrite, profile: Profile) -> None:
-    """Send `profile` the rows that it sees through a horse or a class that it has taken over."""
+def resync_newly_visible_rows(write: ProfileWrite, profile: Profile) -> None:
+    """Send `profile` the rows that it sees through a transferred horse or class."""
     horses = list_rows(write, Horse, Horse.owner_profile_id == profile.id)
-    restamp_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id.in_([row.id for row in horses]))
+    resync_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id.in_([row.id for row in horses]))
     group_classes = list_rows(write, GroupClass, GroupClass.trainer_profile_id == profile.id)
-    restamp_waitlist_entries(write, [row.id for row in group_classes])
+    resync_waitlist_entries(write, [row.id for row in group_classes])
 
 
-def move_paid_time(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
-    # The barn's subscription covers only its owner, so it never passes to another account.
+def transfer_subscription(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
+    # The barn's subscription covers only its owner, so it never moves to another account.
     if old_profile.covered_by_barn and new_profile.account_id == old_profile.account_id:
         old_profile.covered_by_barn = False
         new_profile.covered_by_barn = True

@@ -2,10 +2,10 @@
 
 from dataclasses import dataclass
 
-from tackboard.barns.writes import BarnWrite
-from tackboard.memberships.models import Profile
-from tackboard.notifications.models import NotificationType
+from tackboard.models import Profile
+from tackboard.models.notifications import NotificationType
 from tackboard.notifications.service import create_notification
+from tackboard.transactions.writes import BarnWrite
 
 
 @dataclass(frozen=True)

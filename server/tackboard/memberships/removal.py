@@ -1,57 +1,60 @@
-"""Ending a membership, and handing a leaving trainer's work to another."""
+"""Ending a membership, and transferring a removed trainer's records to a replacement."""
 
 from uuid import UUID
 
-from tackboard.availability.models import (
+from tackboard.bookings.cancellation import cancel_rows
+from tackboard.bookings.messages import build_move_messages, send_messages
+from tackboard.bookings.placement import Placement
+from tackboard.bookings.roster import remove_waitlist_entries, resync_waitlist_entries
+from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
+from tackboard.core.errors import ApiError, InvalidFieldError
+from tackboard.memberships.notifications import MEMBERSHIP_REMOVED, notify_of_membership
+from tackboard.models import (
+    Assignment,
+    Booking,
+    GroupClass,
+    Horse,
     HorseLimit,
     HorseLimitOverride,
     HoursException,
+    Profile,
     TrainerHours,
+    WaitlistEntry,
 )
-from tackboard.barns.access import require_role
-from tackboard.barns.rows import delete_rows, get_member, get_row, list_rows, restamp_rows
-from tackboard.barns.writes import ProfileWrite
-from tackboard.bookings.cancellation import cancel_rows
-from tackboard.bookings.messages import build_move_messages, send_messages
-from tackboard.bookings.models import Booking
-from tackboard.bookings.placement import Placement
-from tackboard.errors import ApiError, InvalidFieldError
-from tackboard.group_classes.models import GroupClass, WaitlistEntry
-from tackboard.group_classes.roster import remove_waitlist_entries, restamp_waitlist_entries
-from tackboard.horses.models import Horse
-from tackboard.memberships.models import MEMBER_STATES, Assignment, Profile
-from tackboard.memberships.notifications import MEMBERSHIP_REMOVED, notify_of_membership
-from tackboard.memberships.profiles import require_state
-from tackboard.memberships.upcoming import list_upcoming_rows, require_no_double_booking
+from tackboard.models.profiles import MEMBER_STATES
+from tackboard.permissions import can_manage_barn, is_trainer, require_permission
+from tackboard.profiles.service import require_state
+from tackboard.transactions.rows import delete_rows, get_member, get_row, list_rows, resync_rows
+from tackboard.transactions.writes import ProfileWrite
 
 REPLACEMENT_FIELD = "replacementTrainerProfileId"
 
 
 def remove_member(write: ProfileWrite, profile_id: UUID, replacement_id: UUID | None) -> Profile:
-    require_role(write.actor, "barn")
+    require_permission(can_manage_barn, write.actor)
     member = get_row(write, Profile, profile_id)
     if member.state == "removed":
         return member
-    if member.role == "barn":
+    if can_manage_barn(member):
         raise ApiError("forbidden", f"profile {member.id} owns the barn and cannot be removed")
     require_state(member, *MEMBER_STATES)
     # Set first, so that the member gets no message about each booking.
     member.state = "removed"
     if replacement_id is not None:
-        transfer_trainer_work(write, member, get_replacement(write, member, replacement_id))
-    release_former_member(write, member)
+        transfer_trainer_records(write, member, get_replacement(write, member, replacement_id))
+    cascade_member_removal(write, member)
     notify_of_membership(write, member, MEMBERSHIP_REMOVED)
     return member
 
 
 def get_replacement(write: ProfileWrite, member: Profile, replacement_id: UUID) -> Profile:
-    if member.role != "trainer":
+    if not is_trainer(member):
         raise InvalidFieldError(
             REPLACEMENT_FIELD, f"{REPLACEMENT_FIELD} requires role trainer, got {member.role}"
         )
     if replacement_id == member.id:
         raise InvalidFieldError(REPLACEMENT_FIELD, f"trainer {member.id} cannot replace itself")
-    replacement = get_member(write, replacement_id, "trainer")
+    replacement = get_member(write, replacement_id, is_trainer)
     if replacement.has_access_ended(write.now):
         raise InvalidFieldError(
             REPLACEMENT_FIELD, f"trainer {replacement.id} has expired and takes no new bookings"
@@ -59,7 +62,7 @@ def get_replacement(write: ProfileWrite, member: Profile, replacement_id: UUID) 
     return replacement
 
 
-def transfer_trainer_work(write: ProfileWrite, trainer: Profile, replacement: Profile) -> None:
+def transfer_trainer_records(write: ProfileWrite, trainer: Profile, replacement: Profile) -> None:
     """Give `replacement` the upcoming bookings and classes, clients and horses of `trainer`."""
     # The training days of the trainer's own horses are cancelled instead, as a client's are.
     rows = [
@@ -73,14 +76,14 @@ def transfer_trainer_work(write: ProfileWrite, trainer: Profile, replacement: Pr
     for row in rows:
         row.trainer_profile_id = replacement.id
     require_no_double_booking(write, replacement, rows)
-    restamp_waitlist_entries(write, [row.id for row in rows if isinstance(row, GroupClass)])
-    restamp_rows(write, Assignment, Assignment.trainer_profile_id == trainer.id, **change)
-    restamp_rows(
+    resync_waitlist_entries(write, [row.id for row in rows if isinstance(row, GroupClass)])
+    resync_rows(write, Assignment, Assignment.trainer_profile_id == trainer.id, **change)
+    resync_rows(
         write, Horse, Horse.assigned_trainer_id == trainer.id, assigned_trainer_id=replacement.id
     )
 
 
-def release_former_member(write: ProfileWrite, profile: Profile) -> None:
+def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
     """Cancel the upcoming bookings of `profile`, and drop its waitlists, assignments and hours."""
     remove_waitlist_entries(
         write, list_rows(write, WaitlistEntry, WaitlistEntry.client_profile_id == profile.id)
@@ -96,4 +99,4 @@ def release_former_member(write: ProfileWrite, profile: Profile) -> None:
     delete_rows(write, *list_rows(write, Assignment, Assignment.client_profile_id == profile.id))
     for model in (Assignment, TrainerHours, HoursException, HorseLimit, HorseLimitOverride):
         delete_rows(write, *list_rows(write, model, model.trainer_profile_id == profile.id))
-    restamp_rows(write, Horse, Horse.assigned_trainer_id == profile.id, assigned_trainer_id=None)
+    resync_rows(write, Horse, Horse.assigned_trainer_id == profile.id, assigned_trainer_id=None)

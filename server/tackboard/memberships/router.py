@@ -3,28 +3,21 @@ from uuid import UUID
 
 from fastapi import APIRouter, Body
 
-from tackboard.auth.credentials import (
+from tackboard.barns.schemas import AccountProfile, BarnRecord
+from tackboard.barns.views import list_account_profiles
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.errors import declare_errors
+from tackboard.core.rate_limits import ClientAddressDependency
+from tackboard.credentials import (
     AuthSessionIdDependency,
     ProfileCredentialsDependency,
     authenticate_account,
     lock_account,
 )
-from tackboard.barns.schemas import BarnRecord
-from tackboard.barns.writes import lock_barn_as_profile, open_profile_write, open_transaction
-from tackboard.collaborators import CollaboratorsDependency
-from tackboard.errors import declare_errors
-from tackboard.memberships import account_deletion, decisions, linking, profiles, removal, sign_up
-from tackboard.memberships.schemas import (
-    ApprovalRequest,
-    JoinRequest,
-    LinkRequest,
-    MembershipRequest,
-    NewProfile,
-    NewRider,
-    ProfileRecord,
-    RemovalRequest,
-)
-from tackboard.rate_limits import ClientAddressDependency
+from tackboard.memberships import account_deletion, decisions, linking, removal, schemas, sign_up
+from tackboard.profiles.schemas import NewProfile, ProfileRecord
+from tackboard.transactions.transaction import open_transaction
+from tackboard.transactions.writes import lock_barn_as_profile, open_profile_write
 
 WRITE_ERRORS = declare_errors(403, 404, 409, 422)
 
@@ -34,10 +27,10 @@ router = APIRouter(tags=["memberships"], responses=declare_errors(401, 410))
 @router.get("/profiles")
 def list_profiles(
     collaborators: CollaboratorsDependency, auth_session_id: AuthSessionIdDependency
-) -> list[profiles.AccountProfile]:
+) -> list[AccountProfile]:
     with collaborators.read_sessions.begin() as session:
         account = authenticate_account(session, auth_session_id)
-        return profiles.list_account_profiles(session, account.id)
+        return list_account_profiles(session, account.id)
 
 
 @router.delete("/account", status_code=204)
@@ -45,8 +38,10 @@ def delete_account(
     collaborators: CollaboratorsDependency, auth_session_id: AuthSessionIdDependency
 ) -> None:
     """Delete the account and the barns that it owns, in every state."""
-    with open_transaction(collaborators) as session:
-        account_deletion.delete_account(session, lock_account(session, auth_session_id))
+    with open_transaction(collaborators) as transaction:
+        account_deletion.delete_account(
+            transaction, lock_account(transaction.session, auth_session_id)
+        )
 
 
 @router.post("/join", status_code=201, responses=WRITE_ERRORS | declare_errors(429))
@@ -54,14 +49,14 @@ def join_barn(
     collaborators: CollaboratorsDependency,
     auth_session_id: AuthSessionIdDependency,
     client_address: ClientAddressDependency,
-    request: JoinRequest,
+    request: schemas.JoinRequest,
 ) -> ProfileRecord:
     """Join by code: a client of a trial barn is a member at once, anyone else is pending."""
-    with open_transaction(collaborators) as session:
+    with open_transaction(collaborators) as transaction:
         profile = sign_up.join_barn(
-            session,
+            transaction,
             request,
-            account=lock_account(session, auth_session_id),
+            account=lock_account(transaction.session, auth_session_id),
             rate_limiter=collaborators.rate_limiter,
             client_address=client_address,
         )
@@ -81,13 +76,13 @@ def replace_join_code(
 def request_membership(
     collaborators: CollaboratorsDependency,
     auth_session_id: AuthSessionIdDependency,
-    request: MembershipRequest,
+    request: schemas.MembershipRequest,
 ) -> ProfileRecord:
     """Ask to join a listed barn; any other barn is not found."""
-    with open_transaction(collaborators) as session:
-        account = lock_account(session, auth_session_id)
+    with open_transaction(collaborators) as transaction:
+        account = lock_account(transaction.session, auth_session_id)
         profile = sign_up.request_membership(
-            session, request, account=account, rate_limiter=collaborators.rate_limiter
+            transaction, request, account=account, rate_limiter=collaborators.rate_limiter
         )
         return ProfileRecord.model_validate(profile)
 
@@ -96,7 +91,7 @@ def request_membership(
 def add_rider(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
-    request: NewRider,
+    request: schemas.NewRider,
 ) -> ProfileRecord:
     """Add a client who has no phone, and so no account and no trial."""
     with open_profile_write(collaborators, credentials) as write:
@@ -119,7 +114,7 @@ def approve_membership(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     profile_id: UUID,
-    request: Annotated[ApprovalRequest, Body(default_factory=ApprovalRequest)],
+    request: Annotated[schemas.ApprovalRequest, Body(default_factory=schemas.ApprovalRequest)],
 ) -> ProfileRecord:
     with open_profile_write(collaborators, credentials) as write:
         profile = decisions.approve_request(write, profile_id, request.trainer_profile_id)
@@ -143,8 +138,8 @@ def withdraw_membership(
     profile_id: UUID,
 ) -> ProfileRecord:
     """End the acting profile's own request, which leaves it in state `rejected`."""
-    with open_transaction(collaborators) as session:
-        write = lock_barn_as_profile(session, credentials)
+    with open_transaction(collaborators) as transaction:
+        write = lock_barn_as_profile(transaction, credentials)
         return ProfileRecord.model_validate(decisions.withdraw_request(write, profile_id))
 
 
@@ -153,7 +148,7 @@ def remove_membership(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     profile_id: UUID,
-    request: Annotated[RemovalRequest, Body(default_factory=RemovalRequest)],
+    request: Annotated[schemas.RemovalRequest, Body(default_factory=schemas.RemovalRequest)],
 ) -> ProfileRecord:
     """Remove a member; upcoming bookings go to the replacement trainer, or are cancelled."""
     with open_profile_write(collaborators, credentials) as write:
@@ -166,7 +161,7 @@ def link_membership(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     profile_id: UUID,
-    request: LinkRequest,
+    request: schemas.LinkRequest,
 ) -> ProfileRecord:
     """Move another member's records to this profile, approving it if it is pending."""
     with open_profile_write(collaborators, credentials) as write:

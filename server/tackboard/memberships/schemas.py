@@ -2,11 +2,11 @@ import re
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import AfterValidator, Field
 
 from tackboard.barns.join_codes import JOIN_CODE_LENGTH
-from tackboard.memberships.models import ProfileState, Role
-from tackboard.schemas import PRINTABLE, Name, RequestModel, ResponseModel, SyncedRecord
+from tackboard.core.schemas import PRINTABLE, Name, RequestModel
+from tackboard.profiles.schemas import NewProfile
 
 # Includes the dashes that phone keyboards substitute for a hyphen.
 JOIN_CODE_SEPARATOR_PATTERN = re.compile(r"[\s\u2010-\u2015-]")
@@ -20,46 +20,6 @@ def normalize_join_code(text: str) -> str:
 
 
 JoinCode = Annotated[str, Field(max_length=40), PRINTABLE, AfterValidator(normalize_join_code)]
-
-
-class ProfileSummary(ResponseModel):
-    """What trainers and clients see of other members."""
-
-    id: UUID
-    barn_id: UUID
-    role: Role
-    display_name: str
-    offers_lessons: bool
-    offers_training: bool
-    state: ProfileState
-
-
-class ProfileRecord(ProfileSummary):
-    """A profile as it and its barn see it."""
-
-    account_id: UUID | None
-    face_to_face: bool
-    covered_by_barn: bool
-    linked_from_profile_id: UUID | None
-    trial_ends_at: AwareDatetime | None
-    subscription_active: bool
-    subscription_expires_at: AwareDatetime | None
-    access_ends_at: AwareDatetime | None
-    updated_at: AwareDatetime
-
-
-class AssignmentRecord(SyncedRecord):
-    client_profile_id: UUID
-    trainer_profile_id: UUID
-
-
-class NewProfile(RequestModel):
-    """A trainer offers both kinds unless the request says otherwise; a client offers neither."""
-
-    id: UUID
-    display_name: Name
-    offers_lessons: bool = True
-    offers_training: bool = True
 
 
 class NewApplicant(NewProfile):
@@ -90,15 +50,3 @@ class RemovalRequest(RequestModel):
 
 class LinkRequest(RequestModel):
     linked_from_profile_id: UUID
-
-
-class SaveProfilePayload(RequestModel):
-    id: UUID
-    display_name: Name
-    offers_lessons: bool
-    offers_training: bool
-
-
-class AssignClientTrainerPayload(RequestModel):
-    client_profile_id: UUID
-    trainer_profile_id: UUID | None

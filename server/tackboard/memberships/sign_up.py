@@ -5,33 +5,27 @@ from uuid import UUID
 from limits import RateLimitItemPerDay, RateLimitItemPerHour
 from limits.strategies import RateLimiter
 from sqlalchemy import select
-from sqlalchemy.orm import Session
 
-from tackboard.auth.models import Account
 from tackboard.availability.defaults import apply_trainer_defaults
-from tackboard.barns.access import require_role
 from tackboard.barns.join_codes import generate_join_code
-from tackboard.barns.models import Barn
-from tackboard.barns.rows import find_row, list_rows
-from tackboard.barns.writes import BarnWrite, ProfileWrite, lock_barn
-from tackboard.errors import ApiError, NotFoundError
-from tackboard.memberships.assignments import set_client_trainer
+from tackboard.core.errors import ApiError, NotFoundError
+from tackboard.core.rate_limits import check_rate_limit, count_attempt
 from tackboard.memberships.decisions import admit_applicant
-from tackboard.memberships.models import MEMBER_STATES, Profile
 from tackboard.memberships.notifications import (
     MEMBER_JOINED,
     MEMBERSHIP_REQUESTED,
     notify_of_membership,
 )
-from tackboard.memberships.profiles import set_name_and_offers
-from tackboard.memberships.schemas import (
-    JoinRequest,
-    MembershipRequest,
-    NewApplicant,
-    NewProfile,
-    NewRider,
-)
-from tackboard.rate_limits import check_rate_limit, count_attempt
+from tackboard.memberships.schemas import JoinRequest, MembershipRequest, NewApplicant, NewRider
+from tackboard.models import Account, Barn, Profile
+from tackboard.models.profiles import MEMBER_STATES
+from tackboard.permissions import can_manage_barn, is_client, require_permission
+from tackboard.profiles.assignments import set_client_trainer
+from tackboard.profiles.schemas import NewProfile
+from tackboard.profiles.service import set_name_and_offers
+from tackboard.transactions.rows import find_row, list_rows
+from tackboard.transactions.transaction import Transaction
+from tackboard.transactions.writes import BarnWrite, ProfileWrite, lock_barn
 
 WRONG_CODES_PER_ACCOUNT = RateLimitItemPerHour(10, namespace="wrong-join-codes-per-account")
 WRONG_CODES_PER_ADDRESS = RateLimitItemPerHour(100, namespace="wrong-join-codes-per-address")
@@ -40,37 +34,41 @@ APPLICATIONS_PER_ACCOUNT = RateLimitItemPerDay(100, namespace="applications-per-
 
 
 def join_barn(
-    session: Session,
+    transaction: Transaction,
     request: JoinRequest,
     *,
     account: Account,
     rate_limiter: RateLimiter,
     client_address: str,
 ) -> Profile:
-    if profile := session.get(Profile, request.id):
+    if profile := transaction.session.get(Profile, request.id):
         return require_same_account(profile, account.id)
     limits = [(WRONG_CODES_PER_ACCOUNT, str(account.id)), (WRONG_CODES_PER_ADDRESS, client_address)]
     for limit, key in limits:
         check_rate_limit(rate_limiter, limit, key)
-    barn_id = session.scalar(select(Barn.id).where(Barn.join_code == request.join_code))
+    barn_id = transaction.session.scalar(select(Barn.id).where(Barn.join_code == request.join_code))
     if barn_id is None:
         for limit, key in limits:
             count_attempt(rate_limiter, limit, key)
         raise ApiError("invalid_join_code", f"no barn has joinCode {request.join_code}")
     count_attempt(rate_limiter, APPLICATIONS_PER_ACCOUNT, str(account.id))
-    write = lock_barn(session, barn_id)
+    write = lock_barn(transaction, barn_id)
     if write.barn.has_access_ended(write.now):
         raise ApiError("barn_expired", f"the barn with joinCode {request.join_code} has expired")
     return add_applicant(write, request, account)
 
 
 def request_membership(
-    session: Session, request: MembershipRequest, *, account: Account, rate_limiter: RateLimiter
+    transaction: Transaction,
+    request: MembershipRequest,
+    *,
+    account: Account,
+    rate_limiter: RateLimiter,
 ) -> Profile:
-    if profile := session.get(Profile, request.id):
+    if profile := transaction.session.get(Profile, request.id):
         return require_same_account(profile, account.id)
     count_attempt(rate_limiter, APPLICATIONS_PER_ACCOUNT, str(account.id))
-    write = lock_barn(session, request.barn_id)
+    write = lock_barn(transaction, request.barn_id)
     if not write.barn.listed:
         raise NotFoundError(Barn, request.barn_id)
     return add_applicant(write, request, account)
@@ -87,7 +85,7 @@ def add_applicant(write: BarnWrite, request: NewApplicant, account: Account) -> 
     set_name_and_offers(applicant, request)
     insert_profile(write, applicant)
     # Showing the code approves a client. A trainer sees more, so the barn must confirm.
-    if applicant.face_to_face and applicant.role == "client":
+    if applicant.face_to_face and is_client(applicant):
         admit_applicant(write, applicant)
         notify_of_membership(write, applicant, MEMBER_JOINED)
     else:
@@ -96,7 +94,7 @@ def add_applicant(write: BarnWrite, request: NewApplicant, account: Account) -> 
 
 
 def add_rider(write: ProfileWrite, request: NewRider) -> Profile:
-    require_role(write.actor, "barn")
+    require_permission(can_manage_barn, write.actor)
     if profile := find_row(write, Profile, request.id):
         return require_same_account(profile, None)
     rider = Profile(
@@ -112,7 +110,7 @@ def add_rider(write: ProfileWrite, request: NewRider) -> Profile:
 
 
 def add_owner_trainer(write: ProfileWrite, request: NewProfile) -> Profile:
-    require_role(write.actor, "barn")
+    require_permission(can_manage_barn, write.actor)
     if profile := find_row(write, Profile, request.id):
         return require_same_account(profile, write.actor.account_id)
     if list_rows(
@@ -133,12 +131,12 @@ def add_owner_trainer(write: ProfileWrite, request: NewProfile) -> Profile:
 
 
 def replace_join_code(write: ProfileWrite) -> None:
-    require_role(write.actor, "barn")
+    require_permission(can_manage_barn, write.actor)
     write.barn.join_code = generate_join_code(write.session)
 
 
 def insert_profile(write: BarnWrite, profile: Profile) -> None:
-    write.add_row(profile)
+    write.add_rows(profile)
     # The flush sets the column defaults, and lets other rows refer to the profile.
     write.session.flush()
 

@@ -2,9 +2,9 @@
 
 from alembic import context
 
-import tackboard.app  # noqa: F401  (importing the routes registers every model)
-from tackboard.database import Base, create_database_engine
-from tackboard.settings import DatabaseSettings
+from tackboard.core.database import create_database_engine
+from tackboard.core.settings import DatabaseSettings
+from tackboard.models.base import Base
 
 engine = context.config.attributes.get("engine") or create_database_engine(
     DatabaseSettings().database_url

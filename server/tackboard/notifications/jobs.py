@@ -7,14 +7,13 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from tackboard.barns.models import Barn
-from tackboard.clock import get_current_instant
-from tackboard.collaborators import Collaborators
-from tackboard.mail import Email, MailDeferredError, MailRejectedError, send_email
-from tackboard.memberships.models import Profile
-from tackboard.notifications.models import Notification
+from tackboard.core.clock import get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.mail import Email, MailDeferredError, MailRejectedError, send_email
+from tackboard.core.settings import MailSettings
+from tackboard.models import Barn, Notification, Profile
 from tackboard.notifications.service import find_recipient_email
-from tackboard.settings import MailSettings
+from tackboard.transactions.transaction import open_transaction
 
 # An email that is still unsent at this age is dropped; the notification stays in the inbox.
 MAX_EMAIL_AGE = timedelta(days=3)
@@ -32,8 +31,8 @@ def send_notification_emails(collaborators: Collaborators, mail_settings: MailSe
         ).all()
     for notification_id in notification_ids:
         # A transaction per email, so that a later failure does not make a sent one pending again.
-        with collaborators.write_sessions.begin() as session:
-            send_pending_email(session, mail_settings, notification_id)
+        with open_transaction(collaborators) as transaction:
+            send_pending_email(transaction.session, mail_settings, notification_id)
 
 
 def send_pending_email(

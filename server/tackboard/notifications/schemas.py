@@ -2,8 +2,8 @@ from uuid import UUID
 
 from pydantic import AwareDatetime
 
-from tackboard.notifications.models import NotificationType, SubjectType
-from tackboard.schemas import SyncedRecord
+from tackboard.core.schemas import SyncedRecord
+from tackboard.models.notifications import NotificationType, SubjectType
 
 
 class NotificationRecord(SyncedRecord):

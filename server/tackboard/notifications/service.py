@@ -3,10 +3,9 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from tackboard.auth.models import Account
-from tackboard.barns.writes import BarnWrite
-from tackboard.memberships.models import Profile
-from tackboard.notifications.models import Notification, NotificationType, SubjectType
+from tackboard.models import Account, Notification, Profile
+from tackboard.models.notifications import NotificationType, SubjectType
+from tackboard.transactions.writes import BarnWrite
 
 RECIPIENT_EMAIL_QUERY = (
     select(Account.email)
@@ -26,7 +25,9 @@ def create_notification(
     subject_id: UUID,
 ) -> None:
     """Add a message to a profile's inbox, and to its email if its account accepts email."""
-    write.add_row(
+    is_email_pending = find_recipient_email(write.session, profile_id) is not None
+    write.transaction.has_pending_emails |= is_email_pending
+    write.add_rows(
         Notification(
             profile_id=profile_id,
             type=notification_type,
@@ -35,7 +36,7 @@ def create_notification(
             subject_type=subject_type,
             subject_id=subject_id,
             created_at=write.now,
-            is_email_pending=find_recipient_email(write.session, profile_id) is not None,
+            is_email_pending=is_email_pending,
         )
     )
 

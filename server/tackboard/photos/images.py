@@ -7,7 +7,7 @@ from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageOps
 
-from tackboard.errors import InvalidFieldError
+from tackboard.core.errors import InvalidFieldError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000

@@ -3,16 +3,16 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Header, Response, UploadFile
 
-from tackboard.auth.credentials import (
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.errors import declare_errors
+from tackboard.core.schemas import ResponseModel
+from tackboard.credentials import (
     BearerDependency,
     ProfileCredentials,
     ProfileCredentialsDependency,
     read_auth_session_id,
 )
-from tackboard.collaborators import CollaboratorsDependency
-from tackboard.errors import declare_errors
 from tackboard.photos import service
-from tackboard.photos.schemas import PhotoResponse
 from tackboard.photos.targets import CoverPhotoTarget, HorsePhotoTarget
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
@@ -24,6 +24,10 @@ PHOTO_HEADERS = {
 }
 
 router = APIRouter(tags=["photos"], responses=declare_errors(401, 403, 404, 410, 422))
+
+
+class PhotoResponse(ResponseModel):
+    photo_id: UUID
 
 
 async def read_optional_credentials(

@@ -6,19 +6,18 @@ from uuid import UUID, uuid4
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 
-from tackboard.auth.credentials import ProfileCredentials, authenticate_profile
-from tackboard.barns.access import EXCLUDED_STATES, check_write_access
-from tackboard.barns.models import Barn
 from tackboard.barns.search import build_listed_condition
-from tackboard.barns.writes import lock_barn_as_profile, open_profile_write
-from tackboard.clock import get_current_instant
-from tackboard.collaborators import Collaborators
-from tackboard.errors import ApiError
-from tackboard.horses.models import Horse
+from tackboard.core.clock import get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.errors import ApiError
+from tackboard.core.photo_storage import delete_photo_files, read_photo_file, write_photo_file
+from tackboard.credentials import ProfileCredentials, authenticate_profile
+from tackboard.models import Barn, Horse
+from tackboard.permissions import EXCLUDED_STATES, can_see_horse, check_write_access
 from tackboard.photos.images import convert_upload
-from tackboard.photos.storage import delete_photo_files, read_photo_file, write_photo_file
 from tackboard.photos.targets import PhotoTarget
-from tackboard.sync.visibility import can_see_horse
+from tackboard.transactions.transaction import Transaction
+from tackboard.transactions.writes import lock_barn_as_profile, open_profile_write
 
 
 class PhotoNotFoundError(ApiError):
@@ -50,7 +49,7 @@ def check_upload_access(
 ) -> None:
     """Run the checks of `set_photo` in a transaction that is rolled back."""
     with collaborators.write_sessions() as session:
-        write = lock_barn_as_profile(session, credentials)
+        write = lock_barn_as_profile(Transaction(session), credentials)
         check_write_access(barn=write.barn, profile=write.actor, now=write.now)
         target.check_permission(write)
 

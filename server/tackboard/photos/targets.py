@@ -1,17 +1,16 @@
 """The records that can have a photo.
 
-Setting one leaves `updated_at` alone, so that an upload never supersedes a queued edit.
+Setting one leaves `updated_at` unchanged, so that an upload never supersedes a queued edit.
 """
 
 from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
 
-from tackboard.barns.access import require_role
-from tackboard.barns.rows import get_row, get_undeleted_row
-from tackboard.barns.writes import ProfileWrite
-from tackboard.horses.models import Horse
-from tackboard.horses.service import require_horse_editor
+from tackboard.models import Horse
+from tackboard.permissions import can_edit_horse, can_manage_barn, require_permission
+from tackboard.transactions.rows import get_row, get_undeleted_row
+from tackboard.transactions.writes import ProfileWrite
 
 
 class PhotoTarget(Protocol):
@@ -28,7 +27,7 @@ class HorsePhotoTarget:
 
     def check_permission(self, write: ProfileWrite) -> None:
         horse = get_undeleted_row(write, Horse, self.horse_id)
-        require_horse_editor(write, horse.owner_profile_id)
+        require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
 
     def set_photo(self, write: ProfileWrite, photo_id: UUID | None) -> None:
         horse = get_row(write, Horse, self.horse_id)
@@ -38,7 +37,7 @@ class HorsePhotoTarget:
 
 class CoverPhotoTarget:
     def check_permission(self, write: ProfileWrite) -> None:
-        require_role(write.actor, "barn")
+        require_permission(can_manage_barn, write.actor)
 
     def set_photo(self, write: ProfileWrite, photo_id: UUID | None) -> None:
         write.discard_photo(write.barn.cover_photo_id)

@@ -7,14 +7,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, or_, select, union
 from sqlalchemy.orm import Session
 
-from tackboard.barns.models import Barn
-from tackboard.barns.writes import BarnWrite, lock_barn, open_transaction
-from tackboard.clock import convert_to_barn_time, get_current_instant
-from tackboard.collaborators import Collaborators
-from tackboard.errors import NotFoundError
-from tackboard.memberships.models import MEMBER_STATES, Profile
+from tackboard.core.clock import convert_to_barn_time, get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.errors import NotFoundError
+from tackboard.models import Barn, Profile
+from tackboard.models.profiles import MEMBER_STATES
 from tackboard.notifications.service import create_notification
 from tackboard.subscriptions.states import store_derived_state
+from tackboard.transactions.transaction import open_transaction
+from tackboard.transactions.writes import BarnWrite, lock_barn
 
 TRIAL_REMINDER_LEAD_TIME = timedelta(days=3)
 
@@ -27,8 +28,8 @@ def store_due_state_changes(collaborators: Collaborators) -> None:
         barn_ids = list_due_barn_ids(session, get_current_instant())
     for barn_id in barn_ids:
         # A barn that was deleted after the query has nothing left to store.
-        with suppress(NotFoundError), open_transaction(collaborators) as session:
-            write = lock_barn(session, barn_id)
+        with suppress(NotFoundError), open_transaction(collaborators) as transaction:
+            write = lock_barn(transaction, barn_id)
             store_state_changes(write)
             send_trial_reminders(write)
 

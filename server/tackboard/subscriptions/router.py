@@ -2,17 +2,15 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from tackboard.auth.credentials import (
-    AuthSessionIdDependency,
-    ProfileCredentials,
-    authenticate_profile,
-)
-from tackboard.barns.writes import lock_barn_as_profile, open_transaction
-from tackboard.collaborators import CollaboratorsDependency
-from tackboard.errors import declare_errors
-from tackboard.memberships.profiles import AccountProfile, build_account_profile
+from tackboard.barns.schemas import AccountProfile
+from tackboard.barns.views import build_account_profile
+from tackboard.core.billing import SubscriptionStatus
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.errors import declare_errors
+from tackboard.credentials import AuthSessionIdDependency, ProfileCredentials, authenticate_profile
 from tackboard.subscriptions import service
-from tackboard.subscriptions.schemas import SubscriptionStatus
+from tackboard.transactions.transaction import open_transaction
+from tackboard.transactions.writes import lock_barn_as_profile
 
 router = APIRouter(tags=["subscriptions"], responses=declare_errors(401, 403, 410, 422))
 
@@ -30,7 +28,7 @@ def report_subscription(
         authenticate_profile(session, credentials)
     # Verified between the transactions, so that a slow store never holds the barn's lock.
     status = collaborators.subscription_verifier.verify_report(profile_id=profile_id, report=report)
-    with open_transaction(collaborators) as session:
-        write = lock_barn_as_profile(session, credentials)
+    with open_transaction(collaborators) as transaction:
+        write = lock_barn_as_profile(transaction, credentials)
         service.record_verified_status(write, status)
         return build_account_profile(write.actor, write.barn)

@@ -3,33 +3,32 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy.orm import Session
-
-from tackboard.barns.models import Barn
-from tackboard.barns.writes import BarnWrite, ProfileWrite, lock_barn
-from tackboard.errors import ApiError, NotFoundError
-from tackboard.memberships.models import Profile
-from tackboard.subscriptions.schemas import SubscriptionStatus
+from tackboard.core.billing import SubscriptionStatus
+from tackboard.core.errors import ApiError, NotFoundError
+from tackboard.models import Barn, Profile
+from tackboard.permissions import can_manage_barn
 from tackboard.subscriptions.states import store_derived_state
+from tackboard.transactions.transaction import Transaction
+from tackboard.transactions.writes import BarnWrite, ProfileWrite, lock_barn
 
 
 def get_subscriber(write: BarnWrite, profile: Profile) -> Barn | Profile:
     """Return the row that holds the trial and subscription of `profile`."""
-    return write.barn if profile.role == "barn" else profile
+    return write.barn if can_manage_barn(profile) else profile
 
 
-def lock_subscriber(session: Session, profile_id: UUID) -> tuple[BarnWrite, Barn | Profile]:
+def lock_subscriber(transaction: Transaction, profile_id: UUID) -> tuple[BarnWrite, Barn | Profile]:
     """Lock the barn of `profile_id` without credentials, for a change by the operator."""
-    profile = session.get(Profile, profile_id)
+    profile = transaction.session.get(Profile, profile_id)
     if profile is None:
         raise NotFoundError(Profile, profile_id)
-    write = lock_barn(session, profile.barn_id)
-    session.refresh(profile)
+    write = lock_barn(transaction, profile.barn_id)
+    transaction.session.refresh(profile)
     return write, get_subscriber(write, profile)
 
 
 def record_verified_status(write: ProfileWrite, status: SubscriptionStatus) -> None:
-    """Add paid time but never remove it, because a phone may report an outdated purchase."""
+    """Never shorten the subscription, because a phone may report an outdated purchase."""
     subscriber = get_subscriber(write, write.actor)
     if status.active and status.expires_at is not None:
         subscriber.extend_subscription(status.expires_at)

@@ -1,9 +1,10 @@
-"""Every transition between trial, active and expired, as a function of the dates and the clock."""
+"""The states trial, active and expired, derived from the stored dates and the current time."""
 
 from datetime import datetime
 
-from tackboard.barns.models import Barn, BarnState
-from tackboard.memberships.models import Profile, ProfileState
+from tackboard.models import Barn, Profile
+from tackboard.models.barns import BarnState
+from tackboard.models.profiles import ProfileState
 
 
 def derive_barn_state(barn: Barn, now: datetime) -> BarnState:

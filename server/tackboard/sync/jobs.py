@@ -6,25 +6,23 @@ from datetime import timedelta
 from sqlalchemy import and_, delete, select
 from sqlalchemy.orm import Session
 
-from tackboard.barns.models import Barn
-from tackboard.barns.rows import restamp_rows
-from tackboard.barns.writes import lock_barn, open_transaction
-from tackboard.clock import get_current_instant
-from tackboard.collaborators import Collaborators
-from tackboard.errors import NotFoundError
-from tackboard.memberships.models import Profile
-from tackboard.notifications.models import Notification
-from tackboard.sync.models import ProcessedMutation
+from tackboard.core.clock import get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.errors import NotFoundError
+from tackboard.models import Barn, Notification, ProcessedMutation, Profile
 from tackboard.sync.pull import MAX_REVISION_GAP
+from tackboard.transactions.rows import resync_rows
+from tackboard.transactions.transaction import open_transaction
+from tackboard.transactions.writes import lock_barn
 
 NOTIFICATION_LIFETIME = timedelta(days=90)
 
 
 def prune_obsolete_rows(collaborators: Collaborators) -> None:
     expire_notifications(collaborators)
-    with collaborators.write_sessions.begin() as session:
-        delete_notification_tombstones(session)
-        delete_results_of_removed_profiles(session)
+    with open_transaction(collaborators) as transaction:
+        delete_notification_tombstones(transaction.session)
+        delete_results_of_removed_profiles(transaction.session)
 
 
 def expire_notifications(collaborators: Collaborators) -> None:
@@ -35,9 +33,9 @@ def expire_notifications(collaborators: Collaborators) -> None:
         barn_ids = session.scalars(select(Notification.barn_id).where(is_expired).distinct()).all()
     for barn_id in barn_ids:
         # A barn that was deleted after the query has no notifications left.
-        with suppress(NotFoundError), open_transaction(collaborators) as session:
-            write = lock_barn(session, barn_id)
-            restamp_rows(write, Notification, is_expired, is_deleted=True, body="")
+        with suppress(NotFoundError), open_transaction(collaborators) as transaction:
+            write = lock_barn(transaction, barn_id)
+            resync_rows(write, Notification, is_expired, is_deleted=True, body="")
 
 
 def delete_notification_tombstones(session: Session) -> None:

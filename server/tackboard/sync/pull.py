@@ -1,4 +1,4 @@
-"""Building the response that brings a phone's copy up to the barn's revision."""
+"""Building the response that updates a phone's replica to the barn's revision."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -10,16 +10,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
-from tackboard.availability.models import (
-    BarnHours,
-    HorseLimit,
-    HorseLimitOverride,
-    HoursException,
-    TrainerDefaults,
-    TrainerHours,
-    Venue,
-    VenueBlock,
-)
+from tackboard import models
 from tackboard.availability.schemas import (
     BarnHoursRecord,
     HorseLimitOverrideRecord,
@@ -30,33 +21,21 @@ from tackboard.availability.schemas import (
     VenueBlockRecord,
     VenueRecord,
 )
-from tackboard.barns.models import Barn, Category
-from tackboard.barns.rows import RowT
 from tackboard.barns.schemas import CategoryRecord
-from tackboard.bookings.models import Booking
+from tackboard.barns.views import build_barn_view
+from tackboard.booking_rules.rules import MAX_STAFF_DAYS_BACK
 from tackboard.bookings.records import list_changed_bookings, list_current_bookings
-from tackboard.bookings.rules import MAX_STAFF_DAYS_BACK
 from tackboard.bookings.schemas import BookingRecord, BusyBookingRecord
-from tackboard.clock import convert_to_barn_time, get_current_instant
-from tackboard.database import BarnRow, is_tombstone
-from tackboard.group_classes.models import GroupClass, WaitlistEntry
+from tackboard.core.clock import convert_to_barn_time, get_current_instant
+from tackboard.core.schemas import ResponseModel
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
-from tackboard.horses.models import Horse, HorseRestPeriod
 from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
-from tackboard.memberships.models import Assignment, Profile
-from tackboard.memberships.schemas import AssignmentRecord, ProfileRecord
-from tackboard.notifications.models import Notification
+from tackboard.models.base import BarnRow, is_tombstone
 from tackboard.notifications.schemas import NotificationRecord
-from tackboard.schemas import ResponseModel
+from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord
 from tackboard.sync.schemas import PullResponse
 from tackboard.sync.tables import LAST_DATE_COLUMNS, list_changed_models
-from tackboard.sync.visibility import (
-    Viewer,
-    build_barn_view,
-    build_booking_view,
-    build_profile_view,
-    can_see_row,
-)
+from tackboard.sync.visibility import Viewer, build_booking_view, build_profile_view, can_see_row
 
 # A phone that is further behind than this takes a snapshot.
 MAX_REVISION_GAP = 2000
@@ -65,6 +44,7 @@ MAX_NOTIFICATION_COUNT = 200
 SNAPSHOT_LOOKBACK = timedelta(days=MAX_STAFF_DAYS_BACK + 1)
 
 RecordT = TypeVar("RecordT", bound=ResponseModel)
+SyncedRowT = TypeVar("SyncedRowT", bound=models.SyncedRow)
 
 
 @dataclass(frozen=True)
@@ -80,7 +60,9 @@ class Pull:
         return list_changed_models(self.viewer.session, self.viewer.barn.id, self.since)
 
 
-def pull_changes(session: Session, barn: Barn, profile: Profile, since: int) -> PullResponse:
+def pull_changes(
+    session: Session, barn: models.Barn, profile: models.Profile, since: int
+) -> PullResponse:
     now = get_current_instant()
     today = convert_to_barn_time(now, barn.time_zone).date
     viewer = Viewer(session=session, barn=barn, profile=profile, today=today)
@@ -115,37 +97,43 @@ def add_barn(pull: Pull) -> None:
         pull.response.barn = build_barn_view(barn, pull.viewer.profile)
         # A category is created only by a change to the barn's listing.
         categories = pull.viewer.session.scalars(
-            select(Category).where(or_(Category.barn_id == barn.id, Category.barn_id.is_(None)))
+            select(models.Category).where(
+                or_(models.Category.barn_id == barn.id, models.Category.barn_id.is_(None))
+            )
         )
         pull.response.categories = [CategoryRecord.model_validate(row) for row in categories]
 
 
 def add_availability(pull: Pull) -> None:
     response = pull.response
-    for barn_hours in list_changed_rows(pull, BarnHours):
+    for barn_hours in list_changed_rows(pull, models.BarnHours):
         response.barn_hours = BarnHoursRecord.model_validate(barn_hours)
-    for trainer_defaults in list_changed_rows(pull, TrainerDefaults):
+    for trainer_defaults in list_changed_rows(pull, models.TrainerDefaults):
         response.trainer_defaults = TrainerDefaultsRecord.model_validate(trainer_defaults)
-    response.trainer_hours = collect_records(pull, TrainerHours, TrainerHoursRecord)
-    response.hours_exceptions = collect_records(pull, HoursException, HoursExceptionRecord)
-    response.horse_limits = collect_records(pull, HorseLimit, HorseLimitRecord)
+    response.trainer_hours = collect_records(pull, models.TrainerHours, TrainerHoursRecord)
+    response.hours_exceptions = collect_records(pull, models.HoursException, HoursExceptionRecord)
+    response.horse_limits = collect_records(pull, models.HorseLimit, HorseLimitRecord)
     response.horse_limit_overrides = collect_records(
-        pull, HorseLimitOverride, HorseLimitOverrideRecord
+        pull, models.HorseLimitOverride, HorseLimitOverrideRecord
     )
-    response.venues = [VenueRecord.model_validate(row) for row in list_changed_rows(pull, Venue)]
-    response.venue_blocks = collect_records(pull, VenueBlock, VenueBlockRecord)
+    response.venues = [
+        VenueRecord.model_validate(row) for row in list_changed_rows(pull, models.Venue)
+    ]
+    response.venue_blocks = collect_records(pull, models.VenueBlock, VenueBlockRecord)
 
 
 def add_members(pull: Pull) -> None:
     response = pull.response
-    for profile in list_changed_rows(pull, Profile):
+    for profile in list_changed_rows(pull, models.Profile):
         if view := build_profile_view(pull.viewer, profile):
             response.profiles.append(view)
         else:
             add_removed_id(pull, profile.id)
-    response.assignments = collect_records(pull, Assignment, AssignmentRecord)
-    response.horses = collect_records(pull, Horse, HorseRecord)
-    response.horse_rest_periods = collect_records(pull, HorseRestPeriod, HorseRestPeriodRecord)
+    response.assignments = collect_records(pull, models.Assignment, AssignmentRecord)
+    response.horses = collect_records(pull, models.Horse, HorseRecord)
+    response.horse_rest_periods = collect_records(
+        pull, models.HorseRestPeriod, HorseRestPeriodRecord
+    )
 
 
 def add_schedule(pull: Pull) -> None:
@@ -158,8 +146,8 @@ def add_schedule(pull: Pull) -> None:
                 response.busy_bookings.append(busy_record)
             case None:
                 add_removed_id(pull, booking.id)
-    response.group_classes = collect_records(pull, GroupClass, GroupClassRecord)
-    response.waitlist_entries = collect_records(pull, WaitlistEntry, WaitlistEntryRecord)
+    response.group_classes = collect_records(pull, models.GroupClass, GroupClassRecord)
+    response.waitlist_entries = collect_records(pull, models.WaitlistEntry, WaitlistEntryRecord)
 
 
 def list_bookings(pull: Pull) -> list[BookingRecord]:
@@ -167,26 +155,28 @@ def list_bookings(pull: Pull) -> list[BookingRecord]:
     if pull.response.is_snapshot:
         # After a snapshot, the phone pages through past bookings with GET /bookings.
         return list_current_bookings(viewer.session, viewer.barn.id, viewer.today)
-    if Booking in pull.changed_models:
+    if models.Booking in pull.changed_models:
         return list_changed_bookings(viewer.session, viewer.barn.id, pull.since)
     return []
 
 
 def add_notifications(pull: Pull) -> None:
-    condition = Notification.profile_id == pull.viewer.profile.id
+    condition = models.Notification.profile_id == pull.viewer.profile.id
     if pull.response.is_snapshot:
-        condition = Notification.id.in_(
-            select(Notification.id)
-            .where(condition, ~Notification.is_deleted)
-            .order_by(Notification.created_at.desc())
+        condition = models.Notification.id.in_(
+            select(models.Notification.id)
+            .where(condition, ~models.Notification.is_deleted)
+            .order_by(models.Notification.created_at.desc())
             .limit(MAX_NOTIFICATION_COUNT)
         )
-    pull.response.notifications = collect_records(pull, Notification, NotificationRecord, condition)
+    pull.response.notifications = collect_records(
+        pull, models.Notification, NotificationRecord, condition
+    )
 
 
 def list_changed_rows(
-    pull: Pull, model: type[RowT], *conditions: ColumnElement[bool]
-) -> Sequence[RowT]:
+    pull: Pull, model: type[SyncedRowT], *conditions: ColumnElement[bool]
+) -> Sequence[SyncedRowT]:
     if model not in pull.changed_models:
         return []
     if pull.response.is_snapshot and model in LAST_DATE_COLUMNS:
@@ -201,7 +191,7 @@ def list_changed_rows(
 
 def collect_records(
     pull: Pull,
-    model: type[BarnRow],
+    model: type[SyncedRowT],
     schema: type[RecordT],
     *conditions: ColumnElement[bool],
 ) -> list[RecordT]:

@@ -5,11 +5,11 @@ from datetime import UTC, datetime
 
 from sqlalchemy import select
 
-from tackboard.barns.rows import SupersededError
-from tackboard.barns.writes import ProfileWrite
-from tackboard.errors import ApiError
-from tackboard.sync.models import ProcessedMutation
+from tackboard.core.errors import ApiError
+from tackboard.models import ProcessedMutation
 from tackboard.sync.schemas import Mutation, MutationResult, PushResponse
+from tackboard.transactions.rows import SupersededError
+from tackboard.transactions.writes import ProfileWrite
 
 MIN_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
 
@@ -31,7 +31,7 @@ def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushRespon
             continue
         result = apply_mutation(write, mutation)
         results_by_id[mutation.id] = result
-        write.add_row(
+        write.add_rows(
             ProcessedMutation(
                 profile_id=write.actor.id,
                 mutation_id=mutation.id,

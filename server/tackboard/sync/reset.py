@@ -2,10 +2,11 @@
 
 from sqlalchemy import select, update
 
-from tackboard.barns.models import Barn
-from tackboard.barns.writes import lock_barn, open_transaction
-from tackboard.clock import get_current_instant
-from tackboard.collaborators import Collaborators
+from tackboard.core.clock import get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.models import Barn
+from tackboard.transactions.transaction import open_transaction
+from tackboard.transactions.writes import lock_barn
 
 
 def advance_all_revisions(collaborators: Collaborators) -> int:
@@ -16,10 +17,10 @@ def advance_all_revisions(collaborators: Collaborators) -> int:
     with collaborators.read_sessions.begin() as session:
         barn_ids = session.scalars(select(Barn.id)).all()
     for barn_id in barn_ids:
-        with open_transaction(collaborators) as session:
-            session.execute(
+        with open_transaction(collaborators) as transaction:
+            transaction.session.execute(
                 update(Barn).where(Barn.id == barn_id).values(revision=Barn.revision + increment)
             )
             # Signals the new revision to connected phones after the commit.
-            lock_barn(session, barn_id)
+            lock_barn(transaction, barn_id)
     return len(barn_ids)

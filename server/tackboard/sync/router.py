@@ -4,13 +4,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, FastAPI, Query, Response, WebSocket
 
-from tackboard.auth.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
-from tackboard.barns.writes import open_profile_write
-from tackboard.collaborators import CollaboratorsDependency
-from tackboard.errors import declare_errors
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.errors import declare_errors
+from tackboard.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
 from tackboard.sync import pull, push, sockets
 from tackboard.sync.schemas import PullResponse, PushRequest, PushResponse
 from tackboard.sync.socket_status import SocketStatusLoader
+from tackboard.transactions.writes import open_profile_write
 
 
 @asynccontextmanager

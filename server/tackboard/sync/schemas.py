@@ -3,43 +3,34 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, WrapValidator
 
+from tackboard.availability import schemas as availability
 from tackboard.availability.mutations import AvailabilityMutation
-from tackboard.availability.schemas import (
-    BarnHoursRecord,
-    HorseLimitOverrideRecord,
-    HorseLimitRecord,
-    HoursExceptionRecord,
-    TrainerDefaultsRecord,
-    TrainerHoursRecord,
-    VenueBlockRecord,
-    VenueRecord,
-)
 from tackboard.barns.mutations import SaveBarnMutation
 from tackboard.barns.schemas import BarnCard, BarnRecord, CategoryRecord
-from tackboard.bookings.conflicts import BookingConflict
 from tackboard.bookings.mutations import BookingMutation
 from tackboard.bookings.schemas import (
     BookingRecord,
     BusyBookingRecord,
     LessonHorseBusyBookingRecord,
 )
-from tackboard.errors import ErrorCode
+from tackboard.core.conflicts import BookingConflict
+from tackboard.core.errors import ErrorCode
+from tackboard.core.schemas import RequestModel, ResponseModel
 from tackboard.group_classes.mutations import GroupClassMutation
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
 from tackboard.horses.mutations import HorseMutation
 from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
-from tackboard.memberships.mutations import MembershipMutation
-from tackboard.memberships.schemas import AssignmentRecord, ProfileRecord, ProfileSummary
 from tackboard.notifications.schemas import NotificationRecord
-from tackboard.schemas import RequestModel, ResponseModel
-from tackboard.sync.base_mutation import omit_type_from_error_paths
+from tackboard.profiles.mutations import ProfileMutation
+from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord, ProfileSummary
+from tackboard.transactions.base_mutation import omit_type_from_error_paths
 
 Mutation = Annotated[
     AvailabilityMutation
     | BookingMutation
     | GroupClassMutation
     | HorseMutation
-    | MembershipMutation
+    | ProfileMutation
     | SaveBarnMutation,
     Field(discriminator="type"),
     WrapValidator(omit_type_from_error_paths),
@@ -76,17 +67,17 @@ class PullResponse(ResponseModel):
     is_snapshot: bool
     server_time: AwareDatetime
     barn: BarnRecord | BarnCard | None = None
-    barn_hours: BarnHoursRecord | None = None
-    trainer_defaults: TrainerDefaultsRecord | None = None
+    barn_hours: availability.BarnHoursRecord | None = None
+    trainer_defaults: availability.TrainerDefaultsRecord | None = None
     profiles: list[ProfileRecord | ProfileSummary] = []
     assignments: list[AssignmentRecord] = []
     categories: list[CategoryRecord] = []
-    trainer_hours: list[TrainerHoursRecord] = []
-    hours_exceptions: list[HoursExceptionRecord] = []
-    horse_limits: list[HorseLimitRecord] = []
-    horse_limit_overrides: list[HorseLimitOverrideRecord] = []
-    venues: list[VenueRecord] = []
-    venue_blocks: list[VenueBlockRecord] = []
+    trainer_hours: list[availability.TrainerHoursRecord] = []
+    hours_exceptions: list[availability.HoursExceptionRecord] = []
+    horse_limits: list[availability.HorseLimitRecord] = []
+    horse_limit_overrides: list[availability.HorseLimitOverrideRecord] = []
+    venues: list[availability.VenueRecord] = []
+    venue_blocks: list[availability.VenueBlockRecord] = []
     horses: list[HorseRecord] = []
     horse_rest_periods: list[HorseRestPeriodRecord] = []
     bookings: list[BookingRecord] = []

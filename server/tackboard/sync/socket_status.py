@@ -8,11 +8,10 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
-from tackboard.auth.credentials import ProfileCredentials
-from tackboard.auth.models import Account, AuthSession
-from tackboard.barns.models import Barn
-from tackboard.errors import ApiError
-from tackboard.memberships.models import Profile, ProfileState
+from tackboard.core.errors import ApiError
+from tackboard.credentials import ProfileCredentials
+from tackboard.models import Account, AuthSession, Barn, Profile
+from tackboard.models.profiles import ProfileState
 
 
 @dataclass(frozen=True)

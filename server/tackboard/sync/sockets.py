@@ -11,11 +11,11 @@ from pydantic import SecretStr, ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from tackboard.auth.credentials import ProfileCredentials
-from tackboard.auth.tokens import decode_token
-from tackboard.barns.access import EXCLUDED_STATES
-from tackboard.collaborators import Collaborators, RevisionChannel
-from tackboard.errors import ApiError
+from tackboard.core.collaborators import Collaborators, RevisionChannel
+from tackboard.core.errors import ApiError
+from tackboard.core.tokens import decode_token
+from tackboard.credentials import ProfileCredentials
+from tackboard.permissions import EXCLUDED_STATES
 from tackboard.sync.schemas import SocketCredentials
 from tackboard.sync.socket_status import SocketStatusLoader
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 import pytest
 
-from tackboard.memberships.models import Profile
+from tackboard.models import Profile
 from tests.support.accounts import (
     EMAIL,
     build_wrong_code,

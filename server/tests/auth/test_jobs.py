@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from tackboard.auth.jobs import delete_expired_sign_in_codes, send_sign_in_email
-from tackboard.auth.models import SignInCode
+from tackboard.models import SignInCode
 from tests.support.accounts import EMAIL, request_code
 
 

@@ -5,8 +5,8 @@ import pytest
 from pydantic import SecretStr
 from sqlalchemy import update
 
-from tackboard.auth.models import Account
-from tackboard.auth.tokens import decode_token, encode_token
+from tackboard.core.tokens import decode_token, encode_token
+from tackboard.models import Account
 from tests.support.accounts import (
     build_auth_headers,
     create_anonymous_account,

@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from tackboard.auth.models import SignInCode
+from tackboard.models import SignInCode
 from tests.support.accounts import (
     EMAIL,
     build_wrong_code,

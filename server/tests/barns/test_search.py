@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tackboard.barns import search
-from tackboard.subscriptions.models import TRIAL_DURATION
+from tackboard.models.subscriptions import TRIAL_DURATION
 from tests.support.dates import PAID_UNTIL, START_INSTANT
 from tests.support.factories import create_barn
 from tests.support.listings import get_built_in_category_id, save_listing
@@ -46,7 +46,7 @@ def page_size_of_two(monkeypatch):
         (PAID_UNTIL, False),
     ],
 )
-def test_listing_follows_the_clock_without_the_scheduled_job(api, clock, instant, is_listed):
+def test_listing_uses_the_current_time_without_the_scheduled_job(api, clock, instant, is_listed):
     barn = create_barn(api, subscription_expires_at=PAID_UNTIL)
     photo_id = upload_photo(barn.owner, COVER_PHOTO_PATH)
 

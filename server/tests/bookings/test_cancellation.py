@@ -2,9 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tackboard.availability.models import (
-    BarnHours,
-)
+from tackboard.models import BarnHours
 from tests.support.dates import ONE_HOUR_AGO, TUESDAY
 from tests.support.factories import create_barn
 from tests.support.profile_client import build_mutation
@@ -25,7 +23,7 @@ def set_notice_hours(barn, hour_count):
 
 
 @pytest.mark.parametrize("role", ["client", "trainer", "owner"])
-def test_cancellation_records_who_when_and_why(barn, lesson, role):
+def test_cancellation_stores_its_actor_time_and_reason(barn, lesson, role):
     actor = getattr(barn, role)
 
     cancel_bookings(actor, lesson, reason="Arena frozen")
@@ -46,7 +44,7 @@ def test_another_barns_booking_is_not_found(api, lesson):
     assert cancel_bookings(create_barn(api, "Oak Farm").owner, lesson)["code"] == "not_found"
 
 
-def test_cancellation_from_a_phone_an_hour_slow_applies(barn, lesson):
+def test_cancellation_with_an_earlier_updated_at_applies(barn, lesson):
     payload = {"bookingIds": [lesson["id"]]}
 
     barn.client.push_mutation("cancelBookings", payload, updatedAt=ONE_HOUR_AGO)
@@ -152,7 +150,7 @@ def test_this_and_following_leaves_earlier_dates_and_notifies_each_rider_once(ba
         ]
 
 
-def test_trainer_is_told_that_a_cancellation_is_late(barn, lesson):
+def test_trainer_is_notified_that_a_cancellation_is_late(barn, lesson):
     set_notice_hours(barn, 48)
     revision = get_revision(barn)
 

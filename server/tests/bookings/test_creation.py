@@ -31,7 +31,7 @@ def test_post_bookings_returns_the_stored_record_and_its_revision(barn):
     assert record == record | lesson | {"state": "booked", "createdBy": barn.client.id}
 
 
-def test_booking_carries_the_name_of_a_horse_that_the_client_cannot_see(barn):
+def test_booking_includes_the_name_of_a_horse_that_the_client_cannot_see(barn):
     create_booking(barn.trainer, build_lesson(barn, horseId=store_horse(barn, barn.owner)))
 
     changes = barn.client.pull_changes()
@@ -104,7 +104,7 @@ def test_another_client_receives_only_a_busy_record(barn):
     ]
 
 
-def test_queued_booking_that_conflicts_is_stored_cancelled_and_the_others_stand(barn):
+def test_queued_booking_that_conflicts_is_stored_cancelled_and_the_others_booked(barn):
     create_booking(barn.trainer, build_lesson(barn, clientProfileId=barn.add_client().id))
     taken_lesson, free_lesson = build_lesson(barn), build_lesson(barn, date=WEDNESDAY)
 
@@ -118,7 +118,7 @@ def test_queued_booking_that_conflicts_is_stored_cancelled_and_the_others_stand(
     } == {taken_lesson["id"]: ("cancelled", "trainer_busy"), free_lesson["id"]: ("booked", None)}
 
 
-def test_booking_queued_after_a_lost_response_is_stored_and_announced_once(barn):
+def test_booking_queued_after_a_lost_response_is_stored_and_notified_once(barn):
     lesson = build_lesson(barn)
     record = create_booking(barn.client, lesson)
 

@@ -54,7 +54,7 @@ def test_other_member_cannot_mark_a_no_show(other_member, lesson):
     assert mark_no_show(other_member, lesson)["code"] == "forbidden"
 
 
-def test_cancelled_lesson_takes_no_attendance(barn, lesson):
+def test_attendance_of_a_cancelled_lesson_is_rejected(barn, lesson):
     cancel_bookings(barn.client, lesson)
 
     assert mark_no_show(barn.trainer, lesson)["code"] == "booking_cancelled"

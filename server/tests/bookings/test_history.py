@@ -3,8 +3,7 @@ from uuid import UUID
 
 import pytest
 
-from tackboard.bookings.models import Booking
-from tackboard.memberships.models import Profile
+from tackboard.models import Booking, Profile
 from tests.support.dates import MONDAY, START_INSTANT, YESTERDAY
 from tests.support.factories import build_lesson, create_barn
 from tests.support.records import list_ids
@@ -25,7 +24,7 @@ def store_past_bookings(barn, booking_count):
     with barn.open_write() as write:
         for index in range(booking_count):
             is_lesson = index % 2 == 0
-            write.add_row(
+            write.add_rows(
                 Booking(
                     kind="lesson" if is_lesson else "training",
                     state="cancelled",
@@ -61,7 +60,7 @@ def test_another_barn_does_not_receive_a_past_lesson(api):
 
 @pytest.mark.usefixtures("past_lesson")
 @pytest.mark.parametrize(("state", "expected_count"), [("expired", 1), ("removed", 0)])
-def test_history_lasts_as_long_as_the_membership(barn, state, expected_count):
+def test_history_requires_a_current_membership(barn, state, expected_count):
     update_row(barn, Profile, barn.client.id, state=state, trial_ends_at=START_INSTANT)
 
     assert len(get_page(barn.client)["items"]) == expected_count

@@ -2,12 +2,9 @@ from typing import get_args
 
 import pytest
 
-from tackboard.availability.models import (
-    Venue,
-)
-from tackboard.bookings.conflicts import ConflictCode
 from tackboard.bookings.messages import CONFLICT_EXPLANATIONS
-from tackboard.memberships.models import Profile
+from tackboard.core.conflicts import ConflictCode
+from tackboard.models import Profile, Venue
 from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
 from tests.support.factories import build_lesson
 from tests.support.records import get_revision, list_bookings, list_notification_bodies
@@ -98,7 +95,9 @@ def test_every_conflict_code_has_an_explanation():
         ({"venueId": None}, "changed", "without a venue"),
     ],
 )
-def test_move_says_what_changed(barn, lesson, changes, expected_verb, expected_outcome):
+def test_move_message_names_the_changed_fields(
+    barn, lesson, changes, expected_verb, expected_outcome
+):
     move_booking(barn.trainer, lesson, **changes)
 
     assert list_notification_bodies(barn.client) == [
@@ -152,7 +151,7 @@ def test_cancelling_twelve_weeks_is_one_message(barn, reason):
     )
 
 
-def test_bulk_cancellation_tells_each_client_only_of_their_own_bookings(barn, lesson):
+def test_bulk_cancellation_notifies_each_client_only_of_their_own_bookings(barn, lesson):
     other_client = barn.add_client()
     group_class = create_group_class(barn, riders=[barn.client, other_client])
     [listed_seat] = list_bookings(other_client)

@@ -4,8 +4,9 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 from starlette.status import WS_1013_TRY_AGAIN_LATER
 
-from tackboard import database
-from tackboard.barns.writes import lock_barn
+from tackboard.core import database
+from tackboard.transactions.transaction import Transaction
+from tackboard.transactions.writes import lock_barn
 from tests.support.factories import build_lesson
 from tests.support.faults import build_batch, pause_at_venue_edit, stop_database
 from tests.support.records import pull_values
@@ -30,7 +31,7 @@ def test_booking_gets_503_during_a_restart_and_succeeds_after_it(barn, database_
     assert post_bookings(barn.client, lesson).status_code == 201
 
 
-def test_socket_is_told_to_try_again_during_a_restart(barn, database_url):
+def test_socket_closes_with_1013_during_a_restart(barn, database_url):
     with stop_database(database_url), open_socket(barn.client) as socket:
         assert receive_close(socket) == (WS_1013_TRY_AGAIN_LATER, "")
 
@@ -55,7 +56,7 @@ def test_batch_that_loses_its_connection_gets_503_and_applies_on_retry(barn, eng
 def test_abandoned_transaction_does_not_keep_the_barn_locked(barn, database_url, monkeypatch):
     monkeypatch.setattr(database, "IDLE_TRANSACTION_TIMEOUT", "500ms")
     abandoned_session = Session(database.create_database_engine(database_url))
-    lock_barn(abandoned_session, UUID(barn.id))
+    lock_barn(Transaction(abandoned_session), UUID(barn.id))
 
     response = post_bookings(barn.client, build_lesson(barn))
     abandoned_session.invalidate()

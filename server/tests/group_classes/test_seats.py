@@ -28,7 +28,7 @@ def test_seat_takes_its_placement_and_title_from_its_class(barn):
     assert seat["groupClassTitle"] == "Beginner Jumping"
 
 
-def test_ten_clients_race_for_the_last_seat_and_one_gets_it(barn):
+def test_ten_concurrent_requests_for_the_last_seat_store_one(barn):
     group_class = create_group_class(barn, riders=[barn.client], capacity=2)
     clients = [barn.add_client(f"Rider {index}") for index in range(10)]
     seats = [build_seat(group_class, client) for client in clients]
@@ -68,7 +68,7 @@ def test_permission_follows_the_trainer_of_the_class(barn, role, expected_status
     assert post_bookings(getattr(barn, role), seat).status_code == expected_status
 
 
-def test_sync_does_not_tell_a_client_who_else_is_seated_or_waiting(barn):
+def test_pull_omits_the_ids_of_other_seated_or_waiting_clients(barn):
     leaving_rider, rider, waiting_client = [barn.add_client(name) for name in ("Ava", "Ivy", "Zoe")]
     revision = get_revision(barn)
     group_class = create_group_class(barn, riders=[leaving_rider, rider], capacity=2)

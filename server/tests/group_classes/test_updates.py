@@ -19,7 +19,7 @@ from tests.support.scheduling import (
 )
 
 
-def test_update_carries_the_seats(barn):
+def test_update_propagates_to_the_seats(barn):
     group_class = create_group_class(barn, riders=[barn.client])
     [seat] = list_bookings(barn.client)
     changes = {
@@ -63,7 +63,7 @@ def test_move_onto_the_trainers_lesson_names_the_class(barn):
     assert result["conflicts"] == [{"bookingId": group_class["id"], "code": "trainer_busy"}]
 
 
-def test_move_onto_a_riders_lesson_fails_whole_and_names_the_seat(barn):
+def test_move_onto_a_riders_lesson_fails_atomically_and_names_the_seat(barn):
     group_class = create_group_class(barn, riders=[barn.client, barn.add_client()])
     [seat] = list_bookings(barn.client)
     create_booking(barn.owner, build_lesson(barn, trainerProfileId=barn.add_trainer().id))

@@ -26,7 +26,7 @@ def build_assignment(horse, trainer_id):
     return {"horseId": horse["id"], "trainerProfileId": trainer_id}
 
 
-def test_name_is_stored_without_stray_whitespace(barn):
+def test_name_is_stored_with_normalized_whitespace(barn):
     create_horse(barn, name="  Sir \n Biscuit ")
 
     assert barn.client.pull_changes()["horses"][0]["name"] == "Sir Biscuit"
@@ -94,7 +94,7 @@ def test_previous_owner_loses_the_horse_and_its_rest_periods(barn, horse):
     assert set(barn.client.pull_changes(revision)["removedIds"]) == {horse["id"], rest_period["id"]}
 
 
-def test_upcoming_training_day_goes_to_the_new_owner(barn, horse):
+def test_upcoming_training_day_is_transferred_to_the_new_owner(barn, horse):
     booking_id = store_training_day(barn, horse_id=horse["id"])
     new_owner = barn.add_client()
     revision = get_revision(barn)

@@ -4,10 +4,10 @@ from uuid import UUID, uuid4
 import pytest
 from sqlalchemy import select
 
-from tackboard.database import Base
-from tackboard.horses.models import HorseRestPeriod
-from tackboard.photos.storage import get_photo_path
-from tackboard.subscriptions.models import TRIAL_DURATION
+from tackboard.core.photo_storage import get_photo_path
+from tackboard.models import HorseRestPeriod
+from tackboard.models.base import Base
+from tackboard.models.subscriptions import TRIAL_DURATION
 from tests.support.accounts import EMAIL, request_code, sign_in
 from tests.support.dates import TOMORROW, YESTERDAY
 from tests.support.factories import build_lesson, create_barn

@@ -96,7 +96,7 @@ def test_trainer_cannot_add_a_profile(barn, kind):
     assert get_error(post_profile(barn.trainer, kind)) == (403, "forbidden")
 
 
-def test_link_within_the_owners_account_keeps_the_barns_cover(barn):
+def test_link_within_the_owners_account_keeps_covered_by_barn(barn):
     old_trainer = add_owner_trainer(barn)
     new_trainer = add_profile_to_account(barn, barn.owner, "Nina P.", role="trainer")
 
@@ -105,7 +105,7 @@ def test_link_within_the_owners_account_keeps_the_barns_cover(barn):
     assert (response.json()["coveredByBarn"], response.json()["accessEndsAt"]) == (True, None)
 
 
-def test_link_to_another_account_does_not_pass_on_the_barns_cover(barn):
+def test_link_to_another_account_does_not_transfer_covered_by_barn(barn):
     old_trainer = add_owner_trainer(barn)
 
     response = post_decision(barn.owner, "link", barn.trainer, linkedFromProfileId=old_trainer.id)

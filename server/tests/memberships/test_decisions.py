@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tackboard.subscriptions.models import TRIAL_DURATION
+from tackboard.models.subscriptions import TRIAL_DURATION
 from tests.support.dates import PAID_UNTIL
 from tests.support.factories import create_barn
 from tests.support.memberships import add_applicant, post_decision
@@ -21,7 +21,7 @@ def decide_request(barn, decision, applicant):
         (TRIAL_DURATION, "active", "2027-03-12T13:00:00Z"),
     ],
 )
-def test_approval_starts_a_trial_in_the_state_that_the_clock_gives(
+def test_approval_starts_a_trial_in_the_state_derived_from_the_current_time(
     api, clock, delay, expected_state, expected_trial_end
 ):
     barn = create_barn(api, subscription_expires_at=PAID_UNTIL)

@@ -3,18 +3,19 @@ from itertools import chain
 
 import pytest
 
-from tackboard.availability.models import (
+from tackboard.memberships.linking import REASSIGNED_COLUMNS
+from tackboard.models import (
+    Assignment,
     HorseLimit,
     HorseLimitOverride,
+    HorseRestPeriod,
     HoursException,
+    Notification,
+    ProcessedMutation,
+    Profile,
     TrainerHours,
 )
-from tackboard.database import Base
-from tackboard.horses.models import HorseRestPeriod
-from tackboard.memberships.linking import REASSIGNED_COLUMNS
-from tackboard.memberships.models import Assignment, Profile
-from tackboard.notifications.models import Notification
-from tackboard.sync.models import ProcessedMutation
+from tackboard.models.base import Base
 from tests.support.dates import PAID_UNTIL, START_INSTANT, TODAY, TOMORROW, YESTERDAY
 from tests.support.factories import create_barn
 from tests.support.memberships import add_applicant, post_decision
@@ -152,7 +153,7 @@ def test_repeated_link_notifies_each_profile_once(barn, new_client):
     ("own_expiry", "expected_expiry"),
     [(None, "2027-04-11T13:00:00Z"), (PAID_UNTIL + timedelta(days=1), "2027-04-12T13:00:00Z")],
 )
-def test_new_profile_gets_the_later_paid_time(barn, own_expiry, expected_expiry):
+def test_new_profile_gets_the_later_subscription_expiry(barn, own_expiry, expected_expiry):
     old_client = barn.add_client(subscription_expires_at=PAID_UNTIL)
     new_client = barn.add_client(
         state="expired", trial_ends_at=START_INSTANT, subscription_expires_at=own_expiry

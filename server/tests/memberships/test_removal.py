@@ -1,6 +1,6 @@
 import pytest
 
-from tackboard.availability.models import HorseLimitOverride
+from tackboard.models import HorseLimitOverride
 from tests.support.dates import START_INSTANT, TODAY, TOMORROW, YESTERDAY
 from tests.support.memberships import post_decision
 from tests.support.records import pull_record, pull_values
@@ -24,7 +24,7 @@ def replace_member(barn, member, replacement):
     return post_decision(barn.owner, "remove", member, replacementTrainerProfileId=replacement.id)
 
 
-def test_removed_profile_keeps_none_of_the_barn(barn):
+def test_removed_profile_receives_no_barn_records(barn):
     store_lesson(barn)
     revision = barn.client.pull_changes()["revision"]
 
@@ -67,7 +67,7 @@ def test_repeated_removal_notifies_each_person_once(barn):
     assert pull_values(barn.trainer, "notifications", "type") == ["bookingCancelled"]
 
 
-def test_seat_of_a_removed_client_goes_to_the_waitlist(barn):
+def test_removal_of_a_seated_client_promotes_a_waiting_client(barn):
     class_id, waiting_client = store_class(barn), barn.add_client()
     store_lesson(barn, group_class_id=class_id)
     store_waitlist_entry(barn, class_id, waiting_client)

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tackboard.subscriptions.models import TRIAL_DURATION
+from tackboard.models.subscriptions import TRIAL_DURATION
 from tests.support.accounts import build_auth_headers, create_anonymous_account
 from tests.support.dates import PAID_UNTIL, START_INSTANT
 from tests.support.factories import create_barn

@@ -4,7 +4,7 @@ from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import timedelta
 
-from tackboard.clock import get_current_instant
+from tackboard.core.clock import get_current_instant
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tests.model.effects import assert_effect
 from tests.model.generator import NoCandidateError, PayloadGenerator

@@ -5,8 +5,8 @@ from functools import partial
 import pytest
 from sqlalchemy import update
 
+from tackboard.models import Notification
 from tackboard.notifications.jobs import send_notification_emails
-from tackboard.notifications.models import Notification
 from tests.support.accounts import EMAIL
 from tests.support.notifications import notify_profile
 

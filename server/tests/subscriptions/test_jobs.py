@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.subscriptions.jobs import TRIAL_REMINDER_LEAD_TIME, store_due_state_changes
-from tackboard.subscriptions.models import TRIAL_DURATION
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
 from tests.support.records import list_notification_bodies, pull_record

@@ -3,8 +3,8 @@ from datetime import timedelta
 
 import pytest
 
+from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.subscriptions.jobs import store_due_state_changes
-from tackboard.subscriptions.models import TRIAL_DURATION
 from tests.support.dates import PAID_UNTIL, START_INSTANT
 from tests.support.memberships import create_listed_barn
 from tests.support.responses import get_error, list_invalid_fields

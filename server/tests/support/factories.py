@@ -6,15 +6,14 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from tackboard.auth.service import create_account, create_auth_session
-from tackboard.auth.tokens import encode_token
 from tackboard.availability.defaults import apply_trainer_defaults, create_default_availability
-from tackboard.availability.models import Venue
 from tackboard.barns.join_codes import generate_join_code
-from tackboard.barns.models import Barn
-from tackboard.barns.writes import lock_barn, open_transaction
-from tackboard.clock import get_current_instant
-from tackboard.memberships.models import Assignment, Profile
-from tackboard.subscriptions.models import TRIAL_DURATION
+from tackboard.core.clock import get_current_instant
+from tackboard.core.tokens import encode_token
+from tackboard.models import Assignment, Barn, Profile, Venue
+from tackboard.models.subscriptions import TRIAL_DURATION
+from tackboard.transactions.transaction import open_transaction
+from tackboard.transactions.writes import lock_barn
 from tests.support.dates import TUESDAY
 from tests.support.profile_client import ProfileClient, generate_id
 
@@ -36,8 +35,8 @@ class BarnFixture:
 
     @contextmanager
     def open_write(self):
-        with open_transaction(self.api.app.state.collaborators) as session:
-            yield lock_barn(session, UUID(self.id))
+        with open_transaction(self.api.app.state.collaborators) as transaction:
+            yield lock_barn(transaction, UUID(self.id))
 
     def add_profile(self, role, display_name, **columns):
         with self.open_write() as write:
@@ -59,7 +58,7 @@ class BarnFixture:
         profile = Profile(
             account_id=account.id, role=role, display_name=display_name, **defaults | columns
         )
-        write.add_row(profile)
+        write.add_rows(profile)
         write.session.flush()
         token = encode_token(auth_session_id, self.api.app.state.collaborators.jwt_secret)
         return ProfileClient(self.api, token=token, account_id=account.id, profile_id=profile.id)
@@ -72,7 +71,7 @@ class BarnFixture:
 
     def _insert_client(self, write, display_name, **columns):
         client = self._insert_profile(write, "client", display_name, **columns)
-        write.add_row(
+        write.add_rows(
             Assignment(client_profile_id=UUID(client.id), trainer_profile_id=UUID(self.trainer.id))
         )
         return client
@@ -86,9 +85,9 @@ def create_barn(api, name="Maple Stables", **columns):
         "state": "trial",
         "trial_ends_at": now + TRIAL_DURATION,
     }
-    with open_transaction(api.app.state.collaborators) as session:
-        join_code = generate_join_code(session)
-        session.add(
+    with open_transaction(api.app.state.collaborators) as transaction:
+        join_code = generate_join_code(transaction.session)
+        transaction.session.add(
             Barn(
                 id=barn_id,
                 owner_profile_id=owner_profile_id,
@@ -98,8 +97,8 @@ def create_barn(api, name="Maple Stables", **columns):
                 **defaults | columns,
             )
         )
-        create_default_availability(lock_barn(session, barn_id))
-        venue_id = session.scalar(select(Venue.id).where(Venue.barn_id == barn_id))
+        create_default_availability(lock_barn(transaction, barn_id))
+        venue_id = transaction.session.scalar(select(Venue.id).where(Venue.barn_id == barn_id))
     return BarnFixture(
         api,
         barn_id=barn_id,

@@ -9,7 +9,7 @@ from psycopg import sql
 from sqlalchemy import make_url, select, text
 
 from dev.server.databases import execute_database_command
-from tackboard.availability.models import Venue
+from tackboard.models import Venue
 from tests.support.payloads import build_horse, build_venue
 from tests.support.profile_client import build_mutation
 

@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from tackboard.clock import get_current_instant
+from tackboard.core.clock import get_current_instant
 from tests.support.accounts import build_auth_headers
 
 

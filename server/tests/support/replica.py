@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from tackboard.clock import convert_to_barn_time, get_current_instant
+from tackboard.core.clock import convert_to_barn_time, get_current_instant
 
 METADATA_FIELDS = ("revision", "isSnapshot", "serverTime", "removedIds")
 # The app reads these collections only within `LOADED_PERIOD` before the date in UTC.

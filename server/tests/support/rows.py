@@ -3,11 +3,15 @@
 from datetime import date
 from uuid import UUID
 
-from tackboard.availability.models import HoursException
-from tackboard.bookings.models import Booking
-from tackboard.group_classes.models import GroupClass, WaitlistEntry
-from tackboard.horses.models import Horse, HorseRestPeriod
-from tackboard.memberships.models import Profile
+from tackboard.models import (
+    Booking,
+    GroupClass,
+    Horse,
+    HorseRestPeriod,
+    HoursException,
+    Profile,
+    WaitlistEntry,
+)
 from tests.support.dates import TOMORROW
 
 
@@ -16,7 +20,7 @@ def store_row(barn, model, **columns):
     ids = {name: UUID(value) for name, value in columns.items() if name.endswith(("_id", "_by"))}
     row = model(**columns | ids)
     with barn.open_write() as write:
-        write.add_row(row)
+        write.add_rows(row)
         write.session.flush()
         return str(row.id)
 

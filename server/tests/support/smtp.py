@@ -8,7 +8,7 @@ from threading import Event
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
-from tackboard.settings import MailSettings
+from tackboard.core.settings import MailSettings
 
 LOOPBACK_HOST = "127.0.0.1"
 WAIT_TIMEOUT_SECONDS = 30

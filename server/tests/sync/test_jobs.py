@@ -3,10 +3,8 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
-from tackboard.barns.models import Barn
-from tackboard.notifications.models import Notification
+from tackboard.models import Barn, Notification, ProcessedMutation
 from tackboard.sync.jobs import prune_obsolete_rows
-from tackboard.sync.models import ProcessedMutation
 from tests.support.notifications import notify_profile
 from tests.support.payloads import build_horse
 from tests.support.records import apply_mutation
@@ -20,7 +18,7 @@ def count_rows(engine, model):
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (90, 0)])
-def test_notification_leaves_the_phone_after_90_days(
+def test_notification_is_removed_from_the_phone_after_90_days(
     barn, clock, collaborators, age_days, expected_count
 ):
     notify_profile(barn, barn.client)

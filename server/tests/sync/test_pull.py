@@ -1,12 +1,11 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
-from tackboard.database import BarnRow, Base
-from tackboard.notifications.models import Notification
+from tackboard.models import SYNCED_MODELS, Notification, ProcessedMutation
+from tackboard.models.base import BarnRow, Base
 from tackboard.sync import pull
-from tackboard.sync.models import ProcessedMutation
-from tackboard.sync.tables import SYNCED_MODELS
 from tests.support.actors import resolve_actor
 from tests.support.dates import TODAY, YESTERDAY
 from tests.support.factories import create_barn
@@ -16,6 +15,7 @@ from tests.support.profile_client import generate_id
 from tests.support.records import apply_mutation, create_horse, get_revision, list_ids, pull_values
 from tests.support.responses import get_error, list_invalid_fields
 from tests.support.rows import set_profile_state, store_lesson, store_lesson_with_horse, update_row
+from tests.support.writes import prepare_barn_writes
 
 
 def list_populated_fields(changes):
@@ -177,6 +177,18 @@ def test_every_barn_table_but_processed_mutations_is_checked_for_changes():
     barn_models = {model for model in models if issubclass(model, BarnRow)}
 
     assert barn_models - set(SYNCED_MODELS) == {ProcessedMutation}
+
+
+def test_snapshot_has_a_row_of_every_synced_model(barn, engine):
+    prepare_barn_writes(barn)
+    notify_profile(barn, barn.owner)
+
+    snapshot = barn.owner.request("GET", "/sync").text
+
+    with engine.connect() as connection:
+        for model in SYNCED_MODELS:
+            row_ids = connection.scalars(select(model.id))
+            assert any(f'"id":"{row_id}"' in snapshot for row_id in row_ids), model.__name__
 
 
 @pytest.mark.parametrize("since", ["-1", "latest"])

@@ -71,7 +71,7 @@ def test_rejected_mutation_leaves_the_rest_of_the_batch(barn, build_overrides, e
     assert list_horse_names(barn) == ["A", "C"]
 
 
-def test_refused_mutation_is_rolled_back_whole(barn):
+def test_refused_mutation_is_rolled_back_entirely(barn):
     kept_override = build_horse_limit_override(barn, date=WEDNESDAY)
     deleted_override = build_horse_limit_override(barn)
 

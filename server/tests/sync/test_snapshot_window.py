@@ -2,8 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tackboard.availability.models import HorseLimitOverride, HoursException, VenueBlock
-from tackboard.horses.models import HorseRestPeriod
+from tackboard.models import HorseLimitOverride, HorseRestPeriod, HoursException, VenueBlock
 from tests.support.dates import TODAY
 from tests.support.replica import LAST_DATE_FIELDS, Replica
 from tests.support.rows import store_class, store_horse, store_row

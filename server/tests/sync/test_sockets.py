@@ -4,11 +4,12 @@ from uuid import UUID
 import pytest
 from sqlalchemy import event
 
-from tackboard.auth.credentials import ProfileCredentials
-from tackboard.auth.tokens import decode_token
-from tackboard.barns.writes import lock_barn
+from tackboard.core.tokens import decode_token
+from tackboard.credentials import ProfileCredentials
 from tackboard.sync import sockets
 from tackboard.sync.socket_status import SocketStatusLoader
+from tackboard.transactions.transaction import Transaction
+from tackboard.transactions.writes import lock_barn
 from tests.support.actors import resolve_actor
 from tests.support.factories import create_barn
 from tests.support.records import create_horse, get_revision
@@ -133,7 +134,7 @@ def test_revision_that_was_not_published_is_signalled(barn, collaborators):
         revision = socket.receive_json()["revision"]
 
         with collaborators.write_sessions.begin() as session:
-            lock_barn(session, UUID(barn.id))
+            lock_barn(Transaction(session), UUID(barn.id))
 
         assert socket.receive_json() == {"revision": revision + 1}
 

@@ -1,0 +1,69 @@
+"""Conversion of bookings and group classes to the entries that the rules read."""
+
+from sqlalchemy import Row
+
+from tackboard.availability.intervals import WHOLE_DAY
+from tackboard.booking_rules.schedule import ScheduleEntry
+from tackboard.models import Booking, GroupClass
+
+ScheduledRow = Booking | GroupClass
+ColumnRow = Row[*tuple[object, ...]]
+
+# The columns that the builders below read. A day's rows load much faster than its ORM objects.
+BOOKING_ENTRY_COLUMNS = Booking.__table__.columns[
+    "id",
+    "kind",
+    "date",
+    "start",
+    "end",
+    "trainer_profile_id",
+    "client_profile_id",
+    "horse_id",
+    "venue_id",
+    "group_class_id",
+]
+CLASS_ENTRY_COLUMNS = GroupClass.__table__.columns[
+    "id", "date", "start", "end", "trainer_profile_id", "venue_id", "capacity"
+]
+
+
+def build_entry(row: ScheduledRow) -> ScheduleEntry:
+    return build_booking_entry(row) if isinstance(row, Booking) else build_class_entry(row)
+
+
+def build_booking_entry(booking: Booking | ColumnRow) -> ScheduleEntry:
+    return ScheduleEntry(
+        id=booking.id,
+        kind=booking.kind if booking.group_class_id is None else "seat",
+        date=booking.date,
+        start=booking.start or WHOLE_DAY.start,
+        end=booking.end or WHOLE_DAY.end,
+        trainer_profile_id=booking.trainer_profile_id,
+        client_profile_id=booking.client_profile_id,
+        horse_id=booking.horse_id,
+        venue_id=booking.venue_id,
+        group_class_id=booking.group_class_id,
+        rider_count=1,
+    )
+
+
+def build_class_entry(group_class: GroupClass | ColumnRow) -> ScheduleEntry:
+    return ScheduleEntry(
+        id=group_class.id,
+        kind="class",
+        date=group_class.date,
+        start=group_class.start,
+        end=group_class.end,
+        trainer_profile_id=group_class.trainer_profile_id,
+        client_profile_id=None,
+        horse_id=None,
+        venue_id=group_class.venue_id,
+        group_class_id=None,
+        rider_count=group_class.capacity,
+    )
+
+
+def count_minutes(entry: ScheduleEntry) -> int:
+    start_hour, start_minute = map(int, entry.start.split(":"))
+    end_hour, end_minute = map(int, entry.end.split(":"))
+    return (end_hour - start_hour) * 60 + end_minute - start_minute

@@ -1,0 +1,176 @@
+"""Loading the part of a barn's schedule that a rule check reads."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select
+
+from tackboard.booking_rules.entries import (
+    BOOKING_ENTRY_COLUMNS,
+    CLASS_ENTRY_COLUMNS,
+    ScheduledRow,
+    build_booking_entry,
+    build_class_entry,
+)
+from tackboard.booking_rules.rules import RuleContext
+from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
+from tackboard.models import (
+    BarnHours,
+    Booking,
+    GroupClass,
+    Horse,
+    HorseLimit,
+    HorseLimitOverride,
+    HorseRestPeriod,
+    HoursException,
+    Profile,
+    TrainerHours,
+    Venue,
+    VenueBlock,
+)
+from tackboard.models.base import BarnRow, DeletableBarnRow
+from tackboard.transactions.rows import RowT
+from tackboard.transactions.writes import BarnWrite
+
+ChildT = TypeVar("ChildT", bound=BarnRow)
+
+
+def build_undeleted_filter(model: type[DeletableBarnRow]) -> ColumnElement[bool]:
+    return and_(model.barn_id == bindparam("barn_id"), ~model.is_deleted)
+
+
+def build_period_filter(
+    model: type[HoursException | VenueBlock | HorseRestPeriod],
+) -> ColumnElement[bool]:
+    return and_(
+        build_undeleted_filter(model),
+        model.end_date >= bindparam("first_date"),
+        model.start_date <= bindparam("last_date"),
+    )
+
+
+def build_booked_filter(model: type[ScheduledRow]) -> ColumnElement[bool]:
+    return and_(
+        model.barn_id == bindparam("barn_id"),
+        model.date.in_(bindparam("dates")),
+        model.state == "booked",
+    )
+
+
+# Every booking runs these while it holds the barn's lock, so they are built once, and a parent
+# table is joined to its child table to save a round trip.
+BARN_HOURS_QUERY = (
+    select(BarnHours, HoursException)
+    .outerjoin(HoursException, build_period_filter(HoursException))
+    .where(BarnHours.barn_id.in_(bindparam("keys")))
+)
+TRAINERS_QUERY = (
+    select(Profile, TrainerHours)
+    .outerjoin(
+        TrainerHours, and_(TrainerHours.trainer_profile_id == Profile.id, ~TrainerHours.is_deleted)
+    )
+    .where(Profile.id.in_(bindparam("keys")), Profile.barn_id == bindparam("barn_id"))
+)
+HORSE_LIMITS_QUERY = (
+    select(HorseLimit, HorseLimitOverride)
+    .outerjoin(
+        HorseLimitOverride,
+        and_(
+            HorseLimitOverride.barn_id == HorseLimit.barn_id,
+            HorseLimitOverride.trainer_profile_id == HorseLimit.trainer_profile_id,
+            HorseLimitOverride.date.between(bindparam("first_date"), bindparam("last_date")),
+            ~HorseLimitOverride.is_deleted,
+        ),
+    )
+    .where(HorseLimit.trainer_profile_id.in_(bindparam("keys")), build_undeleted_filter(HorseLimit))
+)
+VENUES_QUERY = (
+    select(Venue, VenueBlock)
+    .outerjoin(VenueBlock, and_(VenueBlock.venue_id == Venue.id, build_period_filter(VenueBlock)))
+    .where(Venue.id.in_(bindparam("keys")), build_undeleted_filter(Venue))
+)
+HORSES_QUERY = (
+    select(Horse, HorseRestPeriod)
+    .outerjoin(
+        HorseRestPeriod,
+        and_(HorseRestPeriod.horse_id == Horse.id, build_period_filter(HorseRestPeriod)),
+    )
+    .where(Horse.id.in_(bindparam("keys")), build_undeleted_filter(Horse))
+)
+BOOKINGS_QUERY = select(*BOOKING_ENTRY_COLUMNS).where(build_booked_filter(Booking))
+CLASSES_QUERY = select(*CLASS_ENTRY_COLUMNS).where(build_booked_filter(GroupClass))
+
+
+def load_rule_context(
+    write: BarnWrite, entries: Sequence[ScheduleEntry], *, is_staff: bool
+) -> RuleContext:
+    return RuleContext(
+        schedule=load_schedule(write, entries), now=write.barn_time, is_staff=is_staff
+    )
+
+
+def load_schedule(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> Schedule:
+    """Load everything booked on the dates of `entries`, and their trainers, venues and horses."""
+    dates = {entry.date for entry in entries}
+    trainer_ids = {entry.trainer_profile_id for entry in entries}
+    horse_trainer_ids = {entry.trainer_profile_id for entry in entries if entry.kind == "training"}
+    venue_ids = {entry.venue_id for entry in entries if entry.venue_id}
+    horse_ids = {entry.horse_id for entry in entries if entry.horse_id}
+
+    [barn_hours], hours_exceptions = load_joined_rows(
+        write, BARN_HOURS_QUERY, {write.barn.id}, dates
+    )
+    trainers, trainer_hours = load_joined_rows(write, TRAINERS_QUERY, trainer_ids, dates)
+    horse_limits, overrides = load_joined_rows(write, HORSE_LIMITS_QUERY, horse_trainer_ids, dates)
+    venues, venue_blocks = load_joined_rows(write, VENUES_QUERY, venue_ids, dates)
+    horses, rest_periods = load_joined_rows(write, HORSES_QUERY, horse_ids, dates)
+    return Schedule(
+        barn_weekly=barn_hours.weekly,
+        hours_exceptions=hours_exceptions,
+        trainers=[
+            trainer
+            for trainer in trainers
+            if trainer.is_member and not trainer.has_access_ended(write.now)
+        ],
+        trainer_hours=trainer_hours,
+        horse_limits=horse_limits,
+        horse_limit_overrides=overrides,
+        venues=venues,
+        venue_blocks=venue_blocks,
+        horses=horses,
+        horse_rest_periods=rest_periods,
+        entries_by_date=load_entries_by_date(write, dates),
+    )
+
+
+def load_joined_rows(
+    write: BarnWrite, query: Select[RowT, ChildT], keys: set[UUID], dates: set[date]
+) -> tuple[list[RowT], list[ChildT]]:
+    """Run an outer join, and return its distinct parent rows and its child rows."""
+    if not keys:
+        return [], []
+    parameters = {
+        "barn_id": write.barn.id,
+        "keys": list(keys),
+        "first_date": min(dates, default=None),
+        "last_date": max(dates, default=None),
+    }
+    pairs = write.session.execute(query, parameters).all()
+    return list({parent for parent, _ in pairs}), [child for _, child in pairs if child]
+
+
+def load_entries_by_date(
+    write: BarnWrite, dates: set[date]
+) -> defaultdict[date, list[ScheduleEntry]]:
+    parameters = {"barn_id": write.barn.id, "dates": list(dates)}
+    entries = [
+        *map(build_booking_entry, write.session.execute(BOOKINGS_QUERY, parameters).all()),
+        *map(build_class_entry, write.session.execute(CLASSES_QUERY, parameters).all()),
+    ]
+    entries_by_date = defaultdict(list)
+    for entry in entries:
+        entries_by_date[entry.date].append(entry)
+    return entries_by_date

@@ -1,0 +1,27 @@
+"""Building and inserting `Booking` rows; no other module does either."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from tackboard.bookings.roster import copy_class_to_seat, remove_seated_clients_from_waitlists
+from tackboard.bookings.schemas import NewBooking
+from tackboard.models import Booking, GroupClass, Horse
+from tackboard.transactions.rows import get_row
+from tackboard.transactions.writes import BarnWrite
+
+
+def build_booking(write: BarnWrite, request: NewBooking, *, created_by: UUID) -> Booking:
+    booking = Booking(**request.model_dump(), state="booked", created_by=created_by)
+    if request.group_class_id is not None:
+        copy_class_to_seat(get_row(write, GroupClass, request.group_class_id), booking)
+    if request.horse_id is not None:
+        horse = get_row(write, Horse, request.horse_id)
+        booking.horse_name = horse.name
+        if request.kind == "training":
+            booking.client_profile_id = horse.owner_profile_id
+    return booking
+
+
+def insert_bookings(write: BarnWrite, bookings: Sequence[Booking]) -> None:
+    write.add_rows(*bookings)
+    remove_seated_clients_from_waitlists(write, bookings)

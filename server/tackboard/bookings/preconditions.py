@@ -1,0 +1,73 @@
+"""The checks that precede the booking rules: state, start time, trainer and length."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import bindparam, select
+
+from tackboard.booking_rules.entries import ScheduledRow, count_minutes
+from tackboard.booking_rules.rules import RuleContext, has_started
+from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
+from tackboard.core.errors import ApiError
+from tackboard.models import Assignment, Booking, Horse
+from tackboard.permissions import (
+    can_manage_profile,
+    can_see_horse,
+    is_staff,
+    is_staff_for_booking,
+    require_permission,
+)
+from tackboard.transactions.rows import get_row
+from tackboard.transactions.writes import ProfileWrite
+
+TRAINER_ID_QUERY = select(Assignment.trainer_profile_id).where(
+    Assignment.client_profile_id == bindparam("client_id"), ~Assignment.is_deleted
+)
+
+
+def require_booked(row: ScheduledRow) -> None:
+    if row.state != "booked":
+        raise ApiError("booking_cancelled", f"{type(row).__name__} {row.id} is cancelled")
+
+
+def require_not_started(entries: Sequence[ScheduleEntry], context: RuleContext) -> None:
+    for entry in entries:
+        if has_started(entry, context):
+            raise ApiError("booking_started", f"{entry.kind} {entry.id} started on {entry.date}")
+
+
+def require_booking_permission(write: ProfileWrite, bookings: Sequence[Booking]) -> None:
+    """Limit a trainer to their own schedule, and a client to their own name, horse and trainer."""
+    if is_staff(write.actor):
+        for booking in bookings:
+            require_permission(is_staff_for_booking, write.actor, booking)
+        return
+    assigned_trainer_id = write.session.scalar(TRAINER_ID_QUERY, {"client_id": write.actor.id})
+    for booking in bookings:
+        require_permission(can_manage_profile, write.actor, booking.client_profile_id)
+        allowed_trainer_ids = [assigned_trainer_id]
+        if booking.horse_id is not None:
+            horse = get_row(write, Horse, booking.horse_id)
+            require_permission(can_see_horse, write.actor, horse)
+            if booking.kind == "training":
+                allowed_trainer_ids.append(horse.assigned_trainer_id)
+        if booking.trainer_profile_id not in allowed_trainer_ids:
+            raise ApiError(
+                "forbidden",
+                f"trainer {booking.trainer_profile_id} is not assigned to client {write.actor.id}",
+            )
+
+
+def require_slot_length(entry: ScheduleEntry, schedule: Schedule) -> None:
+    """Limit a client's lesson to one slot; the rules report a trainer who has no hours."""
+    if entry.kind != "lesson":
+        return
+    minute_count = count_minutes(entry)
+    for hours in schedule.trainer_hours:
+        if (
+            hours.trainer_profile_id == entry.trainer_profile_id
+            and minute_count != hours.slot_minutes
+        ):
+            raise ApiError(
+                "forbidden",
+                f"a client's lesson must last {hours.slot_minutes} minutes, got {minute_count}",
+            )

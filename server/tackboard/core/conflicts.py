@@ -1,0 +1,29 @@
+"""The outcomes of the booking rule check."""
+
+from typing import Literal
+from uuid import UUID
+
+from tackboard.core.schemas import ResponseModel
+
+# In the order in which the rules are checked.
+ConflictCode = Literal[
+    "outside_booking_window",
+    "barn_closed",
+    "trainer_unavailable",
+    "venue_unavailable",
+    "trainer_busy",
+    "venue_full",
+    "class_full",
+    "client_busy",
+    "horse_unavailable",
+    "horse_busy",
+    "horse_lesson_limit_reached",
+    "training_limit_reached",
+]
+
+
+class BookingConflict(ResponseModel):
+    """A broken rule; `booking_id` is the id of a booking or of a group class."""
+
+    booking_id: UUID
+    code: ConflictCode

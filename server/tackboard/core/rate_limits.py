@@ -1,0 +1,39 @@
+"""Rate limit checks; each feature declares its own limits, with a namespace of its own."""
+
+from math import floor
+from typing import Annotated
+
+from fastapi import Depends, Request
+from limits import RateLimitItem
+from limits.strategies import RateLimiter
+
+from tackboard.core.clock import get_current_instant
+from tackboard.core.errors import RateLimitedError
+
+
+def count_attempt(rate_limiter: RateLimiter, limit: RateLimitItem, key: str) -> None:
+    """Count one attempt by `key`, or raise `RateLimitedError` if `limit` is reached."""
+    if not rate_limiter.hit(limit, key):
+        raise build_rate_limited_error(rate_limiter, limit, key)
+
+
+def check_rate_limit(rate_limiter: RateLimiter, limit: RateLimitItem, key: str) -> None:
+    """Raise `RateLimitedError` if `key` has reached `limit`, without counting an attempt."""
+    if not rate_limiter.test(limit, key):
+        raise build_rate_limited_error(rate_limiter, limit, key)
+
+
+def build_rate_limited_error(
+    rate_limiter: RateLimiter, limit: RateLimitItem, key: str
+) -> RateLimitedError:
+    reset_time = rate_limiter.get_window_stats(limit, key).reset_time
+    # The oldest attempt still counts at `reset_time` itself.
+    return RateLimitedError(floor(reset_time - get_current_instant().timestamp()) + 1)
+
+
+async def read_client_address(request: Request) -> str:
+    """Return the peer's address, which uvicorn takes from a trusted proxy's X-Forwarded-For."""
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddressDependency = Annotated[str, Depends(read_client_address)]

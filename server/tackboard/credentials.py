@@ -1,0 +1,115 @@
+"""Reading a request's credentials, and resolving them to an account or a profile.
+
+The dependencies only decode headers. The lookups run in the endpoint's own transaction, so no
+dependency holds a database connection.
+"""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Header
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import Select, bindparam, select
+from sqlalchemy.orm import Session
+
+from tackboard.core.collaborators import CollaboratorsDependency
+from tackboard.core.errors import ApiError
+from tackboard.core.tokens import decode_token
+from tackboard.models import Account, AuthSession, Barn, Profile
+
+BearerDependency = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+# One statement, so that a concurrent merge of accounts is seen in every row or in none.
+AUTHENTICATION_QUERY = (
+    select(Account, Profile, Barn)
+    .join_from(Account, AuthSession)
+    .outerjoin(Profile, Profile.id == bindparam("profile_id"))
+    .outerjoin(Barn, Barn.id == Profile.barn_id)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+    .execution_options(populate_existing=True)
+)
+
+
+class RevokedTokenError(ApiError):
+    def __init__(self) -> None:
+        super().__init__("invalid_token", "the bearer token was revoked")
+
+
+@dataclass(frozen=True)
+class ProfileCredentials:
+    auth_session_id: UUID
+    profile_id: UUID
+
+
+async def read_auth_session_id(
+    collaborators: CollaboratorsDependency, bearer: BearerDependency
+) -> UUID:
+    if bearer is None:
+        raise ApiError("invalid_token", "the Authorization header must hold a bearer token")
+    return decode_token(bearer.credentials, collaborators.jwt_secret)
+
+
+AuthSessionIdDependency = Annotated[UUID, Depends(read_auth_session_id)]
+
+
+async def read_profile_credentials(
+    auth_session_id: AuthSessionIdDependency, x_profile_id: Annotated[UUID, Header()]
+) -> ProfileCredentials:
+    return ProfileCredentials(auth_session_id, x_profile_id)
+
+
+ProfileCredentialsDependency = Annotated[ProfileCredentials, Depends(read_profile_credentials)]
+
+
+def authenticate_account(session: Session, auth_session_id: UUID) -> Account:
+    return require_valid_account(session.scalar(select_account(auth_session_id)))
+
+
+def lock_account(session: Session, auth_session_id: UUID) -> Account:
+    """Authenticate the account and lock its row; call this before locking any barn."""
+    # FOR NO KEY UPDATE does not block a barn write that inserts a profile of this account.
+    statement = select_account(auth_session_id).with_for_update(of=Account, key_share=True)
+    return require_valid_account(session.scalar(statement))
+
+
+def authenticate_profile(session: Session, credentials: ProfileCredentials) -> Profile:
+    profile, _barn = authenticate_profile_with_barn(session, credentials)
+    return profile
+
+
+def authenticate_profile_with_barn(
+    session: Session, credentials: ProfileCredentials
+) -> tuple[Profile, Barn]:
+    row = session.execute(
+        AUTHENTICATION_QUERY,
+        {"auth_session_id": credentials.auth_session_id, "profile_id": credentials.profile_id},
+    ).one_or_none()
+    if row is None:
+        raise RevokedTokenError
+    account, profile, barn = row
+    return require_own_profile(
+        require_valid_account(account), profile, credentials.profile_id
+    ), barn
+
+
+def select_account(auth_session_id: UUID) -> Select[Account]:
+    return select(Account).join(AuthSession).where(AuthSession.id == auth_session_id)
+
+
+def require_valid_account(account: Account | None) -> Account:
+    if account is None:
+        raise RevokedTokenError
+    if account.is_deleted:
+        raise ApiError("account_deleted", f"account {account.id} was deleted")
+    return account
+
+
+def require_own_profile(account: Account, profile: Profile | None, profile_id: UUID) -> Profile:
+    if profile is None:
+        raise ApiError("profile_deleted", f"profile {profile_id} does not exist")
+    if profile.account_id != account.id:
+        raise ApiError("forbidden", f"profile {profile_id} does not belong to account {account.id}")
+    return profile

@@ -1,0 +1,68 @@
+"""Every table; importing this package registers them all with `Base.metadata`."""
+
+from typing import get_args
+
+from tackboard.models.auth import Account, AuthSession, SignInCode
+from tackboard.models.availability import (
+    BarnHours,
+    HorseLimit,
+    HorseLimitOverride,
+    HoursException,
+    TrainerDefaults,
+    TrainerHours,
+    Venue,
+    VenueBlock,
+)
+from tackboard.models.barns import Barn, Category
+from tackboard.models.bookings import Booking
+from tackboard.models.group_classes import GroupClass, WaitlistEntry
+from tackboard.models.horses import Horse, HorseRestPeriod
+from tackboard.models.notifications import Notification
+from tackboard.models.profiles import Assignment, Profile
+from tackboard.models.sync import ProcessedMutation
+
+__all__ = [
+    "Account",
+    "Assignment",
+    "AuthSession",
+    "Barn",
+    "BarnHours",
+    "Booking",
+    "Category",
+    "GroupClass",
+    "Horse",
+    "HorseLimit",
+    "HorseLimitOverride",
+    "HorseRestPeriod",
+    "HoursException",
+    "Notification",
+    "ProcessedMutation",
+    "Profile",
+    "SignInCode",
+    "TrainerDefaults",
+    "TrainerHours",
+    "Venue",
+    "VenueBlock",
+    "WaitlistEntry",
+]
+
+# The rows that reach phones through a pull.
+SyncedRow = (
+    Assignment
+    | BarnHours
+    | Booking
+    | GroupClass
+    | Horse
+    | HorseLimit
+    | HorseLimitOverride
+    | HorseRestPeriod
+    | HoursException
+    | Notification
+    | Profile
+    | TrainerDefaults
+    | TrainerHours
+    | Venue
+    | VenueBlock
+    | WaitlistEntry
+)
+SYNCED_MODELS: tuple[type[SyncedRow], ...] = get_args(SyncedRow)

@@ -1,0 +1,56 @@
+import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tackboard.core.conflicts import ConflictCode
+from tackboard.models.base import BarnRow, build_revision_index
+
+BookingKind = Literal["lesson", "training"]
+# "Completed" is not stored: it is derived from the current time.
+BookingState = Literal["booked", "cancelled"]
+Attendance = Literal["present", "noShow"]
+
+
+class Booking(BarnRow):
+    """A lesson, a seat in a group class (a lesson with `group_class_id`) or a training day."""
+
+    __tablename__ = "bookings"
+    __table_args__ = (
+        build_revision_index(),
+        Index(None, "barn_id", "date", "id"),
+        Index(None, "trainer_profile_id", "date", "id"),
+        Index(None, "client_profile_id", "date", "id"),
+    )
+
+    kind: Mapped[BookingKind]
+    state: Mapped[BookingState]
+    trainer_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    client_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"))
+    venue_id: Mapped[UUID | None] = mapped_column(ForeignKey("venues.id"))
+    off_site_text: Mapped[str | None]
+    date: Mapped[datetime.date]
+    start: Mapped[str | None]
+    end: Mapped[str | None]
+    note: Mapped[str] = mapped_column(default="")
+    attendance: Mapped[Attendance | None]
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+
+    # The name and title are copied here because a phone may lack the horse or the class.
+    horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id"), index=True)
+    horse_name: Mapped[str | None]
+    group_class_id: Mapped[UUID | None] = mapped_column(ForeignKey("group_classes.id"), index=True)
+    group_class_title: Mapped[str | None]
+
+    series_id: Mapped[UUID | None]
+    repeat_weeks: Mapped[int | None]
+
+    cancelled_at: Mapped[datetime.datetime | None]
+    cancelled_by: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))
+    cancellation_reason: Mapped[str | None]
+    is_late_cancellation: Mapped[bool] = mapped_column(default=False)
+    # Set if the booking was cancelled on arrival because it broke a rule.
+    conflict_code: Mapped[ConflictCode | None]

@@ -1,0 +1,43 @@
+import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tackboard.core.conflicts import ConflictCode
+from tackboard.models.base import BarnRow, DeletableBarnRow, build_revision_index
+from tackboard.models.bookings import BookingState
+
+
+class GroupClass(BarnRow):
+    """One occurrence of a class; it, and not its seats, occupies the trainer and the venue."""
+
+    __tablename__ = "group_classes"
+    __table_args__ = (build_revision_index(), Index(None, "barn_id", "date"))
+
+    title: Mapped[str]
+    state: Mapped[BookingState]
+    trainer_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"))
+    venue_id: Mapped[UUID | None] = mapped_column(ForeignKey("venues.id"))
+    off_site_text: Mapped[str | None]
+    date: Mapped[datetime.date]
+    start: Mapped[str]
+    end: Mapped[str]
+    capacity: Mapped[int]
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    series_id: Mapped[UUID | None]
+    repeat_weeks: Mapped[int | None]
+    cancellation_reason: Mapped[str | None]
+    conflict_code: Mapped[ConflictCode | None]
+
+
+class WaitlistEntry(DeletableBarnRow):
+    __tablename__ = "waitlist_entries"
+    __table_args__ = (build_revision_index(),)
+
+    group_class_id: Mapped[UUID] = mapped_column(ForeignKey("group_classes.id"), index=True)
+    client_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id"))
+    # Starts at 1, and is renumbered when an earlier entry leaves.
+    position: Mapped[int]

@@ -1,0 +1,36 @@
+"""The trainer of each client."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tackboard.models import Assignment, Profile
+from tackboard.permissions import can_manage_barn, is_client, is_trainer, require_permission
+from tackboard.profiles.schemas import AssignClientTrainerPayload
+from tackboard.transactions.rows import apply_last_write_wins, get_member
+from tackboard.transactions.writes import BarnWrite, ProfileWrite
+
+
+def assign_client_trainer(write: ProfileWrite, payload: AssignClientTrainerPayload) -> None:
+    require_permission(can_manage_barn, write.actor)
+    client = get_member(write, payload.client_profile_id, is_client)
+    set_client_trainer(write, client, payload.trainer_profile_id)
+
+
+def set_client_trainer(write: ProfileWrite, client: Profile, trainer_id: UUID | None) -> None:
+    if trainer_id is not None:
+        get_member(write, trainer_id, is_trainer)
+    assignment = find_assignment(write, client)
+    if assignment is None:
+        if trainer_id is not None:
+            write.add_rows(Assignment(client_profile_id=client.id, trainer_profile_id=trainer_id))
+        return
+    # Not `advance_updated_at`: here a tombstone means "no trainer", which a later edit may change.
+    apply_last_write_wins(write, assignment)
+    assignment.is_deleted = trainer_id is None
+    assignment.trainer_profile_id = trainer_id or assignment.trainer_profile_id
+
+
+def find_assignment(write: BarnWrite, client: Profile) -> Assignment | None:
+    """Return the only row that `client` can have, deleted or not."""
+    return write.session.scalar(select(Assignment).where(Assignment.client_profile_id == client.id))

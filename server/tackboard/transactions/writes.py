@@ -1,0 +1,112 @@
+"""The barn lock, which every change to a barn must hold."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, update
+from sqlalchemy.orm import Session
+
+from tackboard.core.clock import BarnTime, convert_to_barn_time, get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.errors import NotFoundError
+from tackboard.credentials import ProfileCredentials, authenticate_profile_with_barn
+from tackboard.models import Barn, Profile
+from tackboard.models.base import BarnRow
+from tackboard.permissions import check_write_access
+from tackboard.transactions.record_ids import check_ids_unused
+from tackboard.transactions.transaction import Transaction, open_transaction
+
+LOCK_BARN_STATEMENT = (
+    update(Barn)
+    .where(Barn.id == bindparam("barn_id"))
+    .values(revision=Barn.revision + 1)
+    .returning(Barn)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
+
+
+@dataclass(frozen=True, kw_only=True)
+class BarnWrite:
+    """An open transaction that holds the lock on `barn`."""
+
+    transaction: Transaction
+    barn: Barn
+    now: datetime
+    # When the change was made, which precedes `now` for a queued mutation.
+    updated_at: datetime
+
+    @property
+    def session(self) -> Session:
+        return self.transaction.session
+
+    @property
+    def barn_time(self) -> BarnTime:
+        return convert_to_barn_time(self.now, self.barn.time_zone)
+
+    def add_rows(self, *rows: BarnRow) -> None:
+        """Raise `id_in_use` if an id that is already set, which a phone chose, is not unique."""
+        if row_ids := [row.id for row in rows if row.id]:
+            check_ids_unused(self.session, row_ids)
+        for row in rows:
+            row.barn_id = self.barn.id
+            row.updated_at = self.now
+        self.session.add_all(rows)
+
+    def discard_photo(self, photo_id: UUID | None) -> None:
+        """Delete the file after the commit; call it last, as a savepoint does not roll it back."""
+        if photo_id is not None:
+            self.transaction.discarded_photo_ids.append(photo_id)
+
+
+@dataclass(frozen=True, kw_only=True)
+class ProfileWrite(BarnWrite):
+    actor: Profile
+
+
+def lock_barn(transaction: Transaction, barn_id: UUID) -> BarnWrite:
+    """Lock the barn row and increment its revision.
+
+    The lock makes check-then-insert safe, and makes revisions commit in order, so that a pull
+    never skips a change.
+    """
+    barn = transaction.session.scalar(LOCK_BARN_STATEMENT, {"barn_id": barn_id})
+    if barn is None:
+        raise NotFoundError(Barn, barn_id)
+    transaction.revisions_by_locked_barn_id[barn.id] = barn.revision
+    now = get_current_instant()
+    return BarnWrite(transaction=transaction, barn=barn, now=now, updated_at=now)
+
+
+def lock_barn_as_profile(transaction: Transaction, credentials: ProfileCredentials) -> ProfileWrite:
+    """Lock the barn of the acting profile, whatever the state of either."""
+    actor, barn = authenticate_profile_with_barn(transaction.session, credentials)
+    expected_revision = barn.revision + 1
+    write = lock_barn(transaction, barn.id)
+    if write.barn.revision != expected_revision:
+        # Another write committed after the profile was read, and may have removed it.
+        transaction.session.refresh(actor)
+    return build_profile_write(write, actor)
+
+
+def build_profile_write(write: BarnWrite, actor: Profile) -> ProfileWrite:
+    return ProfileWrite(
+        transaction=write.transaction,
+        barn=write.barn,
+        now=write.now,
+        actor=actor,
+        updated_at=write.now,
+    )
+
+
+@contextmanager
+def open_profile_write(
+    collaborators: Collaborators, credentials: ProfileCredentials
+) -> Iterator[ProfileWrite]:
+    """Open a write for a member whose access, and whose barn's access, has not ended."""
+    with open_transaction(collaborators) as transaction:
+        write = lock_barn_as_profile(transaction, credentials)
+        check_write_access(barn=write.barn, profile=write.actor, now=write.now)
+        yield write
