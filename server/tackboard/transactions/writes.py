@@ -52,7 +52,7 @@ class BarnWrite:
             check_ids_unused(self.session, row_ids)
         for row in rows:
             row.barn_id = self.barn.id
-            row.updated_at = self.now
+            row.updated_at = self.updated_at
         self.session.add_all(rows)
 
     def discard_photo(self, photo_id: UUID | None) -> None:
