@@ -104,7 +104,14 @@ def add_account_email(
     auth_session_id: AuthSessionIdDependency,
     request: schemas.EmailVerification,
 ) -> schemas.TokenResponse:
-    """Add an email; if it has an account, this account's profiles and sessions move into it."""
+    """Add an email; if it has an account, this account's profiles and sessions move into it.
+
+    A retry succeeds although its code is used, because the account then already has the email.
+    """
+    with collaborators.read_sessions.begin() as session:
+        account = authenticate_account(session, auth_session_id)
+        if account.email == request.email:
+            return issue_token(collaborators, account, auth_session_id)
     with open_verified_transaction(collaborators, request) as transaction:
         locked_account = lock_account(transaction.session, auth_session_id)
         account = service.add_email(transaction, locked_account, request.email)

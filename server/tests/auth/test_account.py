@@ -70,6 +70,28 @@ def test_adding_the_same_email_again_keeps_the_account(api, barn):
     assert add_email(client, request_code(api)).json()["accountId"] == client.account_id
 
 
+def test_retry_of_add_email_with_the_used_code_returns_the_account(api, barn):
+    code = request_code(api)
+    add_email(barn.client, code)
+
+    assert add_email(barn.client, code).json()["accountId"] == barn.client.account_id
+
+
+def test_retry_of_a_merge_returns_the_existing_account(api, barn):
+    account_id = sign_in(api)["accountId"]
+    code = request_code(api)
+    add_email(barn.client, code)
+
+    assert add_email(barn.client, code).json()["accountId"] == account_id
+
+
+def test_used_code_does_not_add_the_email_to_another_account(api, barn):
+    code = request_code(api)
+    add_email(barn.client, code)
+
+    assert get_error(add_email(barn.trainer, code)) == (401, "invalid_sign_in_code")
+
+
 def test_add_email_does_not_replace_another_email(api, barn):
     client = barn.add_client(email="leo@example.com")
 
