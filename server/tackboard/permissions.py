@@ -8,7 +8,7 @@ from datetime import datetime
 from typing import Protocol, TypeVarTuple
 from uuid import UUID
 
-from tackboard.core.errors import ApiError
+from tackboard.core.errors import ApiError, RefusalReason
 from tackboard.models import Barn, Booking, GroupClass, Horse, Profile, WaitlistEntry
 from tackboard.models.profiles import ProfileState
 
@@ -39,7 +39,8 @@ def require_permission(
     permission: Callable[[Profile, *ArgumentsT], bool], actor: Profile, *arguments: *ArgumentsT
 ) -> None:
     if not permission(actor, *arguments):
-        raise ApiError("forbidden", f"{permission.__name__} is false for {actor.role} {actor.id}")
+        message = f"{permission.__name__} is false for {actor.role} {actor.id}"
+        raise ApiError("forbidden", message, REFUSAL_REASONS.get(permission))
 
 
 def can_manage_barn(profile: Profile) -> bool:
@@ -94,3 +95,13 @@ def can_see_horse(actor: Profile, horse: Horse) -> bool:
 def can_edit_horse(actor: Profile, barn: Barn, owner_profile_id: UUID) -> bool:
     is_lesson_horse = owner_profile_id == barn.owner_profile_id
     return is_staff(actor) if is_lesson_horse else can_manage_profile(actor, owner_profile_id)
+
+
+# The permissions that a member can lose while their change is queued.
+REFUSAL_REASONS: dict[Callable[..., bool], RefusalReason] = {
+    can_see_booking: "not_own_booking",
+    is_staff_for_booking: "not_own_booking",
+    can_manage_waitlist_entry: "not_own_booking",
+    can_see_horse: "not_own_horse",
+    can_edit_horse: "not_own_horse",
+}

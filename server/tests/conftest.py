@@ -1,4 +1,6 @@
 import socket
+import sys
+from logging.handlers import BufferingHandler
 from uuid import uuid4
 
 import pytest
@@ -20,6 +22,7 @@ from tackboard.core.settings import Settings
 from tackboard.migrations.runner import upgrade_database
 from tackboard.models import Account, AuthSession, Barn, SignInCode
 from tackboard.production import build_collaborators
+from tackboard.sync import push
 from tackboard.sync.redis_channel import RedisRevisionChannel
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
@@ -78,6 +81,16 @@ def collaborators(engine, clock, tmp_path):
 def app():
     """Shared, because building the routes takes longer than most tests."""
     return build_api()
+
+
+@pytest.fixture(autouse=True)
+def mutation_error_records():
+    """Fail a test in which a mutation raised unexpectedly, since the response is still a 200."""
+    handler = BufferingHandler(capacity=sys.maxsize)
+    push.logger.addHandler(handler)
+    yield handler.buffer
+    push.logger.removeHandler(handler)
+    assert [record.exc_info for record in handler.buffer] == []
 
 
 @pytest.fixture

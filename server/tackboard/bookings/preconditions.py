@@ -54,6 +54,7 @@ def require_booking_permission(write: ProfileWrite, bookings: Sequence[Booking])
             raise ApiError(
                 "forbidden",
                 f"trainer {booking.trainer_profile_id} is not assigned to client {write.actor.id}",
+                "trainer_not_assigned",
             )
 
 
@@ -70,4 +71,5 @@ def require_slot_length(entry: ScheduleEntry, schedule: Schedule) -> None:
             raise ApiError(
                 "forbidden",
                 f"a client's lesson must last {hours.slot_minutes} minutes, got {minute_count}",
+                "wrong_lesson_length",
             )

@@ -1,7 +1,9 @@
 """The API's error codes, exception classes and response body."""
 
-from typing import Any, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
+
+from pydantic import Field
 
 from tackboard.core.conflicts import BookingConflict
 from tackboard.core.schemas import ResponseModel
@@ -29,6 +31,18 @@ ErrorCode = Literal[
     "rate_limited",
     "service_unavailable",
     "validation_failed",
+]
+
+# Narrows `forbidden` and `not_found` to a cause that the app can explain.
+RefusalReason = Literal[
+    "member_left",
+    "not_own_booking",
+    "not_own_horse",
+    "trainer_not_assigned",
+    "wrong_lesson_length",
+]
+OptionalRefusalReason = Annotated[
+    RefusalReason | None, Field(exclude_if=lambda value: value is None)
 ]
 
 STATUS_CODES: dict[ErrorCode, int] = {
@@ -66,6 +80,7 @@ class FieldError(ResponseModel):
 
 class ErrorResponse(ResponseModel):
     code: ErrorCode
+    reason: OptionalRefusalReason = None
     message: str
     field_errors: list[FieldError] = []
     conflicts: list[BookingConflict] = []
@@ -74,9 +89,9 @@ class ErrorResponse(ResponseModel):
 class ApiError(Exception):
     """A refusal that becomes an error response, or the result of a rejected mutation."""
 
-    def __init__(self, code: ErrorCode, message: str) -> None:
+    def __init__(self, code: ErrorCode, message: str, reason: RefusalReason | None = None) -> None:
         super().__init__(message)
-        self.body = ErrorResponse(code=code, message=message)
+        self.body = ErrorResponse(code=code, reason=reason, message=message)
         self.headers: dict[str, str] = {}
 
 

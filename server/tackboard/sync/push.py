@@ -1,9 +1,11 @@
 """Applying a phone's queue of mutations."""
 
+import logging
 from dataclasses import replace
 from datetime import UTC, datetime
 
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
 
 from tackboard.core.errors import ApiError
 from tackboard.models import ProcessedMutation
@@ -12,6 +14,8 @@ from tackboard.transactions.rows import SupersededError
 from tackboard.transactions.writes import ProfileWrite
 
 MIN_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
+
+logger = logging.getLogger(__name__)
 
 
 def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushResponse:
@@ -54,8 +58,19 @@ def apply_mutation(write: ProfileWrite, mutation: Mutation) -> MutationResult:
         return MutationResult(id=mutation.id, status="superseded")
     except ApiError as error:
         return MutationResult(
-            id=mutation.id, status="rejected", code=error.body.code, conflicts=error.body.conflicts
+            id=mutation.id,
+            status="rejected",
+            code=error.body.code,
+            reason=error.body.reason,
+            conflicts=error.body.conflicts,
         )
+    except OperationalError:
+        # An outage is not this mutation's fault, so the phone retries the whole batch.
+        raise
+    except Exception:
+        # A defect would fail every retry too, and block the mutations behind this one.
+        logger.exception("%s mutation %s failed unexpectedly", mutation.type, mutation.id)
+        return MutationResult(id=mutation.id, status="rejected", code="internal_error")
     if conflicts:
         return MutationResult(
             id=mutation.id, status="conflict", code="booking_conflict", conflicts=conflicts

@@ -14,7 +14,7 @@ from tackboard.bookings.schemas import (
     LessonHorseBusyBookingRecord,
 )
 from tackboard.core.conflicts import BookingConflict
-from tackboard.core.errors import ErrorCode
+from tackboard.core.errors import ErrorCode, OptionalRefusalReason
 from tackboard.core.schemas import RequestModel, ResponseModel
 from tackboard.group_classes.mutations import GroupClassMutation
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
@@ -45,6 +45,7 @@ class MutationResult(ResponseModel):
     id: UUID
     status: Literal["applied", "superseded", "conflict", "rejected"]
     code: ErrorCode | None = None
+    reason: OptionalRefusalReason = None
     conflicts: list[BookingConflict] = []
 
 

@@ -63,8 +63,10 @@ def list_rows(
 def get_member(
     write: BarnWrite, profile_id: UUID, has_role: Callable[[Profile], bool] | None = None
 ) -> Profile:
-    """Return a current member, expired or not, who passes `has_role`, or raise `NotFoundError`."""
+    """Return a current member, expired or not, who passes `has_role`, or raise `not_found`."""
     profile = get_row(write, Profile, profile_id)
+    if profile.state == "removed":
+        raise ApiError("not_found", f"profile {profile_id} was removed", "member_left")
     if not profile.is_member or (has_role and not has_role(profile)):
         raise NotFoundError(Profile, profile_id)
     return profile

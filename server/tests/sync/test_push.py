@@ -3,6 +3,7 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from tackboard.availability import service as availability_service
 from tests.support.dates import ONE_HOUR_AGO, START_INSTANT, WEDNESDAY
@@ -89,17 +90,33 @@ def test_refused_mutation_is_rolled_back_entirely(barn):
     assert list_ids(barn.owner.pull_changes()["horseLimitOverrides"]) == [kept_override["id"]]
 
 
-def test_batch_that_fails_midway_stores_nothing_and_can_be_retried(barn, monkeypatch):
+def fail_venue_saves(patch, error):
+    patch.setattr(availability_service, "save_venue", Mock(side_effect=error))
+
+
+def test_batch_interrupted_by_an_outage_stores_nothing_and_can_be_retried(barn, monkeypatch):
     mutations = [build_horse_mutation(barn), build_mutation("saveVenue", build_venue(barn))]
     with monkeypatch.context() as patch:
-        patch.setattr(availability_service, "save_venue", Mock(side_effect=RuntimeError))
-        with pytest.raises(RuntimeError):
-            barn.owner.push_mutations(*mutations)
+        fail_venue_saves(patch, OperationalError(None, None, ConnectionError()))
+        assert get_error(post_mutations(barn.owner, mutations)) == (503, "service_unavailable")
     assert list_horse_names(barn) == []
 
     barn.owner.push_mutations(*mutations)
 
     assert list_horse_names(barn) == ["Biscuit"]
+
+
+def test_unexpected_error_is_logged_and_rejects_only_its_mutation(
+    barn, monkeypatch, mutation_error_records
+):
+    mutations = [build_mutation("saveVenue", build_venue(barn)), build_horse_mutation(barn)]
+    fail_venue_saves(monkeypatch, RuntimeError())
+
+    results = barn.owner.push_mutations(*mutations)
+
+    assert list(map(get_outcome, results)) == ["internal_error", "applied"]
+    assert list_horse_names(barn) == ["Biscuit"]
+    assert mutations[0]["id"] in mutation_error_records.pop().getMessage()
 
 
 def test_replay_returns_the_stored_result_and_changes_nothing(barn):
