@@ -2,7 +2,9 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from uuid import UUID
 
+from tackboard.booking_rules.batch_check import list_row_conflicts
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
 from tackboard.booking_rules.schedule import get_start_time
 from tackboard.booking_rules.schedule_loader import load_rule_context
@@ -29,6 +31,10 @@ def cancel_bookings(write: ProfileWrite, payload: CancelBookingsPayload) -> None
         require_permission(can_see_booking, write.actor, booking)
     for group_class in group_classes:
         require_permission(is_staff_for_booking, write.actor, group_class)
+    if payload.only_if_invalid:
+        invalid_ids = find_invalid_ids(write, [*group_classes, *bookings])
+        bookings = [booking for booking in bookings if booking.id in invalid_ids]
+        group_classes = [row for row in group_classes if row.id in invalid_ids]
     bookings_as_client = [
         booking
         for booking in bookings
@@ -43,6 +49,23 @@ def cancel_bookings(write: ProfileWrite, payload: CancelBookingsPayload) -> None
         cancelled_by=write.actor,
         reason=payload.reason or None,
     )
+
+
+def find_invalid_ids(write: BarnWrite, rows: Sequence[ScheduledRow]) -> set[UUID]:
+    """Check `rows` against the rest of the schedule, which takes precedence under a limit.
+
+    Any room that is left goes to classes first, then to the rows that were booked first.
+    """
+    booked_rows = sorted(
+        (row for row in rows if row.state == "booked"),
+        key=lambda row: (isinstance(row, Booking), row.created_at),
+    )
+    return {
+        conflict.booking_id
+        for conflict in list_row_conflicts(write, booked_rows, is_staff=True)
+        # The window limits when a booking can be made, so it never invalidates a stored one.
+        if conflict.code != "outside_booking_window"
+    }
 
 
 def cancel_rows(

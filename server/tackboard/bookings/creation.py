@@ -10,6 +10,7 @@ from tackboard.bookings.lookups import (
     check_category_ids,
     check_client_ids,
     check_placement_ids,
+    check_replaced_ids,
     find_replayed_ids,
 )
 from tackboard.bookings.messages import (
@@ -72,6 +73,7 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
     check_placement_ids(write, bookings)
     check_category_ids(write, {booking.category_id for booking in bookings})
     check_client_ids(write, bookings)
+    check_replaced_ids(write, {booking.replaces_booking_id for booking in bookings})
 
     cancel_conflicting_rows(write, bookings, list_conflicts(entries, context))
     insert_bookings(write, bookings)

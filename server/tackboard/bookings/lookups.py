@@ -8,9 +8,9 @@ from sqlalchemy import bindparam, select
 
 from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.placement import Placement
-from tackboard.core.errors import NotFoundError
+from tackboard.core.errors import InvalidFieldError, NotFoundError
 from tackboard.models import Booking, Category, Profile, Venue
-from tackboard.permissions import is_client, is_trainer
+from tackboard.permissions import can_see_booking, is_client, is_trainer, require_permission
 from tackboard.transactions.rows import get_member, get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
@@ -50,3 +50,14 @@ def check_category_ids(write: BarnWrite, category_ids: set[UUID | None]) -> None
         category = write.session.get(Category, category_id)
         if category is None or category.barn_id not in (None, write.barn.id):
             raise NotFoundError(Category, category_id)
+
+
+def check_replaced_ids(write: ProfileWrite, booking_ids: set[UUID | None]) -> None:
+    for booking_id in filter(None, booking_ids):
+        booking = get_row(write, Booking, booking_id)
+        require_permission(can_see_booking, write.actor, booking)
+        if booking.conflict_code is None:
+            raise InvalidFieldError(
+                "replacesBookingId",
+                f"replacesBookingId must name a refused booking, got {booking_id}",
+            )

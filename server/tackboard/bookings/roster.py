@@ -48,20 +48,15 @@ def remove_waitlist_entries(write: BarnWrite, entries: Sequence[WaitlistEntry]) 
 
 
 def remove_seated_clients_from_waitlists(write: BarnWrite, bookings: Sequence[Booking]) -> None:
-    seat_keys = {
-        (booking.group_class_id, booking.client_profile_id)
+    seat_ids = {
+        (booking.group_class_id, booking.client_profile_id): booking.id
         for booking in bookings
         if booking.group_class_id and booking.state == "booked"
     }
-    entries = list_waitlist_entries(write, {class_id for class_id, _ in seat_keys})
-    remove_waitlist_entries(
-        write,
-        [
-            entry
-            for entry in entries
-            if (entry.group_class_id, entry.client_profile_id) in seat_keys
-        ],
-    )
+    entries = list_waitlist_entries(write, {class_id for class_id, _ in seat_ids})
+    for entry in entries:
+        entry.seat_id = seat_ids.get((entry.group_class_id, entry.client_profile_id))
+    remove_waitlist_entries(write, [entry for entry in entries if entry.seat_id])
 
 
 def resync_waitlist_entries(write: BarnWrite, class_ids: Collection[UUID]) -> None:

@@ -101,7 +101,7 @@ class NewBooking(RequestModel):
     """A booking to create.
 
     A seat takes its trainer, time, venue and category from its class, and a training day takes
-    its client from its horse's owner.
+    its client from its horse's owner. `replacesBookingId` names a booking that was refused.
     """
 
     id: UUID
@@ -119,6 +119,7 @@ class NewBooking(RequestModel):
     note: Note = ""
     series_id: UUID | None = None
     repeat_weeks: RepeatWeeks | None = None
+    replaces_booking_id: UUID | None = None
 
     @model_validator(mode="after")
     def check_fields_match_kind(self) -> Self:
@@ -174,11 +175,15 @@ class MoveBookingsPayload(RequestModel):
 
 
 class CancelBookingsPayload(RequestModel):
-    """Cancels bookings and whole classes in one action, so each person is notified once."""
+    """Cancels bookings and whole classes in one action, so each person is notified once.
+
+    With `onlyIfInvalid`, it cancels only those that break a booking rule when it is applied.
+    """
 
     booking_ids: list[UUID] = Field(max_length=MAX_BOOKING_COUNT)
     group_class_ids: list[UUID] = Field(default=[], max_length=MAX_BOOKING_COUNT)
     reason: ShortText | None = None
+    only_if_invalid: bool = False
 
 
 class UpdateBookingNotePayload(RequestModel):

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from tackboard.bookings.cancellation import cancel_rows
 from tackboard.bookings.messages import build_promotion_messages, send_messages
 from tackboard.bookings.preconditions import require_booked, require_booking_permission
 from tackboard.bookings.promotion import build_seat, promote_waiting_clients
@@ -9,7 +10,7 @@ from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_
 from tackboard.core.clock import BarnTime
 from tackboard.core.errors import ApiError
 from tackboard.group_classes.schemas import JoinWaitlistPayload
-from tackboard.models import GroupClass, WaitlistEntry
+from tackboard.models import Booking, GroupClass, WaitlistEntry
 from tackboard.permissions import can_manage_waitlist_entry, is_client, require_permission
 from tackboard.transactions.rows import find_row, get_member, get_row
 from tackboard.transactions.writes import ProfileWrite
@@ -26,7 +27,7 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
     client = get_member(write, payload.client_profile_id, is_client)
 
     require_booked(group_class)
-    if BarnTime(group_class.date, group_class.start) <= write.barn_time:
+    if has_class_started(write, group_class):
         raise ApiError("booking_started", f"class {group_class.id} started on {group_class.date}")
     seated_ids = {seat.client_profile_id for seat in list_seats(write, [group_class.id])}
     waiting_ids = {entry.client_profile_id for entry in waitlist}
@@ -42,11 +43,21 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
 
 
 def leave_waitlist(write: ProfileWrite, waitlist_entry_id: UUID) -> None:
+    """Remove the entry, or cancel the seat that it became while this mutation was queued."""
     entry = get_row(write, WaitlistEntry, waitlist_entry_id)
     group_class = get_row(write, GroupClass, entry.group_class_id)
     require_permission(can_manage_waitlist_entry, write.actor, entry, group_class)
     if not entry.is_deleted:
         remove_waitlist_entries(write, [entry])
+    elif entry.seat_id and not has_class_started(
+        write, get_row(write, GroupClass, entry.group_class_id)
+    ):
+        seat = get_row(write, Booking, entry.seat_id)
+        cancel_rows(write, bookings=[seat], group_classes=[], cancelled_by=write.actor, reason=None)
+
+
+def has_class_started(write: ProfileWrite, group_class: GroupClass) -> bool:
+    return BarnTime(group_class.date, group_class.start) <= write.barn_time
 
 
 def is_replay(write: ProfileWrite, payload: JoinWaitlistPayload) -> bool:

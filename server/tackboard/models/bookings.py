@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tackboard.core.clock import get_current_instant
 from tackboard.core.conflicts import ConflictCode
 from tackboard.models.base import BarnRow, build_revision_index
 
@@ -38,6 +39,7 @@ class Booking(BarnRow):
     note: Mapped[str] = mapped_column(default="")
     attendance: Mapped[Attendance | None]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_instant)
 
     # The name and title are copied here because a phone may lack the horse or the class.
     horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id"), index=True)
@@ -54,3 +56,5 @@ class Booking(BarnRow):
     is_late_cancellation: Mapped[bool] = mapped_column(default=False)
     # Set if the booking was cancelled on arrival because it broke a rule.
     conflict_code: Mapped[ConflictCode | None]
+    # The refused booking that this one replaces. A foreign key would need an index of its own.
+    replaces_booking_id: Mapped[UUID | None]

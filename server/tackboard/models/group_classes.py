@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tackboard.core.clock import get_current_instant
 from tackboard.core.conflicts import ConflictCode
 from tackboard.models.base import BarnRow, DeletableBarnRow, build_revision_index
 from tackboard.models.bookings import BookingState
@@ -26,6 +27,7 @@ class GroupClass(BarnRow):
     end: Mapped[str]
     capacity: Mapped[int]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
+    created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_instant)
     series_id: Mapped[UUID | None]
     repeat_weeks: Mapped[int | None]
     cancellation_reason: Mapped[str | None]
@@ -41,3 +43,5 @@ class WaitlistEntry(DeletableBarnRow):
     horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id"))
     # Starts at 1, and is renumbered when an earlier entry leaves.
     position: Mapped[int]
+    # The booking that ended the wait.
+    seat_id: Mapped[UUID | None]

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.records import list_bookings, list_notification_bodies
+from tests.support.records import list_bookings, list_notification_bodies, pull_values
 from tests.support.rows import store_horse
 from tests.support.scheduling import cancel_bookings, join_waitlist, list_waitlist_positions
 
@@ -24,6 +24,26 @@ def test_leaving_renumbers_the_later_entries(waiting_clients):
     leave_waitlist(waiting_clients[1], get_entry_id(waiting_clients[1]))
 
     assert list_waitlist_positions(waiting_clients) == [1, None, 2]
+
+
+def test_leaving_after_a_promotion_passes_the_seat_to_the_next_client(barn, waiting_clients):
+    entry_id = get_entry_id(waiting_clients[0])
+    cancel_bookings(barn.client, *list_bookings(barn.client))
+
+    leave_waitlist(waiting_clients[0], entry_id)
+
+    states = [pull_values(client, "bookings", "state") for client in waiting_clients]
+    assert states == [["cancelled"], ["booked"], []]
+
+
+def test_leaving_after_the_class_has_started_keeps_the_seat(barn, clock, waiting_clients):
+    entry_id = get_entry_id(waiting_clients[0])
+    cancel_bookings(barn.client, *list_bookings(barn.client))
+    clock.shift(timedelta(hours=32))
+
+    leave_waitlist(waiting_clients[0], entry_id)
+
+    assert pull_values(waiting_clients[0], "bookings", "state") == ["booked"]
 
 
 def test_leaving_twice_succeeds(waiting_clients):
