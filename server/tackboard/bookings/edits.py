@@ -27,6 +27,7 @@ def update_booking_note(write: ProfileWrite, payload: UpdateBookingNotePayload) 
     require_permission(can_see_booking, write.actor, booking)
     advance_updated_at(write, booking)
     booking.note = payload.note
+    booking.note_author_id = write.actor.id if booking.note else None
 
 
 def set_attendance(write: ProfileWrite, payload: SetAttendancePayload) -> None:

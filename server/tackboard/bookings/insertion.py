@@ -12,6 +12,7 @@ from tackboard.transactions.writes import BarnWrite
 
 def build_booking(write: BarnWrite, request: NewBooking, *, created_by: UUID) -> Booking:
     booking = Booking(**request.model_dump(), state="booked", created_by=created_by)
+    booking.note_author_id = created_by if request.note else None
     if request.group_class_id is not None:
         copy_class_to_seat(get_row(write, GroupClass, request.group_class_id), booking)
     if request.horse_id is not None:

@@ -46,6 +46,8 @@ REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]
         Booking.cancelled_by,
         Booking.client_profile_id,
         Booking.created_by,
+        Booking.note_author_id,
+        Booking.trainer_note_author_id,
         Booking.trainer_profile_id,
     ],
     GroupClass: [GroupClass.created_by, GroupClass.trainer_profile_id],

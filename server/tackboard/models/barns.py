@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -6,7 +5,7 @@ from sqlalchemy import BigInteger, Column, ForeignKey, Index, Table, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tackboard.core.clock import get_current_instant
-from tackboard.models.base import Base, build_revision_index
+from tackboard.models.base import Base, Editable, build_revision_index
 from tackboard.models.subscriptions import Subscriber
 
 BarnState = Literal["trial", "active", "expired"]
@@ -30,7 +29,7 @@ class Category(Base):
     name: Mapped[str]
 
 
-class Barn(Subscriber, Base):
+class Barn(Editable, Subscriber, Base):
     __tablename__ = "barns"
     # The order of the public list.
     __table_args__ = (Index("ix_barns_lower_name_id", text("lower(name)"), "id"),)
@@ -39,7 +38,6 @@ class Barn(Subscriber, Base):
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     # The revision at which this row's other columns last changed.
     details_revision: Mapped[int] = mapped_column(BigInteger, default=0)
-    updated_at: Mapped[datetime]
     # Not a foreign key, because profiles already refer to barns.
     owner_profile_id: Mapped[UUID]
     name: Mapped[str]

@@ -4,7 +4,9 @@ import typing
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from pydantic import JsonValue
 from sqlalchemy import BigInteger, DateTime, ForeignKey, Index, MetaData, Text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 
@@ -24,7 +26,18 @@ class Base(DeclarativeBase):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-2)
 
 
-class BarnRow(Base):
+class Editable:
+    """The columns with which `tackboard.transactions.edits` merges concurrent edits."""
+
+    updated_at: Mapped[datetime] = mapped_column(sort_order=-1)
+    # The time of each field that has no entry in `field_versions`, because it was never edited.
+    initial_updated_at: Mapped[datetime]
+    field_versions: Mapped[dict[str, JsonValue]] = mapped_column(
+        JSONB, default=dict, server_default="{}"
+    )
+
+
+class BarnRow(Editable, Base):
     """A row that belongs to one barn and reaches phones through sync.
 
     `assign_revisions` sets `revision` whenever the row is flushed.
@@ -34,7 +47,6 @@ class BarnRow(Base):
 
     barn_id: Mapped[UUID] = mapped_column(ForeignKey("barns.id", ondelete="CASCADE"), sort_order=-1)
     revision: Mapped[int] = mapped_column(BigInteger, sort_order=-1)
-    updated_at: Mapped[datetime] = mapped_column(sort_order=-1)
 
 
 class DeletableBarnRow(BarnRow):

@@ -36,10 +36,15 @@ class Booking(BarnRow):
     date: Mapped[datetime.date]
     start: Mapped[str | None]
     end: Mapped[str | None]
-    note: Mapped[str] = mapped_column(default="")
     attendance: Mapped[Attendance | None]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_instant)
+
+    # An author is None while the note is empty. Only staff write `trainer_note`.
+    note: Mapped[str] = mapped_column(default="")
+    note_author_id: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))
+    trainer_note: Mapped[str] = mapped_column(default="", server_default="")
+    trainer_note_author_id: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))
 
     # The name and title are copied here because a phone may lack the horse or the class.
     horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id"), index=True)

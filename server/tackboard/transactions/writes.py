@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
@@ -16,6 +16,7 @@ from tackboard.credentials import ProfileCredentials, authenticate_profile_with_
 from tackboard.models import Barn, Profile
 from tackboard.models.base import BarnRow
 from tackboard.permissions import check_write_access
+from tackboard.transactions.edit_log import EditLog
 from tackboard.transactions.record_ids import check_ids_unused
 from tackboard.transactions.transaction import Transaction, open_transaction
 
@@ -52,7 +53,7 @@ class BarnWrite:
             check_ids_unused(self.session, row_ids)
         for row in rows:
             row.barn_id = self.barn.id
-            row.updated_at = self.updated_at
+            row.updated_at = row.initial_updated_at = self.updated_at
         self.session.add_all(rows)
 
     def discard_photo(self, photo_id: UUID | None) -> None:
@@ -64,6 +65,9 @@ class BarnWrite:
 @dataclass(frozen=True, kw_only=True)
 class ProfileWrite(BarnWrite):
     actor: Profile
+    # The barn revision that the actor had when they began the change, if the mutation states it.
+    base_revision: int | None = None
+    edit_log: EditLog = field(default_factory=EditLog)
 
 
 def lock_barn(transaction: Transaction, barn_id: UUID) -> BarnWrite:

@@ -93,6 +93,7 @@ def create_barn(api, name="Maple Stables", **columns):
                 owner_profile_id=owner_profile_id,
                 name=name,
                 join_code=join_code,
+                initial_updated_at=now,
                 updated_at=now,
                 **defaults | columns,
             )
