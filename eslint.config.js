@@ -2,12 +2,83 @@ const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 const { readdirSync } = require("node:fs");
 
+// Bottom to top. A directory imports only those before it, type imports included.
+const LAYERS = [
+  "types",
+  "constants",
+  "lib",
+  "stores",
+  "services",
+  "contexts",
+  "hooks",
+  "components",
+  "screens",
+  "navigation",
+];
+const LIB_SUBJECTS = [
+  "core",
+  "permissions.ts",
+  "barns",
+  "profiles",
+  "memberships",
+  "availability",
+  "booking-rules",
+  "bookings",
+  "group-classes",
+  "horses",
+  "notifications",
+  "sync",
+];
+
+function listLayerZones(parentDirectory, layers) {
+  return layers.map((layer, index) => ({
+    target: `${parentDirectory}/${layer}`,
+    from: parentDirectory,
+    except: [...layers.slice(0, index + 1), "testing"],
+    message: `${layer} may import only what precedes it in: ${layers.join(", ")}.`,
+  }));
+}
+
 const SCREEN_AREA_ZONES = readdirSync(`${__dirname}/client/screens`).map((area) => ({
   target: `client/screens/${area}`,
   from: "client/screens",
   except: [area],
   message: "Move what two areas share to components/, hooks/ or lib/.",
 }));
+
+const STORAGE_MESSAGE = "Reach storage through a hook or a ProfileSession method.";
+const STORAGE_ZONE = {
+  target: ["client/components", "client/screens", "client/navigation"],
+  from: ["client/services/database", "client/services/sync/replica.ts"],
+  message: STORAGE_MESSAGE,
+};
+const DEV_IMPORTS = {
+  regex: "(^|/)(dev|tackboard-dev)(/|$)",
+  message: "client/ must not import dev/.",
+};
+const PLATFORM_IMPORTS = {
+  regex: "^(@?react|@?expo|axios|zustand|@/constants/(configuration|theme))",
+  allowTypeImports: true,
+  message: "lib/ is pure: take the value as a parameter.",
+};
+
+// Node and Chromium have these built-ins, so no test fails on one.
+const HERMES_MESSAGE = "Hermes lacks this built-in.";
+const HERMES_PROPERTIES = [
+  { property: "toSorted" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Intl", property: "ListFormat" },
+  { object: "Intl", property: "PluralRules" },
+  { object: "Intl", property: "RelativeTimeFormat" },
+  { object: "Iterator" },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+const ITERATOR_HELPERS = {
+  selector:
+    "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]" +
+    "[object.callee.object.name!='Object'][property.name!='next']",
+  message: "Hermes lacks iterator helpers. Spread the iterator into an array first.",
+};
 
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "**/*.generated.ts", "server/"] },
@@ -45,16 +116,36 @@ module.exports = defineConfig([
   {
     files: ["client/**"],
     rules: {
-      "no-restricted-imports": [
+      "import/no-restricted-paths": [
         "error",
         {
-          patterns: [
-            { regex: "(^|/)(dev|tackboard-dev)(/|$)", message: "client/ must not import dev/." },
+          zones: [
+            ...listLayerZones("client", LAYERS),
+            ...listLayerZones("client/lib", LIB_SUBJECTS),
+            ...SCREEN_AREA_ZONES,
+            STORAGE_ZONE,
           ],
         },
       ],
-      "import/no-restricted-paths": ["error", { zones: SCREEN_AREA_ZONES }],
       "no-restricted-globals": ["error", "__DEV__"],
+      "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS] }],
+      "no-restricted-properties": ["error", ...HERMES_PROPERTIES],
+      "no-restricted-syntax": ["error", ITERATOR_HELPERS],
+    },
+  },
+  {
+    files: ["client/lib/**"],
+    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS, PLATFORM_IMPORTS] }] },
+  },
+  {
+    files: ["client/{components,screens,navigation}/**"],
+    ignores: ["**/*.test.*"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ITERATOR_HELPERS,
+        { selector: "Identifier[name=/^(replica|database)$/]", message: STORAGE_MESSAGE },
+      ],
     },
   },
   {

@@ -10,7 +10,7 @@ import { useColorScheme } from "react-native";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { ErrorBoundary } from "@/components/layout/ErrorBoundary";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import { RuntimeProvider } from "@/contexts/RuntimeProvider";
 import { Navigation } from "@/navigation/Navigation";

@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 
 import { App } from "@/App";
+import { TimePicker } from "@/components/forms/TimePicker";
 import { BUGSNAG_API_KEY, requireConfiguredApiUrl } from "@/constants/configuration";
 import { startCrashReporting } from "@/services/device/crash-reporting";
 import { DEVICE_SERVICES } from "@/services/device/device-services";
@@ -16,6 +17,7 @@ void preventAutoHideAsync();
 
 const services: Services = {
   ...DEVICE_SERVICES,
+  TimePicker,
   apiUrl: requireConfiguredApiUrl(),
   createBilling: createUnavailableBilling,
   push: devicePush,

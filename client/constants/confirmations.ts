@@ -1,4 +1,10 @@
-import type { ConfirmationRequest } from "@/services/services";
+export interface ConfirmationRequest {
+  title: string;
+  message: string;
+  /** The label of the destructive button. */
+  confirmLabel: string;
+  cancelLabel: string;
+}
 
 export const DISCARD_CONFIRMATION: ConfirmationRequest = {
   title: "Discard your changes?",

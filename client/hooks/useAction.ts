@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
-import { describeError } from "@/lib/format/errors";
-import { ApiError } from "@/services/api/api-error";
+import { ApiError } from "@/lib/core/api-error";
+import { describeError } from "@/lib/core/error-messages";
 
 export interface Action<Arguments extends unknown[] = []> {
   run: (...values: Arguments) => void;

@@ -1,6 +1,6 @@
-import { useOpenTab } from "@/hooks/useOpenTab";
-import type { BookingPrefill } from "@/navigation/stack";
-import type { BookingRecord } from "@/services/api/types.generated";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import type { BookingRecord } from "@/types/api.generated";
+import type { BookingPrefill } from "@/types/routes";
 
 /** Returns a function that opens the booking form with everything of a booking but its time. */
 export function useBookAgain(): (booking: BookingRecord) => void {

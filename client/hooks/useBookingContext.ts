@@ -1,10 +1,32 @@
+import { useAccess, useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { useRuleContext } from "@/hooks/useRuleContext";
-import type { BookingContext } from "@/lib/booking-forms/form";
+import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import { getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
+import type { BookingContext, FormBlocker } from "@/lib/bookings/forms/form";
+import type { DateRange } from "@/lib/core/dates";
 
 export function useBookingContext(): BookingContext {
   const ruleContext = useRuleContext();
   const records = useRecords();
   const viewer = useProfile();
   return { ...ruleContext, records, viewer };
+}
+
+export function useRuleContext(): RuleContext {
+  const records = useRecords();
+  const now = useBarnTime();
+  const { role } = useProfile();
+  const schedule = buildSchedule(records);
+  return { schedule, now, isStaff: role !== "client" };
+}
+
+/** Returns the range from today to the last date that can be booked. */
+export function useUpcomingDates(): DateRange {
+  return getBookingWindow({ now: useBarnTime(), isStaff: false });
+}
+
+export function useAccessBlocker(): FormBlocker | undefined {
+  const { status } = useAccess();
+  if (status === "barn_expired") return "barnExpired";
+  return status === "member_expired" ? "memberExpired" : undefined;
 }

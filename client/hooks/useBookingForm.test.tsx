@@ -3,11 +3,11 @@ import { act, renderHook } from "@testing-library/react-native";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useBookingForm } from "@/hooks/useBookingForm";
-import type { BookingPrefill } from "@/navigation/stack";
 import { createRuntime } from "@/services/runtime";
 import { buildRecords } from "@/testing/builders";
 import { FRIDAY, TUESDAY } from "@/testing/dates";
 import { createFakePhone, installProfile } from "@/testing/fake-phone";
+import type { BookingPrefill } from "@/types/routes";
 
 const PREFILL: BookingPrefill = { date: TUESDAY, start: "10:00" };
 

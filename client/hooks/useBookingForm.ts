@@ -4,15 +4,15 @@ import { Keyboard } from "react-native";
 
 import { type Action, useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import type { LessonEdits } from "@/lib/booking-forms/lesson";
-import type { TrainingEdits } from "@/lib/booking-forms/training";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import { findById } from "@/lib/collections";
-import { formatDateList } from "@/lib/format/dates";
-import type { BookingPrefill } from "@/navigation/stack";
-import { hasErrorCode } from "@/services/api/api-error";
-import type { NewBooking } from "@/services/api/types.generated";
+import type { LessonEdits } from "@/lib/bookings/forms/lesson";
+import type { TrainingEdits } from "@/lib/bookings/forms/training";
+import { hasErrorCode } from "@/lib/core/api-error";
+import { findById } from "@/lib/core/collections";
 import { generateId } from "@/services/ids";
+import { formatDateList } from "@/services/locale";
+import type { NewBooking } from "@/types/api.generated";
+import type { BookingPrefill } from "@/types/routes";
 
 type Edits = LessonEdits & TrainingEdits;
 

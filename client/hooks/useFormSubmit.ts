@@ -1,8 +1,8 @@
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
 import { type Action, useAction } from "@/hooks/useAction";
-import { describeInvalidField } from "@/lib/input/field-schemas";
-import { hasErrorCode } from "@/services/api/api-error";
+import { hasErrorCode } from "@/lib/core/api-error";
+import { describeInvalidField } from "@/lib/core/field-schemas";
 
 /** Validates and submits `form`, and shows the server's field errors under the fields they name. */
 export function useFormSubmit<Values extends FieldValues>(

@@ -1,9 +1,15 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { CommonActions, type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 
-import type { StackRoute } from "@/navigation/stack";
+import type { StackRoute, TabRoutes } from "@/types/routes";
 
 /** Returns a function that opens a route whose name is known only at run time. */
 export function useOpenRoute(): (route: StackRoute) => void {
   const navigation = useNavigation();
   return ({ name, params }) => navigation.dispatch(CommonActions.navigate(name, params));
+}
+
+/** Returns a function that closes any screens above the tabs and shows the given tab. */
+export function useOpenTab(): (tab: NavigatorScreenParams<TabRoutes>) => void {
+  const navigation = useNavigation();
+  return (tab) => navigation.navigate("Tabs", tab, { pop: true });
 }

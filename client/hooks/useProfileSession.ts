@@ -2,7 +2,7 @@ import { use } from "react";
 import { useStore } from "zustand";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
-import type { BarnRecords, Profile } from "@/lib/records";
+import type { BarnRecords, Profile } from "@/lib/core/records";
 import type { ProfileSession } from "@/services/sync/profile-session";
 import type { ProfileState } from "@/stores/profile-store";
 
@@ -23,4 +23,9 @@ export function useRecords(): BarnRecords {
 
 export function useProfile(): Profile {
   return useProfileState((state) => state.profile);
+}
+
+/** True while SQLite lacks some of the profile's past bookings. */
+export function useIsBackfilling(): boolean {
+  return useProfileState(({ deviceProfile }) => deviceProfile.backfill !== null);
 }

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { RuntimeContext } from "@/contexts/RuntimeContext";
 import type { Runtime } from "@/services/runtime";
 import type { Services } from "@/services/services";
+import type { ProfileSession } from "@/services/sync/profile-session";
 import type { DeviceState } from "@/stores/device-store";
 
 export function useRuntime(): Runtime {
@@ -16,6 +17,6 @@ export function useServices(): Services {
   return useRuntime().services;
 }
 
-export function useDeviceState<T>(select: (state: DeviceState) => T): T {
+export function useDeviceState<T>(select: (state: DeviceState<ProfileSession>) => T): T {
   return useStore(useRuntime().store, select);
 }

@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { Action } from "@/hooks/useAction";
 import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
-import { buildOptionalTextSchema } from "@/lib/input/field-schemas";
+import { buildOptionalTextSchema } from "@/lib/core/field-schemas";
 
 interface TextSheetFormOptions {
   limits: { maxLength: number };

@@ -5,7 +5,7 @@ import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useColors } from "@/hooks/useColors";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { AppStack } from "@/navigation/AppStack";
-import { navigationRef } from "@/navigation/navigation-ref";
+import { navigationRef } from "@/services/navigation-ref";
 
 /** Remounts for each activation, so that no screen outlives the profile that it was opened for. */
 export function Navigation(): ReactNode {

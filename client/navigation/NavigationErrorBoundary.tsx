@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ErrorBoundary, type ErrorBoundaryProps } from "@/components/ErrorBoundary";
+import { ErrorBoundary, type ErrorBoundaryProps } from "@/components/layout/ErrorBoundary";
 import { useRuntime } from "@/hooks/useRuntime";
 
 /**

@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { BrandGradient } from "@/components/BrandGradient";
-import { Icon } from "@/components/Icon";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { BrandGradient } from "@/components/base/BrandGradient";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { SHADOWS, SIZES } from "@/constants/theme";
 import { useTabBarOffset } from "@/hooks/useBottomInset";
 

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
-import type { TabRoutes } from "@/navigation/stack";
 import { TabBar } from "@/navigation/TabBar";
-import { BookLessonScreen } from "@/screens/booking/BookLessonScreen";
-import { BookTrainingScreen } from "@/screens/booking/BookTrainingScreen";
+import { BookLessonScreen } from "@/screens/booking/lesson/BookLessonScreen";
+import { BookTrainingScreen } from "@/screens/booking/training/BookTrainingScreen";
 import { HistoryScreen } from "@/screens/history/HistoryScreen";
 import { HomeScreen } from "@/screens/home/HomeScreen";
-import { NetworkScreen } from "@/screens/network/NetworkScreen";
+import { NetworkScreen } from "@/screens/network/roster/NetworkScreen";
+import type { TabRoutes } from "@/types/routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

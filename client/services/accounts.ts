@@ -1,16 +1,16 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { createStore } from "zustand/vanilla";
 
+import { ApiError } from "@/lib/core/api-error";
 import {
   addAccountEmail,
   createAnonymousAccount,
   refreshToken,
   verifySignInCode,
 } from "@/services/api/account";
-import { ApiError } from "@/services/api/api-error";
 import { type ApiClient, createApiClient } from "@/services/api/client";
-import type { EmailVerification, TokenResponse } from "@/services/api/types.generated";
 import type { Services } from "@/services/services";
+import type { EmailVerification, TokenResponse } from "@/types/api.generated";
 
 const TOKEN_REFRESH_AGE_MS = 30 * millisecondsInDay;
 
@@ -70,7 +70,7 @@ export class Accounts {
     return response.accountId;
   }
 
-  /** Returns `accountId`, or the id of the email's existing account, which absorbs this one. */
+  /** Returns `accountId`, or the id of the email's existing account, into which this one is merged. */
   async addEmail(accountId: string, verification: EmailVerification): Promise<string> {
     const response = await addAccountEmail(this.createAccountApi(accountId), verification);
     this.setCredentials(response, verification.email);

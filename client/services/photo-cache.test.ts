@@ -1,4 +1,4 @@
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildHorse, buildProfile, buildRecords } from "@/testing/builders";
 import { launchSyncedPhone } from "@/testing/launch-runtime";
 

@@ -1,6 +1,6 @@
-import { isMember } from "@/lib/selectors";
+import { isMember } from "@/lib/core/selectors";
 import { Runtime } from "@/services/runtime";
-import { subscribeToProfiles } from "@/stores/profile-changes";
+import { subscribeToProfiles } from "@/stores/device-store";
 import type { ProfileState } from "@/stores/profile-store";
 
 function listPhotographedHorseIds({ confirmedRecords }: ProfileState): string[] {

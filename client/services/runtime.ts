@@ -1,32 +1,21 @@
 import { Mutex } from "async-mutex";
 
-import { isClosedProfile } from "@/lib/selectors";
-import type { StackRoute } from "@/navigation/stack";
+import { ApiError } from "@/lib/core/api-error";
+import { isClosedProfile } from "@/lib/core/selectors";
 import { Accounts } from "@/services/accounts";
 import { deleteAccount, fetchAccountProfiles, revokeToken } from "@/services/api/account";
-import { ApiError } from "@/services/api/api-error";
-import type {
-  AccountProfile,
-  EmailVerification,
-  ProfileRecord,
-} from "@/services/api/types.generated";
 import { type Database, prepareDatabase } from "@/services/database/database";
-import {
-  type DeviceProfile,
-  insertDeviceProfile,
-  loadDeviceProfiles,
-} from "@/services/database/device-profiles";
-import {
-  loadPreferences,
-  type Preferences,
-  savePreferences,
-} from "@/services/database/preferences";
+import { insertDeviceProfile, loadDeviceProfiles } from "@/services/database/device-profiles";
+import { loadPreferences, savePreferences } from "@/services/database/preferences";
 import { saveRecords } from "@/services/database/records";
 import { generateId } from "@/services/ids";
 import type { Services } from "@/services/services";
 import { ProfileSession } from "@/services/sync/profile-session";
 import { loadReplica } from "@/services/sync/replica";
-import { createDeviceStore, type DeviceStore } from "@/stores/device-store";
+import { createDeviceStore, type DeviceStore, type Preferences } from "@/stores/device-store";
+import type { DeviceProfile } from "@/stores/profile-store";
+import type { AccountProfile, EmailVerification, ProfileRecord } from "@/types/api.generated";
+import type { StackRoute } from "@/types/routes";
 
 /** The running app apart from its screens: the profiles on this phone, and which one is active. */
 export class Runtime {
@@ -40,7 +29,7 @@ export class Runtime {
   constructor(
     readonly services: Services,
     readonly database: Database,
-    readonly store: DeviceStore,
+    readonly store: DeviceStore<ProfileSession>,
   ) {
     this.accounts = new Accounts(services, () => store.getState().isOnline);
   }

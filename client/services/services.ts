@@ -1,9 +1,11 @@
-// Everything that the app takes from outside itself. An entry point builds it and hands it to `App`.
+// The app's external dependencies. An entry point builds them and passes them to `App`.
 import type { CreateAxiosDefaults } from "axios";
 import type { ComponentType } from "react";
 
-import type { NotificationRecord, SubscriptionStatus } from "@/services/api/types.generated";
+import type { ConfirmationRequest } from "@/constants/confirmations";
+import type { PushMessage, Reminder } from "@/lib/notifications/messages";
 import type { SqlConnection } from "@/services/database/database";
+import type { SubscriptionStatus } from "@/types/api.generated";
 
 export interface Services {
   apiUrl: string;
@@ -46,19 +48,6 @@ export interface Billing {
   restore: () => Promise<SubscriptionStatus>;
 }
 
-/** The record that a notification opens, and the profile under which it opens. */
-export type NotificationSubject = Pick<
-  NotificationRecord,
-  "profileId" | "subjectType" | "subjectId"
->;
-
-export interface PushMessage {
-  id: string;
-  title: string;
-  body: string;
-  subject: NotificationSubject;
-}
-
 export interface Push {
   /** Resolves to whether notifications are allowed. */
   requestPermission: () => Promise<boolean>;
@@ -67,21 +56,9 @@ export interface Push {
   onMessage: (listener: (message: PushMessage) => void) => () => void;
 }
 
-export interface Reminder extends PushMessage {
-  triggerAtMs: number;
-}
-
 export interface LocalNotifications {
   showMessage: (message: PushMessage) => Promise<void>;
   replaceReminders: (reminders: Reminder[]) => Promise<void>;
-}
-
-export interface ConfirmationRequest {
-  title: string;
-  message: string;
-  /** The label of the destructive button. */
-  confirmLabel: string;
-  cancelLabel: string;
 }
 
 /** A time picker is open for as long as it is mounted. Times are `HH:mm`. */

@@ -1,10 +1,10 @@
 // Reports the store's status of a profile's subscription to the server.
-import { getSubscriber } from "@/lib/access";
-import { ApiError } from "@/services/api/api-error";
+import { getSubscriber } from "@/lib/core/access";
+import { ApiError } from "@/lib/core/api-error";
 import { putSubscription } from "@/services/api/subscriptions";
-import type { SubscriptionStatus } from "@/services/api/types.generated";
 import type { Billing, BillingPlan } from "@/services/services";
 import type { ProfileSession } from "@/services/sync/profile-session";
+import type { SubscriptionStatus } from "@/types/api.generated";
 
 export type ReportOutcome = "recorded" | "unchanged" | "inactive";
 
@@ -48,7 +48,7 @@ export async function reconcileSubscription(
   try {
     await reportStatus(session, await billing.getStatus());
   } catch (error) {
-    // The last known status stands until the next reconnect or foreground tries again.
+    // The last known status is kept until the next reconnect or foreground tries again.
     if (!(error instanceof ApiError)) throw error;
   }
 }

@@ -1,21 +1,35 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { StackRoute } from "@/navigation/stack";
-import type { Preferences } from "@/services/database/preferences";
-import type { ProfileSession } from "@/services/sync/profile-session";
+import type { Profile } from "@/lib/core/records";
+import type { ProfileState, ProfileStore } from "@/stores/profile-store";
+import type { StackRoute } from "@/types/routes";
+
+export interface DeletedProfile extends Pick<Profile, "id" | "displayName" | "role"> {
+  barnName: string;
+}
+
+/** The settings of this phone, shared by its profiles. */
+export interface Preferences {
+  /** Null until the user has been asked. */
+  notificationsEnabled: boolean | null;
+  reminderLeadMinutes: number;
+  /** Profiles that the server deleted, until the user dismisses their notices. */
+  deletedProfiles: DeletedProfile[];
+}
 
 /** One choice of the active profile; each starts navigation afresh. */
-interface Activation {
+interface Activation<Session> {
   id: string;
-  session: ProfileSession;
+  session: Session;
   /** The screen to open on top of Home. */
   route: StackRoute | null;
 }
 
-export interface DeviceState {
-  sessions: ProfileSession[];
+/** `Session` is the service that runs one profile, which this layer cannot import. */
+export interface DeviceState<Session> {
+  sessions: Session[];
   /** Null while the phone has no profile. */
-  activation: Activation | null;
+  activation: Activation<Session> | null;
   /** The open forms that have unsaved edits. */
   editedFormCount: number;
   preferences: Preferences;
@@ -24,10 +38,10 @@ export interface DeviceState {
   clockMs: number;
 }
 
-export type DeviceStore = StoreApi<DeviceState>;
+export type DeviceStore<Session> = StoreApi<DeviceState<Session>>;
 
-export function createDeviceStore(preferences: Preferences): DeviceStore {
-  return createStore<DeviceState>(() => ({
+export function createDeviceStore<Session>(preferences: Preferences): DeviceStore<Session> {
+  return createStore<DeviceState<Session>>(() => ({
     sessions: [],
     activation: null,
     editedFormCount: 0,
@@ -35,4 +49,25 @@ export function createDeviceStore(preferences: Preferences): DeviceStore {
     isOnline: true,
     clockMs: Date.now(),
   }));
+}
+
+/** Reports each change of every profile on the phone, later ones too; returns the unsubscriber. */
+export function subscribeToProfiles<Session extends { store: ProfileStore }>(
+  deviceStore: DeviceStore<Session>,
+  listener: (state: ProfileState, previousState: ProfileState) => void,
+): () => void {
+  const subscribeToSessions = (): (() => void)[] =>
+    deviceStore.getState().sessions.map(({ store }) => store.subscribe(listener));
+  let unsubscribers = subscribeToSessions();
+  const unsubscribeFromSessions = (): void => unsubscribers.forEach((unsubscribe) => unsubscribe());
+
+  const unsubscribeFromDevice = deviceStore.subscribe(({ sessions }, previousState) => {
+    if (sessions === previousState.sessions) return;
+    unsubscribeFromSessions();
+    unsubscribers = subscribeToSessions();
+  });
+  return () => {
+    unsubscribeFromDevice();
+    unsubscribeFromSessions();
+  };
 }

@@ -1,15 +1,32 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { findById } from "@/lib/collections";
-import { applyMutations } from "@/lib/mutations/apply-mutations";
+import { findById } from "@/lib/core/collections";
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import { applyMutations } from "@/lib/sync/apply-mutations";
 import {
   isAccepted,
   listScheduleIds,
   listUnsentMutations,
   type QueuedMutation,
-} from "@/lib/mutations/queue";
-import type { BarnRecords, Profile } from "@/lib/records";
-import type { DeviceProfile } from "@/services/database/device-profiles";
+} from "@/lib/sync/queue";
+
+/** What this phone keeps about one of its profiles, apart from the barn's records. */
+export interface DeviceProfile {
+  profileId: string;
+  accountId: string;
+  /** The profile with the latest value is the active one. */
+  lastUsedAtMs: number;
+  inboxReadAtMs: number;
+  dismissedPromptIds: string[];
+  /** Null until the first pull. */
+  revision: number | null;
+  /** The next page of past bookings to fetch; null once all have arrived. */
+  backfill: { cursor: string | null } | null;
+  /** The server's clock minus the phone's. */
+  clockOffsetMs: number;
+  /** True while the server refuses the queue because access has expired. */
+  isQueueBlocked: boolean;
+}
 
 /** The part of a profile's state that SQLite holds. */
 export interface StoredProfileState {

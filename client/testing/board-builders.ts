@@ -1,8 +1,8 @@
-import { type BoardGrouping, listBoardColumns } from "@/lib/board/columns";
-import { listBoardEntries } from "@/lib/board/entries";
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
-import { findById } from "@/lib/collections";
-import type { BarnRecords } from "@/lib/records";
+import { findById } from "@/lib/core/collections";
+import type { BarnRecords } from "@/lib/core/records";
+import { type BoardGrouping, listBoardColumns } from "@/screens/home/board/model/columns";
+import { listBoardEntries } from "@/screens/home/board/model/entries";
 import { buildProfile } from "@/testing/builders";
 import { TUESDAY } from "@/testing/dates";
 

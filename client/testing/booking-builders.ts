@@ -1,13 +1,9 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
-import type { BarnRecords, BusyBooking } from "@/lib/records";
-import type {
-  BookingRecord,
-  HoursExceptionRecord,
-  WeeklyRange,
-} from "@/services/api/types.generated";
-import { buildBooking, buildRecords, buildStamp } from "@/testing/builders";
+import type { BarnRecords, BusyBooking } from "@/lib/core/records";
+import { buildBooking, buildMetadata, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
+import type { BookingRecord, HoursExceptionRecord, WeeklyRange } from "@/types/api.generated";
 
 /** Turns `buildBooking`'s lesson into a training day of the horse "juniper". */
 export const TRAINING_DAY_FIELDS = {
@@ -30,7 +26,7 @@ export function buildRuleContext(overrides: Partial<BarnRecords> = {}): RuleCont
 
 export function buildClosedDate(date: string): HoursExceptionRecord {
   return {
-    ...buildStamp(),
+    ...buildMetadata(),
     trainerProfileId: null,
     startDate: date,
     endDate: date,
@@ -60,9 +56,9 @@ export function buildTrainerHours(
   slotMinutes = 60,
   trainerProfileId = "sarah",
 ) {
-  return { ...buildStamp(), trainerProfileId, weekly, slotMinutes };
+  return { ...buildMetadata(), trainerProfileId, weekly, slotMinutes };
 }
 
 export function buildRestDay(horseId: string, date: string) {
-  return { ...buildStamp(), horseId, startDate: date, endDate: date, reason: "" };
+  return { ...buildMetadata(), horseId, startDate: date, endDate: date, reason: "" };
 }

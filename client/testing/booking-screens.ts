@@ -1,13 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 
 import type { ConflictCode } from "@/lib/booking-rules/rules";
-import type { BarnRecords } from "@/lib/records";
-import type { NewBooking } from "@/services/api/types.generated";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildRecords } from "@/testing/builders";
 import type { FakePhone } from "@/testing/fake-phone";
 import { ErrorReply } from "@/testing/fake-server";
 import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
+import type { NewBooking } from "@/types/api.generated";
 
 export async function renderTab(
   tabName: string,

@@ -1,6 +1,8 @@
 // Records of the test barn. Ids are readable words: "owner", "sarah", "emma", "arena", "jumping".
-import { addMissingRecords } from "@/lib/mutations/list-edits";
-import { type BarnRecords, buildEmptyRecords } from "@/lib/records";
+import { type BarnRecords, buildEmptyRecords } from "@/lib/core/records";
+import { addMissingRecords } from "@/lib/sync/list-edits";
+import { generateId } from "@/services/ids";
+import { getInstantInDays, TUESDAY } from "@/testing/dates";
 import type {
   BarnRecord,
   BookingRecord,
@@ -9,12 +11,10 @@ import type {
   ProfileRecord,
   PullResponse,
   VenueRecord,
-} from "@/services/api/types.generated";
-import { generateId } from "@/services/ids";
-import { getInstantInDays, TUESDAY } from "@/testing/dates";
+} from "@/types/api.generated";
 
 /** The fields that every synced record has. */
-export function buildStamp() {
+export function buildMetadata() {
   return { id: generateId(), barnId: "maple", updatedAt: getInstantInDays(-1) };
 }
 
@@ -52,7 +52,7 @@ export function buildBarn(overrides: Partial<BarnRecord> = {}): BarnRecord {
 export function buildProfile(overrides: Partial<ProfileRecord> = {}): ProfileRecord {
   const isTrainer = overrides.role === "trainer";
   return {
-    ...buildStamp(),
+    ...buildMetadata(),
     ...buildTrial(),
     accountId: "account",
     role: "client",
@@ -69,7 +69,7 @@ export function buildProfile(overrides: Partial<ProfileRecord> = {}): ProfileRec
 
 export function buildVenue(overrides: Partial<VenueRecord> = {}): VenueRecord {
   return {
-    ...buildStamp(),
+    ...buildMetadata(),
     name: "Main arena",
     capacity: 6,
     offSite: false,
@@ -80,7 +80,7 @@ export function buildVenue(overrides: Partial<VenueRecord> = {}): VenueRecord {
 
 export function buildHorse(overrides: Partial<HorseRecord> = {}): HorseRecord {
   return {
-    ...buildStamp(),
+    ...buildMetadata(),
     ownerProfileId: "emma",
     name: "Juniper",
     notes: "",
@@ -93,7 +93,7 @@ export function buildHorse(overrides: Partial<HorseRecord> = {}): HorseRecord {
 
 function buildScheduledFields() {
   return {
-    ...buildStamp(),
+    ...buildMetadata(),
     state: "booked",
     trainerProfileId: "sarah",
     categoryId: "jumping",
@@ -155,15 +155,15 @@ export function buildRecords(overrides: Partial<BarnRecords> = {}): BarnRecords 
   return {
     ...buildEmptyRecords(buildBarn()),
     barnHours: {
-      ...buildStamp(),
+      ...buildMetadata(),
       weekly: buildWeekly([0, 1, 2, 3, 4, 5, 6], "07:00", "20:00"),
       cancellationNoticeHours: 0,
     },
-    trainerDefaults: { ...buildStamp(), weekly, slotMinutes: 60, horsesPerDay: 4 },
-    assignments: [{ ...buildStamp(), clientProfileId: "emma", trainerProfileId: "sarah" }],
+    trainerDefaults: { ...buildMetadata(), weekly, slotMinutes: 60, horsesPerDay: 4 },
+    assignments: [{ ...buildMetadata(), clientProfileId: "emma", trainerProfileId: "sarah" }],
     categories: [{ id: "jumping", barnId: null, name: "Jumping" }],
-    trainerHours: [{ ...buildStamp(), trainerProfileId: "sarah", weekly, slotMinutes: 60 }],
-    horseLimits: [{ ...buildStamp(), trainerProfileId: "sarah", perDay: 4 }],
+    trainerHours: [{ ...buildMetadata(), trainerProfileId: "sarah", weekly, slotMinutes: 60 }],
+    horseLimits: [{ ...buildMetadata(), trainerProfileId: "sarah", perDay: 4 }],
     venues: [buildVenue({ id: "arena" })],
     ...overrides,
     // Unlike the other lists, `profiles` adds to the standard ones, replacing those with the same id.

@@ -1,15 +1,15 @@
-import type { BarnRecords } from "@/lib/records";
-import type { BookingRecord, GroupClassRecord } from "@/services/api/types.generated";
+import type { BarnRecords } from "@/lib/core/records";
 import {
   buildBooking,
   buildGroupClass,
   buildHorse,
+  buildMetadata,
   buildProfile,
   buildRecords,
-  buildStamp,
 } from "@/testing/builders";
 import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";
+import type { BookingRecord, GroupClassRecord } from "@/types/api.generated";
 
 export const CLASS_DATES = [TUESDAY, NEXT_TUESDAY];
 
@@ -38,7 +38,7 @@ export function buildSeatSeries(clientProfileId: string, overrides: Partial<Book
 
 export function buildClassWaitlistEntry(clientProfileId: string, position: number) {
   return {
-    ...buildStamp(),
+    ...buildMetadata(),
     id: `entry of ${clientProfileId}`,
     groupClassId: TUESDAY,
     clientProfileId,

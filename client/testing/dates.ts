@@ -2,6 +2,8 @@
 
 import { millisecondsInDay } from "date-fns/constants";
 
+import { DateFormatter } from "@/lib/core/date-formatter";
+
 /** 08:00 on MONDAY. */
 export const NOW_MS = Date.parse("2027-01-11T13:00:00Z");
 
@@ -14,3 +16,5 @@ export const NEXT_TUESDAY = "2027-01-19";
 export function getInstantInDays(dayCount: number) {
   return new Date(NOW_MS + dayCount * millisecondsInDay).toISOString();
 }
+
+export const dateFormatter = new DateFormatter("en-US", false);

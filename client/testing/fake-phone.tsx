@@ -1,8 +1,8 @@
 import { TextInput } from "react-native";
 import { createStore } from "zustand/vanilla";
 
-import { findById } from "@/lib/collections";
-import type { BarnRecords } from "@/lib/records";
+import { findById } from "@/lib/core/collections";
+import type { BarnRecords } from "@/lib/core/records";
 import type { Runtime } from "@/services/runtime";
 import type { Network, Services, TimePickerProps } from "@/services/services";
 import { buildProfile, buildPullResponse, buildTokenResponse } from "@/testing/builders";

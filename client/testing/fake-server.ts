@@ -1,6 +1,6 @@
 import { type AxiosAdapter, AxiosError } from "axios";
 
-import type { ErrorResponse } from "@/services/api/types.generated";
+import type { ErrorResponse } from "@/types/api.generated";
 
 function parseRequest({ method, url, data, params, headers }: Parameters<AxiosAdapter>[0]) {
   return {

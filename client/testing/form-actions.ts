@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
-import { formatDate } from "@/lib/format/dates";
+import { formatDate } from "@/services/locale";
 
 async function pressByRole(role: string, name: string | RegExp) {
   await userEvent.press(await screen.findByRole(role, { name }));

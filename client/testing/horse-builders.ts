@@ -1,6 +1,6 @@
-import type { BarnRecords } from "@/lib/records";
-import type { BookingRecord } from "@/services/api/types.generated";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildBooking, buildHorse, buildRecords } from "@/testing/builders";
+import type { BookingRecord } from "@/types/api.generated";
 
 /** A barn with Emma's Juniper and the lesson horses Clover and Pepper, each for two rides a day. */
 export function buildHorseRecords(overrides: Partial<BarnRecords> = {}) {

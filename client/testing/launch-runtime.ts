@@ -1,9 +1,9 @@
-import type { MutationDraft } from "@/lib/mutations/queue";
 import { startLifecycle } from "@/services/lifecycle";
 import { createRuntime } from "@/services/runtime";
 import { buildRecords } from "@/testing/builders";
 import { createFakePhone, type FakePhone, installProfile } from "@/testing/fake-phone";
 import { SyncServer } from "@/testing/sync-server";
+import type { MutationDraft } from "@/types/mutations";
 
 const MAX_BACKOFF_MS = 60_000;
 

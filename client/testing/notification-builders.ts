@@ -1,11 +1,11 @@
-import type { NotificationRecord } from "@/services/api/types.generated";
-import { buildStamp } from "@/testing/builders";
+import { buildMetadata } from "@/testing/builders";
 import { getInstantInDays } from "@/testing/dates";
+import type { NotificationRecord } from "@/types/api.generated";
 
 /** A message to Emma that opens her subscription. */
 export function buildNotification(overrides: Partial<NotificationRecord> = {}): NotificationRecord {
   return {
-    ...buildStamp(),
+    ...buildMetadata(),
     profileId: "emma",
     type: "trialEnding",
     title: "Free trial ends soon",

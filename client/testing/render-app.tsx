@@ -3,11 +3,11 @@ import { useEffect } from "react";
 
 import { App } from "@/App";
 import { useRuntime } from "@/hooks/useRuntime";
-import type { BarnRecords } from "@/lib/records";
-import type { StackRoute } from "@/navigation/stack";
+import type { BarnRecords } from "@/lib/core/records";
 import { createRuntime, type Runtime } from "@/services/runtime";
 import { buildRecords } from "@/testing/builders";
 import { createFakePhone, type FakePhone, installProfile } from "@/testing/fake-phone";
+import type { StackRoute } from "@/types/routes";
 
 interface RenderOptions {
   /** The active profile; null for a fresh install. */

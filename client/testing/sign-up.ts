@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import type { ProfileRecord } from "@/services/api/types.generated";
 import { buildBarn, buildProfile, buildTokenResponse } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
 import { fillField, pressButton } from "@/testing/form-actions";
+import type { ProfileRecord } from "@/types/api.generated";
 
 /** An online phone whose server accepts every sign-up; any account has `existingProfiles`. */
 export async function createSignUpPhone(existingProfiles: ProfileRecord[] = []) {

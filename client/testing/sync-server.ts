@@ -1,9 +1,9 @@
-import { applyMutations } from "@/lib/mutations/apply-mutations";
-import type { Mutation } from "@/lib/mutations/queue";
-import type { MutationResult } from "@/services/api/types.generated";
+import { applyMutations } from "@/lib/sync/apply-mutations";
 import { generateId } from "@/services/ids";
 import { buildPullResponse, buildRecords } from "@/testing/builders";
 import type { FakeServer } from "@/testing/fake-server";
+import type { MutationResult } from "@/types/api.generated";
+import type { Mutation } from "@/types/mutations";
 
 /** A model of the server's half of the sync protocol, whose every pull is a snapshot. */
 export class SyncServer {

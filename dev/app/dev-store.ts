@@ -8,7 +8,7 @@ export interface DevSettings {
   isPushAllowed: boolean;
 }
 
-/** The switches of the dev panel, which the fakes obey. */
+/** The switches of the dev panel, which the fakes read. */
 export const devStore = createStore<DevSettings>(() => ({
   isAirplaneMode: false,
   billingOutcome: "active",

@@ -5,6 +5,7 @@ import { createElement } from "react";
 import { Platform } from "react-native";
 
 import { App } from "@/App";
+import { TimePicker } from "@/components/forms/TimePicker";
 import { DEVICE_SERVICES } from "@/services/device/device-services";
 import type { Services } from "@/services/services";
 
@@ -27,6 +28,7 @@ function resolveDevServerUrl(): string {
 
 const services: Services = {
   ...DEVICE_SERVICES,
+  TimePicker,
   ...(isBrowser && BROWSER_SERVICES),
   apiUrl: resolveDevServerUrl(),
   network: addAirplaneMode(DEVICE_SERVICES.network),

@@ -20,7 +20,7 @@ const { commands, result } = createConcurrently(
     ],
   },
 );
-// Ctrl-C already reaches both commands, and uvicorn takes a second SIGINT for a forced exit.
+// Ctrl-C already reaches both commands, and uvicorn treats a second SIGINT as a forced exit.
 for (const signal of ["SIGINT", "SIGTERM"]) {
   process.on(signal, () => commands.forEach((command) => command.kill("SIGTERM")));
 }

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { groupByKey } from "@/lib/collections";
+import { groupByKey } from "@/lib/core/collections";
 
 import { createHorse, pickLessonDate } from "../support/booking";
 import { pickRegularRiders } from "../support/classes";

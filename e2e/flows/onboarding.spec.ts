@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import type { AccountProfile } from "@/services/api/types.generated";
+import type { AccountProfile } from "@/types/api.generated";
 
 import { test } from "../support/fixtures";
 import { submitJoinForm, verifyEmail } from "../support/onboarding";

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { shiftDate } from "@/lib/dates";
+import { shiftDate } from "@/lib/core/dates";
 
 import { getFreeTimes } from "../support/booking";
 import { getNextWeekday } from "../support/dates";
@@ -94,7 +94,7 @@ test("a tapped notification opens its booking under another profile", async ({
   await expect(phone.getButton(/Emma.*Switch profile/)).toBeVisible();
 });
 
-test("deleting an account takes it off every phone", async ({ server, openPhone }) => {
+test("deleting an account removes it from every phone", async ({ server, openPhone }) => {
   const { client } = await server.createStaffedBarn();
   const phone = await openPhone(client);
   const otherPhone = await openPhone(client);

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { listWeekdays, shiftDate } from "@/lib/dates";
+import { listWeekdays, shiftDate } from "@/lib/core/dates";
 
 import { captureScreen } from "./capture";
 import { getNextWeekday } from "../support/dates";

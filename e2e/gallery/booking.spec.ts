@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { shiftDate } from "@/lib/dates";
+import { shiftDate } from "@/lib/core/dates";
 
 import { captureScreen } from "./capture";
 import {
@@ -110,7 +110,7 @@ test("a trainer books", async ({ server, openPhone }) => {
   await captureWithText(phone, "Tap as many days", "training-trainer-empty");
 });
 
-test("a client meets conflicts", async ({ server, openPhone }) => {
+test("a client's booking conflicts", async ({ server, openPhone }) => {
   const barn = await server.createStaffedBarn();
   const monday = getNextWeekday(1);
   await createHorse(server, barn.client, "Sir Reginald Thunderhoof of Willowbrook Farm");

@@ -45,7 +45,7 @@ test("the barn's history and its filters", async ({ openPhone, server }) => {
   await captureScreen(phone, "history/history-barn-no-match");
 });
 
-test("a trainer's history without signal", async ({ openPhone, server }) => {
+test("a trainer's history while offline", async ({ openPhone, server }) => {
   const phone = await openPhone((await server.createSampleBarns())("Sarah Cole"));
   await phone.openTab("History");
   await expect(phone.getButton("Export as a spreadsheet")).toBeEnabled();

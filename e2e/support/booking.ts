@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { DayRole } from "@/components/calendar/DayCell";
-import { shiftTime } from "@/lib/dates";
+import { shiftTime } from "@/lib/core/dates";
 
 import { createLesson } from "./lessons";
 import type { Phone } from "./phone";

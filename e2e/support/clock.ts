@@ -1,4 +1,4 @@
-import { convertToInstantMs } from "@/lib/barn-time";
+import { convertToInstantMs } from "@/lib/core/barn-time";
 
 import { BARN_TIME_ZONE, getBarnDate } from "./dates";
 import type { Phone } from "./phone";

@@ -1,5 +1,5 @@
-import { convertToBarnTime } from "@/lib/barn-time";
-import { getWeekStart, shiftDate } from "@/lib/dates";
+import { convertToBarnTime } from "@/lib/core/barn-time";
+import { getWeekStart, shiftDate } from "@/lib/core/dates";
 
 export const BARN_TIME_ZONE = "America/New_York";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { NewBooking } from "@/services/api/types.generated";
+import type { NewBooking } from "@/types/api.generated";
 
 import { getNextWeekday } from "./dates";
 import type { Server, StaffedBarn } from "./server";

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
-import type { MutationDraft } from "@/lib/mutations/queue";
-import type { StackRoute } from "@/navigation/stack";
+import type { MutationDraft } from "@/types/mutations";
+import type { StackRoute } from "@/types/routes";
 
 import type { Login } from "./server";
 import type { DevSettings } from "../../dev/app/dev-store";
@@ -40,7 +40,7 @@ export class Phone {
     }, route);
   }
 
-  /** Signs in as the dev panel does, and waits until the profile's barn has arrived. */
+  /** Signs in as the dev panel does, and waits until the profile's first pull has ended. */
   async signInAs(login: Login) {
     await this.page.evaluate(
       ({ email, profileId }) => window.tackboard?.signInAs(email, profileId),

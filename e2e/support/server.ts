@@ -1,14 +1,14 @@
 import type { APIRequestContext } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import type { MutationDraft } from "@/lib/mutations/queue";
 import type {
   CreateBarnResponse,
   NewBooking,
   PullResponse,
   PushResponse,
   TokenResponse,
-} from "@/services/api/types.generated";
+} from "@/types/api.generated";
+import type { MutationDraft } from "@/types/mutations";
 
 import { BARN_TIME_ZONE } from "./dates";
 import type { TestLogin } from "../../dev/app/panel/TestLoginList";

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildBarn, buildBooking, buildGroupClass, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { pressButton } from "@/testing/form-actions";

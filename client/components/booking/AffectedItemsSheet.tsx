@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from "react";
 
-import { Banner } from "@/components/Banner";
 import { CancellableItemCard } from "@/components/booking/CancellableItemCard";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Button } from "@/components/buttons/Button";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { Sheet } from "@/components/Sheet";
+import { Sheet } from "@/components/layout/Sheet";
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useAction } from "@/hooks/useAction";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
-import type { AgendaItem } from "@/lib/agenda";
-import { summarizeItems } from "@/lib/format/item-counts";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import type { AgendaItem } from "@/lib/bookings/agenda";
+import { summarizeItems } from "@/lib/bookings/descriptions";
 
 const PAGE_SIZE = 20;
 

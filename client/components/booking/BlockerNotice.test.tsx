@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
-import type { ProfileRecord } from "@/services/api/types.generated";
+import type { BarnRecords } from "@/lib/core/records";
 import { renderTab } from "@/testing/booking-screens";
 import { buildBarn, buildHorse, buildProfile } from "@/testing/builders";
 import { pressButton } from "@/testing/form-actions";
+import type { ProfileRecord } from "@/types/api.generated";
 
 function replaceTrainer(overrides: Partial<ProfileRecord>) {
   return { profiles: [buildProfile({ id: "sarah", role: "trainer", ...overrides })] };

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { ClosedGateScene } from "@/components/illustrations/ClosedGateScene";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
 import { StallScene } from "@/components/illustrations/StallScene";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
-import { type BlockerSubject, describeBlocker } from "@/lib/booking-forms/blocker-messages";
+import { type BlockerSubject, describeBlocker } from "@/lib/bookings/forms/blocker-messages";
 
 function renderIllustration({ blocker, kind }: BlockerSubject): ReactNode {
   if (blocker === "barnExpired" || blocker === "memberExpired") return <ClosedGateScene />;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { useOpenTab } from "@/hooks/useOpenTab";
-import type { BookingPrefill } from "@/navigation/stack";
+import { Box } from "@/components/base/Box";
+import { Button } from "@/components/buttons/Button";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import type { BookingPrefill } from "@/types/routes";
 
 /** A prefill of null hides its button. */
 interface BookingButtonRowProps {

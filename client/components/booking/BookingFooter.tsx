@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { AnnouncedText } from "@/components/AnnouncedText";
-import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import type { LabelledAction } from "@/components/TextButton";
+import { AnnouncedText } from "@/components/base/AnnouncedText";
+import { Button } from "@/components/buttons/Button";
+import type { LabelledAction } from "@/components/buttons/TextButton";
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import type { Action } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
-import { canWrite } from "@/lib/access";
+import { canWrite } from "@/lib/core/access";
 
 interface BookingFooterProps extends LabelledAction {
   status: Pick<Action, "isPending" | "errorMessage">;

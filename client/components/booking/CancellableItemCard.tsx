@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
 import { AgendaCard } from "@/components/schedule/AgendaCard";
-import { Text } from "@/components/Text";
 import { useBarnTime } from "@/hooks/useClock";
-import type { AgendaItem } from "@/lib/agenda";
-import { formatRelativeDate } from "@/lib/format/dates";
+import type { AgendaItem } from "@/lib/bookings/agenda";
+import { formatRelativeDate } from "@/services/locale";
 
 interface CancellableItemCardProps {
   item: AgendaItem;

@@ -1,28 +1,28 @@
 import { type ReactNode, useState } from "react";
 
-import { Banner } from "@/components/Banner";
+import { Text } from "@/components/base/Text";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Button } from "@/components/buttons/Button";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
+import { Sheet } from "@/components/layout/Sheet";
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { useRuleContext } from "@/hooks/useRuleContext";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
-import { isLateToCancel } from "@/lib/booking-detail/permissions";
-import { getBookingTypeName } from "@/lib/format/bookings";
-import { formatDate, formatStart } from "@/lib/format/dates";
-import { formatCount } from "@/lib/format/text";
-import { listManagedClasses } from "@/lib/group-classes/roster";
+import { getBookingTypeName } from "@/lib/bookings/descriptions";
+import { isLateToCancel } from "@/lib/bookings/permissions";
 import {
   hasFollowingOccurrences,
   listOccurrencesInScope,
   type Occurrence,
   type SeriesScope,
-} from "@/lib/series";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
+} from "@/lib/bookings/series";
+import { formatCount } from "@/lib/core/text";
+import { listManagedClasses } from "@/lib/group-classes/roster";
+import { formatDate, formatStart } from "@/services/locale";
 
 interface CancellationSheetProps {
   /** A booking, or a whole class with its seats. */

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { Picker, type PickerOption } from "@/components/forms/Picker";
-import { IconTile } from "@/components/IconTile";
+import { Avatar } from "@/components/images/Avatar";
+import { IconTile } from "@/components/images/IconTile";
+import { useRuleContext } from "@/hooks/useBookingContext";
 import { useRecords } from "@/hooks/useProfileSession";
-import { useRuleContext } from "@/hooks/useRuleContext";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { joinDetails } from "@/lib/format/text";
-import { type HorseChoice, listHorseChoices } from "@/lib/horses/choices";
+import { type HorseChoice, listHorseChoices } from "@/lib/bookings/horse-choices";
+import { getProfileName, isLessonHorse } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
 import { formatRideCount } from "@/lib/horses/workload";
-import { getProfileName, isLessonHorse } from "@/lib/selectors";
 
 const UNAVAILABLE_REASONS: Partial<Record<ConflictCode, string>> = {
   horse_unavailable: "Resting",

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import type { PickerOption } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { TextField } from "@/components/forms/TextField";
-import { IconTile } from "@/components/IconTile";
+import { IconTile } from "@/components/images/IconTile";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useRecords } from "@/hooks/useProfileSession";
-import type { BookingLocation } from "@/lib/booking-forms/location";
-import { describeVenue } from "@/lib/format/availability";
-import { listVenues } from "@/lib/selectors";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import type { BookingLocation } from "@/lib/bookings/location";
+import { describeVenue } from "@/lib/core/labels";
+import { listVenues } from "@/lib/core/selectors";
 
 const VENUE_ICON = <IconTile icon="location-outline" tone="neutral" />;
 const OFF_SITE_ICON = <IconTile icon="trail-sign-outline" tone="offSite" />;

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
+import { Box } from "@/components/base/Box";
 import { SkippedDates } from "@/components/booking/SkippedDates";
-import { Box } from "@/components/Box";
+import { SegmentedControl } from "@/components/buttons/SegmentedControl";
 import { DateRow } from "@/components/forms/DateRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
-import { IconTile } from "@/components/IconTile";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { IconTile } from "@/components/images/IconTile";
 import { useBarnTime } from "@/hooks/useClock";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
-import { clampDate, shiftDate } from "@/lib/dates";
-import { REPEAT_LABELS } from "@/lib/format/labels";
-import { DEFAULT_REPEAT_WEEK_COUNT, type Repeat, type SkippedEntry } from "@/lib/series";
+import { REPEAT_LABELS } from "@/lib/bookings/descriptions";
+import { DEFAULT_REPEAT_WEEK_COUNT, type Repeat, type SkippedEntry } from "@/lib/bookings/series";
+import { clampDate, shiftDate } from "@/lib/core/dates";
 
 const INTERVAL_OPTIONS = [
   { value: 1, label: REPEAT_LABELS[1] },

@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { findById } from "@/lib/collections";
-import { formatClassCount } from "@/lib/format/item-counts";
-import { getRiderConflicts, type Rider, type SeatPlan } from "@/lib/group-classes/seats";
-import { getProfileName } from "@/lib/selectors";
+import { formatClassCount } from "@/lib/bookings/descriptions";
+import { findById } from "@/lib/core/collections";
+import { getProfileName } from "@/lib/core/selectors";
+import type { Rider } from "@/lib/group-classes/roster";
+import { getRiderConflicts, type SeatPlan } from "@/lib/group-classes/seats";
 
 interface SeatWarningsProps {
   rider: Rider;

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Text } from "@/components/Text";
-import { groupByKey } from "@/lib/collections";
-import { formatDateList } from "@/lib/format/dates";
-import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatCount } from "@/lib/format/text";
-import type { SkippedEntry } from "@/lib/series";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import type { SkippedEntry } from "@/lib/bookings/series";
+import { groupByKey } from "@/lib/core/collections";
+import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
+import { formatCount } from "@/lib/core/text";
+import { formatDateList } from "@/services/locale";
 
 interface SkippedDatesProps {
   skipped: SkippedEntry[];

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { MonthCalendar } from "@/components/calendar/MonthCalendar";
-import { Sheet } from "@/components/Sheet";
-import type { DateRange } from "@/lib/dates";
+import { Sheet } from "@/components/layout/Sheet";
+import type { DateRange } from "@/lib/core/dates";
 
 export interface DateSheetProps {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { type ColorName, SIZES } from "@/constants/theme";
-import { formatDate } from "@/lib/format/dates";
+import { formatDate } from "@/services/locale";
 
 export interface DayStatus {
   isDisabled?: boolean;

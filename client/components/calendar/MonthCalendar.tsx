@@ -1,15 +1,20 @@
 import { createContext, type ReactNode, use, useState } from "react";
 import { Calendar, type DateData } from "react-native-calendars";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { IconButton } from "@/components/buttons/IconButton";
 import { DayCell, type DayRole, type DayStatus } from "@/components/calendar/DayCell";
-import { Card } from "@/components/Card";
-import { IconButton } from "@/components/IconButton";
-import { Text } from "@/components/Text";
-import { FIRST_WEEKDAY } from "@/constants/locale";
 import { useBarnTime } from "@/hooks/useClock";
-import { type DateRange, getMonthStart, includesDate, listWeekdays, shiftMonth } from "@/lib/dates";
-import { formatDate, formatWeekday } from "@/lib/format/dates";
+import {
+  type DateRange,
+  getMonthStart,
+  includesDate,
+  listWeekdays,
+  shiftMonth,
+} from "@/lib/core/dates";
+import { FIRST_WEEKDAY, formatDate, formatWeekday } from "@/services/locale";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 2 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };

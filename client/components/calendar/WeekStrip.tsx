@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { IconButton } from "@/components/buttons/IconButton";
+import { TextButton } from "@/components/buttons/TextButton";
 import { DateSheet } from "@/components/calendar/DateSheet";
-import { IconButton } from "@/components/IconButton";
-import { Text } from "@/components/Text";
-import { TextButton } from "@/components/TextButton";
-import { Touchable } from "@/components/Touchable";
-import { FIRST_WEEKDAY } from "@/constants/locale";
 import { useBarnTime } from "@/hooks/useClock";
 import {
   clampDate,
@@ -15,8 +14,8 @@ import {
   includesDate,
   listDates,
   shiftDate,
-} from "@/lib/dates";
-import { formatDate } from "@/lib/format/dates";
+} from "@/lib/core/dates";
+import { FIRST_WEEKDAY, formatDate } from "@/services/locale";
 
 interface WeekStripProps {
   date: string;

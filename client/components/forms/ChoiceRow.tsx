@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Icon } from "@/components/Icon";
-import { ROW_LAYOUT } from "@/components/ListRow";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { ROW_LAYOUT } from "@/components/lists/ListRow";
 
 const CHOICE_ICONS = {
   radio: { selected: "checkmark-circle", unselected: "ellipse-outline" },

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { DateRow } from "@/components/forms/DateRow";
-import { RowGroup } from "@/components/RowGroup";
-import type { DateRange } from "@/lib/dates";
+import { RowGroup } from "@/components/lists/RowGroup";
+import type { DateRange } from "@/lib/core/dates";
 
 interface DateRangeRowsProps {
   range: DateRange;

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { DateSheet, type DateSheetProps } from "@/components/calendar/DateSheet";
 import { ValueRow } from "@/components/forms/ValueRow";
-import { formatDate } from "@/lib/format/dates";
+import { formatDate } from "@/services/locale";
 
 export function DateRow(props: Omit<DateSheetProps, "onClose">): ReactNode {
   const [isOpen, setIsOpen] = useState(false);

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { AnnouncedText } from "@/components/AnnouncedText";
+import { AnnouncedText } from "@/components/base/AnnouncedText";
 
 interface FieldErrorProps {
   message: string | undefined;

@@ -3,15 +3,15 @@ import { Platform, StyleSheet } from "react-native";
 import DropDownPicker from "react-native-dropdown-picker";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Box } from "@/components/Box";
-import { Divider } from "@/components/Divider";
+import { Box } from "@/components/base/Box";
+import { Divider } from "@/components/base/Divider";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
 import { type Choice, ChoiceRow } from "@/components/forms/ChoiceRow";
 import { inputStyles } from "@/components/forms/TextField";
-import { Icon } from "@/components/Icon";
-import { Text } from "@/components/Text";
 import { BRAND_GRADIENT, LIGHT_THEME, SIZES } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-import { containsEveryWord } from "@/lib/input/search";
+import { containsEveryWord } from "@/lib/core/text";
 
 const MIN_SEARCHABLE_OPTION_COUNT = 10;
 
@@ -103,7 +103,7 @@ export function Picker<Value>({
             Platform.OS === "android" && { paddingTop: insets.top, paddingBottom: insets.bottom },
           ]}
           flatListProps={{
-            // The list runs on under the home bar.
+            // The list extends into the bottom inset.
             style: { backgroundColor: colors.card, marginBottom: -insets.bottom },
             contentContainerStyle: { paddingBottom: insets.bottom },
             keyboardShouldPersistTaps: "handled",

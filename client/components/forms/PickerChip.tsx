@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Chip } from "@/components/Chip";
+import { Chip } from "@/components/buttons/Chip";
 import { Picker, type PickerProps } from "@/components/forms/Picker";
 import type { Tone } from "@/constants/theme";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
+import type { IconName } from "@/components/base/Icon";
 import { Picker, type PickerProps } from "@/components/forms/Picker";
-import type { IconName } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
 
 interface PickerRowProps<Value> extends PickerProps<Value> {
   /** Shown unless the selected option has its own `leading`. */

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useController, useFormContext } from "react-hook-form";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { FieldError } from "@/components/forms/FieldError";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { IconTile } from "@/components/IconTile";
-import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
-import type { ProfileValues } from "@/lib/members/profile-form";
+import { IconTile } from "@/components/images/IconTile";
+import { RowGroup } from "@/components/lists/RowGroup";
+import type { ProfileValues } from "@/lib/profiles/profile-form";
 
 interface ProfileFieldsProps {
   nameLabel: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { TextInput } from "react-native";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
+import { IconButton } from "@/components/buttons/IconButton";
 import { inputStyles } from "@/components/forms/TextField";
-import { Icon } from "@/components/Icon";
-import { IconButton } from "@/components/IconButton";
 import { useColors } from "@/hooks/useColors";
 
 const MAX_QUERY_LENGTH = 60;

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 
-import { Box } from "@/components/Box";
-import { IconButton } from "@/components/IconButton";
-import { ListRow } from "@/components/ListRow";
-import { Text } from "@/components/Text";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { IconButton } from "@/components/buttons/IconButton";
+import { ListRow } from "@/components/lists/ListRow";
 
 interface StepperRowProps {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { type Control, type FieldValues, useFormState } from "react-hook-form";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { Text } from "@/components/Text";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import type { Action } from "@/hooks/useAction";
 
 interface SubmitFooterProps<Values extends FieldValues> {

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Icon } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
+import { Touchable } from "@/components/base/Touchable";
+import { ListRow } from "@/components/lists/ListRow";
 
 interface SwitchRowProps {
   title: string;
@@ -13,7 +13,7 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch, so that it can be hit in a glove. */
+/** The whole row is the switch, which enlarges the touch target. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const indicator = (
     <Box

@@ -1,9 +1,9 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
 import { FieldError } from "@/components/forms/FieldError";
-import { Text } from "@/components/Text";
 import { FONTS, SIZES } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 

@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { Box } from "@/components/Box";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { LIGHT_THEME, SIZES } from "@/constants/theme";
 
 interface TileGridProps {

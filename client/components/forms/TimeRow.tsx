@@ -2,8 +2,8 @@ import { type ReactNode, useState } from "react";
 
 import { ValueRow } from "@/components/forms/ValueRow";
 import { useServices } from "@/hooks/useRuntime";
-import { formatTime } from "@/lib/format/dates";
-import { WHOLE_DAY } from "@/lib/intervals";
+import { WHOLE_DAY } from "@/lib/core/intervals";
+import { formatTime } from "@/services/locale";
 
 interface TimeRowProps {
   title: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Icon, type IconName } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { Text } from "@/components/Text";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
+import { Box } from "@/components/base/Box";
+import { Icon, type IconName } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { useIsTextLarge } from "@/hooks/useWindowSize";
 
 interface ValueRowProps {
   icon: IconName;

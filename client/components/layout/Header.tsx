@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Box } from "@/components/Box";
-import { BrandGradient } from "@/components/BrandGradient";
-import { Icon, type IconName } from "@/components/Icon";
-import { IconButton } from "@/components/IconButton";
-import { Text } from "@/components/Text";
-import type { LabelledAction } from "@/components/TextButton";
+import { Box } from "@/components/base/Box";
+import { BrandGradient } from "@/components/base/BrandGradient";
+import { Icon, type IconName } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { IconButton } from "@/components/buttons/IconButton";
+import type { LabelledAction } from "@/components/buttons/TextButton";
 
 const MAX_FONT_SCALE = 1.4;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { Header, type HeaderAction, HeaderButton, HeaderText } from "@/components/layout/Header";
 import { ScreenBody, type ScreenBodyProps } from "@/components/layout/ScreenBody";
 

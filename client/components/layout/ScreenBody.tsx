@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { type RefreshControlProps, StyleSheet } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { SIZES } from "@/constants/theme";
 import { HasFooterContext } from "@/contexts/HasFooterContext";
 import { useBottomInset } from "@/hooks/useBottomInset";

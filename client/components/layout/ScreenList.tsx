@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { ListCell } from "@/components/layout/ListCell";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { LIGHT_THEME } from "@/constants/theme";

@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Touchable } from "@/components/base/Touchable";
 import { Logo } from "@/components/illustrations/Logo";
 import { Header, HeaderButton, HeaderText } from "@/components/layout/Header";
 import { ScreenBody, type ScreenBodyProps } from "@/components/layout/ScreenBody";
-import { SkeletonList } from "@/components/SkeletonList";
+import { SkeletonList } from "@/components/lists/SkeletonList";
 import { MembershipNotice } from "@/components/status/MembershipNotice";
 import { StatusBanners } from "@/components/status/StatusBanners";
-import { Touchable } from "@/components/Touchable";
-import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { ROLE_NAMES } from "@/lib/format/labels";
-import { getFirstName, joinDetails } from "@/lib/format/text";
-import { isMember } from "@/lib/selectors";
+import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import { ROLE_NAMES } from "@/lib/core/labels";
+import { isMember } from "@/lib/core/selectors";
+import { getFirstName, joinDetails } from "@/lib/core/text";
 
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
@@ -23,7 +23,7 @@ interface TabScreenProps extends ScreenBodyProps {
 }
 
 /**
- * The frame of a tab. It shows `children` only to a member whose barn has arrived, below the status
+ * The frame of a tab. It shows `children` only to a member after the first pull, below the status
  * banners; a tab that sets `hasOwnScrolling` places `StatusBanners` itself.
  */
 export function TabScreen({

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { ClosedGateScene } from "@/components/illustrations/ClosedGateScene";
 import { Screen } from "@/components/layout/Screen";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 
 interface UnavailableScreenProps {
   screenTitle: string;
@@ -12,7 +12,7 @@ interface UnavailableScreenProps {
   illustration?: ReactNode;
 }
 
-/** Replaces a screen whose record is gone or can no longer be changed. */
+/** Replaces a screen whose record is deleted or can no longer be changed. */
 export function UnavailableScreen({
   screenTitle,
   illustration = <ClosedGateScene />,

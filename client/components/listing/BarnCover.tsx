@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { BarnScene } from "@/components/illustrations/BarnScene";
-import { Photo } from "@/components/Photo";
+import { Photo } from "@/components/images/Photo";
 import { ILLUSTRATION_COLORS } from "@/constants/theme";
-import type { BarnCard } from "@/services/api/types.generated";
+import type { BarnCard } from "@/types/api.generated";
 
 interface BarnCoverProps {
   barn: Pick<BarnCard, "name" | "coverPhotoId">;

@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Chip } from "@/components/Chip";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { Chip } from "@/components/buttons/Chip";
 import { FieldError } from "@/components/forms/FieldError";
 import { TextField } from "@/components/forms/TextField";
-import { Text } from "@/components/Text";
-import { sortByName, toggleItem } from "@/lib/collections";
-import { addCategoryName } from "@/lib/listing/categories";
-import type { ListingValues } from "@/lib/listing/listing-form";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { addCategoryName, type ListingValues } from "@/lib/barns/listing-form";
+import { sortByName, toggleItem } from "@/lib/core/collections";
 
 interface CategoryFieldProps {
   control: Control<ListingValues>;

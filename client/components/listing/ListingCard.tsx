@@ -1,16 +1,16 @@
 import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
 import { BarnCover } from "@/components/listing/BarnCover";
-import { StatusChip } from "@/components/StatusChip";
-import { Text } from "@/components/Text";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { useAction } from "@/hooks/useAction";
-import type { StatusLabel } from "@/lib/format/labels";
-import type { BarnCard } from "@/services/api/types.generated";
+import type { StatusLabel } from "@/lib/core/labels";
+import type { BarnCard } from "@/types/api.generated";
 
 interface ListingCardProps {
   barn: BarnCard;

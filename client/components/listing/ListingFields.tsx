@@ -5,11 +5,11 @@ import { FieldError } from "@/components/forms/FieldError";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { CategoryField } from "@/components/listing/CategoryField";
-import { RowGroup } from "@/components/RowGroup";
-import { PHONE_TIME_ZONE } from "@/constants/locale";
-import type { ListingValues } from "@/lib/listing/listing-form";
-import { listTimeZoneOptions } from "@/lib/listing/time-zones";
-import type { CategoryRecord } from "@/services/api/types.generated";
+import { RowGroup } from "@/components/lists/RowGroup";
+import type { ListingValues } from "@/lib/barns/listing-form";
+import { listTimeZoneOptions } from "@/lib/barns/time-zones";
+import { PHONE_TIME_ZONE } from "@/services/locale";
+import type { CategoryRecord } from "@/types/api.generated";
 
 interface ListingFieldsProps {
   control: Control<ListingValues>;

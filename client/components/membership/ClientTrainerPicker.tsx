@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { ErrorBanner } from "@/components/ErrorBanner";
 import { Picker } from "@/components/forms/Picker";
+import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { NO_TRAINER_OPTION, useTrainerOptions } from "@/hooks/useTrainerOptions";
-import type { Profile } from "@/lib/records";
-import { findAssignedTrainer } from "@/lib/selectors";
+import type { Profile } from "@/lib/core/records";
+import { findAssignedTrainer } from "@/lib/core/selectors";
 
 interface ClientTrainerPickerProps {
   client: Profile;

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
-import { Icon } from "@/components/Icon";
+import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { JoinCodeSheet } from "@/components/membership/JoinCodeSheet";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
 import { SIZES } from "@/constants/theme";
-import { formatJoinCode } from "@/lib/members/invitation";
+import { formatJoinCode } from "@/lib/barns/invitation";
 
 interface JoinCodeButtonProps {
   joinCode: string;

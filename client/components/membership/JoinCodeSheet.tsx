@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
-import { BrandGradient } from "@/components/BrandGradient";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { BrandGradient } from "@/components/base/BrandGradient";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { Sheet } from "@/components/layout/Sheet";
 import { ShareCodeButton } from "@/components/membership/ShareCodeButton";
-import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { formatJoinCode } from "@/lib/members/invitation";
+import { formatJoinCode } from "@/lib/barns/invitation";
 import { replaceJoinCode } from "@/services/api/members";
 
 interface JoinCodeSheetProps {

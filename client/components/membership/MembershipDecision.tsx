@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
 import { Picker } from "@/components/forms/Picker";
-import { Text } from "@/components/Text";
+import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { NO_TRAINER_OPTION, useTrainerOptions } from "@/hooks/useTrainerOptions";
-import { canWrite } from "@/lib/access";
-import type { Profile } from "@/lib/records";
+import { canWrite } from "@/lib/core/access";
+import type { Profile } from "@/lib/core/records";
 import { approveRequest, rejectRequest } from "@/services/api/members";
 
 interface MembershipDecisionProps {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import type { BarnRecords, Role } from "@/lib/records";
+import type { BarnRecords, Role } from "@/lib/core/records";
 import { buildBarn, buildProfile, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
 import { renderApp } from "@/testing/render-app";

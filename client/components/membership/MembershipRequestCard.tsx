@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Avatar } from "@/components/images/Avatar";
+import { ListRow } from "@/components/lists/ListRow";
 import { MembershipDecision } from "@/components/membership/MembershipDecision";
-import type { Profile } from "@/lib/records";
+import type { Profile } from "@/lib/core/records";
 
 interface MembershipRequestCardProps {
   profile: Profile;

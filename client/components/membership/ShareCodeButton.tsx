@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Button } from "@/components/buttons/Button";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { buildInvitation } from "@/lib/members/invitation";
+import { buildInvitation } from "@/lib/barns/invitation";
 
 interface ShareCodeButtonProps {
   joinCode: string;

@@ -4,7 +4,7 @@ import { BookingCard } from "@/components/schedule/BookingCard";
 import { GroupClassCard } from "@/components/schedule/GroupClassCard";
 import type { ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { WaitlistCard } from "@/components/schedule/WaitlistCard";
-import type { AgendaItem } from "@/lib/agenda";
+import type { AgendaItem } from "@/lib/bookings/agenda";
 
 interface AgendaCardProps extends ScheduleCardOptions {
   item: AgendaItem;

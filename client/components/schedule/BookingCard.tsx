@@ -4,15 +4,15 @@ import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/Sc
 import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import {
   findBookingStatus,
-  findLocationName,
   getActivityName,
   getBookingTitle,
   getBookingTone,
-} from "@/lib/format/bookings";
-import { formatTime } from "@/lib/format/dates";
-import { joinDetails } from "@/lib/format/text";
-import { getProfileName } from "@/lib/selectors";
-import type { BookingRecord } from "@/services/api/types.generated";
+} from "@/lib/bookings/descriptions";
+import { findLocationName } from "@/lib/bookings/location";
+import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
+import { formatTime } from "@/services/locale";
+import type { BookingRecord } from "@/types/api.generated";
 
 interface BookingCardProps extends ScheduleCardOptions {
   booking: BookingRecord;

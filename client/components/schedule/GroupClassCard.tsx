@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
-import { CANCELLED_STATUS, findLocationName, UNSENT_STATUS } from "@/lib/format/bookings";
-import { formatTime } from "@/lib/format/dates";
-import { joinDetails } from "@/lib/format/text";
-import { countTakenSeats, getProfileName } from "@/lib/selectors";
-import type { GroupClassRecord } from "@/services/api/types.generated";
+import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { findLocationName } from "@/lib/bookings/location";
+import { countTakenSeats, getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
+import { formatTime } from "@/services/locale";
+import type { GroupClassRecord } from "@/types/api.generated";
 
 interface GroupClassCardProps extends ScheduleCardOptions {
   groupClass: GroupClassRecord;

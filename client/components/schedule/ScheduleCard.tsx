@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
-import { ROW_LAYOUT } from "@/components/ListRow";
-import { StatusChip } from "@/components/StatusChip";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { ROW_LAYOUT } from "@/components/lists/ListRow";
+import { StatusChip } from "@/components/messages/StatusChip";
 import type { Tone } from "@/constants/theme";
-import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
-import { formatDate, formatTimeParts } from "@/lib/format/dates";
-import type { StatusLabel } from "@/lib/format/labels";
+import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import type { StatusLabel } from "@/lib/core/labels";
+import { formatDate, formatTimeParts } from "@/services/locale";
 
 /** The props that a list sets, whichever record the card shows. */
 export interface ScheduleCardOptions {

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
-import type { WaitlistItem } from "@/lib/agenda";
-import { UNSENT_STATUS } from "@/lib/format/bookings";
-import { formatTime } from "@/lib/format/dates";
-import { joinDetails } from "@/lib/format/text";
-import { getProfileName } from "@/lib/selectors";
+import type { WaitlistItem } from "@/lib/bookings/agenda";
+import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
+import { formatTime } from "@/services/locale";
 
 interface WaitlistCardProps extends ScheduleCardOptions {
   item: WaitlistItem;

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/messages/Banner";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile } from "@/hooks/useProfileSession";
-import { ERROR_MESSAGES } from "@/lib/format/errors";
+import { ERROR_MESSAGES } from "@/lib/core/error-messages";
 
 /** Says why nothing can be changed, if the profile's or the barn's access has ended. */
 export function AccessBanner(): ReactNode {

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/messages/Banner";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
-import { removeRecord } from "@/lib/mutations/list-edits";
-import type { DeletedProfile } from "@/services/database/preferences";
+import { removeRecord } from "@/lib/sync/list-edits";
+import type { DeletedProfile } from "@/stores/device-store";
 
 function describeDeletion({ displayName, role, barnName }: DeletedProfile): string {
   const subject = role === "barn" ? barnName : `${displayName}’s profile at ${barnName}`;
   return `${subject} has been deleted, so it’s no longer on this phone.`;
 }
 
-/** Explains each profile that left the phone without the user removing it. */
+/** Shows a notice for each profile that the server deleted. */
 export function DeletedProfileBanners(): ReactNode {
   const runtime = useRuntime();
   const deletedProfiles = useDeviceState(({ preferences }) => preferences.deletedProfiles);

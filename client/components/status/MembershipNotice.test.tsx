@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { Profile } from "@/lib/records";
+import type { Profile } from "@/lib/core/records";
 import { buildProfile, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
 import { pressButton } from "@/testing/form-actions";
@@ -13,7 +13,7 @@ async function renderNotice(state: Profile["state"]) {
   return renderApp({ profileId: "leo", records, phone: await createFakePhone({ isOnline: true }) });
 }
 
-test("withdrawing a request takes its profile off the phone", async () => {
+test("withdrawing a request removes its profile from the phone", async () => {
   const { server } = await renderNotice("pending");
   server.setRoute(WITHDRAW_ROUTE, () => undefined);
 
@@ -40,7 +40,7 @@ test("does not withdraw without confirmation", async () => {
   expect(server.listRequests(WITHDRAW_ROUTE)).toEqual([]);
 });
 
-test("leads a rejected profile to the join form", async () => {
+test("navigates a rejected profile to the join form", async () => {
   await renderNotice("rejected");
 
   await pressButton("Join a barn");
@@ -48,7 +48,7 @@ test("leads a rejected profile to the join form", async () => {
   expect(screen.getByLabelText("Your name")).toBeVisible();
 });
 
-test("takes a removed profile off the phone", async () => {
+test("erases a removed profile from the phone", async () => {
   await renderNotice("removed");
 
   await pressButton("Remove from this phone");

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
 import { ListingCard } from "@/components/listing/ListingCard";
-import { Text } from "@/components/Text";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
-import { describeAccess, type StatusLabel } from "@/lib/format/labels";
+import { describeAccess, type StatusLabel } from "@/lib/core/labels";
 import { withdrawRequest } from "@/services/api/sign-up";
 
 /** What every tab shows to a pending, rejected or removed profile. */

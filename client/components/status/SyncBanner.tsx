@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/messages/Banner";
 import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 
-import { IconNote } from "@/components/IconNote";
-import { PHONE_TIME_ZONE } from "@/constants/locale";
+import { IconNote } from "@/components/messages/IconNote";
 import { useBarnTime, useNowMs } from "@/hooks/useClock";
-import { convertToBarnTime } from "@/lib/barn-time";
-import { formatTime } from "@/lib/format/dates";
+import { convertToBarnTime } from "@/lib/core/barn-time";
+import { formatTime, PHONE_TIME_ZONE } from "@/services/locale";
 
 /** Says that times are the barn's, if the phone's clock shows another time. */
 export function TimeZoneNote(): ReactNode {

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/messages/Banner";
 import { useProfileState } from "@/hooks/useProfileSession";
-import { formatCount } from "@/lib/format/text";
-import { listFailedMutations, listUnsentMutations } from "@/lib/mutations/queue";
+import { formatCount } from "@/lib/core/text";
+import { listFailedMutations, listUnsentMutations } from "@/lib/sync/queue";
 
 export function UnsavedChangesBanner(): ReactNode {
   const navigation = useNavigation();

@@ -1,7 +1,12 @@
-import { sortByKey } from "@/lib/collections";
-import { type DateRange, listWeekdays, shiftTime } from "@/lib/dates";
-import { isCovered, mergeIntervals, WHOLE_DAY } from "@/lib/intervals";
-import type { TimeRange, WeeklyRange } from "@/services/api/types.generated";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { sortByKey } from "@/lib/core/collections";
+import { type DateRange, listWeekdays, shiftTime } from "@/lib/core/dates";
+import { isCovered, mergeIntervals, WHOLE_DAY } from "@/lib/core/intervals";
+import type { TimeRange, WeeklyRange } from "@/types/api.generated";
+
+const MAX_DAILY_RANGE_COUNT = FIELD_LIMITS.SaveHoursExceptionPayload.ranges.maxItems;
+
+export const TIME_ORDER_MESSAGE = "The end time must be after the start time.";
 
 export const DEFAULT_RANGE: TimeRange = { start: "09:00", end: "17:00" };
 
@@ -50,4 +55,12 @@ export function listCurrentPeriods<T extends DateRange>(periods: T[], today: str
     periods.filter(({ endDate }) => endDate >= today),
     ({ startDate }) => startDate,
   );
+}
+
+export function findRangeError(range: TimeRange, otherRanges: TimeRange[]): string | undefined {
+  if (range.end <= range.start) return TIME_ORDER_MESSAGE;
+  if (mergeIntervals([...otherRanges, range]).length > MAX_DAILY_RANGE_COUNT) {
+    return `A day can have at most ${MAX_DAILY_RANGE_COUNT} sets of hours.`;
+  }
+  return undefined;
 }

@@ -1,9 +1,9 @@
 import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { groupByKey } from "@/lib/collections";
-import { WHOLE_DAY } from "@/lib/intervals";
-import type { BarnRecords } from "@/lib/records";
-import { listBookableTrainers, listVenues } from "@/lib/selectors";
-import type { GroupClassDetails, NewBooking } from "@/services/api/types.generated";
+import { groupByKey } from "@/lib/core/collections";
+import { WHOLE_DAY } from "@/lib/core/intervals";
+import type { BarnRecords } from "@/lib/core/records";
+import { listBookableTrainers, listVenues } from "@/lib/core/selectors";
+import type { GroupClassDetails, NewBooking } from "@/types/api.generated";
 
 /** The fields that a new booking, a stored one and a busy record have in common. */
 type BookingFields = Pick<NewBooking, "id" | "kind" | "date" | "trainerProfileId"> &

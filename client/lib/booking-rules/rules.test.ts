@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { findBookingConflict, type RuleContext } from "@/lib/booking-rules/rules";
-import { groupByKey } from "@/lib/collections";
+import { groupByKey } from "@/lib/core/collections";
 
 interface ContractCase extends Partial<RuleContext> {
   name: string;

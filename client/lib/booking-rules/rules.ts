@@ -1,6 +1,5 @@
 // The booking rules. The server is the authority, so `server/tackboard/bookings/rules.py` repeats
 // this module. Both run every case in `contract/booking-rule-cases.json`.
-import { type BarnTime, isAtOrBefore } from "@/lib/barn-time";
 import {
   getHorseLimit,
   getStartTime,
@@ -13,10 +12,11 @@ import {
   type Schedule,
   type ScheduleEntry,
 } from "@/lib/booking-rules/schedule";
-import { findById } from "@/lib/collections";
-import { countDaysBetween, type DateRange, shiftDate } from "@/lib/dates";
-import { hasOverlap, isCovered } from "@/lib/intervals";
-import type { BookingConflict } from "@/services/api/types.generated";
+import { type BarnTime, isAtOrBefore } from "@/lib/core/barn-time";
+import { findById } from "@/lib/core/collections";
+import { countDaysBetween, type DateRange, shiftDate } from "@/lib/core/dates";
+import { hasOverlap, isCovered } from "@/lib/core/intervals";
+import type { BookingConflict } from "@/types/api.generated";
 
 const MAX_DAYS_AHEAD = 366;
 export const MAX_STAFF_DAYS_BACK = 30;

@@ -1,10 +1,10 @@
 // The records that the booking rules read, and pure lookups on them.
 // `server/tackboard/bookings/schedule.py` has the same structure.
-import { findByTrainerId } from "@/lib/collections";
-import { getWeekday, includesDate } from "@/lib/dates";
-import { mergeIntervals, WHOLE_DAY } from "@/lib/intervals";
-import type { BarnRecords, Profile } from "@/lib/records";
-import type { HoursExceptionRecord, TimeRange, WeeklyRange } from "@/services/api/types.generated";
+import { findByTrainerId, sortChronologically } from "@/lib/core/collections";
+import { getWeekday, includesDate } from "@/lib/core/dates";
+import { mergeIntervals, WHOLE_DAY } from "@/lib/core/intervals";
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import type { HoursExceptionRecord, TimeRange, WeeklyRange } from "@/types/api.generated";
 
 /** A booking or a group class as the rules see it; a training day spans the whole day. */
 export interface ScheduleEntry extends TimeRange {
@@ -117,5 +117,14 @@ function resolveIntervals(
     exceptions.length > 0
       ? exceptions.flatMap(({ ranges }) => ranges)
       : weekly.filter((range) => range.weekday === weekday),
+  );
+}
+
+/** Lists the horse's lessons and class seats on `date`, earliest first. */
+export function listRides(schedule: Schedule, horseId: string, date: string): ScheduleEntry[] {
+  return sortChronologically(
+    listEntries(schedule, date).filter(
+      (entry) => entry.horseId === horseId && entry.kind !== "training",
+    ),
   );
 }

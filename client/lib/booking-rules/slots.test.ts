@@ -8,8 +8,8 @@ import {
   listFreeSlots,
   type SlotQuery,
 } from "@/lib/booking-rules/slots";
-import { convertMinutesToTime } from "@/lib/dates";
-import type { BarnRecords } from "@/lib/records";
+import { convertMinutesToTime } from "@/lib/core/dates";
+import type { BarnRecords } from "@/lib/core/records";
 import {
   buildClosedDate,
   buildRestDay,
@@ -20,8 +20,8 @@ import {
   buildBooking,
   buildGroupClass,
   buildHorse,
+  buildMetadata,
   buildProfile,
-  buildStamp,
   buildVenue,
   buildWeekly,
 } from "@/testing/builders";
@@ -157,7 +157,7 @@ const recordsArbitrary = fc.record({
   venues: fc.integer({ min: 1, max: 5 }).map((capacity) => [buildVenue({ id: "arena", capacity })]),
   venueBlocks: fc.array(
     intervalArbitrary.map((interval) => ({
-      ...buildStamp(),
+      ...buildMetadata(),
       ...interval,
       venueId: "arena",
       startDate: TUESDAY,

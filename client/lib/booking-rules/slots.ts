@@ -16,10 +16,10 @@ import {
   type Schedule,
   type ScheduleEntry,
 } from "@/lib/booking-rules/schedule";
-import { findById } from "@/lib/collections";
-import { shiftDate } from "@/lib/dates";
-import { invertIntervals, splitInterval } from "@/lib/intervals";
-import type { TimeRange } from "@/services/api/types.generated";
+import { findById } from "@/lib/core/collections";
+import { shiftDate } from "@/lib/core/dates";
+import { invertIntervals, splitInterval } from "@/lib/core/intervals";
+import type { TimeRange } from "@/types/api.generated";
 
 /** A lesson without its time. When it is being moved, its `id` frees the time that it has now. */
 export interface SlotQuery extends Pick<

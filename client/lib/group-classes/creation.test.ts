@@ -1,12 +1,13 @@
-import { groupByKey } from "@/lib/collections";
+import { randomUUID } from "node:crypto";
+
+import { groupByKey } from "@/lib/core/collections";
+import type { BarnRecords } from "@/lib/core/records";
 import {
   buildClassInterval,
   buildCreationPayload,
   planClassCreation,
 } from "@/lib/group-classes/creation";
-import type { Rider } from "@/lib/group-classes/seats";
-import type { BarnRecords } from "@/lib/records";
-import { generateId } from "@/services/ids";
+import type { Rider } from "@/lib/group-classes/roster";
 import { buildClosedDate, buildRestDay, buildRuleContext } from "@/testing/booking-builders";
 import { buildBooking, buildGroupClass } from "@/testing/builders";
 import { buildClassRecords } from "@/testing/class-builders";
@@ -56,7 +57,7 @@ test("skips a seat on a date when its rider has another lesson", () => {
 test("gives the classes and each rider's seats a separate series", () => {
   const { groupClasses, seats = [] } = buildCreationPayload(
     planWeeklyClass([EMMA, LEO]),
-    generateId,
+    randomUUID,
   );
 
   const series = groupByKey([...groupClasses, ...seats], ({ seriesId }) => String(seriesId));

@@ -1,34 +1,26 @@
-import { type BookingContext, resolveLocation } from "@/lib/booking-forms/form";
-import { getSlotMinutes } from "@/lib/booking-forms/lesson";
-import { normalizeLocation } from "@/lib/booking-forms/location";
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { findNextFreeDate, listFreeSlots } from "@/lib/booking-rules/slots";
-import { findById } from "@/lib/collections";
-import { countMinutesBetween, shiftTime } from "@/lib/dates";
-import {
-  assignSeatIds,
-  buildSeat,
-  planSeats,
-  type Rider,
-  type SeatPlan,
-} from "@/lib/group-classes/seats";
-import { WHOLE_DAY } from "@/lib/intervals";
-import { listBarnCategories } from "@/lib/selectors";
-import { listRepeatDates, type Plan, planEntries, type Repeat } from "@/lib/series";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { getSlotMinutes } from "@/lib/bookings/forms/lesson";
+import { normalizeLocation, resolveLocation } from "@/lib/bookings/location";
+import { listRepeatDates, type Plan, planEntries, type Repeat } from "@/lib/bookings/series";
+import { findById } from "@/lib/core/collections";
+import { countMinutesBetween, shiftTime } from "@/lib/core/dates";
+import { WHOLE_DAY } from "@/lib/core/intervals";
+import { listBarnCategories } from "@/lib/core/selectors";
+import type { Rider } from "@/lib/group-classes/roster";
+import { assignSeatIds, buildSeat, planSeats, type SeatPlan } from "@/lib/group-classes/seats";
 import type {
   CreateGroupClassesPayload,
   GroupClassDetails,
   NewGroupClass,
   TimeRange,
-} from "@/services/api/types.generated";
+} from "@/types/api.generated";
+import type { ClassPrefill } from "@/types/routes";
 
 const DEFAULT_CAPACITY = 6;
 const DEFAULT_START = "09:00";
-
-export type ClassPrefill = Partial<
-  Pick<GroupClassDetails, "date" | "start" | "trainerProfileId" | "venueId">
->;
 
 interface CreationPlan {
   classPlan: Plan<NewGroupClass>;
@@ -59,7 +51,7 @@ export function buildDefaultClass(
     venueId: location.venueId,
     slotMinutes: getSlotMinutes(schedule, trainerProfileId),
   };
-  // A client's booking window leaves out the times that have passed.
+  // A client's booking window excludes the times that have passed.
   const futureContext = { ...context, isStaff: false };
   const date = prefill.date ?? findNextFreeDate(query, futureContext) ?? now.date;
   const start = prefill.start ?? listFreeSlots({ ...query, date }, futureContext)[0]?.start;
@@ -92,7 +84,7 @@ export function extractClassDetails(groupClass: GroupClassDetails): GroupClassDe
   };
 }
 
-/** Plans the class on each of its dates, with a seat for each rider. A date stands in for an id. */
+/** Plans the class on each of its dates, with a seat for each rider. Dates are the placeholder ids. */
 export function planClassCreation(
   details: GroupClassDetails,
   repeat: Repeat | null,

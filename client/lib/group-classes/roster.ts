@@ -1,19 +1,16 @@
-import { type BarnTime, isAtOrBefore } from "@/lib/barn-time";
-import { findById, sortByName } from "@/lib/collections";
-import type { Rider } from "@/lib/group-classes/seats";
-import type { BarnRecords, Profile } from "@/lib/records";
-import { countTakenSeats, getProfileName, listMembers } from "@/lib/selectors";
-import type {
-  BookingRecord,
-  GroupClassRecord,
-  WaitlistEntryRecord,
-} from "@/services/api/types.generated";
+import { hasEnded } from "@/lib/bookings/agenda";
+import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { type BarnTime, isAtOrBefore } from "@/lib/core/barn-time";
+import { findById, sortByName } from "@/lib/core/collections";
+import type { StatusLabel } from "@/lib/core/labels";
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import { countTakenSeats, getProfileName, listMembers } from "@/lib/core/selectors";
+import { canManageClass } from "@/lib/memberships/permissions";
+import type { BookingRecord, GroupClassRecord, WaitlistEntryRecord } from "@/types/api.generated";
 
-export function canManageClass(viewer: Profile, groupClass: GroupClassRecord): boolean {
-  return viewer.role === "barn" || viewer.id === groupClass.trainerProfileId;
-}
+export type Rider = Pick<BookingRecord, "clientProfileId" | "horseId">;
 
-/** For a trainer, leaves out the dates of their series that were handed to another trainer. */
+/** For a trainer, excludes the dates of their series that were reassigned to another trainer. */
 export function listManagedClasses(records: BarnRecords, viewer: Profile): GroupClassRecord[] {
   return records.groupClasses.filter((groupClass) => canManageClass(viewer, groupClass));
 }
@@ -23,7 +20,7 @@ export function hasClassStarted({ date, start }: GroupClassRecord, now: BarnTime
 }
 
 export function countFreeSeats(records: BarnRecords, { id, capacity }: GroupClassRecord): number {
-  // An unsent seat can be one too many.
+  // An unsent seat can exceed `capacity`.
   return Math.max(0, capacity - countTakenSeats(records, id));
 }
 
@@ -77,4 +74,17 @@ export function listRefusedRiders(records: BarnRecords, groupClassId: string): R
       ? [{ clientProfileId: id, horseId: findById(records.horses, seat.horseId)?.id ?? null }]
       : [];
   });
+}
+
+export function getClassStatus(
+  groupClass: GroupClassRecord,
+  isUnsent: boolean,
+  now: BarnTime,
+): StatusLabel {
+  if (isUnsent) return UNSENT_STATUS;
+  if (groupClass.conflictCode) return { label: "Not booked", tone: "danger" };
+  if (groupClass.state === "cancelled") return CANCELLED_STATUS;
+  if (hasEnded(groupClass, now)) return { label: "Completed", tone: "neutral" };
+  if (hasClassStarted(groupClass, now)) return { label: "In progress", tone: "primary" };
+  return { label: "Class", tone: "class" };
 }

@@ -1,27 +1,20 @@
 // Planning the seats of riders in classes. A draft has a placeholder id until it is saved.
 
-import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { listEntries, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { findById, groupByKey, sortChronologically } from "@/lib/collections";
-import { findSeat } from "@/lib/group-classes/roster";
-import { listHorseChoices } from "@/lib/horses/choices";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { listHorseChoices } from "@/lib/bookings/horse-choices";
 import {
   listOccurrencesInScope,
   type Plan,
   planBookings,
   type SeriesScope,
   type SkippedEntry,
-} from "@/lib/series";
-import type {
-  BookingRecord,
-  GroupClassRecord,
-  NewBooking,
-  NewGroupClass,
-} from "@/services/api/types.generated";
-
-export type Rider = Pick<BookingRecord, "clientProfileId" | "horseId">;
+} from "@/lib/bookings/series";
+import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
+import { findSeat, type Rider } from "@/lib/group-classes/roster";
+import type { GroupClassRecord, NewBooking, NewGroupClass } from "@/types/api.generated";
 
 export interface SeatPlan extends Omit<Plan<NewBooking>, "context"> {
   /** The seats that are accepted without their horse. */

@@ -1,7 +1,7 @@
 import { listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
-import type { BookingRecord } from "@/services/api/types.generated";
-import { buildBooking, buildHorse, buildRecords, buildStamp } from "@/testing/builders";
+import { buildBooking, buildHorse, buildMetadata, buildRecords } from "@/testing/builders";
 import { MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
+import type { BookingRecord } from "@/types/api.generated";
 
 const NOW = { date: MONDAY, time: "12:00" };
 
@@ -20,7 +20,7 @@ test.each<[string, Partial<BookingRecord>, number]>([
   const records = buildRecords({
     horses: [buildHorse({ id: "pepper", ownerProfileId: "owner" })],
     horseRestPeriods: [
-      { ...buildStamp(), horseId: "pepper", startDate: MONDAY, endDate: TUESDAY, reason: "" },
+      { ...buildMetadata(), horseId: "pepper", startDate: MONDAY, endDate: TUESDAY, reason: "" },
     ],
     bookings: [buildBooking(overrides)],
   });

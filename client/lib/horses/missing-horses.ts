@@ -1,11 +1,11 @@
-import { hasEnded } from "@/lib/agenda";
-import type { BarnTime } from "@/lib/barn-time";
-import { findById, sortChronologically } from "@/lib/collections";
-import { includesDate, shiftDate } from "@/lib/dates";
-import { formatDate } from "@/lib/format/dates";
-import type { BarnRecords } from "@/lib/records";
-import { isLessonHorse } from "@/lib/selectors";
-import type { BookingRecord, HorseRestPeriodRecord } from "@/services/api/types.generated";
+import { hasEnded } from "@/lib/bookings/agenda";
+import type { BarnTime } from "@/lib/core/barn-time";
+import { findById, sortChronologically } from "@/lib/core/collections";
+import type { DateFormatter } from "@/lib/core/date-formatter";
+import { includesDate, shiftDate } from "@/lib/core/dates";
+import type { BarnRecords } from "@/lib/core/records";
+import { isLessonHorse } from "@/lib/core/selectors";
+import type { BookingRecord, HorseRestPeriodRecord } from "@/types/api.generated";
 
 const LOOKAHEAD_DAYS = 7;
 
@@ -40,7 +40,11 @@ export function listLessonsWithoutHorse(records: BarnRecords, now: BarnTime): Bo
 }
 
 /** Says why `needsHorse` is true for `lesson`. */
-export function describeMissingHorse(records: BarnRecords, lesson: BookingRecord): string {
+export function describeMissingHorse(
+  records: BarnRecords,
+  lesson: BookingRecord,
+  { formatDate }: DateFormatter,
+): string {
   if (lesson.horseName === null) return "No horse picked yet";
   const restPeriod = findRestPeriod(records, lesson);
   return restPeriod && findById(records.horses, lesson.horseId)

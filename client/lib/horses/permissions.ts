@@ -1,6 +1,6 @@
-import type { BarnRecords, Profile } from "@/lib/records";
-import { isLessonHorse } from "@/lib/selectors";
-import type { HorseRecord } from "@/services/api/types.generated";
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import { isLessonHorse } from "@/lib/core/selectors";
+import type { HorseRecord } from "@/types/api.generated";
 
 /** Members edit their own horses, trainers also the lesson horses, and the barn all. */
 export function canEditHorse(records: BarnRecords, viewer: Profile, horse: HorseRecord): boolean {

@@ -1,12 +1,6 @@
-import {
-  isHorseResting,
-  listEntries,
-  type Schedule,
-  type ScheduleEntry,
-} from "@/lib/booking-rules/schedule";
-import { sortChronologically } from "@/lib/collections";
-import { formatCount } from "@/lib/format/text";
-import type { HorseRecord } from "@/services/api/types.generated";
+import { isHorseResting, listRides, type Schedule } from "@/lib/booking-rules/schedule";
+import { formatCount } from "@/lib/core/text";
+import type { HorseRecord } from "@/types/api.generated";
 
 export type LoadLevel = "idle" | "available" | "full" | "exceeded" | "resting";
 
@@ -15,15 +9,6 @@ export interface DayLoad {
   rideCount: number;
   maxRideCount: number | null;
   isResting: boolean;
-}
-
-/** Lists the horse's lessons and class seats on `date`, earliest first. */
-export function listRides(schedule: Schedule, horseId: string, date: string): ScheduleEntry[] {
-  return sortChronologically(
-    listEntries(schedule, date).filter(
-      (entry) => entry.horseId === horseId && entry.kind !== "training",
-    ),
-  );
 }
 
 export function getDayLoad(schedule: Schedule, horse: HorseRecord, date: string): DayLoad {

@@ -1,5 +1,5 @@
 import { useProfileState } from "@/hooks/useProfileSession";
-import { listFailedMutations, listUnsentMutations } from "@/lib/mutations/queue";
+import { listFailedMutations, listUnsentMutations } from "@/lib/sync/queue";
 
 /** Tells whether the server has accepted all of `mutationIds`; a blocked queue counts as failed. */
 export function useMutationStatus(mutationIds: string[]): "unsent" | "failed" | "sent" {

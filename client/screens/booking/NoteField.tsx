@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { TextField } from "@/components/forms/TextField";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 
 interface NoteFieldProps {
   note: string | undefined;

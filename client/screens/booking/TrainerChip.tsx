@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { PickerChip } from "@/components/forms/PickerChip";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { useBookingContext } from "@/hooks/useBookingContext";
-import { listTrainerChoices } from "@/lib/booking-forms/trainers";
-import type { NewBooking } from "@/services/api/types.generated";
+import { listTrainerChoices } from "@/lib/bookings/forms/form";
+import type { NewBooking } from "@/types/api.generated";
 
 interface TrainerChipProps extends Pick<NewBooking, "kind" | "trainerProfileId"> {
   onChange: (trainerProfileId: string) => void;

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from "react";
 
+import { Touchable } from "@/components/base/Touchable";
 import { HorsePicker } from "@/components/booking/HorsePicker";
-import { StatusChip } from "@/components/StatusChip";
-import { Touchable } from "@/components/Touchable";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { SIZES } from "@/constants/theme";
-import type { StatusLabel } from "@/lib/format/labels";
+import type { StatusLabel } from "@/lib/core/labels";
 
 interface HorseChipProps extends Omit<ComponentProps<typeof HorsePicker>, "renderTrigger"> {
   riderName: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { Sheet } from "@/components/layout/Sheet";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
-import { describeBlocker } from "@/lib/booking-forms/blocker-messages";
+import { describeBlocker } from "@/lib/bookings/forms/blocker-messages";
 
 export function NoClientsSheet({ onClose }: { onClose: () => void }): ReactNode {
   const openRoute = useOpenRoute();

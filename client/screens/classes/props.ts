@@ -1,5 +1,5 @@
-import type { BookingContext } from "@/lib/booking-forms/form";
-import type { GroupClassRecord } from "@/services/api/types.generated";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import type { GroupClassRecord } from "@/types/api.generated";
 
 export interface GroupClassProps {
   groupClass: GroupClassRecord;

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { RosetteScene } from "@/components/illustrations/RosetteScene";
 import { SignpostScene } from "@/components/illustrations/SignpostScene";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useAccess } from "@/hooks/useClock";
-import { useOpenTab } from "@/hooks/useOpenTab";
-import { canWrite } from "@/lib/access";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import { canWrite } from "@/lib/core/access";
 
 interface EmptyHistoryProps {
   isFiltered: boolean;

@@ -9,12 +9,12 @@ import {
   getBookingTitle,
   getBookingTone,
   UNSENT_STATUS,
-} from "@/lib/format/bookings";
-import { formatTime } from "@/lib/format/dates";
-import { joinDetails } from "@/lib/format/text";
-import type { BarnRecords, Role } from "@/lib/records";
-import { getProfileName } from "@/lib/selectors";
-import type { BookingRecord } from "@/services/api/types.generated";
+} from "@/lib/bookings/descriptions";
+import type { BarnRecords, Role } from "@/lib/core/records";
+import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
+import { formatTime } from "@/services/locale";
+import type { BookingRecord } from "@/types/api.generated";
 
 function formatSubtitle(records: BarnRecords, booking: BookingRecord, viewerRole: Role): string {
   if (booking.cancellationReason) return booking.cancellationReason;

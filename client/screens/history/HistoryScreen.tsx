@@ -1,22 +1,22 @@
 import { type ReactNode, useState } from "react";
 
-import { Banner } from "@/components/Banner";
-import { Box } from "@/components/Box";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Box } from "@/components/base/Box";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { TabScreen } from "@/components/layout/TabScreen";
-import { SkeletonList } from "@/components/SkeletonList";
+import { SkeletonList } from "@/components/lists/SkeletonList";
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { StatusBanners } from "@/components/status/StatusBanners";
+import { useHistory } from "@/hooks/useHistory";
+import { useIsBackfilling } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { buildBookingItem, insertDateHeadings } from "@/lib/agenda";
-import { getMonthStart } from "@/lib/dates";
-import { EMPTY_FILTER, isFilterEmpty } from "@/lib/history/filter";
+import { buildBookingItem, insertDateHeadings } from "@/lib/bookings/agenda";
+import { EMPTY_FILTER, isFilterEmpty } from "@/lib/bookings/history";
+import { getMonthStart } from "@/lib/core/dates";
 import { EmptyHistory } from "@/screens/history/EmptyHistory";
 import { HistoryCard } from "@/screens/history/HistoryCard";
 import { HistoryToolbar } from "@/screens/history/HistoryToolbar";
 import { MonthHeading } from "@/screens/history/MonthHeading";
-import { useHistory } from "@/screens/history/useHistory";
-import { useIsBackfilling } from "@/screens/history/useIsBackfilling";
 
 export function HistoryScreen(): ReactNode {
   return (

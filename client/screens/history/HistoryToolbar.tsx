@@ -1,23 +1,19 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 
-import { Avatar } from "@/components/Avatar";
-import { Box } from "@/components/Box";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Box } from "@/components/base/Box";
+import { IconButton } from "@/components/buttons/IconButton";
 import type { PickerOption } from "@/components/forms/Picker";
 import { PickerChip } from "@/components/forms/PickerChip";
-import { IconButton } from "@/components/IconButton";
-import { IconTile } from "@/components/IconTile";
-import { useAction } from "@/hooks/useAction";
-import { useBarnTime } from "@/hooks/useClock";
-import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { useRuntime } from "@/hooks/useRuntime";
-import { ROLE_NAMES } from "@/lib/format/labels";
-import { buildHistoryCsv } from "@/lib/history/csv";
-import { type HistoryFilter, listFilterMembers } from "@/lib/history/filter";
+import { Avatar } from "@/components/images/Avatar";
+import { IconTile } from "@/components/images/IconTile";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useFilterHorses } from "@/hooks/useFilterHorses";
+import { useHistoryExport } from "@/hooks/useHistoryExport";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { type HistoryFilter, listFilterMembers } from "@/lib/bookings/history";
+import { ROLE_NAMES } from "@/lib/core/labels";
 import { PeriodChip } from "@/screens/history/PeriodChip";
-import { useFilterHorses } from "@/screens/history/useFilterHorses";
-import { loadHistory, prepareHistoryQuery } from "@/services/database/history";
 
 interface HistoryToolbarProps {
   filter: HistoryFilter;
@@ -26,23 +22,15 @@ interface HistoryToolbarProps {
 }
 
 export function HistoryToolbar({ filter, onChange, canExport }: HistoryToolbarProps): ReactNode {
-  const { database, services } = useRuntime();
-  const { store } = useProfileSession();
   const records = useRecords();
   const { role } = useProfile();
-  const now = useBarnTime();
+  const csvExport = useHistoryExport(filter);
   const horseOptions = useFilterHorses().map(({ id, name }) => ({ value: id, label: name }));
   const memberOptions = listFilterMembers(records, role).map((member) => ({
     value: member.id,
     label: member.displayName,
     description: member.state === "removed" ? "Former member" : ROLE_NAMES[member.role],
   }));
-
-  const csvExport = useAction(async () => {
-    const query = await prepareHistoryQuery(database, store.getState(), filter, now);
-    const { fileName, content } = buildHistoryCsv(records, await loadHistory(database, query));
-    await services.sharing.shareCsv(fileName, content);
-  });
 
   return (
     <>

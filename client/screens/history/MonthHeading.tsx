@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Text } from "@/components/Text";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
 import { useBarnTime } from "@/hooks/useClock";
-import { formatDate } from "@/lib/format/dates";
-import { getYearStart } from "@/lib/history/filter";
-import { formatMonthTotals, type MonthTotals } from "@/lib/history/totals";
+import { formatMonthTotals, getYearStart, type MonthTotals } from "@/lib/bookings/history";
+import { formatDate } from "@/services/locale";
 
 interface MonthHeadingProps {
   monthStart: string;

@@ -1,16 +1,21 @@
 import { type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { Chip } from "@/components/Chip";
+import { Button } from "@/components/buttons/Button";
+import { Chip } from "@/components/buttons/Chip";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
-import { RowGroup } from "@/components/RowGroup";
-import { Sheet } from "@/components/Sheet";
+import { Sheet } from "@/components/layout/Sheet";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { useBarnTime } from "@/hooks/useClock";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
-import { type DateRange, getMonthStart } from "@/lib/dates";
-import { formatDate, formatDateRange } from "@/lib/format/dates";
-import { getYearStart, type Period, type PeriodPreset, resolvePeriod } from "@/lib/history/filter";
+import {
+  getYearStart,
+  type Period,
+  type PeriodPreset,
+  resolvePeriod,
+} from "@/lib/bookings/history";
+import { type DateRange, getMonthStart } from "@/lib/core/dates";
+import { formatDate, formatDateRange } from "@/services/locale";
 
 const EARLIEST_DATE = "2000-01-01";
 

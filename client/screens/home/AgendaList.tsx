@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { ScreenBody } from "@/components/layout/ScreenBody";
 import { ScreenList } from "@/components/layout/ScreenList";
-import { ListHeading } from "@/components/ListHeading";
+import { ListHeading } from "@/components/lists/ListHeading";
 import { AgendaCard } from "@/components/schedule/AgendaCard";
 import type { ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { type AgendaItem, getDetailRoute, insertDateHeadings } from "@/lib/agenda";
-import { getMonthStart } from "@/lib/dates";
-import { formatDate, formatRelativeDate } from "@/lib/format/dates";
+import { type AgendaItem, getDetailRoute, insertDateHeadings } from "@/lib/bookings/agenda";
+import { getMonthStart } from "@/lib/core/dates";
+import { formatDate, formatRelativeDate } from "@/services/locale";
 
 const FOOTER_ROW = { type: "footer", id: "today" } as const;
 

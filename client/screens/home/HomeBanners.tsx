@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/messages/Banner";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useAccess } from "@/hooks/useClock";
-import { formatCount } from "@/lib/format/text";
+import { formatCount } from "@/lib/core/text";
 
 export function HomeBanners(): ReactNode {
   const navigation = useNavigation();

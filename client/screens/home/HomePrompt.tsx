@@ -6,12 +6,12 @@ import { useAccess, useBarnTime } from "@/hooks/useClock";
 import { useEnableNotifications } from "@/hooks/useEnableNotifications";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
-import { canWrite } from "@/lib/access";
-import { getBookingTitle } from "@/lib/format/bookings";
-import { formatDatePhrase } from "@/lib/format/relative-time";
-import { type EndingSeries, listEndingSeries } from "@/lib/series";
+import { getBookingTitle } from "@/lib/bookings/descriptions";
+import { type EndingSeries, listEndingSeries } from "@/lib/bookings/series";
+import { canWrite } from "@/lib/core/access";
 import { type Prompt, PromptCard } from "@/screens/home/PromptCard";
 import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
+import { formatDatePhrase } from "@/services/locale";
 
 const EMAIL_PROMPT_ID = "addEmail";
 

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { formatDate } from "@/lib/format/dates";
-import { ROLE_NAMES } from "@/lib/format/labels";
-import { getFirstName, joinDetails } from "@/lib/format/text";
-import { ClientHome } from "@/screens/home/ClientHome";
-import { StaffHome } from "@/screens/home/StaffHome";
+import { ROLE_NAMES } from "@/lib/core/labels";
+import { getFirstName, joinDetails } from "@/lib/core/text";
+import { ClientHome } from "@/screens/home/client/ClientHome";
+import { StaffHome } from "@/screens/home/staff/StaffHome";
+import { formatDate } from "@/services/locale";
 
 export function HomeScreen(): ReactNode {
   const { role, displayName } = useProfile();

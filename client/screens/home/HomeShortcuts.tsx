@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
+import { Box } from "@/components/base/Box";
+import { Button } from "@/components/buttons/Button";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
-import type { StackRoute } from "@/navigation/stack";
 import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
+import type { StackRoute } from "@/types/routes";
 
 export function HomeShortcuts(): ReactNode {
   const isClient = useProfile().role === "client";

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useAccess } from "@/hooks/useClock";
-import { useOpenTab } from "@/hooks/useOpenTab";
-import { canWrite } from "@/lib/access";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import { canWrite } from "@/lib/core/access";
 
 interface NoBookingsProps {
   message: string;
-  /** Left out while the profile has nobody to book with. */
+  /** Omitted while the profile has nobody to book with. */
   onBook?: () => void;
 }
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import type { IconName } from "@/components/Icon";
-import { IconButton } from "@/components/IconButton";
-import { IconTile } from "@/components/IconTile";
-import { ROW_LAYOUT } from "@/components/ListRow";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import type { IconName } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { IconButton } from "@/components/buttons/IconButton";
+import { IconTile } from "@/components/images/IconTile";
+import { ROW_LAYOUT } from "@/components/lists/ListRow";
 
 export interface Prompt {
   id: string;

@@ -7,11 +7,10 @@ interface PromptDismissal {
 
 /** A dismissal is stored for this profile on this phone. */
 export function usePromptDismissal(): PromptDismissal {
-  const { replica } = useProfileSession();
+  const session = useProfileSession();
   const dismissedIds = useProfileState(({ deviceProfile }) => deviceProfile.dismissedPromptIds);
   return {
     isDismissed: (promptId) => dismissedIds.includes(promptId),
-    dismissPrompt: (promptId) =>
-      void replica.updateDeviceProfile({ dismissedPromptIds: [...dismissedIds, promptId] }),
+    dismissPrompt: (promptId) => void session.dismissPrompt(promptId),
   };
 }

@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
-import { Box } from "@/components/Box";
-import { Icon } from "@/components/Icon";
-import { ROW_LAYOUT } from "@/components/ListRow";
-import { StatusChip } from "@/components/StatusChip";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { Avatar } from "@/components/images/Avatar";
+import { ROW_LAYOUT } from "@/components/lists/ListRow";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { describeRosterMember, findRosterStatus } from "@/lib/members/roster";
-import type { Profile } from "@/lib/records";
-import type { StackRoutes } from "@/navigation/stack";
+import type { Profile } from "@/lib/core/records";
+import { describeRosterMember, findRosterStatus } from "@/lib/memberships/roster";
+import type { StackRoutes } from "@/types/routes";
 
 interface MemberRowProps {
   member: Profile;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { OpenGateScene } from "@/components/illustrations/OpenGateScene";
 import { Screen } from "@/components/layout/Screen";
-import { useOpenTab } from "@/hooks/useOpenTab";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { useOpenTab } from "@/hooks/useOpenRoute";
 
 interface OutcomeScreenProps {
   screenTitle: string;
@@ -11,7 +11,7 @@ interface OutcomeScreenProps {
   message: string;
 }
 
-/** Replaces a screen that has nothing left to do. */
+/** Replaces a screen whose action is complete or unavailable. */
 export function OutcomeScreen({ screenTitle, title, message }: OutcomeScreenProps): ReactNode {
   const openTab = useOpenTab();
   return (

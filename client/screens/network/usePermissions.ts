@@ -1,8 +1,8 @@
 import { useAccess } from "@/hooks/useClock";
 import { useProfile } from "@/hooks/useProfileSession";
-import { canWrite } from "@/lib/access";
-import { canEditProfile } from "@/lib/members/permissions";
-import type { Profile } from "@/lib/records";
+import { canWrite } from "@/lib/core/access";
+import type { Profile } from "@/lib/core/records";
+import { canEditProfile } from "@/lib/memberships/permissions";
 
 /** True for the barn profile, unless the barn is paused. */
 export function useCanManageBarn(): boolean {

@@ -2,12 +2,12 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, type TextInputProps } from "react-native";
 import { OtpInput, type OtpInputRef } from "react-native-otp-entry";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
 import { FieldError } from "@/components/forms/FieldError";
-import { Text } from "@/components/Text";
 import { FONTS } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-import { CODE_LENGTH, extractJoinCode, extractSignInCode } from "@/lib/input/codes";
+import { CODE_LENGTH, extractJoinCode, extractSignInCode } from "@/screens/onboarding/codes";
 
 const CODE_KINDS = {
   signIn: {

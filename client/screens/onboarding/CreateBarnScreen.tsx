@@ -2,23 +2,23 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Text } from "@/components/base/Text";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
-import { IconTile } from "@/components/IconTile";
+import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { ListingFields } from "@/components/listing/ListingFields";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
-import { PHONE_TIME_ZONE } from "@/constants/locale";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRuntime } from "@/hooks/useRuntime";
-import { buildListing, buildListingValues, LISTING_SCHEMA } from "@/lib/listing/listing-form";
-import type { ScreenProps } from "@/navigation/stack";
+import { buildListing, buildListingValues, LISTING_SCHEMA } from "@/lib/barns/listing-form";
 import { useBuiltInCategories } from "@/screens/onboarding/useBuiltInCategories";
 import { createBarn } from "@/services/api/sign-up";
 import { generateId } from "@/services/ids";
+import { PHONE_TIME_ZONE } from "@/services/locale";
+import type { ScreenProps } from "@/types/routes";
 
 export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn">): ReactNode {
   const { accountId, email } = route.params;

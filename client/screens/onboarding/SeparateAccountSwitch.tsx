@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { SwitchRow } from "@/components/forms/SwitchRow";
-import { RowGroup } from "@/components/RowGroup";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { useProfile } from "@/hooks/useProfileSession";
 
 export interface SeparateAccountSwitchProps {

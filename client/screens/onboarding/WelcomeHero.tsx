@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Box } from "@/components/Box";
-import { BrandGradient } from "@/components/BrandGradient";
+import { Box } from "@/components/base/Box";
+import { BrandGradient } from "@/components/base/BrandGradient";
+import { Text } from "@/components/base/Text";
 import { BarnScene } from "@/components/illustrations/BarnScene";
 import { Logo } from "@/components/illustrations/Logo";
 import { HeaderButton } from "@/components/layout/Header";
-import { Text } from "@/components/Text";
 
 // In a shorter window, the scene would push the choices out of view.
 const MIN_WINDOW_HEIGHT_FOR_SCENE = 760;

@@ -1,21 +1,21 @@
 import { type ReactNode, use } from "react";
 import { ScrollView } from "react-native";
 
-import { Banner } from "@/components/Banner";
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { IconTile } from "@/components/images/IconTile";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
-import { ListRow } from "@/components/ListRow";
+import { ListRow } from "@/components/lists/ListRow";
+import { Banner } from "@/components/messages/Banner";
 import { DeletedProfileBanners } from "@/components/status/DeletedProfileBanners";
-import { Text } from "@/components/Text";
 import { LIGHT_THEME } from "@/constants/theme";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useRuntime } from "@/hooks/useRuntime";
-import type { ScreenProps } from "@/navigation/stack";
 import { WelcomeHero } from "@/screens/onboarding/WelcomeHero";
+import type { ScreenProps } from "@/types/routes";
 
 const SHEET_OVERLAP = LIGHT_THEME.borderRadii.highlight;
 

@@ -2,10 +2,10 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { Banner } from "@/components/Banner";
 import { ListingFields } from "@/components/listing/ListingFields";
+import { Banner } from "@/components/messages/Banner";
 import { useRecords } from "@/hooks/useProfileSession";
-import { buildListing, buildListingValues, LISTING_SCHEMA } from "@/lib/listing/listing-form";
+import { buildListing, buildListingValues, LISTING_SCHEMA } from "@/lib/barns/listing-form";
 import { MutationFormScreen } from "@/screens/profiles/MutationFormScreen";
 
 export function EditListingScreen(): ReactNode {

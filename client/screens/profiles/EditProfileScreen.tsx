@@ -2,20 +2,20 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { Avatar } from "@/components/Avatar";
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { ProfileFields } from "@/components/forms/ProfileFields";
+import { Avatar } from "@/components/images/Avatar";
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
-import { StatusChip } from "@/components/StatusChip";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { findById } from "@/lib/collections";
-import { ROLE_NAMES } from "@/lib/format/labels";
-import { canEditProfile } from "@/lib/members/permissions";
-import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/members/profile-form";
-import type { Profile } from "@/lib/records";
-import type { ScreenProps } from "@/navigation/stack";
+import { findById } from "@/lib/core/collections";
+import { ROLE_NAMES } from "@/lib/core/labels";
+import type { Profile } from "@/lib/core/records";
+import { canEditProfile } from "@/lib/memberships/permissions";
+import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profiles/profile-form";
 import { EditListingScreen } from "@/screens/profiles/EditListingScreen";
 import { MutationFormScreen } from "@/screens/profiles/MutationFormScreen";
+import type { ScreenProps } from "@/types/routes";
 
 export function EditProfileScreen({ route }: ScreenProps<"EditProfile">): ReactNode {
   const editor = useProfile();

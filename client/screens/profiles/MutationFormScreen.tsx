@@ -8,8 +8,8 @@ import { useAccess } from "@/hooks/useClock";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { canWrite } from "@/lib/access";
-import type { MutationDraft } from "@/lib/mutations/queue";
+import { canWrite } from "@/lib/core/access";
+import type { MutationDraft } from "@/types/mutations";
 
 interface MutationFormScreenProps<Values extends FieldValues> {
   title: string;

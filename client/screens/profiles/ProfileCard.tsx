@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
-import { ROW_LAYOUT } from "@/components/ListRow";
-import { StatusChip } from "@/components/StatusChip";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { Avatar } from "@/components/images/Avatar";
+import { ROW_LAYOUT } from "@/components/lists/ListRow";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
-import { describeAccess, ROLE_NAMES, type StatusLabel } from "@/lib/format/labels";
+import { describeAccess, ROLE_NAMES, type StatusLabel } from "@/lib/core/labels";
 
 const SIGNED_OUT_STATUS: StatusLabel = { label: "Signed out", tone: "warning" };
 

@@ -1,18 +1,18 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { IconTile } from "@/components/IconTile";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
-import { groupByKey } from "@/lib/collections";
-import type { ScreenProps } from "@/navigation/stack";
+import { groupByKey } from "@/lib/core/collections";
 import { ProfileCard } from "@/screens/profiles/ProfileCard";
 import type { ProfileSession } from "@/services/sync/profile-session";
+import type { ScreenProps } from "@/types/routes";
 
 /** A profile never changes barn, so this needs no subscription. */
 function getBarnId({ store }: ProfileSession): string {

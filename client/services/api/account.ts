@@ -5,7 +5,7 @@ import type {
   EmailVerification,
   TokenResponse,
   UpdateAccountRequest,
-} from "@/services/api/types.generated";
+} from "@/types/api.generated";
 
 export async function createAnonymousAccount(api: ApiClient): Promise<TokenResponse> {
   return (await api.post<TokenResponse>("/auth/anonymous")).data;

@@ -1,4 +1,4 @@
-import { describeError } from "@/lib/format/errors";
+import { describeError } from "@/lib/core/error-messages";
 import { createApiClient } from "@/services/api/client";
 import { createFakePhone } from "@/testing/fake-phone";
 import { ErrorReply } from "@/testing/fake-server";
@@ -41,7 +41,7 @@ test("a proxy's error page is reported as service_unavailable", async () => {
   await expect(api.post("/join")).rejects.toMatchObject({ code: "service_unavailable" });
 });
 
-test("a proxy's page with status 200 is not taken for success", async () => {
+test("a proxy's page with status 200 is not treated as success", async () => {
   const { api, server } = await createClient();
   server.setRoute("POST /bookings", () => "<html>Sign in to this network</html>");
 

@@ -1,9 +1,9 @@
 import { type AxiosInstance, create as createAxios, HttpStatusCode, isAxiosError } from "axios";
 import configureRetry, { exponentialDelay, isSafeRequestError } from "axios-retry";
 
-import { ApiError } from "@/services/api/api-error";
-import type { ErrorResponse } from "@/services/api/types.generated";
+import { ApiError } from "@/lib/core/api-error";
 import type { Services } from "@/services/services";
+import type { ErrorResponse } from "@/types/api.generated";
 
 const REQUEST_TIMEOUT_MS = 20_000;
 

@@ -6,7 +6,7 @@ import type {
   NewProfile,
   NewRider,
   RemovalRequest,
-} from "@/services/api/types.generated";
+} from "@/types/api.generated";
 
 export async function approveRequest(
   api: ApiClient,

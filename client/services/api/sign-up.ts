@@ -7,7 +7,7 @@ import type {
   JoinRequest,
   MembershipRequest,
   paths,
-} from "@/services/api/types.generated";
+} from "@/types/api.generated";
 
 type BarnSearch = paths["/barns"]["get"]["parameters"]["query"];
 

@@ -1,5 +1,5 @@
 import type { ApiClient } from "@/services/api/client";
-import type { SubscriptionStatus } from "@/services/api/types.generated";
+import type { SubscriptionStatus } from "@/types/api.generated";
 
 export async function putSubscription(
   api: ApiClient,

@@ -1,4 +1,3 @@
-import type { Mutation } from "@/lib/mutations/queue";
 import type { ApiClient } from "@/services/api/client";
 import type {
   BookingPage,
@@ -6,7 +5,8 @@ import type {
   NewBooking,
   PullResponse,
   PushResponse,
-} from "@/services/api/types.generated";
+} from "@/types/api.generated";
+import type { Mutation } from "@/types/mutations";
 
 const CONFIRMATION_TIMEOUT_MS = 3000;
 // The sync loop has its own backoff.

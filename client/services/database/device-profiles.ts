@@ -1,22 +1,5 @@
 import type { Database, SqlConnection } from "@/services/database/database";
-
-/** What this phone keeps about one of its profiles, apart from the barn's records. */
-export interface DeviceProfile {
-  profileId: string;
-  accountId: string;
-  /** The profile with the latest value is the active one. */
-  lastUsedAtMs: number;
-  inboxReadAtMs: number;
-  dismissedPromptIds: string[];
-  /** Null until the first pull. */
-  revision: number | null;
-  /** The next page of past bookings to fetch; null once all have arrived. */
-  backfill: { cursor: string | null } | null;
-  /** The server's clock minus the phone's. */
-  clockOffsetMs: number;
-  /** True while the server refuses the queue because access has expired. */
-  isQueueBlocked: boolean;
-}
+import type { DeviceProfile } from "@/stores/profile-store";
 
 export async function loadDeviceProfiles(database: Database): Promise<DeviceProfile[]> {
   const rows = await database.queryRows<{ data: string }>(

@@ -1,12 +1,12 @@
-import { EMPTY_FILTER, type HistoryFilter } from "@/lib/history/filter";
-import type { MutationDraft } from "@/lib/mutations/queue";
-import type { BookingRecord } from "@/services/api/types.generated";
+import { EMPTY_FILTER, type HistoryFilter } from "@/lib/bookings/history";
 import { loadHistory, loadMonthTotals, prepareHistoryQuery } from "@/services/database/history";
 import { createRuntime } from "@/services/runtime";
 import { TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
 import { buildBooking, buildRecords } from "@/testing/builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
 import { createFakePhone, installProfile } from "@/testing/fake-phone";
+import type { BookingRecord } from "@/types/api.generated";
+import type { MutationDraft } from "@/types/mutations";
 
 const PAST_DATE = "2027-01-05";
 
@@ -40,7 +40,7 @@ async function listHistoryIds(bookings: BookingRecord[], options?: HistoryOption
   return (await loadHistory(database, query)).map(({ id }) => id);
 }
 
-test("leaves out the bookings of another profile on the phone", async () => {
+test("excludes the bookings of another profile on the phone", async () => {
   expect(await listHistoryIds([])).toEqual([]);
 });
 

@@ -1,12 +1,16 @@
 // Reads bookings of any age from SQLite, with the profile's queue applied on top.
-import type { BarnTime } from "@/lib/barn-time";
-import { clampDate, type DateRange, getMonthStart } from "@/lib/dates";
-import { type HistoryFilter, type NamedHorse, resolvePeriod } from "@/lib/history/filter";
-import type { MonthTotals } from "@/lib/history/totals";
-import { listScheduleIds } from "@/lib/mutations/queue";
-import type { BookingRecord } from "@/services/api/types.generated";
+import {
+  type HistoryFilter,
+  type MonthTotals,
+  type NamedHorse,
+  resolvePeriod,
+} from "@/lib/bookings/history";
+import type { BarnTime } from "@/lib/core/barn-time";
+import { clampDate, type DateRange, getMonthStart } from "@/lib/core/dates";
+import { listScheduleIds } from "@/lib/sync/queue";
 import type { Database, SqlValue } from "@/services/database/database";
 import { applyQueue, type StoredProfileState } from "@/stores/profile-store";
+import type { BookingRecord } from "@/types/api.generated";
 
 const NO_LIMIT = -1;
 

@@ -1,4 +1,4 @@
-import type { QueuedMutation } from "@/lib/mutations/queue";
+import type { QueuedMutation } from "@/lib/sync/queue";
 import type { Database, SqlConnection } from "@/services/database/database";
 
 export async function loadQueue(database: Database, profileId: string): Promise<QueuedMutation[]> {

@@ -1,18 +1,5 @@
-import type { Profile } from "@/lib/records";
 import type { Database } from "@/services/database/database";
-
-export interface DeletedProfile extends Pick<Profile, "id" | "displayName" | "role"> {
-  barnName: string;
-}
-
-/** The settings of this phone, shared by its profiles. */
-export interface Preferences {
-  /** Null until the user has been asked. */
-  notificationsEnabled: boolean | null;
-  reminderLeadMinutes: number;
-  /** Profiles that the server deleted, until the user dismisses their notices. */
-  deletedProfiles: DeletedProfile[];
-}
+import type { Preferences } from "@/stores/device-store";
 
 const DEFAULT_PREFERENCES: Preferences = {
   notificationsEnabled: null,

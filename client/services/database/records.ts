@@ -1,4 +1,4 @@
-import { type BarnRecords, buildEmptyRecords } from "@/lib/records";
+import { type BarnRecords, buildEmptyRecords } from "@/lib/core/records";
 import type { Database, SqlConnection } from "@/services/database/database";
 
 /** The field that fills the `date` column, for the collections whose old records are not loaded. */

@@ -1,6 +1,6 @@
 import { Alert } from "react-native";
 
-import type { ConfirmationRequest } from "@/services/services";
+import type { ConfirmationRequest } from "@/constants/confirmations";
 
 export function confirmAction({
   title,

@@ -6,20 +6,18 @@ import { confirmAction } from "@/services/device/confirm-action";
 import { network } from "@/services/device/network";
 import { pickPhoto } from "@/services/device/pick-photo";
 import { sharing } from "@/services/device/sharing";
-import { TimePicker } from "@/services/device/TimePicker";
 import { tokenStore } from "@/services/device/token-store";
 import type { Services } from "@/services/services";
 
 /** The services that are the same in every build for a phone. */
 export const DEVICE_SERVICES: Omit<
   Services,
-  "apiUrl" | "createBilling" | "push" | "localNotifications"
+  "apiUrl" | "createBilling" | "push" | "localNotifications" | "TimePicker"
 > = {
   network,
   tokenStore,
   openDatabase: () => openDatabaseAsync("tackboard.db"),
   confirmAction,
-  TimePicker,
   sharing,
   addCalendarEvent,
   pickPhoto,

@@ -1,5 +1,5 @@
+import type { PushMessage } from "@/lib/notifications/messages";
 import { devicePush, localNotifications } from "@/services/device/notifications";
-import type { PushMessage } from "@/services/services";
 import { NOW_MS } from "@/testing/dates";
 
 jest.mock("expo-notifications", () => ({

@@ -2,7 +2,8 @@
 import { Mutex } from "async-mutex";
 import * as Notifications from "expo-notifications";
 
-import type { LocalNotifications, Push, PushMessage } from "@/services/services";
+import type { PushMessage } from "@/lib/notifications/messages";
+import type { LocalNotifications, Push } from "@/services/services";
 
 const CHANNEL_ID = "schedule";
 

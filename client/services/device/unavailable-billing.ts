@@ -1,4 +1,4 @@
-import { ApiError } from "@/services/api/api-error";
+import { ApiError } from "@/lib/core/api-error";
 import type { Billing } from "@/services/services";
 
 /** The `Billing` of a build that is connected to no store. */

@@ -1,14 +1,13 @@
 import { StackActions } from "@react-navigation/native";
 
 import { DISCARD_CONFIRMATION } from "@/constants/confirmations";
-import { sortByKey } from "@/lib/collections";
-import { navigationRef } from "@/navigation/navigation-ref";
-import { getSubjectRoute } from "@/navigation/subject-route";
-import type { NotificationRecord } from "@/services/api/types.generated";
+import { sortByKey } from "@/lib/core/collections";
+import { getSubjectRoute, type NotificationSubject } from "@/lib/notifications/messages";
+import { navigationRef } from "@/services/navigation-ref";
 import type { Runtime } from "@/services/runtime";
-import type { NotificationSubject } from "@/services/services";
-import { subscribeToProfiles } from "@/stores/profile-changes";
+import { subscribeToProfiles } from "@/stores/device-store";
 import type { ProfileState } from "@/stores/profile-store";
+import type { NotificationRecord } from "@/types/api.generated";
 
 function listNewNotifications(
   state: ProfileState,

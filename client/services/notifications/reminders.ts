@@ -1,8 +1,9 @@
 import { isSameHour } from "date-fns";
 
-import { listReminders } from "@/lib/reminders";
+import { listReminders } from "@/lib/notifications/reminders";
+import { dateFormatter } from "@/services/locale";
 import type { Runtime } from "@/services/runtime";
-import { subscribeToProfiles } from "@/stores/profile-changes";
+import { subscribeToProfiles } from "@/stores/device-store";
 
 /** Keeps the scheduled reminders equal to the profiles' lessons; returns the function that stops it. */
 export function startSchedulingReminders({ services, store }: Runtime): () => void {
@@ -12,7 +13,7 @@ export function startSchedulingReminders({ services, store }: Runtime): () => vo
     const { sessions, preferences } = store.getState();
     const profiles = sessions.map((session) => session.store.getState());
     const reminders = preferences.notificationsEnabled
-      ? listReminders(profiles, preferences.reminderLeadMinutes, Date.now())
+      ? listReminders(profiles, preferences.reminderLeadMinutes, Date.now(), dateFormatter)
       : [];
     // Most changes affect no reminder, and a replacement makes a native call for each one.
     const remindersJson = JSON.stringify(reminders);

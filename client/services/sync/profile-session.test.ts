@@ -1,8 +1,8 @@
-import type { NewBooking } from "@/services/api/types.generated";
 import { buildBarn, buildRecords } from "@/testing/builders";
 import { getInstantInDays, TUESDAY } from "@/testing/dates";
 import { ErrorReply } from "@/testing/fake-server";
 import { buildSaveHorse, launchSyncedPhone } from "@/testing/launch-runtime";
+import type { NewBooking } from "@/types/api.generated";
 
 const LESSON: NewBooking = {
   id: "lesson",
@@ -58,7 +58,7 @@ test("a response lost after the commit leaves one booking", async () => {
   expect(getState()).toMatchObject({ records: { bookings: [LESSON] }, queue: [] });
 });
 
-test("a booking waits behind changes that are still queued", async () => {
+test("a booking is queued after the unsent mutations", async () => {
   const { phone, session } = await launchSyncedPhone();
   phone.server.setError("POST /sync", 503, { code: "service_unavailable" });
   await session.enqueueMutations(buildSaveHorse("Juniper"));

@@ -1,18 +1,19 @@
-import { canWrite, getAccess } from "@/lib/access";
-import { splitOversizedDraft } from "@/lib/mutations/limits";
-import { listUnsentMutations, type Mutation, type MutationDraft } from "@/lib/mutations/queue";
-import { isClosedProfile } from "@/lib/selectors";
+import { canWrite, getAccess } from "@/lib/core/access";
+import { ApiError, hasErrorCode, isTransientError } from "@/lib/core/api-error";
+import { isClosedProfile } from "@/lib/core/selectors";
+import { splitOversizedDraft } from "@/lib/sync/limits";
+import { listUnsentMutations } from "@/lib/sync/queue";
 import type { Accounts } from "@/services/accounts";
-import { ApiError, hasErrorCode, isTransientError } from "@/services/api/api-error";
 import type { ApiClient } from "@/services/api/client";
 import { postBookings } from "@/services/api/sync";
-import type { NewBooking } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
 import type { Services } from "@/services/services";
 import type { Replica } from "@/services/sync/replica";
 import { RevisionSocket } from "@/services/sync/revision-socket";
 import { SyncLoop } from "@/services/sync/sync-loop";
 import type { ProfileStore } from "@/stores/profile-store";
+import type { NewBooking } from "@/types/api.generated";
+import type { Mutation, MutationDraft } from "@/types/mutations";
 
 interface ProfileSessionOptions {
   services: Services;
@@ -113,6 +114,20 @@ export class ProfileSession {
     } finally {
       void this.requestSync();
     }
+  }
+
+  /** Removes failed or blocked mutations from the queue. */
+  discardMutations(mutationIds: string[]): Promise<void> {
+    return this.replica.removeFromQueue(mutationIds);
+  }
+
+  markInboxRead(inboxReadAtMs: number): Promise<void> {
+    return this.replica.updateDeviceProfile({ inboxReadAtMs });
+  }
+
+  dismissPrompt(promptId: string): Promise<void> {
+    const previousIds = this.store.getState().deviceProfile.dismissedPromptIds;
+    return this.replica.updateDeviceProfile({ dismissedPromptIds: [...previousIds, promptId] });
   }
 
   private checkWriteAccess(): void {

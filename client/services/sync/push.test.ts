@@ -1,4 +1,4 @@
-import { listFailedMutations } from "@/lib/mutations/queue";
+import { listFailedMutations } from "@/lib/sync/queue";
 import { buildProfile, buildRecords } from "@/testing/builders";
 import { installProfile } from "@/testing/fake-phone";
 import { ErrorReply } from "@/testing/fake-server";
@@ -48,7 +48,7 @@ test("after one 503 the queue drains with no user action", async () => {
   expect(listHorseNames(syncedPhone.syncServer.records)).toEqual(["Juniper"]);
 });
 
-test("a queue of valid, invalid, valid lands both valid changes", async () => {
+test("a queue of valid, invalid, valid applies both valid mutations", async () => {
   const syncedPhone = await launchSyncedPhone();
   const fieldErrors = [{ field: "mutations.1.saveHorse.payload.name", message: "too long" }];
   failNextPush(syncedPhone, new ErrorReply(422, { code: "validation_failed", fieldErrors }));

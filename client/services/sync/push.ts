@@ -1,14 +1,10 @@
-import { takeBatch } from "@/lib/mutations/limits";
-import {
-  buildRejection,
-  listUnsentMutations,
-  type Mutation,
-  type MutationOutcome,
-} from "@/lib/mutations/queue";
-import { type ApiError, hasErrorCode } from "@/services/api/api-error";
+import { type ApiError, hasErrorCode } from "@/lib/core/api-error";
+import { takeBatch } from "@/lib/sync/limits";
+import { buildRejection, listUnsentMutations, type MutationOutcome } from "@/lib/sync/queue";
 import type { ApiClient } from "@/services/api/client";
 import { postMutations } from "@/services/api/sync";
 import type { Replica } from "@/services/sync/replica";
+import type { Mutation } from "@/types/mutations";
 
 /** Sends the unsent mutations in order until none is left or access has expired. */
 export async function pushQueue(api: ApiClient, replica: Replica): Promise<void> {

@@ -1,4 +1,4 @@
-import { listFailedMutations } from "@/lib/mutations/queue";
+import { listFailedMutations } from "@/lib/sync/queue";
 import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildBarn, buildProfile, buildPullResponse } from "@/testing/builders";
 import { getInstantInDays, NOW_MS, TUESDAY } from "@/testing/dates";

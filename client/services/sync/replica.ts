@@ -1,16 +1,11 @@
 import { Mutex } from "async-mutex";
 
-import { findById } from "@/lib/collections";
-import { addMissingRecords } from "@/lib/mutations/list-edits";
-import { type MutationOutcome, type QueuedMutation, settleQueue } from "@/lib/mutations/queue";
-import { buildEmptyRecords, mergePulledChanges } from "@/lib/records";
-import type { BookingPage, PullResponse } from "@/services/api/types.generated";
+import { findById } from "@/lib/core/collections";
+import { buildEmptyRecords, mergePulledChanges } from "@/lib/core/records";
+import { addMissingRecords } from "@/lib/sync/list-edits";
+import { type MutationOutcome, pruneQueue, type QueuedMutation } from "@/lib/sync/queue";
 import type { Database, SqlConnection } from "@/services/database/database";
-import {
-  deleteDeviceProfile,
-  type DeviceProfile,
-  updateDeviceProfile,
-} from "@/services/database/device-profiles";
+import { deleteDeviceProfile, updateDeviceProfile } from "@/services/database/device-profiles";
 import { loadQueue, saveQueue } from "@/services/database/mutations";
 import {
   deleteAllRecords,
@@ -23,9 +18,11 @@ import { applyRetention, getFirstLoadedDate } from "@/services/sync/retention";
 import {
   createProfileStore,
   deriveProfileState,
+  type DeviceProfile,
   type ProfileStore,
   type StoredProfileState,
 } from "@/stores/profile-store";
+import type { BookingPage, PullResponse } from "@/types/api.generated";
 
 /** One profile's local copy. Every change is committed to SQLite before `store` shows it. */
 export class Replica {
@@ -91,7 +88,7 @@ export class Replica {
         confirmedRecords: hasChanges
           ? mergePulledChanges(confirmedRecords, changes)
           : confirmedRecords,
-        queue: settleQueue(queue, revision),
+        queue: pruneQueue(queue, revision),
       };
     });
   }

@@ -1,9 +1,9 @@
 // Which records the store holds as time passes.
-import { convertToBarnTime } from "@/lib/barn-time";
 import { MAX_STAFF_DAYS_BACK } from "@/lib/booking-rules/rules";
-import { shiftDate } from "@/lib/dates";
-import type { BarnRecords } from "@/lib/records";
-import type { PullResponse } from "@/services/api/types.generated";
+import { convertToBarnTime } from "@/lib/core/barn-time";
+import { shiftDate } from "@/lib/core/dates";
+import type { BarnRecords } from "@/lib/core/records";
+import type { PullResponse } from "@/types/api.generated";
 
 /** Older records stay in SQLite only. The extra day covers every barn's time zone. */
 export function getFirstLoadedDate(nowMs: number): string {

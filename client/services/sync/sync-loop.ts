@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 
-import { ApiError, hasErrorCode } from "@/services/api/api-error";
+import { ApiError, hasErrorCode } from "@/lib/core/api-error";
 import type { ApiClient } from "@/services/api/client";
 import { fetchChanges, fetchPastBookings } from "@/services/api/sync";
 import { BackoffTimer } from "@/services/sync/backoff";
@@ -62,7 +62,7 @@ export class SyncLoop {
 
   private async handleFailure(error: unknown): Promise<void> {
     if (hasErrorCode(error, "account_deleted", "profile_deleted")) {
-      // A profile that has already left the phone has its loop disabled.
+      // A profile that was already removed from the phone has its loop disabled.
       if (this.isEnabled) await this.onProfileDeleted();
     } else if (hasErrorCode(error, "invalid_token", "forbidden")) {
       this.replica.store.setState({ syncStatus: "signedOut" });

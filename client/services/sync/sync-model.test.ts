@@ -1,7 +1,7 @@
 // Runs the sync loop through random changes, faults and restarts. MODEL_SEED_COUNT sets how many.
 import { array, assert, asyncProperty, constantFrom, nat, record } from "fast-check";
 
-import { listFailedMutations, type MutationDraft } from "@/lib/mutations/queue";
+import { listFailedMutations } from "@/lib/sync/queue";
 import type { SqlConnection } from "@/services/database/database";
 import { startLifecycle } from "@/services/lifecycle";
 import { createRuntime } from "@/services/runtime";
@@ -10,6 +10,7 @@ import { createFakePhone, type FakePhone, installProfile } from "@/testing/fake-
 import { ErrorReply } from "@/testing/fake-server";
 import { advancePastBackoff, buildSaveHorse, listHorseNames } from "@/testing/launch-runtime";
 import { SyncServer } from "@/testing/sync-server";
+import type { MutationDraft } from "@/types/mutations";
 
 const SEED_COUNT = Number(process.env.MODEL_SEED_COUNT ?? 50);
 const TIMEOUT_MS = 60_000 + SEED_COUNT * 1000;
@@ -36,7 +37,7 @@ const STEPS = array(
   { minLength: 5, maxLength: 30, size: "max" },
 );
 
-/** Starts the app as a process whose I/O stops for good, in mid-transaction too, when it is killed. */
+/** Starts the app as a process whose I/O stops permanently, in mid-transaction too, when it is killed. */
 async function startProcess({ services }: FakePhone) {
   const connection = await services.openDatabase();
   let isKilled = false;

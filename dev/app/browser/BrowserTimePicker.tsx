@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { Sheet } from "@/components/Sheet";
+import { Button } from "@/components/buttons/Button";
+import { Sheet } from "@/components/layout/Sheet";
 import type { TimePickerProps } from "@/services/services";
 
 export function BrowserTimePicker({

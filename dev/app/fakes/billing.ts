@@ -1,8 +1,8 @@
 import { addMonths, subDays } from "date-fns";
 
-import { ApiError } from "@/services/api/api-error";
-import type { SubscriptionStatus } from "@/services/api/types.generated";
+import { ApiError } from "@/lib/core/api-error";
 import type { Billing } from "@/services/services";
+import type { SubscriptionStatus } from "@/types/api.generated";
 
 import { devStore } from "../dev-store";
 

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
-import type { LocalNotifications, Push, PushMessage, Reminder } from "@/services/services";
+import type { PushMessage, Reminder } from "@/lib/notifications/messages";
+import type { LocalNotifications, Push } from "@/services/services";
 
 import { devStore } from "../dev-store";
 
@@ -9,7 +10,7 @@ interface NotificationCenter {
   reminders: Reminder[];
 }
 
-/** Stands in for the system's notification centre; the dev panel lists it. */
+/** Replaces the system's notification centre; the dev panel lists it. */
 export const notificationCenter = createStore<NotificationCenter>(() => ({
   messages: [],
   reminders: [],

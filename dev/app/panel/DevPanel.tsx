@@ -1,19 +1,19 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
+import { Icon } from "@/components/base/Icon";
+import { Touchable } from "@/components/base/Touchable";
+import { SegmentedControl } from "@/components/buttons/SegmentedControl";
 import { SwitchRow } from "@/components/forms/SwitchRow";
-import { Icon } from "@/components/Icon";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
-import { SegmentedControl } from "@/components/SegmentedControl";
-import { Sheet } from "@/components/Sheet";
-import { Touchable } from "@/components/Touchable";
+import { Sheet } from "@/components/layout/Sheet";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
 import { useRuntime } from "@/hooks/useRuntime";
 
-import { type BillingOutcome, devStore } from "../dev-store";
 import { exposeAutomation } from "./automation";
 import { NotificationList } from "./NotificationList";
 import { TestLoginList } from "./TestLoginList";
+import { type BillingOutcome, devStore } from "../dev-store";
 
 const BILLING_OPTIONS: { value: BillingOutcome; label: string }[] = [
   { value: "active", label: "Active" },

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
 import { useDeviceState } from "@/hooks/useRuntime";
-import { formatCount } from "@/lib/format/text";
+import { formatCount } from "@/lib/core/text";
+import type { PushMessage } from "@/lib/notifications/messages";
 import { generateId } from "@/services/ids";
-import type { PushMessage } from "@/services/services";
 
 import { fakeLocalNotifications, notificationCenter, tapMessage } from "../fakes/push";
 

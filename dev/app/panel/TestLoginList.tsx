@@ -1,14 +1,14 @@
 import { type ReactNode, useEffect, useState } from "react";
 
-import { Avatar } from "@/components/Avatar";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { Avatar } from "@/components/images/Avatar";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useRuntime } from "@/hooks/useRuntime";
-import { describeError } from "@/lib/format/errors";
-import { joinDetails } from "@/lib/format/text";
+import { describeError } from "@/lib/core/error-messages";
+import { joinDetails } from "@/lib/core/text";
 
 import { signInAs } from "./automation";
 

@@ -1,6 +1,6 @@
 // What end-to-end tests call in the page, in place of tapping through the dev panel.
-import type { TokenResponse } from "@/services/api/types.generated";
 import type { Runtime } from "@/services/runtime";
+import type { TokenResponse } from "@/types/api.generated";
 
 import { devStore } from "../dev-store";
 

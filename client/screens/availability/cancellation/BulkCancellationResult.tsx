@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { IconTile } from "@/components/IconTile";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import type { CancellationFilter } from "@/lib/availability/cancellable-items";
-import { summarizeItems } from "@/lib/format/item-counts";
+import type { CancellationFilter } from "@/lib/bookings/cancellation";
+import { summarizeItems } from "@/lib/bookings/descriptions";
 import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 

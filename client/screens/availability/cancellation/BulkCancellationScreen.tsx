@@ -1,27 +1,27 @@
 import { type ReactNode, useState } from "react";
 
+import { Box } from "@/components/base/Box";
 import { CancellableItemCard } from "@/components/booking/CancellableItemCard";
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
+import { Button } from "@/components/buttons/Button";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { AccessBanner } from "@/components/status/AccessBanner";
+import { useUpcomingDates } from "@/hooks/useBookingContext";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { useUpcomingDates } from "@/hooks/useUpcomingDates";
-import { type AgendaItem, listUnfinishedItems } from "@/lib/agenda";
+import { type AgendaItem, listUnfinishedItems } from "@/lib/bookings/agenda";
 import {
   buildCancellationDraft,
   type CancellationFilter,
   matchesFilter,
-} from "@/lib/availability/cancellable-items";
-import { clampDate } from "@/lib/dates";
-import type { ScreenProps } from "@/navigation/stack";
+} from "@/lib/bookings/cancellation";
+import { clampDate } from "@/lib/core/dates";
 import { BulkCancellationResult } from "@/screens/availability/cancellation/BulkCancellationResult";
 import { BulkCancellationSheet } from "@/screens/availability/cancellation/BulkCancellationSheet";
 import { CancellationFilterFields } from "@/screens/availability/cancellation/CancellationFilterFields";
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
 import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
+import type { ScreenProps } from "@/types/routes";
 
 const TITLE = "Cancel bookings";
 
@@ -40,7 +40,7 @@ export function BulkCancellationScreen({
     trainerProfileId: profile.role === "barn" ? null : profile.id,
     venueId: null,
   });
-  // A snapshot, so that a booking which arrives during the confirmation is not cancelled unseen.
+  // A snapshot, so that a booking which arrives during the confirmation is not cancelled.
   const [reviewedItems, setReviewedItems] = useState<AgendaItem[]>([]);
   const [result, setResult] = useState<SaveResult>();
   const items = listUnfinishedItems(records, profile, now).filter((item) =>

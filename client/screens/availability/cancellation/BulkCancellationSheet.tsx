@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Button } from "@/components/buttons/Button";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { Sheet } from "@/components/Sheet";
+import { Sheet } from "@/components/layout/Sheet";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
-import type { AgendaItem } from "@/lib/agenda";
+import type { AgendaItem } from "@/lib/bookings/agenda";
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 interface BulkCancellationSheetProps {
   items: AgendaItem[];

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
 import { PickerChip } from "@/components/forms/PickerChip";
 import { buildProfileOption } from "@/components/forms/profile-options";
+import { useUpcomingDates } from "@/hooks/useBookingContext";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { useUpcomingDates } from "@/hooks/useUpcomingDates";
-import type { CancellationFilter } from "@/lib/availability/cancellable-items";
-import { listMembers, listVenues } from "@/lib/selectors";
+import type { CancellationFilter } from "@/lib/bookings/cancellation";
+import { listMembers, listVenues } from "@/lib/core/selectors";
 
 interface CancellationFilterFieldsProps {
   filter: CancellationFilter;

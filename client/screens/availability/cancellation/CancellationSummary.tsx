@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
-import { Text } from "@/components/Text";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useRecords } from "@/hooks/useProfileSession";
-import type { AgendaItem } from "@/lib/agenda";
-import { listClientNames } from "@/lib/availability/cancellable-items";
-import { summarizeItems } from "@/lib/format/item-counts";
-import { formatCount, formatList } from "@/lib/format/text";
+import type { AgendaItem } from "@/lib/bookings/agenda";
+import { listClientNames } from "@/lib/bookings/cancellation";
+import { summarizeItems } from "@/lib/bookings/descriptions";
+import { formatCount, formatList } from "@/lib/core/text";
 
 interface CancellationSummaryProps {
   items: AgendaItem[];

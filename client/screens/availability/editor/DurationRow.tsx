@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 
+import type { IconName } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
 import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { ValueRow } from "@/components/forms/ValueRow";
-import type { IconName } from "@/components/Icon";
-import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
+import { Sheet } from "@/components/layout/Sheet";
 
 interface DurationRowProps {
   icon: IconName;

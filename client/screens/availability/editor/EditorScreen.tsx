@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Button } from "@/components/buttons/Button";
 import { Screen } from "@/components/layout/Screen";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useAction } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { canWrite } from "@/lib/access";
-import { describeAccess } from "@/lib/format/labels";
+import { canWrite } from "@/lib/core/access";
+import { describeAccess } from "@/lib/core/labels";
 import { SavedBanner } from "@/screens/availability/editor/SavedBanner";
 import type { DraftState } from "@/screens/availability/editor/useDrafts";
 import { type SaveResult, useReviewedSave } from "@/screens/availability/editor/useReviewedSave";

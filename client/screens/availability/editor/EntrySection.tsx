@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import type { IconName } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { ListRow, ROW_LAYOUT } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
+import { Box } from "@/components/base/Box";
+import type { IconName } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow, ROW_LAYOUT } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
 import type { Tone } from "@/constants/theme";
 
 export interface EntrySectionLabels {

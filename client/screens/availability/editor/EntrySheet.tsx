@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
+import { Box } from "@/components/base/Box";
+import { Button } from "@/components/buttons/Button";
 import { FieldError } from "@/components/forms/FieldError";
-import { Sheet } from "@/components/Sheet";
+import { Sheet } from "@/components/layout/Sheet";
 
 interface EntrySheetProps {
   title: string;

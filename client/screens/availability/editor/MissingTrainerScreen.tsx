@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { Button } from "@/components/buttons/Button";
 import { HelmetOnFenceScene } from "@/components/illustrations/HelmetOnFenceScene";
 import { Screen } from "@/components/layout/Screen";
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
-import { useOpenTab } from "@/hooks/useOpenTab";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { useOpenTab } from "@/hooks/useOpenRoute";
 
 interface MissingTrainerScreenProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/messages/Banner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import { summarizeItems } from "@/lib/format/item-counts";
+import { summarizeItems } from "@/lib/bookings/descriptions";
 import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 

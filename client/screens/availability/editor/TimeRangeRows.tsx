@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { TimeRow } from "@/components/forms/TimeRow";
-import { RowGroup } from "@/components/RowGroup";
-import type { TimeRange } from "@/services/api/types.generated";
+import { RowGroup } from "@/components/lists/RowGroup";
+import type { TimeRange } from "@/types/api.generated";
 
 interface TimeRangeRowsProps {
   range: TimeRange;

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ComponentType, type ReactNode, useState } from "react";
 
-import { Banner } from "@/components/Banner";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
-import { RowGroup } from "@/components/RowGroup";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Banner } from "@/components/messages/Banner";
 import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { findById } from "@/lib/collections";
-import { listMembers } from "@/lib/selectors";
+import { findById } from "@/lib/core/collections";
+import { listMembers } from "@/lib/core/selectors";
 import { EditorScreen } from "@/screens/availability/editor/EditorScreen";
 import { MissingTrainerScreen } from "@/screens/availability/editor/MissingTrainerScreen";
 import { type DraftState, useDrafts } from "@/screens/availability/editor/useDrafts";

@@ -1,8 +1,9 @@
 import { useState } from "react";
 
 import { useRecords } from "@/hooks/useProfileSession";
-import { type EditorDraft, mergeDraft, previewDrafts } from "@/lib/availability/drafts";
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
+import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { type EditorDraft, mergeDraft } from "@/screens/availability/editor/drafts";
 
 export interface DraftState {
   drafts: EditorDraft[];

@@ -3,11 +3,11 @@ import { type ReactNode, useState } from "react";
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
 import { useAccess, useBarnTime } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { canWrite } from "@/lib/access";
-import type { AgendaItem } from "@/lib/agenda";
-import { listAffectedItems } from "@/lib/availability/affected-items";
-import { buildCancellationDraft } from "@/lib/availability/cancellable-items";
-import type { MutationDraft } from "@/lib/mutations/queue";
+import type { AgendaItem } from "@/lib/bookings/agenda";
+import { buildCancellationDraft } from "@/lib/bookings/cancellation";
+import { canWrite } from "@/lib/core/access";
+import { listAffectedItems } from "@/screens/availability/editor/affected-items";
+import type { MutationDraft } from "@/types/mutations";
 
 export interface SaveResult {
   mutationIds: string[];

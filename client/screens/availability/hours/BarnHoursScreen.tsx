@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { RowGroup } from "@/components/RowGroup";
-import { formatCount } from "@/lib/format/text";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { formatCount } from "@/lib/core/text";
 import { DurationRow } from "@/screens/availability/editor/DurationRow";
 import { EditorScreen } from "@/screens/availability/editor/EditorScreen";
 import { useDrafts } from "@/screens/availability/editor/useDrafts";
 import { HoursExceptionSections } from "@/screens/availability/hours/HoursExceptionSections";
 import { WeeklyHoursSection } from "@/screens/availability/hours/WeeklyHoursSection";
-import type { SaveBarnHoursPayload } from "@/services/api/types.generated";
+import type { SaveBarnHoursPayload } from "@/types/api.generated";
 
 const NOTICE_PRESET_HOURS = [0, 2, 4, 6, 12, 24, 36, 48, 72];
 

@@ -1,18 +1,16 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
 import { Tile, TileGrid } from "@/components/forms/TileGrid";
-import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
-import { FIRST_WEEKDAY } from "@/constants/locale";
+import { Sheet } from "@/components/layout/Sheet";
 import { listDayRanges, replaceDayRanges } from "@/lib/availability/hours";
-import { toggleItem } from "@/lib/collections";
-import { listWeekdays } from "@/lib/dates";
-import { formatCompactRange } from "@/lib/format/availability";
-import { formatWeekday } from "@/lib/format/dates";
-import { formatCount } from "@/lib/format/text";
-import type { WeeklyRange } from "@/services/api/types.generated";
+import { toggleItem } from "@/lib/core/collections";
+import { listWeekdays } from "@/lib/core/dates";
+import { formatCount } from "@/lib/core/text";
+import { FIRST_WEEKDAY, formatCompactRange, formatWeekday } from "@/services/locale";
+import type { WeeklyRange } from "@/types/api.generated";
 
 const WEEKDAYS = listWeekdays(FIRST_WEEKDAY);
 

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { IconButton } from "@/components/IconButton";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { IconButton } from "@/components/buttons/IconButton";
 import { SIZES } from "@/constants/theme";
 import { suggestNextRange } from "@/lib/availability/hours";
-import { formatCompactRange } from "@/lib/format/availability";
-import { mergeIntervals } from "@/lib/intervals";
+import { mergeIntervals } from "@/lib/core/intervals";
 import { useEntryEditor } from "@/screens/availability/editor/useEntryEditor";
 import { TimeRangeSheet } from "@/screens/availability/hours/TimeRangeSheet";
-import type { TimeRange } from "@/services/api/types.generated";
+import { formatCompactRange } from "@/services/locale";
+import type { TimeRange } from "@/types/api.generated";
 
 interface DayHoursRowProps {
   label: string;

@@ -2,14 +2,13 @@ import type { ReactNode } from "react";
 
 import { useBarnTime } from "@/hooks/useClock";
 import { DEFAULT_RANGE, listCurrentPeriods } from "@/lib/availability/hours";
-import { formatCompactRange } from "@/lib/format/availability";
-import { formatDateRange } from "@/lib/format/dates";
 import { EntrySection, type EntrySectionLabels } from "@/screens/availability/editor/EntrySection";
 import type { DraftState } from "@/screens/availability/editor/useDrafts";
 import { useEntryEditor } from "@/screens/availability/editor/useEntryEditor";
 import { HoursExceptionSheet } from "@/screens/availability/hours/HoursExceptionSheet";
-import type { SaveHoursExceptionPayload, TimeRange } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
+import { formatCompactRange, formatDateRange } from "@/services/locale";
+import type { SaveHoursExceptionPayload, TimeRange } from "@/types/api.generated";
 
 interface ExceptionLabels {
   closure: EntrySectionLabels;

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
-import { RowGroup } from "@/components/RowGroup";
-import { useUpcomingDates } from "@/hooks/useUpcomingDates";
-import { findSpecialHoursError } from "@/lib/availability/validation";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { useUpcomingDates } from "@/hooks/useBookingContext";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
 import { DayHoursRow } from "@/screens/availability/hours/DayHoursRow";
-import type { SaveHoursExceptionPayload } from "@/services/api/types.generated";
+import { findSpecialHoursError } from "@/screens/availability/validation";
+import type { SaveHoursExceptionPayload } from "@/types/api.generated";
 
 interface HoursExceptionSheetProps extends EntryEditorProps<SaveHoursExceptionPayload> {
   title: string;

@@ -1,8 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildClosedDate } from "@/testing/booking-builders";
-import { buildProfile, buildRecords, buildStamp, buildWeekly } from "@/testing/builders";
+import { buildMetadata, buildProfile, buildRecords, buildWeekly } from "@/testing/builders";
 import { FRIDAY, WEDNESDAY } from "@/testing/dates";
 import { pickDate, pickOption, pickTime, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
@@ -138,7 +138,7 @@ describe("with a stored day away", () => {
 
 test("warns of hours during which the barn is closed", async () => {
   const barnHours = {
-    ...buildStamp(),
+    ...buildMetadata(),
     weekly: buildWeekly([2, 3, 4, 5, 6], "07:00", "20:00"),
     cancellationNoticeHours: 0,
   };

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
-import { RowGroup } from "@/components/RowGroup";
-import { DEFAULT_SLOT_MINUTES } from "@/lib/booking-forms/lesson";
-import { findByTrainerId } from "@/lib/collections";
-import type { ScreenProps } from "@/navigation/stack";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { DEFAULT_SLOT_MINUTES } from "@/lib/bookings/forms/lesson";
+import { findByTrainerId } from "@/lib/core/collections";
 import {
   TrainerEditorScreen,
   type TrainerFieldsProps,
@@ -12,7 +11,8 @@ import { HoursExceptionSections } from "@/screens/availability/hours/HoursExcept
 import { LessonLengthRow } from "@/screens/availability/hours/LessonLengthRow";
 import { OutsideBarnHoursBanner } from "@/screens/availability/hours/OutsideBarnHoursBanner";
 import { WeeklyHoursSection } from "@/screens/availability/hours/WeeklyHoursSection";
-import type { SaveTrainerHoursPayload } from "@/services/api/types.generated";
+import type { SaveTrainerHoursPayload } from "@/types/api.generated";
+import type { ScreenProps } from "@/types/routes";
 
 export function LessonHoursScreen({ route }: ScreenProps<"LessonHours">): ReactNode {
   return (

@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
-import { FIRST_WEEKDAY } from "@/constants/locale";
+import { Banner } from "@/components/messages/Banner";
 import { useRecords } from "@/hooks/useProfileSession";
 import { exceedsBarnHours } from "@/lib/availability/hours";
-import { listWeekdays } from "@/lib/dates";
-import { formatWeekday } from "@/lib/format/dates";
-import { formatList } from "@/lib/format/text";
-import type { WeeklyRange } from "@/services/api/types.generated";
+import { listWeekdays } from "@/lib/core/dates";
+import { formatList } from "@/lib/core/text";
+import { FIRST_WEEKDAY, formatWeekday } from "@/services/locale";
+import type { WeeklyRange } from "@/types/api.generated";
 
 interface OutsideBarnHoursBannerProps {
   weekly: WeeklyRange[];

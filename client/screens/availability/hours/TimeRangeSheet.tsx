@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 
-import { findRangeError } from "@/lib/availability/validation";
+import { findRangeError } from "@/lib/availability/hours";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
 import { TimeRangeRows } from "@/screens/availability/editor/TimeRangeRows";
-import type { TimeRange } from "@/services/api/types.generated";
+import type { TimeRange } from "@/types/api.generated";
 
 interface TimeRangeSheetProps extends EntryEditorProps<TimeRange> {
   title: string;

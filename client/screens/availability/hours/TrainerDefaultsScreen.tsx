@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
+import { Text } from "@/components/base/Text";
 import { StepperRow } from "@/components/forms/StepperRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
-import { DEFAULT_SLOT_MINUTES } from "@/lib/booking-forms/lesson";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { DEFAULT_SLOT_MINUTES } from "@/lib/bookings/forms/lesson";
 import { EditorScreen } from "@/screens/availability/editor/EditorScreen";
 import { useDrafts } from "@/screens/availability/editor/useDrafts";
 import { LessonLengthRow } from "@/screens/availability/hours/LessonLengthRow";
 import { OutsideBarnHoursBanner } from "@/screens/availability/hours/OutsideBarnHoursBanner";
 import { WeeklyHoursSection } from "@/screens/availability/hours/WeeklyHoursSection";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
-import type { SaveTrainerDefaultsPayload } from "@/services/api/types.generated";
+import type { SaveTrainerDefaultsPayload } from "@/types/api.generated";
 
 export function TrainerDefaultsScreen(): ReactNode {
   const draftState = useDrafts();

@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from "react";
 
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
-import { FIRST_WEEKDAY } from "@/constants/locale";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
 import { listDayRanges, replaceDayRanges } from "@/lib/availability/hours";
-import { listWeekdays } from "@/lib/dates";
-import { formatWeekday } from "@/lib/format/dates";
+import { listWeekdays } from "@/lib/core/dates";
 import { CopyDaySheet } from "@/screens/availability/hours/CopyDaySheet";
 import { DayHoursRow } from "@/screens/availability/hours/DayHoursRow";
-import type { WeeklyRange } from "@/services/api/types.generated";
+import { FIRST_WEEKDAY, formatWeekday } from "@/services/locale";
+import type { WeeklyRange } from "@/types/api.generated";
 
 interface WeeklyHoursSectionProps {
   weekly: WeeklyRange[];

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
-import { buildBooking, buildRecords, buildStamp } from "@/testing/builders";
+import { buildBooking, buildMetadata, buildRecords } from "@/testing/builders";
 import { FRIDAY } from "@/testing/dates";
 import { pickDate, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
@@ -10,7 +10,7 @@ function renderEditor() {
   const records = buildRecords({
     bookings: [buildBooking(TRAINING_DAY_FIELDS)],
     horseLimitOverrides: [
-      { ...buildStamp(), id: "override", trainerProfileId: "sarah", date: FRIDAY, limit: 1 },
+      { ...buildMetadata(), id: "override", trainerProfileId: "sarah", date: FRIDAY, limit: 1 },
     ],
   });
   return renderApp({

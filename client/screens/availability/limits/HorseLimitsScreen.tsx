@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 
 import { StepperRow } from "@/components/forms/StepperRow";
-import { RowGroup } from "@/components/RowGroup";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useBarnTime } from "@/hooks/useClock";
-import { findByTrainerId, sortByKey } from "@/lib/collections";
-import { formatDate } from "@/lib/format/dates";
-import { formatCount } from "@/lib/format/text";
-import type { ScreenProps } from "@/navigation/stack";
+import { findByTrainerId, sortByKey } from "@/lib/core/collections";
+import { formatCount } from "@/lib/core/text";
 import { EntrySection } from "@/screens/availability/editor/EntrySection";
 import {
   TrainerEditorScreen,
@@ -15,9 +14,10 @@ import {
 import { useEntryEditor } from "@/screens/availability/editor/useEntryEditor";
 import { LimitOverrideSheet } from "@/screens/availability/limits/LimitOverrideSheet";
 import { TrainingLoadSection } from "@/screens/availability/limits/TrainingLoadSection";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
-import type { SaveHorseLimitOverridePayload } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
+import { formatDate } from "@/services/locale";
+import type { SaveHorseLimitOverridePayload } from "@/types/api.generated";
+import type { ScreenProps } from "@/types/routes";
 
 export function HorseLimitsScreen({ route }: ScreenProps<"HorseLimits">): ReactNode {
   return (

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from "react";
 
 import { DateRow } from "@/components/forms/DateRow";
 import { StepperRow } from "@/components/forms/StepperRow";
-import { RowGroup } from "@/components/RowGroup";
-import { useUpcomingDates } from "@/hooks/useUpcomingDates";
-import { findOverrideError } from "@/lib/availability/validation";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { useUpcomingDates } from "@/hooks/useBookingContext";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
-import type { SaveHorseLimitOverridePayload } from "@/services/api/types.generated";
+import { findOverrideError } from "@/screens/availability/validation";
+import type { SaveHorseLimitOverridePayload } from "@/types/api.generated";
 
 interface LimitOverrideSheetProps extends EntryEditorProps<SaveHorseLimitOverridePayload> {
   /** The current overrides of the same trainer. */

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { Section } from "@/components/lists/Section";
 import { useBarnTime } from "@/hooks/useClock";
-import { getTrainingLoad, type TrainingLoad } from "@/lib/availability/training-load";
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
-import { listDates } from "@/lib/dates";
-import { formatDate } from "@/lib/format/dates";
-import { formatCount } from "@/lib/format/text";
-import type { BarnRecords } from "@/lib/records";
+import { getTrainingLoad, type TrainingLoad } from "@/lib/bookings/training-load";
+import { listDates } from "@/lib/core/dates";
+import type { BarnRecords } from "@/lib/core/records";
+import { formatCount } from "@/lib/core/text";
+import { formatDate } from "@/services/locale";
 
 const DAY_COUNT = 7;
 const BAR_HEIGHT = 56;

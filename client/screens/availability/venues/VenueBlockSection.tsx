@@ -2,16 +2,15 @@ import type { ReactNode } from "react";
 
 import { useBarnTime } from "@/hooks/useClock";
 import { listCurrentPeriods } from "@/lib/availability/hours";
-import { formatBlockedTimes } from "@/lib/format/availability";
-import { formatDateRange } from "@/lib/format/dates";
-import { joinDetails } from "@/lib/format/text";
-import { WHOLE_DAY } from "@/lib/intervals";
+import { WHOLE_DAY } from "@/lib/core/intervals";
+import { joinDetails } from "@/lib/core/text";
 import { EntrySection } from "@/screens/availability/editor/EntrySection";
 import type { DraftState } from "@/screens/availability/editor/useDrafts";
 import { useEntryEditor } from "@/screens/availability/editor/useEntryEditor";
 import { VenueBlockSheet } from "@/screens/availability/venues/VenueBlockSheet";
-import type { SaveVenueBlockPayload } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
+import { formatBlockedTimes, formatDateRange } from "@/services/locale";
+import type { SaveVenueBlockPayload } from "@/types/api.generated";
 
 interface VenueBlockSectionProps {
   venueId: string;

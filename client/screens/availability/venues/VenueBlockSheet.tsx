@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from "react";
 
+import { Text } from "@/components/base/Text";
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { TextField } from "@/components/forms/TextField";
-import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { useUpcomingDates } from "@/hooks/useBookingContext";
 import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
-import { useUpcomingDates } from "@/hooks/useUpcomingDates";
 import { DEFAULT_RANGE } from "@/lib/availability/hours";
-import { findBlockedPeriodError } from "@/lib/availability/validation";
-import { formatBlockedTimes } from "@/lib/format/availability";
-import { isCovered, WHOLE_DAY } from "@/lib/intervals";
+import { isCovered, WHOLE_DAY } from "@/lib/core/intervals";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
 import { TimeRangeRows } from "@/screens/availability/editor/TimeRangeRows";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
-import type { SaveVenueBlockPayload } from "@/services/api/types.generated";
+import { findBlockedPeriodError } from "@/screens/availability/validation";
+import { formatBlockedTimes } from "@/services/locale";
+import type { SaveVenueBlockPayload } from "@/types/api.generated";
 
 export function VenueBlockSheet({
   initialEntry,

@@ -1,19 +1,19 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { Divider } from "@/components/Divider";
-import { Icon } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { Text } from "@/components/Text";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Divider } from "@/components/base/Divider";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
 import { useBarnTime } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
 import { listCurrentPeriods } from "@/lib/availability/hours";
-import { describeVenue } from "@/lib/format/availability";
-import { formatDateRange } from "@/lib/format/dates";
-import { joinDetails } from "@/lib/format/text";
-import type { VenueRecord } from "@/services/api/types.generated";
+import { describeVenue } from "@/lib/core/labels";
+import { joinDetails } from "@/lib/core/text";
+import { formatDateRange } from "@/services/locale";
+import type { VenueRecord } from "@/types/api.generated";
 
 interface VenueCardProps {
   venue: VenueRecord;

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { Button } from "@/components/buttons/Button";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
 import { Screen } from "@/components/layout/Screen";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useRecords } from "@/hooks/useProfileSession";
-import { listVenues } from "@/lib/selectors";
-import type { ScreenProps } from "@/navigation/stack";
+import { listVenues } from "@/lib/core/selectors";
 import { VenueCard } from "@/screens/availability/venues/VenueCard";
+import type { ScreenProps } from "@/types/routes";
 
 export function VenuesScreen({ navigation }: ScreenProps<"Venues">): ReactNode {
   const records = useRecords();

@@ -62,7 +62,7 @@ test.each([
   expect(await screen.findByRole("heading", { name: expectedHeading })).toBeVisible();
 });
 
-test("leads from a conflict to the same day’s free times", async () => {
+test("navigates from a conflict to the same day’s free times", async () => {
   await bookAndReconnect("conflict");
 
   await pressButton("Pick another time");

@@ -2,19 +2,22 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { type ReactNode, useEffect } from "react";
 
 import { SkippedDates } from "@/components/booking/SkippedDates";
-import { Button } from "@/components/Button";
+import { Button } from "@/components/buttons/Button";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
 import { useBookAgain } from "@/hooks/useBookAgain";
-import { useOpenTab } from "@/hooks/useOpenTab";
+import { useOpenTab } from "@/hooks/useOpenRoute";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
-import { type ConfirmationStatus, summarizeConfirmation } from "@/lib/booking-forms/confirmation";
-import { findById } from "@/lib/collections";
-import type { ScreenProps } from "@/navigation/stack";
+import { findById } from "@/lib/core/collections";
 import { ConfirmationDetails } from "@/screens/booking/confirmation/ConfirmationDetails";
 import { ConfirmationHeading } from "@/screens/booking/confirmation/ConfirmationHeading";
+import {
+  type ConfirmationStatus,
+  summarizeConfirmation,
+} from "@/screens/booking/confirmation/summary";
+import type { ScreenProps } from "@/types/routes";
 
 const FEEDBACK_TYPES: Record<ConfirmationStatus, NotificationFeedbackType> = {
   unsent: NotificationFeedbackType.Success,

@@ -1,23 +1,22 @@
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
+import { Avatar } from "@/components/images/Avatar";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { useRecords } from "@/hooks/useProfileSession";
 import {
   describeRiderHorse,
-  findLocationName,
-  formatBookingTime,
+  formatBookingCount,
   getActivityName,
   getBookingTone,
-} from "@/lib/format/bookings";
-import { formatDate, formatDateList } from "@/lib/format/dates";
-import { formatBookingCount } from "@/lib/format/item-counts";
-import { REPEAT_LABELS } from "@/lib/format/labels";
-import { joinDetails } from "@/lib/format/text";
-import { getProfileName } from "@/lib/selectors";
-import type { BookingRecord } from "@/services/api/types.generated";
+  REPEAT_LABELS,
+} from "@/lib/bookings/descriptions";
+import { findLocationName } from "@/lib/bookings/location";
+import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
+import { formatBookingTime, formatDate, formatDateList } from "@/services/locale";
+import type { BookingRecord } from "@/types/api.generated";
 
 interface ConfirmationDetailsProps {
   booking: BookingRecord;

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Icon, type IconName } from "@/components/Icon";
-import { Text } from "@/components/Text";
+import { Box } from "@/components/base/Box";
+import { Icon, type IconName } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
 import type { Tone } from "@/constants/theme";
-import type { ConfirmationStatus } from "@/lib/booking-forms/confirmation";
+import type { ConfirmationStatus } from "@/screens/booking/confirmation/summary";
 
 const HEADINGS: Record<
   ConfirmationStatus,

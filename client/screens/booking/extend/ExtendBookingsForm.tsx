@@ -6,20 +6,19 @@ import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Screen } from "@/components/layout/Screen";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
+import { formatBookingCount, getBookingTitle, getBookingTone } from "@/lib/bookings/descriptions";
+import type { BookingContext } from "@/lib/bookings/forms/form";
 import {
   findExtensionBlocker,
   getDefaultUntilDate,
   getExtensionBounds,
   planNextBookings,
-} from "@/lib/booking-forms/extension";
-import type { BookingContext } from "@/lib/booking-forms/form";
-import type { Series } from "@/lib/booking-forms/series-pattern";
-import { getBookingTitle, getBookingTone } from "@/lib/format/bookings";
-import { formatBookingCount } from "@/lib/format/item-counts";
+} from "@/screens/booking/extend/extension";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
-import type { BookingRecord } from "@/services/api/types.generated";
+import type { Series } from "@/screens/booking/extend/series-pattern";
 import { generateId } from "@/services/ids";
+import type { BookingRecord } from "@/types/api.generated";
 
 interface ExtendBookingsFormProps {
   series: Series<BookingRecord>;

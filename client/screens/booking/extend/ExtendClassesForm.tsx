@@ -1,15 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import { SeatWarnings } from "@/components/booking/SeatWarnings";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
+import { Avatar } from "@/components/images/Avatar";
 import { Screen } from "@/components/layout/Screen";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
+import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
+import { describeRiderHorse, formatClassCount } from "@/lib/bookings/descriptions";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { planEntries } from "@/lib/bookings/series";
+import { toggleItem } from "@/lib/core/collections";
+import { getProfileName } from "@/lib/core/selectors";
+import { planSeats } from "@/lib/group-classes/seats";
 import {
   buildExtensionPayload,
   getDefaultUntilDate,
@@ -17,19 +24,11 @@ import {
   listNextClasses,
   listNextSeats,
   listRegularSeats,
-} from "@/lib/booking-forms/extension";
-import type { BookingContext } from "@/lib/booking-forms/form";
-import type { Series } from "@/lib/booking-forms/series-pattern";
-import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
-import { toggleItem } from "@/lib/collections";
-import { describeRiderHorse } from "@/lib/format/bookings";
-import { formatClassCount } from "@/lib/format/item-counts";
-import { planSeats } from "@/lib/group-classes/seats";
-import { getProfileName } from "@/lib/selectors";
-import { planEntries } from "@/lib/series";
+} from "@/screens/booking/extend/extension";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
-import type { GroupClassRecord } from "@/services/api/types.generated";
+import type { Series } from "@/screens/booking/extend/series-pattern";
 import { generateId } from "@/services/ids";
+import type { GroupClassRecord } from "@/types/api.generated";
 
 interface ExtendClassesFormProps {
   series: Series<GroupClassRecord>;

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildRestDay, buildSeries } from "@/testing/booking-builders";
 import { submitBookings } from "@/testing/booking-screens";
 import { buildGroupClass, buildHorse, buildRecords } from "@/testing/builders";
@@ -49,7 +49,7 @@ test("extends a class with its regular riders and their horses", async () => {
   ]);
 });
 
-test("leaves out a rider who is unchecked", async () => {
+test("excludes a rider who is unchecked", async () => {
   const app = await renderExtension("sarah", "classes", CLASS_RECORDS);
 
   await pressControl("checkbox", /Emma Ward/);

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import { useBookingContext } from "@/hooks/useBookingContext";
-import { findSeries } from "@/lib/booking-forms/series-pattern";
-import type { ScreenProps } from "@/navigation/stack";
 import { ExtendBookingsForm } from "@/screens/booking/extend/ExtendBookingsForm";
 import { ExtendClassesForm } from "@/screens/booking/extend/ExtendClassesForm";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
+import { findSeries } from "@/screens/booking/extend/series-pattern";
+import type { ScreenProps } from "@/types/routes";
 
 export function ExtendSeriesScreen({ route }: ScreenProps<"ExtendSeries">): ReactNode {
   const context = useBookingContext();

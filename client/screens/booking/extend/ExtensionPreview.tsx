@@ -1,25 +1,25 @@
 import type { ReactNode } from "react";
 
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
 import { SkippedDates } from "@/components/booking/SkippedDates";
-import { Box } from "@/components/Box";
 import { DateRow } from "@/components/forms/DateRow";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { AccessBanner } from "@/components/status/AccessBanner";
-import { StatusChip } from "@/components/StatusChip";
-import { Text } from "@/components/Text";
 import type { Tone } from "@/constants/theme";
 import { useRecords } from "@/hooks/useProfileSession";
-import type { Series } from "@/lib/booking-forms/series-pattern";
-import type { DateRange } from "@/lib/dates";
-import { findLocationName } from "@/lib/format/bookings";
-import { formatDate, formatTime } from "@/lib/format/dates";
-import { REPEAT_LABELS } from "@/lib/format/labels";
-import { formatList, joinDetails } from "@/lib/format/text";
-import { getProfileName } from "@/lib/selectors";
-import type { Occurrence, Plan } from "@/lib/series";
+import { REPEAT_LABELS } from "@/lib/bookings/descriptions";
+import { findLocationName } from "@/lib/bookings/location";
+import type { Occurrence, Plan } from "@/lib/bookings/series";
+import type { DateRange } from "@/lib/core/dates";
+import { getProfileName } from "@/lib/core/selectors";
+import { formatList, joinDetails } from "@/lib/core/text";
+import type { Series } from "@/screens/booking/extend/series-pattern";
+import { formatDate, formatTime } from "@/services/locale";
 
 interface ExtensionPreviewProps {
   series: Series<Occurrence>;

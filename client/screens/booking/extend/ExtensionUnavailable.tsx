@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
-import type { ExtensionBlocker } from "@/lib/booking-forms/extension";
+import type { ExtensionBlocker } from "@/screens/booking/extend/extension";
 
 const BLOCKER_MESSAGES: Record<ExtensionBlocker, string> = {
   notFound: "It ended a while ago or is no longer yours. Start a new one instead.",

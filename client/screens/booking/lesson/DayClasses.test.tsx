@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import type { GroupClassRecord } from "@/services/api/types.generated";
 import { buildBusyBooking } from "@/testing/booking-builders";
 import { renderTab } from "@/testing/booking-screens";
 import { buildGroupClass } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { pressButton } from "@/testing/form-actions";
+import type { GroupClassRecord } from "@/types/api.generated";
 
 function renderClassWithOneRider(overrides: Partial<GroupClassRecord> = {}) {
   return renderTab("Lesson", "emma", {

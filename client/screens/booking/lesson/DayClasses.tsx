@@ -1,18 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Card } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
-import { StatusChip } from "@/components/StatusChip";
+import { Card } from "@/components/base/Card";
+import { ListRow } from "@/components/lists/ListRow";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { sortChronologically } from "@/lib/collections";
-import { formatInterval } from "@/lib/format/dates";
-import type { StatusLabel } from "@/lib/format/labels";
-import { formatCount } from "@/lib/format/text";
-import { getClassStatus } from "@/lib/group-classes/descriptions";
-import { countFreeSeats, findSeat, hasClassStarted } from "@/lib/group-classes/roster";
-import type { GroupClassRecord } from "@/services/api/types.generated";
+import { sortChronologically } from "@/lib/core/collections";
+import type { StatusLabel } from "@/lib/core/labels";
+import { formatCount } from "@/lib/core/text";
+import {
+  countFreeSeats,
+  findSeat,
+  getClassStatus,
+  hasClassStarted,
+} from "@/lib/group-classes/roster";
+import { formatInterval } from "@/services/locale";
+import type { GroupClassRecord } from "@/types/api.generated";
 
 type DayClassesProps = Pick<GroupClassRecord, "date" | "trainerProfileId">;
 

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import type { BookingFormState } from "@/hooks/useBookingForm";
 import { useBarnTime } from "@/hooks/useClock";
-import { isAtOrBefore } from "@/lib/barn-time";
-import type { LessonForm } from "@/lib/booking-forms/lesson";
-import { findLocationStep } from "@/lib/booking-forms/location";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
-import { formatDate, formatTime } from "@/lib/format/dates";
-import { CONFLICT_MESSAGES } from "@/lib/format/errors";
+import type { LessonForm } from "@/lib/bookings/forms/lesson";
+import { findLocationStep } from "@/lib/bookings/location";
+import { isAtOrBefore } from "@/lib/core/barn-time";
+import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
+import { formatDate, formatTime } from "@/services/locale";
 
 function describeConflict(code: ConflictCode, wasOffered = false): string {
   const isTaken = wasOffered && (code === "trainer_busy" || code === "venue_full");

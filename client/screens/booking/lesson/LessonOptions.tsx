@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { HorsePicker } from "@/components/booking/HorsePicker";
 import { LocationRows } from "@/components/booking/LocationRows";
 import { RepeatRows } from "@/components/booking/RepeatRows";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
 import type { BookingFormState } from "@/hooks/useBookingForm";
 import { useRecords } from "@/hooks/useProfileSession";
-import type { LessonForm } from "@/lib/booking-forms/lesson";
+import type { LessonForm } from "@/lib/bookings/forms/lesson";
 import { NoteField } from "@/screens/booking/NoteField";
 
 interface LessonOptionsProps {

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { PickerChip } from "@/components/forms/PickerChip";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
-import { RowGroup } from "@/components/RowGroup";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import type { LessonEdits, LessonForm } from "@/lib/booking-forms/lesson";
-import { findById } from "@/lib/collections";
-import { getProfileName, listBarnCategories, listMembers } from "@/lib/selectors";
+import type { LessonEdits, LessonForm } from "@/lib/bookings/forms/lesson";
+import { findById } from "@/lib/core/collections";
+import { getProfileName, listBarnCategories, listMembers } from "@/lib/core/selectors";
 import { LengthChip } from "@/screens/booking/lesson/LengthChip";
 import { OwnTrainerCard } from "@/screens/booking/lesson/OwnTrainerCard";
 import { TrainerChip } from "@/screens/booking/TrainerChip";
@@ -35,7 +35,7 @@ export function LessonParticipants({ form, onChange }: LessonParticipantsProps):
   function changeRider(riderId: string): void {
     const horse = findById(records.horses, form.query.horseId);
     const isPreviousRidersHorse = horse?.ownerProfileId === clientProfileId;
-    // A picked time belongs to the current trainer, so the rider's own trainer must not take over.
+    // A picked time belongs to the current trainer, so the rider's own trainer must not replace it.
     onChange({
       clientProfileId: riderId,
       horseId: isPreviousRidersHorse ? undefined : horse?.id,

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { getNoSlotsCause, type NoSlotsCause } from "@/lib/booking-forms/lesson";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Button } from "@/components/buttons/Button";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { findNextFreeDate, type SlotQuery } from "@/lib/booking-rules/slots";
-import { formatDate } from "@/lib/format/dates";
+import { getNoSlotsCause, type NoSlotsCause } from "@/lib/bookings/forms/lesson";
+import { formatDate } from "@/services/locale";
 
 const CAUSE_MESSAGES: Record<NoSlotsCause, string> = {
   barnClosed: "The barn is closed that day.",

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { Avatar } from "@/components/Avatar";
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { Text } from "@/components/Text";
-import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { Avatar } from "@/components/images/Avatar";
+import { useIsWindowNarrow } from "@/hooks/useWindowSize";
 
 /** With less room than this for the text, `trailing` wraps below it. */
 const MIN_TEXT_WIDTH = 105;

@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import type { LabelledAction } from "@/components/buttons/TextButton";
 import { WeekStrip } from "@/components/calendar/WeekStrip";
 import { Tile, TileGrid } from "@/components/forms/TileGrid";
-import { Section } from "@/components/Section";
+import { Section } from "@/components/lists/Section";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
-import type { LabelledAction } from "@/components/TextButton";
 import { useServices } from "@/hooks/useRuntime";
 import { findBookingConflict, getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
 import { listEntries } from "@/lib/booking-rules/schedule";
 import { buildLessonEntry, listFreeSlots, type SlotQuery } from "@/lib/booking-rules/slots";
-import { shiftTime } from "@/lib/dates";
-import { formatDate, formatTime } from "@/lib/format/dates";
-import { formatClassCount } from "@/lib/format/item-counts";
-import { formatCount, joinDetails } from "@/lib/format/text";
+import { formatClassCount } from "@/lib/bookings/descriptions";
+import { shiftTime } from "@/lib/core/dates";
+import { formatCount, joinDetails } from "@/lib/core/text";
 import { NoSlotsCard } from "@/screens/booking/lesson/NoSlotsCard";
+import { formatDate, formatTime } from "@/services/locale";
 
 /** Lists the free slots' starts, with `selectedStart` if it lies between them and can be booked. */
 function listStartTimes(

@@ -5,26 +5,26 @@ import { LocationRows } from "@/components/booking/LocationRows";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Screen } from "@/components/layout/Screen";
-import { RowGroup } from "@/components/RowGroup";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { BookingCard } from "@/components/schedule/BookingCard";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import type { BookingContext } from "@/lib/booking-forms/form";
-import { findLocationStep } from "@/lib/booking-forms/location";
+import { formatBookingCount } from "@/lib/bookings/descriptions";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { findLocationStep } from "@/lib/bookings/location";
+import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/bookings/series";
+import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import {
   buildBookingMove,
   type MoveEdits,
   type MoveForm,
   resolveMoveForm,
-} from "@/lib/booking-forms/move";
-import { formatDate, formatDateList, formatStart } from "@/lib/format/dates";
-import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatBookingCount } from "@/lib/format/item-counts";
-import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/series";
+} from "@/screens/booking/move/move-form";
 import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
-import type { BookingRecord } from "@/services/api/types.generated";
+import { formatDate, formatDateList, formatStart } from "@/services/locale";
+import type { BookingRecord } from "@/types/api.generated";
 
 const MAX_NAMED_DATE_COUNT = 3;
 

@@ -4,11 +4,11 @@ import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
-import { findById } from "@/lib/collections";
-import { ERROR_MESSAGES } from "@/lib/format/errors";
-import type { ScreenProps } from "@/navigation/stack";
+import { findById } from "@/lib/core/collections";
+import { ERROR_MESSAGES } from "@/lib/core/error-messages";
 import { MoveBookingForm } from "@/screens/booking/move/MoveBookingForm";
-import type { BookingRecord } from "@/services/api/types.generated";
+import type { BookingRecord } from "@/types/api.generated";
+import type { ScreenProps } from "@/types/routes";
 
 function findRefusalMessage(booking: BookingRecord, context: RuleContext): string | undefined {
   if (booking.state === "cancelled") return ERROR_MESSAGES.booking_cancelled;

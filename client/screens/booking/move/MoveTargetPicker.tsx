@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import type { MoveEdits } from "@/lib/booking-forms/move";
+import { Box } from "@/components/base/Box";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
-import { countMinutesBetween } from "@/lib/dates";
+import { countMinutesBetween } from "@/lib/core/dates";
 import { LengthChip } from "@/screens/booking/lesson/LengthChip";
 import { SlotPicker } from "@/screens/booking/lesson/SlotPicker";
+import type { MoveEdits } from "@/screens/booking/move/move-form";
 import { TrainerChip } from "@/screens/booking/TrainerChip";
 import { TrainingCalendar } from "@/screens/booking/training/TrainingCalendar";
-import type { BookingRecord } from "@/services/api/types.generated";
+import type { BookingRecord } from "@/types/api.generated";
 
 interface MoveTargetPickerProps {
   target: BookingRecord;

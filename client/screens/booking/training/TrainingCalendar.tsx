@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 
 import type { DayRole, DayStatus } from "@/components/calendar/DayCell";
 import { MonthCalendar } from "@/components/calendar/MonthCalendar";
-import { getTrainingLoad } from "@/lib/availability/training-load";
 import {
   type ConflictCode,
   findBookingConflict,
@@ -10,6 +9,7 @@ import {
   type RuleContext,
 } from "@/lib/booking-rules/rules";
 import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
+import { getTrainingLoad } from "@/lib/bookings/training-load";
 
 const CONFLICT_CAPTIONS: Partial<Record<ConflictCode, string>> = {
   barn_closed: "Closed",

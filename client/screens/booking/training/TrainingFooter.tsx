@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import type { BookingFormState } from "@/hooks/useBookingForm";
 import { useBarnTime } from "@/hooks/useClock";
-import { findLocationStep } from "@/lib/booking-forms/location";
-import type { TrainingForm } from "@/lib/booking-forms/training";
-import { formatDate, formatDateList } from "@/lib/format/dates";
-import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatCount } from "@/lib/format/text";
-import type { SkippedEntry } from "@/lib/series";
+import type { TrainingForm } from "@/lib/bookings/forms/training";
+import { findLocationStep } from "@/lib/bookings/location";
+import type { SkippedEntry } from "@/lib/bookings/series";
+import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
+import { formatCount } from "@/lib/core/text";
+import { formatDate, formatDateList } from "@/services/locale";
 
 function describeConflicts(conflicts: SkippedEntry[]): string | undefined {
   const [conflict] = conflicts;

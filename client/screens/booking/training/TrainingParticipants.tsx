@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { Picker } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
+import { Avatar } from "@/components/images/Avatar";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { useBookingContext } from "@/hooks/useBookingContext";
-import { listTrainerChoices } from "@/lib/booking-forms/trainers";
-import { listTrainingHorses, type TrainingEdits } from "@/lib/booking-forms/training";
-import type { Profile } from "@/lib/records";
-import { getProfileName, isLessonHorse } from "@/lib/selectors";
-import type { HorseRecord } from "@/services/api/types.generated";
+import { listTrainerChoices } from "@/lib/bookings/forms/form";
+import { listTrainingHorses, type TrainingEdits } from "@/lib/bookings/forms/training";
+import type { Profile } from "@/lib/core/records";
+import { getProfileName, isLessonHorse } from "@/lib/core/selectors";
+import type { HorseRecord } from "@/types/api.generated";
 
 interface TrainingParticipantsProps {
   horse: HorseRecord;

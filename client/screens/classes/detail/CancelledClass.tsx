@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { FallenRailScene } from "@/components/illustrations/FallenRailScene";
 import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useAccess } from "@/hooks/useClock";
-import { useOpenTab } from "@/hooks/useOpenTab";
-import { canWrite } from "@/lib/access";
-import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { canManageClass } from "@/lib/group-classes/roster";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import { canWrite } from "@/lib/core/access";
+import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
+import { canManageClass } from "@/lib/memberships/permissions";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import type { GroupClassProps } from "@/screens/classes/props";
 

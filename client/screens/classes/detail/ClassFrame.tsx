@@ -1,20 +1,21 @@
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
+import { Text } from "@/components/base/Text";
+import { Avatar } from "@/components/images/Avatar";
 import { Screen } from "@/components/layout/Screen";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
-import { StatusChip } from "@/components/StatusChip";
-import { Text } from "@/components/Text";
 import { useProfileState } from "@/hooks/useProfileSession";
-import { findLocationName, isOffSite } from "@/lib/format/bookings";
-import { formatInterval, formatRelativeDate } from "@/lib/format/dates";
-import { joinDetails } from "@/lib/format/text";
-import { describeClassRepeat, getClassStatus } from "@/lib/group-classes/descriptions";
-import { getProfileName } from "@/lib/selectors";
+import { findLocationName, isOffSite } from "@/lib/bookings/location";
+import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
+import { getClassStatus } from "@/lib/group-classes/roster";
+import { describeClassRepeat } from "@/screens/classes/detail/descriptions";
 import type { GroupClassProps } from "@/screens/classes/props";
+import { formatInterval, formatRelativeDate } from "@/services/locale";
 
 /** The header of a small phone truncates a longer title, so the body repeats it in full. */
 const MAX_HEADER_TITLE_LENGTH = 22;

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildHorse, buildProfile } from "@/testing/builders";
 import {

@@ -1,26 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconNote } from "@/components/IconNote";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
+import { Button } from "@/components/buttons/Button";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { IconNote } from "@/components/messages/IconNote";
 import { useAccess } from "@/hooks/useClock";
 import { useProfileState } from "@/hooks/useProfileSession";
-import { canWrite } from "@/lib/access";
-import { describeRiderHorse } from "@/lib/format/bookings";
-import { formatOrdinal } from "@/lib/format/text";
+import { describeRiderHorse } from "@/lib/bookings/descriptions";
+import { canWrite } from "@/lib/core/access";
+import { findAssignedTrainer } from "@/lib/core/selectors";
+import { formatOrdinal } from "@/lib/core/text";
 import { findSeat, findWaitlistEntry, hasClassStarted } from "@/lib/group-classes/roster";
-import { findAssignedTrainer } from "@/lib/selectors";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import { EnrollmentForm } from "@/screens/classes/detail/EnrollmentForm";
 import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
 import { useLeaveWaitlist } from "@/screens/classes/detail/useWaitlistActions";
 import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
 import type { GroupClassProps } from "@/screens/classes/props";
-import type { BookingRecord, WaitlistEntryRecord } from "@/services/api/types.generated";
+import type { BookingRecord, WaitlistEntryRecord } from "@/types/api.generated";
 
 /** A booked class as a client sees it. */
 export function ClientClass(props: GroupClassProps): ReactNode {

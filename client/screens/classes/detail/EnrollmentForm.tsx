@@ -2,24 +2,24 @@ import { type ReactNode, useState } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import { SeatWarnings } from "@/components/booking/SeatWarnings";
-import { ErrorBanner } from "@/components/ErrorBanner";
 import { SwitchRow } from "@/components/forms/SwitchRow";
-import { IconTile } from "@/components/IconTile";
-import { RowGroup } from "@/components/RowGroup";
+import { IconTile } from "@/components/images/IconTile";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useBookingForm } from "@/hooks/useBookingForm";
-import { formatDate } from "@/lib/format/dates";
-import { CONFLICT_MESSAGES } from "@/lib/format/errors";
-import { formatClassCount } from "@/lib/format/item-counts";
-import { describeClassRepeat } from "@/lib/group-classes/descriptions";
+import { formatClassCount } from "@/lib/bookings/descriptions";
+import { listOccurrencesInScope } from "@/lib/bookings/series";
+import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { countFreeSeats } from "@/lib/group-classes/roster";
 import { buildRider, buildSeatEntry, planEnrollment } from "@/lib/group-classes/seats";
-import { listOccurrencesInScope } from "@/lib/series";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
+import { describeClassRepeat } from "@/screens/classes/detail/descriptions";
 import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
 import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
 import { useJoinWaitlist } from "@/screens/classes/detail/useWaitlistActions";
 import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
 import type { GroupClassProps } from "@/screens/classes/props";
+import { formatDate } from "@/services/locale";
 
 const CLIENT_CONFLICT_MESSAGES = {
   ...CONFLICT_MESSAGES,

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildRestDay } from "@/testing/booking-builders";
 import { buildBarn, buildBooking, buildHorse } from "@/testing/builders";
 import {

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-import { IconNote } from "@/components/IconNote";
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
+import { IconNote } from "@/components/messages/IconNote";
 import { useBookingContext } from "@/hooks/useBookingContext";
-import { findById } from "@/lib/collections";
-import { canManageClass } from "@/lib/group-classes/roster";
-import type { ScreenProps } from "@/navigation/stack";
+import { findById } from "@/lib/core/collections";
+import { canManageClass } from "@/lib/memberships/permissions";
 import { CancelledClass } from "@/screens/classes/detail/CancelledClass";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import { ClientClass } from "@/screens/classes/detail/ClientClass";
 import { ManagedClass } from "@/screens/classes/detail/ManagedClass";
 import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
+import type { ScreenProps } from "@/types/routes";
 
 export function GroupClassDetailScreen({ route }: ScreenProps<"GroupClassDetail">): ReactNode {
   const context = useBookingContext();

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { CancellationSheet } from "@/components/booking/CancellationSheet";
-import { Button } from "@/components/Button";
+import { Button } from "@/components/buttons/Button";
 import { useAccess } from "@/hooks/useClock";
-import { canWrite } from "@/lib/access";
+import { canWrite } from "@/lib/core/access";
 import { hasClassStarted } from "@/lib/group-classes/roster";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import { RosterSection } from "@/screens/classes/detail/RosterSection";

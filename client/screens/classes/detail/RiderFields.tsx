@@ -3,12 +3,17 @@ import type { ReactNode } from "react";
 import type { PickerOption } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
-import { RowGroup } from "@/components/RowGroup";
-import { countFreeSeats, listClassSeats, listWaitlist } from "@/lib/group-classes/roster";
-import { buildRider, buildSeatEntry, type Rider } from "@/lib/group-classes/seats";
-import { describeRosterMember } from "@/lib/members/roster";
-import type { Profile } from "@/lib/records";
-import { listMembers } from "@/lib/selectors";
+import { RowGroup } from "@/components/lists/RowGroup";
+import type { Profile } from "@/lib/core/records";
+import { listMembers } from "@/lib/core/selectors";
+import {
+  countFreeSeats,
+  listClassSeats,
+  listWaitlist,
+  type Rider,
+} from "@/lib/group-classes/roster";
+import { buildRider, buildSeatEntry } from "@/lib/group-classes/seats";
+import { describeRosterMember } from "@/lib/memberships/roster";
 import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
 import type { GroupClassProps } from "@/screens/classes/props";
 

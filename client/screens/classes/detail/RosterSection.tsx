@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { Button } from "@/components/buttons/Button";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { hasClassStarted, listClassSeats } from "@/lib/group-classes/roster";
-import type { MutationDraft } from "@/lib/mutations/queue";
 import { AddSeatSheet } from "@/screens/classes/detail/AddSeatSheet";
 import { SeatRow } from "@/screens/classes/detail/SeatRow";
 import type { GroupClassProps } from "@/screens/classes/props";
+import type { MutationDraft } from "@/types/mutations";
 
 interface RosterSectionProps extends GroupClassProps {
   canEdit: boolean;

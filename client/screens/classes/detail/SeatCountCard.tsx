@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
-import { Text } from "@/components/Text";
-import { findById } from "@/lib/collections";
-import { countMinutesBetween } from "@/lib/dates";
-import { formatCount, joinDetails } from "@/lib/format/text";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { IconTile } from "@/components/images/IconTile";
+import { findById } from "@/lib/core/collections";
+import { countMinutesBetween } from "@/lib/core/dates";
+import { formatCount, joinDetails } from "@/lib/core/text";
 import { countFreeSeats, hasClassStarted } from "@/lib/group-classes/roster";
 import type { GroupClassProps } from "@/screens/classes/props";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { HorsePicker } from "@/components/booking/HorsePicker";
-import { ListRow } from "@/components/ListRow";
+import { ListRow } from "@/components/lists/ListRow";
 import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 
 interface SeatHorseRowProps {

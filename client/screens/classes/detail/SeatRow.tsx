@@ -1,25 +1,25 @@
 import { type ReactNode, useState } from "react";
 
-import { Avatar } from "@/components/Avatar";
-import { Box } from "@/components/Box";
-import { Chip } from "@/components/Chip";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { ListRow, ROW_LAYOUT } from "@/components/ListRow";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { Chip } from "@/components/buttons/Chip";
+import { Avatar } from "@/components/images/Avatar";
+import { ListRow, ROW_LAYOUT } from "@/components/lists/ListRow";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
-import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import { UNSENT_STATUS } from "@/lib/format/bookings";
-import { joinDetails } from "@/lib/format/text";
-import { describeSeatHorse } from "@/lib/group-classes/descriptions";
-import type { MutationDraft } from "@/lib/mutations/queue";
-import { getProfileName } from "@/lib/selectors";
+import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
+import { describeSeatHorse } from "@/screens/classes/detail/descriptions";
 import { SeatSheet } from "@/screens/classes/detail/SeatSheet";
 import { HorseChip } from "@/screens/classes/HorseChip";
-import type { BookingRecord } from "@/services/api/types.generated";
+import type { BookingRecord } from "@/types/api.generated";
+import type { MutationDraft } from "@/types/mutations";
 
 const AVATAR_SIZE = 38;
 const NAME_INDENT = LIGHT_THEME.spacing.l + AVATAR_SIZE + LIGHT_THEME.spacing.m;
@@ -40,7 +40,7 @@ export function SeatRow({ seat, context, canEdit, isStarted }: SeatRowProps): Re
   // An action ignores taps while it runs, so each row has its own.
   const change = useAction((draft: MutationDraft) => session.enqueueMutations(draft));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The status of an unsent class stands for all of its seats.
+  // The status of an unsent class applies to all of its seats.
   const isUnsent = useProfileState(
     ({ unsentIds }) =>
       unsentIds.has(seat.id) && !(seat.groupClassId && unsentIds.has(seat.groupClassId)),

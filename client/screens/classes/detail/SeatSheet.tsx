@@ -3,24 +3,28 @@ import { type ReactNode, useState } from "react";
 
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { SkippedDates } from "@/components/booking/SkippedDates";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Sheet } from "@/components/Sheet";
+import { Button } from "@/components/buttons/Button";
+import { IconTile } from "@/components/images/IconTile";
+import { Sheet } from "@/components/layout/Sheet";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import type { BookingContext } from "@/lib/booking-forms/form";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import { formatClassCount } from "@/lib/format/item-counts";
-import { formatCount } from "@/lib/format/text";
+import { formatClassCount } from "@/lib/bookings/descriptions";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import {
+  hasFollowingOccurrences,
+  listOccurrencesInScope,
+  type SeriesScope,
+} from "@/lib/bookings/series";
+import { getProfileName } from "@/lib/core/selectors";
+import { formatCount } from "@/lib/core/text";
 import { planHorseAssignment } from "@/lib/horses/assignment";
-import { getProfileName } from "@/lib/selectors";
-import { hasFollowingOccurrences, listOccurrencesInScope, type SeriesScope } from "@/lib/series";
 import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
-import type { BookingRecord } from "@/services/api/types.generated";
+import type { BookingRecord } from "@/types/api.generated";
 
 interface SeatSheetProps {
   seat: BookingRecord;

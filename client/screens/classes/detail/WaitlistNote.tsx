@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
-import { IconNote } from "@/components/IconNote";
+import { Banner } from "@/components/messages/Banner";
+import { IconNote } from "@/components/messages/IconNote";
 import { isClientBusy, listOtherEntries } from "@/lib/booking-rules/rules";
-import { buildSeatEntry, type Rider } from "@/lib/group-classes/seats";
+import type { Rider } from "@/lib/group-classes/roster";
+import { buildSeatEntry } from "@/lib/group-classes/seats";
 import type { GroupClassProps } from "@/screens/classes/props";
 
 interface WaitlistNoteProps extends GroupClassProps {

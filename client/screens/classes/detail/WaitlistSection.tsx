@@ -1,26 +1,25 @@
 import { type ReactNode, useState } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { BookingFooter } from "@/components/booking/BookingFooter";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconButton } from "@/components/IconButton";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
-import { Sheet } from "@/components/Sheet";
+import { IconButton } from "@/components/buttons/IconButton";
+import { Avatar } from "@/components/images/Avatar";
+import { IconTile } from "@/components/images/IconTile";
+import { Sheet } from "@/components/layout/Sheet";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useProfileState } from "@/hooks/useProfileSession";
-import { findById } from "@/lib/collections";
-import { UNSENT_STATUS } from "@/lib/format/bookings";
-import { formatOrdinal, joinDetails } from "@/lib/format/text";
-import { countFreeSeats, listWaitlist } from "@/lib/group-classes/roster";
-import type { Rider } from "@/lib/group-classes/seats";
-import { getProfileName } from "@/lib/selectors";
+import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { findById } from "@/lib/core/collections";
+import { getProfileName } from "@/lib/core/selectors";
+import { formatOrdinal, joinDetails } from "@/lib/core/text";
+import { countFreeSeats, listWaitlist, type Rider } from "@/lib/group-classes/roster";
 import { RiderFields } from "@/screens/classes/detail/RiderFields";
 import { useJoinWaitlist, useLeaveWaitlist } from "@/screens/classes/detail/useWaitlistActions";
 import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
 import type { GroupClassProps, GroupClassSheetProps } from "@/screens/classes/props";
-import type { WaitlistEntryRecord } from "@/services/api/types.generated";
+import type { WaitlistEntryRecord } from "@/types/api.generated";
 
 interface WaitlistSectionProps extends GroupClassProps {
   canEdit: boolean;

@@ -1,10 +1,10 @@
 import { type Action, useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import type { Rider } from "@/lib/group-classes/seats";
-import { getProfileName } from "@/lib/selectors";
-import type { WaitlistEntryRecord } from "@/services/api/types.generated";
+import { getProfileName } from "@/lib/core/selectors";
+import type { Rider } from "@/lib/group-classes/roster";
 import { generateId } from "@/services/ids";
+import type { WaitlistEntryRecord } from "@/types/api.generated";
 
 export function useJoinWaitlist(groupClassId: string, onJoined?: () => void): Action<[Rider]> {
   const session = useProfileSession();

@@ -7,18 +7,17 @@ import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { TimeRow } from "@/components/forms/TimeRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
-import type { BookingContext } from "@/lib/booking-forms/form";
-import { listTrainerChoices } from "@/lib/booking-forms/trainers";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
-import { findById } from "@/lib/collections";
-import { countMinutesBetween } from "@/lib/dates";
+import { type BookingContext, listTrainerChoices } from "@/lib/bookings/forms/form";
+import { findById } from "@/lib/core/collections";
+import { countMinutesBetween } from "@/lib/core/dates";
+import { listBarnCategories } from "@/lib/core/selectors";
 import { buildClassInterval } from "@/lib/group-classes/creation";
-import { listBarnCategories } from "@/lib/selectors";
 import type { ClassForm } from "@/screens/classes/form/useClassForm";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 const CAPACITY_LIMITS = FIELD_LIMITS.NewGroupClass.capacity;
 

@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import type { Action } from "@/hooks/useAction";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
-import { findRangeError } from "@/lib/availability/validation";
-import type { BookingContext } from "@/lib/booking-forms/form";
-import { findLocationStep } from "@/lib/booking-forms/location";
-import { formatDate } from "@/lib/format/dates";
-import { explainClassConflict } from "@/lib/group-classes/conflict-messages";
-import type { SkippedEntry } from "@/lib/series";
-import type { GroupClassDetails } from "@/services/api/types.generated";
+import { findRangeError } from "@/lib/availability/hours";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { findLocationStep } from "@/lib/bookings/location";
+import type { SkippedEntry } from "@/lib/bookings/series";
+import { explainClassConflict } from "@/screens/classes/form/conflict-messages";
+import { formatDate } from "@/services/locale";
+import type { GroupClassDetails } from "@/types/api.generated";
 
 interface ClassFormFooterProps {
   label: string;

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildRestDay } from "@/testing/booking-builders";
 import { buildProfile } from "@/testing/builders";
 import { buildClassRecords } from "@/testing/class-builders";

@@ -5,32 +5,28 @@ import { BlockerNotice } from "@/components/booking/BlockerNotice";
 import { RepeatRows } from "@/components/booking/RepeatRows";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
-import { useAccessBlocker } from "@/hooks/useAccessBlocker";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useAccessBlocker, useBookingContext } from "@/hooks/useBookingContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import type { BookingContext } from "@/lib/booking-forms/form";
-import { findLessonTrainer } from "@/lib/booking-forms/lesson";
-import { getTrainerBlocker } from "@/lib/booking-forms/trainers";
-import { findById } from "@/lib/collections";
-import { formatClassCount } from "@/lib/format/item-counts";
+import { formatClassCount } from "@/lib/bookings/descriptions";
+import { type BookingContext, getTrainerBlocker } from "@/lib/bookings/forms/form";
+import { findLessonTrainer } from "@/lib/bookings/forms/lesson";
+import type { Repeat } from "@/lib/bookings/series";
+import { findById } from "@/lib/core/collections";
 import {
   buildCreationPayload,
   buildDefaultClass,
-  type ClassPrefill,
   planClassCreation,
 } from "@/lib/group-classes/creation";
-import { listRefusedRiders } from "@/lib/group-classes/roster";
-import type { Rider } from "@/lib/group-classes/seats";
-import type { Repeat } from "@/lib/series";
-import type { ScreenProps } from "@/navigation/stack";
+import { listRefusedRiders, type Rider } from "@/lib/group-classes/roster";
 import { ClassFields } from "@/screens/classes/form/ClassFields";
 import { ClassFormFooter } from "@/screens/classes/form/ClassFormFooter";
 import { RegularRiders } from "@/screens/classes/form/RegularRiders";
 import { useClassForm } from "@/screens/classes/form/useClassForm";
-import type { GroupClassRecord } from "@/services/api/types.generated";
 import { generateId } from "@/services/ids";
+import type { GroupClassRecord } from "@/types/api.generated";
+import type { ClassPrefill, ScreenProps } from "@/types/routes";
 
 const TITLE = "New class";
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildBooking } from "@/testing/builders";
 import { buildSeatSeries, CLASS_DATES, renderClassDetail } from "@/testing/class-builders";
 import { NEXT_TUESDAY } from "@/testing/dates";

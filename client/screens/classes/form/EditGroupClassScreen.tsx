@@ -1,26 +1,27 @@
 import { type ReactNode, useState } from "react";
 
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
-import { IconNote } from "@/components/IconNote";
 import { Screen } from "@/components/layout/Screen";
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
+import { IconNote } from "@/components/messages/IconNote";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { findById } from "@/lib/collections";
-import { formatStart } from "@/lib/format/dates";
-import { formatClassCount } from "@/lib/format/item-counts";
-import { canManageClass, listManagedClasses } from "@/lib/group-classes/roster";
-import { planClassUpdate } from "@/lib/group-classes/update";
-import { countTakenSeats } from "@/lib/selectors";
-import { hasFollowingOccurrences, type SeriesScope } from "@/lib/series";
-import type { ScreenProps } from "@/navigation/stack";
+import { formatClassCount } from "@/lib/bookings/descriptions";
+import { hasFollowingOccurrences, type SeriesScope } from "@/lib/bookings/series";
+import { findById } from "@/lib/core/collections";
+import { countTakenSeats } from "@/lib/core/selectors";
+import { listManagedClasses } from "@/lib/group-classes/roster";
+import { canManageClass } from "@/lib/memberships/permissions";
 import { ClassFields } from "@/screens/classes/form/ClassFields";
 import { ClassFormFooter } from "@/screens/classes/form/ClassFormFooter";
+import { planClassUpdate } from "@/screens/classes/form/update";
 import { useClassForm } from "@/screens/classes/form/useClassForm";
 import type { GroupClassProps } from "@/screens/classes/props";
+import { formatStart } from "@/services/locale";
+import type { ScreenProps } from "@/types/routes";
 
 const TITLE = "Edit class";
 

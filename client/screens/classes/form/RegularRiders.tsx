@@ -1,27 +1,27 @@
 import { type ReactNode, useState } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { SeatWarnings } from "@/components/booking/SeatWarnings";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
-import type { BookingContext } from "@/lib/booking-forms/form";
-import { findById } from "@/lib/collections";
-import { formatClassCount } from "@/lib/format/item-counts";
-import { joinDetails } from "@/lib/format/text";
+import { Avatar } from "@/components/images/Avatar";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { formatClassCount } from "@/lib/bookings/descriptions";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { findById } from "@/lib/core/collections";
+import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
+import type { Rider } from "@/lib/group-classes/roster";
 import {
   addSeatsToSchedule,
   buildRider,
   buildSeatEntry,
   getRiderConflicts,
-  type Rider,
   type SeatPlan,
 } from "@/lib/group-classes/seats";
-import { getProfileName } from "@/lib/selectors";
 import { RiderSelectionSheet } from "@/screens/classes/form/RiderSelectionSheet";
 import { HorseChip } from "@/screens/classes/HorseChip";
-import type { NewGroupClass } from "@/services/api/types.generated";
+import type { NewGroupClass } from "@/types/api.generated";
 
 interface RegularRidersProps {
   title: string;

@@ -1,21 +1,21 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Divider } from "@/components/Divider";
+import { Card } from "@/components/base/Card";
+import { Divider } from "@/components/base/Divider";
+import { Button } from "@/components/buttons/Button";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { SearchField } from "@/components/forms/SearchField";
-import { IconNote } from "@/components/IconNote";
 import { ScreenList } from "@/components/layout/ScreenList";
-import { Sheet } from "@/components/Sheet";
+import { Sheet } from "@/components/layout/Sheet";
+import { IconNote } from "@/components/messages/IconNote";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { formatCount, joinDetails } from "@/lib/format/text";
-import { describeRosterMember, searchProfiles } from "@/lib/members/roster";
-import type { Profile } from "@/lib/records";
-import { listMembers } from "@/lib/selectors";
+import type { Profile } from "@/lib/core/records";
+import { listMembers } from "@/lib/core/selectors";
+import { formatCount, joinDetails } from "@/lib/core/text";
+import { describeRosterMember, searchProfiles } from "@/lib/memberships/roster";
 import { NoClientsSheet } from "@/screens/classes/NoClientsSheet";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
 
 const MAX_RIDER_COUNT = FIELD_LIMITS.NewGroupClass.capacity.maximum;
 

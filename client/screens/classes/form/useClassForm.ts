@@ -3,10 +3,10 @@ import { useState } from "react";
 import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { z } from "zod";
 
-import type { ClassEdits } from "@/lib/group-classes/update";
-import { buildRequiredTextSchema } from "@/lib/input/field-schemas";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
-import type { GroupClassDetails } from "@/services/api/types.generated";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { buildRequiredTextSchema } from "@/lib/core/field-schemas";
+import type { ClassEdits } from "@/screens/classes/form/update";
+import type { GroupClassDetails } from "@/types/api.generated";
 
 const TITLE_SCHEMA = z.object({
   title: buildRequiredTextSchema(FIELD_LIMITS.NewGroupClass.title, "Give the class a name."),

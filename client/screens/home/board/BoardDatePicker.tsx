@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Chip } from "@/components/buttons/Chip";
 import { DateSheet } from "@/components/calendar/DateSheet";
 import { WeekStrip } from "@/components/calendar/WeekStrip";
-import { Chip } from "@/components/Chip";
-import { useIsWindowTall } from "@/hooks/useIsWindowTall";
-import { useRuleContext } from "@/hooks/useRuleContext";
+import { useRuleContext } from "@/hooks/useBookingContext";
+import { useIsWindowTall } from "@/hooks/useWindowSize";
 import { getBookingWindow, occupiesTrainerAndVenue } from "@/lib/booking-rules/rules";
 import { listEntries } from "@/lib/booking-rules/schedule";
-import { formatDate, formatRelativeDate } from "@/lib/format/dates";
-import { formatCount } from "@/lib/format/text";
+import { formatCount } from "@/lib/core/text";
 import type { BoardDayState } from "@/screens/home/board/useBoardDay";
+import { formatDate, formatRelativeDate } from "@/services/locale";
 
 export function BoardDatePicker({ day }: { day: BoardDayState }): ReactNode {
   const context = useRuleContext();

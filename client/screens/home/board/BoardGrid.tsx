@@ -6,15 +6,15 @@ import Animated, {
   useSharedValue,
 } from "react-native-reanimated";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { getColumnWidth, layOutBlocks } from "@/lib/board/layout";
-import { countMinutesBetween } from "@/lib/dates";
+import { countMinutesBetween } from "@/lib/core/dates";
 import { ColumnBody } from "@/screens/home/board/ColumnBody";
 import { ColumnHeader } from "@/screens/home/board/ColumnHeader";
+import { getColumnWidth, layOutBlocks } from "@/screens/home/board/model/layout";
 import { CurrentTimeLine, HourLabels } from "@/screens/home/board/TimeAxis";
 import type { BoardDayState } from "@/screens/home/board/useBoardDay";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";

@@ -1,24 +1,24 @@
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, type ViewStyle } from "react-native";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { useColors } from "@/hooks/useColors";
-import { useOpenTab } from "@/hooks/useOpenTab";
-import type { BoardColumn } from "@/lib/board/columns";
-import type { BoardEntry } from "@/lib/board/entries";
-import { type Block, clipIntervals, listFreeCells } from "@/lib/board/layout";
-import type { BoardShade } from "@/lib/board/shades";
-import { countMinutesBetween } from "@/lib/dates";
-import { formatInterval, formatTime } from "@/lib/format/dates";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import { countMinutesBetween } from "@/lib/core/dates";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { EntryBlock } from "@/screens/home/board/EntryBlock";
+import type { BoardColumn } from "@/screens/home/board/model/columns";
+import type { BoardEntry } from "@/screens/home/board/model/entries";
+import { type Block, clipIntervals, listFreeCells } from "@/screens/home/board/model/layout";
+import type { UnavailableRange } from "@/screens/home/board/model/unavailability";
 import { HourLines } from "@/screens/home/board/TimeAxis";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
 import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
-import type { TimeRange } from "@/services/api/types.generated";
+import { formatInterval, formatTime } from "@/services/locale";
+import type { TimeRange } from "@/types/api.generated";
 
-/** A long shade repeats its label, so that one is in view at any scroll offset. */
-const MINUTES_PER_SHADE_LABEL = 120;
+/** A long interval repeats its label, so that one is in view at any scroll offset. */
+const MINUTES_PER_LABEL = 120;
 
 interface ColumnBodyProps {
   column: BoardColumn;
@@ -32,9 +32,9 @@ export function ColumnBody({ column, blocks, date, range }: ColumnBodyProps): Re
   const colors = useColors();
   const canScheduleLessons = useCanScheduleLessons();
   const { minuteHeight } = useBoardMetrics();
-  const { title, shades, prefill } = column;
+  const { title, unavailableRanges, prefill } = column;
   const freeCells =
-    prefill && canScheduleLessons ? listFreeCells(range, [...shades, ...blocks]) : [];
+    prefill && canScheduleLessons ? listFreeCells(range, [...unavailableRanges, ...blocks]) : [];
 
   function getFrame({ start, end }: TimeRange): ViewStyle {
     return {
@@ -47,19 +47,19 @@ export function ColumnBody({ column, blocks, date, range }: ColumnBodyProps): Re
 
   return (
     <Box>
-      {clipIntervals(shades, range).map((shade) => (
+      {clipIntervals(unavailableRanges, range).map((interval) => (
         <Box
-          key={shade.start}
+          key={interval.start}
           accessible
-          aria-label={`${title}, ${formatInterval(shade)}, ${shade.label}`}
+          aria-label={`${title}, ${formatInterval(interval)}, ${interval.label}`}
           overflow="hidden"
-          style={getFrame(shade)}
+          style={getFrame(interval)}
         >
-          <ShadeFill shade={shade} />
+          <UnavailableFill interval={interval} />
         </Box>
       ))}
       <HourLines range={range} />
-      {/* A day has hundreds of cells, so they do without the animation of `Touchable`. */}
+      {/* A day has hundreds of cells, so they omit the animation of `Touchable`. */}
       {freeCells.map((cell) => (
         <Pressable
           key={cell.start}
@@ -92,17 +92,17 @@ export function ColumnBody({ column, blocks, date, range }: ColumnBodyProps): Re
   );
 }
 
-function ShadeFill({ shade }: { shade: BoardShade }): ReactNode {
+function UnavailableFill({ interval }: { interval: UnavailableRange }): ReactNode {
   const { minuteHeight } = useBoardMetrics();
   const labelCount = Math.ceil(
-    countMinutesBetween(shade.start, shade.end) / MINUTES_PER_SHADE_LABEL,
+    countMinutesBetween(interval.start, interval.end) / MINUTES_PER_LABEL,
   );
   return (
     <>
       <Box backgroundColor="border" opacity={0.45} style={StyleSheet.absoluteFill} />
       {Array.from({ length: labelCount }, (_, index) => (
-        <Box key={index} height={MINUTES_PER_SHADE_LABEL * minuteHeight} padding="xs">
-          <BoardText textAlign="center">{shade.label}</BoardText>
+        <Box key={index} height={MINUTES_PER_LABEL * minuteHeight} padding="xs">
+          <BoardText textAlign="center">{interval.label}</BoardText>
         </Box>
       ))}
     </>

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
+import { Touchable } from "@/components/base/Touchable";
+import { Sheet } from "@/components/layout/Sheet";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { BookingCard } from "@/components/schedule/BookingCard";
 import { ScheduleCard } from "@/components/schedule/ScheduleCard";
-import { Sheet } from "@/components/Sheet";
-import { StatusChip } from "@/components/StatusChip";
-import { Touchable } from "@/components/Touchable";
 import { useRecords } from "@/hooks/useProfileSession";
-import type { BoardColumn } from "@/lib/board/columns";
-import { findById } from "@/lib/collections";
+import { findById } from "@/lib/core/collections";
 import { BoardText } from "@/screens/home/board/BoardText";
+import type { BoardColumn } from "@/screens/home/board/model/columns";
 
 const HEADER_LAYOUT = { alignItems: "center", gap: "xs", paddingVertical: "s" } as const;
 

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconButton } from "@/components/IconButton";
-import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { IconButton } from "@/components/buttons/IconButton";
+import { Sheet } from "@/components/layout/Sheet";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { type DaySheet, renderDaySheet } from "@/lib/board/day-sheet";
-import { formatDate } from "@/lib/format/dates";
+import { type DaySheet, renderDaySheet } from "@/screens/home/board/model/day-sheet";
+import { formatDate } from "@/services/locale";
 
 export function DaySheetButton({ date, columns }: Omit<DaySheet, "barnName">): ReactNode {
   const { sharing } = useServices();

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { WhiteboardScene } from "@/components/illustrations/WhiteboardScene";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import type { BoardGrouping } from "@/lib/board/columns";
-import type { StackRoute } from "@/navigation/stack";
+import type { BoardGrouping } from "@/screens/home/board/model/columns";
+import type { StackRoute } from "@/types/routes";
 
 const SETUP_ROUTES: Record<BoardGrouping, StackRoute> = {
   trainer: { name: "Tabs", params: { screen: "Network" } },

@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Touchable } from "@/components/base/Touchable";
 import { FONTS } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfileState } from "@/hooks/useProfileSession";
-import { type BoardEntry, listEntryLines } from "@/lib/board/entries";
-import type { Block } from "@/lib/board/layout";
-import { countMinutesBetween } from "@/lib/dates";
-import { UNSENT_STATUS } from "@/lib/format/bookings";
-import { formatInterval } from "@/lib/format/dates";
+import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { countMinutesBetween } from "@/lib/core/dates";
 import { BoardText } from "@/screens/home/board/BoardText";
+import { type BoardEntry, listEntryLines } from "@/screens/home/board/model/entries";
+import type { Block } from "@/screens/home/board/model/layout";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
+import { formatInterval } from "@/services/locale";
 
 const BLOCK_STYLE = {
   margin: 2,

@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
-import { Chip } from "@/components/Chip";
+import { Box } from "@/components/base/Box";
+import { Chip } from "@/components/buttons/Chip";
+import { IconButton } from "@/components/buttons/IconButton";
 import { PickerChip } from "@/components/forms/PickerChip";
-import { IconButton } from "@/components/IconButton";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
-import { useIsWindowTall } from "@/hooks/useIsWindowTall";
-import type { BoardGrouping } from "@/lib/board/columns";
+import { useIsWindowTall } from "@/hooks/useWindowSize";
 import { BoardDatePicker } from "@/screens/home/board/BoardDatePicker";
 import { BoardGrid } from "@/screens/home/board/BoardGrid";
 import { DaySheetButton } from "@/screens/home/board/DaySheetButton";
 import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
+import type { BoardGrouping } from "@/screens/home/board/model/columns";
 import { useBoardDay } from "@/screens/home/board/useBoardDay";
 import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { useBarnTime } from "@/hooks/useClock";
-import { countMinutesBetween } from "@/lib/dates";
-import { formatTime, formatTimeParts } from "@/lib/format/dates";
-import { splitInterval } from "@/lib/intervals";
+import { countMinutesBetween } from "@/lib/core/dates";
+import { splitInterval } from "@/lib/core/intervals";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
-import type { TimeRange } from "@/services/api/types.generated";
+import { formatTime, formatTimeParts } from "@/services/locale";
+import type { TimeRange } from "@/types/api.generated";
 
 interface TimeAxisProps {
   range: TimeRange;

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { Screen } from "@/components/layout/Screen";
 import { SyncBanner } from "@/components/status/SyncBanner";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
-import type { ScreenProps } from "@/navigation/stack";
 import { BoardDatePicker } from "@/screens/home/board/BoardDatePicker";
 import { BoardGrid } from "@/screens/home/board/BoardGrid";
 import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
 import { useBoardDay } from "@/screens/home/board/useBoardDay";
+import type { ScreenProps } from "@/types/routes";
 
 export function VenueBoardScreen({ route }: ScreenProps<"VenueBoard">): ReactNode {
   const day = useBoardDay("venue", route.params.date);

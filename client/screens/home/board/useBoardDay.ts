@@ -1,14 +1,18 @@
 import { useState } from "react";
 
+import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { useRuleContext } from "@/hooks/useRuleContext";
-import { type BoardColumn, type BoardGrouping, listBoardColumns } from "@/lib/board/columns";
-import { listBoardEntries } from "@/lib/board/entries";
-import { getDrawnInterval, getGridRange } from "@/lib/board/layout";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
 import { listBarnIntervals } from "@/lib/booking-rules/schedule";
-import { clampDate } from "@/lib/dates";
-import type { TimeRange } from "@/services/api/types.generated";
+import { clampDate } from "@/lib/core/dates";
+import {
+  type BoardColumn,
+  type BoardGrouping,
+  listBoardColumns,
+} from "@/screens/home/board/model/columns";
+import { listBoardEntries } from "@/screens/home/board/model/entries";
+import { getDrawnInterval, getGridRange } from "@/screens/home/board/model/layout";
+import type { TimeRange } from "@/types/api.generated";
 
 export interface BoardDayState {
   date: string;
@@ -24,7 +28,7 @@ export function useBoardDay(grouping: BoardGrouping, initialDate?: string): Boar
   const viewer = useProfile();
   const context = useRuleContext();
   const { schedule, now } = context;
-  // Undefined stands for today, so that the Board moves on at midnight.
+  // Undefined means today, so that the Board's date advances at midnight.
   const [selectedDate, setSelectedDate] = useState(initialDate);
   const date = clampDate(selectedDate ?? now.date, getBookingWindow(context));
   const entries = listBoardEntries(records, viewer, date);

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
 import { SIZES } from "@/constants/theme";
-import { CELL_MINUTES } from "@/lib/board/layout";
+import { CELL_MINUTES } from "@/screens/home/board/model/layout";
 
 export const MAX_BOARD_FONT_SCALE = 2;
 

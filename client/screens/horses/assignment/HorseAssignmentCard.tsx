@@ -1,15 +1,19 @@
 import type { ReactNode } from "react";
 
+import { Box } from "@/components/base/Box";
 import { HorsePicker } from "@/components/booking/HorsePicker";
-import { Box } from "@/components/Box";
-import { Chip } from "@/components/Chip";
+import { Chip } from "@/components/buttons/Chip";
 import { BookingCard } from "@/components/schedule/BookingCard";
 import type { Tone } from "@/constants/theme";
 import { useRecords } from "@/hooks/useProfileSession";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import { getProfileName } from "@/lib/selectors";
-import { hasFollowingOccurrences, listOccurrencesInScope, type SeriesScope } from "@/lib/series";
-import type { BookingRecord } from "@/services/api/types.generated";
+import {
+  hasFollowingOccurrences,
+  listOccurrencesInScope,
+  type SeriesScope,
+} from "@/lib/bookings/series";
+import { getProfileName } from "@/lib/core/selectors";
+import type { BookingRecord } from "@/types/api.generated";
 
 interface HorseAssignmentCardProps {
   booking: BookingRecord;

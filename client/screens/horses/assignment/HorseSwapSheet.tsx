@@ -1,21 +1,21 @@
 import { type ReactNode, useState } from "react";
 
-import { Banner } from "@/components/Banner";
+import { Text } from "@/components/base/Text";
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconNote } from "@/components/IconNote";
-import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/buttons/Button";
+import { Sheet } from "@/components/layout/Sheet";
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { IconNote } from "@/components/messages/IconNote";
 import { useAction } from "@/hooks/useAction";
 import { useBarnTime } from "@/hooks/useClock";
-import { insertDateHeadings } from "@/lib/agenda";
-import { formatRelativeDate } from "@/lib/format/dates";
-import { summarizeItems } from "@/lib/format/item-counts";
-import { formatCount } from "@/lib/format/text";
-import type { AffectedBookings } from "@/lib/horses/affected-bookings";
+import { insertDateHeadings } from "@/lib/bookings/agenda";
+import { summarizeItems } from "@/lib/bookings/descriptions";
+import { formatCount } from "@/lib/core/text";
+import type { AffectedBookings } from "@/screens/horses/affected-bookings";
 import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
+import { formatRelativeDate } from "@/services/locale";
 
 const PAGE_SIZE = 10;
 

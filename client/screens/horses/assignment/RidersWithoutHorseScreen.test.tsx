@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildRestDay, buildSeries } from "@/testing/booking-builders";
 import { buildBooking } from "@/testing/builders";
 import { TUESDAY } from "@/testing/dates";

@@ -1,21 +1,21 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { IconNote } from "@/components/IconNote";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { Box } from "@/components/base/Box";
 import { RosetteScene } from "@/components/illustrations/RosetteScene";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
-import { ListHeading } from "@/components/ListHeading";
+import { ListHeading } from "@/components/lists/ListHeading";
+import { IconNote } from "@/components/messages/IconNote";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useBarnTime } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
-import { insertDateHeadings } from "@/lib/agenda";
-import { formatRelativeDate } from "@/lib/format/dates";
+import { insertDateHeadings } from "@/lib/bookings/agenda";
 import { describeMissingHorse, listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
-import type { ScreenProps } from "@/navigation/stack";
 import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
+import { dateFormatter, formatRelativeDate } from "@/services/locale";
+import type { ScreenProps } from "@/types/routes";
 
 export function RidersWithoutHorseScreen({
   navigation,
@@ -61,7 +61,7 @@ export function RidersWithoutHorseScreen({
                 <IconNote
                   icon="alert-circle-outline"
                   tone="warning"
-                  text={describeMissingHorse(records, item)}
+                  text={describeMissingHorse(records, item, dateFormatter)}
                 />
               }
               pickLabel="Pick a horse"

@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from "react";
 
-import { Banner } from "@/components/Banner";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
+import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { useRuleContext } from "@/hooks/useRuleContext";
-import {
-  describeHorseAssignment,
-  type HorseAssignment,
-  planHorseAssignment,
-} from "@/lib/horses/assignment";
-import type { BookingRecord } from "@/services/api/types.generated";
+import { findById } from "@/lib/core/collections";
+import type { BarnRecords } from "@/lib/core/records";
+import { getProfileName } from "@/lib/core/selectors";
+import { type HorseAssignment, planHorseAssignment } from "@/lib/horses/assignment";
+import { formatDate, formatDateList } from "@/services/locale";
+import type { BookingRecord } from "@/types/api.generated";
 
 interface HorseAssignmentAction {
   /** Queues the horse for those of `lessons` for which it is free. */
@@ -51,4 +51,19 @@ export function useHorseAssignment(): HorseAssignmentAction {
   }
 
   return { assignHorse: run, resultBanner: renderResult() };
+}
+
+/** Returns undefined if the assignment gives no lesson a horse. */
+function describeHorseAssignment(
+  records: BarnRecords,
+  { accepted, skipped }: HorseAssignment,
+): string | undefined {
+  const [lesson] = accepted;
+  const horse = findById(records.horses, lesson?.horseId);
+  if (!horse || !lesson?.clientProfileId) return undefined;
+  const dateText =
+    accepted.length === 1 ? formatDate(lesson.date, "short") : `${accepted.length} dates`;
+  const summary = `${getProfileName(records, lesson.clientProfileId)} rides ${horse.name} on ${dateText}.`;
+  if (skipped.length === 0) return summary;
+  return `${summary} ${horse.name} isn’t free on ${formatDateList(skipped.map(({ date }) => date))}.`;
 }

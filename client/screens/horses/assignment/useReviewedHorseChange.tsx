@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from "react";
 
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
+import { useRuleContext } from "@/hooks/useBookingContext";
 import { useAccess } from "@/hooks/useClock";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { useRuleContext } from "@/hooks/useRuleContext";
-import { canWrite } from "@/lib/access";
-import { isLessonItem } from "@/lib/agenda";
-import { buildCancellationDraft } from "@/lib/availability/cancellable-items";
-import { findAffectedBookings } from "@/lib/horses/affected-bookings";
-import type { MutationDraft } from "@/lib/mutations/queue";
+import { isLessonItem } from "@/lib/bookings/agenda";
+import { buildCancellationDraft } from "@/lib/bookings/cancellation";
+import { canWrite } from "@/lib/core/access";
+import { findAffectedBookings } from "@/screens/horses/affected-bookings";
 import { HorseSwapSheet } from "@/screens/horses/assignment/HorseSwapSheet";
+import type { MutationDraft } from "@/types/mutations";
 
 interface ReviewedHorseChange {
   /** Queues `drafts`, or opens `reviewSheet` if they would break any of the horse's bookings. */

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { BookingButtonRow } from "@/components/booking/BookingButtonRow";
 import { useProfile } from "@/hooks/useProfileSession";
-import type { Profile } from "@/lib/records";
+import type { Profile } from "@/lib/core/records";
 
 interface HorseBookingButtonsProps {
   horseId: string;

@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { NoteCard } from "@/components/NoteCard";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { Section } from "@/components/lists/Section";
+import { NoteCard } from "@/components/messages/NoteCard";
 import { BookingCard } from "@/components/schedule/BookingCard";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { insertDateHeadings } from "@/lib/agenda";
-import { getMonthStart } from "@/lib/dates";
-import { formatDate } from "@/lib/format/dates";
-import { listHorseBookings } from "@/lib/horses/affected-bookings";
+import { insertDateHeadings } from "@/lib/bookings/agenda";
+import { getMonthStart } from "@/lib/core/dates";
+import { listHorseBookings } from "@/screens/horses/affected-bookings";
+import { formatDate } from "@/services/locale";
 
 const INITIAL_COUNT = 3;
 const PAGE_SIZE = 10;

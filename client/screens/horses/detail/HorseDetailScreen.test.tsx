@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
 import { buildBarn, buildBooking, buildProfile } from "@/testing/builders";
 import { pickOption, pressButton } from "@/testing/form-actions";

@@ -1,21 +1,20 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconNote } from "@/components/IconNote";
+import { Box } from "@/components/base/Box";
+import { Button } from "@/components/buttons/Button";
 import type { HeaderAction } from "@/components/layout/Header";
 import { Screen } from "@/components/layout/Screen";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { IconNote } from "@/components/messages/IconNote";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useAction } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { canWrite } from "@/lib/access";
-import { findById } from "@/lib/collections";
+import { canWrite } from "@/lib/core/access";
+import { findById } from "@/lib/core/collections";
+import { isLessonHorse, isMember } from "@/lib/core/selectors";
 import { canEditHorse } from "@/lib/horses/permissions";
-import { isLessonHorse, isMember } from "@/lib/selectors";
-import type { ScreenProps } from "@/navigation/stack";
 import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
 import { HorseBookingButtons } from "@/screens/horses/detail/HorseBookingButtons";
 import { HorseBookingsSection } from "@/screens/horses/detail/HorseBookingsSection";
@@ -23,6 +22,7 @@ import { HorseSummaryCard } from "@/screens/horses/detail/HorseSummaryCard";
 import { RestPeriodsSection } from "@/screens/horses/detail/RestPeriodsSection";
 import { MissingHorseScreen } from "@/screens/horses/MissingHorseScreen";
 import { WeekWorkload } from "@/screens/horses/workload/WeekWorkload";
+import type { ScreenProps } from "@/types/routes";
 
 export function HorseDetailScreen({ navigation, route }: ScreenProps<"HorseDetail">): ReactNode {
   const { horseId } = route.params;

@@ -1,21 +1,21 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { IconNote } from "@/components/IconNote";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
 import { PastureScene } from "@/components/illustrations/PastureScene";
-import { Photo } from "@/components/Photo";
-import { Text } from "@/components/Text";
+import { Photo } from "@/components/images/Photo";
+import { IconNote } from "@/components/messages/IconNote";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { formatDate } from "@/lib/format/dates";
-import { formatCount, joinDetails } from "@/lib/format/text";
-import { describeHorseOwner } from "@/lib/horses/horse-list";
+import { getProfileName } from "@/lib/core/selectors";
+import { formatCount, joinDetails } from "@/lib/core/text";
 import { findRestPeriod } from "@/lib/horses/missing-horses";
-import { getProfileName } from "@/lib/selectors";
 import { PhotoControls } from "@/screens/horses/detail/PhotoControls";
+import { describeHorseOwner } from "@/screens/horses/horse-list";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
-import type { HorseRecord } from "@/services/api/types.generated";
+import { formatDate } from "@/services/locale";
+import type { HorseRecord } from "@/types/api.generated";
 
 interface HorseSummaryCardProps {
   horse: HorseRecord;

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconButton } from "@/components/IconButton";
-import { IconNote } from "@/components/IconNote";
+import { Box } from "@/components/base/Box";
+import { Button } from "@/components/buttons/Button";
+import { IconButton } from "@/components/buttons/IconButton";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { IconNote } from "@/components/messages/IconNote";
 import { usePhotoActions } from "@/hooks/usePhotoActions";
 import { useDeviceState } from "@/hooks/useRuntime";
-import type { HorseRecord } from "@/services/api/types.generated";
+import type { HorseRecord } from "@/types/api.generated";
 
 export function PhotoControls({ horse }: { horse: HorseRecord }): ReactNode {
   const isOnline = useDeviceState((state) => state.isOnline);

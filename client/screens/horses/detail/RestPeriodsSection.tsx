@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { NoteCard } from "@/components/NoteCard";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { NoteCard } from "@/components/messages/NoteCard";
 import { useBarnTime } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
 import { listCurrentPeriods } from "@/lib/availability/hours";
-import { formatDateRange } from "@/lib/format/dates";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
+import { formatDateRange } from "@/services/locale";
 
 interface RestPeriodsSectionProps {
   horseId: string;

@@ -1,9 +1,9 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
-import type { BookingRecord } from "@/services/api/types.generated";
 import { pickOption, pressButton } from "@/testing/form-actions";
 import { buildHorseRecords, buildLessonOnPepper } from "@/testing/horse-builders";
 import { renderApp } from "@/testing/render-app";
+import type { BookingRecord } from "@/types/api.generated";
 
 function renderEditor(profileId: string, horseId?: string, bookings: BookingRecord[] = []) {
   return renderApp({

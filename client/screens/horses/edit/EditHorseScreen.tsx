@@ -6,25 +6,25 @@ import { FormTextField } from "@/components/forms/FormTextField";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
-import { RowGroup } from "@/components/RowGroup";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { NO_TRAINER_OPTION, useTrainerOptions } from "@/hooks/useTrainerOptions";
-import { findById } from "@/lib/collections";
+import { findById } from "@/lib/core/collections";
+import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
 import {
   buildHorseDrafts,
   buildHorseValues,
   HORSE_SCHEMA,
   type HorseValues,
   type InitialHorse,
-} from "@/lib/horses/horse-form";
-import type { ScreenProps } from "@/navigation/stack";
-import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
+} from "@/screens/horses/edit/horse-form";
 import { OwnershipFields } from "@/screens/horses/edit/OwnershipFields";
 import { MissingHorseScreen } from "@/screens/horses/MissingHorseScreen";
 import { generateId } from "@/services/ids";
+import type { ScreenProps } from "@/types/routes";
 
 export function EditHorseScreen({ navigation, route }: ScreenProps<"EditHorse">): ReactNode {
   const records = useRecords();

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildBusyBooking, buildRestDay } from "@/testing/booking-builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
 import { pickOption, pressButton } from "@/testing/form-actions";

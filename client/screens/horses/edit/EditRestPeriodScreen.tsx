@@ -3,27 +3,27 @@ import type { ReactNode } from "react";
 import { Controller, useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Button } from "@/components/buttons/Button";
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
-import { IconNote } from "@/components/IconNote";
 import { Screen } from "@/components/layout/Screen";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { IconNote } from "@/components/messages/IconNote";
 import { AccessBanner } from "@/components/status/AccessBanner";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useAction } from "@/hooks/useAction";
+import { useUpcomingDates } from "@/hooks/useBookingContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { useUpcomingDates } from "@/hooks/useUpcomingDates";
-import { findById } from "@/lib/collections";
-import { buildOptionalTextSchema } from "@/lib/input/field-schemas";
-import type { ScreenProps } from "@/navigation/stack";
+import { findById } from "@/lib/core/collections";
+import { buildOptionalTextSchema } from "@/lib/core/field-schemas";
 import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
 import { MissingHorseScreen } from "@/screens/horses/MissingHorseScreen";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
 import { generateId } from "@/services/ids";
+import type { ScreenProps } from "@/types/routes";
 
 const REST_PERIOD_SCHEMA = z.object({
   range: z.object({ startDate: z.string(), endDate: z.string() }),

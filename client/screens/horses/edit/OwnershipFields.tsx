@@ -6,12 +6,12 @@ import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
-import { RowGroup } from "@/components/RowGroup";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { sortByName } from "@/lib/collections";
-import { DEFAULT_MAX_LESSONS_PER_DAY, type HorseValues } from "@/lib/horses/horse-form";
-import { isMember } from "@/lib/selectors";
-import { FIELD_LIMITS } from "@/services/api/limits.generated";
+import { sortByName } from "@/lib/core/collections";
+import { isMember } from "@/lib/core/selectors";
+import { DEFAULT_MAX_LESSONS_PER_DAY, type HorseValues } from "@/screens/horses/edit/horse-form";
 
 interface OwnershipFieldsProps {
   control: Control<HorseValues>;

@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { HorseAvatar } from "@/components/HorseAvatar";
-import { Icon } from "@/components/Icon";
-import { ROW_LAYOUT } from "@/components/ListRow";
-import { StatusChip } from "@/components/StatusChip";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { HorseAvatar } from "@/components/images/HorseAvatar";
+import { ROW_LAYOUT } from "@/components/lists/ListRow";
+import { StatusChip } from "@/components/messages/StatusChip";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { describeHorseOwner } from "@/lib/horses/horse-list";
+import { getProfileName, isLessonHorse } from "@/lib/core/selectors";
 import { type DayLoad, formatDayLoad, getLoadLevel } from "@/lib/horses/workload";
-import { getProfileName, isLessonHorse } from "@/lib/selectors";
+import { describeHorseOwner } from "@/screens/horses/horse-list";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
-import type { HorseRecord } from "@/services/api/types.generated";
+import type { HorseRecord } from "@/types/api.generated";
 
 const PHOTO_SIZE = 52;
 

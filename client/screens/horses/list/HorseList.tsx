@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
+import { Box } from "@/components/base/Box";
 import { SearchField } from "@/components/forms/SearchField";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
 import { StallScene } from "@/components/illustrations/StallScene";
 import { ScreenList } from "@/components/layout/ScreenList";
-import { ListHeading } from "@/components/ListHeading";
+import { ListHeading } from "@/components/lists/ListHeading";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { useRuleContext } from "@/hooks/useRuleContext";
-import { listHorseRows } from "@/lib/horses/horse-list";
 import { getDayLoad } from "@/lib/horses/workload";
+import { listHorseRows } from "@/screens/horses/horse-list";
 import { HorseCard } from "@/screens/horses/list/HorseCard";
 
 export function HorseList({ header }: { header: ReactNode }): ReactNode {

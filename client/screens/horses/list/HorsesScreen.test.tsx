@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
-import type { BarnRecords } from "@/lib/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { buildRestDay } from "@/testing/booking-builders";
 import { MONDAY } from "@/testing/dates";
 import { pressButton } from "@/testing/form-actions";

@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { Button } from "@/components/buttons/Button";
+import { SegmentedControl } from "@/components/buttons/SegmentedControl";
 import { PastureScene } from "@/components/illustrations/PastureScene";
 import { Screen } from "@/components/layout/Screen";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { canWrite } from "@/lib/access";
-import { isLessonHorse, listHorses } from "@/lib/selectors";
-import type { ScreenProps } from "@/navigation/stack";
+import { canWrite } from "@/lib/core/access";
+import { isLessonHorse, listHorses } from "@/lib/core/selectors";
 import { HorseList } from "@/screens/horses/list/HorseList";
 import { WeekWorkload } from "@/screens/horses/workload/WeekWorkload";
+import type { ScreenProps } from "@/types/routes";
 
 const VIEW_OPTIONS = [
   { value: "list", label: "All horses" },

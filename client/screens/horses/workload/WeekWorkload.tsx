@@ -1,19 +1,18 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/Box";
-import { IconButton } from "@/components/IconButton";
-import { IconNote } from "@/components/IconNote";
-import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
-import { FIRST_WEEKDAY } from "@/constants/locale";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { IconButton } from "@/components/buttons/IconButton";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { IconNote } from "@/components/messages/IconNote";
+import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfile } from "@/hooks/useProfileSession";
-import { useRuleContext } from "@/hooks/useRuleContext";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
-import { getWeekStart, includesDate, listDates, shiftDate } from "@/lib/dates";
-import { formatDate, formatDateRange } from "@/lib/format/dates";
+import { getWeekStart, includesDate, listDates, shiftDate } from "@/lib/core/dates";
 import { getDayLoad } from "@/lib/horses/workload";
 import { WorkloadRow } from "@/screens/horses/workload/WorkloadRow";
-import type { HorseRecord } from "@/services/api/types.generated";
+import { FIRST_WEEKDAY, formatDate, formatDateRange } from "@/services/locale";
+import type { HorseRecord } from "@/types/api.generated";
 
 const WEEK_BUTTONS = [
   { step: -1, icon: "chevron-back", label: "Previous week" },

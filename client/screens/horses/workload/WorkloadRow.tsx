@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Icon } from "@/components/Icon";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { SIZES } from "@/constants/theme";
-import { formatDate } from "@/lib/format/dates";
-import { formatCount } from "@/lib/format/text";
+import { formatCount } from "@/lib/core/text";
 import { type DayLoad, formatDayLoad, getLoadLevel } from "@/lib/horses/workload";
 import { LOAD_TONES } from "@/screens/horses/workload/load-tones";
+import { formatDate } from "@/services/locale";
 
 interface WorkloadRowProps {
   horseName: string;

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import type { Profile } from "@/lib/records";
+import type { Profile } from "@/lib/core/records";
 import { buildBarn, buildProfile, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
 import { pressButton } from "@/testing/form-actions";

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useColors } from "@/hooks/useColors";
 import { useAccountActions } from "@/screens/settings/account/useAccountActions";
 

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { ErrorBanner } from "@/components/ErrorBanner";
 import { SwitchRow } from "@/components/forms/SwitchRow";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAccountEmail } from "@/hooks/useAccountEmail";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { useEmailUpdates } from "@/screens/settings/account/useEmailUpdates";

@@ -1,18 +1,18 @@
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
 
-import { Banner } from "@/components/Banner";
-import { ErrorBanner } from "@/components/ErrorBanner";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
-import { IconTile } from "@/components/IconTile";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { IconTile } from "@/components/images/IconTile";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useEnableNotifications } from "@/hooks/useEnableNotifications";
 import { useProfile } from "@/hooks/useProfileSession";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
-import type { Preferences } from "@/services/database/preferences";
+import type { Preferences } from "@/stores/device-store";
 
 const LEAD_TIME_OPTIONS = [
   { value: 15, label: "15 minutes before" },

@@ -1,21 +1,21 @@
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/Avatar";
-import { IconTile } from "@/components/IconTile";
+import { Text } from "@/components/base/Text";
+import { Avatar } from "@/components/images/Avatar";
+import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { APP_VERSION } from "@/constants/configuration";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { describeAccess, ROLE_NAMES } from "@/lib/format/labels";
-import { joinDetails } from "@/lib/format/text";
-import { isMember } from "@/lib/selectors";
-import type { ScreenProps } from "@/navigation/stack";
+import { describeAccess, ROLE_NAMES } from "@/lib/core/labels";
+import { isMember } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
 import { AccountSection } from "@/screens/settings/account/AccountSection";
 import { EmailSection } from "@/screens/settings/account/EmailSection";
 import { NotificationSection } from "@/screens/settings/account/NotificationSection";
+import type { ScreenProps } from "@/types/routes";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
   const profile = useProfile();

@@ -1,9 +1,9 @@
-import { formatCount, formatList } from "@/lib/format/text";
-import { listUnsentMutations } from "@/lib/mutations/queue";
-import type { Barn, Profile } from "@/lib/records";
-import type { AccountProfile } from "@/services/api/types.generated";
-import type { ConfirmationRequest } from "@/services/services";
+import type { ConfirmationRequest } from "@/constants/confirmations";
+import type { Barn, Profile } from "@/lib/core/records";
+import { formatCount, formatList } from "@/lib/core/text";
+import { listUnsentMutations } from "@/lib/sync/queue";
 import type { ProfileState } from "@/stores/profile-store";
+import type { AccountProfile } from "@/types/api.generated";
 
 function formatProfileName(profile: Profile, barn: Barn): string {
   return profile.role === "barn" ? barn.name : `${profile.displayName} at ${barn.name}`;

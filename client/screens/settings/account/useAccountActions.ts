@@ -15,7 +15,7 @@ interface AccountActions {
   deleteAccount: Action;
 }
 
-/** Returns the actions that take profiles off the phone. Each asks for confirmation first. */
+/** Returns the actions that remove profiles from the phone. Each asks for confirmation first. */
 export function useAccountActions(): AccountActions {
   const runtime = useRuntime();
   const session = useProfileSession();

@@ -4,7 +4,7 @@ import { type Action, useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { fetchAccount, updateAccount } from "@/services/api/account";
-import type { AccountRecord } from "@/services/api/types.generated";
+import type { AccountRecord } from "@/types/api.generated";
 
 interface EmailUpdates {
   /** Undefined until the server has answered. */

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { IconTile } from "@/components/IconTile";
+import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
-import type { ScreenProps } from "@/navigation/stack";
-import { HELP_TOPICS, type HelpTopicId } from "@/screens/settings/help/help-topics";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { HELP_TOPICS } from "@/screens/settings/help/help-topics";
+import type { HelpTopicId, ScreenProps } from "@/types/routes";
 
 const SECTIONS: { title: string; topicIds: HelpTopicId[] }[] = [
   { title: "Guides", topicIds: ["riders", "trainers", "barnOwners"] },

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/Banner";
-import { Card } from "@/components/Card";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
 import { Screen } from "@/components/layout/Screen";
-import { Text } from "@/components/Text";
-import type { ScreenProps } from "@/navigation/stack";
+import { Banner } from "@/components/messages/Banner";
 import { HELP_TOPICS } from "@/screens/settings/help/help-topics";
+import type { ScreenProps } from "@/types/routes";
 
 export function HelpTopicScreen({ route }: ScreenProps<"HelpTopic">): ReactNode {
   const { title, summary, icon, tone, entries } = HELP_TOPICS[route.params.topicId];

@@ -4,8 +4,10 @@ import {
   SUBSCRIPTION_TOPIC,
 } from "@/screens/settings/help/general-topics";
 import { BARN_OWNER_TOPIC, RIDER_TOPIC, TRAINER_TOPIC } from "@/screens/settings/help/role-topics";
+import type { HelpTopic } from "@/screens/settings/help/types";
+import type { HelpTopicId } from "@/types/routes";
 
-export const HELP_TOPICS = {
+export const HELP_TOPICS: Record<HelpTopicId, HelpTopic> = {
   riders: RIDER_TOPIC,
   trainers: TRAINER_TOPIC,
   barnOwners: BARN_OWNER_TOPIC,
@@ -13,5 +15,3 @@ export const HELP_TOPICS = {
   subscriptions: SUBSCRIPTION_TOPIC,
   privacy: PRIVACY_TOPIC,
 };
-
-export type HelpTopicId = keyof typeof HELP_TOPICS;

@@ -1,4 +1,4 @@
-import type { IconName } from "@/components/Icon";
+import type { IconName } from "@/components/base/Icon";
 import type { Tone } from "@/constants/theme";
 
 export interface HelpTopic {

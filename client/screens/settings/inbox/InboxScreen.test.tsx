@@ -1,9 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import type { NotificationRecord } from "@/services/api/types.generated";
 import { buildRecords } from "@/testing/builders";
 import { buildNotification } from "@/testing/notification-builders";
 import { renderApp } from "@/testing/render-app";
+import type { NotificationRecord } from "@/types/api.generated";
 
 function renderInbox(...notifications: NotificationRecord[]) {
   const route = { name: "Inbox", params: undefined } as const;

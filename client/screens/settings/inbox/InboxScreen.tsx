@@ -1,36 +1,34 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
-import { Box } from "@/components/Box";
-import { IllustratedMessage } from "@/components/IllustratedMessage";
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
 import { MailboxScene } from "@/components/illustrations/MailboxScene";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
-import { Text } from "@/components/Text";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useBarnTime } from "@/hooks/useClock";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { type BarnTime, convertToBarnTime } from "@/lib/barn-time";
-import { sortByKey } from "@/lib/collections";
-import { formatRelativeDate } from "@/lib/format/dates";
-import type { ScreenProps } from "@/navigation/stack";
-import { getSubjectRoute } from "@/navigation/subject-route";
+import { type BarnTime, convertToBarnTime } from "@/lib/core/barn-time";
+import { sortByKey } from "@/lib/core/collections";
+import { getSubjectRoute } from "@/lib/notifications/messages";
 import { NotificationCard } from "@/screens/settings/inbox/NotificationCard";
-import type { NotificationRecord } from "@/services/api/types.generated";
+import { formatRelativeDate } from "@/services/locale";
+import type { NotificationRecord } from "@/types/api.generated";
+import type { ScreenProps } from "@/types/routes";
 
 /** Marks everything up to `newest` as read; returns `inboxReadAtMs` from before the screen opened. */
 function useReadMarker(newest: NotificationRecord | undefined): number {
-  const { replica } = useProfileSession();
+  const session = useProfileSession();
   const isFocused = useIsFocused();
   const readAtMs = useProfileState(({ deviceProfile }) => deviceProfile.inboxReadAtMs);
   const [initialReadAtMs] = useState(readAtMs);
   const newestMs = newest ? Date.parse(newest.createdAt) : 0;
   useEffect(() => {
-    if (isFocused && newestMs > readAtMs) {
-      void replica.updateDeviceProfile({ inboxReadAtMs: newestMs });
-    }
-  }, [replica, isFocused, newestMs, readAtMs]);
+    if (isFocused && newestMs > readAtMs) void session.markInboxRead(newestMs);
+  }, [session, isFocused, newestMs, readAtMs]);
   return initialReadAtMs;
 }
 

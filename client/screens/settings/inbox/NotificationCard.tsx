@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
-import { formatTime } from "@/lib/format/dates";
-import type { NotificationRecord } from "@/services/api/types.generated";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { IconTile } from "@/components/images/IconTile";
+import { formatTime } from "@/services/locale";
+import type { NotificationRecord } from "@/types/api.generated";
 
 type TileProps = ComponentProps<typeof IconTile>;
 

@@ -1,23 +1,23 @@
 import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { BrandGradient } from "@/components/BrandGradient";
-import { ErrorBanner } from "@/components/ErrorBanner";
-import { Icon } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
+import { Box } from "@/components/base/Box";
+import { BrandGradient } from "@/components/base/BrandGradient";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
 import { Logo } from "@/components/illustrations/Logo";
+import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
-import { ListRow } from "@/components/ListRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { STORE_URL } from "@/constants/configuration";
 import { useAction } from "@/hooks/useAction";
 import { useProfile } from "@/hooks/useProfileSession";
-import { ROLE_NAMES } from "@/lib/format/labels";
-import { joinDetails } from "@/lib/format/text";
-import type { ScreenProps } from "@/navigation/stack";
+import { ROLE_NAMES } from "@/lib/core/labels";
+import { joinDetails } from "@/lib/core/text";
 import { listMenuGroups } from "@/screens/settings/menu/menu-items";
+import type { ScreenProps } from "@/types/routes";
 
 export function MenuScreen({ navigation }: ScreenProps<"Menu">): ReactNode {
   const profile = useProfile();

@@ -1,7 +1,7 @@
-import type { IconName } from "@/components/Icon";
+import type { IconName } from "@/components/base/Icon";
 import type { Tone } from "@/constants/theme";
-import type { Profile, Role } from "@/lib/records";
-import { isMember } from "@/lib/selectors";
+import type { Profile, Role } from "@/lib/core/records";
+import { isMember } from "@/lib/core/selectors";
 
 interface MenuItem {
   title: string;

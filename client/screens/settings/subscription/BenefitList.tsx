@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
-import type { Role } from "@/lib/records";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Section } from "@/components/lists/Section";
+import type { Role } from "@/lib/core/records";
 
 const BENEFITS_BY_ROLE: Record<Role, string[]> = {
   barn: [

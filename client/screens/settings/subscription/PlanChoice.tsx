@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
+import { Text } from "@/components/base/Text";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
-import { IconTile } from "@/components/IconTile";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
+import { IconTile } from "@/components/images/IconTile";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
 
 const PLAN_OPTIONS = [
   { label: "Monthly", description: "Renews every month", icon: "today-outline" },

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/Box";
-import { BrandGradient } from "@/components/BrandGradient";
+import { Box } from "@/components/base/Box";
+import { BrandGradient } from "@/components/base/BrandGradient";
+import { Text } from "@/components/base/Text";
 import { Logo } from "@/components/illustrations/Logo";
-import { Text } from "@/components/Text";
-import type { SubscriptionSummary } from "@/lib/members/subscription";
+import type { SubscriptionSummary } from "@/screens/settings/subscription/summary";
 
 interface SubscriptionCardProps extends SubscriptionSummary {
   barnName: string;

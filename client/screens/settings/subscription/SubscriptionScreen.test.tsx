@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
-import { ApiError } from "@/services/api/api-error";
+import { ApiError } from "@/lib/core/api-error";
 import { buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { getInstantInDays } from "@/testing/dates";
 import { createFakePhone } from "@/testing/fake-phone";

@@ -1,21 +1,21 @@
 import { type ReactNode, useState } from "react";
 
-import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
-import { ErrorBanner } from "@/components/ErrorBanner";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
 import { Screen } from "@/components/layout/Screen";
-import { Text } from "@/components/Text";
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useNowMs } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
-import { getSubscriber } from "@/lib/access";
-import { describeSubscription } from "@/lib/members/subscription";
-import { isMember } from "@/lib/selectors";
-import type { ScreenProps } from "@/navigation/stack";
+import { getSubscriber } from "@/lib/core/access";
+import { isMember } from "@/lib/core/selectors";
 import { BenefitList } from "@/screens/settings/subscription/BenefitList";
 import { type BillingPeriod, PlanChoice } from "@/screens/settings/subscription/PlanChoice";
 import { SubscriptionCard } from "@/screens/settings/subscription/SubscriptionCard";
+import { describeSubscription } from "@/screens/settings/subscription/summary";
 import { useStoreTransaction } from "@/screens/settings/subscription/useStoreTransaction";
+import type { ScreenProps } from "@/types/routes";
 
 export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">): ReactNode {
   const profile = useProfile();

@@ -1,6 +1,6 @@
 import { type ComponentProps, useState } from "react";
 
-import type { Banner } from "@/components/Banner";
+import type { Banner } from "@/components/messages/Banner";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";

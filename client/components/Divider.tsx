@@ -1,7 +1,0 @@
-import type { ReactNode } from "react";
-
-import { Box } from "@/components/Box";
-
-export function Divider(): ReactNode {
-  return <Box height={1} marginHorizontal="l" backgroundColor="border" />;
-}

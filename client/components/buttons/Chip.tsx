@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { type ColorName, SIZES, type Tone } from "@/constants/theme";
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** A button opens a choice, a radio is one of several, and a checkbox is any of several. */
+  role: "button" | "radio" | "checkbox";
+  isSelected?: boolean;
+  tone?: Tone;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  role,
+  isSelected = false,
+  tone = "neutral",
+  accessibilityLabel = label,
+}: ChipProps): ReactNode {
+  const color = isSelected ? "onPrimary" : tone;
+  const backgroundColor: ColorName = isSelected ? "primary" : `${tone}Tint`;
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === "button" ? undefined : isSelected}
+      onPress={() => onPress()}
+      minHeight={SIZES.touchTarget}
+      minWidth={SIZES.touchTarget}
+      flexShrink={1}
+      justifyContent="center"
+      paddingVertical="xs"
+    >
+      <Box
+        flexDirection="row"
+        alignItems="center"
+        gap="xs"
+        paddingLeft={role === "button" ? "m" : "l"}
+        paddingRight={role === "button" ? "s" : "l"}
+        paddingVertical="s"
+        borderRadius="round"
+        borderWidth={1}
+        // The neutral tint alone does not stand out from the page.
+        borderColor={backgroundColor === "neutralTint" ? "border" : backgroundColor}
+        backgroundColor={backgroundColor}
+      >
+        {role === "checkbox" && isSelected && <Icon name="checkmark" color={color} size={16} />}
+        <Text variant="label" color={color} numberOfLines={1} flexShrink={1}>
+          {label}
+        </Text>
+        {role === "button" && <Icon name="chevron-down" color={color} size={14} />}
+      </Box>
+    </Touchable>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { SIZES } from "@/constants/theme";
+
+interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <Box role="radiogroup" flexDirection="row" borderRadius="cell" backgroundColor="border">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            flexGrow={1}
+            flexShrink={1}
+            minHeight={SIZES.touchTarget}
+            padding="xs"
+          >
+            <Box
+              flexGrow={1}
+              justifyContent="center"
+              paddingHorizontal="xs"
+              borderRadius="card"
+              backgroundColor={isSelected ? "card" : "transparent"}
+            >
+              <Text
+                variant="label"
+                color={isSelected ? "text" : "secondaryText"}
+                textAlign="center"
+              >
+                {option.label}
+              </Text>
+            </Box>
+          </Touchable>
+        );
+      })}
+    </Box>
+  );
+}

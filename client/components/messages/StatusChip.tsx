@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import type { StatusLabel } from "@/lib/core/labels";
+
+const MAX_WIDTH = 150;
+const MAX_FONT_SCALE = 1.4;
+
+export function StatusChip({ label, tone }: StatusLabel): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Box
+      maxWidth={MAX_WIDTH * Math.min(fontScale, MAX_FONT_SCALE)}
+      paddingHorizontal="m"
+      paddingVertical="xs"
+      borderRadius="round"
+      backgroundColor={`${tone}Tint`}
+    >
+      <Text variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+    </Box>
+  );
+}

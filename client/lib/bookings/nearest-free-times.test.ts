@@ -1,0 +1,67 @@
+import { findReplacement, listNearestFreeTimes } from "@/lib/bookings/nearest-free-times";
+import { buildClosedDate, buildRuleContext, TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
+import { buildBooking, buildHorse, buildProfile } from "@/testing/builders";
+import { FRIDAY, getInstantInDays, TUESDAY, WEDNESDAY } from "@/testing/dates";
+
+const REFUSED_LESSON = buildBooking({ state: "cancelled" });
+
+test("offers the closest slots on both sides, in order", () => {
+  const context = buildRuleContext({ bookings: [buildBooking({ clientProfileId: "leo" })] });
+
+  const times = listNearestFreeTimes(REFUSED_LESSON, context);
+
+  expect(times.map(({ start }) => start)).toEqual(["09:00", "11:00", "12:00", "13:00"]);
+});
+
+test.each([
+  [false, "10:00"],
+  [true, "09:30"],
+])("with isStaff %s, a 30-minute lesson's first replacement ends at %s", (isStaff, expectedEnd) => {
+  const [time] = listNearestFreeTimes(
+    { ...REFUSED_LESSON, end: "10:30" },
+    { ...buildRuleContext(), isStaff },
+  );
+
+  expect(time).toEqual({ date: TUESDAY, start: "09:00", end: expectedEnd });
+});
+
+test("offers open days that have not started for a training day", () => {
+  const context = buildRuleContext({
+    horses: [buildHorse({ id: "juniper" })],
+    hoursExceptions: [buildClosedDate(TUESDAY)],
+  });
+
+  const times = listNearestFreeTimes({ ...REFUSED_LESSON, ...TRAINING_DAY_FIELDS }, context);
+
+  expect(times.map(({ date }) => date)).toEqual([WEDNESDAY, "2027-01-14", FRIDAY, "2027-01-16"]);
+});
+
+test("offers nothing with an expired trainer", () => {
+  const profiles = [buildProfile({ id: "sarah", role: "trainer", state: "expired" })];
+
+  expect(listNearestFreeTimes(REFUSED_LESSON, buildRuleContext({ profiles }))).toEqual([]);
+});
+
+describe("findReplacement", () => {
+  const refused = { ...REFUSED_LESSON, conflictCode: "trainer_busy" } as const;
+  const newLesson = buildBooking({ date: WEDNESDAY, updatedAt: getInstantInDays(0) });
+
+  test("finds a nearby lesson that was booked after the refusal", () => {
+    expect(findReplacement([refused, newLesson], refused)).toBe(newLesson);
+  });
+
+  test.each([
+    ["predates the refusal", { updatedAt: getInstantInDays(-2) }],
+    ["is another client's", { clientProfileId: "leo" }],
+    ["is part of a series", { seriesId: "series" }],
+    ["is more than a week away", { date: "2027-01-20" }],
+  ])("ignores a lesson that %s", (_, overrides) => {
+    expect(findReplacement([refused, { ...newLesson, ...overrides }], refused)).toBeUndefined();
+  });
+
+  test("ignores a lesson that is closer to another refused one", () => {
+    const otherRefused = { ...refused, id: "other", date: WEDNESDAY };
+
+    expect(findReplacement([refused, otherRefused, newLesson], refused)).toBeUndefined();
+  });
+});

@@ -1,0 +1,37 @@
+import type { BookingConflict, ErrorResponse, FieldError } from "@/types/api.generated";
+
+export type ApiErrorCode = ErrorResponse["code"] | "network_unreachable";
+
+interface ApiErrorDetails extends Partial<Pick<ErrorResponse, "fieldErrors" | "conflicts">> {
+  code: ApiErrorCode;
+  message: string;
+}
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly fieldErrors: FieldError[];
+  readonly conflicts: BookingConflict[];
+
+  constructor({ code, message, fieldErrors = [], conflicts = [] }: ApiErrorDetails) {
+    super(message);
+    this.name = "ApiError";
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+    this.conflicts = conflicts;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** True if the same request can succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(
+    error,
+    "network_unreachable",
+    "service_unavailable",
+    "internal_error",
+    "rate_limited",
+  );
+}

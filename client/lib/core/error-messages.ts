@@ -1,0 +1,63 @@
+import { ApiError, type ApiErrorCode } from "@/lib/core/api-error";
+import type { BookingConflict } from "@/types/api.generated";
+
+const UNKNOWN_ERROR_MESSAGE = "Something went wrong. Please try again.";
+
+export const CONFLICT_MESSAGES: Record<BookingConflict["code"], string> = {
+  outside_booking_window: "That time has passed or is too far ahead.",
+  barn_closed: "The barn is closed then.",
+  trainer_unavailable: "The trainer isn’t available then.",
+  venue_unavailable: "The venue isn’t available then.",
+  trainer_busy: "The trainer is already booked then.",
+  venue_full: "The venue is full then.",
+  class_full: "The class is full.",
+  client_busy: "The rider already has a lesson then.",
+  horse_unavailable: "The horse isn’t available that day.",
+  horse_busy: "The horse is already booked then.",
+  horse_lesson_limit_reached: "The horse has no rides left that day.",
+  training_limit_reached: "The trainer is full that day.",
+};
+
+export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
+  account_deleted: "This account has been deleted.",
+  barn_expired: "Barn paused. You can look back, but nothing can be booked or changed.",
+  billing_unavailable: "Subscriptions can’t be bought in the app right now.",
+  body_too_large: "That’s too large to send.",
+  booking_cancelled: "That booking has been cancelled.",
+  booking_conflict: "That time is no longer free.",
+  booking_started: "It has already started. Ask your trainer to change it.",
+  email_required: "Add your email first.",
+  forbidden: "You can’t do that from this profile.",
+  id_in_use: UNKNOWN_ERROR_MESSAGE,
+  internal_error: UNKNOWN_ERROR_MESSAGE,
+  invalid_join_code: "No barn has that code. Check it and try again.",
+  invalid_sign_in_code: "That code is wrong or has expired.",
+  invalid_state: "That has changed in the meantime. Have another look.",
+  invalid_token: "Please sign in again.",
+  member_expired: "Your profile is read-only. Renew to book or change anything.",
+  method_not_allowed: UNKNOWN_ERROR_MESSAGE,
+  network_unreachable: "Can’t reach Tackboard. Check your signal and try again.",
+  not_found: "That no longer exists.",
+  profile_deleted: "This profile has been deleted.",
+  rate_limited: "Too many tries. Wait a while, then try again.",
+  service_unavailable: "Tackboard is having trouble. Try again in a moment.",
+  validation_failed: "Some of those details aren’t valid.",
+};
+
+export function describeRefusal({
+  code,
+  conflicts,
+}: {
+  code: ApiErrorCode;
+  conflicts: BookingConflict[];
+}): string {
+  const [conflict] = conflicts;
+  // A newer server can send a code that this release does not know.
+  return (
+    (conflict && CONFLICT_MESSAGES[conflict.code]) ?? ERROR_MESSAGES[code] ?? UNKNOWN_ERROR_MESSAGE
+  );
+}
+
+export function describeError(error: unknown): string {
+  return error instanceof ApiError ? describeRefusal(error) : UNKNOWN_ERROR_MESSAGE;
+}

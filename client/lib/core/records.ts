@@ -1,0 +1,93 @@
+import type {
+  BarnCard,
+  BarnRecord,
+  BusyBookingRecord,
+  LessonHorseBusyBookingRecord,
+  ProfileRecord,
+  ProfileSummary,
+  PullResponse,
+} from "@/types/api.generated";
+
+// The optional fields of these three are the ones that the server sends only to some viewers.
+export type Barn = BarnCard & Partial<BarnRecord>;
+export type Profile = ProfileSummary & Partial<ProfileRecord>;
+export type BusyBooking = BusyBookingRecord & Partial<LessonHorseBusyBookingRecord>;
+
+export type Role = Profile["role"];
+
+type PulledRecords = Omit<PullResponse, "revision" | "isSnapshot" | "serverTime" | "removedIds">;
+
+/** What one profile knows of its barn. The lists are in no particular order. */
+export interface BarnRecords extends PulledRecords {
+  barn: Barn;
+  profiles: Profile[];
+  busyBookings: BusyBooking[];
+}
+
+export interface ProfileRecords {
+  profile: Profile;
+  records: BarnRecords;
+}
+
+export function buildEmptyRecords(barn: Barn): BarnRecords {
+  return {
+    barn,
+    barnHours: null,
+    trainerDefaults: null,
+    profiles: [],
+    assignments: [],
+    categories: [],
+    trainerHours: [],
+    hoursExceptions: [],
+    horseLimits: [],
+    horseLimitOverrides: [],
+    venues: [],
+    venueBlocks: [],
+    horses: [],
+    horseRestPeriods: [],
+    bookings: [],
+    busyBookings: [],
+    groupClasses: [],
+    waitlistEntries: [],
+    notifications: [],
+  };
+}
+
+export function mergePulledChanges(records: BarnRecords, changes: PullResponse): BarnRecords {
+  const base = changes.isSnapshot ? buildEmptyRecords(records.barn) : records;
+
+  function mergeList<T extends { id: string }>(
+    current: T[],
+    changed: T[],
+    movedRecords: { id: string }[] = [],
+  ): T[] {
+    const staleIds = new Set([
+      ...changes.removedIds,
+      ...[...changed, ...movedRecords].map(({ id }) => id),
+    ]);
+    return [...current.filter(({ id }) => !staleIds.has(id)), ...changed];
+  }
+
+  return {
+    barn: changes.barn ?? base.barn,
+    barnHours: changes.barnHours ?? base.barnHours,
+    trainerDefaults: changes.trainerDefaults ?? base.trainerDefaults,
+    profiles: mergeList(base.profiles, changes.profiles),
+    assignments: mergeList(base.assignments, changes.assignments),
+    categories: mergeList(base.categories, changes.categories),
+    trainerHours: mergeList(base.trainerHours, changes.trainerHours),
+    hoursExceptions: mergeList(base.hoursExceptions, changes.hoursExceptions),
+    horseLimits: mergeList(base.horseLimits, changes.horseLimits),
+    horseLimitOverrides: mergeList(base.horseLimitOverrides, changes.horseLimitOverrides),
+    venues: mergeList(base.venues, changes.venues),
+    venueBlocks: mergeList(base.venueBlocks, changes.venueBlocks),
+    horses: mergeList(base.horses, changes.horses),
+    horseRestPeriods: mergeList(base.horseRestPeriods, changes.horseRestPeriods),
+    // A change of trainer moves a booking from one of these two lists to the other.
+    bookings: mergeList(base.bookings, changes.bookings, changes.busyBookings),
+    busyBookings: mergeList(base.busyBookings, changes.busyBookings, changes.bookings),
+    groupClasses: mergeList(base.groupClasses, changes.groupClasses),
+    waitlistEntries: mergeList(base.waitlistEntries, changes.waitlistEntries),
+    notifications: mergeList(base.notifications, changes.notifications),
+  };
+}

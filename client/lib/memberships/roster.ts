@@ -1,0 +1,82 @@
+import { sortByName } from "@/lib/core/collections";
+import { describeAccess, type StatusLabel } from "@/lib/core/labels";
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import { findAssignedTrainer, listMembers } from "@/lib/core/selectors";
+import { containsEveryWord, formatCount, joinDetails } from "@/lib/core/text";
+import { canSeeRecordsOf } from "@/lib/memberships/permissions";
+
+export function searchProfiles(profiles: Profile[], query: string): Profile[] {
+  return profiles.filter(({ displayName }) => containsEveryWord(displayName, query));
+}
+
+export function listPendingProfiles(records: BarnRecords): Profile[] {
+  const pendingProfiles = records.profiles.filter(({ state }) => state === "pending");
+  return sortByName(pendingProfiles, ({ displayName }) => displayName);
+}
+
+export function describeMemberState({ state, accountId }: Profile): StatusLabel {
+  if (state === "trialFaceToFace") return { label: "Face-to-face", tone: "primary" };
+  if (state === "active" && accountId === null) return { label: "No phone", tone: "neutral" };
+  return describeAccess({ status: state === "expired" ? "member_expired" : state });
+}
+
+/** Returns the non-default status of `member`; a trainer's row has room only for expiry. */
+export function findRosterStatus(
+  records: BarnRecords,
+  viewer: Profile,
+  member: Profile,
+): StatusLabel | undefined {
+  const needsTrainer = member.role === "client" && !findAssignedTrainer(records, member.id);
+  if (viewer.role === "barn" && needsTrainer) return { label: "Assign", tone: "warning" };
+  const hasDefaultState =
+    member.role === "trainer"
+      ? member.state !== "expired"
+      : member.state === "active" && member.accountId !== null;
+  return hasDefaultState ? undefined : describeMemberState(member);
+}
+
+export function describeRosterMember(
+  records: BarnRecords,
+  viewer: Profile,
+  member: Profile,
+): string {
+  const describeRole = member.role === "trainer" ? describeTrainer : describeClient;
+  return joinDetails(member.id === viewer.id && "You", describeRole(records, viewer, member));
+}
+
+function describeTrainer(records: BarnRecords, viewer: Profile, trainer: Profile): string {
+  if (viewer.role !== "client") return describeTrainerWorkload(records, trainer);
+  const isOwnTrainer = findAssignedTrainer(records, viewer.id)?.id === trainer.id;
+  return joinDetails(isOwnTrainer && "Your trainer", describeOffers(trainer));
+}
+
+function describeClient(records: BarnRecords, viewer: Profile, client: Profile): string {
+  if (!canSeeRecordsOf(viewer, client)) return "";
+  const trainer = findAssignedTrainer(records, client.id);
+  return trainer ? `With ${trainer.displayName}` : "No trainer yet";
+}
+
+export function listTrainerClients(records: BarnRecords, trainerProfileId: string): Profile[] {
+  const clientIds = new Set(
+    records.assignments
+      .filter((assignment) => assignment.trainerProfileId === trainerProfileId)
+      .map((assignment) => assignment.clientProfileId),
+  );
+  return listMembers(records, "client").filter(({ id }) => clientIds.has(id));
+}
+
+export function describeOffers({ offersLessons, offersTraining }: Profile): string {
+  if (offersLessons && offersTraining) return "Lessons and training";
+  return offersLessons ? "Lessons" : "Training";
+}
+
+/** Gives "Lessons · 11 clients". For staff only, as a client receives no other's assignment. */
+export function describeTrainerWorkload(records: BarnRecords, trainer: Profile): string {
+  const clientCount = listTrainerClients(records, trainer.id).length;
+  return joinDetails(describeOffers(trainer), formatCount(clientCount, "client"));
+}
+
+/** Returns the one trainer profile that the barn's subscription covers. */
+export function findOwnerTrainer(records: BarnRecords): Profile | undefined {
+  return listMembers(records, "trainer").find((trainer) => trainer.coveredByBarn);
+}

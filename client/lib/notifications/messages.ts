@@ -1,0 +1,35 @@
+import type { NotificationRecord } from "@/types/api.generated";
+import type { StackRoute } from "@/types/routes";
+
+/** The record that a notification opens, and the profile under which it opens. */
+export type NotificationSubject = Pick<
+  NotificationRecord,
+  "profileId" | "subjectType" | "subjectId"
+>;
+
+export interface PushMessage {
+  id: string;
+  title: string;
+  body: string;
+  subject: NotificationSubject;
+}
+
+export interface Reminder extends PushMessage {
+  triggerAtMs: number;
+}
+
+export function getSubjectRoute({ subjectType, subjectId }: NotificationSubject): StackRoute {
+  switch (subjectType) {
+    case "booking":
+      return { name: "BookingDetail", params: { bookingId: subjectId } };
+    case "groupClass":
+      return { name: "GroupClassDetail", params: { groupClassId: subjectId } };
+    case "profile":
+      return { name: "MemberDetail", params: { profileId: subjectId } };
+    case "subscription":
+      return { name: "Subscription", params: undefined };
+    default:
+      // A newer server can send a subject type that this release does not know.
+      return { name: "Inbox", params: undefined };
+  }
+}

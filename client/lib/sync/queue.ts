@@ -1,0 +1,98 @@
+import type { MutationResult } from "@/types/api.generated";
+import type { Mutation, MutationDraft } from "@/types/mutations";
+
+/** The server's result for a mutation, and the barn revision that holds its effects. */
+export interface MutationOutcome extends MutationResult {
+  revision: number;
+}
+
+export interface QueuedMutation {
+  mutation: Mutation;
+  /** Null until the server has answered. */
+  outcome: MutationOutcome | null;
+}
+
+export interface FailedMutation extends QueuedMutation {
+  outcome: MutationOutcome;
+}
+
+export function buildRejection({ id }: Mutation, code: MutationOutcome["code"]): MutationOutcome {
+  return { id, status: "rejected", code, conflicts: [], revision: 0 };
+}
+
+/** True if the server stored the mutation's effects, or some of them. */
+export function isAccepted(outcome: MutationOutcome | null): boolean {
+  return outcome?.status === "applied" || outcome?.status === "conflict";
+}
+
+/** Returns what remains of `queue` after a pull has reached `revision`. */
+export function pruneQueue(queue: QueuedMutation[], revision: number): QueuedMutation[] {
+  if (revision > 0) {
+    return queue.filter(
+      ({ outcome }) => outcome?.status !== "applied" || outcome.revision > revision,
+    );
+  }
+  // Revision 0 means that the profile is not a member: it pulls no effects and can push nothing.
+  return queue
+    .filter(({ outcome }) => !isAccepted(outcome))
+    .map(({ mutation, outcome }) => ({
+      mutation,
+      outcome: outcome ?? buildRejection(mutation, "forbidden"),
+    }));
+}
+
+export function listUnsentMutations(queue: QueuedMutation[]): Mutation[] {
+  return queue.filter(({ outcome }) => outcome === null).map(({ mutation }) => mutation);
+}
+
+/** Lists the mutations that stay in the queue until the user dismisses them. */
+export function listFailedMutations(queue: QueuedMutation[]): FailedMutation[] {
+  return queue.flatMap(({ mutation, outcome }) =>
+    outcome && outcome.status !== "applied" ? [{ mutation, outcome }] : [],
+  );
+}
+
+/** Lists the ids of the bookings, classes and waitlist entries that `mutation` names. */
+export function listScheduleIds({ type, payload }: MutationDraft): string[] {
+  switch (type) {
+    case "createBookings":
+      return payload.bookings.map(({ id }) => id);
+    case "moveBookings":
+      return payload.moves.map(({ bookingId }) => bookingId);
+    case "cancelBookings":
+      return [...payload.bookingIds, ...(payload.groupClassIds ?? [])];
+    case "assignBookingHorse":
+      return payload.bookingIds;
+    case "updateBookingNote":
+    case "setAttendance":
+      return [payload.bookingId];
+    case "createGroupClasses":
+      return [...payload.groupClasses, ...(payload.seats ?? [])].map(({ id }) => id);
+    case "updateGroupClasses":
+      return payload.groupClasses.map(({ id }) => id);
+    case "joinWaitlist":
+      return [payload.id];
+    case "assignClientTrainer":
+    case "assignHorseTrainer":
+    case "deleteHorse":
+    case "deleteHorseLimitOverride":
+    case "deleteHorseRestPeriod":
+    case "deleteHoursException":
+    case "deleteVenue":
+    case "deleteVenueBlock":
+    case "leaveWaitlist":
+    case "saveBarn":
+    case "saveBarnHours":
+    case "saveHorse":
+    case "saveHorseLimit":
+    case "saveHorseLimitOverride":
+    case "saveHorseRestPeriod":
+    case "saveHoursException":
+    case "saveProfile":
+    case "saveTrainerDefaults":
+    case "saveTrainerHours":
+    case "saveVenue":
+    case "saveVenueBlock":
+      return [];
+  }
+}

@@ -1,0 +1,37 @@
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import type { SkippedEntry } from "@/lib/bookings/series";
+import { sortChronologically } from "@/lib/core/collections";
+import type { BarnRecords } from "@/lib/core/records";
+import type { BookingRecord } from "@/types/api.generated";
+
+export type ConfirmationStatus = "unsent" | "booked" | "partlyBooked" | "notBooked";
+
+interface Confirmation {
+  status: ConfirmationStatus;
+  /** The bookings in the state "booked", sent or not. */
+  bookings: BookingRecord[];
+  /** The bookings that the server stored as cancelled, because they broke a rule. */
+  conflicts: SkippedEntry[];
+}
+
+export function summarizeConfirmation(
+  records: BarnRecords,
+  unsentIds: Set<string>,
+  bookingIds: string[],
+): Confirmation {
+  const storedBookings = sortChronologically(
+    records.bookings.filter(({ id }) => bookingIds.includes(id)),
+  );
+  const bookings = storedBookings.filter(({ state }) => state === "booked");
+  const conflicts = storedBookings.flatMap((booking) =>
+    booking.conflictCode ? [{ ...buildBookingEntry(booking), code: booking.conflictCode }] : [],
+  );
+
+  function getStatus(): ConfirmationStatus {
+    if (bookings.length === 0) return "notBooked";
+    if (bookings.some(({ id }) => unsentIds.has(id))) return "unsent";
+    return bookings.length === bookingIds.length ? "booked" : "partlyBooked";
+  }
+
+  return { status: getStatus(), bookings, conflicts };
+}

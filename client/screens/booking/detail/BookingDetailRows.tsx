@@ -1,0 +1,118 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { HorsePicker } from "@/components/booking/HorsePicker";
+import { Avatar } from "@/components/images/Avatar";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useAction } from "@/hooks/useAction";
+import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { findLocationName, isOffSite } from "@/lib/bookings/location";
+import type { BookingPermissions } from "@/lib/bookings/permissions";
+import { findById } from "@/lib/core/collections";
+import { getProfileName } from "@/lib/core/selectors";
+import { NoteRow } from "@/screens/booking/detail/NoteRow";
+import type { BookingRecord } from "@/types/api.generated";
+
+interface BookingDetailRowsProps {
+  booking: BookingRecord;
+  permissions: BookingPermissions;
+}
+
+export function BookingDetailRows({ booking, permissions }: BookingDetailRowsProps): ReactNode {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const { role } = useProfile();
+  const { canMove, canChangeHorse, canEditNote } = permissions;
+  const canChangeTrainer = canMove && role === "barn";
+  const groupClass = findById(records.groupClasses, booking.groupClassId);
+  const isOffSiteBooking = isOffSite(records, booking);
+  const openMoveScreen = (): void => navigation.navigate("MoveBooking", { bookingId: booking.id });
+  return (
+    <RowGroup>
+      {role !== "client" && (
+        <NameRow
+          name={getProfileName(records, booking.clientProfileId)}
+          label={booking.kind === "training" ? "Owner" : "Rider"}
+        />
+      )}
+      <NameRow
+        name={getProfileName(records, booking.trainerProfileId)}
+        label={canChangeTrainer ? "Trainer · tap to change" : "Trainer"}
+        onPress={canChangeTrainer ? openMoveScreen : undefined}
+      />
+      {canChangeHorse && <HorsePickerRow booking={booking} />}
+      {!canChangeHorse && booking.horseName !== null && (
+        <NameRow name={booking.horseName} label="Horse" />
+      )}
+      <ListRow
+        leading={
+          <IconTile icon="location-outline" tone={isOffSiteBooking ? "offSite" : "neutral"} />
+        }
+        title={findLocationName(records, booking) ?? "At the barn"}
+        subtitle={isOffSiteBooking ? "Off-site" : "Venue"}
+      />
+      {groupClass && (
+        <ListRow
+          leading={<IconTile icon="people-outline" tone="class" />}
+          title="Open the class"
+          subtitle="A spot moves with its class"
+          onPress={() => navigation.navigate("GroupClassDetail", { groupClassId: groupClass.id })}
+        />
+      )}
+      {(canEditNote || booking.note !== "") && <NoteRow booking={booking} canEdit={canEditNote} />}
+    </RowGroup>
+  );
+}
+
+interface NameRowProps {
+  name: string;
+  label: string;
+  onPress?: () => void;
+}
+
+function NameRow({ name, label, onPress }: NameRowProps): ReactNode {
+  return (
+    <ListRow
+      leading={<Avatar name={name} size={38} />}
+      title={name}
+      subtitle={label}
+      onPress={onPress}
+    />
+  );
+}
+
+function HorsePickerRow({ booking }: { booking: BookingRecord }): ReactNode {
+  const session = useProfileSession();
+  const assignment = useAction(async (horseId: string | null) => {
+    if (horseId === booking.horseId) return;
+    await session.enqueueMutations({
+      type: "assignBookingHorse",
+      payload: { bookingIds: [booking.id], horseId },
+    });
+  });
+  return (
+    <>
+      <HorsePicker
+        entry={buildBookingEntry(booking)}
+        onChange={assignment.run}
+        renderTrigger={(openPicker) =>
+          booking.horseName === null ? (
+            <ListRow
+              leading={<IconTile icon="add" tone="warning" />}
+              title="Pick a horse"
+              subtitle="None yet"
+              onPress={openPicker}
+            />
+          ) : (
+            <NameRow name={booking.horseName} label="Horse" onPress={openPicker} />
+          )
+        }
+      />
+      <ErrorBanner message={assignment.errorMessage} />
+    </>
+  );
+}

@@ -1,0 +1,196 @@
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/core/records";
+import { buildSeries } from "@/testing/booking-builders";
+import {
+  buildBooking,
+  buildHorse,
+  buildMetadata,
+  buildProfile,
+  buildRecords,
+} from "@/testing/builders";
+import { getInstantInDays, MONDAY, TUESDAY } from "@/testing/dates";
+import { pressButton } from "@/testing/form-actions";
+import { renderApp } from "@/testing/render-app";
+import type { BookingRecord } from "@/types/api.generated";
+
+function renderDetail(
+  profileId: string,
+  fields: Partial<BookingRecord> = {},
+  overrides: Partial<BarnRecords> = {},
+) {
+  const booking = buildBooking({ id: "lesson", ...fields });
+  return renderApp({
+    profileId,
+    records: buildRecords({ bookings: [booking], ...overrides }),
+    route: { name: "BookingDetail", params: { bookingId: booking.id } },
+  });
+}
+
+test.each<[string, Partial<BookingRecord>]>([
+  ["Booked", {}],
+  ["In progress", { date: MONDAY, start: "07:30" }],
+  ["Completed", { date: "2026-06-02" }],
+  ["Cancelled late", { state: "cancelled", isLateCancellation: true }],
+])("shows the status %s", async (expectedStatus, fields) => {
+  await renderDetail("emma", fields);
+
+  expect(await screen.findByText(expectedStatus)).toBeVisible();
+});
+
+test("says so when the booking is not on the phone", async () => {
+  await renderDetail("emma", {}, { bookings: [] });
+
+  expect(await screen.findByText("This booking isn’t here")).toBeVisible();
+});
+
+test("names the trainer in the heading of a lesson without a category", async () => {
+  await renderDetail("emma", { categoryId: null });
+
+  expect(screen.getByRole("heading", { name: "With Sarah Cole" })).toBeVisible();
+});
+
+test("shows a refused lesson's replacement instead of free times", async () => {
+  const bookings = [
+    buildBooking({ id: "lesson", state: "cancelled", conflictCode: "trainer_busy" }),
+    buildBooking({ start: "11:00", end: "12:00", updatedAt: getInstantInDays(0) }),
+  ];
+
+  await renderDetail("emma", {}, { bookings });
+
+  expect(screen.getByText("New booking: Tue, Jan 12 at 11:00 AM")).toBeVisible();
+  expect(screen.queryByText("Nearest free times")).toBeNull();
+});
+
+test("says who cancelled, when and why", async () => {
+  await renderDetail("emma", {
+    state: "cancelled",
+    cancelledBy: "sarah",
+    cancelledAt: "2027-01-10T23:15:00Z",
+    cancellationReason: "Arena frozen",
+  });
+
+  expect(screen.getByText("Cancelled by Sarah Cole")).toBeVisible();
+  expect(screen.getByText("Sun, Jan 10 at 6:15 PM")).toBeVisible();
+  expect(screen.getByText("Arena frozen")).toBeVisible();
+});
+
+test.each([
+  ["This one", "Cancel this lesson", ["2027-01-19"]],
+  ["This and following", "Cancel 2 lessons", ["2027-01-19", "2027-01-26"]],
+])("cancels the scope %j with a reason", async (scopeName, buttonName, bookingIds) => {
+  const bookings = buildSeries([TUESDAY, "2027-01-19", "2027-01-26"]);
+  const { listQueuedDrafts } = await renderDetail("emma", { id: "2027-01-19" }, { bookings });
+
+  await pressButton("Cancel booking");
+  await userEvent.press(screen.getByRole("radio", { name: scopeName }));
+  fireEvent.changeText(screen.getByLabelText("Reason (optional)"), " Away ");
+  await pressButton(buttonName);
+
+  await screen.findByText("Cancelled by you");
+  expect(listQueuedDrafts()).toEqual([
+    { type: "cancelBookings", payload: { bookingIds, reason: "Away" } },
+  ]);
+});
+
+test.each([
+  ["emma", 48, 1],
+  ["emma", 24, 0],
+  ["sarah", 48, 0],
+])(
+  "26 hours ahead, %s with %i hours' notice gets %i late warnings",
+  async (profileId, cancellationNoticeHours, expectedCount) => {
+    await renderDetail(
+      profileId,
+      {},
+      { barnHours: { ...buildMetadata(), weekly: [], cancellationNoticeHours } },
+    );
+
+    await pressButton("Cancel booking");
+
+    expect(screen.queryAllByText(/counts as a late cancellation/)).toHaveLength(expectedCount);
+  },
+);
+
+test("tells a client why a started lesson cannot be cancelled", async () => {
+  await renderDetail("emma", { date: MONDAY, start: "07:30" });
+
+  expect(screen.getByText(/It has started/)).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Cancel booking" })).toBeNull();
+});
+
+test("offers a read-only client no changes", async () => {
+  await renderDetail("emma", {}, { profiles: [buildProfile({ id: "emma", state: "expired" })] });
+
+  expect(screen.getByText(/read-only/)).toBeVisible();
+  expect(screen.queryByRole("button", { name: /Cancel|Move|note|Book again/ })).toBeNull();
+});
+
+test("assigns a horse", async () => {
+  const { listQueuedDrafts } = await renderDetail(
+    "sarah",
+    {},
+    { horses: [buildHorse({ id: "juniper" })] },
+  );
+
+  await pressButton(/Pick a horse/);
+  await userEvent.press(screen.getByRole("radio", { name: /Juniper/ }));
+
+  await screen.findByRole("button", { name: "Horse" });
+  expect(listQueuedDrafts()).toEqual([
+    { type: "assignBookingHorse", payload: { bookingIds: ["lesson"], horseId: "juniper" } },
+  ]);
+});
+
+test.each([
+  ["shows a saved note", " Bring spurs ", "Bring spurs"],
+  ["refuses a note that is too long", "x".repeat(301), "Use at most 300 characters."],
+])("%s", async (_, note, expectedText) => {
+  await renderDetail("emma");
+
+  await pressButton(/Add a note/);
+  fireEvent.changeText(screen.getByLabelText("Anything to know?"), note);
+  await pressButton("Save note");
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test("marks a no-show on a booking that is only in SQLite", async () => {
+  await renderDetail("sarah", { date: "2026-06-02" });
+
+  await userEvent.press(await screen.findByRole("switch", { name: /Mark as no-show/ }));
+
+  expect(await screen.findByRole("switch", { checked: true })).toBeVisible();
+});
+
+test("adds the lesson to the phone's calendar", async () => {
+  const { services } = await renderDetail("emma");
+
+  await pressButton(/Add to calendar/);
+
+  expect(services.addCalendarEvent).toHaveBeenCalledWith(
+    expect.objectContaining({
+      title: "Jumping with Sarah Cole",
+      location: "Maple Stables · Main arena",
+    }),
+  );
+});
+
+test("opens the Lesson tab to book again", async () => {
+  await renderDetail("emma", { date: "2027-01-05" });
+
+  await pressButton("Book again");
+
+  expect(await screen.findByRole("tab", { name: "Lesson" })).toBeSelected();
+});
+
+test.each([
+  ["emma", "Move"],
+  ["owner", "Trainer · tap to change"],
+])("%s opens the move screen with %j", async (profileId, buttonName) => {
+  await renderDetail(profileId);
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByRole("heading", { name: /^Move/ })).toBeVisible();
+});

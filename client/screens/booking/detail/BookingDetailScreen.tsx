@@ -1,0 +1,105 @@
+import type { ReactNode } from "react";
+
+import { Card } from "@/components/base/Card";
+import { NearestFreeTimes } from "@/components/booking/NearestFreeTimes";
+import { Button } from "@/components/buttons/Button";
+import { SignpostScene } from "@/components/illustrations/SignpostScene";
+import { IconTile } from "@/components/images/IconTile";
+import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Banner } from "@/components/messages/Banner";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { StatusBanners } from "@/components/status/StatusBanners";
+import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { useBookAgain } from "@/hooks/useBookAgain";
+import { useBooking } from "@/hooks/useBooking";
+import { useRuleContext } from "@/hooks/useBookingContext";
+import { useAccess } from "@/hooks/useClock";
+import { useRecords } from "@/hooks/useProfileSession";
+import { hasEnded } from "@/lib/bookings/agenda";
+import { getBookingTypeName } from "@/lib/bookings/descriptions";
+import { getBookingPermissions } from "@/lib/bookings/permissions";
+import { canWrite } from "@/lib/core/access";
+import { BookingDetailRows } from "@/screens/booking/detail/BookingDetailRows";
+import { BookingSummary } from "@/screens/booking/detail/BookingSummary";
+import { CalendarRow } from "@/screens/booking/detail/CalendarRow";
+import { CancellationDetails } from "@/screens/booking/detail/CancellationDetails";
+import { ChangeButtons } from "@/screens/booking/detail/ChangeButtons";
+import { NoShowSwitch } from "@/screens/booking/detail/NoShowSwitch";
+import type { BookingRecord } from "@/types/api.generated";
+import type { ScreenProps } from "@/types/routes";
+
+export function BookingDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"BookingDetail">): ReactNode {
+  const { booking, isLoading } = useBooking(route.params.bookingId);
+  if (booking) return <BookingDetail key={booking.id} booking={booking} />;
+  return (
+    <Screen title="Booking">
+      <StatusBanners />
+      {!isLoading && (
+        <IllustratedMessage
+          illustration={<SignpostScene />}
+          title="This booking isn’t here"
+          message="It may have gone to another trainer, or not have reached this phone yet."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
+  const { barn } = useRecords();
+  const context = useRuleContext();
+  const permissions = getBookingPermissions(booking, context, canWrite(useAccess()));
+  const bookAgain = useBookAgain();
+  const canReplace = permissions.canBookAgain && booking.conflictCode !== null;
+  // Staff can still change an ended booking, but that is no longer the screen's main action.
+  const isChangePrimary = permissions.canCancel && !hasEnded(booking, context.now);
+  const changeButtons = <ChangeButtons booking={booking} canMove={permissions.canMove} />;
+
+  function renderFooter(): ReactNode {
+    if (isChangePrimary) return changeButtons;
+    if (canReplace || !permissions.canBookAgain) return null;
+    return <Button label="Book again" icon="repeat" onPress={() => bookAgain(booking)} />;
+  }
+
+  return (
+    <Screen title={getBookingTypeName(booking)} subtitle={barn.name} footer={renderFooter()}>
+      <StatusBanners />
+      <BookingSummary booking={booking} />
+      <TimeZoneNote />
+      {permissions.isLockedByStart && (
+        <Banner
+          tone="neutral"
+          icon="time-outline"
+          message="It has started, so only your trainer or the barn can move or cancel it."
+        />
+      )}
+      {booking.state === "cancelled" && <CancellationDetails booking={booking} />}
+      {canReplace && (
+        <Card>
+          <NearestFreeTimes booking={booking} />
+        </Card>
+      )}
+      {permissions.canMarkNoShow && <NoShowSwitch booking={booking} />}
+      <BookingDetailRows booking={booking} permissions={permissions} />
+      {(permissions.canAddToCalendar || isChangePrimary) && (
+        <RowGroup>
+          {permissions.canAddToCalendar && <CalendarRow booking={booking} />}
+          {isChangePrimary && (
+            <ListRow
+              leading={<IconTile icon="repeat" />}
+              title="Book again"
+              onPress={() => bookAgain(booking)}
+            />
+          )}
+        </RowGroup>
+      )}
+      {permissions.canCancel && !isChangePrimary && changeButtons}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useAction } from "@/hooks/useAction";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useServices } from "@/hooks/useRuntime";
+import { buildCalendarEvent } from "@/screens/booking/detail/calendar-event";
+import { PHONE_TIME_ZONE } from "@/services/locale";
+import type { BookingRecord } from "@/types/api.generated";
+
+export function CalendarRow({ booking }: { booking: BookingRecord }): ReactNode {
+  const { addCalendarEvent } = useServices();
+  const records = useRecords();
+  const { role } = useProfile();
+  const calendarExport = useAction(() =>
+    addCalendarEvent(buildCalendarEvent(records, booking, role, PHONE_TIME_ZONE)),
+  );
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="calendar-outline" />}
+        title="Add to calendar"
+        onPress={calendarExport.run}
+      />
+      <ErrorBanner message={calendarExport.errorMessage} />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
+import { getProfileName } from "@/lib/core/selectors";
+import { formatInstant } from "@/services/locale";
+import type { BookingRecord } from "@/types/api.generated";
+
+export function CancellationDetails({ booking }: { booking: BookingRecord }): ReactNode {
+  const records = useRecords();
+  const profile = useProfile();
+  const { cancelledAt, cancelledBy, cancellationReason, conflictCode } = booking;
+  const icon = <IconTile icon="close-circle-outline" tone="danger" />;
+
+  function formatTitle(): string {
+    if (cancelledBy === null) return "Cancelled";
+    return `Cancelled by ${cancelledBy === profile.id ? "you" : getProfileName(records, cancelledBy)}`;
+  }
+
+  return (
+    <RowGroup>
+      {conflictCode ? (
+        <ListRow
+          leading={icon}
+          title="This couldn’t be booked"
+          subtitle={CONFLICT_MESSAGES[conflictCode]}
+        />
+      ) : (
+        <ListRow
+          leading={icon}
+          title={formatTitle()}
+          subtitle={cancelledAt ? formatInstant(cancelledAt, records.barn.timeZone) : undefined}
+        />
+      )}
+      {cancellationReason ? (
+        <ListRow
+          leading={<IconTile icon="chatbubble-outline" tone="neutral" />}
+          title={cancellationReason}
+          subtitle="Reason"
+        />
+      ) : null}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,78 @@
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import type { LessonEdits } from "@/lib/bookings/forms/lesson";
+import { normalizeLocation } from "@/lib/bookings/location";
+import {
+  listOccurrencesInScope,
+  type Plan,
+  planBookings,
+  type SeriesScope,
+} from "@/lib/bookings/series";
+import { findById } from "@/lib/core/collections";
+import { countDaysBetween, countMinutesBetween, shiftDate, shiftTime } from "@/lib/core/dates";
+import type { BookingMove, BookingRecord } from "@/types/api.generated";
+
+const MOVED_FIELDS = [
+  "trainerProfileId",
+  "date",
+  "start",
+  "end",
+  "venueId",
+  "offSiteText",
+] as const;
+
+export type MoveEdits = Pick<
+  LessonEdits,
+  "trainerProfileId" | "date" | "start" | "slotMinutes" | "venueId" | "offSiteText"
+>;
+
+export interface MoveForm {
+  /** The booking with the edits applied. */
+  target: BookingRecord;
+  /** Every booking in the scope with the edits applied. */
+  targets: BookingRecord[];
+  hasChanges: boolean;
+  plan: Plan<BookingRecord>;
+}
+
+/** Later occurrences shift by as many days as `booking`, and keep whatever was not edited. */
+export function resolveMoveForm(
+  context: BookingContext,
+  booking: BookingRecord,
+  edits: MoveEdits,
+  scope: SeriesScope,
+): MoveForm {
+  const { records } = context;
+  const { date = booking.date, start: editedStart, slotMinutes, ...placement } = edits;
+  const dayCount = countDaysBetween(booking.date, date);
+
+  function applyEdits(occurrence: BookingRecord): BookingRecord {
+    const moved = {
+      ...occurrence,
+      ...placement,
+      date: shiftDate(occurrence.date, dayCount),
+      // A client's phone does not hold a horse that staff assigned, so only the server checks it.
+      horseId: findById(records.horses, occurrence.horseId)?.id ?? null,
+    };
+    if (!occurrence.start || !occurrence.end) return moved;
+    const start = editedStart ?? occurrence.start;
+    const end = shiftTime(
+      start,
+      slotMinutes ?? countMinutesBetween(occurrence.start, occurrence.end),
+    );
+    return { ...moved, start, end };
+  }
+
+  const target = applyEdits(booking);
+  const targets = listOccurrencesInScope(records.bookings, booking, scope).map(applyEdits);
+  return {
+    target,
+    targets,
+    hasChanges: MOVED_FIELDS.some((field) => target[field] !== booking[field]),
+    plan: planBookings(targets, context),
+  };
+}
+
+export function buildBookingMove(target: BookingRecord): BookingMove {
+  const { id, trainerProfileId, date, start, end } = target;
+  return { ...normalizeLocation(target), bookingId: id, trainerProfileId, date, start, end };
+}

@@ -1,0 +1,56 @@
+import type { RuleContext } from "@/lib/booking-rules/rules";
+import { listRides } from "@/lib/booking-rules/schedule";
+import { hasEnded } from "@/lib/bookings/agenda";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { findById } from "@/lib/core/collections";
+import type { StatusLabel } from "@/lib/core/labels";
+import { formatOrdinal } from "@/lib/core/text";
+import { findRestPeriod, needsHorse } from "@/lib/horses/missing-horses";
+import { formatDate } from "@/services/locale";
+import type { BookingRecord, GroupClassRecord, HorseRecord } from "@/types/api.generated";
+
+interface SeatHorseDescription {
+  chip: StatusLabel;
+  detail: string;
+}
+
+/** Gives "every Tuesday" or "every other Tuesday". */
+export function describeClassRepeat({ date, repeatWeeks }: GroupClassRecord): string {
+  return `${repeatWeeks === 2 ? "every other" : "every"} ${formatDate(date, "longWeekday")}`;
+}
+
+export function describeSeatHorse(
+  context: BookingContext,
+  seat: BookingRecord,
+): SeatHorseDescription {
+  const { records, now } = context;
+  const horse = findById(records.horses, seat.horseId);
+  const isUrgent = needsHorse(records, seat) && !hasEnded(seat, now);
+  const prompt: StatusLabel = { label: "Pick a horse", tone: isUrgent ? "warning" : "neutral" };
+
+  if (!horse)
+    return {
+      chip: prompt,
+      detail: seat.horseName ? `${seat.horseName} is no longer at the barn` : "No horse yet",
+    };
+  if (findRestPeriod(records, seat)) return { chip: prompt, detail: `${horse.name} is resting` };
+  return {
+    chip: { label: horse.name, tone: "primary" },
+    detail:
+      horse.ownerProfileId === seat.clientProfileId
+        ? "Own horse"
+        : describeRideOrder(context, seat, horse),
+  };
+}
+
+/** Gives "Clover’s 2nd ride today". It has no "of 3", which elsewhere is the daily maximum. */
+function describeRideOrder(
+  { schedule, now }: RuleContext,
+  seat: BookingRecord,
+  horse: HorseRecord,
+): string {
+  const rides = listRides(schedule, horse.id, seat.date);
+  const position = rides.findIndex(({ id }) => id === seat.id) + 1;
+  const ordinal = rides.length === 1 ? "only" : formatOrdinal(position);
+  return `${horse.name}’s ${ordinal} ride ${seat.date === now.date ? "today" : "that day"}`;
+}

@@ -1,0 +1,87 @@
+// Editing classes. The checks and their order follow `server/tackboard/group_classes/updates.py`.
+
+import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import {
+  listOccurrencesInScope,
+  planBookings,
+  planEntries,
+  type SeriesScope,
+  type SkippedEntry,
+} from "@/lib/bookings/series";
+import { countDaysBetween, shiftDate } from "@/lib/core/dates";
+import { countTakenSeats } from "@/lib/core/selectors";
+import { extractClassDetails } from "@/lib/group-classes/creation";
+import { listClassSeats, listManagedClasses } from "@/lib/group-classes/roster";
+import type { GroupClassDetails, GroupClassRecord } from "@/types/api.generated";
+
+const TIME_FIELDS = ["date", "start", "end"] as const;
+const PLACEMENT_FIELDS = [...TIME_FIELDS, "trainerProfileId", "venueId", "offSiteText"] as const;
+
+export type ClassEdits = Partial<Omit<GroupClassDetails, "id">>;
+
+interface ClassChange {
+  original: GroupClassRecord;
+  target: GroupClassDetails;
+}
+
+interface ClassUpdate {
+  targets: GroupClassDetails[];
+  /** The conflicting classes or seats. The server refuses the whole update if there is one. */
+  conflicts: SkippedEntry[];
+}
+
+/** Later classes shift by as many days as `groupClass`, and keep whatever was not edited. */
+export function planClassUpdate(
+  context: BookingContext,
+  groupClass: GroupClassRecord,
+  edits: ClassEdits,
+  scope: SeriesScope,
+): ClassUpdate {
+  const dayCount = countDaysBetween(groupClass.date, edits.date ?? groupClass.date);
+  const managedClasses = listManagedClasses(context.records, context.viewer);
+  const changes = listOccurrencesInScope(managedClasses, groupClass, scope).map((original) => ({
+    original,
+    target: extractClassDetails({
+      ...original,
+      ...edits,
+      date: shiftDate(original.date, dayCount),
+    }),
+  }));
+  return {
+    targets: changes.map(({ target }) => target),
+    conflicts: listUpdateConflicts(changes, context),
+  };
+}
+
+function changesAnyField(
+  { original, target }: ClassChange,
+  fields: readonly (keyof GroupClassDetails)[],
+): boolean {
+  return fields.some((field) => original[field] !== target[field]);
+}
+
+function listUpdateConflicts(changes: ClassChange[], context: BookingContext): SkippedEntry[] {
+  const { records } = context;
+  const movedOrGrownClasses = changes
+    .filter(
+      (change) =>
+        changesAnyField(change, PLACEMENT_FIELDS) ||
+        change.target.capacity > change.original.capacity,
+    )
+    .map(({ target }) => target);
+  const classPlan = planEntries(movedOrGrownClasses, buildGroupClassEntry, context);
+  if (classPlan.skipped.length > 0) return classPlan.skipped;
+
+  const capacityConflicts = changes
+    .filter(({ target }) => countTakenSeats(records, target.id) > target.capacity)
+    .map(({ target }): SkippedEntry => ({ ...buildGroupClassEntry(target), code: "class_full" }));
+  if (capacityConflicts.length > 0) return capacityConflicts;
+
+  const rescheduledSeats = changes
+    .filter((change) => changesAnyField(change, TIME_FIELDS))
+    .flatMap(({ target: { id, date, start, end } }) =>
+      listClassSeats(records, id).map((seat) => ({ ...seat, date, start, end })),
+    );
+  return planBookings(rescheduledSeats, classPlan.context).skipped;
+}

@@ -1,0 +1,107 @@
+import type { Schedule } from "@/lib/booking-rules/schedule";
+import { sortByName } from "@/lib/core/collections";
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import { isLessonHorse, isMember, listHorses } from "@/lib/core/selectors";
+import type { BoardEntry } from "@/screens/home/board/model/entries";
+import {
+  listHorseUnavailability,
+  listTrainerUnavailability,
+  listVenueUnavailability,
+  overlayClosedTime,
+  type UnavailableRange,
+} from "@/screens/home/board/model/unavailability";
+import type { BookingPrefill } from "@/types/routes";
+
+export type BoardGrouping = "trainer" | "venue" | "horse";
+
+export interface BoardColumn {
+  id: string;
+  title: string;
+  entries: BoardEntry[];
+  unavailableRanges: UnavailableRange[];
+  /** What a tap on free time starts a booking with; null if the viewer cannot book here. */
+  prefill: BookingPrefill | null;
+}
+
+export interface BoardDay {
+  date: string;
+  entries: BoardEntry[];
+  records: BarnRecords;
+  schedule: Schedule;
+  viewer: Profile;
+}
+
+const GROUPINGS = {
+  trainer: { listColumns: listTrainerColumns, omittedKind: "seat", remainderTitle: "No trainer" },
+  venue: { listColumns: listVenueColumns, omittedKind: "seat", remainderTitle: "Elsewhere" },
+  // Horses are assigned to a class's seats, not to the class.
+  horse: { listColumns: listHorseColumns, omittedKind: "class", remainderTitle: "No horse" },
+};
+
+/** Entries that belong to no column get one of their own, unless the viewer sees them as busy. */
+export function listBoardColumns(day: BoardDay, grouping: BoardGrouping): BoardColumn[] {
+  const { listColumns, omittedKind, remainderTitle } = GROUPINGS[grouping];
+  const entries = day.entries.filter(({ kind }) => kind !== omittedKind);
+  const columns = listColumns({ ...day, entries });
+
+  const groupedEntries = new Set(columns.flatMap((column) => column.entries));
+  const remainder = entries.filter((entry) => entry.details && !groupedEntries.has(entry));
+  if (remainder.length > 0) {
+    columns.push({
+      id: "remainder",
+      title: remainderTitle,
+      entries: remainder,
+      unavailableRanges: [],
+      prefill: null,
+    });
+  }
+  return columns.map((column) => ({
+    ...column,
+    unavailableRanges: overlayClosedTime(day.schedule, column.unavailableRanges, day.date),
+  }));
+}
+
+/** A trainer's own column comes first. */
+function listTrainerColumns({ date, entries, records, schedule, viewer }: BoardDay): BoardColumn[] {
+  const trainers = records.profiles.filter(({ role }) => role === "trainer");
+  const sortedTrainers = sortByName(trainers, ({ id, displayName }) =>
+    id === viewer.id ? "" : displayName,
+  );
+  return sortedTrainers.flatMap((trainer) => {
+    const canBook = viewer.role === "barn" || viewer.id === trainer.id;
+    const column = {
+      id: trainer.id,
+      title: trainer.displayName,
+      entries: entries.filter(({ trainerProfileId }) => trainerProfileId === trainer.id),
+      unavailableRanges: listTrainerUnavailability(schedule, trainer, date),
+      prefill: canBook ? { trainerProfileId: trainer.id } : null,
+    };
+    return isMember(trainer) || column.entries.length > 0 ? [column] : [];
+  });
+}
+
+function listVenueColumns({ date, entries, schedule, viewer }: BoardDay): BoardColumn[] {
+  return schedule.venues
+    .filter(({ offSite }) => !offSite)
+    .map((venue) => ({
+      id: venue.id,
+      title: venue.name,
+      entries: entries.filter(({ venueId }) => venueId === venue.id),
+      unavailableRanges: listVenueUnavailability(schedule, venue.id, date),
+      prefill: viewer.role === "client" ? null : { venueId: venue.id },
+    }));
+}
+
+/** Lists every lesson horse, and a member's horse on the dates when it is booked. */
+function listHorseColumns({ date, entries, records, schedule }: BoardDay): BoardColumn[] {
+  return listHorses(records).flatMap((horse) => {
+    const column = {
+      id: horse.id,
+      title: horse.name,
+      entries: entries.filter(({ horseId }) => horseId === horse.id),
+      unavailableRanges: listHorseUnavailability(schedule, horse.id, date),
+      prefill: { horseId: horse.id },
+    };
+    return isLessonHorse(records, horse) || column.entries.length > 0 ? [column] : [];
+  });
+}

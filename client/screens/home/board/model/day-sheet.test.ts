@@ -1,0 +1,62 @@
+import type { BarnRecords } from "@/lib/core/records";
+import { renderDaySheet } from "@/screens/home/board/model/day-sheet";
+import { buildBoardColumns } from "@/testing/board-builders";
+import {
+  buildBarn,
+  buildBooking,
+  buildGroupClass,
+  buildProfile,
+  buildRecords,
+  buildVenue,
+} from "@/testing/builders";
+import { TUESDAY } from "@/testing/dates";
+
+function renderSheet(records: BarnRecords) {
+  const columns = buildBoardColumns(records, "owner", "trainer");
+  return renderDaySheet({ barnName: records.barn.name, date: TUESDAY, columns });
+}
+
+test("lists each rider of a class beside their horse", () => {
+  const records = buildRecords({
+    profiles: [buildProfile({ id: "leo" })],
+    groupClasses: [buildGroupClass({ id: "class" })],
+    bookings: [
+      buildBooking({ groupClassId: "class", clientProfileId: "leo", horseName: "Dot" }),
+      buildBooking({ groupClassId: "class", horseName: "Clover" }),
+    ],
+  });
+
+  expect(renderSheet(records)).toMatch(
+    /10:00 – 11:00\sAM.*Pony club.*Emma Ward.*Clover.*Leo Grant.*Dot/,
+  );
+});
+
+test("escapes every text that a user typed", () => {
+  const markup = "<img src=x>";
+  const records = buildRecords({
+    barn: buildBarn({ name: markup }),
+    profiles: [
+      buildProfile({ id: "emma", displayName: markup }),
+      buildProfile({ id: "sarah", role: "trainer", displayName: markup }),
+    ],
+    categories: [{ id: "jumping", barnId: "maple", name: markup }],
+    venues: [buildVenue({ id: "arena", name: markup })],
+    groupClasses: [buildGroupClass({ title: markup })],
+    bookings: [buildBooking({ horseName: markup, offSiteText: markup })],
+  });
+
+  const html = renderSheet(records);
+
+  expect(html).not.toContain("<img");
+  expect(html).toContain("&#60;img src=x&#62;");
+});
+
+test("omits a booking's note from the sheet", () => {
+  const records = buildRecords({ bookings: [buildBooking({ note: "Nervous after a fall" })] });
+
+  expect(renderSheet(records)).not.toContain("Nervous");
+});
+
+test("says so when nothing is booked", () => {
+  expect(renderSheet(buildRecords())).toContain("Nothing is booked for this day.");
+});

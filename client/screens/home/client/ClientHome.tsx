@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { Section } from "@/components/lists/Section";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { isLessonItem, listUnfinishedItems } from "@/lib/bookings/agenda";
+import { AgendaList } from "@/screens/home/AgendaList";
+import { NextRideCard } from "@/screens/home/client/NextRideCard";
+import { NoClientBookings } from "@/screens/home/client/NoClientBookings";
+import { HomeBanners } from "@/screens/home/HomeBanners";
+import { HomePrompt } from "@/screens/home/HomePrompt";
+import { HomeShortcuts } from "@/screens/home/HomeShortcuts";
+
+export function ClientHome(): ReactNode {
+  const records = useRecords();
+  const profile = useProfile();
+  const now = useBarnTime();
+  const items = listUnfinishedItems(records, profile, now);
+  const nextRide = items.find(isLessonItem);
+  const otherItems = items.filter((item) => item !== nextRide);
+  return (
+    <AgendaList items={otherItems} lead="date" today={now.date}>
+      <HomeBanners />
+      {items.length === 0 && <NoClientBookings />}
+      {nextRide && <NextRideCard booking={nextRide} />}
+      <HomeShortcuts />
+      <HomePrompt />
+      {otherItems.length > 0 && <Section title="Coming up" />}
+    </AgendaList>
+  );
+}

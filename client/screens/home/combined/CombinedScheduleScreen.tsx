@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+
+import { WhiteboardScene } from "@/components/illustrations/WhiteboardScene";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenList } from "@/components/layout/ScreenList";
+import { ListHeading } from "@/components/lists/ListHeading";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { useAccess, useBarnTime, useNowMs } from "@/hooks/useClock";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import { insertDateHeadings } from "@/lib/bookings/agenda";
+import { canWrite } from "@/lib/core/access";
+import {
+  findTrainerOverlaps,
+  listCombinedEntries,
+} from "@/screens/home/combined/combined-schedule";
+import { CombinedEntryCard } from "@/screens/home/combined/CombinedEntryCard";
+import { useAllProfileStates } from "@/screens/home/combined/useAllProfileStates";
+import { formatRelativeDate } from "@/services/locale";
+
+export function CombinedScheduleScreen(): ReactNode {
+  const openTab = useOpenTab();
+  const access = useAccess();
+  const today = useBarnTime().date;
+  const profileStates = useAllProfileStates();
+  const nowMs = useNowMs();
+  const entries = listCombinedEntries(profileStates, nowMs);
+  const overlaps = findTrainerOverlaps(entries);
+  const bookAction = { label: "Book", onPress: () => openTab({ screen: "Lesson" }) };
+  return (
+    <Screen
+      title="Everyone’s schedule"
+      subtitle="All profiles on this phone"
+      hasOwnScrolling={entries.length > 0}
+    >
+      {entries.length > 0 ? (
+        <ScreenList
+          data={insertDateHeadings(entries, ({ item }) => item.date)}
+          keyExtractor={({ id }) => id}
+          getItemType={({ type }) => type}
+          renderItem={({ item: row }) =>
+            row.type === "heading" ? (
+              <ListHeading title={formatRelativeDate(row.date, today)} />
+            ) : (
+              <CombinedEntryCard entry={row} overlappingEntry={overlaps.get(row.id)} />
+            )
+          }
+        />
+      ) : (
+        <IllustratedMessage
+          illustration={<WhiteboardScene />}
+          title="Nothing coming up"
+          message="Bookings for every profile on this phone appear here, day by day."
+          action={canWrite(access) ? bookAction : undefined}
+        />
+      )}
+    </Screen>
+  );
+}

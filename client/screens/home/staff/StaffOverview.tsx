@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { Section } from "@/components/lists/Section";
+import { useAccess, useBarnTime } from "@/hooks/useClock";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { hasEnded, listAgendaItems } from "@/lib/bookings/agenda";
+import { canWrite } from "@/lib/core/access";
+import { sortByKey } from "@/lib/core/collections";
+import { WHOLE_DAY } from "@/lib/core/intervals";
+import { AgendaList } from "@/screens/home/AgendaList";
+import { HomeBanners } from "@/screens/home/HomeBanners";
+import { HomePrompt } from "@/screens/home/HomePrompt";
+import { HomeShortcuts } from "@/screens/home/HomeShortcuts";
+import { NoBookings } from "@/screens/home/NoBookings";
+import { DayStatistics } from "@/screens/home/staff/DayStatistics";
+import { getSetupProgress } from "@/screens/home/staff/setup-progress";
+import { SetupChecklist } from "@/screens/home/staff/SetupChecklist";
+import { StaffTasks } from "@/screens/home/staff/StaffTasks";
+import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
+
+const SETUP_PROMPT_ID = "setupChecklist";
+
+export function StaffOverview({ onOpenBoard }: { onOpenBoard: () => void }): ReactNode {
+  const openTab = useOpenTab();
+  const records = useRecords();
+  const profile = useProfile();
+  const now = useBarnTime();
+  const hasWriteAccess = canWrite(useAccess());
+  const { isDismissed, dismissPrompt } = usePromptDismissal();
+
+  const items = listAgendaItems(records, profile, now.date);
+  const todayItems = items.filter(({ date }) => date === now.date);
+  // Training days sort last, or they would hide the next lesson for the whole day.
+  const upcomingItems = sortByKey(
+    items.filter((item) => !hasEnded(item, now)),
+    ({ date, start }) => `${date} ${start ?? WHOLE_DAY.end}`,
+  );
+  const isSettingUp =
+    profile.role === "barn" &&
+    hasWriteAccess &&
+    !isDismissed(SETUP_PROMPT_ID) &&
+    !getSetupProgress(records).hasBooking;
+
+  return (
+    <AgendaList
+      items={upcomingItems}
+      lead="time"
+      today={now.date}
+      todayFooter={
+        <>
+          <HomeShortcuts />
+          <HomePrompt />
+        </>
+      }
+    >
+      <HomeBanners />
+      {items.length > 0 && <DayStatistics items={todayItems} />}
+      {hasWriteAccess && <StaffTasks />}
+      {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
+      {items.length === 0 && !isSettingUp && (
+        <NoBookings
+          message="Lessons, classes and training days appear here as they’re booked."
+          onBook={() => openTab({ screen: "Lesson" })}
+        />
+      )}
+      {items.length > 0 && (
+        <Section title="Today" action={{ label: "See all", onPress: onOpenBoard }}>
+          {todayItems.every((item) => hasEnded(item, now)) && (
+            <Card marginBottom="m">
+              <Text color="secondaryText">
+                {todayItems.length > 0 ? "That’s everything for today." : "Nothing booked today."}
+              </Text>
+            </Card>
+          )}
+        </Section>
+      )}
+    </AgendaList>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { ClientTrainerPicker } from "@/components/membership/ClientTrainerPicker";
+import { MembershipRequestCard } from "@/components/membership/MembershipRequestCard";
+import { useBarnTime } from "@/hooks/useClock";
+import { useOpenRoute, useOpenTab } from "@/hooks/useOpenRoute";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { listPendingProfiles } from "@/lib/memberships/roster";
+import { listStaffTasks, type StaffTask } from "@/screens/home/staff/staff-tasks";
+import { dateFormatter } from "@/services/locale";
+
+/** Shows one membership request at a time, so that today's schedule stays near the top. */
+export function StaffTasks(): ReactNode {
+  const openTab = useOpenTab();
+  const records = useRecords();
+  const viewer = useProfile();
+  const now = useBarnTime();
+  const tasks = listStaffTasks(records, viewer, now, dateFormatter);
+  const pendingProfiles = viewer.role === "barn" ? listPendingProfiles(records) : [];
+  const [pendingProfile] = pendingProfiles;
+  if (!pendingProfile && tasks.length === 0) return null;
+
+  const requestsAction = {
+    label: `See ${pendingProfiles.length} requests`,
+    onPress: () => openTab({ screen: "Network" }),
+  };
+  return (
+    <Section title="Needs you" action={pendingProfiles.length > 1 ? requestsAction : undefined}>
+      {pendingProfile && <MembershipRequestCard key={pendingProfile.id} profile={pendingProfile} />}
+      {tasks.length > 0 && (
+        <RowGroup>
+          {tasks.map((task) => (
+            <TaskRow key={task.id} task={task} />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
+
+function TaskRow({ task }: { task: StaffTask }): ReactNode {
+  const { icon, title, subtitle, target } = task;
+  const openRoute = useOpenRoute();
+  const renderRow = (onPress: () => void): ReactNode => (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<IconTile icon={icon} tone="warning" />}
+      onPress={onPress}
+    />
+  );
+  if ("route" in target) return renderRow(() => openRoute(target.route));
+  return <ClientTrainerPicker client={target.client} renderTrigger={renderRow} />;
+}

@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from "react";
+
+import { ProfileFields } from "@/components/forms/ProfileFields";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useRuntime } from "@/hooks/useRuntime";
+import { findOwnerTrainer } from "@/lib/memberships/roster";
+import type { ProfileValues } from "@/lib/profiles/profile-form";
+import { NewMemberForm } from "@/screens/network/add/NewMemberForm";
+import { OutcomeScreen } from "@/screens/network/OutcomeScreen";
+import { addOwnerTrainer } from "@/services/api/members";
+import { generateId } from "@/services/ids";
+
+const SCREEN_TITLE = "Add myself";
+
+export function AddOwnerTrainerScreen(): ReactNode {
+  const runtime = useRuntime();
+  const session = useProfileSession();
+  const ownerTrainer = findOwnerTrainer(useRecords());
+  const [id] = useState(generateId);
+
+  async function createTrainer(values: ProfileValues): Promise<void> {
+    await addOwnerTrainer(session.api, { id, ...values });
+    await runtime.importProfiles(session.accountId, id);
+  }
+
+  // The form stays for its own profile, so that a failed import can be retried.
+  if (ownerTrainer && ownerTrainer.id !== id) {
+    return (
+      <OutcomeScreen
+        screenTitle={SCREEN_TITLE}
+        title="You’re already a trainer"
+        message={`The barn’s subscription covers one trainer profile: ${ownerTrainer.displayName}.`}
+      />
+    );
+  }
+  return (
+    <NewMemberForm
+      title={SCREEN_TITLE}
+      introduction="Do you teach here too? The barn’s subscription covers one trainer profile for you. Switch to it from the top of any tab."
+      submitLabel="Add me as a trainer"
+      createMember={createTrainer}
+    >
+      <ProfileFields
+        nameLabel="Your name"
+        nameHint="Clients see it when they book."
+        isOwnName
+        hasOffers
+      />
+    </NewMemberForm>
+  );
+}

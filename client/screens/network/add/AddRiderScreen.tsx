@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from "react";
+
+import { PickerRow } from "@/components/forms/PickerRow";
+import { ProfileFields } from "@/components/forms/ProfileFields";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import { NewMemberForm } from "@/screens/network/add/NewMemberForm";
+import { addRider } from "@/services/api/members";
+import { generateId } from "@/services/ids";
+
+export function AddRiderScreen(): ReactNode {
+  const { api } = useProfileSession();
+  const trainerOptions = useTrainerOptions();
+  const onlyTrainerOption = trainerOptions.length === 1 ? trainerOptions[0] : undefined;
+  const [id] = useState(generateId);
+  const [trainerProfileId, setTrainerProfileId] = useState(onlyTrainerOption?.value ?? null);
+  return (
+    <NewMemberForm
+      title="Add a rider"
+      introduction="For a rider who has no phone. You and your trainers book for them, and they need no subscription."
+      submitLabel="Add rider"
+      createMember={({ displayName }) => addRider(api, { id, displayName, trainerProfileId })}
+    >
+      <ProfileFields nameLabel="Rider’s name" isOwnName={false} hasOffers={false} />
+      {trainerOptions.length > 0 && (
+        <RowGroup>
+          <PickerRow
+            icon="person-outline"
+            title="Trainer"
+            options={[...trainerOptions, NO_TRAINER_OPTION]}
+            value={trainerProfileId}
+            onChange={setTrainerProfileId}
+          />
+        </RowGroup>
+      )}
+    </NewMemberForm>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { useRecords } from "@/hooks/useProfileSession";
+import type { Profile } from "@/lib/core/records";
+import { isMember } from "@/lib/core/selectors";
+import { listLinkCandidates } from "@/screens/network/transfer/effects";
+import { useCanEditMember, useCanManageBarn } from "@/screens/network/usePermissions";
+
+interface ManagementSectionProps {
+  /** A member, or a pending profile. */
+  member: Profile;
+}
+
+export function ManagementSection({ member }: ManagementSectionProps): ReactNode {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const canManageBarn = useCanManageBarn();
+  const canEdit = useCanEditMember(member);
+  if (!canEdit) return null;
+  const profileId = member.id;
+  const isTrainer = member.role === "trainer";
+  const hasAvailability = isTrainer && isMember(member);
+  return (
+    <Section title="Manage">
+      <RowGroup>
+        <ListRow
+          title={isTrainer ? "Edit name and offers" : "Edit name"}
+          leading={<IconTile icon="create-outline" />}
+          onPress={() => navigation.navigate("EditProfile", { profileId })}
+        />
+        {hasAvailability && (
+          <ListRow
+            title="Lesson hours"
+            leading={<IconTile icon="time-outline" />}
+            onPress={() => navigation.navigate("LessonHours", { trainerProfileId: profileId })}
+          />
+        )}
+        {hasAvailability && (
+          <ListRow
+            title="Horse limits"
+            leading={<IconTile icon="ribbon-outline" tone="training" />}
+            onPress={() => navigation.navigate("HorseLimits", { trainerProfileId: profileId })}
+          />
+        )}
+        {canManageBarn && listLinkCandidates(records, member).length > 0 && (
+          <ListRow
+            title="Link an earlier profile"
+            subtitle="From the free month or a lost phone"
+            leading={<IconTile icon="link-outline" tone="class" />}
+            onPress={() => navigation.navigate("LinkMember", { profileId })}
+          />
+        )}
+        {canManageBarn && isMember(member) && (
+          <ListRow
+            title="Remove from the barn"
+            titleColor="danger"
+            leading={<IconTile icon="person-remove-outline" tone="danger" />}
+            onPress={() => navigation.navigate("RemoveMember", { profileId })}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import { findAssignedTrainer, listMemberHorses } from "@/lib/core/selectors";
+
+/** Decides what `viewer` can book for the client, or with the trainer, that `member` is. */
+export function getBookableKinds(
+  records: BarnRecords,
+  viewer: Profile,
+  member: Profile,
+): { canBookLesson: boolean; canBookTraining: boolean } {
+  const trainer = [viewer, member].find(({ role }) => role === "trainer");
+  const isAllowed = isBookingParty(records, viewer, member) && trainer?.state !== "expired";
+  const hasHorse = member.role === "trainer" || listMemberHorses(records, member.id).length > 0;
+  return {
+    canBookLesson: isAllowed && (trainer?.offersLessons ?? true),
+    canBookTraining: isAllowed && hasHorse && (trainer?.offersTraining ?? true),
+  };
+}
+
+function isBookingParty(records: BarnRecords, viewer: Profile, member: Profile): boolean {
+  if (viewer.role === "barn" || viewer.id === member.id) return true;
+  if (viewer.role === "trainer") return member.role === "client";
+  return findAssignedTrainer(records, viewer.id)?.id === member.id;
+}

@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/base/Box";
+import { SearchField } from "@/components/forms/SearchField";
+import { OpenGateScene } from "@/components/illustrations/OpenGateScene";
+import { ScreenList } from "@/components/layout/ScreenList";
+import { TabScreen } from "@/components/layout/TabScreen";
+import { Section } from "@/components/lists/Section";
+import { MembershipRequestCard } from "@/components/membership/MembershipRequestCard";
+import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { StatusBanners } from "@/components/status/StatusBanners";
+import { useRecords } from "@/hooks/useProfileSession";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import type { Profile } from "@/lib/core/records";
+import { isMember, listMembers } from "@/lib/core/selectors";
+import { listPendingProfiles, searchProfiles } from "@/lib/memberships/roster";
+import { BarnOverviewCard } from "@/screens/network/barn/BarnOverviewCard";
+import { HorsesCard } from "@/screens/network/barn/HorsesCard";
+import { EmptyRoster } from "@/screens/network/roster/EmptyRoster";
+import { MemberCell } from "@/screens/network/roster/MemberCell";
+import {
+  ROSTER_ROLES,
+  RosterHeading,
+  type RosterRole,
+} from "@/screens/network/roster/RosterHeading";
+
+const MIN_SEARCHABLE_MEMBER_COUNT = 8;
+
+export function NetworkScreen(): ReactNode {
+  return (
+    <TabScreen title="Network" hasOwnScrolling>
+      <Roster />
+    </TabScreen>
+  );
+}
+
+type RosterItem =
+  | { type: "heading"; id: RosterRole; memberCount: number }
+  | { type: "member"; id: string; member: Profile; index: number; memberCount: number };
+
+function buildRosterItems(role: RosterRole, members: Profile[]): RosterItem[] {
+  const memberCount = members.length;
+  return [
+    { type: "heading", id: role, memberCount },
+    ...members.map((member, index): RosterItem => ({
+      type: "member",
+      id: member.id,
+      member,
+      index,
+      memberCount,
+    })),
+  ];
+}
+
+function Roster(): ReactNode {
+  const records = useRecords();
+  const refreshControl = useRefreshControl();
+  const [query, setQuery] = useState("");
+  const isSearching = query.trim() !== "";
+  const memberCount = records.profiles.filter(
+    (profile) => profile.role !== "barn" && isMember(profile),
+  ).length;
+  const pendingProfiles = searchProfiles(listPendingProfiles(records), query);
+  const items = ROSTER_ROLES.flatMap((role) => {
+    const members = searchProfiles(listMembers(records, role), query);
+    const isHidden = members.length === 0 && (isSearching || memberCount === 0);
+    return isHidden ? [] : buildRosterItems(role, members);
+  });
+
+  const header = (
+    <Box gap="m">
+      <StatusBanners />
+      {(memberCount >= MIN_SEARCHABLE_MEMBER_COUNT || isSearching) && (
+        <SearchField placeholder="Search members" query={query} onChangeQuery={setQuery} />
+      )}
+      {!isSearching && <BarnOverviewCard />}
+      {pendingProfiles.length > 0 && (
+        <Section title={`Requests · ${pendingProfiles.length}`}>
+          {pendingProfiles.map((profile) => (
+            <MembershipRequestCard key={profile.id} profile={profile} />
+          ))}
+        </Section>
+      )}
+      {!isSearching && memberCount === 0 && <EmptyRoster />}
+      {!isSearching && <HorsesCard />}
+      {isSearching && items.length === 0 && pendingProfiles.length === 0 && (
+        <IllustratedMessage
+          title="No members match"
+          message="Check the spelling, or try part of the name."
+          illustration={<OpenGateScene />}
+          action={{ label: "Show everyone", onPress: () => setQuery("") }}
+        />
+      )}
+    </Box>
+  );
+
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={({ id }) => id}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) =>
+        item.type === "heading" ? (
+          <RosterHeading role={item.id} memberCount={item.memberCount} />
+        ) : (
+          <MemberCell member={item.member} index={item.index} memberCount={item.memberCount} />
+        )
+      }
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={header}
+      refreshControl={refreshControl}
+    />
+  );
+}

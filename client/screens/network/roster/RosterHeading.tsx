@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/base/Box";
+import { Section } from "@/components/lists/Section";
+import { NoteCard } from "@/components/messages/NoteCard";
+import { useRecords } from "@/hooks/useProfileSession";
+import { findOwnerTrainer } from "@/lib/memberships/roster";
+import { useCanManageBarn } from "@/screens/network/usePermissions";
+
+export const ROSTER_ROLES = ["trainer", "client"] as const;
+export type RosterRole = (typeof ROSTER_ROLES)[number];
+
+const HEADINGS = {
+  trainer: {
+    title: "Trainers",
+    actionLabel: "Add myself",
+    routeName: "AddOwnerTrainer",
+    emptyMessage: "No trainers yet. Lessons can be booked once one has joined.",
+  },
+  client: {
+    title: "Clients",
+    actionLabel: "Add a rider",
+    routeName: "AddRider",
+    emptyMessage: "No clients yet. They join with the barn’s code.",
+  },
+} as const;
+
+interface RosterHeadingProps {
+  role: RosterRole;
+  memberCount: number;
+}
+
+export function RosterHeading({ role, memberCount }: RosterHeadingProps): ReactNode {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const canAdd = useCanManageBarn() && (role === "client" || !findOwnerTrainer(records));
+  const { title, actionLabel, routeName, emptyMessage } = HEADINGS[role];
+  const action = { label: actionLabel, onPress: () => navigation.navigate(routeName) };
+  return (
+    <Box paddingTop="xs">
+      <Section title={`${title} · ${memberCount}`} action={canAdd ? action : undefined}>
+        {memberCount === 0 && <NoteCard message={emptyMessage} />}
+      </Section>
+    </Box>
+  );
+}

@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from "react";
+
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import type { Tone } from "@/constants/theme";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { useRecords } from "@/hooks/useProfileSession";
+import { type AgendaItem, getDetailRoute } from "@/lib/bookings/agenda";
+import { getBookingTitle } from "@/lib/bookings/descriptions";
+import { joinDetails } from "@/lib/core/text";
+import { formatBookingTime, formatDate } from "@/services/locale";
+
+const PAGE_SIZE = 5;
+
+interface AffectedItemSectionProps {
+  title: string;
+  message: string;
+  tone: Tone;
+  items: AgendaItem[];
+}
+
+/** Names bookings and classes that need attention; each opens, so that it can be moved. */
+export function AffectedItemSection({
+  title,
+  message,
+  tone,
+  items,
+}: AffectedItemSectionProps): ReactNode {
+  const records = useRecords();
+  const openRoute = useOpenRoute();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (items.length === 0) return null;
+  return (
+    <Section title={`${title} · ${items.length}`}>
+      <RowGroup>
+        <Text variant="label" color={tone} paddingHorizontal="l" paddingVertical="m">
+          {message}
+        </Text>
+        {items.slice(0, visibleCount).map((item) => (
+          <ListRow
+            key={item.id}
+            title={item.type === "booking" ? getBookingTitle(records, item, "barn") : item.title}
+            subtitle={joinDetails(formatDate(item.date, "short"), formatBookingTime(item))}
+            leading={<IconTile icon="alert-circle-outline" tone={tone} />}
+            onPress={() => openRoute(getDetailRoute(item))}
+          />
+        ))}
+        {items.length > visibleCount && (
+          <Button
+            label="Show more"
+            variant="plain"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import {
+  buildBooking,
+  buildHorse,
+  buildProfile,
+  buildPullResponse,
+  buildRecords,
+} from "@/testing/builders";
+import { createFakePhone } from "@/testing/fake-phone";
+import { renderApp } from "@/testing/render-app";
+import type { ProfileRecord } from "@/types/api.generated";
+
+const LINK_ROUTE = "POST /memberships/applicant/link";
+
+/** Opens the screen for a pending client, and selects Emma as the earlier profile. */
+async function renderLink(overrides: Partial<ProfileRecord> = {}) {
+  const app = await renderApp({
+    profileId: "owner",
+    records: buildRecords({
+      profiles: [buildProfile({ id: "applicant", state: "pending", ...overrides })],
+      horses: [buildHorse()],
+      bookings: [buildBooking({ id: "lesson" })],
+    }),
+    route: { name: "LinkMember", params: { profileId: "applicant" } },
+    phone: await createFakePhone({ isOnline: true }),
+  });
+  fireEvent.press(screen.getByRole("button", { name: /Earlier profile/ }));
+  fireEvent.press(screen.getByRole("radio", { name: /Emma Ward/ }));
+  return app;
+}
+
+test("shows the bookings, horses and trainer that will move", async () => {
+  await renderLink();
+
+  expect(screen.getByText("1 lesson")).toBeVisible();
+  expect(screen.getByText("Juniper")).toBeVisible();
+  expect(screen.getByText("Sarah Cole")).toBeVisible();
+});
+
+test("warns that keeping a profile without an account ends the other one's access", async () => {
+  await renderLink({ state: "active", accountId: null });
+
+  expect(screen.getByText(/Emma Ward would lose the app/)).toBeVisible();
+});
+
+test("links the selected profile", async () => {
+  const { server } = await renderLink();
+  server.setRoute(LINK_ROUTE, ({ body }) => {
+    const profiles = [buildProfile({ id: "applicant", ...body })];
+    server.setRoute("GET /sync", () => buildPullResponse({ revision: 2, profiles }));
+  });
+
+  fireEvent.press(screen.getByRole("button", { name: "Approve and link" }));
+
+  expect(await screen.findByText("Profiles linked")).toBeVisible();
+});
+
+test("names the bookings of a refusal that would double-book", async () => {
+  const { server } = await renderLink();
+  server.setError(LINK_ROUTE, 409, {
+    code: "booking_conflict",
+    conflicts: [{ bookingId: "lesson", code: "client_busy" }],
+  });
+
+  fireEvent.press(screen.getByRole("button", { name: "Approve and link" }));
+
+  expect(await screen.findByText("Tue, Jan 12 · 10:00 – 11:00 AM")).toBeVisible();
+  expect(screen.getByText("The rider already has a lesson then.")).toBeVisible();
+});

@@ -1,0 +1,62 @@
+import { useRef } from "react";
+
+import { useRuntime } from "@/hooks/useRuntime";
+import type { ScreenProps } from "@/types/routes";
+
+/** Returns a function that redeems a sign-in code and then continues with the route's `purpose`. */
+export function useEmailVerification({
+  navigation,
+  route,
+}: ScreenProps<"Code">): (code: string) => Promise<void> {
+  const { purpose, email, anonymousAccountId } = route.params;
+  const runtime = useRuntime();
+  // A code is single-use, so a retry after a later step has failed must not redeem it again.
+  const verifiedAccountIdRef = useRef<string>(null);
+
+  function redeemCode(code: string): Promise<string> {
+    return anonymousAccountId
+      ? runtime.addAccountEmail(anonymousAccountId, { email, code })
+      : runtime.accounts.signIn({ email, code });
+  }
+
+  /** Keeps the active profile if it is one of `profileIds`; otherwise offers the choice. */
+  function activateSignedInProfile(firstProfileId: string, profileIds: string[]): Promise<void> {
+    const activeProfileId = runtime.store.getState().activation?.session.profileId;
+    if (activeProfileId && profileIds.includes(activeProfileId)) {
+      return runtime.activateProfile(activeProfileId);
+    }
+    return runtime.activateProfile(
+      firstProfileId,
+      profileIds.length > 1 ? { name: "ProfileSwitcher", params: undefined } : null,
+    );
+  }
+
+  function openNextScreen(accountId: string): void {
+    // The user can go back while the request runs.
+    if (!navigation.isFocused()) return;
+    // Removes the Email and Code screens, so that Back does not return to a used code.
+    navigation.pop(2);
+    if (purpose === "addEmail") navigation.navigate("EmailAdded", { email });
+    else if (purpose === "createBarn") navigation.navigate("CreateBarn", { accountId, email });
+    else navigation.navigate("Welcome", { accountId, email });
+  }
+
+  return async (code) => {
+    const accountId = verifiedAccountIdRef.current ?? (await redeemCode(code));
+    verifiedAccountIdRef.current = accountId;
+    const isSameAccount = accountId === anonymousAccountId;
+    const profileIds = isSameAccount ? [] : await runtime.importOpenProfiles(accountId);
+    const [firstProfileId] = profileIds;
+    if (firstProfileId && purpose === "signIn") {
+      await activateSignedInProfile(firstProfileId, profileIds);
+    } else if (firstProfileId && !runtime.store.getState().activation) {
+      // A returning owner on a new phone finds the account's profiles behind the form.
+      await runtime.activateProfile(firstProfileId, {
+        name: "CreateBarn",
+        params: { accountId, email },
+      });
+    } else {
+      openNextScreen(accountId);
+    }
+  };
+}

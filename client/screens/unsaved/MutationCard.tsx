@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import type { IconName } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import type { Tone } from "@/constants/theme";
+import { useRecords } from "@/hooks/useProfileSession";
+import { describeMutation } from "@/screens/unsaved/mutation-descriptions";
+import type { Mutation } from "@/types/mutations";
+
+interface MutationCardProps {
+  mutation: Mutation;
+  /** Why the mutation has not been saved. */
+  reason: string;
+  tone: Tone;
+  icon: IconName;
+  children: ReactNode;
+}
+
+export function MutationCard({
+  mutation,
+  reason,
+  tone,
+  icon,
+  children,
+}: MutationCardProps): ReactNode {
+  const records = useRecords();
+  return (
+    <Card accent={tone} padding="none">
+      <ListRow
+        {...describeMutation(records, mutation)}
+        leading={<IconTile icon={icon} tone={tone} />}
+      />
+      <Box padding="l" paddingTop="none" gap="m">
+        <Text variant="label" color={tone}>
+          {reason}
+        </Text>
+        {children}
+      </Box>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { getCalendars, getLocales } from "expo-localization";
+
+import { DateFormatter } from "@/lib/core/date-formatter";
+
+const [calendar] = getCalendars();
+
+/** Null if the phone leaves the clock format to the language. */
+export const USES_24_HOUR_CLOCK = calendar.uses24hourClock;
+/** 0 is Sunday; expo-localization counts from 1. */
+export const FIRST_WEEKDAY = (calendar.firstWeekday ?? 1) - 1;
+export const PHONE_TIME_ZONE = calendar.timeZone ?? "UTC";
+
+/** The argument for the functions of `lib/` that format dates. */
+export const dateFormatter = new DateFormatter(getLocales()[0].languageTag, USES_24_HOUR_CLOCK);
+export const {
+  formatBarnDate,
+  formatBlockedTimes,
+  formatBookingTime,
+  formatCompactRange,
+  formatDate,
+  formatDateList,
+  formatDatePhrase,
+  formatDateRange,
+  formatInstant,
+  formatInterval,
+  formatRelativeDate,
+  formatStart,
+  formatTime,
+  formatTimeParts,
+  formatWeekday,
+} = dateFormatter;

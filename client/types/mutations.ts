@@ -1,0 +1,8 @@
+import type { PushRequest } from "@/types/api.generated";
+
+export type Mutation = PushRequest["mutations"][number];
+
+type Draft<T> = T extends Mutation ? Pick<T, "type" | "payload"> : never;
+
+/** A mutation before the queue gives it an id and a time. */
+export type MutationDraft = Draft<Mutation>;

@@ -1,0 +1,69 @@
+import { ESLint } from "eslint";
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+const eslint = new ESLint({ ruleFilter: ({ ruleId }) => ruleId.includes("no-restricted-") });
+
+// Each case is a directory of client/ and the source of a file in it.
+const REJECTED_CASES = [
+  [".", 'import "../dev/app/dev-store"'],
+  [".", 'import "@/../dev/app/dev-store"'],
+  [".", 'import "tackboard-dev"'],
+  ["lib/core", 'import "tackboard-dev"'],
+  ["types", 'import type { Tone } from "@/constants/theme"'],
+  ["constants", 'import "@/lib/core/dates"'],
+  ["lib/sync", 'import type { ProfileState } from "@/stores/profile-store"'],
+  ["stores", 'import "../services/runtime"'],
+  ["services", 'import "@/contexts/RuntimeContext"'],
+  ["contexts", 'import "@/hooks/useRuntime"'],
+  ["hooks", 'import "@/components/base/Box"'],
+  ["components", 'export * from "@/screens/home/HomeScreen"'],
+  ["screens/home", 'import "@/navigation/AppStack"'],
+  ["navigation", 'import "@/App"'],
+  ["lib/core", 'import "@/lib/bookings/agenda"'],
+  ["lib/core", 'import { getLocales } from "expo-localization"'],
+  ["lib/core", 'import { Platform } from "react-native"'],
+  ["lib/core", 'import { APP_VERSION } from "@/constants/configuration"'],
+  ["screens/horses", 'import "@/screens/home/HomeScreen"'],
+  ["screens/home", 'import "@/services/database/records"'],
+  ["screens/home", "session.replica.eraseData()"],
+  ["components", "const { database } = useRuntime()"],
+  ["lib/core", "names.toSorted()"],
+  ["lib/core", "Object.groupBy(items, getKey)"],
+  ["lib/core", "Map.groupBy(items, getKey)"],
+  ["lib/core", "new Intl.ListFormat()"],
+  ["lib/core", "new Intl.PluralRules()"],
+  ["lib/core", "new Intl.RelativeTimeFormat()"],
+  ["lib/core", "Iterator.from(names)"],
+  ["lib/core", "namesById.values().map(trim)"],
+  ["screens/home", "text.matchAll(pattern).toArray()"],
+] as const;
+
+const ACCEPTED_CASES = [
+  [".", 'import "@/services/device/network"'],
+  ["lib/bookings", 'import "@/lib/core/dates"'],
+  ["lib/core", 'import type { Tone } from "@/constants/theme"'],
+  ["hooks", "const { database } = useRuntime()"],
+  ["screens/home", 'import "@/screens/home/HomeScreen"'],
+  ["lib/core", "[...namesById.values()].map(trim)"],
+  ["lib/core", "namesById.values().next()"],
+  ["lib/core", "Object.values(namesById).map(trim)"],
+] as const;
+
+async function countRuleErrors(directory: string, source: string) {
+  const [result] = await eslint.lintText(source, { filePath: `client/${directory}/example.ts` });
+  assert.equal(result?.fatalErrorCount, 0);
+  return result.errorCount;
+}
+
+for (const [directory, source] of REJECTED_CASES) {
+  test(`rejects ${source} in client/${directory}`, async () => {
+    assert.notEqual(await countRuleErrors(directory, source), 0);
+  });
+}
+
+for (const [directory, source] of ACCEPTED_CASES) {
+  test(`accepts ${source} in client/${directory}`, async () => {
+    assert.equal(await countRuleErrors(directory, source), 0);
+  });
+}
