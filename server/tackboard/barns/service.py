@@ -39,6 +39,7 @@ def insert_barn(transaction: Transaction, account: Account, request: CreateBarnR
         state="trial",
         trial_ends_at=now + TRIAL_DURATION,
         join_code=generate_join_code(transaction.session),
+        initial_updated_at=now,
         updated_at=now,
     )
     transaction.session.add(barn)
