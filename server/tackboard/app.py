@@ -12,6 +12,7 @@ from tackboard.core.error_handlers import register_error_handlers
 from tackboard.core.errors import declare_errors
 from tackboard.health import router as health_router
 from tackboard.memberships.router import router as memberships_router
+from tackboard.notifications.router import router as notifications_router
 from tackboard.photos.router import router as photos_router
 from tackboard.subscriptions.router import router as subscriptions_router
 from tackboard.sync.router import router as sync_router
@@ -19,6 +20,7 @@ from tackboard.sync.router import router as sync_router
 MAX_BODY_BYTES = 1024 * 1024
 ROUTERS = (
     auth_router,
+    notifications_router,
     barns_router,
     memberships_router,
     subscriptions_router,

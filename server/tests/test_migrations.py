@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from dev.server.databases import create_temporary_database
 from tackboard.core.database import create_database_engine
 from tackboard.migrations.runner import build_alembic_config, upgrade_database
+from tackboard.models import Notification, PendingEmail, Profile
 from tackboard.models.base import Base
 
 RELEASED_DUMP_PATHS = sorted((Path(__file__).parent / "released").glob("*.sql"))
@@ -23,6 +24,14 @@ def empty_engine():
         engine.dispose()
 
 
+def restore_dump(engine, dump_path, *statements):
+    """Load a released dump, and run `statements` on it."""
+    command.upgrade(build_alembic_config(engine), dump_path.stem)
+    with engine.begin() as connection:
+        for statement in (dump_path.read_text(), *statements):
+            connection.exec_driver_sql(statement)
+
+
 def test_migrations_build_the_schema_of_the_models(engine):
     with engine.connect() as connection:
         differences = compare_metadata(MigrationContext.configure(connection), Base.metadata)
@@ -33,9 +42,7 @@ def test_migrations_build_the_schema_of_the_models(engine):
 @pytest.mark.parametrize("dump_path", RELEASED_DUMP_PATHS, ids=lambda path: path.stem)
 def test_every_row_of_a_released_revision_loads_after_the_upgrade(empty_engine, dump_path):
     dump = dump_path.read_text()
-    command.upgrade(build_alembic_config(empty_engine), dump_path.stem)
-    with empty_engine.begin() as connection:
-        connection.exec_driver_sql(dump)
+    restore_dump(empty_engine, dump_path)
 
     upgrade_database(empty_engine)
 
@@ -46,3 +53,39 @@ def test_every_row_of_a_released_revision_loads_after_the_upgrade(empty_engine, 
             for row in session.scalars(select(mapper))
         ]
     assert sum(row_id in dump for row_id in row_ids) == dump.count("INSERT INTO")
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_names"),
+    [
+        ("Emma Ward booked a lesson on Tue, Jan 12.", {"Emma Ward"}),
+        ("Jan moved a lesson on Tue, Jan 12.", {"Emma Ward", "Jan"}),
+        ("We couldn’t book a lesson with Jan on Tue, Jan 12.", {"Emma Ward", "Jan"}),
+    ],
+)
+def test_upgrade_derives_the_mentions_of_a_released_message(empty_engine, body, expected_names):
+    restore_dump(
+        empty_engine,
+        RELEASED_DUMP_PATHS[0],
+        "UPDATE profiles SET display_name = 'Jan' WHERE role = 'trainer'",
+    )
+    with empty_engine.begin() as connection:
+        connection.exec_driver_sql("UPDATE notifications SET body = %s", (body,))
+
+    upgrade_database(empty_engine)
+
+    with Session(empty_engine) as session:
+        profile_ids = session.scalar(select(Notification.mentioned_profile_ids))
+        names = session.scalars(select(Profile.display_name).where(Profile.id.in_(profile_ids)))
+        assert set(names) == expected_names
+
+
+def test_upgrade_keeps_a_pending_email(empty_engine):
+    restore_dump(
+        empty_engine, RELEASED_DUMP_PATHS[0], "UPDATE notifications SET is_email_pending = true"
+    )
+
+    upgrade_database(empty_engine)
+
+    with Session(empty_engine) as session:
+        assert session.scalar(select(PendingEmail.subject)) == "Maple Stables: Lesson booked"

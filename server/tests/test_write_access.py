@@ -82,6 +82,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
 ACCOUNT_WRITE_OUTCOMES = {
     "DELETE /account": "applied",
     "PATCH /account": "applied",
+    "PUT /account/locale": "applied",
     "POST /account/email": "applied",
     "POST /auth/anonymous": "applied",
     "POST /auth/code": "applied",

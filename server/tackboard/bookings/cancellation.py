@@ -11,7 +11,6 @@ from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.messages import (
     build_cancellation_messages,
     build_promotion_messages,
-    send_messages,
 )
 from tackboard.bookings.preconditions import require_not_started
 from tackboard.bookings.promotion import promote_waiting_clients
@@ -19,6 +18,7 @@ from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_
 from tackboard.bookings.schemas import CancelBookingsPayload
 from tackboard.core.clock import BarnTime, convert_to_barn_time
 from tackboard.models import BarnHours, Booking, GroupClass, Profile
+from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_see_booking, is_staff_for_booking, require_permission
 from tackboard.transactions.rows import get_rows, list_rows
 from tackboard.transactions.writes import BarnWrite, ProfileWrite

@@ -16,12 +16,12 @@ from tackboard.bookings.lookups import (
 from tackboard.bookings.messages import (
     build_conflict_messages,
     build_creation_messages,
-    send_messages,
 )
 from tackboard.bookings.preconditions import require_booking_permission, require_slot_length
 from tackboard.bookings.schemas import BookingRecord, CreateBookingsResponse, NewBooking
 from tackboard.core.conflicts import BookingConflict
 from tackboard.models import Booking
+from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_see_booking, is_staff
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import ProfileWrite

@@ -4,12 +4,12 @@ Every `rows` parameter is a non-empty sequence in order of start time.
 """
 
 from collections.abc import Iterable, Sequence
-from datetime import date
 from typing import TypeVar
 
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
 from tackboard.bookings.placement import Placement, is_rescheduled
 from tackboard.models import Booking, Profile, Venue
+from tackboard.notifications.markup import attribute_text, embed_date, embed_time, mention_profile
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite
 
@@ -38,8 +38,8 @@ def describe_rows(
     subject = " ".join(
         [describe_subject(rows), *list_participant_phrases(write, rows, omitted_profiles)]
     )
-    first_start = format_start(rows[0])
-    if first_start == format_start(rows[-1]):
+    first_start = describe_start(rows[0])
+    if first_start == describe_start(rows[-1]):
         return f"{subject} on {first_start}"
     return f"{subject}, starting {first_start}"
 
@@ -51,13 +51,13 @@ def describe_placement_change(
     phrases = []
     if placement.trainer_profile_id != row.trainer_profile_id:
         trainer = get_row(write, Profile, placement.trainer_profile_id)
-        phrases.append("with you" if trainer is recipient else f"with {trainer.display_name}")
+        phrases.append("with you" if trainer is recipient else f"with {mention_profile(trainer)}")
     if (placement.venue_id, placement.off_site_text) != (row.venue_id, row.off_site_text):
-        phrases.append(describe_location(write, placement))
+        phrases.append(describe_location(write, row, placement))
     if is_rescheduled(row, placement):
-        phrases.append(f"on {format_date(placement.date)}")
+        phrases.append(f"on {embed_date(placement.date)}")
         if placement.start and placement.end:
-            phrases.append(f"from {format_time(placement.start)} to {format_time(placement.end)}")
+            phrases.append(f"from {embed_time(placement.start)} to {embed_time(placement.end)}")
     return " ".join(phrases)
 
 
@@ -71,7 +71,9 @@ def describe_subject(rows: Sequence[ScheduledRow]) -> str:
     singular, plural = NOUNS[kind]
     subject = f"a {singular}" if len(rows) == 1 else f"{len(rows)} {plural}"
     horse_name = find_shared_value(booking.horse_name for booking in bookings)
-    return f"{subject} for {horse_name}" if kind == "training" and horse_name else subject
+    if kind == "training" and horse_name:
+        return f"{subject} for {attribute_text(horse_name, bookings[0].client_profile_id)}"
+    return subject
 
 
 def describe_classes(rows: Sequence[ScheduledRow]) -> str:
@@ -94,31 +96,26 @@ def list_participant_phrases(
     trainer_id = find_shared_value(entry.trainer_profile_id for entry in entries)
     omitted_ids = {profile.id for profile in omitted_profiles}
     return [
-        f"{preposition} {get_row(write, Profile, profile_id).display_name}"
+        f"{preposition} {mention_profile(get_row(write, Profile, profile_id))}"
         for preposition, profile_id in (("for", rider_id), ("with", trainer_id))
         if profile_id is not None and profile_id not in omitted_ids
     ]
 
 
-def describe_location(write: BarnWrite, placement: Placement) -> str:
+def describe_location(write: BarnWrite, row: ScheduledRow, placement: Placement) -> str:
     if placement.venue_id is not None:
         return f"at {get_row(write, Venue, placement.venue_id).name}"
-    return f"at {placement.off_site_text}" if placement.off_site_text else "without a venue"
+    if not placement.off_site_text:
+        return "without a venue"
+    # A booking's may be its client's home address.
+    if isinstance(row, Booking):
+        return f"at {attribute_text(placement.off_site_text, row.client_profile_id)}"
+    return f"at {placement.off_site_text}"
 
 
-def format_start(row: ScheduledRow) -> str:
-    day = format_date(row.date)
-    return f"{day} at {format_time(row.start)}" if row.start else day
-
-
-def format_date(day: date) -> str:
-    return f"{day:%a, %b} {day.day}"
-
-
-def format_time(time: str) -> str:
-    """Format `HH:mm` on the 12-hour clock; `datetime.time` cannot hold an end of `24:00`."""
-    hour, minute = map(int, time.split(":"))
-    return f"{hour % 12 or 12}:{minute:02} {'PM' if 12 <= hour < 24 else 'AM'}"
+def describe_start(row: ScheduledRow) -> str:
+    day = embed_date(row.date)
+    return f"{day} at {embed_time(row.start)}" if row.start else day
 
 
 def find_shared_kind(rows: Sequence[ScheduledRow]) -> str | None:

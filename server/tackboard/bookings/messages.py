@@ -1,8 +1,6 @@
 """The notifications about bookings and classes: one per recipient per action."""
 
-from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
 
 from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.descriptions import build_title, describe_placement_change, describe_rows
@@ -16,8 +14,8 @@ from tackboard.bookings.recipients import (
 )
 from tackboard.core.conflicts import ConflictCode
 from tackboard.models import Booking, GroupClass, Profile
-from tackboard.models.notifications import NotificationType
-from tackboard.notifications.service import create_notification
+from tackboard.notifications.markup import mention_profile
+from tackboard.notifications.service import Message
 from tackboard.permissions import is_client
 from tackboard.transactions.writes import BarnWrite
 
@@ -37,33 +35,6 @@ CONFLICT_EXPLANATIONS: dict[ConflictCode, str] = {
 }
 
 
-@dataclass(frozen=True)
-class Message:
-    recipient: Profile
-    notification_type: NotificationType
-    title: str
-    body: str
-    subject: ScheduledRow
-
-
-def send_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
-    """Store an action's messages; a recipient's later ones are appended to their first."""
-    messages_by_recipient = defaultdict(list)
-    for message in messages:
-        messages_by_recipient[message.recipient].append(message)
-    for recipient, own_messages in messages_by_recipient.items():
-        first_message = own_messages[0]
-        create_notification(
-            write,
-            profile_id=recipient.id,
-            notification_type=first_message.notification_type,
-            title=first_message.title,
-            body=" ".join(message.body for message in own_messages),
-            subject_type="booking" if isinstance(first_message.subject, Booking) else "groupClass",
-            subject_id=first_message.subject.id,
-        )
-
-
 def build_creation_messages(
     write: BarnWrite, actor: Profile, created_rows: Sequence[ScheduledRow]
 ) -> list[Message]:
@@ -73,7 +44,7 @@ def build_creation_messages(
         is_class_rider = is_client(recipient) and isinstance(rows[0], GroupClass)
         verb = "signed you up for" if is_class_rider else "booked"
         description = describe_rows(write, rows, omitted_profiles=[actor, recipient])
-        body = f"{actor.display_name} {verb} {description}."
+        body = f"{mention_profile(actor)} {verb} {description}."
         title = build_title(rows, "booked")
         messages.append(Message(recipient, "bookingCreated", title, body, rows[0]))
     return messages
@@ -109,7 +80,7 @@ def build_move_messages(
         description = describe_rows(write, rows, omitted_profiles=[actor, recipient])
         change = describe_placement_change(write, rows[0], placement, recipient)
         outcome = f"It’s now {change}" if len(rows) == 1 else f"The first is now {change}"
-        body = f"{actor.display_name} {verb} {description}. {end_sentence(outcome)}"
+        body = f"{mention_profile(actor)} {verb} {description}. {end_sentence(outcome)}"
         messages.append(Message(recipient, "bookingMoved", build_title(rows, verb), body, rows[0]))
     return messages
 
@@ -122,7 +93,7 @@ def build_cancellation_messages(
     messages = []
     for recipient, rows in group_by_recipient(write, participations, excluded=actor).items():
         description = describe_rows(write, rows, omitted_profiles=[actor, recipient])
-        body = f"{actor.display_name} cancelled {description}."
+        body = f"{mention_profile(actor)} cancelled {description}."
         if any(isinstance(row, Booking) and row.is_late_cancellation for row in rows):
             body += " This is a late cancellation."
         if reason:

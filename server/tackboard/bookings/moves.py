@@ -6,7 +6,7 @@ from tackboard.booking_rules.batch_check import list_conflicts, require_no_confl
 from tackboard.booking_rules.entries import build_entry, count_minutes
 from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.lookups import check_placement_ids
-from tackboard.bookings.messages import build_move_messages, send_messages
+from tackboard.bookings.messages import build_move_messages
 from tackboard.bookings.placement import Placement, apply_placement, build_placements
 from tackboard.bookings.preconditions import (
     require_booked,
@@ -16,6 +16,7 @@ from tackboard.bookings.preconditions import (
 from tackboard.bookings.schemas import BookingMove
 from tackboard.core.errors import ApiError, InvalidFieldError
 from tackboard.models import Booking
+from tackboard.notifications.service import send_messages
 from tackboard.permissions import (
     can_manage_barn,
     can_see_booking,

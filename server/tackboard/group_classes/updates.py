@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from tackboard.booking_rules.batch_check import list_row_conflicts, require_no_conflicts
 from tackboard.bookings.lookups import check_category_ids, check_placement_ids
-from tackboard.bookings.messages import build_move_messages, build_promotion_messages, send_messages
+from tackboard.bookings.messages import build_move_messages, build_promotion_messages
 from tackboard.bookings.placement import (
     Placement,
     apply_placement,
@@ -17,6 +17,7 @@ from tackboard.bookings.roster import copy_class_to_seat, list_seats, resync_wai
 from tackboard.core.conflicts import BookingConflict
 from tackboard.group_classes.schemas import GroupClassDetails
 from tackboard.models import GroupClass
+from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_manage_schedule, is_staff_for_booking, require_permission
 from tackboard.transactions.rows import advance_updated_at, get_rows
 from tackboard.transactions.writes import ProfileWrite

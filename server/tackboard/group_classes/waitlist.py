@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from tackboard.bookings.cancellation import cancel_rows
-from tackboard.bookings.messages import build_promotion_messages, send_messages
+from tackboard.bookings.messages import build_promotion_messages
 from tackboard.bookings.preconditions import require_booked, require_booking_permission
 from tackboard.bookings.promotion import build_seat, promote_waiting_clients
 from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
@@ -11,6 +11,7 @@ from tackboard.core.clock import BarnTime
 from tackboard.core.errors import ApiError
 from tackboard.group_classes.schemas import JoinWaitlistPayload
 from tackboard.models import Booking, GroupClass, WaitlistEntry
+from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_manage_waitlist_entry, is_client, require_permission
 from tackboard.transactions.rows import find_row, get_member, get_row
 from tackboard.transactions.writes import ProfileWrite

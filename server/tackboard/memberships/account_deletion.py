@@ -1,8 +1,5 @@
 """Deleting an account and the barns that it owns, and anonymizing its other profiles."""
 
-import re
-from collections.abc import Sequence
-
 from sqlalchemy import delete, or_, select
 
 from tackboard.horses.service import delete_horse
@@ -16,16 +13,17 @@ from tackboard.models import (
     GroupClass,
     Horse,
     HorseRestPeriod,
-    Notification,
     Profile,
     SignInCode,
 )
-from tackboard.permissions import can_manage_barn, is_trainer
-from tackboard.transactions.rows import delete_rows, list_rows, resync_rows
+from tackboard.notifications.service import erase_profile_notifications
+from tackboard.permissions import can_manage_barn
+from tackboard.transactions.rows import list_rows, resync_rows
 from tackboard.transactions.transaction import Transaction
 from tackboard.transactions.writes import BarnWrite, ProfileWrite, build_profile_write, lock_barn
 
 FORMER_MEMBER_NAME = "Former member"
+FORMER_HORSE_NAME = "Former member’s horse"
 ANONYMOUS_OFF_SITE_TEXT = "Off-site"
 
 
@@ -56,8 +54,8 @@ def delete_account_from_barn(write: BarnWrite, account: Account) -> None:
             erase_profile(write, earlier_profile)
     for profile in profiles:
         profile_write = build_profile_write(write, profile)
-        cascade_member_removal(profile_write, profile)
         erase_horses(profile_write)
+        cascade_member_removal(profile_write, profile)
 
 
 def delete_barn(write: BarnWrite) -> None:
@@ -72,55 +70,9 @@ def erase_profile(write: BarnWrite, profile: Profile) -> None:
         close_request(write, profile)
     elif profile.is_member:
         profile.state = "removed"
-    erase_notifications(write, profile)
+    erase_profile_notifications(write, profile)
     erase_booking_text(write, profile)
     profile.display_name = FORMER_MEMBER_NAME
-
-
-def erase_notifications(write: BarnWrite, profile: Profile) -> None:
-    """Erase whole messages, because their text may hold an earlier name or a reason."""
-    notifications = [*list_related_notifications(write, profile), *list_mentions(write, profile)]
-    delete_rows(write, *notifications)
-    for notification in notifications:
-        notification.body = ""
-        notification.is_email_pending = False
-
-
-def list_related_notifications(write: BarnWrite, profile: Profile) -> Sequence[Notification]:
-    """Return the messages to `profile`, about it, or about its bookings and classes."""
-    booking_ids = select(Booking.id).where(
-        Booking.barn_id == write.barn.id,
-        or_(
-            Booking.client_profile_id == profile.id,
-            Booking.trainer_profile_id == profile.id,
-            Booking.created_by == profile.id,
-        ),
-    )
-    class_ids = select(GroupClass.id).where(
-        GroupClass.barn_id == write.barn.id,
-        or_(GroupClass.trainer_profile_id == profile.id, GroupClass.created_by == profile.id),
-    )
-    return list_rows(
-        write,
-        Notification,
-        or_(
-            Notification.profile_id == profile.id,
-            Notification.subject_id == profile.id,
-            Notification.subject_id.in_(booking_ids),
-            Notification.subject_id.in_(class_ids),
-        ),
-    )
-
-
-def list_mentions(write: BarnWrite, profile: Profile) -> list[Notification]:
-    """Find a trainer by name, since a booking that changed trainer no longer refers to them."""
-    if not is_trainer(profile) or profile.state == "rejected":
-        return []
-    name_pattern = re.compile(rf"(?<!\w){re.escape(profile.display_name)}(?!\w)")
-    candidates = list_rows(
-        write, Notification, Notification.body.contains(profile.display_name, autoescape=True)
-    )
-    return [notification for notification in candidates if name_pattern.search(notification.body)]
 
 
 def erase_booking_text(write: BarnWrite, profile: Profile) -> None:
@@ -156,5 +108,7 @@ def erase_booking_text(write: BarnWrite, profile: Profile) -> None:
 def erase_horses(write: ProfileWrite) -> None:
     for horse in list_rows(write, Horse, Horse.owner_profile_id == write.actor.id):
         delete_horse(write, horse.id)
+        horse.name = FORMER_HORSE_NAME
         horse.notes = ""
+        resync_rows(write, Booking, Booking.horse_id == horse.id, horse_name=FORMER_HORSE_NAME)
         resync_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse.id, reason="")

@@ -14,11 +14,12 @@ from tackboard.memberships.notifications import (
 )
 from tackboard.models import Notification, Profile
 from tackboard.models.subscriptions import TRIAL_DURATION
+from tackboard.notifications.service import erase_notifications
 from tackboard.permissions import can_manage_barn, is_client, is_trainer, require_permission
 from tackboard.profiles.assignments import set_client_trainer
 from tackboard.profiles.service import require_state
 from tackboard.subscriptions.states import derive_member_state
-from tackboard.transactions.rows import delete_rows, get_row, list_rows
+from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
@@ -69,4 +70,4 @@ def close_request(write: BarnWrite, applicant: Profile) -> None:
     require_state(applicant, "pending")
     # Never "removed", which every member sees as a former member.
     applicant.state = "rejected"
-    delete_rows(write, *list_rows(write, Notification, Notification.subject_id == applicant.id))
+    erase_notifications(write, Notification.subject_id == applicant.id)

@@ -4,7 +4,9 @@ from dataclasses import dataclass
 
 from tackboard.models import Profile
 from tackboard.models.notifications import NotificationType
-from tackboard.notifications.service import create_notification
+from tackboard.notifications.markup import mention_profile
+from tackboard.notifications.service import Message, send_messages
+from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite
 
 
@@ -54,14 +56,11 @@ LINKED_TO_PROFILE = MessageTemplate(
 
 def notify_of_membership(write: BarnWrite, profile: Profile, template: MessageTemplate) -> None:
     """Send a message about `profile` to that profile, or to the barn if `template` says so."""
-    create_notification(
-        write,
-        profile_id=write.barn.owner_profile_id if template.is_for_barn else profile.id,
-        notification_type=template.notification_type,
-        title=template.title,
-        body=template.body.format(
-            barn=write.barn.name, name=profile.display_name, role=profile.role
-        ),
-        subject_type="profile",
-        subject_id=profile.id,
+    recipient = (
+        get_row(write, Profile, write.barn.owner_profile_id) if template.is_for_barn else profile
     )
+    body = template.body.format(
+        barn=write.barn.name, name=mention_profile(profile), role=profile.role
+    )
+    message = Message(recipient, template.notification_type, template.title, body, profile)
+    send_messages(write, [message])

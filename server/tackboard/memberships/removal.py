@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from tackboard.bookings.cancellation import cancel_rows
-from tackboard.bookings.messages import build_move_messages, send_messages
+from tackboard.bookings.messages import build_move_messages
 from tackboard.bookings.placement import Placement
 from tackboard.bookings.roster import remove_waitlist_entries, resync_waitlist_entries
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
@@ -22,6 +22,7 @@ from tackboard.models import (
     WaitlistEntry,
 )
 from tackboard.models.profiles import MEMBER_STATES
+from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_manage_barn, is_trainer, require_permission
 from tackboard.profiles.service import require_state
 from tackboard.transactions.rows import delete_rows, get_member, get_row, list_rows, resync_rows

@@ -17,7 +17,7 @@ from tackboard.models.barns import Barn, Category
 from tackboard.models.bookings import Booking
 from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
-from tackboard.models.notifications import Notification
+from tackboard.models.notifications import Notification, PendingEmail
 from tackboard.models.profiles import Assignment, Profile
 from tackboard.models.sync import ProcessedMutation
 
@@ -36,6 +36,7 @@ __all__ = [
     "HorseRestPeriod",
     "HoursException",
     "Notification",
+    "PendingEmail",
     "ProcessedMutation",
     "Profile",
     "SignInCode",

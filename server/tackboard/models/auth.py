@@ -18,6 +18,13 @@ class Account(Base):
     email_notifications_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     is_deleted: Mapped[bool] = mapped_column(default=False)
+    # The date format and clock of the account's emails; None until a phone reports them.
+    language_tag: Mapped[str | None]
+    uses_24_hour_clock: Mapped[bool | None]
+
+    @property
+    def notification_address(self) -> str | None:
+        return self.email if self.email_notifications_enabled else None
 
 
 class AuthSession(Base):

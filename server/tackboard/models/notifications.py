@@ -2,10 +2,11 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tackboard.models.base import DeletableBarnRow, build_revision_index
+from tackboard.models.base import Base, DeletableBarnRow, build_revision_index
 
 NotificationType = Literal[
     "bookingCreated",
@@ -20,23 +21,47 @@ NotificationType = Literal[
     "membershipRemoved",
     "trialEnding",
 ]
+# The only types that a pending, rejected or removed profile receives.
+OWN_MEMBERSHIP_TYPES: tuple[NotificationType, ...] = (
+    "membershipApproved",
+    "membershipRejected",
+    "membershipRemoved",
+)
 SubjectType = Literal["booking", "groupClass", "profile", "subscription"]
 
 
 class Notification(DeletableBarnRow):
     __tablename__ = "notifications"
-    __table_args__ = (
-        build_revision_index(),
-        Index(None, "profile_id", "created_at"),
-        Index(None, "created_at", postgresql_where=text("is_email_pending")),
-    )
+    __table_args__ = (build_revision_index(), Index(None, "profile_id", "created_at"))
 
     profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
     type: Mapped[NotificationType]
     title: Mapped[str]
+    # Holds the date and time tags of `tackboard.notifications.markup`.
     body: Mapped[str]
+    # The profiles whose names or other personal data `body` holds.
+    mentioned_profile_ids: Mapped[list[str]] = mapped_column(JSONB, server_default="[]")
     # The record that opens when the notification is tapped.
     subject_type: Mapped[SubjectType]
     subject_id: Mapped[UUID]
     created_at: Mapped[datetime]
-    is_email_pending: Mapped[bool]
+
+
+class PendingEmail(Base):
+    """One reader's copy of a message, until it is sent."""
+
+    __tablename__ = "pending_emails"
+
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"))
+    # None for an email that must outlast its barn.
+    notification_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("notifications.id", ondelete="CASCADE"), index=True
+    )
+    subject: Mapped[str]
+    # Holds the date and time tags of `tackboard.notifications.markup`.
+    body: Mapped[str]
+    created_at: Mapped[datetime]
+    # Set while a worker sends the email.
+    leased_until: Mapped[datetime | None]
+
+    notification: Mapped[Notification | None] = relationship()

@@ -1,22 +1,23 @@
-"""The background job that emails notifications; `Notification.is_email_pending` is its outbox."""
+"""The background job that empties the email outbox."""
 
 import logging
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
 from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
-from tackboard.core.mail import Email, MailDeferredError, MailRejectedError, send_email
+from tackboard.core.mail import Email, MailDeferredError, MailError, MailRejectedError, send_email
 from tackboard.core.settings import MailSettings
-from tackboard.models import Barn, Notification, Profile
-from tackboard.notifications.service import find_recipient_email
-from tackboard.transactions.transaction import open_transaction
+from tackboard.models import Account, PendingEmail
+from tackboard.notifications.formatting import build_reader_format, format_body
 
 # An email that is still unsent at this age is dropped; the notification stays in the inbox.
 MAX_EMAIL_AGE = timedelta(days=3)
+# After this, another run retries the email of a worker that stopped while sending it.
+LEASE_DURATION = timedelta(minutes=5)
 
 logger = logging.getLogger(__name__)
 
@@ -24,55 +25,56 @@ logger = logging.getLogger(__name__)
 def send_notification_emails(collaborators: Collaborators, mail_settings: MailSettings) -> None:
     """Send the pending emails, oldest first; if SMTP is down, raise and leave them pending."""
     with collaborators.read_sessions.begin() as session:
-        notification_ids = session.scalars(
-            select(Notification.id)
-            .where(Notification.is_email_pending)
-            .order_by(Notification.created_at)
-        ).all()
-    for notification_id in notification_ids:
-        # A transaction per email, so that a later failure does not make a sent one pending again.
-        with open_transaction(collaborators) as transaction:
-            send_pending_email(transaction.session, mail_settings, notification_id)
+        email_ids = session.scalars(select(PendingEmail.id).order_by(PendingEmail.created_at)).all()
+    for email_id in email_ids:
+        try:
+            send_pending_email(collaborators, mail_settings, email_id)
+        except MailDeferredError as error:
+            logger.warning("email %s stays pending: %s", email_id, error)
 
 
 def send_pending_email(
-    session: Session, mail_settings: MailSettings, notification_id: UUID
+    collaborators: Collaborators, mail_settings: MailSettings, email_id: UUID
 ) -> None:
-    # A row that another worker is sending is locked, and one that it has sent is not pending.
-    notification = session.scalar(
-        select(Notification)
-        .where(Notification.id == notification_id, Notification.is_email_pending)
-        .with_for_update(skip_locked=True)
-    )
-    if notification is None:
-        return
-    if email := build_email(session, notification):
-        try:
-            send_email(mail_settings, email)
-        except MailDeferredError as error:
-            logger.warning("the email of notification %s stays pending: %s", notification_id, error)
+    """Hold a lease, and no transaction, while sending, so that no write waits for SMTP."""
+    is_this_email = PendingEmail.id == email_id
+    with collaborators.write_sessions.begin() as session:
+        pending_email = acquire_lease(session, email_id)
+        if pending_email is None:
             return
-        except MailRejectedError as error:
-            logger.warning("the email of notification %s was dropped: %s", notification_id, error)
-    # Phones do not receive this column, so the statement needs no barn lock or new revision.
-    session.execute(
-        update(Notification)
-        .where(Notification.id == notification_id)
-        .values(is_email_pending=False)
+        email = build_email(session, pending_email)
+    try:
+        if email is not None:
+            send_email(mail_settings, email)
+    except MailRejectedError as error:
+        logger.warning("email %s was dropped: %s", email_id, error)
+    except MailError:
+        with collaborators.write_sessions.begin() as session:
+            session.execute(update(PendingEmail).where(is_this_email).values(leased_until=None))
+        raise
+    with collaborators.write_sessions.begin() as session:
+        session.execute(delete(PendingEmail).where(is_this_email))
+
+
+def acquire_lease(session: Session, email_id: UUID) -> PendingEmail | None:
+    """Return None if another worker is sending the email or has sent it."""
+    now = get_current_instant()
+    return session.scalar(
+        update(PendingEmail)
+        .where(PendingEmail.id == email_id, func.coalesce(PendingEmail.leased_until <= now, True))
+        .values(leased_until=now + LEASE_DURATION)
+        .returning(PendingEmail)
     )
 
 
-def build_email(session: Session, notification: Notification) -> Email | None:
-    """Return None if the notification is deleted or stale, or its account accepts no email now."""
-    recipient = find_recipient_email(session, notification.profile_id)
-    is_stale = get_current_instant() - notification.created_at >= MAX_EMAIL_AGE
-    if recipient is None or is_stale or notification.is_deleted:
+def build_email(session: Session, pending_email: PendingEmail) -> Email | None:
+    """Return None if the email is stale, or its account accepts no email now."""
+    reader = session.get_one(Account, pending_email.account_id)
+    is_stale = get_current_instant() - pending_email.created_at >= MAX_EMAIL_AGE
+    if reader.notification_address is None or is_stale:
         return None
-    barn = session.get_one(Barn, notification.barn_id)
-    profile = session.get_one(Profile, notification.profile_id)
-    body = (
-        f"{notification.title}\n\n{notification.body}\n\n"
-        f"Open Tackboard as {profile.display_name} to see more.\n"
-        "You can turn these emails off in the app’s Settings.\n"
+    return Email(
+        recipient=reader.notification_address,
+        subject=pending_email.subject,
+        body=format_body(pending_email.body, build_reader_format(reader)),
     )
-    return Email(recipient=recipient, subject=f"{barn.name}: {notification.title}", body=body)

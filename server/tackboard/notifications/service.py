@@ -1,45 +1,91 @@
+"""Writing messages to profiles' inboxes, and erasing them."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
+from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, Text, delete, or_, select
 
-from tackboard.models import Account, Notification, Profile
+from tackboard.models import Booking, GroupClass, Notification, PendingEmail, Profile
 from tackboard.models.notifications import NotificationType, SubjectType
+from tackboard.notifications.emails import enqueue_emails
+from tackboard.notifications.markup import extract_mentions
+from tackboard.transactions.rows import resync_rows
 from tackboard.transactions.writes import BarnWrite
 
-RECIPIENT_EMAIL_QUERY = (
-    select(Account.email)
-    .join(Profile)
-    .where(Profile.id == bindparam("profile_id"), Account.email_notifications_enabled)
-)
+
+@dataclass(frozen=True)
+class Message:
+    recipient: Profile
+    notification_type: NotificationType
+    # Fixed wording, without names or dates.
+    title: str
+    # Names, quoted text, dates and times come from `tackboard.notifications.markup`.
+    body: str
+    # What opens when the message is tapped; "subscription" is the recipient's own.
+    subject: Booking | GroupClass | Profile | Literal["subscription"]
 
 
-def create_notification(
-    write: BarnWrite,
-    *,
-    profile_id: UUID,
-    notification_type: NotificationType,
-    title: str,
-    body: str,
-    subject_type: SubjectType,
-    subject_id: UUID,
-) -> None:
-    """Add a message to a profile's inbox, and to its email if its account accepts email."""
-    is_email_pending = find_recipient_email(write.session, profile_id) is not None
-    write.transaction.has_pending_emails |= is_email_pending
-    write.add_rows(
-        Notification(
-            profile_id=profile_id,
-            type=notification_type,
-            title=title,
-            body=body,
-            subject_type=subject_type,
-            subject_id=subject_id,
-            created_at=write.now,
-            is_email_pending=is_email_pending,
-        )
+def send_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
+    """Store and email an action's messages; a recipient's later ones extend their first."""
+    messages_by_recipient = defaultdict(list)
+    for message in messages:
+        messages_by_recipient[message.recipient].append(message)
+    for own_messages in messages_by_recipient.values():
+        body = " ".join(message.body for message in own_messages)
+        create_notification(write, replace(own_messages[0], body=body))
+
+
+def create_notification(write: BarnWrite, message: Message) -> None:
+    body, mentioned_profile_ids = extract_mentions(message.body)
+    subject_type, subject_id = get_subject_reference(message)
+    notification = Notification(
+        profile_id=message.recipient.id,
+        type=message.notification_type,
+        title=message.title,
+        body=body,
+        mentioned_profile_ids=mentioned_profile_ids,
+        subject_type=subject_type,
+        subject_id=subject_id,
+        created_at=write.now,
+    )
+    write.add_rows(notification)
+    enqueue_emails(
+        write,
+        message.recipient,
+        title=message.title,
+        body=f"{body}\n\nOpen Tackboard as {message.recipient.display_name} to see more.",
+        notification=notification,
     )
 
 
-def find_recipient_email(session: Session, profile_id: UUID) -> str | None:
-    return session.scalar(RECIPIENT_EMAIL_QUERY, {"profile_id": profile_id})
+def get_subject_reference(message: Message) -> tuple[SubjectType, UUID]:
+    match message.subject:
+        case Booking():
+            return "booking", message.subject.id
+        case GroupClass():
+            return "groupClass", message.subject.id
+        case Profile():
+            return "profile", message.subject.id
+        case "subscription":
+            return "subscription", message.recipient.id
+
+
+def erase_profile_notifications(write: BarnWrite, profile: Profile) -> None:
+    """Erase the messages to `profile` and those that mention it."""
+    # Compared as text, because the in-memory server's SQLite has no JSON containment operator.
+    is_mentioned = Notification.mentioned_profile_ids.cast(Text).contains(str(profile.id))
+    erase_notifications(write, or_(Notification.profile_id == profile.id, is_mentioned))
+
+
+def erase_notifications(write: BarnWrite, condition: ColumnElement[bool]) -> None:
+    """Drop the matching messages' unsent emails, and leave tombstones so that phones drop them."""
+    notification_ids = select(Notification.id).where(
+        Notification.barn_id == write.barn.id, condition
+    )
+    write.session.execute(
+        delete(PendingEmail).where(PendingEmail.notification_id.in_(notification_ids))
+    )
+    resync_rows(write, Notification, condition, is_deleted=True, body="")

@@ -12,8 +12,10 @@ from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
 from tackboard.models import Barn, Profile
 from tackboard.models.profiles import MEMBER_STATES
-from tackboard.notifications.service import create_notification
+from tackboard.notifications.markup import embed_date
+from tackboard.notifications.service import Message, send_messages
 from tackboard.subscriptions.states import store_derived_state
+from tackboard.transactions.rows import get_row
 from tackboard.transactions.transaction import open_transaction
 from tackboard.transactions.writes import BarnWrite, lock_barn
 
@@ -95,22 +97,13 @@ def send_trial_reminder(
     write: BarnWrite, subscriber: Barn | Profile, trial_ends_at: datetime
 ) -> None:
     if isinstance(subscriber, Barn):
-        profile_id = subscriber.owner_profile_id
+        recipient = get_row(write, Profile, subscriber.owner_profile_id)
         advice = "Subscribe to keep the barn open for bookings."
     else:
-        profile_id = subscriber.id
+        recipient = subscriber
         advice = "Subscribe to keep booking."
     end_date = convert_to_barn_time(trial_ends_at, write.barn.time_zone).date
-    create_notification(
-        write,
-        profile_id=profile_id,
-        notification_type="trialEnding",
-        title="Free trial ends soon",
-        body=(
-            f"Your free trial at {write.barn.name} ends on {end_date:%A, %B} {end_date.day}. "
-            f"{advice}"
-        ),
-        subject_type="subscription",
-        subject_id=profile_id,
-    )
+    body = f"Your free trial at {write.barn.name} ends on {embed_date(end_date)}. {advice}"
+    message = Message(recipient, "trialEnding", "Free trial ends soon", body, "subscription")
+    send_messages(write, [message])
     subscriber.is_trial_reminder_sent = True

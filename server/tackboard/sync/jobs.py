@@ -10,8 +10,8 @@ from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
 from tackboard.models import Barn, Notification, ProcessedMutation, Profile
+from tackboard.notifications.service import erase_notifications
 from tackboard.sync.pull import MAX_REVISION_GAP
-from tackboard.transactions.rows import resync_rows
 from tackboard.transactions.transaction import open_transaction
 from tackboard.transactions.writes import lock_barn
 
@@ -26,7 +26,6 @@ def prune_obsolete_rows(collaborators: Collaborators) -> None:
 
 
 def expire_notifications(collaborators: Collaborators) -> None:
-    """Leave tombstones, so that phones drop the text too."""
     cutoff = get_current_instant() - NOTIFICATION_LIFETIME
     is_expired = and_(Notification.created_at <= cutoff, ~Notification.is_deleted)
     with collaborators.read_sessions.begin() as session:
@@ -35,7 +34,7 @@ def expire_notifications(collaborators: Collaborators) -> None:
         # A barn that was deleted after the query has no notifications left.
         with suppress(NotFoundError), open_transaction(collaborators) as transaction:
             write = lock_barn(transaction, barn_id)
-            resync_rows(write, Notification, is_expired, is_deleted=True, body="")
+            erase_notifications(write, is_expired)
 
 
 def delete_notification_tombstones(session: Session) -> None:

@@ -31,6 +31,7 @@ from tackboard.core.schemas import ResponseModel
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
 from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
 from tackboard.models.base import BarnRow, is_tombstone
+from tackboard.models.notifications import OWN_MEMBERSHIP_TYPES
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord
 from tackboard.sync.schemas import PullResponse
@@ -162,6 +163,8 @@ def list_bookings(pull: Pull) -> list[BookingRecord]:
 
 def add_notifications(pull: Pull) -> None:
     condition = models.Notification.profile_id == pull.viewer.profile.id
+    if not pull.viewer.profile.is_member:
+        condition &= models.Notification.type.in_(OWN_MEMBERSHIP_TYPES)
     if pull.response.is_snapshot:
         condition = models.Notification.id.in_(
             select(models.Notification.id)

@@ -99,6 +99,18 @@ def test_horse_notes_and_off_site_addresses_are_erased(barn, engine):
     assert list_tables_containing(engine, PRIVATE_TEXT) == []
 
 
+def test_horse_names_are_erased_from_every_table(barn, engine):
+    horse_id = store_horse(barn, barn.client, PRIVATE_TEXT)
+    store_lesson(barn, date=YESTERDAY, horse_id=horse_id, horse_name=PRIVATE_TEXT)
+    training_day = build_lesson(barn, kind="training", start=None, end=None, horseId=horse_id)
+    barn.owner.push_mutation("createBookings", {"bookings": [training_day]})
+    assert list_tables_containing(engine, PRIVATE_TEXT) == ["bookings", "horses", "notifications"]
+
+    delete_account(barn.client)
+
+    assert list_tables_containing(engine, PRIVATE_TEXT) == []
+
+
 def test_reason_for_a_cancelled_class_is_erased(barn, engine):
     store_class(barn, state="cancelled", cancellation_reason=PRIVATE_TEXT)
 

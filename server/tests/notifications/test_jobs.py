@@ -3,12 +3,12 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
-from sqlalchemy import update
 
-from tackboard.models import Notification
 from tackboard.notifications.jobs import send_notification_emails
 from tests.support.accounts import EMAIL
+from tests.support.factories import build_lesson
 from tests.support.notifications import notify_profile
+from tests.support.records import apply_mutation
 
 OTHER_EMAIL = "mia@example.com"
 
@@ -84,13 +84,28 @@ def test_turning_notifications_off_stops_a_pending_email(recipient, run_job, smt
     assert smtp_server.recipients == []
 
 
-def test_deleted_notification_is_not_emailed(collaborators, run_job, smtp_server):
-    with collaborators.write_sessions.begin() as session:
-        session.execute(update(Notification).values(is_deleted=True))
+def test_erased_notification_is_not_emailed(barn, recipient, run_job, smtp_server):
+    run_job()
+    lesson = build_lesson(barn, clientProfileId=recipient.id)
+    apply_mutation(barn.trainer, "createBookings", {"bookings": [lesson]})
+    barn.trainer.request("DELETE", "/account").raise_for_status()
 
     run_job()
 
-    assert smtp_server.recipients == []
+    subjects = [message["Subject"] for message in smtp_server.messages]
+    assert subjects == ["Maple Stables: You’re in", "Maple Stables: Lesson cancelled"]
+
+
+def test_write_does_not_wait_for_an_email_that_is_being_sent(recipient, run_job, smtp_server):
+    smtp_server.reply_allowed.clear()
+    with ThreadPoolExecutor(1) as executor:
+        job_run = executor.submit(run_job)
+        smtp_server.wait_for_message()
+
+        response = recipient.request("DELETE", "/account")
+
+        assert (response.status_code, job_run.done()) == (204, False)
+        smtp_server.reply_allowed.set()
 
 
 def test_email_that_is_three_days_old_is_dropped(clock, run_job, smtp_server):

@@ -103,7 +103,7 @@ def test_trial_reminder_is_sent_once(barn, run_job_after):
     run_job_after(REMINDER_DELAY)
     run_job_after(timedelta(days=1))
 
-    announcement = "Your free trial at Maple Stables ends on Wednesday, February 10."
+    announcement = "Your free trial at Maple Stables ends on Wed, Feb 10."
     assert list_notification_bodies(barn.client) == [f"{announcement} Subscribe to keep booking."]
     assert list_notification_bodies(barn.owner) == [
         f"{announcement} Subscribe to keep the barn open for bookings."

@@ -2,17 +2,12 @@
 
 from uuid import UUID
 
-from tackboard.notifications.service import create_notification
+from tackboard.models import Profile
+from tackboard.notifications.service import Message, send_messages
 
 
-def notify_profile(barn, profile):
+def notify_profile(barn, profile, body="You can book lessons now."):
     with barn.open_write() as write:
-        create_notification(
-            write,
-            profile_id=UUID(profile.id),
-            notification_type="membershipApproved",
-            title="You’re in",
-            body="You can book lessons now.",
-            subject_type="profile",
-            subject_id=UUID(profile.id),
-        )
+        recipient = write.session.get_one(Profile, UUID(profile.id))
+        message = Message(recipient, "membershipApproved", "You’re in", body, recipient)
+        send_messages(write, [message])

@@ -129,6 +129,7 @@ def prepare_account_writes(barn):
         "POST /auth/refresh": {},
         "POST /auth/sign-out": {},
         "PATCH /account": {"emailNotificationsEnabled": False},
+        "PUT /account/locale": {"languageTag": "en-GB"},
         "POST /account/email": verification,
         "DELETE /account": {},
         "POST /barns": build_listing(id=generate_id()),
