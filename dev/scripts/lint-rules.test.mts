@@ -1,6 +1,8 @@
 import { ESLint } from "eslint";
 import assert from "node:assert/strict";
+import { readdirSync, readFileSync } from "node:fs";
 import { test } from "node:test";
+import typeScript from "typescript";
 
 const eslint = new ESLint({ ruleFilter: ({ ruleId }) => ruleId.includes("no-restricted-") });
 
@@ -67,3 +69,25 @@ for (const [directory, source] of ACCEPTED_CASES) {
     assert.equal(await countRuleErrors(directory, source), 0);
   });
 }
+
+// The cycle checks of ESLint and knip ignore type imports.
+test("client/ has no import cycle", () => {
+  const importsByModule = new Map<string, string[]>();
+  for (const path of readdirSync("client", { recursive: true, encoding: "utf8" })) {
+    if (!/\.tsx?$/.test(path)) continue;
+    const { importedFiles } = typeScript.preProcessFile(readFileSync(`client/${path}`, "utf8"));
+    const specifiers = importedFiles.map(({ fileName }) => fileName);
+    importsByModule.set(`@/${path.replace(/\.tsx?$/, "")}`, specifiers);
+  }
+
+  const acyclicModules = new Set<string>();
+  function assertAcyclic(specifier: string, importers: string[]) {
+    if (acyclicModules.has(specifier)) return;
+    const chain = [...importers, specifier];
+    assert.ok(!importers.includes(specifier), `import cycle: ${chain.join(" -> ")}`);
+    for (const imported of importsByModule.get(specifier) ?? []) assertAcyclic(imported, chain);
+    acyclicModules.add(specifier);
+  }
+
+  assertAcyclic("@/index", []);
+});

@@ -27,15 +27,15 @@ export async function loadRecords(
      GROUP BY collection`,
     [profileId, firstDate],
   );
-  const { barn, barnHours, trainerDefaults, ...lists } = Object.fromEntries(
+  const lists = Object.fromEntries(
     rows.map(({ collection, records }) => [collection, JSON.parse(records)]),
   );
-  return {
-    ...buildEmptyRecords(barn[0]),
-    ...lists,
-    barnHours: barnHours?.[0] ?? null,
-    trainerDefaults: trainerDefaults?.[0] ?? null,
-  };
+  const emptyRecords = buildEmptyRecords(lists.barn[0]);
+  const collections = Object.entries(emptyRecords).map(([collection, emptyValue]) => {
+    const list = lists[collection] ?? [];
+    return [collection, Array.isArray(emptyValue) ? list : (list[0] ?? null)];
+  });
+  return { ...emptyRecords, ...Object.fromEntries(collections) };
 }
 
 export async function saveRecords(
