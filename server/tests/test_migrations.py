@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from dev.server.databases import create_temporary_database
 from tackboard.core.database import create_database_engine
 from tackboard.migrations.runner import build_alembic_config, upgrade_database
-from tackboard.models import Notification, PendingEmail, Profile
+from tackboard.models import Barn, Notification, PendingEmail, Profile
 from tackboard.models.base import Base
 
 RELEASED_DUMP_PATHS = sorted((Path(__file__).parent / "released").glob("*.sql"))
@@ -89,3 +89,12 @@ def test_upgrade_keeps_a_pending_email(empty_engine):
 
     with Session(empty_engine) as session:
         assert session.scalar(select(PendingEmail.subject)) == "Maple Stables: Lesson booked"
+
+
+def test_upgrade_makes_a_released_barn_searchable(empty_engine):
+    restore_dump(empty_engine, RELEASED_DUMP_PATHS[0], "UPDATE barns SET locale = 'San José, CA'")
+
+    upgrade_database(empty_engine)
+
+    with Session(empty_engine) as session:
+        assert session.scalar(select(Barn.search_text)).startswith("maple stables san jose ca")

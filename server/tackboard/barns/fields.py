@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, HttpUrl
 
-from tackboard.core.schemas import PRINTABLE, SINGLE_LINE
+from tackboard.core.schemas import PRINTABLE, SINGLE_LINE, VISIBLE
 
 TIME_ZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 # The lookahead keeps "example.com:8080" from being read as a scheme.
@@ -29,7 +29,7 @@ def normalize_website_url(text: str | None) -> str | None:
     return url
 
 
-CategoryName = Annotated[str, Field(min_length=1, max_length=40), SINGLE_LINE, PRINTABLE]
+CategoryName = Annotated[str, Field(min_length=1, max_length=40), SINGLE_LINE, PRINTABLE, VISIBLE]
 TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(check_time_zone)]
 WebsiteUrl = Annotated[
     Annotated[str, Field(max_length=300), SINGLE_LINE, PRINTABLE] | None,

@@ -1,33 +1,35 @@
 """The public list of barns."""
 
+import re
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from datetime import datetime
 from uuid import UUID
 
+from anyascii import anyascii
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
-from sqlalchemy.orm import Mapped, Session, selectinload
+from sqlalchemy import ColumnElement, and_, func, select, tuple_
+from sqlalchemy.orm import Session, selectinload
 
 from tackboard.barns.schemas import BarnCard, BarnPage, BarnSearch
 from tackboard.core.clock import get_current_instant
 from tackboard.core.errors import InvalidFieldError
-from tackboard.core.schemas import Name
+from tackboard.core.schemas import ShortText
 from tackboard.models import Barn, Category
 
 PAGE_SIZE = 30
 SORT_KEY = (func.lower(Barn.name), Barn.id)
+PUNCTUATION_PATTERN = re.compile(r"[^a-z0-9 ]")
 
 
 class Cursor(BaseModel):
     """The last barn of a page, by value, so that paging survives its renaming or deletion."""
 
-    name: Name
+    name: ShortText
     id: UUID
 
 
 def search_barns(session: Session, search: BarnSearch) -> BarnPage:
-    conditions = [build_listed_condition(get_current_instant())]
-    conditions += [build_word_condition(word) for word in search.q.replace(",", " ").split()]
+    conditions = [build_listed_condition(get_current_instant()), build_query_condition(search.q)]
     if search.category:
         conditions.append(build_category_condition(search.category))
     if search.cursor:
@@ -54,17 +56,22 @@ def build_listed_condition(now: datetime) -> ColumnElement[bool]:
     return and_(Barn.trial_ends_at <= now, Barn.subscription_expires_at > now)
 
 
-def build_word_condition(word: str) -> ColumnElement[bool]:
-    return or_(
-        build_substring_condition(Barn.name, word),
-        build_substring_condition(Barn.locale, word),
-        Barn.categories.any(build_substring_condition(Category.name, word)),
-    )
+def build_search_text(barn: Barn) -> str:
+    text = " ".join([barn.name, barn.locale, *barn.category_names])
+    return PUNCTUATION_PATTERN.sub("", fold_text(text))
 
 
-def build_substring_condition(column: Mapped[str], word: str) -> ColumnElement[bool]:
-    # iOS keyboards type a typographic apostrophe, and Android keyboards a straight one.
-    return func.replace(column, "’", "'").icontains(word.replace("’", "'"), autoescape=True)
+def build_query_condition(query: str) -> ColumnElement[bool]:
+    """Require each word of `query`; one that has only punctuation must occur in the name as is."""
+    words = PUNCTUATION_PATTERN.sub(" ", fold_text(query)).split()
+    if not words:
+        return Barn.name.contains(query, autoescape=True)
+    return and_(*(Barn.search_text.contains(word) for word in words))
+
+
+def fold_text(text: str) -> str:
+    """Remove case, accents and apostrophes."""
+    return anyascii(text).lower().replace("'", "")
 
 
 def build_category_condition(id_or_name: str) -> ColumnElement[bool]:

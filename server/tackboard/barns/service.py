@@ -6,6 +6,7 @@ from tackboard.availability.defaults import create_default_availability
 from tackboard.barns.categories import resolve_categories
 from tackboard.barns.join_codes import generate_join_code
 from tackboard.barns.schemas import BarnListing, CreateBarnRequest
+from tackboard.barns.search import build_search_text
 from tackboard.core.clock import get_current_instant
 from tackboard.core.errors import ApiError
 from tackboard.models import Account, Barn, Booking, Profile
@@ -76,3 +77,4 @@ def apply_listing(write: BarnWrite, listing: BarnListing) -> None:
     barn.website_url = listing.website_url
     barn.locale = listing.locale
     barn.time_zone = listing.time_zone
+    barn.search_text = build_search_text(barn)

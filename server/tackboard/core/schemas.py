@@ -1,6 +1,7 @@
 """The base model and field types shared by every request and response schema."""
 
 import re
+import unicodedata
 from datetime import date
 from typing import Annotated
 from uuid import UUID
@@ -20,6 +21,10 @@ from pydantic.alias_generators import to_camel
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2099, 12, 31)
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+# Format characters, combining marks and spaces.
+INVISIBLE_CATEGORIES = {"Cf", "Me", "Mn", "Zs"}
+# The Hangul fillers and the blank Braille pattern, which are classed as letters and a symbol.
+BLANK_CHARACTERS = "\u115f\u1160\u2800\u3164\uffa0"
 
 
 class RequestModel(BaseModel):
@@ -54,6 +59,15 @@ def reject_control_characters(text: str) -> str:
     return text
 
 
+def require_visible_character(text: str) -> str:
+    if all(
+        character in BLANK_CHARACTERS or unicodedata.category(character) in INVISIBLE_CATEGORIES
+        for character in text
+    ):
+        raise ValueError(f"text must contain a visible character, got {text!a}")
+    return text
+
+
 def collapse_whitespace(value: object) -> object:
     return " ".join(value.split()) if isinstance(value, str) else value
 
@@ -65,9 +79,10 @@ def check_date_bounds(value: date) -> date:
 
 
 PRINTABLE = AfterValidator(reject_control_characters)
+VISIBLE = AfterValidator(require_visible_character)
 SINGLE_LINE = BeforeValidator(collapse_whitespace)
 
-Name = Annotated[str, Field(min_length=1, max_length=60), SINGLE_LINE, PRINTABLE]
+Name = Annotated[str, Field(min_length=1, max_length=60), SINGLE_LINE, PRINTABLE, VISIBLE]
 ShortText = Annotated[str, Field(max_length=120), SINGLE_LINE, PRINTABLE]
 Note = Annotated[str, Field(max_length=300), PRINTABLE]
 LongText = Annotated[str, Field(max_length=1000), PRINTABLE]

@@ -80,9 +80,18 @@ def erase_booking_text(write: BarnWrite, profile: Profile) -> None:
     resync_rows(
         write,
         Booking,
-        or_(is_client, Booking.created_by == profile.id),
+        or_(is_client, Booking.note_author_id == profile.id),
         Booking.note != "",
         note="",
+        note_author_id=None,
+    )
+    resync_rows(
+        write,
+        Booking,
+        or_(is_client, Booking.trainer_note_author_id == profile.id),
+        Booking.trainer_note != "",
+        trainer_note="",
+        trainer_note_author_id=None,
     )
     resync_rows(
         write,

@@ -44,6 +44,8 @@ class Barn(Editable, Subscriber, Base):
     description: Mapped[str] = mapped_column(default="")
     website_url: Mapped[str | None]
     locale: Mapped[str] = mapped_column(default="")
+    # The name, locale and category names, without case, accents or punctuation.
+    search_text: Mapped[str] = mapped_column(server_default="")
     time_zone: Mapped[str]
     cover_photo_id: Mapped[UUID | None] = mapped_column(index=True)
     state: Mapped[BarnState]

@@ -1,7 +1,7 @@
 """Building the response that updates a phone's replica to the barn's revision."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
 from functools import cached_property
 from typing import TypeVar
@@ -125,7 +125,7 @@ def add_availability(pull: Pull) -> None:
 
 def add_members(pull: Pull) -> None:
     response = pull.response
-    for profile in list_changed_rows(pull, models.Profile):
+    for profile in list_profiles(pull):
         if view := build_profile_view(pull.viewer, profile):
             response.profiles.append(view)
         else:
@@ -135,6 +135,14 @@ def add_members(pull: Pull) -> None:
     response.horse_rest_periods = collect_records(
         pull, models.HorseRestPeriod, HorseRestPeriodRecord
     )
+
+
+def list_profiles(pull: Pull) -> Sequence[models.Profile]:
+    """List all profiles if the viewer's assignment changed, as that shows or hides the clients."""
+    is_own = models.Assignment.client_profile_id == pull.viewer.profile.id
+    if not pull.response.is_snapshot and list_changed_rows(pull, models.Assignment, is_own):
+        return list_changed_rows(replace(pull, since=0), models.Profile)
+    return list_changed_rows(pull, models.Profile)
 
 
 def add_schedule(pull: Pull) -> None:

@@ -19,6 +19,7 @@ from tackboard.permissions import (
     can_manage_profile,
     can_see_booking,
     can_see_horse,
+    is_client,
     is_staff,
     is_trainer,
 )
@@ -48,6 +49,14 @@ class Viewer:
             models.GroupClass, models.GroupClass.trainer_profile_id == self.profile.id
         )
 
+    @cached_property
+    def can_see_clients(self) -> bool:
+        """A join code alone admits a client, so names wait until the barn assigns a trainer."""
+        is_own = models.Assignment.client_profile_id == self.profile.id
+        return is_staff(self.profile) or bool(
+            self.load_ids(models.Assignment, is_own & ~models.Assignment.is_deleted)
+        )
+
     def load_ids(self, model: type[BarnRow], condition: ColumnElement[bool]) -> set[UUID]:
         query = select(model.id).where(model.barn_id == self.barn.id, condition)
         return set(self.session.scalars(query))
@@ -58,6 +67,8 @@ def build_profile_view(
 ) -> ProfileRecord | ProfileSummary | None:
     if can_see_row(viewer, profile):
         return ProfileRecord.model_validate(profile)
+    if is_client(profile) and not viewer.can_see_clients:
+        return None
     if profile.is_member or profile.state == "removed":
         return ProfileSummary.model_validate(profile)
     return None

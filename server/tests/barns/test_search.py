@@ -90,6 +90,13 @@ def test_search_filters_by_category_id(api):
     assert list_barn_names(api, category=get_built_in_category_id(api, "Trail")) == ["Oak Hill"]
 
 
+@pytest.mark.parametrize("query", ["san jose", "equitation"])
+def test_search_ignores_accents_in_locale_and_category(api, query):
+    create_barn_with_listing(api, "Oak Hill", locale="San José", newCategoryNames=["Équitation"])
+
+    assert list_barn_names(api, q=query) == ["Oak Hill"]
+
+
 @pytest.mark.parametrize("character", ["%", "_", "\\", "/"])
 def test_pattern_character_is_plain_text(api, character):
     create_barn_with_listing(api, "Oak Hill")

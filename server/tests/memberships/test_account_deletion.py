@@ -111,6 +111,22 @@ def test_horse_names_are_erased_from_every_table(barn, engine):
     assert list_tables_containing(engine, PRIVATE_TEXT) == []
 
 
+@pytest.mark.parametrize("column", ["note", "trainer_note"])
+@pytest.mark.parametrize(
+    ("creator", "author", "expected_tables"),
+    [("owner", "trainer", []), ("trainer", "owner", ["bookings"])],
+)
+def test_note_is_erased_with_its_author_not_the_bookings_creator(
+    barn, engine, column, creator, author, expected_tables
+):
+    note = {column: PRIVATE_TEXT, f"{column}_author_id": getattr(barn, author).id}
+    store_lesson(barn, created_by=getattr(barn, creator).id, **note)
+
+    delete_account(barn.trainer)
+
+    assert list_tables_containing(engine, PRIVATE_TEXT) == expected_tables
+
+
 def test_reason_for_a_cancelled_class_is_erased(barn, engine):
     store_class(barn, state="cancelled", cancellation_reason=PRIVATE_TEXT)
 

@@ -1,0 +1,64 @@
+"""A client sees the barn's other clients only while they have a trainer."""
+
+import json
+
+import pytest
+
+from tests.support.memberships import add_profile_to_account, post_decision
+from tests.support.records import apply_mutation, get_revision, list_ids
+
+
+@pytest.fixture
+def newcomer(barn):
+    """A client who joined with the code."""
+    return add_profile_to_account(barn, barn.add_profile("client", "Ava Park"), "Nina Park")
+
+
+def assign_trainer(barn, client, trainer_id):
+    payload = {"clientProfileId": client.id, "trainerProfileId": trainer_id}
+    apply_mutation(barn.owner, "assignClientTrainer", payload)
+
+
+def test_snapshot_of_a_client_without_a_trainer_has_no_other_client(barn, newcomer):
+    barn.add_client(state="removed")
+
+    snapshot = newcomer.pull_changes()
+
+    assert set(list_ids(snapshot["profiles"])) == {barn.owner.id, barn.trainer.id, newcomer.id}
+    assert "Emma" not in json.dumps(snapshot)
+
+
+def test_client_without_a_trainer_does_not_receive_a_later_client(barn, newcomer):
+    revision = get_revision(barn)
+
+    add_profile_to_account(barn, barn.client, "Max Ward")
+
+    assert "Max Ward" not in json.dumps(newcomer.pull_changes(revision))
+
+
+def test_assignment_brings_the_other_clients_in_an_incremental_pull(barn, newcomer):
+    revision = get_revision(barn)
+
+    assign_trainer(barn, newcomer, barn.trainer.id)
+
+    changes = newcomer.pull_changes(revision)
+    assert not changes["isSnapshot"]
+    assert barn.client.id in list_ids(changes["profiles"])
+
+
+@pytest.mark.parametrize(
+    "end_assignment",
+    [
+        pytest.param(lambda barn: assign_trainer(barn, barn.client, None), id="unassigned"),
+        pytest.param(lambda barn: post_decision(barn.owner, "remove", barn.trainer), id="removed"),
+    ],
+)
+def test_end_of_the_assignment_removes_the_other_clients(barn, end_assignment):
+    other_client = barn.add_client("Leo Grant")
+    revision = get_revision(barn)
+
+    end_assignment(barn)
+
+    changes = barn.client.pull_changes(revision)
+    assert other_client.id in changes["removedIds"]
+    assert "Leo Grant" not in json.dumps(changes)
