@@ -80,6 +80,13 @@ const ITERATOR_HELPERS = {
   message: "Hermes lacks iterator helpers. Spread the iterator into an array first.",
 };
 
+const ROLE_COMPARISONS = {
+  selector:
+    "BinaryExpression[right.value=/^(barn|trainer|client)$/]" +
+    ":matches([left.name=/role$/i], [left.property.name=/role$/i])",
+  message: "Use or add a named permission in lib/permissions.ts.",
+};
+
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "**/*.generated.ts", "server/"] },
   // Expo's TypeScript settings leave out ES module scripts.
@@ -134,6 +141,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["client/**"],
+    ignores: ["client/lib/permissions.ts", "client/testing/**", "**/*.test.*"],
+    rules: { "no-restricted-syntax": ["error", ITERATOR_HELPERS, ROLE_COMPARISONS] },
+  },
+  {
     files: ["client/lib/**"],
     rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS, PLATFORM_IMPORTS] }] },
   },
@@ -144,6 +156,7 @@ module.exports = defineConfig([
       "no-restricted-syntax": [
         "error",
         ITERATOR_HELPERS,
+        ROLE_COMPARISONS,
         { selector: "Identifier[name=/^(replica|database)$/]", message: STORAGE_MESSAGE },
       ],
     },

@@ -4,6 +4,7 @@ import { buildSchedule } from "@/lib/booking-rules/build-schedule";
 import { getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
 import type { BookingContext, FormBlocker } from "@/lib/bookings/forms/form";
 import type { DateRange } from "@/lib/core/dates";
+import { isStaff } from "@/lib/permissions";
 
 export function useBookingContext(): BookingContext {
   const ruleContext = useRuleContext();
@@ -15,9 +16,9 @@ export function useBookingContext(): BookingContext {
 export function useRuleContext(): RuleContext {
   const records = useRecords();
   const now = useBarnTime();
-  const { role } = useProfile();
+  const viewer = useProfile();
   const schedule = buildSchedule(records);
-  return { schedule, now, isStaff: role !== "client" };
+  return { schedule, now, isStaff: isStaff(viewer) };
 }
 
 /** Returns the range from today to the last date that can be booked. */

@@ -3,8 +3,9 @@ import { millisecondsInMinute } from "date-fns/constants";
 
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
-import { type Access, getAccess } from "@/lib/core/access";
 import { type BarnTime, convertToBarnTime } from "@/lib/core/barn-time";
+import type { Access } from "@/lib/core/records";
+import { getAccess } from "@/lib/permissions";
 
 export function useNowMs(): number {
   // Whole seconds, so that the jitter of each pull does not re-render every screen.

@@ -1,6 +1,6 @@
 // Reports the store's status of a profile's subscription to the server.
-import { getSubscriber } from "@/lib/core/access";
 import { ApiError } from "@/lib/core/api-error";
+import { getSubscriber } from "@/lib/permissions";
 import { putSubscription } from "@/services/api/subscriptions";
 import type { Billing, BillingPlan } from "@/services/services";
 import type { ProfileSession } from "@/services/sync/profile-session";

@@ -1,6 +1,7 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import type { BarnRecords, BusyBooking } from "@/lib/core/records";
+import { isStaff } from "@/lib/permissions";
 import { buildBooking, buildMetadata, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import type { BookingRecord, HoursExceptionRecord, WeeklyRange } from "@/types/api.generated";
@@ -22,6 +23,14 @@ export function buildRuleContext(overrides: Partial<BarnRecords> = {}): RuleCont
     now: { date: MONDAY, time: "08:00" },
     isStaff: false,
   };
+}
+
+/** The context of the profile `viewerId` at 08:00 on MONDAY. */
+export function buildBookingContext(viewerId: string, overrides: Partial<BarnRecords> = {}) {
+  const records = buildRecords(overrides);
+  const viewer = records.profiles.find(({ id }) => id === viewerId);
+  if (!viewer) throw new Error(`records.profiles must include viewerId ${viewerId}`);
+  return { ...buildRuleContext(records), records, viewer, isStaff: isStaff(viewer) };
 }
 
 export function buildClosedDate(date: string): HoursExceptionRecord {

@@ -30,6 +30,8 @@ const REJECTED_CASES = [
   ["screens/home", 'import "@/services/database/records"'],
   ["screens/home", "session.replica.eraseData()"],
   ["components", "const { database } = useRuntime()"],
+  ["lib/bookings", 'viewer.role === "barn"'],
+  ["screens/home", 'role !== "client"'],
   ["lib/core", "names.toSorted()"],
   ["lib/core", "Object.groupBy(items, getKey)"],
   ["lib/core", "Map.groupBy(items, getKey)"],

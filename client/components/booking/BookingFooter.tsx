@@ -6,8 +6,7 @@ import type { LabelledAction } from "@/components/buttons/TextButton";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import type { Action } from "@/hooks/useAction";
-import { useAccess } from "@/hooks/useClock";
-import { canWrite } from "@/lib/core/access";
+import { useCanWrite } from "@/hooks/usePermissions";
 
 interface BookingFooterProps extends LabelledAction {
   status: Pick<Action, "isPending" | "errorMessage">;
@@ -29,7 +28,7 @@ export function BookingFooter({
   conflictAction,
   warning,
 }: BookingFooterProps): ReactNode {
-  const access = useAccess();
+  const hasWriteAccess = useCanWrite();
   // While it is being saved, a selection conflicts with its own stored copy.
   const hasConflict = conflictMessage !== undefined && !status.isPending;
   return (
@@ -51,7 +50,7 @@ export function BookingFooter({
       )}
       <Button
         label={missingStep ?? label}
-        isDisabled={missingStep !== undefined || hasConflict || !canWrite(access)}
+        isDisabled={missingStep !== undefined || hasConflict || !hasWriteAccess}
         isPending={status.isPending}
         onPress={onPress}
       />

@@ -8,12 +8,12 @@ import { Sheet } from "@/components/layout/Sheet";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
-import { useRuleContext } from "@/hooks/useBookingContext";
-import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useBookingContext } from "@/hooks/useBookingContext";
+import { useProfileSession } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
+import { isLateToCancel } from "@/lib/bookings/cancellation";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
-import { isLateToCancel } from "@/lib/bookings/permissions";
 import {
   hasFollowingOccurrences,
   listOccurrencesInScope,
@@ -33,9 +33,8 @@ interface CancellationSheetProps {
 
 export function CancellationSheet({ occurrence, onClose }: CancellationSheetProps): ReactNode {
   const session = useProfileSession();
-  const records = useRecords();
-  const viewer = useProfile();
-  const context = useRuleContext();
+  const context = useBookingContext();
+  const { records, viewer } = context;
   const isOnline = useDeviceState((state) => state.isOnline);
   const [scope, setScope] = useState<SeriesScope>("single");
   const isBooking = "kind" in occurrence;
@@ -82,7 +81,7 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
         {lastDate && `, through ${formatDate(lastDate, "monthDay")}`}.
         {!isBooking && " Every rider loses their spot and is told."} This can’t be undone.
       </Text>
-      {isBooking && isLateToCancel(records, occurrence, context) && (
+      {isBooking && isLateToCancel(occurrence, context) && (
         <Banner
           tone="warning"
           icon="time-outline"

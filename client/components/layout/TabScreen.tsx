@@ -15,6 +15,7 @@ import { useIsWindowNarrow } from "@/hooks/useWindowSize";
 import { ROLE_NAMES } from "@/lib/core/labels";
 import { isMember } from "@/lib/core/selectors";
 import { getFirstName, joinDetails } from "@/lib/core/text";
+import { isBarnProfile } from "@/lib/permissions";
 
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
@@ -68,10 +69,9 @@ function TabHeader({ title, subtitle }: Pick<TabScreenProps, "title" | "subtitle
       ({ createdAt }) => Date.parse(createdAt) > deviceProfile.inboxReadAtMs,
     ),
   );
-  const profileSummary =
-    profile.role === "barn"
-      ? joinDetails(barnName, ROLE_NAMES.barn)
-      : joinDetails(getFirstName(profile.displayName), barnName);
+  const profileSummary = isBarnProfile(profile)
+    ? joinDetails(barnName, ROLE_NAMES.barn)
+    : joinDetails(getFirstName(profile.displayName), barnName);
   return (
     <Header>
       <Touchable

@@ -7,11 +7,11 @@ import { Picker } from "@/components/forms/Picker";
 import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
-import { useAccess } from "@/hooks/useClock";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { canWrite } from "@/lib/core/access";
 import type { Profile } from "@/lib/core/records";
+import { isTrainer } from "@/lib/permissions";
 import { approveRequest, rejectRequest } from "@/services/api/members";
 
 interface MembershipDecisionProps {
@@ -21,7 +21,7 @@ interface MembershipDecisionProps {
 /** Declines or approves a pending profile. Approving a client also assigns their trainer. */
 export function MembershipDecision({ profile }: MembershipDecisionProps): ReactNode {
   const session = useProfileSession();
-  const access = useAccess();
+  const hasWriteAccess = useCanWrite();
   const { confirmAction } = useServices();
   const trainerOptions = useTrainerOptions();
 
@@ -42,12 +42,12 @@ export function MembershipDecision({ profile }: MembershipDecisionProps): ReactN
   });
 
   function startApproval(openTrainerPicker: () => void): void {
-    if (profile.role === "trainer") approval.run(null);
+    if (isTrainer(profile)) approval.run(null);
     else if (trainerOptions.length > 1) openTrainerPicker();
     else approval.run(trainerOptions[0]?.value ?? null);
   }
 
-  if (!canWrite(access)) return <Text variant="secondary">Renew to answer this request.</Text>;
+  if (!hasWriteAccess) return <Text variant="secondary">Renew to answer this request.</Text>;
   return (
     <Box gap="s">
       <ErrorBanner message={approval.errorMessage ?? rejection.errorMessage} />

@@ -11,6 +11,7 @@ import {
 import { findLocationName } from "@/lib/bookings/location";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
+import { isTrainer } from "@/lib/permissions";
 import { formatTime } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
 
@@ -20,13 +21,13 @@ interface BookingCardProps extends ScheduleCardOptions {
 
 export function BookingCard({ booking, lead, ...options }: BookingCardProps): ReactNode {
   const records = useRecords();
-  const { id: viewerId, role } = useProfile();
+  const viewer = useProfile();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
   const subtitle = joinDetails(
     lead === "date" && (booking.start ? formatTime(booking.start) : "All day"),
-    role === "trainer" && booking.kind === "lesson" && getActivityName(records, booking),
-    booking.trainerProfileId !== viewerId && getProfileName(records, booking.trainerProfileId),
-    (lead === "time" || role === "trainer") && findLocationName(records, booking),
+    isTrainer(viewer) && booking.kind === "lesson" && getActivityName(records, booking),
+    booking.trainerProfileId !== viewer.id && getProfileName(records, booking.trainerProfileId),
+    (lead === "time" || isTrainer(viewer)) && findLocationName(records, booking),
   );
   return (
     <ScheduleCard
@@ -35,7 +36,7 @@ export function BookingCard({ booking, lead, ...options }: BookingCardProps): Re
       date={booking.date}
       start={booking.start}
       tone={getBookingTone(records, booking)}
-      title={getBookingTitle(records, booking, role)}
+      title={getBookingTitle(records, booking, viewer)}
       subtitle={subtitle}
       status={findBookingStatus(records, booking, isUnsent)}
     />

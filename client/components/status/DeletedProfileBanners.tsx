@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/messages/Banner";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
+import { isBarnProfile } from "@/lib/permissions";
 import { removeRecord } from "@/lib/sync/list-edits";
 import type { DeletedProfile } from "@/stores/device-store";
 
 function describeDeletion({ displayName, role, barnName }: DeletedProfile): string {
-  const subject = role === "barn" ? barnName : `${displayName}’s profile at ${barnName}`;
+  const subject = isBarnProfile({ role }) ? barnName : `${displayName}’s profile at ${barnName}`;
   return `${subject} has been deleted, so it’s no longer on this phone.`;
 }
 

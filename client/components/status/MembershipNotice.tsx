@@ -11,6 +11,7 @@ import { useAccess } from "@/hooks/useClock";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
 import { describeAccess, type StatusLabel } from "@/lib/core/labels";
+import { isTrainer } from "@/lib/permissions";
 import { withdrawRequest } from "@/services/api/sign-up";
 
 /** What every tab shows to a pending, rejected or removed profile. */
@@ -81,7 +82,7 @@ function ClosedNotice({ status }: NoticeProps): ReactNode {
       <Button
         label="Join a barn"
         onPress={() =>
-          navigation.navigate("JoinBarn", { role: role === "trainer" ? role : "client" })
+          navigation.navigate("JoinBarn", { role: isTrainer({ role }) ? "trainer" : "client" })
         }
       />
       <ErrorBanner message={remove.errorMessage} />

@@ -5,7 +5,7 @@ import { type BarnTime, isAtOrBefore } from "@/lib/core/barn-time";
 import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords, Profile } from "@/lib/core/records";
-import { canManageClass } from "@/lib/memberships/permissions";
+import { isClient, isStaffForBooking } from "@/lib/permissions";
 import type { BookingRecord, GroupClassRecord, WaitlistEntryRecord } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
 
@@ -35,7 +35,7 @@ export function listAgendaItems(
   const bookings = records.bookings.filter(isIncluded).map(buildBookingItem);
   const groupClasses = records.groupClasses.filter(isIncluded).map(buildGroupClassItem);
 
-  if (profile.role === "client") {
+  if (isClient(profile)) {
     const waitlistItems = records.waitlistEntries.flatMap((entry): WaitlistItem[] => {
       const groupClass = findById(groupClasses, entry.groupClassId);
       return groupClass ? [{ ...groupClass, type: "waitlist", entry }] : [];
@@ -45,7 +45,7 @@ export function listAgendaItems(
   // A trainer's bookings are all their own: those they teach, and those of a horse that they own.
   return sortChronologically([
     ...bookings.filter(({ groupClassId }) => groupClassId === null),
-    ...groupClasses.filter((groupClass) => canManageClass(profile, groupClass)),
+    ...groupClasses.filter((groupClass) => isStaffForBooking(profile, groupClass)),
   ]);
 }
 

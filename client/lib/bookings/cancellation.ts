@@ -1,8 +1,16 @@
+import { millisecondsInHour } from "date-fns/constants";
+
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { getStartTime } from "@/lib/booking-rules/schedule";
 import type { AgendaItem } from "@/lib/bookings/agenda";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { convertToInstantMs } from "@/lib/core/barn-time";
 import { sortByName } from "@/lib/core/collections";
 import { type DateRange, includesDate } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
+import { isStaffForBooking } from "@/lib/permissions";
+import type { BookingRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 
 /** A null id matches every trainer or venue. */
@@ -39,4 +47,18 @@ export function buildCancellationDraft(items: AgendaItem[], reason: string): Mut
       reason: reason || null,
     },
   };
+}
+
+/** Predicts whether the server will mark a cancellation that reaches it now as late. */
+export function isLateToCancel(
+  booking: BookingRecord,
+  { records, viewer, schedule, now }: BookingContext,
+): boolean {
+  const noticeHours = records.barnHours?.cancellationNoticeHours ?? 0;
+  if (isStaffForBooking(viewer, booking) || noticeHours === 0) return false;
+  const { timeZone } = records.barn;
+  const start = { date: booking.date, time: getStartTime(schedule, buildBookingEntry(booking)) };
+  const remainingMs = convertToInstantMs(start, timeZone) - convertToInstantMs(now, timeZone);
+  // `now` is rounded down to the minute, so equality means that the deadline has just passed.
+  return remainingMs <= noticeHours * millisecondsInHour;
 }

@@ -3,9 +3,10 @@ import { isOffSite } from "@/lib/bookings/location";
 import type { Occurrence, RepeatWeeks } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
 import type { StatusLabel } from "@/lib/core/labels";
-import type { BarnRecords, Role } from "@/lib/core/records";
+import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount, formatList } from "@/lib/core/text";
+import { isClient } from "@/lib/permissions";
 import type { BookingRecord, GroupClassRecord, NewBooking } from "@/types/api.generated";
 
 export const REPEAT_LABELS: Record<RepeatWeeks, string> = { 1: "Every week", 2: "Every 2 weeks" };
@@ -32,10 +33,9 @@ export function getActivityName(records: BarnRecords, booking: BookingRecord): s
 export function getBookingTitle(
   records: BarnRecords,
   booking: BookingRecord,
-  viewerRole: Role,
+  viewer: Pick<Profile, "role">,
 ): string {
-  if (viewerRole === "client" || booking.kind === "training")
-    return getActivityName(records, booking);
+  if (isClient(viewer) || booking.kind === "training") return getActivityName(records, booking);
   const riderName = getProfileName(records, booking.clientProfileId);
   return booking.horseName ? `${riderName} on ${booking.horseName}` : riderName;
 }

@@ -3,6 +3,7 @@ import { type DateRange, getMonthStart, shiftDate, shiftMonth } from "@/lib/core
 import type { BarnRecords, Profile, Role } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
 import { formatCount, joinDetails, preventLineBreaks } from "@/lib/core/text";
+import { canManageBarn } from "@/lib/permissions";
 import type { HorseRecord } from "@/types/api.generated";
 
 const ALL_DATES: DateRange = { startDate: "0001-01-01", endDate: "9999-12-31" };
@@ -64,8 +65,8 @@ export function listFilterHorses(records: BarnRecords, storedHorses: NamedHorse[
 }
 
 /** Includes former members. A trainer sees only their own bookings, so gets no trainers. */
-export function listFilterMembers(records: BarnRecords, viewerRole: Role): Profile[] {
-  const roles: Role[] = viewerRole === "barn" ? ["client", "trainer"] : ["client"];
+export function listFilterMembers(records: BarnRecords, viewer: Profile): Profile[] {
+  const roles: Role[] = canManageBarn(viewer) ? ["client", "trainer"] : ["client"];
   const members = records.profiles.filter(
     (profile) => roles.includes(profile.role) && (isMember(profile) || profile.state === "removed"),
   );

@@ -9,6 +9,7 @@ import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
 import { countDaysBetween, shiftDate } from "@/lib/core/dates";
 import type { BarnRecords, Profile } from "@/lib/core/records";
+import { isStaffForBooking } from "@/lib/permissions";
 import type { BookingRecord, GroupClassRecord, NewBooking } from "@/types/api.generated";
 
 const ENDING_SERIES_DAY_COUNT = 21;
@@ -144,9 +145,7 @@ export function listEndingSeries(
   viewer: Profile,
   today: string,
 ): EndingSeries[] {
-  const ownClasses = records.groupClasses.filter(
-    ({ trainerProfileId }) => viewer.role === "barn" || trainerProfileId === viewer.id,
-  );
+  const ownClasses = records.groupClasses.filter((item) => isStaffForBooking(viewer, item));
   const upcomingOccurrences = sortChronologically<Occurrence>(
     [...records.bookings, ...ownClasses].filter(
       ({ seriesId, date }) => seriesId !== null && date >= today,

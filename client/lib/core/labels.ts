@@ -1,6 +1,5 @@
 import type { Tone } from "@/constants/theme";
-import type { Access } from "@/lib/core/access";
-import type { Role } from "@/lib/core/records";
+import type { Access, Role } from "@/lib/core/records";
 import { formatCount, joinDetails } from "@/lib/core/text";
 import type { VenueRecord } from "@/types/api.generated";
 

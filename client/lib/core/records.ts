@@ -15,6 +15,10 @@ export type BusyBooking = BusyBookingRecord & Partial<LessonHorseBusyBookingReco
 
 export type Role = Profile["role"];
 
+export type Access =
+  | { status: "trial"; daysLeft: number }
+  | { status: "active" | "pending" | "rejected" | "removed" | "member_expired" | "barn_expired" };
+
 type PulledRecords = Omit<PullResponse, "revision" | "isSnapshot" | "serverTime" | "removedIds">;
 
 /** What one profile knows of its barn. The lists are in no particular order. */

@@ -5,14 +5,14 @@ import { findById, sortByName } from "@/lib/core/collections";
 import type { StatusLabel } from "@/lib/core/labels";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { countTakenSeats, getProfileName, listMembers } from "@/lib/core/selectors";
-import { canManageClass } from "@/lib/memberships/permissions";
+import { isStaffForBooking } from "@/lib/permissions";
 import type { BookingRecord, GroupClassRecord, WaitlistEntryRecord } from "@/types/api.generated";
 
 export type Rider = Pick<BookingRecord, "clientProfileId" | "horseId">;
 
 /** For a trainer, excludes the dates of their series that were reassigned to another trainer. */
 export function listManagedClasses(records: BarnRecords, viewer: Profile): GroupClassRecord[] {
-  return records.groupClasses.filter((groupClass) => canManageClass(viewer, groupClass));
+  return records.groupClasses.filter((groupClass) => isStaffForBooking(viewer, groupClass));
 }
 
 export function hasClassStarted({ date, start }: GroupClassRecord, now: BarnTime): boolean {

@@ -14,6 +14,7 @@ import {
 } from "@/lib/bookings/series";
 import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
 import { findSeat, type Rider } from "@/lib/group-classes/roster";
+import { canManageBarn } from "@/lib/permissions";
 import type { GroupClassRecord, NewBooking, NewGroupClass } from "@/types/api.generated";
 
 export interface SeatPlan extends Omit<Plan<NewBooking>, "context"> {
@@ -109,7 +110,7 @@ export function planPermittedSeats(
   context: BookingContext,
 ): SeatPlan {
   const isPermitted = ({ trainerProfileId }: NewBooking): boolean =>
-    context.viewer.role === "barn" || trainerProfileId === regularTrainerId;
+    canManageBarn(context.viewer) || trainerProfileId === regularTrainerId;
   const forbiddenSeats = seats
     .filter((seat) => !isPermitted(seat))
     .map((seat): SkippedEntry => ({ ...buildBookingEntry(seat), code: "trainer_unavailable" }));

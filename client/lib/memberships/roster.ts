@@ -3,7 +3,7 @@ import { describeAccess, type StatusLabel } from "@/lib/core/labels";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMembers } from "@/lib/core/selectors";
 import { containsEveryWord, formatCount, joinDetails } from "@/lib/core/text";
-import { canSeeRecordsOf } from "@/lib/memberships/permissions";
+import { canManageBarn, canSeeRecordsOf, isClient, isStaff, isTrainer } from "@/lib/permissions";
 
 export function searchProfiles(profiles: Profile[], query: string): Profile[] {
   return profiles.filter(({ displayName }) => containsEveryWord(displayName, query));
@@ -26,12 +26,11 @@ export function findRosterStatus(
   viewer: Profile,
   member: Profile,
 ): StatusLabel | undefined {
-  const needsTrainer = member.role === "client" && !findAssignedTrainer(records, member.id);
-  if (viewer.role === "barn" && needsTrainer) return { label: "Assign", tone: "warning" };
-  const hasDefaultState =
-    member.role === "trainer"
-      ? member.state !== "expired"
-      : member.state === "active" && member.accountId !== null;
+  const needsTrainer = isClient(member) && !findAssignedTrainer(records, member.id);
+  if (canManageBarn(viewer) && needsTrainer) return { label: "Assign", tone: "warning" };
+  const hasDefaultState = isTrainer(member)
+    ? member.state !== "expired"
+    : member.state === "active" && member.accountId !== null;
   return hasDefaultState ? undefined : describeMemberState(member);
 }
 
@@ -40,12 +39,12 @@ export function describeRosterMember(
   viewer: Profile,
   member: Profile,
 ): string {
-  const describeRole = member.role === "trainer" ? describeTrainer : describeClient;
+  const describeRole = isTrainer(member) ? describeTrainer : describeClient;
   return joinDetails(member.id === viewer.id && "You", describeRole(records, viewer, member));
 }
 
 function describeTrainer(records: BarnRecords, viewer: Profile, trainer: Profile): string {
-  if (viewer.role !== "client") return describeTrainerWorkload(records, trainer);
+  if (isStaff(viewer)) return describeTrainerWorkload(records, trainer);
   const isOwnTrainer = findAssignedTrainer(records, viewer.id)?.id === trainer.id;
   return joinDetails(isOwnTrainer && "Your trainer", describeOffers(trainer));
 }

@@ -43,7 +43,9 @@ function buildReminder(
   const isBooking = "kind" in occurrence;
   const activityName = isBooking ? getActivityName(records, occurrence) : occurrence.title;
   // Names the rider too, because one phone can hold several riders' profiles.
-  const participant = isBooking ? getBookingTitle(records, occurrence, "trainer") : "Class";
+  const participant = isBooking
+    ? getBookingTitle(records, occurrence, { role: "trainer" })
+    : "Class";
   return {
     id: `reminder-${profile.id}-${id}`,
     title: joinDetails(

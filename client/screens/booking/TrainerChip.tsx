@@ -4,6 +4,7 @@ import { PickerChip } from "@/components/forms/PickerChip";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { listTrainerChoices } from "@/lib/bookings/forms/form";
+import { canManageBarn } from "@/lib/permissions";
 import type { NewBooking } from "@/types/api.generated";
 
 interface TrainerChipProps extends Pick<NewBooking, "kind" | "trainerProfileId"> {
@@ -13,7 +14,7 @@ interface TrainerChipProps extends Pick<NewBooking, "kind" | "trainerProfileId">
 /** Shown only to the barn, as nobody else can change a booking's trainer. */
 export function TrainerChip({ kind, trainerProfileId, onChange }: TrainerChipProps): ReactNode {
   const context = useBookingContext();
-  if (context.viewer.role !== "barn") return null;
+  if (!canManageBarn(context.viewer)) return null;
   return (
     <PickerChip
       title="Trainer"

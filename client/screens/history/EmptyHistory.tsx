@@ -3,9 +3,8 @@ import type { ReactNode } from "react";
 import { RosetteScene } from "@/components/illustrations/RosetteScene";
 import { SignpostScene } from "@/components/illustrations/SignpostScene";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
-import { useAccess } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenRoute";
-import { canWrite } from "@/lib/core/access";
+import { useCanWrite } from "@/hooks/usePermissions";
 
 interface EmptyHistoryProps {
   isFiltered: boolean;
@@ -14,7 +13,7 @@ interface EmptyHistoryProps {
 
 export function EmptyHistory({ isFiltered, onClearFilter }: EmptyHistoryProps): ReactNode {
   const openTab = useOpenTab();
-  const access = useAccess();
+  const hasWriteAccess = useCanWrite();
   if (isFiltered) {
     return (
       <IllustratedMessage
@@ -31,7 +30,7 @@ export function EmptyHistory({ isFiltered, onClearFilter }: EmptyHistoryProps): 
       illustration={<RosetteScene />}
       title="No history yet"
       message="Lessons and training days show up here once they’re over or cancelled."
-      action={canWrite(access) ? bookAction : undefined}
+      action={hasWriteAccess ? bookAction : undefined}
     />
   );
 }

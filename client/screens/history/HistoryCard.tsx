@@ -10,30 +10,29 @@ import {
   getBookingTone,
   UNSENT_STATUS,
 } from "@/lib/bookings/descriptions";
-import type { BarnRecords, Role } from "@/lib/core/records";
+import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
+import { isBarnProfile, isClient, isTrainer } from "@/lib/permissions";
 import { formatTime } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
 
-function formatSubtitle(records: BarnRecords, booking: BookingRecord, viewerRole: Role): string {
+function formatSubtitle(records: BarnRecords, booking: BookingRecord, viewer: Profile): string {
   if (booking.cancellationReason) return booking.cancellationReason;
   const trainerName = getProfileName(records, booking.trainerProfileId);
   if (booking.start === null) {
-    return viewerRole === "trainer"
-      ? getProfileName(records, booking.clientProfileId)
-      : trainerName;
+    return isTrainer(viewer) ? getProfileName(records, booking.clientProfileId) : trainerName;
   }
   const time = formatTime(booking.start);
-  if (viewerRole === "client") return joinDetails(booking.horseName ?? time, trainerName);
-  return joinDetails(time, viewerRole === "barn" ? trainerName : getActivityName(records, booking));
+  if (isClient(viewer)) return joinDetails(booking.horseName ?? time, trainerName);
+  return joinDetails(time, isBarnProfile(viewer) ? trainerName : getActivityName(records, booking));
 }
 
 /** The chip always gives the outcome, so the subtitle says when a change is unsent. */
 export function HistoryCard({ booking }: { booking: BookingRecord }): ReactNode {
   const navigation = useNavigation();
   const records = useRecords();
-  const { role } = useProfile();
+  const viewer = useProfile();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
   return (
     <ScheduleCard
@@ -41,8 +40,8 @@ export function HistoryCard({ booking }: { booking: BookingRecord }): ReactNode 
       date={booking.date}
       start={booking.start}
       tone={getBookingTone(records, booking)}
-      title={getBookingTitle(records, booking, role)}
-      subtitle={isUnsent ? UNSENT_STATUS.label : formatSubtitle(records, booking, role)}
+      title={getBookingTitle(records, booking, viewer)}
+      subtitle={isUnsent ? UNSENT_STATUS.label : formatSubtitle(records, booking, viewer)}
       status={findBookingStatus(records, booking, false)}
       onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
     />

@@ -13,6 +13,7 @@ import { useHistoryExport } from "@/hooks/useHistoryExport";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { type HistoryFilter, listFilterMembers } from "@/lib/bookings/history";
 import { ROLE_NAMES } from "@/lib/core/labels";
+import { isStaff } from "@/lib/permissions";
 import { PeriodChip } from "@/screens/history/PeriodChip";
 
 interface HistoryToolbarProps {
@@ -23,10 +24,10 @@ interface HistoryToolbarProps {
 
 export function HistoryToolbar({ filter, onChange, canExport }: HistoryToolbarProps): ReactNode {
   const records = useRecords();
-  const { role } = useProfile();
+  const viewer = useProfile();
   const csvExport = useHistoryExport(filter);
   const horseOptions = useFilterHorses().map(({ id, name }) => ({ value: id, label: name }));
-  const memberOptions = listFilterMembers(records, role).map((member) => ({
+  const memberOptions = listFilterMembers(records, viewer).map((member) => ({
     value: member.id,
     label: member.displayName,
     description: member.state === "removed" ? "Former member" : ROLE_NAMES[member.role],
@@ -52,7 +53,7 @@ export function HistoryToolbar({ filter, onChange, canExport }: HistoryToolbarPr
               value={filter.horseId}
               onChange={(horseId) => onChange({ ...filter, horseId })}
             />
-            {role !== "client" && (
+            {isStaff(viewer) && (
               <FilterChip
                 title="Member"
                 emptyLabel="Everyone"

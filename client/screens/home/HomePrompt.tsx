@@ -2,13 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { useAccountEmail } from "@/hooks/useAccountEmail";
-import { useAccess, useBarnTime } from "@/hooks/useClock";
+import { useBarnTime } from "@/hooks/useClock";
 import { useEnableNotifications } from "@/hooks/useEnableNotifications";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { getBookingTitle } from "@/lib/bookings/descriptions";
 import { type EndingSeries, listEndingSeries } from "@/lib/bookings/series";
-import { canWrite } from "@/lib/core/access";
+import { isBarnProfile } from "@/lib/permissions";
 import { type Prompt, PromptCard } from "@/screens/home/PromptCard";
 import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
 import { formatDatePhrase } from "@/services/locale";
@@ -19,7 +20,7 @@ const EMAIL_PROMPT_ID = "addEmail";
 export function HomePrompt(): ReactNode {
   const { isDismissed, dismissPrompt } = usePromptDismissal();
   const hasBookings = useRecords().bookings.length > 0;
-  const hasWriteAccess = canWrite(useAccess());
+  const hasWriteAccess = useCanWrite();
   const emailPrompt = useEmailPrompt(hasBookings && !isDismissed(EMAIL_PROMPT_ID));
   const remindersPrompt = useRemindersPrompt(hasBookings && hasWriteAccess);
   const seriesPrompts = useSeriesPrompts(hasWriteAccess);
@@ -43,16 +44,15 @@ function useEmailPrompt(isEnabled: boolean): Prompt | null {
 }
 
 function useRemindersPrompt(isEnabled: boolean): Prompt | null {
-  const { role } = useProfile();
+  const viewer = useProfile();
   const enableNotifications = useEnableNotifications();
   const hasAnswered = useDeviceState(
     ({ preferences }) => preferences.notificationsEnabled !== null,
   );
   if (!isEnabled || hasAnswered) return null;
-  const text =
-    role === "barn"
-      ? { title: "Turn on notifications", message: "Hear when someone joins" }
-      : { title: "Turn on reminders", message: "Get one before each lesson" };
+  const text = isBarnProfile(viewer)
+    ? { title: "Turn on notifications", message: "Hear when someone joins" }
+    : { title: "Turn on reminders", message: "Get one before each lesson" };
   return {
     ...text,
     id: "enableReminders",
@@ -71,7 +71,7 @@ function useSeriesPrompts(isEnabled: boolean): Prompt[] {
     const name =
       "title" in lastOccurrence
         ? lastOccurrence.title
-        : getBookingTitle(records, lastOccurrence, profile.role);
+        : getBookingTitle(records, lastOccurrence, profile);
     return {
       // Includes the date, so that a series which was extended is offered again at its new end.
       id: `extendSeries:${seriesId}:${lastOccurrence.date}`,

@@ -5,24 +5,24 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { ROLE_NAMES } from "@/lib/core/labels";
 import { getFirstName, joinDetails } from "@/lib/core/text";
+import { isBarnProfile, isClient } from "@/lib/permissions";
 import { ClientHome } from "@/screens/home/client/ClientHome";
 import { StaffHome } from "@/screens/home/staff/StaffHome";
 import { formatDate } from "@/services/locale";
 
 export function HomeScreen(): ReactNode {
-  const { role, displayName } = useProfile();
+  const viewer = useProfile();
   const { barn } = useRecords();
   const now = useBarnTime();
-  const header =
-    role === "barn"
-      ? { title: barn.name, subtitle: joinDetails(ROLE_NAMES.barn, formatDate(now.date, "short")) }
-      : {
-          title: `Hi, ${getFirstName(displayName)}`,
-          subtitle: joinDetails(barn.name, ROLE_NAMES[role]),
-        };
+  const header = isBarnProfile(viewer)
+    ? { title: barn.name, subtitle: joinDetails(ROLE_NAMES.barn, formatDate(now.date, "short")) }
+    : {
+        title: `Hi, ${getFirstName(viewer.displayName)}`,
+        subtitle: joinDetails(barn.name, ROLE_NAMES[viewer.role]),
+      };
   return (
     <TabScreen {...header} hasOwnScrolling>
-      {role === "client" ? <ClientHome /> : <StaffHome />}
+      {isClient(viewer) ? <ClientHome /> : <StaffHome />}
     </TabScreen>
   );
 }

@@ -3,21 +3,24 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/base/Box";
 import { Button } from "@/components/buttons/Button";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfile } from "@/hooks/useProfileSession";
-import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
+import { canScheduleLessons, isClient } from "@/lib/permissions";
 import type { StackRoute } from "@/types/routes";
 
 export function HomeShortcuts(): ReactNode {
-  const isClient = useProfile().role === "client";
-  const canScheduleLessons = useCanScheduleLessons();
+  const viewer = useProfile();
+  const canSchedule = useWritePermission(canScheduleLessons);
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="m">
       <Shortcut
-        label={isClient ? "My horses" : "Horses"}
+        label={isClient(viewer) ? "My horses" : "Horses"}
         route={{ name: "Horses", params: undefined }}
       />
-      {isClient && <Shortcut label="Venue board" route={{ name: "VenueBoard", params: {} }} />}
-      {canScheduleLessons && (
+      {isClient(viewer) && (
+        <Shortcut label="Venue board" route={{ name: "VenueBoard", params: {} }} />
+      )}
+      {canSchedule && (
         <Shortcut label="New class" route={{ name: "CreateGroupClass", params: {} }} />
       )}
     </Box>

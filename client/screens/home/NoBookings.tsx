@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
-import { useAccess } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenRoute";
-import { canWrite } from "@/lib/core/access";
+import { useCanWrite } from "@/hooks/usePermissions";
 
 interface NoBookingsProps {
   message: string;
@@ -13,8 +12,8 @@ interface NoBookingsProps {
 
 export function NoBookings({ message, onBook }: NoBookingsProps): ReactNode {
   const openTab = useOpenTab();
-  const access = useAccess();
-  if (!canWrite(access)) {
+  const hasWriteAccess = useCanWrite();
+  if (!hasWriteAccess) {
     return (
       <IllustratedMessage
         title="Nothing coming up"

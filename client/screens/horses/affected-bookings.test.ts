@@ -1,7 +1,7 @@
 import { shiftTime } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";
 import { findAffectedBookings } from "@/screens/horses/affected-bookings";
-import { buildRestDay, buildRuleContext } from "@/testing/booking-builders";
+import { buildBookingContext, buildRestDay } from "@/testing/booking-builders";
 import { MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
 import { buildHorseRecords, buildLessonOnPepper } from "@/testing/horse-builders";
 import type { BookingRecord } from "@/types/api.generated";
@@ -13,10 +13,13 @@ const REST_DRAFT: MutationDraft = {
 };
 const DELETION_DRAFT: MutationDraft = { type: "deleteHorse", payload: { horseId: "pepper" } };
 
-function listAffectedIds(overrides: Partial<BarnRecords>, draft: MutationDraft, isStaff = true) {
-  const records = buildHorseRecords(overrides);
-  const context = { ...buildRuleContext(records), isStaff };
-  return findAffectedBookings(records, "pepper", [draft], context).items.map(({ id }) => id);
+function listAffectedIds(
+  overrides: Partial<BarnRecords>,
+  draft: MutationDraft,
+  viewerId = "sarah",
+) {
+  const context = buildBookingContext(viewerId, buildHorseRecords(overrides));
+  return findAffectedBookings("pepper", [draft], context).items.map(({ id }) => id);
 }
 
 test.each<[string, Partial<BookingRecord>, number]>([
@@ -45,7 +48,22 @@ test("a deletion lists a lesson that was kept during a rest period", () => {
 test("omits a started lesson for a client, who cannot cancel it", () => {
   const bookings = [buildLessonOnPepper({ date: MONDAY, start: "07:30", end: "08:30" })];
 
-  expect(listAffectedIds({ bookings }, DELETION_DRAFT, false)).toEqual([]);
+  expect(listAffectedIds({ bookings }, DELETION_DRAFT, "emma")).toEqual([]);
+});
+
+test("omits a started training day for a trainer who is only its client", () => {
+  const participants = { trainerProfileId: "tom", clientProfileId: "sarah" };
+  const bookings = [
+    buildLessonOnPepper({
+      ...participants,
+      kind: "training",
+      date: MONDAY,
+      start: null,
+      end: null,
+    }),
+  ];
+
+  expect(listAffectedIds({ bookings }, REST_DRAFT)).toEqual([]);
 });
 
 test.each([

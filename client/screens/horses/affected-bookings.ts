@@ -1,5 +1,5 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
-import { hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
+import { hasStarted } from "@/lib/booking-rules/rules";
 import {
   isHorseResting,
   listRides,
@@ -7,9 +7,11 @@ import {
   type ScheduleEntry,
 } from "@/lib/booking-rules/schedule";
 import { type BookingItem, buildBookingItem, hasEnded } from "@/lib/bookings/agenda";
+import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { findById, sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
+import { isStaffForBooking } from "@/lib/permissions";
 import { previewDrafts } from "@/lib/sync/apply-mutations";
 import type { MutationDraft } from "@/types/mutations";
 
@@ -34,12 +36,11 @@ export function listHorseBookings(
 
 /** Finds the bookings that `drafts` would newly break by resting, deleting or limiting the horse. */
 export function findAffectedBookings(
-  records: BarnRecords,
   horseId: string,
   drafts: MutationDraft[],
-  context: RuleContext,
+  context: BookingContext,
 ): AffectedBookings {
-  const { schedule: before, now, isStaff } = context;
+  const { records, viewer, schedule: before, now } = context;
   const after = buildSchedule(previewDrafts(records, drafts));
   const isDeleted = !findById(after.horses, horseId);
   const isNewRestDay = (date: string): boolean =>
@@ -47,8 +48,12 @@ export function findAffectedBookings(
   const entries = [...before.entriesByDate.values()]
     .flat()
     .filter((entry) => entry.horseId === horseId)
-    // A client cannot change a booking after its start.
-    .filter((entry) => (isStaff ? !hasEnded(entry, now) : !hasStarted(entry, context)))
+    // A booking's client cannot change it after its start.
+    .filter((entry) =>
+      entry.clientProfileId === viewer.id && !isStaffForBooking(viewer, entry)
+        ? !hasStarted(entry, context)
+        : !hasEnded(entry, now),
+    )
     .filter(
       (entry) =>
         isDeleted ||

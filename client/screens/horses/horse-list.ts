@@ -1,6 +1,7 @@
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName, isLessonHorse, listHorses } from "@/lib/core/selectors";
 import { containsEveryWord } from "@/lib/core/text";
+import { isClient } from "@/lib/permissions";
 import type { HorseRecord } from "@/types/api.generated";
 
 interface HorseGroupHeading {
@@ -20,7 +21,7 @@ export function listHorseRows(
       : getProfileName(records, horse.ownerProfileId);
     return containsEveryWord(`${horse.name} ${ownerName}`, query);
   });
-  if (viewer.role === "client") return horses;
+  if (isClient(viewer)) return horses;
   const groups = {
     "Lesson horses": horses.filter((horse) => isLessonHorse(records, horse)),
     "Members’ horses": horses.filter((horse) => !isLessonHorse(records, horse)),

@@ -1,4 +1,4 @@
-import { getAccess } from "@/lib/core/access";
+import { getAccess } from "@/lib/permissions";
 import { describeListing, describeMemberAccess } from "@/screens/network/descriptions";
 import { buildBarn, buildProfile } from "@/testing/builders";
 import { getInstantInDays, NOW_MS } from "@/testing/dates";

@@ -1,12 +1,12 @@
 // Sentences about a barn's listing and its members' access.
-import { type Access, getAccess } from "@/lib/core/access";
 import { describeAccess, type StatusLabel } from "@/lib/core/labels";
-import type { Barn, Profile, Role } from "@/lib/core/records";
+import type { Access, Barn, Profile } from "@/lib/core/records";
+import { canManageBarn, getAccess } from "@/lib/permissions";
 import { formatBarnDate } from "@/services/locale";
 
 /** Only the owner sees the days left, which a member would mistake for their own. */
-export function describeBarnStatus(barn: Barn, viewerRole: Role, access: Access): StatusLabel {
-  if (viewerRole === "barn" || access.status === "barn_expired") return describeAccess(access);
+export function describeBarnStatus(barn: Barn, viewer: Profile, access: Access): StatusLabel {
+  if (canManageBarn(viewer) || access.status === "barn_expired") return describeAccess(access);
   if (barn.state === "trial") return { label: "Trial barn", tone: "warning" };
   return describeAccess({ status: "active" });
 }

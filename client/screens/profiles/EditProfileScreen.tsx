@@ -11,7 +11,7 @@ import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/core/collections";
 import { ROLE_NAMES } from "@/lib/core/labels";
 import type { Profile } from "@/lib/core/records";
-import { canEditProfile } from "@/lib/memberships/permissions";
+import { canEditProfile, isBarnProfile, isTrainer } from "@/lib/permissions";
 import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profiles/profile-form";
 import { EditListingScreen } from "@/screens/profiles/EditListingScreen";
 import { MutationFormScreen } from "@/screens/profiles/MutationFormScreen";
@@ -34,17 +34,17 @@ export function EditProfileScreen({ route }: ScreenProps<"EditProfile">): ReactN
     );
   }
   // A barn profile takes its name from the listing.
-  return profile.role === "barn" ? <EditListingScreen /> : <ProfileForm profile={profile} />;
+  return isBarnProfile(profile) ? <EditListingScreen /> : <ProfileForm profile={profile} />;
 }
 
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const { id, role, displayName, offersLessons, offersTraining } = profile;
   const editor = useProfile();
-  const isTrainer = role === "trainer";
+  const hasOffers = isTrainer(profile);
   const storedOffers = { offersLessons, offersTraining };
   const form = useForm({
     resolver: zodResolver(PROFILE_SCHEMA),
-    defaultValues: { ...(isTrainer ? storedOffers : NEW_PROFILE_VALUES), displayName },
+    defaultValues: { ...(hasOffers ? storedOffers : NEW_PROFILE_VALUES), displayName },
   });
   const typedName = useWatch({ control: form.control, name: "displayName" });
   return (
@@ -54,7 +54,7 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
       form={form}
       buildDraft={(values) => ({
         type: "saveProfile",
-        payload: isTrainer ? { id, ...values } : { id, ...values, ...storedOffers },
+        payload: hasOffers ? { id, ...values } : { id, ...values, ...storedOffers },
       })}
     >
       <Box alignItems="center" gap="s" paddingTop="s">
@@ -65,7 +65,7 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
         nameLabel="Name"
         nameHint="Everyone at the barn sees this name."
         isOwnName={editor.id === id}
-        hasOffers={isTrainer}
+        hasOffers={hasOffers}
       />
     </MutationFormScreen>
   );

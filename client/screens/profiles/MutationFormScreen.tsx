@@ -4,11 +4,10 @@ import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
-import { useAccess } from "@/hooks/useClock";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { canWrite } from "@/lib/core/access";
 import type { MutationDraft } from "@/types/mutations";
 
 interface MutationFormScreenProps<Values extends FieldValues> {
@@ -29,7 +28,7 @@ export function MutationFormScreen<Values extends FieldValues>({
 }: MutationFormScreenProps<Values>): ReactNode {
   const session = useProfileSession();
   const { barn } = useRecords();
-  const access = useAccess();
+  const hasWriteAccess = useCanWrite();
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const leaveScreen = useDiscardGuard(isDirty);
@@ -47,7 +46,7 @@ export function MutationFormScreen<Values extends FieldValues>({
           label={submitLabel}
           control={control}
           submit={save}
-          isDisabled={!canWrite(access)}
+          isDisabled={!hasWriteAccess}
         />
       }
     >

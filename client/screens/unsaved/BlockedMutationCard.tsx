@@ -6,7 +6,7 @@ import { useAction } from "@/hooks/useAction";
 import { useAccess } from "@/hooks/useClock";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { canWrite } from "@/lib/core/access";
+import { canWrite } from "@/lib/permissions";
 import { MutationCard } from "@/screens/unsaved/MutationCard";
 import type { Mutation } from "@/types/mutations";
 

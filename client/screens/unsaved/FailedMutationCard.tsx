@@ -6,8 +6,8 @@ import { Button } from "@/components/buttons/Button";
 import { ListRow } from "@/components/lists/ListRow";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
-import { useAccess } from "@/hooks/useClock";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import {
   type AgendaItem,
@@ -15,7 +15,6 @@ import {
   buildGroupClassItem,
   getDetailRoute,
 } from "@/lib/bookings/agenda";
-import { canWrite } from "@/lib/core/access";
 import { sortChronologically } from "@/lib/core/collections";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import type { BarnRecords } from "@/lib/core/records";
@@ -69,10 +68,10 @@ export function FailedMutationCard({ mutation, outcome }: FailedMutation): React
 /** A single booking gets its free times here. Of several, each refused one links to its own. */
 function ConflictOptions({ items }: { items: AgendaItem[] }): ReactNode {
   const openRoute = useOpenRoute();
-  const access = useAccess();
+  const hasWriteAccess = useCanWrite();
   const onlyItem = items.length === 1 ? items[0] : undefined;
   if (onlyItem?.type === "booking" && onlyItem.conflictCode && !onlyItem.groupClassId) {
-    return canWrite(access) && <NearestFreeTimes booking={onlyItem} />;
+    return hasWriteAccess && <NearestFreeTimes booking={onlyItem} />;
   }
   return items.map(
     (item) =>

@@ -1,6 +1,6 @@
-import { canWrite, getAccess } from "@/lib/core/access";
 import { ApiError, hasErrorCode, isTransientError } from "@/lib/core/api-error";
 import { isClosedProfile } from "@/lib/core/selectors";
+import { canWrite, getAccess } from "@/lib/permissions";
 import { splitOversizedDraft } from "@/lib/sync/limits";
 import { listUnsentMutations } from "@/lib/sync/queue";
 import type { Accounts } from "@/services/accounts";

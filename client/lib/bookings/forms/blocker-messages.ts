@@ -1,5 +1,6 @@
 import type { FormBlocker } from "@/lib/bookings/forms/form";
 import type { Profile } from "@/lib/core/records";
+import { canManageBarn, isClient } from "@/lib/permissions";
 import type { NewBooking } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
 
@@ -36,14 +37,13 @@ export function describeBlocker(
   { blocker, kind, trainer }: BlockerSubject,
   viewer: Profile,
 ): BlockerMessage {
-  const isClient = viewer.role === "client";
   const offer = kind === "lesson" ? "lessons" : "training";
   switch (blocker) {
     case "barnExpired":
       return {
         title: "Booking is on hold",
         message: "It opens again when the barn renews.",
-        ...(viewer.role === "barn" ? OPEN_SUBSCRIPTION : OPEN_HISTORY),
+        ...(canManageBarn(viewer) ? OPEN_SUBSCRIPTION : OPEN_HISTORY),
       };
     case "memberExpired":
       return {
@@ -64,7 +64,7 @@ export function describeBlocker(
         ...OPEN_NETWORK,
       };
     case "notOffered":
-      return isClient
+      return isClient(viewer)
         ? {
             title: `Your trainer doesn’t offer ${offer}`,
             message: "Ask the barn to assign you a trainer who does.",
@@ -83,7 +83,7 @@ export function describeBlocker(
         ...OPEN_NETWORK,
       };
     case "noClients":
-      return viewer.role === "barn"
+      return canManageBarn(viewer)
         ? {
             title: "No clients yet",
             message: "Share your join code from Network, or add a rider who has no phone.",
@@ -127,6 +127,6 @@ function describeMissingAvailability(
   return {
     title: `No ${name} yet`,
     message: `Booking opens once ${subject} ${name}.`,
-    ...(viewer.role === "client" ? OPEN_NETWORK : openEditor),
+    ...(isClient(viewer) ? OPEN_NETWORK : openEditor),
   };
 }

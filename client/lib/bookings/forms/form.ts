@@ -12,6 +12,7 @@ import {
 import { findById, sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMembers } from "@/lib/core/selectors";
+import { canManageBarn, isTrainer } from "@/lib/permissions";
 import type { BookingRecord, NewBooking } from "@/types/api.generated";
 
 export interface BookingContext extends RuleContext {
@@ -74,8 +75,8 @@ function listPermittedTrainers(
   { kind, horseId }: BookingSubject,
 ): Profile[] {
   const trainers = listMembers(records, "trainer");
-  if (viewer.role === "barn") return trainers;
-  if (viewer.role === "trainer") return [viewer];
+  if (canManageBarn(viewer)) return trainers;
+  if (isTrainer(viewer)) return [viewer];
   const horse = kind === "training" ? findById(records.horses, horseId) : undefined;
   const ownTrainer = findAssignedTrainer(records, viewer.id);
   return trainers.filter(({ id }) => id === ownTrainer?.id || id === horse?.assignedTrainerId);
@@ -90,7 +91,7 @@ export function listTrainerChoices(context: BookingContext, subject: BookingSubj
 
 /** Gives the reason why `listTrainerChoices` is empty. */
 export function getTrainerBlocker(context: BookingContext, subject: BookingSubject): FormBlocker {
-  if (context.viewer.role === "barn") return "noTrainers";
+  if (canManageBarn(context.viewer)) return "noTrainers";
   const [trainer] = listPermittedTrainers(context, subject);
   if (!trainer) return "noAssignedTrainer";
   return trainer.state === "expired" ? "trainerExpired" : "notOffered";

@@ -25,6 +25,7 @@ import { findById, findByTrainerId } from "@/lib/core/collections";
 import { includesDate, shiftTime } from "@/lib/core/dates";
 import type { Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listBarnCategories, listMembers } from "@/lib/core/selectors";
+import { isClient } from "@/lib/permissions";
 import type { NewBooking, TimeRange } from "@/types/api.generated";
 
 export const DEFAULT_SLOT_MINUTES = 60;
@@ -54,7 +55,7 @@ function findOnlyItem<T>(items: T[]): T | undefined {
 }
 
 function findRider({ records, viewer }: BookingContext, edits: LessonEdits): Profile | undefined {
-  if (viewer.role === "client") return viewer;
+  if (isClient(viewer)) return viewer;
   const clients = listMembers(records, "client");
   return findById(clients, edits.clientProfileId) ?? findOnlyItem(clients);
 }

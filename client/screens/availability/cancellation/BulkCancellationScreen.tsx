@@ -16,6 +16,7 @@ import {
   matchesFilter,
 } from "@/lib/bookings/cancellation";
 import { clampDate } from "@/lib/core/dates";
+import { canManageBarn } from "@/lib/permissions";
 import { BulkCancellationResult } from "@/screens/availability/cancellation/BulkCancellationResult";
 import { BulkCancellationSheet } from "@/screens/availability/cancellation/BulkCancellationSheet";
 import { CancellationFilterFields } from "@/screens/availability/cancellation/CancellationFilterFields";
@@ -37,7 +38,7 @@ export function BulkCancellationScreen({
   const [filter, setFilter] = useState<CancellationFilter>({
     startDate: initialDate,
     endDate: initialDate,
-    trainerProfileId: profile.role === "barn" ? null : profile.id,
+    trainerProfileId: canManageBarn(profile) ? null : profile.id,
     venueId: null,
   });
   // A snapshot, so that a booking which arrives during the confirmation is not cancelled.

@@ -8,6 +8,7 @@ import { useUpcomingDates } from "@/hooks/useBookingContext";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { CancellationFilter } from "@/lib/bookings/cancellation";
 import { listMembers, listVenues } from "@/lib/core/selectors";
+import { canManageBarn } from "@/lib/permissions";
 
 interface CancellationFilterFieldsProps {
   filter: CancellationFilter;
@@ -19,7 +20,7 @@ export function CancellationFilterFields({
   onChange,
 }: CancellationFilterFieldsProps): ReactNode {
   const records = useRecords();
-  const { role } = useProfile();
+  const viewer = useProfile();
   const upcomingDates = useUpcomingDates();
   return (
     <>
@@ -29,7 +30,7 @@ export function CancellationFilterFields({
         onChange={(dates) => onChange({ ...filter, ...dates })}
       />
       <Box flexDirection="row" flexWrap="wrap" columnGap="s">
-        {role === "barn" && (
+        {canManageBarn(viewer) && (
           <PickerChip<string | null>
             title="Trainer"
             tone={filter.trainerProfileId === null ? "neutral" : "primary"}

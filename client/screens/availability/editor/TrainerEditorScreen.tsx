@@ -9,6 +9,7 @@ import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/core/collections";
 import { listMembers } from "@/lib/core/selectors";
+import { canManageBarn } from "@/lib/permissions";
 import { EditorScreen } from "@/screens/availability/editor/EditorScreen";
 import { MissingTrainerScreen } from "@/screens/availability/editor/MissingTrainerScreen";
 import { type DraftState, useDrafts } from "@/screens/availability/editor/useDrafts";
@@ -44,8 +45,11 @@ export function TrainerEditorScreen({
   const confirmDiscard = useConfirmDiscard(draftState.drafts.length > 0);
   const defaultTrainer = trainers.find((candidate) => candidate[requiredOffer]) ?? trainers[0];
   const [selectedId, setSelectedId] = useState(initialTrainerId ?? defaultTrainer?.id);
-  const isBarn = profile.role === "barn";
-  const trainer = findById(trainers, isBarn ? (selectedId ?? defaultTrainer?.id) : profile.id);
+  const canPickTrainer = canManageBarn(profile);
+  const trainer = findById(
+    trainers,
+    canPickTrainer ? (selectedId ?? defaultTrainer?.id) : profile.id,
+  );
 
   function selectTrainer(trainerId: string): void {
     if (trainerId === trainer?.id) return;
@@ -64,7 +68,7 @@ export function TrainerEditorScreen({
       saveLabel={saveLabel}
       draftState={draftState}
     >
-      {isBarn && trainers.length > 1 && (
+      {canPickTrainer && trainers.length > 1 && (
         <RowGroup>
           <PickerRow
             icon="person-outline"
@@ -79,7 +83,7 @@ export function TrainerEditorScreen({
         <Banner
           tone="warning"
           icon="information-circle-outline"
-          message={`${isBarn ? `${trainer.displayName} doesn’t` : "You don’t"} offer ${OFFER_NAMES[requiredOffer]}, so none can be booked.`}
+          message={`${canPickTrainer ? `${trainer.displayName} doesn’t` : "You don’t"} offer ${OFFER_NAMES[requiredOffer]}, so none can be booked.`}
           action={{
             label: "Change",
             onPress: () => navigation.navigate("EditProfile", { profileId: trainer.id }),

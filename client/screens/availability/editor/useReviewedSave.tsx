@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
-import { useAccess, useBarnTime } from "@/hooks/useClock";
+import { useBarnTime } from "@/hooks/useClock";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/bookings/agenda";
 import { buildCancellationDraft } from "@/lib/bookings/cancellation";
-import { canWrite } from "@/lib/core/access";
 import { listAffectedItems } from "@/screens/availability/editor/affected-items";
 import type { MutationDraft } from "@/types/mutations";
 
@@ -30,7 +30,7 @@ export function useReviewedSave(onSaved: (result: SaveResult) => void): Reviewed
   const records = useRecords();
   const profile = useProfile();
   const now = useBarnTime();
-  const access = useAccess();
+  const hasWriteAccess = useCanWrite();
   const [review, setReview] = useState<Review>();
 
   async function enqueueDrafts(
@@ -44,7 +44,7 @@ export function useReviewedSave(onSaved: (result: SaveResult) => void): Reviewed
 
   async function saveDrafts(drafts: MutationDraft[]): Promise<void> {
     // Without write access the queue refuses the drafts, so there is nothing to review.
-    const affectedItems = canWrite(access) ? listAffectedItems(records, profile, drafts, now) : [];
+    const affectedItems = hasWriteAccess ? listAffectedItems(records, profile, drafts, now) : [];
     if (affectedItems.length > 0) setReview({ drafts, affectedItems });
     else await enqueueDrafts(drafts, []);
   }

@@ -11,29 +11,30 @@ import { useAction } from "@/hooks/useAction";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
-import type { BookingPermissions } from "@/lib/bookings/permissions";
 import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
+import { canManageBarn, isStaff } from "@/lib/permissions";
+import type { BookingActions } from "@/screens/booking/detail/booking-actions";
 import { NoteRow } from "@/screens/booking/detail/NoteRow";
 import type { BookingRecord } from "@/types/api.generated";
 
 interface BookingDetailRowsProps {
   booking: BookingRecord;
-  permissions: BookingPermissions;
+  actions: BookingActions;
 }
 
-export function BookingDetailRows({ booking, permissions }: BookingDetailRowsProps): ReactNode {
+export function BookingDetailRows({ booking, actions }: BookingDetailRowsProps): ReactNode {
   const navigation = useNavigation();
   const records = useRecords();
-  const { role } = useProfile();
-  const { canMove, canChangeHorse, canEditNote } = permissions;
-  const canChangeTrainer = canMove && role === "barn";
+  const viewer = useProfile();
+  const { canMove, canChangeHorse, canEditNote } = actions;
+  const canChangeTrainer = canMove && canManageBarn(viewer);
   const groupClass = findById(records.groupClasses, booking.groupClassId);
   const isOffSiteBooking = isOffSite(records, booking);
   const openMoveScreen = (): void => navigation.navigate("MoveBooking", { bookingId: booking.id });
   return (
     <RowGroup>
-      {role !== "client" && (
+      {isStaff(viewer) && (
         <NameRow
           name={getProfileName(records, booking.clientProfileId)}
           label={booking.kind === "training" ? "Owner" : "Rider"}

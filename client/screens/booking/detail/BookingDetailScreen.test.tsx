@@ -1,13 +1,14 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
-import { buildSeries } from "@/testing/booking-builders";
+import { buildSeries, TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
 import {
   buildBooking,
   buildHorse,
   buildMetadata,
   buildProfile,
   buildRecords,
+  buildWeekly,
 } from "@/testing/builders";
 import { getInstantInDays, MONDAY, TUESDAY } from "@/testing/dates";
 import { pressButton } from "@/testing/form-actions";
@@ -117,6 +118,28 @@ test("tells a client why a started lesson cannot be cancelled", async () => {
 
   expect(screen.getByText(/It has started/)).toBeVisible();
   expect(screen.queryByRole("button", { name: "Cancel booking" })).toBeNull();
+});
+
+describe("a trainer whose own horse is with another trainer", () => {
+  const fields = { ...TRAINING_DAY_FIELDS, trainerProfileId: "tom", clientProfileId: "sarah" };
+
+  test("is not offered a no-show", async () => {
+    await renderDetail("sarah", { ...fields, date: MONDAY });
+
+    expect(screen.getByText(/It has started/)).toBeVisible();
+    expect(screen.queryByRole("switch", { name: /Mark as no-show/ })).toBeNull();
+  });
+
+  test("is warned of a late cancellation", async () => {
+    const weekly = buildWeekly([2], "07:00", "20:00");
+    await renderDetail("sarah", fields, {
+      barnHours: { ...buildMetadata(), weekly, cancellationNoticeHours: 48 },
+    });
+
+    await pressButton("Cancel booking");
+
+    expect(screen.getByText(/counts as a late cancellation/)).toBeVisible();
+  });
 });
 
 test("offers a read-only client no changes", async () => {

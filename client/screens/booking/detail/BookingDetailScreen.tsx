@@ -14,13 +14,11 @@ import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useBookAgain } from "@/hooks/useBookAgain";
 import { useBooking } from "@/hooks/useBooking";
-import { useRuleContext } from "@/hooks/useBookingContext";
-import { useAccess } from "@/hooks/useClock";
-import { useRecords } from "@/hooks/useProfileSession";
+import { useBookingContext } from "@/hooks/useBookingContext";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
-import { getBookingPermissions } from "@/lib/bookings/permissions";
-import { canWrite } from "@/lib/core/access";
+import { getBookingActions } from "@/screens/booking/detail/booking-actions";
 import { BookingDetailRows } from "@/screens/booking/detail/BookingDetailRows";
 import { BookingSummary } from "@/screens/booking/detail/BookingSummary";
 import { CalendarRow } from "@/screens/booking/detail/CalendarRow";
@@ -52,18 +50,18 @@ export function BookingDetailScreen({
 }
 
 function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
-  const { barn } = useRecords();
-  const context = useRuleContext();
-  const permissions = getBookingPermissions(booking, context, canWrite(useAccess()));
+  const context = useBookingContext();
+  const { barn } = context.records;
+  const actions = getBookingActions(booking, context, useCanWrite());
   const bookAgain = useBookAgain();
-  const canReplace = permissions.canBookAgain && booking.conflictCode !== null;
+  const canReplace = actions.canBookAgain && booking.conflictCode !== null;
   // Staff can still change an ended booking, but that is no longer the screen's main action.
-  const isChangePrimary = permissions.canCancel && !hasEnded(booking, context.now);
-  const changeButtons = <ChangeButtons booking={booking} canMove={permissions.canMove} />;
+  const isChangePrimary = actions.canCancel && !hasEnded(booking, context.now);
+  const changeButtons = <ChangeButtons booking={booking} canMove={actions.canMove} />;
 
   function renderFooter(): ReactNode {
     if (isChangePrimary) return changeButtons;
-    if (canReplace || !permissions.canBookAgain) return null;
+    if (canReplace || !actions.canBookAgain) return null;
     return <Button label="Book again" icon="repeat" onPress={() => bookAgain(booking)} />;
   }
 
@@ -72,7 +70,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
       <StatusBanners />
       <BookingSummary booking={booking} />
       <TimeZoneNote />
-      {permissions.isLockedByStart && (
+      {actions.isLockedByStart && (
         <Banner
           tone="neutral"
           icon="time-outline"
@@ -85,11 +83,11 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
           <NearestFreeTimes booking={booking} />
         </Card>
       )}
-      {permissions.canMarkNoShow && <NoShowSwitch booking={booking} />}
-      <BookingDetailRows booking={booking} permissions={permissions} />
-      {(permissions.canAddToCalendar || isChangePrimary) && (
+      {actions.canMarkNoShow && <NoShowSwitch booking={booking} />}
+      <BookingDetailRows booking={booking} actions={actions} />
+      {(actions.canAddToCalendar || isChangePrimary) && (
         <RowGroup>
-          {permissions.canAddToCalendar && <CalendarRow booking={booking} />}
+          {actions.canAddToCalendar && <CalendarRow booking={booking} />}
           {isChangePrimary && (
             <ListRow
               leading={<IconTile icon="repeat" />}
@@ -99,7 +97,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
           )}
         </RowGroup>
       )}
-      {permissions.canCancel && !isChangePrimary && changeButtons}
+      {actions.canCancel && !isChangePrimary && changeButtons}
     </Screen>
   );
 }

@@ -13,9 +13,9 @@ import type { BookingRecord } from "@/types/api.generated";
 export function CalendarRow({ booking }: { booking: BookingRecord }): ReactNode {
   const { addCalendarEvent } = useServices();
   const records = useRecords();
-  const { role } = useProfile();
+  const viewer = useProfile();
   const calendarExport = useAction(() =>
-    addCalendarEvent(buildCalendarEvent(records, booking, role, PHONE_TIME_ZONE)),
+    addCalendarEvent(buildCalendarEvent(records, booking, viewer, PHONE_TIME_ZONE)),
   );
   return (
     <>

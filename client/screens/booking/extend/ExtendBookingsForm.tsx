@@ -57,7 +57,7 @@ export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps)
   return (
     <Screen
       title="Add more weeks"
-      subtitle={getBookingTitle(records, series.last, viewer.role)}
+      subtitle={getBookingTitle(records, series.last, viewer)}
       footer={footer}
     >
       <ExtensionPreview

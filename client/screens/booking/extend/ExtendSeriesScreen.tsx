@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useBookingContext } from "@/hooks/useBookingContext";
+import { isStaffForBooking } from "@/lib/permissions";
 import { ExtendBookingsForm } from "@/screens/booking/extend/ExtendBookingsForm";
 import { ExtendClassesForm } from "@/screens/booking/extend/ExtendClassesForm";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
@@ -13,10 +14,7 @@ export function ExtendSeriesScreen({ route }: ScreenProps<"ExtendSeries">): Reac
   const { seriesId } = route.params;
 
   const classSeries = findSeries(records.groupClasses, seriesId);
-  const isClassTrainer = classSeries?.templates.every(
-    ({ trainerProfileId }) => trainerProfileId === viewer.id,
-  );
-  if (classSeries && (viewer.role === "barn" || isClassTrainer)) {
+  if (classSeries?.templates.every((template) => isStaffForBooking(viewer, template))) {
     return <ExtendClassesForm series={classSeries} context={context} />;
   }
   const bookingSeries = findSeries(records.bookings, seriesId);

@@ -10,6 +10,7 @@ import { useIsWindowTall } from "@/hooks/useWindowSize";
 import { getTrainerBlocker } from "@/lib/bookings/forms/form";
 import { findLessonTrainer, hasLessonHours, resolveLessonForm } from "@/lib/bookings/forms/lesson";
 import { listMembers } from "@/lib/core/selectors";
+import { canManageBarn } from "@/lib/permissions";
 import { DayClasses } from "@/screens/booking/lesson/DayClasses";
 import { LessonFooter } from "@/screens/booking/lesson/LessonFooter";
 import { LessonOptions } from "@/screens/booking/lesson/LessonOptions";
@@ -44,7 +45,7 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
   if (!hasLessonHours(context, trainer.id)) {
     return (
       <TabScreen title={TITLE}>
-        {context.viewer.role === "barn" && participants}
+        {canManageBarn(context.viewer) && participants}
         <BlockerNotice kind="lesson" blocker="noHours" trainer={trainer} />
       </TabScreen>
     );

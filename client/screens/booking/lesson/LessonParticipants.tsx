@@ -9,6 +9,7 @@ import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { LessonEdits, LessonForm } from "@/lib/bookings/forms/lesson";
 import { findById } from "@/lib/core/collections";
 import { getProfileName, listBarnCategories, listMembers } from "@/lib/core/selectors";
+import { isClient } from "@/lib/permissions";
 import { LengthChip } from "@/screens/booking/lesson/LengthChip";
 import { OwnTrainerCard } from "@/screens/booking/lesson/OwnTrainerCard";
 import { TrainerChip } from "@/screens/booking/TrainerChip";
@@ -20,7 +21,7 @@ interface LessonParticipantsProps {
 
 export function LessonParticipants({ form, onChange }: LessonParticipantsProps): ReactNode {
   const records = useRecords();
-  const { role } = useProfile();
+  const viewer = useProfile();
   const { trainerProfileId, clientProfileId, slotMinutes } = form.query;
   const categoryChip = form.categoryId !== null && (
     <PickerChip
@@ -44,7 +45,7 @@ export function LessonParticipants({ form, onChange }: LessonParticipantsProps):
     });
   }
 
-  if (role === "client") {
+  if (isClient(viewer)) {
     return (
       <OwnTrainerCard
         name={getProfileName(records, trainerProfileId)}

@@ -96,6 +96,14 @@ test("lets the barn change the trainer", async () => {
   ]);
 });
 
+test("refuses a started training day to a trainer who is only its client", async () => {
+  const fields = { ...TRAINING_DAY_FIELDS, trainerProfileId: "tom", clientProfileId: "sarah" };
+
+  await renderMove({ bookings: buildSeries([TUESDAY], { ...fields, date: MONDAY }) }, "sarah");
+
+  expect(screen.getByText(/already started/)).toBeVisible();
+});
+
 test.each([
   [/already started/, { date: MONDAY, start: "07:30" }],
   [/has been cancelled/, { state: "cancelled" }],

@@ -3,20 +3,21 @@ import type { ReactNode } from "react";
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import { hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
+import { hasStarted } from "@/lib/booking-rules/rules";
+import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findById } from "@/lib/core/collections";
 import { ERROR_MESSAGES } from "@/lib/core/error-messages";
+import { isStaffForBooking } from "@/lib/permissions";
 import { MoveBookingForm } from "@/screens/booking/move/MoveBookingForm";
 import type { BookingRecord } from "@/types/api.generated";
 import type { ScreenProps } from "@/types/routes";
 
-function findRefusalMessage(booking: BookingRecord, context: RuleContext): string | undefined {
+function findRefusalMessage(booking: BookingRecord, context: BookingContext): string | undefined {
   if (booking.state === "cancelled") return ERROR_MESSAGES.booking_cancelled;
   if (booking.groupClassId)
     return "A spot moves only with its class. Cancel it and take a spot in another class.";
-  if (!context.isStaff && hasStarted(buildBookingEntry(booking), context)) {
-    return ERROR_MESSAGES.booking_started;
-  }
+  if (isStaffForBooking(context.viewer, booking)) return undefined;
+  if (hasStarted(buildBookingEntry(booking), context)) return ERROR_MESSAGES.booking_started;
   return undefined;
 }
 
@@ -24,7 +25,10 @@ export function MoveBookingScreen({ route }: ScreenProps<"MoveBooking">): ReactN
   const context = useBookingContext();
   const booking = findById(context.records.bookings, route.params.bookingId);
   const refusalMessage = booking && findRefusalMessage(booking, context);
-  if (booking && !refusalMessage) return <MoveBookingForm booking={booking} context={context} />;
+  if (booking && !refusalMessage) {
+    const isStaff = isStaffForBooking(context.viewer, booking);
+    return <MoveBookingForm booking={booking} context={{ ...context, isStaff }} />;
+  }
   return (
     <UnavailableScreen
       screenTitle="Move booking"

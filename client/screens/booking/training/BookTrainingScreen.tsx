@@ -18,6 +18,7 @@ import {
   resolveTrainingForm,
 } from "@/lib/bookings/forms/training";
 import { toggleItem } from "@/lib/core/collections";
+import { isTrainer } from "@/lib/permissions";
 import { NoteField } from "@/screens/booking/NoteField";
 import { TrainingCalendar } from "@/screens/booking/training/TrainingCalendar";
 import { TrainingFooter } from "@/screens/booking/training/TrainingFooter";
@@ -52,7 +53,7 @@ export function BookTrainingScreen({
       : getTrainerBlocker(context, { kind: "training", horseId: horse.id });
     return (
       <TabScreen title={TITLE}>
-        {context.viewer.role !== "trainer" && (
+        {!isTrainer(context.viewer) && (
           <TrainingParticipants horse={horse} trainer={trainer} onChange={updateEdits} />
         )}
         <BlockerNotice kind="training" blocker={blocker} trainer={trainer} />

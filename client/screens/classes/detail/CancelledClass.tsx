@@ -4,18 +4,17 @@ import type { ReactNode } from "react";
 import { FallenRailScene } from "@/components/illustrations/FallenRailScene";
 import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
-import { useAccess } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenRoute";
-import { canWrite } from "@/lib/core/access";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
-import { canManageClass } from "@/lib/memberships/permissions";
+import { isStaffForBooking } from "@/lib/permissions";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import type { GroupClassProps } from "@/screens/classes/props";
 
 export function CancelledClass({ groupClass, context }: GroupClassProps): ReactNode {
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const hasWriteAccess = canWrite(useAccess());
+  const hasWriteAccess = useCanWrite();
   const { id, conflictCode, cancellationReason } = groupClass;
 
   function describeCause(): string {
@@ -23,7 +22,7 @@ export function CancelledClass({ groupClass, context }: GroupClassProps): ReactN
     return cancellationReason ? `“${cancellationReason}”` : "No reason was given.";
   }
 
-  const nextStep = canManageClass(context.viewer, groupClass)
+  const nextStep = isStaffForBooking(context.viewer, groupClass)
     ? {
         label: "Set it up again",
         onPress: () => navigation.navigate("CreateGroupClass", { templateClassId: id }),

@@ -7,10 +7,9 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
-import { useAccess } from "@/hooks/useClock";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { describeRiderHorse } from "@/lib/bookings/descriptions";
-import { canWrite } from "@/lib/core/access";
 import { findAssignedTrainer } from "@/lib/core/selectors";
 import { formatOrdinal } from "@/lib/core/text";
 import { findSeat, findWaitlistEntry, hasClassStarted } from "@/lib/group-classes/roster";
@@ -24,7 +23,7 @@ import type { BookingRecord, WaitlistEntryRecord } from "@/types/api.generated";
 
 /** A booked class as a client sees it. */
 export function ClientClass(props: GroupClassProps): ReactNode {
-  const hasWriteAccess = canWrite(useAccess());
+  const hasWriteAccess = useCanWrite();
   const { groupClass } = props;
   const { records, viewer, now } = props.context;
   const seat = findSeat(records, groupClass.id, viewer.id);
@@ -80,7 +79,7 @@ function WaitlistedClass({
   ...props
 }: GroupClassProps & { entry: WaitlistEntryRecord }): ReactNode {
   const removal = useLeaveWaitlist();
-  const hasWriteAccess = canWrite(useAccess());
+  const hasWriteAccess = useCanWrite();
   const hasPosition = entry.position > 0;
   const footer = hasWriteAccess && (
     <>

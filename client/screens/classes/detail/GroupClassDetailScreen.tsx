@@ -4,7 +4,7 @@ import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { IconNote } from "@/components/messages/IconNote";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { findById } from "@/lib/core/collections";
-import { canManageClass } from "@/lib/memberships/permissions";
+import { isStaffForBooking } from "@/lib/permissions";
 import { CancelledClass } from "@/screens/classes/detail/CancelledClass";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import { ClientClass } from "@/screens/classes/detail/ClientClass";
@@ -28,7 +28,7 @@ export function GroupClassDetailScreen({ route }: ScreenProps<"GroupClassDetail"
 
   const props = { groupClass, context };
   if (groupClass.state === "cancelled") return <CancelledClass {...props} />;
-  if (canManageClass(context.viewer, groupClass))
+  if (isStaffForBooking(context.viewer, groupClass))
     return <ManagedClass key={groupClass.id} {...props} />;
   if (!context.isStaff) return <ClientClass key={groupClass.id} {...props} />;
   return (

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from "react";
 
 import { CancellationSheet } from "@/components/booking/CancellationSheet";
 import { Button } from "@/components/buttons/Button";
-import { useAccess } from "@/hooks/useClock";
-import { canWrite } from "@/lib/core/access";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { hasClassStarted } from "@/lib/group-classes/roster";
+import { canManageBarn } from "@/lib/permissions";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import { RosterSection } from "@/screens/classes/detail/RosterSection";
 import { WaitlistSection } from "@/screens/classes/detail/WaitlistSection";
@@ -14,7 +14,7 @@ import type { GroupClassProps } from "@/screens/classes/props";
 /** A booked class as the barn and its own trainer see it. */
 export function ManagedClass(props: GroupClassProps): ReactNode {
   const navigation = useNavigation();
-  const canEdit = canWrite(useAccess());
+  const canEdit = useCanWrite();
   const [isCancelling, setIsCancelling] = useState(false);
   const { groupClass, context } = props;
   const { id, seriesId } = groupClass;
@@ -28,7 +28,7 @@ export function ManagedClass(props: GroupClassProps): ReactNode {
       {canEdit && (
         <>
           <Button
-            label={context.viewer.role === "barn" ? "Edit, move or change trainer" : "Edit or move"}
+            label={canManageBarn(context.viewer) ? "Edit, move or change trainer" : "Edit or move"}
             icon="swap-horizontal"
             variant="tinted"
             onPress={() => navigation.navigate("EditGroupClass", { groupClassId: id })}

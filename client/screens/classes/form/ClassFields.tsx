@@ -17,6 +17,7 @@ import { findById } from "@/lib/core/collections";
 import { countMinutesBetween } from "@/lib/core/dates";
 import { listBarnCategories } from "@/lib/core/selectors";
 import { buildClassInterval } from "@/lib/group-classes/creation";
+import { canManageBarn } from "@/lib/permissions";
 import type { ClassForm } from "@/screens/classes/form/useClassForm";
 
 const CAPACITY_LIMITS = FIELD_LIMITS.NewGroupClass.capacity;
@@ -67,7 +68,7 @@ export function ClassFields({
           value={details.categoryId}
           onChange={(categoryId) => updateEdits({ categoryId })}
         />
-        {viewer.role === "barn" && (
+        {canManageBarn(viewer) && (
           <PickerRow
             title="Trainer"
             icon="person-outline"

@@ -14,7 +14,7 @@ import { hasFollowingOccurrences, type SeriesScope } from "@/lib/bookings/series
 import { findById } from "@/lib/core/collections";
 import { countTakenSeats } from "@/lib/core/selectors";
 import { listManagedClasses } from "@/lib/group-classes/roster";
-import { canManageClass } from "@/lib/memberships/permissions";
+import { isStaffForBooking } from "@/lib/permissions";
 import { ClassFields } from "@/screens/classes/form/ClassFields";
 import { ClassFormFooter } from "@/screens/classes/form/ClassFormFooter";
 import { planClassUpdate } from "@/screens/classes/form/update";
@@ -29,7 +29,7 @@ export function EditGroupClassScreen({ route }: ScreenProps<"EditGroupClass">): 
   const context = useBookingContext();
   const groupClass = findById(context.records.groupClasses, route.params.groupClassId);
 
-  if (groupClass?.state !== "booked" || !canManageClass(context.viewer, groupClass)) {
+  if (groupClass?.state !== "booked" || !isStaffForBooking(context.viewer, groupClass)) {
     return (
       <UnavailableScreen
         screenTitle={TITLE}

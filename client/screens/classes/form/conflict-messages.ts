@@ -7,6 +7,7 @@ import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { mergeIntervals } from "@/lib/core/intervals";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount, formatList } from "@/lib/core/text";
+import { canManageBarn } from "@/lib/permissions";
 import { formatCompactRange } from "@/services/locale";
 import type { TimeRange } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
@@ -40,7 +41,7 @@ export function explainClassConflict(
       const route = { name: "BarnHours", params: undefined } as const;
       return {
         message: `The barn is ${hours ? `only open ${hours}` : "closed"} that day.`,
-        nextStep: viewer.role === "barn" ? { label: "Edit hours", route } : undefined,
+        nextStep: canManageBarn(viewer) ? { label: "Edit hours", route } : undefined,
       };
     }
     case "trainer_unavailable": {
@@ -90,6 +91,6 @@ function explainFullVenue(
   const route = { name: "EditVenue", params: { venueId: venue.id } } as const;
   return {
     message: `${venue.name} holds ${formatCount(venue.capacity, "rider")}. ${advice}`,
-    nextStep: viewer.role === "barn" ? { label: "Edit venue", route } : undefined,
+    nextStep: canManageBarn(viewer) ? { label: "Edit venue", route } : undefined,
   };
 }

@@ -4,7 +4,9 @@ import { Pressable, StyleSheet, type ViewStyle } from "react-native";
 import { Box } from "@/components/base/Box";
 import { useColors } from "@/hooks/useColors";
 import { useOpenTab } from "@/hooks/useOpenRoute";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { countMinutesBetween } from "@/lib/core/dates";
+import { canScheduleLessons } from "@/lib/permissions";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { EntryBlock } from "@/screens/home/board/EntryBlock";
 import type { BoardColumn } from "@/screens/home/board/model/columns";
@@ -13,7 +15,6 @@ import { type Block, clipIntervals, listFreeCells } from "@/screens/home/board/m
 import type { UnavailableRange } from "@/screens/home/board/model/unavailability";
 import { HourLines } from "@/screens/home/board/TimeAxis";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
-import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
 import { formatInterval, formatTime } from "@/services/locale";
 import type { TimeRange } from "@/types/api.generated";
 
@@ -30,11 +31,11 @@ interface ColumnBodyProps {
 export function ColumnBody({ column, blocks, date, range }: ColumnBodyProps): ReactNode {
   const openTab = useOpenTab();
   const colors = useColors();
-  const canScheduleLessons = useCanScheduleLessons();
+  const canSchedule = useWritePermission(canScheduleLessons);
   const { minuteHeight } = useBoardMetrics();
   const { title, unavailableRanges, prefill } = column;
   const freeCells =
-    prefill && canScheduleLessons ? listFreeCells(range, [...unavailableRanges, ...blocks]) : [];
+    prefill && canSchedule ? listFreeCells(range, [...unavailableRanges, ...blocks]) : [];
 
   function getFrame({ start, end }: TimeRange): ViewStyle {
     return {

@@ -7,6 +7,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { canManageBarn } from "@/lib/permissions";
 import type { BoardGrouping } from "@/screens/home/board/model/columns";
 import type { StackRoute } from "@/types/routes";
 
@@ -18,11 +19,11 @@ const SETUP_ROUTES: Record<BoardGrouping, StackRoute> = {
 
 export function EmptyBoard({ grouping }: { grouping: BoardGrouping }): ReactNode {
   const openRoute = useOpenRoute();
-  const { role } = useProfile();
+  const viewer = useProfile();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl();
   const noun = grouping === "horse" ? "lesson horse" : grouping;
-  const canAdd = role === "barn" || grouping === "horse";
+  const canAdd = canManageBarn(viewer) || grouping === "horse";
   const action = { label: `Add a ${noun}`, onPress: () => openRoute(SETUP_ROUTES[grouping]) };
   return (
     <ScrollView

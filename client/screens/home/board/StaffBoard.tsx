@@ -7,14 +7,15 @@ import { IconButton } from "@/components/buttons/IconButton";
 import { PickerChip } from "@/components/forms/PickerChip";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useIsWindowTall } from "@/hooks/useWindowSize";
+import { canScheduleLessons } from "@/lib/permissions";
 import { BoardDatePicker } from "@/screens/home/board/BoardDatePicker";
 import { BoardGrid } from "@/screens/home/board/BoardGrid";
 import { DaySheetButton } from "@/screens/home/board/DaySheetButton";
 import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
 import type { BoardGrouping } from "@/screens/home/board/model/columns";
 import { useBoardDay } from "@/screens/home/board/useBoardDay";
-import { useCanScheduleLessons } from "@/screens/home/useCanScheduleLessons";
 
 const GROUPING_OPTIONS: { value: BoardGrouping; label: string }[] = [
   { value: "trainer", label: "Trainers" },
@@ -24,7 +25,7 @@ const GROUPING_OPTIONS: { value: BoardGrouping; label: string }[] = [
 
 export function StaffBoard(): ReactNode {
   const navigation = useNavigation();
-  const canScheduleLessons = useCanScheduleLessons();
+  const canSchedule = useWritePermission(canScheduleLessons);
   const [grouping, setGrouping] = useState<BoardGrouping>("trainer");
   const day = useBoardDay(grouping);
   const isCompact = !useIsWindowTall();
@@ -61,7 +62,7 @@ export function StaffBoard(): ReactNode {
             </Box>
           )}
           <Box flexDirection="row">
-            {canScheduleLessons && (
+            {canSchedule && (
               <IconButton
                 icon="add-circle-outline"
                 label="New class on this day"

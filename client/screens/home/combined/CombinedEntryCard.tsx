@@ -14,6 +14,7 @@ import { getDetailRoute } from "@/lib/bookings/agenda";
 import { convertToBarnTime } from "@/lib/core/barn-time";
 import { ROLE_NAMES } from "@/lib/core/labels";
 import { joinDetails } from "@/lib/core/text";
+import { isBarnProfile } from "@/lib/permissions";
 import type { CombinedEntry } from "@/screens/home/combined/combined-schedule";
 import { formatTime, PHONE_TIME_ZONE } from "@/services/locale";
 
@@ -53,7 +54,7 @@ function EntryFooter({ entry, overlappingEntry }: CombinedEntryCardProps): React
         <Box flexDirection="row" alignItems="center" gap="s">
           <Avatar name={profile.displayName} size={26} />
           <Text variant="label" flex={1}>
-            {profile.role === "barn"
+            {isBarnProfile(profile)
               ? joinDetails(barn.name, ROLE_NAMES.barn)
               : joinDetails(profile.displayName, barn.name)}
           </Text>

@@ -5,10 +5,10 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { ListHeading } from "@/components/lists/ListHeading";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
-import { useAccess, useBarnTime, useNowMs } from "@/hooks/useClock";
+import { useBarnTime, useNowMs } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenRoute";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { insertDateHeadings } from "@/lib/bookings/agenda";
-import { canWrite } from "@/lib/core/access";
 import {
   findTrainerOverlaps,
   listCombinedEntries,
@@ -19,7 +19,7 @@ import { formatRelativeDate } from "@/services/locale";
 
 export function CombinedScheduleScreen(): ReactNode {
   const openTab = useOpenTab();
-  const access = useAccess();
+  const hasWriteAccess = useCanWrite();
   const today = useBarnTime().date;
   const profileStates = useAllProfileStates();
   const nowMs = useNowMs();
@@ -50,7 +50,7 @@ export function CombinedScheduleScreen(): ReactNode {
           illustration={<WhiteboardScene />}
           title="Nothing coming up"
           message="Bookings for every profile on this phone appear here, day by day."
-          action={canWrite(access) ? bookAction : undefined}
+          action={hasWriteAccess ? bookAction : undefined}
         />
       )}
     </Screen>

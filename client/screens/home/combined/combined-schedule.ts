@@ -5,6 +5,7 @@ import { convertToBarnTime, convertToInstantMs } from "@/lib/core/barn-time";
 import { groupByKey, sortByKey } from "@/lib/core/collections";
 import { countMinutesBetween } from "@/lib/core/dates";
 import type { Barn, Profile, ProfileRecords, Role } from "@/lib/core/records";
+import { isTrainer } from "@/lib/permissions";
 
 const NOON = "12:00";
 /** An item that several profiles see belongs to the one that takes part in it most directly. */
@@ -39,7 +40,7 @@ export function listCombinedEntries(sources: ProfileRecords[], nowMs: number): C
 export function findTrainerOverlaps(entries: CombinedEntry[]): Map<string, CombinedEntry> {
   const lessons = entries
     .flatMap((entry) =>
-      entry.interval && entry.profile.role === "trainer" ? [{ ...entry, ...entry.interval }] : [],
+      entry.interval && isTrainer(entry.profile) ? [{ ...entry, ...entry.interval }] : [],
     )
     .sort((first, second) => first.startMs - second.startMs);
   const overlaps = new Map<string, CombinedEntry>();

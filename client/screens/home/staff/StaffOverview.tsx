@@ -3,13 +3,14 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { Section } from "@/components/lists/Section";
-import { useAccess, useBarnTime } from "@/hooks/useClock";
+import { useBarnTime } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenRoute";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { hasEnded, listAgendaItems } from "@/lib/bookings/agenda";
-import { canWrite } from "@/lib/core/access";
 import { sortByKey } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
+import { canManageBarn } from "@/lib/permissions";
 import { AgendaList } from "@/screens/home/AgendaList";
 import { HomeBanners } from "@/screens/home/HomeBanners";
 import { HomePrompt } from "@/screens/home/HomePrompt";
@@ -28,7 +29,7 @@ export function StaffOverview({ onOpenBoard }: { onOpenBoard: () => void }): Rea
   const records = useRecords();
   const profile = useProfile();
   const now = useBarnTime();
-  const hasWriteAccess = canWrite(useAccess());
+  const hasWriteAccess = useCanWrite();
   const { isDismissed, dismissPrompt } = usePromptDismissal();
 
   const items = listAgendaItems(records, profile, now.date);
@@ -39,7 +40,7 @@ export function StaffOverview({ onOpenBoard }: { onOpenBoard: () => void }): Rea
     ({ date, start }) => `${date} ${start ?? WHOLE_DAY.end}`,
   );
   const isSettingUp =
-    profile.role === "barn" &&
+    canManageBarn(profile) &&
     hasWriteAccess &&
     !isDismissed(SETUP_PROMPT_ID) &&
     !getSetupProgress(records).hasBooking;

@@ -10,6 +10,7 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useOpenRoute, useOpenTab } from "@/hooks/useOpenRoute";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { listPendingProfiles } from "@/lib/memberships/roster";
+import { canManageBarn } from "@/lib/permissions";
 import { listStaffTasks, type StaffTask } from "@/screens/home/staff/staff-tasks";
 import { dateFormatter } from "@/services/locale";
 
@@ -20,7 +21,7 @@ export function StaffTasks(): ReactNode {
   const viewer = useProfile();
   const now = useBarnTime();
   const tasks = listStaffTasks(records, viewer, now, dateFormatter);
-  const pendingProfiles = viewer.role === "barn" ? listPendingProfiles(records) : [];
+  const pendingProfiles = canManageBarn(viewer) ? listPendingProfiles(records) : [];
   const [pendingProfile] = pendingProfiles;
   if (!pendingProfile && tasks.length === 0) return null;
 

@@ -4,6 +4,7 @@ import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName, listBookableTrainers, listMembers } from "@/lib/core/selectors";
 import { formatCount } from "@/lib/core/text";
 import { describeMissingHorse, listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
+import { canManageBarn } from "@/lib/permissions";
 import type { StackRoute } from "@/types/routes";
 
 /** Further clients without a trainer share one task, so that today's schedule stays near the top. */
@@ -25,10 +26,9 @@ export function listStaffTasks(
   now: BarnTime,
   dateFormatter: DateFormatter,
 ): StaffTask[] {
-  const memberTasks =
-    viewer.role === "barn"
-      ? [...listUnassignedClientTasks(records), ...listExpiredTrainerTasks(records)]
-      : [];
+  const memberTasks = canManageBarn(viewer)
+    ? [...listUnassignedClientTasks(records), ...listExpiredTrainerTasks(records)]
+    : [];
   return [...memberTasks, findMissingHorsesTask(records, now, dateFormatter)].filter(
     (task) => task !== null,
   );

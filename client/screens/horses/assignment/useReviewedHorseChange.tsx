@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from "react";
 
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
-import { useRuleContext } from "@/hooks/useBookingContext";
-import { useAccess } from "@/hooks/useClock";
-import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useBookingContext } from "@/hooks/useBookingContext";
+import { useCanWrite } from "@/hooks/usePermissions";
+import { useProfileSession } from "@/hooks/useProfileSession";
 import { isLessonItem } from "@/lib/bookings/agenda";
 import { buildCancellationDraft } from "@/lib/bookings/cancellation";
-import { canWrite } from "@/lib/core/access";
 import { findAffectedBookings } from "@/screens/horses/affected-bookings";
 import { HorseSwapSheet } from "@/screens/horses/assignment/HorseSwapSheet";
 import type { MutationDraft } from "@/types/mutations";
@@ -25,9 +24,8 @@ interface HorseReview {
 
 export function useReviewedHorseChange(horseId: string, onSaved: () => void): ReviewedHorseChange {
   const session = useProfileSession();
-  const records = useRecords();
-  const context = useRuleContext();
-  const hasWriteAccess = canWrite(useAccess());
+  const context = useBookingContext();
+  const hasWriteAccess = useCanWrite();
   const [review, setReview] = useState<HorseReview>();
   const closeReview = (): void => setReview(undefined);
 
@@ -38,16 +36,16 @@ export function useReviewedHorseChange(horseId: string, onSaved: () => void): Re
   }
 
   async function saveDrafts(drafts: MutationDraft[]): Promise<void> {
-    const { items, busyCount } = findAffectedBookings(records, horseId, drafts, context);
+    const { items, busyCount } = findAffectedBookings(horseId, drafts, context);
     // Without write access the queue refuses the drafts, so there is nothing to review.
     if (!hasWriteAccess || items.length + busyCount === 0) return enqueueDrafts(drafts);
-    const canSwap = items.some(isLessonItem) && records.horses.length > 1;
+    const canSwap = items.some(isLessonItem) && context.records.horses.length > 1;
     setReview({ drafts, hasSwapStep: canSwap || busyCount > 0 });
   }
 
   function renderSheet({ drafts, hasSwapStep }: HorseReview): ReactNode {
     // Derived on each render, so that a swapped lesson leaves the list and is never cancelled.
-    const { items, busyCount } = findAffectedBookings(records, horseId, drafts, context);
+    const { items, busyCount } = findAffectedBookings(horseId, drafts, context);
     const sheetProps = {
       items,
       onKeepItems: () => enqueueDrafts(drafts),

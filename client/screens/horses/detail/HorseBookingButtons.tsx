@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { BookingButtonRow } from "@/components/booking/BookingButtonRow";
 import { useProfile } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
+import { isClient, isTrainer } from "@/lib/permissions";
 
 interface HorseBookingButtonsProps {
   horseId: string;
@@ -10,10 +11,10 @@ interface HorseBookingButtonsProps {
 }
 
 export function HorseBookingButtons({ horseId, owner }: HorseBookingButtonsProps): ReactNode {
-  const { role, offersLessons, offersTraining } = useProfile();
-  const canBookLesson = role !== "trainer" || offersLessons;
-  const canBookTraining = role !== "trainer" || offersTraining;
-  const clientProfileId = owner.role === "client" ? owner.id : undefined;
+  const viewer = useProfile();
+  const canBookLesson = !isTrainer(viewer) || viewer.offersLessons;
+  const canBookTraining = !isTrainer(viewer) || viewer.offersTraining;
+  const clientProfileId = isClient(owner) ? owner.id : undefined;
   return (
     <BookingButtonRow
       lessonPrefill={canBookLesson ? { horseId, clientProfileId } : null}

@@ -10,6 +10,7 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { insertDateHeadings } from "@/lib/bookings/agenda";
 import { getMonthStart } from "@/lib/core/dates";
+import { isTrainer } from "@/lib/permissions";
 import { listHorseBookings } from "@/screens/horses/affected-bookings";
 import { formatDate } from "@/services/locale";
 
@@ -19,14 +20,14 @@ const PAGE_SIZE = 10;
 export function HorseBookingsSection({ horseId }: { horseId: string }): ReactNode {
   const navigation = useNavigation();
   const now = useBarnTime();
-  const isTrainer = useProfile().role === "trainer";
+  const viewer = useProfile();
   const bookings = listHorseBookings(useRecords(), horseId, now);
   const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
   const rows = insertDateHeadings(bookings.slice(0, visibleCount), ({ date }) =>
     getMonthStart(date),
   );
   return (
-    <Section title={isTrainer ? "Coming up with you" : "Coming up"}>
+    <Section title={isTrainer(viewer) ? "Coming up with you" : "Coming up"}>
       {rows.map((row) =>
         row.type === "booking" ? (
           <BookingCard

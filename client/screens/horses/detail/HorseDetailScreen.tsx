@@ -8,13 +8,12 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useAction } from "@/hooks/useAction";
-import { useAccess } from "@/hooks/useClock";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
-import { canWrite } from "@/lib/core/access";
 import { findById } from "@/lib/core/collections";
 import { isLessonHorse, isMember } from "@/lib/core/selectors";
-import { canEditHorse } from "@/lib/horses/permissions";
+import { canEditHorse } from "@/lib/permissions";
 import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
 import { HorseBookingButtons } from "@/screens/horses/detail/HorseBookingButtons";
 import { HorseBookingsSection } from "@/screens/horses/detail/HorseBookingsSection";
@@ -28,7 +27,7 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<"HorseDetai
   const { horseId } = route.params;
   const records = useRecords();
   const viewer = useProfile();
-  const hasWriteAccess = canWrite(useAccess());
+  const hasWriteAccess = useCanWrite();
   const { confirmAction } = useServices();
   const { saveDrafts, reviewSheet } = useReviewedHorseChange(horseId, navigation.goBack);
   const deletion = useAction(async (horseName: string) => {
@@ -44,7 +43,7 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<"HorseDetai
 
   const horse = findById(records.horses, horseId);
   if (!horse) return <MissingHorseScreen />;
-  const canEdit = hasWriteAccess && canEditHorse(records, viewer, horse);
+  const canEdit = hasWriteAccess && canEditHorse(viewer, records.barn, horse.ownerProfileId);
   const owner = findById(records.profiles.filter(isMember), horse.ownerProfileId);
   const editAction: HeaderAction = {
     icon: "create-outline",

@@ -13,6 +13,7 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/core/collections";
+import { canManageBarn, isStaff } from "@/lib/permissions";
 import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
 import {
   buildHorseDrafts,
@@ -75,8 +76,8 @@ export function EditHorseScreen({ navigation, route }: ScreenProps<"EditHorse">)
         hint="Only the owner, the trainers and the barn see these."
         multiline
       />
-      {viewer.role !== "client" && <OwnershipFields control={control} isNew={isNew} />}
-      {viewer.role === "barn" && <TrainerField control={control} />}
+      {isStaff(viewer) && <OwnershipFields control={control} isNew={isNew} />}
+      {canManageBarn(viewer) && <TrainerField control={control} />}
       {reviewSheet}
     </Screen>
   );

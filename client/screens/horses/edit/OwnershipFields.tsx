@@ -11,6 +11,7 @@ import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { sortByName } from "@/lib/core/collections";
 import { isMember } from "@/lib/core/selectors";
+import { canManageBarn, isBarnProfile } from "@/lib/permissions";
 import { DEFAULT_MAX_LESSONS_PER_DAY, type HorseValues } from "@/screens/horses/edit/horse-form";
 
 interface OwnershipFieldsProps {
@@ -21,7 +22,7 @@ interface OwnershipFieldsProps {
 /** Staff's choice between a lesson horse, with its daily maximum, and a member's horse. */
 export function OwnershipFields({ control, isNew }: OwnershipFieldsProps): ReactNode {
   const records = useRecords();
-  const isBarn = useProfile().role === "barn";
+  const canManage = canManageBarn(useProfile());
   const { field: barnField } = useController({
     control,
     name: "isOwnedByBarn",
@@ -33,10 +34,10 @@ export function OwnershipFields({ control, isNew }: OwnershipFieldsProps): React
 
   // A former member stays selectable for a horse that they already own.
   const owners = records.profiles.filter(
-    (profile) => profile.role !== "barn" && (isMember(profile) || profile.id === memberField.value),
+    (profile) => !isBarnProfile(profile) && (isMember(profile) || profile.id === memberField.value),
   );
   const ownerOptions = sortByName(owners, ({ displayName }) => displayName).map(buildProfileOption);
-  const canChangeOwner = (isBarn || isNew) && owners.length > 0;
+  const canChangeOwner = (canManage || isNew) && owners.length > 0;
 
   if (!canChangeOwner && !isOwnedByBarn) return null;
   return (
@@ -50,7 +51,7 @@ export function OwnershipFields({ control, isNew }: OwnershipFieldsProps): React
             onChange={barnField.onChange}
           />
         )}
-        {isBarn && !isOwnedByBarn && (
+        {canManage && !isOwnedByBarn && (
           <PickerRow
             title="Owner"
             icon="person-outline"

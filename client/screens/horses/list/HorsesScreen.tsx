@@ -6,10 +6,10 @@ import { PastureScene } from "@/components/illustrations/PastureScene";
 import { Screen } from "@/components/layout/Screen";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { StatusBanners } from "@/components/status/StatusBanners";
-import { useAccess } from "@/hooks/useClock";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { canWrite } from "@/lib/core/access";
 import { isLessonHorse, listHorses } from "@/lib/core/selectors";
+import { isClient } from "@/lib/permissions";
 import { HorseList } from "@/screens/horses/list/HorseList";
 import { WeekWorkload } from "@/screens/horses/workload/WeekWorkload";
 import type { ScreenProps } from "@/types/routes";
@@ -21,13 +21,16 @@ const VIEW_OPTIONS = [
 
 export function HorsesScreen({ navigation }: ScreenProps<"Horses">): ReactNode {
   const records = useRecords();
-  const isClient = useProfile().role === "client";
-  const canAdd = canWrite(useAccess());
+  const viewer = useProfile();
+  const canAdd = useCanWrite();
   const [view, setView] = useState<"list" | "workload">("list");
   const lessonHorses = listHorses(records).filter((horse) => isLessonHorse(records, horse));
   const hasWorkload = lessonHorses.length > 0;
 
-  const titleProps = { title: isClient ? "My horses" : "Horses", subtitle: records.barn.name };
+  const titleProps = {
+    title: isClient(viewer) ? "My horses" : "Horses",
+    subtitle: records.barn.name,
+  };
   const header = (
     <>
       <StatusBanners />
@@ -46,7 +49,7 @@ export function HorsesScreen({ navigation }: ScreenProps<"Horses">): ReactNode {
           illustration={<PastureScene />}
           title="No horses yet"
           message={
-            isClient
+            isClient(viewer)
               ? "Add your horse to book training days, or to ride it in your lessons."
               : "Add the lesson horses to match them with riders and see how much each one works."
           }

@@ -10,6 +10,7 @@ import { useProfile } from "@/hooks/useProfileSession";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
 import { getWeekStart, includesDate, listDates, shiftDate } from "@/lib/core/dates";
 import { getDayLoad } from "@/lib/horses/workload";
+import { isTrainer } from "@/lib/permissions";
 import { WorkloadRow } from "@/screens/horses/workload/WorkloadRow";
 import { FIRST_WEEKDAY, formatDate, formatDateRange } from "@/services/locale";
 import type { HorseRecord } from "@/types/api.generated";
@@ -28,7 +29,7 @@ interface WeekWorkloadProps {
 export function WeekWorkload({ horses, onOpenHorse }: WeekWorkloadProps): ReactNode {
   const context = useRuleContext();
   const { schedule, now } = context;
-  const { role } = useProfile();
+  const viewer = useProfile();
   const [weekOffset, setWeekOffset] = useState(0);
   const startDate = shiftDate(getWeekStart(now.date, FIRST_WEEKDAY), 7 * weekOffset);
   const dates = listDates(startDate, 7);
@@ -65,7 +66,7 @@ export function WeekWorkload({ horses, onOpenHorse }: WeekWorkloadProps): ReactN
         icon="moon-outline"
         text="Each day shows rides out of the daily maximum. A moon marks a rest day."
       />
-      {role === "trainer" && startDate < now.date && (
+      {isTrainer(viewer) && startDate < now.date && (
         <IconNote icon="eye-off-outline" text="Days before today count only your own lessons." />
       )}
     </Box>

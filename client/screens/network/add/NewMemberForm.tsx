@@ -8,13 +8,14 @@ import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { canManageBarn } from "@/lib/permissions";
 import {
   NEW_PROFILE_VALUES,
   PROFILE_SCHEMA,
   type ProfileValues,
 } from "@/lib/profiles/profile-form";
-import { useCanManageBarn } from "@/screens/network/usePermissions";
 
 interface NewMemberFormProps {
   title: string;
@@ -35,7 +36,7 @@ export function NewMemberForm({
 }: NewMemberFormProps): ReactNode {
   const session = useProfileSession();
   const { barn } = useRecords();
-  const canManageBarn = useCanManageBarn();
+  const canManage = useWritePermission(canManageBarn);
   const form = useForm({
     resolver: zodResolver(PROFILE_SCHEMA),
     defaultValues: NEW_PROFILE_VALUES,
@@ -52,7 +53,7 @@ export function NewMemberForm({
       label={submitLabel}
       control={control}
       submit={submission}
-      isDisabled={!canManageBarn}
+      isDisabled={!canManage}
     />
   );
   return (

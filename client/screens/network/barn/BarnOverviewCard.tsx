@@ -8,21 +8,22 @@ import { BarnCover } from "@/components/listing/BarnCover";
 import { JoinCodeButton } from "@/components/membership/JoinCodeButton";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { useAccess } from "@/hooks/useClock";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { canManageBarn } from "@/lib/permissions";
 import { CoverPhotoButton } from "@/screens/network/barn/CoverPhotoButton";
 import { ListingRow } from "@/screens/network/barn/ListingRow";
 import { describeBarnStatus } from "@/screens/network/descriptions";
-import { useCanManageBarn } from "@/screens/network/usePermissions";
 
 export function BarnOverviewCard(): ReactNode {
   const { barn } = useRecords();
-  const { role } = useProfile();
+  const viewer = useProfile();
   const access = useAccess();
-  const canManageBarn = useCanManageBarn();
+  const canManage = useWritePermission(canManageBarn);
   return (
     <Card padding="none">
       <BarnCover barn={barn} />
-      {canManageBarn && <CoverPhotoButton />}
+      {canManage && <CoverPhotoButton />}
       <Box paddingHorizontal="l" paddingVertical="m" gap="s">
         <Box
           flexDirection="row"
@@ -37,9 +38,9 @@ export function BarnOverviewCard(): ReactNode {
             </Text>
             {barn.locale !== "" && <Text variant="secondary">{barn.locale}</Text>}
           </Box>
-          <StatusChip {...describeBarnStatus(barn, role, access)} />
+          <StatusChip {...describeBarnStatus(barn, viewer, access)} />
         </Box>
-        {canManageBarn && barn.joinCode ? <JoinCodeButton joinCode={barn.joinCode} /> : null}
+        {canManage && barn.joinCode ? <JoinCodeButton joinCode={barn.joinCode} /> : null}
       </Box>
       <Divider />
       <ListingRow />

@@ -7,16 +7,17 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { listHorses } from "@/lib/core/selectors";
 import { formatList } from "@/lib/core/text";
+import { isClient } from "@/lib/permissions";
 
 export function HorsesCard(): ReactNode {
   const navigation = useNavigation();
   const horseNames = listHorses(useRecords()).map(({ name }) => name);
-  const isClient = useProfile().role === "client";
-  const summary = isClient ? formatList(horseNames) : `${horseNames.length} at the barn`;
+  const viewer = useProfile();
+  const summary = isClient(viewer) ? formatList(horseNames) : `${horseNames.length} at the barn`;
   return (
     <RowGroup>
       <ListRow
-        title={isClient ? "Your horses" : "Horses"}
+        title={isClient(viewer) ? "Your horses" : "Horses"}
         subtitle={horseNames.length > 0 ? summary : "None yet"}
         leading={<IconTile icon="heart-outline" tone="training" />}
         onPress={() => navigation.navigate("Horses")}

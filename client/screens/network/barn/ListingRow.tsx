@@ -6,18 +6,19 @@ import { Sheet } from "@/components/layout/Sheet";
 import { ListingCard } from "@/components/listing/ListingCard";
 import { ListRow } from "@/components/lists/ListRow";
 import { useAccess } from "@/hooks/useClock";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { formatList } from "@/lib/core/text";
+import { canManageBarn, isBarnProfile } from "@/lib/permissions";
 import { describeListing } from "@/screens/network/descriptions";
-import { useCanManageBarn } from "@/screens/network/usePermissions";
 
 /** Opens the barn's description, categories and website, and tells its owner when it is listed. */
 export function ListingRow(): ReactNode {
   const navigation = useNavigation();
   const { barn } = useRecords();
-  const isOwner = useProfile().role === "barn";
+  const isOwner = isBarnProfile(useProfile());
   const access = useAccess();
-  const canManageBarn = useCanManageBarn();
+  const canManage = useWritePermission(canManageBarn);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = isOwner ? "Your listing" : "About this barn";
 
@@ -50,7 +51,7 @@ export function ListingRow(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={title} onClose={() => setIsSheetOpen(false)} footer={canManageBarn && footer}>
+        <Sheet title={title} onClose={() => setIsSheetOpen(false)} footer={canManage && footer}>
           <ListingCard barn={barn} />
         </Sheet>
       )}

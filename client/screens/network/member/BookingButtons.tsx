@@ -4,6 +4,7 @@ import { BookingButtonRow } from "@/components/booking/BookingButtonRow";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
 import { listMemberHorses } from "@/lib/core/selectors";
+import { isTrainer } from "@/lib/permissions";
 
 interface BookingButtonsProps {
   member: Profile;
@@ -17,8 +18,9 @@ export function BookingButtons({
   canBookTraining,
 }: BookingButtonsProps): ReactNode {
   const records = useRecords();
-  const params =
-    member.role === "trainer" ? { trainerProfileId: member.id } : { clientProfileId: member.id };
+  const params = isTrainer(member)
+    ? { trainerProfileId: member.id }
+    : { clientProfileId: member.id };
   const horseId = listMemberHorses(records, member.id)[0]?.id;
   return (
     <BookingButtonRow

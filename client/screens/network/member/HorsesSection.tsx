@@ -6,10 +6,11 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { NoteCard } from "@/components/messages/NoteCard";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
 import { getProfileName, listMemberHorses } from "@/lib/core/selectors";
-import { useCanEditMember } from "@/screens/network/usePermissions";
+import { canEditProfile, isClient } from "@/lib/permissions";
 import type { HorseRecord } from "@/types/api.generated";
 
 interface HorsesSectionProps {
@@ -20,8 +21,7 @@ interface HorsesSectionProps {
 export function HorsesSection({ member }: HorsesSectionProps): ReactNode {
   const navigation = useNavigation();
   const records = useRecords();
-  const isClient = member.role === "client";
-  const canAdd = useCanEditMember(member) && isClient;
+  const canAdd = useWritePermission((actor) => canEditProfile(actor, member)) && isClient(member);
   const horses = listMemberHorses(records, member.id);
   const action = {
     label: "Add a horse",
@@ -33,7 +33,7 @@ export function HorsesSection({ member }: HorsesSectionProps): ReactNode {
     return assignedTrainerId ? `Trains with ${getProfileName(records, assignedTrainerId)}` : "";
   }
 
-  if (!isClient && horses.length === 0) return null;
+  if (!isClient(member) && horses.length === 0) return null;
   return (
     <Section title="Horses" action={canAdd ? action : undefined}>
       {horses.length > 0 ? (

@@ -5,11 +5,12 @@ import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
+import { canEditProfile, canManageBarn, isTrainer } from "@/lib/permissions";
 import { listLinkCandidates } from "@/screens/network/transfer/effects";
-import { useCanEditMember, useCanManageBarn } from "@/screens/network/usePermissions";
 
 interface ManagementSectionProps {
   /** A member, or a pending profile. */
@@ -19,17 +20,16 @@ interface ManagementSectionProps {
 export function ManagementSection({ member }: ManagementSectionProps): ReactNode {
   const navigation = useNavigation();
   const records = useRecords();
-  const canManageBarn = useCanManageBarn();
-  const canEdit = useCanEditMember(member);
+  const canManage = useWritePermission(canManageBarn);
+  const canEdit = useWritePermission((actor) => canEditProfile(actor, member));
   if (!canEdit) return null;
   const profileId = member.id;
-  const isTrainer = member.role === "trainer";
-  const hasAvailability = isTrainer && isMember(member);
+  const hasAvailability = isTrainer(member) && isMember(member);
   return (
     <Section title="Manage">
       <RowGroup>
         <ListRow
-          title={isTrainer ? "Edit name and offers" : "Edit name"}
+          title={isTrainer(member) ? "Edit name and offers" : "Edit name"}
           leading={<IconTile icon="create-outline" />}
           onPress={() => navigation.navigate("EditProfile", { profileId })}
         />
@@ -47,7 +47,7 @@ export function ManagementSection({ member }: ManagementSectionProps): ReactNode
             onPress={() => navigation.navigate("HorseLimits", { trainerProfileId: profileId })}
           />
         )}
-        {canManageBarn && listLinkCandidates(records, member).length > 0 && (
+        {canManage && listLinkCandidates(records, member).length > 0 && (
           <ListRow
             title="Link an earlier profile"
             subtitle="From the free month or a lost phone"
@@ -55,7 +55,7 @@ export function ManagementSection({ member }: ManagementSectionProps): ReactNode
             onPress={() => navigation.navigate("LinkMember", { profileId })}
           />
         )}
-        {canManageBarn && isMember(member) && (
+        {canManage && isMember(member) && (
           <ListRow
             title="Remove from the barn"
             titleColor="danger"

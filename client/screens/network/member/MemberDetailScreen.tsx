@@ -7,14 +7,13 @@ import { MembershipDecision } from "@/components/membership/MembershipDecision";
 import { Banner } from "@/components/messages/Banner";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { MembershipNotice } from "@/components/status/MembershipNotice";
-import { useAccess } from "@/hooks/useClock";
+import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { canWrite } from "@/lib/core/access";
 import { findById } from "@/lib/core/collections";
 import { ROLE_NAMES } from "@/lib/core/labels";
 import type { Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
-import { canSeeRecordsOf } from "@/lib/memberships/permissions";
+import { canSeeRecordsOf, isBarnProfile, isTrainer } from "@/lib/permissions";
 import { BarnOverviewCard } from "@/screens/network/barn/BarnOverviewCard";
 import { HorsesCard } from "@/screens/network/barn/HorsesCard";
 import { getBookableKinds } from "@/screens/network/member/bookable-kinds";
@@ -34,7 +33,7 @@ export function MemberDetailScreen({ route }: ScreenProps<"MemberDetail">): Reac
   const viewer = useProfile();
   const profile = findById(records.profiles, route.params.profileId);
   if (!profile) return <MissingMemberScreen />;
-  if (profile.role === "barn") {
+  if (isBarnProfile(profile)) {
     return (
       <Screen title={ROLE_NAMES.barn} subtitle={records.barn.name}>
         <AccessBanner />
@@ -70,12 +69,10 @@ export function MemberDetailScreen({ route }: ScreenProps<"MemberDetail">): Reac
 function CurrentMemberScreen({ member }: { member: Profile }): ReactNode {
   const records = useRecords();
   const viewer = useProfile();
-  const access = useAccess();
+  const hasWriteAccess = useCanWrite();
   const bookableKinds = getBookableKinds(records, viewer, member);
-  const canBook =
-    canWrite(access) && (bookableKinds.canBookLesson || bookableKinds.canBookTraining);
+  const canBook = hasWriteAccess && (bookableKinds.canBookLesson || bookableKinds.canBookTraining);
   const canSeeRecords = canSeeRecordsOf(viewer, member);
-  const isTrainer = member.role === "trainer";
   return (
     <Screen
       title={ROLE_NAMES[member.role]}
@@ -84,8 +81,8 @@ function CurrentMemberScreen({ member }: { member: Profile }): ReactNode {
     >
       <AccessBanner />
       <MemberSummaryCard member={member} />
-      {canSeeRecords && !isTrainer && <TrainerSection client={member} />}
-      {canSeeRecords || isTrainer ? (
+      {canSeeRecords && !isTrainer(member) && <TrainerSection client={member} />}
+      {canSeeRecords || isTrainer(member) ? (
         <UpcomingSection member={member} />
       ) : (
         <Banner
@@ -94,7 +91,7 @@ function CurrentMemberScreen({ member }: { member: Profile }): ReactNode {
           message="Their bookings and horses are private, and so are yours."
         />
       )}
-      {canSeeRecords && isTrainer && <ClientsSection trainer={member} />}
+      {canSeeRecords && isTrainer(member) && <ClientsSection trainer={member} />}
       {canSeeRecords && <HorsesSection member={member} />}
       <ManagementSection member={member} />
     </Screen>

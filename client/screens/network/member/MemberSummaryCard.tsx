@@ -13,6 +13,7 @@ import type { Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { describeMemberState, describeOffers } from "@/lib/memberships/roster";
+import { isTrainer } from "@/lib/permissions";
 import { describeMemberAccess } from "@/screens/network/descriptions";
 
 interface MemberSummaryCardProps {
@@ -36,7 +37,7 @@ export function MemberSummaryCard({ member }: MemberSummaryCardProps): ReactNode
           <Text variant="secondary">
             {joinDetails(
               member.id === viewer.id && "You",
-              member.role === "trainer" ? describeOffers(member) : ROLE_NAMES.client,
+              isTrainer(member) ? describeOffers(member) : ROLE_NAMES.client,
             )}
           </Text>
           <StatusChip {...describeMemberState(member)} />

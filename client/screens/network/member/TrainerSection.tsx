@@ -7,11 +7,12 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ClientTrainerPicker } from "@/components/membership/ClientTrainerPicker";
 import { useTrainerOptions } from "@/components/membership/useTrainerOptions";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
 import { findAssignedTrainer } from "@/lib/core/selectors";
+import { canManageBarn } from "@/lib/permissions";
 import { MemberRow } from "@/screens/network/MemberRow";
-import { useCanManageBarn } from "@/screens/network/usePermissions";
 
 interface TrainerSectionProps {
   client: Profile;
@@ -21,7 +22,7 @@ interface TrainerSectionProps {
 export function TrainerSection({ client }: TrainerSectionProps): ReactNode {
   const trainer = findAssignedTrainer(useRecords(), client.id);
   const trainerOptions = useTrainerOptions();
-  const canAssign = useCanManageBarn() && trainerOptions.length > 0;
+  const canAssign = useWritePermission(canManageBarn) && trainerOptions.length > 0;
 
   function renderSection(openPicker: () => void): ReactNode {
     return (

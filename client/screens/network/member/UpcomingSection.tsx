@@ -8,6 +8,7 @@ import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { getDetailRoute, listUpcomingItems } from "@/lib/bookings/agenda";
 import type { Profile } from "@/lib/core/records";
+import { canManageProfile } from "@/lib/permissions";
 
 const PREVIEW_ITEM_COUNT = 3;
 
@@ -19,7 +20,7 @@ export function UpcomingSection({ member }: UpcomingSectionProps): ReactNode {
   const openRoute = useOpenRoute();
   const viewer = useProfile();
   const items = listUpcomingItems(useRecords(), member, useRuleContext());
-  const seesEveryBooking = viewer.role === "barn" || viewer.id === member.id;
+  const seesEveryBooking = canManageProfile(viewer, member.id);
   const action = {
     label: "See all",
     onPress: () => openRoute({ name: "MemberSchedule", params: { profileId: member.id } }),

@@ -1,5 +1,6 @@
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMemberHorses } from "@/lib/core/selectors";
+import { canManageProfile, isClient, isTrainer } from "@/lib/permissions";
 
 /** Decides what `viewer` can book for the client, or with the trainer, that `member` is. */
 export function getBookableKinds(
@@ -7,9 +8,9 @@ export function getBookableKinds(
   viewer: Profile,
   member: Profile,
 ): { canBookLesson: boolean; canBookTraining: boolean } {
-  const trainer = [viewer, member].find(({ role }) => role === "trainer");
+  const trainer = [viewer, member].find(isTrainer);
   const isAllowed = isBookingParty(records, viewer, member) && trainer?.state !== "expired";
-  const hasHorse = member.role === "trainer" || listMemberHorses(records, member.id).length > 0;
+  const hasHorse = isTrainer(member) || listMemberHorses(records, member.id).length > 0;
   return {
     canBookLesson: isAllowed && (trainer?.offersLessons ?? true),
     canBookTraining: isAllowed && hasHorse && (trainer?.offersTraining ?? true),
@@ -17,7 +18,7 @@ export function getBookableKinds(
 }
 
 function isBookingParty(records: BarnRecords, viewer: Profile, member: Profile): boolean {
-  if (viewer.role === "barn" || viewer.id === member.id) return true;
-  if (viewer.role === "trainer") return member.role === "client";
+  if (canManageProfile(viewer, member.id)) return true;
+  if (isTrainer(viewer)) return isClient(member);
   return findAssignedTrainer(records, viewer.id)?.id === member.id;
 }

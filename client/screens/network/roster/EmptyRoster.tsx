@@ -9,16 +9,16 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { ShareCodeButton } from "@/components/membership/ShareCodeButton";
 import { NoteCard } from "@/components/messages/NoteCard";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
-import { useCanManageBarn } from "@/screens/network/usePermissions";
+import { canManageBarn } from "@/lib/permissions";
 
 /** Shows the three actions that add a barn's first member. */
 export function EmptyRoster(): ReactNode {
   const navigation = useNavigation();
   const { joinCode } = useRecords().barn;
-  const canManageBarn = useCanManageBarn();
-  if (!canManageBarn || !joinCode)
-    return <NoteCard message="No members yet. Renew to invite them." />;
+  const canManage = useWritePermission(canManageBarn);
+  if (!canManage || !joinCode) return <NoteCard message="No members yet. Renew to invite them." />;
   return (
     <RowGroup>
       <Box padding="l" gap="m">

@@ -14,6 +14,7 @@ import { useRefreshControl } from "@/hooks/useRefreshControl";
 import type { Profile } from "@/lib/core/records";
 import { isMember, listMembers } from "@/lib/core/selectors";
 import { listPendingProfiles, searchProfiles } from "@/lib/memberships/roster";
+import { isBarnProfile } from "@/lib/permissions";
 import { BarnOverviewCard } from "@/screens/network/barn/BarnOverviewCard";
 import { HorsesCard } from "@/screens/network/barn/HorsesCard";
 import { EmptyRoster } from "@/screens/network/roster/EmptyRoster";
@@ -58,7 +59,7 @@ function Roster(): ReactNode {
   const [query, setQuery] = useState("");
   const isSearching = query.trim() !== "";
   const memberCount = records.profiles.filter(
-    (profile) => profile.role !== "barn" && isMember(profile),
+    (profile) => !isBarnProfile(profile) && isMember(profile),
   ).length;
   const pendingProfiles = searchProfiles(listPendingProfiles(records), query);
   const items = ROSTER_ROLES.flatMap((role) => {

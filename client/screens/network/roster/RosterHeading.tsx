@@ -4,9 +4,10 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/base/Box";
 import { Section } from "@/components/lists/Section";
 import { NoteCard } from "@/components/messages/NoteCard";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import { findOwnerTrainer } from "@/lib/memberships/roster";
-import { useCanManageBarn } from "@/screens/network/usePermissions";
+import { canManageBarn, isClient } from "@/lib/permissions";
 
 export const ROSTER_ROLES = ["trainer", "client"] as const;
 export type RosterRole = (typeof ROSTER_ROLES)[number];
@@ -34,7 +35,8 @@ interface RosterHeadingProps {
 export function RosterHeading({ role, memberCount }: RosterHeadingProps): ReactNode {
   const navigation = useNavigation();
   const records = useRecords();
-  const canAdd = useCanManageBarn() && (role === "client" || !findOwnerTrainer(records));
+  const canAdd =
+    useWritePermission(canManageBarn) && (isClient({ role }) || !findOwnerTrainer(records));
   const { title, actionLabel, routeName, emptyMessage } = HEADINGS[role];
   const action = { label: actionLabel, onPress: () => navigation.navigate(routeName) };
   return (

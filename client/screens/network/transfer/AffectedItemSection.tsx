@@ -8,7 +8,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import type { Tone } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
-import { useRecords } from "@/hooks/useProfileSession";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { type AgendaItem, getDetailRoute } from "@/lib/bookings/agenda";
 import { getBookingTitle } from "@/lib/bookings/descriptions";
 import { joinDetails } from "@/lib/core/text";
@@ -31,6 +31,7 @@ export function AffectedItemSection({
   items,
 }: AffectedItemSectionProps): ReactNode {
   const records = useRecords();
+  const viewer = useProfile();
   const openRoute = useOpenRoute();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (items.length === 0) return null;
@@ -43,7 +44,7 @@ export function AffectedItemSection({
         {items.slice(0, visibleCount).map((item) => (
           <ListRow
             key={item.id}
-            title={item.type === "booking" ? getBookingTitle(records, item, "barn") : item.title}
+            title={item.type === "booking" ? getBookingTitle(records, item, viewer) : item.title}
             subtitle={joinDetails(formatDate(item.date, "short"), formatBookingTime(item))}
             leading={<IconTile icon="alert-circle-outline" tone={tone} />}
             onPress={() => openRoute(getDetailRoute(item))}

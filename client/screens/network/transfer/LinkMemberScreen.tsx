@@ -13,19 +13,20 @@ import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useRuleContext } from "@/hooks/useBookingContext";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { listUpcomingItems } from "@/lib/bookings/agenda";
 import { findById } from "@/lib/core/collections";
 import { isMember } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { describeRosterMember } from "@/lib/memberships/roster";
+import { canManageBarn } from "@/lib/permissions";
 import { MissingMemberScreen } from "@/screens/network/MissingMemberScreen";
 import { OutcomeScreen } from "@/screens/network/OutcomeScreen";
 import { ConflictSection } from "@/screens/network/transfer/ConflictSection";
 import { listLinkCandidates, listLinkEffects } from "@/screens/network/transfer/effects";
 import { EffectSection } from "@/screens/network/transfer/EffectSection";
 import { useTransfer } from "@/screens/network/transfer/useTransfer";
-import { useCanManageBarn } from "@/screens/network/usePermissions";
 import { linkProfiles } from "@/services/api/members";
 import type { ScreenProps } from "@/types/routes";
 
@@ -35,7 +36,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
   const records = useRecords();
   const viewer = useProfile();
   const context = useRuleContext();
-  const canManageBarn = useCanManageBarn();
+  const canManage = useWritePermission(canManageBarn);
   const transfer = useTransfer();
   const newProfile = findById(records.profiles, route.params.profileId);
   const oldProfile = findById(records.profiles, transfer.counterpartId);
@@ -90,7 +91,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
     </>
   );
   return (
-    <Screen title={SCREEN_TITLE} subtitle={displayName} footer={canManageBarn && footer}>
+    <Screen title={SCREEN_TITLE} subtitle={displayName} footer={canManage && footer}>
       <AccessBanner />
       <Text color="secondaryText">
         If one person has two profiles, move everything from the earlier one, which is then closed.

@@ -11,6 +11,7 @@ import { useTrainerOptions } from "@/components/membership/useTrainerOptions";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useRuleContext } from "@/hooks/useBookingContext";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import { listUnavailableItems, listUpcomingItems } from "@/lib/bookings/agenda";
 import { summarizeItems } from "@/lib/bookings/descriptions";
@@ -18,6 +19,7 @@ import { findById } from "@/lib/core/collections";
 import type { Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
 import { getFirstName } from "@/lib/core/text";
+import { canManageBarn, isTrainer } from "@/lib/permissions";
 import { MissingMemberScreen } from "@/screens/network/MissingMemberScreen";
 import { OutcomeScreen } from "@/screens/network/OutcomeScreen";
 import { AffectedItemSection } from "@/screens/network/transfer/AffectedItemSection";
@@ -25,7 +27,6 @@ import { ConflictSection } from "@/screens/network/transfer/ConflictSection";
 import { listRemovalEffects } from "@/screens/network/transfer/effects";
 import { EffectSection } from "@/screens/network/transfer/EffectSection";
 import { useTransfer } from "@/screens/network/transfer/useTransfer";
-import { useCanManageBarn } from "@/screens/network/usePermissions";
 import { removeMember } from "@/services/api/members";
 import type { ScreenProps } from "@/types/routes";
 
@@ -55,7 +56,7 @@ export function RemoveMemberScreen({ route }: ScreenProps<"RemoveMember">): Reac
 function RemovalForm({ member }: { member: Profile }): ReactNode {
   const records = useRecords();
   const context = useRuleContext();
-  const canManageBarn = useCanManageBarn();
+  const canManage = useWritePermission(canManageBarn);
   const transfer = useTransfer();
   const replacementOptions = useTrainerOptions().filter(({ value }) => value !== member.id);
   const replacement = findById(records.profiles, transfer.counterpartId);
@@ -91,9 +92,9 @@ function RemovalForm({ member }: { member: Profile }): ReactNode {
     </>
   );
   return (
-    <Screen title={SCREEN_TITLE} subtitle={member.displayName} footer={canManageBarn && footer}>
+    <Screen title={SCREEN_TITLE} subtitle={member.displayName} footer={canManage && footer}>
       <AccessBanner />
-      {member.role === "trainer" && replacementOptions.length > 0 && (
+      {isTrainer(member) && replacementOptions.length > 0 && (
         <Section title="Hand over to another trainer?">
           <RowGroup>
             <PickerRow

@@ -4,6 +4,7 @@ import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMemberHorses, listMembers } from "@/lib/core/selectors";
 import { formatCount, formatList } from "@/lib/core/text";
 import { listTrainerClients } from "@/lib/memberships/roster";
+import { isTrainer } from "@/lib/permissions";
 
 /** One effect of a link or a removal, for the barn to read before it confirms. */
 export interface TransferEffect {
@@ -39,7 +40,7 @@ export function listLinkEffects(transfer: Transfer): TransferEffect[] {
     ...buildEffect(
       "hours",
       "Availability",
-      member.role === "trainer" && "Lesson hours, days away and horse limits",
+      isTrainer(member) && "Lesson hours, days away and horse limits",
     ),
     ...buildEffect(
       "access",
@@ -54,7 +55,7 @@ export function listRemovalEffects(
   replacement: Profile | undefined,
 ): TransferEffect[] {
   const { member, upcomingItems } = transfer;
-  const horseNames = member.role === "trainer" && formatHorseNames(transfer);
+  const horseNames = isTrainer(member) && formatHorseNames(transfer);
   const outcome = replacement ? `go to ${replacement.displayName}` : "lose their trainer";
   return [
     ...(replacement

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ProfileFields } from "@/components/forms/ProfileFields";
+import { isClient, isTrainer } from "@/lib/permissions";
 import {
   SeparateAccountSwitch,
   type SeparateAccountSwitchProps,
@@ -16,9 +17,9 @@ export function ApplicantFields({ role, accountSwitch }: ApplicantFieldsProps): 
     <>
       <ProfileFields
         nameLabel="Your name"
-        nameHint={role === "client" ? "Signing up a child? Enter their name." : undefined}
+        nameHint={isClient({ role }) ? "Signing up a child? Enter their name." : undefined}
         isOwnName
-        hasOffers={role === "trainer"}
+        hasOffers={isTrainer({ role })}
       />
       {accountSwitch && <SeparateAccountSwitch {...accountSwitch} />}
     </>

@@ -12,6 +12,7 @@ import { useAction } from "@/hooks/useAction";
 import { useEnableNotifications } from "@/hooks/useEnableNotifications";
 import { useProfile } from "@/hooks/useProfileSession";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
+import { isBarnProfile } from "@/lib/permissions";
 import type { Preferences } from "@/stores/device-store";
 
 const LEAD_TIME_OPTIONS = [
@@ -25,7 +26,7 @@ const LEAD_TIME_OPTIONS = [
 
 export function NotificationSection(): ReactNode {
   const runtime = useRuntime();
-  const hasLessons = useProfile().role !== "barn";
+  const hasLessons = !isBarnProfile(useProfile());
   const preferences = useDeviceState((state) => state.preferences);
   const isEnabled = preferences.notificationsEnabled === true;
   const enableNotifications = useEnableNotifications();

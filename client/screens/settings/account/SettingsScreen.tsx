@@ -12,6 +12,7 @@ import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { describeAccess, ROLE_NAMES } from "@/lib/core/labels";
 import { isMember } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
+import { isBarnProfile } from "@/lib/permissions";
 import { AccountSection } from "@/screens/settings/account/AccountSection";
 import { EmailSection } from "@/screens/settings/account/EmailSection";
 import { NotificationSection } from "@/screens/settings/account/NotificationSection";
@@ -21,7 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
   const profile = useProfile();
   const { barn } = useRecords();
   const accessLabel = describeAccess(useAccess());
-  const isBarn = profile.role === "barn";
+  const isBarn = isBarnProfile(profile);
 
   function openProfileEditor(): void {
     navigation.navigate("EditProfile", { profileId: profile.id });

@@ -1,12 +1,13 @@
 import type { ConfirmationRequest } from "@/constants/confirmations";
 import type { Barn, Profile } from "@/lib/core/records";
 import { formatCount, formatList } from "@/lib/core/text";
+import { isBarnProfile } from "@/lib/permissions";
 import { listUnsentMutations } from "@/lib/sync/queue";
 import type { ProfileState } from "@/stores/profile-store";
 import type { AccountProfile } from "@/types/api.generated";
 
 function formatProfileName(profile: Profile, barn: Barn): string {
-  return profile.role === "barn" ? barn.name : `${profile.displayName} at ${barn.name}`;
+  return isBarnProfile(profile) ? barn.name : `${profile.displayName} at ${barn.name}`;
 }
 
 function describeRecovery(email: string | null): string {
@@ -52,7 +53,7 @@ export function buildRemovalConfirmation(
 
 export function buildDeletionConfirmation(accountProfiles: AccountProfile[]): ConfirmationRequest {
   const lines = accountProfiles.map(({ profile, barn }) => {
-    const scope = profile.role === "barn" ? ": the whole barn, for all its members" : "";
+    const scope = isBarnProfile(profile) ? ": the whole barn, for all its members" : "";
     return `• ${formatProfileName(profile, barn)}${scope}`;
   });
   return {

@@ -8,8 +8,8 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useNowMs } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
-import { getSubscriber } from "@/lib/core/access";
 import { isMember } from "@/lib/core/selectors";
+import { getSubscriber, isBarnProfile } from "@/lib/permissions";
 import { BenefitList } from "@/screens/settings/subscription/BenefitList";
 import { type BillingPeriod, PlanChoice } from "@/screens/settings/subscription/PlanChoice";
 import { SubscriptionCard } from "@/screens/settings/subscription/SubscriptionCard";
@@ -25,7 +25,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
   const [period, setPeriod] = useState<BillingPeriod>("Monthly");
   const [isChangingPlan, setIsChangingPlan] = useState(false);
   const transaction = useStoreTransaction(() => setIsChangingPlan(false));
-  const plan = `${profile.role === "barn" ? "barn" : "member"}${period}` as const;
+  const plan = `${isBarnProfile(profile) ? "barn" : "member"}${period}` as const;
   const canSubscribe = isMember(profile) && !profile.coveredByBarn;
   const { subscriptionExpiresAt } = getSubscriber(barn, profile);
   const isSubscribed = subscriptionExpiresAt ? Date.parse(subscriptionExpiresAt) > nowMs : false;

@@ -1,6 +1,6 @@
-import { getAccess, getSubscriber } from "@/lib/core/access";
 import type { Barn, Profile } from "@/lib/core/records";
 import { formatCount } from "@/lib/core/text";
+import { getAccess, getSubscriber, isBarnProfile } from "@/lib/permissions";
 import { formatBarnDate } from "@/services/locale";
 
 export interface SubscriptionSummary {
@@ -24,7 +24,7 @@ export function describeSubscription(
   nowMs: number,
 ): SubscriptionSummary {
   const access = getAccess(barn, profile, nowMs);
-  const isBarn = profile.role === "barn";
+  const isBarn = isBarnProfile(profile);
   switch (access.status) {
     case "pending":
       return {

@@ -2,6 +2,7 @@ import type { Schedule } from "@/lib/booking-rules/schedule";
 import { sortByName } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isLessonHorse, isMember, listHorses } from "@/lib/core/selectors";
+import { canManageSchedule, isClient, isTrainer } from "@/lib/permissions";
 import type { BoardEntry } from "@/screens/home/board/model/entries";
 import {
   listHorseUnavailability,
@@ -63,12 +64,12 @@ export function listBoardColumns(day: BoardDay, grouping: BoardGrouping): BoardC
 
 /** A trainer's own column comes first. */
 function listTrainerColumns({ date, entries, records, schedule, viewer }: BoardDay): BoardColumn[] {
-  const trainers = records.profiles.filter(({ role }) => role === "trainer");
+  const trainers = records.profiles.filter(isTrainer);
   const sortedTrainers = sortByName(trainers, ({ id, displayName }) =>
     id === viewer.id ? "" : displayName,
   );
   return sortedTrainers.flatMap((trainer) => {
-    const canBook = viewer.role === "barn" || viewer.id === trainer.id;
+    const canBook = canManageSchedule(viewer, trainer.id);
     const column = {
       id: trainer.id,
       title: trainer.displayName,
@@ -88,7 +89,7 @@ function listVenueColumns({ date, entries, schedule, viewer }: BoardDay): BoardC
       title: venue.name,
       entries: entries.filter(({ venueId }) => venueId === venue.id),
       unavailableRanges: listVenueUnavailability(schedule, venue.id, date),
-      prefill: viewer.role === "client" ? null : { venueId: venue.id },
+      prefill: isClient(viewer) ? null : { venueId: venue.id },
     }));
 }
 

@@ -9,6 +9,7 @@ import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount } from "@/lib/core/text";
 import { needsHorse } from "@/lib/horses/missing-horses";
+import { canSeeBooking, isStaff } from "@/lib/permissions";
 import type { BookingRecord, GroupClassRecord } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
 
@@ -45,8 +46,7 @@ export function listBoardEntries(
   const busyBookings = records.busyBookings.filter((booking) => booking.date === date);
 
   function buildEntry(entry: ScheduleEntry, details: EntryDetails | null): BoardEntry {
-    const isParticipant = [entry.trainerProfileId, entry.clientProfileId].includes(viewer.id);
-    const isVisible = viewer.role === "barn" || (viewer.role === "trainer" && isParticipant);
+    const isVisible = isStaff(viewer) && canSeeBooking(viewer, entry);
     const trainerName = getProfileName(records, entry.trainerProfileId);
     return { ...entry, trainerName, details: isVisible ? details : null };
   }

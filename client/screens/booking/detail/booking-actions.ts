@@ -1,15 +1,12 @@
-import { millisecondsInHour } from "date-fns/constants";
-
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import { getBookingWindow, hasStarted, type RuleContext } from "@/lib/booking-rules/rules";
-import { getStartTime } from "@/lib/booking-rules/schedule";
+import { getBookingWindow, hasStarted } from "@/lib/booking-rules/rules";
 import { hasEnded } from "@/lib/bookings/agenda";
-import { convertToInstantMs } from "@/lib/core/barn-time";
+import type { BookingContext } from "@/lib/bookings/forms/form";
 import { includesDate } from "@/lib/core/dates";
-import type { BarnRecords } from "@/lib/core/records";
+import { isStaffForBooking } from "@/lib/permissions";
 import type { BookingRecord } from "@/types/api.generated";
 
-export interface BookingPermissions {
+export interface BookingActions {
   canMove: boolean;
   canCancel: boolean;
   canChangeHorse: boolean;
@@ -17,16 +14,17 @@ export interface BookingPermissions {
   canMarkNoShow: boolean;
   canAddToCalendar: boolean;
   canBookAgain: boolean;
-  /** True for a client whose booking is in progress. */
+  /** True for the booking's client while it is in progress. */
   isLockedByStart: boolean;
 }
 
-export function getBookingPermissions(
+export function getBookingActions(
   booking: BookingRecord,
-  context: RuleContext,
+  context: BookingContext,
   hasWriteAccess: boolean,
-): BookingPermissions {
-  const { isStaff, now, schedule } = context;
+): BookingActions {
+  const { viewer, now, schedule } = context;
+  const isStaff = isStaffForBooking(viewer, booking);
   const isBooked = booking.state === "booked";
   const isStarted = hasStarted(buildBookingEntry(booking), context);
   const canCancel = hasWriteAccess && isBooked && (isStaff || !isStarted);
@@ -42,19 +40,4 @@ export function getBookingPermissions(
     canBookAgain: hasWriteAccess,
     isLockedByStart: hasWriteAccess && isBooked && !canCancel && !hasEnded(booking, now),
   };
-}
-
-/** Predicts whether the server will mark a cancellation that reaches it now as late. */
-export function isLateToCancel(
-  records: BarnRecords,
-  booking: BookingRecord,
-  { schedule, now, isStaff }: RuleContext,
-): boolean {
-  const noticeHours = records.barnHours?.cancellationNoticeHours ?? 0;
-  if (isStaff || noticeHours === 0) return false;
-  const { timeZone } = records.barn;
-  const start = { date: booking.date, time: getStartTime(schedule, buildBookingEntry(booking)) };
-  const remainingMs = convertToInstantMs(start, timeZone) - convertToInstantMs(now, timeZone);
-  // `now` is rounded down to the minute, so equality means that the deadline has just passed.
-  return remainingMs <= noticeHours * millisecondsInHour;
 }
