@@ -2,7 +2,7 @@ import { ESLint } from "eslint";
 import assert from "node:assert/strict";
 import { readdirSync, readFileSync } from "node:fs";
 import { test } from "node:test";
-import typeScript from "typescript";
+import { preProcessFile } from "typescript";
 
 const eslint = new ESLint({ ruleFilter: ({ ruleId }) => ruleId.includes("no-restricted-") });
 
@@ -77,7 +77,7 @@ test("client/ has no import cycle", () => {
   const importsByModule = new Map<string, string[]>();
   for (const path of readdirSync("client", { recursive: true, encoding: "utf8" })) {
     if (!/\.tsx?$/.test(path)) continue;
-    const { importedFiles } = typeScript.preProcessFile(readFileSync(`client/${path}`, "utf8"));
+    const { importedFiles } = preProcessFile(readFileSync(`client/${path}`, "utf8"));
     const specifiers = importedFiles.map(({ fileName }) => fileName);
     importsByModule.set(`@/${path.replace(/\.tsx?$/, "")}`, specifiers);
   }
