@@ -12,6 +12,7 @@ def upgrade() -> None:
         op.add_column(table_name, sa.Column("created_at", sa.DateTime(timezone=True)))
         table = sa.table(table_name, sa.column("created_at"), sa.column("updated_at"))
         op.execute(table.update().values(created_at=table.c.updated_at))
-        op.alter_column(table_name, "created_at", nullable=False)
+        with op.batch_alter_table(table_name) as batch:
+            batch.alter_column("created_at", nullable=False)
     op.add_column("bookings", sa.Column("replaces_booking_id", sa.Uuid()))
     op.add_column("waitlist_entries", sa.Column("seat_id", sa.Uuid()))

@@ -26,7 +26,8 @@ def add_version_columns(table_name: str) -> None:
     op.add_column(table_name, sa.Column("initial_updated_at", sa.DateTime(timezone=True)))
     table = sa.table(table_name, sa.column("initial_updated_at"), sa.column("updated_at"))
     op.execute(table.update().values(initial_updated_at=table.c.updated_at))
-    op.alter_column(table_name, "initial_updated_at", nullable=False)
+    with op.batch_alter_table(table_name) as batch:
+        batch.alter_column("initial_updated_at", nullable=False)
 
 
 def add_note_columns() -> None:
