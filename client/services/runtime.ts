@@ -151,6 +151,7 @@ export class Runtime {
       inboxReadAtMs: 0,
       dismissedPromptIds: [],
       revision: null,
+      isSnapshotRequired: false,
       backfill: null,
       clockOffsetMs: 0,
       isQueueBlocked: false,

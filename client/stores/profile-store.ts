@@ -20,6 +20,8 @@ export interface DeviceProfile {
   dismissedPromptIds: string[];
   /** Null until the first pull. */
   revision: number | null;
+  /** True from an upgrade of the database until the next snapshot. */
+  isSnapshotRequired: boolean;
   /** The next page of past bookings to fetch; null once all have arrived. */
   backfill: { cursor: string | null } | null;
   /** The server's clock minus the phone's. */

@@ -2,6 +2,10 @@ import { Mutex } from "async-mutex";
 
 import { MIGRATIONS } from "@/services/database/migrations";
 
+// An earlier version advanced its revision past the collections that it did not store.
+const REQUIRE_SNAPSHOT_SQL =
+  "UPDATE device_profiles SET data = json_set(data, '$.isSnapshotRequired', json('true'))";
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's connection that the app uses. */
@@ -35,7 +39,9 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
   const [row] = await database.queryRows<{ user_version: number }>("PRAGMA user_version", []);
   for (let version = row?.user_version ?? 0; version < MIGRATIONS.length; version++) {
     await database.runTransaction(() =>
-      connection.execAsync(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`),
+      connection.execAsync(
+        `${MIGRATIONS[version]}; ${REQUIRE_SNAPSHOT_SQL}; PRAGMA user_version = ${version + 1}`,
+      ),
     );
   }
   return database;

@@ -1,15 +1,33 @@
 import { readdirSync, readFileSync } from "node:fs";
 
+import type { BarnRecords } from "@/lib/core/records";
 import { createRuntime } from "@/services/runtime";
-import { createFakePhone } from "@/testing/fake-phone";
+import { buildBooking, buildGroupClass, buildHorse, buildRecords } from "@/testing/builders";
+import { createFakePhone, type FakePhone } from "@/testing/fake-phone";
+import { launchRuntime } from "@/testing/launch-runtime";
+import { SyncServer } from "@/testing/sync-server";
 
 const DUMP_DIRECTORY = "client/services/database/released";
 
-async function openDump(fileName: string) {
-  const { services } = await createFakePhone();
-  const connection = await services.openDatabase();
+async function restoreDump(fileName: string, { isOnline = false } = {}) {
+  const phone = await createFakePhone({ isOnline });
+  const connection = await phone.services.openDatabase();
   await connection.execAsync(readFileSync(`${DUMP_DIRECTORY}/${fileName}`, "utf8"));
-  return createRuntime(services);
+  return phone;
+}
+
+async function openDump(fileName: string) {
+  return createRuntime((await restoreDump(fileName)).services);
+}
+
+function listPulledRevisions({ server }: FakePhone) {
+  return server.listRequests("GET /sync").map(({ params }) => params.since);
+}
+
+function listFieldPaths(records: BarnRecords) {
+  return Object.entries(records).flatMap(([collection, value]) =>
+    Object.keys([value].flat()[0] ?? {}).map((field) => `${collection}.${field}`),
+  );
 }
 
 describe.each(readdirSync(DUMP_DIRECTORY))("the database in %s", (fileName) => {
@@ -22,6 +40,48 @@ describe.each(readdirSync(DUMP_DIRECTORY))("the database in %s", (fileName) => {
       groupClasses: [{ title: "Pony club" }],
       bookings: [{ id: "lesson", note: "Not sent before the update" }],
     });
+  });
+
+  test("gives each record every field of the current version", async () => {
+    const { getState } = await launchRuntime(await restoreDump(fileName));
+    const currentRecords = buildRecords({
+      horses: [buildHorse()],
+      bookings: [buildBooking()],
+      groupClasses: [buildGroupClass()],
+    });
+    const storedPaths = listFieldPaths(getState().confirmedRecords);
+
+    expect(listFieldPaths(currentRecords).filter((path) => !storedPaths.includes(path))).toEqual(
+      [],
+    );
+  });
+
+  test("sends its unsent change as it was written", async () => {
+    const phone = await restoreDump(fileName, { isOnline: true });
+    const syncServer = new SyncServer(phone.server);
+
+    await launchRuntime(phone);
+
+    expect(syncServer.appliedMutations).toEqual([
+      {
+        id: "92a94923-abbe-43ea-9915-e7cd73ac1788",
+        type: "updateBookingNote",
+        payload: { bookingId: "lesson", note: "Not sent before the update" },
+        updatedAt: "2027-01-11T13:00:00.000Z",
+      },
+    ]);
+  });
+
+  test("takes one snapshot, also if the first launch was offline", async () => {
+    const phone = await restoreDump(fileName);
+    const syncServer = new SyncServer(phone.server);
+    (await launchRuntime(phone)).stopLifecycle();
+    phone.setOnline(true);
+
+    const { session } = await launchRuntime(phone);
+    await session.requestSync();
+
+    expect(listPulledRevisions(phone)).toEqual([0, syncServer.revision]);
   });
 
   test("opens with its preferences", async () => {

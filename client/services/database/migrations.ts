@@ -1,3 +1,14 @@
+import type { BarnRecords } from "@/lib/core/records";
+
+/** Gives stored records the fields of a newer server, which they need until the next snapshot. */
+function addRecordFields(collection: keyof BarnRecords, defaults: Record<string, unknown>): string {
+  const pathsAndValues = Object.entries(defaults).map(
+    ([field, value]) => `'$.${field}', json('${JSON.stringify(value)}')`,
+  );
+  return `UPDATE records SET data = json_insert(data, ${pathsAndValues.join(", ")})
+          WHERE collection = '${collection}'`;
+}
+
 // The index of a statement is the `user_version` that it upgrades. A released statement never
 // changes: append a new one.
 export const MIGRATIONS = [
@@ -25,4 +36,7 @@ export const MIGRATIONS = [
      mutation TEXT NOT NULL,
      outcome TEXT NOT NULL
    );`,
+  `UPDATE records SET data = json_insert(data, '$.createdAt', data ->> 'updatedAt')
+   WHERE collection IN ('bookings', 'groupClasses')`,
+  addRecordFields("bookings", { replacesBookingId: null }),
 ];

@@ -78,6 +78,7 @@ export class Replica {
         deviceProfile: {
           ...deviceProfile,
           revision,
+          isSnapshotRequired: deviceProfile.isSnapshotRequired && !isSnapshot,
           clockOffsetMs: estimateClockOffset(
             deviceProfile.clockOffsetMs,
             serverTime,

@@ -45,7 +45,8 @@ export class SyncLoop {
       await pushQueue(api, replica);
     } finally {
       // A failing push must not keep other people's changes from arriving.
-      const since = replica.store.getState().deviceProfile.revision ?? 0;
+      const { revision, isSnapshotRequired } = replica.store.getState().deviceProfile;
+      const since = isSnapshotRequired ? 0 : (revision ?? 0);
       const requestedAtMs = Date.now();
       await replica.applyPull(await fetchChanges(api, since), requestedAtMs);
     }
