@@ -16,6 +16,7 @@ from dev.server.api import create_dev_app
 from dev.server.collaborators import AcceptingSubscriptionVerifier
 from dev.server.sqlite import create_sqlite_engine
 from tackboard.auth.jobs import send_sign_in_email
+from tackboard.busy_times.jobs import mirror_busy_times
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.settings import Settings
 from tackboard.migrations.runner import upgrade_database
@@ -59,6 +60,7 @@ def run_scheduled_jobs(collaborators: Collaborators, settings: Settings) -> None
     while True:
         time.sleep(JOB_INTERVAL_SECONDS)
         store_due_state_changes(collaborators)
+        mirror_busy_times(collaborators)
         send_notification_emails(collaborators, settings)
 
 

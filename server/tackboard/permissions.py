@@ -17,6 +17,8 @@ ArgumentsT = TypeVarTuple("ArgumentsT")
 # Unlike a pending profile, one in these states loses the barn's WebSocket and photos.
 EXCLUDED_STATES: tuple[ProfileState, ...] = ("removed", "rejected")
 
+IS_TRAINER_CONDITION = Profile.role == "trainer"
+
 
 class Participants(Protocol):
     trainer_profile_id: UUID

@@ -7,6 +7,7 @@ from celery import Celery
 from celery.schedules import crontab
 
 from tackboard.auth import jobs as auth_jobs
+from tackboard.busy_times import jobs as busy_time_jobs
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.mail import MailError, MailRejectedError
 from tackboard.core.settings import Settings
@@ -52,6 +53,10 @@ def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
     def store_due_state_changes() -> None:
         subscription_jobs.store_due_state_changes(collaborators)
 
+    @worker.task(name="mirror_busy_times", shared=False)
+    def mirror_busy_times() -> None:
+        busy_time_jobs.mirror_busy_times(collaborators)
+
     @worker.task(name="prune_obsolete_rows", shared=False)
     def prune_obsolete_rows() -> None:
         sync_jobs.prune_obsolete_rows(collaborators)
@@ -62,6 +67,7 @@ def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
             (send_notification_emails, EVERY_MINUTE),
             (delete_expired_sign_in_codes, EVERY_MINUTE),
             (store_due_state_changes, EVERY_MINUTE),
+            (mirror_busy_times, EVERY_MINUTE),
             (prune_obsolete_rows, EVERY_DAY),
         )
     }

@@ -10,7 +10,7 @@ from tackboard.auth.sign_in_codes import (
     open_verified_transaction,
 )
 from tackboard.core.collaborators import Collaborators, CollaboratorsDependency
-from tackboard.core.errors import declare_errors
+from tackboard.core.errors import InvalidFieldError, declare_errors
 from tackboard.core.rate_limits import ClientAddressDependency, count_attempt
 from tackboard.core.tokens import encode_token
 from tackboard.credentials import AuthSessionIdDependency, authenticate_account, lock_account
@@ -92,9 +92,16 @@ def update_account(
     auth_session_id: AuthSessionIdDependency,
     request: schemas.UpdateAccountRequest,
 ) -> schemas.AccountRecord:
+    changes = request.model_dump(exclude_unset=True)
+    if not changes:
+        raise InvalidFieldError(
+            "emailNotificationsEnabled",
+            "emailNotificationsEnabled or busyTimeMirroringEnabled is required",
+        )
     with open_transaction(collaborators) as transaction:
         account = lock_account(transaction.session, auth_session_id)
-        account.email_notifications_enabled = request.email_notifications_enabled
+        for column_name, value in changes.items():
+            setattr(account, column_name, value)
         return schemas.AccountRecord.model_validate(account)
 
 

@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from email_validator import validate_email
-from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
+from pydantic import MISSING, AfterValidator, AwareDatetime, BeforeValidator, Field
 
 from tackboard.core.schemas import RequestModel, ResponseModel
 
@@ -44,8 +44,12 @@ class AccountRecord(ResponseModel):
     id: UUID
     email: str | None
     email_notifications_enabled: bool
+    busy_time_mirroring_enabled: bool
     created_at: AwareDatetime
 
 
 class UpdateAccountRequest(RequestModel):
-    email_notifications_enabled: bool
+    """An omitted field keeps its value."""
+
+    email_notifications_enabled: bool | MISSING = MISSING
+    busy_time_mirroring_enabled: bool | MISSING = MISSING

@@ -40,6 +40,9 @@ def find_booking_conflict(entry: ScheduleEntry, context: RuleContext) -> Conflic
         return "outside_booking_window"
     if entry.kind != "seat" and (code := find_resource_conflict(entry, others, schedule)):
         return code
+    is_client_seat = entry.kind == "seat" and not context.is_staff
+    if is_client_seat and (code := find_sign_up_conflict(entry, schedule)):
+        return code
     if entry.kind == "seat" and is_class_full(entry, others):
         return "class_full"
     if is_client_busy(entry, others):
@@ -105,6 +108,16 @@ def find_resource_conflict(
     if is_venue_full(entry, concurrent_entries, schedule):
         return "venue_full"
     return None
+
+
+def find_sign_up_conflict(entry: ScheduleEntry, schedule: Schedule) -> ConflictCode | None:
+    """Close a class that cannot be held to clients; one kept outside the hours stays open."""
+    if not list_barn_intervals(schedule, entry.date):
+        return "barn_closed"
+    takes_bookings = any(trainer.id == entry.trainer_profile_id for trainer in schedule.trainers)
+    if not takes_bookings or is_trainer_away(schedule, entry.trainer_profile_id, entry.date):
+        return "trainer_unavailable"
+    return None if is_venue_available(entry, schedule) else "venue_unavailable"
 
 
 def is_barn_open(entry: ScheduleEntry, schedule: Schedule) -> bool:

@@ -49,7 +49,7 @@ class ScheduleEntry:
 
 @dataclass(frozen=True, kw_only=True)
 class Schedule:
-    """Holds no deleted row, no cancelled entry, and only trainers who take bookings."""
+    """Holds nothing deleted or cancelled, no former member's horse, and only bookable trainers."""
 
     barn_weekly: list[StoredWeeklyRange]
     hours_exceptions: Sequence[HoursException]

@@ -6,7 +6,7 @@ from datetime import date
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, literal, null, select, union_all
 
 from tackboard.booking_rules.entries import (
     BOOKING_ENTRY_COLUMNS,
@@ -26,6 +26,7 @@ from tackboard.models import (
     HorseLimitOverride,
     HorseRestPeriod,
     HoursException,
+    MirroredBusyTime,
     Profile,
     TrainerHours,
     Venue,
@@ -98,9 +99,18 @@ HORSES_QUERY = (
         HorseRestPeriod,
         and_(HorseRestPeriod.horse_id == Horse.id, build_period_filter(HorseRestPeriod)),
     )
+    .join(Profile, Profile.id == Horse.owner_profile_id)
     .where(Horse.id.in_(bindparam("keys")), build_undeleted_filter(Horse))
+    .where(Profile.state != "removed")
 )
-BOOKINGS_QUERY = select(*BOOKING_ENTRY_COLUMNS).where(build_booked_filter(Booking))
+# To the rules, a mirrored time is a lesson without a client, horse, venue or class.
+MIRRORED_COLUMNS = {**MirroredBusyTime.__table__.columns, "kind": literal("lesson")}
+BOOKINGS_QUERY = union_all(
+    select(*BOOKING_ENTRY_COLUMNS).where(build_booked_filter(Booking)),
+    select(*(MIRRORED_COLUMNS.get(column.name, null()) for column in BOOKING_ENTRY_COLUMNS)).where(
+        build_undeleted_filter(MirroredBusyTime), MirroredBusyTime.date.in_(bindparam("dates"))
+    ),
+)
 CLASSES_QUERY = select(*CLASS_ENTRY_COLUMNS).where(build_booked_filter(GroupClass))
 
 

@@ -21,9 +21,32 @@ ConflictCode = Literal[
     "training_limit_reached",
 ]
 
+HorseProblemCode = Literal["horse_departed", "horse_resting"]
+# A rule that a stored booking or class no longer passes; phones derive these.
+ProblemCode = Literal[
+    "barn_closed",
+    "outside_barn_hours",
+    "trainer_unavailable",
+    "trainer_away",
+    "outside_trainer_hours",
+    "venue_deleted",
+    "venue_blocked",
+    "trainer_busy",
+    "venue_full",
+    "client_busy",
+    HorseProblemCode,
+    "horse_busy",
+    "horse_lesson_limit_reached",
+    "training_limit_reached",
+]
+
 
 class BookingConflict(ResponseModel):
     """A broken rule; `booking_id` is the id of a booking or of a group class."""
 
     booking_id: UUID
     code: ConflictCode
+
+
+def is_horse_code(code: ConflictCode | ProblemCode) -> bool:
+    return code.startswith("horse_")

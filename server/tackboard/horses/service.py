@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from tackboard.bookings.upcoming import list_upcoming_rows
+from tackboard.horses.problem_codes import update_horse_problem_codes
 from tackboard.horses.schemas import (
     AssignHorseTrainerPayload,
     SaveHorsePayload,
@@ -39,14 +40,15 @@ def save_horse(write: ProfileWrite, payload: SaveHorsePayload) -> None:
         if payload.name != stored_horse.name:
             resync_rows(write, Booking, Booking.horse_id == payload.id, horse_name=payload.name)
     save_row(write, Horse, stored_horse, payload.model_dump())
+    if stored_horse is not None:
+        update_horse_problem_codes(write, stored_horse)
 
 
 def delete_horse(write: ProfileWrite, horse_id: UUID) -> None:
-    horse = get_row(write, Horse, horse_id)
-    require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
+    horse = get_editable_horse(write, horse_id)
     rest_periods = list_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse.id)
     delete_rows(write, horse, *rest_periods)
-    # An entry that names a deleted horse would fail the rules at every promotion.
+    update_horse_problem_codes(write, horse)
     resync_rows(write, WaitlistEntry, WaitlistEntry.horse_id == horse.id, horse_id=None)
     write.discard_photo(horse.photo_id)
     horse.photo_id = None
@@ -65,20 +67,23 @@ def save_horse_rest_period(write: ProfileWrite, payload: SaveHorseRestPeriodPayl
     horse = get_undeleted_row(write, Horse, payload.horse_id)
     require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
     stored_period = find_row(write, HorseRestPeriod, payload.id)
-    if stored_period is not None:
-        require_rest_period_editor(write, stored_period)
+    previous_horse = get_editable_horse(write, stored_period.horse_id) if stored_period else horse
     save_row(write, HorseRestPeriod, stored_period, payload.model_dump())
+    for changed_horse in {horse, previous_horse}:
+        update_horse_problem_codes(write, changed_horse)
 
 
 def delete_horse_rest_period(write: ProfileWrite, horse_rest_period_id: UUID) -> None:
     rest_period = get_row(write, HorseRestPeriod, horse_rest_period_id)
-    require_rest_period_editor(write, rest_period)
+    horse = get_editable_horse(write, rest_period.horse_id)
     delete_rows(write, rest_period)
+    update_horse_problem_codes(write, horse)
 
 
-def require_rest_period_editor(write: ProfileWrite, rest_period: HorseRestPeriod) -> None:
-    horse = get_row(write, Horse, rest_period.horse_id)
+def get_editable_horse(write: ProfileWrite, horse_id: UUID) -> Horse:
+    horse = get_row(write, Horse, horse_id)
     require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
+    return horse
 
 
 def transfer_training_days(write: ProfileWrite, horse: Horse, new_owner_id: UUID) -> None:

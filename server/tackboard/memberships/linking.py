@@ -25,6 +25,7 @@ from tackboard.models import (
     HorseLimitOverride,
     HorseRestPeriod,
     HoursException,
+    MirroredBusyTime,
     Profile,
     TrainerHours,
     WaitlistEntry,
@@ -54,6 +55,7 @@ REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]
     Horse: [Horse.assigned_trainer_id, Horse.owner_profile_id],
     HorseLimitOverride: [HorseLimitOverride.trainer_profile_id],
     HoursException: [HoursException.trainer_profile_id],
+    MirroredBusyTime: [MirroredBusyTime.trainer_profile_id],
     WaitlistEntry: [WaitlistEntry.client_profile_id],
 }
 

@@ -8,6 +8,7 @@ from tackboard.bookings.placement import Placement
 from tackboard.bookings.roster import remove_waitlist_entries, resync_waitlist_entries
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
 from tackboard.core.errors import ApiError, InvalidFieldError
+from tackboard.horses.problem_codes import update_horse_problem_codes
 from tackboard.memberships.notifications import MEMBERSHIP_REMOVED, notify_of_membership
 from tackboard.models import (
     Assignment,
@@ -101,3 +102,5 @@ def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
     for model in (Assignment, TrainerHours, HoursException, HorseLimit, HorseLimitOverride):
         delete_rows(write, *list_rows(write, model, model.trainer_profile_id == profile.id))
     resync_rows(write, Horse, Horse.assigned_trainer_id == profile.id, assigned_trainer_id=None)
+    for horse in list_rows(write, Horse, Horse.owner_profile_id == profile.id):
+        update_horse_problem_codes(write, horse)

@@ -15,6 +15,7 @@ from tackboard.models.availability import (
 )
 from tackboard.models.barns import Barn, Category
 from tackboard.models.bookings import Booking
+from tackboard.models.busy_times import MirroredBusyTime
 from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
 from tackboard.models.notifications import Notification, PendingEmail
@@ -35,6 +36,7 @@ __all__ = [
     "HorseLimitOverride",
     "HorseRestPeriod",
     "HoursException",
+    "MirroredBusyTime",
     "Notification",
     "PendingEmail",
     "ProcessedMutation",
@@ -58,6 +60,7 @@ SyncedRow = (
     | HorseLimitOverride
     | HorseRestPeriod
     | HoursException
+    | MirroredBusyTime
     | Notification
     | Profile
     | TrainerDefaults

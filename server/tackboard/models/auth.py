@@ -16,6 +16,8 @@ class Account(Base):
 
     email: Mapped[str | None] = mapped_column(unique=True)
     email_notifications_enabled: Mapped[bool] = mapped_column(default=True)
+    # False for an account that two trainers share, whose lessons must not block each other.
+    busy_time_mirroring_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     is_deleted: Mapped[bool] = mapped_column(default=False)
     # The date format and clock of the account's emails; None until a phone reports them.

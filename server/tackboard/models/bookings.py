@@ -3,16 +3,18 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tackboard.core.clock import get_current_instant
-from tackboard.core.conflicts import ConflictCode
+from tackboard.core.conflicts import ConflictCode, HorseProblemCode, ProblemCode
 from tackboard.models.base import BarnRow, build_revision_index
 
 BookingKind = Literal["lesson", "training"]
 # "Completed" is not stored: it is derived from the current time.
 BookingState = Literal["booked", "cancelled"]
 Attendance = Literal["present", "noShow"]
+CancellationCause = Literal["barn", "rider", "seriesEnd"]
 
 
 class Booking(BarnRow):
@@ -37,6 +39,7 @@ class Booking(BarnRow):
     start: Mapped[str | None]
     end: Mapped[str | None]
     attendance: Mapped[Attendance | None]
+    kept_problem_codes: Mapped[list[ProblemCode]] = mapped_column(JSONB, default=list)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_instant)
 
@@ -46,9 +49,10 @@ class Booking(BarnRow):
     trainer_note: Mapped[str] = mapped_column(default="", server_default="")
     trainer_note_author_id: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))
 
-    # The name and title are copied here because a phone may lack the horse or the class.
+    # The name, code and title are copied here because a phone may lack the horse or the class.
     horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id"), index=True)
     horse_name: Mapped[str | None]
+    horse_problem_code: Mapped[HorseProblemCode | None]
     group_class_id: Mapped[UUID | None] = mapped_column(ForeignKey("group_classes.id"), index=True)
     group_class_title: Mapped[str | None]
 
@@ -57,6 +61,7 @@ class Booking(BarnRow):
 
     cancelled_at: Mapped[datetime.datetime | None]
     cancelled_by: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))
+    cancellation_cause: Mapped[CancellationCause | None]
     cancellation_reason: Mapped[str | None]
     is_late_cancellation: Mapped[bool] = mapped_column(default=False)
     # Set if the booking was cancelled on arrival because it broke a rule.

@@ -2,10 +2,11 @@ import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tackboard.core.clock import get_current_instant
-from tackboard.core.conflicts import ConflictCode
+from tackboard.core.conflicts import ConflictCode, ProblemCode
 from tackboard.models.base import BarnRow, DeletableBarnRow, build_revision_index
 from tackboard.models.bookings import BookingState
 
@@ -26,6 +27,7 @@ class GroupClass(BarnRow):
     start: Mapped[str]
     end: Mapped[str]
     capacity: Mapped[int]
+    kept_problem_codes: Mapped[list[ProblemCode]] = mapped_column(JSONB, default=list)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_instant)
     series_id: Mapped[UUID | None]

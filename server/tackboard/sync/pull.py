@@ -26,6 +26,7 @@ from tackboard.barns.views import build_barn_view
 from tackboard.booking_rules.rules import MAX_STAFF_DAYS_BACK
 from tackboard.bookings.records import list_changed_bookings, list_current_bookings
 from tackboard.bookings.schemas import BookingRecord, BusyBookingRecord
+from tackboard.busy_times.schemas import MirroredBusyRecord
 from tackboard.core.clock import convert_to_barn_time, get_current_instant
 from tackboard.core.schemas import ResponseModel
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
@@ -155,6 +156,7 @@ def add_schedule(pull: Pull) -> None:
                 response.busy_bookings.append(busy_record)
             case None:
                 add_removed_id(pull, booking.id)
+    response.busy_bookings += collect_records(pull, models.MirroredBusyTime, MirroredBusyRecord)
     response.group_classes = collect_records(pull, models.GroupClass, GroupClassRecord)
     response.waitlist_entries = collect_records(pull, models.WaitlistEntry, WaitlistEntryRecord)
 

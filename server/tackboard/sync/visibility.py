@@ -94,7 +94,7 @@ def can_see_row(viewer: Viewer, row: models.SyncedRow) -> bool:
             return True
         case models.TrainerDefaults() | models.TrainerHours() | models.HoursException():
             return True
-        case models.HorseLimit() | models.HorseLimitOverride():
+        case models.HorseLimit() | models.HorseLimitOverride() | models.MirroredBusyTime():
             return True
         case models.Profile():
             return can_manage_profile(profile, row.id)

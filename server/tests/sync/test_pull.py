@@ -3,18 +3,24 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from tackboard.models import SYNCED_MODELS, Notification, ProcessedMutation
+from tackboard.models import SYNCED_MODELS, MirroredBusyTime, Notification, ProcessedMutation
 from tackboard.models.base import BarnRow, Base
 from tackboard.sync import pull
 from tests.support.actors import resolve_actor
-from tests.support.dates import TODAY, YESTERDAY
+from tests.support.dates import TODAY, TOMORROW, YESTERDAY
 from tests.support.factories import create_barn
 from tests.support.listings import save_listing
 from tests.support.notifications import notify_profile
 from tests.support.profile_client import generate_id
 from tests.support.records import apply_mutation, create_horse, get_revision, list_ids, pull_values
 from tests.support.responses import get_error, list_invalid_fields
-from tests.support.rows import set_profile_state, store_lesson, store_lesson_with_horse, update_row
+from tests.support.rows import (
+    set_profile_state,
+    store_lesson,
+    store_lesson_with_horse,
+    store_row,
+    update_row,
+)
 from tests.support.writes import prepare_barn_writes
 
 
@@ -182,6 +188,8 @@ def test_every_barn_table_but_processed_mutations_is_checked_for_changes():
 def test_snapshot_has_a_row_of_every_synced_model(barn, engine):
     prepare_barn_writes(barn)
     notify_profile(barn, barn.owner)
+    times = {"date": TOMORROW, "start": "10:00", "end": "11:00"}
+    store_row(barn, MirroredBusyTime, trainer_profile_id=barn.trainer.id, **times)
 
     snapshot = barn.owner.request("GET", "/sync").text
 
