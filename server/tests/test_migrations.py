@@ -4,10 +4,11 @@ import pytest
 from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import select
+from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session
 
 from dev.server.databases import create_temporary_database
+from dev.server.sqlite import create_sqlite_engine
 from tackboard.core.database import create_database_engine
 from tackboard.migrations.runner import build_alembic_config, upgrade_database
 from tackboard.models import Barn, Notification, PendingEmail, Profile
@@ -37,6 +38,14 @@ def test_migrations_build_the_schema_of_the_models(engine):
         differences = compare_metadata(MigrationContext.configure(connection), Base.metadata)
 
     assert differences == []
+
+
+def test_migrations_create_every_table_of_the_in_memory_server():
+    engine = create_sqlite_engine()
+
+    upgrade_database(engine)
+
+    assert set(Base.metadata.tables) <= set(inspect(engine).get_table_names())
 
 
 @pytest.mark.parametrize("dump_path", RELEASED_DUMP_PATHS, ids=lambda path: path.stem)

@@ -34,7 +34,8 @@ def add_note_columns() -> None:
     op.add_column("bookings", sa.Column("trainer_note", sa.Text, nullable=False, server_default=""))
     for column_name in ("note_author_id", "trainer_note_author_id"):
         op.add_column("bookings", sa.Column(column_name, sa.Uuid))
-        op.create_foreign_key(
-            f"fk_bookings_{column_name}", "bookings", "profiles", [column_name], ["id"]
-        )
+        with op.batch_alter_table("bookings") as batch:
+            batch.create_foreign_key(
+                f"fk_bookings_{column_name}", "profiles", [column_name], ["id"]
+            )
     op.execute("UPDATE bookings SET note_author_id = created_by WHERE note <> ''")
