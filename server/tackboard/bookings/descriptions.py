@@ -3,13 +3,14 @@
 Every `rows` parameter is a non-empty sequence in order of start time.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from typing import TypeVar
 
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
+from tackboard.bookings.date_phrases import describe_dates, join_phrases
 from tackboard.bookings.placement import Placement, is_rescheduled
 from tackboard.models import Booking, Profile, Venue
-from tackboard.notifications.markup import attribute_text, embed_date, embed_time, mention_profile
+from tackboard.notifications.markup import attribute_text, embed_time, mention_profile
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite
 
@@ -34,30 +35,28 @@ def build_title(rows: Sequence[ScheduledRow], outcome: str) -> str:
 def describe_rows(
     write: BarnWrite, rows: Sequence[ScheduledRow], *, omitted_profiles: Sequence[Profile]
 ) -> str:
-    """Return a phrase such as "12 lessons for Emma Ward, starting Tue, Jan 12 at 4:00 PM"."""
-    subject = " ".join(
-        [describe_subject(rows), *list_participant_phrases(write, rows, omitted_profiles)]
-    )
-    first_start = describe_start(rows[0])
-    if first_start == describe_start(rows[-1]):
-        return f"{subject} on {first_start}"
-    return f"{subject}, starting {first_start}"
+    """Return a phrase such as "a lesson for Emma Ward on Tue, Jan 12 at 4:00 PM"."""
+    participants = list_participant_phrases(write, rows, omitted_profiles)
+    dates = describe_dates((row.date, describe_start_time(row)) for row in rows)
+    return " ".join([describe_subject(rows), *participants, dates])
 
 
-def describe_placement_change(
-    write: BarnWrite, row: ScheduledRow, placement: Placement, recipient: Profile
+def describe_placement_changes(
+    write: BarnWrite, placements: Mapping[ScheduledRow, Placement], recipient: Profile
 ) -> str:
-    """Name the parts of `placement` that differ from `row`."""
-    phrases = []
-    if placement.trainer_profile_id != row.trainer_profile_id:
-        trainer = get_row(write, Profile, placement.trainer_profile_id)
-        phrases.append("with you" if trainer is recipient else f"with {mention_profile(trainer)}")
-    if (placement.venue_id, placement.off_site_text) != (row.venue_id, row.off_site_text):
-        phrases.append(describe_location(write, row, placement))
-    if is_rescheduled(row, placement):
-        phrases.append(f"on {embed_date(placement.date)}")
-        if placement.start and placement.end:
-            phrases.append(f"from {embed_time(placement.start)} to {embed_time(placement.end)}")
+    """Name the trainers, locations and times of `placements` that differ from their rows'."""
+    trainers, locations, dates_with_times = [], [], []
+    for row, placement in placements.items():
+        if placement.trainer_profile_id != row.trainer_profile_id:
+            trainer = get_row(write, Profile, placement.trainer_profile_id)
+            trainers.append(f"with {'you' if trainer is recipient else mention_profile(trainer)}")
+        if (placement.venue_id, placement.off_site_text) != (row.venue_id, row.off_site_text):
+            locations.append(describe_location(write, row, placement))
+        if is_rescheduled(row, placement):
+            dates_with_times.append((placement.date, describe_time_range(placement)))
+    phrases = [join_phrases(list(dict.fromkeys(names))) for names in (trainers, locations) if names]
+    if dates_with_times:
+        phrases.append(describe_dates(dates_with_times))
     return " ".join(phrases)
 
 
@@ -113,9 +112,14 @@ def describe_location(write: BarnWrite, row: ScheduledRow, placement: Placement)
     return f"at {placement.off_site_text}"
 
 
-def describe_start(row: ScheduledRow) -> str:
-    day = embed_date(row.date)
-    return f"{day} at {embed_time(row.start)}" if row.start else day
+def describe_start_time(row: ScheduledRow) -> str:
+    return f" at {embed_time(row.start)}" if row.start else ""
+
+
+def describe_time_range(placement: Placement) -> str:
+    if placement.start and placement.end:
+        return f" from {embed_time(placement.start)} to {embed_time(placement.end)}"
+    return ""
 
 
 def find_shared_kind(rows: Sequence[ScheduledRow]) -> str | None:

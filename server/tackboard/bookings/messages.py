@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 
 from tackboard.booking_rules.entries import ScheduledRow
-from tackboard.bookings.descriptions import build_title, describe_placement_change, describe_rows
+from tackboard.bookings.descriptions import build_title, describe_placement_changes, describe_rows
 from tackboard.bookings.placement import Placement, is_rescheduled
 from tackboard.bookings.recipients import (
     Participation,
@@ -75,11 +75,12 @@ def build_move_messages(
     ]
     messages = []
     for recipient, rows in group_by_recipient(write, participations, excluded=actor).items():
-        placement = placements[rows[0]]
-        verb = "moved" if is_rescheduled(rows[0], placement) else "changed"
+        verb = "moved" if any(is_rescheduled(row, placements[row]) for row in rows) else "changed"
         description = describe_rows(write, rows, omitted_profiles=[actor, recipient])
-        change = describe_placement_change(write, rows[0], placement, recipient)
-        outcome = f"It’s now {change}" if len(rows) == 1 else f"The first is now {change}"
+        change = describe_placement_changes(
+            write, {row: placements[row] for row in rows}, recipient
+        )
+        outcome = f"It’s now {change}" if len(rows) == 1 else f"They’re now {change}"
         body = f"{mention_profile(actor)} {verb} {description}. {end_sentence(outcome)}"
         messages.append(Message(recipient, "bookingMoved", build_title(rows, verb), body, rows[0]))
     return messages

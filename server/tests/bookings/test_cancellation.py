@@ -146,7 +146,8 @@ def test_this_and_following_leaves_earlier_dates_and_notifies_each_rider_once(ba
         seats = [seat for seat in list_bookings(rider) if seat["state"] == "booked"]
         assert sorted(seat["date"] for seat in seats) == dates[:4]
         assert list_notification_bodies(rider, revision) == [
-            "Sarah Cole cancelled 8 Beginner Jumping classes, starting Tue, Feb 9 at 4:00 PM."
+            "Sarah Cole cancelled 8 Beginner Jumping classes every Tuesday at 4:00 PM, "
+            "Tue, Feb 9 through Tue, Mar 30."
         ]
 
 

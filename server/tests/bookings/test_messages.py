@@ -47,14 +47,14 @@ def test_barns_booking_names_the_other_participant(barn, role, expected_body):
     assert list_notification_bodies(getattr(barn, role)) == [expected_body]
 
 
-def test_training_days_name_the_horse_and_the_earliest_date(barn):
+def test_training_days_name_the_horse_and_the_dates_in_order(barn):
     horse_id = store_horse(barn, barn.client)
     days = [build_training_day(barn, horse_id, date=day) for day in (FRIDAY, WEDNESDAY)]
 
     post_bookings(barn.client, *days)
 
     assert list_notification_bodies(barn.trainer) == [
-        "Emma Ward booked 2 training days for Biscuit, starting Wed, Jan 13."
+        "Emma Ward booked 2 training days for Biscuit on Wed, Jan 13 and Fri, Jan 15."
     ]
 
 
@@ -147,7 +147,8 @@ def test_cancelling_twelve_weeks_is_one_message(barn, reason):
     [notification] = barn.client.pull_changes()["notifications"]
     assert notification["title"] == "Lessons cancelled"
     assert notification["body"] == (
-        "Sarah Cole cancelled 12 lessons, starting Tue, Jan 12 at 4:00 PM. Reason: arena frozen."
+        "Sarah Cole cancelled 12 lessons every Tuesday at 4:00 PM, "
+        "Tue, Jan 12 through Tue, Mar 30. Reason: arena frozen."
     )
 
 
@@ -160,7 +161,7 @@ def test_bulk_cancellation_notifies_each_client_only_of_their_own_bookings(barn,
     cancel_bookings(barn.trainer, lesson, listed_seat, group_classes=[group_class])
 
     assert list_notification_bodies(barn.client, revision) == [
-        "Sarah Cole cancelled 2 sessions, starting Tue, Jan 12 at 10:00 AM."
+        "Sarah Cole cancelled 2 sessions on Tue, Jan 12 at 10:00 AM and Tue, Jan 12 at 4:00 PM."
     ]
     assert list_notification_bodies(other_client, revision) == [
         "Sarah Cole cancelled Beginner Jumping on Tue, Jan 12 at 4:00 PM."

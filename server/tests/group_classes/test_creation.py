@@ -38,7 +38,8 @@ def test_each_regular_rider_is_notified_once(barn):
     push_group_classes(barn.trainer, group_classes, seats)
 
     expected_body = (
-        "Sarah Cole signed you up for 12 Beginner Jumping classes, starting Tue, Jan 12 at 4:00 PM."
+        "Sarah Cole signed you up for 12 Beginner Jumping classes every Tuesday at 4:00 PM, "
+        "Tue, Jan 12 through Tue, Mar 30."
     )
     assert [list_notification_bodies(rider) for rider in riders] == [[expected_body]] * 2
 

@@ -49,8 +49,9 @@ def test_series_shifts_by_a_week_onto_its_own_dates_with_one_notification(barn):
 
     assert sorted(seat["date"] for seat in list_bookings(barn.client)) == dates[1:]
     assert list_notification_bodies(barn.client, revision) == [
-        "Sarah Cole moved 3 Beginner Jumping classes, starting Tue, Jan 12 at 4:00 PM. "
-        "The first is now on Tue, Jan 19 from 4:00 PM to 5:00 PM."
+        "Sarah Cole moved 3 Beginner Jumping classes "
+        "on Tue, Jan 12; Tue, Jan 19 and Tue, Jan 26 at 4:00 PM. "
+        "They’re now on Tue, Jan 19; Tue, Jan 26 and Tue, Feb 2 from 4:00 PM to 5:00 PM."
     ]
 
 
