@@ -1,5 +1,5 @@
-// The booking rules. The server is the authority, so `server/tackboard/bookings/rules.py` repeats
-// this module. Both run every case in `contract/booking-rule-cases.json`.
+// The booking rules. The server is the authority, so `server/tackboard/booking_rules/rules.py`
+// repeats this module. Both run every case in `contract/booking-rule-cases.json`.
 import {
   getHorseLimit,
   getStartTime,

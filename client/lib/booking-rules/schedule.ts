@@ -1,5 +1,5 @@
 // The records that the booking rules read, and pure lookups on them.
-// `server/tackboard/bookings/schedule.py` has the same structure.
+// `server/tackboard/booking_rules/schedule.py` has the same structure.
 import { findByTrainerId, sortChronologically } from "@/lib/core/collections";
 import { getWeekday, includesDate } from "@/lib/core/dates";
 import { mergeIntervals, WHOLE_DAY } from "@/lib/core/intervals";
