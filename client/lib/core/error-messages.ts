@@ -1,3 +1,5 @@
+import type { QueryObserverBaseResult } from "@tanstack/react-query";
+
 import { ApiError, type ApiErrorCode } from "@/lib/core/api-error";
 import type { BookingConflict } from "@/types/api.generated";
 
@@ -60,4 +62,9 @@ export function describeRefusal({
 
 export function describeError(error: unknown): string {
   return error instanceof ApiError ? describeRefusal(error) : UNKNOWN_ERROR_MESSAGE;
+}
+
+/** Returns undefined while a failed query runs again. */
+export function describeQueryError(query: QueryObserverBaseResult): string | undefined {
+  return query.error && !query.isFetching ? describeError(query.error) : undefined;
 }
