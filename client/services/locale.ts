@@ -11,7 +11,11 @@ export const FIRST_WEEKDAY = (calendar.firstWeekday ?? 1) - 1;
 export const PHONE_TIME_ZONE = calendar.timeZone ?? "UTC";
 
 /** The argument for the functions of `lib/` that format dates. */
-export const dateFormatter = new DateFormatter(getLocales()[0].languageTag, USES_24_HOUR_CLOCK);
+export const dateFormatter = new DateFormatter(
+  getLocales()[0].languageTag,
+  USES_24_HOUR_CLOCK,
+  () => new Date().getFullYear(),
+);
 export const {
   formatBarnDate,
   formatBlockedTimes,

@@ -4,12 +4,17 @@ import type { BarnRecords } from "@/lib/core/records";
 import { type BoardGrouping, listBoardColumns } from "@/screens/home/board/model/columns";
 import { listBoardEntries } from "@/screens/home/board/model/entries";
 import { buildProfile } from "@/testing/builders";
-import { TUESDAY } from "@/testing/dates";
+import { MONDAY, TUESDAY } from "@/testing/dates";
 
 /** Returns the Board's columns for TUESDAY. */
-export function buildBoardColumns(records: BarnRecords, viewerId: string, grouping: BoardGrouping) {
+export function buildBoardColumns(
+  records: BarnRecords,
+  viewerId: string,
+  grouping: BoardGrouping,
+  today = MONDAY,
+) {
   const viewer = buildProfile(findById(records.profiles, viewerId));
   const entries = listBoardEntries(records, viewer, TUESDAY);
   const schedule = buildSchedule(records);
-  return listBoardColumns({ date: TUESDAY, entries, records, schedule, viewer }, grouping);
+  return listBoardColumns({ date: TUESDAY, today, entries, records, schedule, viewer }, grouping);
 }

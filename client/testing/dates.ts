@@ -17,4 +17,4 @@ export function getInstantInDays(dayCount: number) {
   return new Date(NOW_MS + dayCount * millisecondsInDay).toISOString();
 }
 
-export const dateFormatter = new DateFormatter("en-US", false);
+export const dateFormatter = new DateFormatter("en-US", false, () => 2027);

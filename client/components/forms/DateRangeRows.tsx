@@ -11,7 +11,7 @@ interface DateRangeRowsProps {
   onChange: (range: DateRange) => void;
 }
 
-/** Picks a first and a last date, keeping them in order. */
+/** Picks a first and a last date, keeping them in order. A single day moves as a whole. */
 export function DateRangeRows({
   range: { startDate, endDate },
   bounds,
@@ -23,7 +23,12 @@ export function DateRangeRows({
         title="First day"
         date={startDate}
         bounds={bounds}
-        onChange={(date) => onChange({ startDate: date, endDate: date > endDate ? date : endDate })}
+        onChange={(date) =>
+          onChange({
+            startDate: date,
+            endDate: date > endDate || startDate === endDate ? date : endDate,
+          })
+        }
       />
       <DateRow
         title="Last day"

@@ -70,8 +70,8 @@ function narrowSchedule(schedule: Schedule, { horseId, venueId }: SlotQuery): Sc
   };
 }
 
-function listFreeIntervals(
-  { date, trainerProfileId }: SlotQuery,
+export function listFreeIntervals(
+  { date, trainerProfileId }: Pick<SlotQuery, "date" | "trainerProfileId">,
   others: ScheduleEntry[],
   schedule: Schedule,
 ): TimeRange[] {

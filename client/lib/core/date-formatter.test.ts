@@ -16,6 +16,8 @@ test.each([
   [MONDAY, "Today"],
   [TUESDAY, "Tomorrow"],
   [FRIDAY, "Fri, Jan 15"],
+  ["2026-12-18", "Fri, Dec 18, 2026"],
+  ["2028-01-07", "Fri, Jan 7, 2028"],
 ])("on Monday, formats %s as %s", (date, expectedText) => {
   expect(formatRelativeDate(date, MONDAY)).toBe(expectedText);
 });
@@ -36,7 +38,7 @@ test("names both weekdays of an overnight block", () => {
 });
 
 test("follows the language and the clock format that it is given", () => {
-  const { formatDate, formatTime } = new DateFormatter("de-DE", true);
+  const { formatDate, formatTime } = new DateFormatter("de-DE", true, () => 2027);
 
   expect([formatDate(MONDAY, "long"), formatTime("08:30")]).toEqual([
     "Montag, 11. Januar",

@@ -33,6 +33,11 @@ const DATE_STYLES = {
   long: { weekday: "long", month: "long", day: "numeric" },
 } as const;
 
+type DateStyle = keyof typeof DATE_STYLES;
+
+/** These also give the year of a date that is not in the current one. */
+const STYLES_WITH_OPTIONAL_YEAR: DateStyle[] = ["monthDay", "short", "long"];
+
 const RELATIVE_DAY_NAMES = new Map([
   [-1, "Yesterday"],
   [0, "Today"],
@@ -43,13 +48,14 @@ const REFERENCE_SUNDAY = "2023-01-01";
 /** Formats wall-clock dates and times as UTC, so that the phone's time zone never shifts them. */
 export class DateFormatter {
   // Constructing a format is slow on Hermes.
-  private readonly dateFormatsByStyle = new Map<string, Intl.DateTimeFormat>();
+  private readonly dateFormatsByKey = new Map<string, Intl.DateTimeFormat>();
   private readonly timeFormat: Intl.DateTimeFormat;
 
   /** `uses24HourClock` is null if the phone leaves the clock format to the language. */
   constructor(
     private readonly languageTag: string,
     uses24HourClock: boolean | null,
+    private readonly getCurrentYear: () => number,
   ) {
     this.timeFormat = this.createFormat({
       // On a 24-hour clock, "2:30" could be taken for the afternoon.
@@ -59,9 +65,14 @@ export class DateFormatter {
     });
   }
 
-  formatDate = (date: string, style: keyof typeof DATE_STYLES): string => {
-    const dateFormat = this.dateFormatsByStyle.get(style) ?? this.createFormat(DATE_STYLES[style]);
-    this.dateFormatsByStyle.set(style, dateFormat);
+  formatDate = (date: string, style: DateStyle): string => {
+    const needsYear =
+      STYLES_WITH_OPTIONAL_YEAR.includes(style) && !date.startsWith(String(this.getCurrentYear()));
+    const key = `${style} ${needsYear}`;
+    const dateFormat =
+      this.dateFormatsByKey.get(key) ??
+      this.createFormat({ ...DATE_STYLES[style], ...(needsYear && { year: "numeric" }) });
+    this.dateFormatsByKey.set(key, dateFormat);
     return dateFormat.format(Date.parse(date));
   };
 

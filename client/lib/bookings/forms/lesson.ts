@@ -37,6 +37,8 @@ export interface LessonEdits extends BookingEdits {
   slotMinutes?: number;
   /** Whether `start` was a free slot for the current trainer, venue and length. */
   wasOffered?: boolean;
+  /** The trainer for whom `start` was picked in the form, who then outranks the rider's own. */
+  slotTrainerId?: string;
 }
 
 export interface LessonForm {
@@ -69,6 +71,7 @@ export function findLessonTrainer(
   const assignedTrainer = rider && findAssignedTrainer(context.records, rider.id);
   return (
     findById(trainers, edits.trainerProfileId) ??
+    findById(trainers, edits.start && edits.slotTrainerId) ??
     findById(trainers, assignedTrainer?.id) ??
     trainers[0]
   );

@@ -7,6 +7,7 @@ import { buildBooking, buildPullResponse, buildRecords } from "@/testing/builder
 import { TUESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
+import type { BookingRecord } from "@/types/api.generated";
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
@@ -14,6 +15,14 @@ jest.mock("expo-haptics", () => ({
 }));
 
 const CONFLICT_FIELDS = { state: "cancelled", conflictCode: "trainer_busy" } as const;
+
+function renderConfirmation(bookings: BookingRecord[]) {
+  return renderApp({
+    profileId: "emma",
+    records: buildRecords({ bookings }),
+    route: { name: "BookingConfirmation", params: { bookingIds: bookings.map(({ id }) => id) } },
+  });
+}
 
 async function bookOffline() {
   const app = await renderTab("Lesson", "emma");
@@ -81,12 +90,19 @@ test("keeps the note of a booking that conflicted", async () => {
 test("names the dates of a series that conflicted", async () => {
   const bookings = [...buildSeries([TUESDAY]), ...buildSeries(["2027-01-19"], CONFLICT_FIELDS)];
 
-  await renderApp({
-    profileId: "emma",
-    records: buildRecords({ bookings }),
-    route: { name: "BookingConfirmation", params: { bookingIds: bookings.map(({ id }) => id) } },
-  });
+  await renderConfirmation(bookings);
 
   expect(screen.getByRole("heading", { name: "Partly booked" })).toBeVisible();
   expect(screen.getByText("Jan 19: The trainer is already booked then.")).toBeVisible();
+});
+
+test.each([
+  ["Cancelled", []],
+  ["Booked", ["2027-01-19"]],
+])("says %s after a cancellation that leaves the dates %j", async (expectedHeading, dates) => {
+  const bookings = [...buildSeries([TUESDAY], { state: "cancelled" }), ...buildSeries(dates)];
+
+  await renderConfirmation(bookings);
+
+  expect(screen.getByRole("heading", { name: expectedHeading })).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from "react";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Button } from "@/components/buttons/Button";
 import { Screen } from "@/components/layout/Screen";
+import { BookingCard } from "@/components/schedule/BookingCard";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
@@ -23,6 +24,7 @@ const FEEDBACK_TYPES: Record<ConfirmationStatus, NotificationFeedbackType> = {
   unsent: NotificationFeedbackType.Success,
   booked: NotificationFeedbackType.Success,
   partlyBooked: NotificationFeedbackType.Warning,
+  cancelled: NotificationFeedbackType.Warning,
   notBooked: NotificationFeedbackType.Error,
 };
 
@@ -34,7 +36,7 @@ export function BookingConfirmationScreen({
   const bookAgain = useBookAgain();
   const records = useRecords();
   const unsentIds = useProfileState((state) => state.unsentIds);
-  const { status, bookings, conflicts } = summarizeConfirmation(
+  const { status, bookings, conflicts, cancelledBooking } = summarizeConfirmation(
     records,
     unsentIds,
     route.params.bookingIds,
@@ -65,6 +67,13 @@ export function BookingConfirmationScreen({
         ) : (
           <UnsavedChangesBanner />
         ))}
+      {status === "cancelled" && cancelledBooking && (
+        <BookingCard
+          booking={cancelledBooking}
+          lead="date"
+          onPress={() => navigation.replace("BookingDetail", { bookingId: cancelledBooking.id })}
+        />
+      )}
       {firstBooking && (
         <>
           <ConfirmationDetails booking={firstBooking} dates={bookings.map(({ date }) => date)} />

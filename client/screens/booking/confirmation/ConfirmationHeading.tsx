@@ -23,6 +23,12 @@ const HEADINGS: Record<
     icon: "alert",
     tone: "warning",
   },
+  cancelled: {
+    title: "Cancelled",
+    message: "This was booked, and has since been cancelled.",
+    icon: "close",
+    tone: "neutral",
+  },
   notBooked: {
     title: "Didn’t go through",
     message: "This booking isn’t on the board.",

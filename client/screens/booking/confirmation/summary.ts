@@ -4,7 +4,7 @@ import { sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import type { BookingRecord } from "@/types/api.generated";
 
-export type ConfirmationStatus = "unsent" | "booked" | "partlyBooked" | "notBooked";
+export type ConfirmationStatus = "unsent" | "booked" | "partlyBooked" | "notBooked" | "cancelled";
 
 interface Confirmation {
   status: ConfirmationStatus;
@@ -12,6 +12,8 @@ interface Confirmation {
   bookings: BookingRecord[];
   /** The bookings that the server stored as cancelled, because they broke a rule. */
   conflicts: SkippedEntry[];
+  /** The first booking that was accepted and then cancelled. */
+  cancelledBooking: BookingRecord | undefined;
 }
 
 export function summarizeConfirmation(
@@ -27,11 +29,18 @@ export function summarizeConfirmation(
     booking.conflictCode ? [{ ...buildBookingEntry(booking), code: booking.conflictCode }] : [],
   );
 
+  // A booking that someone has cancelled since was accepted too.
+  const acceptedCount = storedBookings.length - conflicts.length;
+
   function getStatus(): ConfirmationStatus {
-    if (bookings.length === 0) return "notBooked";
+    if (acceptedCount === 0) return "notBooked";
+    if (bookings.length === 0) return "cancelled";
     if (bookings.some(({ id }) => unsentIds.has(id))) return "unsent";
-    return bookings.length === bookingIds.length ? "booked" : "partlyBooked";
+    return acceptedCount === bookingIds.length ? "booked" : "partlyBooked";
   }
 
-  return { status: getStatus(), bookings, conflicts };
+  const cancelledBooking = storedBookings.find(
+    ({ state, conflictCode }) => state === "cancelled" && !conflictCode,
+  );
+  return { status: getStatus(), bookings, conflicts, cancelledBooking };
 }

@@ -78,7 +78,12 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
         action={context.isStaff ? newClassAction : venueBoardAction}
         onChangeDate={(date) => state.updateEdits({ date, start: null })}
         onChangeStart={(time, wasOffered) =>
-          state.updateEdits({ date: query.date, start: time, wasOffered })
+          state.updateEdits({
+            date: query.date,
+            start: time,
+            wasOffered,
+            slotTrainerId: trainer.id,
+          })
         }
       />
       <DayClasses date={query.date} trainerProfileId={trainer.id} />

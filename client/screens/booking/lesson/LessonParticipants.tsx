@@ -36,12 +36,10 @@ export function LessonParticipants({ form, onChange }: LessonParticipantsProps):
   function changeRider(riderId: string): void {
     const horse = findById(records.horses, form.query.horseId);
     const isPreviousRidersHorse = horse?.ownerProfileId === clientProfileId;
-    // A picked time belongs to the current trainer, so the rider's own trainer must not replace it.
     onChange({
       clientProfileId: riderId,
       horseId: isPreviousRidersHorse ? undefined : horse?.id,
       wasOffered: false,
-      ...(form.start !== null && { trainerProfileId }),
     });
   }
 

@@ -78,3 +78,14 @@ test.each<[RegExp, Partial<BarnRecords>]>([
   expect(screen.getByText(expectedMessage)).toBeVisible();
   expect(screen.queryByRole("button", { name: "Take a spot" })).toBeNull();
 });
+
+test("gives no rider count for a past class, of which the phone has only its own seat", async () => {
+  const date = "2027-01-05";
+  await renderClassDetail("emma", {
+    groupClasses: buildClassSeries({ date }),
+    bookings: buildSeatSeries("emma", { date }),
+  });
+
+  expect(screen.getByRole("heading", { name: "This class has ended" })).toBeVisible();
+  expect(screen.queryByText("1 rider")).toBeNull();
+});

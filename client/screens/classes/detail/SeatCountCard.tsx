@@ -19,7 +19,11 @@ export function SeatCountCard({
   const freeSeatCount = countFreeSeats(records, groupClass);
   const takenSeatCount = capacity - freeSeatCount;
 
+  // The phone drops other riders' busy records once their date has passed.
+  const isCountKnown = groupClass.date >= now.date;
+
   function formatHeading(): string {
+    if (!isCountKnown) return "This class has ended";
     if (hasClassStarted(groupClass, now)) return formatCount(takenSeatCount, "rider");
     return freeSeatCount > 0 ? `${formatCount(freeSeatCount, "spot")} left` : "This class is full";
   }
@@ -38,15 +42,17 @@ export function SeatCountCard({
           )}
         </Text>
       </Box>
-      <Box aria-hidden flexDirection="row" flexWrap="wrap" gap="xs">
-        {Array.from({ length: capacity }, (_, index) =>
-          index < takenSeatCount ? (
-            <IconTile key={index} icon="person" tone="class" />
-          ) : (
-            <IconTile key={index} icon="person-outline" tone="neutral" />
-          ),
-        )}
-      </Box>
+      {isCountKnown && (
+        <Box aria-hidden flexDirection="row" flexWrap="wrap" gap="xs">
+          {Array.from({ length: capacity }, (_, index) =>
+            index < takenSeatCount ? (
+              <IconTile key={index} icon="person" tone="class" />
+            ) : (
+              <IconTile key={index} icon="person-outline" tone="neutral" />
+            ),
+          )}
+        </Box>
+      )}
     </Card>
   );
 }

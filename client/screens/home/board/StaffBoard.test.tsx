@@ -4,7 +4,7 @@ import { Dimensions } from "react-native";
 import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildBarn, buildBooking, buildProfile, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
-import { pressButton, pressControl } from "@/testing/form-actions";
+import { pickOption, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const RECORDS = buildRecords({
@@ -51,6 +51,18 @@ test("starts a booking from free time", async () => {
   expect(screen.getByRole("tab", { name: "Lesson" })).toBeSelected();
 });
 
+test("books a venue's free time with the rider's own trainer", async () => {
+  const adam = buildProfile({ role: "trainer", displayName: "Adam Reyes" });
+  await renderBoard("owner", buildRecords({ profiles: [adam, buildProfile()] }));
+  await pressControl("radio", "Venues");
+  await pressButton("Book Main arena at 11:00 AM");
+
+  await pickOption(/^Rider/, /Emma Ward/);
+
+  expect(screen.getByRole("button", { name: /Sarah Cole/ })).toBeVisible();
+  expect(screen.getByRole("button", { name: /^Book Mon, Jan 11 at 11:00/ })).toBeEnabled();
+});
+
 test("starts a class on the selected day", async () => {
   await renderBoard();
   await pressControl("radio", /^Wednesday, January 13/);
@@ -83,7 +95,7 @@ test("groups the columns by venue", async () => {
 
   await pressControl("radio", "Venues");
 
-  expect(screen.getByRole("button", { name: "Book Main arena at 7:00 AM" })).toBeVisible();
+  expect(screen.getByRole("button", { name: "Book Main arena at 9:00 AM" })).toBeVisible();
 });
 
 test("marks the current time on today", async () => {

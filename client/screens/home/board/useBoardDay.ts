@@ -40,6 +40,7 @@ export function useBoardDay(grouping: BoardGrouping, initialDate?: string): Boar
   // A training day occupies no venue time, so it tells a client nothing about when one is free.
   const day = {
     date,
+    today: now.date,
     entries: context.isStaff ? entries : timedEntries,
     records,
     schedule,

@@ -122,6 +122,37 @@ describe("unavailable ranges", () => {
 
     expect(describeRanges(buildBoardColumns(records, "owner", grouping))).toContain(expectedRange);
   });
+
+  test.each([
+    ["owner", "10:00-11:00 No trainer free"],
+    ["sarah", "10:00-11:00 You’re not free"],
+  ])("cover a venue's time in which %s can book no trainer", (viewerId, expectedRange) => {
+    const records = buildRecords({ bookings: [buildBooking({ venueId: null })] });
+
+    expect(describeRanges(buildBoardColumns(records, viewerId, "venue"))).toContain(expectedRange);
+  });
+
+  test("cover the day of a horse that has reached its maximum", () => {
+    const records = buildRecords({
+      horses: [{ ...CLOVER, maxLessonsPerDay: 1 }],
+      bookings: [buildBooking({ horseId: "clover" })],
+    });
+
+    expect(describeRanges(buildBoardColumns(records, "owner", "horse"))).toContain(
+      "07:00-20:00 No rides left",
+    );
+  });
+
+  test("cover only the colleagues' columns on a trainer's past day", () => {
+    const records = buildRecords({ profiles: [ADAM] });
+
+    const columns = buildBoardColumns(records, "sarah", "trainer", WEDNESDAY);
+
+    const hiddenColumns = columns.filter((column) =>
+      describeRanges([column]).includes("07:00-20:00 Past not shown"),
+    );
+    expect(hiddenColumns).toMatchObject([{ title: "Adam Reyes" }]);
+  });
 });
 
 test("shows a trainer the details of their own horse's training day with another trainer", () => {

@@ -1,14 +1,17 @@
 import type { Schedule } from "@/lib/booking-rules/schedule";
 import { sortByName } from "@/lib/core/collections";
+import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isLessonHorse, isMember, listHorses } from "@/lib/core/selectors";
-import { canManageSchedule, isClient, isTrainer } from "@/lib/permissions";
+import { canManageBarn, canManageSchedule, isClient, isTrainer } from "@/lib/permissions";
 import type { BoardEntry } from "@/screens/home/board/model/entries";
 import {
+  listClosedTime,
   listHorseUnavailability,
   listTrainerUnavailability,
+  listUnstaffedTime,
   listVenueUnavailability,
-  overlayClosedTime,
+  removeOverlaps,
   type UnavailableRange,
 } from "@/screens/home/board/model/unavailability";
 import type { BookingPrefill } from "@/types/routes";
@@ -26,6 +29,7 @@ export interface BoardColumn {
 
 export interface BoardDay {
   date: string;
+  today: string;
   entries: BoardEntry[];
   records: BarnRecords;
   schedule: Schedule;
@@ -56,10 +60,26 @@ export function listBoardColumns(day: BoardDay, grouping: BoardGrouping): BoardC
       prefill: null,
     });
   }
+  const unstaffedTime =
+    grouping === "trainer" ? [] : listUnstaffedTime(day.schedule, day.viewer, day.date);
   return columns.map((column) => ({
     ...column,
-    unavailableRanges: overlayClosedTime(day.schedule, column.unavailableRanges, day.date),
+    unavailableRanges: removeOverlaps([
+      ...listClosedTime(day.schedule, day.date),
+      ...listHiddenTime(day, column),
+      ...column.unavailableRanges,
+      ...unstaffedTime,
+    ]),
   }));
+}
+
+/** A trainer's phone has no busy records of past dates, so only their own column is complete. */
+function listHiddenTime(
+  { date, today, viewer }: BoardDay,
+  { id }: BoardColumn,
+): UnavailableRange[] {
+  const isComplete = date >= today || canManageBarn(viewer) || id === viewer.id;
+  return isComplete ? [] : [{ ...WHOLE_DAY, label: "Past not shown" }];
 }
 
 /** A trainer's own column comes first. */
