@@ -1,13 +1,28 @@
-import { useEffect, useEffectEvent, useState } from "react";
-
-import { useBarnTime } from "@/hooks/useClock";
-import { useProfileState } from "@/hooks/useProfileSession";
-import { useRuntime } from "@/hooks/useRuntime";
-import type { HistoryFilter, MonthTotals } from "@/lib/bookings/history";
-import { describeError } from "@/lib/core/error-messages";
-import type { Database } from "@/services/database/database";
+// Hooks that read bookings of any age from SQLite.
 import {
-  type HistoryQuery,
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+} from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { type Action, useAction } from "@/hooks/useAction";
+import { useBarnTime } from "@/hooks/useClock";
+import { useIsBackfilling, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useRuntime } from "@/hooks/useRuntime";
+import { buildHistoryCsv } from "@/lib/bookings/csv";
+import {
+  type HistoryFilter,
+  listFilterHorses,
+  type MonthTotals,
+  type NamedHorse,
+} from "@/lib/bookings/history";
+import { findById } from "@/lib/core/collections";
+import {
+  loadBookedHorses,
+  loadBooking,
   loadHistory,
   loadMonthTotals,
   prepareHistoryQuery,
@@ -16,73 +31,76 @@ import type { BookingRecord } from "@/types/api.generated";
 
 const PAGE_SIZE = 50;
 
-interface LoadedHistory {
-  query: HistoryQuery;
+interface HistoryPage {
   bookings: BookingRecord[];
+  /** Complete for the months whose newest booking is on this page. */
   monthTotals: MonthTotals[];
-  hasMore: boolean;
 }
 
-interface HistoryPagination {
-  /** Undefined until the first page has been read. */
-  history: LoadedHistory | undefined;
-  errorMessage: string | undefined;
-  loadNextPage: () => void;
-  retryLoading: () => void;
-}
-
-async function appendPage(
-  database: Database,
-  { query, bookings: loadedBookings }: Pick<LoadedHistory, "query" | "bookings">,
-  limit: number,
-): Promise<LoadedHistory> {
-  const page = await loadHistory(database, query, { after: loadedBookings.at(-1), limit });
-  const bookings = [...loadedBookings, ...page];
-  const oldestDate = bookings.at(-1)?.date;
-  const monthTotals = oldestDate ? await loadMonthTotals(database, query, oldestDate) : [];
-  return { query, bookings, monthTotals, hasMore: page.length === limit };
-}
-
-/** Pages through the history, and reads it again when the profile's data or the minute changes. */
-export function useHistory(filter: HistoryFilter): HistoryPagination {
+export function useHistory(
+  filter: HistoryFilter,
+): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
   const { database } = useRuntime();
-  const profileState = useProfileState((state) => state);
-  const { date, time } = useBarnTime();
-  const [history, setHistory] = useState<LoadedHistory>();
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const [retryCount, setRetryCount] = useState(0);
-  // A reload reads as many rows as are showing, so that the scroll position survives it.
-  const getReloadLimit = useEffectEvent(() => Math.max(PAGE_SIZE, history?.bookings.length ?? 0));
+  const { profileId, store } = useProfileSession();
+  const now = useBarnTime();
 
-  useEffect(() => {
-    let isCurrent = true;
-    const limit = getReloadLimit();
-    prepareHistoryQuery(database, profileState, filter, { date, time })
-      .then((query) => appendPage(database, { query, bookings: [] }, limit))
-      .then((reloadedHistory) => {
-        if (!isCurrent) return;
-        setHistory(reloadedHistory);
-        setErrorMessage(undefined);
-      })
-      .catch((error: unknown) => reportFailure(error, setErrorMessage));
-    return () => {
-      isCurrent = false;
-    };
-  }, [database, profileState, filter, date, time, retryCount]);
-
-  function loadNextPage(): void {
-    if (!history?.hasMore) return;
-    appendPage(database, history, PAGE_SIZE)
-      // A reload that finished in the meantime has newer data than this page.
-      .then((extended) => setHistory((current) => (current === history ? extended : current)))
-      .catch((error: unknown) => reportFailure(error, setErrorMessage));
+  async function loadPage({ pageParam }: { pageParam?: BookingRecord }): Promise<HistoryPage> {
+    const query = await prepareHistoryQuery(database, store.getState(), filter, now);
+    const bookings = await loadHistory(database, query, { after: pageParam, limit: PAGE_SIZE });
+    const oldestDate = bookings.at(-1)?.date;
+    const pageQuery = { ...query, endDate: pageParam?.date ?? query.endDate };
+    const monthTotals = oldestDate ? await loadMonthTotals(database, pageQuery, oldestDate) : [];
+    return { bookings, monthTotals };
   }
 
-  return { history, errorMessage, loadNextPage, retryLoading: () => setRetryCount(retryCount + 1) };
+  const history = useInfiniteQuery({
+    queryKey: ["replica", profileId, "history", filter],
+    queryFn: loadPage,
+    initialPageParam: undefined,
+    getNextPageParam: ({ bookings }) => bookings[PAGE_SIZE - 1],
+    placeholderData: keepPreviousData,
+  });
+  // A booking enters the history at its end time, without a change to the replica.
+  const { refetch } = history;
+  useEffect(() => void refetch(), [refetch, now.date, now.time]);
+  return history;
 }
 
-/** Rethrows `error`, which must reach the crash reporter. */
-function reportFailure(error: unknown, setErrorMessage: (message: string) => void): never {
-  setErrorMessage(describeError(error));
-  throw error;
+/** Takes a recent booking from the store, and an older one from SQLite. Null if neither has it. */
+export function useBooking(bookingId: string): BookingRecord | null | undefined {
+  const { database } = useRuntime();
+  const { profileId, store } = useProfileSession();
+  const recentBooking = findById(useRecords().bookings, bookingId);
+  const { data: storedBooking } = useQuery({
+    queryKey: ["replica", profileId, "booking", bookingId],
+    queryFn: async () => (await loadBooking(database, store.getState(), bookingId)) ?? null,
+    enabled: !recentBooking,
+  });
+  return recentBooking ?? storedBooking;
+}
+
+export function useFilterHorses(): NamedHorse[] {
+  const { database } = useRuntime();
+  const { profileId } = useProfileSession();
+  const isBackfilling = useIsBackfilling();
+  const { data: storedHorses = [] } = useQuery({
+    // This scans every booking, so it runs again only after a backfill: the store has the rest.
+    queryKey: ["bookedHorses", profileId, isBackfilling],
+    queryFn: () => loadBookedHorses(database, profileId),
+    placeholderData: keepPreviousData,
+  });
+  return listFilterHorses(useRecords(), storedHorses);
+}
+
+/** Shares every booking that matches `filter` as a CSV file. */
+export function useHistoryExport(filter: HistoryFilter): Action {
+  const { database, services } = useRuntime();
+  const { store } = useProfileSession();
+  const now = useBarnTime();
+  return useAction(async () => {
+    const query = await prepareHistoryQuery(database, store.getState(), filter, now);
+    const bookings = await loadHistory(database, query);
+    const { fileName, content } = buildHistoryCsv(store.getState().records, bookings);
+    await services.sharing.shareCsv(fileName, content);
+  });
 }

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
+import { QueryProvider } from "@/contexts/QueryProvider";
 import { useColors } from "@/hooks/useColors";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { AppStack } from "@/navigation/AppStack";
@@ -20,7 +21,9 @@ export function Navigation(): ReactNode {
           activation?.route ? { routes: [{ name: "Tabs" }, activation.route] } : undefined
         }
       >
-        <AppStack />
+        <QueryProvider>
+          <AppStack />
+        </QueryProvider>
       </NavigationContainer>
     </ProfileSessionContext>
   );

@@ -8,6 +8,7 @@ import {
   buildPullResponse,
   buildRecords,
 } from "@/testing/builders";
+import { MONDAY } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";
 
 const RECENT_LESSON = buildBooking({ date: "2027-01-05", horseId: "dot", horseName: "Dot" });
@@ -23,6 +24,13 @@ async function openHistory(overrides: Partial<BarnRecords>, profileId = "emma") 
 async function pickFilter(chipName: string, optionName: RegExp) {
   await userEvent.press(await screen.findByRole("button", { name: chipName }));
   await userEvent.press(await screen.findByRole("radio", { name: optionName }));
+}
+
+async function scrollToEnd() {
+  await screen.findByText("60 lessons");
+  fireEvent.scroll(screen.getByLabelText("Past and cancelled bookings"), {
+    nativeEvent: { contentOffset: { x: 0, y: 2000 } },
+  });
 }
 
 test("explains an empty history", async () => {
@@ -45,13 +53,32 @@ test("totals the whole month before all of it is loaded", async () => {
 
 test("loads the next page at the end of the list", async () => {
   await openHistory({ bookings: [...SIXTY_LESSONS, OLD_LESSON] });
-  await screen.findByText("60 lessons");
 
-  fireEvent.scroll(screen.getByLabelText("Past and cancelled bookings"), {
-    nativeEvent: { contentOffset: { x: 0, y: 2000 } },
-  });
+  await scrollToEnd();
 
   expect(await screen.findByText("June 2026")).toBeOnTheScreen();
+});
+
+test("keeps the loaded pages after a change", async () => {
+  const { session } = await openHistory({ bookings: [...SIXTY_LESSONS, OLD_LESSON] });
+  await scrollToEnd();
+  await screen.findByText("June 2026");
+
+  await act(async () =>
+    session?.enqueueMutations({ type: "cancelBookings", payload: { bookingIds: [OLD_LESSON.id] } }),
+  );
+
+  expect(await screen.findByText("Not sent yet")).toBeOnTheScreen();
+});
+
+test("adds a lesson when its end time passes", async () => {
+  const lesson = buildBooking({ date: MONDAY, start: "07:00", end: "08:01" });
+  await openHistory({ bookings: [lesson] });
+  await screen.findByText("No history yet");
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(await screen.findByText("1 lesson")).toBeVisible();
 });
 
 test("exports bookings that are not loaded yet", async () => {
@@ -68,7 +95,9 @@ test("filters by a deleted horse that only an old booking names", async () => {
 
   await pickFilter("Horse: All horses", /Finn/);
 
-  expect(await screen.findByRole("button", { name: /Jumping/ })).toHaveTextContent(/Finn/);
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: /Jumping/ })).toHaveTextContent(/Finn/),
+  );
 });
 
 test("lets staff filter by a former member", async () => {
@@ -78,7 +107,9 @@ test("lets staff filter by a former member", async () => {
 
   await pickFilter("Member: Everyone", /Leo Grant/);
 
-  expect(await screen.findByRole("button", { name: /Jumping/ })).toHaveTextContent(/Leo Grant/);
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: /Jumping/ })).toHaveTextContent(/Leo Grant/),
+  );
 });
 
 test("offers to clear a filter that matches nothing", async () => {

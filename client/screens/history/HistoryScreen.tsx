@@ -13,10 +13,12 @@ import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { buildBookingItem, insertDateHeadings } from "@/lib/bookings/agenda";
 import { EMPTY_FILTER, isFilterEmpty } from "@/lib/bookings/history";
 import { getMonthStart } from "@/lib/core/dates";
+import { describeQueryError } from "@/lib/core/error-messages";
 import { EmptyHistory } from "@/screens/history/EmptyHistory";
 import { HistoryCard } from "@/screens/history/HistoryCard";
 import { HistoryToolbar } from "@/screens/history/HistoryToolbar";
 import { MonthHeading } from "@/screens/history/MonthHeading";
+import { canFetchNextPage } from "@/services/query-client";
 
 export function HistoryScreen(): ReactNode {
   return (
@@ -28,10 +30,11 @@ export function HistoryScreen(): ReactNode {
 
 function HistoryList(): ReactNode {
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const { history, errorMessage, loadNextPage, retryLoading } = useHistory(filter);
+  const history = useHistory(filter);
   const isBackfilling = useIsBackfilling();
   const refreshControl = useRefreshControl();
-  const { bookings = [], monthTotals = [] } = history ?? {};
+  const bookings = history.data?.pages.flatMap((page) => page.bookings) ?? [];
+  const monthTotals = history.data?.pages.flatMap((page) => page.monthTotals) ?? [];
   const hasBookings = bookings.length > 0;
   const isFiltered = !isFilterEmpty(filter);
   const rows = insertDateHeadings(bookings.map(buildBookingItem), ({ date }) =>
@@ -55,10 +58,10 @@ function HistoryList(): ReactNode {
           canExport={hasBookings && !isBackfilling}
         />
       )}
-      <ErrorBanner message={errorMessage} onRetry={retryLoading} />
+      <ErrorBanner message={describeQueryError(history)} onRetry={() => void history.refetch()} />
     </Box>
   );
-  const emptyState = history && (
+  const emptyState = history.data && (
     <Box paddingTop="l">
       {isBackfilling ? (
         <SkeletonList />
@@ -74,7 +77,7 @@ function HistoryList(): ReactNode {
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={canFetchNextPage(history) ? history.fetchNextPage : undefined}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

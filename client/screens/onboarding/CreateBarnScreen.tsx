@@ -23,7 +23,7 @@ import type { ScreenProps } from "@/types/routes";
 export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn">): ReactNode {
   const { accountId, email } = route.params;
   const runtime = useRuntime();
-  const { categories, load } = useBuiltInCategories();
+  const { data: categories = [], isError, refetch } = useBuiltInCategories();
   const [barnId] = useState(generateId);
   const form = useForm({
     resolver: zodResolver(LISTING_SCHEMA),
@@ -44,10 +44,9 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
       subtitle="Free for the first month"
       footer={<SubmitFooter label="Create barn" control={control} submit={create} />}
     >
-      <ErrorBanner
-        message={load.errorMessage && "The suggested categories didn’t load."}
-        onRetry={load.run}
-      />
+      {isError && (
+        <ErrorBanner message="The suggested categories didn’t load." onRetry={() => refetch()} />
+      )}
       <ListingFields control={control} categories={categories} />
       <RowGroup>
         <ListRow

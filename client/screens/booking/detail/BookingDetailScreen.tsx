@@ -13,8 +13,8 @@ import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useBookAgain } from "@/hooks/useBookAgain";
-import { useBooking } from "@/hooks/useBooking";
 import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBooking } from "@/hooks/useHistory";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
@@ -32,12 +32,12 @@ export function BookingDetailScreen({
   navigation,
   route,
 }: ScreenProps<"BookingDetail">): ReactNode {
-  const { booking, isLoading } = useBooking(route.params.bookingId);
+  const booking = useBooking(route.params.bookingId);
   if (booking) return <BookingDetail key={booking.id} booking={booking} />;
   return (
     <Screen title="Booking">
       <StatusBanners />
-      {!isLoading && (
+      {booking === null && (
         <IllustratedMessage
           illustration={<SignpostScene />}
           title="This booking isn’t here"

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene";
@@ -8,13 +9,12 @@ import { ScreenList } from "@/components/layout/ScreenList";
 import { SkeletonList } from "@/components/lists/SkeletonList";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
-import { useAction } from "@/hooks/useAction";
 import { useRuntime } from "@/hooks/useRuntime";
+import { describeQueryError } from "@/lib/core/error-messages";
 import { BarnResultCard } from "@/screens/onboarding/join/BarnResultCard";
 import { searchBarns } from "@/services/api/sign-up";
-import type { BarnCard, BarnPage } from "@/types/api.generated";
-
-const SEARCH_DEBOUNCE_MS = 250;
+import { canFetchNextPage } from "@/services/query-client";
+import type { BarnCard } from "@/types/api.generated";
 
 interface BarnResultsProps {
   query: string;
@@ -24,7 +24,6 @@ interface BarnResultsProps {
   onRetry: () => void;
 }
 
-/** The pages of one search. Give each search its own `key`, which discards stale responses. */
 export function BarnResults({
   query,
   categoryId,
@@ -33,42 +32,33 @@ export function BarnResults({
   onRetry,
 }: BarnResultsProps): ReactNode {
   const { accounts } = useRuntime();
-  const [pages, setPages] = useState<BarnPage[]>([]);
-  const barns = pages.flatMap(({ items }) => items);
-  // Undefined before the first page, and null after the last.
-  const cursor = pages.at(-1)?.nextCursor;
-
-  const loadPage = useAction(async () => {
-    const page = await searchBarns(accounts.publicApi, {
-      q: query,
-      category: categoryId,
-      cursor: cursor ?? undefined,
-    });
-    setPages([...pages, page]);
+  const search = useInfiniteQuery({
+    queryKey: ["barns", query, categoryId],
+    queryFn: ({ pageParam }: { pageParam?: string }) =>
+      searchBarns(accounts.publicApi, { q: query, category: categoryId, cursor: pageParam }),
+    initialPageParam: undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
   });
-  const loadFirstPage = useEffectEvent(loadPage.run);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => loadFirstPage(), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const barns = search.data?.pages.flatMap(({ items }) => items) ?? [];
+  const errorMessage = describeQueryError(search);
 
   function retrySearch(): void {
-    loadPage.run();
+    void search.fetchNextPage();
     onRetry();
   }
 
   function renderEmptyState(): ReactNode {
-    if (loadPage.errorMessage) {
+    if (errorMessage) {
       return (
         <IllustratedMessage
           title="The barn list didn’t load"
-          message={loadPage.errorMessage}
+          message={errorMessage}
           illustration={<RainyPaddockScene />}
           action={{ label: "Retry", onPress: retrySearch }}
         />
       );
     }
-    if (pages.length === 0) return <SkeletonList />;
+    if (search.isPending) return <SkeletonList />;
     return (
       <IllustratedMessage
         title="No listed barns match"
@@ -85,12 +75,12 @@ export function BarnResults({
       data={barns}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <BarnResultCard barn={item} onPress={() => onOpenBarn(item)} />}
-      onEndReached={cursor && !loadPage.errorMessage ? loadPage.run : undefined}
+      onEndReached={canFetchNextPage(search) ? search.fetchNextPage : undefined}
       ListFooterComponent={
-        cursor === null ? null : (
+        !search.hasNextPage ? null : (
           <Box paddingTop="m">
-            {loadPage.errorMessage ? (
-              <ErrorBanner message={loadPage.errorMessage} onRetry={retrySearch} />
+            {errorMessage ? (
+              <ErrorBanner message={errorMessage} onRetry={retrySearch} />
             ) : (
               <SkeletonList />
             )}

@@ -17,7 +17,10 @@ async function openJoinScreen() {
 
 test("shows a skeleton until the first page arrives", async () => {
   const { server } = await openJoinScreen();
-  server.setRoute("GET /barns", () => buildPage("Fox Hollow"));
+  server.setRoute(
+    "GET /barns",
+    () => new Promise((resolve) => setTimeout(resolve, 500, buildPage("Fox Hollow"))),
+  );
 
   await pressButton(/Find a barn/);
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView } from "react-native";
+import { useDebounce } from "use-debounce";
 
 import { Box } from "@/components/base/Box";
 import { Chip } from "@/components/buttons/Chip";
@@ -10,13 +11,14 @@ import { BarnResults } from "@/screens/onboarding/join/BarnResults";
 import { useBuiltInCategories } from "@/screens/onboarding/useBuiltInCategories";
 import type { ScreenProps } from "@/types/routes";
 
+const SEARCH_DEBOUNCE_MS = 250;
 const ALL_CATEGORIES = { id: "", name: "All" };
 
 export function FindBarnScreen({ navigation, route }: ScreenProps<"FindBarn">): ReactNode {
-  const { categories, load } = useBuiltInCategories();
+  const { data: categories = [], refetch: refetchCategories } = useBuiltInCategories();
   const [query, setQuery] = useState("");
   const [categoryId, setCategoryId] = useState(ALL_CATEGORIES.id);
-  const trimmedQuery = query.trim();
+  const [debouncedQuery] = useDebounce(query.trim(), SEARCH_DEBOUNCE_MS);
   return (
     <Screen title="Find a barn" subtitle="Barns that take requests" hasOwnScrolling>
       <Box {...CENTERED_COLUMN} paddingTop="l" gap="s">
@@ -54,12 +56,11 @@ export function FindBarnScreen({ navigation, route }: ScreenProps<"FindBarn">): 
         )}
       </Box>
       <BarnResults
-        key={`${categoryId} ${trimmedQuery}`}
-        query={trimmedQuery}
+        query={debouncedQuery}
         categoryId={categoryId}
         onOpenBarn={(barn) => navigation.navigate("RequestMembership", { ...route.params, barn })}
         onEnterCode={navigation.goBack}
-        onRetry={load.run}
+        onRetry={refetchCategories}
       />
     </Screen>
   );

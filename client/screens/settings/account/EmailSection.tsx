@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { SwitchRow } from "@/components/forms/SwitchRow";
@@ -8,8 +9,11 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAccountEmail } from "@/hooks/useAccountEmail";
-import { useProfileState } from "@/hooks/useProfileSession";
-import { useEmailUpdates } from "@/screens/settings/account/useEmailUpdates";
+import { useAction } from "@/hooks/useAction";
+import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
+import { useDeviceState } from "@/hooks/useRuntime";
+import { describeQueryError } from "@/lib/core/error-messages";
+import { fetchAccount, updateAccount } from "@/services/api/account";
 
 const ADDRESS_ICON = <IconTile icon="at-outline" tone="class" />;
 const UPDATES_ICON = <IconTile icon="mail-outline" tone="class" />;
@@ -39,15 +43,22 @@ export function EmailSection(): ReactNode {
 }
 
 function SignedInRows({ email }: { email: string }): ReactNode {
-  const { isEnabled, load, save } = useEmailUpdates();
+  const { api } = useProfileSession();
+  const queryClient = useQueryClient();
+  const isOnline = useDeviceState((state) => state.isOnline);
+  const queryKey = ["account", useProfileState(({ deviceProfile }) => deviceProfile.accountId)];
+  const account = useQuery({ queryKey, queryFn: () => fetchAccount(api), enabled: isOnline });
+  const save = useAction(async (emailNotificationsEnabled: boolean) => {
+    queryClient.setQueryData(queryKey, await updateAccount(api, { emailNotificationsEnabled }));
+  });
   return (
     <>
       <RowGroup>
         <ListRow title="Your email" subtitle={email} leading={ADDRESS_ICON} />
-        {isEnabled === undefined ? (
+        {account.data === undefined ? (
           <ListRow
             title="Email updates"
-            subtitle={load.isPending ? "Checking…" : "Change this when you have signal"}
+            subtitle={account.isFetching ? "Checking…" : "Change this when you have signal"}
             leading={UPDATES_ICON}
           />
         ) : (
@@ -55,12 +66,12 @@ function SignedInRows({ email }: { email: string }): ReactNode {
             title="Email updates"
             subtitle="A copy of each inbox message"
             leading={UPDATES_ICON}
-            isOn={isEnabled}
+            isOn={account.data.emailNotificationsEnabled}
             onChange={save.run}
           />
         )}
       </RowGroup>
-      <ErrorBanner message={load.errorMessage} onRetry={load.run} />
+      <ErrorBanner message={describeQueryError(account)} onRetry={() => void account.refetch()} />
       <ErrorBanner message={save.errorMessage} />
     </>
   );
