@@ -1,7 +1,10 @@
 import type { ReactNode } from "react";
 
 import { Picker } from "@/components/forms/Picker";
-import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
+import {
+  NO_TRAINER_OPTION,
+  useClientTrainerOptions,
+} from "@/components/membership/useTrainerOptions";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
@@ -20,7 +23,7 @@ export function ClientTrainerPicker({
 }: ClientTrainerPickerProps): ReactNode {
   const session = useProfileSession();
   const trainer = findAssignedTrainer(useRecords(), client.id);
-  const trainerOptions = useTrainerOptions();
+  const trainerOptions = useClientTrainerOptions(client.id);
   const assignment = useAction((trainerProfileId: string | null) =>
     session.enqueueMutations({
       type: "assignClientTrainer",

@@ -4,7 +4,11 @@ import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import { Picker } from "@/components/forms/Picker";
-import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
+import {
+  findDefaultTrainerId,
+  NO_TRAINER_OPTION,
+  useClientTrainerOptions,
+} from "@/components/membership/useTrainerOptions";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useCanWrite } from "@/hooks/usePermissions";
@@ -23,7 +27,7 @@ export function MembershipDecision({ profile }: MembershipDecisionProps): ReactN
   const session = useProfileSession();
   const hasWriteAccess = useCanWrite();
   const { confirmAction } = useServices();
-  const trainerOptions = useTrainerOptions();
+  const trainerOptions = useClientTrainerOptions(profile.id);
 
   const approval = useAction(async (trainerProfileId: string | null) => {
     await approveRequest(session.api, profile.id, { trainerProfileId });
@@ -42,9 +46,10 @@ export function MembershipDecision({ profile }: MembershipDecisionProps): ReactN
   });
 
   function startApproval(openTrainerPicker: () => void): void {
-    if (isTrainer(profile)) approval.run(null);
-    else if (trainerOptions.length > 1) openTrainerPicker();
-    else approval.run(trainerOptions[0]?.value ?? null);
+    const defaultTrainerId = findDefaultTrainerId(trainerOptions);
+    if (isTrainer(profile) || trainerOptions.length === 0) approval.run(null);
+    else if (defaultTrainerId) approval.run(defaultTrainerId);
+    else openTrainerPicker();
   }
 
   if (!hasWriteAccess) return <Text variant="secondary">Renew to answer this request.</Text>;

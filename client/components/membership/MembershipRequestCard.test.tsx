@@ -32,6 +32,16 @@ test.each([
   },
 );
 
+test("asks before giving a client without a horse a trainer who offers only training", async () => {
+  const sarah = buildProfile({ id: "sarah", role: "trainer", offersLessons: false });
+  const { server } = await renderRequest("client", { profiles: [sarah] });
+
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Approve" })));
+
+  expect(screen.getByRole("radio", { name: /Offers only training/ })).toBeVisible();
+  expect(server.listRequests(APPROVAL_ROUTE)).toEqual([]);
+});
+
 test("approves a client with the trainer chosen from several", async () => {
   const { server } = await renderRequest("client", { profiles: [TOM] });
 

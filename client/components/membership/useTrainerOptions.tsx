@@ -2,8 +2,9 @@ import type { PickerOption } from "@/components/forms/Picker";
 import { Avatar } from "@/components/images/Avatar";
 import { IconTile } from "@/components/images/IconTile";
 import { useRecords } from "@/hooks/useProfileSession";
+import type { Profile } from "@/lib/core/records";
 import { listBookableTrainers } from "@/lib/core/selectors";
-import { describeTrainerWorkload } from "@/lib/memberships/roster";
+import { describeTrainerWorkload, hasBookableOffer } from "@/lib/memberships/roster";
 
 export const NO_TRAINER_OPTION: PickerOption<null> = {
   value: null,
@@ -12,13 +13,37 @@ export const NO_TRAINER_OPTION: PickerOption<null> = {
   leading: <IconTile icon="person-outline" tone="neutral" />,
 };
 
-/** Returns the trainers to whom the barn can assign clients, with their profile ids as values. */
-export function useTrainerOptions(): PickerOption<string | null>[] {
+interface TrainerOption extends PickerOption<string | null> {
+  hasWarning: boolean;
+}
+
+/** Returns the trainers whom the barn can assign; a warning replaces a trainer's description. */
+export function useTrainerOptions(
+  findWarning?: (trainer: Profile) => string | undefined,
+): TrainerOption[] {
   const records = useRecords();
-  return listBookableTrainers(records).map((trainer) => ({
-    value: trainer.id,
-    label: trainer.displayName,
-    description: describeTrainerWorkload(records, trainer),
-    leading: <Avatar name={trainer.displayName} size={38} />,
-  }));
+  return listBookableTrainers(records).map((trainer) => {
+    const warning = findWarning?.(trainer);
+    return {
+      value: trainer.id,
+      label: trainer.displayName,
+      description: warning ?? describeTrainerWorkload(records, trainer),
+      leading: <Avatar name={trainer.displayName} size={38} />,
+      hasWarning: warning !== undefined,
+    };
+  });
+}
+
+export function useClientTrainerOptions(clientId: string): TrainerOption[] {
+  const records = useRecords();
+  return useTrainerOptions((trainer) =>
+    hasBookableOffer(records, trainer, clientId)
+      ? undefined
+      : "Offers only training, so a rider with no horse can’t book",
+  );
+}
+
+/** Returns the only trainer, unless the barn should read a warning before choosing them. */
+export function findDefaultTrainerId([option, ...otherOptions]: TrainerOption[]): string | null {
+  return option && !option.hasWarning && otherOptions.length === 0 ? option.value : null;
 }

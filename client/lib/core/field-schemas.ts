@@ -1,6 +1,8 @@
 // Form validation. The limits come from the API's `FIELD_LIMITS`, so each is declared once.
 import { z } from "zod";
 
+import { hasVisibleCharacter } from "@/lib/core/text";
+
 interface TextLimits {
   maxLength: number;
 }
@@ -16,7 +18,7 @@ export function buildOptionalTextSchema({ maxLength }: TextLimits): z.ZodString 
 }
 
 export function buildRequiredTextSchema(limits: TextLimits, emptyMessage: string): z.ZodString {
-  return buildOptionalTextSchema(limits).min(1, emptyMessage);
+  return buildOptionalTextSchema(limits).refine(hasVisibleCharacter, emptyMessage);
 }
 
 export function describeInvalidField(field: string): string {

@@ -1,4 +1,6 @@
-import { formatOrdinal } from "@/lib/core/text";
+import { containsEveryWord, formatOrdinal, hasVisibleCharacter } from "@/lib/core/text";
+
+import contract from "../../../contract/text-cases.json";
 
 test.each([
   [1, "1st"],
@@ -11,3 +13,17 @@ test.each([
 ])("formats the ordinal of %i as %s", (value, expectedText) => {
   expect(formatOrdinal(value)).toBe(expectedText);
 });
+
+test.each(contract.searches)(
+  "a search of $text for $query gives $isMatch",
+  ({ text, query, isMatch }) => {
+    expect(containsEveryWord(text, query)).toBe(isMatch);
+  },
+);
+
+test.each(contract.names)(
+  "hasVisibleCharacter gives $isValid for name case $#",
+  ({ name, isValid }) => {
+    expect(hasVisibleCharacter(name)).toBe(isValid);
+  },
+);

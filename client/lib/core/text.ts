@@ -1,3 +1,5 @@
+import { deburr } from "es-toolkit/string";
+
 const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
 const NO_BREAK_SPACE = "\u00A0";
 
@@ -38,15 +40,23 @@ export function preventLineBreaks(text: string): string {
   return text.replace(/\s/g, NO_BREAK_SPACE);
 }
 
-// Accents, apostrophes and hyphens, which people leave out or type in another form.
-const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f]|['’-]/g;
+// The listed code points are blank, although Unicode classes them as letters and a symbol.
+const VISIBLE_CHARACTER_PATTERN = /[^\p{Cf}\p{Me}\p{Mn}\s\u115f\u1160\u2800\u3164\uffa0]/u;
+const PUNCTUATION_PATTERN = /[^\p{L}\p{M}\p{N}\s]/gu;
 
-function buildSearchKey(text: string): string {
-  return text.normalize("NFD").replace(IGNORED_CHARACTER_PATTERN, "").toLowerCase();
+export function hasVisibleCharacter(text: string): boolean {
+  return VISIBLE_CHARACTER_PATTERN.test(text);
 }
 
-/** Ignores case and the characters of `IGNORED_CHARACTER_PATTERN`. */
+/** Removes case, accents and apostrophes. */
+function foldText(text: string): string {
+  return deburr(text.toLowerCase()).replace(/['‘’ʼ]/g, "");
+}
+
+/** Ignores case, accents and punctuation; a query of only punctuation must occur as is. */
 export function containsEveryWord(text: string, query: string): boolean {
-  const words = buildSearchKey(query).split(/\s+/);
-  return words.every((word) => buildSearchKey(text).includes(word));
+  const words = foldText(query).replace(PUNCTUATION_PATTERN, " ").match(/\S+/g);
+  if (!words) return text.includes(query.trim());
+  const searchText = foldText(text).replace(PUNCTUATION_PATTERN, "");
+  return words.every((word) => searchText.includes(word));
 }

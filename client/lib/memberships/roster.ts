@@ -64,6 +64,15 @@ export function listTrainerClients(records: BarnRecords, trainerProfileId: strin
   return listMembers(records, "client").filter(({ id }) => clientIds.has(id));
 }
 
+/** A trainer who offers no lessons offers training days, which need a horse. */
+export function hasBookableOffer(
+  records: BarnRecords,
+  trainer: Profile,
+  clientId: string,
+): boolean {
+  return trainer.offersLessons || records.horses.some((horse) => horse.ownerProfileId === clientId);
+}
+
 export function describeOffers({ offersLessons, offersTraining }: Profile): string {
   if (offersLessons && offersTraining) return "Lessons and training";
   return offersLessons ? "Lessons" : "Training";

@@ -3,7 +3,11 @@ import { type ReactNode, useState } from "react";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { ProfileFields } from "@/components/forms/ProfileFields";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
+import {
+  findDefaultTrainerId,
+  NO_TRAINER_OPTION,
+  useClientTrainerOptions,
+} from "@/components/membership/useTrainerOptions";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { NewMemberForm } from "@/screens/network/add/NewMemberForm";
 import { addRider } from "@/services/api/members";
@@ -11,10 +15,9 @@ import { generateId } from "@/services/ids";
 
 export function AddRiderScreen(): ReactNode {
   const { api } = useProfileSession();
-  const trainerOptions = useTrainerOptions();
-  const onlyTrainerOption = trainerOptions.length === 1 ? trainerOptions[0] : undefined;
   const [id] = useState(generateId);
-  const [trainerProfileId, setTrainerProfileId] = useState(onlyTrainerOption?.value ?? null);
+  const trainerOptions = useClientTrainerOptions(id);
+  const [trainerProfileId, setTrainerProfileId] = useState(findDefaultTrainerId(trainerOptions));
   return (
     <NewMemberForm
       title="Add a rider"

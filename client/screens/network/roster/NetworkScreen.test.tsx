@@ -121,3 +121,11 @@ test("removes the cover photo", async () => {
     expect(screen.queryAllByLabelText("Cover photo of Maple Stables").length).toBe(0),
   );
 });
+
+test("tells a client without a trainer why no other rider is listed", async () => {
+  const records = buildRecords({ profiles: [buildProfile({ id: "nora" })] });
+
+  await renderApp({ profileId: "nora", route, records });
+
+  expect(screen.getByText(/^You’ll see the other riders once/)).toBeVisible();
+});
