@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { BarnCard, GroupClassDetails, JoinRequest, NewBooking } from "@/types/api.generated";
+import type { BarnCard, JoinRequest, NewBooking } from "@/types/api.generated";
+import type { GroupClassDetails } from "@/types/mutations";
 
 export type ClassPrefill = Partial<
   Pick<GroupClassDetails, "date" | "start" | "trainerProfileId" | "venueId">

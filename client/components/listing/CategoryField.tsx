@@ -52,7 +52,7 @@ export function CategoryField({ control, knownNames }: CategoryFieldProps): Reac
           label="Add your own"
           value={typedName}
           onChangeText={setTypedName}
-          maxLength={FIELD_LIMITS.BarnListing.newCategoryNames.items.maxLength}
+          maxLength={FIELD_LIMITS.SaveBarnPayload.newCategoryNames.items.maxLength}
           enterKeyHint="done"
           onSubmitEditing={addTypedName}
         />

@@ -6,9 +6,9 @@ import {
   buildRequiredTextSchema,
   describeInvalidField,
 } from "@/lib/core/field-schemas";
-import type { BarnCard, BarnListing, CategoryRecord } from "@/types/api.generated";
+import type { BarnCard, CategoryRecord, SaveBarnPayload } from "@/types/api.generated";
 
-const LIMITS = FIELD_LIMITS.BarnListing;
+const LIMITS = FIELD_LIMITS.SaveBarnPayload;
 
 const LISTING_FIELDS_SCHEMA = z.object({
   name: buildRequiredTextSchema(LIMITS.name, "Enter your barn’s name."),
@@ -54,7 +54,7 @@ export function buildListingValues(
 export function buildListing(
   { categoryNames, newCategoryName, websiteUrl, ...details }: ListingValues,
   categories: CategoryRecord[],
-): BarnListing {
+): Required<SaveBarnPayload> {
   const knownNames = categories.map(({ name }) => name);
   const names = addCategoryName(categoryNames, newCategoryName, knownNames);
   return {

@@ -3,7 +3,8 @@ import { groupByKey } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords } from "@/lib/core/records";
 import { listBookableTrainers, listVenues } from "@/lib/core/selectors";
-import type { GroupClassDetails, NewBooking } from "@/types/api.generated";
+import type { NewBooking } from "@/types/api.generated";
+import type { GroupClassDetails } from "@/types/mutations";
 
 /** The fields that a new booking, a stored one and a busy record have in common. */
 type BookingFields = Pick<NewBooking, "id" | "kind" | "date" | "trainerProfileId"> &

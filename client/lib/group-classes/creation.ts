@@ -11,12 +11,8 @@ import { WHOLE_DAY } from "@/lib/core/intervals";
 import { listBarnCategories } from "@/lib/core/selectors";
 import type { Rider } from "@/lib/group-classes/roster";
 import { assignSeatIds, buildSeat, planSeats, type SeatPlan } from "@/lib/group-classes/seats";
-import type {
-  CreateGroupClassesPayload,
-  GroupClassDetails,
-  NewGroupClass,
-  TimeRange,
-} from "@/types/api.generated";
+import type { CreateGroupClassesPayload, NewGroupClass, TimeRange } from "@/types/api.generated";
+import type { GroupClassDetails } from "@/types/mutations";
 import type { ClassPrefill } from "@/types/routes";
 
 const DEFAULT_CAPACITY = 6;

@@ -24,6 +24,8 @@ export function getSubjectRoute({ subjectType, subjectId }: NotificationSubject)
       return { name: "BookingDetail", params: { bookingId: subjectId } };
     case "groupClass":
       return { name: "GroupClassDetail", params: { groupClassId: subjectId } };
+    case "horse":
+      return { name: "HorseDetail", params: { horseId: subjectId } };
     case "profile":
       return { name: "MemberDetail", params: { profileId: subjectId } };
     case "subscription":

@@ -1,21 +1,30 @@
-import { findById } from "@/lib/core/collections";
-import type { Barn, BarnRecords } from "@/lib/core/records";
+import type { BarnRecords } from "@/lib/core/records";
+import {
+  applyHoursEdit,
+  deleteVenue,
+  saveHorseLimitOverride,
+  saveHoursException,
+  saveVenue,
+  saveVenueBlock,
+} from "@/lib/sync/availability-changes";
+import { deleteHorse, saveHorse, saveHorseRestPeriod } from "@/lib/sync/horse-changes";
 import {
   addMissingRecords,
+  type MutationContext,
   removeRecord,
   updateRecords,
-  upsertRecord,
 } from "@/lib/sync/list-edits";
+import { assignClientTrainer, saveBarn, saveProfile } from "@/lib/sync/profile-changes";
 import {
+  assignBookingHorse,
   cancelBookings,
+  setAttendance,
+  updateBookingNote,
   createBookings,
   createGroupClasses,
-  findHorseName,
   moveBookings,
-  type MutationContext,
   updateGroupClasses,
 } from "@/lib/sync/schedule-changes";
-import type { BarnListing } from "@/types/api.generated";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 
 /**
@@ -48,17 +57,11 @@ function computeChanges(
     case "cancelBookings":
       return cancelBookings(context, payload);
     case "updateBookingNote":
-    case "setAttendance": {
-      const { bookingId, ...changes } = payload;
-      return { bookings: updateRecords(records.bookings, ({ id }) => id === bookingId && changes) };
-    }
-    case "assignBookingHorse": {
-      const { bookingIds, horseId } = payload;
-      const changes = { horseId, horseName: findHorseName(records, horseId) };
-      return {
-        bookings: updateRecords(records.bookings, ({ id }) => bookingIds.includes(id) && changes),
-      };
-    }
+      return updateBookingNote(context, payload);
+    case "setAttendance":
+      return setAttendance(context, payload);
+    case "assignBookingHorse":
+      return assignBookingHorse(context, payload);
 
     case "createGroupClasses":
       return createGroupClasses(context, payload);
@@ -72,59 +75,51 @@ function computeChanges(
     case "leaveWaitlist":
       return { waitlistEntries: removeRecord(records.waitlistEntries, payload.waitlistEntryId) };
 
-    case "saveHorse": {
-      const { assignedTrainerId = null, photoId = null } =
-        findById(records.horses, payload.id) ?? {};
-      const horse = {
-        ...metadata,
-        assignedTrainerId,
-        photoId,
-        notes: "",
-        maxLessonsPerDay: null,
-        ...payload,
-      };
-      return { horses: upsertRecord(records.horses, horse, "id") };
-    }
+    case "saveHorse":
+      return saveHorse(context, payload);
     case "deleteHorse":
-      return { horses: removeRecord(records.horses, payload.horseId) };
+      return deleteHorse(context, payload.horseId);
     case "assignHorseTrainer": {
       const changes = { assignedTrainerId: payload.trainerProfileId };
       return {
         horses: updateRecords(records.horses, ({ id }) => id === payload.horseId && changes),
       };
     }
-    case "saveHorseRestPeriod": {
-      const period = { ...metadata, reason: "", ...payload };
-      return { horseRestPeriods: upsertRecord(records.horseRestPeriods, period, "id") };
-    }
+    case "saveHorseRestPeriod":
+      return saveHorseRestPeriod(context, payload);
     case "deleteHorseRestPeriod":
       return {
         horseRestPeriods: removeRecord(records.horseRestPeriods, payload.horseRestPeriodId),
       };
 
     case "saveBarnHours":
-      return { barnHours: { ...metadata, cancellationNoticeHours: 0, ...payload } };
+      return { barnHours: records.barnHours && applyHoursEdit(records.barnHours, payload) };
     case "saveTrainerDefaults":
-      return { trainerDefaults: { ...metadata, ...payload } };
-    case "saveTrainerHours": {
-      const hours = { ...metadata, ...payload };
-      return { trainerHours: upsertRecord(records.trainerHours, hours, "trainerProfileId") };
-    }
-    case "saveHoursException":
       return {
-        hoursExceptions: upsertRecord(records.hoursExceptions, { ...metadata, ...payload }, "id"),
+        trainerDefaults:
+          records.trainerDefaults && applyHoursEdit(records.trainerDefaults, payload),
       };
+    case "saveTrainerHours":
+      return {
+        trainerHours: updateRecords(
+          records.trainerHours,
+          (hours) =>
+            hours.trainerProfileId === payload.trainerProfileId && applyHoursEdit(hours, payload),
+        ),
+      };
+    case "saveHoursException":
+      return saveHoursException(context, payload);
     case "deleteHoursException":
       return { hoursExceptions: removeRecord(records.hoursExceptions, payload.hoursExceptionId) };
-    case "saveHorseLimit": {
-      const limit = { ...metadata, ...payload };
-      return { horseLimits: upsertRecord(records.horseLimits, limit, "trainerProfileId") };
-    }
-    case "saveHorseLimitOverride": {
-      const others = removeRecord(records.horseLimitOverrides, payload.id);
-      const override = { ...metadata, ...payload };
-      return { horseLimitOverrides: upsertRecord(others, override, "trainerProfileId", "date") };
-    }
+    case "saveHorseLimit":
+      return {
+        horseLimits: updateRecords(
+          records.horseLimits,
+          ({ trainerProfileId }) => trainerProfileId === payload.trainerProfileId && payload,
+        ),
+      };
+    case "saveHorseLimitOverride":
+      return saveHorseLimitOverride(context, payload);
     case "deleteHorseLimitOverride":
       return {
         horseLimitOverrides: removeRecord(
@@ -132,61 +127,22 @@ function computeChanges(
           payload.horseLimitOverrideId,
         ),
       };
-    case "saveVenue": {
-      const venue = { ...metadata, offSite: false, isDeleted: false, ...payload };
-      return { venues: upsertRecord(records.venues, venue, "id") };
-    }
+    case "saveVenue":
+      return saveVenue(context, payload);
     case "deleteVenue":
-      return {
-        venues: updateRecords(
-          records.venues,
-          ({ id }) => id === payload.venueId && { isDeleted: true },
-        ),
-      };
+      return deleteVenue(context, payload.venueId);
     case "saveVenueBlock":
-      return {
-        venueBlocks: upsertRecord(
-          records.venueBlocks,
-          { ...metadata, reason: "", ...payload },
-          "id",
-        ),
-      };
+      return saveVenueBlock(context, payload);
     case "deleteVenueBlock":
       return { venueBlocks: removeRecord(records.venueBlocks, payload.venueBlockId) };
 
     case "saveBarn":
-      return { barn: applyListing(records, payload) };
+      return saveBarn(context, payload);
     case "saveProfile":
-      return {
-        profiles: updateRecords(records.profiles, ({ id }) => id === payload.id && payload),
-      };
-    case "assignClientTrainer": {
-      const { clientProfileId, trainerProfileId } = payload;
-      const others = records.assignments.filter(
-        (other) => other.clientProfileId !== clientProfileId,
-      );
-      return {
-        assignments: trainerProfileId
-          ? [...others, { ...metadata, clientProfileId, trainerProfileId }]
-          : others,
-      };
-    }
+      return saveProfile(context, payload);
+    case "assignClientTrainer":
+      return assignClientTrainer(context, payload);
   }
-}
-
-function applyListing(
-  records: BarnRecords,
-  { categoryIds = [], newCategoryNames = [], ...details }: BarnListing,
-): Barn {
-  const categoryNames = records.categories
-    .filter(({ id }) => categoryIds.includes(id))
-    .map(({ name }) => name);
-  return {
-    ...records.barn,
-    ...details,
-    categoryIds,
-    categoryNames: [...categoryNames, ...newCategoryNames],
-  };
 }
 
 /** Returns `records` as they would be after `drafts`, for display and comparison only. */

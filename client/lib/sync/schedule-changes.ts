@@ -1,29 +1,22 @@
-// The local effect of the mutations that create, move or cancel bookings and classes.
+// The local effect of the mutations that change bookings and classes.
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
-import { addMissingRecords, type RecordMetadata, updateRecords } from "@/lib/sync/list-edits";
+import { addMissingRecords, type MutationContext, updateRecords } from "@/lib/sync/list-edits";
 import type {
+  AssignBookingHorsePayload,
   BookingMove,
+  GroupClassEdit,
+  SetAttendancePayload,
+  UpdateBookingNotePayload,
   BookingRecord,
   CancelBookingsPayload,
   CreateGroupClassesPayload,
-  GroupClassDetails,
   GroupClassRecord,
   NewBooking,
 } from "@/types/api.generated";
+import type { GroupClassDetails } from "@/types/mutations";
 
-export interface MutationContext {
-  records: BarnRecords;
-  metadata: RecordMetadata;
-  profileId: string;
-}
-
-export function findHorseName(
-  records: BarnRecords,
-  horseId: string | null | undefined,
-): string | null {
-  return findById(records.horses, horseId)?.name ?? null;
-}
+export const TIME_FIELDS = ["date", "start", "end"] as const;
 
 function extractSeatFields(groupClass: GroupClassDetails): Partial<BookingRecord> {
   const { title, trainerProfileId, categoryId, venueId, offSiteText, date, start, end } =
@@ -45,11 +38,12 @@ function buildBookingRecord(
   booking: NewBooking,
 ): BookingRecord {
   const groupClass = findById(records.groupClasses, booking.groupClassId);
+  const horse = findById(records.horses, booking.horseId);
   return {
     ...metadata,
     state: "booked",
     createdBy: profileId,
-    horseName: findHorseName(records, booking.horseId),
+    horseName: horse?.name ?? null,
     start: null,
     end: null,
     categoryId: null,
@@ -68,6 +62,10 @@ function buildBookingRecord(
     isLateCancellation: false,
     conflictCode: null,
     ...booking,
+    noteAuthorId: booking.note ? profileId : null,
+    trainerNote: "",
+    trainerNoteAuthorId: null,
+    ...(booking.kind === "training" && horse && { clientProfileId: horse.ownerProfileId }),
     ...(groupClass && extractSeatFields(groupClass)),
   };
 }
@@ -80,21 +78,73 @@ export function createBookings(
   return { bookings: addMissingRecords(context.records.bookings, bookings) };
 }
 
+/** Edits bookings that are not cancelled. Attendance describes one time, so a new time clears it. */
+function editBookings(
+  { bookings }: BarnRecords,
+  findChanges: (booking: BookingRecord) => Partial<BookingRecord> | false | undefined,
+): Partial<BarnRecords> {
+  return {
+    bookings: updateRecords(bookings, (booking) => {
+      const changes = booking.state === "booked" && findChanges(booking);
+      if (!changes) return undefined;
+      const edited = { ...booking, ...changes };
+      const isRescheduled = TIME_FIELDS.some((field) => edited[field] !== booking[field]);
+      return isRescheduled ? { ...changes, attendance: null } : changes;
+    }),
+  };
+}
+
 export function moveBookings(
   { records }: MutationContext,
   moves: BookingMove[],
 ): Partial<BarnRecords> {
   const changesById = new Map(moves.map(({ bookingId, ...changes }) => [bookingId, changes]));
-  return { bookings: updateRecords(records.bookings, ({ id }) => changesById.get(id)) };
+  return editBookings(records, ({ id }) => changesById.get(id));
+}
+
+export function setAttendance(
+  { records }: MutationContext,
+  { bookingId, attendance }: SetAttendancePayload,
+): Partial<BarnRecords> {
+  return editBookings(records, ({ id }) => id === bookingId && { attendance });
+}
+
+export function assignBookingHorse(
+  { records }: MutationContext,
+  { bookingIds, horseId }: AssignBookingHorsePayload,
+): Partial<BarnRecords> {
+  const horseName = findById(records.horses, horseId)?.name ?? null;
+  return editBookings(records, ({ id }) => bookingIds.includes(id) && { horseId, horseName });
+}
+
+export function updateBookingNote(
+  { records, profileId }: MutationContext,
+  payload: UpdateBookingNotePayload,
+): Partial<BarnRecords> {
+  const getAuthorId = (text: string): string | null => (text ? profileId : null);
+  return {
+    bookings: updateRecords(records.bookings, (booking) => {
+      if (booking.id !== payload.bookingId) return undefined;
+      const { note = booking.note, trainerNote = booking.trainerNote } = payload;
+      return {
+        ...(note !== booking.note && { note, noteAuthorId: getAuthorId(note) }),
+        ...(trainerNote !== booking.trainerNote && {
+          trainerNote,
+          trainerNoteAuthorId: getAuthorId(trainerNote),
+        }),
+      };
+    }),
+  };
 }
 
 export function cancelBookings(
   { records, metadata, profileId }: MutationContext,
-  { bookingIds, groupClassIds = [], reason = null }: CancelBookingsPayload,
+  { bookingIds, groupClassIds = [], reason }: CancelBookingsPayload,
 ): Partial<BarnRecords> {
   const ids = new Set<string | null>([...bookingIds, ...groupClassIds]);
-  const changes = { state: "cancelled", cancellationReason: reason } as const;
+  const changes = { state: "cancelled", cancellationReason: reason || null } as const;
   return {
+    waitlistEntries: records.waitlistEntries.filter(({ groupClassId }) => !ids.has(groupClassId)),
     groupClasses: updateRecords(
       records.groupClasses,
       ({ id, state }) => state === "booked" && ids.has(id) && changes,
@@ -133,13 +183,16 @@ export function createGroupClasses(
 
 export function updateGroupClasses(
   { records }: MutationContext,
-  details: GroupClassDetails[],
+  edits: GroupClassEdit[],
 ): Partial<BarnRecords> {
-  return {
-    groupClasses: updateRecords(records.groupClasses, ({ id }) => findById(details, id)),
-    bookings: updateRecords(records.bookings, ({ state, groupClassId }) => {
-      const groupClass = findById(details, groupClassId);
-      return state === "booked" && groupClass && extractSeatFields(groupClass);
-    }),
-  };
+  const groupClasses = updateRecords(
+    records.groupClasses,
+    ({ id, state }) => state === "booked" && findById(edits, id),
+  );
+  const editedClasses = groupClasses.filter(({ id }) => findById(edits, id));
+  const seatChanges = editBookings(records, ({ groupClassId }) => {
+    const groupClass = findById(editedClasses, groupClassId);
+    return groupClass && extractSeatFields(groupClass);
+  });
+  return { groupClasses, ...seatChanges };
 }

@@ -7,12 +7,15 @@ import type {
   SaveVenueBlockPayload,
 } from "@/types/api.generated";
 
-export type BlockedPeriod = Pick<SaveVenueBlockPayload, "startDate" | "start" | "endDate" | "end">;
+export type BlockedPeriod = Pick<
+  Required<SaveVenueBlockPayload>,
+  "startDate" | "start" | "endDate" | "end"
+>;
 
 /** Refuses dates that another exception covers, since that one would close the day or add to it. */
 export function findSpecialHoursError(
-  exception: SaveHoursExceptionPayload,
-  exceptions: SaveHoursExceptionPayload[],
+  exception: Required<SaveHoursExceptionPayload>,
+  exceptions: Required<SaveHoursExceptionPayload>[],
 ): string | undefined {
   if (exception.ranges.length === 0) return "Add the hours for these days.";
   const overlappingException = exceptions.find(
@@ -25,8 +28,8 @@ export function findSpecialHoursError(
 }
 
 export function findOverrideError(
-  override: SaveHorseLimitOverridePayload,
-  overrides: SaveHorseLimitOverridePayload[],
+  override: Required<SaveHorseLimitOverridePayload>,
+  overrides: Required<SaveHorseLimitOverridePayload>[],
 ): string | undefined {
   if (!overrides.some(({ id, date }) => id !== override.id && date === override.date))
     return undefined;

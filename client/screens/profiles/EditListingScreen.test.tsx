@@ -21,11 +21,10 @@ test("saves the listing while offline", async () => {
   await pressButton("Add category");
   await saveListing();
 
-  expect(listQueuedDrafts()).toMatchObject([
+  expect(listQueuedDrafts()).toEqual([
     {
       type: "saveBarn",
       payload: {
-        name: "Maple Stables",
         websiteUrl: "https://maple.example.com",
         categoryIds: ["jumping"],
         newCategoryNames: ["Vaulting"],

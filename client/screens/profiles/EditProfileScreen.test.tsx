@@ -23,7 +23,7 @@ test.each(["emma", "owner"])("%s renames a client while offline", async (editorI
   expect(listQueuedDrafts()).toEqual([
     {
       type: "saveProfile",
-      payload: { id: "emma", displayName: "Emma Lee", offersLessons: false, offersTraining: false },
+      payload: { id: "emma", displayName: "Emma Lee" },
     },
   ]);
 });

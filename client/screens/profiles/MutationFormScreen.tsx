@@ -5,15 +5,18 @@ import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useEditBase } from "@/hooks/useEditBase";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { buildEditDrafts } from "@/lib/sync/field-edits";
 import type { MutationDraft } from "@/types/mutations";
 
 interface MutationFormScreenProps<Values extends FieldValues> {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Values>;
+  /** Builds the draft with all of the form's values; only the changed ones are sent. */
   buildDraft: (values: Values) => MutationDraft;
   children: ReactNode;
 }
@@ -29,12 +32,12 @@ export function MutationFormScreen<Values extends FieldValues>({
   const session = useProfileSession();
   const { barn } = useRecords();
   const hasWriteAccess = useCanWrite();
+  const base = useEditBase(buildDraft(form.getValues()).payload);
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const leaveScreen = useDiscardGuard(isDirty);
   const save = useFormSubmit(form, async (values) => {
-    // An unchanged form must not overwrite a newer edit from another phone.
-    if (isDirty) await session.enqueueMutations(buildDraft(values));
+    await session.enqueueMutations(...buildEditDrafts(base, buildDraft(values)));
     leaveScreen();
   });
   return (

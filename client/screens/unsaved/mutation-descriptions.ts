@@ -1,4 +1,5 @@
 import { findById } from "@/lib/core/collections";
+import type { DateRange } from "@/lib/core/dates";
 import { describeRefusal } from "@/lib/core/error-messages";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
@@ -18,18 +19,29 @@ function formatQuantity(count: number, singular: string, plural?: string): strin
   return count === 1 ? `a ${singular}` : formatCount(count, singular, plural);
 }
 
-function formatFirstStart(items: Pick<NewBooking, "date" | "start">[]): string | undefined {
-  const [firstItem] = items;
-  if (!firstItem) return undefined;
-  return items.length === 1 ? formatStart(firstItem) : `From ${formatStart(firstItem)}`;
+function formatFirstStart(
+  items: Partial<Pick<NewBooking, "date" | "start">>[],
+): string | undefined {
+  const { date, start } = items[0] ?? {};
+  if (!date) return undefined;
+  return items.length === 1 ? formatStart({ date, start }) : `From ${formatStart({ date, start })}`;
+}
+
+function formatPeriod({ startDate, endDate }: Partial<DateRange>): string | undefined {
+  return startDate && endDate && formatDateRange(startDate, endDate);
+}
+
+function describeLimit(horseCount: number | undefined, suffix: string): string {
+  if (horseCount === undefined) return "Change a horse limit";
+  return `Set a limit of ${formatCount(horseCount, "horse")}${suffix}`;
 }
 
 /** Says what `draft` was meant to do. The records that it names may no longer exist. */
 export function describeMutation(records: BarnRecords, draft: MutationDraft): MutationDescription {
   const getName = (profileId: string): string => getProfileName(records, profileId);
-  const getHorseName = (horseId: string): string =>
+  const getHorseName = (horseId: string | undefined): string =>
     findById(records.horses, horseId)?.name ?? "a horse";
-  const getVenueName = (venueId: string): string =>
+  const getVenueName = (venueId: string | undefined): string =>
     findById(records.venues, venueId)?.name ?? "a venue";
   const describeTrainerChange = (
     subject: string,
@@ -57,9 +69,10 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
     }
     case "moveBookings": {
       const [firstMove] = payload.moves;
+      const { date, start } = { ...findById(records.bookings, firstMove?.bookingId), ...firstMove };
       return {
         title: `Move ${formatQuantity(payload.moves.length, "booking")}`,
-        subtitle: firstMove && `To ${formatStart(firstMove)}`,
+        subtitle: date && `To ${formatStart({ date, start })}`,
       };
     }
     case "cancelBookings": {
@@ -90,7 +103,10 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
 
     case "createGroupClasses":
     case "updateGroupClasses": {
-      const { groupClasses } = payload;
+      const groupClasses = payload.groupClasses.map((edit) => ({
+        ...findById(records.groupClasses, edit.id),
+        ...edit,
+      }));
       const verb = type === "createGroupClasses" ? "Add" : "Change";
       return {
         title: `${verb} ${formatQuantity(groupClasses.length, "class", "classes")}`,
@@ -108,16 +124,15 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
       return { title: "Leave a waitlist" };
 
     case "saveHorse":
-      return { title: `Save ${payload.name}`, subtitle: payload.notes };
+      return { title: `Save ${payload.name ?? getHorseName(payload.id)}`, subtitle: payload.notes };
     case "deleteHorse":
       return { title: `Delete ${getHorseName(payload.horseId)}` };
     case "assignHorseTrainer":
       return describeTrainerChange(getHorseName(payload.horseId), payload.trainerProfileId);
-    case "saveHorseRestPeriod":
-      return {
-        title: `Rest ${getHorseName(payload.horseId)}`,
-        subtitle: formatDateRange(payload.startDate, payload.endDate),
-      };
+    case "saveHorseRestPeriod": {
+      const period = { ...findById(records.horseRestPeriods, payload.id), ...payload };
+      return { title: `Rest ${getHorseName(period.horseId)}`, subtitle: formatPeriod(period) };
+    }
     case "deleteHorseRestPeriod":
       return { title: "Remove a horse’s rest days" };
 
@@ -128,13 +143,14 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
     case "saveTrainerHours":
       return { title: "Change lesson hours", subtitle: getName(payload.trainerProfileId) };
     case "saveHoursException": {
-      const { trainerProfileId, ranges, startDate, endDate } = payload;
+      const exception = { ...findById(records.hoursExceptions, payload.id), ...payload };
+      const { trainerProfileId, ranges = [] } = exception;
       const absenceTitle = trainerProfileId ? "Add days away" : "Close the barn";
       return {
         title: ranges.length > 0 ? "Set different hours" : absenceTitle,
         subtitle: joinDetails(
           trainerProfileId && getName(trainerProfileId),
-          formatDateRange(startDate, endDate),
+          formatPeriod(exception),
         ),
       };
     }
@@ -142,28 +158,38 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
       return { title: "Go back to the usual hours" };
     case "saveHorseLimit":
       return {
-        title: `Set a limit of ${formatCount(payload.perDay, "horse")} a day`,
+        title: describeLimit(payload.perDay, " a day"),
         subtitle: getName(payload.trainerProfileId),
       };
-    case "saveHorseLimitOverride":
+    case "saveHorseLimitOverride": {
+      const stored = findById(records.horseLimitOverrides, payload.id);
+      const { trainerProfileId, date, limit } = { ...stored, ...payload };
       return {
-        title: `Set a limit of ${formatCount(payload.limit, "horse")}`,
-        subtitle: joinDetails(getName(payload.trainerProfileId), formatDate(payload.date, "short")),
+        title: describeLimit(limit, ""),
+        subtitle: joinDetails(
+          trainerProfileId && getName(trainerProfileId),
+          date && formatDate(date, "short"),
+        ),
       };
+    }
     case "deleteHorseLimitOverride":
       return { title: "Go back to the usual horse limit" };
-    case "saveVenue":
-      return {
-        title: `Save ${payload.name}`,
-        subtitle: `Room for ${formatCount(payload.capacity, "rider")}`,
+    case "saveVenue": {
+      const { name = "a venue", capacity } = {
+        ...findById(records.venues, payload.id),
+        ...payload,
       };
+      return {
+        title: `Save ${name}`,
+        subtitle: capacity ? `Room for ${formatCount(capacity, "rider")}` : undefined,
+      };
+    }
     case "deleteVenue":
       return { title: `Delete ${getVenueName(payload.venueId)}` };
-    case "saveVenueBlock":
-      return {
-        title: `Block ${getVenueName(payload.venueId)}`,
-        subtitle: formatDateRange(payload.startDate, payload.endDate),
-      };
+    case "saveVenueBlock": {
+      const block = { ...findById(records.venueBlocks, payload.id), ...payload };
+      return { title: `Block ${getVenueName(block.venueId)}`, subtitle: formatPeriod(block) };
+    }
     case "deleteVenueBlock":
       return { title: "Unblock a venue" };
 

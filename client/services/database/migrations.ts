@@ -39,4 +39,5 @@ export const MIGRATIONS = [
   `UPDATE records SET data = json_insert(data, '$.createdAt', data ->> 'updatedAt')
    WHERE collection IN ('bookings', 'groupClasses')`,
   addRecordFields("bookings", { replacesBookingId: null }),
+  addRecordFields("bookings", { noteAuthorId: null, trainerNote: "", trainerNoteAuthorId: null }),
 ];

@@ -71,6 +71,11 @@ export class ProfileSession {
     return Date.now() + this.store.getState().deviceProfile.clockOffsetMs;
   }
 
+  /** Returns the barn revision that this phone has pulled. */
+  getRevision(): number {
+    return this.store.getState().deviceProfile.revision ?? 0;
+  }
+
   setSyncEnabled(isEnabled: boolean): void {
     this.syncLoop.setEnabled(isEnabled);
     this.revisionSocket.setEnabled(isEnabled);
@@ -142,6 +147,11 @@ export class ProfileSession {
   private buildMutation(draft: MutationDraft): Mutation {
     // Never earlier than the previous one, so that a clock correction cannot reorder own edits.
     this.lastUpdatedAtMs = Math.max(this.lastUpdatedAtMs, this.getServerTimeMs());
-    return { ...draft, id: generateId(), updatedAt: new Date(this.lastUpdatedAtMs).toISOString() };
+    return {
+      baseRevision: this.getRevision(),
+      ...draft,
+      id: generateId(),
+      updatedAt: new Date(this.lastUpdatedAtMs).toISOString(),
+    };
   }
 }

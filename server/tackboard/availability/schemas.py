@@ -1,12 +1,14 @@
 import datetime
+from collections.abc import Iterable
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import MISSING, AfterValidator, Field, ValidationInfo, field_validator
 
+from tackboard.availability.intervals import Interval, merge_intervals
 from tackboard.core.schemas import (
     CalendarDate,
-    DateRange,
+    DateRangeEdit,
     EndTime,
     Name,
     RequestModel,
@@ -14,16 +16,35 @@ from tackboard.core.schemas import (
     StartTime,
     SyncedRecord,
     TimeRange,
+    check_end_follows_start,
 )
+
+Weekday = Annotated[int, Field(ge=0, le=6)]
 
 
 class WeeklyRange(TimeRange):
     """A time range on one day of every week; `weekday` 0 is Sunday."""
 
-    weekday: int = Field(ge=0, le=6)
+    weekday: Weekday
 
 
-WeeklyRanges = Annotated[list[WeeklyRange], Field(max_length=70)]
+def merge_time_ranges(time_ranges: Iterable[TimeRange]) -> list[TimeRange]:
+    intervals = (Interval(time_range.start, time_range.end) for time_range in time_ranges)
+    return [TimeRange(start=start, end=end) for start, end in merge_intervals(intervals)]
+
+
+def merge_weekly_ranges(weekly: list[WeeklyRange]) -> list[WeeklyRange]:
+    return [
+        WeeklyRange(weekday=weekday, start=time_range.start, end=time_range.end)
+        for weekday in range(7)
+        for time_range in merge_time_ranges(entry for entry in weekly if entry.weekday == weekday)
+    ]
+
+
+TimeRanges = Annotated[list[TimeRange], Field(max_length=10), AfterValidator(merge_time_ranges)]
+WeeklyRanges = Annotated[
+    list[WeeklyRange], Field(max_length=70), AfterValidator(merge_weekly_ranges)
+]
 SlotMinutes = Annotated[int, Field(ge=15, le=240)]
 HorseCount = Annotated[int, Field(ge=0, le=50)]
 
@@ -81,27 +102,40 @@ class VenueBlockRecord(SyncedRecord):
     reason: str
 
 
-class SaveBarnHoursPayload(RequestModel):
-    weekly: WeeklyRanges
-    cancellation_notice_hours: int = Field(default=0, ge=0, le=168)
+class WeeklyHoursEdit(RequestModel):
+    weekly: WeeklyRanges | MISSING = MISSING
+    weekdays: list[Weekday] | MISSING = Field(
+        default=MISSING,
+        max_length=7,
+        description="The weekdays whose hours `weekly` replaces; all seven if omitted.",
+    )
+
+    @field_validator("weekdays")
+    @classmethod
+    def check_weekly_is_present(cls, weekdays: list[int], info: ValidationInfo) -> list[int]:
+        if info.data.get("weekly") is MISSING:
+            raise ValueError("weekdays requires weekly")
+        return weekdays
 
 
-class SaveTrainerDefaultsPayload(RequestModel):
-    weekly: WeeklyRanges
-    slot_minutes: SlotMinutes
-    horses_per_day: HorseCount
+class SaveBarnHoursPayload(WeeklyHoursEdit):
+    cancellation_notice_hours: int | MISSING = Field(default=MISSING, ge=0, le=168)
 
 
-class SaveTrainerHoursPayload(RequestModel):
+class SaveTrainerDefaultsPayload(WeeklyHoursEdit):
+    slot_minutes: SlotMinutes | MISSING = MISSING
+    horses_per_day: HorseCount | MISSING = MISSING
+
+
+class SaveTrainerHoursPayload(WeeklyHoursEdit):
     trainer_profile_id: UUID
-    weekly: WeeklyRanges
-    slot_minutes: SlotMinutes
+    slot_minutes: SlotMinutes | MISSING = MISSING
 
 
-class SaveHoursExceptionPayload(DateRange):
+class SaveHoursExceptionPayload(DateRangeEdit):
     id: UUID
-    trainer_profile_id: UUID | None
-    ranges: list[TimeRange] = Field(max_length=10)
+    trainer_profile_id: UUID | MISSING | None = MISSING
+    ranges: TimeRanges | MISSING = MISSING
 
 
 class DeleteHoursExceptionPayload(RequestModel):
@@ -110,16 +144,16 @@ class DeleteHoursExceptionPayload(RequestModel):
 
 class SaveHorseLimitPayload(RequestModel):
     trainer_profile_id: UUID
-    per_day: HorseCount
+    per_day: HorseCount | MISSING = MISSING
 
 
 class SaveHorseLimitOverridePayload(RequestModel):
     """Replaces any other override of the same trainer and date."""
 
     id: UUID
-    trainer_profile_id: UUID
-    date: CalendarDate
-    limit: HorseCount
+    trainer_profile_id: UUID | MISSING = MISSING
+    date: CalendarDate | MISSING = MISSING
+    limit: HorseCount | MISSING = MISSING
 
 
 class DeleteHorseLimitOverridePayload(RequestModel):
@@ -128,27 +162,28 @@ class DeleteHorseLimitOverridePayload(RequestModel):
 
 class SaveVenuePayload(RequestModel):
     id: UUID
-    name: Name
-    capacity: int = Field(ge=1, le=100)
-    off_site: bool = False
+    name: Name | MISSING = MISSING
+    capacity: int | MISSING = Field(default=MISSING, ge=1, le=100)
+    off_site: bool | MISSING = MISSING
 
 
 class DeleteVenuePayload(RequestModel):
     venue_id: UUID
 
 
-class SaveVenueBlockPayload(DateRange):
+class SaveVenueBlockPayload(DateRangeEdit):
     id: UUID
-    venue_id: UUID
-    start: StartTime
-    end: EndTime
-    reason: ShortText = ""
+    venue_id: UUID | MISSING = MISSING
+    start: StartTime | MISSING = MISSING
+    end: EndTime | MISSING = MISSING
+    reason: ShortText | MISSING = MISSING
 
     @field_validator("end")
     @classmethod
-    def check_end_follows_start(cls, end: str, info: ValidationInfo) -> str:
-        is_single_day = info.data.get("start_date") == info.data.get("end_date")
-        return TimeRange.check_end_follows_start(end, info) if is_single_day else end
+    def check_end_of_single_day(cls, end: str, info: ValidationInfo) -> str:
+        start_date = info.data.get("start_date")
+        is_single_day = start_date is not MISSING and start_date == info.data.get("end_date")
+        return check_end_follows_start(end, info) if is_single_day else end
 
 
 class DeleteVenueBlockPayload(RequestModel):

@@ -1,11 +1,12 @@
 """The categories that a barn's listing can name: the built-in ones and the barn's own."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tackboard.barns.schemas import MAX_CATEGORY_COUNT, BarnListing
+from tackboard.barns.schemas import MAX_CATEGORY_COUNT
 from tackboard.core.errors import InvalidFieldError, NotFoundError
 from tackboard.models import Category
 from tackboard.transactions.writes import BarnWrite
@@ -17,8 +18,10 @@ def list_built_in_categories(session: Session) -> Sequence[Category]:
     ).all()
 
 
-def resolve_categories(write: BarnWrite, listing: BarnListing) -> list[Category]:
-    """Return the listing's categories, with a new one for each name that matches none."""
+def resolve_categories(
+    write: BarnWrite, category_ids: Sequence[UUID], new_names: Sequence[str]
+) -> list[Category]:
+    """Return the categories in order of name, with a new one for each name that matches none."""
     own_categories = write.session.scalars(
         select(Category).where(Category.barn_id == write.barn.id)
     )
@@ -27,11 +30,11 @@ def resolve_categories(write: BarnWrite, listing: BarnListing) -> list[Category]
     categories_by_name = {category.name.casefold(): category for category in available_categories}
 
     categories = set()
-    for category_id in listing.category_ids:
+    for category_id in category_ids:
         if category_id not in categories_by_id:
             raise NotFoundError(Category, category_id)
         categories.add(categories_by_id[category_id])
-    for name in listing.new_category_names:
+    for name in new_names:
         new_category = Category(barn_id=write.barn.id, name=name)
         categories.add(categories_by_name.setdefault(name.casefold(), new_category))
 

@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from tackboard.barns.schemas import BarnListing
+from tackboard.barns.schemas import SaveBarnPayload
 from tackboard.barns.service import save_barn
 from tackboard.transactions.base_mutation import BaseMutation
 from tackboard.transactions.writes import ProfileWrite
@@ -10,7 +10,7 @@ from tackboard.transactions.writes import ProfileWrite
 
 class SaveBarnMutation(BaseMutation):
     type: Literal["saveBarn"]
-    payload: BarnListing
+    payload: SaveBarnPayload
 
     def apply_payload(self, write: ProfileWrite) -> None:
         save_barn(write, self.payload)

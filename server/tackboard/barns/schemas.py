@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import MISSING, AwareDatetime, Field
 
 from tackboard.barns.fields import CategoryName, TimeZoneName, WebsiteUrl
 from tackboard.core.schemas import LongText, Name, RequestModel, ResponseModel, ShortText
@@ -8,6 +9,9 @@ from tackboard.models.barns import BarnState
 from tackboard.profiles.schemas import ProfileRecord
 
 MAX_CATEGORY_COUNT = 20
+
+CategoryIds = Annotated[list[UUID], Field(max_length=MAX_CATEGORY_COUNT)]
+CategoryNames = Annotated[list[CategoryName], Field(max_length=MAX_CATEGORY_COUNT)]
 
 
 class CategoryRecord(ResponseModel):
@@ -57,8 +61,20 @@ class BarnListing(RequestModel):
     description: LongText = ""
     website_url: WebsiteUrl = None
     locale: ShortText = ""
-    new_category_names: list[CategoryName] = Field(default=[], max_length=MAX_CATEGORY_COUNT)
-    category_ids: list[UUID] = Field(default=[], max_length=MAX_CATEGORY_COUNT)
+    new_category_names: CategoryNames = []
+    category_ids: CategoryIds = []
+
+
+class SaveBarnPayload(RequestModel):
+    """`category_ids` and `new_category_names` are one list, which either of them replaces."""
+
+    name: Name | MISSING = MISSING
+    time_zone: TimeZoneName | MISSING = MISSING
+    description: LongText | MISSING = MISSING
+    website_url: WebsiteUrl | MISSING = MISSING
+    locale: ShortText | MISSING = MISSING
+    new_category_names: CategoryNames = []
+    category_ids: CategoryIds = []
 
 
 class CreateBarnRequest(BarnListing):

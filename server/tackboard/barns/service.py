@@ -5,16 +5,18 @@ from uuid import uuid4
 from tackboard.availability.defaults import create_default_availability
 from tackboard.barns.categories import resolve_categories
 from tackboard.barns.join_codes import generate_join_code
-from tackboard.barns.schemas import BarnListing, CreateBarnRequest
-from tackboard.barns.search import build_search_text
+from tackboard.barns.schemas import CreateBarnRequest, SaveBarnPayload
 from tackboard.core.clock import get_current_instant
 from tackboard.core.errors import ApiError
 from tackboard.models import Account, Barn, Booking, Profile
 from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.permissions import can_manage_barn, require_permission
-from tackboard.transactions.rows import apply_last_write_wins, resync_rows
+from tackboard.transactions.edits import edit_row, merge_values
+from tackboard.transactions.rows import resync_rows
 from tackboard.transactions.transaction import Transaction
-from tackboard.transactions.writes import BarnWrite, ProfileWrite, lock_barn
+from tackboard.transactions.writes import ProfileWrite, lock_barn
+
+CATEGORY_FIELDS = {"category_ids", "new_category_names"}
 
 
 def create_barn(
@@ -36,6 +38,9 @@ def insert_barn(transaction: Transaction, account: Account, request: CreateBarnR
         id=request.id,
         owner_profile_id=uuid4(),
         name=request.name,
+        description=request.description,
+        website_url=request.website_url,
+        locale=request.locale,
         time_zone=request.time_zone,
         state="trial",
         trial_ends_at=now + TRIAL_DURATION,
@@ -54,27 +59,26 @@ def insert_barn(transaction: Transaction, account: Account, request: CreateBarnR
             state="active",
         )
     )
-    apply_listing(write, request)
+    barn.categories = resolve_categories(write, request.category_ids, request.new_category_names)
     create_default_availability(write)
     return barn
 
 
-def save_barn(write: ProfileWrite, listing: BarnListing) -> None:
+def save_barn(write: ProfileWrite, payload: SaveBarnPayload) -> None:
     require_permission(can_manage_barn, write.actor)
-    apply_last_write_wins(write, write.barn)
     previous_date = write.barn_time.date
-    apply_listing(write, listing)
-    write.actor.display_name = listing.name
+    edit_row(write, write.barn, payload.model_dump(exclude=CATEGORY_FIELDS))
+    if CATEGORY_FIELDS & payload.model_fields_set:
+        edit_categories(write, payload)
+    write.actor.display_name = write.barn.name
     # A new time zone can make a past date current again, and phones lack its busy records.
     resync_rows(write, Booking, Booking.date >= write.barn_time.date, Booking.date < previous_date)
 
 
-def apply_listing(write: BarnWrite, listing: BarnListing) -> None:
+def edit_categories(write: ProfileWrite, payload: SaveBarnPayload) -> None:
     barn = write.barn
-    barn.categories = resolve_categories(write, listing)
-    barn.name = listing.name
-    barn.description = listing.description
-    barn.website_url = listing.website_url
-    barn.locale = listing.locale
-    barn.time_zone = listing.time_zone
-    barn.search_text = build_search_text(barn)
+    categories = resolve_categories(write, payload.category_ids, payload.new_category_names)
+    # Compared by name, because a new category has no id yet.
+    values = {"category_names": [category.name for category in categories]}
+    if merge_values(write, barn, values, {"category_names": sorted(barn.category_names)}):
+        barn.categories = categories

@@ -1,5 +1,7 @@
 """Changing a booking's note, horse or attendance."""
 
+from pydantic import MISSING
+
 from tackboard.booking_rules.batch_check import list_horse_conflicts, require_no_conflicts
 from tackboard.booking_rules.entries import build_entry
 from tackboard.booking_rules.schedule_loader import load_rule_context
@@ -18,43 +20,46 @@ from tackboard.permissions import (
     is_staff_for_booking,
     require_permission,
 )
-from tackboard.transactions.rows import advance_updated_at, get_row, get_rows
+from tackboard.transactions.edits import dump_edited_fields, edit_row
+from tackboard.transactions.rows import get_row, get_rows
 from tackboard.transactions.writes import ProfileWrite
 
 
 def update_booking_note(write: ProfileWrite, payload: UpdateBookingNotePayload) -> None:
     booking = get_row(write, Booking, payload.booking_id)
     require_permission(can_see_booking, write.actor, booking)
-    advance_updated_at(write, booking)
-    booking.note = payload.note
-    booking.note_author_id = write.actor.id if booking.note else None
+    if payload.trainer_note is not MISSING:
+        require_permission(is_staff_for_booking, write.actor, booking)
+    changes = edit_row(write, booking, dump_edited_fields(payload))
+    if "note" in changes:
+        booking.note_author_id = write.actor.id if booking.note else None
+    if "trainer_note" in changes:
+        booking.trainer_note_author_id = write.actor.id if booking.trainer_note else None
 
 
 def set_attendance(write: ProfileWrite, payload: SetAttendancePayload) -> None:
     booking = get_row(write, Booking, payload.booking_id)
     require_permission(is_staff_for_booking, write.actor, booking)
     require_booked(booking)
-    advance_updated_at(write, booking)
-    booking.attendance = payload.attendance
+    edit_row(write, booking, {"attendance": payload.attendance})
 
 
 def assign_booking_horse(write: ProfileWrite, payload: AssignBookingHorsePayload) -> None:
-    """Give every lesson the horse, or none of them; only the horse rules are checked."""
+    """One broken rule rejects every lesson's horse; only the horse rules are checked."""
     horse = get_row(write, Horse, payload.horse_id) if payload.horse_id else None
     if horse:
         require_permission(can_see_horse, write.actor, horse)
 
-    bookings = get_rows(write, Booking, payload.booking_ids)
-    for booking in bookings:
+    entries = []
+    for booking in get_rows(write, Booking, payload.booking_ids):
         require_permission(can_see_booking, write.actor, booking)
         require_booked(booking)
         if booking.kind == "training":
             raise ApiError("invalid_state", f"the horse of training day {booking.id} is fixed")
-        advance_updated_at(write, booking)
-        booking.horse_id = payload.horse_id
-        booking.horse_name = horse.name if horse else None
+        if edit_row(write, booking, {"horse_id": payload.horse_id}):
+            booking.horse_name = horse.name if horse else None
+            entries.append(build_entry(booking))
 
-    entries = [build_entry(booking) for booking in bookings]
     context = load_rule_context(write, entries, is_staff=is_staff(write.actor))
     if not context.is_staff:
         require_not_started(entries, context)

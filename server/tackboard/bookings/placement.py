@@ -1,13 +1,13 @@
 """The fields that a move changes, which bookings and group classes share."""
 
 import datetime
-from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
 
 from tackboard.booking_rules.entries import ScheduledRow
-from tackboard.models import Booking
+from tackboard.transactions.edits import set_columns
+from tackboard.transactions.field_units import FieldValues
 
 
 class Placement(BaseModel):
@@ -23,11 +23,9 @@ class Placement(BaseModel):
     off_site_text: str | None
 
 
-def build_placements(
-    rows: Sequence[ScheduledRow], requests: Sequence[BaseModel]
-) -> dict[ScheduledRow, Placement]:
-    """Map each row to the placement in the request at the same index."""
-    return dict(zip(rows, map(Placement.model_validate, requests), strict=True))
+def build_placement(row: ScheduledRow, changes: FieldValues) -> Placement:
+    """Return the placement that `row` will have after `changes`."""
+    return Placement.model_validate({**dict(Placement.model_validate(row)), **changes})
 
 
 def is_rescheduled(row: ScheduledRow, placement: Placement) -> bool:
@@ -35,8 +33,4 @@ def is_rescheduled(row: ScheduledRow, placement: Placement) -> bool:
 
 
 def apply_placement(row: ScheduledRow, placement: Placement) -> None:
-    # Attendance describes one date, so a rescheduled no-show must not stay marked.
-    if isinstance(row, Booking) and row.date != placement.date:
-        row.attendance = None
-    for field_name, value in placement:
-        setattr(row, field_name, value)
+    set_columns(row, dict(placement))

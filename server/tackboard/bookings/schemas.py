@@ -3,7 +3,7 @@ from collections import Counter
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, ValidationError, model_validator
+from pydantic import MISSING, AfterValidator, AwareDatetime, Field, ValidationError, model_validator
 
 from tackboard.core.conflicts import ConflictCode
 from tackboard.core.schemas import (
@@ -35,6 +35,9 @@ class BookingRecord(SyncedRecord):
     start: str | None
     end: str | None
     note: str
+    note_author_id: UUID | None
+    trainer_note: str
+    trainer_note_author_id: UUID | None
     attendance: Attendance | None
     created_by: UUID
     horse_id: UUID | None
@@ -155,16 +158,17 @@ class BookingPage(ResponseModel):
 
 class BookingMove(RequestModel):
     booking_id: UUID
-    trainer_profile_id: UUID
-    date: CalendarDate
-    start: StartTime | None
-    end: EndTime | None
-    venue_id: UUID | None
-    off_site_text: ShortText | None
+    trainer_profile_id: UUID | MISSING = MISSING
+    date: CalendarDate | MISSING = MISSING
+    start: StartTime | MISSING | None = MISSING
+    end: EndTime | MISSING | None = MISSING
+    venue_id: UUID | MISSING | None = MISSING
+    off_site_text: ShortText | MISSING | None = MISSING
 
     @model_validator(mode="after")
     def check_times(self) -> Self:
-        check_optional_time_range(self.start, self.end)
+        if self.start is not MISSING and self.end is not MISSING:
+            check_optional_time_range(self.start, self.end)
         return self
 
 
@@ -187,8 +191,11 @@ class CancelBookingsPayload(RequestModel):
 
 
 class UpdateBookingNotePayload(RequestModel):
+    """Only the booking's trainer and the barn may send `trainer_note`."""
+
     booking_id: UUID
-    note: Note
+    note: Note | MISSING = MISSING
+    trainer_note: Note | MISSING = MISSING
 
 
 class AssignBookingHorsePayload(RequestModel):

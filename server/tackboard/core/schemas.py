@@ -1,4 +1,8 @@
-"""The base model and field types shared by every request and response schema."""
+"""The base model and field types shared by every request and response schema.
+
+In the payload of an edit, only the record's key is required. Every other field defaults to
+`MISSING`, which keeps the stored value.
+"""
 
 import re
 import unicodedata
@@ -7,6 +11,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import (
+    MISSING,
     AfterValidator,
     AwareDatetime,
     BaseModel,
@@ -14,7 +19,6 @@ from pydantic import (
     ConfigDict,
     Field,
     ValidationInfo,
-    field_validator,
 )
 from pydantic.alias_generators import to_camel
 
@@ -72,52 +76,57 @@ def collapse_whitespace(value: object) -> object:
     return " ".join(value.split()) if isinstance(value, str) else value
 
 
+def replace_null_with_empty_text(value: object) -> object:
+    return "" if value is None else value
+
+
 def check_date_bounds(value: date) -> date:
     if not MIN_DATE <= value <= MAX_DATE:
         raise ValueError(f"date must be between {MIN_DATE} and {MAX_DATE}, got {value}")
     return value
 
 
+def check_end_follows_start(end: str, info: ValidationInfo) -> str:
+    start = info.data.get("start")
+    if isinstance(start, str) and end <= start:
+        raise ValueError(f"end must be after start {start}, got {end}")
+    return end
+
+
+def check_end_date_follows_start_date(end_date: date, info: ValidationInfo) -> date:
+    start_date = info.data.get("start_date")
+    if isinstance(start_date, date) and end_date < start_date:
+        raise ValueError(f"endDate must not be before startDate {start_date}, got {end_date}")
+    return end_date
+
+
 PRINTABLE = AfterValidator(reject_control_characters)
 VISIBLE = AfterValidator(require_visible_character)
 SINGLE_LINE = BeforeValidator(collapse_whitespace)
+CLEARABLE = BeforeValidator(replace_null_with_empty_text)
 
 Name = Annotated[str, Field(min_length=1, max_length=60), SINGLE_LINE, PRINTABLE, VISIBLE]
-ShortText = Annotated[str, Field(max_length=120), SINGLE_LINE, PRINTABLE]
-Note = Annotated[str, Field(max_length=300), PRINTABLE]
-LongText = Annotated[str, Field(max_length=1000), PRINTABLE]
+ShortText = Annotated[str, Field(max_length=120), SINGLE_LINE, PRINTABLE, CLEARABLE]
+Note = Annotated[str, Field(max_length=300), PRINTABLE, CLEARABLE]
+LongText = Annotated[str, Field(max_length=1000), PRINTABLE, CLEARABLE]
 
 CalendarDate = Annotated[date, AfterValidator(check_date_bounds)]
 # Zero-padded times sort as strings, so the rules compare them without parsing.
 StartTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 EndTime = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
+RangeEndTime = Annotated[EndTime, AfterValidator(check_end_follows_start)]
+RangeEndDate = Annotated[CalendarDate, AfterValidator(check_end_date_follows_start_date)]
 
 
 class TimeRange(RequestModel):
     """A range within one day that includes `start` and excludes `end`."""
 
     start: StartTime
-    end: EndTime
-
-    @field_validator("end")
-    @classmethod
-    def check_end_follows_start(cls, end: str, info: ValidationInfo) -> str:
-        start = info.data.get("start")
-        if start is not None and end <= start:
-            raise ValueError(f"end must be after start {start}, got {end}")
-        return end
+    end: RangeEndTime
 
 
-class DateRange(RequestModel):
+class DateRangeEdit(RequestModel):
     """A range of dates that includes both `start_date` and `end_date`."""
 
-    start_date: CalendarDate
-    end_date: CalendarDate
-
-    @field_validator("end_date")
-    @classmethod
-    def check_end_date_follows_start_date(cls, end_date: date, info: ValidationInfo) -> date:
-        start_date = info.data.get("start_date")
-        if start_date is not None and end_date < start_date:
-            raise ValueError(f"endDate must not be before startDate {start_date}, got {end_date}")
-        return end_date
+    start_date: CalendarDate | MISSING = MISSING
+    end_date: RangeEndDate | MISSING = MISSING

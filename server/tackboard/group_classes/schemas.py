@@ -2,21 +2,25 @@ import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import MISSING, Field, ValidationInfo, field_validator
 
 from tackboard.bookings.schemas import MAX_BOOKING_COUNT, UNIQUE_IDS, NewBooking, RepeatWeeks
 from tackboard.core.conflicts import ConflictCode
 from tackboard.core.schemas import (
     CalendarDate,
     Name,
+    RangeEndTime,
     RequestModel,
     ShortText,
+    StartTime,
     SyncedRecord,
     TimeRange,
 )
 from tackboard.models.bookings import BookingState
 
 MAX_GROUP_CLASS_COUNT = 100
+
+ClassCapacity = Annotated[int, Field(ge=1, le=50)]
 
 
 class GroupClassRecord(SyncedRecord):
@@ -43,7 +47,7 @@ class WaitlistEntryRecord(SyncedRecord):
     position: int
 
 
-class GroupClassDetails(TimeRange):
+class NewGroupClass(TimeRange):
     id: UUID
     title: Name
     trainer_profile_id: UUID
@@ -51,10 +55,7 @@ class GroupClassDetails(TimeRange):
     venue_id: UUID | None
     off_site_text: ShortText | None
     date: CalendarDate
-    capacity: int = Field(ge=1, le=50)
-
-
-class NewGroupClass(GroupClassDetails):
+    capacity: ClassCapacity
     series_id: UUID | None = None
     repeat_weeks: RepeatWeeks | None = None
 
@@ -81,10 +82,23 @@ class CreateGroupClassesPayload(RequestModel):
         return seats
 
 
+class GroupClassEdit(RequestModel):
+    id: UUID
+    title: Name | MISSING = MISSING
+    trainer_profile_id: UUID | MISSING = MISSING
+    category_id: UUID | MISSING | None = MISSING
+    venue_id: UUID | MISSING | None = MISSING
+    off_site_text: ShortText | MISSING | None = MISSING
+    date: CalendarDate | MISSING = MISSING
+    start: StartTime | MISSING = MISSING
+    end: RangeEndTime | MISSING = MISSING
+    capacity: ClassCapacity | MISSING = MISSING
+
+
 class UpdateGroupClassesPayload(RequestModel):
     """Edits or moves classes with their seats; one broken rule rejects the whole change."""
 
-    group_classes: Annotated[list[GroupClassDetails], UNIQUE_IDS] = Field(
+    group_classes: Annotated[list[GroupClassEdit], UNIQUE_IDS] = Field(
         min_length=1, max_length=MAX_GROUP_CLASS_COUNT
     )
 

@@ -1,64 +1,76 @@
 """Editing and moving group classes, with their seats."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+
+from pydantic import MISSING
 
 from tackboard.booking_rules.batch_check import list_row_conflicts, require_no_conflicts
+from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.lookups import check_category_ids, check_placement_ids
 from tackboard.bookings.messages import build_move_messages, build_promotion_messages
 from tackboard.bookings.placement import (
     Placement,
-    apply_placement,
-    build_placements,
+    build_placement,
     is_rescheduled,
 )
 from tackboard.bookings.preconditions import require_booked
 from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.bookings.roster import copy_class_to_seat, list_seats, resync_waitlist_entries
 from tackboard.core.conflicts import BookingConflict
-from tackboard.group_classes.schemas import GroupClassDetails
+from tackboard.group_classes.schemas import GroupClassEdit
 from tackboard.models import GroupClass
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_manage_schedule, is_staff_for_booking, require_permission
-from tackboard.transactions.rows import advance_updated_at, get_rows
+from tackboard.transactions.edits import clear_field, merge_payload, set_columns
+from tackboard.transactions.field_units import FieldValues
+from tackboard.transactions.rows import get_rows
 from tackboard.transactions.writes import ProfileWrite
 
 
-def update_group_classes(write: ProfileWrite, updates: Sequence[GroupClassDetails]) -> None:
-    """Apply every update, or raise `BookingConflictError` naming the classes or seats at fault."""
-    class_ids = [details.id for details in updates]
+def update_group_classes(write: ProfileWrite, edits: Sequence[GroupClassEdit]) -> None:
+    """Apply every edit, or raise `BookingConflictError` naming the classes or seats at fault."""
+    class_ids = [edit.id for edit in edits]
     group_classes = get_rows(write, GroupClass, class_ids)
-    placements = build_placements(group_classes, updates)
-    for group_class, details in zip(group_classes, updates, strict=True):
-        require_permission(is_staff_for_booking, write.actor, group_class)
-        require_permission(can_manage_schedule, write.actor, details.trainer_profile_id)
-        require_booked(group_class)
-        advance_updated_at(write, group_class)
+    changes_by_class = {
+        group_class: merge_class_edit(write, group_class, edit)
+        for group_class, edit in zip(group_classes, edits, strict=True)
+    }
+    placements: dict[ScheduledRow, Placement] = {
+        group_class: build_placement(group_class, changes)
+        for group_class, changes in changes_by_class.items()
+    }
     check_placement_ids(write, placements.values())
-    check_category_ids(write, {details.category_id for details in updates})
+    check_category_ids(write, {changes.get("category_id") for changes in changes_by_class.values()})
     messages = build_move_messages(write, write.actor, placements)
 
-    apply_class_updates(write, group_classes, updates)
+    apply_class_changes(write, changes_by_class)
     update_seats(write, group_classes)
     promoted_seats = promote_waiting_clients(write, class_ids)
     send_messages(write, [*messages, *build_promotion_messages(write, promoted_seats)])
 
 
-def apply_class_updates(
-    write: ProfileWrite, group_classes: Sequence[GroupClass], updates: Sequence[GroupClassDetails]
+def merge_class_edit(
+    write: ProfileWrite, group_class: GroupClass, edit: GroupClassEdit
+) -> FieldValues:
+    require_permission(is_staff_for_booking, write.actor, group_class)
+    if edit.trainer_profile_id is not MISSING:
+        require_permission(can_manage_schedule, write.actor, edit.trainer_profile_id)
+    require_booked(group_class)
+    return merge_payload(write, group_class, edit)
+
+
+def apply_class_changes(
+    write: ProfileWrite, changes_by_class: Mapping[GroupClass, FieldValues]
 ) -> None:
     """Check only classes that move or grow, so that one kept outside new hours can be renamed."""
     classes_to_check = []
-    for group_class, details in zip(group_classes, updates, strict=True):
-        placement = Placement.model_validate(details)
-        is_moved = placement != Placement.model_validate(group_class)
-        if is_moved or details.capacity > group_class.capacity:
+    for group_class, changes in changes_by_class.items():
+        is_moved = any(field in changes for field in Placement.model_fields)
+        if is_moved or changes.get("capacity", 0) > group_class.capacity:
             classes_to_check.append(group_class)
-        if details.trainer_profile_id != group_class.trainer_profile_id:
+        if "trainer_profile_id" in changes:
             resync_waitlist_entries(write, [group_class.id])
-        apply_placement(group_class, placement)
-        group_class.title = details.title
-        group_class.category_id = details.category_id
-        group_class.capacity = details.capacity
+        set_columns(group_class, changes)
     require_no_conflicts(list_row_conflicts(write, classes_to_check, is_staff=True))
 
 
@@ -74,5 +86,7 @@ def update_seats(write: ProfileWrite, group_classes: Sequence[GroupClass]) -> No
         rescheduled_seats += [seat for seat in seats if is_rescheduled(seat, placement)]
         for seat in seats:
             copy_class_to_seat(group_class, seat)
+    for seat in rescheduled_seats:
+        clear_field(write, seat, "attendance")
     require_no_conflicts(capacity_conflicts)
     require_no_conflicts(list_row_conflicts(write, rescheduled_seats, is_staff=True))

@@ -1,9 +1,16 @@
 from datetime import date
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
-from tackboard.core.schemas import DateRange, LongText, Name, RequestModel, ShortText, SyncedRecord
+from tackboard.core.schemas import (
+    DateRangeEdit,
+    LongText,
+    Name,
+    RequestModel,
+    ShortText,
+    SyncedRecord,
+)
 
 
 class HorseRecord(SyncedRecord):
@@ -24,10 +31,10 @@ class HorseRestPeriodRecord(SyncedRecord):
 
 class SaveHorsePayload(RequestModel):
     id: UUID
-    owner_profile_id: UUID
-    name: Name
-    notes: LongText = ""
-    max_lessons_per_day: int | None = Field(default=None, ge=1, le=12)
+    owner_profile_id: UUID | MISSING = MISSING
+    name: Name | MISSING = MISSING
+    notes: LongText | MISSING = MISSING
+    max_lessons_per_day: int | MISSING | None = Field(default=MISSING, ge=1, le=12)
 
 
 class DeleteHorsePayload(RequestModel):
@@ -39,10 +46,10 @@ class AssignHorseTrainerPayload(RequestModel):
     trainer_profile_id: UUID | None
 
 
-class SaveHorseRestPeriodPayload(DateRange):
+class SaveHorseRestPeriodPayload(DateRangeEdit):
     id: UUID
-    horse_id: UUID
-    reason: ShortText = ""
+    horse_id: UUID | MISSING = MISSING
+    reason: ShortText | MISSING = MISSING
 
 
 class DeleteHorseRestPeriodPayload(RequestModel):

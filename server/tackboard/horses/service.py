@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from pydantic import MISSING
+
 from tackboard.bookings.upcoming import list_upcoming_rows
 from tackboard.horses.problem_codes import update_horse_problem_codes
 from tackboard.horses.schemas import (
@@ -11,8 +13,8 @@ from tackboard.horses.schemas import (
 )
 from tackboard.models import Booking, Horse, HorseRestPeriod, Profile, WaitlistEntry
 from tackboard.permissions import can_edit_horse, can_manage_barn, is_trainer, require_permission
+from tackboard.transactions.edits import create_row, edit_row, merge_payload, save_row, set_columns
 from tackboard.transactions.rows import (
-    advance_updated_at,
     delete_rows,
     find_row,
     get_member,
@@ -20,28 +22,35 @@ from tackboard.transactions.rows import (
     get_undeleted_row,
     list_rows,
     resync_rows,
-    save_row,
 )
 from tackboard.transactions.writes import ProfileWrite
 
 
 def save_horse(write: ProfileWrite, payload: SaveHorsePayload) -> None:
-    require_permission(can_edit_horse, write.actor, write.barn, payload.owner_profile_id)
-    stored_horse = find_row(write, Horse, payload.id)
-    # Only a new owner must be a member, so that a former member's horse stays editable.
-    if stored_horse is None:
-        get_member(write, payload.owner_profile_id)
-    else:
-        if payload.owner_profile_id != stored_horse.owner_profile_id:
-            require_permission(can_manage_barn, write.actor)
+    horse = find_row(write, Horse, payload.id)
+    if payload.owner_profile_id is not MISSING:
+        require_permission(can_edit_horse, write.actor, write.barn, payload.owner_profile_id)
+        if horse is None:
             get_member(write, payload.owner_profile_id)
-            transfer_training_days(write, stored_horse, payload.owner_profile_id)
-            resync_owner_dependent_rows(write, payload.id)
-        if payload.name != stored_horse.name:
-            resync_rows(write, Booking, Booking.horse_id == payload.id, horse_name=payload.name)
-    save_row(write, Horse, stored_horse, payload.model_dump())
-    if stored_horse is not None:
-        update_horse_problem_codes(write, stored_horse)
+    if horse is None:
+        create_row(write, Horse, payload)
+    else:
+        edit_horse(write, horse, payload)
+
+
+def edit_horse(write: ProfileWrite, horse: Horse, payload: SaveHorsePayload) -> None:
+    require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
+    changes = merge_payload(write, horse, payload)
+    if new_owner_id := changes.get("owner_profile_id"):
+        require_permission(can_manage_barn, write.actor)
+        # Only a new owner must be a member, so that a former member's horse stays editable.
+        get_member(write, new_owner_id)
+        transfer_training_days(write, horse, new_owner_id)
+        resync_owner_dependent_rows(write, horse.id)
+    if new_name := changes.get("name"):
+        resync_rows(write, Booking, Booking.horse_id == horse.id, horse_name=new_name)
+    set_columns(horse, changes)
+    update_horse_problem_codes(write, horse)
 
 
 def delete_horse(write: ProfileWrite, horse_id: UUID) -> None:
@@ -59,18 +68,20 @@ def assign_horse_trainer(write: ProfileWrite, payload: AssignHorseTrainerPayload
     horse = get_row(write, Horse, payload.horse_id)
     if payload.trainer_profile_id is not None:
         get_member(write, payload.trainer_profile_id, is_trainer)
-    advance_updated_at(write, horse)
-    horse.assigned_trainer_id = payload.trainer_profile_id
+    edit_row(write, horse, {"assigned_trainer_id": payload.trainer_profile_id})
 
 
 def save_horse_rest_period(write: ProfileWrite, payload: SaveHorseRestPeriodPayload) -> None:
-    horse = get_undeleted_row(write, Horse, payload.horse_id)
-    require_permission(can_edit_horse, write.actor, write.barn, horse.owner_profile_id)
+    changed_horses = set()
+    if payload.horse_id is not MISSING:
+        get_undeleted_row(write, Horse, payload.horse_id)
+        changed_horses.add(get_editable_horse(write, payload.horse_id))
     stored_period = find_row(write, HorseRestPeriod, payload.id)
-    previous_horse = get_editable_horse(write, stored_period.horse_id) if stored_period else horse
-    save_row(write, HorseRestPeriod, stored_period, payload.model_dump())
-    for changed_horse in {horse, previous_horse}:
-        update_horse_problem_codes(write, changed_horse)
+    if stored_period is not None:
+        changed_horses.add(get_editable_horse(write, stored_period.horse_id))
+    save_row(write, HorseRestPeriod, stored_period, payload)
+    for horse in changed_horses:
+        update_horse_problem_codes(write, horse)
 
 
 def delete_horse_rest_period(write: ProfileWrite, horse_rest_period_id: UUID) -> None:

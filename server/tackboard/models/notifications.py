@@ -14,6 +14,7 @@ NotificationType = Literal[
     "bookingCancelled",
     "bookingConflict",
     "waitlistPromoted",
+    "editReplaced",
     "membershipRequested",
     "memberJoined",
     "membershipApproved",
@@ -27,7 +28,7 @@ OWN_MEMBERSHIP_TYPES: tuple[NotificationType, ...] = (
     "membershipRejected",
     "membershipRemoved",
 )
-SubjectType = Literal["booking", "groupClass", "profile", "subscription"]
+SubjectType = Literal["booking", "groupClass", "horse", "profile", "subscription"]
 
 
 class Notification(DeletableBarnRow):

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Text, delete, or_, select
 
-from tackboard.models import Booking, GroupClass, Notification, PendingEmail, Profile
+from tackboard.models import Booking, GroupClass, Horse, Notification, PendingEmail, Profile
 from tackboard.models.notifications import NotificationType, SubjectType
 from tackboard.notifications.emails import enqueue_emails
 from tackboard.notifications.markup import extract_mentions
@@ -25,7 +25,7 @@ class Message:
     # Names, quoted text, dates and times come from `tackboard.notifications.markup`.
     body: str
     # What opens when the message is tapped; "subscription" is the recipient's own.
-    subject: Booking | GroupClass | Profile | Literal["subscription"]
+    subject: Booking | GroupClass | Horse | Profile | Literal["subscription"]
 
 
 def send_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
@@ -67,6 +67,8 @@ def get_subject_reference(message: Message) -> tuple[SubjectType, UUID]:
             return "booking", message.subject.id
         case GroupClass():
             return "groupClass", message.subject.id
+        case Horse():
+            return "horse", message.subject.id
         case Profile():
             return "profile", message.subject.id
         case "subscription":

@@ -7,7 +7,8 @@ from sqlalchemy import select
 from tackboard.models import Assignment, Profile
 from tackboard.permissions import can_manage_barn, is_client, is_trainer, require_permission
 from tackboard.profiles.schemas import AssignClientTrainerPayload
-from tackboard.transactions.rows import apply_last_write_wins, get_member
+from tackboard.transactions.edits import merge_values
+from tackboard.transactions.rows import get_member
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
@@ -25,10 +26,12 @@ def set_client_trainer(write: ProfileWrite, client: Profile, trainer_id: UUID | 
         if trainer_id is not None:
             write.add_rows(Assignment(client_profile_id=client.id, trainer_profile_id=trainer_id))
         return
-    # Not `advance_updated_at`: here a tombstone means "no trainer", which a later edit may change.
-    apply_last_write_wins(write, assignment)
-    assignment.is_deleted = trainer_id is None
-    assignment.trainer_profile_id = trainer_id or assignment.trainer_profile_id
+    # Not `edit_row`: here a tombstone means "no trainer", which a later edit may change.
+    stored_id = None if assignment.is_deleted else assignment.trainer_profile_id
+    field = "trainer_profile_id"
+    if merge_values(write, assignment, {field: trainer_id}, {field: stored_id}):
+        assignment.is_deleted = trainer_id is None
+        assignment.trainer_profile_id = trainer_id or assignment.trainer_profile_id
 
 
 def find_assignment(write: BarnWrite, client: Profile) -> Assignment | None:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from pydantic import AwareDatetime
+from pydantic import MISSING, AwareDatetime
 
 from tackboard.core.schemas import Name, RequestModel, ResponseModel, SyncedRecord
 from tackboard.models.profiles import ProfileState, Role
@@ -48,9 +48,9 @@ class NewProfile(RequestModel):
 
 class SaveProfilePayload(RequestModel):
     id: UUID
-    display_name: Name
-    offers_lessons: bool
-    offers_training: bool
+    display_name: Name | MISSING = MISSING
+    offers_lessons: bool | MISSING = MISSING
+    offers_training: bool | MISSING = MISSING
 
 
 class AssignClientTrainerPayload(RequestModel):

@@ -4,13 +4,16 @@ import logging
 from dataclasses import replace
 from datetime import UTC, datetime
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 from sqlalchemy.exc import OperationalError
 
-from tackboard.core.errors import ApiError
+from tackboard.core.errors import ApiError, ErrorCode
 from tackboard.models import ProcessedMutation
-from tackboard.sync.schemas import Mutation, MutationResult, PushResponse
-from tackboard.transactions.rows import SupersededError
+from tackboard.sync.replaced_edits import notify_replaced_authors
+from tackboard.sync.schemas import Mutation, MutationResult, PushResponse, SupersededFields
+from tackboard.transactions.edit_log import EditLog
+from tackboard.transactions.edits import SupersededError
 from tackboard.transactions.writes import ProfileWrite
 
 MIN_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
@@ -50,12 +53,19 @@ def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushRespon
 
 def apply_mutation(write: ProfileWrite, mutation: Mutation) -> MutationResult:
     """Apply `mutation` in a savepoint, so that a refusal leaves the rest of the batch intact."""
-    mutation_write = replace(write, updated_at=clamp_updated_at(mutation.updated_at, write.now))
+    edit_log = EditLog()
+    mutation_write = replace(
+        write,
+        updated_at=clamp_updated_at(mutation.updated_at, write.now),
+        base_revision=mutation.base_revision,
+        edit_log=edit_log,
+    )
     try:
         with write.session.begin_nested():
             conflicts = mutation.apply_payload(mutation_write)
-    except SupersededError:
-        return MutationResult(id=mutation.id, status="superseded")
+            notify_replaced_authors(mutation_write)
+    except SupersededError as error:
+        return build_superseded_result(mutation, edit_log, error.code)
     except ApiError as error:
         return MutationResult(
             id=mutation.id,
@@ -71,11 +81,33 @@ def apply_mutation(write: ProfileWrite, mutation: Mutation) -> MutationResult:
         # A defect would fail every retry too, and block the mutations behind this one.
         logger.exception("%s mutation %s failed unexpectedly", mutation.type, mutation.id)
         return MutationResult(id=mutation.id, status="rejected", code="internal_error")
+    if edit_log.is_superseded:
+        return build_superseded_result(mutation, edit_log, None)
     if conflicts:
         return MutationResult(
             id=mutation.id, status="conflict", code="booking_conflict", conflicts=conflicts
         )
     return MutationResult(id=mutation.id, status="applied")
+
+
+def build_superseded_result(
+    mutation: Mutation, edit_log: EditLog, code: ErrorCode | None
+) -> MutationResult:
+    superseded_fields = [
+        SupersededFields(
+            record_id=collision.row.id,
+            fields=[to_camel(field) for field in collision.unit.fields],
+            weekday=collision.unit.weekday,
+            changed_by=collision.stored_by,
+        )
+        for collision in edit_log.kept
+    ]
+    return MutationResult(
+        id=mutation.id,
+        status="superseded",
+        code=code,
+        superseded_fields=superseded_fields if edit_log.is_superseded else None,
+    )
 
 
 def clamp_updated_at(updated_at: datetime, now: datetime) -> datetime:

@@ -41,12 +41,27 @@ class PushRequest(RequestModel):
     mutations: list[Mutation] = Field(max_length=200)
 
 
+class SupersededFields(ResponseModel):
+    """Fields of a record that kept a later value than the mutation's, and who wrote it."""
+
+    record_id: UUID
+    fields: list[str]
+    weekday: int | None = Field(description="Set if `fields` is `weekly`.")
+    changed_by: UUID | None
+
+
 class MutationResult(ResponseModel):
     id: UUID
     status: Literal["applied", "superseded", "conflict", "rejected"]
     code: ErrorCode | None = None
     reason: OptionalRefusalReason = None
     conflicts: list[BookingConflict] = []
+    superseded_fields: list[SupersededFields] | None = Field(
+        default=None,
+        exclude_if=lambda value: value is None,
+        description="Present if a later edit superseded the mutation, whose other fields are "
+        "stored. Empty if that edit has the same values.",
+    )
 
 
 class PushResponse(ResponseModel):

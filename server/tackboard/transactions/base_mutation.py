@@ -1,7 +1,7 @@
 from abc import abstractmethod
 from uuid import UUID
 
-from pydantic import AwareDatetime, ValidationError, ValidatorFunctionWrapHandler
+from pydantic import AwareDatetime, Field, ValidationError, ValidatorFunctionWrapHandler
 
 from tackboard.core.conflicts import BookingConflict
 from tackboard.core.schemas import RequestModel
@@ -13,6 +13,12 @@ class BaseMutation(RequestModel):
 
     id: UUID
     updated_at: AwareDatetime
+    base_revision: int | None = Field(
+        default=None,
+        ge=0,
+        description="The revision that the author had when they opened the form. Whoever wrote "
+        "a value after it is notified if this mutation replaces the value.",
+    )
 
     @abstractmethod
     def apply_payload(self, write: ProfileWrite) -> list[BookingConflict] | None:

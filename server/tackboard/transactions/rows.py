@@ -1,21 +1,17 @@
 """Loading and changing the rows of the locked barn; another barn's id never matches."""
 
-from collections.abc import Callable, Collection, Mapping, Sequence
+from collections.abc import Callable, Collection, Sequence
 from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
 from tackboard.core.errors import ApiError, NotFoundError
-from tackboard.models import Barn, Profile
+from tackboard.models import Profile
 from tackboard.models.base import BarnRow, DeletableBarnRow, is_tombstone
-from tackboard.transactions.writes import BarnWrite, ProfileWrite
+from tackboard.transactions.writes import BarnWrite
 
 RowT = TypeVar("RowT", bound=BarnRow)
-
-
-class SupersededError(Exception):
-    """The row was deleted, or edited after the mutation was made."""
 
 
 def get_row(write: BarnWrite, model: type[RowT], row_id: UUID) -> RowT:
@@ -70,42 +66,6 @@ def get_member(
     if not profile.is_member or (has_role and not has_role(profile)):
         raise NotFoundError(Profile, profile_id)
     return profile
-
-
-def advance_updated_at(write: ProfileWrite, row: BarnRow) -> None:
-    """Apply last-write-wins before an edit of `row`; no edit reverses a deletion."""
-    if is_tombstone(row):
-        raise SupersededError(f"{type(row).__name__} {row.id} was deleted")
-    apply_last_write_wins(write, row)
-
-
-def apply_last_write_wins(write: ProfileWrite, row: Barn | BarnRow) -> None:
-    if row.updated_at > write.updated_at:
-        raise SupersededError(f"{type(row).__name__} {row.id} was changed at {row.updated_at}")
-    row.updated_at = write.updated_at
-
-
-def save_row(
-    write: ProfileWrite, model: type[RowT], stored_row: RowT | None, values: Mapping[str, object]
-) -> None:
-    """Edit `stored_row` under last-write-wins, or create a row if it is None."""
-    if stored_row is None:
-        write.add_rows(model(**values))
-        return
-    advance_updated_at(write, stored_row)
-    for column_name, value in values.items():
-        setattr(stored_row, column_name, value)
-
-
-def save_unique_row(
-    write: ProfileWrite,
-    model: type[BarnRow],
-    values: Mapping[str, object],
-    *conditions: ColumnElement[bool],
-) -> None:
-    """Save the barn's one row that matches `conditions`, for payloads that carry no id."""
-    stored_row = next(iter(list_rows(write, model, *conditions)), None)
-    save_row(write, model, stored_row, values)
 
 
 def delete_rows(write: BarnWrite, *rows: DeletableBarnRow) -> None:

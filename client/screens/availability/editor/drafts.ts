@@ -1,6 +1,7 @@
 // An editor's unsaved changes, as at most one draft mutation for each record.
 import { findById, findByTrainerId } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
+import { buildEditDrafts, type EditBase, type FieldValues } from "@/lib/sync/field-edits";
 import type { MutationDraft } from "@/types/mutations";
 
 type SettingName = "BarnHours" | "TrainerDefaults" | "TrainerHours" | "HorseLimit";
@@ -14,29 +15,34 @@ export type EditorDraft = Extract<
 interface DraftTarget {
   /** Equal for all drafts that change the same record. */
   key: string;
-  storedRecord: object | null | undefined;
+  storedRecord: FieldValues | null | undefined;
 }
 
-const RANGE_FIELDS = ["weekday", "start", "end"];
-
-/** Replaces the earlier draft for the same record, leaving none if `draft` changes nothing. */
+/**
+ * Replaces the earlier draft for the same record with the fields of `draft` that the user changed,
+ * leaving none if there are none. `openedEntry` is what the sheet that made `draft` started from.
+ */
 export function mergeDraft(
   records: BarnRecords,
   drafts: EditorDraft[],
   draft: EditorDraft,
+  { record: openedEntry = {}, revision }: EditBase,
 ): EditorDraft[] {
   const { key, storedRecord } = getDraftTarget(records, draft);
-  const otherDrafts = drafts.filter((other) => getDraftTarget(records, other).key !== key);
-  const isRedundant = draft.type.startsWith("delete")
-    ? !storedRecord
-    : matchesPayload(storedRecord, draft);
-  return isRedundant ? otherDrafts : [...otherDrafts, draft];
-}
+  const earlierDraft = drafts.find((other) => getDraftTarget(records, other).key === key);
+  const otherDrafts = drafts.filter((other) => other !== earlierDraft);
+  if (draft.type.startsWith("delete")) return storedRecord ? [...otherDrafts, draft] : otherDrafts;
 
-function matchesPayload(record: DraftTarget["storedRecord"], { payload }: EditorDraft): boolean {
-  // A field list makes JSON.stringify skip the other fields and use one order for both values.
-  const fields = [...Object.keys(payload), ...RANGE_FIELDS];
-  return JSON.stringify(record, fields) === JSON.stringify(payload, fields);
+  // An open sheet does not follow other phones' changes, so its values are compared with the ones
+  // that it opened with, except those that came from the earlier draft.
+  const stagedFields = Object.keys(earlierDraft?.payload ?? {});
+  const openedValues = Object.entries(openedEntry).filter(
+    ([field]) => !stagedFields.includes(field),
+  );
+  const record = storedRecord
+    ? { ...storedRecord, ...Object.fromEntries(openedValues) }
+    : undefined;
+  return [...otherDrafts, ...buildEditDrafts({ record, revision }, draft)];
 }
 
 function getDraftTarget(records: BarnRecords, { type, payload }: EditorDraft): DraftTarget {

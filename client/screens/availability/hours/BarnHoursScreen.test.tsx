@@ -1,11 +1,10 @@
-import { buildRecords } from "@/testing/builders";
 import { MONDAY, WEDNESDAY } from "@/testing/dates";
 import { pickDate, pickOption, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const route = { name: "BarnHours", params: undefined } as const;
 
-test("saves the cancellation notice with the unchanged weekly hours", async () => {
+test("saves the cancellation notice without the unchanged weekly hours", async () => {
   const { listQueuedDrafts } = await renderApp({ profileId: "owner", route });
 
   await pickOption(/Cancellation notice/, "24 hours");
@@ -14,7 +13,7 @@ test("saves the cancellation notice with the unchanged weekly hours", async () =
   expect(listQueuedDrafts()).toEqual([
     {
       type: "saveBarnHours",
-      payload: { weekly: buildRecords().barnHours?.weekly, cancellationNoticeHours: 24 },
+      payload: { cancellationNoticeHours: 24 },
     },
   ]);
 });

@@ -68,12 +68,15 @@ export function HoursExceptionSections({
   const exceptions = listCurrentPeriods(draftRecords.hoursExceptions, today).filter(
     (exception) => exception.trainerProfileId === trainerProfileId,
   );
-  const { addEntry, editEntry, sheetProps } = useEntryEditor<SaveHoursExceptionPayload>({
-    onApply: ({ id, startDate, endDate, ranges }) =>
-      stageDraft({
-        type: "saveHoursException",
-        payload: { id, trainerProfileId, startDate, endDate, ranges },
-      }),
+  const { addEntry, editEntry, sheetProps } = useEntryEditor<Required<SaveHoursExceptionPayload>>({
+    onApply: ({ id, startDate, endDate, ranges }, initialEntry) =>
+      stageDraft(
+        {
+          type: "saveHoursException",
+          payload: { id, trainerProfileId, startDate, endDate, ranges },
+        },
+        initialEntry,
+      ),
     onRemove: ({ id }) =>
       stageDraft({ type: "deleteHoursException", payload: { hoursExceptionId: id } }),
   });
@@ -82,7 +85,7 @@ export function HoursExceptionSections({
     addEntry({ id: generateId(), trainerProfileId, startDate: today, endDate: today, ranges });
   }
 
-  function describeException({ startDate, endDate, ranges }: SaveHoursExceptionPayload): {
+  function describeException({ startDate, endDate, ranges }: Required<SaveHoursExceptionPayload>): {
     title: string;
     subtitle: string;
   } {
@@ -119,6 +122,6 @@ export function HoursExceptionSections({
   );
 }
 
-function isClosure({ ranges }: SaveHoursExceptionPayload): boolean {
+function isClosure({ ranges }: Required<SaveHoursExceptionPayload>): boolean {
   return ranges.length === 0;
 }

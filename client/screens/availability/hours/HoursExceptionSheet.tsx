@@ -8,10 +8,10 @@ import { DayHoursRow } from "@/screens/availability/hours/DayHoursRow";
 import { findSpecialHoursError } from "@/screens/availability/validation";
 import type { SaveHoursExceptionPayload } from "@/types/api.generated";
 
-interface HoursExceptionSheetProps extends EntryEditorProps<SaveHoursExceptionPayload> {
+interface HoursExceptionSheetProps extends EntryEditorProps<Required<SaveHoursExceptionPayload>> {
   title: string;
   /** The current exceptions of the same trainer, or of the barn. */
-  exceptions: SaveHoursExceptionPayload[];
+  exceptions: Required<SaveHoursExceptionPayload>[];
 }
 
 export function HoursExceptionSheet({

@@ -34,12 +34,9 @@ test("queues an edited range while offline", async () => {
 
   await saveShorterMonday();
 
-  const weekly = [
-    ...buildWeekly([1], "09:00", "12:00"),
-    ...buildWeekly([2, 3, 4, 5, 6], "09:00", "17:00"),
-  ];
+  const weekly = buildWeekly([1], "09:00", "12:00");
   expect(listQueuedDrafts()).toEqual([
-    { type: "saveTrainerHours", payload: { trainerProfileId: "sarah", weekly, slotMinutes: 60 } },
+    { type: "saveTrainerHours", payload: { trainerProfileId: "sarah", weekdays: [1], weekly } },
   ]);
 });
 

@@ -50,7 +50,7 @@ test("saves an edited override", async () => {
   expect(listQueuedDrafts()).toEqual([
     {
       type: "saveHorseLimitOverride",
-      payload: { id: "override", trainerProfileId: "sarah", date: FRIDAY, limit: 0 },
+      payload: { id: "override", limit: 0 },
     },
   ]);
 });

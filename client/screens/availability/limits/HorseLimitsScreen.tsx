@@ -40,12 +40,17 @@ function HorseLimitFields({
   const overrides = sortByKey(draftRecords.horseLimitOverrides, ({ date }) => date).filter(
     (override) => override.trainerProfileId === trainerProfileId && override.date >= today,
   );
-  const { addEntry, editEntry, sheetProps } = useEntryEditor<SaveHorseLimitOverridePayload>({
-    onApply: ({ id, date, limit }) =>
-      stageDraft({
-        type: "saveHorseLimitOverride",
-        payload: { id, trainerProfileId, date, limit },
-      }),
+  const { addEntry, editEntry, sheetProps } = useEntryEditor<
+    Required<SaveHorseLimitOverridePayload>
+  >({
+    onApply: ({ id, date, limit }, initialEntry) =>
+      stageDraft(
+        {
+          type: "saveHorseLimitOverride",
+          payload: { id, trainerProfileId, date, limit },
+        },
+        initialEntry,
+      ),
     onRemove: ({ id }) =>
       stageDraft({ type: "deleteHorseLimitOverride", payload: { horseLimitOverrideId: id } }),
   });

@@ -9,9 +9,11 @@ import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor
 import { findOverrideError } from "@/screens/availability/validation";
 import type { SaveHorseLimitOverridePayload } from "@/types/api.generated";
 
-interface LimitOverrideSheetProps extends EntryEditorProps<SaveHorseLimitOverridePayload> {
+interface LimitOverrideSheetProps extends EntryEditorProps<
+  Required<SaveHorseLimitOverridePayload>
+> {
   /** The current overrides of the same trainer. */
-  overrides: SaveHorseLimitOverridePayload[];
+  overrides: Required<SaveHorseLimitOverridePayload>[];
 }
 
 export function LimitOverrideSheet({

@@ -17,18 +17,19 @@ import { AccessBanner } from "@/components/status/AccessBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useEditBase } from "@/hooks/useEditBase";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { findById } from "@/lib/core/collections";
 import { buildRequiredTextSchema } from "@/lib/core/field-schemas";
 import { listVenues } from "@/lib/core/selectors";
+import { buildEditDrafts } from "@/lib/sync/field-edits";
 import { useDrafts } from "@/screens/availability/editor/useDrafts";
 import { useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
 import { VenueBlockSection } from "@/screens/availability/venues/VenueBlockSection";
 import { generateId } from "@/services/ids";
 import type { VenueRecord } from "@/types/api.generated";
-import type { MutationDraft } from "@/types/mutations";
 import type { ScreenProps } from "@/types/routes";
 
 const DEFAULT_CAPACITY = 6;
@@ -57,6 +58,7 @@ export function EditVenueScreen({ route }: ScreenProps<"EditVenue">): ReactNode 
 /** `venue` is undefined for a new one. */
 function VenueForm({ venue }: { venue: VenueRecord | undefined }): ReactNode {
   const { confirmAction } = useServices();
+  const base = useEditBase(venue);
   const [venueId] = useState(() => venue?.id ?? generateId());
   const { name = "", capacity = DEFAULT_CAPACITY, offSite = false } = venue ?? {};
   const form = useForm({
@@ -70,8 +72,9 @@ function VenueForm({ venue }: { venue: VenueRecord | undefined }): ReactNode {
   const { saveDrafts, reviewSheet } = useReviewedSave(() => leaveScreen());
 
   const saveAction = useFormSubmit(form, (values) => {
-    const venueDraft: MutationDraft = { type: "saveVenue", payload: { id: venueId, ...values } };
-    return saveDrafts(isDirty ? [venueDraft, ...blockDraftState.drafts] : blockDraftState.drafts);
+    const payload = { id: venueId, ...values };
+    const venueDrafts = buildEditDrafts(base, { type: "saveVenue", payload });
+    return saveDrafts([...venueDrafts, ...blockDraftState.drafts]);
   });
   const deleteAction = useAction(async () => {
     const isConfirmed = await confirmAction({

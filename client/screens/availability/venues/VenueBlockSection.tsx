@@ -22,12 +22,15 @@ export function VenueBlockSection({
   draftState: { draftRecords, stageDraft },
 }: VenueBlockSectionProps): ReactNode {
   const today = useBarnTime().date;
-  const { addEntry, editEntry, sheetProps } = useEntryEditor<SaveVenueBlockPayload>({
-    onApply: ({ id, startDate, start, endDate, end, reason }) =>
-      stageDraft({
-        type: "saveVenueBlock",
-        payload: { id, venueId, startDate, start, endDate, end, reason },
-      }),
+  const { addEntry, editEntry, sheetProps } = useEntryEditor<Required<SaveVenueBlockPayload>>({
+    onApply: ({ id, startDate, start, endDate, end, reason }, initialEntry) =>
+      stageDraft(
+        {
+          type: "saveVenueBlock",
+          payload: { id, venueId, startDate, start, endDate, end, reason },
+        },
+        initialEntry,
+      ),
     onRemove: ({ id }) => stageDraft({ type: "deleteVenueBlock", payload: { venueBlockId: id } }),
   });
   return (
@@ -46,7 +49,14 @@ export function VenueBlockSection({
           subtitle: joinDetails(formatBlockedTimes(block), block.reason),
         })}
         onAdd={() =>
-          addEntry({ id: generateId(), venueId, startDate: today, endDate: today, ...WHOLE_DAY })
+          addEntry({
+            id: generateId(),
+            venueId,
+            startDate: today,
+            endDate: today,
+            ...WHOLE_DAY,
+            reason: "",
+          })
         }
         onEdit={editEntry}
       />

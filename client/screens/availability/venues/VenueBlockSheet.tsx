@@ -21,12 +21,12 @@ export function VenueBlockSheet({
   onApply,
   onRemove,
   onClose,
-}: EntryEditorProps<SaveVenueBlockPayload>): ReactNode {
+}: EntryEditorProps<Required<SaveVenueBlockPayload>>): ReactNode {
   const [block, setBlock] = useState(initialEntry);
   const [isAllDay, setIsAllDay] = useState(isCovered(WHOLE_DAY, [initialEntry]));
   const upcomingDates = useUpcomingDates();
   const confirmDiscard = useConfirmDiscard(block.reason !== initialEntry.reason);
-  const changeBlock = (changes: Partial<SaveVenueBlockPayload>): void =>
+  const changeBlock = (changes: Partial<Required<SaveVenueBlockPayload>>): void =>
     setBlock({ ...block, ...changes });
 
   function changeAllDay(isOn: boolean): void {

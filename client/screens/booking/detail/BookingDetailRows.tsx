@@ -27,7 +27,7 @@ export function BookingDetailRows({ booking, actions }: BookingDetailRowsProps):
   const navigation = useNavigation();
   const records = useRecords();
   const viewer = useProfile();
-  const { canMove, canChangeHorse, canEditNote } = actions;
+  const { canMove, canChangeHorse, canEditNote, canEditTrainerNote } = actions;
   const canChangeTrainer = canMove && canManageBarn(viewer);
   const groupClass = findById(records.groupClasses, booking.groupClassId);
   const isOffSiteBooking = isOffSite(records, booking);
@@ -64,7 +64,12 @@ export function BookingDetailRows({ booking, actions }: BookingDetailRowsProps):
           onPress={() => navigation.navigate("GroupClassDetail", { groupClassId: groupClass.id })}
         />
       )}
-      {(canEditNote || booking.note !== "") && <NoteRow booking={booking} canEdit={canEditNote} />}
+      {(canEditNote || booking.note !== "") && (
+        <NoteRow booking={booking} field="note" canEdit={canEditNote} />
+      )}
+      {(canEditTrainerNote || booking.trainerNote !== "") && (
+        <NoteRow booking={booking} field="trainerNote" canEdit={canEditTrainerNote} />
+      )}
     </RowGroup>
   );
 }

@@ -11,6 +11,7 @@ export interface BookingActions {
   canCancel: boolean;
   canChangeHorse: boolean;
   canEditNote: boolean;
+  canEditTrainerNote: boolean;
   canMarkNoShow: boolean;
   canAddToCalendar: boolean;
   canBookAgain: boolean;
@@ -35,6 +36,7 @@ export function getBookingActions(
     canCancel,
     canChangeHorse: canReschedule && booking.kind === "lesson" && schedule.horses.length > 0,
     canEditNote: hasWriteAccess && isBooked,
+    canEditTrainerNote: hasWriteAccess && isBooked && isStaff,
     canMarkNoShow: hasWriteAccess && isBooked && isStaff && isStarted,
     canAddToCalendar: isBooked && !isStarted,
     canBookAgain: hasWriteAccess,

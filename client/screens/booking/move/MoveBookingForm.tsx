@@ -10,18 +10,14 @@ import { BookingCard } from "@/components/schedule/BookingCard";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useEditBase } from "@/hooks/useEditBase";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatBookingCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findLocationStep } from "@/lib/bookings/location";
 import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/bookings/series";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
-import {
-  buildBookingMove,
-  type MoveEdits,
-  type MoveForm,
-  resolveMoveForm,
-} from "@/screens/booking/move/move-form";
+import { type MoveEdits, type MoveForm, resolveMoveForm } from "@/screens/booking/move/move-form";
 import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
 import { formatDate, formatDateList, formatStart } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
@@ -51,6 +47,7 @@ interface MoveBookingFormProps {
 
 export function MoveBookingForm({ booking, context }: MoveBookingFormProps): ReactNode {
   const session = useProfileSession();
+  const base = useEditBase();
   const [edits, setEdits] = useState<MoveEdits>({});
   const [scope, setScope] = useState<SeriesScope>("single");
   const form = resolveMoveForm(context, booking, edits, scope);
@@ -61,7 +58,8 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
   const move = useAction(async () => {
     await session.enqueueMutations({
       type: "moveBookings",
-      payload: { moves: targets.map(buildBookingMove) },
+      payload: { moves: form.moves },
+      baseRevision: base.revision,
     });
     leaveScreen();
   });

@@ -9,16 +9,8 @@ import {
 } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
 import { countDaysBetween, countMinutesBetween, shiftDate, shiftTime } from "@/lib/core/dates";
+import { omitUnchangedFields } from "@/lib/sync/field-edits";
 import type { BookingMove, BookingRecord } from "@/types/api.generated";
-
-const MOVED_FIELDS = [
-  "trainerProfileId",
-  "date",
-  "start",
-  "end",
-  "venueId",
-  "offSiteText",
-] as const;
 
 export type MoveEdits = Pick<
   LessonEdits,
@@ -30,6 +22,8 @@ export interface MoveForm {
   target: BookingRecord;
   /** Every booking in the scope with the edits applied. */
   targets: BookingRecord[];
+  /** The changed fields of each booking in the scope. */
+  moves: BookingMove[];
   hasChanges: boolean;
   plan: Plan<BookingRecord>;
 }
@@ -63,16 +57,20 @@ export function resolveMoveForm(
   }
 
   const target = applyEdits(booking);
-  const targets = listOccurrencesInScope(records.bookings, booking, scope).map(applyEdits);
+  const occurrences = listOccurrencesInScope(records.bookings, booking, scope);
+  const targets = occurrences.map(applyEdits);
   return {
     target,
     targets,
-    hasChanges: MOVED_FIELDS.some((field) => target[field] !== booking[field]),
+    moves: occurrences.flatMap((occurrence) => findMove(occurrence, applyEdits(occurrence)) ?? []),
+    hasChanges:
+      findMove(booking, target) !== undefined || target.offSiteText !== booking.offSiteText,
     plan: planBookings(targets, context),
   };
 }
 
-export function buildBookingMove(target: BookingRecord): BookingMove {
+function findMove(booking: BookingRecord, target: BookingRecord): BookingMove | undefined {
   const { id, trainerProfileId, date, start, end } = target;
-  return { ...normalizeLocation(target), bookingId: id, trainerProfileId, date, start, end };
+  const move = { ...normalizeLocation(target), bookingId: id, trainerProfileId, date, start, end };
+  return omitUnchangedFields(booking, move);
 }

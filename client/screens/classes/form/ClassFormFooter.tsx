@@ -9,7 +9,7 @@ import { findLocationStep } from "@/lib/bookings/location";
 import type { SkippedEntry } from "@/lib/bookings/series";
 import { explainClassConflict } from "@/screens/classes/form/conflict-messages";
 import { formatDate } from "@/services/locale";
-import type { GroupClassDetails } from "@/types/api.generated";
+import type { GroupClassDetails } from "@/types/mutations";
 
 interface ClassFormFooterProps {
   label: string;

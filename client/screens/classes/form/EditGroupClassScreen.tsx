@@ -7,6 +7,7 @@ import { IconNote } from "@/components/messages/IconNote";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useEditBase } from "@/hooks/useEditBase";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatClassCount } from "@/lib/bookings/descriptions";
@@ -44,16 +45,23 @@ export function EditGroupClassScreen({ route }: ScreenProps<"EditGroupClass">): 
 function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
   const session = useProfileSession();
   const { records, viewer } = context;
+  const base = useEditBase();
   const form = useClassForm(groupClass);
   const [scope, setScope] = useState<SeriesScope>("single");
   const leaveScreen = useDiscardGuard(form.hasEdits);
-  const { targets, conflicts } = planClassUpdate(context, groupClass, form.edits, scope);
+  const { targets, classEdits, conflicts } = planClassUpdate(
+    context,
+    groupClass,
+    form.edits,
+    scope,
+  );
   const riderCount = countTakenSeats(records, groupClass.id);
 
   const submit = useFormSubmit(form.titleForm, async () => {
     await session.enqueueMutations({
       type: "updateGroupClasses",
-      payload: { groupClasses: targets },
+      payload: { groupClasses: classEdits },
+      baseRevision: base.revision,
     });
     leaveScreen();
   });
@@ -64,7 +72,7 @@ function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
       details={form.details}
       context={context}
       conflict={conflicts[0]}
-      missingStep={form.hasEdits ? undefined : "No changes yet"}
+      missingStep={classEdits.length > 0 ? undefined : "No changes yet"}
       submit={submit}
     />
   );

@@ -13,9 +13,11 @@ import { countDaysBetween, shiftDate } from "@/lib/core/dates";
 import { countTakenSeats } from "@/lib/core/selectors";
 import { extractClassDetails } from "@/lib/group-classes/creation";
 import { listClassSeats, listManagedClasses } from "@/lib/group-classes/roster";
-import type { GroupClassDetails, GroupClassRecord } from "@/types/api.generated";
+import { omitUnchangedFields } from "@/lib/sync/field-edits";
+import { TIME_FIELDS } from "@/lib/sync/schedule-changes";
+import type { GroupClassEdit, GroupClassRecord } from "@/types/api.generated";
+import type { GroupClassDetails } from "@/types/mutations";
 
-const TIME_FIELDS = ["date", "start", "end"] as const;
 const PLACEMENT_FIELDS = [...TIME_FIELDS, "trainerProfileId", "venueId", "offSiteText"] as const;
 
 export type ClassEdits = Partial<Omit<GroupClassDetails, "id">>;
@@ -27,6 +29,8 @@ interface ClassChange {
 
 interface ClassUpdate {
   targets: GroupClassDetails[];
+  /** The changed fields of each class in the scope. */
+  classEdits: GroupClassEdit[];
   /** The conflicting classes or seats. The server refuses the whole update if there is one. */
   conflicts: SkippedEntry[];
 }
@@ -50,6 +54,9 @@ export function planClassUpdate(
   }));
   return {
     targets: changes.map(({ target }) => target),
+    classEdits: changes.flatMap(
+      ({ original, target }) => omitUnchangedFields<GroupClassEdit>(original, target) ?? [],
+    ),
     conflicts: listUpdateConflicts(changes, context),
   };
 }

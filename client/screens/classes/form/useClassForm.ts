@@ -6,7 +6,7 @@ import { z } from "zod";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { buildRequiredTextSchema } from "@/lib/core/field-schemas";
 import type { ClassEdits } from "@/screens/classes/form/update";
-import type { GroupClassDetails } from "@/types/api.generated";
+import type { GroupClassDetails } from "@/types/mutations";
 
 const TITLE_SCHEMA = z.object({
   title: buildRequiredTextSchema(FIELD_LIMITS.NewGroupClass.title, "Give the class a name."),

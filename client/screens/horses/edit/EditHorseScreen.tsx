@@ -10,6 +10,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { NO_TRAINER_OPTION, useTrainerOptions } from "@/components/membership/useTrainerOptions";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useEditBase } from "@/hooks/useEditBase";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/core/collections";
@@ -34,6 +35,7 @@ export function EditHorseScreen({ navigation, route }: ScreenProps<"EditHorse">)
   const isNew = horseId === undefined;
   const storedHorse = findById(records.horses, horseId);
   const [horse] = useState<InitialHorse>(() => storedHorse ?? { id: generateId(), ownerProfileId });
+  const base = useEditBase(storedHorse);
   const isMissing = !isNew && !storedHorse;
 
   const form = useForm({
@@ -48,7 +50,7 @@ export function EditHorseScreen({ navigation, route }: ScreenProps<"EditHorse">)
     leaveScreen(isNew ? openDetail : undefined),
   );
   const submit = useFormSubmit(form, (values) =>
-    saveDrafts(buildHorseDrafts(records, horse, values)),
+    saveDrafts(buildHorseDrafts(records, horse, values, base)),
   );
 
   if (isMissing) return <MissingHorseScreen />;

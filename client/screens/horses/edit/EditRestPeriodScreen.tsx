@@ -15,11 +15,13 @@ import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useAction } from "@/hooks/useAction";
 import { useUpcomingDates } from "@/hooks/useBookingContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useEditBase } from "@/hooks/useEditBase";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { findById } from "@/lib/core/collections";
 import { buildOptionalTextSchema } from "@/lib/core/field-schemas";
+import { buildEditDrafts } from "@/lib/sync/field-edits";
 import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
 import { MissingHorseScreen } from "@/screens/horses/MissingHorseScreen";
 import { generateId } from "@/services/ids";
@@ -37,6 +39,7 @@ export function EditRestPeriodScreen({ route }: ScreenProps<"EditRestPeriod">): 
   const bounds = useUpcomingDates();
   const horse = findById(records.horses, horseId);
   const period = findById(records.horseRestPeriods, restPeriodId);
+  const base = useEditBase(period);
 
   const { startDate = bounds.startDate, endDate = startDate, reason = "" } = period ?? {};
   const form = useForm({
@@ -50,12 +53,12 @@ export function EditRestPeriodScreen({ route }: ScreenProps<"EditRestPeriod">): 
 
   const submit = useFormSubmit(form, (values) => {
     const payload = {
-      id: period?.id ?? generateId(),
+      id: restPeriodId ?? generateId(),
       horseId,
       ...values.range,
       reason: values.reason,
     };
-    return saveDrafts([{ type: "saveHorseRestPeriod", payload }]);
+    return saveDrafts(buildEditDrafts(base, { type: "saveHorseRestPeriod", payload }));
   });
   const removal = useAction(async (horseRestPeriodId: string) => {
     const isConfirmed = await confirmAction({

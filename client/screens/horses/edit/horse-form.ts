@@ -3,11 +3,11 @@ import { z } from "zod";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { buildOptionalTextSchema, buildRequiredTextSchema } from "@/lib/core/field-schemas";
 import type { BarnRecords } from "@/lib/core/records";
+import { buildEditDrafts, type EditBase } from "@/lib/sync/field-edits";
 import type { HorseRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 
 export const DEFAULT_MAX_LESSONS_PER_DAY = 3;
-const SAVED_FIELDS = ["name", "notes", "ownerProfileId", "maxLessonsPerDay"] as const;
 
 export const HORSE_SCHEMA = z
   .object({
@@ -46,6 +46,7 @@ export function buildHorseDrafts(
   records: BarnRecords,
   horse: InitialHorse,
   values: HorseValues,
+  base: EditBase,
 ): MutationDraft[] {
   const { name, notes, isOwnedByBarn, memberProfileId, assignedTrainerId } = values;
   const ownerProfileId = isOwnedByBarn ? records.barn.ownerProfileId : memberProfileId;
@@ -53,14 +54,12 @@ export function buildHorseDrafts(
   const maxLessonsPerDay = isOwnedByBarn ? values.maxLessonsPerDay : null;
   const payload = { id: horse.id, name, notes, ownerProfileId, maxLessonsPerDay };
 
-  const drafts: MutationDraft[] = [];
-  if (SAVED_FIELDS.some((field) => payload[field] !== horse[field])) {
-    drafts.push({ type: "saveHorse", payload });
-  }
+  const drafts = buildEditDrafts<MutationDraft>(base, { type: "saveHorse", payload });
   if (assignedTrainerId !== (horse.assignedTrainerId ?? null)) {
     drafts.push({
       type: "assignHorseTrainer",
       payload: { horseId: horse.id, trainerProfileId: assignedTrainerId },
+      baseRevision: base.revision,
     });
   }
   return drafts;

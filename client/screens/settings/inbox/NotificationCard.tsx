@@ -16,6 +16,7 @@ const TILES_BY_TYPE: Record<NotificationRecord["type"], TileProps> = {
   bookingCancelled: { icon: "close-circle-outline", tone: "danger" },
   bookingConflict: { icon: "alert-circle-outline", tone: "warning" },
   waitlistPromoted: { icon: "ticket-outline", tone: "class" },
+  editReplaced: { icon: "create-outline", tone: "warning" },
   membershipRequested: { icon: "person-add-outline", tone: "offSite" },
   memberJoined: { icon: "people-outline", tone: "offSite" },
   membershipApproved: { icon: "checkmark-circle-outline", tone: "primary" },
