@@ -82,7 +82,7 @@ const TIME_ZONE_LABELS: Record<string, string> = {
   "Pacific/Honolulu": "Honolulu (Hawaii)",
 };
 
-function formatTimeZone(timeZone: string): string {
+export function formatTimeZone(timeZone: string): string {
   return TIME_ZONE_LABELS[timeZone] ?? timeZone.replace(/.*\//, "").replaceAll("_", " ");
 }
 

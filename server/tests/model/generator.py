@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from tests.model.field_history import extract_key, list_edits
 from tests.support.listings import build_listing
 from tests.support.profile_client import generate_id
 from tests.support.scheduling import build_move, get_placement
@@ -14,6 +15,7 @@ MAX_HORSE_LESSONS = 2
 # Few and overlapping, so that conflicts are frequent.
 TIME_RANGES = [("09:00", "10:00"), ("09:30", "10:30"), ("10:30", "11:30"), ("15:00", "16:00")]
 TIME_ZONES = ["America/New_York", "Pacific/Auckland", "Pacific/Honolulu"]
+OMISSION_PROBABILITY = 0.3
 
 
 class NoCandidateError(Exception):
@@ -70,7 +72,9 @@ class PayloadGenerator:
 
     def build_weekly(self):
         end = self.random.choice(["12:00", "17:00", "24:00"])
-        return {"weekly": [{"weekday": day, "start": "09:00", "end": end} for day in range(7)]}
+        weekdays = self.random.sample(range(7), self.random.choice([1, 3, 7]))
+        weekly = [{"weekday": day, "start": "09:00", "end": end} for day in weekdays]
+        return {"weekly": weekly, "weekdays": weekdays}
 
     def build_placement(self):
         location = {"venueId": self.choose_optional_id("venues"), "offSiteText": None}
@@ -123,6 +127,16 @@ class PayloadGenerator:
         details = {"name": self.build_text(), "maxLessonsPerDay": MAX_HORSE_LESSONS}
         return self.build_identity("horses") | details | {"ownerProfileId": owner_id}
 
+    def omit_fields(self, mutation_type, payload):
+        """Remove some fields from each edit of a stored record, as if they were unchanged."""
+        if not mutation_type.startswith(("save", "move", "updateGroupClasses")):
+            return
+        for edit in list_edits(mutation_type, payload):
+            if "id" not in edit or edit["id"] in self.replica.entries_by_id:
+                for field in sorted(edit.keys() - extract_key(edit) - {"weekly"}):
+                    if self.random.random() < OMISSION_PROBABILITY:
+                        del edit[field]
+
     def get_builders_by_type(self):
         return self.get_schedule_builders() | self.get_record_builders()
 
@@ -159,7 +173,7 @@ class PayloadGenerator:
                 name=self.build_text(), timeZone=self.random.choice(TIME_ZONES)
             ),
             "saveProfile": lambda: (
-                self.choose_record("profiles") | {"displayName": self.build_text()}
+                {"id": self.choose_id("profiles"), "displayName": self.build_text()}
             ),
             "assignClientTrainer": lambda: (
                 self.build_trainer() | {"clientProfileId": self.choose_profile_id("client")}

@@ -7,6 +7,7 @@ from datetime import timedelta
 from tackboard.core.clock import get_current_instant
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tests.model.effects import assert_effect
+from tests.model.field_history import FieldHistory
 from tests.model.generator import NoCandidateError, PayloadGenerator
 from tests.model.invariants import assert_booking_rules, assert_privacy
 from tests.support.profile_client import build_mutation
@@ -35,6 +36,7 @@ class Simulation:
         ]
         # Pulls after every write, so it shows what each one changed.
         self.observer = Replica(barn.owner)
+        self.field_history = FieldHistory(self.observer)
         self.sent_batches = []
         self.results_by_id = {}
         self.linked_past_ids = set()
@@ -71,6 +73,7 @@ class Simulation:
         updated_at = (get_current_instant() + phone.clock_skew).isoformat()
         with suppress(NoCandidateError):
             payload = builders[mutation_type]()
+            generator.omit_fields(mutation_type, payload)
             phone.queue.append(build_mutation(mutation_type, payload, updatedAt=updated_at))
 
     def sync_phone(self, phone):
@@ -107,6 +110,8 @@ class Simulation:
         response = self.barn.owner.request("POST", path, json=body)
         if decision == "link" and response.is_success:
             self.linked_past_ids |= self.list_started_ids()
+        if response.is_success:
+            self.field_history.allow_side_effects("decideMembership")
         self.observe_write(may_change_records=response.is_success)
 
     def list_started_ids(self):
@@ -135,9 +140,13 @@ class Simulation:
         for mutation, result in zip(mutations, results, strict=True):
             is_replay = mutation["id"] in self.results_by_id
             assert self.results_by_id.setdefault(mutation["id"], result) == result
-            if not is_replay and result["status"] in ("applied", "conflict"):
+            is_stored = result["status"] in ("applied", "conflict") or "supersededFields" in result
+            if is_stored and not is_replay:
                 stored_changes.append((mutation, result))
         self.observe_write(may_change_records=bool(stored_changes))
+        for mutation, result in stored_changes:
+            self.field_history.add_mutation(mutation, result)
+        self.field_history.assert_latest_values()
         # An earlier change of the batch may have been overwritten by the last one.
         if stored_changes:
             assert_effect(*stored_changes[-1], self.observer.get_records_by_id())
