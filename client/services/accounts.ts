@@ -30,7 +30,7 @@ export class Accounts {
 
   constructor(
     private readonly services: Services,
-    private readonly isOnline: () => boolean,
+    readonly isOnline: () => boolean,
   ) {
     this.publicApi = this.createApi(() => ({}));
   }

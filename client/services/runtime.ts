@@ -9,6 +9,7 @@ import { insertDeviceProfile, loadDeviceProfiles } from "@/services/database/dev
 import { loadPreferences, savePreferences } from "@/services/database/preferences";
 import { saveRecords } from "@/services/database/records";
 import { generateId } from "@/services/ids";
+import { dateFormatter } from "@/services/locale";
 import type { Services } from "@/services/services";
 import { ProfileSession } from "@/services/sync/profile-session";
 import { loadReplica } from "@/services/sync/replica";
@@ -196,7 +197,7 @@ export class Runtime {
     const session: ProfileSession = new ProfileSession({
       services: this.services,
       accounts: this.accounts,
-      replica: await loadReplica(this.database, deviceProfile),
+      replica: await loadReplica(this.database, deviceProfile, dateFormatter),
       onProfileDeleted: () => this.removeDeletedProfile(session),
     });
     this.store.setState(({ sessions }) => ({ sessions: [...sessions, session] }));

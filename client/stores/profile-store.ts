@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
@@ -8,6 +9,7 @@ import {
   listScheduleIds,
   listUnsentMutations,
   type QueuedMutation,
+  type QueueItem,
 } from "@/lib/sync/queue";
 
 /** What this phone keeps about one of its profiles, apart from the barn's records. */
@@ -55,7 +57,7 @@ export interface ProfileState extends StoredProfileState, DerivedProfileState {
 export type ProfileStore = StoreApi<ProfileState>;
 
 /** An accepted mutation stays on top until a pull brings its effects, so that nothing flickers. */
-function isPending({ outcome }: QueuedMutation, deviceProfile: DeviceProfile): boolean {
+function isPending({ outcome }: QueueItem, deviceProfile: DeviceProfile): boolean {
   if (outcome === null) return !deviceProfile.isQueueBlocked;
   return isAccepted(outcome) && outcome.revision > (deviceProfile.revision ?? 0);
 }
@@ -63,7 +65,7 @@ function isPending({ outcome }: QueuedMutation, deviceProfile: DeviceProfile): b
 /** Applies the queue to `records`, which are the confirmed ones or a page of them from SQLite. */
 export function applyQueue(
   records: BarnRecords,
-  { queue, deviceProfile }: Pick<StoredProfileState, "queue" | "deviceProfile">,
+  { queue, deviceProfile }: { queue: QueueItem[]; deviceProfile: DeviceProfile },
 ): BarnRecords {
   const pendingItems = queue.filter((item) => isPending(item, deviceProfile));
   const result = applyMutations(
@@ -88,6 +90,20 @@ export function deriveProfileState(state: StoredProfileState): DerivedProfileSta
   if (!profile) throw new Error(`records.profiles must include own profile ${profileId}`);
   const unsentMutations = isQueueBlocked ? [] : listUnsentMutations(state.queue);
   return { records, profile, unsentIds: new Set(unsentMutations.flatMap(listScheduleIds)) };
+}
+
+/** True if the states differ at most in the queue's attempts, which no derived value depends on. */
+export function hasSameEffects(first: StoredProfileState, second: StoredProfileState): boolean {
+  const listInputs = ({
+    deviceProfile,
+    confirmedRecords,
+    queue,
+  }: StoredProfileState): unknown[] => [
+    deviceProfile,
+    confirmedRecords,
+    ...queue.flatMap(({ mutation, outcome }) => [mutation, outcome]),
+  ];
+  return shallow(listInputs(first), listInputs(second));
 }
 
 export function createProfileStore(state: StoredProfileState): ProfileStore {

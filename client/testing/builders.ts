@@ -106,6 +106,7 @@ function buildScheduledFields() {
     repeatWeeks: null,
     cancellationReason: null,
     conflictCode: null,
+    createdAt: getInstantInDays(-1),
   } as const;
 }
 
@@ -128,6 +129,7 @@ export function buildBooking(overrides: Partial<BookingRecord> = {}): BookingRec
     cancelledAt: null,
     cancelledBy: null,
     isLateCancellation: false,
+    replacesBookingId: null,
     ...overrides,
   };
 }

@@ -36,6 +36,16 @@ export class FakeServer {
     this.setRoute(route, () => Promise.reject(new ErrorReply(status, body)));
   }
 
+  /** Lets the route handle its next request, whose response then never arrives. */
+  loseNextResponse(route: string) {
+    const handleRequest = this.handlers.get(route) ?? (() => undefined);
+    this.setRoute(route, async (request) => {
+      this.setRoute(route, handleRequest);
+      await handleRequest(request);
+      throw new ErrorReply(504, {});
+    });
+  }
+
   listRequests(route: string) {
     return this.requests.filter((request) => request.route === route);
   }

@@ -1,8 +1,10 @@
 import { startLifecycle } from "@/services/lifecycle";
 import { createRuntime } from "@/services/runtime";
 import { buildRecords } from "@/testing/builders";
+import { TUESDAY } from "@/testing/dates";
 import { createFakePhone, type FakePhone, installProfile } from "@/testing/fake-phone";
 import { SyncServer } from "@/testing/sync-server";
+import type { NewBooking } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 
 const MAX_BACKOFF_MS = 60_000;
@@ -32,6 +34,19 @@ export function advancePastBackoff() {
 /** Builds a mutation that adds a horse whose id is its name. */
 export function buildSaveHorse(name: string): MutationDraft {
   return { type: "saveHorse", payload: { id: name, ownerProfileId: "emma", name } };
+}
+
+export function buildNewLesson(overrides: Partial<NewBooking> = {}): NewBooking {
+  return {
+    id: "lesson",
+    kind: "lesson",
+    trainerProfileId: "sarah",
+    clientProfileId: "emma",
+    date: TUESDAY,
+    start: "10:00",
+    end: "11:00",
+    ...overrides,
+  };
 }
 
 export function listHorseNames({ horses }: { horses: { name: string }[] }) {

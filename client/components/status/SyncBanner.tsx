@@ -4,18 +4,28 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/messages/Banner";
 import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
+import { formatCount } from "@/lib/core/text";
+import { listUnsentMutations } from "@/lib/sync/queue";
 
-export function SyncBanner(): ReactNode {
+/** With `hasQueueLink`, it counts the changes that wait for a connection, and opens them. */
+export function SyncBanner({ hasQueueLink = true }: { hasQueueLink?: boolean }): ReactNode {
   const navigation = useNavigation();
   const session = useProfileSession();
   const isOnline = useDeviceState((state) => state.isOnline);
   const syncStatus = useProfileState((state) => state.syncStatus);
+  const unsentCount = useProfileState(({ queue }) => listUnsentMutations(queue).length);
+  const waitingText = `${formatCount(unsentCount, "change is", "changes are")} waiting.`;
+  const queueLink =
+    hasQueueLink && unsentCount > 0
+      ? { label: "View", onPress: () => navigation.navigate("UnsavedChanges") }
+      : undefined;
   if (!isOnline) {
     return (
       <Banner
         tone="neutral"
         icon="cloud-offline-outline"
-        message="No signal. We’ll send your changes later."
+        message={`No signal. ${queueLink ? waitingText : "We’ll send your changes later."}`}
+        action={queueLink}
       />
     );
   }
@@ -25,21 +35,31 @@ export function SyncBanner(): ReactNode {
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"
-          message="Can’t reach Tackboard. We’ll keep trying."
-          action={{ label: "Retry", onPress: () => void session.requestSync() }}
+          message={`Can’t reach Tackboard. ${queueLink ? waitingText : "We’ll keep trying."}`}
+          action={queueLink ?? { label: "Retry", onPress: () => void session.requestSync() }}
         />
       );
     case "signedOut":
       return (
-        <Banner
-          tone="warning"
-          icon="log-in-outline"
-          message="You’re signed out. Your changes are safe on this phone."
-          action={{
-            label: "Sign in",
-            onPress: () => navigation.navigate("Email", { purpose: "signIn" }),
-          }}
-        />
+        <>
+          <Banner
+            tone="warning"
+            icon="log-in-outline"
+            message="You’re signed out. Your changes are safe on this phone."
+            action={{
+              label: "Sign in",
+              onPress: () => navigation.navigate("Email", { purpose: "signIn" }),
+            }}
+          />
+          {queueLink && (
+            <Banner
+              tone="neutral"
+              icon="cloud-upload-outline"
+              message={waitingText}
+              action={queueLink}
+            />
+          )}
+        </>
       );
     case "ok":
       return null;

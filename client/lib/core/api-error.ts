@@ -2,20 +2,24 @@ import type { BookingConflict, ErrorResponse, FieldError } from "@/types/api.gen
 
 export type ApiErrorCode = ErrorResponse["code"] | "network_unreachable";
 
-interface ApiErrorDetails extends Partial<Pick<ErrorResponse, "fieldErrors" | "conflicts">> {
+interface ApiErrorDetails extends Partial<
+  Pick<ErrorResponse, "reason" | "fieldErrors" | "conflicts">
+> {
   code: ApiErrorCode;
   message: string;
 }
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
+  readonly reason?: ErrorResponse["reason"];
   readonly fieldErrors: FieldError[];
   readonly conflicts: BookingConflict[];
 
-  constructor({ code, message, fieldErrors = [], conflicts = [] }: ApiErrorDetails) {
+  constructor({ code, reason, message, fieldErrors = [], conflicts = [] }: ApiErrorDetails) {
     super(message);
     this.name = "ApiError";
     this.code = code;
+    this.reason = reason;
     this.fieldErrors = fieldErrors;
     this.conflicts = conflicts;
   }

@@ -46,17 +46,26 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   validation_failed: "Some of those details aren’t valid.",
 };
 
+const REASON_MESSAGES: Record<NonNullable<ApiError["reason"]>, string> = {
+  member_left: "That person is no longer a member of the barn.",
+  not_own_booking: "That now belongs to another trainer or rider.",
+  not_own_horse: "That horse now has another owner.",
+  trainer_not_assigned: "That trainer is no longer your trainer.",
+  wrong_lesson_length: "The trainer’s lesson length has changed. Please pick a time again.",
+};
+
 export function describeRefusal({
   code,
+  reason,
   conflicts,
-}: {
-  code: ApiErrorCode;
-  conflicts: BookingConflict[];
-}): string {
+}: Pick<ApiError, "code" | "reason" | "conflicts">): string {
   const [conflict] = conflicts;
   // A newer server can send a code that this release does not know.
   return (
-    (conflict && CONFLICT_MESSAGES[conflict.code]) ?? ERROR_MESSAGES[code] ?? UNKNOWN_ERROR_MESSAGE
+    (conflict && CONFLICT_MESSAGES[conflict.code]) ??
+    (reason && REASON_MESSAGES[reason]) ??
+    ERROR_MESSAGES[code] ??
+    UNKNOWN_ERROR_MESSAGE
   );
 }
 

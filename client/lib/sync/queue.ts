@@ -1,3 +1,5 @@
+import type { BarnRecords } from "@/lib/core/records";
+import { updateRecords } from "@/lib/sync/list-edits";
 import type { MutationResult } from "@/types/api.generated";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 
@@ -6,14 +8,33 @@ export interface MutationOutcome extends MutationResult {
   revision: number;
 }
 
-export interface QueuedMutation {
+export interface MutationDescription {
+  title: string;
+  subtitle?: string;
+}
+
+export interface QueueItem {
   mutation: Mutation;
   /** Null until the server has answered. */
   outcome: MutationOutcome | null;
+  /** Stored before the first request, because from then on the server may have the mutation. */
+  isAttempted: boolean;
+  /** The number of requests with this mutation that got status 500. */
+  serverErrorCount: number;
+  description?: MutationDescription;
+}
+
+export interface QueuedMutation extends QueueItem {
+  /** Written when the mutation is queued, since the records that it names can leave the phone. */
+  description: MutationDescription;
 }
 
 export interface FailedMutation extends QueuedMutation {
   outcome: MutationOutcome;
+}
+
+export function buildQueueItem(mutation: Mutation): QueueItem {
+  return { mutation, outcome: null, isAttempted: false, serverErrorCount: 0 };
 }
 
 export function buildRejection({ id }: Mutation, code: MutationOutcome["code"]): MutationOutcome {
@@ -35,10 +56,37 @@ export function pruneQueue(queue: QueuedMutation[], revision: number): QueuedMut
   // Revision 0 means that the profile is not a member: it pulls no effects and can push nothing.
   return queue
     .filter(({ outcome }) => !isAccepted(outcome))
-    .map(({ mutation, outcome }) => ({
-      mutation,
-      outcome: outcome ?? buildRejection(mutation, "forbidden"),
+    .map((item) => ({
+      ...item,
+      outcome: item.outcome ?? buildRejection(item.mutation, "forbidden"),
     }));
+}
+
+/** Gives an outcome to each creation whose response was lost but whose records a pull brought. */
+export function resolveStoredCreations(
+  queue: QueuedMutation[],
+  { bookings, busyBookings, groupClasses }: BarnRecords,
+): QueuedMutation[] {
+  return updateRecords(queue, ({ mutation, outcome, isAttempted }) => {
+    if (!isAttempted || isAccepted(outcome) || !isScheduleCreation(mutation)) return false;
+    const ids = new Set(listScheduleIds(mutation));
+    const storedRecords = [...bookings, ...busyBookings, ...groupClasses].filter(({ id }) =>
+      ids.has(id),
+    );
+    // A creation is stored whole, so one of its records is proof of all.
+    if (storedRecords.length === 0) return false;
+    const conflicts = storedRecords.flatMap((record) =>
+      "conflictCode" in record && record.conflictCode
+        ? [{ bookingId: record.id, code: record.conflictCode }]
+        : [],
+    );
+    const status = conflicts.length > 0 ? "conflict" : "applied";
+    return { outcome: { id: mutation.id, status, code: null, conflicts, revision: 0 } };
+  });
+}
+
+export function isScheduleCreation({ type }: MutationDraft): boolean {
+  return type === "createBookings" || type === "createGroupClasses";
 }
 
 export function listUnsentMutations(queue: QueuedMutation[]): Mutation[] {
@@ -47,8 +95,8 @@ export function listUnsentMutations(queue: QueuedMutation[]): Mutation[] {
 
 /** Lists the mutations that stay in the queue until the user dismisses them. */
 export function listFailedMutations(queue: QueuedMutation[]): FailedMutation[] {
-  return queue.flatMap(({ mutation, outcome }) =>
-    outcome && outcome.status !== "applied" ? [{ mutation, outcome }] : [],
+  return queue.filter(
+    (item): item is FailedMutation => item.outcome !== null && item.outcome.status !== "applied",
   );
 }
 

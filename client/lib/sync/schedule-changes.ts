@@ -1,4 +1,5 @@
 // The local effect of the mutations that change bookings and classes.
+import { listInvalidIds } from "@/lib/bookings/stored-conflicts";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { addMissingRecords, type MutationContext, updateRecords } from "@/lib/sync/list-edits";
@@ -43,6 +44,7 @@ function buildBookingRecord(
     ...metadata,
     state: "booked",
     createdBy: profileId,
+    createdAt: metadata.updatedAt,
     horseName: horse?.name ?? null,
     start: null,
     end: null,
@@ -61,6 +63,7 @@ function buildBookingRecord(
     cancellationReason: null,
     isLateCancellation: false,
     conflictCode: null,
+    replacesBookingId: null,
     ...booking,
     noteAuthorId: booking.note ? profileId : null,
     trainerNote: "",
@@ -139,9 +142,10 @@ export function updateBookingNote(
 
 export function cancelBookings(
   { records, metadata, profileId }: MutationContext,
-  { bookingIds, groupClassIds = [], reason }: CancelBookingsPayload,
+  { bookingIds, groupClassIds = [], reason, onlyIfInvalid }: CancelBookingsPayload,
 ): Partial<BarnRecords> {
-  const ids = new Set<string | null>([...bookingIds, ...groupClassIds]);
+  const namedIds = [...bookingIds, ...groupClassIds];
+  const ids = new Set<string | null>(onlyIfInvalid ? listInvalidIds(records, namedIds) : namedIds);
   const changes = { state: "cancelled", cancellationReason: reason || null } as const;
   return {
     waitlistEntries: records.waitlistEntries.filter(({ groupClassId }) => !ids.has(groupClassId)),
@@ -174,6 +178,7 @@ export function createGroupClasses(
     repeatWeeks: null,
     cancellationReason: null,
     conflictCode: null,
+    createdAt: metadata.updatedAt,
     ...groupClass,
   }));
   const groupClasses = addMissingRecords(records.groupClasses, newClasses);

@@ -8,7 +8,7 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useCanWrite } from "@/hooks/usePermissions";
-import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import {
   type AgendaItem,
   buildBookingItem,
@@ -19,7 +19,7 @@ import { sortChronologically } from "@/lib/core/collections";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import type { BarnRecords } from "@/lib/core/records";
 import { type FailedMutation, listScheduleIds } from "@/lib/sync/queue";
-import { describeFailure } from "@/screens/unsaved/mutation-descriptions";
+import { describeFailure } from "@/screens/unsaved/failure-reasons";
 import { MutationCard } from "@/screens/unsaved/MutationCard";
 import { formatStart } from "@/services/locale";
 
@@ -31,24 +31,34 @@ function listItemsById({ bookings, groupClasses }: BarnRecords, ids: string[]): 
   ]);
 }
 
-export function FailedMutationCard({ mutation, outcome }: FailedMutation): ReactNode {
+export function FailedMutationCard(failure: FailedMutation): ReactNode {
+  const { mutation, outcome, description } = failure;
+  const records = useRecords();
+  const profile = useProfile();
   const session = useProfileSession();
   const openRoute = useOpenRoute();
-  const items = listItemsById(useRecords(), listScheduleIds(mutation));
+  const items = listItemsById(records, listScheduleIds(mutation));
   const [firstItem] = items;
   const isConflict = outcome.status === "conflict";
   const dismissal = useAction(() => session.discardMutations([mutation.id]));
+  const retry = useAction(() => session.retryMutation(mutation.id));
+  const canRetry = outcome.code === "internal_error";
   return (
     <MutationCard
-      mutation={mutation}
-      reason={describeFailure({ mutation, outcome })}
+      description={description}
+      reason={describeFailure(failure, { profile, records })}
       tone="danger"
       icon="alert-circle-outline"
     >
       {isConflict && <ConflictOptions items={items} />}
-      <ErrorBanner message={dismissal.errorMessage} />
+      <ErrorBanner message={dismissal.errorMessage ?? retry.errorMessage} />
       <Box flexDirection="row" flexWrap="wrap" gap="s">
-        {!isConflict && firstItem && (
+        {canRetry && (
+          <Box flexGrow={1}>
+            <Button label="Try again" variant="tinted" onPress={retry.run} />
+          </Box>
+        )}
+        {!isConflict && !canRetry && firstItem && (
           <Box flexGrow={1}>
             <Button
               label={firstItem.type === "booking" ? "Open booking" : "Open class"}
@@ -58,7 +68,11 @@ export function FailedMutationCard({ mutation, outcome }: FailedMutation): React
           </Box>
         )}
         <Box flexGrow={1}>
-          <Button label="Dismiss" variant="neutral" onPress={dismissal.run} />
+          <Button
+            label={canRetry ? "Discard" : "Dismiss"}
+            variant="neutral"
+            onPress={dismissal.run}
+          />
         </Box>
       </Box>
     </MutationCard>

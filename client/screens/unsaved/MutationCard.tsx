@@ -7,12 +7,10 @@ import { Text } from "@/components/base/Text";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import type { Tone } from "@/constants/theme";
-import { useRecords } from "@/hooks/useProfileSession";
-import { describeMutation } from "@/screens/unsaved/mutation-descriptions";
-import type { Mutation } from "@/types/mutations";
+import type { MutationDescription } from "@/lib/sync/queue";
 
 interface MutationCardProps {
-  mutation: Mutation;
+  description: MutationDescription;
   /** Why the mutation has not been saved. */
   reason: string;
   tone: Tone;
@@ -21,19 +19,15 @@ interface MutationCardProps {
 }
 
 export function MutationCard({
-  mutation,
+  description,
   reason,
   tone,
   icon,
   children,
 }: MutationCardProps): ReactNode {
-  const records = useRecords();
   return (
     <Card accent={tone} padding="none">
-      <ListRow
-        {...describeMutation(records, mutation)}
-        leading={<IconTile icon={icon} tone={tone} />}
-      />
+      <ListRow {...description} leading={<IconTile icon={icon} tone={tone} />} />
       <Box padding="l" paddingTop="none" gap="m">
         <Text variant="label" color={tone}>
           {reason}

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
 import type { MutationOutcome } from "@/lib/sync/queue";
-import { buildBooking, buildProfile, buildRecords } from "@/testing/builders";
+import { buildBooking, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { getInstantInDays } from "@/testing/dates";
 import { renderApp } from "@/testing/render-app";
 import type { MutationDraft } from "@/types/mutations";
@@ -43,17 +43,21 @@ async function renderUnsavedChanges(
     ...result,
   };
   await act(async () => {
-    await replica?.appendToQueue([{ mutation, outcome }]);
+    await replica?.addToQueue([{ mutation, outcome, isAttempted: true, serverErrorCount: 0 }]);
     await replica?.updateDeviceProfile({ isQueueBlocked: result === null });
   });
   return app;
 }
 
 test.each<[string, string, MutationDraft]>([
-  ["Change a booking’s note", "Tue, Jan 12 at 10:00 AM · “Running late”", NOTE_DRAFT],
+  [
+    "Change a booking’s note",
+    "Emma Ward with Sarah Cole · Tue, Jan 12 at 10:00 AM · “Running late”",
+    NOTE_DRAFT,
+  ],
   [
     "Cancel a booking",
-    "Tue, Jan 12 at 10:00 AM",
+    "Emma Ward with Sarah Cole · Tue, Jan 12 at 10:00 AM",
     { type: "cancelBookings", payload: { bookingIds: ["lesson"] } },
   ],
   [
@@ -69,7 +73,9 @@ test.each<[string, string, MutationDraft]>([
 });
 
 test.each<[Partial<MutationOutcome>, RegExp]>([
-  [{ status: "superseded" }, /A newer change from another phone/],
+  [{ status: "superseded" }, /Someone changed this after you did/],
+  [{ status: "superseded", code: "not_found" }, /has been deleted/],
+  [{ code: "forbidden", reason: "not_own_booking" }, /belongs to another trainer/],
   [{ status: "rejected", code: "booking_started" }, /already started/],
   [CONFLICT, /The trainer is already booked then/],
 ])("explains the outcome %j", async (result, expectedReason) => {
@@ -81,10 +87,57 @@ test.each<[Partial<MutationOutcome>, RegExp]>([
 test("explains a queued booking that is no longer permitted", async () => {
   await renderUnsavedChanges(
     { type: "createBookings", payload: { bookings: [buildBooking()] } },
-    { code: "forbidden" },
+    { code: "forbidden", reason: "wrong_lesson_length" },
   );
 
   expect(screen.getByText(/lesson length has changed/)).toBeVisible();
+});
+
+test("tells a removed trainer what each change was, and why it failed", async () => {
+  const { runtime } = await renderApp({
+    profileId: "sarah",
+    records: buildRecords({ bookings: [buildBooking({ id: "lesson" })] }),
+    route: { name: "UnsavedChanges", params: undefined },
+  });
+  const session = runtime.findSession("sarah");
+  const profiles = [buildProfile({ id: "sarah", role: "trainer", state: "removed" })];
+
+  await act(async () => {
+    await session?.enqueueMutations({
+      type: "cancelBookings",
+      payload: { bookingIds: ["lesson"] },
+    });
+    await session?.replica.applyPull(
+      buildPullResponse({ revision: 0, isSnapshot: true, profiles }),
+    );
+  });
+
+  expect(screen.getByText("Emma Ward with Sarah Cole · Tue, Jan 12 at 10:00 AM")).toBeVisible();
+  expect(screen.getByText("You’re no longer a member of Maple Stables.")).toBeVisible();
+});
+
+test.each([
+  ["Try again", [NOTE_DRAFT]],
+  ["Discard", []],
+])("after a server error, %j leaves the queue %j", async (buttonName, expectedDrafts) => {
+  const { listQueuedDrafts } = await renderUnsavedChanges(NOTE_DRAFT, { code: "internal_error" });
+
+  await userEvent.press(screen.getByRole("button", { name: buttonName }));
+
+  await waitFor(() =>
+    expect(screen.queryByText("Tackboard had a problem saving this.")).toBeNull(),
+  );
+  expect(listQueuedDrafts()).toEqual(expectedDrafts);
+});
+
+test("opens from the count of waiting changes on Home", async () => {
+  const { runtime } = await renderApp({ profileId: "emma" });
+  await act(async () => runtime.findSession("emma")?.enqueueMutations(NOTE_DRAFT));
+  expect(screen.getByText("No signal. 1 change is waiting.")).toBeVisible();
+
+  await userEvent.press(screen.getByRole("button", { name: "View" }));
+
+  expect(screen.getByText("Change a booking’s note")).toBeVisible();
 });
 
 test("removes a dismissed change", async () => {

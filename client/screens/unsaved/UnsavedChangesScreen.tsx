@@ -8,19 +8,19 @@ import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { SyncBanner } from "@/components/status/SyncBanner";
 import { useProfileState } from "@/hooks/useProfileSession";
-import { formatCount } from "@/lib/core/text";
+import { joinDetails } from "@/lib/core/text";
 import { listFailedMutations } from "@/lib/sync/queue";
-import { BlockedMutationCard } from "@/screens/unsaved/BlockedMutationCard";
 import { FailedMutationCard } from "@/screens/unsaved/FailedMutationCard";
+import { UnsentMutationCard } from "@/screens/unsaved/UnsentMutationCard";
 import type { ScreenProps } from "@/types/routes";
 
 const TITLE = "Unsaved changes";
 
 export function UnsavedChangesScreen({ navigation }: ScreenProps<"UnsavedChanges">): ReactNode {
   const queue = useProfileState((state) => state.queue);
-  const isQueueBlocked = useProfileState(({ deviceProfile }) => deviceProfile.isQueueBlocked);
-  const blockedItems = isQueueBlocked ? queue.filter(({ outcome }) => outcome === null) : [];
-  const items = [...listFailedMutations(queue), ...blockedItems];
+  const failedItems = listFailedMutations(queue);
+  const unsentItems = queue.filter(({ outcome }) => outcome === null);
+  const items = [...failedItems, ...unsentItems];
   if (items.length === 0) {
     return (
       <Screen title={TITLE}>
@@ -36,7 +36,10 @@ export function UnsavedChangesScreen({ navigation }: ScreenProps<"UnsavedChanges
   return (
     <Screen
       title={TITLE}
-      subtitle={`${formatCount(items.length, "change")} to review`}
+      subtitle={joinDetails(
+        failedItems.length > 0 && `${failedItems.length} to review`,
+        unsentItems.length > 0 && `${unsentItems.length} waiting`,
+      )}
       hasOwnScrolling
     >
       <ScreenList
@@ -45,17 +48,17 @@ export function UnsavedChangesScreen({ navigation }: ScreenProps<"UnsavedChanges
         ListHeaderComponent={
           <Box gap="m">
             <AccessBanner />
-            <SyncBanner />
+            <SyncBanner hasQueueLink={false} />
             {/* Makes the gap below the last banner, and none when no banner shows. */}
             <Box />
           </Box>
         }
         // The keys keep a recycled cell from inheriting another card's selection or error.
-        renderItem={({ item: { mutation, outcome } }) =>
-          outcome ? (
-            <FailedMutationCard key={mutation.id} mutation={mutation} outcome={outcome} />
+        renderItem={({ item }) =>
+          item.outcome ? (
+            <FailedMutationCard key={item.mutation.id} {...item} outcome={item.outcome} />
           ) : (
-            <BlockedMutationCard key={mutation.id} mutation={mutation} />
+            <UnsentMutationCard key={item.mutation.id} {...item} />
           )
         }
       />

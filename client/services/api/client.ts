@@ -1,5 +1,12 @@
-import { type AxiosInstance, create as createAxios, HttpStatusCode, isAxiosError } from "axios";
+import {
+  type AxiosInstance,
+  type AxiosResponse,
+  create as createAxios,
+  HttpStatusCode,
+  isAxiosError,
+} from "axios";
 import configureRetry, { exponentialDelay, isSafeRequestError } from "axios-retry";
+import type { ZodType } from "zod";
 
 import { ApiError } from "@/lib/core/api-error";
 import type { Services } from "@/services/services";
@@ -46,6 +53,16 @@ export function createApiClient({
   });
   client.interceptors.response.use(undefined, throwApiError);
   return client;
+}
+
+/** Treats a body that fails `schema` as an outage, since a proxy can answer 200 with any JSON. */
+export function readValidBody<Body>({ data, config }: AxiosResponse<Body>, schema: ZodType): Body {
+  const { error } = schema.safeParse(data);
+  if (!error) return data;
+  throw new ApiError({
+    code: "service_unavailable",
+    message: `the body of ${config.url} is malformed: ${error.message}`,
+  });
 }
 
 function throwApiError(error: unknown): never {

@@ -40,4 +40,13 @@ export const MIGRATIONS = [
    WHERE collection IN ('bookings', 'groupClasses')`,
   addRecordFields("bookings", { replacesBookingId: null }),
   addRecordFields("bookings", { noteAuthorId: null, trainerNote: "", trainerNoteAuthorId: null }),
+  // Version 1 did not record attempts, so the server may have any of its mutations.
+  `ALTER TABLE mutations RENAME COLUMN mutation TO data;
+   UPDATE mutations SET data = json_object(
+     'mutation', json(data),
+     'outcome', json(outcome),
+     'isAttempted', json('true'),
+     'serverErrorCount', 0
+   );
+   ALTER TABLE mutations DROP COLUMN outcome`,
 ];

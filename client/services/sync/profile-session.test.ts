@@ -1,18 +1,8 @@
 import { buildBarn, buildRecords } from "@/testing/builders";
-import { getInstantInDays, TUESDAY } from "@/testing/dates";
-import { ErrorReply } from "@/testing/fake-server";
-import { buildSaveHorse, launchSyncedPhone } from "@/testing/launch-runtime";
-import type { NewBooking } from "@/types/api.generated";
+import { getInstantInDays } from "@/testing/dates";
+import { buildNewLesson, buildSaveHorse, launchSyncedPhone } from "@/testing/launch-runtime";
 
-const LESSON: NewBooking = {
-  id: "lesson",
-  kind: "lesson",
-  trainerProfileId: "sarah",
-  clientProfileId: "emma",
-  date: TUESDAY,
-  start: "10:00",
-  end: "11:00",
-};
+const LESSON = buildNewLesson();
 
 test("a booking that the server confirms shows at once as sent", async () => {
   const { session, getState } = await launchSyncedPhone();
@@ -44,13 +34,8 @@ test("a taken slot is reported and not queued", async () => {
 });
 
 test("a response lost after the commit leaves one booking", async () => {
-  const { phone, session, syncServer, getState } = await launchSyncedPhone();
-  phone.server.setRoute("POST /bookings", ({ body }) => {
-    syncServer.pushMutations([
-      { id: "lost", type: "createBookings", updatedAt: "", payload: body },
-    ]);
-    throw new ErrorReply(504, {});
-  });
+  const { phone, session, getState } = await launchSyncedPhone();
+  phone.server.loseNextResponse("POST /bookings");
 
   await session.confirmBookings([LESSON]);
   await session.requestSync();
@@ -66,6 +51,33 @@ test("a booking is queued after the unsent mutations", async () => {
   await session.confirmBookings([{ ...LESSON, horseId: "Juniper" }]);
 
   expect(phone.server.listRequests("POST /bookings")).toEqual([]);
+});
+
+test("a booking that the server stored leaves the queue although access then expires", async () => {
+  const { phone, session, getState } = await launchSyncedPhone();
+  phone.server.loseNextResponse("POST /bookings");
+  phone.server.setError("POST /sync", 403, { code: "member_expired" });
+
+  await session.confirmBookings([LESSON]);
+  await session.requestSync();
+
+  expect(getState()).toMatchObject({ records: { bookings: [LESSON] }, queue: [] });
+});
+
+test("a refusal whose response was lost is reported from the pulled booking", async () => {
+  const { phone, session, syncServer, getState } = await launchSyncedPhone();
+  syncServer.applyElsewhere({
+    type: "createBookings",
+    payload: { bookings: [{ ...LESSON, id: "other" }] },
+  });
+  phone.server.loseNextResponse("POST /sync");
+
+  await session.enqueueMutations({ type: "createBookings", payload: { bookings: [LESSON] } });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getState().queue).toMatchObject([
+    { outcome: { status: "conflict", conflicts: [{ code: "trainer_busy" }] } },
+  ]);
 });
 
 test("a change is refused on the phone once the barn's access has ended", async () => {

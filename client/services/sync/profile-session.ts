@@ -2,7 +2,7 @@ import { ApiError, hasErrorCode, isTransientError } from "@/lib/core/api-error";
 import { isClosedProfile } from "@/lib/core/selectors";
 import { canWrite, getAccess } from "@/lib/permissions";
 import { splitOversizedDraft } from "@/lib/sync/limits";
-import { listUnsentMutations } from "@/lib/sync/queue";
+import { buildQueueItem, listUnsentMutations } from "@/lib/sync/queue";
 import type { Accounts } from "@/services/accounts";
 import type { ApiClient } from "@/services/api/client";
 import { postBookings } from "@/services/api/sync";
@@ -85,13 +85,13 @@ export class ProfileSession {
     return this.syncLoop.requestSync();
   }
 
-  /** Queues `drafts` together and returns their mutation ids; rejects if access has ended. */
+  /** Queues `drafts` and returns the ids of the mutations that carry them; needs write access. */
   async enqueueMutations(...drafts: MutationDraft[]): Promise<string[]> {
     this.checkWriteAccess();
     const mutations = drafts.flatMap(splitOversizedDraft).map((draft) => this.buildMutation(draft));
-    await this.replica.appendToQueue(mutations.map((mutation) => ({ mutation, outcome: null })));
+    const mutationIds = await this.replica.addToQueue(mutations.map(buildQueueItem));
     void this.requestSync();
-    return mutations.map(({ id }) => id);
+    return mutationIds;
   }
 
   /**
@@ -100,28 +100,28 @@ export class ProfileSession {
    */
   async confirmBookings(bookings: NewBooking[]): Promise<void> {
     const draft: MutationDraft = { type: "createBookings", payload: { bookings } };
-    if (listUnsentMutations(this.store.getState().queue).length > 0) {
+    if (!this.accounts.isOnline() || listUnsentMutations(this.store.getState().queue).length > 0) {
       await this.enqueueMutations(draft);
       return;
     }
+    const item = { ...buildQueueItem(this.buildMutation(draft)), isAttempted: true };
     try {
       const { revision } = await postBookings(this.api, bookings);
-      const mutation = this.buildMutation(draft);
-      await this.replica.appendToQueue([
+      await this.replica.addToQueue([
         {
-          mutation,
-          outcome: { id: mutation.id, status: "applied", code: null, conflicts: [], revision },
+          ...item,
+          outcome: { id: item.mutation.id, status: "applied", code: null, conflicts: [], revision },
         },
       ]);
     } catch (error) {
       if (!isTransientError(error) && !hasErrorCode(error, "invalid_token")) throw error;
-      await this.enqueueMutations(draft);
+      await this.replica.addToQueue([item]);
     } finally {
       void this.requestSync();
     }
   }
 
-  /** Removes failed or blocked mutations from the queue. */
+  /** Removes failed or unsent mutations from the queue. */
   discardMutations(mutationIds: string[]): Promise<void> {
     return this.replica.removeFromQueue(mutationIds);
   }
@@ -133,6 +133,20 @@ export class ProfileSession {
   dismissPrompt(promptId: string): Promise<void> {
     const previousIds = this.store.getState().deviceProfile.dismissedPromptIds;
     return this.replica.updateDeviceProfile({ dismissedPromptIds: [...previousIds, promptId] });
+  }
+
+  /** Queues a failed mutation again. It gets a new id, since the server replays an id's result. */
+  async retryMutation(mutationId: string): Promise<void> {
+    this.checkWriteAccess();
+    await this.replica.updateQueueItems(
+      ({ mutation }) =>
+        mutation.id === mutationId && {
+          mutation: { ...mutation, id: generateId() },
+          outcome: null,
+          serverErrorCount: 0,
+        },
+    );
+    await this.requestSync();
   }
 
   private checkWriteAccess(): void {

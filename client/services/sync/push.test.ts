@@ -118,6 +118,63 @@ test("a queue blocked by expiry is sent after renewal", async () => {
   expect(listHorseNames(syncedPhone.getState().records)).toEqual(["Juniper"]);
 });
 
+test("a mutation that always causes status 500 is rejected, and the others are sent", async () => {
+  const { phone, session, syncServer, getState } = await launchSyncedPhone();
+  phone.server.setRoute("POST /sync", ({ body }) => {
+    if (JSON.stringify(body).includes("Faulty"))
+      throw new ErrorReply(500, { code: "internal_error" });
+    return syncServer.pushMutations(body.mutations);
+  });
+
+  await session.enqueueMutations(...["Atlas", "Faulty", "Willow"].map(buildSaveHorse));
+  await advancePastBackoff();
+
+  expect(listHorseNames(syncServer.records)).toEqual(["Atlas", "Willow"]);
+  expect(getState().queue).toMatchObject([
+    { mutation: buildSaveHorse("Faulty"), outcome: { code: "internal_error" } },
+  ]);
+});
+
+test("a long outage rejects nothing", async () => {
+  const { phone, session, getState } = await launchSyncedPhone();
+  phone.server.setError("POST /sync", 503, { code: "service_unavailable" });
+
+  await session.enqueueMutations(buildSaveHorse("Juniper"));
+  await advancePastBackoff();
+
+  expect(getState().queue).toMatchObject([{ outcome: null }]);
+});
+
+test("a retry of a mutation that failed on the server is applied", async () => {
+  const { session, syncServer } = await launchSyncedPhone();
+  syncServer.findRefusal = jest
+    .fn()
+    .mockReturnValueOnce({ status: "rejected", code: "internal_error" });
+  const [mutationId = ""] = await session.enqueueMutations(buildSaveHorse("Juniper"));
+  await session.requestSync();
+
+  await session.retryMutation(mutationId);
+
+  expect(listHorseNames(syncServer.records)).toEqual(["Juniper"]);
+});
+
+describe.each([null, {}, { revision: 2, results: [] }])("the malformed body %j", (body) => {
+  test.each(["POST /sync", "GET /sync"])("of %s is a failure that is retried", async (route) => {
+    const { phone, session, getState } = await launchSyncedPhone();
+    const handleRequest = jest.fn(() => body);
+    phone.server.setRoute(route, handleRequest);
+
+    await session.enqueueMutations(buildSaveHorse("Juniper"));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(handleRequest).toHaveBeenCalledTimes(2);
+    expect(getState()).toMatchObject({
+      syncStatus: "failed",
+      records: { horses: [{ name: "Juniper" }] },
+    });
+  });
+});
+
 test("a long queue is sent in requests of at most 200 mutations", async () => {
   const { phone, session } = await launchSyncedPhone();
 

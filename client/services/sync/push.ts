@@ -6,14 +6,14 @@ import { postMutations } from "@/services/api/sync";
 import type { Replica } from "@/services/sync/replica";
 import type { Mutation } from "@/types/mutations";
 
+const MAX_SERVER_ERROR_COUNT = 5;
+
 /** Sends the unsent mutations in order until none is left or access has expired. */
 export async function pushQueue(api: ApiClient, replica: Replica): Promise<void> {
-  const takeNextBatch = (): Mutation[] =>
-    takeBatch(listUnsentMutations(replica.store.getState().queue));
   let isQueueBlocked = false;
   try {
-    for (let batch = takeNextBatch(); batch.length > 0; batch = takeNextBatch()) {
-      await replica.recordOutcomes(await sendBatch(api, batch));
+    while (listUnsentMutations(replica.store.getState().queue).length > 0) {
+      await pushNextBatch(api, replica);
     }
   } catch (error) {
     if (!hasErrorCode(error, "member_expired", "barn_expired")) throw error;
@@ -22,6 +22,34 @@ export async function pushQueue(api: ApiClient, replica: Replica): Promise<void>
   if (isQueueBlocked !== replica.store.getState().deviceProfile.isQueueBlocked) {
     await replica.updateDeviceProfile({ isQueueBlocked });
   }
+}
+
+async function pushNextBatch(api: ApiClient, replica: Replica): Promise<void> {
+  await replica.updateQueueItems(({ isAttempted }) => !isAttempted && { isAttempted: true });
+  const items = replica.store
+    .getState()
+    .queue.filter(({ isAttempted, outcome }) => isAttempted && !outcome);
+  // After status 500 they are sent one at a time, which finds the mutation that causes it.
+  const batch = takeBatch(
+    listUnsentMutations(items[0]?.serverErrorCount ? items.slice(0, 1) : items),
+  );
+  try {
+    await replica.recordOutcomes(await sendBatch(api, batch));
+  } catch (error) {
+    if (hasErrorCode(error, "internal_error")) await countServerError(replica, batch);
+    throw error;
+  }
+}
+
+/** Rejects a mutation at `MAX_SERVER_ERROR_COUNT`, so that those behind it are sent. */
+function countServerError(replica: Replica, batch: Mutation[]): Promise<void> {
+  return replica.updateQueueItems(({ mutation, serverErrorCount: previousCount }) => {
+    if (!batch.includes(mutation)) return false;
+    const serverErrorCount = previousCount + 1;
+    const outcome =
+      serverErrorCount < MAX_SERVER_ERROR_COUNT ? null : buildRejection(mutation, "internal_error");
+    return { serverErrorCount, outcome };
+  });
 }
 
 async function sendBatch(api: ApiClient, batch: Mutation[]): Promise<MutationOutcome[]> {

@@ -1,9 +1,16 @@
 import { Mutex } from "async-mutex";
 
 import { findById } from "@/lib/core/collections";
+import type { DateFormatter } from "@/lib/core/date-formatter";
 import { buildEmptyRecords, mergePulledChanges } from "@/lib/core/records";
-import { addMissingRecords } from "@/lib/sync/list-edits";
-import { type MutationOutcome, pruneQueue, type QueuedMutation } from "@/lib/sync/queue";
+import { addMissingRecords, updateRecords } from "@/lib/sync/list-edits";
+import {
+  type MutationOutcome,
+  pruneQueue,
+  type QueuedMutation,
+  type QueueItem,
+  resolveStoredCreations,
+} from "@/lib/sync/queue";
 import type { Database, SqlConnection } from "@/services/database/database";
 import { deleteDeviceProfile, updateDeviceProfile } from "@/services/database/device-profiles";
 import { loadQueue, saveQueue } from "@/services/database/mutations";
@@ -14,11 +21,14 @@ import {
   saveRecords,
 } from "@/services/database/records";
 import { estimateClockOffset } from "@/services/sync/clock-offset";
+import { addMissingDescriptions, extendQueue } from "@/services/sync/enqueue";
 import { applyRetention, getFirstLoadedDate } from "@/services/sync/retention";
 import {
   createProfileStore,
   deriveProfileState,
   type DeviceProfile,
+  hasSameEffects,
+  type ProfileState,
   type ProfileStore,
   type StoredProfileState,
 } from "@/stores/profile-store";
@@ -33,6 +43,7 @@ export class Replica {
     private readonly database: Database,
     readonly profileId: string,
     readonly store: ProfileStore,
+    private readonly dateFormatter: DateFormatter,
   ) {}
 
   updateDeviceProfile(changes: Partial<DeviceProfile>): Promise<void> {
@@ -41,8 +52,24 @@ export class Replica {
     }));
   }
 
-  appendToQueue(items: QueuedMutation[]): Promise<void> {
-    return this.commitChange(({ queue }) => ({ queue: [...queue, ...items] }));
+  /** Folds or appends `items`, and returns the ids of the mutations that now carry their changes. */
+  async addToQueue(items: QueueItem[]): Promise<string[]> {
+    let mutationIds: string[] = [];
+    await this.commitChange((state) => {
+      const queue = extendQueue(state, items, this.dateFormatter);
+      const previousItems = new Set(state.queue);
+      mutationIds = queue
+        .filter((item) => !previousItems.has(item))
+        .map(({ mutation }) => mutation.id);
+      return { queue };
+    });
+    return mutationIds;
+  }
+
+  updateQueueItems(
+    findChanges: (item: QueuedMutation) => Partial<QueuedMutation> | false | undefined,
+  ): Promise<void> {
+    return this.commitChange(({ queue }) => ({ queue: updateRecords(queue, findChanges) }));
   }
 
   removeFromQueue(mutationIds: string[]): Promise<void> {
@@ -52,12 +79,10 @@ export class Replica {
   }
 
   recordOutcomes(outcomes: MutationOutcome[]): Promise<void> {
-    return this.commitChange(({ queue }) => ({
-      queue: queue.map((item) => {
-        const outcome = findById(outcomes, item.mutation.id);
-        return outcome ? { ...item, outcome } : item;
-      }),
-    }));
+    return this.updateQueueItems(({ mutation }) => {
+      const outcome = findById(outcomes, mutation.id);
+      return outcome && { outcome };
+    });
   }
 
   applyPull(response: PullResponse, requestedAtMs = Date.now()): Promise<void> {
@@ -74,6 +99,7 @@ export class Replica {
       const backfill = isSnapshot ? { cursor: null } : deviceProfile.backfill;
       const hasChanges =
         isSnapshot || revision !== deviceProfile.revision || changes.removedIds.length > 0;
+      const records = hasChanges ? mergePulledChanges(confirmedRecords, changes) : confirmedRecords;
       return {
         deviceProfile: {
           ...deviceProfile,
@@ -86,10 +112,8 @@ export class Replica {
           ),
           backfill: revision === 0 ? null : backfill,
         },
-        confirmedRecords: hasChanges
-          ? mergePulledChanges(confirmedRecords, changes)
-          : confirmedRecords,
-        queue: pruneQueue(queue, revision),
+        confirmedRecords: records,
+        queue: pruneQueue(resolveStoredCreations(queue, records), revision),
       };
     });
   }
@@ -115,26 +139,34 @@ export class Replica {
         deleteDeviceProfile(connection, this.profileId),
       );
       this.isErased = true;
+      // Ends a push in progress, which can no longer record its outcomes.
+      this.store.setState({ queue: [] });
     });
   }
 
   private commitChange(
     computeChange: (
-      state: StoredProfileState,
+      state: ProfileState,
       connection: SqlConnection,
     ) => Partial<StoredProfileState> | Promise<Partial<StoredProfileState>>,
   ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       // A response can still arrive after the profile was removed from the phone.
       if (this.isErased) return;
-      const { deviceProfile, confirmedRecords, queue } = this.store.getState();
-      let nextState = { deviceProfile, confirmedRecords, queue };
+      const state = this.store.getState();
+      let changes: Partial<ProfileState> = {};
       await this.database.runTransaction(async (connection) => {
-        nextState = { ...nextState, ...(await computeChange(nextState, connection)) };
+        const storedChanges = await computeChange(state, connection);
+        const nextState = { ...state, ...storedChanges };
+        // Derived before the commit, so that a state which cannot be shown is never stored.
+        changes = {
+          ...storedChanges,
+          ...(hasSameEffects(state, nextState) ? {} : deriveProfileState(nextState)),
+        };
         await updateDeviceProfile(connection, nextState.deviceProfile);
-        await saveQueue(connection, this.profileId, queue, nextState.queue);
+        await saveQueue(connection, this.profileId, state.queue, nextState.queue);
       });
-      this.store.setState({ ...nextState, ...deriveProfileState(nextState) });
+      this.store.setState(changes);
     });
   }
 }
@@ -142,6 +174,7 @@ export class Replica {
 export async function loadReplica(
   database: Database,
   deviceProfile: DeviceProfile,
+  dateFormatter: DateFormatter,
 ): Promise<Replica> {
   const { profileId } = deviceProfile;
   const confirmedRecords = await loadRecords(
@@ -149,10 +182,15 @@ export async function loadReplica(
     profileId,
     getFirstLoadedDate(Date.now() + deviceProfile.clockOffsetMs),
   );
-  const queue = await loadQueue(database, profileId);
+  const queue = addMissingDescriptions(
+    { deviceProfile, confirmedRecords },
+    await loadQueue(database, profileId),
+    dateFormatter,
+  );
   return new Replica(
     database,
     profileId,
     createProfileStore({ deviceProfile, confirmedRecords, queue }),
+    dateFormatter,
   );
 }

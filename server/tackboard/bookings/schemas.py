@@ -40,6 +40,7 @@ class BookingRecord(SyncedRecord):
     trainer_note_author_id: UUID | None
     attendance: Attendance | None
     created_by: UUID
+    created_at: AwareDatetime
     horse_id: UUID | None
     horse_name: str | None
     group_class_id: UUID | None
@@ -51,6 +52,7 @@ class BookingRecord(SyncedRecord):
     cancellation_reason: str | None
     is_late_cancellation: bool
     conflict_code: ConflictCode | None
+    replaces_booking_id: UUID | None
 
 
 class BusyBookingRecord(ResponseModel):

@@ -2,7 +2,7 @@ import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, Field, ValidationInfo, field_validator
+from pydantic import MISSING, AwareDatetime, Field, ValidationInfo, field_validator
 
 from tackboard.bookings.schemas import MAX_BOOKING_COUNT, UNIQUE_IDS, NewBooking, RepeatWeeks
 from tackboard.core.conflicts import ConflictCode
@@ -38,6 +38,7 @@ class GroupClassRecord(SyncedRecord):
     repeat_weeks: RepeatWeeks | None
     cancellation_reason: str | None
     conflict_code: ConflictCode | None
+    created_at: AwareDatetime
 
 
 class WaitlistEntryRecord(SyncedRecord):

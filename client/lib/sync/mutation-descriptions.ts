@@ -1,34 +1,16 @@
-import { findById } from "@/lib/core/collections";
+import { findById, sortChronologically } from "@/lib/core/collections";
+import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { DateRange } from "@/lib/core/dates";
-import { describeRefusal } from "@/lib/core/error-messages";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount, joinDetails } from "@/lib/core/text";
-import { type FailedMutation, listScheduleIds } from "@/lib/sync/queue";
-import { formatDate, formatDateRange, formatStart } from "@/services/locale";
-import type { NewBooking } from "@/types/api.generated";
+import { listScheduleIds, type MutationDescription } from "@/lib/sync/queue";
+import { describeScheduleItems, describeWaitlistEntry } from "@/lib/sync/schedule-descriptions";
 import type { MutationDraft } from "@/types/mutations";
-
-interface MutationDescription {
-  title: string;
-  subtitle?: string;
-}
 
 /** Gives "a lesson" or "3 lessons". */
 function formatQuantity(count: number, singular: string, plural?: string): string {
   return count === 1 ? `a ${singular}` : formatCount(count, singular, plural);
-}
-
-function formatFirstStart(
-  items: Partial<Pick<NewBooking, "date" | "start">>[],
-): string | undefined {
-  const { date, start } = items[0] ?? {};
-  if (!date) return undefined;
-  return items.length === 1 ? formatStart({ date, start }) : `From ${formatStart({ date, start })}`;
-}
-
-function formatPeriod({ startDate, endDate }: Partial<DateRange>): string | undefined {
-  return startDate && endDate && formatDateRange(startDate, endDate);
 }
 
 function describeLimit(horseCount: number | undefined, suffix: string): string {
@@ -36,8 +18,15 @@ function describeLimit(horseCount: number | undefined, suffix: string): string {
   return `Set a limit of ${formatCount(horseCount, "horse")}${suffix}`;
 }
 
-/** Says what `draft` was meant to do. The records that it names may no longer exist. */
-export function describeMutation(records: BarnRecords, draft: MutationDraft): MutationDescription {
+/** Says what `draft` does to `records`, which do not include it yet. */
+export function describeMutation(
+  records: BarnRecords,
+  draft: MutationDraft,
+  dateFormatter: DateFormatter,
+): MutationDescription {
+  const { formatDate, formatDateRange, formatStart } = dateFormatter;
+  const formatPeriod = ({ startDate, endDate }: Partial<DateRange> = {}): string | undefined =>
+    startDate && endDate && formatDateRange(startDate, endDate);
   const getName = (profileId: string): string => getProfileName(records, profileId);
   const getHorseName = (horseId: string | undefined): string =>
     findById(records.horses, horseId)?.name ?? "a horse";
@@ -50,10 +39,13 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
     title: `Change the trainer for ${subject}`,
     subtitle: trainerId ? getName(trainerId) : "No trainer",
   });
-  const storedStart = formatFirstStart(
-    listScheduleIds(draft).flatMap(
-      (id) => findById(records.bookings, id) ?? findById(records.groupClasses, id) ?? [],
+  const ids = new Set(listScheduleIds(draft));
+  const storedItemsText = describeScheduleItems(
+    records,
+    sortChronologically(
+      [...records.groupClasses, ...records.bookings].filter(({ id }) => ids.has(id)),
     ),
+    dateFormatter,
   );
 
   const { type, payload } = draft;
@@ -64,64 +56,63 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
       const noun = bookings[0]?.kind === "training" ? "training day" : lessonNoun;
       return {
         title: `Book ${formatQuantity(bookings.length, noun)}`,
-        subtitle: formatFirstStart(bookings),
+        subtitle: describeScheduleItems(records, bookings, dateFormatter),
       };
     }
     case "moveBookings": {
-      const [firstMove] = payload.moves;
-      const { date, start } = { ...findById(records.bookings, firstMove?.bookingId), ...firstMove };
+      const { date, start } = payload.moves[0] ?? {};
       return {
         title: `Move ${formatQuantity(payload.moves.length, "booking")}`,
-        subtitle: date && `To ${formatStart({ date, start })}`,
+        subtitle: joinDetails(storedItemsText, date && `To ${formatStart({ date, start })}`),
       };
     }
     case "cancelBookings": {
-      const itemCount = listScheduleIds(draft).length;
       const quantity =
         payload.bookingIds.length > 0
-          ? formatQuantity(itemCount, "booking")
-          : formatQuantity(itemCount, "class", "classes");
-      return { title: `Cancel ${quantity}`, subtitle: storedStart };
+          ? formatQuantity(ids.size, "booking")
+          : formatQuantity(ids.size, "class", "classes");
+      return { title: `Cancel ${quantity}`, subtitle: storedItemsText };
     }
     case "updateBookingNote":
       return {
         title: "Change a booking’s note",
-        subtitle: joinDetails(storedStart, payload.note && `“${payload.note}”`),
+        subtitle: joinDetails(storedItemsText, payload.note && `“${payload.note}”`),
       };
     case "assignBookingHorse":
       return {
         title: payload.horseId
           ? `Pick ${getHorseName(payload.horseId)} for a lesson`
           : "Take the horse off a lesson",
-        subtitle: storedStart,
+        subtitle: storedItemsText,
       };
     case "setAttendance":
       return {
         title: payload.attendance === "noShow" ? "Mark a no-show" : "Change attendance",
-        subtitle: storedStart,
+        subtitle: storedItemsText,
       };
 
     case "createGroupClasses":
-    case "updateGroupClasses": {
-      const groupClasses = payload.groupClasses.map((edit) => ({
-        ...findById(records.groupClasses, edit.id),
-        ...edit,
-      }));
-      const verb = type === "createGroupClasses" ? "Add" : "Change";
       return {
-        title: `${verb} ${formatQuantity(groupClasses.length, "class", "classes")}`,
-        subtitle: joinDetails(groupClasses[0]?.title, formatFirstStart(groupClasses)),
+        title: `Add ${formatQuantity(payload.groupClasses.length, "class", "classes")}`,
+        subtitle: describeScheduleItems(records, payload.groupClasses, dateFormatter),
       };
-    }
-    case "joinWaitlist": {
-      const groupClass = findById(records.groupClasses, payload.groupClassId);
+    case "updateGroupClasses":
+      return {
+        title: `Change ${formatQuantity(ids.size, "class", "classes")}`,
+        subtitle: storedItemsText,
+      };
+    case "joinWaitlist":
       return {
         title: "Join a waitlist",
-        subtitle: groupClass && joinDetails(groupClass.title, formatStart(groupClass)),
+        subtitle: describeWaitlistEntry(records, payload, dateFormatter),
+      };
+    case "leaveWaitlist": {
+      const entry = findById(records.waitlistEntries, payload.waitlistEntryId);
+      return {
+        title: "Leave a waitlist",
+        subtitle: describeWaitlistEntry(records, entry, dateFormatter),
       };
     }
-    case "leaveWaitlist":
-      return { title: "Leave a waitlist" };
 
     case "saveHorse":
       return { title: `Save ${payload.name ?? getHorseName(payload.id)}`, subtitle: payload.notes };
@@ -133,8 +124,13 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
       const period = { ...findById(records.horseRestPeriods, payload.id), ...payload };
       return { title: `Rest ${getHorseName(period.horseId)}`, subtitle: formatPeriod(period) };
     }
-    case "deleteHorseRestPeriod":
-      return { title: "Remove a horse’s rest days" };
+    case "deleteHorseRestPeriod": {
+      const period = findById(records.horseRestPeriods, payload.horseRestPeriodId);
+      return {
+        title: `Remove ${getHorseName(period?.horseId)}’s rest days`,
+        subtitle: formatPeriod(period),
+      };
+    }
 
     case "saveBarnHours":
       return { title: "Change the barn hours" };
@@ -155,7 +151,10 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
       };
     }
     case "deleteHoursException":
-      return { title: "Go back to the usual hours" };
+      return {
+        title: "Go back to the usual hours",
+        subtitle: formatPeriod(findById(records.hoursExceptions, payload.hoursExceptionId)),
+      };
     case "saveHorseLimit":
       return {
         title: describeLimit(payload.perDay, " a day"),
@@ -172,8 +171,13 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
         ),
       };
     }
-    case "deleteHorseLimitOverride":
-      return { title: "Go back to the usual horse limit" };
+    case "deleteHorseLimitOverride": {
+      const date = findById(records.horseLimitOverrides, payload.horseLimitOverrideId)?.date;
+      return {
+        title: "Go back to the usual horse limit",
+        subtitle: date && formatDate(date, "short"),
+      };
+    }
     case "saveVenue": {
       const { name = "a venue", capacity } = {
         ...findById(records.venues, payload.id),
@@ -190,8 +194,10 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
       const block = { ...findById(records.venueBlocks, payload.id), ...payload };
       return { title: `Block ${getVenueName(block.venueId)}`, subtitle: formatPeriod(block) };
     }
-    case "deleteVenueBlock":
-      return { title: "Unblock a venue" };
+    case "deleteVenueBlock": {
+      const block = findById(records.venueBlocks, payload.venueBlockId);
+      return { title: `Unblock ${getVenueName(block?.venueId)}`, subtitle: formatPeriod(block) };
+    }
 
     case "saveBarn":
       return { title: "Change the barn’s listing", subtitle: payload.name };
@@ -200,20 +206,4 @@ export function describeMutation(records: BarnRecords, draft: MutationDraft): Mu
     case "assignClientTrainer":
       return describeTrainerChange(getName(payload.clientProfileId), payload.trainerProfileId);
   }
-}
-
-export function describeFailure({ mutation, outcome }: FailedMutation): string {
-  const { status, code, conflicts } = outcome;
-  if (status === "superseded") return "A newer change from another phone was kept instead.";
-  // The form offers only what is permitted, so the permission changed while this was queued.
-  if (mutation.type === "createBookings" && code === "forbidden") {
-    return "The trainer, horse or lesson length has changed. Please book again.";
-  }
-  const itemCount = listScheduleIds(mutation).length;
-  if (status === "conflict" && itemCount > 1) {
-    return conflicts.length < itemCount
-      ? `${conflicts.length} couldn’t be booked. The rest went through.`
-      : "None of them could be booked.";
-  }
-  return describeRefusal({ code: code ?? "booking_conflict", conflicts });
 }
