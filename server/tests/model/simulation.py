@@ -52,9 +52,17 @@ class Simulation:
         phone = self.random.choice(self.phones)
         self.advance_clock()
         for _ in range(self.random.randint(1, 3)):
-            self.enqueue_mutation(phone)
+            self.enqueue_mutation(phone, self.choose_mutation_type(phone))
         [action] = self.random.choices(list(weights_by_action), weights_by_action.values())
         action(phone)
+
+    def edit_concurrently(self, phones, mutation_type):
+        """Queue an edit on each of `phones`, and deliver the edits in another order."""
+        for phone in phones:
+            self.clock.shift(timedelta(minutes=1))
+            self.enqueue_mutation(phone, mutation_type)
+        for phone in self.random.sample(phones, len(phones)):
+            self.sync_phone(phone)
 
     def advance_clock(self):
         """Run the scheduled job when the UTC date changes, which is when a trial can end."""
@@ -64,15 +72,18 @@ class Simulation:
             store_due_state_changes(self.barn.api.app.state.collaborators)
             self.observe_write(may_change_records=True)
 
-    def enqueue_mutation(self, phone):
+    def choose_mutation_type(self, phone):
         generator = PayloadGenerator(self.random, phone.replica)
         builders = generator.get_builders_by_type()
         if self.random.random() < SCHEDULE_MUTATION_SHARE:
             builders = generator.get_schedule_builders()
-        mutation_type = self.random.choice([*builders, "createBookings", "createBookings"])
+        return self.random.choice([*builders, "createBookings", "createBookings"])
+
+    def enqueue_mutation(self, phone, mutation_type):
+        generator = PayloadGenerator(self.random, phone.replica)
         updated_at = (get_current_instant() + phone.clock_skew).isoformat()
         with suppress(NoCandidateError):
-            payload = builders[mutation_type]()
+            payload = generator.get_builders_by_type()[mutation_type]()
             generator.omit_fields(mutation_type, payload)
             phone.queue.append(build_mutation(mutation_type, payload, updatedAt=updated_at))
 

@@ -12,7 +12,7 @@ from tests.model.generator import (
     VENUE_CAPACITY,
     PayloadGenerator,
 )
-from tests.model.simulation import Simulation
+from tests.model.simulation import Phone, Simulation
 from tests.support import payloads
 from tests.support.dates import FRIDAY, MONDAY
 from tests.support.factories import build_lesson
@@ -24,6 +24,7 @@ from tests.support.scheduling import build_training_day, create_group_class, joi
 
 SEED_COUNT = int(os.environ.get("MODEL_SEED_COUNT", "4"))
 STEP_COUNT = 30
+CONCURRENT_EDIT_TYPES = ["moveBookings", "saveBarn", "saveBarnHours", "saveHorse", "saveTrainerDefaults", "saveTrainerHours", "updateBookingNote", "updateGroupClasses"]
 EARLY_TRIAL_END = datetime(2027, 1, 13, tzinfo=UTC)
 
 
@@ -87,6 +88,17 @@ def test_random_history_converges_without_loss_or_broken_rules(random, barn, clo
         phone.replica.pull_changes()
         fresh_replica = Replica(phone.replica.profile)
         assert phone.replica.get_records_by_id() == fresh_replica.get_records_by_id()
+
+
+def test_concurrent_edits_leave_the_latest_value_in_every_field(random, barn, clock):
+    simulation = Simulation(random, clock, barn, populate_barn(barn))
+    owner_phones = [Phone(Replica(barn.owner), clock_skew=timedelta()) for _ in range(3)]
+
+    for mutation_type in CONCURRENT_EDIT_TYPES:
+        simulation.edit_concurrently(owner_phones, mutation_type)
+
+    assert any(result.get("supersededFields") for result in simulation.results_by_id.values())
+    simulation.field_history.assert_latest_values()
 
 
 def test_generator_covers_every_mutation_type():
