@@ -19,7 +19,12 @@ export const OFFLINE_TOPIC: HelpTopic = {
     {
       question: "What if someone takes the same time?",
       answer:
-        "The booking that reaches the barn first stands. The other is cancelled, and whoever made it is told why and offered the nearest free times. If two people edit the same thing, the later edit wins.",
+        "The booking that reaches the barn first stands. The other is cancelled, and whoever made it is told why and offered the nearest free times.",
+    },
+    {
+      question: "What if two people edit the same thing?",
+      answer:
+        "If you changed different details, such as a horse’s name and its notes, both changes are kept. If you changed the same one, the later edit is kept. Yours is never lost: it is quoted in your inbox, or waits in Unsaved changes, where “Use mine” puts it back.",
     },
     {
       question: "What needs signal?",
