@@ -24,7 +24,16 @@ from tests.support.scheduling import build_training_day, create_group_class, joi
 
 SEED_COUNT = int(os.environ.get("MODEL_SEED_COUNT", "4"))
 STEP_COUNT = 30
-CONCURRENT_EDIT_TYPES = ["moveBookings", "saveBarn", "saveBarnHours", "saveHorse", "saveTrainerDefaults", "saveTrainerHours", "updateBookingNote", "updateGroupClasses"]
+CONCURRENT_EDIT_TYPES = [
+    "moveBookings",
+    "saveBarn",
+    "saveBarnHours",
+    "saveHorse",
+    "saveTrainerDefaults",
+    "saveTrainerHours",
+    "updateBookingNote",
+    "updateGroupClasses",
+]
 EARLY_TRIAL_END = datetime(2027, 1, 13, tzinfo=UTC)
 
 
