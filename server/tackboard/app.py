@@ -10,6 +10,7 @@ from tackboard.bookings.router import router as bookings_router
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.error_handlers import register_error_handlers
 from tackboard.core.errors import declare_errors
+from tackboard.delegates.router import router as delegates_router
 from tackboard.health import router as health_router
 from tackboard.memberships.router import router as memberships_router
 from tackboard.notifications.router import router as notifications_router
@@ -23,6 +24,7 @@ ROUTERS = (
     notifications_router,
     barns_router,
     memberships_router,
+    delegates_router,
     subscriptions_router,
     bookings_router,
     photos_router,

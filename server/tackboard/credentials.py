@@ -5,7 +5,7 @@ dependency holds a database connection.
 """
 
 from dataclasses import dataclass
-from typing import Annotated
+from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from fastapi import Depends, Header
@@ -16,7 +16,7 @@ from sqlalchemy.orm import Session
 from tackboard.core.collaborators import CollaboratorsDependency
 from tackboard.core.errors import ApiError
 from tackboard.core.tokens import decode_token
-from tackboard.models import Account, AuthSession, Barn, Profile
+from tackboard.models import Account, AuthSession, Barn, Delegate, Profile
 
 BearerDependency = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -24,10 +24,11 @@ BearerDependency = Annotated[
 
 # One statement, so that a concurrent merge of accounts is seen in every row or in none.
 AUTHENTICATION_QUERY = (
-    select(Account, Profile, Barn)
+    select(Account, Profile, Barn, Delegate)
     .join_from(Account, AuthSession)
     .outerjoin(Profile, Profile.id == bindparam("profile_id"))
     .outerjoin(Barn, Barn.id == Profile.barn_id)
+    .outerjoin(Delegate, (Delegate.profile_id == Profile.id) & (Delegate.account_id == Account.id))
     .where(AuthSession.id == bindparam("auth_session_id"))
     .execution_options(populate_existing=True)
 )
@@ -42,6 +43,13 @@ class RevokedTokenError(ApiError):
 class ProfileCredentials:
     auth_session_id: UUID
     profile_id: UUID
+
+
+class Actor(NamedTuple):
+    profile: Profile
+    barn: Barn
+    # None if the request comes from the profile's holder.
+    delegate_account_id: UUID | None
 
 
 async def read_auth_session_id(
@@ -76,23 +84,35 @@ def lock_account(session: Session, auth_session_id: UUID) -> Account:
 
 
 def authenticate_profile(session: Session, credentials: ProfileCredentials) -> Profile:
-    profile, _barn = authenticate_profile_with_barn(session, credentials)
-    return profile
+    return authenticate_actor(session, credentials).profile
 
 
 def authenticate_profile_with_barn(
     session: Session, credentials: ProfileCredentials
 ) -> tuple[Profile, Barn]:
+    actor = authenticate_actor(session, credentials)
+    return actor.profile, actor.barn
+
+
+def authenticate_actor(session: Session, credentials: ProfileCredentials) -> Actor:
     row = session.execute(
         AUTHENTICATION_QUERY,
         {"auth_session_id": credentials.auth_session_id, "profile_id": credentials.profile_id},
     ).one_or_none()
     if row is None:
         raise RevokedTokenError
-    account, profile, barn = row
-    return require_own_profile(
-        require_valid_account(account), profile, credentials.profile_id
-    ), barn
+    account, profile, barn, delegate = row
+    require_valid_account(account)
+    if profile is None:
+        raise ApiError("profile_deleted", f"profile {credentials.profile_id} does not exist")
+    if profile.account_id == account.id:
+        return Actor(profile, barn, delegate_account_id=None)
+    if delegate is None:
+        raise ApiError("forbidden", f"profile {profile.id} does not belong to account {account.id}")
+    if delegate.is_revoked:
+        message = f"access of account {account.id} to profile {profile.id} was revoked"
+        raise ApiError("profile_deleted", message, "delegate_revoked")
+    return Actor(profile, barn, delegate_account_id=account.id)
 
 
 def select_account(auth_session_id: UUID) -> Select[Account]:
@@ -107,9 +127,6 @@ def require_valid_account(account: Account | None) -> Account:
     return account
 
 
-def require_own_profile(account: Account, profile: Profile | None, profile_id: UUID) -> Profile:
-    if profile is None:
-        raise ApiError("profile_deleted", f"profile {profile_id} does not exist")
-    if profile.account_id != account.id:
-        raise ApiError("forbidden", f"profile {profile_id} does not belong to account {account.id}")
-    return profile
+def require_email(account: Account) -> None:
+    if account.email is None:
+        raise ApiError("email_required", f"account {account.id} has no verified email")

@@ -27,14 +27,24 @@ class Participants(Protocol):
 
 def check_write_access(*, barn: Barn, profile: Profile, now: datetime) -> None:
     """Compare `access_ends_at` with `now`, so that expiry never waits for a background job."""
-    if not profile.is_member:
-        raise ApiError("forbidden", f"profile {profile.id} has state {profile.state}")
+    require_membership(profile)
     if barn.has_access_ended(now):
         raise ApiError("barn_expired", f"access of barn {barn.id} ended at {barn.access_ends_at}")
     if profile.has_access_ended(now):
         raise ApiError(
             "member_expired", f"access of profile {profile.id} ended at {profile.access_ends_at}"
         )
+
+
+def require_membership(profile: Profile) -> None:
+    if not profile.is_member:
+        raise ApiError("forbidden", f"profile {profile.id} has state {profile.state}")
+
+
+def require_holder(actor: Profile, delegate_account_id: UUID | None) -> None:
+    if delegate_account_id is not None:
+        message = f"account {delegate_account_id} is only a delegate of profile {actor.id}"
+        raise ApiError("forbidden", message, "holder_required")
 
 
 def require_permission(
@@ -63,6 +73,10 @@ def is_staff(profile: Profile) -> bool:
 
 def can_manage_profile(actor: Profile, profile_id: UUID) -> bool:
     return can_manage_barn(actor) or actor.id == profile_id
+
+
+def is_own_profile(actor: Profile, profile_id: UUID) -> bool:
+    return actor.id == profile_id
 
 
 def can_link_profiles(old_profile: Profile, new_profile: Profile) -> bool:

@@ -1,4 +1,4 @@
-"""Every write, by every role in every state, and with another barn's ids."""
+"""Every write, by every role and its delegate in every state, and with another barn's ids."""
 
 from dataclasses import replace
 from functools import partial
@@ -10,6 +10,7 @@ from dev.server.collaborators import AcceptingSubscriptionVerifier
 from tackboard.models import Barn, Profile
 from tests.support.actors import resolve_actor
 from tests.support.dates import START_INSTANT
+from tests.support.delegates import add_delegate
 from tests.support.factories import create_barn
 from tests.support.openapi import get_operations_by_route, list_mutation_types
 from tests.support.replica import Replica
@@ -78,7 +79,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
     ],
     MEMBERS: ["POST /sync"],
 }
-# Neither role nor state affects these. No actor's account has an email.
+# Neither role nor state affects these. No holder's account has an email.
 ACCOUNT_WRITE_OUTCOMES = {
     "DELETE /account": "applied",
     "PATCH /account": "applied",
@@ -90,11 +91,27 @@ ACCOUNT_WRITE_OUTCOMES = {
     "POST /auth/sign-out": "applied",
     "POST /auth/verify": "applied",
     "POST /barns": "email_required",
+    "POST /invitations/accept": "email_required",
     "POST /join": "applied",
     "POST /memberships": "applied",
 }
 WITHDRAWAL = "POST /memberships/{profile_id}/withdraw"
 RENEWAL = "PUT /profiles/{profile_id}/subscription"
+LEAVING = "POST /memberships/{profile_id}/leave"
+BARN_DELETION = "DELETE /barns/{barn_id}"
+INVITATION = "POST /profiles/{profile_id}/invitations"
+INVITATION_DELETION = "DELETE /profiles/{profile_id}/invitations"
+REVOCATION = "DELETE /profiles/{profile_id}/delegates/{account_id}"
+TRANSFER = "POST /profiles/{profile_id}/transfer"
+HOLDER_WRITES = (
+    BARN_DELETION,
+    INVITATION,
+    INVITATION_DELETION,
+    LEAVING,
+    REVOCATION,
+    TRANSFER,
+    WITHDRAWAL,
+)
 REFUSALS_BY_STATE = {
     "pending": "forbidden",
     "rejected": "forbidden",
@@ -154,24 +171,51 @@ def set_state(barn, actor, state):
         update_row(barn, Profile, actor.id, state=state)
 
 
-def build_expected_outcomes(actor_name, state):
+def build_holder_outcomes(actor_name, state):
     outcomes = {
         name: REFUSALS_BY_STATE.get(state, "applied" if actor_name in actor_names else "forbidden")
         for actor_names, names in BARN_WRITES_BY_ALLOWED_ACTORS.items()
         for name in names
     }
-    if actor_name == "client":
-        withdrawal_outcome = "applied" if state in ("pending", "rejected") else "invalid_state"
-        outcomes |= {WITHDRAWAL: withdrawal_outcome, RENEWAL: "applied"}
-    else:
-        outcomes |= {WITHDRAWAL: "forbidden", RENEWAL: "forbidden"}
+    outcomes[BARN_DELETION] = "applied" if actor_name == "owner" else "forbidden"
+    for name, outcome in build_own_profile_outcomes(state).items():
+        outcomes[name] = outcome if actor_name == "client" else "forbidden"
     return outcomes | ACCOUNT_WRITE_OUTCOMES
+
+
+def build_own_profile_outcomes(state):
+    """The writes that name the client's profile, none of which expiry refuses."""
+    is_applicant = state in ("pending", "rejected")
+    member_outcome = "forbidden" if is_applicant or state == "removed" else "applied"
+    return {
+        RENEWAL: "applied",
+        WITHDRAWAL: "applied" if is_applicant else "invalid_state",
+        LEAVING: "invalid_state" if is_applicant else "applied",
+        INVITATION: member_outcome,
+        INVITATION_DELETION: "applied",
+        REVOCATION: "applied",
+        TRANSFER: member_outcome,
+    }
+
+
+def build_delegate_outcomes(actor_name, state):
+    return (
+        build_holder_outcomes(actor_name, state)
+        | dict.fromkeys(HOLDER_WRITES, "forbidden")
+        | {"POST /memberships/owner-trainer": REFUSALS_BY_STATE.get(state, "forbidden")}
+        # A delegate's account has an email.
+        | {
+            "POST /account/email": "invalid_state",
+            "POST /barns": "applied",
+            "POST /invitations/accept": "applied",
+        }
+    )
 
 
 def test_table_has_every_write_route_and_mutation_type():
     routes = [route for route in get_operations_by_route() if not route.startswith("GET ")]
 
-    assert build_expected_outcomes("owner", "active").keys() == {*routes, *list_mutation_types()}
+    assert build_holder_outcomes("owner", "active").keys() == {*routes, *list_mutation_types()}
 
 
 @pytest.mark.parametrize(("actor_name", "state"), ACTOR_STATES)
@@ -182,7 +226,20 @@ def test_outcome_of_every_write_follows_role_and_state(barn, connection, actor_n
 
     outcomes = {name: attempt_write(connection, actor, name, writes[name]) for name in writes}
 
-    assert outcomes == build_expected_outcomes(actor_name, state)
+    assert outcomes == build_holder_outcomes(actor_name, state)
+
+
+@pytest.mark.parametrize(("actor_name", "state"), ACTOR_STATES)
+def test_delegate_has_every_outcome_of_the_holder_except_holder_writes(
+    barn, connection, actor_name, state
+):
+    writes = prepare_barn_writes(barn) | prepare_account_writes(barn)
+    delegate = add_delegate(resolve_actor(barn, actor_name))
+    set_state(barn, delegate, state)
+
+    outcomes = {name: attempt_write(connection, delegate, name, writes[name]) for name in writes}
+
+    assert outcomes == build_delegate_outcomes(actor_name, state)
 
 
 @pytest.mark.parametrize("actor_name", ["owner", "trainer", "client"])

@@ -47,6 +47,9 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
 };
 
 const REASON_MESSAGES: Record<NonNullable<ApiError["reason"]>, string> = {
+  delegate_limit_reached: "That profile is already shared with as many people as it can be.",
+  delegate_revoked: "This profile is no longer shared with you.",
+  holder_required: "Only the person who shared this profile with you can do that.",
   member_left: "That person is no longer a member of the barn.",
   not_own_booking: "That now belongs to another trainer or rider.",
   not_own_horse: "That horse now has another owner.",

@@ -8,6 +8,7 @@ from tackboard.barns.join_codes import generate_join_code
 from tackboard.barns.schemas import CreateBarnRequest, SaveBarnPayload
 from tackboard.core.clock import get_current_instant
 from tackboard.core.errors import ApiError
+from tackboard.credentials import require_email
 from tackboard.models import Account, Barn, Booking, Profile
 from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.permissions import can_manage_barn, require_permission
@@ -31,8 +32,7 @@ def create_barn(
 
 
 def insert_barn(transaction: Transaction, account: Account, request: CreateBarnRequest) -> Barn:
-    if account.email is None:
-        raise ApiError("email_required", f"account {account.id} has no verified email")
+    require_email(account)
     now = get_current_instant()
     barn = Barn(
         id=request.id,

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session, selectinload
 
 from tackboard.barns.schemas import AccountProfile, BarnCard, BarnRecord
 from tackboard.models import Barn, Profile
+from tackboard.models.delegates import PROFILE_ACCESS
 from tackboard.permissions import EXCLUDED_STATES, can_manage_barn
 from tackboard.profiles.schemas import ProfileRecord
 
@@ -27,7 +28,8 @@ def list_account_profiles(session: Session, account_id: UUID) -> list[AccountPro
     rows = session.execute(
         select(Profile, Barn)
         .join(Barn)
-        .where(Profile.account_id == account_id)
+        .join(PROFILE_ACCESS, PROFILE_ACCESS.c.profile_id == Profile.id)
+        .where(PROFILE_ACCESS.c.account_id == account_id)
         .order_by(Barn.name, Profile.display_name, Profile.id)
         .options(selectinload(Barn.categories))
     )

@@ -33,8 +33,11 @@ ErrorCode = Literal[
     "validation_failed",
 ]
 
-# Narrows `forbidden` and `not_found` to a cause that the app can explain.
+# Narrows an error code to a cause that the app can explain.
 RefusalReason = Literal[
+    "delegate_limit_reached",
+    "delegate_revoked",
+    "holder_required",
     "member_left",
     "not_own_booking",
     "not_own_horse",

@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete, or_, select
 
+from tackboard.delegates.service import revoke_access
 from tackboard.horses.service import delete_horse
 from tackboard.memberships.decisions import close_request
 from tackboard.memberships.linking import list_earlier_profiles
@@ -10,6 +11,7 @@ from tackboard.models import (
     Account,
     Barn,
     Booking,
+    Delegate,
     GroupClass,
     Horse,
     HorseRestPeriod,
@@ -37,6 +39,7 @@ def delete_account(transaction: Transaction, account: Account) -> None:
     ).all()
     for barn_id in barn_ids:
         delete_account_from_barn(lock_barn(transaction, barn_id), account)
+    transaction.session.execute(delete(Delegate).where(Delegate.account_id == account.id))
     transaction.session.execute(delete(SignInCode).where(SignInCode.email == account.email))
     account.email = None
     account.is_deleted = True
@@ -70,6 +73,7 @@ def erase_profile(write: BarnWrite, profile: Profile) -> None:
         close_request(write, profile)
     elif profile.is_member:
         profile.state = "removed"
+    revoke_access(write, profile)
     erase_profile_notifications(write, profile)
     erase_booking_text(write, profile)
     profile.display_name = FORMER_MEMBER_NAME

@@ -6,7 +6,7 @@ Repeating a decision changes nothing, so a phone can retry after a lost response
 from uuid import UUID
 
 from tackboard.availability.defaults import apply_trainer_defaults
-from tackboard.core.errors import ApiError, InvalidFieldError
+from tackboard.core.errors import InvalidFieldError
 from tackboard.memberships.notifications import (
     MEMBERSHIP_APPROVED,
     MEMBERSHIP_REJECTED,
@@ -15,7 +15,14 @@ from tackboard.memberships.notifications import (
 from tackboard.models import Notification, Profile
 from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.notifications.service import erase_notifications
-from tackboard.permissions import can_manage_barn, is_client, is_trainer, require_permission
+from tackboard.permissions import (
+    can_manage_barn,
+    is_client,
+    is_own_profile,
+    is_trainer,
+    require_holder,
+    require_permission,
+)
 from tackboard.profiles.assignments import set_client_trainer
 from tackboard.profiles.service import require_state
 from tackboard.subscriptions.states import derive_member_state
@@ -49,8 +56,8 @@ def reject_request(write: ProfileWrite, profile_id: UUID) -> Profile:
 
 def withdraw_request(write: ProfileWrite, profile_id: UUID) -> Profile:
     applicant = write.actor
-    if profile_id != applicant.id:
-        raise ApiError("forbidden", f"profile {applicant.id} may withdraw only its own request")
+    require_permission(is_own_profile, applicant, profile_id)
+    require_holder(applicant, write.delegate_account_id)
     if applicant.state != "rejected":
         close_request(write, applicant)
     return applicant

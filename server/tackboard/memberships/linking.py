@@ -32,7 +32,12 @@ from tackboard.models import (
 )
 from tackboard.models.base import BarnRow
 from tackboard.models.profiles import MEMBER_STATES
-from tackboard.permissions import can_link_profiles, can_manage_barn, require_permission
+from tackboard.permissions import (
+    can_link_profiles,
+    can_manage_barn,
+    require_holder,
+    require_permission,
+)
 from tackboard.profiles.assignments import find_assignment, set_client_trainer
 from tackboard.profiles.service import require_state
 from tackboard.subscriptions.states import store_derived_state
@@ -40,7 +45,7 @@ from tackboard.transactions.rows import delete_rows, get_row, list_rows, resync_
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 # The foreign keys that are pointed at the new profile. Those that are unique per profile have
-# their rows' values copied instead; notifications and mutation results keep the old id.
+# their rows' values copied instead. Notifications, mutation results and delegates keep the old id.
 REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]] = {
     Assignment: [Assignment.trainer_profile_id],
     Booking: [
@@ -71,6 +76,8 @@ def link_profiles(write: ProfileWrite, *, new_profile_id: UUID, old_profile_id: 
             "linkedFromProfileId",
             f"linkedFromProfileId must be another profile with role {new_profile.role}",
         )
+    if old_profile.account_id == write.actor.account_id:
+        require_holder(write.actor, write.delegate_account_id)
     require_state(old_profile, *MEMBER_STATES)
     if not new_profile.is_member:
         admit_applicant(write, new_profile)

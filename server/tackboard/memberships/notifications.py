@@ -42,6 +42,12 @@ MEMBERSHIP_REMOVED = MessageTemplate(
     "Membership ended",
     "You’re no longer a member of {barn} and have no upcoming bookings there.",
 )
+MEMBER_LEFT = MessageTemplate(
+    "memberLeft",
+    "Member left",
+    "{name} left {barn}. Any upcoming bookings of theirs are cancelled.",
+    is_for_barn=True,
+)
 LINKED_FROM_PROFILE = MessageTemplate(
     "membershipRemoved",
     "Profile replaced",

@@ -9,7 +9,11 @@ from tackboard.bookings.roster import remove_waitlist_entries, resync_waitlist_e
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
 from tackboard.core.errors import ApiError, InvalidFieldError
 from tackboard.horses.problem_codes import update_horse_problem_codes
-from tackboard.memberships.notifications import MEMBERSHIP_REMOVED, notify_of_membership
+from tackboard.memberships.notifications import (
+    MEMBER_LEFT,
+    MEMBERSHIP_REMOVED,
+    notify_of_membership,
+)
 from tackboard.models import (
     Assignment,
     Booking,
@@ -24,7 +28,13 @@ from tackboard.models import (
 )
 from tackboard.models.profiles import MEMBER_STATES
 from tackboard.notifications.service import send_messages
-from tackboard.permissions import can_manage_barn, is_trainer, require_permission
+from tackboard.permissions import (
+    can_manage_barn,
+    is_own_profile,
+    is_trainer,
+    require_holder,
+    require_permission,
+)
 from tackboard.profiles.service import require_state
 from tackboard.transactions.rows import delete_rows, get_member, get_row, list_rows, resync_rows
 from tackboard.transactions.writes import ProfileWrite
@@ -35,10 +45,26 @@ REPLACEMENT_FIELD = "replacementTrainerProfileId"
 def remove_member(write: ProfileWrite, profile_id: UUID, replacement_id: UUID | None) -> Profile:
     require_permission(can_manage_barn, write.actor)
     member = get_row(write, Profile, profile_id)
-    if member.state == "removed":
-        return member
+    if member.state != "removed":
+        end_membership(write, member, replacement_id)
+    return member
+
+
+def leave_barn(write: ProfileWrite, profile_id: UUID) -> Profile:
+    member = write.actor
+    require_permission(is_own_profile, member, profile_id)
+    require_holder(member, write.delegate_account_id)
+    if member.state != "removed":
+        end_membership(write, member, replacement_id=None)
+        notify_of_membership(write, member, MEMBER_LEFT)
+    return member
+
+
+def end_membership(write: ProfileWrite, member: Profile, replacement_id: UUID | None) -> None:
     if can_manage_barn(member):
         raise ApiError("forbidden", f"profile {member.id} owns the barn and cannot be removed")
+    if member.account_id == write.actor.account_id:
+        require_holder(write.actor, write.delegate_account_id)
     require_state(member, *MEMBER_STATES)
     # Set first, so that the member gets no message about each booking.
     member.state = "removed"
@@ -46,7 +72,6 @@ def remove_member(write: ProfileWrite, profile_id: UUID, replacement_id: UUID | 
         transfer_trainer_records(write, member, get_replacement(write, member, replacement_id))
     cascade_member_removal(write, member)
     notify_of_membership(write, member, MEMBERSHIP_REMOVED)
-    return member
 
 
 def get_replacement(write: ProfileWrite, member: Profile, replacement_id: UUID) -> Profile:

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Body
 from tackboard.barns.schemas import AccountProfile, BarnRecord
 from tackboard.barns.views import list_account_profiles
 from tackboard.core.collaborators import CollaboratorsDependency
-from tackboard.core.errors import declare_errors
+from tackboard.core.errors import NotFoundError, declare_errors
 from tackboard.core.rate_limits import ClientAddressDependency
 from tackboard.credentials import (
     AuthSessionIdDependency,
@@ -15,6 +15,8 @@ from tackboard.credentials import (
     lock_account,
 )
 from tackboard.memberships import account_deletion, decisions, linking, removal, schemas, sign_up
+from tackboard.models import Barn
+from tackboard.permissions import can_manage_barn, require_holder, require_permission
 from tackboard.profiles.schemas import NewProfile, ProfileRecord
 from tackboard.transactions.transaction import open_transaction
 from tackboard.transactions.writes import lock_barn_as_profile, open_profile_write
@@ -28,6 +30,7 @@ router = APIRouter(tags=["memberships"], responses=declare_errors(401, 410))
 def list_profiles(
     collaborators: CollaboratorsDependency, auth_session_id: AuthSessionIdDependency
 ) -> list[AccountProfile]:
+    """List the profiles that the account holds or is a delegate of; `accountId` is the holder."""
     with collaborators.read_sessions.begin() as session:
         account = authenticate_account(session, auth_session_id)
         return list_account_profiles(session, account.id)
@@ -42,6 +45,20 @@ def delete_account(
         account_deletion.delete_account(
             transaction, lock_account(transaction.session, auth_session_id)
         )
+
+
+@router.delete("/barns/{barn_id}", status_code=204, responses=declare_errors(403, 404, 422))
+def delete_barn(
+    collaborators: CollaboratorsDependency, credentials: ProfileCredentialsDependency, barn_id: UUID
+) -> None:
+    """Delete the barn for all of its members, in every state; the owner's account stays."""
+    with open_transaction(collaborators) as transaction:
+        write = lock_barn_as_profile(transaction, credentials)
+        require_permission(can_manage_barn, write.actor)
+        require_holder(write.actor, write.delegate_account_id)
+        if barn_id != write.barn.id:
+            raise NotFoundError(Barn, barn_id)
+        account_deletion.delete_barn(write)
 
 
 @router.post("/join", status_code=201, responses=WRITE_ERRORS | declare_errors(429))
@@ -141,6 +158,18 @@ def withdraw_membership(
     with open_transaction(collaborators) as transaction:
         write = lock_barn_as_profile(transaction, credentials)
         return ProfileRecord.model_validate(decisions.withdraw_request(write, profile_id))
+
+
+@router.post("/memberships/{profile_id}/leave", responses=WRITE_ERRORS)
+def leave_barn(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    profile_id: UUID,
+) -> ProfileRecord:
+    """End the acting profile's own membership, also after expiry, and cancel its bookings."""
+    with open_transaction(collaborators) as transaction:
+        write = lock_barn_as_profile(transaction, credentials)
+        return ProfileRecord.model_validate(removal.leave_barn(write, profile_id))
 
 
 @router.post("/memberships/{profile_id}/remove", responses=WRITE_ERRORS)

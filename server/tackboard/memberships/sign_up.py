@@ -1,5 +1,6 @@
 """Creating trainer and client profiles; repeating an id returns the profile that it created."""
 
+from unicodedata import normalize
 from uuid import UUID
 
 from limits import RateLimitItemPerDay, RateLimitItemPerHour
@@ -18,8 +19,15 @@ from tackboard.memberships.notifications import (
 )
 from tackboard.memberships.schemas import JoinRequest, MembershipRequest, NewApplicant, NewRider
 from tackboard.models import Account, Barn, Profile
+from tackboard.models.delegates import PROFILE_ACCESS
 from tackboard.models.profiles import MEMBER_STATES
-from tackboard.permissions import can_manage_barn, is_client, require_permission
+from tackboard.permissions import (
+    EXCLUDED_STATES,
+    can_manage_barn,
+    is_client,
+    require_holder,
+    require_permission,
+)
 from tackboard.profiles.assignments import set_client_trainer
 from tackboard.profiles.schemas import NewProfile
 from tackboard.profiles.service import set_name_and_offers
@@ -53,6 +61,8 @@ def join_barn(
         raise ApiError("invalid_join_code", f"no barn has joinCode {request.join_code}")
     count_attempt(rate_limiter, APPLICATIONS_PER_ACCOUNT, str(account.id))
     write = lock_barn(transaction, barn_id)
+    if profile := find_existing_profile(write, request, account):
+        return profile
     if write.barn.has_access_ended(write.now):
         raise ApiError("barn_expired", f"the barn with joinCode {request.join_code} has expired")
     return add_applicant(write, request, account)
@@ -71,7 +81,26 @@ def request_membership(
     write = lock_barn(transaction, request.barn_id)
     if not write.barn.listed:
         raise NotFoundError(Barn, request.barn_id)
-    return add_applicant(write, request, account)
+    return find_existing_profile(write, request, account) or add_applicant(write, request, account)
+
+
+def find_existing_profile(
+    write: BarnWrite, request: NewApplicant, account: Account
+) -> Profile | None:
+    """Return the account's member or applicant, shared or not, with the request's role and name."""
+    profiles = write.session.scalars(
+        select(Profile)
+        .filter_by(barn_id=write.barn.id, role=request.role)
+        .join(PROFILE_ACCESS, PROFILE_ACCESS.c.profile_id == Profile.id)
+        .where(PROFILE_ACCESS.c.account_id == account.id, Profile.state.not_in(EXCLUDED_STATES))
+    )
+    name = fold_name(request.display_name)
+    return next((profile for profile in profiles if fold_name(profile.display_name) == name), None)
+
+
+def fold_name(name: str) -> str:
+    """Keep accents, which can be all that tells two siblings' names apart."""
+    return normalize("NFKC", name).casefold().replace("’", "'")
 
 
 def add_applicant(write: BarnWrite, request: NewApplicant, account: Account) -> Profile:
@@ -111,6 +140,7 @@ def add_rider(write: ProfileWrite, request: NewRider) -> Profile:
 
 def add_owner_trainer(write: ProfileWrite, request: NewProfile) -> Profile:
     require_permission(can_manage_barn, write.actor)
+    require_holder(write.actor, write.delegate_account_id)
     if profile := find_row(write, Profile, request.id):
         return require_same_account(profile, write.actor.account_id)
     if list_rows(

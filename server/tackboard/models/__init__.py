@@ -16,6 +16,7 @@ from tackboard.models.availability import (
 from tackboard.models.barns import Barn, Category
 from tackboard.models.bookings import Booking
 from tackboard.models.busy_times import MirroredBusyTime
+from tackboard.models.delegates import Delegate, Invitation
 from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
 from tackboard.models.notifications import Notification, PendingEmail
@@ -30,12 +31,14 @@ __all__ = [
     "BarnHours",
     "Booking",
     "Category",
+    "Delegate",
     "GroupClass",
     "Horse",
     "HorseLimit",
     "HorseLimitOverride",
     "HorseRestPeriod",
     "HoursException",
+    "Invitation",
     "MirroredBusyTime",
     "Notification",
     "PendingEmail",

@@ -17,9 +17,11 @@ NotificationType = Literal[
     "editReplaced",
     "membershipRequested",
     "memberJoined",
+    "memberLeft",
     "membershipApproved",
     "membershipRejected",
     "membershipRemoved",
+    "profileTransferred",
     "trialEnding",
 ]
 # The only types that a pending, rejected or removed profile receives.

@@ -5,15 +5,20 @@ from collections.abc import Sequence
 from sqlalchemy import bindparam, select
 
 from tackboard.models import Account, Notification, PendingEmail, Profile
+from tackboard.models.delegates import PROFILE_ACCESS
 from tackboard.transactions.writes import BarnWrite
 
 EMAIL_FOOTER = "You can turn these emails off in the app’s Settings."
-READERS_QUERY = select(Account).where(Account.id == bindparam("holder_id"))
+READERS_QUERY = (
+    select(Account)
+    .join(PROFILE_ACCESS, PROFILE_ACCESS.c.account_id == Account.id)
+    .where(PROFILE_ACCESS.c.profile_id == bindparam("profile_id"))
+)
 
 
 def list_readers(write: BarnWrite, profile: Profile) -> Sequence[Account]:
     """Return the accounts that receive the messages of `profile`."""
-    return write.session.scalars(READERS_QUERY, {"holder_id": profile.account_id}).all()
+    return write.session.scalars(READERS_QUERY, {"profile_id": profile.id}).all()
 
 
 def enqueue_emails(

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from tackboard.core.errors import ApiError
 from tackboard.credentials import ProfileCredentials
 from tackboard.models import Account, AuthSession, Barn, Profile
+from tackboard.models.delegates import PROFILE_ACCESS
 from tackboard.models.profiles import ProfileState
 
 
@@ -56,7 +57,8 @@ class SocketStatusLoader:
         query = (
             select(AuthSession.id, Profile.id, Barn.id, Barn.revision, Profile.state)
             .join_from(AuthSession, Account)
-            .join(Profile)
+            .join(PROFILE_ACCESS, PROFILE_ACCESS.c.account_id == Account.id)
+            .join(Profile, Profile.id == PROFILE_ACCESS.c.profile_id)
             .join(Barn)
             .where(
                 AuthSession.id.in_({credentials.auth_session_id for credentials in batch}),

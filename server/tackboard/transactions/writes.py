@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import datetime
 from uuid import UUID
 
@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from tackboard.core.clock import BarnTime, convert_to_barn_time, get_current_instant
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
-from tackboard.credentials import ProfileCredentials, authenticate_profile_with_barn
+from tackboard.credentials import ProfileCredentials, authenticate_actor
 from tackboard.models import Barn, Profile
 from tackboard.models.base import BarnRow
 from tackboard.permissions import check_write_access
@@ -65,6 +65,8 @@ class BarnWrite:
 @dataclass(frozen=True, kw_only=True)
 class ProfileWrite(BarnWrite):
     actor: Profile
+    # The account that acts as `actor`, unless that is its holder.
+    delegate_account_id: UUID | None = None
     # The barn revision that the actor had when they began the change, if the mutation states it.
     base_revision: int | None = None
     edit_log: EditLog = field(default_factory=EditLog)
@@ -86,13 +88,14 @@ def lock_barn(transaction: Transaction, barn_id: UUID) -> BarnWrite:
 
 def lock_barn_as_profile(transaction: Transaction, credentials: ProfileCredentials) -> ProfileWrite:
     """Lock the barn of the acting profile, whatever the state of either."""
-    actor, barn = authenticate_profile_with_barn(transaction.session, credentials)
-    expected_revision = barn.revision + 1
-    write = lock_barn(transaction, barn.id)
+    actor = authenticate_actor(transaction.session, credentials)
+    expected_revision = actor.barn.revision + 1
+    write = lock_barn(transaction, actor.barn.id)
     if write.barn.revision != expected_revision:
-        # Another write committed after the profile was read, and may have removed it.
-        transaction.session.refresh(actor)
-    return build_profile_write(write, actor)
+        # Another write committed after the profile was read, and may have ended the access.
+        actor = authenticate_actor(transaction.session, credentials)
+    profile_write = build_profile_write(write, actor.profile)
+    return replace(profile_write, delegate_account_id=actor.delegate_account_id)
 
 
 def build_profile_write(write: BarnWrite, actor: Profile) -> ProfileWrite:

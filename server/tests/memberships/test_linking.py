@@ -6,10 +6,12 @@ import pytest
 from tackboard.memberships.linking import REASSIGNED_COLUMNS
 from tackboard.models import (
     Assignment,
+    Delegate,
     HorseLimit,
     HorseLimitOverride,
     HorseRestPeriod,
     HoursException,
+    Invitation,
     Notification,
     ProcessedMutation,
     Profile,
@@ -57,7 +59,12 @@ def test_linking_handles_every_foreign_key_to_profiles():
         TrainerHours.trainer_profile_id,
         HorseLimit.trainer_profile_id,
     ]
-    retained = [Notification.profile_id, ProcessedMutation.profile_id]
+    retained = [
+        Delegate.profile_id,
+        Invitation.profile_id,
+        Notification.profile_id,
+        ProcessedMutation.profile_id,
+    ]
 
     foreign_keys = {
         str(column)

@@ -11,6 +11,7 @@ from operator import getitem
 from tests.support import payloads
 from tests.support.accounts import EMAIL, request_code
 from tests.support.dates import FRIDAY, MONDAY, PAID_UNTIL
+from tests.support.delegates import add_delegate, create_invitation
 from tests.support.factories import build_lesson
 from tests.support.listings import build_listing
 from tests.support.memberships import add_applicant, create_listed_barn
@@ -88,6 +89,7 @@ def prepare_barn_writes(barn):
         "POST /memberships/{profile_id}/approve": applicant | trainer,
         "POST /memberships/{profile_id}/reject": applicant,
         "POST /memberships/{profile_id}/withdraw": {"profile_id": barn.client.id},
+        "POST /memberships/{profile_id}/leave": {"profile_id": barn.client.id},
         "POST /memberships/{profile_id}/remove": {
             "profile_id": barn.add_trainer().id,
             "replacementTrainerProfileId": barn.trainer.id,
@@ -95,6 +97,7 @@ def prepare_barn_writes(barn):
         "POST /memberships/{profile_id}/link": applicant | {"linkedFromProfileId": barn.client.id},
         "PUT /horses/{horse_id}/photo": {"horse_id": horse_id},
         "DELETE /horses/{horse_id}/photo": {"horse_id": horse_id},
+        "DELETE /barns/{barn_id}": {"barn_id": barn.id},
         "PUT /barn/cover-photo": {},
         "DELETE /barn/cover-photo": {},
     }
@@ -122,6 +125,8 @@ def prepare_account_writes(barn):
     listed_barn = create_listed_barn(barn.api, "Oak Hill")
     verification = {"email": EMAIL, "code": request_code(barn.api)}
     applicant = {"id": generate_id(), "role": "client", "displayName": "Nina Park"}
+    client = {"profile_id": barn.client.id}
+    delegate_id = add_delegate(barn.client, "parent@example.com").account_id
     return {
         "POST /auth/anonymous": {},
         "POST /auth/code": {"email": "leo@example.com"},
@@ -135,6 +140,12 @@ def prepare_account_writes(barn):
         "POST /barns": build_listing(id=generate_id()),
         "POST /join": applicant | {"joinCode": listed_barn.join_code},
         "POST /memberships": applicant | {"barnId": listed_barn.id},
+        "POST /invitations/accept": {"code": create_invitation(listed_barn.client)},
+        "POST /profiles/{profile_id}/invitations": client,
+        "DELETE /profiles/{profile_id}/invitations": client,
+        "DELETE /profiles/{profile_id}/delegates/{account_id}": client
+        | {"account_id": delegate_id},
+        "POST /profiles/{profile_id}/transfer": client | {"accountId": delegate_id},
         "PUT /profiles/{profile_id}/subscription": {
             "profile_id": barn.client.id,
             "active": True,

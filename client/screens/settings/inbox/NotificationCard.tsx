@@ -19,9 +19,11 @@ const TILES_BY_TYPE: Record<NotificationRecord["type"], TileProps> = {
   editReplaced: { icon: "create-outline", tone: "warning" },
   membershipRequested: { icon: "person-add-outline", tone: "offSite" },
   memberJoined: { icon: "people-outline", tone: "offSite" },
+  memberLeft: { icon: "exit-outline", tone: "neutral" },
   membershipApproved: { icon: "checkmark-circle-outline", tone: "primary" },
   membershipRejected: { icon: "hand-left-outline", tone: "danger" },
   membershipRemoved: { icon: "person-remove-outline", tone: "danger" },
+  profileTransferred: { icon: "key-outline", tone: "class" },
   trialEnding: { icon: "hourglass-outline", tone: "warning" },
 };
 // A newer server can send a type that this release does not know.

@@ -1,0 +1,52 @@
+"""Leaving a barn, and deleting one."""
+
+from tests.support.factories import build_lesson, create_barn
+from tests.support.memberships import add_profile_to_account, post_decision
+from tests.support.records import apply_mutation, pull_values
+from tests.support.responses import get_error
+
+
+def test_leaving_cancels_upcoming_bookings_and_tells_the_trainer(barn):
+    apply_mutation(barn.trainer, "createBookings", {"bookings": [build_lesson(barn)]})
+
+    post_decision(barn.client, "leave", barn.client).raise_for_status()
+
+    assert pull_values(barn.trainer, "bookings", "state") == ["cancelled"]
+    assert pull_values(barn.trainer, "notifications", "type") == ["bookingCancelled"]
+
+
+def test_leaving_twice_tells_the_barn_once(barn):
+    for _ in range(2):
+        post_decision(barn.client, "leave", barn.client).raise_for_status()
+
+    assert pull_values(barn.owner, "notifications", "type") == ["memberLeft"]
+
+
+def test_raw_sync_response_of_a_trainer_who_left_names_no_client(barn):
+    apply_mutation(barn.client, "createBookings", {"bookings": [build_lesson(barn)]})
+
+    post_decision(barn.trainer, "leave", barn.trainer).raise_for_status()
+
+    text = barn.trainer.request("GET", "/sync").raise_for_status().text
+    assert "Emma" not in text
+    assert barn.client.id not in text
+
+
+def test_barn_profile_cannot_leave(barn):
+    assert get_error(post_decision(barn.owner, "leave", barn.owner)) == (403, "forbidden")
+
+
+def test_deleting_a_barn_keeps_the_owners_account_and_other_profiles(api, barn):
+    other_profile = add_profile_to_account(create_barn(api, "Cedar Farm"), barn.owner, "Ann Maple")
+
+    barn.owner.request("DELETE", f"/barns/{barn.id}").raise_for_status()
+
+    [account_profile] = barn.owner.request("GET", "/profiles").json()
+    assert account_profile["profile"]["id"] == other_profile.id
+    assert get_error(barn.client.request("GET", "/sync")) == (410, "profile_deleted")
+
+
+def test_deleting_another_barn_returns_404(api, barn):
+    response = barn.owner.request("DELETE", f"/barns/{create_barn(api, 'Cedar Farm').id}")
+
+    assert get_error(response) == (404, "not_found")
