@@ -43,14 +43,23 @@ export function buildRejection({ id }: Mutation, code: MutationOutcome["code"]):
 
 /** True if the server stored the mutation's effects, or some of them. */
 export function isAccepted(outcome: MutationOutcome | null): boolean {
-  return outcome?.status === "applied" || outcome?.status === "conflict";
+  return (
+    outcome?.status === "applied" ||
+    outcome?.status === "conflict" ||
+    Boolean(outcome?.supersededFields)
+  );
+}
+
+/** An edit has not failed if the later one that superseded it has the same values. */
+function isFailure({ status, supersededFields }: MutationOutcome): boolean {
+  return status !== "applied" && supersededFields?.length !== 0;
 }
 
 /** Returns what remains of `queue` after a pull has reached `revision`. */
 export function pruneQueue(queue: QueuedMutation[], revision: number): QueuedMutation[] {
   if (revision > 0) {
     return queue.filter(
-      ({ outcome }) => outcome?.status !== "applied" || outcome.revision > revision,
+      ({ outcome }) => !outcome || isFailure(outcome) || outcome.revision > revision,
     );
   }
   // Revision 0 means that the profile is not a member: it pulls no effects and can push nothing.
@@ -96,7 +105,7 @@ export function listUnsentMutations(queue: QueuedMutation[]): Mutation[] {
 /** Lists the mutations that stay in the queue until the user dismisses them. */
 export function listFailedMutations(queue: QueuedMutation[]): FailedMutation[] {
   return queue.filter(
-    (item): item is FailedMutation => item.outcome !== null && item.outcome.status !== "applied",
+    (item): item is FailedMutation => item.outcome !== null && isFailure(item.outcome),
   );
 }
 

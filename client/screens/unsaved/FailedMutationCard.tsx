@@ -21,6 +21,7 @@ import type { BarnRecords } from "@/lib/core/records";
 import { type FailedMutation, listScheduleIds } from "@/lib/sync/queue";
 import { describeFailure } from "@/screens/unsaved/failure-reasons";
 import { MutationCard } from "@/screens/unsaved/MutationCard";
+import { SupersededValues } from "@/screens/unsaved/SupersededValues";
 import { formatStart } from "@/services/locale";
 
 function listItemsById({ bookings, groupClasses }: BarnRecords, ids: string[]): AgendaItem[] {
@@ -33,6 +34,7 @@ function listItemsById({ bookings, groupClasses }: BarnRecords, ids: string[]): 
 
 export function FailedMutationCard(failure: FailedMutation): ReactNode {
   const { mutation, outcome, description } = failure;
+  const { supersededFields, revision } = outcome;
   const records = useRecords();
   const profile = useProfile();
   const session = useProfileSession();
@@ -51,6 +53,13 @@ export function FailedMutationCard(failure: FailedMutation): ReactNode {
       icon="alert-circle-outline"
     >
       {isConflict && <ConflictOptions items={items} />}
+      {supersededFields && (
+        <SupersededValues
+          mutation={mutation}
+          supersededFields={supersededFields}
+          revision={revision}
+        />
+      )}
       <ErrorBanner message={dismissal.errorMessage ?? retry.errorMessage} />
       <Box flexDirection="row" flexWrap="wrap" gap="s">
         {canRetry && (

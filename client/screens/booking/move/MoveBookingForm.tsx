@@ -51,14 +51,15 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
   const [edits, setEdits] = useState<MoveEdits>({});
   const [scope, setScope] = useState<SeriesScope>("single");
   const form = resolveMoveForm(context, booking, edits, scope);
-  const { target, targets, hasChanges } = form;
+  const { target, targets, moves } = form;
+  const hasChanges = moves.length > 0;
   const leaveScreen = useDiscardGuard(hasChanges);
   const updateEdits = (changes: MoveEdits): void => setEdits({ ...edits, ...changes });
 
   const move = useAction(async () => {
     await session.enqueueMutations({
       type: "moveBookings",
-      payload: { moves: form.moves },
+      payload: { moves },
       baseRevision: base.revision,
     });
     leaveScreen();
@@ -68,7 +69,7 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
     <BookingFooter
       label={formatSubmitLabel(form)}
       status={move}
-      missingStep={hasChanges ? findLocationStep(target) : "Pick what to change"}
+      missingStep={findLocationStep(target) ?? (hasChanges ? undefined : "Pick what to change")}
       conflictMessage={hasChanges ? describeConflicts(form) : undefined}
       onPress={move.run}
     />

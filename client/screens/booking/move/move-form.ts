@@ -24,7 +24,6 @@ export interface MoveForm {
   targets: BookingRecord[];
   /** The changed fields of each booking in the scope. */
   moves: BookingMove[];
-  hasChanges: boolean;
   plan: Plan<BookingRecord>;
 }
 
@@ -63,8 +62,6 @@ export function resolveMoveForm(
     target,
     targets,
     moves: occurrences.flatMap((occurrence) => findMove(occurrence, applyEdits(occurrence)) ?? []),
-    hasChanges:
-      findMove(booking, target) !== undefined || target.offSiteText !== booking.offSiteText,
     plan: planBookings(targets, context),
   };
 }

@@ -1,0 +1,130 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useAction } from "@/hooks/useAction";
+import { useBooking } from "@/hooks/useHistory";
+import { useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { getProfileName } from "@/lib/core/selectors";
+import { formatCount, joinDetails } from "@/lib/core/text";
+import { formatUnitLabel, formatUnitValue } from "@/screens/unsaved/field-descriptions";
+import {
+  findDraftValues,
+  findRecord,
+  selectSupersededFields,
+} from "@/screens/unsaved/superseded-edits";
+import { formatDate } from "@/services/locale";
+import type { SupersededFields } from "@/types/api.generated";
+import type { Mutation } from "@/types/mutations";
+
+// A whole week of hours with its two other settings.
+const MAX_SHOWN_COUNT = 9;
+
+interface SupersededValuesProps {
+  mutation: Mutation;
+  supersededFields: SupersededFields[];
+  /** The barn revision at which the server compared the values. */
+  revision: number;
+}
+
+/** Shows each value of `mutation` beside the later one that was kept, and can send it again. */
+export function SupersededValues({
+  mutation,
+  supersededFields,
+  revision,
+}: SupersededValuesProps): ReactNode {
+  const session = useProfileSession();
+  const baseRevision = useProfileState(({ deviceProfile }) => deviceProfile.revision ?? 0);
+  const isPulled = baseRevision >= revision;
+  const hiddenCount = supersededFields.length - MAX_SHOWN_COUNT;
+  const reapplication = useAction(async () => {
+    const draft = selectSupersededFields(mutation, supersededFields);
+    await session.enqueueMutations({ ...draft, baseRevision });
+    await session.discardMutations([mutation.id]);
+  });
+  return (
+    <>
+      {supersededFields.slice(0, MAX_SHOWN_COUNT).map((unit, index) => (
+        <ValueComparison key={index} mutation={mutation} unit={unit} isPulled={isPulled} />
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="secondary">And {formatCount(hiddenCount, "more change")}.</Text>
+      )}
+      <ErrorBanner message={reapplication.errorMessage} />
+      <Button
+        label="Use mine"
+        variant="tinted"
+        isDisabled={!isPulled}
+        isPending={reapplication.isPending}
+        onPress={reapplication.run}
+      />
+    </>
+  );
+}
+
+interface ValueComparisonProps {
+  mutation: Mutation;
+  unit: SupersededFields;
+  /** False until this phone holds the value that was kept. */
+  isPulled: boolean;
+}
+
+function ValueComparison({ mutation, unit, isPulled }: ValueComparisonProps): ReactNode {
+  const { recordId, changedBy, fields } = unit;
+  const { profileId } = useProfileSession();
+  const records = useRecords();
+  const booking = useBooking(recordId);
+  const keptValues = booking ?? findRecord(records, recordId) ?? {};
+  const ownValues = {
+    ...keptValues,
+    horseName: null,
+    ...findDraftValues(records, mutation, recordId),
+  };
+  const { date } = keptValues;
+  const authorName =
+    changedBy === profileId
+      ? "From another phone"
+      : changedBy && getProfileName(records, changedBy);
+  return (
+    <Box gap="xs">
+      <Text role="heading" variant="strong">
+        {joinDetails(
+          formatUnitLabel(unit),
+          typeof date === "string" && !fields.includes("date") && formatDate(date, "short"),
+        )}
+      </Text>
+      <ValueTile label="Yours" value={formatUnitValue(records, unit, ownValues)} tone="neutral" />
+      <ValueTile
+        label={joinDetails("Kept", authorName)}
+        value={isPulled ? formatUnitValue(records, unit, keptValues) : "Not on this phone yet"}
+        tone="primary"
+      />
+    </Box>
+  );
+}
+
+interface ValueTileProps {
+  label: string;
+  value: string;
+  tone: "neutral" | "primary";
+}
+
+function ValueTile({ label, value, tone }: ValueTileProps): ReactNode {
+  return (
+    <Box
+      accessible
+      aria-label={`${label}: ${value}`}
+      backgroundColor={`${tone}Tint`}
+      borderRadius="card"
+      paddingHorizontal="m"
+      paddingVertical="s"
+    >
+      <Text variant="label" color={tone}>
+        {label}
+      </Text>
+      <Text selectable>{value}</Text>
+    </Box>
+  );
+}
