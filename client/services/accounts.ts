@@ -1,10 +1,11 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { createStore } from "zustand/vanilla";
 
-import { ApiError } from "@/lib/core/api-error";
+import { ApiError, hasErrorCode } from "@/lib/core/api-error";
 import {
   addAccountEmail,
   createAnonymousAccount,
+  fetchAccount,
   refreshToken,
   verifySignInCode,
 } from "@/services/api/account";
@@ -72,8 +73,16 @@ export class Accounts {
 
   /** Returns `accountId`, or the id of the email's existing account, into which this one is merged. */
   async addEmail(accountId: string, verification: EmailVerification): Promise<string> {
-    const response = await addAccountEmail(this.createAccountApi(accountId), verification);
-    this.setCredentials(response, verification.email);
+    const api = this.createAccountApi(accountId);
+    const { email, ...response } = await addAccountEmail(api, verification).then(
+      (tokenResponse) => ({ ...tokenResponse, email: verification.email }),
+      async (error: unknown) => {
+        if (!hasErrorCode(error, "invalid_state")) throw error;
+        // An earlier attempt stored another email, and its response was lost.
+        return { ...(await refreshToken(api)), email: (await fetchAccount(api)).email };
+      },
+    );
+    this.setCredentials(response, email);
     await this.persistCredentials(response.accountId);
     return response.accountId;
   }

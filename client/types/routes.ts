@@ -21,6 +21,7 @@ export type BookingPrefill = Partial<
     | "date"
     | "start"
     | "note"
+    | "replacesBookingId"
   >
 >;
 
@@ -97,7 +98,7 @@ export type StackRoutes = {
   Welcome: VerifiedAccount | undefined;
   Email: EmailParams;
   Code: EmailParams & { email: string };
-  EmailAdded: { email: string };
+  EmailAdded: { email: string; isEarlierAttempt: boolean };
   CreateBarn: VerifiedAccount;
   JoinBarn: SignUpParams;
   FindBarn: SignUpParams;

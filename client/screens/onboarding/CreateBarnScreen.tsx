@@ -1,3 +1,4 @@
+import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
@@ -32,10 +33,18 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
   const { control } = form;
   useDiscardGuard(useFormState({ control }).isDirty);
 
-  const create = useFormSubmit(form, async (values) => {
-    const api = runtime.accounts.createAccountApi(accountId);
-    const { profile } = await createBarn(api, { id: barnId, ...buildListing(values, categories) });
-    await runtime.activateNewProfile(accountId, profile.id);
+  const runCreation = useRetriedCreation();
+  const create = useFormSubmit(form, (values) => {
+    const listing = buildListing(values, categories);
+    return runCreation({
+      async createRecord() {
+        const api = runtime.accounts.createAccountApi(accountId);
+        const { profile } = await createBarn(api, { id: barnId, ...listing });
+        await runtime.activateNewProfile(accountId, profile.id);
+        return runtime.findSession(profile.id);
+      },
+      drafts: [{ type: "saveBarn", payload: listing }],
+    });
   });
 
   return (

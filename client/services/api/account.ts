@@ -1,4 +1,6 @@
-import type { ApiClient } from "@/services/api/client";
+import { z } from "zod";
+
+import { type ApiClient, readValidBody } from "@/services/api/client";
 import type {
   AccountProfile,
   AccountRecord,
@@ -7,8 +9,11 @@ import type {
   UpdateAccountRequest,
 } from "@/types/api.generated";
 
+const TOKEN_SCHEMA = z.object({ accountId: z.string(), token: z.string() });
+const PROFILES_SCHEMA = z.array(z.object({ profile: z.object({}), barn: z.object({}) }));
+
 export async function createAnonymousAccount(api: ApiClient): Promise<TokenResponse> {
-  return (await api.post<TokenResponse>("/auth/anonymous")).data;
+  return readValidBody(await api.post<TokenResponse>("/auth/anonymous"), TOKEN_SCHEMA);
 }
 
 export async function requestSignInCode(api: ApiClient, email: string): Promise<void> {
@@ -19,11 +24,11 @@ export async function verifySignInCode(
   api: ApiClient,
   verification: EmailVerification,
 ): Promise<TokenResponse> {
-  return (await api.post<TokenResponse>("/auth/verify", verification)).data;
+  return readValidBody(await api.post<TokenResponse>("/auth/verify", verification), TOKEN_SCHEMA);
 }
 
 export async function refreshToken(api: ApiClient): Promise<TokenResponse> {
-  return (await api.post<TokenResponse>("/auth/refresh")).data;
+  return readValidBody(await api.post<TokenResponse>("/auth/refresh"), TOKEN_SCHEMA);
 }
 
 export async function fetchAccount(api: ApiClient): Promise<AccountRecord> {
@@ -34,11 +39,11 @@ export async function addAccountEmail(
   api: ApiClient,
   verification: EmailVerification,
 ): Promise<TokenResponse> {
-  return (await api.post<TokenResponse>("/account/email", verification)).data;
+  return readValidBody(await api.post<TokenResponse>("/account/email", verification), TOKEN_SCHEMA);
 }
 
 export async function fetchAccountProfiles(api: ApiClient): Promise<AccountProfile[]> {
-  return (await api.get<AccountProfile[]>("/profiles")).data;
+  return readValidBody(await api.get<AccountProfile[]>("/profiles"), PROFILES_SCHEMA);
 }
 
 export async function updateAccount(

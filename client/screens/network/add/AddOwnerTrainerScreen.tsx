@@ -1,3 +1,4 @@
+import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { type ReactNode, useState } from "react";
 
 import { ProfileFields } from "@/components/forms/ProfileFields";
@@ -17,10 +18,17 @@ export function AddOwnerTrainerScreen(): ReactNode {
   const session = useProfileSession();
   const ownerTrainer = findOwnerTrainer(useRecords());
   const [id] = useState(generateId);
+  const runCreation = useRetriedCreation();
 
-  async function createTrainer(values: ProfileValues): Promise<void> {
-    await addOwnerTrainer(session.api, { id, ...values });
-    await runtime.importProfiles(session.accountId, id);
+  function createTrainer(values: ProfileValues): Promise<void> {
+    return runCreation({
+      async createRecord() {
+        await addOwnerTrainer(session.api, { id, ...values });
+        await runtime.importProfiles(session.accountId, id);
+        return session;
+      },
+      drafts: [{ type: "saveProfile", payload: { id, ...values } }],
+    });
   }
 
   // The form stays for its own profile, so that a failed import can be retried.

@@ -52,3 +52,22 @@ test("repeats the same request after a failure", async () => {
   const bodies = server.listRequests(RIDER_ROUTE).map(({ body }) => body);
   expect(bodies).toEqual([bodies[0], bodies[0]]);
 });
+
+test.each([
+  ["Walter Brandt", []],
+  [
+    "Walter Brand",
+    [{ payload: { displayName: "Walter Brand" } }, { payload: { trainerProfileId: "sarah" } }],
+  ],
+])("after a lost response, a retry as %s queues %j", async (name, expectedDrafts) => {
+  const { server, listQueuedDrafts } = await renderForm();
+  server.setRoute(RIDER_ROUTE, () => buildProfile());
+  server.loseNextResponse(RIDER_ROUTE);
+  fireEvent.changeText(screen.getByLabelText("Rider’s name"), "Walter Brandt");
+  await submitForm();
+
+  fireEvent.changeText(screen.getByLabelText("Rider’s name"), name);
+  await submitForm();
+
+  expect(listQueuedDrafts()).toMatchObject(expectedDrafts);
+});

@@ -1,3 +1,5 @@
+import { useRetriedCreation } from "@/hooks/useRetriedCreation";
+import type { ProfileValues } from "@/lib/profiles/profile-form";
 import { type ReactNode, useState } from "react";
 
 import { PickerRow } from "@/components/forms/PickerRow";
@@ -14,16 +16,29 @@ import { addRider } from "@/services/api/members";
 import { generateId } from "@/services/ids";
 
 export function AddRiderScreen(): ReactNode {
-  const { api } = useProfileSession();
+  const session = useProfileSession();
+  const runCreation = useRetriedCreation();
   const [id] = useState(generateId);
   const trainerOptions = useClientTrainerOptions(id);
   const [trainerProfileId, setTrainerProfileId] = useState(findDefaultTrainerId(trainerOptions));
+
+  function createRider({ displayName }: ProfileValues): Promise<void> {
+    return runCreation({
+      createRecord: () =>
+        addRider(session.api, { id, displayName, trainerProfileId }).then(() => session),
+      drafts: [
+        { type: "saveProfile", payload: { id, displayName } },
+        { type: "assignClientTrainer", payload: { clientProfileId: id, trainerProfileId } },
+      ],
+    });
+  }
+
   return (
     <NewMemberForm
       title="Add a rider"
       introduction="For a rider who has no phone. You and your trainers book for them, and they need no subscription."
       submitLabel="Add rider"
-      createMember={({ displayName }) => addRider(api, { id, displayName, trainerProfileId })}
+      createMember={createRider}
     >
       <ProfileFields nameLabel="Rider’s name" isOwnName={false} hasOffers={false} />
       {trainerOptions.length > 0 && (

@@ -48,3 +48,17 @@ test("knows the account's email after a restart", async () => {
 
   expect(accounts.getEmail("account")).toBe("ann@example.com");
 });
+
+test("names the email that an attempt with a lost response stored", async () => {
+  const phone = await createSignUpPhone();
+  phone.server.setError("POST /account/email", 409, { code: "invalid_state" });
+  phone.server.setRoute("POST /auth/refresh", () => buildTokenResponse("account"));
+  phone.server.setRoute("GET /account", () => ({ id: "account", email: "first@example.com" }));
+  const route = { name: "Email", params: { purpose: "addEmail" } } as const;
+  await renderApp({ profileId: "emma", email: null, route, phone });
+
+  await verifyEmail();
+
+  expect(await screen.findByRole("heading", { name: "Your first try went through" })).toBeVisible();
+  expect(screen.getByText(/^Sign in with first@example.com/)).toBeVisible();
+});

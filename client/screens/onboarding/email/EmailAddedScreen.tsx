@@ -10,7 +10,7 @@ export function EmailAddedScreen({ navigation, route }: ScreenProps<"EmailAdded"
   return (
     <Screen title="Your email" footer={<Button label="Done" onPress={navigation.goBack} />}>
       <IllustratedMessage
-        title="Email added"
+        title={route.params.isEarlierAttempt ? "Your first try went through" : "Email added"}
         message={`Sign in with ${route.params.email} to use Tackboard on any phone.`}
         illustration={<SealedLetterScene />}
       />

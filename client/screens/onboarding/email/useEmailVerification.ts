@@ -36,9 +36,15 @@ export function useEmailVerification({
     if (!navigation.isFocused()) return;
     // Removes the Email and Code screens, so that Back does not return to a used code.
     navigation.pop(2);
-    if (purpose === "addEmail") navigation.navigate("EmailAdded", { email });
-    else if (purpose === "createBarn") navigation.navigate("CreateBarn", { accountId, email });
-    else navigation.navigate("Welcome", { accountId, email });
+    // After a lost response, the account has the email of the first attempt.
+    const params = { accountId, email: runtime.accounts.getEmail(accountId) ?? email };
+    if (purpose === "addEmail")
+      navigation.navigate("EmailAdded", {
+        email: params.email,
+        isEarlierAttempt: params.email !== email,
+      });
+    else if (purpose === "createBarn") navigation.navigate("CreateBarn", params);
+    else navigation.navigate("Welcome", params);
   }
 
   return async (code) => {

@@ -1,3 +1,4 @@
+import { EarlierSignUpScreen } from "@/screens/onboarding/join/EarlierSignUpScreen";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useController, useForm } from "react-hook-form";
@@ -26,7 +27,7 @@ const BARN_PAUSED_MESSAGE = "That barn is paused. You can join once its owner re
 
 export function JoinBarnScreen({ navigation, route }: ScreenProps<"JoinBarn">): ReactNode {
   const { role } = route.params;
-  const { accountSwitch, createProfile } = useSignUp(route.params);
+  const { accountSwitch, earlierSignUp, createProfile } = useSignUp(route.params);
   const form = useForm({
     resolver: zodResolver(JOIN_SCHEMA),
     defaultValues: { ...NEW_PROFILE_VALUES, joinCode: "" },
@@ -49,11 +50,12 @@ export function JoinBarnScreen({ navigation, route }: ScreenProps<"JoinBarn">): 
   }
 
   const join = useFormSubmit(form, (values) =>
-    createProfile((api, applicant) => joinBarn(api, { ...applicant, ...values })).catch(
+    createProfile(values, (api, applicant) => joinBarn(api, { ...applicant, ...values })).catch(
       showJoinCodeError,
     ),
   );
 
+  if (earlierSignUp) return <EarlierSignUpScreen {...earlierSignUp} />;
   return (
     <Screen
       title="Join a barn"

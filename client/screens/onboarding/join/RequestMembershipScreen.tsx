@@ -1,3 +1,4 @@
+import { EarlierSignUpScreen } from "@/screens/onboarding/join/EarlierSignUpScreen";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { FormProvider, useForm, useFormState } from "react-hook-form";
@@ -17,7 +18,7 @@ import type { ScreenProps } from "@/types/routes";
 
 export function RequestMembershipScreen({ route }: ScreenProps<"RequestMembership">): ReactNode {
   const { role, barn } = route.params;
-  const { accountSwitch, createProfile } = useSignUp(route.params);
+  const { accountSwitch, earlierSignUp, createProfile } = useSignUp(route.params);
   const [isListed, setIsListed] = useState(true);
   const form = useForm({
     resolver: zodResolver(PROFILE_SCHEMA),
@@ -32,11 +33,12 @@ export function RequestMembershipScreen({ route }: ScreenProps<"RequestMembershi
   }
 
   const request = useFormSubmit(form, (values) =>
-    createProfile((api, applicant) =>
+    createProfile(values, (api, applicant) =>
       requestMembership(api, { ...applicant, ...values, barnId: barn.id }),
     ).catch(showUnlistedError),
   );
 
+  if (earlierSignUp) return <EarlierSignUpScreen {...earlierSignUp} />;
   return (
     <Screen
       title={barn.name}

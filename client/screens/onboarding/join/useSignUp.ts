@@ -1,20 +1,34 @@
-import { use, useState } from "react";
+import type { ProfileValues } from "@/lib/profiles/profile-form";
+import { fetchAccountProfiles } from "@/services/api/account";
+import { use, useRef, useState } from "react";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useRuntime } from "@/hooks/useRuntime";
 import type { SeparateAccountSwitchProps } from "@/screens/onboarding/SeparateAccountSwitch";
 import type { ApiClient } from "@/services/api/client";
 import { generateId } from "@/services/ids";
-import type { JoinRequest } from "@/types/api.generated";
+import type { AccountProfile, JoinRequest } from "@/types/api.generated";
 import type { SignUpParams } from "@/types/routes";
 
 type SendRequest = (api: ApiClient, applicant: Pick<JoinRequest, "id" | "role">) => Promise<void>;
 
+interface Attempt {
+  accountId: string;
+  id: string;
+  values: ProfileValues;
+}
+
+/** A profile that an attempt with other values created, although its response was lost. */
+export interface EarlierSignUp extends AccountProfile {
+  accountId: string;
+}
+
 interface SignUp {
   /** Null if there is no choice of account. */
   accountSwitch: SeparateAccountSwitchProps | null;
+  earlierSignUp: EarlierSignUp | undefined;
   /** Runs `sendRequest` as the chosen account, then switches to the profile that it created. */
-  createProfile: (sendRequest: SendRequest) => Promise<void>;
+  createProfile: (values: ProfileValues, sendRequest: SendRequest) => Promise<void>;
 }
 
 /** Chooses the account and the id of a new trainer or client profile; a retry reuses both. */
@@ -24,12 +38,28 @@ export function useSignUp({ role, accountId: signedInAccountId }: SignUpParams):
   const [isSeparateAccount, setIsSeparateAccount] = useState(false);
   // One id for each account, because the server refuses an id that another account has used.
   const [profileIds] = useState(() => ({ shared: generateId(), separate: generateId() }));
+  const [earlierSignUp, setEarlierSignUp] = useState<EarlierSignUp>();
+  const lastAttemptRef = useRef<Attempt>(null);
 
-  async function createProfile(sendRequest: SendRequest): Promise<void> {
+  async function findSignUp({ accountId, id }: Attempt): Promise<EarlierSignUp | undefined> {
+    const profiles = await fetchAccountProfiles(runtime.accounts.createAccountApi(accountId));
+    const accountProfile = profiles.find(({ profile }) => profile.id === id);
+    return accountProfile && { ...accountProfile, accountId };
+  }
+
+  async function createProfile(values: ProfileValues, sendRequest: SendRequest): Promise<void> {
     const activeAccountId = isSeparateAccount ? undefined : session?.accountId;
     const accountId =
       signedInAccountId ?? activeAccountId ?? (await runtime.getOrCreateEmptyAccount());
     const id = isSeparateAccount ? profileIds.separate : profileIds.shared;
+    const attempt = { accountId, id, values };
+    const lastAttempt = lastAttemptRef.current;
+    // The server ignores the values of a retry whose first attempt it stored.
+    if (lastAttempt && JSON.stringify(lastAttempt) !== JSON.stringify(attempt)) {
+      const signUp = await findSignUp(lastAttempt);
+      if (signUp) return setEarlierSignUp(signUp);
+    }
+    lastAttemptRef.current = attempt;
     await sendRequest(runtime.accounts.createAccountApi(accountId), { id, role });
     await runtime.activateNewProfile(accountId, id);
   }
@@ -37,6 +67,7 @@ export function useSignUp({ role, accountId: signedInAccountId }: SignUpParams):
   const hasChoice = session !== null && signedInAccountId === undefined;
   return {
     accountSwitch: hasChoice ? { isOn: isSeparateAccount, onChange: setIsSeparateAccount } : null,
+    earlierSignUp,
     createProfile,
   };
 }
