@@ -19,6 +19,7 @@ function buildPrefill(booking: BookingRecord): BookingPrefill {
   // A refused booking is still needed, so its note and a lesson's date still apply.
   return {
     ...prefill,
+    replacesBookingId: booking.id,
     note: booking.note,
     date: booking.kind === "lesson" ? booking.date : undefined,
   };

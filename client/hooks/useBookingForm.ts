@@ -53,11 +53,20 @@ export function useBookingForm(prefill: BookingPrefill | undefined): BookingForm
     setEdits((currentEdits) => ({ ...currentEdits, serverConflicts }));
   }
 
+  /** A booking for another rider, or a training day of another horse, replaces nothing. */
+  function findReplacedId(draft: NewBooking): NewBooking["replacesBookingId"] {
+    const subjectField = draft.kind === "training" ? "horseId" : "clientProfileId";
+    return draft[subjectField] === appliedPrefill?.[subjectField]
+      ? edits.replacesBookingId
+      : undefined;
+  }
+
   const submit = useAction((drafts: NewBooking[]) => {
     const seriesId = generateId();
-    const bookings = drafts.map((draft) => ({
+    const bookings = drafts.map((draft, index) => ({
       ...draft,
       id: generateId(),
+      replacesBookingId: index === 0 ? findReplacedId(draft) : undefined,
       seriesId: draft.repeatWeeks ? seriesId : null,
     }));
     return session.confirmBookings(bookings).then(

@@ -12,7 +12,7 @@ import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import {
   buildReplacement,
-  findReplacement,
+  listRebookings,
   type FreeTime,
   listNearestFreeTimes,
 } from "@/lib/bookings/nearest-free-times";
@@ -35,7 +35,7 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
   const navigation = useNavigation();
   const session = useProfileSession();
   const bookAgain = useBookAgain();
-  const replacement = findReplacement(useRecords().bookings, booking);
+  const [replacement] = listRebookings(useRecords().bookings, booking.id);
   const freeTimes = listNearestFreeTimes(booking, useRuleContext());
   const [selection, setSelection] = useState<FreeTime>();
   // A sync can remove `selection` from `freeTimes`.

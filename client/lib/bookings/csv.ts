@@ -5,7 +5,6 @@ import { findLocationName } from "@/lib/bookings/location";
 import { convertToBarnTime } from "@/lib/core/barn-time";
 import { findById, sortChronologically } from "@/lib/core/collections";
 import { countMinutesBetween } from "@/lib/core/dates";
-import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import type { BookingRecord } from "@/types/api.generated";
@@ -31,7 +30,7 @@ export function buildHistoryCsv(records: BarnRecords, bookings: BookingRecord[])
 }
 
 function buildRow(records: BarnRecords, booking: BookingRecord): Record<string, unknown> {
-  const { start, end, cancelledAt, cancelledBy, conflictCode } = booking;
+  const { start, end, cancelledAt, cancelledBy } = booking;
   const cancellationTime =
     cancelledAt && convertToBarnTime(Date.parse(cancelledAt), records.barn.timeZone);
   return {
@@ -49,7 +48,7 @@ function buildRow(records: BarnRecords, booking: BookingRecord): Record<string, 
     Venue: findLocationName(records, booking),
     "Cancelled at": cancellationTime && `${cancellationTime.date} ${cancellationTime.time}`,
     "Cancelled by": cancelledBy && getProfileName(records, cancelledBy),
-    Reason: conflictCode ? CONFLICT_MESSAGES[conflictCode] : booking.cancellationReason,
+    Reason: booking.cancellationReason,
     Note: booking.note,
   };
 }

@@ -12,6 +12,7 @@ import type { BookingRecord, GroupClassRecord, NewBooking } from "@/types/api.ge
 export const REPEAT_LABELS: Record<RepeatWeeks, string> = { 1: "Every week", 2: "Every 2 weeks" };
 
 export const UNSENT_STATUS: StatusLabel = { label: "Not sent yet", tone: "neutral" };
+export const REFUSED_STATUS: StatusLabel = { label: "Not booked", tone: "danger" };
 export const CANCELLED_STATUS: StatusLabel = { label: "Cancelled", tone: "danger" };
 
 export function getBookingTone(records: BarnRecords, booking: BookingRecord): Tone {
@@ -47,6 +48,7 @@ export function findBookingStatus(
   isUnsent: boolean,
 ): StatusLabel | undefined {
   if (isUnsent) return UNSENT_STATUS;
+  if (booking.conflictCode) return REFUSED_STATUS;
   if (booking.isLateCancellation) return { label: "Cancelled late", tone: "danger" };
   if (booking.state === "cancelled") return CANCELLED_STATUS;
   if (booking.attendance === "noShow") return { label: "No-show", tone: "warning" };

@@ -65,36 +65,14 @@ export function buildReplacement(booking: BookingRecord, time: FreeTime, id: str
     offSiteText: booking.offSiteText,
     horseId: booking.horseId,
     note: booking.note,
+    replacesBookingId: booking.id,
   };
 }
 
-/**
- * Finds the booking that was made in place of `refused`. No field links the two, so this is a
- * similar one-off booking that changed after the refusal and is no closer to another refused one.
- */
-export function findReplacement(
-  bookings: BookingRecord[],
-  refused: BookingRecord,
-): BookingRecord | undefined {
-  const refusedAtMs = Date.parse(refused.cancelledAt ?? refused.updatedAt);
-  const similarBookings = bookings.filter(
-    ({ kind, clientProfileId, horseId, groupClassId }) =>
-      kind === refused.kind &&
-      groupClassId === refused.groupClassId &&
-      (kind === "training"
-        ? horseId === refused.horseId
-        : clientProfileId === refused.clientProfileId),
-  );
-  const refusedDates = similarBookings
-    .filter(({ conflictCode }) => conflictCode)
-    .map(({ date }) => date);
-
-  return similarBookings.find(({ state, seriesId, updatedAt, date }) => {
-    if (state !== "booked" || seriesId !== null || Date.parse(updatedAt) <= refusedAtMs)
-      return false;
-    const countDaysTo = (otherDate: string): number => Math.abs(countDaysBetween(date, otherDate));
-    return (
-      countDaysTo(refused.date) <= Math.min(SEARCH_RADIUS_DAYS, ...refusedDates.map(countDaysTo))
-    );
-  });
+/** Lists the booked rebookings of `refusedId`, following any that was itself refused. */
+export function listRebookings(bookings: BookingRecord[], refusedId: string): BookingRecord[] {
+  return bookings
+    .filter(({ replacesBookingId }) => replacesBookingId === refusedId)
+    .flatMap((booking) => (booking.conflictCode ? listRebookings(bookings, booking.id) : booking))
+    .filter(({ state }) => state === "booked");
 }

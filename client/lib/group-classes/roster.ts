@@ -1,5 +1,5 @@
 import { hasEnded } from "@/lib/bookings/agenda";
-import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { CANCELLED_STATUS, REFUSED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { type BarnTime, isAtOrBefore } from "@/lib/core/barn-time";
 import { findById, sortByName } from "@/lib/core/collections";
 import type { StatusLabel } from "@/lib/core/labels";
@@ -82,7 +82,7 @@ export function getClassStatus(
   now: BarnTime,
 ): StatusLabel {
   if (isUnsent) return UNSENT_STATUS;
-  if (groupClass.conflictCode) return { label: "Not booked", tone: "danger" };
+  if (groupClass.conflictCode) return REFUSED_STATUS;
   if (groupClass.state === "cancelled") return CANCELLED_STATUS;
   if (hasEnded(groupClass, now)) return { label: "Completed", tone: "neutral" };
   if (hasClassStarted(groupClass, now)) return { label: "In progress", tone: "primary" };

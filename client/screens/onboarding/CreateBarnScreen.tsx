@@ -1,4 +1,3 @@
-import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
@@ -13,6 +12,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { useRuntime } from "@/hooks/useRuntime";
 import { buildListing, buildListingValues, LISTING_SCHEMA } from "@/lib/barns/listing-form";
 import { useBuiltInCategories } from "@/screens/onboarding/useBuiltInCategories";

@@ -49,6 +49,7 @@ test.each<[string, number, Partial<BookingRecord>]>([
   ["a lesson in progress", 0, { date: MONDAY, end: "11:01" }],
   ["today's training day", 0, { ...TRAINING_DAY_FIELDS, date: MONDAY }],
   ["yesterday's training day", 1, { ...TRAINING_DAY_FIELDS, date: "2027-01-10" }],
+  ["a refused lesson", 0, { date: PAST_DATE, state: "cancelled", conflictCode: "trainer_busy" }],
   ["a cancelled future lesson", 1, { date: TUESDAY, state: "cancelled" }],
 ])("%s gives %i rows", async (_, expectedCount, fields) => {
   expect(await listHistoryIds([buildBooking(fields)])).toHaveLength(expectedCount);

@@ -24,10 +24,11 @@ const BOOKINGS_SQL = `
   SELECT CAST(value ->> 'id' AS TEXT), CAST(value ->> 'date' AS TEXT), CAST(value AS TEXT)
   FROM json_each(?2)`;
 
-// `buildParameters` gives the values of ?1 to ?8.
+// `buildParameters` gives the values of ?1 to ?8. A refused booking never existed, so it is omitted.
 const HISTORY_SQL = `
   SELECT id, date, data FROM (${BOOKINGS_SQL})
   WHERE date BETWEEN ?3 AND ?4
+    AND data ->> 'conflictCode' IS NULL
     AND (data ->> 'state' = 'cancelled' OR (date, coalesce(data ->> 'end', '24:00')) <= (?5, ?6))
     AND (?7 IS NULL OR ?7 = data ->> 'horseId')
     AND (?8 IS NULL OR ?8 IN (data ->> 'clientProfileId', data ->> 'trainerProfileId'))`;
@@ -122,6 +123,7 @@ export function loadBookedHorses(database: Database, profileId: string): Promise
   return database.queryRows<NamedHorse>(
     `SELECT data ->> 'horseId' AS id, data ->> 'horseName' AS name, max(date) FROM records
      WHERE profile_id = ? AND collection = 'bookings' AND data ->> 'horseId' IS NOT NULL
+       AND data ->> 'conflictCode' IS NULL
      GROUP BY data ->> 'horseId'`,
     [profileId],
   );

@@ -11,7 +11,7 @@ import {
   buildWeekly,
 } from "@/testing/builders";
 import { getInstantInDays, MONDAY, TUESDAY } from "@/testing/dates";
-import { pressButton } from "@/testing/form-actions";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import type { BookingRecord } from "@/types/api.generated";
 
@@ -51,16 +51,45 @@ test("names the trainer in the heading of a lesson without a category", async ()
   expect(screen.getByRole("heading", { name: "With Sarah Cole" })).toBeVisible();
 });
 
+const REFUSED_LESSON = buildBooking({
+  id: "lesson",
+  state: "cancelled",
+  conflictCode: "trainer_busy",
+});
+
 test("shows a refused lesson's replacement instead of free times", async () => {
   const bookings = [
-    buildBooking({ id: "lesson", state: "cancelled", conflictCode: "trainer_busy" }),
-    buildBooking({ start: "11:00", end: "12:00", updatedAt: getInstantInDays(0) }),
+    REFUSED_LESSON,
+    buildBooking({ start: "11:00", end: "12:00", replacesBookingId: "lesson" }),
   ];
 
   await renderDetail("emma", {}, { bookings });
 
   expect(screen.getByText("New booking: Tue, Jan 12 at 11:00 AM")).toBeVisible();
   expect(screen.queryByText("Nearest free times")).toBeNull();
+});
+
+test("keeps offering free times after an edit of an unrelated lesson", async () => {
+  const bookings = [
+    REFUSED_LESSON,
+    buildBooking({ start: "11:00", end: "12:00", updatedAt: getInstantInDays(0) }),
+  ];
+
+  await renderDetail("emma", {}, { bookings });
+
+  expect(screen.getByRole("heading", { name: "Nearest free times" })).toBeVisible();
+});
+
+test("links a lesson booked through the full form to the refused one", async () => {
+  const { listQueuedDrafts } = await renderDetail("emma", {}, { bookings: [REFUSED_LESSON] });
+
+  await pressButton("See all");
+  await pressControl("radio", /^1:00/);
+  await pressButton(/^Book .*1:00/);
+
+  expect(listQueuedDrafts()).toMatchObject([
+    { payload: { bookings: [{ replacesBookingId: "lesson" }] } },
+  ]);
 });
 
 test("says who cancelled, when and why", async () => {

@@ -1,8 +1,8 @@
-import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { type ReactNode, useState } from "react";
 
 import { ProfileFields } from "@/components/forms/ProfileFields";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { useRuntime } from "@/hooks/useRuntime";
 import { findOwnerTrainer } from "@/lib/memberships/roster";
 import type { ProfileValues } from "@/lib/profiles/profile-form";

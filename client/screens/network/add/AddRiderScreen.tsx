@@ -1,5 +1,3 @@
-import { useRetriedCreation } from "@/hooks/useRetriedCreation";
-import type { ProfileValues } from "@/lib/profiles/profile-form";
 import { type ReactNode, useState } from "react";
 
 import { PickerRow } from "@/components/forms/PickerRow";
@@ -11,6 +9,8 @@ import {
   useClientTrainerOptions,
 } from "@/components/membership/useTrainerOptions";
 import { useProfileSession } from "@/hooks/useProfileSession";
+import { useRetriedCreation } from "@/hooks/useRetriedCreation";
+import type { ProfileValues } from "@/lib/profiles/profile-form";
 import { NewMemberForm } from "@/screens/network/add/NewMemberForm";
 import { addRider } from "@/services/api/members";
 import { generateId } from "@/services/ids";

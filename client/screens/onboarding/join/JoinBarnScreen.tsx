@@ -1,4 +1,3 @@
-import { EarlierSignUpScreen } from "@/screens/onboarding/join/EarlierSignUpScreen";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useController, useForm } from "react-hook-form";
@@ -15,6 +14,7 @@ import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profiles/profile-form"
 import { CodeField } from "@/screens/onboarding/CodeField";
 import { CODE_LENGTH } from "@/screens/onboarding/codes";
 import { ApplicantFields } from "@/screens/onboarding/join/ApplicantFields";
+import { EarlierSignUpScreen } from "@/screens/onboarding/join/EarlierSignUpScreen";
 import { useSignUp } from "@/screens/onboarding/join/useSignUp";
 import { joinBarn } from "@/services/api/sign-up";
 import type { ScreenProps } from "@/types/routes";

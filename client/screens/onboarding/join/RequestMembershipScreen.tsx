@@ -1,4 +1,3 @@
-import { EarlierSignUpScreen } from "@/screens/onboarding/join/EarlierSignUpScreen";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { FormProvider, useForm, useFormState } from "react-hook-form";
@@ -12,6 +11,7 @@ import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { hasErrorCode } from "@/lib/core/api-error";
 import { NEW_PROFILE_VALUES, PROFILE_SCHEMA } from "@/lib/profiles/profile-form";
 import { ApplicantFields } from "@/screens/onboarding/join/ApplicantFields";
+import { EarlierSignUpScreen } from "@/screens/onboarding/join/EarlierSignUpScreen";
 import { useSignUp } from "@/screens/onboarding/join/useSignUp";
 import { requestMembership } from "@/services/api/sign-up";
 import type { ScreenProps } from "@/types/routes";

@@ -1,10 +1,10 @@
-import type { ProfileValues } from "@/lib/profiles/profile-form";
-import { fetchAccountProfiles } from "@/services/api/account";
 import { use, useRef, useState } from "react";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useRuntime } from "@/hooks/useRuntime";
+import type { ProfileValues } from "@/lib/profiles/profile-form";
 import type { SeparateAccountSwitchProps } from "@/screens/onboarding/SeparateAccountSwitch";
+import { fetchAccountProfiles } from "@/services/api/account";
 import type { ApiClient } from "@/services/api/client";
 import { generateId } from "@/services/ids";
 import type { AccountProfile, JoinRequest } from "@/types/api.generated";
