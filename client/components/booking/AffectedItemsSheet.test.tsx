@@ -1,10 +1,20 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
-import { buildBarn, buildBooking, buildGroupClass, buildRecords } from "@/testing/builders";
-import { MONDAY } from "@/testing/dates";
-import { pressButton } from "@/testing/form-actions";
+import { TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
+import {
+  buildBarn,
+  buildBooking,
+  buildGroupClass,
+  buildHorse,
+  buildMetadata,
+  buildPullResponse,
+  buildRecords,
+} from "@/testing/builders";
+import { getInstantInDays, MONDAY, TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
+import { SyncServer } from "@/testing/sync-server";
 
 async function saveDayAway(overrides: Partial<BarnRecords> = {}) {
   const records = buildRecords({
@@ -20,7 +30,7 @@ async function saveDayAway(overrides: Partial<BarnRecords> = {}) {
   await pressButton("Add days");
   await pressButton("Add");
   await pressButton("Save hours");
-  return app;
+  return { ...app, records };
 }
 
 test("lists what a change affects before anything is queued", async () => {
@@ -49,7 +59,12 @@ test("queues the change with one cancellation and its reason", async () => {
     { type: "saveHoursException" },
     {
       type: "cancelBookings",
-      payload: { bookingIds: ["lesson"], groupClassIds: ["class"], reason: "At a show" },
+      payload: {
+        bookingIds: ["lesson"],
+        groupClassIds: ["class"],
+        reason: "At a show",
+        onlyIfInvalid: true,
+      },
     },
   ]);
 });
@@ -59,4 +74,75 @@ test("refuses the save in a paused barn without a review", async () => {
 
   expect(await screen.findByText(/^Not saved\. Barn paused/)).toBeVisible();
   expect(listQueuedDrafts()).toEqual([]);
+});
+
+test("leaves alone a lesson that moves to an open day during the review", async () => {
+  const { runtime, listQueuedDrafts } = await saveDayAway();
+  const bookings = [buildBooking({ id: "lesson", date: TUESDAY })];
+
+  await act(async () =>
+    runtime.findSession("sarah")?.replica.applyPull(buildPullResponse({ revision: 2, bookings })),
+  );
+  await pressButton("Save and cancel it");
+
+  expect(listQueuedDrafts()[1]).toMatchObject({
+    payload: { bookingIds: [], groupClassIds: ["class"] },
+  });
+});
+
+test("claims only the cancellations that the server made", async () => {
+  const { server, setOnline, records } = await saveDayAway();
+  await pressButton("Save and cancel them");
+  new SyncServer(server).records = {
+    ...records,
+    bookings: [buildBooking({ id: "lesson", date: TUESDAY })],
+  };
+
+  await act(async () => setOnline(true));
+
+  expect(await screen.findByText("Saved. 1 class cancelled.")).toBeVisible();
+});
+
+describe("over a lowered limit", () => {
+  function buildTrainingDay(name: string, createdDay: number, updatedDay: number) {
+    return buildBooking({
+      ...TRAINING_DAY_FIELDS,
+      id: `day of ${name}`,
+      horseId: name,
+      horseName: name,
+      createdAt: getInstantInDays(createdDay),
+      updatedAt: getInstantInDays(updatedDay),
+    });
+  }
+
+  async function lowerLimit() {
+    const records = buildRecords({
+      horseLimits: [{ ...buildMetadata(), trainerProfileId: "sarah", perDay: 2 }],
+      horses: ["Atlas", "Willow"].map((name) => buildHorse({ id: name, name })),
+      bookings: [buildTrainingDay("Willow", -2, -2), buildTrainingDay("Atlas", -3, -1)],
+    });
+    const app = await renderApp({
+      profileId: "sarah",
+      records,
+      route: { name: "HorseLimits", params: undefined },
+    });
+    await pressButton("Decrease Horses a day");
+    await pressButton("Save limits");
+    return app;
+  }
+
+  test("preselects the last booked, not the last edited", async () => {
+    await lowerLimit();
+
+    expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent(/^Willow/);
+  });
+
+  test("cancels the booking that the user selects instead", async () => {
+    const { listQueuedDrafts } = await lowerLimit();
+
+    await pressControl("checkbox", /^Atlas/);
+    await pressButton("Save and cancel 1 selected");
+
+    expect(listQueuedDrafts()[1]).toMatchObject({ payload: { bookingIds: ["day of Atlas"] } });
+  });
 });

@@ -1,34 +1,57 @@
 import { type ReactNode, useState } from "react";
 
 import { CancellableItemCard } from "@/components/booking/CancellableItemCard";
+import { CancellationDelayBanner } from "@/components/booking/CancellationDelayBanner";
+import { CancellationOptionRow } from "@/components/booking/CancellationOptionRow";
 import { Button } from "@/components/buttons/Button";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/layout/Sheet";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useAction } from "@/hooks/useAction";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import type { AgendaItem } from "@/lib/bookings/agenda";
+import {
+  type CancellationChoice,
+  resolveCancellationChoice,
+  toggleCancellation,
+} from "@/lib/bookings/cancellation-choice";
 import { summarizeItems } from "@/lib/bookings/descriptions";
+import { previewDrafts } from "@/lib/sync/apply-mutations";
+import type { MutationDraft } from "@/types/mutations";
 
+const TITLE = "Keep or cancel?";
 const PAGE_SIZE = 20;
 
-interface AffectedItemsSheetProps {
+export interface AffectedItemsSheetProps {
+  /** The change under review. */
+  drafts: MutationDraft[];
   items: AgendaItem[];
-  onKeepItems: () => Promise<void>;
-  onCancelItems: (reason: string) => Promise<void>;
+  onSave: (cancelledItems: AgendaItem[], reason: string) => Promise<void>;
   onClose: () => void;
 }
 
 /** Lists what a change would break, and asks whether to keep or cancel it. */
 export function AffectedItemsSheet({
+  drafts,
   items,
-  onKeepItems,
-  onCancelItems,
+  onSave,
   onClose,
 }: AffectedItemsSheetProps): ReactNode {
+  const profile = useProfile();
+  const records = previewDrafts(useRecords(), drafts);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [choice, setChoice] = useState<CancellationChoice>({ cancelledIds: [], keptIds: [] });
+  const selection = resolveCancellationChoice({ profile, records }, useBarnTime(), items, choice);
+  const { options, selectedIds } = selection;
+  const selectedItems = options.filter(({ id }) => selectedIds.includes(id));
+  const visibleOptions = options.slice(0, visibleCount);
+  const hasChoice = selectedItems.length < options.length;
   const {
     control,
     submission: cancelAction,
@@ -36,35 +59,50 @@ export function AffectedItemsSheet({
   } = useTextSheetForm({
     limits: FIELD_LIMITS.CancelBookingsPayload.reason,
     initialText: "",
-    saveText: onCancelItems,
+    saveText: (reason) => onSave(selectedItems, reason),
     onClose,
   });
-  const keepAction = useAction(onKeepItems);
+  const keepAction = useAction(() => onSave([], ""));
   const [verb, pronoun] = items.length === 1 ? ["fits", "it"] : ["fit", "them"];
+  const errorBanner = (
+    <ErrorBanner message={keepAction.errorMessage ?? cancelAction.errorMessage} />
+  );
+  const keepButtonProps = { isPending: keepAction.isPending, onPress: keepAction.run };
 
+  if (items.length === 0) {
+    const saveFooter = (
+      <>
+        {errorBanner}
+        <Button label="Save the change" {...keepButtonProps} />
+      </>
+    );
+    return (
+      <Sheet title={TITLE} footer={saveFooter} onClose={onClose}>
+        <Banner tone="primary" icon="checkmark-circle" message="Every booking fits now." />
+      </Sheet>
+    );
+  }
   const footer = (
     <>
-      <ErrorBanner message={keepAction.errorMessage ?? cancelAction.errorMessage} />
+      {errorBanner}
+      <Button label={`Save and keep ${hasChoice ? "all" : pronoun}`} {...keepButtonProps} />
       <Button
-        label={`Save and keep ${pronoun}`}
-        isPending={keepAction.isPending}
-        onPress={keepAction.run}
-      />
-      <Button
-        label={`Save and cancel ${pronoun}`}
+        label={`Save and cancel ${hasChoice ? `${selectedItems.length} selected` : pronoun}`}
         variant="danger"
+        isDisabled={selectedItems.length === 0}
         isPending={cancelAction.isPending}
         onPress={cancelAction.run}
       />
     </>
   );
   return (
-    <Sheet title="Keep or cancel?" footer={footer} onClose={requestClose}>
+    <Sheet title={TITLE} footer={footer} onClose={requestClose}>
       <Banner
         tone="warning"
         icon="alert-circle-outline"
         message={`${summarizeItems(items)} no longer ${verb} after this change.`}
       />
+      <CancellationDelayBanner />
       <FormTextField
         control={control}
         name="text"
@@ -72,12 +110,27 @@ export function AffectedItemsSheet({
         placeholder="Sent to everyone affected"
         enterKeyHint="done"
       />
-      {items.slice(0, visibleCount).map((item, index) => (
-        <CancellableItemCard key={item.id} item={item} previousItem={items[index - 1]} />
-      ))}
-      {items.length > visibleCount && (
+      {hasChoice && (
+        <Section title="Choose which to cancel">
+          <RowGroup>
+            {visibleOptions.map((item) => (
+              <CancellationOptionRow
+                key={item.id}
+                item={item}
+                isSelected={selectedIds.includes(item.id)}
+                onPress={() => setChoice(toggleCancellation(selection, item.id))}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {!hasChoice &&
+        visibleOptions.map((item, index) => (
+          <CancellableItemCard key={item.id} item={item} previousItem={options[index - 1]} />
+        ))}
+      {options.length > visibleCount && (
         <Button
-          label={`Show more (${items.length - visibleCount} left)`}
+          label={`Show more (${options.length - visibleCount} left)`}
           variant="plain"
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />

@@ -1,4 +1,4 @@
-import { waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { CLASS_DATES, renderClassDetail } from "@/testing/class-builders";
 import { TUESDAY } from "@/testing/dates";
@@ -19,4 +19,13 @@ test.each([
       { type: "cancelBookings", payload: { bookingIds: [], groupClassIds, reason: null } },
     ]),
   );
+});
+
+test("warns that it counts only on arrival when an online phone cannot reach the server", async () => {
+  const { setOnline } = await renderClassDetail("sarah");
+  await act(async () => setOnline(true));
+
+  await pressButton("Cancel class");
+
+  expect(screen.getByText(/^Can’t reach Tackboard\. A cancellation only counts/)).toBeVisible();
 });

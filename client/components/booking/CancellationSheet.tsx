@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
+import { CancellationDelayBanner } from "@/components/booking/CancellationDelayBanner";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { Button } from "@/components/buttons/Button";
 import { FormTextField } from "@/components/forms/FormTextField";
@@ -10,7 +11,6 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { useDeviceState } from "@/hooks/useRuntime";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import { isLateToCancel } from "@/lib/bookings/cancellation";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
@@ -35,7 +35,6 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
   const session = useProfileSession();
   const context = useBookingContext();
   const { records, viewer } = context;
-  const isOnline = useDeviceState((state) => state.isOnline);
   const [scope, setScope] = useState<SeriesScope>("single");
   const isBooking = "kind" in occurrence;
   const candidates: Occurrence[] = isBooking
@@ -88,13 +87,7 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
           message={`It starts in less than ${noticePeriod}, so this counts as a late cancellation.`}
         />
       )}
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="No signal. It only counts once you’re back online."
-        />
-      )}
+      <CancellationDelayBanner />
       {hasFollowingOccurrences(candidates, occurrence) && (
         <SeriesScopeControl scope={scope} onChange={setScope} />
       )}

@@ -38,13 +38,18 @@ export function listClientNames(records: BarnRecords, items: AgendaItem[]): stri
 }
 
 /** One mutation for all `items`, so that the server sends each person one notification. */
-export function buildCancellationDraft(items: AgendaItem[], reason: string): MutationDraft {
+export function buildCancellationDraft(
+  items: AgendaItem[],
+  reason: string,
+  { onlyIfInvalid }: { onlyIfInvalid?: boolean } = {},
+): MutationDraft {
   return {
     type: "cancelBookings",
     payload: {
       bookingIds: items.filter(({ type }) => type === "booking").map(({ id }) => id),
       groupClassIds: items.filter(({ type }) => type === "groupClass").map(({ id }) => id),
       reason: reason || null,
+      onlyIfInvalid,
     },
   };
 }
@@ -61,4 +66,14 @@ export function isLateToCancel(
   const remainingMs = convertToInstantMs(start, timeZone) - convertToInstantMs(now, timeZone);
   // `now` is rounded down to the minute, so equality means that the deadline has just passed.
   return remainingMs <= noticeHours * millisecondsInHour;
+}
+
+/** The cancellation is conditional, since the change can be superseded and a booking can move. */
+export function buildReviewedDrafts(
+  drafts: MutationDraft[],
+  cancelledItems: AgendaItem[],
+  reason: string,
+): MutationDraft[] {
+  if (cancelledItems.length === 0) return drafts;
+  return [...drafts, buildCancellationDraft(cancelledItems, reason, { onlyIfInvalid: true })];
 }

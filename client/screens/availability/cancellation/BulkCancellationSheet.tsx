@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { CancellationDelayBanner } from "@/components/booking/CancellationDelayBanner";
 import { Button } from "@/components/buttons/Button";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/layout/Sheet";
@@ -39,6 +40,7 @@ export function BulkCancellationSheet({
   );
   return (
     <Sheet title="Cancel for everyone?" footer={footer} onClose={requestClose}>
+      <CancellationDelayBanner />
       <FormTextField
         control={control}
         name="text"

@@ -2,14 +2,22 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/messages/Banner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
+import { useRecords } from "@/hooks/useProfileSession";
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 
 export function SavedBanner({ mutationIds, cancelledItems }: SaveResult): ReactNode {
   const mutationStatus = useMutationStatus(mutationIds);
-  const cancellationNote =
-    cancelledItems.length > 0 ? ` ${summarizeItems(cancelledItems)} cancelled.` : "";
+  const { bookings, groupClasses } = useRecords();
+  // The server leaves a selected item booked if it fits by then.
+  const selectedIds = new Set(cancelledItems.map(({ id }) => id));
+  const summary = summarizeItems(
+    [...bookings, ...groupClasses].filter(
+      ({ id, state }) => state === "cancelled" && selectedIds.has(id),
+    ),
+  );
+  const cancellationNote = summary && ` ${summary} cancelled.`;
   switch (mutationStatus) {
     case "unsent":
       return (

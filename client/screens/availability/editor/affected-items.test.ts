@@ -53,7 +53,7 @@ function buildCapacityDraft(capacity: number): MutationDraft {
 
 function buildThreeBookings(overrides: Partial<BookingRecord> = {}) {
   return ["newest", "middle", "oldest"].map((id, index) =>
-    buildBooking({ id, updatedAt: getInstantInDays(-index), ...overrides }),
+    buildBooking({ id, createdAt: getInstantInDays(-index), ...overrides }),
   );
 }
 
@@ -140,14 +140,14 @@ test("a lowered capacity lists only the lessons over it", () => {
 
 test("a lowered capacity keeps a class before an older lesson", () => {
   const groupClasses = [buildGroupClass({ capacity: 4 })];
-  const bookings = [buildBooking({ id: "lesson", updatedAt: getInstantInDays(-9) })];
+  const bookings = [buildBooking({ id: "lesson", createdAt: getInstantInDays(-9) })];
 
   expect(listAffectedIds({ groupClasses, bookings }, buildCapacityDraft(4))).toEqual(["lesson"]);
 });
 
 test("a lesson that another rule lists takes none of the lowered capacity", () => {
   const bookings = [
-    buildBooking({ id: "blocked", updatedAt: getInstantInDays(-9) }),
+    buildBooking({ id: "blocked", createdAt: getInstantInDays(-9) }),
     buildBooking({ start: "10:30", end: "11:30" }),
   ];
 

@@ -58,9 +58,9 @@ export function listAffectedItems(
   return items.filter(({ id }) => affectedIds.has(id));
 }
 
-/** Under a lowered limit, classes are kept first, then the bookings with the oldest `updatedAt`. */
+/** Under a lowered limit, classes are kept first, then the bookings with the oldest `createdAt`. */
 function listEntriesByPriority(items: AgendaItem[]): ScheduleEntry[] {
-  return sortByKey(items, (item) => `${item.type === "booking" ? 1 : 0} ${item.updatedAt}`).map(
+  return sortByKey(items, (item) => `${item.type === "booking" ? 1 : 0} ${item.createdAt}`).map(
     buildItemEntry,
   );
 }

@@ -5,7 +5,7 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/bookings/agenda";
-import { buildCancellationDraft } from "@/lib/bookings/cancellation";
+import { buildReviewedDrafts } from "@/lib/bookings/cancellation";
 import { listAffectedItems } from "@/screens/availability/editor/affected-items";
 import type { MutationDraft } from "@/types/mutations";
 
@@ -20,46 +20,39 @@ interface ReviewedSave {
   reviewSheet: ReactNode;
 }
 
-interface Review {
-  drafts: MutationDraft[];
-  affectedItems: AgendaItem[];
-}
-
 export function useReviewedSave(onSaved: (result: SaveResult) => void): ReviewedSave {
   const session = useProfileSession();
   const records = useRecords();
   const profile = useProfile();
   const now = useBarnTime();
   const hasWriteAccess = useCanWrite();
-  const [review, setReview] = useState<Review>();
+  const [reviewedDrafts, setReviewedDrafts] = useState<MutationDraft[]>();
 
   async function enqueueDrafts(
     drafts: MutationDraft[],
-    cancelledItems: AgendaItem[],
+    cancelledItems: AgendaItem[] = [],
+    reason = "",
   ): Promise<void> {
-    const mutationIds = await session.enqueueMutations(...drafts);
-    setReview(undefined);
+    const mutationIds = await session.enqueueMutations(
+      ...buildReviewedDrafts(drafts, cancelledItems, reason),
+    );
+    setReviewedDrafts(undefined);
     onSaved({ mutationIds, cancelledItems });
   }
 
   async function saveDrafts(drafts: MutationDraft[]): Promise<void> {
     // Without write access the queue refuses the drafts, so there is nothing to review.
     const affectedItems = hasWriteAccess ? listAffectedItems(records, profile, drafts, now) : [];
-    if (affectedItems.length > 0) setReview({ drafts, affectedItems });
-    else await enqueueDrafts(drafts, []);
+    if (affectedItems.length > 0) setReviewedDrafts(drafts);
+    else await enqueueDrafts(drafts);
   }
 
-  const reviewSheet = review && (
+  const reviewSheet = reviewedDrafts && (
     <AffectedItemsSheet
-      items={review.affectedItems}
-      onKeepItems={() => enqueueDrafts(review.drafts, [])}
-      onCancelItems={(reason) =>
-        enqueueDrafts(
-          [...review.drafts, buildCancellationDraft(review.affectedItems, reason)],
-          review.affectedItems,
-        )
-      }
-      onClose={() => setReview(undefined)}
+      drafts={reviewedDrafts}
+      items={listAffectedItems(records, profile, reviewedDrafts, now)}
+      onSave={(cancelledItems, reason) => enqueueDrafts(reviewedDrafts, cancelledItems, reason)}
+      onClose={() => setReviewedDrafts(undefined)}
     />
   );
   return { saveDrafts, reviewSheet };

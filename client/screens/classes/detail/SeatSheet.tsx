@@ -10,6 +10,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
+import { useCancellationDelayWarning } from "@/hooks/useCancellationDelayWarning";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
@@ -60,10 +61,12 @@ export function SeatSheet({
     onClose();
   });
 
+  const delayWarning = useCancellationDelayWarning() ?? "";
   const removal = useAction(async () => {
     const isConfirmed = await services.confirmAction({
       title: `Remove ${name}?`,
-      message: `They lose their spot in ${scopeName}, and anyone waiting may get it.`,
+      message:
+        `They lose their spot in ${scopeName}, and anyone waiting may get it. ${delayWarning}`.trim(),
       confirmLabel: "Remove",
       cancelLabel: "Keep",
     });

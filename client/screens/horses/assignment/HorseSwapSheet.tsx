@@ -1,7 +1,10 @@
 import { type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
-import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
+import {
+  AffectedItemsSheet,
+  type AffectedItemsSheetProps,
+} from "@/components/booking/AffectedItemsSheet";
 import { Button } from "@/components/buttons/Button";
 import { Sheet } from "@/components/layout/Sheet";
 import { Banner } from "@/components/messages/Banner";
@@ -19,11 +22,7 @@ import { formatRelativeDate } from "@/services/locale";
 
 const PAGE_SIZE = 10;
 
-interface HorseSwapSheetProps extends AffectedBookings {
-  onKeepItems: () => Promise<void>;
-  onCancelItems: (reason: string) => Promise<void>;
-  onClose: () => void;
-}
+type HorseSwapSheetProps = Omit<AffectedItemsSheetProps, "items"> & AffectedBookings;
 
 /** Offers another horse for each affected lesson, then asks whether to keep or cancel the others. */
 export function HorseSwapSheet({
@@ -31,12 +30,12 @@ export function HorseSwapSheet({
   onClose,
   ...decisionProps
 }: HorseSwapSheetProps): ReactNode {
-  const { items, onKeepItems } = decisionProps;
+  const { items, onSave } = decisionProps;
   const now = useBarnTime();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [isDecisionOpen, setIsDecisionOpen] = useState(false);
   const { assignHorse, resultBanner } = useHorseAssignment();
-  const saveAction = useAction(onKeepItems);
+  const saveAction = useAction(() => onSave([], ""));
 
   const footer = (
     <>

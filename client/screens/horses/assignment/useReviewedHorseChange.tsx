@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from "react";
 
-import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
+import {
+  AffectedItemsSheet,
+  type AffectedItemsSheetProps,
+} from "@/components/booking/AffectedItemsSheet";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { isLessonItem } from "@/lib/bookings/agenda";
-import { buildCancellationDraft } from "@/lib/bookings/cancellation";
+import { buildReviewedDrafts } from "@/lib/bookings/cancellation";
 import { findAffectedBookings } from "@/screens/horses/affected-bookings";
 import { HorseSwapSheet } from "@/screens/horses/assignment/HorseSwapSheet";
 import type { MutationDraft } from "@/types/mutations";
@@ -47,14 +50,14 @@ export function useReviewedHorseChange(horseId: string, onSaved: () => void): Re
     // Derived on each render, so that a swapped lesson leaves the list and is never cancelled.
     const { items, busyCount } = findAffectedBookings(horseId, drafts, context);
     const sheetProps = {
+      drafts,
       items,
-      onKeepItems: () => enqueueDrafts(drafts),
-      onCancelItems: (reason: string) =>
-        enqueueDrafts([...drafts, buildCancellationDraft(items, reason)]),
+      onSave: (cancelledItems, reason) =>
+        enqueueDrafts(buildReviewedDrafts(drafts, cancelledItems, reason)),
       onClose: closeReview,
-    };
+    } satisfies AffectedItemsSheetProps;
     if (hasSwapStep) return <HorseSwapSheet {...sheetProps} busyCount={busyCount} />;
-    return items.length > 0 && <AffectedItemsSheet {...sheetProps} />;
+    return <AffectedItemsSheet {...sheetProps} />;
   }
 
   return { saveDrafts, reviewSheet: review && renderSheet(review) };
