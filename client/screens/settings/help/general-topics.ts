@@ -14,12 +14,12 @@ export const OFFLINE_TOPIC: HelpTopic = {
     {
       question: "What does “Not sent yet” mean?",
       answer:
-        "The barn hasn’t received that change, so the time isn’t yours for certain. The label goes away once the change has arrived.",
+        "The barn hasn’t received that change, so the time isn’t yours for certain. A cancellation, too, only counts once it arrives. Home shows how many changes are waiting: tap View to see or discard them.",
     },
     {
       question: "What if someone takes the same time?",
       answer:
-        "The booking that reaches the barn first stands. The other is cancelled, and whoever made it is told why and offered the nearest free times.",
+        "The booking that reaches the barn first stands. The other isn’t booked, and whoever made it is told why and offered the nearest free times.",
     },
     {
       question: "What if two people edit the same thing?",
