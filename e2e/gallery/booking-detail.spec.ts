@@ -93,7 +93,11 @@ test("unsaved changes", async ({ openPhone, server }) => {
   await expect(phone.getText("All caught up")).toBeVisible();
   await captureScreen(phone, "booking-detail/unsaved-client-empty");
 
-  await createLesson(server, barn, { start: "13:00", end: "14:00" });
+  await createLesson(server, barn, {
+    start: "13:00",
+    end: "14:00",
+    replacesBookingId: refusedLesson.id,
+  });
   await phone.openRoute({ name: "BookingDetail", params: { bookingId: refusedLesson.id } });
   await expect(phone.getText(/^New booking/)).toBeVisible();
   await captureScreen(phone, "booking-detail/lesson-client-rebooked");

@@ -59,6 +59,13 @@ export class Phone {
     );
   }
 
+  /** Lets the server handle the next request to `path`, whose response then never arrives. */
+  loseNextResponse(path: string) {
+    return this.page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+  }
+
   changeDevSettings(settings: Partial<DevSettings>) {
     return this.page.evaluate((changes) => window.tackboard?.devStore.setState(changes), settings);
   }
