@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 
+import { startReportingLocale } from "@/services/notifications/email-locale";
 import { startOpeningMessages, startShowingMessages } from "@/services/notifications/messages";
 import { startSchedulingReminders } from "@/services/notifications/reminders";
 import { startClearingPhotoCache } from "@/services/photo-cache";
@@ -51,6 +52,7 @@ export function startLifecycle(runtime: Runtime): () => void {
     startShowingMessages(runtime),
     startOpeningMessages(runtime),
     startSchedulingReminders(runtime),
+    startReportingLocale(runtime),
     startClearingPhotoCache(runtime),
     startSyncing(runtime),
   ];

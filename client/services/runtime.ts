@@ -212,11 +212,13 @@ export class Runtime {
     if (session.accountId === this.deletingAccountId) return this.removeProfile(session);
     const { profile, records } = session.store.getState();
     const { id, displayName, role } = profile;
+    // Before the removal, which can erase the account's token.
+    const notice = await this.accounts.findDeletionNotice(session.accountId, id);
     await this.removeProfile(session);
     // The profiles of one barn or account are deleted at the same moment.
     await this.deletedProfilesMutex.runExclusive(() => {
       const { deletedProfiles } = this.store.getState().preferences;
-      const deletedProfile = { id, displayName, role, barnName: records.barn.name };
+      const deletedProfile = { id, displayName, role, barnName: records.barn.name, notice };
       return this.updatePreferences({ deletedProfiles: [...deletedProfiles, deletedProfile] });
     });
   }

@@ -39,7 +39,7 @@ export interface TokenStore {
   deleteItem: (key: string) => Promise<void>;
 }
 
-export type BillingPlan = "barnMonthly" | "barnYearly" | "memberMonthly" | "memberYearly";
+export type BillingPlan = NonNullable<SubscriptionStatus["plan"]>;
 
 /** Each call rejects if the store fails or cannot be reached. */
 export interface Billing {

@@ -14,9 +14,11 @@ async function reportStatus(
 ): Promise<ReportOutcome> {
   if (!status.active || !status.expiresAt) return "inactive";
   const { records, profile } = session.store.getState();
-  const { subscriptionExpiresAt } = getSubscriber(records.barn, profile);
-  if (subscriptionExpiresAt && Date.parse(subscriptionExpiresAt) >= Date.parse(status.expiresAt)) {
-    return "unchanged";
+  const { subscriptionExpiresAt, subscriptionPlan } = getSubscriber(records.barn, profile);
+  if (subscriptionExpiresAt) {
+    const addedMs = Date.parse(status.expiresAt) - Date.parse(subscriptionExpiresAt);
+    const isSamePlan = !status.plan || status.plan === subscriptionPlan;
+    if (addedMs < 0 || (addedMs === 0 && isSamePlan)) return "unchanged";
   }
   await putSubscription(session.api, session.profileId, status);
   await session.requestSync();
@@ -30,7 +32,8 @@ export async function purchasePlan(
   plan: BillingPlan,
 ): Promise<ReportOutcome> {
   const outcome = await reportStatus(session, await billing.getStatus());
-  return outcome === "recorded" ? outcome : reportStatus(session, await billing.purchase(plan));
+  if (outcome === "recorded") return outcome;
+  return reportStatus(session, { plan, ...(await billing.purchase(plan)) });
 }
 
 export async function restorePurchase(

@@ -2,10 +2,13 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Profile } from "@/lib/core/records";
 import type { ProfileState, ProfileStore } from "@/stores/profile-store";
+import type { AccountNoticeRecord } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
 
 export interface DeletedProfile extends Pick<Profile, "id" | "displayName" | "role"> {
   barnName: string;
+  /** The server's explanation, if the profile was deleted with its barn. */
+  notice?: AccountNoticeRecord;
 }
 
 /** The settings of this phone, shared by its profiles. */

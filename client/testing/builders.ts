@@ -25,6 +25,7 @@ function buildTrial() {
     accessEndsAt: trialEndsAt,
     subscriptionActive: false,
     subscriptionExpiresAt: null,
+    subscriptionPlan: null,
   };
 }
 

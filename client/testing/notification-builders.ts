@@ -10,6 +10,7 @@ export function buildNotification(overrides: Partial<NotificationRecord> = {}): 
     type: "trialEnding",
     title: "Free trial ends soon",
     body: "Subscribe to keep booking.",
+    bodyParts: null,
     subjectType: "subscription",
     subjectId: "emma",
     createdAt: getInstantInDays(0),

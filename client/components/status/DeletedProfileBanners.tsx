@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/messages/Banner";
+import { AnnouncedText } from "@/components/base/AnnouncedText";
+import { Box } from "@/components/base/Box";
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import { TextButton } from "@/components/buttons/TextButton";
+import { IconTile } from "@/components/images/IconTile";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
 import { isBarnProfile } from "@/lib/permissions";
 import { removeRecord } from "@/lib/sync/list-edits";
@@ -8,7 +13,7 @@ import type { DeletedProfile } from "@/stores/device-store";
 
 function describeDeletion({ displayName, role, barnName }: DeletedProfile): string {
   const subject = isBarnProfile({ role }) ? barnName : `${displayName}’s profile at ${barnName}`;
-  return `${subject} has been deleted, so it’s no longer on this phone.`;
+  return `${subject} has been deleted, so it’s no longer on this phone. If you were paying for it, cancel in your phone’s app store.`;
 }
 
 /** Shows a notice for each profile that the server deleted. */
@@ -20,13 +25,24 @@ export function DeletedProfileBanners(): ReactNode {
     void runtime.updatePreferences({ deletedProfiles: removeRecord(deletedProfiles, profileId) });
   }
 
-  return deletedProfiles.map((profile) => (
-    <Banner
-      key={profile.id}
-      tone="warning"
-      icon="person-remove-outline"
-      message={describeDeletion(profile)}
-      action={{ label: "Dismiss", onPress: () => dismissNotice(profile.id) }}
-    />
-  ));
+  if (deletedProfiles.length === 0) return null;
+  return (
+    <Box gap="m">
+      {deletedProfiles.map((profile) => (
+        <Card key={profile.id} gap="s">
+          <Box flexDirection="row" alignItems="center" gap="m">
+            <IconTile icon="trash-outline" tone="warning" />
+            <Box flex={1}>
+              <Text variant="strong">{profile.notice?.title ?? "Profile deleted"}</Text>
+              <Text variant="secondary">For {profile.displayName}</Text>
+            </Box>
+            <TextButton label="Dismiss" onPress={() => dismissNotice(profile.id)} />
+          </Box>
+          <AnnouncedText variant="secondary" color="text">
+            {profile.notice?.body ?? describeDeletion(profile)}
+          </AnnouncedText>
+        </Card>
+      ))}
+    </Box>
+  );
 }

@@ -1,3 +1,4 @@
+import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { NotificationRecord } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
 
@@ -16,6 +17,18 @@ export interface PushMessage {
 
 export interface Reminder extends PushMessage {
   triggerAtMs: number;
+}
+
+/** Gives the server's wording with this phone's date format and clock. */
+export function formatNotificationBody(
+  { body, bodyParts }: NotificationRecord,
+  { formatDate, formatTime }: DateFormatter,
+): string {
+  const texts = bodyParts?.map(({ type, value }) => {
+    if (type === "date") return formatDate(value, "short");
+    return type === "time" ? formatTime(value) : value;
+  });
+  return texts?.join("") ?? body;
 }
 
 export function getSubjectRoute({ subjectType, subjectId }: NotificationSubject): StackRoute {

@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { type ApiClient, readValidBody } from "@/services/api/client";
 import type {
+  AccountLocale,
+  AccountNoticeRecord,
   AccountProfile,
   AccountRecord,
   EmailVerification,
@@ -51,6 +53,16 @@ export async function updateAccount(
   request: UpdateAccountRequest,
 ): Promise<AccountRecord> {
   return (await api.patch<AccountRecord>("/account", request)).data;
+}
+
+export async function putAccountLocale(api: ApiClient, locale: AccountLocale): Promise<void> {
+  await api.put("/account/locale", locale);
+}
+
+export async function fetchAccountNotices(api: ApiClient): Promise<AccountNoticeRecord[]> {
+  // The erasure of a deleted profile waits for this request.
+  const options = { "axios-retry": { retries: 0 } };
+  return (await api.get<AccountNoticeRecord[]>("/account/notices", options)).data;
 }
 
 export async function revokeToken(api: ApiClient): Promise<void> {

@@ -49,4 +49,7 @@ export const MIGRATIONS = [
      'serverErrorCount', 0
    );
    ALTER TABLE mutations DROP COLUMN outcome`,
+  addRecordFields("barn", { subscriptionPlan: null }),
+  addRecordFields("profiles", { subscriptionPlan: null }),
+  addRecordFields("notifications", { bodyParts: null }),
 ];

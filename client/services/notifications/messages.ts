@@ -2,7 +2,12 @@ import { StackActions } from "@react-navigation/native";
 
 import { DISCARD_CONFIRMATION } from "@/constants/confirmations";
 import { sortByKey } from "@/lib/core/collections";
-import { getSubjectRoute, type NotificationSubject } from "@/lib/notifications/messages";
+import {
+  formatNotificationBody,
+  getSubjectRoute,
+  type NotificationSubject,
+} from "@/lib/notifications/messages";
+import { dateFormatter } from "@/services/locale";
 import { navigationRef } from "@/services/navigation-ref";
 import type { Runtime } from "@/services/runtime";
 import { subscribeToProfiles } from "@/stores/device-store";
@@ -25,7 +30,8 @@ export function startShowingMessages({ services, store }: Runtime): () => void {
   return subscribeToProfiles(store, (state, previousState) => {
     if (!store.getState().preferences.notificationsEnabled) return;
     for (const notification of listNewNotifications(state, previousState)) {
-      const { id, title, body, profileId, subjectType, subjectId } = notification;
+      const { id, title, profileId, subjectType, subjectId } = notification;
+      const body = formatNotificationBody(notification, dateFormatter);
       const subject = { profileId, subjectType, subjectId };
       void services.localNotifications.showMessage({ id, title, body, subject });
     }

@@ -1,7 +1,7 @@
-import { addMonths, subDays } from "date-fns";
+import { addMonths, max, subDays } from "date-fns";
 
 import { ApiError } from "@/lib/core/api-error";
-import type { Billing } from "@/services/services";
+import type { Billing, BillingPlan } from "@/services/services";
 import type { SubscriptionStatus } from "@/types/api.generated";
 
 import { devStore } from "../dev-store";
@@ -17,12 +17,16 @@ export function createFakeBilling(profileId: string): Billing {
     return statusesByProfileId.get(profileId) ?? { active: false, expiresAt: null };
   }
 
-  function completeTransaction(monthCount: number): Promise<SubscriptionStatus> {
+  function completeTransaction(plan?: BillingPlan): Promise<SubscriptionStatus> {
     const { billingOutcome } = devStore.getState();
     if (billingOutcome === "active") {
+      const previousStatus = statusesByProfileId.get(profileId);
+      const periodEnd = addMonths(Date.now(), plan?.endsWith("Yearly") ? 12 : 1);
       statusesByProfileId.set(profileId, {
         active: true,
-        expiresAt: addMonths(Date.now(), monthCount).toISOString(),
+        // A change to a shorter plan keeps the time that was paid for.
+        expiresAt: max([periodEnd, previousStatus?.expiresAt ?? 0]).toISOString(),
+        plan: plan ?? previousStatus?.plan,
       });
     } else if (billingOutcome === "expired") {
       statusesByProfileId.set(profileId, {
@@ -35,7 +39,7 @@ export function createFakeBilling(profileId: string): Billing {
 
   return {
     getStatus,
-    purchase: (plan) => completeTransaction(plan.endsWith("Yearly") ? 12 : 1),
-    restore: () => completeTransaction(1),
+    purchase: completeTransaction,
+    restore: completeTransaction,
   };
 }

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import MISSING, AwareDatetime, Field
 
 from tackboard.barns.fields import CategoryName, TimeZoneName, WebsiteUrl
+from tackboard.core.billing import BillingPlan
 from tackboard.core.schemas import LongText, Name, RequestModel, ResponseModel, ShortText
 from tackboard.models.barns import BarnState
 from tackboard.profiles.schemas import ProfileRecord
@@ -43,6 +44,7 @@ class BarnRecord(BarnCard):
     trial_ends_at: AwareDatetime
     subscription_active: bool
     subscription_expires_at: AwareDatetime | None
+    subscription_plan: BillingPlan | None
     access_ends_at: AwareDatetime
     join_code: str | None
     updated_at: AwareDatetime

@@ -1,7 +1,7 @@
 """A phone's purchase report, and the interface that verifies it."""
 
 from datetime import datetime
-from typing import Protocol
+from typing import Literal, Protocol
 from uuid import UUID
 
 from pydantic import AwareDatetime, ValidationInfo, field_validator
@@ -9,12 +9,15 @@ from pydantic import AwareDatetime, ValidationInfo, field_validator
 from tackboard.core.errors import ApiError
 from tackboard.core.schemas import RequestModel, check_date_bounds
 
+BillingPlan = Literal["barnMonthly", "barnYearly", "memberMonthly", "memberYearly"]
+
 
 class SubscriptionStatus(RequestModel):
     """The result of the phone's `Billing` interface."""
 
     active: bool
     expires_at: AwareDatetime | None
+    plan: BillingPlan | None = None
 
     @field_validator("expires_at")
     @classmethod

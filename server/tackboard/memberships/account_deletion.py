@@ -18,8 +18,10 @@ from tackboard.models import (
     Profile,
     SignInCode,
 )
+from tackboard.notifications.notices import delete_account_messages
 from tackboard.notifications.service import erase_profile_notifications
 from tackboard.permissions import can_manage_barn
+from tackboard.subscriptions.messages import announce_deletion
 from tackboard.transactions.rows import list_rows, resync_rows
 from tackboard.transactions.transaction import Transaction
 from tackboard.transactions.writes import BarnWrite, ProfileWrite, build_profile_write, lock_barn
@@ -41,6 +43,7 @@ def delete_account(transaction: Transaction, account: Account) -> None:
         delete_account_from_barn(lock_barn(transaction, barn_id), account)
     transaction.session.execute(delete(Delegate).where(Delegate.account_id == account.id))
     transaction.session.execute(delete(SignInCode).where(SignInCode.email == account.email))
+    delete_account_messages(transaction.session, account)
     account.email = None
     account.is_deleted = True
 
@@ -62,6 +65,7 @@ def delete_account_from_barn(write: BarnWrite, account: Account) -> None:
 
 
 def delete_barn(write: BarnWrite) -> None:
+    announce_deletion(write)
     write.discard_photo(write.barn.cover_photo_id)
     for horse in list_rows(write, Horse):
         write.discard_photo(horse.photo_id)

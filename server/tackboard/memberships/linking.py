@@ -40,6 +40,7 @@ from tackboard.permissions import (
 )
 from tackboard.profiles.assignments import find_assignment, set_client_trainer
 from tackboard.profiles.service import require_state
+from tackboard.subscriptions.purchases import transfer_purchase
 from tackboard.subscriptions.states import store_derived_state
 from tackboard.transactions.rows import delete_rows, get_row, list_rows, resync_rows
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
@@ -200,8 +201,6 @@ def transfer_subscription(write: ProfileWrite, old_profile: Profile, new_profile
         old_profile.covered_by_barn = False
         new_profile.covered_by_barn = True
         new_profile.trial_ends_at = None
-    if old_profile.subscription_expires_at is not None:
-        new_profile.extend_subscription(old_profile.subscription_expires_at)
-        old_profile.subscription_expires_at = None
+    transfer_purchase(source=old_profile, target=new_profile)
     store_derived_state(new_profile, write.now)
     store_derived_state(old_profile, write.now)

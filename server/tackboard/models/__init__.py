@@ -19,12 +19,13 @@ from tackboard.models.busy_times import MirroredBusyTime
 from tackboard.models.delegates import Delegate, Invitation
 from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
-from tackboard.models.notifications import Notification, PendingEmail
+from tackboard.models.notifications import AccountNotice, Notification, PendingEmail
 from tackboard.models.profiles import Assignment, Profile
 from tackboard.models.sync import ProcessedMutation
 
 __all__ = [
     "Account",
+    "AccountNotice",
     "Assignment",
     "AuthSession",
     "Barn",

@@ -22,7 +22,10 @@ NotificationType = Literal[
     "membershipRejected",
     "membershipRemoved",
     "profileTransferred",
+    "trainerChanged",
     "trialEnding",
+    "barnPaused",
+    "barnResumed",
 ]
 # The only types that a pending, rejected or removed profile receives.
 OWN_MEMBERSHIP_TYPES: tuple[NotificationType, ...] = (
@@ -50,13 +53,28 @@ class Notification(DeletableBarnRow):
     created_at: Mapped[datetime]
 
 
+class AccountNotice(Base):
+    """A message about a profile that was deleted together with its inbox."""
+
+    __tablename__ = "account_notices"
+
+    account_id: Mapped[UUID] = mapped_column(
+        ForeignKey("accounts.id", ondelete="CASCADE"), index=True
+    )
+    profile_id: Mapped[UUID]
+    title: Mapped[str]
+    # Holds the date and time tags of `tackboard.notifications.markup`.
+    body: Mapped[str]
+    created_at: Mapped[datetime]
+
+
 class PendingEmail(Base):
     """One reader's copy of a message, until it is sent."""
 
     __tablename__ = "pending_emails"
 
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"))
-    # None for an email that must outlast its barn.
+    # None for the email of an `AccountNotice`.
     notification_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("notifications.id", ondelete="CASCADE"), index=True
     )

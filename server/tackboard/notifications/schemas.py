@@ -1,11 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, field_validator
+from pydantic import AwareDatetime, Field, computed_field, field_serializer
 
-from tackboard.core.schemas import RequestModel, SyncedRecord
+from tackboard.core.schemas import RequestModel, ResponseModel, SyncedRecord
 from tackboard.models.notifications import NotificationType, SubjectType
 from tackboard.notifications.formatting import ReaderFormat, format_body
+from tackboard.notifications.markup import BodyPart, parse_body
 
 
 class NotificationRecord(SyncedRecord):
@@ -19,10 +20,23 @@ class NotificationRecord(SyncedRecord):
     subject_id: UUID
     created_at: AwareDatetime
 
-    @field_validator("body")
-    @classmethod
-    def apply_default_format(cls, body: str) -> str:
+    @field_serializer("body")
+    def apply_default_format(self, body: str) -> str:
         return format_body(body, ReaderFormat())
+
+    @computed_field
+    def body_parts(self) -> list[BodyPart] | None:
+        """`body` with its dates and times unformatted; null if it has none."""
+        parts = parse_body(self.body)
+        return parts if any(part.type != "text" for part in parts) else None
+
+
+class AccountNoticeRecord(ResponseModel):
+    id: UUID
+    profile_id: UUID
+    title: str
+    body: str
+    created_at: AwareDatetime
 
 
 class AccountLocale(RequestModel):

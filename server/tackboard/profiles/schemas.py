@@ -2,6 +2,7 @@ from uuid import UUID
 
 from pydantic import MISSING, AwareDatetime
 
+from tackboard.core.billing import BillingPlan
 from tackboard.core.schemas import Name, RequestModel, ResponseModel, SyncedRecord
 from tackboard.models.profiles import ProfileState, Role
 
@@ -28,6 +29,7 @@ class ProfileRecord(ProfileSummary):
     trial_ends_at: AwareDatetime | None
     subscription_active: bool
     subscription_expires_at: AwareDatetime | None
+    subscription_plan: BillingPlan | None
     access_ends_at: AwareDatetime | None
     updated_at: AwareDatetime
 

@@ -14,6 +14,7 @@ from tackboard.models import Barn, Profile
 from tackboard.models.profiles import MEMBER_STATES
 from tackboard.notifications.markup import embed_date
 from tackboard.notifications.service import Message, send_messages
+from tackboard.subscriptions.service import update_state
 from tackboard.subscriptions.states import store_derived_state
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.transaction import open_transaction
@@ -54,7 +55,7 @@ def list_due_barn_ids(session: Session, now: datetime) -> list[UUID]:
 def build_stale_state_condition(model: SubscriberModel, now: datetime) -> ColumnElement[bool]:
     """Match the rows that `store_derived_state` would change because time has passed."""
     has_trial_ended = model.trial_ends_at <= now
-    is_unsubscribed = func.coalesce(model.subscription_expires_at <= now, True)
+    is_unsubscribed = func.coalesce(model.select_subscription_end() <= now, True)
     return or_(
         and_(model.state.in_(["trial", "trialFaceToFace"]), has_trial_ended),
         and_(model.state == "active", has_trial_ended, is_unsubscribed),
@@ -68,14 +69,14 @@ def build_reminder_condition(model: SubscriberModel, now: datetime) -> ColumnEle
         ~model.is_trial_reminder_sent,
         model.trial_ends_at > now,
         model.trial_ends_at <= now + TRIAL_REMINDER_LEAD_TIME,
-        func.coalesce(model.subscription_expires_at <= model.trial_ends_at, True),
+        func.coalesce(model.select_subscription_end() <= model.trial_ends_at, True),
         # A subscription would give the member of an expired barn nothing.
         Barn.state != "expired",
     )
 
 
 def store_state_changes(write: BarnWrite) -> None:
-    store_derived_state(write.barn, write.now)
+    update_state(write, write.barn)
     for profile in write.session.scalars(select(Profile).where(Profile.barn_id == write.barn.id)):
         store_derived_state(profile, write.now)
 

@@ -6,15 +6,11 @@ from uuid import UUID
 from tackboard.core.billing import SubscriptionStatus
 from tackboard.core.errors import ApiError, NotFoundError
 from tackboard.models import Barn, Profile
-from tackboard.permissions import can_manage_barn
-from tackboard.subscriptions.states import store_derived_state
+from tackboard.subscriptions.messages import announce_pause, announce_renewal
+from tackboard.subscriptions.purchases import record_purchase
+from tackboard.subscriptions.states import get_subscriber, store_derived_state
 from tackboard.transactions.transaction import Transaction
 from tackboard.transactions.writes import BarnWrite, ProfileWrite, lock_barn
-
-
-def get_subscriber(write: BarnWrite, profile: Profile) -> Barn | Profile:
-    """Return the row that holds the trial and subscription of `profile`."""
-    return write.barn if can_manage_barn(profile) else profile
 
 
 def lock_subscriber(transaction: Transaction, profile_id: UUID) -> tuple[BarnWrite, Barn | Profile]:
@@ -24,22 +20,22 @@ def lock_subscriber(transaction: Transaction, profile_id: UUID) -> tuple[BarnWri
         raise NotFoundError(Profile, profile_id)
     write = lock_barn(transaction, profile.barn_id)
     transaction.session.refresh(profile)
-    return write, get_subscriber(write, profile)
+    return write, get_subscriber(write.barn, profile)
 
 
 def record_verified_status(write: ProfileWrite, status: SubscriptionStatus) -> None:
-    """Never shorten the subscription, because a phone may report an outdated purchase."""
-    subscriber = get_subscriber(write, write.actor)
+    subscriber = get_subscriber(write.barn, write.actor)
     if status.active and status.expires_at is not None:
-        subscriber.extend_subscription(status.expires_at)
-    store_derived_state(subscriber, write.now)
+        record_purchase(subscriber, expires_at=status.expires_at, plan=status.plan, now=write.now)
+    update_state(write, subscriber)
 
 
 def set_subscription_end(
     write: BarnWrite, subscriber: Barn | Profile, expires_at: datetime
 ) -> None:
     subscriber.subscription_expires_at = expires_at
-    store_derived_state(subscriber, write.now)
+    subscriber.credited_until = None
+    update_state(write, subscriber)
 
 
 def set_trial_end(write: BarnWrite, subscriber: Barn | Profile, ends_at: datetime) -> None:
@@ -47,4 +43,15 @@ def set_trial_end(write: BarnWrite, subscriber: Barn | Profile, ends_at: datetim
         raise ApiError("invalid_state", f"profile {subscriber.id} has no trial")
     subscriber.trial_ends_at = ends_at
     subscriber.is_trial_reminder_sent = False
+    update_state(write, subscriber)
+
+
+def update_state(write: BarnWrite, subscriber: Barn | Profile) -> None:
+    """Store the state of `subscriber`, and tell the members if that pauses or reopens the barn."""
+    was_paused = write.barn.state == "expired"
     store_derived_state(subscriber, write.now)
+    is_paused = write.barn.state == "expired"
+    if is_paused and not was_paused:
+        announce_pause(write)
+    elif was_paused and not is_paused:
+        announce_renewal(write)

@@ -5,6 +5,12 @@ from datetime import datetime
 from tackboard.models import Barn, Profile
 from tackboard.models.barns import BarnState
 from tackboard.models.profiles import ProfileState
+from tackboard.permissions import can_manage_barn
+
+
+def get_subscriber(barn: Barn, profile: Profile) -> Barn | Profile:
+    """Return the row that holds the trial and subscription of `profile`."""
+    return barn if can_manage_barn(profile) else profile
 
 
 def derive_barn_state(barn: Barn, now: datetime) -> BarnState:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
-from tackboard.models import Barn, Notification, ProcessedMutation, Profile
+from tackboard.models import AccountNotice, Barn, Notification, ProcessedMutation, Profile
 from tackboard.notifications.service import erase_notifications
 from tackboard.sync.pull import MAX_REVISION_GAP
 from tackboard.transactions.transaction import open_transaction
@@ -22,6 +22,7 @@ def prune_obsolete_rows(collaborators: Collaborators) -> None:
     expire_notifications(collaborators)
     with open_transaction(collaborators) as transaction:
         delete_notification_tombstones(transaction.session)
+        delete_expired_notices(transaction.session)
         delete_results_of_removed_profiles(transaction.session)
 
 
@@ -45,6 +46,11 @@ def delete_notification_tombstones(session: Session) -> None:
             Notification.is_deleted, Notification.revision <= barn_revision - MAX_REVISION_GAP
         )
     )
+
+
+def delete_expired_notices(session: Session) -> None:
+    cutoff = get_current_instant() - NOTIFICATION_LIFETIME
+    session.execute(delete(AccountNotice).where(AccountNotice.created_at <= cutoff))
 
 
 def delete_results_of_removed_profiles(session: Session) -> None:

@@ -5,7 +5,7 @@ from tackboard.notifications.markup import embed_date, embed_time
 from tests.support.accounts import EMAIL
 from tests.support.dates import TOMORROW
 from tests.support.notifications import notify_profile
-from tests.support.records import list_notification_bodies
+from tests.support.records import list_notification_bodies, pull_values
 from tests.support.responses import list_invalid_fields
 
 BODY = f"On {embed_date(TOMORROW)} at {embed_time('16:00')}."
@@ -46,6 +46,20 @@ def test_pulled_body_has_the_default_format(barn):
     notify_profile(barn, barn.client, BODY)
 
     assert list_notification_bodies(barn.client) == ["On Tue, Jan 12 at 4:00 PM."]
+
+
+def test_pulled_parts_leave_the_format_to_the_phone(barn):
+    notify_profile(barn, barn.client, BODY)
+
+    [parts] = pull_values(barn.client, "notifications", "bodyParts")
+
+    assert [(part["type"], part["value"]) for part in parts] == [
+        ("text", "On "),
+        ("date", "2027-01-12"),
+        ("text", " at "),
+        ("time", "16:00"),
+        ("text", "."),
+    ]
 
 
 @pytest.mark.parametrize("language_tag", ["", "en_US", "../en", "e" * 101])

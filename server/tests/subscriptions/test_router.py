@@ -1,15 +1,16 @@
 from dataclasses import replace
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
 from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tests.support.dates import PAID_UNTIL, START_INSTANT
-from tests.support.memberships import create_listed_barn
+from tests.support.memberships import create_listed_barn, post_decision
 from tests.support.responses import get_error, list_invalid_fields
 
 EXPIRES_AT = "2027-04-11T13:00:00Z"
+EXPIRES_AT_PLUS_TRIAL = "2027-05-11T13:00:00Z"
 
 
 class FakeSubscriptionVerifier:
@@ -48,7 +49,7 @@ def test_verified_status_is_stored_instead_of_the_report(barn, verifier):
 
     response = report_subscription(barn.client, expiresAt="2099-01-01T00:00:00Z")
 
-    assert response.json()["profile"]["accessEndsAt"] == EXPIRES_AT
+    assert response.json()["profile"]["accessEndsAt"] == EXPIRES_AT_PLUS_TRIAL
 
 
 @pytest.mark.parametrize(
@@ -67,7 +68,7 @@ def test_barn_that_pays_during_its_trial_stays_in_trial(barn, verifier):
     assert (record["state"], record["listed"], record["accessEndsAt"]) == (
         "trial",
         False,
-        EXPIRES_AT,
+        EXPIRES_AT_PLUS_TRIAL,
     )
 
 
@@ -113,7 +114,7 @@ def test_access_ends_with_the_subscription_without_the_job(
 ):
     report_subscription(barn.owner)
 
-    clock.move_to(PAID_UNTIL + timedelta(seconds=offset_seconds))
+    clock.move_to(PAID_UNTIL + TRIAL_DURATION + timedelta(seconds=offset_seconds))
 
     assert attempt_write(barn.owner).status_code == expected_status
 
@@ -140,3 +141,55 @@ def test_invalid_expiry_returns_422(barn, verifier, expires_at):
     response = report_subscription(barn.client, expiresAt=expires_at)
 
     assert list_invalid_fields(response) == ["expiresAt"]
+
+
+@pytest.mark.parametrize(
+    ("reports", "expected_end_day"),
+    [
+        pytest.param([(0, 31)], 61, id="bought on the first day"),
+        pytest.param([(20, 51)], 61, id="bought with ten days left"),
+        pytest.param([(40, 71)], 71, id="bought after the trial"),
+        pytest.param([(0, 31), (10, 31)], 61, id="restored"),
+        pytest.param([(0, 31), (31, 59)], 89, id="renewed"),
+        pytest.param([(0, 31), (45, 59)], 89, id="renewal reported late"),
+        pytest.param([(0, 31), (51, 82)], 92, id="bought again with ten free days left"),
+        pytest.param([(0, 31), (70, 101)], 101, id="bought again after the free days"),
+    ],
+)
+def test_unused_trial_days_are_added_once(barn, verifier, clock, reports, expected_end_day):
+    for report_day, expiry_day in reports:
+        clock.move_to(START_INSTANT + timedelta(days=report_day))
+        expires_at = START_INSTANT + timedelta(days=expiry_day)
+        response = report_subscription(barn.client, expiresAt=expires_at.isoformat())
+
+    access_ends_at = datetime.fromisoformat(response.json()["profile"]["accessEndsAt"])
+    assert access_ends_at == START_INSTANT + timedelta(days=expected_end_day)
+
+
+def test_barn_stays_listed_during_its_added_days(api, barn, verifier, clock, collaborators):
+    report_subscription(barn.owner)
+    clock.move_to(PAID_UNTIL + timedelta(days=1))
+
+    store_due_state_changes(collaborators)
+
+    assert barn.owner.pull_changes()["barn"]["state"] == "active"
+    assert [card["id"] for card in api.get("/barns").json()["items"]] == [barn.id]
+
+
+def test_report_changes_the_plan_without_a_new_expiry(barn, verifier):
+    report_subscription(barn.client, plan="memberYearly")
+
+    profile = report_subscription(barn.client, plan="memberMonthly").json()["profile"]
+
+    assert profile["subscriptionPlan"] == "memberMonthly"
+
+
+def test_linking_carries_the_plan_and_the_added_days(barn, verifier):
+    report_subscription(barn.client, plan="memberYearly")
+
+    profile = post_decision(
+        barn.owner, "link", barn.add_client(), linkedFromProfileId=barn.client.id
+    ).json()
+
+    assert profile["subscriptionPlan"] == "memberYearly"
+    assert profile["accessEndsAt"] == EXPIRES_AT_PLUS_TRIAL

@@ -55,3 +55,17 @@ test("opens the subject of a tapped message", async () => {
 
   expect(screen.getByRole("heading", { name: "Subscription" })).toBeVisible();
 });
+
+test("formats a message's dates and times on the phone", async () => {
+  await renderInbox(
+    buildNotification({
+      bodyParts: [
+        { type: "date", value: "2027-01-12" },
+        { type: "text", value: " at " },
+        { type: "time", value: "16:00" },
+      ],
+    }),
+  );
+
+  expect(screen.getByText("Tue, Jan 12 at 4:00 PM")).toBeVisible();
+});

@@ -7,10 +7,12 @@ import { MailboxScene } from "@/components/illustrations/MailboxScene";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { DeletedProfileBanners } from "@/components/status/DeletedProfileBanners";
 import { useBarnTime } from "@/hooks/useClock";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { useDeviceState } from "@/hooks/useRuntime";
 import { type BarnTime, convertToBarnTime } from "@/lib/core/barn-time";
 import { sortByKey } from "@/lib/core/collections";
 import { getSubjectRoute } from "@/lib/notifications/messages";
@@ -40,6 +42,8 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactNode {
   const refreshControl = useRefreshControl();
   const notifications = sortByKey(records.notifications, ({ createdAt }) => createdAt).reverse();
   const readAtMs = useReadMarker(notifications[0]);
+  const hasNotices = useDeviceState(({ preferences }) => preferences.deletedProfiles.length > 0);
+  const hasMessages = notifications.length > 0 || hasNotices;
   // Called only for rendered rows, because time zone conversions are slow on Hermes.
   const getCreationTime = ({ createdAt }: NotificationRecord): BarnTime =>
     convertToBarnTime(Date.parse(createdAt), records.barn.timeZone);
@@ -66,12 +70,13 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactNode {
   }
 
   return (
-    <Screen title="Inbox" subtitle={displayName} hasOwnScrolling={notifications.length > 0}>
-      {notifications.length > 0 ? (
+    <Screen title="Inbox" subtitle={displayName} hasOwnScrolling={hasMessages}>
+      {hasMessages ? (
         <ScreenList
           data={notifications}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => renderNotification(item, index)}
+          ListHeaderComponent={hasNotices ? <DeletedProfileBanners /> : null}
           refreshControl={refreshControl}
         />
       ) : (

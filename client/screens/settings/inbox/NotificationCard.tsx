@@ -5,7 +5,8 @@ import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { IconTile } from "@/components/images/IconTile";
-import { formatTime } from "@/services/locale";
+import { formatNotificationBody } from "@/lib/notifications/messages";
+import { dateFormatter, formatTime } from "@/services/locale";
 import type { NotificationRecord } from "@/types/api.generated";
 
 type TileProps = ComponentProps<typeof IconTile>;
@@ -24,7 +25,10 @@ const TILES_BY_TYPE: Record<NotificationRecord["type"], TileProps> = {
   membershipRejected: { icon: "hand-left-outline", tone: "danger" },
   membershipRemoved: { icon: "person-remove-outline", tone: "danger" },
   profileTransferred: { icon: "key-outline", tone: "class" },
+  trainerChanged: { icon: "school-outline", tone: "class" },
   trialEnding: { icon: "hourglass-outline", tone: "warning" },
+  barnPaused: { icon: "pause-circle-outline", tone: "danger" },
+  barnResumed: { icon: "play-circle-outline", tone: "primary" },
 };
 // A newer server can send a type that this release does not know.
 const UNKNOWN_TYPE_TILE: TileProps = { icon: "notifications-outline", tone: "neutral" };
@@ -38,11 +42,13 @@ interface NotificationCardProps {
 }
 
 export function NotificationCard({
-  notification: { type, title, body },
+  notification,
   time,
   isUnread,
   onPress,
 }: NotificationCardProps): ReactNode {
+  const { type, title } = notification;
+  const body = formatNotificationBody(notification, dateFormatter);
   return (
     <Touchable
       aria-label={`${isUnread ? "Unread. " : ""}${title}, ${formatTime(time)}. ${body}`}

@@ -5,20 +5,21 @@ import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { IconTile } from "@/components/images/IconTile";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
+import { joinDetails } from "@/lib/core/text";
+import type { BillingPeriod } from "@/screens/settings/subscription/summary";
 
 const PLAN_OPTIONS = [
   { label: "Monthly", description: "Renews every month", icon: "today-outline" },
   { label: "Yearly", description: "Renews once a year", icon: "calendar-outline" },
 ] as const;
 
-export type BillingPeriod = (typeof PLAN_OPTIONS)[number]["label"];
-
 interface PlanChoiceProps {
   period: BillingPeriod;
+  currentPeriod: BillingPeriod | undefined;
   onChange: (period: BillingPeriod) => void;
 }
 
-export function PlanChoice({ period, onChange }: PlanChoiceProps): ReactNode {
+export function PlanChoice({ period, currentPeriod, onChange }: PlanChoiceProps): ReactNode {
   return (
     <Section title="Plans">
       <RowGroup>
@@ -27,7 +28,7 @@ export function PlanChoice({ period, onChange }: PlanChoiceProps): ReactNode {
             key={label}
             role="radio"
             label={label}
-            description={description}
+            description={joinDetails(label === currentPeriod && "Current plan", description)}
             leading={<IconTile icon={icon} />}
             isSelected={label === period}
             onPress={() => onChange(label)}

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { ApiError } from "@/lib/core/api-error";
-import { buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
+import { buildBarn, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { getInstantInDays } from "@/testing/dates";
 import { createFakePhone } from "@/testing/fake-phone";
 import type { FakeServer } from "@/testing/fake-server";
@@ -15,10 +15,11 @@ const INACTIVE_STATUS = { active: false, expiresAt: null };
 
 /** Makes the server record Emma's report, and send the result with the next pull. */
 function acceptReports(server: FakeServer) {
-  server.setRoute(REPORT_ROUTE, ({ body: { expiresAt } }) => {
+  server.setRoute(REPORT_ROUTE, ({ body: { expiresAt, plan } }) => {
     const profile = buildProfile({
       id: "emma",
       subscriptionExpiresAt: expiresAt,
+      subscriptionPlan: plan,
       accessEndsAt: expiresAt,
     });
     server.setRoute("GET /sync", () => buildPullResponse({ revision: 2, profiles: [profile] }));
@@ -53,7 +54,7 @@ test("shows the subscription after a purchase", async () => {
 
   await pressButton("Subscribe monthly");
 
-  expect(await screen.findByText(/Active until Feb 11, 2027/)).toBeVisible();
+  expect(await screen.findByText(/Active until Feb 11, 2027 on the monthly plan/)).toBeVisible();
 });
 
 test("lets a subscriber change plan", async () => {
@@ -151,5 +152,35 @@ test.each([{ state: "pending" }, { coveredByBarn: true }] as const)(
     await renderApp({ profileId: "emma", route, records });
 
     expect(screen.queryByRole("button", { name: /^Subscribe/ })).toBeNull();
+  },
+);
+
+test("does not sell the current plan again", async () => {
+  const { server } = await renderOnline();
+  acceptReports(server);
+  await pressButton("Subscribe monthly");
+
+  await pressButton("Change plan");
+  await userEvent.press(screen.getByRole("radio", { name: /Current plan/ }));
+
+  expect(screen.getByRole("button", { name: "Your current plan" })).toBeDisabled();
+});
+
+test.each([
+  { profileId: "emma", isConfirmed: false, purchaseCount: 0 },
+  { profileId: "emma", isConfirmed: true, purchaseCount: 1 },
+  { profileId: "owner", isConfirmed: false, purchaseCount: 1 },
+])(
+  "in a paused barn, $profileId makes $purchaseCount purchases if a warning gives $isConfirmed",
+  async ({ profileId, isConfirmed, purchaseCount }) => {
+    const phone = await createFakePhone({ isOnline: true });
+    phone.services.confirmAction.mockResolvedValue(isConfirmed);
+    phone.billing.purchase.mockResolvedValue(INACTIVE_STATUS);
+    const records = buildRecords({ barn: buildBarn({ state: "expired" }) });
+    await renderApp({ profileId, route, records, phone });
+
+    await pressButton("Subscribe monthly");
+
+    expect(phone.billing.purchase).toHaveBeenCalledTimes(purchaseCount);
   },
 );

@@ -11,9 +11,13 @@ import { useDeviceState } from "@/hooks/useRuntime";
 import { isMember } from "@/lib/core/selectors";
 import { getSubscriber, isBarnProfile } from "@/lib/permissions";
 import { BenefitList } from "@/screens/settings/subscription/BenefitList";
-import { type BillingPeriod, PlanChoice } from "@/screens/settings/subscription/PlanChoice";
+import { PlanChoice } from "@/screens/settings/subscription/PlanChoice";
 import { SubscriptionCard } from "@/screens/settings/subscription/SubscriptionCard";
-import { describeSubscription } from "@/screens/settings/subscription/summary";
+import {
+  type BillingPeriod,
+  describeSubscription,
+  findBillingPeriod,
+} from "@/screens/settings/subscription/summary";
 import { useStoreTransaction } from "@/screens/settings/subscription/useStoreTransaction";
 import type { ScreenProps } from "@/types/routes";
 
@@ -27,11 +31,18 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
   const transaction = useStoreTransaction(() => setIsChangingPlan(false));
   const plan = `${isBarnProfile(profile) ? "barn" : "member"}${period}` as const;
   const canSubscribe = isMember(profile) && !profile.coveredByBarn;
-  const { subscriptionExpiresAt } = getSubscriber(barn, profile);
+  const subscriber = getSubscriber(barn, profile);
+  const { subscriptionExpiresAt } = subscriber;
   const isSubscribed = subscriptionExpiresAt ? Date.parse(subscriptionExpiresAt) > nowMs : false;
+  const currentPeriod = isSubscribed ? findBillingPeriod(subscriber) : undefined;
   const arePlansShown = canSubscribe && (!isSubscribed || isChangingPlan);
   const hasStatus = !isOnline || Boolean(transaction.notice ?? transaction.errorMessage);
   const hasFooter = arePlansShown || (canSubscribe && hasStatus);
+
+  function startPlanChange(): void {
+    setPeriod(currentPeriod === "Monthly" ? "Yearly" : "Monthly");
+    setIsChangingPlan(true);
+  }
 
   const footer = (
     <>
@@ -44,8 +55,10 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
       )}
       {arePlansShown && (
         <Button
-          label={`Subscribe ${period.toLowerCase()}`}
-          isDisabled={!isOnline}
+          label={
+            period === currentPeriod ? "Your current plan" : `Subscribe ${period.toLowerCase()}`
+          }
+          isDisabled={!isOnline || period === currentPeriod}
           isPending={transaction.pendingRequest === plan}
           onPress={() => transaction.sendRequest(plan)}
         />
@@ -55,10 +68,12 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
   return (
     <Screen title="Subscription" subtitle={profile.displayName} footer={hasFooter && footer}>
       <SubscriptionCard {...describeSubscription(barn, profile, nowMs)} barnName={barn.name} />
-      {arePlansShown && <PlanChoice period={period} onChange={setPeriod} />}
+      {arePlansShown && (
+        <PlanChoice period={period} currentPeriod={currentPeriod} onChange={setPeriod} />
+      )}
       <BenefitList role={profile.role} />
       {canSubscribe && !arePlansShown && (
-        <Button label="Change plan" variant="tinted" onPress={() => setIsChangingPlan(true)} />
+        <Button label="Change plan" variant="tinted" onPress={startPlanChange} />
       )}
       {canSubscribe && (
         <Button

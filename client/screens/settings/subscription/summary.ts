@@ -8,6 +8,14 @@ export interface SubscriptionSummary {
   message: string;
 }
 
+export type BillingPeriod = "Monthly" | "Yearly";
+
+/** Returns undefined for a subscription that was not bought in the app. */
+export function findBillingPeriod({ subscriptionPlan }: Barn | Profile): BillingPeriod | undefined {
+  if (!subscriptionPlan) return undefined;
+  return subscriptionPlan.endsWith("Yearly") ? "Yearly" : "Monthly";
+}
+
 /** Formats the barn's date at `instant`; returns undefined unless `instant` is in the future. */
 function formatFutureDate(
   instant: string | null | undefined,
@@ -64,12 +72,14 @@ export function describeSubscription(
     const benefit = isBarn ? "keep your barn running and get it listed" : "keep booking";
     return {
       title: `${formatCount(access.daysLeft, "free day")} left`,
-      message: `Your free month ends on ${accessEndDate}. Subscribe to ${benefit}. You keep your free days.`,
+      message: `Your free month ends on ${accessEndDate}. Subscribe to ${benefit}. Your unused free days are added to the time you buy.`,
     };
   }
-  if (!trialEndDate) return { title: "Subscribed", message: `Active until ${accessEndDate}.` };
+  const period = findBillingPeriod(subscriber);
+  const status = `Active until ${accessEndDate}${period ? ` on the ${period.toLowerCase()} plan` : ""}.`;
+  if (!trialEndDate) return { title: "Subscribed", message: status };
   const trialNote = isBarn
     ? `Your barn joins the barn list on ${trialEndDate}, when its free month ends.`
     : `Your free month runs until ${trialEndDate}.`;
-  return { title: "Subscribed", message: `Active until ${accessEndDate}. ${trialNote}` };
+  return { title: "Subscribed", message: `${status} ${trialNote}` };
 }

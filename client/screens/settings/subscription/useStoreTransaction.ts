@@ -2,8 +2,10 @@ import { type ComponentProps, useState } from "react";
 
 import type { Banner } from "@/components/messages/Banner";
 import { useAction } from "@/hooks/useAction";
-import { useProfileSession } from "@/hooks/useProfileSession";
+import { useAccess } from "@/hooks/useClock";
+import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
+import { isBarnProfile } from "@/lib/permissions";
 import type { BillingPlan } from "@/services/services";
 import { purchasePlan, type ReportOutcome, restorePurchase } from "@/services/subscriptions";
 
@@ -39,9 +41,23 @@ interface StoreTransaction {
 /** Runs one purchase or restore at a time for the active profile. */
 export function useStoreTransaction(onPurchased: () => void): StoreTransaction {
   const session = useProfileSession();
-  const { createBilling } = useServices();
+  const profile = useProfile();
+  const { barn } = useRecords();
+  const access = useAccess();
+  const { createBilling, confirmAction } = useServices();
   const [lastRequest, setLastRequest] = useState<StoreRequest>();
   const [notice, setNotice] = useState<Notice>();
+
+  async function confirmPurchase(): Promise<boolean> {
+    if (access.status !== "barn_expired" || isBarnProfile(profile)) return true;
+    return confirmAction({
+      title: `${barn.name} is paused`,
+      message:
+        "You’d start paying now, but you can’t book until the barn renews. Your subscription doesn’t restart it.",
+      confirmLabel: "Subscribe anyway",
+      cancelLabel: "Not now",
+    });
+  }
 
   const action = useAction(async (request: StoreRequest) => {
     setLastRequest(request);
@@ -49,7 +65,12 @@ export function useStoreTransaction(onPurchased: () => void): StoreTransaction {
     const billing = createBilling(session.profileId);
     if (request === "restore") {
       setNotice(NOTICES[await restorePurchase(session, billing)]);
-    } else if ((await purchasePlan(session, billing, request)) === "recorded") {
+      return;
+    }
+    if (
+      (await confirmPurchase()) &&
+      (await purchasePlan(session, billing, request)) === "recorded"
+    ) {
       setNotice(NOTICES.recorded);
       onPurchased();
     }
