@@ -4,6 +4,7 @@ import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import type { ColorName } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useBooking } from "@/hooks/useHistory";
 import { useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
@@ -95,11 +96,11 @@ function ValueComparison({ mutation, unit, isPulled }: ValueComparisonProps): Re
           typeof date === "string" && !fields.includes("date") && formatDate(date, "short"),
         )}
       </Text>
-      <ValueTile label="Yours" value={formatUnitValue(records, unit, ownValues)} tone="neutral" />
+      <ValueTile label="Yours" value={formatUnitValue(records, unit, ownValues)} color="primary" />
       <ValueTile
         label={joinDetails("Kept", authorName)}
         value={isPulled ? formatUnitValue(records, unit, keptValues) : "Not on this phone yet"}
-        tone="primary"
+        color="secondaryText"
       />
     </Box>
   );
@@ -108,20 +109,21 @@ function ValueComparison({ mutation, unit, isPulled }: ValueComparisonProps): Re
 interface ValueTileProps {
   label: string;
   value: string;
-  tone: "neutral" | "primary";
+  color: ColorName;
 }
 
-function ValueTile({ label, value, tone }: ValueTileProps): ReactNode {
+function ValueTile({ label, value, color }: ValueTileProps): ReactNode {
   return (
     <Box
       accessible
       aria-label={`${label}: ${value}`}
-      backgroundColor={`${tone}Tint`}
+      borderWidth={1.5}
+      borderColor="border"
       borderRadius="card"
       paddingHorizontal="m"
       paddingVertical="s"
     >
-      <Text variant="label" color={tone}>
+      <Text variant="label" color={color}>
         {label}
       </Text>
       <Text selectable>{value}</Text>

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from tackboard.bookings.cancellation import cancel_rows
 from tackboard.bookings.messages import build_move_messages
-from tackboard.bookings.placement import Placement
+from tackboard.bookings.placement import build_placement
 from tackboard.bookings.roster import remove_waitlist_entries, resync_waitlist_entries
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
 from tackboard.core.errors import ApiError, InvalidFieldError
@@ -98,7 +98,7 @@ def transfer_trainer_records(write: ProfileWrite, trainer: Profile, replacement:
         if isinstance(row, GroupClass) or row.client_profile_id != trainer.id
     ]
     change = {"trainer_profile_id": replacement.id}
-    placements = {row: Placement.model_validate(row).model_copy(update=change) for row in rows}
+    placements = {row: build_placement(row, change) for row in rows}
     send_messages(write, build_move_messages(write, write.actor, placements))
     for row in rows:
         row.trainer_profile_id = replacement.id

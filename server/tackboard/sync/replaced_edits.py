@@ -36,7 +36,6 @@ def notify_replaced_authors(write: ProfileWrite) -> None:
         [
             build_message(write, author, collisions)
             for author, collisions in collisions_by_author.items()
-            if author is not write.actor
         ],
     )
 
@@ -55,9 +54,16 @@ def build_message(write: ProfileWrite, author: Profile, collisions: Sequence[Col
     if len(quotes) > MAX_QUOTE_COUNT:
         quotes[MAX_QUOTE_COUNT:] = [f"and {len(quotes) - MAX_QUOTE_COUNT} more"]
     description, subject = describe_subject(write, author, collisions)
+    values = "; ".join(quotes)
+    if not values.endswith((".”", "!”", "?”")):
+        values += "."
+    if author is write.actor:
+        # Everyone who shares the profile reads this, including the person who replaced the value.
+        body = f"Two phones with this profile changed {description}. The first had set {values}"
+        return Message(author, "editReplaced", "An edit was replaced", body, subject)
     body = (
         f"{mention_profile(write.actor)} changed {description} before seeing your edit. "
-        f"You had set {'; '.join(quotes)}."
+        f"You had set {values}"
     )
     return Message(author, "editReplaced", "Your edit was replaced", body, subject)
 

@@ -22,5 +22,5 @@ class EditLog:
     is_superseded: bool = False
     # The stored values were edited later, and stay.
     kept: list[Collision] = field(default_factory=list)
-    # Another profile wrote the stored values after `base_revision`, and they were overwritten.
+    # Someone else wrote the stored values after `base_revision`, and they were overwritten.
     replaced: list[Collision] = field(default_factory=list)

@@ -121,16 +121,19 @@ def merge_values(
 
 
 def is_unseen_by_actor(write: ProfileWrite, version: FieldVersion) -> bool:
-    return (
-        write.base_revision is not None
-        and version.revision > write.base_revision
-        and version.profile_id != write.actor.id
-    )
+    """A profile's holder and each of its delegates are different people."""
+    if write.base_revision is None or version.revision <= write.base_revision:
+        return False
+    author = (version.profile_id, version.delegate_account_id)
+    return author != (write.actor.id, write.delegate_account_id)
 
 
 def build_version(write: ProfileWrite) -> FieldVersion:
     return FieldVersion(
-        updated_at=write.updated_at, revision=write.barn.revision, profile_id=write.actor.id
+        updated_at=write.updated_at,
+        revision=write.barn.revision,
+        profile_id=write.actor.id,
+        delegate_account_id=write.delegate_account_id,
     )
 
 

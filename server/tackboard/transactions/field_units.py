@@ -54,6 +54,7 @@ class FieldVersion(BaseModel):
     updated_at: datetime
     revision: int = 0
     profile_id: UUID | None = None
+    delegate_account_id: UUID | None = None
 
 
 def list_units(row: EditableRow, values: FieldValues) -> list[FieldUnit]:
@@ -85,4 +86,6 @@ def get_version(row: EditableRow, unit_name: str) -> FieldVersion:
 
 def set_version(row: EditableRow, unit_name: str, version: FieldVersion) -> None:
     # A new dict, because the ORM does not detect a change inside a JSON value.
-    row.field_versions = row.field_versions | {unit_name: version.model_dump(mode="json")}
+    row.field_versions = row.field_versions | {
+        unit_name: version.model_dump(mode="json", exclude_none=True)
+    }

@@ -5,6 +5,7 @@ from datetime import date, timedelta
 import pytest
 
 from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
+from tests.support.delegates import add_delegate
 from tests.support.payloads import build_rest_period
 from tests.support.records import apply_mutation, create_horse, get_revision
 from tests.support.rows import store_lesson
@@ -81,6 +82,18 @@ def test_replacing_an_own_value_sends_no_message(barn, horse):
         )
 
     assert list_messages(barn.trainer) == []
+
+
+def test_value_that_a_delegate_replaces_is_quoted_to_the_shared_profile(barn, horse):
+    delegate = add_delegate(barn.owner)
+    base_revision = get_revision(barn)
+    apply_mutation(barn.owner, "saveHorse", horse | {"notes": "Bucks!"})
+
+    apply_mutation(delegate, "saveHorse", horse | {"notes": "Shy"}, baseRevision=base_revision)
+
+    assert get_body(barn.owner) == (
+        "Two phones with this profile changed Biscuit. The first had set the notes to “Bucks!”"
+    )
 
 
 def test_removed_author_gets_no_message(barn, horse):
