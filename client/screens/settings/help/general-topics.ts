@@ -48,7 +48,7 @@ export const SUBSCRIPTION_TOPIC: HelpTopic = {
     {
       question: "When does the free month start?",
       answer:
-        "A barn’s 30 days start when it is created. A trainer’s or client’s start when the barn lets them in. You can book and change everything during that time.",
+        "A barn’s 30 days start when it is created. A trainer’s or client’s start when the barn lets them in. You can book and change everything during that time. If you subscribe early, your unused free days are added to the time you buy.",
     },
     {
       question: "Who needs a subscription?",
@@ -68,7 +68,7 @@ export const SUBSCRIPTION_TOPIC: HelpTopic = {
     {
       question: "What does “Barn paused” mean?",
       answer:
-        "The barn’s own subscription has ended, so nobody there can book or change anything. Nothing is deleted, and it all comes back when the barn renews.",
+        "The barn’s own subscription has ended, so nobody there can book or change anything. Nothing is deleted, and it all comes back when the barn renews. Your own subscription keeps running meanwhile, unless you cancel it.",
     },
     {
       question: "How do I cancel or restore?",
@@ -97,7 +97,7 @@ export const PRIVACY_TOPIC: HelpTopic = {
     {
       question: "Who sees my name, horses and email?",
       answer:
-        "Members of your barn see your name, your role and the state of your membership. Only you, the trainers and the barn see your horses. Nobody at the barn sees your email: we use it for sign-in codes and, unless you turn them off, updates.",
+        "Members of your barn see your name, your role and the state of your membership. A client sees other clients only once the barn has given them a trainer. Only you, the trainers and the barn see your horses. Nobody at the barn sees your email: we use it for sign-in codes and, unless you turn them off, updates.",
     },
     {
       question: "What is public?",
@@ -116,7 +116,7 @@ export const PRIVACY_TOPIC: HelpTopic = {
     {
       question: "How do I erase my data?",
       answer:
-        "In Settings, removing a profile erases its copy on this phone. Deleting your account erases your email, names, notes and photos, and cancels your upcoming bookings. Past ones stay with the barn under “Former member”. If you own a barn, it is deleted too.",
+        "In Settings, removing a profile erases its copy on this phone. Deleting your account erases your email, your and your horses’ names, your notes and photos, and the messages that mention you. It cancels your upcoming bookings. Past ones stay with the barn under “Former member”. If you own a barn, it is deleted too.",
     },
   ],
 };
