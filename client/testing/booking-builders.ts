@@ -43,6 +43,10 @@ export function buildClosedDate(date: string): HoursExceptionRecord {
   };
 }
 
+export function buildDayAway(date: string): HoursExceptionRecord {
+  return { ...buildClosedDate(date), trainerProfileId: "sarah" };
+}
+
 /** Bookings of the weekly series "series". Each one's id is its date. */
 export function buildSeries(dates: string[], overrides: Partial<BookingRecord> = {}) {
   return dates.map((date) =>

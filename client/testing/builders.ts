@@ -130,13 +130,22 @@ export function buildBooking(overrides: Partial<BookingRecord> = {}): BookingRec
     cancelledAt: null,
     cancelledBy: null,
     isLateCancellation: false,
+    cancellationCause: null,
+    horseProblemCode: null,
+    keptProblemCodes: [],
     replacesBookingId: null,
     ...overrides,
   };
 }
 
 export function buildGroupClass(overrides: Partial<GroupClassRecord> = {}): GroupClassRecord {
-  return { ...buildScheduledFields(), title: "Pony club", capacity: 4, ...overrides };
+  return {
+    ...buildScheduledFields(),
+    title: "Pony club",
+    capacity: 4,
+    keptProblemCodes: [],
+    ...overrides,
+  };
 }
 
 export function buildWeekly(weekdays: number[], start: string, end: string) {

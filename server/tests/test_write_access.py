@@ -55,6 +55,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
         "saveHorseLimitOverride",
         "saveHoursException",
         "saveTrainerHours",
+        "keepScheduleProblems",
         "setAttendance",
         "updateGroupClasses",
     ],

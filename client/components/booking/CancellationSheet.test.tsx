@@ -5,9 +5,9 @@ import { TUESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";
 
 test.each([
-  ["This one", "Cancel this class", [TUESDAY]],
-  ["This and following", "Cancel 2 classes", CLASS_DATES],
-])("cancels whole classes in the scope %j", async (scopeName, buttonName, groupClassIds) => {
+  ["This one", "Cancel this class", [TUESDAY], "barn"],
+  ["This and following", "Cancel 2 classes", CLASS_DATES, "seriesEnd"],
+])("cancels whole classes in the scope %j", async (scopeName, buttonName, groupClassIds, cause) => {
   const { listQueuedDrafts } = await renderClassDetail("sarah");
 
   await pressButton("Cancel class");
@@ -16,7 +16,7 @@ test.each([
 
   await waitFor(() =>
     expect(listQueuedDrafts()).toEqual([
-      { type: "cancelBookings", payload: { bookingIds: [], groupClassIds, reason: null } },
+      { type: "cancelBookings", payload: { bookingIds: [], groupClassIds, cause, reason: null } },
     ]),
   );
 });

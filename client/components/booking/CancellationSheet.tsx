@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
+import { CancellationCauseChoice } from "@/components/booking/CancellationCauseChoice";
 import { CancellationDelayBanner } from "@/components/booking/CancellationDelayBanner";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { Button } from "@/components/buttons/Button";
@@ -12,6 +13,7 @@ import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
+import { type CancellationDecision, getCauseFields } from "@/lib/bookings/cancellation";
 import { isLateToCancel } from "@/lib/bookings/cancellation";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
 import {
@@ -22,6 +24,7 @@ import {
 } from "@/lib/bookings/series";
 import { formatCount } from "@/lib/core/text";
 import { listManagedClasses } from "@/lib/group-classes/roster";
+import { isStaffForBooking } from "@/lib/permissions";
 import { formatDate, formatStart } from "@/services/locale";
 
 interface CancellationSheetProps {
@@ -36,6 +39,8 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
   const context = useBookingContext();
   const { records, viewer } = context;
   const [scope, setScope] = useState<SeriesScope>("single");
+  const isStaff = isStaffForBooking(viewer, occurrence);
+  const [decision, setDecision] = useState<CancellationDecision>(isStaff ? "barn" : "riderInTime");
   const isBooking = "kind" in occurrence;
   const candidates: Occurrence[] = isBooking
     ? records.bookings
@@ -51,7 +56,7 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
     const idLists = isBooking ? { bookingIds: ids } : { bookingIds: [], groupClassIds: ids };
     await session.enqueueMutations({
       type: "cancelBookings",
-      payload: { ...idLists, reason: reason || null },
+      payload: { ...idLists, ...getCauseFields(scope, decision), reason: reason || null },
     });
   }
 
@@ -90,6 +95,9 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
       <CancellationDelayBanner />
       {hasFollowingOccurrences(candidates, occurrence) && (
         <SeriesScopeControl scope={scope} onChange={setScope} />
+      )}
+      {isBooking && isStaff && scope === "single" && (
+        <CancellationCauseChoice booking={occurrence} decision={decision} onChange={setDecision} />
       )}
       <FormTextField control={control} name="text" label="Reason (optional)" enterKeyHint="done" />
     </Sheet>

@@ -2,7 +2,7 @@ import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { groupByKey } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords } from "@/lib/core/records";
-import { listBookableTrainers, listVenues } from "@/lib/core/selectors";
+import { isClosedProfile, listBookableTrainers, listVenues } from "@/lib/core/selectors";
 import type { NewBooking } from "@/types/api.generated";
 import type { GroupClassDetails } from "@/types/mutations";
 
@@ -48,11 +48,13 @@ export function buildSchedule(records: BarnRecords): Schedule {
     ...records.busyBookings.map(buildBookingEntry),
     ...records.groupClasses.filter(({ state }) => state === "booked").map(buildGroupClassEntry),
   ];
+  const formerMemberIds = new Set(records.profiles.filter(isClosedProfile).map(({ id }) => id));
   return {
     ...records,
     barnWeekly: records.barnHours?.weekly ?? [],
     trainers: listBookableTrainers(records),
     venues: listVenues(records),
+    horses: records.horses.filter(({ ownerProfileId }) => !formerMemberIds.has(ownerProfileId)),
     entriesByDate: groupByKey(entries, ({ date }) => date),
   };
 }

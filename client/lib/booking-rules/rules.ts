@@ -39,6 +39,9 @@ export function findBookingConflict(
   if (isOutsideBookingWindow(entry, context)) return "outside_booking_window";
   const resourceConflict = entry.kind !== "seat" && findResourceConflict(entry, others, schedule);
   if (resourceConflict) return resourceConflict;
+  const isClientSeat = entry.kind === "seat" && !context.isStaff;
+  const signUpConflict = isClientSeat && findSignUpConflict(entry, schedule);
+  if (signUpConflict) return signUpConflict;
   if (entry.kind === "seat" && isClassFull(entry, others)) return "class_full";
   if (isClientBusy(entry, others)) return "client_busy";
   const horseConflict = findHorseConflict(entry, schedule);
@@ -49,11 +52,15 @@ export function findBookingConflict(
   return null;
 }
 
-export function findHorseConflict(entry: ScheduleEntry, schedule: Schedule): ConflictCode | null {
+export function findHorseConflict(
+  entry: ScheduleEntry,
+  schedule: Schedule,
+  dayEntries = listEntries(schedule, entry.date),
+): Extract<ConflictCode, `horse_${string}`> | null {
   if (entry.horseId === null) return null;
   const horse = findById(schedule.horses, entry.horseId);
   if (!horse || isHorseResting(schedule, horse.id, entry.date)) return "horse_unavailable";
-  const others = listOtherEntries(entry, schedule).filter(({ horseId }) => horseId === horse.id);
+  const others = dayEntries.filter(({ id, horseId }) => horseId === horse.id && id !== entry.id);
   if (entry.kind === "training") {
     return others.some(({ kind }) => kind === "training") ? "horse_busy" : null;
   }
@@ -63,6 +70,10 @@ export function findHorseConflict(entry: ScheduleEntry, schedule: Schedule): Con
     return "horse_lesson_limit_reached";
   }
   return null;
+}
+
+export function isHorseCode(code: string): boolean {
+  return code.startsWith("horse_");
 }
 
 /** Returns the dates that a calendar offers for a booking. */
@@ -105,11 +116,21 @@ function findResourceConflict(
   if (!isVenueAvailable(entry, schedule)) return "venue_unavailable";
   if (entry.kind === "training") return null;
   const concurrentEntries = listConcurrentEntries(entry, others);
-  if (concurrentEntries.some((other) => other.trainerProfileId === entry.trainerProfileId)) {
-    return "trainer_busy";
-  }
+  if (isTrainerBusy(entry, concurrentEntries)) return "trainer_busy";
   if (isVenueFull(entry, concurrentEntries, schedule)) return "venue_full";
   return null;
+}
+
+/** Closes a class that cannot be held to clients; one kept outside the hours stays open. */
+export function findSignUpConflict(entry: ScheduleEntry, schedule: Schedule): ConflictCode | null {
+  if (listBarnIntervals(schedule, entry.date).length === 0) return "barn_closed";
+  const trainer = findById(schedule.trainers, entry.trainerProfileId);
+  if (!trainer || isTrainerAway(schedule, trainer.id, entry.date)) return "trainer_unavailable";
+  return isVenueAvailable(entry, schedule) ? null : "venue_unavailable";
+}
+
+export function isTrainerBusy(entry: ScheduleEntry, concurrentEntries: ScheduleEntry[]): boolean {
+  return concurrentEntries.some((other) => other.trainerProfileId === entry.trainerProfileId);
 }
 
 export function listConcurrentEntries(
@@ -181,7 +202,7 @@ export function isClientBusy(entry: ScheduleEntry, others: ScheduleEntry[]): boo
   );
 }
 
-function isTrainingLimitReached(
+export function isTrainingLimitReached(
   entry: ScheduleEntry,
   others: ScheduleEntry[],
   schedule: Schedule,

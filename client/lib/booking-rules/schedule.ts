@@ -32,7 +32,7 @@ type RuleRecords = Pick<
   | "horseRestPeriods"
 >;
 
-/** Holds no deleted record, no cancelled entry, and only trainers who take bookings. */
+/** Holds nothing deleted or cancelled, no former member's horse, and only bookable trainers. */
 export interface Schedule extends RuleRecords {
   barnWeekly: WeeklyRange[];
   trainers: Profile[];

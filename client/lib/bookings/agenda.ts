@@ -70,6 +70,16 @@ export function buildItemEntry(item: AgendaItem): ScheduleEntry {
   return item.type === "booking" ? buildBookingEntry(item) : buildGroupClassEntry(item);
 }
 
+export function splitItemIds(items: AgendaItem[]): {
+  bookingIds: string[];
+  groupClassIds: string[];
+} {
+  return {
+    bookingIds: items.filter(({ type }) => type === "booking").map(({ id }) => id),
+    groupClassIds: items.filter(({ type }) => type === "groupClass").map(({ id }) => id),
+  };
+}
+
 export function hasEnded({ date, end }: Timing, now: BarnTime): boolean {
   return isAtOrBefore({ date, time: end ?? WHOLE_DAY.end }, now);
 }

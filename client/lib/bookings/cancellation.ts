@@ -2,15 +2,16 @@ import { millisecondsInHour } from "date-fns/constants";
 
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { getStartTime } from "@/lib/booking-rules/schedule";
-import type { AgendaItem } from "@/lib/bookings/agenda";
+import { type AgendaItem, splitItemIds } from "@/lib/bookings/agenda";
 import type { BookingContext } from "@/lib/bookings/forms/form";
+import type { SeriesScope } from "@/lib/bookings/series";
 import { convertToInstantMs } from "@/lib/core/barn-time";
 import { sortByName } from "@/lib/core/collections";
 import { type DateRange, includesDate } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { isStaffForBooking } from "@/lib/permissions";
-import type { BookingRecord } from "@/types/api.generated";
+import type { CancelBookingsPayload, BookingRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 
 /** A null id matches every trainer or venue. */
@@ -46,12 +47,25 @@ export function buildCancellationDraft(
   return {
     type: "cancelBookings",
     payload: {
-      bookingIds: items.filter(({ type }) => type === "booking").map(({ id }) => id),
-      groupClassIds: items.filter(({ type }) => type === "groupClass").map(({ id }) => id),
+      ...splitItemIds(items),
       reason: reason || null,
       onlyIfInvalid,
     },
   };
+}
+
+export type CancellationDecision = "barn" | "riderInTime" | "riderLate";
+
+type CauseFields = Pick<CancelBookingsPayload, "cause" | "isLate">;
+
+const CAUSE_FIELDS: Record<CancellationDecision, CauseFields> = {
+  barn: { cause: "barn" },
+  riderInTime: { cause: "rider" },
+  riderLate: { cause: "rider", isLate: true },
+};
+
+export function getCauseFields(scope: SeriesScope, decision: CancellationDecision): CauseFields {
+  return scope === "following" ? { cause: "seriesEnd" } : CAUSE_FIELDS[decision];
 }
 
 /** Predicts whether the server will mark a cancellation that reaches it now as late. */

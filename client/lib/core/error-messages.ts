@@ -31,6 +31,8 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   email_required: "Add your email first.",
   forbidden: "You can’t do that from this profile.",
   id_in_use: UNKNOWN_ERROR_MESSAGE,
+  inside_notice_period:
+    "It’s too close to the start to move it. You can cancel it late and book again.",
   internal_error: UNKNOWN_ERROR_MESSAGE,
   invalid_join_code: "No barn has that code. Check it and try again.",
   invalid_sign_in_code: "That code is wrong or has expired.",

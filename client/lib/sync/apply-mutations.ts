@@ -16,6 +16,7 @@ import {
 } from "@/lib/sync/list-edits";
 import { assignClientTrainer, saveBarn, saveProfile } from "@/lib/sync/profile-changes";
 import {
+  keepScheduleProblems,
   assignBookingHorse,
   cancelBookings,
   setAttendance,
@@ -56,6 +57,8 @@ function computeChanges(
       return moveBookings(context, payload.moves);
     case "cancelBookings":
       return cancelBookings(context, payload);
+    case "keepScheduleProblems":
+      return keepScheduleProblems(context, payload);
     case "updateBookingNote":
       return updateBookingNote(context, payload);
     case "setAttendance":

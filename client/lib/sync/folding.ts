@@ -42,8 +42,9 @@ export function foldIntoQueue(
 
 /** Removes unattempted bookings and classes from their creations; the others are still cancelled. */
 function foldCancellation(queue: QueueItem[], mutation: Mutation): QueueItem[] | undefined {
-  // Only the server can decide a conditional cancellation.
-  if (mutation.type !== "cancelBookings" || mutation.payload.onlyIfInvalid) return undefined;
+  if (mutation.type !== "cancelBookings") return undefined;
+  // Only the server can decide a conditional cancellation, and a late one must be stored.
+  if (mutation.payload.onlyIfInvalid || mutation.payload.isLate) return undefined;
   const cancelledIds = new Set(listScheduleIds(mutation));
   const creations = queue.filter(
     (item) =>

@@ -27,20 +27,10 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
         }),
       ];
     }
-    case "cancelBookings": {
-      const bookingChunks = splitIntoChunks(payload.bookingIds, MAX_BOOKING_COUNT);
-      const classChunks = splitIntoChunks(payload.groupClassIds ?? [], MAX_BOOKING_COUNT);
-      const chunkCount = Math.max(bookingChunks.length, classChunks.length);
-      if (chunkCount <= 1) return [draft];
-      return Array.from({ length: chunkCount }, (_, index) => ({
-        type,
-        payload: {
-          ...payload,
-          bookingIds: bookingChunks[index] ?? [],
-          groupClassIds: classChunks[index] ?? [],
-        },
-      }));
-    }
+    case "cancelBookings":
+      return splitIdLists(payload).map((part) => ({ type, payload: part }));
+    case "keepScheduleProblems":
+      return splitIdLists(payload).map((part) => ({ type, payload: part }));
     case "assignBookingHorse":
     case "assignClientTrainer":
     case "assignHorseTrainer":
@@ -70,6 +60,20 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     case "updateGroupClasses":
       return [draft];
   }
+}
+
+function splitIdLists<Payload extends { bookingIds: string[]; groupClassIds?: string[] }>(
+  payload: Payload,
+): Payload[] {
+  const bookingChunks = splitIntoChunks(payload.bookingIds, MAX_BOOKING_COUNT);
+  const classChunks = splitIntoChunks(payload.groupClassIds ?? [], MAX_BOOKING_COUNT);
+  const chunkCount = Math.max(bookingChunks.length, classChunks.length);
+  if (chunkCount <= 1) return [payload];
+  return Array.from({ length: chunkCount }, (_, index) => ({
+    ...payload,
+    bookingIds: bookingChunks[index] ?? [],
+    groupClassIds: classChunks[index] ?? [],
+  }));
 }
 
 /** Takes as many of the first mutations as one request holds, and always the first. */

@@ -73,6 +73,8 @@ export function describeMutation(
           : formatQuantity(ids.size, "class", "classes");
       return { title: `Cancel ${quantity}`, subtitle: storedItemsText };
     }
+    case "keepScheduleProblems":
+      return { title: `Keep ${formatQuantity(ids.size, "booking")}`, subtitle: storedItemsText };
     case "updateBookingNote":
       return {
         title: "Change a booking’s note",

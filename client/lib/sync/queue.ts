@@ -117,6 +117,7 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
     case "moveBookings":
       return payload.moves.map(({ bookingId }) => bookingId);
     case "cancelBookings":
+    case "keepScheduleProblems":
       return [...payload.bookingIds, ...(payload.groupClassIds ?? [])];
     case "assignBookingHorse":
       return payload.bookingIds;

@@ -1,9 +1,13 @@
 // The local effect of the mutations that change bookings and classes.
+import { isHorseCode } from "@/lib/booking-rules/rules";
+import type { Occurrence } from "@/lib/bookings/series";
 import { listInvalidIds } from "@/lib/bookings/stored-conflicts";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
+import { isStaffForBooking } from "@/lib/permissions";
 import { addMissingRecords, type MutationContext, updateRecords } from "@/lib/sync/list-edits";
 import type {
+  KeepScheduleProblemsPayload,
   AssignBookingHorsePayload,
   BookingMove,
   GroupClassEdit,
@@ -18,6 +22,12 @@ import type {
 import type { GroupClassDetails } from "@/types/mutations";
 
 export const TIME_FIELDS = ["date", "start", "end"] as const;
+export const PLACEMENT_FIELDS = [
+  ...TIME_FIELDS,
+  "trainerProfileId",
+  "venueId",
+  "offSiteText",
+] as const;
 
 function extractSeatFields(groupClass: GroupClassDetails): Partial<BookingRecord> {
   const { title, trainerProfileId, categoryId, venueId, offSiteText, date, start, end } =
@@ -62,6 +72,9 @@ function buildBookingRecord(
     cancelledBy: null,
     cancellationReason: null,
     isLateCancellation: false,
+    cancellationCause: null,
+    horseProblemCode: null,
+    keptProblemCodes: [],
     conflictCode: null,
     replacesBookingId: null,
     ...booking,
@@ -92,8 +105,17 @@ function editBookings(
       if (!changes) return undefined;
       const edited = { ...booking, ...changes };
       const isRescheduled = TIME_FIELDS.some((field) => edited[field] !== booking[field]);
-      return isRescheduled ? { ...changes, attendance: null } : changes;
+      return isRescheduled ? { ...changes, ...clearProblems(booking), attendance: null } : changes;
     }),
+  };
+}
+
+/** A moved booking passes the rules, if necessary without a horse that has left. */
+function clearProblems({ horseProblemCode }: BookingRecord): Partial<BookingRecord> {
+  return {
+    keptProblemCodes: [],
+    horseProblemCode: null,
+    ...(horseProblemCode === "horse_departed" && { horseId: null, horseName: null }),
   };
 }
 
@@ -102,7 +124,10 @@ export function moveBookings(
   moves: BookingMove[],
 ): Partial<BarnRecords> {
   const changesById = new Map(moves.map(({ bookingId, ...changes }) => [bookingId, changes]));
-  return editBookings(records, ({ id }) => changesById.get(id));
+  return editBookings(records, (booking) => {
+    const changes = changesById.get(booking.id);
+    return changes && { ...changes, ...clearProblems(booking) };
+  });
 }
 
 export function setAttendance(
@@ -117,7 +142,33 @@ export function assignBookingHorse(
   { bookingIds, horseId }: AssignBookingHorsePayload,
 ): Partial<BarnRecords> {
   const horseName = findById(records.horses, horseId)?.name ?? null;
-  return editBookings(records, ({ id }) => bookingIds.includes(id) && { horseId, horseName });
+  return editBookings(
+    records,
+    (booking) =>
+      bookingIds.includes(booking.id) &&
+      booking.horseId !== horseId && {
+        horseId,
+        horseName,
+        horseProblemCode: null,
+        keptProblemCodes: booking.keptProblemCodes.filter((code) => !isHorseCode(code)),
+      },
+  );
+}
+
+export function keepScheduleProblems(
+  { records }: MutationContext,
+  { code, bookingIds, groupClassIds = [] }: KeepScheduleProblemsPayload,
+): Partial<BarnRecords> {
+  const ids = new Set([...bookingIds, ...groupClassIds]);
+  const addCode = ({
+    id,
+    keptProblemCodes,
+  }: Occurrence): Pick<Occurrence, "keptProblemCodes"> | false =>
+    ids.has(id) && { keptProblemCodes: [...new Set([...keptProblemCodes, code])].sort() };
+  return {
+    bookings: updateRecords(records.bookings, addCode),
+    groupClasses: updateRecords(records.groupClasses, addCode),
+  };
 }
 
 export function updateBookingNote(
@@ -142,11 +193,28 @@ export function updateBookingNote(
 
 export function cancelBookings(
   { records, metadata, profileId }: MutationContext,
-  { bookingIds, groupClassIds = [], reason, onlyIfInvalid }: CancelBookingsPayload,
+  {
+    bookingIds,
+    groupClassIds = [],
+    reason,
+    onlyIfInvalid,
+    cause,
+    isLate = false,
+  }: CancelBookingsPayload,
 ): Partial<BarnRecords> {
   const namedIds = [...bookingIds, ...groupClassIds];
   const ids = new Set<string | null>(onlyIfInvalid ? listInvalidIds(records, namedIds) : namedIds);
   const changes = { state: "cancelled", cancellationReason: reason || null } as const;
+  const actor = findById(records.profiles, profileId);
+
+  /** A client's late mark depends on when the mutation arrives, so only the server sets it. */
+  function resolveCause(booking: BookingRecord): Partial<BookingRecord> {
+    if (cause === "seriesEnd") return { cancellationCause: cause };
+    if (!actor || !isStaffForBooking(actor, booking)) return { cancellationCause: "rider" };
+    if (cause !== "rider" || !ids.has(booking.id)) return { cancellationCause: "barn" };
+    return { cancellationCause: cause, isLateCancellation: isLate };
+  }
+
   return {
     waitlistEntries: records.waitlistEntries.filter(({ groupClassId }) => !ids.has(groupClassId)),
     groupClasses: updateRecords(
@@ -155,10 +223,11 @@ export function cancelBookings(
     ),
     bookings: updateRecords(
       records.bookings,
-      ({ id, state, groupClassId }) =>
-        state === "booked" &&
-        (ids.has(id) || ids.has(groupClassId)) && {
+      (booking) =>
+        booking.state === "booked" &&
+        (ids.has(booking.id) || ids.has(booking.groupClassId)) && {
           ...changes,
+          ...resolveCause(booking),
           cancelledAt: metadata.updatedAt,
           cancelledBy: profileId,
         },
@@ -178,6 +247,7 @@ export function createGroupClasses(
     repeatWeeks: null,
     cancellationReason: null,
     conflictCode: null,
+    keptProblemCodes: [],
     createdAt: metadata.updatedAt,
     ...groupClass,
   }));
@@ -190,10 +260,14 @@ export function updateGroupClasses(
   { records }: MutationContext,
   edits: GroupClassEdit[],
 ): Partial<BarnRecords> {
-  const groupClasses = updateRecords(
-    records.groupClasses,
-    ({ id, state }) => state === "booked" && findById(edits, id),
-  );
+  const groupClasses = updateRecords(records.groupClasses, (groupClass) => {
+    const edit = groupClass.state === "booked" && findById(edits, groupClass.id);
+    if (!edit) return undefined;
+    const isMoved = PLACEMENT_FIELDS.some(
+      (field) => field in edit && edit[field] !== groupClass[field],
+    );
+    return isMoved ? { ...edit, keptProblemCodes: [] } : edit;
+  });
   const editedClasses = groupClasses.filter(({ id }) => findById(edits, id));
   const seatChanges = editBookings(records, ({ groupClassId }) => {
     const groupClass = findById(editedClasses, groupClassId);

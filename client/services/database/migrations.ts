@@ -52,4 +52,10 @@ export const MIGRATIONS = [
   addRecordFields("barn", { subscriptionPlan: null }),
   addRecordFields("profiles", { subscriptionPlan: null }),
   addRecordFields("notifications", { bodyParts: null }),
+  addRecordFields("groupClasses", { keptProblemCodes: [] }),
+  addRecordFields("bookings", {
+    keptProblemCodes: [],
+    horseProblemCode: null,
+    cancellationCause: null,
+  }),
 ];

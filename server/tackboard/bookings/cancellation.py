@@ -1,26 +1,24 @@
 """Cancelling bookings and whole classes."""
 
 from collections.abc import Sequence
-from datetime import timedelta
 from uuid import UUID
 
 from tackboard.booking_rules.batch_check import list_row_conflicts
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
-from tackboard.booking_rules.schedule import get_start_time
 from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.messages import (
     build_cancellation_messages,
-    build_promotion_messages,
 )
+from tackboard.bookings.notice_period import list_ids_in_notice_period
 from tackboard.bookings.preconditions import require_not_started
 from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
 from tackboard.bookings.schemas import CancelBookingsPayload
-from tackboard.core.clock import BarnTime, convert_to_barn_time
-from tackboard.models import BarnHours, Booking, GroupClass, Profile
+from tackboard.models import Booking, GroupClass, Profile
+from tackboard.models.bookings import CancellationCause
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_see_booking, is_staff_for_booking, require_permission
-from tackboard.transactions.rows import get_rows, list_rows
+from tackboard.transactions.rows import get_rows
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
@@ -35,19 +33,18 @@ def cancel_bookings(write: ProfileWrite, payload: CancelBookingsPayload) -> None
         invalid_ids = find_invalid_ids(write, [*group_classes, *bookings])
         bookings = [booking for booking in bookings if booking.id in invalid_ids]
         group_classes = [row for row in group_classes if row.id in invalid_ids]
-    bookings_as_client = [
-        booking
-        for booking in bookings
-        if booking.state == "booked" and not is_staff_for_booking(write.actor, booking)
-    ]
-    if bookings_as_client:
-        apply_notice_rules(write, bookings_as_client)
+    mark_late_cancellations(
+        write,
+        [booking for booking in bookings if booking.state == "booked"],
+        is_late_for_staff=payload.is_late,
+    )
     cancel_rows(
         write,
         bookings=bookings,
         group_classes=group_classes,
         cancelled_by=write.actor,
         reason=payload.reason or None,
+        cause=payload.cause,
     )
 
 
@@ -75,6 +72,7 @@ def cancel_rows(
     group_classes: Sequence[GroupClass],
     cancelled_by: Profile,
     reason: str | None,
+    cause: CancellationCause | None = None,
 ) -> None:
     """Cancel the rows that are still booked, fill the freed seats and notify current members.
 
@@ -89,14 +87,16 @@ def cancel_rows(
         mark_cancelled(write, booking, reason)
         booking.cancelled_at = write.now
         booking.cancelled_by = cancelled_by.id
+        # No rider decides that a whole class is cancelled.
+        is_cascaded = cause == "rider" and booking not in bookings
+        booking.cancellation_cause = (
+            "barn" if is_cascaded else get_cause(booking, cancelled_by, cause)
+        )
     for group_class in group_classes:
         mark_cancelled(write, group_class, reason)
     remove_waitlist_entries(write, list_waitlist_entries(write, class_ids))
 
-    promoted_seats = promote_waiting_clients(
-        write, {booking.group_class_id for booking in bookings if booking.group_class_id}
-    )
-    send_messages(write, [*messages, *build_promotion_messages(write, promoted_seats)])
+    send_messages(write, [*messages, *promote_waiting_clients(write)])
 
 
 def mark_cancelled(write: BarnWrite, row: ScheduledRow, reason: str | None) -> None:
@@ -105,15 +105,30 @@ def mark_cancelled(write: BarnWrite, row: ScheduledRow, reason: str | None) -> N
     row.updated_at = write.now
 
 
-def apply_notice_rules(write: BarnWrite, bookings: Sequence[Booking]) -> None:
-    """Refuse a client's cancellation after the start, and mark one inside the notice period."""
-    entries = [build_entry(booking) for booking in bookings]
-    context = load_rule_context(write, entries, is_staff=False)
-    require_not_started(entries, context)
-    [barn_hours] = list_rows(write, BarnHours)
-    notice_end = convert_to_barn_time(
-        write.now + timedelta(hours=barn_hours.cancellation_notice_hours), write.barn.time_zone
-    )
-    for booking, entry in zip(bookings, entries, strict=True):
-        start = BarnTime(entry.date, get_start_time(context.schedule, entry))
-        booking.is_late_cancellation = start < notice_end
+def get_cause(
+    booking: Booking, cancelled_by: Profile, stated_cause: CancellationCause | None
+) -> CancellationCause:
+    if is_staff_for_booking(cancelled_by, booking):
+        return stated_cause or "barn"
+    # Otherwise a client could avoid the late mark by ending the series.
+    is_series_end = stated_cause == "seriesEnd" and not booking.is_late_cancellation
+    return "seriesEnd" if is_series_end else "rider"
+
+
+def mark_late_cancellations(
+    write: ProfileWrite, bookings: Sequence[Booking], *, is_late_for_staff: bool
+) -> None:
+    """Staff state the mark; a client gets it inside the notice period, and is refused after it."""
+    client_entries = [
+        build_entry(booking)
+        for booking in bookings
+        if not is_staff_for_booking(write.actor, booking)
+    ]
+    late_ids = []
+    if client_entries:
+        context = load_rule_context(write, client_entries, is_staff=False)
+        require_not_started(client_entries, context)
+        late_ids = list_ids_in_notice_period(write, client_entries, context.schedule)
+    for booking in bookings:
+        is_staff = is_staff_for_booking(write.actor, booking)
+        booking.is_late_cancellation = is_late_for_staff if is_staff else booking.id in late_ids

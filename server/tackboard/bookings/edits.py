@@ -5,6 +5,7 @@ from pydantic import MISSING
 from tackboard.booking_rules.batch_check import list_horse_conflicts, require_no_conflicts
 from tackboard.booking_rules.entries import build_entry
 from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.bookings.booking_horses import set_booking_horse
 from tackboard.bookings.preconditions import require_booked, require_not_started
 from tackboard.bookings.schemas import (
     AssignBookingHorsePayload,
@@ -57,7 +58,7 @@ def assign_booking_horse(write: ProfileWrite, payload: AssignBookingHorsePayload
         if booking.kind == "training":
             raise ApiError("invalid_state", f"the horse of training day {booking.id} is fixed")
         if edit_row(write, booking, {"horse_id": payload.horse_id}):
-            booking.horse_name = horse.name if horse else None
+            set_booking_horse(booking, horse)
             entries.append(build_entry(booking))
 
     context = load_rule_context(write, entries, is_staff=is_staff(write.actor))

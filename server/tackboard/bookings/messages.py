@@ -1,6 +1,7 @@
 """The notifications about bookings and classes: one per recipient per action."""
 
 from collections.abc import Mapping, Sequence
+from uuid import UUID
 
 from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.descriptions import build_title, describe_placement_changes, describe_rows
@@ -13,8 +14,8 @@ from tackboard.bookings.recipients import (
     sort_by_start,
 )
 from tackboard.core.conflicts import ConflictCode
-from tackboard.models import Booking, GroupClass, Profile
-from tackboard.notifications.markup import mention_profile
+from tackboard.models import Booking, GroupClass, Horse, Profile
+from tackboard.notifications.markup import attribute_text, embed_date, mention_profile
 from tackboard.notifications.service import Message
 from tackboard.permissions import is_client
 from tackboard.transactions.writes import BarnWrite
@@ -104,7 +105,9 @@ def build_cancellation_messages(
     return messages
 
 
-def build_promotion_messages(write: BarnWrite, seats: Sequence[Booking]) -> list[Message]:
+def build_promotion_messages(
+    write: BarnWrite, seats: Sequence[Booking], dropped_horses: Mapping[UUID, Horse]
+) -> list[Message]:
     """Tell each client of their seats, without naming whoever freed them."""
     participations = [Participation(seat.client_profile_id, seat) for seat in seats]
     messages = []
@@ -112,6 +115,24 @@ def build_promotion_messages(write: BarnWrite, seats: Sequence[Booking]) -> list
         description = describe_rows(write, rows, omitted_profiles=[recipient])
         body = f"You’re off the waitlist and have {description}."
         messages.append(Message(recipient, "waitlistPromoted", "A spot opened up", body, rows[0]))
+    return [*messages, *build_dropped_horse_messages(write, participations, dropped_horses)]
+
+
+def build_dropped_horse_messages(
+    write: BarnWrite, participations: Sequence[Participation], dropped_horses: Mapping[UUID, Horse]
+) -> list[Message]:
+    """Say which bookings lost their horse; the keys of `dropped_horses` are booking ids."""
+    messages = []
+    for horse in dict.fromkeys(dropped_horses.values()):
+        horse_name = attribute_text(horse.name, horse.owner_profile_id)
+        affected = [item for item in participations if dropped_horses.get(item.row.id) is horse]
+        for recipient, rows in group_by_recipient(write, affected, excluded=None).items():
+            dates = " or ".join(dict.fromkeys(embed_date(row.date) for row in rows))
+            rides = "that ride has" if len(rows) == 1 else "those rides have"
+            body = f"{horse_name} can’t make it on {dates}, so {rides} no horse yet."
+            messages.append(
+                Message(recipient, "bookingMoved", "Moved without the horse", body, rows[0])
+            )
     return messages
 
 

@@ -2,24 +2,29 @@
 
 from collections.abc import Sequence
 
-from tackboard.booking_rules.batch_check import list_conflicts, require_no_conflicts
+from tackboard.booking_rules.batch_check import require_no_conflicts
 from tackboard.booking_rules.entries import ScheduledRow, build_entry, count_minutes
+from tackboard.booking_rules.rules import RuleContext
 from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.bookings.booking_horses import check_with_optional_horses
 from tackboard.bookings.lookups import check_placement_ids
-from tackboard.bookings.messages import build_move_messages
+from tackboard.bookings.messages import build_dropped_horse_messages, build_move_messages
+from tackboard.bookings.notice_period import list_ids_in_notice_period
 from tackboard.bookings.placement import Placement, apply_placement, build_placement, is_rescheduled
 from tackboard.bookings.preconditions import (
     require_booked,
     require_not_started,
     require_slot_length,
 )
+from tackboard.bookings.recipients import list_participations
 from tackboard.bookings.schemas import BookingMove
 from tackboard.core.errors import ApiError, InvalidFieldError
 from tackboard.models import Booking
-from tackboard.notifications.service import send_messages
+from tackboard.notifications.service import Message, send_messages
 from tackboard.permissions import (
     can_manage_barn,
     can_see_booking,
+    can_see_horse,
     is_staff_for_booking,
     require_permission,
 )
@@ -31,7 +36,7 @@ from tackboard.transactions.writes import ProfileWrite
 def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
     """Apply every move before checking any, so that a series can shift onto its own dates."""
     placements = merge_moves(write, moves)
-    bookings = list(placements)
+    bookings = [row for row in placements if isinstance(row, Booking)]
     check_placement_ids(write, placements.values())
     messages = build_move_messages(write, write.actor, placements)
 
@@ -46,12 +51,38 @@ def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
     context = load_rule_context(write, [*old_entries, *new_entries], is_staff=is_staff)
     if not is_staff:
         require_not_started(old_entries, context)
+        # Otherwise a client could avoid the late mark by moving a booking and then cancelling it.
+        if late_ids := list_ids_in_notice_period(write, old_entries, context.schedule):
+            raise ApiError(
+                "inside_notice_period", f"booking {late_ids[0]} starts inside the notice period"
+            )
         for old_entry, new_entry in zip(old_entries, new_entries, strict=True):
             # A client may keep a length that staff chose.
             if count_minutes(new_entry) != count_minutes(old_entry):
                 require_slot_length(new_entry, context.schedule)
-    require_no_conflicts(list_conflicts(new_entries, context))
-    send_messages(write, messages)
+    send_messages(write, [*messages, *check_moved_bookings(write, bookings, context)])
+
+
+def check_moved_bookings(
+    write: ProfileWrite, bookings: Sequence[Booking], context: RuleContext
+) -> list[Message]:
+    """Raise `BookingConflictError`, or return the messages about the horses that were dropped."""
+    # A client cannot see when a lesson horse is free, and no time suits a horse that has left.
+    required_horse_ids = {
+        horse.id for horse in context.schedule.horses if can_see_horse(write.actor, horse)
+    }
+    lessons = [
+        booking
+        for booking in bookings
+        if booking.kind == "lesson" and booking.horse_id not in required_horse_ids
+    ]
+    result = check_with_optional_horses(write, bookings, context, optional_for=lessons)
+    require_no_conflicts(result.conflicts)
+    for booking in bookings:
+        booking.kept_problem_codes = []
+        booking.horse_problem_code = None
+    participations = list_participations(write, bookings)
+    return build_dropped_horse_messages(write, participations, result.dropped_horses)
 
 
 def merge_moves(write: ProfileWrite, moves: Sequence[BookingMove]) -> dict[ScheduledRow, Placement]:

@@ -7,6 +7,7 @@ from tackboard.bookings.cancellation import cancel_bookings
 from tackboard.bookings.creation import create_queued_bookings
 from tackboard.bookings.edits import assign_booking_horse, set_attendance, update_booking_note
 from tackboard.bookings.moves import move_bookings
+from tackboard.bookings.problems import keep_schedule_problems
 from tackboard.core.conflicts import BookingConflict
 from tackboard.transactions.base_mutation import BaseMutation
 from tackboard.transactions.writes import ProfileWrite
@@ -34,6 +35,14 @@ class CancelBookingsMutation(BaseMutation):
 
     def apply_payload(self, write: ProfileWrite) -> None:
         cancel_bookings(write, self.payload)
+
+
+class KeepScheduleProblemsMutation(BaseMutation):
+    type: Literal["keepScheduleProblems"]
+    payload: schemas.KeepScheduleProblemsPayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        keep_schedule_problems(write, self.payload)
 
 
 class UpdateBookingNoteMutation(BaseMutation):
@@ -64,6 +73,7 @@ BookingMutation = (
     CreateBookingsMutation
     | MoveBookingsMutation
     | CancelBookingsMutation
+    | KeepScheduleProblemsMutation
     | UpdateBookingNoteMutation
     | AssignBookingHorseMutation
     | SetAttendanceMutation

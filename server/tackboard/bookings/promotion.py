@@ -1,35 +1,66 @@
 """Giving free seats to waiting clients."""
 
-from collections.abc import Collection
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from tackboard.booking_rules.batch_check import list_row_conflicts
+from sqlalchemy import bindparam, func, select
+
+from tackboard.booking_rules.entries import build_entry
+from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.bookings.booking_horses import check_with_optional_horses
 from tackboard.bookings.insertion import build_booking, insert_bookings
-from tackboard.bookings.roster import list_waitlist_entries
+from tackboard.bookings.messages import build_promotion_messages
 from tackboard.bookings.schemas import NewBooking
-from tackboard.models import Booking, GroupClass, Horse, Profile, WaitlistEntry
+from tackboard.models import Booking, GroupClass, Profile, WaitlistEntry
+from tackboard.notifications.service import Message
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite
 
+SEAT_COUNT = (
+    select(func.count())
+    .where(Booking.group_class_id == GroupClass.id, Booking.state == "booked")
+    .scalar_subquery()
+)
+# Every push runs this while it holds the barn's lock, so it is built once.
+PROMOTABLE_ENTRIES_QUERY = (
+    select(WaitlistEntry, Profile)
+    .join(GroupClass, GroupClass.id == WaitlistEntry.group_class_id)
+    .join(Profile, Profile.id == WaitlistEntry.client_profile_id)
+    .where(
+        WaitlistEntry.barn_id == bindparam("barn_id"),
+        ~WaitlistEntry.is_deleted,
+        GroupClass.date >= bindparam("today"),
+        GroupClass.capacity > SEAT_COUNT,
+    )
+    .order_by(GroupClass.date, GroupClass.start, WaitlistEntry.position)
+)
 
-def promote_waiting_clients(write: BarnWrite, class_ids: Collection[UUID]) -> list[Booking]:
-    """Give each free seat to the first waitlist entry that passes the rules; return the seats."""
-    candidate_seats = [
-        build_seat(write, waitlist_entry)
-        for waitlist_entry in list_waitlist_entries(write, class_ids)
-        if get_row(write, Profile, waitlist_entry.client_profile_id).is_member
+
+def promote_waiting_clients(write: BarnWrite) -> list[Message]:
+    """Give each free seat in the barn to the first waiting client who can ride.
+
+    The caller sends the returned messages with its own, so that each person gets one.
+    """
+    if write.barn.has_access_ended(write.now):
+        return []
+    parameters = {"barn_id": write.barn.id, "today": write.barn_time.date}
+    candidates = [
+        build_seat(write, entry)
+        for entry, client in write.session.execute(PROMOTABLE_ENTRIES_QUERY, parameters).all()
+        if client.is_member and not client.has_access_ended(write.now)
     ]
-    # A client's booking window applies, so nobody is seated in a class that has started.
-    conflicts = list_row_conflicts(write, candidate_seats, is_staff=False)
-    refused_ids = {conflict.booking_id for conflict in conflicts}
-    seats = [seat for seat in candidate_seats if seat.id not in refused_ids]
+    if not candidates:
+        return []
+    # A client's rules apply, so nobody is seated in a class that has started or cannot be held.
+    context = load_rule_context(write, [build_entry(seat) for seat in candidates], is_staff=False)
+    result = check_with_optional_horses(write, candidates, context, optional_for=candidates)
+    refused_ids = {conflict.booking_id for conflict in result.conflicts}
+    seats = [seat for seat in candidates if seat.id not in refused_ids]
     insert_bookings(write, seats)
-    return seats
+    return build_promotion_messages(write, seats, result.dropped_horses)
 
 
 def build_seat(write: BarnWrite, waitlist_entry: WaitlistEntry) -> Booking:
     group_class = get_row(write, GroupClass, waitlist_entry.group_class_id)
-    horse = get_row(write, Horse, waitlist_entry.horse_id) if waitlist_entry.horse_id else None
     request = NewBooking(
         id=uuid4(),
         kind="lesson",
@@ -37,8 +68,7 @@ def build_seat(write: BarnWrite, waitlist_entry: WaitlistEntry) -> Booking:
         trainer_profile_id=group_class.trainer_profile_id,
         date=group_class.date,
         client_profile_id=waitlist_entry.client_profile_id,
-        # A deleted horse would fail the rules permanently, so the client is seated without it.
-        horse_id=horse.id if horse and not horse.is_deleted else None,
+        horse_id=waitlist_entry.horse_id,
     )
     # Not the actor, whose id would tell this client who had the seat before.
     return build_booking(write, request, created_by=waitlist_entry.client_profile_id)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import MISSING, AfterValidator, AwareDatetime, Field, ValidationError, model_validator
 
-from tackboard.core.conflicts import ConflictCode
+from tackboard.core.conflicts import ConflictCode, HorseProblemCode, ProblemCode
 from tackboard.core.schemas import (
     CalendarDate,
     EndTime,
@@ -16,7 +16,7 @@ from tackboard.core.schemas import (
     StartTime,
     SyncedRecord,
 )
-from tackboard.models.bookings import Attendance, BookingKind, BookingState
+from tackboard.models.bookings import Attendance, BookingKind, BookingState, CancellationCause
 
 MAX_BOOKING_COUNT = 1000
 
@@ -39,16 +39,19 @@ class BookingRecord(SyncedRecord):
     trainer_note: str
     trainer_note_author_id: UUID | None
     attendance: Attendance | None
+    kept_problem_codes: list[ProblemCode]
     created_by: UUID
     created_at: AwareDatetime
     horse_id: UUID | None
     horse_name: str | None
+    horse_problem_code: HorseProblemCode | None
     group_class_id: UUID | None
     group_class_title: str | None
     series_id: UUID | None
     repeat_weeks: RepeatWeeks | None
     cancelled_at: AwareDatetime | None
     cancelled_by: UUID | None
+    cancellation_cause: CancellationCause | None
     cancellation_reason: str | None
     is_late_cancellation: bool
     conflict_code: ConflictCode | None
@@ -184,12 +187,30 @@ class CancelBookingsPayload(RequestModel):
     """Cancels bookings and whole classes in one action, so each person is notified once.
 
     With `onlyIfInvalid`, it cancels only those that break a booking rule when it is applied.
+    `cause` defaults to `barn` for staff, who may also mark a rider's cancellation `isLate`. A
+    client's cause is `rider` or, outside the notice period, `seriesEnd`.
     """
 
     booking_ids: list[UUID] = Field(max_length=MAX_BOOKING_COUNT)
     group_class_ids: list[UUID] = Field(default=[], max_length=MAX_BOOKING_COUNT)
     reason: ShortText | None = None
     only_if_invalid: bool = False
+    cause: CancellationCause | None = None
+    is_late: bool = False
+
+    @model_validator(mode="after")
+    def check_late_cause(self) -> Self:
+        if self.is_late and self.cause != "rider":
+            raise build_validation_error("isLate", f"isLate requires cause rider, got {self.cause}")
+        return self
+
+
+class KeepScheduleProblemsPayload(RequestModel):
+    """Adds `code` to the `keptProblemCodes` of bookings and classes, until they are moved."""
+
+    code: ProblemCode
+    booking_ids: list[UUID] = Field(max_length=MAX_BOOKING_COUNT)
+    group_class_ids: list[UUID] = Field(default=[], max_length=MAX_BOOKING_COUNT)
 
 
 class UpdateBookingNotePayload(RequestModel):

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import MISSING, AwareDatetime, Field, ValidationInfo, field_validator
 
 from tackboard.bookings.schemas import MAX_BOOKING_COUNT, UNIQUE_IDS, NewBooking, RepeatWeeks
-from tackboard.core.conflicts import ConflictCode
+from tackboard.core.conflicts import ConflictCode, ProblemCode
 from tackboard.core.schemas import (
     CalendarDate,
     Name,
@@ -34,6 +34,7 @@ class GroupClassRecord(SyncedRecord):
     start: str
     end: str
     capacity: int
+    kept_problem_codes: list[ProblemCode]
     series_id: UUID | None
     repeat_weeks: RepeatWeeks | None
     cancellation_reason: str | None

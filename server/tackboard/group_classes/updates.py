@@ -5,9 +5,11 @@ from collections.abc import Mapping, Sequence
 from pydantic import MISSING
 
 from tackboard.booking_rules.batch_check import list_row_conflicts, require_no_conflicts
-from tackboard.booking_rules.entries import ScheduledRow
+from tackboard.booking_rules.entries import ScheduledRow, build_entry
+from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.lookups import check_category_ids, check_placement_ids
-from tackboard.bookings.messages import build_move_messages, build_promotion_messages
+from tackboard.bookings.messages import build_move_messages
+from tackboard.bookings.moves import check_moved_bookings
 from tackboard.bookings.placement import (
     Placement,
     build_placement,
@@ -19,7 +21,7 @@ from tackboard.bookings.roster import copy_class_to_seat, list_seats, resync_wai
 from tackboard.core.conflicts import BookingConflict
 from tackboard.group_classes.schemas import GroupClassEdit
 from tackboard.models import GroupClass
-from tackboard.notifications.service import send_messages
+from tackboard.notifications.service import Message, send_messages
 from tackboard.permissions import can_manage_schedule, is_staff_for_booking, require_permission
 from tackboard.transactions.edits import clear_field, merge_payload, set_columns
 from tackboard.transactions.field_units import FieldValues
@@ -44,9 +46,8 @@ def update_group_classes(write: ProfileWrite, edits: Sequence[GroupClassEdit]) -
     messages = build_move_messages(write, write.actor, placements)
 
     apply_class_changes(write, changes_by_class)
-    update_seats(write, group_classes)
-    promoted_seats = promote_waiting_clients(write, class_ids)
-    send_messages(write, [*messages, *build_promotion_messages(write, promoted_seats)])
+    messages += update_seats(write, group_classes)
+    send_messages(write, [*messages, *promote_waiting_clients(write)])
 
 
 def merge_class_edit(
@@ -68,13 +69,15 @@ def apply_class_changes(
         is_moved = any(field in changes for field in Placement.model_fields)
         if is_moved or changes.get("capacity", 0) > group_class.capacity:
             classes_to_check.append(group_class)
+        if is_moved:
+            group_class.kept_problem_codes = []
         if "trainer_profile_id" in changes:
             resync_waitlist_entries(write, [group_class.id])
         set_columns(group_class, changes)
     require_no_conflicts(list_row_conflicts(write, classes_to_check, is_staff=True))
 
 
-def update_seats(write: ProfileWrite, group_classes: Sequence[GroupClass]) -> None:
+def update_seats(write: ProfileWrite, group_classes: Sequence[GroupClass]) -> list[Message]:
     """Copy each class to its seats; only a new time can conflict with a rider's or horse's day."""
     capacity_conflicts = []
     rescheduled_seats = []
@@ -89,4 +92,6 @@ def update_seats(write: ProfileWrite, group_classes: Sequence[GroupClass]) -> No
     for seat in rescheduled_seats:
         clear_field(write, seat, "attendance")
     require_no_conflicts(capacity_conflicts)
-    require_no_conflicts(list_row_conflicts(write, rescheduled_seats, is_staff=True))
+    entries = [build_entry(seat) for seat in rescheduled_seats]
+    context = load_rule_context(write, entries, is_staff=True)
+    return check_moved_bookings(write, rescheduled_seats, context)

@@ -3,7 +3,6 @@
 from uuid import UUID
 
 from tackboard.bookings.cancellation import cancel_rows
-from tackboard.bookings.messages import build_promotion_messages
 from tackboard.bookings.preconditions import require_booked, require_booking_permission
 from tackboard.bookings.promotion import build_seat, promote_waiting_clients
 from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
@@ -39,8 +38,7 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
         )
 
     write.add_rows(new_entry)
-    promoted_seats = promote_waiting_clients(write, [group_class.id])
-    send_messages(write, build_promotion_messages(write, promoted_seats))
+    send_messages(write, promote_waiting_clients(write))
 
 
 def leave_waitlist(write: ProfileWrite, waitlist_entry_id: UUID) -> None:
@@ -54,7 +52,14 @@ def leave_waitlist(write: ProfileWrite, waitlist_entry_id: UUID) -> None:
         write, get_row(write, GroupClass, entry.group_class_id)
     ):
         seat = get_row(write, Booking, entry.seat_id)
-        cancel_rows(write, bookings=[seat], group_classes=[], cancelled_by=write.actor, reason=None)
+        cancel_rows(
+            write,
+            bookings=[seat],
+            group_classes=[],
+            cancelled_by=write.actor,
+            reason=None,
+            cause="rider",
+        )
 
 
 def has_class_started(write: ProfileWrite, group_class: GroupClass) -> bool:

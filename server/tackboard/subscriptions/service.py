@@ -3,9 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
+from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.core.billing import SubscriptionStatus
 from tackboard.core.errors import ApiError, NotFoundError
 from tackboard.models import Barn, Profile
+from tackboard.notifications.service import send_messages
 from tackboard.subscriptions.messages import announce_pause, announce_renewal
 from tackboard.subscriptions.purchases import record_purchase
 from tackboard.subscriptions.states import get_subscriber, store_derived_state
@@ -49,9 +51,15 @@ def set_trial_end(write: BarnWrite, subscriber: Barn | Profile, ends_at: datetim
 def update_state(write: BarnWrite, subscriber: Barn | Profile) -> None:
     """Store the state of `subscriber`, and tell the members if that pauses or reopens the barn."""
     was_paused = write.barn.state == "expired"
-    store_derived_state(subscriber, write.now)
+    apply_access_change(write, subscriber)
     is_paused = write.barn.state == "expired"
     if is_paused and not was_paused:
         announce_pause(write)
     elif was_paused and not is_paused:
         announce_renewal(write)
+
+
+def apply_access_change(write: BarnWrite, subscriber: Barn | Profile) -> None:
+    store_derived_state(subscriber, write.now)
+    # Promotion skips an expired client, trainer or barn until it renews.
+    send_messages(write, promote_waiting_clients(write))

@@ -8,8 +8,10 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 from sqlalchemy.exc import OperationalError
 
+from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.core.errors import ApiError, ErrorCode
 from tackboard.models import ProcessedMutation
+from tackboard.notifications.service import send_messages
 from tackboard.sync.replaced_edits import notify_replaced_authors
 from tackboard.sync.schemas import Mutation, MutationResult, PushResponse, SupersededFields
 from tackboard.transactions.edit_log import EditLog
@@ -45,6 +47,8 @@ def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushRespon
                 result=result.model_dump(mode="json"),
             )
         )
+    # Almost any mutation can let a waiting client ride: a move, new hours, a lifted block.
+    send_messages(write, promote_waiting_clients(write))
     return PushResponse(
         revision=write.barn.revision,
         results=[results_by_id[mutation.id] for mutation in mutations],

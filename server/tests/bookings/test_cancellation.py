@@ -2,12 +2,11 @@ from datetime import timedelta
 
 import pytest
 
-from tackboard.models import BarnHours
 from tests.support.dates import ONE_HOUR_AGO, TUESDAY
 from tests.support.factories import create_barn
 from tests.support.profile_client import build_mutation
 from tests.support.records import get_booking, get_revision, list_bookings, list_notification_bodies
-from tests.support.rows import store_horse, update_row
+from tests.support.rows import set_notice_hours, store_horse
 from tests.support.scheduling import (
     build_training_day,
     cancel_bookings,
@@ -15,11 +14,6 @@ from tests.support.scheduling import (
     create_group_class,
     list_weekly_dates,
 )
-
-
-def set_notice_hours(barn, hour_count):
-    barn_hours_id = barn.owner.pull_changes()["barnHours"]["id"]
-    update_row(barn, BarnHours, barn_hours_id, cancellation_notice_hours=hour_count)
 
 
 @pytest.mark.parametrize("role", ["client", "trainer", "owner"])
@@ -32,6 +26,7 @@ def test_cancellation_stores_its_actor_time_and_reason(barn, lesson, role):
         "state": "cancelled",
         "cancelledBy": actor.id,
         "cancelledAt": "2027-01-11T13:00:00Z",
+        "cancellationCause": "rider" if role == "client" else "barn",
         "cancellationReason": "Arena frozen",
     }
 

@@ -6,7 +6,7 @@ from tests.support.dates import FRIDAY, ONE_HOUR_AGO, TUESDAY, WEDNESDAY
 from tests.support.factories import build_lesson, create_barn
 from tests.support.profile_client import build_mutation
 from tests.support.records import get_booking, get_revision, list_bookings
-from tests.support.rows import store_closed_date, store_horse
+from tests.support.rows import set_notice_hours, store_closed_date, store_horse
 from tests.support.scheduling import (
     build_move,
     build_seat,
@@ -121,6 +121,18 @@ def test_client_keeps_a_staff_assigned_horse(barn):
 )
 def test_only_staff_move_a_lesson_that_has_started(barn, clock, lesson, role, expected_code):
     clock.shift(timedelta(hours=26))
+
+    assert move_booking(getattr(barn, role), lesson, date=FRIDAY)["code"] == expected_code
+
+
+@pytest.mark.parametrize(
+    ("role", "notice_hours", "expected_code"),
+    [("client", 26, None), ("client", 27, "inside_notice_period"), ("trainer", 27, None)],
+)
+def test_only_staff_move_a_lesson_inside_the_notice_period(
+    barn, lesson, role, notice_hours, expected_code
+):
+    set_notice_hours(barn, notice_hours)
 
     assert move_booking(getattr(barn, role), lesson, date=FRIDAY)["code"] == expected_code
 

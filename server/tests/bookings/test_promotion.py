@@ -1,18 +1,23 @@
 from datetime import timedelta
+from functools import partial
+from uuid import UUID
 
 import pytest
 
-from tackboard.models import Horse, Profile
+from tackboard.models import Barn, Horse, Profile
+from tackboard.subscriptions.service import set_subscription_end
+from tackboard.transactions.rows import get_row
+from tests.support.dates import FRIDAY, PAID_UNTIL, START_INSTANT, TUESDAY
 from tests.support.factories import build_lesson
 from tests.support.records import list_bookings, list_notification_bodies
-from tests.support.rows import store_horse, update_row
+from tests.support.rows import store_horse, store_rest_day, update_row
 from tests.support.scheduling import (
-    build_seat,
     cancel_bookings,
     create_booking,
     create_group_class,
     join_waitlist,
     list_waitlist_positions,
+    move_booking,
     update_group_class,
 )
 
@@ -115,16 +120,59 @@ def test_joining_the_waitlist_of_a_class_with_a_free_seat_takes_it(barn):
     assert get_seated_client_ids(barn) == {barn.client.id}
 
 
-def test_skipped_client_who_later_takes_the_seat_leaves_the_waitlist(barn, full_class):
+@pytest.mark.parametrize("free_client", [cancel_bookings, partial(move_booking, date=FRIDAY)])
+def test_skipped_client_is_seated_once_their_other_lesson_is_gone(barn, full_class, free_client):
     client = barn.add_client()
     join_waitlist(client, full_class)
     lesson = create_overlapping_lesson(barn, client)
     cancel_clients_seat(barn)
-    cancel_bookings(client, lesson)
 
-    create_booking(client, build_seat(full_class, client))
+    free_client(client, lesson)
 
+    assert get_seated_client_ids(barn) == {client.id}
     assert list_waitlist_positions([client]) == [None]
+
+
+def test_client_whose_horse_rests_is_seated_without_it_and_told(barn, full_class):
+    client = barn.add_client()
+    horse_id = store_horse(barn, client)
+    join_waitlist(client, full_class, horseId=horse_id)
+    join_waitlist(barn.add_client("Ava Hill"), full_class)
+    store_rest_day(barn, horse_id, TUESDAY)
+
+    cancel_clients_seat(barn)
+
+    [body] = list_notification_bodies(client)
+    assert [seat["horseId"] for seat in list_bookings(client)] == [None]
+    assert body.endswith("Biscuit can’t make it on Tue, Jan 12, so that ride has no horse yet.")
+
+
+def test_expired_client_is_skipped_and_keeps_their_position(barn, waiting_clients):
+    update_row(barn, Profile, waiting_clients[0].id, trial_ends_at=START_INSTANT)
+
+    cancel_clients_seat(barn)
+
+    assert list_waitlist_positions(waiting_clients) == [1, None, 2]
+
+
+def test_expired_client_is_seated_on_renewal(barn, full_class):
+    client = barn.add_client()
+    join_waitlist(client, full_class)
+    update_row(barn, Profile, client.id, trial_ends_at=START_INSTANT)
+    cancel_clients_seat(barn)
+
+    with barn.open_write() as write:
+        set_subscription_end(write, get_row(write, Profile, UUID(client.id)), PAID_UNTIL)
+
+    assert get_seated_client_ids(barn) == {client.id}
+
+
+def test_nobody_is_seated_while_the_barn_is_paused(barn, waiting_clients):
+    update_row(barn, Barn, barn.id, trial_ends_at=START_INSTANT)
+
+    barn.client.request("DELETE", "/account").raise_for_status()
+
+    assert list_waitlist_positions(waiting_clients) == [1, 2, 3]
 
 
 def test_cancellation_and_promotion_in_one_action_are_one_notification(barn, waiting_clients):

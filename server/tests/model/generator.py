@@ -153,6 +153,7 @@ class PayloadGenerator:
                 "bookingIds": [self.choose_id("bookings", kind="lesson", state="booked")],
                 "horseId": self.choose_optional_id("horses"),
             },
+            "keepScheduleProblems": lambda: self.build_cancellation() | {"code": "barn_closed"},
             "setAttendance": lambda: {
                 "bookingId": self.choose_id("bookings"),
                 "attendance": self.random.choice(["present", "noShow"]),

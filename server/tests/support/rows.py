@@ -4,6 +4,7 @@ from datetime import date
 from uuid import UUID
 
 from tackboard.models import (
+    BarnHours,
     Booking,
     GroupClass,
     Horse,
@@ -34,6 +35,11 @@ def update_row(barn, model, row_id, **columns):
 
 def set_profile_state(barn, profile, state):
     update_row(barn, Profile, profile.id, state=state)
+
+
+def set_notice_hours(barn, hour_count):
+    barn_hours_id = barn.owner.pull_changes()["barnHours"]["id"]
+    update_row(barn, BarnHours, barn_hours_id, cancellation_notice_hours=hour_count)
 
 
 def store_horse(barn, owner, name="Biscuit", **columns):

@@ -73,6 +73,7 @@ def prepare_barn_writes(barn):
         "cancelBookings": {"bookingIds": [lesson["id"]], "reason": "Snow"},
         "updateBookingNote": {"bookingId": lesson["id"], "note": "Bring boots"},
         "assignBookingHorse": {"bookingIds": [lesson["id"]], "horseId": horse_id},
+        "keepScheduleProblems": {"code": "trainer_away", "bookingIds": [lesson["id"]]},
         "setAttendance": {"bookingId": lesson["id"], "attendance": "noShow"},
         "createGroupClasses": {
             "groupClasses": [new_class],

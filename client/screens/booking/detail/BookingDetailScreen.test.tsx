@@ -106,9 +106,9 @@ test("says who cancelled, when and why", async () => {
 });
 
 test.each([
-  ["This one", "Cancel this lesson", ["2027-01-19"]],
-  ["This and following", "Cancel 2 lessons", ["2027-01-19", "2027-01-26"]],
-])("cancels the scope %j with a reason", async (scopeName, buttonName, bookingIds) => {
+  ["This one", "Cancel this lesson", ["2027-01-19"], "rider"],
+  ["This and following", "Cancel 2 lessons", ["2027-01-19", "2027-01-26"], "seriesEnd"],
+])("cancels the scope %j with a reason", async (scopeName, buttonName, bookingIds, cause) => {
   const bookings = buildSeries([TUESDAY, "2027-01-19", "2027-01-26"]);
   const { listQueuedDrafts } = await renderDetail("emma", { id: "2027-01-19" }, { bookings });
 
@@ -119,8 +119,23 @@ test.each([
 
   await screen.findByText("Cancelled by you");
   expect(listQueuedDrafts()).toEqual([
-    { type: "cancelBookings", payload: { bookingIds, reason: "Away" } },
+    { type: "cancelBookings", payload: { bookingIds, cause, reason: "Away" } },
   ]);
+});
+
+test.each([
+  ["Barn’s", /The barn’s decision/, "Cancelled"],
+  ["Rider’s, in time", /The rider’s decision/, "Cancelled"],
+  ["Rider’s, late", /The rider’s decision/, "Cancelled late"],
+])("stores the decision %j of staff who cancel", async (choice, expectedCause, expectedStatus) => {
+  await renderDetail("sarah");
+  await pressButton("Cancel booking");
+
+  await userEvent.press(screen.getByRole("radio", { name: choice }));
+  await pressButton("Cancel this lesson");
+
+  expect(await screen.findByText(expectedCause)).toBeVisible();
+  expect(screen.getByText(expectedStatus)).toBeVisible();
 });
 
 test.each([

@@ -6,8 +6,18 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
 import { formatInstant } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
+
+function describeCause({ kind, cancellationCause }: BookingRecord): string | null {
+  const descriptions = {
+    barn: "The barn’s decision",
+    rider: `The ${kind === "training" ? "horse owner" : "rider"}’s decision`,
+    seriesEnd: "The series ended",
+  };
+  return cancellationCause && descriptions[cancellationCause];
+}
 
 export function CancellationDetails({ booking }: { booking: BookingRecord }): ReactNode {
   const records = useRecords();
@@ -32,7 +42,10 @@ export function CancellationDetails({ booking }: { booking: BookingRecord }): Re
         <ListRow
           leading={icon}
           title={formatTitle()}
-          subtitle={cancelledAt ? formatInstant(cancelledAt, records.barn.timeZone) : undefined}
+          subtitle={joinDetails(
+            cancelledAt && formatInstant(cancelledAt, records.barn.timeZone),
+            describeCause(booking),
+          )}
         />
       )}
       {cancellationReason ? (

@@ -71,11 +71,27 @@ test("removes one rider from this and following classes", async () => {
   await pressControl("radio", "This and following");
 
   await pressButton("Remove from 2 classes");
+  await pressButton("Remove");
 
   await screen.findByText("Riders · 1 of 4");
   expect(listQueuedDrafts()).toEqual([
-    { type: "cancelBookings", payload: { bookingIds: SEATS.map(({ id }) => id) } },
+    {
+      type: "cancelBookings",
+      payload: { bookingIds: SEATS.map(({ id }) => id), cause: "seriesEnd" },
+    },
   ]);
+});
+
+test("removes a rider from one class as their own late cancellation", async () => {
+  const { listQueuedDrafts } = await renderClassDetail("sarah", { bookings: SEATS });
+  await pressButton(/only ride/);
+  await pressButton("Remove from this class");
+
+  await pressControl("radio", "Rider’s, late");
+  await pressButton("Remove");
+
+  await screen.findByText("Riders · 0 of 4");
+  expect(listQueuedDrafts()).toMatchObject([{ payload: { cause: "rider", isLate: true } }]);
 });
 
 test("adds a rider to this and following classes", async () => {

@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
+import { Text } from "@/components/base/Text";
+import { CancellationCauseChoice } from "@/components/booking/CancellationCauseChoice";
+import { CancellationDelayBanner } from "@/components/booking/CancellationDelayBanner";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Button } from "@/components/buttons/Button";
@@ -10,10 +13,9 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
-import { useCancellationDelayWarning } from "@/hooks/useCancellationDelayWarning";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { useServices } from "@/hooks/useRuntime";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { type CancellationDecision, getCauseFields } from "@/lib/bookings/cancellation";
 import { formatClassCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import {
@@ -41,9 +43,10 @@ export function SeatSheet({
 }: SeatSheetProps): ReactNode {
   const navigation = useNavigation();
   const session = useProfileSession();
-  const services = useServices();
   const [scope, setScope] = useState<SeriesScope>("single");
   const [pickedHorseId, setPickedHorseId] = useState<string | null>();
+  // Undefined until the user asks to remove the rider.
+  const [decision, setDecision] = useState<CancellationDecision>();
   const horseId = pickedHorseId === undefined ? seat.horseId : pickedHorseId;
   const name = getProfileName(records, seat.clientProfileId);
   const seats = listOccurrencesInScope(records.bookings, seat, scope);
@@ -61,30 +64,46 @@ export function SeatSheet({
     onClose();
   });
 
-  const delayWarning = useCancellationDelayWarning() ?? "";
-  const removal = useAction(async () => {
-    const isConfirmed = await services.confirmAction({
-      title: `Remove ${name}?`,
-      message:
-        `They lose their spot in ${scopeName}, and anyone waiting may get it. ${delayWarning}`.trim(),
-      confirmLabel: "Remove",
-      cancelLabel: "Keep",
-    });
-    if (!isConfirmed) return;
-    await session.enqueueMutations({
+  const removal = useAction((chosenDecision: CancellationDecision) =>
+    session.enqueueMutations({
       type: "cancelBookings",
-      payload: { bookingIds: seats.map(({ id }) => id) },
-    });
-  });
+      payload: { bookingIds: seats.map(({ id }) => id), ...getCauseFields(scope, chosenDecision) },
+    }),
+  );
 
   function openBooking(): void {
     onClose();
     navigation.navigate("BookingDetail", { bookingId: seat.id });
   }
 
+  if (decision) {
+    const removalFooter = (
+      <>
+        <ErrorBanner message={removal.errorMessage} />
+        <Button
+          label="Remove"
+          variant="danger"
+          isPending={removal.isPending}
+          onPress={() => removal.run(decision)}
+        />
+      </>
+    );
+    return (
+      <Sheet title={`Remove ${name}?`} footer={removalFooter} onClose={onClose}>
+        <Text color="secondaryText">
+          They lose their spot in {scopeName}, and anyone waiting may get it.
+        </Text>
+        <CancellationDelayBanner />
+        {scope === "single" && (
+          <CancellationCauseChoice booking={seat} decision={decision} onChange={setDecision} />
+        )}
+      </Sheet>
+    );
+  }
+
   const footer = (
     <>
-      <ErrorBanner message={assignment.errorMessage ?? removal.errorMessage} />
+      <ErrorBanner message={assignment.errorMessage} />
       {hasHorseChoice && accepted.length > 0 && (
         <Button
           label={
@@ -97,8 +116,7 @@ export function SeatSheet({
       <Button
         label={`Remove from ${scopeName}`}
         variant="danger"
-        isPending={removal.isPending}
-        onPress={removal.run}
+        onPress={() => setDecision("barn")}
       />
     </>
   );

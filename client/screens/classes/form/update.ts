@@ -9,16 +9,15 @@ import {
   type SeriesScope,
   type SkippedEntry,
 } from "@/lib/bookings/series";
+import { findById } from "@/lib/core/collections";
 import { countDaysBetween, shiftDate } from "@/lib/core/dates";
 import { countTakenSeats } from "@/lib/core/selectors";
 import { extractClassDetails } from "@/lib/group-classes/creation";
 import { listClassSeats, listManagedClasses } from "@/lib/group-classes/roster";
 import { omitUnchangedFields } from "@/lib/sync/field-edits";
-import { TIME_FIELDS } from "@/lib/sync/schedule-changes";
+import { PLACEMENT_FIELDS, TIME_FIELDS } from "@/lib/sync/schedule-changes";
 import type { GroupClassEdit, GroupClassRecord } from "@/types/api.generated";
 import type { GroupClassDetails } from "@/types/mutations";
-
-const PLACEMENT_FIELDS = [...TIME_FIELDS, "trainerProfileId", "venueId", "offSiteText"] as const;
 
 export type ClassEdits = Partial<Omit<GroupClassDetails, "id">>;
 
@@ -88,7 +87,14 @@ function listUpdateConflicts(changes: ClassChange[], context: BookingContext): S
   const rescheduledSeats = changes
     .filter((change) => changesAnyField(change, TIME_FIELDS))
     .flatMap(({ target: { id, date, start, end } }) =>
-      listClassSeats(records, id).map((seat) => ({ ...seat, date, start, end })),
+      listClassSeats(records, id).map((seat) => ({
+        ...seat,
+        date,
+        start,
+        end,
+        // The server moves a seat without a horse that has left.
+        horseId: findById(context.schedule.horses, seat.horseId)?.id,
+      })),
     );
   return planBookings(rescheduledSeats, classPlan.context).skipped;
 }

@@ -1,0 +1,119 @@
+import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import { listProblemCodes, type ProblemCode } from "@/lib/booking-rules/problem-codes";
+import { listEntries, type Schedule } from "@/lib/booking-rules/schedule";
+import {
+  type AgendaItem,
+  buildBookingItem,
+  buildGroupClassItem,
+  hasEnded,
+  splitItemIds,
+} from "@/lib/bookings/agenda";
+import type { Occurrence } from "@/lib/bookings/series";
+import type { BarnTime } from "@/lib/core/barn-time";
+import { findById, groupByKey, sortByKey } from "@/lib/core/collections";
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import { isStaff, isStaffForBooking } from "@/lib/permissions";
+import type { MutationDraft } from "@/types/mutations";
+
+const LIMIT_CODES: ProblemCode[] = [
+  "venue_full",
+  "horse_lesson_limit_reached",
+  "training_limit_reached",
+];
+
+/**
+ * The order in which a day's entries count towards a limit. A busy record has no `createdAt`: staff
+ * see any excess that they could resolve, and a client only one that is certainly theirs.
+ */
+const RANKS = { busyForStaff: "0", class: "1", booking: "2", busyForClient: "3", keptExcess: "4" };
+
+export interface ScheduleProblem {
+  /** A booking or a class. */
+  item: AgendaItem;
+  code: ProblemCode;
+  /** True once staff have decided to leave the item as it is. */
+  isKept: boolean;
+}
+
+/** Lists each rule that a booking or class which has not ended breaks, earliest item first. */
+export function listScheduleProblems(
+  records: BarnRecords,
+  viewer: Profile,
+  now: BarnTime,
+): ScheduleProblem[] {
+  const schedule = buildSchedule(records);
+  const occurrences = [...records.groupClasses, ...records.bookings].filter(
+    ({ state, date }) => state === "booked" && date >= now.date,
+  );
+  const problems = [...groupByKey(occurrences, ({ date }) => date)]
+    .flatMap(([date, dayOccurrences]) => listDayProblems(date, dayOccurrences, schedule, viewer))
+    .filter(({ item }) => !hasEnded(item, now));
+  return sortByKey(problems, ({ item }) => `${item.date} ${item.start ?? ""}`);
+}
+
+function listDayProblems(
+  date: string,
+  occurrences: Occurrence[],
+  schedule: Schedule,
+  viewer: Profile,
+): ScheduleProblem[] {
+  const occurrencesById = new Map(occurrences.map((occurrence) => [occurrence.id, occurrence]));
+  const entries = sortByKey(listEntries(schedule, date), ({ id }) =>
+    getPrecedenceKey(occurrencesById.get(id), viewer),
+  );
+  return entries.flatMap((entry, index) => {
+    const occurrence = occurrencesById.get(entry.id);
+    if (!occurrence) return [];
+    const isBooking = "kind" in occurrence;
+    const precedingEntries = entries.slice(0, index);
+    // A client's phone holds only their own horses, so the server reports on any other.
+    const isHorseHidden =
+      isBooking && !isStaff(viewer) && !findById(schedule.horses, entry.horseId);
+    const checkedEntry = isHorseHidden ? { ...entry, horseId: null } : entry;
+    const codes = listProblemCodes(checkedEntry, precedingEntries, schedule);
+    if (isHorseHidden && occurrence.horseProblemCode) codes.push(occurrence.horseProblemCode);
+    return codes.map((code) => ({
+      item: isBooking ? buildBookingItem(occurrence) : buildGroupClassItem(occurrence),
+      code,
+      isKept: occurrence.keptProblemCodes.includes(code),
+    }));
+  });
+}
+
+function getPrecedenceKey(occurrence: Occurrence | undefined, viewer: Profile): string {
+  if (!occurrence) return isStaff(viewer) ? RANKS.busyForStaff : RANKS.busyForClient;
+  const isKeptExcess = occurrence.keptProblemCodes.some((code) => LIMIT_CODES.includes(code));
+  const kindRank = "kind" in occurrence ? RANKS.booking : RANKS.class;
+  const rank = isKeptExcess ? RANKS.keptExcess : kindRank;
+  return `${rank} ${occurrence.createdAt} ${occurrence.id}`;
+}
+
+export interface ItemReference {
+  id: string;
+  groupClassId?: string | null;
+}
+
+/** A seat has the problems of its class too, and a class those of its seats. */
+export function listItemProblems(
+  problems: ScheduleProblem[],
+  { id, groupClassId }: ItemReference,
+): ScheduleProblem[] {
+  return problems.filter(
+    ({ item }) =>
+      item.id === id ||
+      item.id === groupClassId ||
+      (item.type === "booking" && item.groupClassId === id),
+  );
+}
+
+/** True for a problem that is a task of `viewer`. */
+export function needsDecision({ item, isKept }: ScheduleProblem, viewer: Profile): boolean {
+  return !isKept && isStaffForBooking(viewer, item);
+}
+
+export function buildKeepDrafts(problems: ScheduleProblem[]): MutationDraft[] {
+  return [...new Set(problems.map(({ code }) => code))].map((code) => {
+    const items = problems.filter((problem) => problem.code === code).map(({ item }) => item);
+    return { type: "keepScheduleProblems", payload: { code, ...splitItemIds(items) } };
+  });
+}
