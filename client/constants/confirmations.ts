@@ -12,3 +12,6 @@ export const DISCARD_CONFIRMATION: ConfirmationRequest = {
   confirmLabel: "Discard",
   cancelLabel: "Keep editing",
 };
+
+export const SUBSCRIPTION_REMINDER =
+  "If you have a subscription, cancel it in your phone’s app store.";

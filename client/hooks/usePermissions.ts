@@ -1,5 +1,5 @@
 import { useAccess } from "@/hooks/useClock";
-import { useProfile } from "@/hooks/useProfileSession";
+import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
 import { canWrite } from "@/lib/permissions";
 
@@ -12,4 +12,11 @@ export function useCanWrite(): boolean {
 export function useWritePermission(hasPermission: (actor: Profile) => boolean): boolean {
   const profile = useProfile();
   return useCanWrite() && hasPermission(profile);
+}
+
+/** True if another account holds the profile and shares it with this phone's account. */
+export function useIsDelegate(): boolean {
+  return useProfileState(
+    ({ profile, deviceProfile }) => profile.accountId !== deviceProfile.accountId,
+  );
 }

@@ -31,6 +31,7 @@ import { MemberScheduleScreen } from "@/screens/network/member/MemberScheduleScr
 import { TrainerClientsScreen } from "@/screens/network/roster/TrainerClientsScreen";
 import { LinkMemberScreen } from "@/screens/network/transfer/LinkMemberScreen";
 import { RemoveMemberScreen } from "@/screens/network/transfer/RemoveMemberScreen";
+import { AcceptInvitationScreen } from "@/screens/onboarding/AcceptInvitationScreen";
 import { CreateBarnScreen } from "@/screens/onboarding/CreateBarnScreen";
 import { CodeScreen } from "@/screens/onboarding/email/CodeScreen";
 import { EmailAddedScreen } from "@/screens/onboarding/email/EmailAddedScreen";
@@ -42,6 +43,7 @@ import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
 import { EditListingScreen } from "@/screens/profiles/EditListingScreen";
 import { EditProfileScreen } from "@/screens/profiles/EditProfileScreen";
 import { ProfileSwitcherScreen } from "@/screens/profiles/ProfileSwitcherScreen";
+import { SharingScreen } from "@/screens/profiles/sharing/SharingScreen";
 import { SettingsScreen } from "@/screens/settings/account/SettingsScreen";
 import { HelpScreen } from "@/screens/settings/help/HelpScreen";
 import { HelpTopicScreen } from "@/screens/settings/help/HelpTopicScreen";
@@ -101,6 +103,7 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="ProfileSwitcher" component={ProfileSwitcherScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="EditListing" component={EditListingScreen} />
+          <Stack.Screen name="Sharing" component={SharingScreen} />
 
           <Stack.Screen name="Menu" component={MenuScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -115,6 +118,7 @@ export function AppStack(): ReactNode {
       <Stack.Screen name="Code" component={CodeScreen} />
       <Stack.Screen name="EmailAdded" component={EmailAddedScreen} />
       <Stack.Screen name="CreateBarn" component={CreateBarnScreen} />
+      <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
       <Stack.Screen name="JoinBarn" component={JoinBarnScreen} />
       <Stack.Screen name="FindBarn" component={FindBarnScreen} />
       <Stack.Screen name="RequestMembership" component={RequestMembershipScreen} />

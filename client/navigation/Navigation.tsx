@@ -17,9 +17,7 @@ export function Navigation(): ReactNode {
       <NavigationContainer
         ref={navigationRef}
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
-        initialState={
-          activation?.route ? { routes: [{ name: "Tabs" }, activation.route] } : undefined
-        }
+        initialState={activation ? { routes: [{ name: "Tabs" }, ...activation.routes] } : undefined}
       >
         <QueryProvider>
           <AppStack />

@@ -4,13 +4,16 @@ import { startReportingLocale } from "@/services/notifications/email-locale";
 import { startOpeningMessages, startShowingMessages } from "@/services/notifications/messages";
 import { startSchedulingReminders } from "@/services/notifications/reminders";
 import { startClearingPhotoCache } from "@/services/photo-cache";
+import { discoverProfiles } from "@/services/profile-discovery";
 import type { Runtime } from "@/services/runtime";
 import { reconcileSubscription } from "@/services/subscriptions";
 
 const CLOCK_INTERVAL_MS = 15_000;
 
 /** Keeps the clock current and syncs on reconnect and foreground; returns the function that stops it. */
-function startSyncing({ services, store, accounts }: Runtime): () => void {
+function startSyncing(runtime: Runtime): () => void {
+  const { services, store, accounts } = runtime;
+
   function updateClock(): void {
     store.setState({ clockMs: Date.now() });
   }
@@ -22,6 +25,7 @@ function startSyncing({ services, store, accounts }: Runtime): () => void {
       void accounts.refreshTokenIfDue(session.accountId);
       void reconcileSubscription(session, services.createBilling(session.profileId));
     }
+    if (isEnabled) void discoverProfiles(runtime);
   }
 
   const intervalId = setInterval(updateClock, CLOCK_INTERVAL_MS);

@@ -8,6 +8,7 @@ import { type Database, prepareDatabase } from "@/services/database/database";
 import { insertDeviceProfile, loadDeviceProfiles } from "@/services/database/device-profiles";
 import { loadPreferences, savePreferences } from "@/services/database/preferences";
 import { saveRecords } from "@/services/database/records";
+import { buildDeletedProfile } from "@/services/deleted-profiles";
 import { generateId } from "@/services/ids";
 import { dateFormatter } from "@/services/locale";
 import type { Services } from "@/services/services";
@@ -23,9 +24,10 @@ export class Runtime {
   readonly accounts: Accounts;
   /** An anonymous account that a sign-up attempt created, until it gets its first profile. */
   private emptyAccountId: string | null = null;
-  /** The account that this phone is deleting, whose profiles need no deletion notice. */
-  private deletingAccountId: string | null = null;
-  private readonly deletedProfilesMutex = new Mutex();
+  /** The profiles that this phone is closing, which need no notice. */
+  private closingSessions: ProfileSession[] = [];
+  private readonly sessionsMutex = new Mutex();
+  private readonly preferencesMutex = new Mutex();
 
   constructor(
     readonly services: Services,
@@ -93,12 +95,12 @@ export class Runtime {
     return targetAccountId;
   }
 
-  /** Switches to the profile's Home, with `route` open on top of it. */
-  async activateProfile(profileId: string, route: StackRoute | null = null): Promise<void> {
+  /** Switches to the profile's Home, with `routes` open on top of it. */
+  async activateProfile(profileId: string, ...routes: StackRoute[]): Promise<void> {
     const session = this.findSession(profileId);
     // A notification can outlive the profile that it was for.
     if (!session) return;
-    this.store.setState({ activation: { id: generateId(), session, route } });
+    this.store.setState({ activation: { id: generateId(), session, routes } });
     await session.replica.updateDeviceProfile({ lastUsedAtMs: Date.now() });
   }
 
@@ -108,15 +110,23 @@ export class Runtime {
     await this.activateProfile(profileId);
   }
 
-  /** Erases the profile's local copy, and its account's token if no other profile uses it. */
+  /** Erases the profile's local copy, and keeps it off this phone until the user imports it. */
   async removeProfile(session: ProfileSession): Promise<void> {
-    session.setSyncEnabled(false);
-    await session.replica.eraseData();
-    const sessions = this.store.getState().sessions.filter((other) => other !== session);
-    this.store.setState({ sessions });
-    if (this.store.getState().activation?.session === session) this.activateLastUsedProfile();
-    if (!sessions.some(({ accountId }) => accountId === session.accountId)) {
-      await this.accounts.deleteCredentials(session.accountId);
+    await this.changePreferences(({ removedProfileIds }) => ({
+      removedProfileIds: [...removedProfileIds, session.profileId],
+    }));
+    await this.eraseProfiles([session]);
+  }
+
+  /** Sends a request that ends the account's use of `sessions`, then erases their local copies. */
+  async closeProfiles(sessions: ProfileSession[], sendRequest: () => Promise<void>): Promise<void> {
+    // A sync can learn of the request's effect before its response arrives.
+    this.closingSessions = sessions;
+    try {
+      await sendRequest();
+      await this.eraseProfiles(sessions);
+    } finally {
+      this.closingSessions = [];
     }
   }
 
@@ -125,23 +135,17 @@ export class Runtime {
       // The only copy of the token is erased next, so signing out needs no connection.
       if (!(error instanceof ApiError)) throw error;
     });
-    await this.removeAccountProfiles(accountId);
+    await this.eraseProfiles(this.listAccountSessions(accountId));
   }
 
   async deleteAccount(accountId: string): Promise<void> {
-    // A sync can learn of the deletion before its response arrives.
-    this.deletingAccountId = accountId;
-    try {
-      await deleteAccount(this.accounts.createAccountApi(accountId));
-      await this.removeAccountProfiles(accountId);
-    } finally {
-      this.deletingAccountId = null;
-    }
+    const api = this.accounts.createAccountApi(accountId);
+    await this.closeProfiles(this.listAccountSessions(accountId), () => deleteAccount(api));
+    await this.accounts.deleteCredentials(accountId);
   }
 
-  async updatePreferences(changes: Partial<Preferences>): Promise<void> {
-    await savePreferences(this.database, changes);
-    this.store.setState(({ preferences }) => ({ preferences: { ...preferences, ...changes } }));
+  updatePreferences(changes: Partial<Preferences>): Promise<void> {
+    return this.changePreferences(() => changes);
   }
 
   async addProfile(accountId: string, { profile, barn }: AccountProfile): Promise<ProfileSession> {
@@ -172,25 +176,34 @@ export class Runtime {
       (first, second) => getLastUsedAtMs(second) - getLastUsedAtMs(first),
     );
     this.store.setState({
-      activation: session ? { id: generateId(), session, route: null } : null,
+      activation: session ? { id: generateId(), session, routes: [] } : null,
     });
   }
 
-  private async importMatchingProfiles(
+  async importMatchingProfiles(
     accountId: string,
     isMatch: (profile: ProfileRecord) => boolean,
   ): Promise<string[]> {
     const accountProfiles = await fetchAccountProfiles(this.accounts.createAccountApi(accountId));
-    const selectedProfiles = accountProfiles.filter(({ profile }) => isMatch(profile));
-    if (selectedProfiles.length > 0) await this.accounts.persistCredentials(accountId);
-    for (const accountProfile of selectedProfiles) {
-      const session =
-        this.findSession(accountProfile.profile.id) ??
-        (await this.addProfile(accountId, accountProfile));
-      await session.replica.updateDeviceProfile({ accountId });
-      session.setSyncEnabled(true);
-    }
-    return selectedProfiles.map(({ profile }) => profile.id);
+    return this.sessionsMutex.runExclusive(async () => {
+      const selectedProfiles = accountProfiles.filter(({ profile }) => isMatch(profile));
+      // The user can sign out while the request runs.
+      if (selectedProfiles.length === 0 || this.accounts.getToken(accountId) === null) return [];
+      await this.accounts.persistCredentials(accountId);
+      for (const accountProfile of selectedProfiles) {
+        const { id, accountId: holderId } = accountProfile.profile;
+        const session = this.findSession(id) ?? (await this.addProfile(accountId, accountProfile));
+        // A delegate who signs in on the holder's phone must not replace the holder's rights.
+        if (session.accountId !== holderId)
+          await session.replica.updateDeviceProfile({ accountId });
+        session.setSyncEnabled(true);
+      }
+      const profileIds = selectedProfiles.map(({ profile }) => profile.id);
+      await this.changePreferences(({ removedProfileIds }) => ({
+        removedProfileIds: removedProfileIds.filter((id) => !profileIds.includes(id)),
+      }));
+      return profileIds;
+    });
   }
 
   private async openSession(deviceProfile: DeviceProfile): Promise<ProfileSession> {
@@ -198,28 +211,46 @@ export class Runtime {
       services: this.services,
       accounts: this.accounts,
       replica: await loadReplica(this.database, deviceProfile, dateFormatter),
-      onProfileDeleted: () => this.removeDeletedProfile(session),
+      onProfileDeleted: (error) => this.eraseDeletedProfile(session, error),
     });
     this.store.setState(({ sessions }) => ({ sessions: [...sessions, session] }));
     return session;
   }
 
-  private async removeAccountProfiles(accountId: string): Promise<void> {
-    for (const session of this.listAccountSessions(accountId)) await this.removeProfile(session);
+  /** Also erases the token of an account that no other profile uses. */
+  private eraseProfiles(erasedSessions: ProfileSession[]): Promise<void> {
+    return this.sessionsMutex.runExclusive(async () => {
+      for (const session of erasedSessions) {
+        session.setSyncEnabled(false);
+        await session.replica.eraseData();
+        const sessions = this.store.getState().sessions.filter((other) => other !== session);
+        this.store.setState({ sessions });
+        if (this.store.getState().activation?.session === session) this.activateLastUsedProfile();
+        if (!sessions.some(({ accountId }) => accountId === session.accountId)) {
+          await this.accounts.deleteCredentials(session.accountId);
+        }
+      }
+    });
   }
 
-  private async removeDeletedProfile(session: ProfileSession): Promise<void> {
-    if (session.accountId === this.deletingAccountId) return this.removeProfile(session);
-    const { profile, records } = session.store.getState();
-    const { id, displayName, role } = profile;
-    // Before the removal, which can erase the account's token.
-    const notice = await this.accounts.findDeletionNotice(session.accountId, id);
-    await this.removeProfile(session);
-    // The profiles of one barn or account are deleted at the same moment.
-    await this.deletedProfilesMutex.runExclusive(() => {
-      const { deletedProfiles } = this.store.getState().preferences;
-      const deletedProfile = { id, displayName, role, barnName: records.barn.name, notice };
-      return this.updatePreferences({ deletedProfiles: [...deletedProfiles, deletedProfile] });
+  private async eraseDeletedProfile(session: ProfileSession, error: ApiError): Promise<void> {
+    if (!this.closingSessions.includes(session)) {
+      const deletedProfile = await buildDeletedProfile(this.accounts, session, error);
+      await this.changePreferences(({ deletedProfiles }) => ({
+        deletedProfiles: [...deletedProfiles, deletedProfile],
+      }));
+    }
+    await this.eraseProfiles([session]);
+  }
+
+  /** Serialized, because the profiles of one barn or account are deleted at the same moment. */
+  private changePreferences(
+    computeChanges: (preferences: Preferences) => Partial<Preferences>,
+  ): Promise<void> {
+    return this.preferencesMutex.runExclusive(async () => {
+      const changes = computeChanges(this.store.getState().preferences);
+      await savePreferences(this.database, changes);
+      this.store.setState(({ preferences }) => ({ preferences: { ...preferences, ...changes } }));
     });
   }
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Profile } from "@/lib/core/records";
+import type { LostChange } from "@/lib/sync/lost-changes";
 import type { ProfileState, ProfileStore } from "@/stores/profile-store";
 import type { AccountNoticeRecord } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
@@ -9,6 +10,8 @@ export interface DeletedProfile extends Pick<Profile, "id" | "displayName" | "ro
   barnName: string;
   /** The server's explanation, if the profile was deleted with its barn. */
   notice?: AccountNoticeRecord;
+  /** Set if the profile still exists, and only this account's access as a delegate has ended. */
+  revocation?: { lostChanges: LostChange[] };
 }
 
 /** The settings of this phone, shared by its profiles. */
@@ -18,14 +21,16 @@ export interface Preferences {
   reminderLeadMinutes: number;
   /** Profiles that the server deleted, until the user dismisses their notices. */
   deletedProfiles: DeletedProfile[];
+  /** Profiles that the user took off this phone, which discovery must not add again. */
+  removedProfileIds: string[];
 }
 
 /** One choice of the active profile; each starts navigation afresh. */
 interface Activation<Session> {
   id: string;
   session: Session;
-  /** The screen to open on top of Home. */
-  route: StackRoute | null;
+  /** The screens to open on top of Home, the visible one last. */
+  routes: StackRoute[];
 }
 
 /** `Session` is the service that runs one profile, which this layer cannot import. */

@@ -25,7 +25,7 @@ export type BookingPrefill = Partial<
   >
 >;
 
-export type EmailPurpose = "signIn" | "createBarn" | "addEmail";
+export type EmailPurpose = "signIn" | "createBarn" | "acceptInvitation" | "addEmail";
 
 interface VerifiedAccount {
   accountId: string;
@@ -100,6 +100,7 @@ export type StackRoutes = {
   Code: EmailParams & { email: string };
   EmailAdded: { email: string; isEarlierAttempt: boolean };
   CreateBarn: VerifiedAccount;
+  AcceptInvitation: VerifiedAccount;
   JoinBarn: SignUpParams;
   FindBarn: SignUpParams;
   RequestMembership: SignUpParams & { barn: BarnCard };
@@ -107,6 +108,7 @@ export type StackRoutes = {
   ProfileSwitcher: undefined;
   EditProfile: { profileId: string };
   EditListing: undefined;
+  Sharing: undefined;
 
   Menu: undefined;
   Settings: undefined;

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 
 import { AnnouncedText } from "@/components/base/AnnouncedText";
+import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import type { LabelledAction } from "@/components/buttons/TextButton";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import type { Action } from "@/hooks/useAction";
 import { useCanWrite } from "@/hooks/usePermissions";
+import { useRiderName } from "@/hooks/useRiderName";
 
 interface BookingFooterProps extends LabelledAction {
   status: Pick<Action, "isPending" | "errorMessage">;
@@ -29,6 +31,7 @@ export function BookingFooter({
   warning,
 }: BookingFooterProps): ReactNode {
   const hasWriteAccess = useCanWrite();
+  const riderName = useRiderName();
   // While it is being saved, a selection conflicts with its own stored copy.
   const hasConflict = conflictMessage !== undefined && !status.isPending;
   return (
@@ -47,6 +50,11 @@ export function BookingFooter({
         <AnnouncedText variant="label" color="warning" textAlign="center">
           {warning}
         </AnnouncedText>
+      )}
+      {riderName !== undefined && (
+        <Text variant="label" textAlign="center" numberOfLines={1}>
+          For {riderName}
+        </Text>
       )}
       <Button
         label={missingStep ?? label}

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Box } from "@/components/base/Box";
 import { BrandGradient } from "@/components/base/BrandGradient";
-import { Icon, type IconName } from "@/components/base/Icon";
+import type { IconName } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { IconButton } from "@/components/buttons/IconButton";
 import type { LabelledAction } from "@/components/buttons/TextButton";
@@ -24,14 +24,11 @@ export function Header({ children }: { children: ReactNode }): ReactNode {
 interface HeaderTextProps {
   title: string;
   subtitle: string | undefined;
-  hasDropdownIcon?: boolean;
+  /** Follows the subtitle. */
+  children?: ReactNode;
 }
 
-export function HeaderText({
-  title,
-  subtitle,
-  hasDropdownIcon = false,
-}: HeaderTextProps): ReactNode {
+export function HeaderText({ title, subtitle, children }: HeaderTextProps): ReactNode {
   return (
     <Box flex={1}>
       <Text
@@ -54,7 +51,7 @@ export function HeaderText({
           >
             {subtitle}
           </Text>
-          {hasDropdownIcon && <Icon name="chevron-down" color="onBrandSecondary" size={13} />}
+          {children}
         </Box>
       ) : null}
     </Box>

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { BrandGradient } from "@/components/base/BrandGradient";
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import { Sheet } from "@/components/layout/Sheet";
+import { CodeCard } from "@/components/membership/CodeCard";
 import { ShareCodeButton } from "@/components/membership/ShareCodeButton";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
@@ -46,27 +46,7 @@ export function JoinCodeSheet({ joinCode, onClose }: JoinCodeSheetProps): ReactN
   );
   return (
     <Sheet title="Join code" onClose={onClose} footer={footer}>
-      <BrandGradient
-        alignItems="center"
-        paddingVertical="xl"
-        paddingHorizontal="s"
-        borderRadius="highlight"
-      >
-        <Text variant="label" color="onBrandSecondary" textAlign="center">
-          {barn.name}
-        </Text>
-        <Text
-          selectable
-          variant="display"
-          color="onBrand"
-          fontSize={40}
-          lineHeight={52}
-          letterSpacing={4}
-          textAlign="center"
-        >
-          {formatJoinCode(joinCode)}
-        </Text>
-      </BrandGradient>
+      <CodeCard label={barn.name} code={formatJoinCode(joinCode)} />
       <Text color="secondaryText" textAlign="center">
         {barn.state === "trial"
           ? "During your free month, a client who types this code is in at once. A trainer waits for your approval."

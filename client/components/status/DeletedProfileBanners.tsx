@@ -6,14 +6,18 @@ import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { TextButton } from "@/components/buttons/TextButton";
 import { IconTile } from "@/components/images/IconTile";
+import { LostChangeList } from "@/components/status/LostChangeList";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
 import { isBarnProfile } from "@/lib/permissions";
 import { removeRecord } from "@/lib/sync/list-edits";
 import type { DeletedProfile } from "@/stores/device-store";
 
-function describeDeletion({ displayName, role, barnName }: DeletedProfile): string {
+function describeDeletion({ displayName, role, barnName, revocation }: DeletedProfile): string {
   const subject = isBarnProfile({ role }) ? barnName : `${displayName}’s profile at ${barnName}`;
-  return `${subject} has been deleted, so it’s no longer on this phone. If you were paying for it, cancel in your phone’s app store.`;
+  const event = revocation
+    ? "is no longer shared with you, so this phone has erased its copy"
+    : "has been deleted, so it’s no longer on this phone";
+  return `${subject} ${event}. If you were paying for it, cancel in your phone’s app store.`;
 }
 
 /** Shows a notice for each profile that the server deleted. */
@@ -31,9 +35,15 @@ export function DeletedProfileBanners(): ReactNode {
       {deletedProfiles.map((profile) => (
         <Card key={profile.id} gap="s">
           <Box flexDirection="row" alignItems="center" gap="m">
-            <IconTile icon="trash-outline" tone="warning" />
+            <IconTile
+              icon={profile.revocation ? "person-remove-outline" : "trash-outline"}
+              tone="warning"
+            />
             <Box flex={1}>
-              <Text variant="strong">{profile.notice?.title ?? "Profile deleted"}</Text>
+              <Text variant="strong">
+                {profile.notice?.title ??
+                  (profile.revocation ? "Sharing ended" : "Profile deleted")}
+              </Text>
               <Text variant="secondary">For {profile.displayName}</Text>
             </Box>
             <TextButton label="Dismiss" onPress={() => dismissNotice(profile.id)} />
@@ -41,6 +51,7 @@ export function DeletedProfileBanners(): ReactNode {
           <AnnouncedText variant="secondary" color="text">
             {profile.notice?.body ?? describeDeletion(profile)}
           </AnnouncedText>
+          {profile.revocation && <LostChangeList changes={profile.revocation.lostChanges} />}
         </Card>
       ))}
     </Box>

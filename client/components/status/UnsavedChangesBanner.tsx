@@ -4,14 +4,11 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/messages/Banner";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { formatCount } from "@/lib/core/text";
-import { listFailedMutations, listUnsentMutations } from "@/lib/sync/queue";
+import { countRefusedChanges } from "@/stores/profile-counts";
 
 export function UnsavedChangesBanner(): ReactNode {
   const navigation = useNavigation();
-  const changeCount = useProfileState(({ queue, deviceProfile }) => {
-    const blockedCount = deviceProfile.isQueueBlocked ? listUnsentMutations(queue).length : 0;
-    return listFailedMutations(queue).length + blockedCount;
-  });
+  const changeCount = useProfileState(countRefusedChanges);
   if (changeCount === 0) return null;
   return (
     <Banner

@@ -18,6 +18,11 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
   return details.filter(Boolean).join(" · ");
 }
 
+/** Joins the paragraphs that are present with a blank line. */
+export function joinParagraphs(...paragraphs: (string | false | undefined)[]): string {
+  return paragraphs.filter(Boolean).join("\n\n");
+}
+
 export function getFirstName(name: string): string {
   return name.split(" ")[0] ?? name;
 }

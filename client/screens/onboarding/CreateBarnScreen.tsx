@@ -15,6 +15,7 @@ import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { useRuntime } from "@/hooks/useRuntime";
 import { buildListing, buildListingValues, LISTING_SCHEMA } from "@/lib/barns/listing-form";
+import { OwnBarnsSheet } from "@/screens/onboarding/OwnBarnsSheet";
 import { useBuiltInCategories } from "@/screens/onboarding/useBuiltInCategories";
 import { createBarn } from "@/services/api/sign-up";
 import { generateId } from "@/services/ids";
@@ -69,6 +70,7 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
         During your free month, the barn stays off the public list. Trainers and clients join with a
         code that you give them.
       </Text>
+      <OwnBarnsSheet key={accountId} accountId={accountId} />
     </Screen>
   );
 }

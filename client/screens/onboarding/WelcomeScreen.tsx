@@ -1,5 +1,6 @@
 import { type ReactNode, use } from "react";
 import { ScrollView } from "react-native";
+import { useStore } from "zustand";
 
 import { Box } from "@/components/base/Box";
 import { Card } from "@/components/base/Card";
@@ -9,31 +10,38 @@ import { IconTile } from "@/components/images/IconTile";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { ListRow } from "@/components/lists/ListRow";
 import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { DeletedProfileBanners } from "@/components/status/DeletedProfileBanners";
 import { LIGHT_THEME } from "@/constants/theme";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
+import { useAccountDeletion } from "@/hooks/useAccountDeletion";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useRuntime } from "@/hooks/useRuntime";
+import { NEXT_ROUTE_NAMES } from "@/screens/onboarding/email/next-routes";
 import { WelcomeHero } from "@/screens/onboarding/WelcomeHero";
 import type { ScreenProps } from "@/types/routes";
 
 const SHEET_OVERLAP = LIGHT_THEME.borderRadii.highlight;
 
 export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): ReactNode {
-  const signedInAccount = route.params;
+  const { accounts } = useRuntime();
+  // The parameters outlast a deletion of their account.
+  const signedInAccount = useStore(accounts.store, (credentials) =>
+    route.params && credentials[route.params.accountId] ? route.params : undefined,
+  );
   const accountId = signedInAccount?.accountId;
   const session = use(ProfileSessionContext);
-  const { accounts } = useRuntime();
   const bottomInset = useBottomInset();
 
-  function startBarnSignUp(): void {
-    if (signedInAccount) return navigation.navigate("CreateBarn", signedInAccount);
+  function openWithVerifiedAccount(purpose: "createBarn" | "acceptInvitation"): void {
+    const routeName = NEXT_ROUTE_NAMES[purpose];
+    if (signedInAccount) return navigation.navigate(routeName, signedInAccount);
     if (!session || session.store.getState().syncStatus === "signedOut") {
-      return navigation.navigate("Email", { purpose: "createBarn" });
+      return navigation.navigate("Email", { purpose });
     }
     const email = accounts.getEmail(session.accountId);
-    if (email) return navigation.navigate("CreateBarn", { accountId: session.accountId, email });
-    navigation.navigate("Email", { purpose: "createBarn", anonymousAccountId: session.accountId });
+    if (email) return navigation.navigate(routeName, { accountId: session.accountId, email });
+    navigation.navigate("Email", { purpose, anonymousAccountId: session.accountId });
   }
 
   return (
@@ -53,6 +61,9 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
               icon="checkmark-circle-outline"
               message={`Signed in as ${signedInAccount.email}. This account isn’t in a barn yet.`}
             />
+          )}
+          {route.params && !signedInAccount && (
+            <Banner tone="neutral" icon="trash-outline" message="Your account has been deleted." />
           )}
           <Text role="heading" variant="section">
             How will you use it?
@@ -78,7 +89,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
               title="I run a barn"
               subtitle="Free for the first month"
               leading={<IconTile icon="home-outline" tone="class" />}
-              onPress={startBarnSignUp}
+              onPress={() => openWithVerifiedAccount("createBarn")}
             />
           </Card>
           <Box>
@@ -87,12 +98,33 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
               label={signedInAccount ? "Sign in with another email" : "I already have an account"}
               onPress={() => navigation.navigate("Email", { purpose: "signIn" })}
             />
+            <Button
+              variant="plain"
+              label="Use a shared profile"
+              onPress={() => openWithVerifiedAccount("acceptInvitation")}
+            />
             <Text variant="secondary" textAlign="center">
               No ads. No feed. No tracking.
             </Text>
           </Box>
+          {accountId !== undefined && <DeleteAccountButton accountId={accountId} />}
         </Box>
       </Box>
     </ScrollView>
+  );
+}
+
+function DeleteAccountButton({ accountId }: { accountId: string }): ReactNode {
+  const deletion = useAccountDeletion(accountId);
+  return (
+    <>
+      <ErrorBanner message={deletion.errorMessage} />
+      <Button
+        variant="danger"
+        label="Delete account"
+        isPending={deletion.isPending}
+        onPress={deletion.run}
+      />
+    </>
   );
 }

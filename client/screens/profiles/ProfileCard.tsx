@@ -9,9 +9,12 @@ import { Avatar } from "@/components/images/Avatar";
 import { ROW_LAYOUT } from "@/components/lists/ListRow";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { useAccess } from "@/hooks/useClock";
+import { useIsDelegate } from "@/hooks/usePermissions";
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
 import { describeAccess, ROLE_NAMES, type StatusLabel } from "@/lib/core/labels";
+import { formatCount, joinDetails } from "@/lib/core/text";
+import { countRefusedChanges, countUnreadMessages } from "@/stores/profile-counts";
 
 const SIGNED_OUT_STATUS: StatusLabel = { label: "Signed out", tone: "warning" };
 
@@ -27,11 +30,19 @@ export function ProfileCard({ isActive }: ProfileCardProps): ReactNode {
   const isSignedOut = useProfileState(({ syncStatus }) => syncStatus === "signedOut");
   const access = useAccess();
   const status = isSignedOut ? SIGNED_OUT_STATUS : describeAccess(access);
+  const unreadCount = useProfileState(countUnreadMessages);
+  const refusedCount = useProfileState(countRefusedChanges);
+  const roleText = joinDetails(ROLE_NAMES[role], useIsDelegate() && "Shared with you");
+  const unreadText = unreadCount > 0 && formatCount(unreadCount, "unread message");
+  const refusedText =
+    refusedCount > 0 && `${formatCount(refusedCount, "change")} didn’t go through`;
   return (
     <Touchable
       role="radio"
       aria-checked={isActive}
-      aria-label={[displayName, ROLE_NAMES[role], barnName, status.label].join(", ")}
+      aria-label={[displayName, roleText, barnName, status.label, unreadText, refusedText]
+        .filter(Boolean)
+        .join(", ")}
       onPress={() => void runtime.activateProfile(id)}
     >
       <Card padding="none">
@@ -52,9 +63,19 @@ export function ProfileCard({ isActive }: ProfileCardProps): ReactNode {
           >
             <Box maxWidth="100%">
               <Text variant="strong">{displayName}</Text>
-              <Text variant="secondary">{ROLE_NAMES[role]}</Text>
+              <Text variant="secondary">{roleText}</Text>
             </Box>
             <StatusChip {...status} />
+            {unreadText && (
+              <Text variant="label" color="primary" width="100%">
+                {unreadText}
+              </Text>
+            )}
+            {refusedText && (
+              <Text variant="label" color="warning" width="100%">
+                {refusedText}
+              </Text>
+            )}
           </Box>
           {isActive && <Icon name="checkmark-circle" color="primary" size={24} />}
         </Box>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
@@ -8,9 +8,10 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
-import { useDeviceState } from "@/hooks/useRuntime";
+import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
 import { groupByKey } from "@/lib/core/collections";
 import { ProfileCard } from "@/screens/profiles/ProfileCard";
+import { discoverProfiles } from "@/services/profile-discovery";
 import type { ProfileSession } from "@/services/sync/profile-session";
 import type { ScreenProps } from "@/types/routes";
 
@@ -22,6 +23,8 @@ function getBarnId({ store }: ProfileSession): string {
 export function ProfileSwitcherScreen({ navigation }: ScreenProps<"ProfileSwitcher">): ReactNode {
   const activeSession = useProfileSession();
   const sessions = useDeviceState((state) => state.sessions);
+  const runtime = useRuntime();
+  useEffect(() => void discoverProfiles(runtime), [runtime]);
   return (
     <Screen title="Who’s riding?" subtitle="Profiles on this phone">
       {[...groupByKey(sessions, getBarnId).values()].flatMap((barnSessions) =>

@@ -7,6 +7,7 @@ import type {
   JoinRequest,
   MembershipRequest,
   paths,
+  ProfileRecord,
 } from "@/types/api.generated";
 
 type BarnSearch = paths["/barns"]["get"]["parameters"]["query"];
@@ -26,14 +27,25 @@ export async function createBarn(
   return (await api.post<CreateBarnResponse>("/barns", request)).data;
 }
 
-export async function joinBarn(api: ApiClient, request: JoinRequest): Promise<void> {
-  await api.post("/join", request);
+export async function joinBarn(api: ApiClient, request: JoinRequest): Promise<ProfileRecord> {
+  return (await api.post<ProfileRecord>("/join", request)).data;
 }
 
-export async function requestMembership(api: ApiClient, request: MembershipRequest): Promise<void> {
-  await api.post("/memberships", request);
+export async function requestMembership(
+  api: ApiClient,
+  request: MembershipRequest,
+): Promise<ProfileRecord> {
+  return (await api.post<ProfileRecord>("/memberships", request)).data;
 }
 
 export async function withdrawRequest(api: ApiClient, profileId: string): Promise<void> {
   await api.post(`/memberships/${profileId}/withdraw`);
+}
+
+export async function leaveBarn(api: ApiClient, profileId: string): Promise<void> {
+  await api.post(`/memberships/${profileId}/leave`);
+}
+
+export async function deleteBarn(api: ApiClient, barnId: string): Promise<void> {
+  await api.delete(`/barns/${barnId}`);
 }

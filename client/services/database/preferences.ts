@@ -5,6 +5,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   notificationsEnabled: null,
   reminderLeadMinutes: 120,
   deletedProfiles: [],
+  removedProfileIds: [],
 };
 
 export async function loadPreferences(database: Database): Promise<Preferences> {

@@ -2,6 +2,7 @@ import { StackActions } from "@react-navigation/native";
 
 import { DISCARD_CONFIRMATION } from "@/constants/confirmations";
 import { sortByKey } from "@/lib/core/collections";
+import { joinDetails } from "@/lib/core/text";
 import {
   formatNotificationBody,
   getSubjectRoute,
@@ -28,9 +29,14 @@ function listNewNotifications(
 /** Shows each notification that a sync brings; returns the function that stops it. */
 export function startShowingMessages({ services, store }: Runtime): () => void {
   return subscribeToProfiles(store, (state, previousState) => {
-    if (!store.getState().preferences.notificationsEnabled) return;
+    const { preferences, sessions } = store.getState();
+    if (!preferences.notificationsEnabled) return;
     for (const notification of listNewNotifications(state, previousState)) {
-      const { id, title, profileId, subjectType, subjectId } = notification;
+      const { id, profileId, subjectType, subjectId } = notification;
+      const title = joinDetails(
+        sessions.length > 1 && state.profile.displayName,
+        notification.title,
+      );
       const body = formatNotificationBody(notification, dateFormatter);
       const subject = { profileId, subjectType, subjectId };
       void services.localNotifications.showMessage({ id, title, body, subject });

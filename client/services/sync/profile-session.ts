@@ -19,7 +19,7 @@ interface ProfileSessionOptions {
   services: Services;
   accounts: Accounts;
   replica: Replica;
-  onProfileDeleted: () => Promise<void>;
+  onProfileDeleted: (error: ApiError) => Promise<void>;
 }
 
 /** One profile on this phone: its local copy, its API client, and the changes that it makes. */

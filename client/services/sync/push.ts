@@ -25,6 +25,9 @@ export async function pushQueue(api: ApiClient, replica: Replica): Promise<void>
 }
 
 async function pushNextBatch(api: ApiClient, replica: Replica): Promise<void> {
+  const newMutations = listUnsentMutations(
+    replica.store.getState().queue.filter(({ isAttempted }) => !isAttempted),
+  );
   await replica.updateQueueItems(({ isAttempted }) => !isAttempted && { isAttempted: true });
   const items = replica.store
     .getState()
@@ -37,6 +40,12 @@ async function pushNextBatch(api: ApiClient, replica: Replica): Promise<void> {
     await replica.recordOutcomes(await sendBatch(api, batch));
   } catch (error) {
     if (hasErrorCode(error, "internal_error")) await countServerError(replica, batch);
+    if (hasErrorCode(error, "profile_deleted")) {
+      // The server stored nothing of this request, which the notice of a revocation can then state.
+      await replica.updateQueueItems(
+        ({ mutation }) => newMutations.includes(mutation) && { isAttempted: false },
+      );
+    }
     throw error;
   }
 }

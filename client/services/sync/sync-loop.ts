@@ -18,7 +18,7 @@ export class SyncLoop {
   constructor(
     private readonly api: ApiClient,
     private readonly replica: Replica,
-    private readonly onProfileDeleted: () => Promise<void>,
+    private readonly onProfileDeleted: (error: ApiError) => Promise<void>,
   ) {}
 
   setEnabled(isEnabled: boolean): void {
@@ -64,7 +64,7 @@ export class SyncLoop {
   private async handleFailure(error: unknown): Promise<void> {
     if (hasErrorCode(error, "account_deleted", "profile_deleted")) {
       // A profile that was already removed from the phone has its loop disabled.
-      if (this.isEnabled) await this.onProfileDeleted();
+      if (this.isEnabled) await this.onProfileDeleted(error);
     } else if (hasErrorCode(error, "invalid_token", "forbidden")) {
       this.replica.store.setState({ syncStatus: "signedOut" });
     } else {

@@ -11,7 +11,9 @@ import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
 import { useBookAgain } from "@/hooks/useBookAgain";
 import { useOpenTab } from "@/hooks/useOpenRoute";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useRiderName } from "@/hooks/useRiderName";
 import { findById } from "@/lib/core/collections";
+import { joinDetails } from "@/lib/core/text";
 import { ConfirmationDetails } from "@/screens/booking/confirmation/ConfirmationDetails";
 import { ConfirmationHeading } from "@/screens/booking/confirmation/ConfirmationHeading";
 import {
@@ -33,6 +35,7 @@ export function BookingConfirmationScreen({
   route,
 }: ScreenProps<"BookingConfirmation">): ReactNode {
   const openTab = useOpenTab();
+  const riderName = useRiderName();
   const bookAgain = useBookAgain();
   const records = useRecords();
   const unsentIds = useProfileState((state) => state.unsentIds);
@@ -57,7 +60,11 @@ export function BookingConfirmationScreen({
     <Button label="Done" onPress={() => openTab({ screen: "Home" })} />
   );
   return (
-    <Screen title="Your booking" subtitle={records.barn.name} footer={footer}>
+    <Screen
+      title="Your booking"
+      subtitle={joinDetails(riderName, records.barn.name)}
+      footer={footer}
+    >
       <AccessBanner />
       <ConfirmationHeading status={status} />
       <SkippedDates title="No longer free" skipped={conflicts} />

@@ -16,8 +16,10 @@ import { useBookAgain } from "@/hooks/useBookAgain";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useBooking } from "@/hooks/useHistory";
 import { useCanWrite } from "@/hooks/usePermissions";
+import { useRiderName } from "@/hooks/useRiderName";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
+import { joinDetails } from "@/lib/core/text";
 import { getBookingActions } from "@/screens/booking/detail/booking-actions";
 import { BookingDetailRows } from "@/screens/booking/detail/BookingDetailRows";
 import { BookingSummary } from "@/screens/booking/detail/BookingSummary";
@@ -54,6 +56,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
   const { barn } = context.records;
   const actions = getBookingActions(booking, context, useCanWrite());
   const bookAgain = useBookAgain();
+  const riderName = useRiderName();
   const canReplace = actions.canBookAgain && booking.conflictCode !== null;
   // Staff can still change an ended booking, but that is no longer the screen's main action.
   const isChangePrimary = actions.canCancel && !hasEnded(booking, context.now);
@@ -66,7 +69,11 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
   }
 
   return (
-    <Screen title={getBookingTypeName(booking)} subtitle={barn.name} footer={renderFooter()}>
+    <Screen
+      title={getBookingTypeName(booking)}
+      subtitle={joinDetails(riderName, barn.name)}
+      footer={renderFooter()}
+    >
       <StatusBanners />
       <BookingSummary booking={booking} />
       <TimeZoneNote />

@@ -5,7 +5,9 @@ import { ListRow } from "@/components/lists/ListRow";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useRiderName } from "@/hooks/useRiderName";
 import { useServices } from "@/hooks/useRuntime";
+import { joinDetails } from "@/lib/core/text";
 import { buildCalendarEvent } from "@/screens/booking/detail/calendar-event";
 import { PHONE_TIME_ZONE } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
@@ -14,9 +16,11 @@ export function CalendarRow({ booking }: { booking: BookingRecord }): ReactNode 
   const { addCalendarEvent } = useServices();
   const records = useRecords();
   const viewer = useProfile();
-  const calendarExport = useAction(() =>
-    addCalendarEvent(buildCalendarEvent(records, booking, viewer, PHONE_TIME_ZONE)),
-  );
+  const riderName = useRiderName();
+  const calendarExport = useAction(() => {
+    const event = buildCalendarEvent(records, booking, viewer, PHONE_TIME_ZONE);
+    return addCalendarEvent({ ...event, title: joinDetails(riderName, event.title) });
+  });
   return (
     <>
       <ListRow

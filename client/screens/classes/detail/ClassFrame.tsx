@@ -9,9 +9,10 @@ import { StatusChip } from "@/components/messages/StatusChip";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useProfileState } from "@/hooks/useProfileSession";
+import { useRiderName } from "@/hooks/useRiderName";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
 import { getProfileName } from "@/lib/core/selectors";
-import { joinDetails } from "@/lib/core/text";
+import { getFirstName, joinDetails } from "@/lib/core/text";
 import { getClassStatus } from "@/lib/group-classes/roster";
 import { describeClassRepeat } from "@/screens/classes/detail/descriptions";
 import type { GroupClassProps } from "@/screens/classes/props";
@@ -32,13 +33,17 @@ export function ClassFrame({
   children,
   footer,
 }: ClassFrameProps): ReactNode {
+  const riderName = useRiderName();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(groupClass.id));
   const trainerName = getProfileName(records, groupClass.trainerProfileId);
 
   return (
     <Screen
       title={groupClass.title}
-      subtitle={`${formatRelativeDate(groupClass.date, now.date)}, ${formatInterval(groupClass)}`}
+      subtitle={joinDetails(
+        riderName && getFirstName(riderName),
+        `${formatRelativeDate(groupClass.date, now.date)}, ${formatInterval(groupClass)}`,
+      )}
       footer={footer}
     >
       <StatusBanners />

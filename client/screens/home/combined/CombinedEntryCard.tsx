@@ -32,7 +32,12 @@ export function CombinedEntryCard(props: CombinedEntryCardProps): ReactNode {
   function openEntry(): void {
     const route = getDetailRoute(item);
     if (profile.id === activeProfile.id) openRoute(route);
-    else void runtime.activateProfile(profile.id, route);
+    else
+      void runtime.activateProfile(
+        profile.id,
+        { name: "CombinedSchedule", params: undefined },
+        route,
+      );
   }
 
   const session = runtime.findSession(profile.id);

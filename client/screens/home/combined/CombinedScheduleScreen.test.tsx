@@ -58,7 +58,10 @@ test("opens an entry under its own profile", async () => {
 
   expect(runtime.store.getState().activation).toMatchObject({
     session: { profileId: "sarahAtFox" },
-    route: { name: "BookingDetail", params: { bookingId: "foxLesson" } },
+    routes: [
+      { name: "CombinedSchedule" },
+      { name: "BookingDetail", params: { bookingId: "foxLesson" } },
+    ],
   });
 });
 

@@ -5,6 +5,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { ListHeading } from "@/components/lists/ListHeading";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { useAllProfileStates } from "@/hooks/useAllProfileStates";
 import { useBarnTime, useNowMs } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenRoute";
 import { useCanWrite } from "@/hooks/usePermissions";
@@ -14,7 +15,6 @@ import {
   listCombinedEntries,
 } from "@/screens/home/combined/combined-schedule";
 import { CombinedEntryCard } from "@/screens/home/combined/CombinedEntryCard";
-import { useAllProfileStates } from "@/screens/home/combined/useAllProfileStates";
 import { formatRelativeDate } from "@/services/locale";
 
 export function CombinedScheduleScreen(): ReactNode {

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { ProfileFields } from "@/components/forms/ProfileFields";
+import { useIsDelegate } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { useRuntime } from "@/hooks/useRuntime";
@@ -16,6 +17,7 @@ const SCREEN_TITLE = "Add myself";
 export function AddOwnerTrainerScreen(): ReactNode {
   const runtime = useRuntime();
   const session = useProfileSession();
+  const isDelegate = useIsDelegate();
   const ownerTrainer = findOwnerTrainer(useRecords());
   const [id] = useState(generateId);
   const runCreation = useRetriedCreation();
@@ -31,6 +33,15 @@ export function AddOwnerTrainerScreen(): ReactNode {
     });
   }
 
+  if (isDelegate) {
+    return (
+      <OutcomeScreen
+        screenTitle={SCREEN_TITLE}
+        title="This is for the barn’s owner"
+        message="The barn’s subscription covers only its owner as a trainer. To teach here yourself, choose Sign up in the menu and use the barn’s join code."
+      />
+    );
+  }
   // The form stays for its own profile, so that a failed import can be retried.
   if (ownerTrainer && ownerTrainer.id !== id) {
     return (

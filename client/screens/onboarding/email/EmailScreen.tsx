@@ -34,6 +34,11 @@ const PURPOSE_TEXTS: Record<EmailPurpose, { title: string; heading: string; mess
     heading: "First, your email",
     message: "It gets you back into your barn if you lose or change your phone.",
   },
+  acceptInvitation: {
+    title: "Shared profile",
+    heading: "First, your email",
+    message: "Use your own, not that of the person who is sharing. Their code comes next.",
+  },
   addEmail: {
     title: "Add your email",
     heading: "Keep your bookings safe",

@@ -1,6 +1,7 @@
 import { useRef } from "react";
 
 import { useRuntime } from "@/hooks/useRuntime";
+import { NEXT_ROUTE_NAMES } from "@/screens/onboarding/email/next-routes";
 import type { ScreenProps } from "@/types/routes";
 
 /** Returns a function that redeems a sign-in code and then continues with the route's `purpose`. */
@@ -25,10 +26,8 @@ export function useEmailVerification({
     if (activeProfileId && profileIds.includes(activeProfileId)) {
       return runtime.activateProfile(activeProfileId);
     }
-    return runtime.activateProfile(
-      firstProfileId,
-      profileIds.length > 1 ? { name: "ProfileSwitcher", params: undefined } : null,
-    );
+    if (profileIds.length === 1) return runtime.activateProfile(firstProfileId);
+    return runtime.activateProfile(firstProfileId, { name: "ProfileSwitcher", params: undefined });
   }
 
   function openNextScreen(accountId: string): void {
@@ -43,8 +42,7 @@ export function useEmailVerification({
         email: params.email,
         isEarlierAttempt: params.email !== email,
       });
-    else if (purpose === "createBarn") navigation.navigate("CreateBarn", params);
-    else navigation.navigate("Welcome", params);
+    else navigation.navigate(NEXT_ROUTE_NAMES[purpose], params);
   }
 
   return async (code) => {
@@ -55,10 +53,10 @@ export function useEmailVerification({
     const [firstProfileId] = profileIds;
     if (firstProfileId && purpose === "signIn") {
       await activateSignedInProfile(firstProfileId, profileIds);
-    } else if (firstProfileId && !runtime.store.getState().activation) {
-      // A returning owner on a new phone finds the account's profiles behind the form.
+    } else if (firstProfileId && purpose !== "addEmail" && !runtime.store.getState().activation) {
+      // A returning user on a new phone finds the account's profiles behind the form.
       await runtime.activateProfile(firstProfileId, {
-        name: "CreateBarn",
+        name: NEXT_ROUTE_NAMES[purpose],
         params: { accountId, email },
       });
     } else {

@@ -7,10 +7,13 @@ import type { SeparateAccountSwitchProps } from "@/screens/onboarding/SeparateAc
 import { fetchAccountProfiles } from "@/services/api/account";
 import type { ApiClient } from "@/services/api/client";
 import { generateId } from "@/services/ids";
-import type { AccountProfile, JoinRequest } from "@/types/api.generated";
+import type { AccountProfile, JoinRequest, ProfileRecord } from "@/types/api.generated";
 import type { SignUpParams } from "@/types/routes";
 
-type SendRequest = (api: ApiClient, applicant: Pick<JoinRequest, "id" | "role">) => Promise<void>;
+type SendRequest = (
+  api: ApiClient,
+  applicant: Pick<JoinRequest, "id" | "role">,
+) => Promise<ProfileRecord>;
 
 interface Attempt {
   accountId: string;
@@ -27,7 +30,7 @@ interface SignUp {
   /** Null if there is no choice of account. */
   accountSwitch: SeparateAccountSwitchProps | null;
   earlierSignUp: EarlierSignUp | undefined;
-  /** Runs `sendRequest` as the chosen account, then switches to the profile that it created. */
+  /** Runs `sendRequest` as the chosen account, then switches to the profile that it returns. */
   createProfile: (values: ProfileValues, sendRequest: SendRequest) => Promise<void>;
 }
 
@@ -60,8 +63,9 @@ export function useSignUp({ role, accountId: signedInAccountId }: SignUpParams):
       if (signUp) return setEarlierSignUp(signUp);
     }
     lastAttemptRef.current = attempt;
-    await sendRequest(runtime.accounts.createAccountApi(accountId), { id, role });
-    await runtime.activateNewProfile(accountId, id);
+    // The id differs if the account already has a profile with this name and role in the barn.
+    const profile = await sendRequest(runtime.accounts.createAccountApi(accountId), { id, role });
+    await runtime.activateNewProfile(accountId, profile.id);
   }
 
   const hasChoice = session !== null && signedInAccountId === undefined;

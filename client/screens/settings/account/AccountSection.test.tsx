@@ -28,10 +28,7 @@ async function renderSettings({
   phone.server.setRoute("GET /account", () => ({ email, emailNotificationsEnabled: true }));
   phone.server.setRoute("POST /auth/sign-out", () => null);
   phone.server.setRoute("DELETE /account", () => null);
-  phone.server.setRoute("GET /profiles", () => [
-    { profile: emma, barn: records.barn },
-    { profile: buildProfile({ role: "barn" }), barn: buildBarn({ name: "Fox Hollow" }) },
-  ]);
+  phone.server.setRoute("GET /profiles", () => []);
   const { runtime } = await renderApp({
     profileId: "emma",
     email,
@@ -40,6 +37,11 @@ async function renderSettings({
     route: { name: "Settings", params: undefined },
     phone,
   });
+  // Set after the launch, which would otherwise put Fox Hollow on the phone.
+  phone.server.setRoute("GET /profiles", () => [
+    { profile: emma, barn: records.barn },
+    { profile: buildProfile({ role: "barn" }), barn: buildBarn({ name: "Fox Hollow" }) },
+  ]);
   return {
     ...phone,
     runtime,

@@ -8,6 +8,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { APP_VERSION } from "@/constants/configuration";
 import { useAccess } from "@/hooks/useClock";
+import { useIsDelegate } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { describeAccess, ROLE_NAMES } from "@/lib/core/labels";
 import { isMember } from "@/lib/core/selectors";
@@ -15,6 +16,7 @@ import { joinDetails } from "@/lib/core/text";
 import { isBarnProfile } from "@/lib/permissions";
 import { AccountSection } from "@/screens/settings/account/AccountSection";
 import { EmailSection } from "@/screens/settings/account/EmailSection";
+import { MembershipSection } from "@/screens/settings/account/MembershipSection";
 import { NotificationSection } from "@/screens/settings/account/NotificationSection";
 import type { ScreenProps } from "@/types/routes";
 
@@ -23,6 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
   const { barn } = useRecords();
   const accessLabel = describeAccess(useAccess());
   const isBarn = isBarnProfile(profile);
+  const isDelegate = useIsDelegate();
 
   function openProfileEditor(): void {
     navigation.navigate("EditProfile", { profileId: profile.id });
@@ -43,9 +46,17 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
           leading={<IconTile icon="card-outline" tone={accessLabel.tone} />}
           onPress={() => navigation.navigate("Subscription")}
         />
+        {isMember(profile) && (
+          <ListRow
+            title={isDelegate ? "Shared with you" : "Share this profile"}
+            leading={<IconTile icon="people-outline" tone="class" />}
+            onPress={() => navigation.navigate("Sharing")}
+          />
+        )}
       </RowGroup>
       <NotificationSection />
       <EmailSection />
+      {isMember(profile) && !isDelegate && <MembershipSection />}
       <AccountSection />
       <Text variant="secondary" textAlign="center" paddingVertical="m">
         Tackboard {APP_VERSION}

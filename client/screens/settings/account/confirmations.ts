@@ -1,14 +1,10 @@
-import type { ConfirmationRequest } from "@/constants/confirmations";
+import { type ConfirmationRequest, SUBSCRIPTION_REMINDER } from "@/constants/confirmations";
 import type { Barn, Profile } from "@/lib/core/records";
-import { formatCount, formatList } from "@/lib/core/text";
-import { isBarnProfile } from "@/lib/permissions";
+import { formatCount, formatList, joinParagraphs } from "@/lib/core/text";
+import { isTrainer } from "@/lib/permissions";
+import { formatProfileName } from "@/lib/profiles/names";
 import { listUnsentMutations } from "@/lib/sync/queue";
 import type { ProfileState } from "@/stores/profile-store";
-import type { AccountProfile } from "@/types/api.generated";
-
-function formatProfileName(profile: Profile, barn: Barn): string {
-  return isBarnProfile(profile) ? barn.name : `${profile.displayName} at ${barn.name}`;
-}
 
 function describeRecovery(email: string | null): string {
   return email
@@ -19,12 +15,11 @@ function describeRecovery(email: string | null): string {
 function describeLocalErasure(states: ProfileState[], email: string | null): string {
   const names = states.map(({ profile, records }) => formatProfileName(profile, records.barn));
   const unsentCount = states.flatMap(({ queue }) => listUnsentMutations(queue)).length;
-  const paragraphs = [
+  return joinParagraphs(
     `This takes ${formatList(names)} off this phone. Bookings stay with the barn.`,
     unsentCount > 0 && `${formatCount(unsentCount, "change")} not sent yet will be lost.`,
     describeRecovery(email),
-  ];
-  return paragraphs.filter(Boolean).join("\n\n");
+  );
 }
 
 export function buildSignOutConfirmation(
@@ -51,19 +46,29 @@ export function buildRemovalConfirmation(
   };
 }
 
-export function buildDeletionConfirmation(accountProfiles: AccountProfile[]): ConfirmationRequest {
-  const lines = accountProfiles.map(({ profile, barn }) => {
-    const scope = isBarnProfile(profile) ? ": the whole barn, for all its members" : "";
-    return `• ${formatProfileName(profile, barn)}${scope}`;
-  });
+export function buildLeavingConfirmation(profile: Profile, barn: Barn): ConfirmationRequest {
   return {
-    title: "Delete your account?",
-    message: [
-      `This deletes, on every phone:\n${lines.join("\n")}`,
-      "Your email, names, notes and photos are erased, and upcoming bookings are cancelled. This can’t be undone.",
-      "If you have a subscription, cancel it in your phone’s app store.",
-    ].join("\n\n"),
-    confirmLabel: "Delete account",
-    cancelLabel: "Keep account",
+    title: `Leave ${barn.name}?`,
+    message: joinParagraphs(
+      `${profile.displayName} will no longer be a member, on any phone. Upcoming bookings are cancelled, past ones stay with the barn, and the barn is told.`,
+      isTrainer(profile) &&
+        "To pass your lessons and clients to another trainer, ask the barn to remove you instead.",
+      SUBSCRIPTION_REMINDER,
+    ),
+    confirmLabel: "Leave barn",
+    cancelLabel: "Stay",
+  };
+}
+
+export function buildBarnDeletionConfirmation(barn: Barn): ConfirmationRequest {
+  return {
+    title: `Delete ${barn.name}?`,
+    message: joinParagraphs(
+      "Its schedule, history, horses and members’ profiles are erased on every phone, and each member is told. This can’t be undone.",
+      "To pass it to a new owner instead, share this profile with them and hand it over.",
+      SUBSCRIPTION_REMINDER,
+    ),
+    confirmLabel: "Delete barn",
+    cancelLabel: "Keep barn",
   };
 }

@@ -1,13 +1,12 @@
+import { useAccountDeletion } from "@/hooks/useAccountDeletion";
 import { useAccountEmail } from "@/hooks/useAccountEmail";
 import { type Action, useAction } from "@/hooks/useAction";
-import { useProfileSession } from "@/hooks/useProfileSession";
+import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
 import {
-  buildDeletionConfirmation,
   buildRemovalConfirmation,
   buildSignOutConfirmation,
 } from "@/screens/settings/account/confirmations";
-import { fetchAccountProfiles } from "@/services/api/account";
 
 interface AccountActions {
   signOut: Action;
@@ -35,12 +34,9 @@ export function useAccountActions(): AccountActions {
     await runtime.removeProfile(session);
   });
 
-  const deleteAccount = useAction(async () => {
-    // The account can have profiles that are not on this phone.
-    const accountProfiles = await fetchAccountProfiles(session.api);
-    if (!(await confirmAction(buildDeletionConfirmation(accountProfiles)))) return;
-    await runtime.deleteAccount(session.accountId);
-  });
+  const deleteAccount = useAccountDeletion(
+    useProfileState(({ deviceProfile }) => deviceProfile.accountId),
+  );
 
   return { signOut, removeProfile, deleteAccount };
 }
