@@ -183,7 +183,7 @@ export async function loadReplica(
     getFirstLoadedDate(Date.now() + deviceProfile.clockOffsetMs),
   );
   const queue = addMissingDescriptions(
-    { deviceProfile, confirmedRecords },
+    confirmedRecords,
     await loadQueue(database, profileId),
     dateFormatter,
   );
