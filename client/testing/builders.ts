@@ -105,6 +105,7 @@ function buildScheduledFields() {
     end: "11:00",
     seriesId: null,
     repeatWeeks: null,
+    originalDate: null,
     cancellationReason: null,
     conflictCode: null,
     createdAt: getInstantInDays(-1),

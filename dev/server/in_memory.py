@@ -21,6 +21,7 @@ from tackboard.core.collaborators import Collaborators
 from tackboard.core.settings import Settings
 from tackboard.migrations.runner import upgrade_database
 from tackboard.notifications.jobs import send_notification_emails
+from tackboard.series.jobs import extend_open_ended_series
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tackboard.sync.subscribers import RevisionSubscribers
 
@@ -60,6 +61,7 @@ def run_scheduled_jobs(collaborators: Collaborators, settings: Settings) -> None
     while True:
         time.sleep(JOB_INTERVAL_SECONDS)
         store_due_state_changes(collaborators)
+        extend_open_ended_series(collaborators)
         mirror_busy_times(collaborators)
         send_notification_emails(collaborators, settings)
 

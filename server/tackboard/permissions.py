@@ -9,7 +9,7 @@ from typing import Protocol, TypeVarTuple
 from uuid import UUID
 
 from tackboard.core.errors import ApiError, RefusalReason
-from tackboard.models import Barn, Booking, GroupClass, Horse, Profile, WaitlistEntry
+from tackboard.models import Barn, Booking, GroupClass, Horse, Profile, Series, WaitlistEntry
 from tackboard.models.profiles import ProfileState
 
 ArgumentsT = TypeVarTuple("ArgumentsT")
@@ -93,7 +93,7 @@ def is_staff_for_booking(actor: Profile, booking: Booking | GroupClass) -> bool:
     return can_manage_schedule(actor, booking.trainer_profile_id)
 
 
-def can_see_booking(actor: Profile, booking: Booking | Participants) -> bool:
+def can_see_booking(actor: Profile, booking: Booking | Series | Participants) -> bool:
     participant_ids = (booking.trainer_profile_id, booking.client_profile_id)
     return can_manage_barn(actor) or actor.id in participant_ids
 

@@ -13,10 +13,12 @@ from tackboard.core.mail import MailError, MailRejectedError
 from tackboard.core.settings import Settings
 from tackboard.job_queue import NOTIFICATION_EMAILS_TASK, REDACTED_ARGUMENTS, SIGN_IN_EMAIL_TASK
 from tackboard.notifications import jobs as notification_jobs
+from tackboard.series import jobs as series_jobs
 from tackboard.subscriptions import jobs as subscription_jobs
 from tackboard.sync import jobs as sync_jobs
 
 EVERY_MINUTE = timedelta(minutes=1)
+EVERY_HOUR = crontab(minute=5)
 EVERY_DAY = crontab(hour=7, minute=0)
 
 
@@ -57,6 +59,10 @@ def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
     def mirror_busy_times() -> None:
         busy_time_jobs.mirror_busy_times(collaborators)
 
+    @worker.task(name="extend_open_ended_series", shared=False)
+    def extend_open_ended_series() -> None:
+        series_jobs.extend_open_ended_series(collaborators)
+
     @worker.task(name="prune_obsolete_rows", shared=False)
     def prune_obsolete_rows() -> None:
         sync_jobs.prune_obsolete_rows(collaborators)
@@ -68,6 +74,7 @@ def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
             (delete_expired_sign_in_codes, EVERY_MINUTE),
             (store_due_state_changes, EVERY_MINUTE),
             (mirror_busy_times, EVERY_MINUTE),
+            (extend_open_ended_series, EVERY_HOUR),
             (prune_obsolete_rows, EVERY_DAY),
         )
     }

@@ -1,7 +1,4 @@
-from pathlib import Path
-
 import pytest
-from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import inspect, select
@@ -10,11 +7,10 @@ from sqlalchemy.orm import Session
 from dev.server.databases import create_temporary_database
 from dev.server.sqlite import create_sqlite_engine
 from tackboard.core.database import create_database_engine
-from tackboard.migrations.runner import build_alembic_config, upgrade_database
+from tackboard.migrations.runner import upgrade_database
 from tackboard.models import Barn, Notification, PendingEmail, Profile
 from tackboard.models.base import Base
-
-RELEASED_DUMP_PATHS = sorted((Path(__file__).parent / "released").glob("*.sql"))
+from tests.support.dumps import RELEASED_DUMP_PATHS, restore_dump
 
 
 @pytest.fixture
@@ -23,14 +19,6 @@ def empty_engine():
         engine = create_database_engine(database_url)
         yield engine
         engine.dispose()
-
-
-def restore_dump(engine, dump_path, *statements):
-    """Load a released dump, and run `statements` on it."""
-    command.upgrade(build_alembic_config(engine), dump_path.stem)
-    with engine.begin() as connection:
-        for statement in (dump_path.read_text(), *statements):
-            connection.exec_driver_sql(statement)
 
 
 def test_migrations_build_the_schema_of_the_models(engine):

@@ -94,6 +94,7 @@ def test_periodic_jobs_are_scheduled(worker):
         "delete_expired_sign_in_codes": timedelta(minutes=1),
         "store_due_state_changes": timedelta(minutes=1),
         "mirror_busy_times": timedelta(minutes=1),
+        "extend_open_ended_series": crontab(minute=5),
         "prune_obsolete_rows": crontab(hour=7, minute=0),
     }
 

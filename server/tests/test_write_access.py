@@ -76,6 +76,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
         "leaveWaitlist",
         "moveBookings",
         "updateBookingNote",
+        "updateSeries",
         "POST /bookings",
     ],
     MEMBERS: ["POST /sync"],

@@ -52,6 +52,7 @@ export function buildEmptyRecords(barn: Barn): BarnRecords {
     bookings: [],
     busyBookings: [],
     groupClasses: [],
+    series: [],
     waitlistEntries: [],
     notifications: [],
   };
@@ -91,6 +92,7 @@ export function mergePulledChanges(records: BarnRecords, changes: PullResponse):
     bookings: mergeList(base.bookings, changes.bookings, changes.busyBookings),
     busyBookings: mergeList(base.busyBookings, changes.busyBookings, changes.bookings),
     groupClasses: mergeList(base.groupClasses, changes.groupClasses),
+    series: mergeList(base.series, changes.series),
     waitlistEntries: mergeList(base.waitlistEntries, changes.waitlistEntries),
     notifications: mergeList(base.notifications, changes.notifications),
   };

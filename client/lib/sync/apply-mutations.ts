@@ -26,6 +26,7 @@ import {
   moveBookings,
   updateGroupClasses,
 } from "@/lib/sync/schedule-changes";
+import { updateSeries } from "@/lib/sync/series-updates";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 
 /**
@@ -70,6 +71,8 @@ function computeChanges(
       return createGroupClasses(context, payload);
     case "updateGroupClasses":
       return updateGroupClasses(context, payload.groupClasses);
+    case "updateSeries":
+      return updateSeries(context, payload);
     case "joinWaitlist": {
       // Only the server knows the position; 0 is the placeholder until the next pull.
       const entry = { ...metadata, horseId: null, position: 0, ...payload };

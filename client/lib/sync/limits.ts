@@ -58,6 +58,7 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     case "setAttendance":
     case "updateBookingNote":
     case "updateGroupClasses":
+    case "updateSeries":
       return [draft];
   }
 }

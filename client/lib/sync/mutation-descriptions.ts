@@ -66,6 +66,13 @@ export function describeMutation(
         subtitle: joinDetails(storedItemsText, date && `To ${formatStart({ date, start })}`),
       };
     }
+    case "updateSeries": {
+      const { date, start } = payload;
+      return {
+        title: `${date || start ? "Move" : "Change"} this and following`,
+        subtitle: joinDetails(storedItemsText, date && `To ${formatStart({ date, start })}`),
+      };
+    }
     case "cancelBookings": {
       const quantity =
         payload.bookingIds.length > 0

@@ -128,6 +128,8 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
       return [...payload.groupClasses, ...(payload.seats ?? [])].map(({ id }) => id);
     case "updateGroupClasses":
       return payload.groupClasses.map(({ id }) => id);
+    case "updateSeries":
+      return [payload.occurrenceId];
     case "joinWaitlist":
       return [payload.id];
     case "assignClientTrainer":

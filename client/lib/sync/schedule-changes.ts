@@ -1,11 +1,13 @@
 // The local effect of the mutations that change bookings and classes.
 import { isHorseCode } from "@/lib/booking-rules/rules";
 import type { Occurrence } from "@/lib/bookings/series";
+import { getPatternDate } from "@/lib/bookings/series-pattern";
 import { listInvalidIds } from "@/lib/bookings/stored-conflicts";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { isStaffForBooking } from "@/lib/permissions";
 import { addMissingRecords, type MutationContext, updateRecords } from "@/lib/sync/list-edits";
+import { storeSeries } from "@/lib/sync/series-changes";
 import type {
   KeepScheduleProblemsPayload,
   AssignBookingHorsePayload,
@@ -46,8 +48,9 @@ function extractSeatFields(groupClass: GroupClassDetails): Partial<BookingRecord
 
 function buildBookingRecord(
   { records, metadata, profileId }: MutationContext,
-  booking: NewBooking,
+  { isOpenEnded, ...booking }: NewBooking,
 ): BookingRecord {
+  const series = findById(records.series, booking.seriesId);
   const groupClass = findById(records.groupClasses, booking.groupClassId);
   const horse = findById(records.horses, booking.horseId);
   return {
@@ -55,7 +58,8 @@ function buildBookingRecord(
     state: "booked",
     createdBy: profileId,
     createdAt: metadata.updatedAt,
-    horseName: horse?.name ?? null,
+    // A client's phone lacks the lesson horse that their series passes on.
+    horseName: horse?.name ?? (booking.horseId && series?.horseName) ?? null,
     start: null,
     end: null,
     categoryId: null,
@@ -78,6 +82,7 @@ function buildBookingRecord(
     conflictCode: null,
     replacesBookingId: null,
     ...booking,
+    originalDate: booking.seriesId ? getPatternDate(groupClass ?? booking) : null,
     noteAuthorId: booking.note ? profileId : null,
     trainerNote: "",
     trainerNoteAuthorId: null,
@@ -91,11 +96,14 @@ export function createBookings(
   newBookings: NewBooking[],
 ): Partial<BarnRecords> {
   const bookings = newBookings.map((booking) => buildBookingRecord(context, booking));
-  return { bookings: addMissingRecords(context.records.bookings, bookings) };
+  return {
+    bookings: addMissingRecords(context.records.bookings, bookings),
+    series: storeSeries(context, bookings, newBookings),
+  };
 }
 
 /** Edits bookings that are not cancelled. Attendance describes one time, so a new time clears it. */
-function editBookings(
+export function editBookings(
   { bookings }: BarnRecords,
   findChanges: (booking: BookingRecord) => Partial<BookingRecord> | false | undefined,
 ): Partial<BarnRecords> {
@@ -240,19 +248,23 @@ export function createGroupClasses(
   payload: CreateGroupClassesPayload,
 ): Partial<BarnRecords> {
   const { records, metadata } = context;
-  const newClasses = payload.groupClasses.map((groupClass): GroupClassRecord => ({
-    ...metadata,
-    state: "booked",
-    seriesId: null,
-    repeatWeeks: null,
-    cancellationReason: null,
-    conflictCode: null,
-    keptProblemCodes: [],
-    createdAt: metadata.updatedAt,
-    ...groupClass,
-  }));
+  const newClasses = payload.groupClasses.map(
+    ({ isOpenEnded, ...groupClass }): GroupClassRecord => ({
+      ...metadata,
+      state: "booked",
+      seriesId: null,
+      repeatWeeks: null,
+      cancellationReason: null,
+      conflictCode: null,
+      keptProblemCodes: [],
+      createdAt: metadata.updatedAt,
+      ...groupClass,
+      originalDate: groupClass.seriesId ? getPatternDate(groupClass) : null,
+    }),
+  );
   const groupClasses = addMissingRecords(records.groupClasses, newClasses);
-  const seatContext = { ...context, records: { ...records, groupClasses } };
+  const series = storeSeries(context, newClasses, payload.groupClasses);
+  const seatContext = { ...context, records: { ...records, groupClasses, series } };
   return { groupClasses, ...createBookings(seatContext, payload.seats ?? []) };
 }
 
@@ -269,9 +281,11 @@ export function updateGroupClasses(
     return isMoved ? { ...edit, keptProblemCodes: [] } : edit;
   });
   const editedClasses = groupClasses.filter(({ id }) => findById(edits, id));
-  const seatChanges = editBookings(records, ({ groupClassId }) => {
+  const seatChanges = editBookings(records, ({ groupClassId, seriesId }) => {
     const groupClass = findById(editedClasses, groupClassId);
-    return groupClass && extractSeatFields(groupClass);
+    if (!groupClass) return undefined;
+    const { originalDate } = groupClass;
+    return { ...extractSeatFields(groupClass), ...(seriesId && originalDate && { originalDate }) };
   });
   return { groupClasses, ...seatChanges };
 }

@@ -58,4 +58,6 @@ export const MIGRATIONS = [
     horseProblemCode: null,
     cancellationCause: null,
   }),
+  addRecordFields("bookings", { originalDate: null }),
+  addRecordFields("groupClasses", { originalDate: null }),
 ];

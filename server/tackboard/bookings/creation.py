@@ -19,12 +19,14 @@ from tackboard.bookings.messages import (
 )
 from tackboard.bookings.preconditions import require_booking_permission, require_slot_length
 from tackboard.bookings.schemas import BookingRecord, CreateBookingsResponse, NewBooking
+from tackboard.bookings.series_records import store_series
+from tackboard.bookings.series_templates import apply_stored_templates
 from tackboard.core.conflicts import BookingConflict
 from tackboard.models import Booking
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_see_booking, is_staff
 from tackboard.transactions.rows import get_row
-from tackboard.transactions.writes import ProfileWrite
+from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
 def create_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> CreateBookingsResponse:
@@ -62,6 +64,7 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
         for request in requests
         if request.id not in replayed_ids
     ]
+    apply_stored_templates(write, bookings)
     entries = [build_entry(booking) for booking in bookings]
     # Loaded first, so that the id checks find the trainers, venues and horses in the session.
     context = load_rule_context(write, entries, is_staff=is_staff(write.actor))
@@ -77,11 +80,12 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
 
     cancel_conflicting_rows(write, bookings, list_conflicts(entries, context))
     insert_bookings(write, bookings)
+    store_series(write, bookings, requests)
     return bookings
 
 
 def cancel_conflicting_rows(
-    write: ProfileWrite, new_rows: Sequence[ScheduledRow], conflicts: Sequence[BookingConflict]
+    write: BarnWrite, new_rows: Sequence[ScheduledRow], conflicts: Sequence[BookingConflict]
 ) -> None:
     codes_by_id = {conflict.booking_id: conflict.code for conflict in conflicts}
     for row in new_rows:

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from tackboard.bookings.roster import copy_class_to_seat, remove_seated_clients_from_waitlists
 from tackboard.bookings.schemas import NewBooking
+from tackboard.bookings.series_records import set_original_date
 from tackboard.models import Booking, GroupClass, Horse
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite
@@ -14,7 +15,10 @@ def build_booking(write: BarnWrite, request: NewBooking, *, created_by: UUID) ->
     booking = Booking(**request.model_dump(), state="booked", created_by=created_by)
     booking.note_author_id = created_by if request.note else None
     if request.group_class_id is not None:
-        copy_class_to_seat(get_row(write, GroupClass, request.group_class_id), booking)
+        group_class = get_row(write, GroupClass, request.group_class_id)
+        copy_class_to_seat(group_class, booking)
+        booking.original_date = group_class.original_date
+    set_original_date(booking)
     if request.horse_id is not None:
         horse = get_row(write, Horse, request.horse_id)
         booking.horse_name = horse.name

@@ -58,11 +58,13 @@ def build_conflict_messages(
     if not rows:
         return []
     description = describe_rows(write, rows, omitted_profiles=[creator])
-    explanations = dict.fromkeys(
-        CONFLICT_EXPLANATIONS[row.conflict_code] for row in rows if row.conflict_code
-    )
-    body = " ".join([f"We couldn’t book {description}.", *explanations])
+    body = f"We couldn’t book {description}. {explain_conflicts(rows)}"
     return [Message(creator, "bookingConflict", build_title(rows, "not booked"), body, rows[0])]
+
+
+def explain_conflicts(rows: Sequence[ScheduledRow]) -> str:
+    codes = dict.fromkeys(row.conflict_code for row in rows if row.conflict_code)
+    return " ".join(CONFLICT_EXPLANATIONS[code] for code in codes)
 
 
 def build_move_messages(

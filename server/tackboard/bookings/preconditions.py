@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select
 from tackboard.booking_rules.entries import ScheduledRow, count_minutes
 from tackboard.booking_rules.rules import RuleContext, has_started
 from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
+from tackboard.bookings.series_templates import has_template_horse
 from tackboard.core.errors import ApiError
 from tackboard.models import Assignment, Booking, Horse
 from tackboard.permissions import (
@@ -47,7 +48,8 @@ def require_booking_permission(write: ProfileWrite, bookings: Sequence[Booking])
         allowed_trainer_ids = [assigned_trainer_id]
         if booking.horse_id is not None:
             horse = get_row(write, Horse, booking.horse_id)
-            require_permission(can_see_horse, write.actor, horse)
+            if not has_template_horse(write, booking):
+                require_permission(can_see_horse, write.actor, horse)
             if booking.kind == "training":
                 allowed_trainer_ids.append(horse.assigned_trainer_id)
         if booking.trainer_profile_id not in allowed_trainer_ids:

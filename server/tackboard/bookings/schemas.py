@@ -49,6 +49,7 @@ class BookingRecord(SyncedRecord):
     group_class_title: str | None
     series_id: UUID | None
     repeat_weeks: RepeatWeeks | None
+    original_date: datetime.date | None
     cancelled_at: AwareDatetime | None
     cancelled_by: UUID | None
     cancellation_cause: CancellationCause | None
@@ -105,7 +106,22 @@ UNIQUE_IDS = build_uniqueness_validator("id")
 UNIQUE_BOOKING_IDS = build_uniqueness_validator("booking_id")
 
 
-class NewBooking(RequestModel):
+class SeriesFields(RequestModel):
+    series_id: UUID | None = Field(
+        default=None,
+        description="A new id creates a series, with the first such item as its template; "
+        "a stored one is extended.",
+    )
+    repeat_weeks: RepeatWeeks | None = None
+    original_date: CalendarDate | None = Field(
+        default=None, description="The date in the series' pattern, if it differs from `date`."
+    )
+    is_open_ended: bool = Field(
+        default=False, exclude=True, description="Makes the server keep the series booked ahead."
+    )
+
+
+class NewBooking(SeriesFields):
     """A booking to create.
 
     A seat takes its trainer, time, venue and category from its class, and a training day takes
@@ -125,8 +141,6 @@ class NewBooking(RequestModel):
     horse_id: UUID | None = None
     group_class_id: UUID | None = None
     note: Note = ""
-    series_id: UUID | None = None
-    repeat_weeks: RepeatWeeks | None = None
     replaces_booking_id: UUID | None = None
 
     @model_validator(mode="after")

@@ -4,7 +4,13 @@ from uuid import UUID
 
 from pydantic import MISSING, AwareDatetime, Field, ValidationInfo, field_validator
 
-from tackboard.bookings.schemas import MAX_BOOKING_COUNT, UNIQUE_IDS, NewBooking, RepeatWeeks
+from tackboard.bookings.schemas import (
+    MAX_BOOKING_COUNT,
+    UNIQUE_IDS,
+    NewBooking,
+    RepeatWeeks,
+    SeriesFields,
+)
 from tackboard.core.conflicts import ConflictCode, ProblemCode
 from tackboard.core.schemas import (
     CalendarDate,
@@ -37,6 +43,7 @@ class GroupClassRecord(SyncedRecord):
     kept_problem_codes: list[ProblemCode]
     series_id: UUID | None
     repeat_weeks: RepeatWeeks | None
+    original_date: datetime.date | None
     cancellation_reason: str | None
     conflict_code: ConflictCode | None
     created_at: AwareDatetime
@@ -49,7 +56,7 @@ class WaitlistEntryRecord(SyncedRecord):
     position: int
 
 
-class NewGroupClass(TimeRange):
+class NewGroupClass(TimeRange, SeriesFields):
     id: UUID
     title: Name
     trainer_profile_id: UUID
@@ -58,8 +65,6 @@ class NewGroupClass(TimeRange):
     off_site_text: ShortText | None
     date: CalendarDate
     capacity: ClassCapacity
-    series_id: UUID | None = None
-    repeat_weeks: RepeatWeeks | None = None
 
 
 class CreateGroupClassesPayload(RequestModel):

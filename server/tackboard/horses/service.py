@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import MISSING
 
+from tackboard.bookings.series_records import build_current_series_condition, remove_template_horses
 from tackboard.bookings.upcoming import list_upcoming_rows
 from tackboard.horses.problem_codes import update_horse_problem_codes
 from tackboard.horses.schemas import (
@@ -11,7 +12,7 @@ from tackboard.horses.schemas import (
     SaveHorsePayload,
     SaveHorseRestPeriodPayload,
 )
-from tackboard.models import Booking, Horse, HorseRestPeriod, Profile, WaitlistEntry
+from tackboard.models import Booking, Horse, HorseRestPeriod, Profile, Series, WaitlistEntry
 from tackboard.permissions import can_edit_horse, can_manage_barn, is_trainer, require_permission
 from tackboard.transactions.edits import create_row, edit_row, merge_payload, save_row, set_columns
 from tackboard.transactions.rows import (
@@ -46,9 +47,11 @@ def edit_horse(write: ProfileWrite, horse: Horse, payload: SaveHorsePayload) -> 
         # Only a new owner must be a member, so that a former member's horse stays editable.
         get_member(write, new_owner_id)
         transfer_training_days(write, horse, new_owner_id)
+        transfer_series(write, horse, new_owner_id)
         resync_owner_dependent_rows(write, horse.id)
     if new_name := changes.get("name"):
         resync_rows(write, Booking, Booking.horse_id == horse.id, horse_name=new_name)
+        resync_rows(write, Series, Series.horse_id == horse.id, horse_name=new_name)
     set_columns(horse, changes)
     update_horse_problem_codes(write, horse)
 
@@ -59,6 +62,7 @@ def delete_horse(write: ProfileWrite, horse_id: UUID) -> None:
     delete_rows(write, horse, *rest_periods)
     update_horse_problem_codes(write, horse)
     resync_rows(write, WaitlistEntry, WaitlistEntry.horse_id == horse.id, horse_id=None)
+    remove_template_horses(write, Series.horse_id == horse.id)
     write.discard_photo(horse.photo_id)
     horse.photo_id = None
 
@@ -102,6 +106,15 @@ def transfer_training_days(write: ProfileWrite, horse: Horse, new_owner_id: UUID
     for row in list_upcoming_rows(write, get_row(write, Profile, horse.owner_profile_id)):
         if isinstance(row, Booking) and row.kind == "training" and row.horse_id == horse.id:
             row.client_profile_id = new_owner_id
+
+
+def transfer_series(write: ProfileWrite, horse: Horse, new_owner_id: UUID) -> None:
+    """Training passes to the new owner; other riders keep the horse only as a lesson horse."""
+    has_horse = Series.horse_id == horse.id
+    is_current_training = (Series.kind == "training", build_current_series_condition(write))
+    resync_rows(write, Series, has_horse, *is_current_training, client_profile_id=new_owner_id)
+    if new_owner_id != write.barn.owner_profile_id:
+        remove_template_horses(write, has_horse, Series.client_profile_id != new_owner_id)
 
 
 def resync_owner_dependent_rows(write: ProfileWrite, horse_id: UUID) -> None:

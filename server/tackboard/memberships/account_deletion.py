@@ -16,6 +16,7 @@ from tackboard.models import (
     Horse,
     HorseRestPeriod,
     Profile,
+    Series,
     SignInCode,
 )
 from tackboard.notifications.notices import delete_account_messages
@@ -80,6 +81,7 @@ def erase_profile(write: BarnWrite, profile: Profile) -> None:
     revoke_access(write, profile)
     erase_profile_notifications(write, profile)
     erase_booking_text(write, profile)
+    erase_series_text(write, profile)
     profile.display_name = FORMER_MEMBER_NAME
 
 
@@ -122,10 +124,19 @@ def erase_booking_text(write: BarnWrite, profile: Profile) -> None:
     )
 
 
+def erase_series_text(write: BarnWrite, profile: Profile) -> None:
+    is_client = Series.client_profile_id == profile.id
+    is_author = Series.note_author_id == profile.id
+    resync_rows(write, Series, or_(is_client, is_author), note="", note_author_id=None)
+    is_off_site = Series.off_site_text.is_not(None)
+    resync_rows(write, Series, is_client, is_off_site, off_site_text=ANONYMOUS_OFF_SITE_TEXT)
+
+
 def erase_horses(write: ProfileWrite) -> None:
     for horse in list_rows(write, Horse, Horse.owner_profile_id == write.actor.id):
         delete_horse(write, horse.id)
         horse.name = FORMER_HORSE_NAME
         horse.notes = ""
         resync_rows(write, Booking, Booking.horse_id == horse.id, horse_name=FORMER_HORSE_NAME)
+        resync_rows(write, Series, Series.horse_id == horse.id, horse_name=FORMER_HORSE_NAME)
         resync_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse.id, reason="")

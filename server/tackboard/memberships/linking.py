@@ -27,6 +27,7 @@ from tackboard.models import (
     HoursException,
     MirroredBusyTime,
     Profile,
+    Series,
     TrainerHours,
     WaitlistEntry,
 )
@@ -62,6 +63,12 @@ REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]
     HorseLimitOverride: [HorseLimitOverride.trainer_profile_id],
     HoursException: [HoursException.trainer_profile_id],
     MirroredBusyTime: [MirroredBusyTime.trainer_profile_id],
+    Series: [
+        Series.client_profile_id,
+        Series.created_by,
+        Series.note_author_id,
+        Series.trainer_profile_id,
+    ],
     WaitlistEntry: [WaitlistEntry.client_profile_id],
 }
 

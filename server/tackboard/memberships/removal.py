@@ -2,10 +2,17 @@
 
 from uuid import UUID
 
+from sqlalchemy import or_, select
+
 from tackboard.bookings.cancellation import cancel_rows
 from tackboard.bookings.messages import build_move_messages
 from tackboard.bookings.placement import build_placement
 from tackboard.bookings.roster import remove_waitlist_entries, resync_waitlist_entries
+from tackboard.bookings.series_records import (
+    build_current_series_condition,
+    end_series,
+    remove_template_horses,
+)
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
 from tackboard.core.errors import ApiError, InvalidFieldError
 from tackboard.horses.problem_codes import update_horse_problem_codes
@@ -23,6 +30,7 @@ from tackboard.models import (
     HorseLimitOverride,
     HoursException,
     Profile,
+    Series,
     TrainerHours,
     WaitlistEntry,
 )
@@ -104,6 +112,14 @@ def transfer_trainer_records(write: ProfileWrite, trainer: Profile, replacement:
         row.trainer_profile_id = replacement.id
     require_no_double_booking(write, replacement, rows)
     resync_waitlist_entries(write, [row.id for row in rows if isinstance(row, GroupClass)])
+    resync_rows(
+        write,
+        Series,
+        Series.trainer_profile_id == trainer.id,
+        Series.client_profile_id.is_distinct_from(trainer.id),
+        build_current_series_condition(write),
+        **change,
+    )
     resync_rows(write, Assignment, Assignment.trainer_profile_id == trainer.id, **change)
     resync_rows(
         write, Horse, Horse.assigned_trainer_id == trainer.id, assigned_trainer_id=replacement.id
@@ -115,6 +131,11 @@ def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
     remove_waitlist_entries(
         write, list_rows(write, WaitlistEntry, WaitlistEntry.client_profile_id == profile.id)
     )
+    end_series(
+        write, or_(Series.client_profile_id == profile.id, Series.trainer_profile_id == profile.id)
+    )
+    horse_ids = select(Horse.id).where(Horse.owner_profile_id == profile.id)
+    remove_template_horses(write, Series.horse_id.in_(horse_ids))
     rows = list_upcoming_rows(write, profile)
     cancel_rows(
         write,

@@ -21,6 +21,7 @@ from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
 from tackboard.models.notifications import AccountNotice, Notification, PendingEmail
 from tackboard.models.profiles import Assignment, Profile
+from tackboard.models.series import Series
 from tackboard.models.sync import ProcessedMutation
 
 __all__ = [
@@ -45,6 +46,7 @@ __all__ = [
     "PendingEmail",
     "ProcessedMutation",
     "Profile",
+    "Series",
     "SignInCode",
     "TrainerDefaults",
     "TrainerHours",
@@ -67,6 +69,7 @@ SyncedRow = (
     | MirroredBusyTime
     | Notification
     | Profile
+    | Series
     | TrainerDefaults
     | TrainerHours
     | Venue

@@ -56,8 +56,10 @@ class Booking(BarnRow):
     group_class_id: Mapped[UUID | None] = mapped_column(ForeignKey("group_classes.id"), index=True)
     group_class_title: Mapped[str | None]
 
-    series_id: Mapped[UUID | None]
+    series_id: Mapped[UUID | None] = mapped_column(index=True)
     repeat_weeks: Mapped[int | None]
+    # The date in the series' pattern, which a move of this one occurrence does not change.
+    original_date: Mapped[datetime.date | None]
 
     cancelled_at: Mapped[datetime.datetime | None]
     cancelled_by: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))

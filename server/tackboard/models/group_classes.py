@@ -30,8 +30,10 @@ class GroupClass(BarnRow):
     kept_problem_codes: Mapped[list[ProblemCode]] = mapped_column(JSONB, default=list)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_instant)
-    series_id: Mapped[UUID | None]
+    series_id: Mapped[UUID | None] = mapped_column(index=True)
     repeat_weeks: Mapped[int | None]
+    # The date in the series' pattern, which a move of this one occurrence does not change.
+    original_date: Mapped[datetime.date | None]
     cancellation_reason: Mapped[str | None]
     conflict_code: Mapped[ConflictCode | None]
 

@@ -13,6 +13,7 @@ NotificationType = Literal[
     "bookingMoved",
     "bookingCancelled",
     "bookingConflict",
+    "seriesSkipped",
     "waitlistPromoted",
     "editReplaced",
     "membershipRequested",

@@ -35,6 +35,7 @@ from tackboard.models.base import BarnRow, is_tombstone
 from tackboard.models.notifications import OWN_MEMBERSHIP_TYPES
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord
+from tackboard.series.schemas import SeriesRecord
 from tackboard.sync.schemas import PullResponse
 from tackboard.sync.tables import LAST_DATE_COLUMNS, list_changed_models
 from tackboard.sync.visibility import Viewer, build_booking_view, build_profile_view, can_see_row
@@ -158,6 +159,7 @@ def add_schedule(pull: Pull) -> None:
                 add_removed_id(pull, booking.id)
     response.busy_bookings += collect_records(pull, models.MirroredBusyTime, MirroredBusyRecord)
     response.group_classes = collect_records(pull, models.GroupClass, GroupClassRecord)
+    response.series = collect_records(pull, models.Series, SeriesRecord)
     response.waitlist_entries = collect_records(pull, models.WaitlistEntry, WaitlistEntryRecord)
 
 

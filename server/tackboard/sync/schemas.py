@@ -23,6 +23,8 @@ from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.profiles.mutations import ProfileMutation
 from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord, ProfileSummary
+from tackboard.series.mutations import UpdateSeriesMutation
+from tackboard.series.schemas import SeriesRecord
 from tackboard.transactions.base_mutation import omit_type_from_error_paths
 
 Mutation = Annotated[
@@ -31,7 +33,8 @@ Mutation = Annotated[
     | GroupClassMutation
     | HorseMutation
     | ProfileMutation
-    | SaveBarnMutation,
+    | SaveBarnMutation
+    | UpdateSeriesMutation,
     Field(discriminator="type"),
     WrapValidator(omit_type_from_error_paths),
 ]
@@ -99,6 +102,7 @@ class PullResponse(ResponseModel):
     bookings: list[BookingRecord] = []
     busy_bookings: list[LessonHorseBusyBookingRecord | BusyBookingRecord] = []
     group_classes: list[GroupClassRecord] = []
+    series: list[SeriesRecord] = []
     waitlist_entries: list[WaitlistEntryRecord] = []
     notifications: list[NotificationRecord] = []
     removed_ids: list[UUID] = []

@@ -12,6 +12,7 @@ from tackboard.models import (
     HorseLimitOverride,
     HorseRestPeriod,
     HoursException,
+    Series,
     VenueBlock,
 )
 from tackboard.models.base import BarnRow
@@ -22,6 +23,7 @@ LAST_DATE_COLUMNS: dict[type[BarnRow], InstrumentedAttribute[date]] = {
     HorseLimitOverride: HorseLimitOverride.date,
     HorseRestPeriod: HorseRestPeriod.end_date,
     HoursException: HoursException.end_date,
+    Series: Series.next_date,
     VenueBlock: VenueBlock.end_date,
 }
 

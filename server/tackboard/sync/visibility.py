@@ -104,8 +104,8 @@ def can_see_row(viewer: Viewer, row: models.SyncedRow) -> bool:
             return can_see_horse(profile, row)
         case models.HorseRestPeriod():
             return is_staff(profile) or row.horse_id in viewer.own_horse_ids
-        case models.Booking():
-            return can_see_booking(profile, row)
+        case models.Booking() | models.Series():
+            return row.kind == "class" or can_see_booking(profile, row)
         case models.WaitlistEntry() if is_trainer(profile):
             return row.group_class_id in viewer.own_group_class_ids
         case models.WaitlistEntry():

@@ -34,6 +34,8 @@ def list_expected_records(mutation_type, payload, result):
         case "keepScheduleProblems":
             row_ids = payload["bookingIds"] + payload["groupClassIds"]
             return [{"id": row_id, "keptProblemCodes": [payload["code"]]} for row_id in row_ids]
+        case "updateSeries":
+            return [{"id": payload["occurrenceId"], "seriesId": payload["id"]}]
         case "joinWaitlist":
             # Matches the waitlist entry, or the seat that it became at once.
             return [select_fields(payload, "groupClassId", "clientProfileId")]

@@ -18,6 +18,7 @@ SIDE_EFFECT_FIELDS = {
     "moveBookings": {"attendance", "horseId"},
     "saveBarn": {"displayName"},
     "updateGroupClasses": {"attendance"},
+    "updateSeries": {"attendance", "date", "horseId", "note"},
 }
 
 

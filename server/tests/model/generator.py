@@ -101,7 +101,14 @@ class PayloadGenerator:
 
     def build_bookings(self):
         builders = [self.build_lesson, self.build_lesson, self.build_training_day, self.build_seat]
-        return {"bookings": [build() for build in self.random.sample(builders, 2)]}
+        first_booking, second_booking = (build() for build in self.random.sample(builders, 2))
+        return {"bookings": [first_booking | {"seriesId": generate_id()}, second_booking]}
+
+    def build_series_update(self):
+        series_id = self.choose_id("series")
+        occurrence_id = self.choose_id("bookings", seriesId=series_id)
+        changes = {"date": self.choose_date(), "note": self.build_text()}
+        return {"id": series_id, "occurrenceId": occurrence_id} | changes
 
     def build_moves(self):
         booking = self.choose_record("bookings", state="booked", groupClassId=None)
@@ -144,6 +151,7 @@ class PayloadGenerator:
         return {
             "createBookings": self.build_bookings,
             "moveBookings": self.build_moves,
+            "updateSeries": self.build_series_update,
             "cancelBookings": self.build_cancellation,
             "updateBookingNote": lambda: {
                 "bookingId": self.choose_id("bookings"),

@@ -28,7 +28,7 @@ def prepare_barn_writes(barn):
     """
     saves = build_saves(barn)
     horse_id = saves["saveHorse"]["id"]
-    lesson = build_lesson(barn, date=MONDAY)
+    lesson = build_lesson(barn, seriesId=generate_id(), date=MONDAY)
     group_class = build_group_class(barn, date=MONDAY, capacity=1)
     empty_class = build_group_class(barn, date=FRIDAY)
     seat = build_seat(group_class, barn.add_client())
@@ -70,6 +70,15 @@ def prepare_barn_writes(barn):
         "deleteVenueBlock": {"venueBlockId": saves["saveVenueBlock"]["id"]},
         "createBookings": {"bookings": [new_lesson]},
         "moveBookings": {"moves": [build_move(lesson, date=FRIDAY)]},
+        "updateSeries": trainer
+        | {
+            "id": lesson["seriesId"],
+            "occurrenceId": lesson["id"],
+            "date": FRIDAY,
+            "venueId": barn.venue_id,
+            "horseId": horse_id,
+            "note": "Bring boots",
+        },
         "cancelBookings": {"bookingIds": [lesson["id"]], "reason": "Snow"},
         "updateBookingNote": {"bookingId": lesson["id"], "note": "Bring boots"},
         "assignBookingHorse": {"bookingIds": [lesson["id"]], "horseId": horse_id},
@@ -108,7 +117,7 @@ def build_saves(barn):
     horse = payloads.build_horse(barn)
     weekly = [{"weekday": weekday, "start": "09:00", "end": "17:00"} for weekday in (1, 5)]
     return {
-        "saveBarnHours": payloads.build_barn_hours(barn, weekly=weekly),
+        "saveBarnHours": payloads.build_barn_hours(barn, weekly=weekly, cancellationNoticeHours=1),
         "saveTrainerDefaults": payloads.build_trainer_defaults(barn),
         "saveTrainerHours": payloads.build_trainer_hours(barn, weekly=weekly, slotMinutes=60),
         "saveHoursException": payloads.build_hours_exception(barn),

@@ -16,6 +16,7 @@ const TILES_BY_TYPE: Record<NotificationRecord["type"], TileProps> = {
   bookingMoved: { icon: "swap-horizontal-outline", tone: "class" },
   bookingCancelled: { icon: "close-circle-outline", tone: "danger" },
   bookingConflict: { icon: "alert-circle-outline", tone: "warning" },
+  seriesSkipped: { icon: "repeat-outline", tone: "warning" },
   waitlistPromoted: { icon: "ticket-outline", tone: "class" },
   editReplaced: { icon: "create-outline", tone: "warning" },
   membershipRequested: { icon: "person-add-outline", tone: "offSite" },

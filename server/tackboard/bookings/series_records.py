@@ -1,0 +1,139 @@
+"""Creating, extending and ending the `Series` rows that bookings and classes name."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, or_
+
+from tackboard.booking_rules.entries import ScheduledRow, build_entry
+from tackboard.bookings.schemas import SeriesFields
+from tackboard.bookings.series_pattern import advance_pattern
+from tackboard.core.errors import ApiError
+from tackboard.models import Booking, GroupClass, Series, Venue
+from tackboard.permissions import can_see_booking, is_staff_for_booking
+from tackboard.transactions.rows import find_row, get_row, list_rows, resync_rows
+from tackboard.transactions.writes import BarnWrite, ProfileWrite
+
+SLOT_COLUMNS = ("trainer_profile_id", "category_id", "venue_id", "off_site_text", "start", "end")
+RIDER_COLUMNS = ("client_profile_id", "horse_id", "horse_name", "note", "note_author_id")
+TEMPLATE_COLUMNS = {
+    "lesson": (*SLOT_COLUMNS, *RIDER_COLUMNS),
+    "training": (*SLOT_COLUMNS, *RIDER_COLUMNS),
+    "class": (*SLOT_COLUMNS, "title", "capacity"),
+    "seat": ("trainer_profile_id", *RIDER_COLUMNS),
+}
+
+
+def get_template_values(kind: str, source: ScheduledRow | Series) -> dict[str, object]:
+    return {column: getattr(source, column) for column in TEMPLATE_COLUMNS[kind]}
+
+
+def get_pattern_date(row: ScheduledRow) -> date:
+    return row.original_date or row.date
+
+
+def set_original_date(new_row: ScheduledRow) -> None:
+    new_row.original_date = get_pattern_date(new_row) if new_row.series_id else None
+
+
+def store_series(
+    write: ProfileWrite, new_rows: Sequence[ScheduledRow], requests: Sequence[SeriesFields]
+) -> None:
+    """Create the series of each new `series_id` in `new_rows`, and extend that of a stored one."""
+    open_ended_ids = {request.series_id for request in requests if request.is_open_ended}
+    rows_by_series_id = defaultdict(list)
+    for row in new_rows:
+        if row.series_id is not None:
+            rows_by_series_id[row.series_id].append(row)
+
+    for series_id, rows in rows_by_series_id.items():
+        series = find_row(write, Series, series_id) or create_series(write, series_id, rows)
+        require_occurrences_of_series(write, series, rows)
+        # Refused rows change nothing, so that a series which was never booked does not continue.
+        if any(row.state == "booked" for row in rows):
+            extend_series(write, series, rows, is_open_ended=series_id in open_ended_ids)
+
+
+def create_series(write: ProfileWrite, series_id: UUID, rows: Sequence[ScheduledRow]) -> Series:
+    """Take the template from the first of `rows`, and the pattern from the dates of all."""
+    first_row = rows[0]
+    kind = build_entry(first_row).kind
+    series = Series(
+        **get_template_values(kind, first_row),
+        id=series_id,
+        kind=kind,
+        state="ended",
+        created_by=write.actor.id,
+        repeat_weeks=first_row.repeat_weeks or 1,
+    )
+    dates = sorted(map(get_pattern_date, rows))
+    if isinstance(first_row, Booking) and first_row.group_class_id is not None:
+        series.class_series_id = get_row(write, GroupClass, first_row.group_class_id).series_id
+        # The earlier classes may precede a change of their weekday.
+        dates = dates[-1:]
+    if series.class_series_id is not None:
+        # The first class may have a substitute.
+        class_series = get_row(write, Series, series.class_series_id)
+        series.trainer_profile_id = class_series.trainer_profile_id
+    advance_pattern(series, dates, dates[-1])
+    write.add_rows(series)
+    return series
+
+
+def require_occurrences_of_series(
+    write: ProfileWrite, series: Series, rows: Sequence[ScheduledRow]
+) -> None:
+    keys = {(entry.kind, entry.client_profile_id) for entry in map(build_entry, rows)}
+    is_same_series = keys == {(series.kind, series.client_profile_id)}
+    if not (is_same_series and can_see_booking(write.actor, series)):
+        raise ApiError("id_in_use", f"seriesId {series.id} has another kind, client or trainer")
+
+
+def extend_series(
+    write: ProfileWrite, series: Series, rows: Sequence[ScheduledRow], *, is_open_ended: bool
+) -> None:
+    advance_pattern(series, series.next_dates, max(map(get_pattern_date, rows)))
+    if series.state != "openEnded":
+        series.state = "openEnded" if is_open_ended else "fixedTerm"
+    if series.venue_id is not None and get_row(write, Venue, series.venue_id).is_deleted:
+        series.venue_id, series.off_site_text = rows[0].venue_id, rows[0].off_site_text
+
+
+def list_following_rows(
+    write: ProfileWrite, series: Series, row: ScheduledRow
+) -> list[ScheduledRow]:
+    """Return the booked occurrences from `row` on; a trainer's omit those of a substitute."""
+    model = type(row)
+    rows: Sequence[ScheduledRow] = list_rows(
+        write,
+        model,
+        model.series_id == series.id,
+        model.original_date >= get_pattern_date(row),
+        model.state == "booked",
+    )
+    is_client = write.actor.id == series.client_profile_id
+    own_rows = [other for other in rows if is_client or is_staff_for_booking(write.actor, other)]
+    return sorted(own_rows, key=get_pattern_date)
+
+
+def build_current_series_condition(write: BarnWrite) -> ColumnElement[bool]:
+    """Match the series that have not ended and have a date ahead, which pass to a successor."""
+    has_date_ahead = [
+        exists().where(model.series_id == Series.id, model.date >= write.barn_time.date)
+        for model in (Booking, GroupClass)
+    ]
+    return and_(Series.state != "ended", or_(Series.state == "openEnded", *has_date_ahead))
+
+
+def end_series(write: BarnWrite, *conditions: ColumnElement[bool]) -> None:
+    resync_rows(write, Series, Series.state != "ended", *conditions, state="ended")
+
+
+def remove_template_horses(write: BarnWrite, *conditions: ColumnElement[bool]) -> None:
+    """End the matching series of training days; the others continue without their horse."""
+    end_series(write, Series.kind == "training", *conditions)
+    resync_rows(
+        write, Series, Series.kind != "training", *conditions, horse_id=None, horse_name=None
+    )

@@ -1,0 +1,76 @@
+"""The scheduled job that keeps open-ended series booked ahead."""
+
+from collections.abc import Sequence
+from contextlib import suppress
+from dataclasses import replace
+from datetime import date, timedelta
+
+from sqlalchemy import ColumnElement, and_, select
+
+from tackboard.booking_rules.entries import ScheduledRow
+from tackboard.bookings.descriptions import describe_rows
+from tackboard.bookings.messages import explain_conflicts
+from tackboard.bookings.series_pattern import advance_pattern, list_pattern_dates
+from tackboard.core.clock import get_current_instant
+from tackboard.core.collaborators import Collaborators
+from tackboard.core.errors import NotFoundError
+from tackboard.models import Barn, Profile, Series
+from tackboard.notifications.service import Message, send_messages
+from tackboard.permissions import is_client
+from tackboard.series.occurrences import add_occurrences
+from tackboard.transactions.rows import get_row, get_rows, list_rows
+from tackboard.transactions.transaction import open_transaction
+from tackboard.transactions.writes import BarnWrite, lock_barn
+
+BOOKING_HORIZON = timedelta(weeks=16)
+
+
+def extend_open_ended_series(collaborators: Collaborators) -> None:
+    """Book the dates within `BOOKING_HORIZON`, locking only the active barns that have one due."""
+    now = get_current_instant()
+    with collaborators.read_sessions.begin() as session:
+        due_barn_ids = select(Series.barn_id).where(build_due_condition(now.date()))
+        barns = session.scalars(select(Barn).where(Barn.id.in_(due_barn_ids)))
+        barn_ids = [barn.id for barn in barns if not barn.has_access_ended(now)]
+    for barn_id in barn_ids:
+        # A barn that was deleted after the query has no series.
+        with suppress(NotFoundError), open_transaction(collaborators) as transaction:
+            extend_due_series(lock_barn(transaction, barn_id))
+
+
+def build_due_condition(today: date) -> ColumnElement[bool]:
+    return and_(Series.state == "openEnded", Series.next_date <= today + BOOKING_HORIZON)
+
+
+def extend_due_series(write: BarnWrite) -> None:
+    today = write.barn_time.date
+    last_date = today + BOOKING_HORIZON
+    messages = []
+    due_series = list_rows(write, Series, build_due_condition(today))
+    # Seats come last, because they need their classes.
+    for series in sorted(due_series, key=lambda series: series.kind == "seat"):
+        creator = get_row(write, Profile, series.created_by)
+        # Staff may book for an expired client, but that client's own series waits for renewal.
+        if is_client(creator) and creator.has_access_ended(write.now):
+            continue
+        dates = [day for day in list_pattern_dates(series, last_date) if day > today]
+        # The rows are as old as their template, so that they supersede no queued edit of it.
+        skipped_rows = add_occurrences(replace(write, updated_at=series.updated_at), series, dates)
+        advance_pattern(series, series.next_dates, last_date)
+        if skipped_rows:
+            messages += build_skip_messages(write, series, skipped_rows)
+    send_messages(write, messages)
+
+
+def build_skip_messages(
+    write: BarnWrite, series: Series, skipped_rows: Sequence[ScheduledRow]
+) -> list[Message]:
+    """Tell the barn and the trainer; `skipped_rows` are not stored, so a stored row opens."""
+    model = type(skipped_rows[0])
+    last_row = max(list_rows(write, model, model.series_id == series.id), key=lambda row: row.date)
+    messages = []
+    for staff in get_rows(write, Profile, [write.barn.owner_profile_id, series.trainer_profile_id]):
+        description = describe_rows(write, skipped_rows, omitted_profiles=[staff])
+        body = f"We skipped {description}. {explain_conflicts(skipped_rows)}"
+        messages.append(Message(staff, "seriesSkipped", "A repeat was skipped", body, last_row))
+    return messages

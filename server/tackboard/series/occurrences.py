@@ -1,0 +1,89 @@
+"""Booking further dates of a series from its template."""
+
+from collections.abc import Sequence
+from datetime import date
+from uuid import uuid4
+
+from sqlalchemy import select
+
+from tackboard.booking_rules.batch_check import list_row_conflicts
+from tackboard.booking_rules.entries import ScheduledRow
+from tackboard.bookings.creation import cancel_conflicting_rows
+from tackboard.bookings.insertion import build_booking, insert_bookings
+from tackboard.bookings.schemas import NewBooking
+from tackboard.bookings.series_records import get_pattern_date, get_template_values
+from tackboard.bookings.series_templates import remove_unavailable_horses
+from tackboard.models import Booking, GroupClass, Profile, Series
+from tackboard.permissions import is_staff
+from tackboard.transactions.rows import get_row, list_rows
+from tackboard.transactions.writes import BarnWrite
+
+
+def add_occurrences(write: BarnWrite, series: Series, dates: Sequence[date]) -> list[ScheduledRow]:
+    """Store the occurrences that pass the rules, and return the others with a `conflict_code`."""
+    rows: Sequence[ScheduledRow] = (
+        add_classes(write, series, dates)
+        if series.kind == "class"
+        else add_bookings(write, series, dates)
+    )
+    return [row for row in rows if row.conflict_code]
+
+
+def add_classes(write: BarnWrite, series: Series, dates: Sequence[date]) -> list[GroupClass]:
+    rows = [
+        GroupClass(**build_values(series, day), state="booked", created_by=series.created_by)
+        for day in dates
+    ]
+    cancel_conflicting_rows(write, rows, list_row_conflicts(write, rows, is_staff=True))
+    write.add_rows(*(row for row in rows if row.state == "booked"))
+    return rows
+
+
+def add_bookings(write: BarnWrite, series: Series, dates: Sequence[date]) -> list[Booking]:
+    creator = get_row(write, Profile, series.created_by)
+    rows = [
+        build_booking(write, NewBooking.model_validate(values), created_by=creator.id)
+        for values in list_booking_values(write, series, dates)
+    ]
+    for row in rows:
+        row.note_author_id = series.note_author_id
+    remove_unavailable_horses(write, rows)
+    cancel_conflicting_rows(
+        write, rows, list_row_conflicts(write, rows, is_staff=is_staff(creator))
+    )
+    insert_bookings(write, [row for row in rows if row.state == "booked"])
+    return rows
+
+
+def list_booking_values(
+    write: BarnWrite, series: Series, dates: Sequence[date]
+) -> list[dict[str, object]]:
+    """A seat omits the classes that were skipped or cancelled, or in which its client had one."""
+    if series.kind != "seat":
+        return [build_values(series, day) | {"kind": series.kind} for day in dates]
+    client_seats = select(Booking.id).where(
+        Booking.group_class_id == GroupClass.id,
+        Booking.client_profile_id == series.client_profile_id,
+    )
+    group_classes = list_rows(
+        write,
+        GroupClass,
+        GroupClass.series_id == series.class_series_id,
+        GroupClass.original_date.in_(dates),
+        GroupClass.state == "booked",
+        ~client_seats.exists(),
+    )
+    return [
+        build_values(series, row.date) | {"kind": "lesson", "group_class_id": row.id}
+        for row in sorted(group_classes, key=get_pattern_date)
+    ]
+
+
+def build_values(series: Series, day: date) -> dict[str, object]:
+    return get_template_values(series.kind, series) | {
+        "id": uuid4(),
+        "date": day,
+        "original_date": day,
+        "series_id": series.id,
+        "repeat_weeks": series.repeat_weeks,
+    }
