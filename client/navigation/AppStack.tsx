@@ -40,6 +40,7 @@ import { FindBarnScreen } from "@/screens/onboarding/join/FindBarnScreen";
 import { JoinBarnScreen } from "@/screens/onboarding/join/JoinBarnScreen";
 import { RequestMembershipScreen } from "@/screens/onboarding/join/RequestMembershipScreen";
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
+import { ScheduleProblemsScreen } from "@/screens/problems/ScheduleProblemsScreen";
 import { EditListingScreen } from "@/screens/profiles/EditListingScreen";
 import { EditProfileScreen } from "@/screens/profiles/EditProfileScreen";
 import { ProfileSwitcherScreen } from "@/screens/profiles/ProfileSwitcherScreen";
@@ -90,6 +91,7 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="HorseDetail" component={HorseDetailScreen} />
           <Stack.Screen name="EditHorse" component={EditHorseScreen} />
           <Stack.Screen name="EditRestPeriod" component={EditRestPeriodScreen} />
+          <Stack.Screen name="ScheduleProblems" component={ScheduleProblemsScreen} />
           <Stack.Screen name="RidersWithoutHorse" component={RidersWithoutHorseScreen} />
 
           <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />

@@ -1,4 +1,5 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import { listScheduleProblems } from "@/lib/bookings/problems";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { type BoardGrouping, listBoardColumns } from "@/screens/home/board/model/columns";
@@ -14,7 +15,8 @@ export function buildBoardColumns(
   today = MONDAY,
 ) {
   const viewer = buildProfile(findById(records.profiles, viewerId));
-  const entries = listBoardEntries(records, viewer, TUESDAY);
+  const problems = listScheduleProblems(records, viewer, { date: today, time: "08:00" });
+  const entries = listBoardEntries(records, viewer, TUESDAY, problems);
   const schedule = buildSchedule(records);
   return listBoardColumns({ date: TUESDAY, today, entries, records, schedule, viewer }, grouping);
 }

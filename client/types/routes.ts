@@ -86,6 +86,7 @@ export type StackRoutes = {
   EditHorse: { horseId?: string; ownerProfileId?: string };
   EditRestPeriod: { horseId: string; restPeriodId?: string };
   RidersWithoutHorse: undefined;
+  ScheduleProblems: undefined;
 
   MemberDetail: { profileId: string };
   MemberSchedule: { profileId: string };

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useProblemDescriptions } from "@/hooks/useScheduleProblems";
 import {
   findBookingStatus,
   getActivityName,
@@ -21,6 +22,7 @@ interface BookingCardProps extends ScheduleCardOptions {
 
 export function BookingCard({ booking, lead, ...options }: BookingCardProps): ReactNode {
   const records = useRecords();
+  const problemDescriptions = useProblemDescriptions(booking);
   const viewer = useProfile();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
   const subtitle = joinDetails(
@@ -38,6 +40,7 @@ export function BookingCard({ booking, lead, ...options }: BookingCardProps): Re
       tone={getBookingTone(records, booking)}
       title={getBookingTitle(records, booking, viewer)}
       subtitle={subtitle}
+      problemDescriptions={problemDescriptions}
       status={findBookingStatus(records, booking, isUnsent)}
     />
   );

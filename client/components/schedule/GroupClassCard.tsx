@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useProblemDescriptions } from "@/hooks/useScheduleProblems";
 import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
 import { countTakenSeats, getProfileName } from "@/lib/core/selectors";
@@ -15,6 +16,7 @@ interface GroupClassCardProps extends ScheduleCardOptions {
 
 export function GroupClassCard({ groupClass, lead, ...options }: GroupClassCardProps): ReactNode {
   const records = useRecords();
+  const problemDescriptions = useProblemDescriptions(groupClass);
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(groupClass.id));
   const isCancelled = groupClass.state === "cancelled";
   const sentStatus = isCancelled ? CANCELLED_STATUS : undefined;
@@ -32,6 +34,7 @@ export function GroupClassCard({ groupClass, lead, ...options }: GroupClassCardP
         getProfileName(records, groupClass.trainerProfileId),
         lead === "time" && findLocationName(records, groupClass),
       )}
+      problemDescriptions={problemDescriptions}
       status={isUnsent ? UNSENT_STATUS : sentStatus}
     />
   );

@@ -7,6 +7,7 @@ import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { ROW_LAYOUT } from "@/components/lists/ListRow";
 import { StatusChip } from "@/components/messages/StatusChip";
+import { ProblemMark } from "@/components/schedule/ProblemMark";
 import type { Tone } from "@/constants/theme";
 import { useIsWindowNarrow } from "@/hooks/useWindowSize";
 import type { StatusLabel } from "@/lib/core/labels";
@@ -28,6 +29,7 @@ interface ScheduleCardProps extends ScheduleCardOptions {
   title: string;
   subtitle: string;
   status?: StatusLabel;
+  problemDescriptions?: string[];
 }
 
 export function ScheduleCard({
@@ -38,6 +40,7 @@ export function ScheduleCard({
   title,
   subtitle,
   status,
+  problemDescriptions = [],
   footer,
   onPress,
 }: ScheduleCardProps): ReactNode {
@@ -51,6 +54,9 @@ export function ScheduleCard({
         <Box flex={1}>
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {problemDescriptions.map((description) => (
+            <ProblemMark key={description} description={description} />
+          ))}
           {isNarrow && statusChip && (
             <Box alignItems="flex-start" marginTop="xs">
               {statusChip}

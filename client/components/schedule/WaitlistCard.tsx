@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useProblemDescriptions } from "@/hooks/useScheduleProblems";
 import type { WaitlistItem } from "@/lib/bookings/agenda";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { getProfileName } from "@/lib/core/selectors";
@@ -14,6 +15,7 @@ interface WaitlistCardProps extends ScheduleCardOptions {
 
 export function WaitlistCard({ item, ...options }: WaitlistCardProps): ReactNode {
   const records = useRecords();
+  const problemDescriptions = useProblemDescriptions(item);
   const { id, position } = item.entry;
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(id));
   // The position is 0 between the server's acceptance and the next pull.
@@ -29,6 +31,7 @@ export function WaitlistCard({ item, ...options }: WaitlistCardProps): ReactNode
         options.lead === "date" && formatTime(item.start),
         getProfileName(records, item.trainerProfileId),
       )}
+      problemDescriptions={problemDescriptions}
       status={isUnsent ? UNSENT_STATUS : { label, tone: "class" }}
     />
   );

@@ -1,8 +1,8 @@
 import { type ConflictCode, findHorseConflict } from "@/lib/booking-rules/rules";
 import { listRides, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { sortChronologically } from "@/lib/core/collections";
+import { sortByName, sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
-import { isLessonHorse, listHorses } from "@/lib/core/selectors";
+import { isLessonHorse } from "@/lib/core/selectors";
 import type { HorseRecord } from "@/types/api.generated";
 
 export interface HorseChoice {
@@ -30,7 +30,7 @@ export function listHorseChoices(
     return isLessonHorse(records, horse) ? 2 : 3;
   }
 
-  return listHorses(records)
+  return sortByName(schedule.horses, ({ name }) => name)
     .sort((first, second) => getRank(first) - getRank(second))
     .map((horse) => ({
       horse,

@@ -1,7 +1,7 @@
 // Planning the seats of riders in classes. A draft has a placeholder id until it is saved.
 
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import type { RuleContext } from "@/lib/booking-rules/rules";
+import { isHorseCode, type RuleContext } from "@/lib/booking-rules/rules";
 import { listEntries, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { listHorseChoices } from "@/lib/bookings/horse-choices";
@@ -70,7 +70,7 @@ export function buildRider(
 /** Checks `seats` in order. One that breaks only a horse rule is accepted without its horse. */
 export function planSeats(seats: NewBooking[], context: RuleContext): SeatPlan {
   const horseConflicts = planBookings(seats, context).skipped.filter(({ code }) =>
-    code.startsWith("horse_"),
+    isHorseCode(code),
   );
   const { accepted, skipped } = planBookings(
     seats.map((seat) => (findById(horseConflicts, seat.id) ? { ...seat, horseId: null } : seat)),

@@ -1,7 +1,6 @@
 import { hasEnded } from "@/lib/bookings/agenda";
 import type { BarnTime } from "@/lib/core/barn-time";
-import { findById, sortChronologically } from "@/lib/core/collections";
-import type { DateFormatter } from "@/lib/core/date-formatter";
+import { sortChronologically } from "@/lib/core/collections";
 import { includesDate, shiftDate } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";
 import { isLessonHorse } from "@/lib/core/selectors";
@@ -18,14 +17,11 @@ export function findRestPeriod(
   );
 }
 
-/** True for a lesson with no horse, or a resting or deleted one, in a barn with lesson horses. */
+/** True for a lesson with no horse in a barn with lesson horses; an unavailable one is a problem. */
 export function needsHorse(records: BarnRecords, booking: BookingRecord): boolean {
-  if (booking.kind !== "lesson" || booking.state !== "booked") return false;
-  if (!records.horses.some((horse) => isLessonHorse(records, horse))) return false;
-  return (
-    findById(records.horses, booking.horseId) === undefined ||
-    findRestPeriod(records, booking) !== undefined
-  );
+  const lacksHorse =
+    booking.kind === "lesson" && booking.state === "booked" && booking.horseId === null;
+  return lacksHorse && records.horses.some((horse) => isLessonHorse(records, horse));
 }
 
 /** Lists the lessons and class seats of the next seven days that need a horse, earliest first. */
@@ -37,17 +33,4 @@ export function listLessonsWithoutHorse(records: BarnRecords, now: BarnTime): Bo
         booking.date < endDate && !hasEnded(booking, now) && needsHorse(records, booking),
     ),
   );
-}
-
-/** Says why `needsHorse` is true for `lesson`. */
-export function describeMissingHorse(
-  records: BarnRecords,
-  lesson: BookingRecord,
-  { formatDate }: DateFormatter,
-): string {
-  if (lesson.horseName === null) return "No horse picked yet";
-  const restPeriod = findRestPeriod(records, lesson);
-  return restPeriod && findById(records.horses, lesson.horseId)
-    ? `${lesson.horseName} is resting until ${formatDate(restPeriod.endDate, "monthDay")}`
-    : `${lesson.horseName} is no longer at the barn`;
 }

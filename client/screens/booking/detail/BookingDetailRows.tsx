@@ -7,8 +7,8 @@ import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { useAction } from "@/hooks/useAction";
-import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useAssignHorse } from "@/hooks/useAssignHorse";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
 import { findById } from "@/lib/core/collections";
@@ -92,14 +92,7 @@ function NameRow({ name, label, onPress }: NameRowProps): ReactNode {
 }
 
 function HorsePickerRow({ booking }: { booking: BookingRecord }): ReactNode {
-  const session = useProfileSession();
-  const assignment = useAction(async (horseId: string | null) => {
-    if (horseId === booking.horseId) return;
-    await session.enqueueMutations({
-      type: "assignBookingHorse",
-      payload: { bookingIds: [booking.id], horseId },
-    });
-  });
+  const assignment = useAssignHorse(booking);
   return (
     <>
       <HorsePicker

@@ -10,6 +10,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Banner } from "@/components/messages/Banner";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
+import { ProblemBanners } from "@/components/schedule/ProblemBanners";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useBookAgain } from "@/hooks/useBookAgain";
@@ -76,6 +77,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
     >
       <StatusBanners />
       <BookingSummary booking={booking} />
+      <ProblemBanners occurrence={booking} />
       <TimeZoneNote />
       {actions.isLockedByStart && (
         <Banner

@@ -4,8 +4,9 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/base/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { StatusChip } from "@/components/messages/StatusChip";
-import { useBarnTime } from "@/hooks/useClock";
-import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useBookingContext } from "@/hooks/useBookingContext";
+import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
+import { findSignUpConflict } from "@/lib/booking-rules/rules";
 import { sortChronologically } from "@/lib/core/collections";
 import type { StatusLabel } from "@/lib/core/labels";
 import { formatCount } from "@/lib/core/text";
@@ -22,9 +23,7 @@ type DayClassesProps = Pick<GroupClassRecord, "date" | "trainerProfileId">;
 
 export function DayClasses({ date, trainerProfileId }: DayClassesProps): ReactNode {
   const navigation = useNavigation();
-  const records = useRecords();
-  const viewer = useProfile();
-  const now = useBarnTime();
+  const { records, schedule, viewer, now } = useBookingContext();
   const groupClasses = records.groupClasses.filter(
     (groupClass) =>
       groupClass.state === "booked" &&
@@ -36,6 +35,8 @@ export function DayClasses({ date, trainerProfileId }: DayClassesProps): ReactNo
     if (hasClassStarted(groupClass, now)) return getClassStatus(groupClass, false, now);
     if (findSeat(records, groupClass.id, viewer.id))
       return { label: "Your class", tone: "primary" };
+    if (findSignUpConflict(buildGroupClassEntry(groupClass), schedule))
+      return { label: "On hold", tone: "warning" };
     const freeSeatCount = countFreeSeats(records, groupClass);
     if (freeSeatCount === 0) return { label: "Full", tone: "neutral" };
     return { label: `${formatCount(freeSeatCount, "spot")} left`, tone: "class" };

@@ -6,6 +6,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { StatusChip } from "@/components/messages/StatusChip";
+import { ProblemBanners } from "@/components/schedule/ProblemBanners";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useProfileState } from "@/hooks/useProfileSession";
@@ -62,6 +63,7 @@ export function ClassFrame({
           trailing={<StatusChip {...getClassStatus(groupClass, isUnsent, now)} />}
         />
       </RowGroup>
+      <ProblemBanners occurrence={groupClass} />
       <TimeZoneNote />
       {children}
     </Screen>

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
-import { buildBusyBooking } from "@/testing/booking-builders";
+import { buildBusyBooking, buildClosedDate } from "@/testing/booking-builders";
 import { buildHorse, buildProfile } from "@/testing/builders";
 import {
   buildClassSeries,
@@ -88,4 +88,11 @@ test("gives no rider count for a past class, of which the phone has only its own
 
   expect(screen.getByRole("heading", { name: "This class has ended" })).toBeVisible();
   expect(screen.queryByText("1 rider")).toBeNull();
+});
+
+test("offers no spot in a class on a closed day, and says why", async () => {
+  await renderClientClass({ hoursExceptions: [buildClosedDate(TUESDAY)] });
+
+  expect(screen.getByText(/^The barn is closed/)).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Take a spot" })).toBeNull();
 });

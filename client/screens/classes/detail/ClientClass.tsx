@@ -9,6 +9,8 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileState } from "@/hooks/useProfileSession";
+import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
+import { findSignUpConflict } from "@/lib/booking-rules/rules";
 import { describeRiderHorse } from "@/lib/bookings/descriptions";
 import { findAssignedTrainer } from "@/lib/core/selectors";
 import { formatOrdinal } from "@/lib/core/text";
@@ -25,20 +27,28 @@ import type { BookingRecord, WaitlistEntryRecord } from "@/types/api.generated";
 export function ClientClass(props: GroupClassProps): ReactNode {
   const hasWriteAccess = useCanWrite();
   const { groupClass } = props;
-  const { records, viewer, now } = props.context;
+  const { records, schedule, viewer, now } = props.context;
   const seat = findSeat(records, groupClass.id, viewer.id);
   const waitlistEntry = findWaitlistEntry(records, groupClass.id, viewer.id);
   const isStarted = hasClassStarted(groupClass, now);
   const isOwnTrainer = findAssignedTrainer(records, viewer.id)?.id === groupClass.trainerProfileId;
+  const isOnHold = findSignUpConflict(buildGroupClassEntry(groupClass), schedule) !== null;
 
   if (seat) return <SeatedClass {...props} seat={seat} />;
   if (waitlistEntry && !isStarted) return <WaitlistedClass {...props} entry={waitlistEntry} />;
-  if (hasWriteAccess && isOwnTrainer && !isStarted) return <EnrollmentForm {...props} />;
+  if (hasWriteAccess && isOwnTrainer && !isStarted && !isOnHold)
+    return <EnrollmentForm {...props} />;
   return (
     <ClassFrame {...props}>
       <SeatCountCard {...props} />
       {isStarted && <IconNote icon="time-outline" text="Sign-up closed when the class started." />}
-      {!isStarted && !isOwnTrainer && (
+      {!isStarted && isOnHold && (
+        <IconNote
+          icon="pause-circle-outline"
+          text="Sign-up is on hold. Ask the barn if you’d like a spot."
+        />
+      )}
+      {!isStarted && !isOnHold && !isOwnTrainer && (
         <IconNote
           icon="information-circle-outline"
           text="This class is for its trainer’s clients. Ask the barn if you’d like a spot."

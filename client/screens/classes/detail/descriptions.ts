@@ -23,9 +23,9 @@ export function describeSeatHorse(
   context: BookingContext,
   seat: BookingRecord,
 ): SeatHorseDescription {
-  const { records, now } = context;
-  const horse = findById(records.horses, seat.horseId);
-  const isUrgent = needsHorse(records, seat) && !hasEnded(seat, now);
+  const { records, schedule, now } = context;
+  const horse = findById(schedule.horses, seat.horseId);
+  const isUrgent = (seat.horseId !== null || needsHorse(records, seat)) && !hasEnded(seat, now);
   const prompt: StatusLabel = { label: "Pick a horse", tone: isUrgent ? "warning" : "neutral" };
 
   if (!horse)

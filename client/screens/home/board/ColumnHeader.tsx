@@ -9,6 +9,7 @@ import { BookingCard } from "@/components/schedule/BookingCard";
 import { ScheduleCard } from "@/components/schedule/ScheduleCard";
 import { useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/core/collections";
+import { formatCount } from "@/lib/core/text";
 import { BoardText } from "@/screens/home/board/BoardText";
 import type { BoardColumn } from "@/screens/home/board/model/columns";
 
@@ -23,6 +24,8 @@ export function ColumnHeader({ column }: { column: BoardColumn }): ReactNode {
   const canOpen = trainingDays.some(({ details }) => details !== null);
   const isHorseColumn = trainingDays.some(({ horseId }) => horseId === column.id);
   const trainingLabel = isHorseColumn ? "In training" : `${trainingDays.length} in training`;
+  const problemCount = trainingDays.flatMap((entry) => entry.problemDescriptions).length;
+  const problemLabel = problemCount > 0 && formatCount(problemCount, "problem");
 
   function openBooking(bookingId: string): void {
     setIsSheetOpen(false);
@@ -37,6 +40,7 @@ export function ColumnHeader({ column }: { column: BoardColumn }): ReactNode {
       {trainingDays.length > 0 && (
         <StatusChip label={trainingLabel} tone={canOpen ? "training" : "neutral"} />
       )}
+      {problemLabel && <StatusChip label={problemLabel} tone="warning" />}
     </>
   );
   if (!canOpen) return <Box {...HEADER_LAYOUT}>{content}</Box>;
@@ -44,7 +48,7 @@ export function ColumnHeader({ column }: { column: BoardColumn }): ReactNode {
     <>
       <Touchable
         {...HEADER_LAYOUT}
-        aria-label={`${column.title}, ${trainingLabel}`}
+        aria-label={[column.title, trainingLabel, problemLabel].filter(Boolean).join(", ")}
         onPress={() => setIsSheetOpen(true)}
       >
         {content}

@@ -6,16 +6,22 @@ import { IconButton } from "@/components/buttons/IconButton";
 import { Sheet } from "@/components/layout/Sheet";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
-import { useRecords } from "@/hooks/useProfileSession";
+import { useRuleContext } from "@/hooks/useBookingContext";
+import { useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
+import { listBarnIntervals } from "@/lib/booking-rules/schedule";
 import { type DaySheet, renderDaySheet } from "@/screens/home/board/model/day-sheet";
 import { formatDate } from "@/services/locale";
 
-export function DaySheetButton({ date, columns }: Omit<DaySheet, "barnName">): ReactNode {
+export function DaySheetButton({ date, columns }: Pick<DaySheet, "date" | "columns">): ReactNode {
   const { sharing } = useServices();
   const { barn } = useRecords();
+  const { schedule } = useRuleContext();
+  const unsentIds = useProfileState((state) => state.unsentIds);
+  const isBarnClosed = listBarnIntervals(schedule, date).length === 0;
   const [isOpen, setIsOpen] = useState(false);
-  const renderHtml = (): string => renderDaySheet({ barnName: barn.name, date, columns });
+  const renderHtml = (): string =>
+    renderDaySheet({ barnName: barn.name, date, columns, isBarnClosed, unsentIds });
   const printAction = useAction(() => sharing.printHtml(renderHtml()));
   const shareAction = useAction(() => sharing.sharePdf(`day-sheet-${date}.pdf`, renderHtml()));
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
 import { Touchable } from "@/components/base/Touchable";
 import { FONTS } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
@@ -29,20 +30,22 @@ interface EntryBlockProps {
 
 export function EntryBlock({ block, columnTitle }: EntryBlockProps): ReactNode {
   const { entry } = block;
-  const { details } = entry;
+  const { details, problemDescriptions } = entry;
   const openRoute = useOpenRoute();
   const { minuteHeight, lineHeight } = useBoardMetrics();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(entry.id));
 
   const [title, ...entryLines] = listEntryLines(entry);
   const lines = [
+    ...problemDescriptions,
     ...(isUnsent ? [UNSENT_STATUS.label] : []),
     ...entryLines.filter((line) => line !== columnTitle),
     formatInterval(entry),
   ];
   const textHeight = countMinutesBetween(block.start, block.end) * minuteHeight - VERTICAL_INSET;
   const lineCapacity = Math.max(0, Math.floor(textHeight / lineHeight) - 1);
-  const tone = details?.tone ?? "neutral";
+  const hasProblem = problemDescriptions.length > 0;
+  const tone = hasProblem ? "warning" : (details?.tone ?? "neutral");
   const accessibilityLabel = [title, ...lines, columnTitle].join(", ");
 
   const content = (
@@ -54,9 +57,12 @@ export function EntryBlock({ block, columnTitle }: EntryBlockProps): ReactNode {
       backgroundColor={details ? `${tone}Tint` : "border"}
       style={BLOCK_STYLE}
     >
-      <BoardText color="text" fontFamily={FONTS.extraBold} fontSize={13}>
-        {title}
-      </BoardText>
+      <Box flexDirection="row" alignItems="center" gap="xs">
+        {hasProblem && <Icon name="warning" color="warning" size={13} />}
+        <BoardText color="text" fontFamily={FONTS.extraBold} fontSize={13} flexShrink={1}>
+          {title}
+        </BoardText>
+      </Box>
       {lines.slice(0, lineCapacity).map((line, index) => (
         <BoardText key={index} color={tone}>
           {line}

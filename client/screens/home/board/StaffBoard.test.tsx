@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { buildBusyBooking } from "@/testing/booking-builders";
+import { buildBusyBooking, buildDayAway } from "@/testing/booking-builders";
 import { buildBarn, buildBooking, buildProfile, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { pickOption, pressButton, pressControl } from "@/testing/form-actions";
@@ -41,6 +41,15 @@ test("lists a column's training days", async () => {
   await pressButton("Sarah Cole, 1 in training");
 
   expect(screen.getByRole("button", { name: /Juniper in training/ })).toBeVisible();
+});
+
+test("marks the lessons and training days of a trainer who is away", async () => {
+  await renderBoard("owner", { ...RECORDS, hoursExceptions: [buildDayAway(MONDAY)] });
+
+  expect(screen.getByRole("button", { name: /^Emma Ward, Sarah Cole is away/ })).toBeVisible();
+  expect(
+    screen.getByRole("button", { name: "Sarah Cole, 1 in training, 1 problem" }),
+  ).toBeVisible();
 });
 
 test("starts a booking from free time", async () => {

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useScheduleProblems } from "@/hooks/useScheduleProblems";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
 import { listBarnIntervals } from "@/lib/booking-rules/schedule";
 import { clampDate } from "@/lib/core/dates";
@@ -31,7 +32,8 @@ export function useBoardDay(grouping: BoardGrouping, initialDate?: string): Boar
   // Undefined means today, so that the Board's date advances at midnight.
   const [selectedDate, setSelectedDate] = useState(initialDate);
   const date = clampDate(selectedDate ?? now.date, getBookingWindow(context));
-  const entries = listBoardEntries(records, viewer, date);
+  const problems = useScheduleProblems();
+  const entries = listBoardEntries(records, viewer, date, problems);
   const timedEntries = entries.filter(({ kind }) => kind !== "training");
   const range = getGridRange([
     ...listBarnIntervals(schedule, date),

@@ -5,8 +5,10 @@ import { Box } from "@/components/base/Box";
 import { BrandGradient } from "@/components/base/BrandGradient";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
+import { ProblemMark } from "@/components/schedule/ProblemMark";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useProblemDescriptions } from "@/hooks/useScheduleProblems";
 import { getActivityName, REPEAT_LABELS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
 import { WHOLE_DAY } from "@/lib/core/intervals";
@@ -18,6 +20,7 @@ import type { BookingRecord } from "@/types/api.generated";
 export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode {
   const navigation = useNavigation();
   const records = useRecords();
+  const problemDescriptions = useProblemDescriptions(booking);
   const now = useBarnTime();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
   const start = { date: booking.date, time: booking.start ?? WHOLE_DAY.start };
@@ -39,6 +42,9 @@ export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode
           {getActivityName(records, booking)} with{" "}
           {getProfileName(records, booking.trainerProfileId)}
         </Text>
+        {problemDescriptions.map((description) => (
+          <ProblemMark key={description} description={description} />
+        ))}
         <Box flexDirection="row" gap="s" marginTop="s">
           <DetailTile label="Your horse" value={booking.horseName ?? "None yet"} />
           <DetailTile label="Where" value={findLocationName(records, booking) ?? "At the barn"} />

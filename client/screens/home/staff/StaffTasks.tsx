@@ -9,6 +9,7 @@ import { MembershipRequestCard } from "@/components/membership/MembershipRequest
 import { useBarnTime } from "@/hooks/useClock";
 import { useOpenRoute, useOpenTab } from "@/hooks/useOpenRoute";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useScheduleProblems } from "@/hooks/useScheduleProblems";
 import { listPendingProfiles } from "@/lib/memberships/roster";
 import { canManageBarn } from "@/lib/permissions";
 import { listStaffTasks, type StaffTask } from "@/screens/home/staff/staff-tasks";
@@ -20,7 +21,8 @@ export function StaffTasks(): ReactNode {
   const records = useRecords();
   const viewer = useProfile();
   const now = useBarnTime();
-  const tasks = listStaffTasks(records, viewer, now, dateFormatter);
+  const problems = useScheduleProblems();
+  const tasks = listStaffTasks(records, viewer, now, problems, dateFormatter);
   const pendingProfiles = canManageBarn(viewer) ? listPendingProfiles(records) : [];
   const [pendingProfile] = pendingProfiles;
   if (!pendingProfile && tasks.length === 0) return null;

@@ -1,18 +1,23 @@
+import { summarizeItems } from "@/lib/bookings/descriptions";
+import { groupOpenProblems, type ProblemGroup } from "@/lib/bookings/problem-descriptions";
+import type { ScheduleProblem } from "@/lib/bookings/problems";
 import type { BarnTime } from "@/lib/core/barn-time";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName, listBookableTrainers, listMembers } from "@/lib/core/selectors";
 import { formatCount } from "@/lib/core/text";
-import { describeMissingHorse, listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
+import { listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
 import { canManageBarn } from "@/lib/permissions";
 import type { StackRoute } from "@/types/routes";
 
 /** Further clients without a trainer share one task, so that today's schedule stays near the top. */
 const MAX_CLIENT_TASK_COUNT = 2;
+/** Likewise for the causes of schedule problems. */
+const MAX_PROBLEM_TASK_COUNT = 2;
 
 export interface StaffTask {
   id: string;
-  icon: "person-add-outline" | "lock-closed-outline" | "alert-circle-outline";
+  icon: "person-add-outline" | "lock-closed-outline" | "alert-circle-outline" | "warning-outline";
   title: string;
   subtitle: string;
   /** The screen to open, or the client whose trainer is picked in place. */
@@ -24,14 +29,48 @@ export function listStaffTasks(
   records: BarnRecords,
   viewer: Profile,
   now: BarnTime,
+  problems: ScheduleProblem[],
   dateFormatter: DateFormatter,
 ): StaffTask[] {
   const memberTasks = canManageBarn(viewer)
     ? [...listUnassignedClientTasks(records), ...listExpiredTrainerTasks(records)]
     : [];
-  return [...memberTasks, findMissingHorsesTask(records, now, dateFormatter)].filter(
-    (task) => task !== null,
+  const problemTasks = listProblemTasks(
+    groupOpenProblems(records, viewer, problems),
+    now,
+    dateFormatter,
   );
+  return [
+    ...problemTasks,
+    ...memberTasks,
+    findMissingHorsesTask(records, now, dateFormatter),
+  ].filter((task) => task !== null);
+}
+
+function listProblemTasks(
+  groups: ProblemGroup[],
+  now: BarnTime,
+  { formatDatePhrase }: DateFormatter,
+): StaffTask[] {
+  function buildTask(title: string, problems: ScheduleProblem[]): StaffTask {
+    const items = problems.map(({ item }) => item);
+    const firstDate = items[0]?.date ?? now.date;
+    const separator = items.every(({ date }) => date === firstDate) ? " " : ", starting ";
+    return {
+      id: title,
+      icon: "warning-outline",
+      title,
+      subtitle: summarizeItems(items) + separator + formatDatePhrase(firstDate, now.date),
+      target: { route: { name: "ScheduleProblems", params: undefined } },
+    };
+  }
+
+  const tasks = groups
+    .slice(0, MAX_PROBLEM_TASK_COUNT)
+    .map(({ description, problems }) => buildTask(description, problems));
+  const otherProblems = groups.slice(MAX_PROBLEM_TASK_COUNT).flatMap(({ problems }) => problems);
+  if (otherProblems.length === 0) return tasks;
+  return [...tasks, buildTask(formatCount(otherProblems.length, "more problem"), otherProblems)];
 }
 
 function listUnassignedClientTasks(records: BarnRecords): StaffTask[] {
@@ -85,9 +124,7 @@ function findMissingHorsesTask(
     id: "missingHorses",
     icon: "alert-circle-outline",
     title: `${formatCount(riderCount, "rider needs", "riders need")} a horse`,
-    subtitle: lesson.horseName
-      ? describeMissingHorse(records, lesson, dateFormatter)
-      : `${getProfileName(records, lesson.clientProfileId)} rides ${dateFormatter.formatDatePhrase(lesson.date, now.date)}`,
+    subtitle: `${getProfileName(records, lesson.clientProfileId)} rides ${dateFormatter.formatDatePhrase(lesson.date, now.date)}`,
     target: { route: { name: "RidersWithoutHorse", params: undefined } },
   };
 }

@@ -19,7 +19,7 @@ interface HorseAssignmentCardProps {
   booking: BookingRecord;
   /** The bookings from which "This and following" takes the rest of the series. */
   seriesCandidates: BookingRecord[];
-  note: ReactNode;
+  note?: ReactNode;
   pickLabel: string;
   onAssign: (lessons: BookingRecord[], horseId: string | null) => void;
 }

@@ -5,16 +5,15 @@ import { RosetteScene } from "@/components/illustrations/RosetteScene";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { ListHeading } from "@/components/lists/ListHeading";
-import { IconNote } from "@/components/messages/IconNote";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useBarnTime } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useProfileSession";
 import { insertDateHeadings } from "@/lib/bookings/agenda";
-import { describeMissingHorse, listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
+import { listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
 import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
-import { dateFormatter, formatRelativeDate } from "@/services/locale";
+import { formatRelativeDate } from "@/services/locale";
 import type { ScreenProps } from "@/types/routes";
 
 export function RidersWithoutHorseScreen({
@@ -57,13 +56,6 @@ export function RidersWithoutHorseScreen({
               key={item.id}
               booking={item}
               seriesCandidates={records.bookings}
-              note={
-                <IconNote
-                  icon="alert-circle-outline"
-                  tone="warning"
-                  text={describeMissingHorse(records, item, dateFormatter)}
-                />
-              }
               pickLabel="Pick a horse"
               onAssign={assignHorse}
             />

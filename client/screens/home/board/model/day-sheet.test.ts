@@ -1,6 +1,7 @@
 import type { BarnRecords } from "@/lib/core/records";
-import { renderDaySheet } from "@/screens/home/board/model/day-sheet";
+import { type DaySheet, renderDaySheet } from "@/screens/home/board/model/day-sheet";
 import { buildBoardColumns } from "@/testing/board-builders";
+import { buildDayAway } from "@/testing/booking-builders";
 import {
   buildBarn,
   buildBooking,
@@ -11,9 +12,16 @@ import {
 } from "@/testing/builders";
 import { TUESDAY } from "@/testing/dates";
 
-function renderSheet(records: BarnRecords) {
+function renderSheet(records: BarnRecords, overrides: Partial<DaySheet> = {}) {
   const columns = buildBoardColumns(records, "owner", "trainer");
-  return renderDaySheet({ barnName: records.barn.name, date: TUESDAY, columns });
+  return renderDaySheet({
+    barnName: records.barn.name,
+    date: TUESDAY,
+    columns,
+    isBarnClosed: false,
+    unsentIds: new Set(),
+    ...overrides,
+  });
 }
 
 test("lists each rider of a class beside their horse", () => {
@@ -59,4 +67,29 @@ test("omits a booking's note from the sheet", () => {
 
 test("says so when nothing is booked", () => {
   expect(renderSheet(buildRecords())).toContain("Nothing is booked for this day.");
+});
+
+test("prints an entry's problem under it", () => {
+  const records = buildRecords({
+    bookings: [buildBooking()],
+    hoursExceptions: [buildDayAway(TUESDAY)],
+  });
+
+  expect(renderSheet(records)).toMatch(/Emma Ward.*Sarah Cole is away/);
+});
+
+test.each([
+  ["class", ">Not sent yet<"],
+  ["seat", ">Emma Ward: Not sent yet<"],
+])("marks an unsent %s", (unsentId, expectedText) => {
+  const records = buildRecords({
+    groupClasses: [buildGroupClass({ id: "class" })],
+    bookings: [buildBooking({ id: "seat", groupClassId: "class" })],
+  });
+
+  expect(renderSheet(records, { unsentIds: new Set([unsentId]) })).toContain(expectedText);
+});
+
+test("says that the barn is closed", () => {
+  expect(renderSheet(buildRecords(), { isBarnClosed: true })).toContain("The barn is closed");
 });

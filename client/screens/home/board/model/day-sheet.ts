@@ -1,5 +1,6 @@
 // The printed form of the Board: a table with a section for each of its columns.
 import { LIGHT_THEME } from "@/constants/theme";
+import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import type { BoardColumn } from "@/screens/home/board/model/columns";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
 import { formatDate, formatInterval } from "@/services/locale";
@@ -20,6 +21,7 @@ const STYLESHEET = `
   th { font-size: 8pt; letter-spacing: 0.06em; text-transform: uppercase; color: ${colors.secondaryText}; }
   th:first-child { width: 21%; }
   tr:first-child td:first-child { font-weight: 700; }
+  .notice { font-weight: 700; color: ${colors.warning}; }
   footer { margin-top: 18pt; font-size: 8.5pt; color: ${colors.secondaryText}; }
 `;
 
@@ -29,10 +31,20 @@ export interface DaySheet {
   barnName: string;
   date: string;
   columns: BoardColumn[];
+  isBarnClosed: boolean;
+  unsentIds: ReadonlySet<string>;
 }
 
-export function renderDaySheet({ barnName, date, columns }: DaySheet): string {
-  const sections = columns.filter(({ entries }) => entries.length > 0).map(renderSection);
+export function renderDaySheet({
+  barnName,
+  date,
+  columns,
+  isBarnClosed,
+  unsentIds,
+}: DaySheet): string {
+  const sections = columns
+    .filter(({ entries }) => entries.length > 0)
+    .map((column) => renderSection(column, unsentIds));
   const title = `${formatDate(date, "longWeekday")}, ${formatDate(date, "monthDayYear")}`;
   return `<!DOCTYPE html>
 <html>
@@ -44,23 +56,34 @@ export function renderDaySheet({ barnName, date, columns }: DaySheet): string {
   </head>
   <body>
     <header><p>${escapeHtml(barnName)}</p><h1>${escapeHtml(title)}</h1></header>
+    ${isBarnClosed ? '<h2 class="notice">The barn is closed this day.</h2>' : ""}
     ${sections.join("") || "<p>Nothing is booked for this day.</p>"}
     <footer>Plans can change. Tackboard has the latest.</footer>
   </body>
 </html>`;
 }
 
-function renderSection({ title, entries }: BoardColumn): string {
+function renderSection({ title, entries }: BoardColumn, unsentIds: ReadonlySet<string>): string {
   const headings = COLUMN_HEADINGS.map((heading) => `<th>${heading}</th>`);
   return `<h2>${escapeHtml(title)}</h2>
     <table>
       <thead><tr>${headings.join("")}</tr></thead>
-      ${entries.map(renderEntry).join("")}
+      ${entries.map((entry) => renderEntry(entry, listNotices(entry, unsentIds))).join("")}
     </table>`;
 }
 
+function listNotices(entry: BoardEntry, unsentIds: ReadonlySet<string>): string[] {
+  if (unsentIds.has(entry.id)) return [...entry.problemDescriptions, UNSENT_STATUS.label];
+  const unsentRiders =
+    entry.details?.riders.filter(({ bookingId }) => unsentIds.has(bookingId)) ?? [];
+  return [
+    ...entry.problemDescriptions,
+    ...unsentRiders.map(({ name }) => `${name}: ${UNSENT_STATUS.label}`),
+  ];
+}
+
 /** Gives each rider a row, so that a name stays beside its horse when either wraps. */
-function renderEntry(entry: BoardEntry): string {
+function renderEntry(entry: BoardEntry, notices: string[]): string {
   const { details } = entry;
   const [firstRider, ...otherRiders] = details?.riders ?? [];
   const rowSpan = otherRiders.length + 1;
@@ -71,12 +94,16 @@ function renderEntry(entry: BoardEntry): string {
     renderCell(entry.trainerName, rowSpan),
     renderCell(details?.locationName, rowSpan),
   ].join("");
-  const rows = [firstRow, ...otherRiders.map(renderRiderCells)];
+  const rows = [firstRow, ...otherRiders.map(renderRiderCells), ...notices.map(renderNoticeCells)];
   return `<tbody>${rows.map((cells) => `<tr>${cells}</tr>`).join("")}</tbody>`;
 }
 
 function renderRiderCells(rider: BoardRider | undefined): string {
   return renderCell(rider?.name, 1) + renderCell(rider?.horseLabel, 1);
+}
+
+function renderNoticeCells(notice: string): string {
+  return `<td></td><td class="notice" colspan="${COLUMN_HEADINGS.length - 1}">${escapeHtml(notice)}</td>`;
 }
 
 function renderCell(text: string | null | undefined, rowSpan: number): string {

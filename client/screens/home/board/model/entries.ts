@@ -4,6 +4,8 @@ import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { getDetailRoute } from "@/lib/bookings/agenda";
 import { getActivityName, getBookingTone } from "@/lib/bookings/descriptions";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
+import { describeItemProblems } from "@/lib/bookings/problem-descriptions";
+import type { ScheduleProblem } from "@/lib/bookings/problems";
 import { sortByName, sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
@@ -14,6 +16,7 @@ import type { BookingRecord, GroupClassRecord } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
 
 export interface BoardRider {
+  bookingId: string;
   name: string;
   /** The horse's name, or a notice that the rider needs one. */
   horseLabel: string | null;
@@ -31,6 +34,7 @@ export interface BoardEntry extends ScheduleEntry {
   trainerName: string;
   /** Null for an entry that the viewer sees only as busy. */
   details: EntryDetails | null;
+  problemDescriptions: string[];
 }
 
 /** Lists everything booked on `date`. The barn sees all details, a trainer their own, a client none. */
@@ -38,6 +42,7 @@ export function listBoardEntries(
   records: BarnRecords,
   viewer: Profile,
   date: string,
+  problems: ScheduleProblem[],
 ): BoardEntry[] {
   const isBooked = (record: BookingRecord | GroupClassRecord): boolean =>
     record.date === date && record.state === "booked";
@@ -48,7 +53,8 @@ export function listBoardEntries(
   function buildEntry(entry: ScheduleEntry, details: EntryDetails | null): BoardEntry {
     const isVisible = isStaff(viewer) && canSeeBooking(viewer, entry);
     const trainerName = getProfileName(records, entry.trainerProfileId);
-    return { ...entry, trainerName, details: isVisible ? details : null };
+    const problemDescriptions = isVisible ? describeItemProblems(records, problems, entry) : [];
+    return { ...entry, trainerName, details: isVisible ? details : null, problemDescriptions };
   }
 
   return sortChronologically([
@@ -107,6 +113,7 @@ function describeClass(
 
 function describeRider(records: BarnRecords, booking: BookingRecord): BoardRider {
   return {
+    bookingId: booking.id,
     name: getProfileName(records, booking.clientProfileId),
     horseLabel: needsHorse(records, booking) ? "Needs a horse" : booking.horseName,
   };

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useCanWrite } from "@/hooks/usePermissions";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useKeepProblems, useScheduleProblems } from "@/hooks/useScheduleProblems";
+import { describeProblem } from "@/lib/bookings/problem-descriptions";
+import { listItemProblems, needsDecision } from "@/lib/bookings/problems";
+import type { Occurrence } from "@/lib/bookings/series";
+
+/** The problems of a booking or class on its own screen, which also has the fixes. */
+export function ProblemBanners({ occurrence }: { occurrence: Occurrence }): ReactNode {
+  const records = useRecords();
+  const viewer = useProfile();
+  const hasWriteAccess = useCanWrite();
+  const keep = useKeepProblems();
+  const problems = listItemProblems(useScheduleProblems(), occurrence);
+  return (
+    <>
+      {problems.map((problem) => (
+        <Banner
+          key={`${problem.item.id} ${problem.code}`}
+          tone="warning"
+          icon="warning-outline"
+          message={`${describeProblem(records, problem)}. ${problem.isKept ? "The booking was kept anyway." : "It’s still booked for now."}`}
+          action={
+            hasWriteAccess && needsDecision(problem, viewer)
+              ? { label: "Keep", onPress: () => keep.run([problem]) }
+              : undefined
+          }
+        />
+      ))}
+      <ErrorBanner message={keep.errorMessage} />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from "react";
+
+import { Text } from "@/components/base/Text";
+import { Button } from "@/components/buttons/Button";
+import { Section } from "@/components/lists/Section";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useBarnTime } from "@/hooks/useClock";
+import { useCanWrite } from "@/hooks/usePermissions";
+import { useKeepProblems } from "@/hooks/useScheduleProblems";
+import { insertDateHeadings } from "@/lib/bookings/agenda";
+import type { ProblemGroup } from "@/lib/bookings/problem-descriptions";
+import { ProblemCard } from "@/screens/problems/ProblemCard";
+import { formatRelativeDate } from "@/services/locale";
+
+/** Few at first, so that a cause with many problems does not hide the next one. */
+const INITIAL_CARD_COUNT = 3;
+const PAGE_SIZE = 20;
+
+export function ProblemSection({ description, problems }: ProblemGroup): ReactNode {
+  const now = useBarnTime();
+  const hasWriteAccess = useCanWrite();
+  const keep = useKeepProblems();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
+  const keepAllAction = { label: `Keep all ${problems.length}`, onPress: () => keep.run(problems) };
+  return (
+    <Section
+      title={description}
+      action={hasWriteAccess && problems.length > 1 ? keepAllAction : undefined}
+    >
+      <ErrorBanner message={keep.errorMessage} />
+      {insertDateHeadings(problems.slice(0, visibleCount), ({ item }) => item.date).map((row) =>
+        "item" in row ? (
+          <ProblemCard key={row.item.id} problem={row} onKeep={() => keep.run([row])} />
+        ) : (
+          <Text key={row.id} role="heading" variant="label" color="secondaryText">
+            {formatRelativeDate(row.date, now.date)}
+          </Text>
+        ),
+      )}
+      {problems.length > visibleCount && (
+        <Button
+          label={`Show more (${problems.length - visibleCount} left)`}
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}
