@@ -53,7 +53,8 @@ def edit_horse(write: ProfileWrite, horse: Horse, payload: SaveHorsePayload) -> 
         resync_rows(write, Booking, Booking.horse_id == horse.id, horse_name=new_name)
         resync_rows(write, Series, Series.horse_id == horse.id, horse_name=new_name)
     set_columns(horse, changes)
-    update_horse_problem_codes(write, horse)
+    if new_owner_id:
+        update_horse_problem_codes(write, horse)
 
 
 def delete_horse(write: ProfileWrite, horse_id: UUID) -> None:
