@@ -36,7 +36,6 @@ export function MembershipSection(): ReactNode {
         <ListRow
           title={isBarn ? "Delete this barn" : "Leave this barn"}
           titleColor="danger"
-          subtitle="Your account stays"
           leading={
             <IconTile icon={isBarn ? "close-circle-outline" : "exit-outline"} tone="danger" />
           }

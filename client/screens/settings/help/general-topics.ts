@@ -29,7 +29,7 @@ export const OFFLINE_TOPIC: HelpTopic = {
     {
       question: "What needs signal?",
       answer:
-        "Signing in, joining or creating a barn, subscribing, changing photos, and changing or deleting your account. A barn also needs it to add, approve, link or remove members, and to replace its join code.",
+        "Signing in, joining, creating, leaving or deleting a barn, sharing a profile, subscribing, changing photos, and changing or deleting your account. A barn also needs it to add, approve, link or remove members, and to replace its join code.",
     },
     {
       question: "Will I still get reminders?",
@@ -97,7 +97,7 @@ export const PRIVACY_TOPIC: HelpTopic = {
     {
       question: "Who sees my name, horses and email?",
       answer:
-        "Members of your barn see your name, your role and the state of your membership. A client sees other clients only once the barn has given them a trainer. Only you, the trainers and the barn see your horses. Nobody at the barn sees your email: we use it for sign-in codes and, unless you turn them off, updates.",
+        "Members of your barn see your name, your role and the state of your membership. A client sees other clients only once the barn has given them a trainer. Only you, the trainers and the barn see your horses. Nobody at the barn sees your email: we use it for sign-in codes and, unless you turn them off, updates. If you use a profile that someone shares with you, that person sees it.",
     },
     {
       question: "What is public?",

@@ -42,6 +42,16 @@ export const RIDER_TOPIC: HelpTopic = {
         "Yes. Choose Sign up in the menu for each rider, at any barn. Tap the name at the top of Home to switch, or to see everyone’s schedule together.",
     },
     {
+      question: "Can another parent book too?",
+      answer:
+        "Yes. In Settings, tap “Share this profile” and send them the code. They use their own phone and email, and get the same messages. You can stop sharing at any time.",
+    },
+    {
+      question: "How do I leave a barn?",
+      answer:
+        "Tap “Leave this barn” in Settings. Your upcoming bookings there are cancelled, and your other profiles stay.",
+    },
+    {
       question: "What if I get a new phone?",
       answer:
         "Add your email in Settings now, and you can sign in on any phone with a code that we send you. If you lose a phone that had no email, join again and ask the barn to link your old profile.",
@@ -113,6 +123,11 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
       question: "Why can’t a client book yet?",
       answer:
         "A client needs a trainer. Open the client in Network and assign one, and check that the trainer has lesson hours.",
+    },
+    {
+      question: "Can someone help me, or take over?",
+      answer:
+        "In Settings, tap “Share this profile”. An assistant then runs the barn with their own email, but can’t delete it. To pass the barn to a new owner, share it with them, tap their email and choose “Hand over the barn”.",
     },
     {
       question: "What about a rider with no phone?",
