@@ -41,12 +41,18 @@ test("lists what a change affects before anything is queued", async () => {
   expect(listQueuedDrafts()).toEqual([]);
 });
 
-test("queues only the change when the bookings are kept", async () => {
+test("queues the change and the decision when the bookings are kept", async () => {
   const { listQueuedDrafts } = await saveDayAway();
 
   await pressButton("Save and keep them");
 
-  expect(listQueuedDrafts()).toMatchObject([{ type: "saveHoursException" }]);
+  expect(listQueuedDrafts()).toMatchObject([
+    { type: "saveHoursException" },
+    {
+      type: "keepScheduleProblems",
+      payload: { code: "trainer_away", bookingIds: ["lesson"], groupClassIds: ["class"] },
+    },
+  ]);
 });
 
 test("queues the change with one cancellation and its reason", async () => {

@@ -81,13 +81,3 @@ export function isLateToCancel(
   // `now` is rounded down to the minute, so equality means that the deadline has just passed.
   return remainingMs <= noticeHours * millisecondsInHour;
 }
-
-/** The cancellation is conditional, since the change can be superseded and a booking can move. */
-export function buildReviewedDrafts(
-  drafts: MutationDraft[],
-  cancelledItems: AgendaItem[],
-  reason: string,
-): MutationDraft[] {
-  if (cancelledItems.length === 0) return drafts;
-  return [...drafts, buildCancellationDraft(cancelledItems, reason, { onlyIfInvalid: true })];
-}

@@ -31,9 +31,15 @@ export function saveHorse(
 }
 
 export function deleteHorse({ records }: MutationContext, horseId: string): Partial<BarnRecords> {
+  // Without it, a client's phone cannot tell a deleted horse from one that it may not see.
+  const problem = { horseProblemCode: "horse_departed" } as const;
   return {
     horses: removeRecord(records.horses, horseId),
     horseRestPeriods: records.horseRestPeriods.filter((period) => period.horseId !== horseId),
+    bookings: updateRecords(
+      records.bookings,
+      (booking) => booking.horseId === horseId && booking.state === "booked" && problem,
+    ),
   };
 }
 

@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from "react";
 
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
-import { useBarnTime } from "@/hooks/useClock";
+import { useBookingContext } from "@/hooks/useBookingContext";
 import { useCanWrite } from "@/hooks/usePermissions";
-import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useProfileSession } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/bookings/agenda";
-import { buildReviewedDrafts } from "@/lib/bookings/cancellation";
-import { listAffectedItems } from "@/screens/availability/editor/affected-items";
+import { buildReviewedDrafts, listAffectedItems } from "@/lib/sync/review";
 import type { MutationDraft } from "@/types/mutations";
 
 export interface SaveResult {
@@ -22,36 +21,36 @@ interface ReviewedSave {
 
 export function useReviewedSave(onSaved: (result: SaveResult) => void): ReviewedSave {
   const session = useProfileSession();
-  const records = useRecords();
-  const profile = useProfile();
-  const now = useBarnTime();
+  const context = useBookingContext();
   const hasWriteAccess = useCanWrite();
   const [reviewedDrafts, setReviewedDrafts] = useState<MutationDraft[]>();
 
   async function enqueueDrafts(
     drafts: MutationDraft[],
-    cancelledItems: AgendaItem[] = [],
-    reason = "",
+    cancelledItems: AgendaItem[],
   ): Promise<void> {
-    const mutationIds = await session.enqueueMutations(
-      ...buildReviewedDrafts(drafts, cancelledItems, reason),
-    );
+    const mutationIds = await session.enqueueMutations(...drafts);
     setReviewedDrafts(undefined);
     onSaved({ mutationIds, cancelledItems });
   }
 
   async function saveDrafts(drafts: MutationDraft[]): Promise<void> {
     // Without write access the queue refuses the drafts, so there is nothing to review.
-    const affectedItems = hasWriteAccess ? listAffectedItems(records, profile, drafts, now) : [];
+    const affectedItems = hasWriteAccess ? listAffectedItems(context, drafts) : [];
     if (affectedItems.length > 0) setReviewedDrafts(drafts);
-    else await enqueueDrafts(drafts);
+    else await enqueueDrafts(drafts, []);
   }
 
   const reviewSheet = reviewedDrafts && (
     <AffectedItemsSheet
       drafts={reviewedDrafts}
-      items={listAffectedItems(records, profile, reviewedDrafts, now)}
-      onSave={(cancelledItems, reason) => enqueueDrafts(reviewedDrafts, cancelledItems, reason)}
+      items={listAffectedItems(context, reviewedDrafts)}
+      onSave={(cancelledItems, reason) =>
+        enqueueDrafts(
+          buildReviewedDrafts(context, reviewedDrafts, cancelledItems, reason),
+          cancelledItems,
+        )
+      }
       onClose={() => setReviewedDrafts(undefined)}
     />
   );

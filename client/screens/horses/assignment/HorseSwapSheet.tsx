@@ -12,17 +12,20 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { useAction } from "@/hooks/useAction";
 import { useBarnTime } from "@/hooks/useClock";
-import { insertDateHeadings } from "@/lib/bookings/agenda";
+import { type BookingItem, insertDateHeadings } from "@/lib/bookings/agenda";
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import { formatCount } from "@/lib/core/text";
-import type { AffectedBookings } from "@/screens/horses/affected-bookings";
 import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
 import { formatRelativeDate } from "@/services/locale";
 
 const PAGE_SIZE = 10;
 
-type HorseSwapSheetProps = Omit<AffectedItemsSheetProps, "items"> & AffectedBookings;
+interface HorseSwapSheetProps extends AffectedItemsSheetProps {
+  items: BookingItem[];
+  /** Other trainers' lessons, which a trainer has only as busy records. */
+  busyCount: number;
+}
 
 /** Offers another horse for each affected lesson, then asks whether to keep or cancel the others. */
 export function HorseSwapSheet({

@@ -8,9 +8,9 @@ import { useBookingContext } from "@/hooks/useBookingContext";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { isLessonItem } from "@/lib/bookings/agenda";
-import { buildReviewedDrafts } from "@/lib/bookings/cancellation";
-import { findAffectedBookings } from "@/screens/horses/affected-bookings";
+import { buildReviewedDrafts, listAffectedItems } from "@/lib/sync/review";
 import { HorseSwapSheet } from "@/screens/horses/assignment/HorseSwapSheet";
+import { countAffectedBusyBookings } from "@/screens/horses/horse-bookings";
 import type { MutationDraft } from "@/types/mutations";
 
 interface ReviewedHorseChange {
@@ -39,7 +39,8 @@ export function useReviewedHorseChange(horseId: string, onSaved: () => void): Re
   }
 
   async function saveDrafts(drafts: MutationDraft[]): Promise<void> {
-    const { items, busyCount } = findAffectedBookings(horseId, drafts, context);
+    const items = listAffectedItems(context, drafts);
+    const busyCount = countAffectedBusyBookings(horseId, drafts, context);
     // Without write access the queue refuses the drafts, so there is nothing to review.
     if (!hasWriteAccess || items.length + busyCount === 0) return enqueueDrafts(drafts);
     const canSwap = items.some(isLessonItem) && context.records.horses.length > 1;
@@ -48,12 +49,13 @@ export function useReviewedHorseChange(horseId: string, onSaved: () => void): Re
 
   function renderSheet({ drafts, hasSwapStep }: HorseReview): ReactNode {
     // Derived on each render, so that a swapped lesson leaves the list and is never cancelled.
-    const { items, busyCount } = findAffectedBookings(horseId, drafts, context);
+    const items = listAffectedItems(context, drafts).filter((item) => item.type === "booking");
+    const busyCount = countAffectedBusyBookings(horseId, drafts, context);
     const sheetProps = {
       drafts,
       items,
       onSave: (cancelledItems, reason) =>
-        enqueueDrafts(buildReviewedDrafts(drafts, cancelledItems, reason)),
+        enqueueDrafts(buildReviewedDrafts(context, drafts, cancelledItems, reason)),
       onClose: closeReview,
     } satisfies AffectedItemsSheetProps;
     if (hasSwapStep) return <HorseSwapSheet {...sheetProps} busyCount={busyCount} />;

@@ -11,7 +11,7 @@ import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { insertDateHeadings } from "@/lib/bookings/agenda";
 import { getMonthStart } from "@/lib/core/dates";
 import { isTrainer } from "@/lib/permissions";
-import { listHorseBookings } from "@/screens/horses/affected-bookings";
+import { listHorseBookings } from "@/screens/horses/horse-bookings";
 import { formatDate } from "@/services/locale";
 
 const INITIAL_COUNT = 3;

@@ -42,7 +42,10 @@ test("keeps the affected bookings on request", async () => {
   await pressButton("Keep or cancel 2 bookings");
   await pressButton("Save and keep them");
 
-  expect(listQueuedDrafts()).toMatchObject([{ type: "saveHorseRestPeriod" }]);
+  expect(listQueuedDrafts()).toMatchObject([
+    { type: "saveHorseRestPeriod" },
+    { type: "keepScheduleProblems" },
+  ]);
 });
 
 test("warns a trainer about another trainer's lesson", async () => {

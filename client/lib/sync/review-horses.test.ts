@@ -1,8 +1,8 @@
 import { shiftTime } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";
-import { findAffectedBookings } from "@/screens/horses/affected-bookings";
+import { listAffectedItems } from "@/lib/sync/review";
 import { buildBookingContext, buildRestDay } from "@/testing/booking-builders";
-import { MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
+import { getInstantInDays, MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
 import { buildHorseRecords, buildLessonOnPepper } from "@/testing/horse-builders";
 import type { BookingRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
@@ -19,7 +19,7 @@ function listAffectedIds(
   viewerId = "sarah",
 ) {
   const context = buildBookingContext(viewerId, buildHorseRecords(overrides));
-  return findAffectedBookings("pepper", [draft], context).items.map(({ id }) => id);
+  return listAffectedItems(context, [draft]).map(({ id }) => id);
 }
 
 test.each<[string, Partial<BookingRecord>, number]>([
@@ -67,14 +67,22 @@ test("omits a started training day for a trainer who is only its client", () => 
 });
 
 test.each([
-  [1, ["11:00", "14:00"]],
+  [1, ["09:00"]],
   [2, []],
   [null, []],
-])("changing a daily maximum of 2 to %s lists %j", (maxLessonsPerDay, expectedIds) => {
-  const bookings = ["14:00", "09:00", "11:00"].map((start) =>
-    buildLessonOnPepper({ id: start, start, end: shiftTime(start, 60) }),
-  );
-  const payload = { id: "pepper", name: "Pepper", ownerProfileId: "owner", maxLessonsPerDay };
+])(
+  "changing a daily maximum of 2 to %s lists the last booked over it: %j",
+  (maxLessonsPerDay, expectedIds) => {
+    const bookings = ["14:00", "09:00"].map((start, index) =>
+      buildLessonOnPepper({
+        id: start,
+        start,
+        end: shiftTime(start, 60),
+        createdAt: getInstantInDays(index - 2),
+      }),
+    );
+    const payload = { id: "pepper", name: "Pepper", ownerProfileId: "owner", maxLessonsPerDay };
 
-  expect(listAffectedIds({ bookings }, { type: "saveHorse", payload })).toEqual(expectedIds);
-});
+    expect(listAffectedIds({ bookings }, { type: "saveHorse", payload })).toEqual(expectedIds);
+  },
+);
