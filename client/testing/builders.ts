@@ -46,6 +46,7 @@ export function buildBarn(overrides: Partial<BarnRecord> = {}): BarnRecord {
     listed: false,
     state: "trial",
     joinCode: "K7M4QX",
+    usesPackages: false,
     ...overrides,
   };
 }
@@ -134,6 +135,7 @@ export function buildBooking(overrides: Partial<BookingRecord> = {}): BookingRec
     cancellationCause: null,
     horseProblemCode: null,
     keptProblemCodes: [],
+    isWaived: false,
     replacesBookingId: null,
     ...overrides,
   };

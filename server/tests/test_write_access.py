@@ -30,11 +30,15 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
     ("owner",): [
         "assignClientTrainer",
         "assignHorseTrainer",
+        "deletePackage",
+        "deleteTuition",
         "deleteVenue",
         "deleteVenueBlock",
         "saveBarn",
         "saveBarnHours",
+        "savePackage",
         "saveTrainerDefaults",
+        "saveTuition",
         "saveVenue",
         "saveVenueBlock",
         "DELETE /barn/cover-photo",
@@ -58,6 +62,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
         "keepScheduleProblems",
         "setAttendance",
         "updateGroupClasses",
+        "waiveBooking",
     ],
     ("owner", "client"): [
         "deleteHorse",

@@ -54,6 +54,8 @@ export function buildEmptyRecords(barn: Barn): BarnRecords {
     groupClasses: [],
     series: [],
     waitlistEntries: [],
+    packages: [],
+    tuitions: [],
     notifications: [],
   };
 }
@@ -94,6 +96,8 @@ export function mergePulledChanges(records: BarnRecords, changes: PullResponse):
     groupClasses: mergeList(base.groupClasses, changes.groupClasses),
     series: mergeList(base.series, changes.series),
     waitlistEntries: mergeList(base.waitlistEntries, changes.waitlistEntries),
+    packages: mergeList(base.packages, changes.packages),
+    tuitions: mergeList(base.tuitions, changes.tuitions),
     notifications: mergeList(base.notifications, changes.notifications),
   };
 }

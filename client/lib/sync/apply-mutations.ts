@@ -14,6 +14,7 @@ import {
   removeRecord,
   updateRecords,
 } from "@/lib/sync/list-edits";
+import { savePackage, saveTuition, waiveBooking } from "@/lib/sync/package-changes";
 import { assignClientTrainer, saveBarn, saveProfile } from "@/lib/sync/profile-changes";
 import {
   keepScheduleProblems,
@@ -141,6 +142,17 @@ function computeChanges(
       return saveVenueBlock(context, payload);
     case "deleteVenueBlock":
       return { venueBlocks: removeRecord(records.venueBlocks, payload.venueBlockId) };
+
+    case "savePackage":
+      return savePackage(context, payload);
+    case "deletePackage":
+      return { packages: removeRecord(records.packages, payload.packageId) };
+    case "saveTuition":
+      return saveTuition(context, payload);
+    case "deleteTuition":
+      return { tuitions: removeRecord(records.tuitions, payload.tuitionId) };
+    case "waiveBooking":
+      return waiveBooking(context, payload);
 
     case "saveBarn":
       return saveBarn(context, payload);

@@ -38,6 +38,8 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     case "deleteHorseLimitOverride":
     case "deleteHorseRestPeriod":
     case "deleteHoursException":
+    case "deletePackage":
+    case "deleteTuition":
     case "deleteVenue":
     case "deleteVenueBlock":
     case "joinWaitlist":
@@ -50,15 +52,18 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     case "saveHorseLimitOverride":
     case "saveHorseRestPeriod":
     case "saveHoursException":
+    case "savePackage":
     case "saveProfile":
     case "saveTrainerDefaults":
     case "saveTrainerHours":
+    case "saveTuition":
     case "saveVenue":
     case "saveVenueBlock":
     case "setAttendance":
     case "updateBookingNote":
     case "updateGroupClasses":
     case "updateSeries":
+    case "waiveBooking":
       return [draft];
   }
 }

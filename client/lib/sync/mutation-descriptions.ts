@@ -39,6 +39,14 @@ export function describeMutation(
     title: `Change the trainer for ${subject}`,
     subtitle: trainerId ? getName(trainerId) : "No trainer",
   });
+  const describePrepayment = (
+    title: string,
+    edit: { id: string; clientProfileId?: string },
+  ): MutationDescription => {
+    const stored = findById([...records.packages, ...records.tuitions], edit.id);
+    const { clientProfileId } = { ...stored, ...edit };
+    return { title, subtitle: clientProfileId && getName(clientProfileId) };
+  };
   const ids = new Set(listScheduleIds(draft));
   const storedItemsText = describeScheduleItems(
     records,
@@ -207,6 +215,20 @@ export function describeMutation(
       const block = findById(records.venueBlocks, payload.venueBlockId);
       return { title: `Unblock ${getVenueName(block?.venueId)}`, subtitle: formatPeriod(block) };
     }
+
+    case "savePackage":
+      return describePrepayment("Save a package", payload);
+    case "deletePackage":
+      return describePrepayment("Delete a package", { id: payload.packageId });
+    case "saveTuition":
+      return describePrepayment("Save monthly tuition", payload);
+    case "deleteTuition":
+      return describePrepayment("Delete monthly tuition", { id: payload.tuitionId });
+    case "waiveBooking":
+      return {
+        title: payload.isWaived ? "Waive a booking" : "Count a waived booking again",
+        subtitle: storedItemsText,
+      };
 
     case "saveBarn":
       return { title: "Change the barn’s listing", subtitle: payload.name };

@@ -31,6 +31,8 @@ const SAVED_COLLECTIONS = {
   saveHorseLimitOverride: "horseLimitOverrides",
   saveHorseRestPeriod: "horseRestPeriods",
   saveHoursException: "hoursExceptions",
+  savePackage: "packages",
+  saveTuition: "tuitions",
   saveVenue: "venues",
   saveVenueBlock: "venueBlocks",
 } as const;
@@ -57,6 +59,8 @@ export function findDeletedId({ type, payload }: Mutation): string | undefined {
   if (type === "deleteHorseLimitOverride") return payload.horseLimitOverrideId;
   if (type === "deleteHorseRestPeriod") return payload.horseRestPeriodId;
   if (type === "deleteHoursException") return payload.hoursExceptionId;
+  if (type === "deletePackage") return payload.packageId;
+  if (type === "deleteTuition") return payload.tuitionId;
   if (type === "deleteVenue") return payload.venueId;
   if (type === "deleteVenueBlock") return payload.venueBlockId;
   return undefined;

@@ -123,6 +123,7 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
       return payload.bookingIds;
     case "updateBookingNote":
     case "setAttendance":
+    case "waiveBooking":
       return [payload.bookingId];
     case "createGroupClasses":
       return [...payload.groupClasses, ...(payload.seats ?? [])].map(({ id }) => id);
@@ -138,6 +139,8 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
     case "deleteHorseLimitOverride":
     case "deleteHorseRestPeriod":
     case "deleteHoursException":
+    case "deletePackage":
+    case "deleteTuition":
     case "deleteVenue":
     case "deleteVenueBlock":
     case "leaveWaitlist":
@@ -148,9 +151,11 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
     case "saveHorseLimitOverride":
     case "saveHorseRestPeriod":
     case "saveHoursException":
+    case "savePackage":
     case "saveProfile":
     case "saveTrainerDefaults":
     case "saveTrainerHours":
+    case "saveTuition":
     case "saveVenue":
     case "saveVenueBlock":
       return [];

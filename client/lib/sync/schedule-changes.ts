@@ -80,6 +80,7 @@ function buildBookingRecord(
     horseProblemCode: null,
     keptProblemCodes: [],
     conflictCode: null,
+    isWaived: false,
     replacesBookingId: null,
     ...booking,
     originalDate: booking.seriesId ? getPatternDate(groupClass ?? booking) : null,

@@ -13,12 +13,17 @@ const EMPTY_TEXT = "None";
 // Any other field is labelled with the words of its name.
 const FIELD_LABELS: Record<string, string> = {
   assignedTrainerId: "Trainer",
+  bookingCount: "Package size",
   cancellationNoticeHours: "Cancellation notice",
   categoryNames: "Categories",
   date: "When",
   displayName: "Name",
   horsesPerDay: "Horses a day",
+  isPaid: "Paid",
+  isWaived: "Waived",
   locale: "Location",
+  makeUpDays: "Days to use a make-up",
+  makeUpsPerMonth: "Make-ups a month",
   maxLessonsPerDay: "Lessons a day",
   perDay: "Horses a day",
   ranges: "Hours",

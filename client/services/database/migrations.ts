@@ -60,4 +60,6 @@ export const MIGRATIONS = [
   }),
   addRecordFields("bookings", { originalDate: null }),
   addRecordFields("groupClasses", { originalDate: null }),
+  addRecordFields("bookings", { isWaived: false }),
+  addRecordFields("barn", { usesPackages: false }),
 ];

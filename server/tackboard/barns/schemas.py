@@ -47,6 +47,7 @@ class BarnRecord(BarnCard):
     subscription_plan: BillingPlan | None
     access_ends_at: AwareDatetime
     join_code: str | None
+    uses_packages: bool
     updated_at: AwareDatetime
 
 

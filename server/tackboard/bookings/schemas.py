@@ -39,6 +39,7 @@ class BookingRecord(SyncedRecord):
     trainer_note: str
     trainer_note_author_id: UUID | None
     attendance: Attendance | None
+    is_waived: bool
     kept_problem_codes: list[ProblemCode]
     created_by: UUID
     created_at: AwareDatetime

@@ -15,9 +15,11 @@ from tackboard.models import (
     GroupClass,
     Horse,
     HorseRestPeriod,
+    Package,
     Profile,
     Series,
     SignInCode,
+    Tuition,
 )
 from tackboard.notifications.notices import delete_account_messages
 from tackboard.notifications.service import erase_profile_notifications
@@ -81,6 +83,8 @@ def erase_profile(write: BarnWrite, profile: Profile) -> None:
     revoke_access(write, profile)
     erase_profile_notifications(write, profile)
     erase_booking_text(write, profile)
+    for model in (Package, Tuition):
+        resync_rows(write, model, model.client_profile_id == profile.id, note="")
     erase_series_text(write, profile)
     profile.display_name = FORMER_MEMBER_NAME
 

@@ -26,9 +26,11 @@ from tackboard.models import (
     HorseRestPeriod,
     HoursException,
     MirroredBusyTime,
+    Package,
     Profile,
     Series,
     TrainerHours,
+    Tuition,
     WaitlistEntry,
 )
 from tackboard.models.base import BarnRow
@@ -69,6 +71,8 @@ REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]
         Series.note_author_id,
         Series.trainer_profile_id,
     ],
+    Package: [Package.client_profile_id],
+    Tuition: [Tuition.client_profile_id],
     WaitlistEntry: [WaitlistEntry.client_profile_id],
 }
 

@@ -20,6 +20,7 @@ from tackboard.models.delegates import Delegate, Invitation
 from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
 from tackboard.models.notifications import AccountNotice, Notification, PendingEmail
+from tackboard.models.packages import Package, Tuition
 from tackboard.models.profiles import Assignment, Profile
 from tackboard.models.series import Series
 from tackboard.models.sync import ProcessedMutation
@@ -43,6 +44,7 @@ __all__ = [
     "Invitation",
     "MirroredBusyTime",
     "Notification",
+    "Package",
     "PendingEmail",
     "ProcessedMutation",
     "Profile",
@@ -50,6 +52,7 @@ __all__ = [
     "SignInCode",
     "TrainerDefaults",
     "TrainerHours",
+    "Tuition",
     "Venue",
     "VenueBlock",
     "WaitlistEntry",
@@ -68,10 +71,12 @@ SyncedRow = (
     | HoursException
     | MirroredBusyTime
     | Notification
+    | Package
     | Profile
     | Series
     | TrainerDefaults
     | TrainerHours
+    | Tuition
     | Venue
     | VenueBlock
     | WaitlistEntry

@@ -50,6 +50,8 @@ class Barn(Editable, Subscriber, Base):
     cover_photo_id: Mapped[UUID | None] = mapped_column(index=True)
     state: Mapped[BarnState]
     join_code: Mapped[str] = mapped_column(unique=True)
+    # Whether a package or a tuition exists, for the phones that receive neither.
+    uses_packages: Mapped[bool] = mapped_column(default=False)
 
     categories: Mapped[list[Category]] = relationship(
         secondary=barn_categories, order_by=Category.name, passive_deletes=True

@@ -39,6 +39,7 @@ class Booking(BarnRow):
     start: Mapped[str | None]
     end: Mapped[str | None]
     attendance: Mapped[Attendance | None]
+    is_waived: Mapped[bool] = mapped_column(default=False)
     kept_problem_codes: Mapped[list[ProblemCode]] = mapped_column(JSONB, default=list)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_instant)

@@ -17,11 +17,16 @@ WEEKDAY_NAMES = ("Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday
 # Any other unit is labelled with the words of its name.
 UNIT_LABELS = {
     "assigned_trainer_id": "trainer",
+    "booking_count": "package size",
     "cancellation_notice_hours": "cancellation notice",
     "category_names": "categories",
     "display_name": "name",
     "horses_per_day": "horses a day",
+    "is_paid": "paid mark",
+    "is_waived": "waived mark",
     "locale": "location",
+    "make_up_days": "days to use a make-up",
+    "make_ups_per_month": "make-ups a month",
     "max_lessons_per_day": "lessons a day",
     "off_site": "off-site setting",
     "offers_lessons": "offer of lessons",

@@ -34,6 +34,7 @@ from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
 from tackboard.models.base import BarnRow, is_tombstone
 from tackboard.models.notifications import OWN_MEMBERSHIP_TYPES
 from tackboard.notifications.schemas import NotificationRecord
+from tackboard.packages.schemas import PackageRecord, TuitionRecord
 from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord
 from tackboard.series.schemas import SeriesRecord
 from tackboard.sync.schemas import PullResponse
@@ -133,6 +134,8 @@ def add_members(pull: Pull) -> None:
         else:
             add_removed_id(pull, profile.id)
     response.assignments = collect_records(pull, models.Assignment, AssignmentRecord)
+    response.packages = collect_records(pull, models.Package, PackageRecord)
+    response.tuitions = collect_records(pull, models.Tuition, TuitionRecord)
     response.horses = collect_records(pull, models.Horse, HorseRecord)
     response.horse_rest_periods = collect_records(
         pull, models.HorseRestPeriod, HorseRestPeriodRecord

@@ -21,6 +21,8 @@ from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecor
 from tackboard.horses.mutations import HorseMutation
 from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
 from tackboard.notifications.schemas import NotificationRecord
+from tackboard.packages.mutations import PackageMutation
+from tackboard.packages.schemas import PackageRecord, TuitionRecord
 from tackboard.profiles.mutations import ProfileMutation
 from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord, ProfileSummary
 from tackboard.series.mutations import UpdateSeriesMutation
@@ -32,6 +34,7 @@ Mutation = Annotated[
     | BookingMutation
     | GroupClassMutation
     | HorseMutation
+    | PackageMutation
     | ProfileMutation
     | SaveBarnMutation
     | UpdateSeriesMutation,
@@ -104,5 +107,7 @@ class PullResponse(ResponseModel):
     group_classes: list[GroupClassRecord] = []
     series: list[SeriesRecord] = []
     waitlist_entries: list[WaitlistEntryRecord] = []
+    packages: list[PackageRecord] = []
+    tuitions: list[TuitionRecord] = []
     notifications: list[NotificationRecord] = []
     removed_ids: list[UUID] = []

@@ -108,7 +108,7 @@ def can_see_row(viewer: Viewer, row: models.SyncedRow) -> bool:
             return row.kind == "class" or can_see_booking(profile, row)
         case models.WaitlistEntry() if is_trainer(profile):
             return row.group_class_id in viewer.own_group_class_ids
-        case models.WaitlistEntry():
+        case models.WaitlistEntry() | models.Package() | models.Tuition():
             return can_manage_profile(profile, row.client_profile_id)
         case models.Notification():
             return row.profile_id == profile.id

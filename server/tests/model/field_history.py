@@ -9,6 +9,7 @@ from tackboard.core.clock import get_current_instant
 SIDE_EFFECT_FIELDS = {
     "decideMembership": {
         "assignedTrainerId",
+        "clientProfileId",
         "ownerProfileId",
         "perDay",
         "slotMinutes",
@@ -52,7 +53,7 @@ def list_edits(mutation_type, payload):
             ]
         case "assignHorseTrainer":
             return [{"id": payload["horseId"], "assignedTrainerId": payload["trainerProfileId"]}]
-        case "updateBookingNote" | "setAttendance":
+        case "updateBookingNote" | "setAttendance" | "waiveBooking":
             return [payload]
     return [payload] if mutation_type.startswith("save") else []
 

@@ -134,6 +134,10 @@ class PayloadGenerator:
         details = {"name": self.build_text(), "maxLessonsPerDay": MAX_HORSE_LESSONS}
         return self.build_identity("horses") | details | {"ownerProfileId": owner_id}
 
+    def build_prepayment(self, collection):
+        details = {"clientProfileId": self.choose_profile_id("client"), "kind": "lesson"}
+        return self.build_period(collection) | details | {"note": self.build_text()}
+
     def omit_fields(self, mutation_type, payload):
         """Remove some fields from each edit of a stored record, as if they were unchanged."""
         if not mutation_type.startswith(("save", "move", "updateGroupClasses")):
@@ -165,6 +169,10 @@ class PayloadGenerator:
             "setAttendance": lambda: {
                 "bookingId": self.choose_id("bookings"),
                 "attendance": self.random.choice(["present", "noShow"]),
+            },
+            "waiveBooking": lambda: {
+                "bookingId": self.choose_id("bookings"),
+                "isWaived": self.random.choice([True, False]),
             },
             "createGroupClasses": self.build_class_with_seats,
             "updateGroupClasses": lambda: {
@@ -198,6 +206,12 @@ class PayloadGenerator:
             "deleteHorseRestPeriod": lambda: {
                 "horseRestPeriodId": self.choose_id("horseRestPeriods")
             },
+            "savePackage": lambda: (
+                self.build_prepayment("packages") | {"bookingCount": self.random.randint(1, 10)}
+            ),
+            "deletePackage": lambda: {"packageId": self.choose_id("packages")},
+            "saveTuition": lambda: self.build_prepayment("tuitions"),
+            "deleteTuition": lambda: {"tuitionId": self.choose_id("tuitions")},
             "saveBarnHours": self.build_weekly,
             "saveTrainerDefaults": lambda: (
                 self.build_weekly() | {"slotMinutes": 60, "horsesPerDay": MAX_TRAINING_DAYS}

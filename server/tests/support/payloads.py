@@ -1,6 +1,6 @@
 """Valid payloads of the availability and horse mutations, for a barn from `create_barn`."""
 
-from tests.support.dates import FRIDAY, TUESDAY, WEDNESDAY
+from tests.support.dates import FRIDAY, MONDAY, TUESDAY, WEDNESDAY
 from tests.support.profile_client import generate_id
 
 MONDAY_MORNING = [{"weekday": 1, "start": "09:00", "end": "12:00"}]
@@ -79,3 +79,21 @@ def build_rest_period(horse, **overrides):
         "endDate": WEDNESDAY,
         "reason": "Lost a shoe",
     } | overrides
+
+
+def build_prepayment(barn):
+    return {
+        "id": generate_id(),
+        "clientProfileId": barn.client.id,
+        "kind": "lesson",
+        "startDate": MONDAY,
+        "note": "Check 1042",
+    }
+
+
+def build_package(barn, **overrides):
+    return build_prepayment(barn) | {"bookingCount": 10} | overrides
+
+
+def build_tuition(barn):
+    return build_prepayment(barn) | {"endDate": FRIDAY, "makeUpsPerMonth": 1, "makeUpDays": 30}

@@ -66,6 +66,8 @@ def prepare_barn_writes(barn):
         "deleteHorseRestPeriod": {"horseRestPeriodId": saves["saveHorseRestPeriod"]["id"]},
         "deleteHorseLimitOverride": {"horseLimitOverrideId": saves["saveHorseLimitOverride"]["id"]},
         "deleteHoursException": {"hoursExceptionId": saves["saveHoursException"]["id"]},
+        "deletePackage": {"packageId": saves["savePackage"]["id"]},
+        "deleteTuition": {"tuitionId": saves["saveTuition"]["id"]},
         "deleteVenue": {"venueId": barn.venue_id},
         "deleteVenueBlock": {"venueBlockId": saves["saveVenueBlock"]["id"]},
         "createBookings": {"bookings": [new_lesson]},
@@ -83,6 +85,7 @@ def prepare_barn_writes(barn):
         "updateBookingNote": {"bookingId": lesson["id"], "note": "Bring boots"},
         "assignBookingHorse": {"bookingIds": [lesson["id"]], "horseId": horse_id},
         "keepScheduleProblems": {"code": "trainer_away", "bookingIds": [lesson["id"]]},
+        "waiveBooking": {"bookingId": lesson["id"], "isWaived": True},
         "setAttendance": {"bookingId": lesson["id"], "attendance": "noShow"},
         "createGroupClasses": {
             "groupClasses": [new_class],
@@ -125,6 +128,8 @@ def build_saves(barn):
         "saveHorseLimitOverride": payloads.build_horse_limit_override(barn),
         "saveVenue": payloads.build_venue(barn),
         "saveVenueBlock": payloads.build_venue_block(barn),
+        "savePackage": payloads.build_package(barn),
+        "saveTuition": payloads.build_tuition(barn),
         "saveHorse": horse,
         "saveHorseRestPeriod": payloads.build_rest_period(horse),
     }
