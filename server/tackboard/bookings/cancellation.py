@@ -14,6 +14,7 @@ from tackboard.bookings.preconditions import require_not_started
 from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
 from tackboard.bookings.schemas import CancelBookingsPayload
+from tackboard.bookings.series_records import end_series_of_rows
 from tackboard.models import Booking, GroupClass, Profile
 from tackboard.models.bookings import CancellationCause
 from tackboard.notifications.service import send_messages
@@ -29,6 +30,10 @@ def cancel_bookings(write: ProfileWrite, payload: CancelBookingsPayload) -> None
         require_permission(can_see_booking, write.actor, booking)
     for group_class in group_classes:
         require_permission(is_staff_for_booking, write.actor, group_class)
+    if payload.cause == "seriesEnd" and not payload.only_if_invalid:
+        rows = end_series_of_rows(write, [*bookings, *group_classes])
+        bookings = [row for row in rows if isinstance(row, Booking)]
+        group_classes = [row for row in rows if isinstance(row, GroupClass)]
     if payload.only_if_invalid:
         invalid_ids = find_invalid_ids(write, [*group_classes, *bookings])
         bookings = [booking for booking in bookings if booking.id in invalid_ids]

@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 
-from tackboard.booking_rules.batch_check import list_conflicts, require_no_conflicts
+from tackboard.booking_rules.batch_check import require_no_conflicts
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
 from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.bookings.booking_horses import check_with_optional_horses
 from tackboard.bookings.insertion import build_booking, insert_bookings
 from tackboard.bookings.lookups import (
     check_category_ids,
@@ -64,7 +65,7 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
         for request in requests
         if request.id not in replayed_ids
     ]
-    apply_stored_templates(write, bookings)
+    inheriting_bookings = apply_stored_templates(write, bookings)
     entries = [build_entry(booking) for booking in bookings]
     # Loaded first, so that the id checks find the trainers, venues and horses in the session.
     context = load_rule_context(write, entries, is_staff=is_staff(write.actor))
@@ -78,7 +79,8 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
     check_client_ids(write, bookings)
     check_replaced_ids(write, {booking.replaces_booking_id for booking in bookings})
 
-    cancel_conflicting_rows(write, bookings, list_conflicts(entries, context))
+    result = check_with_optional_horses(write, bookings, context, optional_for=inheriting_bookings)
+    cancel_conflicting_rows(write, bookings, result.conflicts)
     insert_bookings(write, bookings)
     store_series(write, bookings, requests)
     return bookings

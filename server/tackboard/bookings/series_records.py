@@ -127,6 +127,21 @@ def build_current_series_condition(write: BarnWrite) -> ColumnElement[bool]:
     return and_(Series.state != "ended", or_(Series.state == "openEnded", *has_date_ahead))
 
 
+def end_series_of_rows(write: ProfileWrite, rows: Sequence[ScheduledRow]) -> list[ScheduledRow]:
+    """End each series of `rows` that the actor can see, with those of a class's regular riders.
+
+    Return `rows` and the later occurrences, which the actor's phone may not have pulled yet.
+    """
+    latest_first = sorted(rows, key=get_pattern_date, reverse=True)
+    first_rows_by_series_id = {row.series_id: row for row in latest_first}
+    ended_rows = list(rows)
+    for series in list_rows(write, Series, Series.id.in_(first_rows_by_series_id)):
+        if can_see_booking(write.actor, series):
+            end_series(write, or_(Series.id == series.id, Series.class_series_id == series.id))
+            ended_rows += list_following_rows(write, series, first_rows_by_series_id[series.id])
+    return list(dict.fromkeys(ended_rows))
+
+
 def end_series(write: BarnWrite, *conditions: ColumnElement[bool]) -> None:
     resync_rows(write, Series, Series.state != "ended", *conditions, state="ended")
 

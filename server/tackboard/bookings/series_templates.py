@@ -2,9 +2,6 @@
 
 from collections.abc import Sequence
 
-from tackboard.booking_rules.batch_check import list_horse_conflicts
-from tackboard.booking_rules.entries import build_entry
-from tackboard.booking_rules.schedule_loader import load_schedule
 from tackboard.bookings.series_pattern import list_pattern_dates
 from tackboard.models import Booking, GroupClass, Horse, Series
 from tackboard.permissions import can_see_horse
@@ -12,8 +9,11 @@ from tackboard.transactions.rows import find_row, get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
-def apply_stored_templates(write: ProfileWrite, bookings: Sequence[Booking]) -> None:
-    """Keep a repeated note's author, and the horse that staff gave the series of a client."""
+def apply_stored_templates(write: ProfileWrite, bookings: Sequence[Booking]) -> list[Booking]:
+    """Keep a repeated note's author, and the horse that staff gave the series of a client.
+
+    Return the bookings that inherit such a horse, whose rules the client's phone cannot check.
+    """
     series_ids = {booking.series_id for booking in bookings if booking.series_id}
     series_by_id = {series_id: find_row(write, Series, series_id) for series_id in series_ids}
     inheriting_bookings = []
@@ -28,8 +28,7 @@ def apply_stored_templates(write: ProfileWrite, bookings: Sequence[Booking]) -> 
             if continues_pattern(write, series, booking):
                 booking.horse_id, booking.horse_name = series.horse_id, series.horse_name
                 inheriting_bookings.append(booking)
-    # The client's phone lacks the horse's schedule, so it could not check these.
-    remove_unavailable_horses(write, inheriting_bookings)
+    return inheriting_bookings
 
 
 def continues_pattern(write: BarnWrite, series: Series, booking: Booking) -> bool:
@@ -43,14 +42,3 @@ def continues_pattern(write: BarnWrite, series: Series, booking: Booking) -> boo
 def has_template_horse(write: BarnWrite, booking: Booking) -> bool:
     series = find_row(write, Series, booking.series_id) if booking.series_id else None
     return series is not None and series.horse_id == booking.horse_id
-
-
-def remove_unavailable_horses(write: BarnWrite, bookings: Sequence[Booking]) -> None:
-    """Take its horse from each new lesson or seat that breaks a horse rule."""
-    lessons_by_id = {row.id: row for row in bookings if row.kind == "lesson" and row.horse_id}
-    if not lessons_by_id:
-        return
-    entries = [build_entry(lesson) for lesson in lessons_by_id.values()]
-    for conflict in list_horse_conflicts(entries, load_schedule(write, entries)):
-        lesson = lessons_by_id[conflict.booking_id]
-        lesson.horse_id = lesson.horse_name = None

@@ -7,12 +7,13 @@ from uuid import uuid4
 from sqlalchemy import select
 
 from tackboard.booking_rules.batch_check import list_row_conflicts
-from tackboard.booking_rules.entries import ScheduledRow
+from tackboard.booking_rules.entries import ScheduledRow, build_entry
+from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.bookings.booking_horses import check_with_optional_horses
 from tackboard.bookings.creation import cancel_conflicting_rows
 from tackboard.bookings.insertion import build_booking, insert_bookings
 from tackboard.bookings.schemas import NewBooking
 from tackboard.bookings.series_records import get_pattern_date, get_template_values
-from tackboard.bookings.series_templates import remove_unavailable_horses
 from tackboard.models import Booking, GroupClass, Profile, Series
 from tackboard.permissions import is_staff
 from tackboard.transactions.rows import get_row, list_rows
@@ -47,10 +48,10 @@ def add_bookings(write: BarnWrite, series: Series, dates: Sequence[date]) -> lis
     ]
     for row in rows:
         row.note_author_id = series.note_author_id
-    remove_unavailable_horses(write, rows)
-    cancel_conflicting_rows(
-        write, rows, list_row_conflicts(write, rows, is_staff=is_staff(creator))
-    )
+    context = load_rule_context(write, list(map(build_entry, rows)), is_staff=is_staff(creator))
+    lessons = [row for row in rows if row.kind == "lesson"]
+    result = check_with_optional_horses(write, rows, context, optional_for=lessons)
+    cancel_conflicting_rows(write, rows, result.conflicts)
     insert_bookings(write, [row for row in rows if row.state == "booked"])
     return rows
 

@@ -10,6 +10,7 @@ from tests.support.records import get_revision
 from tests.support.rows import store_horse, update_row
 from tests.support.scheduling import cancel_bookings, list_weekly_dates, move_booking
 from tests.support.series import (
+    HORIZON_TUESDAYS,
     TRAINING_FIELDS,
     TUESDAYS,
     create_class_series,
@@ -17,9 +18,6 @@ from tests.support.series import (
     list_booked_dates,
     list_occurrences,
 )
-
-# The last is April 27; the horizon of 16 weeks ends on May 3.
-HORIZON_TUESDAYS = list_weekly_dates(TUESDAY, 16)
 
 
 @pytest.fixture

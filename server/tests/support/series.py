@@ -12,6 +12,8 @@ from tests.support.scheduling import (
 )
 
 TUESDAYS = list_weekly_dates(TUESDAY, 3)
+# The last is April 27; the horizon of 16 weeks ends on May 3.
+HORIZON_TUESDAYS = list_weekly_dates(TUESDAY, 16)
 TRAINING_FIELDS = {"kind": "training", "start": None, "end": None}
 
 
