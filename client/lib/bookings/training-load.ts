@@ -13,7 +13,7 @@ export interface TrainingLoad {
   limit: number;
 }
 
-export function countTrainingDays(entries: ScheduleEntry[], trainerId: string): number {
+function countTrainingDays(entries: ScheduleEntry[], trainerId: string): number {
   return entries.filter(
     ({ kind, trainerProfileId }) => kind === "training" && trainerProfileId === trainerId,
   ).length;
