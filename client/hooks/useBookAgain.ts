@@ -1,4 +1,5 @@
 import { useOpenTab } from "@/hooks/useOpenRoute";
+import { countMinutesBetween } from "@/lib/core/dates";
 import type { BookingRecord } from "@/types/api.generated";
 import type { BookingPrefill } from "@/types/routes";
 
@@ -14,7 +15,18 @@ export function useBookAgain(): (booking: BookingRecord) => void {
 
 function buildPrefill(booking: BookingRecord): BookingPrefill {
   const { clientProfileId, trainerProfileId, categoryId, venueId, offSiteText, horseId } = booking;
-  const prefill = { clientProfileId, trainerProfileId, categoryId, venueId, offSiteText, horseId };
+  const { start, end, groupClassId } = booking;
+  // A class's length says nothing about a private lesson's.
+  const slotMinutes = start && end && !groupClassId ? countMinutesBetween(start, end) : undefined;
+  const prefill = {
+    clientProfileId,
+    trainerProfileId,
+    categoryId,
+    venueId,
+    offSiteText,
+    horseId,
+    slotMinutes,
+  };
   if (booking.conflictCode === null) return prefill;
   // A refused booking is still needed, so its note and a lesson's date still apply.
   return {

@@ -23,6 +23,7 @@ import { findById } from "@/lib/core/collections";
 import {
   loadBookedHorses,
   loadBooking,
+  loadClassSeats,
   loadHistory,
   loadMonthTotals,
   prepareHistoryQuery,
@@ -77,6 +78,16 @@ export function useBooking(bookingId: string): BookingRecord | null | undefined 
     enabled: !recentBooking,
   });
   return recentBooking ?? storedBooking;
+}
+
+/** Undefined while it is loading. */
+export function useStoredSeats(groupClassId: string): BookingRecord[] | undefined {
+  const { database } = useRuntime();
+  const { profileId, store } = useProfileSession();
+  return useQuery({
+    queryKey: ["replica", profileId, "seats", groupClassId],
+    queryFn: () => loadClassSeats(database, store.getState(), groupClassId),
+  }).data;
 }
 
 export function useFilterHorses(): NamedHorse[] {

@@ -22,7 +22,7 @@ export type BookingPrefill = Partial<
     | "start"
     | "note"
     | "replacesBookingId"
-  >
+  > & { slotMinutes: number }
 >;
 
 export type EmailPurpose = "signIn" | "createBarn" | "acceptInvitation" | "addEmail";

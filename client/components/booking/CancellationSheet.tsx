@@ -13,8 +13,12 @@ import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
-import { type CancellationDecision, getCauseFields } from "@/lib/bookings/cancellation";
-import { isLateToCancel } from "@/lib/bookings/cancellation";
+import {
+  type CancellationDecision,
+  formatNoticePeriod,
+  getCauseFields,
+  isLateToCancel,
+} from "@/lib/bookings/cancellation";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
 import {
   hasFollowingOccurrences,
@@ -22,7 +26,6 @@ import {
   type Occurrence,
   type SeriesScope,
 } from "@/lib/bookings/series";
-import { formatCount } from "@/lib/core/text";
 import { listManagedClasses } from "@/lib/group-classes/roster";
 import { isStaffForBooking } from "@/lib/permissions";
 import { formatDate, formatStart } from "@/services/locale";
@@ -30,11 +33,16 @@ import { formatDate, formatStart } from "@/services/locale";
 interface CancellationSheetProps {
   /** A booking, or a whole class with its seats. */
   occurrence: Occurrence;
+  onCancelled?: () => void;
   /** Also called once the cancellation is queued. */
   onClose: () => void;
 }
 
-export function CancellationSheet({ occurrence, onClose }: CancellationSheetProps): ReactNode {
+export function CancellationSheet({
+  occurrence,
+  onCancelled,
+  onClose,
+}: CancellationSheetProps): ReactNode {
   const session = useProfileSession();
   const context = useBookingContext();
   const { records, viewer } = context;
@@ -49,7 +57,6 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
   const lastDate = targets.slice(1).at(-1)?.date;
   const noun = getBookingTypeName(occurrence).toLowerCase();
   const pluralNoun = isBooking ? `${noun}s` : "classes";
-  const noticePeriod = formatCount(records.barnHours?.cancellationNoticeHours ?? 0, "hour");
 
   async function cancelTargets(reason: string): Promise<void> {
     const ids = targets.map(({ id }) => id);
@@ -58,6 +65,7 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
       type: "cancelBookings",
       payload: { ...idLists, ...getCauseFields(scope, decision), reason: reason || null },
     });
+    onCancelled?.();
   }
 
   const { control, submission, requestClose } = useTextSheetForm({
@@ -89,7 +97,7 @@ export function CancellationSheet({ occurrence, onClose }: CancellationSheetProp
         <Banner
           tone="warning"
           icon="time-outline"
-          message={`It starts in less than ${noticePeriod}, so this counts as a late cancellation.`}
+          message={`It starts in less than ${formatNoticePeriod(records)}, so this counts as a late cancellation.`}
         />
       )}
       <CancellationDelayBanner />

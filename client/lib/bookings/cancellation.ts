@@ -10,8 +10,9 @@ import { sortByName } from "@/lib/core/collections";
 import { type DateRange, includesDate } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
+import { formatCount } from "@/lib/core/text";
 import { isStaffForBooking } from "@/lib/permissions";
-import type { CancelBookingsPayload, BookingRecord } from "@/types/api.generated";
+import type { BookingRecord, CancelBookingsPayload } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 
 /** A null id matches every trainer or venue. */
@@ -66,6 +67,10 @@ const CAUSE_FIELDS: Record<CancellationDecision, CauseFields> = {
 
 export function getCauseFields(scope: SeriesScope, decision: CancellationDecision): CauseFields {
   return scope === "following" ? { cause: "seriesEnd" } : CAUSE_FIELDS[decision];
+}
+
+export function formatNoticePeriod({ barnHours }: BarnRecords): string {
+  return formatCount(barnHours?.cancellationNoticeHours ?? 0, "hour");
 }
 
 /** Predicts whether the server will mark a cancellation that reaches it now as late. */

@@ -118,6 +118,24 @@ export async function loadBooking(
   return booking;
 }
 
+/** Loads the booked and cancelled seats of a class, but not those that were refused. */
+export async function loadClassSeats(
+  database: Database,
+  state: StoredProfileState,
+  groupClassId: string,
+): Promise<BookingRecord[]> {
+  return queryBookings(
+    database,
+    `SELECT data FROM (${BOOKINGS_SQL})
+     WHERE data ->> 'groupClassId' = ?3 AND data ->> 'conflictCode' IS NULL`,
+    [
+      state.deviceProfile.profileId,
+      JSON.stringify(await loadQueuedBookings(database, state)),
+      groupClassId,
+    ],
+  );
+}
+
 /** Loads each horse that a stored booking names, under the name in its latest booking. */
 export function loadBookedHorses(database: Database, profileId: string): Promise<NamedHorse[]> {
   return database.queryRows<NamedHorse>(

@@ -119,9 +119,10 @@ export function resolveLessonForm(
     date: now.date,
     trainerProfileId,
     clientProfileId,
-    horseId: findById(records.horses, edits.horseId)?.id ?? null,
+    horseId: findById(schedule.horses, edits.horseId)?.id ?? null,
     venueId: location.venueId,
-    slotMinutes: edits.slotMinutes ?? getSlotMinutes(schedule, trainerProfileId),
+    slotMinutes:
+      (context.isStaff && edits.slotMinutes) || getSlotMinutes(schedule, trainerProfileId),
   };
   // Staff may book the past, but the preselected date must have a slot that is still ahead.
   const futureContext = { ...context, isStaff: false };

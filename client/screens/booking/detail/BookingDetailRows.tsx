@@ -11,7 +11,6 @@ import { useAssignHorse } from "@/hooks/useAssignHorse";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
-import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { canManageBarn, isStaff } from "@/lib/permissions";
 import type { BookingActions } from "@/screens/booking/detail/booking-actions";
@@ -29,7 +28,7 @@ export function BookingDetailRows({ booking, actions }: BookingDetailRowsProps):
   const viewer = useProfile();
   const { canMove, canChangeHorse, canEditNote, canEditTrainerNote } = actions;
   const canChangeTrainer = canMove && canManageBarn(viewer);
-  const groupClass = findById(records.groupClasses, booking.groupClassId);
+  const { groupClassId } = booking;
   const isOffSiteBooking = isOffSite(records, booking);
   const openMoveScreen = (): void => navigation.navigate("MoveBooking", { bookingId: booking.id });
   return (
@@ -56,12 +55,12 @@ export function BookingDetailRows({ booking, actions }: BookingDetailRowsProps):
         title={findLocationName(records, booking) ?? "At the barn"}
         subtitle={isOffSiteBooking ? "Off-site" : "Venue"}
       />
-      {groupClass && (
+      {groupClassId !== null && (
         <ListRow
           leading={<IconTile icon="people-outline" tone="class" />}
           title="Open the class"
           subtitle="A spot moves with its class"
-          onPress={() => navigation.navigate("GroupClassDetail", { groupClassId: groupClass.id })}
+          onPress={() => navigation.navigate("GroupClassDetail", { groupClassId })}
         />
       )}
       {(canEditNote || booking.note !== "") && (

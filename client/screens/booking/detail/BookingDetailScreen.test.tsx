@@ -124,18 +124,18 @@ test.each([
 });
 
 test.each([
-  ["Barn’s", /The barn’s decision/, "Cancelled"],
-  ["Rider’s, in time", /The rider’s decision/, "Cancelled"],
-  ["Rider’s, late", /The rider’s decision/, "Cancelled late"],
-])("stores the decision %j of staff who cancel", async (choice, expectedCause, expectedStatus) => {
-  await renderDetail("sarah");
+  ["Barn’s", /The barn’s decision/, { cause: "barn" }],
+  ["Rider’s, in time", /The rider’s decision/, { cause: "rider" }],
+  ["Rider’s, late", /The rider’s decision/, { cause: "rider", isLate: true }],
+])("stores the decision %j of staff who cancel", async (choice, expectedText, expectedFields) => {
+  const { listQueuedDrafts } = await renderDetail("sarah");
   await pressButton("Cancel booking");
 
   await userEvent.press(screen.getByRole("radio", { name: choice }));
   await pressButton("Cancel this lesson");
 
-  expect(await screen.findByText(expectedCause)).toBeVisible();
-  expect(screen.getByText(expectedStatus)).toBeVisible();
+  expect(await screen.findByText(expectedText)).toBeVisible();
+  expect(listQueuedDrafts()).toMatchObject([{ payload: expectedFields }]);
 });
 
 test.each([
@@ -242,6 +242,21 @@ test("adds the lesson to the phone's calendar", async () => {
     }),
   );
 });
+
+test.each([
+  ["sarah", /45 min/],
+  ["emma", /60.min/],
+])(
+  "lets %s book a 45-minute lesson again with the length %s",
+  async (profileId, expectedLength) => {
+    await renderDetail(profileId, { date: "2027-01-05", end: "10:45" });
+
+    await pressButton("Book again");
+
+    await screen.findByRole("tab", { name: "Lesson", selected: true });
+    expect(screen.getByText(expectedLength)).toBeVisible();
+  },
+);
 
 test("opens the Lesson tab to book again", async () => {
   await renderDetail("emma", { date: "2027-01-05" });

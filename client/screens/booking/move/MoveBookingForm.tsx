@@ -18,6 +18,7 @@ import { findLocationStep } from "@/lib/bookings/location";
 import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/bookings/series";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { type MoveEdits, type MoveForm, resolveMoveForm } from "@/screens/booking/move/move-form";
+import { findMoveWarning } from "@/screens/booking/move/move-warning";
 import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
 import { formatDate, formatDateList, formatStart } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
@@ -71,6 +72,7 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
       status={move}
       missingStep={findLocationStep(target) ?? (hasChanges ? undefined : "Pick what to change")}
       conflictMessage={hasChanges ? describeConflicts(form) : undefined}
+      warning={hasChanges ? findMoveWarning(booking, target, context) : undefined}
       onPress={move.run}
     />
   );

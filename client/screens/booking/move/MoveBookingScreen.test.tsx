@@ -7,7 +7,13 @@ import {
   buildTrainerHours,
   TRAINING_DAY_FIELDS,
 } from "@/testing/booking-builders";
-import { buildHorse, buildProfile, buildRecords, buildWeekly } from "@/testing/builders";
+import {
+  buildHorse,
+  buildMetadata,
+  buildProfile,
+  buildRecords,
+  buildWeekly,
+} from "@/testing/builders";
 import { FRIDAY, MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
@@ -28,7 +34,7 @@ async function renderMove(overrides: Partial<BarnRecords>, profileId = "emma") {
     return listQueuedDrafts().map(({ payload }) => payload);
   }
 
-  return { submitMove };
+  return { submitMove, listQueuedDrafts };
 }
 
 test("lets a client move a lesson on a horse that staff assigned", async () => {
@@ -113,4 +119,48 @@ test.each([
   await renderMove({ bookings: buildSeries([TUESDAY], overrides) });
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
+});
+
+test("offers a client inside the notice period to cancel late and book again", async () => {
+  const { listQueuedDrafts } = await renderMove({
+    bookings: buildSeries([TUESDAY]),
+    barnHours: {
+      ...buildMetadata(),
+      weekly: buildWeekly([2], "07:00", "20:00"),
+      cancellationNoticeHours: 48,
+    },
+  });
+
+  await pressButton("Cancel late and book again");
+  await pressButton("Cancel this lesson");
+
+  expect(await screen.findByRole("tab", { name: "Lesson" })).toBeSelected();
+  expect(listQueuedDrafts()).toMatchObject([{ type: "cancelBookings" }]);
+});
+
+test("warns staff who move a lesson into the past", async () => {
+  await renderMove({ bookings: buildSeries([TUESDAY]) }, "sarah");
+
+  await pressButton("Previous week");
+  await pressControl("radio", /^Wednesday, January 6/);
+
+  expect(screen.getByText("That time has already passed.")).toBeVisible();
+});
+
+test.each([
+  ["sarah", /^Dot is no longer at the barn, so the lesson moves without a horse/],
+  ["emma", /^If Dot isn’t free then, the lesson moves without a horse/],
+])("tells %s about a horse that the phone does not hold", async (profileId, expectedWarning) => {
+  const bookings = buildSeries([TUESDAY], { horseId: "dot", horseName: "Dot" });
+  await renderMove({ bookings }, profileId);
+
+  await pressControl("radio", "2:00 PM");
+
+  expect(screen.getByText(expectedWarning)).toBeVisible();
+});
+
+test("offers no date for a training day of a deleted horse", async () => {
+  await renderMove({ bookings: buildSeries([TUESDAY], TRAINING_DAY_FIELDS) }, "sarah");
+
+  expect(screen.getByRole("radio", { name: /^Friday, January 15/ })).toBeDisabled();
 });

@@ -4,10 +4,12 @@ import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { hasStarted } from "@/lib/booking-rules/rules";
+import { isLateToCancel } from "@/lib/bookings/cancellation";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findById } from "@/lib/core/collections";
 import { ERROR_MESSAGES } from "@/lib/core/error-messages";
 import { isStaffForBooking } from "@/lib/permissions";
+import { LateMoveOffer } from "@/screens/booking/move/LateMoveOffer";
 import { MoveBookingForm } from "@/screens/booking/move/MoveBookingForm";
 import type { BookingRecord } from "@/types/api.generated";
 import type { ScreenProps } from "@/types/routes";
@@ -26,6 +28,7 @@ export function MoveBookingScreen({ route }: ScreenProps<"MoveBooking">): ReactN
   const booking = findById(context.records.bookings, route.params.bookingId);
   const refusalMessage = booking && findRefusalMessage(booking, context);
   if (booking && !refusalMessage) {
+    if (isLateToCancel(booking, context)) return <LateMoveOffer booking={booking} />;
     const isStaff = isStaffForBooking(context.viewer, booking);
     return <MoveBookingForm booking={booking} context={{ ...context, isStaff }} />;
   }

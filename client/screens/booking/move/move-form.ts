@@ -43,8 +43,11 @@ export function resolveMoveForm(
       ...occurrence,
       ...placement,
       date: shiftDate(occurrence.date, dayCount),
-      // A client's phone does not hold a horse that staff assigned, so only the server checks it.
-      horseId: findById(records.horses, occurrence.horseId)?.id ?? null,
+      // The server drops a lesson's horse if it has left, or is hidden from a client and not free.
+      horseId:
+        occurrence.kind === "training" || findById(context.schedule.horses, occurrence.horseId)
+          ? occurrence.horseId
+          : null,
     };
     if (!occurrence.start || !occurrence.end) return moved;
     const start = editedStart ?? occurrence.start;

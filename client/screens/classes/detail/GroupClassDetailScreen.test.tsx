@@ -210,5 +210,5 @@ test.each<[string, string, Partial<BarnRecords>]>([
 test("explains a class that is not on the phone", async () => {
   await renderClassDetail("owner", { groupClasses: [] });
 
-  expect(screen.getByText("This class isn’t here")).toBeVisible();
+  expect(await screen.findByText("This class isn’t here")).toBeVisible();
 });

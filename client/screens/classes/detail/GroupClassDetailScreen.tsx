@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { IconNote } from "@/components/messages/IconNote";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { findById } from "@/lib/core/collections";
 import { isStaffForBooking } from "@/lib/permissions";
+import { ArchivedClass } from "@/screens/classes/detail/ArchivedClass";
 import { CancelledClass } from "@/screens/classes/detail/CancelledClass";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import { ClientClass } from "@/screens/classes/detail/ClientClass";
@@ -16,15 +16,7 @@ export function GroupClassDetailScreen({ route }: ScreenProps<"GroupClassDetail"
   const context = useBookingContext();
   const groupClass = findById(context.records.groupClasses, route.params.groupClassId);
 
-  if (!groupClass) {
-    return (
-      <UnavailableScreen
-        screenTitle="Class"
-        title="This class isn’t here"
-        message="It may be more than a month old, or not have reached this phone yet."
-      />
-    );
-  }
+  if (!groupClass) return <ArchivedClass groupClassId={route.params.groupClassId} />;
 
   const props = { groupClass, context };
   if (groupClass.state === "cancelled") return <CancelledClass {...props} />;

@@ -5,6 +5,7 @@ import { Box } from "@/components/base/Box";
 import { useColors } from "@/hooks/useColors";
 import { useOpenTab } from "@/hooks/useOpenRoute";
 import { useWritePermission } from "@/hooks/usePermissions";
+import { useRecords } from "@/hooks/useProfileSession";
 import { countMinutesBetween } from "@/lib/core/dates";
 import { canScheduleLessons } from "@/lib/permissions";
 import { BoardText } from "@/screens/home/board/BoardText";
@@ -36,6 +37,20 @@ export function ColumnBody({ column, blocks, date, range }: ColumnBodyProps): Re
   const { title, unavailableRanges, prefill } = column;
   const freeCells =
     prefill && canSchedule ? listFreeCells(range, [...unavailableRanges, ...blocks]) : [];
+  const { trainerHours } = useRecords();
+  // In a venue's or horse's column, the trainer is not known until the rider is picked.
+  const slotLengths = trainerHours
+    .filter(
+      ({ trainerProfileId }) =>
+        trainerProfileId === (prefill?.trainerProfileId ?? trainerProfileId),
+    )
+    .map(({ slotMinutes }) => slotMinutes);
+
+  /** Shortens the lesson if the trainer's usual length does not fit. */
+  function openBookingForm(start: string, freeMinutes: number): void {
+    const slotMinutes = freeMinutes < Math.max(...slotLengths) ? freeMinutes : undefined;
+    openTab({ screen: "Lesson", params: { ...prefill, date, start, slotMinutes } });
+  }
 
   function getFrame({ start, end }: TimeRange): ViewStyle {
     return {
@@ -66,9 +81,7 @@ export function ColumnBody({ column, blocks, date, range }: ColumnBodyProps): Re
           key={cell.start}
           role="button"
           aria-label={`Book ${title} at ${formatTime(cell.start)}`}
-          onPress={() =>
-            openTab({ screen: "Lesson", params: { ...prefill, date, start: cell.start } })
-          }
+          onPress={() => openBookingForm(cell.start, cell.freeMinutes)}
           style={({ pressed }) => [
             getFrame(cell),
             pressed && { backgroundColor: colors.primaryTint },

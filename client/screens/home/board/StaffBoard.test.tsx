@@ -72,6 +72,15 @@ test("books a venue's free time with the rider's own trainer", async () => {
   expect(screen.getByRole("button", { name: /^Book Mon, Jan 11 at 11:00/ })).toBeEnabled();
 });
 
+test("shortens the lesson to fit the cell before another lesson", async () => {
+  await renderBoard();
+
+  await pressButton("Book Sarah Cole at 9:30 AM");
+
+  expect(screen.getByText("30 min")).toBeVisible();
+  expect(screen.getByRole("button", { name: /^Book Mon, Jan 11 at 9:30/ })).toBeEnabled();
+});
+
 test("starts a class on the selected day", async () => {
   await renderBoard();
   await pressControl("radio", /^Wednesday, January 13/);

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { SwitchRow } from "@/components/forms/SwitchRow";
@@ -9,11 +8,9 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAccountEmail } from "@/hooks/useAccountEmail";
-import { useAction } from "@/hooks/useAction";
-import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
-import { useDeviceState } from "@/hooks/useRuntime";
+import { useProfileState } from "@/hooks/useProfileSession";
 import { describeQueryError } from "@/lib/core/error-messages";
-import { fetchAccount, updateAccount } from "@/services/api/account";
+import { useAccountSettings } from "@/screens/settings/account/useAccountSettings";
 
 const ADDRESS_ICON = <IconTile icon="at-outline" tone="class" />;
 const UPDATES_ICON = <IconTile icon="mail-outline" tone="class" />;
@@ -43,14 +40,7 @@ export function EmailSection(): ReactNode {
 }
 
 function SignedInRows({ email }: { email: string }): ReactNode {
-  const { api } = useProfileSession();
-  const queryClient = useQueryClient();
-  const isOnline = useDeviceState((state) => state.isOnline);
-  const queryKey = ["account", useProfileState(({ deviceProfile }) => deviceProfile.accountId)];
-  const account = useQuery({ queryKey, queryFn: () => fetchAccount(api), enabled: isOnline });
-  const save = useAction(async (emailNotificationsEnabled: boolean) => {
-    queryClient.setQueryData(queryKey, await updateAccount(api, { emailNotificationsEnabled }));
-  });
+  const { account, save } = useAccountSettings();
   return (
     <>
       <RowGroup>
@@ -67,7 +57,7 @@ function SignedInRows({ email }: { email: string }): ReactNode {
             subtitle="A copy of each inbox message"
             leading={UPDATES_ICON}
             isOn={account.data.emailNotificationsEnabled}
-            onChange={save.run}
+            onChange={(emailNotificationsEnabled) => save.run({ emailNotificationsEnabled })}
           />
         )}
       </RowGroup>

@@ -18,6 +18,7 @@ import { AccountSection } from "@/screens/settings/account/AccountSection";
 import { EmailSection } from "@/screens/settings/account/EmailSection";
 import { MembershipSection } from "@/screens/settings/account/MembershipSection";
 import { NotificationSection } from "@/screens/settings/account/NotificationSection";
+import { OtherBarnsSection } from "@/screens/settings/account/OtherBarnsSection";
 import type { ScreenProps } from "@/types/routes";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
@@ -56,6 +57,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       </RowGroup>
       <NotificationSection />
       <EmailSection />
+      <OtherBarnsSection />
       {isMember(profile) && !isDelegate && <MembershipSection />}
       <AccountSection />
       <Text variant="secondary" textAlign="center" paddingVertical="m">

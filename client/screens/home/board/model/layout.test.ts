@@ -107,5 +107,8 @@ test("clipIntervals keeps only the parts inside the range", () => {
 test("listFreeCells starts a cell where an entry ends", () => {
   const cells = listFreeCells(parseInterval("09:00-11:00"), [parseInterval("09:30-10:15")]);
 
-  expect(cells).toEqual(["09:00-09:30", "10:15-10:45"].map(parseInterval));
+  expect(cells).toEqual([
+    { start: "09:00", end: "09:30", freeMinutes: 30 },
+    { start: "10:15", end: "10:45", freeMinutes: 45 },
+  ]);
 });

@@ -1,0 +1,37 @@
+import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
+import { hasStarted } from "@/lib/booking-rules/rules";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { findById } from "@/lib/core/collections";
+import { isStaff } from "@/lib/permissions";
+import { TIME_FIELDS } from "@/lib/sync/schedule-changes";
+import type { BookingRecord } from "@/types/api.generated";
+
+/** Says what the user may not intend about moving `booking` to `target`. */
+export function findMoveWarning(
+  booking: BookingRecord,
+  target: BookingRecord,
+  context: BookingContext,
+): string | undefined {
+  const isRescheduled = TIME_FIELDS.some((field) => target[field] !== booking[field]);
+  const isPast =
+    target.kind === "training"
+      ? target.date < context.now.date
+      : hasStarted(buildBookingEntry(target), context);
+  const warnings = [
+    isRescheduled && isPast && "That time has already passed.",
+    isRescheduled && booking.attendance === "noShow" && "Moving it clears the no-show.",
+    findHorseWarning(booking, context),
+  ];
+  return warnings.filter(Boolean).join(" ") || undefined;
+}
+
+function findHorseWarning(
+  { kind, horseId, horseName, horseProblemCode }: BookingRecord,
+  { schedule, viewer }: BookingContext,
+): string | undefined {
+  if (kind === "training" || horseId === null || findById(schedule.horses, horseId))
+    return undefined;
+  return isStaff(viewer) || horseProblemCode === "horse_departed"
+    ? `${horseName} is no longer at the barn, so the lesson moves without a horse.`
+    : `If ${horseName} isn’t free then, the lesson moves without a horse and we’ll tell you.`;
+}
