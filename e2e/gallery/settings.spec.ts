@@ -61,6 +61,8 @@ test("subscription", async ({ server, openPhone }) => {
   await captureRoute(phone, "Subscription", "barn-trial", "30 free days left");
   await phone.getButton("Subscribe monthly").click();
   await captureState(phone, "subscription-barn-paid-in-trial", "Thank you");
+  await phone.getButton("Change plan").click();
+  await captureState(phone, "subscription-barn-plan-change", "Current plan");
 
   const ownerTrainer = { id: randomUUID(), displayName: "Ann Maple", offersLessons: true };
   await server.sendAs(owner, "POST", "/memberships/owner-trainer", ownerTrainer);

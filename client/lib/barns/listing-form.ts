@@ -6,6 +6,7 @@ import {
   buildRequiredTextSchema,
   describeInvalidField,
 } from "@/lib/core/field-schemas";
+import { hasVisibleCharacter } from "@/lib/core/text";
 import type { BarnCard, CategoryRecord, SaveBarnPayload } from "@/types/api.generated";
 
 const LIMITS = FIELD_LIMITS.SaveBarnPayload;
@@ -77,7 +78,8 @@ export function addCategoryName(
   knownNames: string[] = [],
 ): string[] {
   const name = typedName.trim().replace(/\s+/g, " ");
-  if (name === "" || selectedNames.some((other) => isSameName(other, name))) return selectedNames;
+  if (!hasVisibleCharacter(name) || selectedNames.some((other) => isSameName(other, name)))
+    return selectedNames;
   return [...selectedNames, knownNames.find((other) => isSameName(other, name)) ?? name];
 }
 

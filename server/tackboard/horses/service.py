@@ -13,7 +13,9 @@ from tackboard.horses.schemas import (
     SaveHorseRestPeriodPayload,
 )
 from tackboard.models import Booking, Horse, HorseRestPeriod, Profile, Series, WaitlistEntry
+from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_edit_horse, can_manage_barn, is_trainer, require_permission
+from tackboard.profiles.trainer_changes import build_horse_trainer_messages
 from tackboard.transactions.edits import create_row, edit_row, merge_payload, save_row, set_columns
 from tackboard.transactions.rows import (
     delete_rows,
@@ -73,7 +75,8 @@ def assign_horse_trainer(write: ProfileWrite, payload: AssignHorseTrainerPayload
     horse = get_row(write, Horse, payload.horse_id)
     if payload.trainer_profile_id is not None:
         get_member(write, payload.trainer_profile_id, is_trainer)
-    edit_row(write, horse, {"assigned_trainer_id": payload.trainer_profile_id})
+    if edit_row(write, horse, {"assigned_trainer_id": payload.trainer_profile_id}):
+        send_messages(write, build_horse_trainer_messages(write, horse))
 
 
 def save_horse_rest_period(write: ProfileWrite, payload: SaveHorseRestPeriodPayload) -> None:

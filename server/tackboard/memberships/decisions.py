@@ -10,11 +10,12 @@ from tackboard.core.errors import InvalidFieldError
 from tackboard.memberships.notifications import (
     MEMBERSHIP_APPROVED,
     MEMBERSHIP_REJECTED,
+    build_membership_message,
     notify_of_membership,
 )
 from tackboard.models import Notification, Profile
 from tackboard.models.subscriptions import TRIAL_DURATION
-from tackboard.notifications.service import erase_notifications
+from tackboard.notifications.service import erase_notifications, send_messages
 from tackboard.permissions import (
     can_manage_barn,
     is_client,
@@ -25,6 +26,7 @@ from tackboard.permissions import (
 )
 from tackboard.profiles.assignments import set_client_trainer
 from tackboard.profiles.service import require_state
+from tackboard.profiles.trainer_changes import build_client_trainer_message
 from tackboard.subscriptions.states import derive_member_state
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
@@ -41,7 +43,10 @@ def approve_request(write: ProfileWrite, profile_id: UUID, trainer_id: UUID | No
         )
     admit_applicant(write, applicant)
     set_client_trainer(write, applicant, trainer_id)
-    notify_of_membership(write, applicant, MEMBERSHIP_APPROVED)
+    messages = [build_membership_message(write, applicant, MEMBERSHIP_APPROVED)]
+    if trainer_id is not None:
+        messages.append(build_client_trainer_message(write, applicant, trainer_id))
+    send_messages(write, messages)
     return applicant
 
 

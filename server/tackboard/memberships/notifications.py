@@ -61,12 +61,17 @@ LINKED_TO_PROFILE = MessageTemplate(
 
 
 def notify_of_membership(write: BarnWrite, profile: Profile, template: MessageTemplate) -> None:
-    """Send a message about `profile` to that profile, or to the barn if `template` says so."""
+    send_messages(write, [build_membership_message(write, profile, template)])
+
+
+def build_membership_message(
+    write: BarnWrite, profile: Profile, template: MessageTemplate
+) -> Message:
+    """Address a message about `profile` to that profile, or to the barn if `template` says so."""
     recipient = (
         get_row(write, Profile, write.barn.owner_profile_id) if template.is_for_barn else profile
     )
     body = template.body.format(
         barn=write.barn.name, name=mention_profile(profile), role=profile.role
     )
-    message = Message(recipient, template.notification_type, template.title, body, profile)
-    send_messages(write, [message])
+    return Message(recipient, template.notification_type, template.title, body, profile)

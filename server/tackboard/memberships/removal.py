@@ -44,6 +44,7 @@ from tackboard.permissions import (
     require_permission,
 )
 from tackboard.profiles.service import require_state
+from tackboard.profiles.trainer_changes import transfer_clients, transfer_horses
 from tackboard.transactions.rows import delete_rows, get_member, get_row, list_rows, resync_rows
 from tackboard.transactions.writes import ProfileWrite
 
@@ -107,7 +108,7 @@ def transfer_trainer_records(write: ProfileWrite, trainer: Profile, replacement:
     ]
     change = {"trainer_profile_id": replacement.id}
     placements = {row: build_placement(row, change) for row in rows}
-    send_messages(write, build_move_messages(write, write.actor, placements))
+    move_messages = build_move_messages(write, write.actor, placements)
     for row in rows:
         row.trainer_profile_id = replacement.id
     require_no_double_booking(write, replacement, rows)
@@ -120,10 +121,9 @@ def transfer_trainer_records(write: ProfileWrite, trainer: Profile, replacement:
         build_current_series_condition(write),
         **change,
     )
-    resync_rows(write, Assignment, Assignment.trainer_profile_id == trainer.id, **change)
-    resync_rows(
-        write, Horse, Horse.assigned_trainer_id == trainer.id, assigned_trainer_id=replacement.id
-    )
+    client_messages = transfer_clients(write, trainer, replacement)
+    horse_messages = transfer_horses(write, trainer, replacement)
+    send_messages(write, [*client_messages, *horse_messages, *move_messages])
 
 
 def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:

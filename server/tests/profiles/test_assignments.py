@@ -4,13 +4,8 @@ import pytest
 
 from tests.support.dates import START_INSTANT
 from tests.support.factories import create_barn
-from tests.support.memberships import add_applicant
+from tests.support.memberships import add_applicant, assign_trainer
 from tests.support.records import pull_values
-
-
-def assign_trainer(actor, client, trainer, **overrides):
-    payload = {"clientProfileId": client.id, "trainerProfileId": trainer.id if trainer else None}
-    return actor.push_mutation("assignClientTrainer", payload, **overrides)
 
 
 def list_trainer_ids(client):

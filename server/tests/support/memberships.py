@@ -32,3 +32,8 @@ def add_profile_to_account(barn, member, display_name, role="client"):
 
 def post_decision(actor, decision, subject, **body):
     return actor.request("POST", f"/memberships/{subject.id}/{decision}", json=body or None)
+
+
+def assign_trainer(actor, client, trainer, **overrides):
+    payload = {"clientProfileId": client.id, "trainerProfileId": trainer.id if trainer else None}
+    return actor.push_mutation("assignClientTrainer", payload, **overrides)

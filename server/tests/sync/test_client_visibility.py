@@ -4,19 +4,14 @@ import json
 
 import pytest
 
-from tests.support.memberships import add_profile_to_account, post_decision
-from tests.support.records import apply_mutation, get_revision, list_ids
+from tests.support.memberships import add_profile_to_account, assign_trainer, post_decision
+from tests.support.records import get_revision, list_ids
 
 
 @pytest.fixture
 def newcomer(barn):
     """A client who joined with the code."""
     return add_profile_to_account(barn, barn.add_profile("client", "Ava Park"), "Nina Park")
-
-
-def assign_trainer(barn, client, trainer_id):
-    payload = {"clientProfileId": client.id, "trainerProfileId": trainer_id}
-    apply_mutation(barn.owner, "assignClientTrainer", payload)
 
 
 def test_snapshot_of_a_client_without_a_trainer_has_no_other_client(barn, newcomer):
@@ -39,7 +34,7 @@ def test_client_without_a_trainer_does_not_receive_a_later_client(barn, newcomer
 def test_assignment_brings_the_other_clients_in_an_incremental_pull(barn, newcomer):
     revision = get_revision(barn)
 
-    assign_trainer(barn, newcomer, barn.trainer.id)
+    assign_trainer(barn.owner, newcomer, barn.trainer)
 
     changes = newcomer.pull_changes(revision)
     assert not changes["isSnapshot"]
@@ -49,7 +44,7 @@ def test_assignment_brings_the_other_clients_in_an_incremental_pull(barn, newcom
 @pytest.mark.parametrize(
     "end_assignment",
     [
-        pytest.param(lambda barn: assign_trainer(barn, barn.client, None), id="unassigned"),
+        pytest.param(lambda barn: assign_trainer(barn.owner, barn.client, None), id="unassigned"),
         pytest.param(lambda barn: post_decision(barn.owner, "remove", barn.trainer), id="removed"),
     ],
 )

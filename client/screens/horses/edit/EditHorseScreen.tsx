@@ -87,7 +87,10 @@ export function EditHorseScreen({ navigation, route }: ScreenProps<"EditHorse">)
 
 function TrainerField({ control }: { control: Control<HorseValues> }): ReactNode {
   const { field } = useController({ control, name: "assignedTrainerId" });
-  const options = [...useTrainerOptions(), NO_TRAINER_OPTION];
+  const trainerOptions = useTrainerOptions(({ offersTraining }) =>
+    offersTraining ? undefined : "Offers only lessons, so no training days can be booked",
+  );
+  const options = [...trainerOptions, NO_TRAINER_OPTION];
   return (
     <RowGroup>
       <PickerRow

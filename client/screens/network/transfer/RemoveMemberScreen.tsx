@@ -26,6 +26,7 @@ import { AffectedItemSection } from "@/screens/network/transfer/AffectedItemSect
 import { ConflictSection } from "@/screens/network/transfer/ConflictSection";
 import { listRemovalEffects } from "@/screens/network/transfer/effects";
 import { EffectSection } from "@/screens/network/transfer/EffectSection";
+import { planRemoval } from "@/screens/network/transfer/removal-plan";
 import { useTransfer } from "@/screens/network/transfer/useTransfer";
 import { removeMember } from "@/services/api/members";
 import type { ScreenProps } from "@/types/routes";
@@ -61,17 +62,21 @@ function RemovalForm({ member }: { member: Profile }): ReactNode {
   const replacementOptions = useTrainerOptions().filter(({ value }) => value !== member.id);
   const replacement = findById(records.profiles, transfer.counterpartId);
   const upcomingItems = listUpcomingItems(records, member, context);
+  const removal = { records, member, upcomingItems };
+  const { transferredItems, cancelledItems } = planRemoval(removal, replacement);
 
   function submitRemoval(): void {
-    const outcome = replacement ? `go to ${replacement.displayName}` : "be cancelled";
-    const consequence =
-      upcomingItems.length > 0
-        ? `${summarizeItems(upcomingItems)} will ${outcome}.`
-        : "They have nothing booked.";
+    const sentences = [
+      transferredItems.length > 0 &&
+        `${summarizeItems(transferredItems)} will go to ${replacement?.displayName}.`,
+      cancelledItems.length > 0 && `${summarizeItems(cancelledItems)} will be cancelled.`,
+      upcomingItems.length === 0 && "They have nothing booked.",
+      "This can’t be undone.",
+    ];
     transfer.run({
       confirmation: {
         title: `Remove ${member.displayName}?`,
-        message: `${consequence} This can’t be undone.`,
+        message: sentences.filter(Boolean).join(" "),
         confirmLabel: "Remove",
         cancelLabel: "Keep",
       },
@@ -113,13 +118,10 @@ function RemovalForm({ member }: { member: Profile }): ReactNode {
           title={`${getFirstName(replacement.displayName)} isn’t available`}
           message="These are outside their hours or what they offer. They’re handed over all the same."
           tone="warning"
-          items={listUnavailableItems(upcomingItems, replacement.id, context)}
+          items={listUnavailableItems(transferredItems, replacement.id, context)}
         />
       )}
-      <EffectSection
-        title="What will happen"
-        effects={listRemovalEffects({ records, member, upcomingItems }, replacement)}
-      />
+      <EffectSection title="What will happen" effects={listRemovalEffects(removal, replacement)} />
     </Screen>
   );
 }

@@ -1,23 +1,17 @@
-import type { AgendaItem } from "@/lib/bookings/agenda";
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMemberHorses, listMembers } from "@/lib/core/selectors";
 import { formatCount, formatList } from "@/lib/core/text";
 import { listTrainerClients } from "@/lib/memberships/roster";
 import { isTrainer } from "@/lib/permissions";
+import { planRemoval, type Transfer } from "@/screens/network/transfer/removal-plan";
+import type { HorseRecord } from "@/types/api.generated";
 
 /** One effect of a link or a removal, for the barn to read before it confirms. */
 export interface TransferEffect {
   subject: "bookings" | "cancellations" | "history" | "horses" | "people" | "hours" | "access";
   title: string;
   description: string;
-}
-
-interface Transfer {
-  records: BarnRecords;
-  /** The profile that is removed or merged. */
-  member: Profile;
-  upcomingItems: AgendaItem[];
 }
 
 /** Lists the other members of the same role, face-to-face ones first. */
@@ -29,14 +23,13 @@ export function listLinkCandidates(records: BarnRecords, profile: Profile): Prof
   ];
 }
 
-export function listLinkEffects(transfer: Transfer): TransferEffect[] {
-  const { records, member, upcomingItems } = transfer;
+export function listLinkEffects({ records, member, upcomingItems }: Transfer): TransferEffect[] {
   return [
     ...buildEffect("bookings", "Upcoming bookings", summarizeItems(upcomingItems)),
     ...buildEffect("history", "History", "Past and cancelled bookings"),
-    ...buildEffect("horses", "Horses", formatHorseNames(transfer)),
+    ...buildEffect("horses", "Horses", formatHorseNames(listMemberHorses(records, member.id))),
     ...buildEffect("people", "Trainer", findAssignedTrainer(records, member.id)?.displayName),
-    ...buildEffect("people", "Clients", formatClientCount(transfer)),
+    ...buildEffect("people", "Clients", formatClientCount(listTrainerClients(records, member.id))),
     ...buildEffect(
       "hours",
       "Availability",
@@ -54,19 +47,30 @@ export function listRemovalEffects(
   transfer: Transfer,
   replacement: Profile | undefined,
 ): TransferEffect[] {
-  const { member, upcomingItems } = transfer;
-  const horseNames = isTrainer(member) && formatHorseNames(transfer);
-  const outcome = replacement ? `go to ${replacement.displayName}` : "lose their trainer";
+  const plan = planRemoval(transfer, replacement);
+  const name = replacement?.displayName;
+  const unassignedNames = formatList(plan.unassignedClients.map(({ displayName }) => displayName));
   return [
-    ...(replacement
-      ? buildEffect("bookings", `Bookings ${outcome}`, summarizeItems(upcomingItems))
-      : buildEffect("cancellations", "Bookings are cancelled", summarizeItems(upcomingItems))),
-    ...buildEffect("people", `Clients ${outcome}`, formatClientCount(transfer)),
-    ...buildEffect("horses", `Horses ${outcome}`, horseNames),
+    ...buildEffect("bookings", `Bookings go to ${name}`, summarizeItems(plan.transferredItems)),
+    ...buildEffect(
+      "cancellations",
+      replacement ? "Their own horses’ days are cancelled" : "Bookings are cancelled",
+      summarizeItems(plan.cancelledItems),
+    ),
+    ...buildEffect("people", `Clients go to ${name}`, formatClientCount(plan.transferredClients)),
+    ...buildEffect(
+      "people",
+      "Clients lose their trainer",
+      replacement && unassignedNames
+        ? `${unassignedNames}: they have no horse, and ${name} offers only training`
+        : formatClientCount(plan.unassignedClients),
+    ),
+    ...buildEffect("horses", `Horses go to ${name}`, formatHorseNames(plan.transferredHorses)),
+    ...buildEffect("horses", "Horses lose their trainer", formatHorseNames(plan.unassignedHorses)),
     ...buildEffect(
       "access",
       "Their access ends",
-      member.accountId !== null && "The barn’s schedule leaves their phone",
+      transfer.member.accountId !== null && "The barn’s schedule leaves their phone",
     ),
     ...buildEffect("history", "Your History stays", "Past bookings keep their name"),
   ];
@@ -81,11 +85,10 @@ function buildEffect(
   return description ? [{ subject, title, description }] : [];
 }
 
-function formatHorseNames({ records, member }: Transfer): string {
-  return formatList(listMemberHorses(records, member.id).map(({ name }) => name));
+function formatHorseNames(horses: HorseRecord[]): string {
+  return formatList(horses.map(({ name }) => name));
 }
 
-function formatClientCount({ records, member }: Transfer): string {
-  const clientCount = listTrainerClients(records, member.id).length;
-  return clientCount > 0 ? formatCount(clientCount, "client") : "";
+function formatClientCount(clients: Profile[]): string {
+  return clients.length > 0 ? formatCount(clients.length, "client") : "";
 }
