@@ -5,6 +5,7 @@ import { SearchField } from "@/components/forms/SearchField";
 import { OpenGateScene } from "@/components/illustrations/OpenGateScene";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { TabScreen } from "@/components/layout/TabScreen";
+import { CardCell } from "@/components/lists/CardCell";
 import { Section } from "@/components/lists/Section";
 import { MembershipRequestCard } from "@/components/membership/MembershipRequestCard";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
@@ -17,8 +18,8 @@ import { listPendingProfiles, searchProfiles } from "@/lib/memberships/roster";
 import { isBarnProfile } from "@/lib/permissions";
 import { BarnOverviewCard } from "@/screens/network/barn/BarnOverviewCard";
 import { HorsesCard } from "@/screens/network/barn/HorsesCard";
+import { MemberRow } from "@/screens/network/MemberRow";
 import { EmptyRoster } from "@/screens/network/roster/EmptyRoster";
-import { MemberCell } from "@/screens/network/roster/MemberCell";
 import {
   ROSTER_ROLES,
   RosterHeading,
@@ -104,7 +105,9 @@ function Roster(): ReactNode {
         item.type === "heading" ? (
           <RosterHeading role={item.id} memberCount={item.memberCount} />
         ) : (
-          <MemberCell member={item.member} index={item.index} memberCount={item.memberCount} />
+          <CardCell index={item.index} rowCount={item.memberCount}>
+            <MemberRow member={item.member} />
+          </CardCell>
         )
       }
       ItemSeparatorComponent={null}

@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
+import { CardCell } from "@/components/lists/CardCell";
 import { NoteCard } from "@/components/messages/NoteCard";
 import { useRecords } from "@/hooks/useProfileSession";
 import { getProfileName } from "@/lib/core/selectors";
 import { listTrainerClients } from "@/lib/memberships/roster";
-import { MemberCell } from "@/screens/network/roster/MemberCell";
+import { MemberRow } from "@/screens/network/MemberRow";
 import type { ScreenProps } from "@/types/routes";
 
 export function TrainerClientsScreen({ route }: ScreenProps<"TrainerClients">): ReactNode {
@@ -19,7 +20,9 @@ export function TrainerClientsScreen({ route }: ScreenProps<"TrainerClients">): 
         data={clients}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <MemberCell member={item} index={index} memberCount={clients.length} />
+          <CardCell index={index} rowCount={clients.length}>
+            <MemberRow member={item} />
+          </CardCell>
         )}
         ItemSeparatorComponent={null}
         ListEmptyComponent={<NoteCard message="No clients yet." />}

@@ -1,29 +1,9 @@
 // The printed form of the Board: a table with a section for each of its columns.
-import { LIGHT_THEME } from "@/constants/theme";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { escapeHtml, renderPage, renderTable } from "@/services/printed-page";
 import type { BoardColumn } from "@/screens/home/board/model/columns";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
 import { formatDate, formatInterval } from "@/services/locale";
-
-const { colors } = LIGHT_THEME;
-
-const STYLESHEET = `
-  @page { margin: 8mm; }
-  body { margin: 8mm; font: 10.5pt/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
-  header { padding-bottom: 8pt; border-bottom: 2pt solid ${colors.primary}; }
-  header p { margin: 0; font-size: 12pt; font-weight: 700; color: ${colors.primary}; }
-  h1 { margin: 0; font-size: 22pt; }
-  h2 { margin: 18pt 0 2pt; font-size: 13pt; break-after: avoid; }
-  table { width: 100%; table-layout: fixed; border-collapse: collapse; }
-  thead, tbody { break-inside: avoid; border-bottom: 0.75pt solid ${colors.disabledText}; }
-  th, td { padding: 5pt 8pt 5pt 0; text-align: left; vertical-align: top; }
-  tr + tr td { padding-top: 0; }
-  th { font-size: 8pt; letter-spacing: 0.06em; text-transform: uppercase; color: ${colors.secondaryText}; }
-  th:first-child { width: 21%; }
-  tr:first-child td:first-child { font-weight: 700; }
-  .notice { font-weight: 700; color: ${colors.warning}; }
-  footer { margin-top: 18pt; font-size: 8.5pt; color: ${colors.secondaryText}; }
-`;
 
 const COLUMN_HEADINGS = ["Time", "What", "Client", "Horse", "Trainer", "Where"];
 
@@ -46,30 +26,18 @@ export function renderDaySheet({
     .filter(({ entries }) => entries.length > 0)
     .map((column) => renderSection(column, unsentIds));
   const title = `${formatDate(date, "longWeekday")}, ${formatDate(date, "monthDayYear")}`;
-  return `<!DOCTYPE html>
-<html>
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${escapeHtml(title)}</title>
-    <style>${STYLESHEET}</style>
-  </head>
-  <body>
-    <header><p>${escapeHtml(barnName)}</p><h1>${escapeHtml(title)}</h1></header>
-    ${isBarnClosed ? '<h2 class="notice">The barn is closed this day.</h2>' : ""}
-    ${sections.join("") || "<p>Nothing is booked for this day.</p>"}
-    <footer>Plans can change. Tackboard has the latest.</footer>
-  </body>
-</html>`;
+  const closureHtml = isBarnClosed ? '<h2 class="notice">The barn is closed this day.</h2>' : "";
+  return renderPage({
+    barnName,
+    title,
+    bodyHtml: closureHtml + (sections.join("") || "<p>Nothing is booked for this day.</p>"),
+    footer: "Plans can change. Tackboard has the latest.",
+  });
 }
 
 function renderSection({ title, entries }: BoardColumn, unsentIds: ReadonlySet<string>): string {
-  const headings = COLUMN_HEADINGS.map((heading) => `<th>${heading}</th>`);
-  return `<h2>${escapeHtml(title)}</h2>
-    <table>
-      <thead><tr>${headings.join("")}</tr></thead>
-      ${entries.map((entry) => renderEntry(entry, listNotices(entry, unsentIds))).join("")}
-    </table>`;
+  const bodiesHtml = entries.map((entry) => renderEntry(entry, listNotices(entry, unsentIds)));
+  return renderTable(title, COLUMN_HEADINGS, bodiesHtml);
 }
 
 function listNotices(entry: BoardEntry, unsentIds: ReadonlySet<string>): string[] {
@@ -108,8 +76,4 @@ function renderNoticeCells(notice: string): string {
 
 function renderCell(text: string | null | undefined, rowSpan: number): string {
   return `<td rowspan="${rowSpan}">${escapeHtml(text ?? "")}</td>`;
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

@@ -4,19 +4,17 @@ import { Box } from "@/components/base/Box";
 import { Card } from "@/components/base/Card";
 import { Divider } from "@/components/base/Divider";
 import { LIGHT_THEME } from "@/constants/theme";
-import type { Profile } from "@/lib/core/records";
-import { MemberRow } from "@/screens/network/MemberRow";
 
-interface MemberCellProps {
-  member: Profile;
+interface CardCellProps {
   index: number;
-  memberCount: number;
+  rowCount: number;
+  children: ReactNode;
 }
 
 /** One row of a virtualized list, drawn so that consecutive rows form one card. */
-export function MemberCell({ member, index, memberCount }: MemberCellProps): ReactNode {
+export function CardCell({ index, rowCount, children }: CardCellProps): ReactNode {
   const isFirst = index === 0;
-  const isLast = index === memberCount - 1;
+  const isLast = index === rowCount - 1;
   const { spacing } = LIGHT_THEME;
   return (
     <Box
@@ -35,7 +33,7 @@ export function MemberCell({ member, index, memberCount }: MemberCellProps): Rea
         bottom={isLast ? spacing.s : -spacing.l}
       />
       {!isFirst && <Divider />}
-      <MemberRow member={member} />
+      {children}
     </Box>
   );
 }

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+
+import { Card } from "@/components/base/Card";
+import { Text } from "@/components/base/Text";
+import type { Tone } from "@/constants/theme";
+
+interface StatisticTileProps {
+  tone: Tone;
+  count: number;
+  label: string;
+  /** Ends what a screen reader says, such as "today". */
+  period: string;
+}
+
+export function StatisticTile({ tone, count, label, period }: StatisticTileProps): ReactNode {
+  return (
+    <Card
+      accessible
+      aria-label={`${count} ${label.toLowerCase()} ${period}`}
+      flex={1}
+      padding="m"
+      borderTopWidth={4}
+      borderTopColor={tone}
+    >
+      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        {count}
+      </Text>
+      <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
