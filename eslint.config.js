@@ -26,6 +26,7 @@ const LIB_SUBJECTS = [
   "bookings",
   "group-classes",
   "horses",
+  "credits",
   "notifications",
   "sync",
 ];

@@ -23,6 +23,15 @@ export function joinParagraphs(...paragraphs: (string | false | undefined)[]): s
   return paragraphs.filter(Boolean).join("\n\n");
 }
 
+/** Gives "3 lessons · 1 no-show"; a line breaks only between two counts. */
+export function formatNonZeroCounts(...counts: Parameters<typeof formatCount>[]): string {
+  return joinDetails(
+    ...counts.map(
+      ([count, ...nouns]) => count > 0 && preventLineBreaks(formatCount(count, ...nouns)),
+    ),
+  );
+}
+
 export function getFirstName(name: string): string {
   return name.split(" ")[0] ?? name;
 }

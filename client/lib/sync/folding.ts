@@ -3,6 +3,8 @@
 import { listInvalidIds } from "@/lib/bookings/stored-conflicts";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
+import { isMissed } from "@/lib/credits/allocation";
+import { isUsingPackages } from "@/lib/credits/balances";
 import {
   applyEditsToCreation,
   canApplyToCreation,
@@ -31,7 +33,7 @@ export function foldIntoQueue(
 ): QueueItem[] {
   const { mutation } = item;
   return (
-    foldCancellation(queue, mutation) ??
+    foldCancellation(queue, mutation, previewQueue) ??
     foldScheduleEdit(queue, mutation, previewQueue) ??
     foldRecordChange(queue, mutation, previewQueue) ?? [
       ...omitOverwrittenEdit(queue, mutation),
@@ -41,7 +43,11 @@ export function foldIntoQueue(
 }
 
 /** Removes unattempted bookings and classes from their creations; the others are still cancelled. */
-function foldCancellation(queue: QueueItem[], mutation: Mutation): QueueItem[] | undefined {
+function foldCancellation(
+  queue: QueueItem[],
+  mutation: Mutation,
+  previewQueue: PreviewQueue,
+): QueueItem[] | undefined {
   if (mutation.type !== "cancelBookings") return undefined;
   // Only the server can decide a conditional cancellation, and a late one must be stored.
   if (mutation.payload.onlyIfInvalid || mutation.payload.isLate) return undefined;
@@ -51,6 +57,8 @@ function foldCancellation(queue: QueueItem[], mutation: Mutation): QueueItem[] |
       isUnattemptedCreation(item) && namesAnyId(item, cancelledIds) && !hasDependents(queue, item),
   );
   if (creations.length === 0) return undefined;
+  if (mayEarnMakeUp(previewQueue([...queue, buildQueueItem(mutation)]), cancelledIds))
+    return undefined;
 
   const foldedQueue = queue.flatMap((item) => {
     if (!creations.includes(item)) return [item];
@@ -63,6 +71,17 @@ function foldCancellation(queue: QueueItem[], mutation: Mutation): QueueItem[] |
     groupClassIds: groupClassIds.filter((id) => !createdIds.has(id)),
   });
   return [...foldedQueue, ...buildItemsUnlessEmpty(remainder)];
+}
+
+/** A make-up exists only while its cancelled booking does. A trainer's phone has no tuitions. */
+function mayEarnMakeUp(records: BarnRecords, cancelledIds: Set<string | null>): boolean {
+  const cancelledBookings = records.bookings.filter(
+    ({ id, groupClassId }) => cancelledIds.has(id) || cancelledIds.has(groupClassId),
+  );
+  return (
+    isUsingPackages(records) &&
+    cancelledBookings.some((booking) => booking.seriesId !== null && isMissed(booking))
+  );
 }
 
 /** An edit of several bookings or classes is atomic, so it folds only if all are unattempted. */

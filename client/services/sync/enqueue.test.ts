@@ -1,5 +1,6 @@
 import type { BarnRecords } from "@/lib/core/records";
 import { buildBooking, buildGroupClass, buildPullResponse, buildRecords } from "@/testing/builders";
+import { buildTuition } from "@/testing/credit-builders";
 import { TUESDAY, WEDNESDAY } from "@/testing/dates";
 import {
   buildNewLesson,
@@ -220,4 +221,14 @@ test("a booking whose direct request failed is not rewritten", async () => {
     { mutation: buildCreation(LESSON) },
     { mutation: buildMove(LESSON.id) },
   ]);
+});
+
+test("the cancellation of an unsent weekly lesson is sent if it can earn a make-up", async () => {
+  const creation = buildCreation({ ...LESSON, seriesId: "weekly", repeatWeeks: 1 });
+
+  const mutations = await enqueueOffline([creation, buildCancellation(LESSON.id)], {
+    tuitions: [buildTuition()],
+  });
+
+  expect(mutations.map(({ type }) => type)).toEqual(["createBookings", "cancelBookings"]);
 });

@@ -1,0 +1,142 @@
+import { hasEnded } from "@/lib/bookings/agenda";
+import { convertToBarnTime } from "@/lib/core/barn-time";
+import { sortByKey } from "@/lib/core/collections";
+import { getMonthStart, shiftDate } from "@/lib/core/dates";
+import type {
+  CreditBooking,
+  CreditRecords,
+  Ledger,
+  LedgerLine,
+  MakeUp,
+  PackageCredit,
+  Prepayment,
+} from "@/lib/credits/ledger";
+import type { TuitionRecord } from "@/types/api.generated";
+
+const NO_END_DATE = "9999-12-31";
+
+interface Credits extends Pick<Ledger, "packages" | "makeUps"> {
+  tuitions: TuitionRecord[];
+}
+
+/** Derives what covers each of one client's bookings. The order of the records has no effect. */
+export function allocateCredits(records: CreditRecords): Ledger {
+  const bookings = sortByKey(
+    records.bookings.filter(({ conflictCode }) => conflictCode === null),
+    ({ date, start, id }) => `${date} ${start ?? ""} ${id}`,
+  );
+  const tuitions = sortByExpiry(records.tuitions);
+  const packages = sortByExpiry(records.packages).map((record): PackageCredit => ({
+    ...record,
+    bookings: [],
+  }));
+  const makeUps = listEarnedMakeUps(bookings, tuitions, records.timeZone);
+  const credits = { tuitions, packages, makeUps };
+  const lines = bookings.map((booking) =>
+    isCounted(booking) ? coverBooking(booking, credits) : buildUncountedLine(booking, credits),
+  );
+  return { records, lines, packages, makeUps };
+}
+
+function isCounted({ state, isLateCancellation, isWaived }: CreditBooking): boolean {
+  return !isWaived && (state === "booked" || isLateCancellation);
+}
+
+function getEndDate({ endDate }: Prepayment): string {
+  return endDate ?? NO_END_DATE;
+}
+
+function sortByExpiry<T extends Prepayment>(prepayments: T[]): T[] {
+  return sortByKey(prepayments, (item) => `${getEndDate(item)} ${item.startDate} ${item.id}`);
+}
+
+function isValidFor(prepayment: Prepayment, { kind, date }: CreditBooking): boolean {
+  return prepayment.kind === kind && prepayment.startDate <= date && date <= getEndDate(prepayment);
+}
+
+/** A booking that was moved past the tuition's last day stays covered, since it was paid for. */
+function findTuition(tuitions: TuitionRecord[], booking: CreditBooking): TuitionRecord | undefined {
+  const { seriesId, kind, date, originalDate } = booking;
+  if (seriesId === null) return undefined;
+  const earliestDate = originalDate !== null && originalDate < date ? originalDate : date;
+  return tuitions.find(
+    (tuition) =>
+      tuition.kind === kind && tuition.startDate <= date && earliestDate <= getEndDate(tuition),
+  );
+}
+
+/** True for a cancellation that is owed back if tuition covered it, subject to the monthly limit. */
+export function isMissed(booking: CreditBooking): boolean {
+  const { cancellationCause, isLateCancellation, isWaived } = booking;
+  return (
+    (cancellationCause === "barn" || cancellationCause === "rider") &&
+    !isLateCancellation &&
+    !isWaived
+  );
+}
+
+function getCancellationMs({ cancelledAt, date }: CreditBooking): number {
+  return Date.parse(cancelledAt ?? date);
+}
+
+/** Applies the monthly limit in the order of cancelling, so that no later one revokes a make-up. */
+function listEarnedMakeUps(
+  bookings: CreditBooking[],
+  tuitions: TuitionRecord[],
+  timeZone: string,
+): MakeUp[] {
+  const missedBookings = bookings
+    .filter(isMissed)
+    .sort((first, second) => getCancellationMs(first) - getCancellationMs(second));
+  const riderMakeUpCounts = new Map<string, number>();
+  const makeUps: MakeUp[] = [];
+  for (const missedBooking of missedBookings) {
+    const tuition = findTuition(tuitions, missedBooking);
+    if (!tuition) continue;
+    if (missedBooking.cancellationCause === "rider") {
+      const monthKey = `${missedBooking.kind} ${getMonthStart(missedBooking.date)}`;
+      const earnedCount = riderMakeUpCounts.get(monthKey) ?? 0;
+      if (earnedCount >= tuition.makeUpsPerMonth) continue;
+      riderMakeUpCounts.set(monthKey, earnedCount + 1);
+    }
+    const validFrom = convertToBarnTime(getCancellationMs(missedBooking), timeZone);
+    const endDate = shiftDate(missedBooking.date, tuition.makeUpDays);
+    makeUps.push({ missedBooking, validFrom, endDate, booking: null });
+  }
+  return sortByKey(makeUps, ({ endDate }) => endDate);
+}
+
+/** Adds `booking` to the credit in `credits` that covers it, if any. */
+function coverBooking(booking: CreditBooking, credits: Credits): LedgerLine {
+  if (findTuition(credits.tuitions, booking)) return { booking, result: "tuition" };
+  const makeUp = credits.makeUps.find((candidate) => canUseMakeUp(candidate, booking));
+  const credit = credits.packages.find(
+    (candidate) =>
+      candidate.bookings.length < candidate.bookingCount && isValidFor(candidate, booking),
+  );
+  if (makeUp && (!credit || makeUp.endDate <= getEndDate(credit))) {
+    makeUp.booking = booking;
+    return { booking, result: "makeUpUsed", makeUp };
+  }
+  if (!credit) return { booking, result: "toBill" };
+  credit.bookings.push(booking);
+  const remainingCount = credit.bookingCount - credit.bookings.length;
+  return { booking, result: "package", credit, remainingCount };
+}
+
+function canUseMakeUp(makeUp: MakeUp, booking: CreditBooking): boolean {
+  return (
+    makeUp.booking === null &&
+    makeUp.missedBooking.kind === booking.kind &&
+    booking.date <= makeUp.endDate &&
+    !hasEnded(booking, makeUp.validFrom)
+  );
+}
+
+function buildUncountedLine(booking: CreditBooking, { tuitions, makeUps }: Credits): LedgerLine {
+  if (booking.isWaived) return { booking, result: "waived" };
+  const makeUp = makeUps.find(({ missedBooking }) => missedBooking === booking);
+  if (makeUp) return { booking, result: "makeUpEarned", makeUp };
+  const isOverLimit = isMissed(booking) && findTuition(tuitions, booking) !== undefined;
+  return { booking, result: isOverLimit ? "overMakeUpLimit" : "notCounted" };
+}
