@@ -13,30 +13,18 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useIsBackfilling, useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";
 import { buildHistoryCsv } from "@/lib/bookings/csv";
-import {
-  type HistoryFilter,
-  listFilterHorses,
-  type MonthTotals,
-  type NamedHorse,
-} from "@/lib/bookings/history";
+import { type HistoryFilter, listFilterHorses, type NamedHorse } from "@/lib/bookings/history";
 import { findById } from "@/lib/core/collections";
 import {
+  type HistoryPage,
   loadBookedHorses,
   loadBooking,
   loadClassSeats,
   loadHistory,
-  loadMonthTotals,
+  loadHistoryPage,
   prepareHistoryQuery,
 } from "@/services/database/history";
 import type { BookingRecord } from "@/types/api.generated";
-
-const PAGE_SIZE = 50;
-
-interface HistoryPage {
-  bookings: BookingRecord[];
-  /** Complete for the months whose newest booking is on this page. */
-  monthTotals: MonthTotals[];
-}
 
 export function useHistory(
   filter: HistoryFilter,
@@ -47,18 +35,14 @@ export function useHistory(
 
   async function loadPage({ pageParam }: { pageParam?: BookingRecord }): Promise<HistoryPage> {
     const query = await prepareHistoryQuery(database, store.getState(), filter, now);
-    const bookings = await loadHistory(database, query, { after: pageParam, limit: PAGE_SIZE });
-    const oldestDate = bookings.at(-1)?.date;
-    const pageQuery = { ...query, endDate: pageParam?.date ?? query.endDate };
-    const monthTotals = oldestDate ? await loadMonthTotals(database, pageQuery, oldestDate) : [];
-    return { bookings, monthTotals };
+    return loadHistoryPage(database, query, pageParam);
   }
 
   const history = useInfiniteQuery({
     queryKey: ["replica", profileId, "history", filter],
     queryFn: loadPage,
     initialPageParam: undefined,
-    getNextPageParam: ({ bookings }) => bookings[PAGE_SIZE - 1],
+    getNextPageParam: ({ cursor }) => cursor,
     placeholderData: keepPreviousData,
   });
   // A booking enters the history at its end time, without a change to the replica.

@@ -6,13 +6,14 @@ import {
   resolvePeriod,
 } from "@/lib/bookings/history";
 import type { BarnTime } from "@/lib/core/barn-time";
-import { clampDate, type DateRange, getMonthStart } from "@/lib/core/dates";
+import { clampDate, type DateRange, getMonthStart, shiftDate } from "@/lib/core/dates";
 import { listScheduleIds } from "@/lib/sync/queue";
 import type { Database, SqlValue } from "@/services/database/database";
 import { applyQueue, type StoredProfileState } from "@/stores/profile-store";
 import type { BookingRecord } from "@/types/api.generated";
 
 const NO_LIMIT = -1;
+const PAGE_SIZE = 50;
 
 // ?1 is the profile id. The bookings in the JSON array ?2 replace or add to the stored ones, so
 // that filters, order and totals treat an unsent change like a confirmed one.
@@ -73,6 +74,30 @@ export function loadHistory(
       limit,
     ],
   );
+}
+
+export interface HistoryPage {
+  bookings: BookingRecord[];
+  /** Complete for the months whose newest booking is on this page. */
+  monthTotals: MonthTotals[];
+  /** The `after` of the next page; undefined on the last one. */
+  cursor: BookingRecord | undefined;
+}
+
+export async function loadHistoryPage(
+  database: Database,
+  query: HistoryQuery,
+  after: BookingRecord | undefined,
+): Promise<HistoryPage> {
+  const bookings = await loadHistory(database, query, { after, limit: PAGE_SIZE });
+  const oldestDate = bookings.at(-1)?.date;
+  // An earlier page has counted the month of `after`.
+  const endDate = after ? shiftDate(getMonthStart(after.date), -1) : query.endDate;
+  const monthTotals =
+    oldestDate && oldestDate <= endDate
+      ? await loadMonthTotals(database, { ...query, endDate }, oldestDate)
+      : [];
+  return { bookings, monthTotals, cursor: bookings[PAGE_SIZE - 1] };
 }
 
 /** Counts what matches `query` in each month back to that of `oldestDate`. */
@@ -148,7 +173,7 @@ export function loadBookedHorses(database: Database, profileId: string): Promise
 }
 
 /** Loads the bookings that the queue creates or changes, as they are with the queue applied. */
-async function loadQueuedBookings(
+export async function loadQueuedBookings(
   database: Database,
   state: StoredProfileState,
 ): Promise<BookingRecord[]> {

@@ -9,6 +9,15 @@ function addRecordFields(collection: keyof BarnRecords, defaults: Record<string,
           WHERE collection = '${collection}'`;
 }
 
+/**
+ * The index `bookings_by_client` stores this expression, and a query that repeats it reads a long
+ * history ten times faster. Once released, other fields need a new index.
+ */
+export const CREDIT_FIELDS_SQL = `json_extract(data, '$.id', '$.kind', '$.state',
+  '$.trainerProfileId', '$.groupClassId', '$.seriesId', '$.date', '$.start', '$.end',
+  '$.attendance', '$.isWaived', '$.conflictCode', '$.cancelledAt', '$.cancellationCause',
+  '$.isLateCancellation', '$.originalDate')`;
+
 // The index of a statement is the `user_version` that it upgrades. A released statement never
 // changes: append a new one.
 export const MIGRATIONS = [
@@ -62,4 +71,7 @@ export const MIGRATIONS = [
   addRecordFields("groupClasses", { originalDate: null }),
   addRecordFields("bookings", { isWaived: false }),
   addRecordFields("barn", { usesPackages: false }),
+  `CREATE INDEX bookings_by_client
+   ON records (profile_id, data ->> 'clientProfileId', date, ${CREDIT_FIELDS_SQL})
+   WHERE collection = 'bookings'`,
 ];

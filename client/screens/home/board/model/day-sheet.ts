@@ -1,9 +1,9 @@
 // The printed form of the Board: a table with a section for each of its columns.
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
-import { escapeHtml, renderPage, renderTable } from "@/services/printed-page";
 import type { BoardColumn } from "@/screens/home/board/model/columns";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
 import { formatDate, formatInterval } from "@/services/locale";
+import { escapeHtml, renderPage, renderTable } from "@/services/printed-page";
 
 const COLUMN_HEADINGS = ["Time", "What", "Client", "Horse", "Trainer", "Where"];
 
