@@ -6,6 +6,7 @@ from tackboard.availability.defaults import create_default_availability
 from tackboard.barns.categories import resolve_categories
 from tackboard.barns.join_codes import generate_join_code
 from tackboard.barns.schemas import CreateBarnRequest, SaveBarnPayload
+from tackboard.barns.search import build_search_text
 from tackboard.core.clock import get_current_instant
 from tackboard.core.errors import ApiError
 from tackboard.credentials import require_email
@@ -60,6 +61,7 @@ def insert_barn(transaction: Transaction, account: Account, request: CreateBarnR
         )
     )
     barn.categories = resolve_categories(write, request.category_ids, request.new_category_names)
+    barn.search_text = build_search_text(barn)
     create_default_availability(write)
     return barn
 
@@ -70,6 +72,7 @@ def save_barn(write: ProfileWrite, payload: SaveBarnPayload) -> None:
     edit_row(write, write.barn, payload.model_dump(exclude=CATEGORY_FIELDS))
     if CATEGORY_FIELDS & payload.model_fields_set:
         edit_categories(write, payload)
+    write.barn.search_text = build_search_text(write.barn)
     write.actor.display_name = write.barn.name
     # A new time zone can make a past date current again, and phones lack its busy records.
     resync_rows(write, Booking, Booking.date >= write.barn_time.date, Booking.date < previous_date)

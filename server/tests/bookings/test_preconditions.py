@@ -1,9 +1,10 @@
+from functools import partial
 from uuid import UUID
 
 import pytest
 
 from tackboard.models import Assignment, Category, Profile
-from tests.support.dates import MONDAY, START_INSTANT
+from tests.support.dates import MONDAY, START_INSTANT, TUESDAY
 from tests.support.factories import build_lesson, create_barn
 from tests.support.profile_client import generate_id
 from tests.support.rows import store_horse, update_row
@@ -144,7 +145,9 @@ def test_lesson_takes_a_category_that_the_barn_can_use(barn, get_category_id):
     assert record["categoryId"] == category_id
 
 
-@pytest.mark.parametrize("change_booking", [cancel_bookings, move_booking])
+@pytest.mark.parametrize(
+    "change_booking", [cancel_bookings, partial(move_booking, date=TUESDAY)], ids=["cancel", "move"]
+)
 def test_trainer_is_only_a_client_of_their_horses_day_with_another_trainer(barn, change_booking):
     horse_owner = barn.add_trainer()
     training_day = build_training_day(barn, store_horse(barn, horse_owner), date=MONDAY)
