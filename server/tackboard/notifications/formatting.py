@@ -7,6 +7,7 @@ from datetime import date, time
 from babel import Locale, UnknownLocaleError
 from babel.dates import format_skeleton, format_time
 
+from tackboard.core.clock import get_current_instant
 from tackboard.models import Account
 from tackboard.notifications.markup import BodyPart, parse_body
 
@@ -44,7 +45,8 @@ def format_part(part: BodyPart, reader_format: ReaderFormat) -> str:
             return part.value
         case "date":
             day = date.fromisoformat(part.value)
-            return format_skeleton("MMMEd", day, locale=reader_format.locale)
+            skeleton = "MMMEd" if day.year == get_current_instant().year else "yMMMEd"
+            return format_skeleton(skeleton, day, locale=reader_format.locale)
         case "time":
             # `time` cannot hold an end of 24:00.
             clock_time = time.fromisoformat(part.value.replace("24:", "00:"))

@@ -48,6 +48,12 @@ def test_pulled_body_has_the_default_format(barn):
     assert list_notification_bodies(barn.client) == ["On Tue, Jan 12 at 4:00 PM."]
 
 
+def test_date_in_another_year_names_the_year(barn):
+    notify_profile(barn, barn.client, embed_date(TOMORROW.replace(year=2028)))
+
+    assert list_notification_bodies(barn.client) == ["Wed, Jan 12, 2028"]
+
+
 def test_pulled_parts_leave_the_format_to_the_phone(barn):
     notify_profile(barn, barn.client, BODY)
 

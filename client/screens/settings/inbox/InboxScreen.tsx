@@ -76,7 +76,13 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactNode {
           data={notifications}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => renderNotification(item, index)}
-          ListHeaderComponent={hasNotices ? <DeletedProfileBanners /> : null}
+          ListHeaderComponent={
+            hasNotices ? (
+              <Box paddingBottom="m">
+                <DeletedProfileBanners />
+              </Box>
+            ) : null
+          }
           refreshControl={refreshControl}
         />
       ) : (
