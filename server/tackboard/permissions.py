@@ -17,6 +17,7 @@ ArgumentsT = TypeVarTuple("ArgumentsT")
 # Unlike a pending profile, one in these states loses the barn's WebSocket and photos.
 EXCLUDED_STATES: tuple[ProfileState, ...] = ("removed", "rejected")
 
+IS_STAFF_CONDITION = Profile.role != "client"
 IS_TRAINER_CONDITION = Profile.role == "trainer"
 
 

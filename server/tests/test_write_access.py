@@ -45,6 +45,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
         "POST /join-code",
         "POST /memberships/owner-trainer",
         "POST /memberships/riders",
+        "POST /memberships/riders/batch",
         "POST /memberships/{profile_id}/approve",
         "POST /memberships/{profile_id}/link",
         "POST /memberships/{profile_id}/reject",
@@ -67,6 +68,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
     ("owner", "client"): [
         "deleteHorse",
         "deleteHorseRestPeriod",
+        "saveContactDetails",
         "saveHorse",
         "saveHorseRestPeriod",
         "saveProfile",

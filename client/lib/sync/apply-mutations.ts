@@ -15,7 +15,12 @@ import {
   updateRecords,
 } from "@/lib/sync/list-edits";
 import { savePackage, saveTuition, waiveBooking } from "@/lib/sync/package-changes";
-import { assignClientTrainer, saveBarn, saveProfile } from "@/lib/sync/profile-changes";
+import {
+  assignClientTrainer,
+  saveBarn,
+  saveContactDetails,
+  saveProfile,
+} from "@/lib/sync/profile-changes";
 import {
   keepScheduleProblems,
   assignBookingHorse,
@@ -158,6 +163,8 @@ function computeChanges(
       return saveBarn(context, payload);
     case "saveProfile":
       return saveProfile(context, payload);
+    case "saveContactDetails":
+      return saveContactDetails(context, payload);
     case "assignClientTrainer":
       return assignClientTrainer(context, payload);
   }

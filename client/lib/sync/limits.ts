@@ -47,6 +47,7 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     case "moveBookings":
     case "saveBarn":
     case "saveBarnHours":
+    case "saveContactDetails":
     case "saveHorse":
     case "saveHorseLimit":
     case "saveHorseLimitOverride":

@@ -234,6 +234,8 @@ export function describeMutation(
       return { title: "Change the barn’s listing", subtitle: payload.name };
     case "saveProfile":
       return { title: "Change a profile", subtitle: payload.displayName };
+    case "saveContactDetails":
+      return { title: "Change contact details", subtitle: getName(payload.profileId) };
     case "assignClientTrainer":
       return describeTrainerChange(getName(payload.clientProfileId), payload.trainerProfileId);
   }

@@ -2,10 +2,12 @@
 import { sortByName } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { isTrainer } from "@/lib/permissions";
-import { type MutationContext, updateRecords } from "@/lib/sync/list-edits";
+import { getContactValues } from "@/lib/profiles/contacts";
+import { type MutationContext, saveRecord, updateRecords } from "@/lib/sync/list-edits";
 import type {
   AssignClientTrainerPayload,
   SaveBarnPayload,
+  SaveContactDetailsPayload,
   SaveProfilePayload,
 } from "@/types/api.generated";
 
@@ -37,6 +39,32 @@ export function saveProfile(
       records.profiles,
       (profile) => profile.id === payload.id && (isTrainer(profile) ? payload : editWithoutOffers),
     ),
+  };
+}
+
+export function saveContactDetails(
+  { records, metadata }: MutationContext,
+  { profileId, ...edit }: SaveContactDetailsPayload,
+): Partial<BarnRecords> {
+  const { phone, emergencyContacts, safetyNote } = {
+    ...getContactValues(records, profileId),
+    ...edit,
+  };
+  const details = {
+    profileId,
+    phone,
+    safetyNote,
+    emergencyContacts: emergencyContacts.map((contact) => ({
+      name: "",
+      relationship: "",
+      ...contact,
+    })),
+  };
+  return {
+    contactDetails: saveRecord(records.contactDetails, "profileId", details, {
+      ...metadata,
+      ...details,
+    }),
   };
 }
 

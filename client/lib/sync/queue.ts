@@ -146,6 +146,7 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
     case "leaveWaitlist":
     case "saveBarn":
     case "saveBarnHours":
+    case "saveContactDetails":
     case "saveHorse":
     case "saveHorseLimit":
     case "saveHorseLimitOverride":

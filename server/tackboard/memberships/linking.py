@@ -8,6 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.roster import list_seats, remove_waitlist_entries, resync_waitlist_entries
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
+from tackboard.contacts.service import merge_contact_details
 from tackboard.core.errors import InvalidFieldError
 from tackboard.memberships.decisions import admit_applicant
 from tackboard.memberships.notifications import (
@@ -90,6 +91,11 @@ def link_profiles(write: ProfileWrite, *, new_profile_id: UUID, old_profile_id: 
         )
     if old_profile.account_id == write.actor.account_id:
         require_holder(write.actor, write.delegate_account_id)
+    if new_profile.account_id is None and old_profile.account_id is not None:
+        raise InvalidFieldError(
+            "linkedFromProfileId",
+            f"profile {old_profile.id} has an account and {new_profile.id} has none; swap the ids",
+        )
     require_state(old_profile, *MEMBER_STATES)
     if not new_profile.is_member:
         admit_applicant(write, new_profile)
@@ -119,6 +125,7 @@ def move_records(write: ProfileWrite, old_profile: Profile, new_profile: Profile
     rows_to_check = list_rows_to_check(write, old_profile, new_profile)
     copy_assignment(write, old_profile, new_profile)
     copy_hours_and_limit(write, old_profile, new_profile)
+    merge_contact_details(write, old_profile, new_profile)
     delete_replaced_overrides(write, old_profile, new_profile)
     for model, columns in REASSIGNED_COLUMNS.items():
         for column in columns:
@@ -143,6 +150,10 @@ def list_rows_to_check(
 
 
 def copy_assignment(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
+    """A trainer that the barn has given `new_profile` is the more recent choice, and stays."""
+    new_assignment = find_assignment(write, new_profile)
+    if new_assignment is not None and not new_assignment.is_deleted:
+        return
     assignment = find_assignment(write, old_profile)
     if assignment is not None and not assignment.is_deleted:
         set_client_trainer(write, new_profile, assignment.trainer_profile_id)

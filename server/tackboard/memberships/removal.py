@@ -14,6 +14,7 @@ from tackboard.bookings.series_records import (
     remove_template_horses,
 )
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
+from tackboard.contacts.service import erase_contact_details
 from tackboard.core.errors import ApiError, InvalidFieldError
 from tackboard.horses.problem_codes import update_horse_problem_codes
 from tackboard.memberships.notifications import (
@@ -127,7 +128,8 @@ def transfer_trainer_records(write: ProfileWrite, trainer: Profile, replacement:
 
 
 def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
-    """Cancel the upcoming bookings of `profile`, and drop its waitlists, assignments and hours."""
+    """Cancel the upcoming bookings of `profile`, and drop the records only a member has."""
+    erase_contact_details(write, profile)
     remove_waitlist_entries(
         write, list_rows(write, WaitlistEntry, WaitlistEntry.client_profile_id == profile.id)
     )

@@ -14,7 +14,15 @@ from tackboard.credentials import (
     authenticate_account,
     lock_account,
 )
-from tackboard.memberships import account_deletion, decisions, linking, removal, schemas, sign_up
+from tackboard.memberships import (
+    account_deletion,
+    decisions,
+    linking,
+    removal,
+    riders,
+    schemas,
+    sign_up,
+)
 from tackboard.models import Barn
 from tackboard.permissions import can_manage_barn, require_holder, require_permission
 from tackboard.profiles.schemas import NewProfile, ProfileRecord
@@ -110,9 +118,22 @@ def add_rider(
     credentials: ProfileCredentialsDependency,
     request: schemas.NewRider,
 ) -> ProfileRecord:
-    """Add a client who has no phone, and so no account and no trial."""
+    """Add a client who does not use the app, and so has no account and no trial."""
     with open_profile_write(collaborators, credentials) as write:
-        return ProfileRecord.model_validate(sign_up.add_rider(write, request))
+        [profile] = riders.add_riders(write, [request])
+        return ProfileRecord.model_validate(profile)
+
+
+@router.post("/memberships/riders/batch", status_code=201, responses=WRITE_ERRORS)
+def add_riders(
+    collaborators: CollaboratorsDependency,
+    credentials: ProfileCredentialsDependency,
+    request: schemas.NewRiders,
+) -> list[ProfileRecord]:
+    """Add all of the riders or none."""
+    with open_profile_write(collaborators, credentials) as write:
+        profiles = riders.add_riders(write, request.riders)
+        return [ProfileRecord.model_validate(profile) for profile in profiles]
 
 
 @router.post("/memberships/owner-trainer", status_code=201, responses=WRITE_ERRORS)

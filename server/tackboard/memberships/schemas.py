@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from tackboard.barns.join_codes import JOIN_CODE_LENGTH
+from tackboard.contacts.schemas import Phone
 from tackboard.core.codes import normalize_code
 from tackboard.core.schemas import PRINTABLE, Name, RequestModel
 from tackboard.profiles.schemas import NewProfile
@@ -33,6 +34,11 @@ class NewRider(RequestModel):
     id: UUID
     display_name: Name
     trainer_profile_id: UUID | None = None
+    phone: Phone = ""
+
+
+class NewRiders(RequestModel):
+    riders: list[NewRider] = Field(min_length=1, max_length=500)
 
 
 class ApprovalRequest(RequestModel):

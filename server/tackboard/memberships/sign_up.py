@@ -17,7 +17,7 @@ from tackboard.memberships.notifications import (
     MEMBERSHIP_REQUESTED,
     notify_of_membership,
 )
-from tackboard.memberships.schemas import JoinRequest, MembershipRequest, NewApplicant, NewRider
+from tackboard.memberships.schemas import JoinRequest, MembershipRequest, NewApplicant
 from tackboard.models import Account, Barn, Profile
 from tackboard.models.delegates import PROFILE_ACCESS
 from tackboard.models.profiles import MEMBER_STATES
@@ -28,7 +28,6 @@ from tackboard.permissions import (
     require_holder,
     require_permission,
 )
-from tackboard.profiles.assignments import set_client_trainer
 from tackboard.profiles.schemas import NewProfile
 from tackboard.profiles.service import set_name_and_offers
 from tackboard.transactions.rows import find_row, list_rows
@@ -120,22 +119,6 @@ def add_applicant(write: BarnWrite, request: NewApplicant, account: Account) -> 
     else:
         notify_of_membership(write, applicant, MEMBERSHIP_REQUESTED)
     return applicant
-
-
-def add_rider(write: ProfileWrite, request: NewRider) -> Profile:
-    require_permission(can_manage_barn, write.actor)
-    if profile := find_row(write, Profile, request.id):
-        return require_same_account(profile, None)
-    rider = Profile(
-        id=request.id,
-        role="client",
-        display_name=request.display_name,
-        state="active",
-        face_to_face=True,
-    )
-    insert_profile(write, rider)
-    set_client_trainer(write, rider, request.trainer_profile_id)
-    return rider
 
 
 def add_owner_trainer(write: ProfileWrite, request: NewProfile) -> Profile:

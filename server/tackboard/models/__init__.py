@@ -16,6 +16,7 @@ from tackboard.models.availability import (
 from tackboard.models.barns import Barn, Category
 from tackboard.models.bookings import Booking
 from tackboard.models.busy_times import MirroredBusyTime
+from tackboard.models.contacts import ContactDetails
 from tackboard.models.delegates import Delegate, Invitation
 from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
@@ -34,6 +35,7 @@ __all__ = [
     "BarnHours",
     "Booking",
     "Category",
+    "ContactDetails",
     "Delegate",
     "GroupClass",
     "Horse",
@@ -63,6 +65,7 @@ SyncedRow = (
     Assignment
     | BarnHours
     | Booking
+    | ContactDetails
     | GroupClass
     | Horse
     | HorseLimit

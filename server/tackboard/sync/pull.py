@@ -27,6 +27,7 @@ from tackboard.booking_rules.rules import MAX_STAFF_DAYS_BACK
 from tackboard.bookings.records import list_changed_bookings, list_current_bookings
 from tackboard.bookings.schemas import BookingRecord, BusyBookingRecord
 from tackboard.busy_times.schemas import MirroredBusyRecord
+from tackboard.contacts.reachability import list_email_reachability
 from tackboard.core.clock import convert_to_barn_time, get_current_instant
 from tackboard.core.schemas import ResponseModel
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
@@ -35,11 +36,18 @@ from tackboard.models.base import BarnRow, is_tombstone
 from tackboard.models.notifications import OWN_MEMBERSHIP_TYPES
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.packages.schemas import PackageRecord, TuitionRecord
+from tackboard.permissions import is_staff
 from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord
 from tackboard.series.schemas import SeriesRecord
 from tackboard.sync.schemas import PullResponse
 from tackboard.sync.tables import LAST_DATE_COLUMNS, list_changed_models
-from tackboard.sync.visibility import Viewer, build_booking_view, build_profile_view, can_see_row
+from tackboard.sync.visibility import (
+    Viewer,
+    build_booking_view,
+    build_contact_view,
+    build_profile_view,
+    can_see_row,
+)
 
 # A phone that is further behind than this takes a snapshot.
 MAX_REVISION_GAP = 2000
@@ -91,6 +99,7 @@ def pull_changes(
         add_availability(pull)
         add_members(pull)
         add_schedule(pull)
+        add_contacts(pull)
         add_notifications(pull)
     return response
 
@@ -174,6 +183,20 @@ def list_bookings(pull: Pull) -> list[BookingRecord]:
     if models.Booking in pull.changed_models:
         return list_changed_bookings(viewer.session, viewer.barn.id, pull.since)
     return []
+
+
+def add_contacts(pull: Pull) -> None:
+    response = pull.response
+    for details in list_changed_rows(pull, models.ContactDetails):
+        if view := build_contact_view(pull.viewer, details):
+            response.contact_details.append(view)
+        else:
+            add_removed_id(pull, details.id)
+    # Accounts have no revision, so reachability is derived again with each changed booking.
+    profile_ids = {profile.id for profile in response.profiles}
+    profile_ids |= {booking.client_profile_id for booking in response.bookings}
+    if profile_ids and is_staff(pull.viewer.profile):
+        response.email_reachability = list_email_reachability(pull.viewer.session, profile_ids)
 
 
 def add_notifications(pull: Pull) -> None:

@@ -16,9 +16,7 @@ from tackboard.sync.replaced_edits import notify_replaced_authors
 from tackboard.sync.schemas import Mutation, MutationResult, PushResponse, SupersededFields
 from tackboard.transactions.edit_log import EditLog
 from tackboard.transactions.edits import SupersededError
-from tackboard.transactions.writes import ProfileWrite
-
-MIN_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
+from tackboard.transactions.writes import MIN_UPDATED_AT, ProfileWrite
 
 logger = logging.getLogger(__name__)
 

@@ -8,14 +8,15 @@ from pydantic.alias_generators import to_snake
 
 from tackboard.bookings.descriptions import describe_rows
 from tackboard.bookings.recipients import sort_by_start
-from tackboard.models import Booking, GroupClass, Horse, HorseRestPeriod, Profile
+from tackboard.models import Booking, ContactDetails, GroupClass, Horse, HorseRestPeriod, Profile
 from tackboard.notifications.markup import attribute_text, mention_profile
 from tackboard.notifications.service import Message, send_messages
-from tackboard.sync.field_descriptions import describe_stored_values
+from tackboard.sync.field_descriptions import describe_stored_values, get_unit_label
 from tackboard.transactions.edit_log import Collision
 from tackboard.transactions.rows import get_row, list_rows
 from tackboard.transactions.writes import ProfileWrite
 
+MESSAGE_TITLE = "Your edit was replaced"
 # A whole week of hours with its two other settings. Only a batch of rows can exceed it.
 MAX_QUOTE_COUNT = 9
 # Any other record without a name is described with the words of its model's name.
@@ -50,6 +51,10 @@ def find_current_profile(write: ProfileWrite, profile_id: UUID) -> Profile | Non
 
 
 def build_message(write: ProfileWrite, author: Profile, collisions: Sequence[Collision]) -> Message:
+    if isinstance(details := collisions[0].row, ContactDetails):
+        return build_contact_message(
+            write, author, get_row(write, Profile, details.profile_id), collisions
+        )
     quotes = list(dict.fromkeys(describe_stored_values(write, item) for item in collisions))
     if len(quotes) > MAX_QUOTE_COUNT:
         quotes[MAX_QUOTE_COUNT:] = [f"and {len(quotes) - MAX_QUOTE_COUNT} more"]
@@ -65,7 +70,20 @@ def build_message(write: ProfileWrite, author: Profile, collisions: Sequence[Col
         f"{mention_profile(write.actor)} changed {description} before seeing your edit. "
         f"You had set {values}"
     )
-    return Message(author, "editReplaced", "Your edit was replaced", body, subject)
+    return Message(author, "editReplaced", MESSAGE_TITLE, body, subject)
+
+
+def build_contact_message(
+    write: ProfileWrite, author: Profile, member: Profile, collisions: Sequence[Collision]
+) -> Message:
+    """Quote no value, because a message and its email would outlive the member's removal."""
+    owner = "your" if member is author else f"{mention_profile(member)}’s"
+    labels = " and the ".join(get_unit_label(collision.unit) for collision in collisions)
+    body = (
+        f"{mention_profile(write.actor)} changed {owner} contact details before seeing your edit. "
+        f"Check the {labels}."
+    )
+    return Message(author, "editReplaced", MESSAGE_TITLE, body, member)
 
 
 def describe_subject(

@@ -13,6 +13,8 @@ from tackboard.bookings.schemas import (
     BusyBookingRecord,
     LessonHorseBusyBookingRecord,
 )
+from tackboard.contacts.mutations import SaveContactDetailsMutation
+from tackboard.contacts.schemas import ContactDetailsRecord, EmailReachabilityRecord
 from tackboard.core.conflicts import BookingConflict
 from tackboard.core.errors import ErrorCode, OptionalRefusalReason
 from tackboard.core.schemas import RequestModel, ResponseModel
@@ -37,6 +39,7 @@ Mutation = Annotated[
     | PackageMutation
     | ProfileMutation
     | SaveBarnMutation
+    | SaveContactDetailsMutation
     | UpdateSeriesMutation,
     Field(discriminator="type"),
     WrapValidator(omit_type_from_error_paths),
@@ -93,6 +96,8 @@ class PullResponse(ResponseModel):
     trainer_defaults: availability.TrainerDefaultsRecord | None = None
     profiles: list[ProfileRecord | ProfileSummary] = []
     assignments: list[AssignmentRecord] = []
+    contact_details: list[ContactDetailsRecord] = []
+    email_reachability: list[EmailReachabilityRecord] = []
     categories: list[CategoryRecord] = []
     trainer_hours: list[availability.TrainerHoursRecord] = []
     hours_exceptions: list[availability.HoursExceptionRecord] = []

@@ -14,8 +14,10 @@ from tackboard.bookings.schemas import (
     BusyBookingRecord,
     LessonHorseBusyBookingRecord,
 )
+from tackboard.contacts.schemas import ContactDetailsRecord
 from tackboard.models.base import BarnRow
 from tackboard.permissions import (
+    IS_STAFF_CONDITION,
     can_manage_profile,
     can_see_booking,
     can_see_horse,
@@ -57,6 +59,10 @@ class Viewer:
             self.load_ids(models.Assignment, is_own & ~models.Assignment.is_deleted)
         )
 
+    @cached_property
+    def staff_ids(self) -> set[UUID]:
+        return self.load_ids(models.Profile, IS_STAFF_CONDITION)
+
     def load_ids(self, model: type[BarnRow], condition: ColumnElement[bool]) -> set[UUID]:
         query = select(model.id).where(model.barn_id == self.barn.id, condition)
         return set(self.session.scalars(query))
@@ -71,6 +77,19 @@ def build_profile_view(
         return None
     if profile.is_member or profile.state == "removed":
         return ProfileSummary.model_validate(profile)
+    return None
+
+
+def build_contact_view(
+    viewer: Viewer, details: models.ContactDetails
+) -> ContactDetailsRecord | None:
+    if details.is_deleted:
+        return None
+    if can_see_row(viewer, details):
+        return ContactDetailsRecord.model_validate(details)
+    if details.profile_id in viewer.staff_ids:
+        record = ContactDetailsRecord.model_validate(details)
+        return record.model_copy(update={"emergency_contacts": [], "safety_note": ""})
     return None
 
 
@@ -98,6 +117,11 @@ def can_see_row(viewer: Viewer, row: models.SyncedRow) -> bool:
             return True
         case models.Profile():
             return can_manage_profile(profile, row.id)
+        case models.ContactDetails():
+            is_for_client = row.profile_id not in viewer.staff_ids
+            return can_manage_profile(profile, row.profile_id) or (
+                is_for_client and is_staff(profile)
+            )
         case models.Assignment():
             return is_staff(profile) or row.client_profile_id == profile.id
         case models.Horse():

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field, replace
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, update
@@ -20,6 +20,7 @@ from tackboard.transactions.edit_log import EditLog
 from tackboard.transactions.record_ids import check_ids_unused
 from tackboard.transactions.transaction import Transaction, open_transaction
 
+MIN_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
 LOCK_BARN_STATEMENT = (
     update(Barn)
     .where(Barn.id == bindparam("barn_id"))

@@ -12,6 +12,8 @@ SIDE_EFFECT_FIELDS = {
         "clientProfileId",
         "ownerProfileId",
         "perDay",
+        "phone",
+        "safetyNote",
         "slotMinutes",
         "trainerProfileId",
         "weekly",

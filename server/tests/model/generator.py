@@ -195,6 +195,11 @@ class PayloadGenerator:
             "assignClientTrainer": lambda: (
                 self.build_trainer() | {"clientProfileId": self.choose_profile_id("client")}
             ),
+            "saveContactDetails": lambda: {
+                "profileId": self.choose_profile_id(self.random.choice(["client", "trainer"])),
+                "phone": str(self.random.randrange(10**9, 10**10)),
+                "safetyNote": self.build_text(),
+            },
             "saveHorse": self.build_horse,
             "deleteHorse": lambda: {"horseId": self.choose_id("horses")},
             "assignHorseTrainer": lambda: (

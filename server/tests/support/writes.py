@@ -10,6 +10,7 @@ from operator import getitem
 
 from tests.support import payloads
 from tests.support.accounts import EMAIL, request_code
+from tests.support.contacts import DETAILS
 from tests.support.dates import FRIDAY, MONDAY, PAID_UNTIL
 from tests.support.delegates import add_delegate, create_invitation
 from tests.support.factories import build_lesson
@@ -55,6 +56,7 @@ def prepare_barn_writes(barn):
     trainer = {"trainerProfileId": barn.trainer.id}
     applicant = {"profile_id": add_applicant(barn).id}
     profile = {"displayName": "Ava Hill", "offersLessons": True, "offersTraining": True}
+    rider = trainer | {"id": generate_id(), "displayName": "Ava Hill", "phone": "555-0142"}
     return saves | {
         "saveBarn": build_listing(
             categoryIds=[category_id], description="Two arenas", locale="Ohio", websiteUrl="a.com"
@@ -97,7 +99,8 @@ def prepare_barn_writes(barn):
         "POST /sync": {"mutations": []},
         "POST /bookings": {"bookings": [new_lesson]},
         "POST /join-code": {},
-        "POST /memberships/riders": trainer | {"id": generate_id(), "displayName": "Ava Hill"},
+        "POST /memberships/riders": rider,
+        "POST /memberships/riders/batch": {"riders": [rider]},
         "POST /memberships/owner-trainer": profile | {"id": generate_id()},
         "POST /memberships/{profile_id}/approve": applicant | trainer,
         "POST /memberships/{profile_id}/reject": applicant,
@@ -130,6 +133,7 @@ def build_saves(barn):
         "saveVenueBlock": payloads.build_venue_block(barn),
         "savePackage": payloads.build_package(barn),
         "saveTuition": payloads.build_tuition(barn),
+        "saveContactDetails": DETAILS | {"profileId": barn.client.id},
         "saveHorse": horse,
         "saveHorseRestPeriod": payloads.build_rest_period(horse),
     }

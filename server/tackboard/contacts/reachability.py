@@ -1,0 +1,36 @@
+"""Which members get their messages by email, so that staff can call the others."""
+
+from collections.abc import Collection
+from uuid import UUID, uuid5
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
+
+from tackboard.contacts.schemas import EmailReachabilityRecord
+from tackboard.models import Account
+from tackboard.models.delegates import PROFILE_ACCESS
+
+REACHABLE_IDS_QUERY = (
+    select(PROFILE_ACCESS.c.profile_id)
+    .join(Account, Account.id == PROFILE_ACCESS.c.account_id)
+    .where(
+        PROFILE_ACCESS.c.profile_id.in_(bindparam("profile_ids")),
+        Account.email.is_not(None),
+        Account.email_notifications_enabled,
+    )
+)
+
+
+def list_email_reachability(
+    session: Session, profile_ids: Collection[UUID]
+) -> list[EmailReachabilityRecord]:
+    reachable_ids = set(session.scalars(REACHABLE_IDS_QUERY, {"profile_ids": list(profile_ids)}))
+    return [
+        EmailReachabilityRecord(
+            # A phone keys all of its records by id, so this cannot be the profile's own.
+            id=uuid5(profile_id, "emailReachability"),
+            profile_id=profile_id,
+            is_reachable=profile_id in reachable_ids,
+        )
+        for profile_id in sorted(profile_ids)
+    ]
