@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, select, union_all
+from sqlalchemy import ForeignKey, UniqueConstraint, false, select, union_all
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tackboard.models.base import Base
@@ -38,8 +38,10 @@ class Invitation(Base):
     )
 
 
+# Filtered outside the union, because PostgreSQL uses no index to join a branch that has a WHERE.
+ALL_GRANTS = union_all(
+    select(Delegate.profile_id, Delegate.account_id, Delegate.is_revoked),
+    select(Profile.id, Profile.account_id, false()),
+).subquery()
 # Each pair of a profile and an account that may act as it: its holder, or a delegate.
-PROFILE_ACCESS = union_all(
-    select(Profile.id.label("profile_id"), Profile.account_id),
-    select(Delegate.profile_id, Delegate.account_id).where(~Delegate.is_revoked),
-).subquery("profile_access")
+PROFILE_ACCESS = select(ALL_GRANTS).where(~ALL_GRANTS.c.is_revoked).subquery("profile_access")

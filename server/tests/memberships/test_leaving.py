@@ -1,5 +1,6 @@
 """Leaving a barn, and deleting one."""
 
+from tests.support.delegates import add_delegate
 from tests.support.factories import build_lesson, create_barn
 from tests.support.memberships import add_profile_to_account, post_decision
 from tests.support.records import apply_mutation, pull_values
@@ -44,6 +45,18 @@ def test_deleting_a_barn_keeps_the_owners_account_and_other_profiles(api, barn):
     [account_profile] = barn.owner.request("GET", "/profiles").json()
     assert account_profile["profile"]["id"] == other_profile.id
     assert get_error(barn.client.request("GET", "/sync")) == (410, "profile_deleted")
+
+
+def test_deleting_a_barn_tells_its_members_and_every_delegate(barn):
+    readers = [barn.client, add_delegate(barn.client), add_delegate(barn.owner, "ann@example.com")]
+
+    barn.owner.request("DELETE", f"/barns/{barn.id}").raise_for_status()
+
+    assert [len(reader.request("GET", "/account/notices").json()) for reader in readers] == [
+        1,
+        1,
+        1,
+    ]
 
 
 def test_deleting_another_barn_returns_404(api, barn):
