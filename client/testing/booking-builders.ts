@@ -50,8 +50,21 @@ export function buildDayAway(date: string): HoursExceptionRecord {
 /** Bookings of the weekly series "series". Each one's id is its date. */
 export function buildSeries(dates: string[], overrides: Partial<BookingRecord> = {}) {
   return dates.map((date) =>
-    buildBooking({ id: date, date, seriesId: "series", repeatWeeks: 1, ...overrides }),
+    buildBooking({
+      id: date,
+      date,
+      originalDate: date,
+      seriesId: "series",
+      repeatWeeks: 1,
+      ...overrides,
+    }),
   );
+}
+
+/** Returns `overrides` with the series of its occurrences, which have no end date. */
+export function addOpenEndedSeries(overrides: Partial<BarnRecords>): Partial<BarnRecords> {
+  const { series } = buildRecords(overrides);
+  return { ...overrides, series: series.map((record) => ({ ...record, state: "openEnded" })) };
 }
 
 /** Another client's lesson with Sarah on TUESDAY from 10:00 to 11:00. */

@@ -1,6 +1,7 @@
 // Records of the test barn. Ids are readable words: "owner", "sarah", "emma", "arena", "jumping".
 import { type BarnRecords, buildEmptyRecords } from "@/lib/core/records";
 import { addMissingRecords } from "@/lib/sync/list-edits";
+import { storeSeries } from "@/lib/sync/series-changes";
 import { generateId } from "@/services/ids";
 import { getInstantInDays, TUESDAY } from "@/testing/dates";
 import type {
@@ -170,7 +171,7 @@ export function buildRecords(overrides: Partial<BarnRecords> = {}): BarnRecords 
     buildProfile({ id: "sarah", role: "trainer", displayName: "Sarah Cole" }),
     buildProfile({ id: "emma", displayName: "Emma Ward" }),
   ];
-  return {
+  const records: BarnRecords = {
     ...buildEmptyRecords(buildBarn()),
     barnHours: {
       ...buildMetadata(),
@@ -186,6 +187,13 @@ export function buildRecords(overrides: Partial<BarnRecords> = {}): BarnRecords 
     ...overrides,
     // Unlike the other lists, `profiles` adds to the standard ones, replacing those with the same id.
     profiles: addMissingRecords(addedProfiles, standardProfiles),
+  };
+  if (overrides.series) return records;
+  // By default, each `seriesId` has the fixed-term series that its occurrences would create.
+  const context = { records, metadata: buildMetadata(), profileId: "owner" };
+  return {
+    ...records,
+    series: storeSeries(context, [...records.groupClasses, ...records.bookings], []),
   };
 }
 

@@ -16,7 +16,14 @@ export const CLASS_DATES = [TUESDAY, NEXT_TUESDAY];
 /** Sarah's weekly class from 10:00 to 11:00 on CLASS_DATES. Each class's id is its date. */
 export function buildClassSeries(overrides: Partial<GroupClassRecord> = {}) {
   return CLASS_DATES.map((date) =>
-    buildGroupClass({ id: date, date, seriesId: "classes", repeatWeeks: 1, ...overrides }),
+    buildGroupClass({
+      id: date,
+      date,
+      originalDate: date,
+      seriesId: "classes",
+      repeatWeeks: 1,
+      ...overrides,
+    }),
   );
 }
 
@@ -26,10 +33,11 @@ export function buildSeatSeries(clientProfileId: string, overrides: Partial<Book
     buildBooking({
       id: `${clientProfileId} ${date}`,
       date,
+      originalDate: date,
       clientProfileId,
       groupClassId: date,
       groupClassTitle: "Pony club",
-      seriesId: clientProfileId,
+      seriesId: `seats of ${clientProfileId}`,
       repeatWeeks: 1,
       ...overrides,
     }),

@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
+import { RepeatEndRows } from "@/components/booking/RepeatEndRows";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { SegmentedControl } from "@/components/buttons/SegmentedControl";
-import { DateRow } from "@/components/forms/DateRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { IconTile } from "@/components/images/IconTile";
 import { useBarnTime } from "@/hooks/useClock";
-import { getBookingWindow } from "@/lib/booking-rules/rules";
+import { useProfile } from "@/hooks/useProfileSession";
 import { REPEAT_LABELS } from "@/lib/bookings/descriptions";
-import { DEFAULT_REPEAT_WEEK_COUNT, type Repeat, type SkippedEntry } from "@/lib/bookings/series";
-import { clampDate, shiftDate } from "@/lib/core/dates";
+import { type Repeat, resolveNewPeriod } from "@/lib/bookings/repeat";
+import type { SkippedEntry } from "@/lib/bookings/series";
+import { isStaff } from "@/lib/permissions";
 
 const INTERVAL_OPTIONS = [
   { value: 1, label: REPEAT_LABELS[1] },
@@ -18,7 +19,7 @@ const INTERVAL_OPTIONS = [
 ] as const;
 
 interface RepeatRowsProps {
-  firstDate: string;
+  firstDates: string[];
   /** Null for no repeat. */
   repeat: Repeat | null;
   skipped: SkippedEntry[];
@@ -26,13 +27,9 @@ interface RepeatRowsProps {
 }
 
 /** One child of a `RowGroup`: the repeat switch, its settings and the dates that it skips. */
-export function RepeatRows({ firstDate, repeat, skipped, onChange }: RepeatRowsProps): ReactNode {
+export function RepeatRows({ firstDates, repeat, skipped, onChange }: RepeatRowsProps): ReactNode {
   const now = useBarnTime();
-  const bounds = { ...getBookingWindow({ now, isStaff: false }), startDate: firstDate };
-  const defaultRepeat: Repeat = {
-    repeatWeeks: 1,
-    untilDate: clampDate(shiftDate(firstDate, 7 * DEFAULT_REPEAT_WEEK_COUNT - 1), bounds),
-  };
+  const defaultRepeat: Repeat = { repeatWeeks: 1, isOpenEnded: isStaff(useProfile()) };
   return (
     <>
       <SwitchRow
@@ -50,11 +47,10 @@ export function RepeatRows({ firstDate, repeat, skipped, onChange }: RepeatRowsP
               onChange={(repeatWeeks) => onChange({ ...repeat, repeatWeeks })}
             />
           </Box>
-          <DateRow
-            title="Until"
-            date={clampDate(repeat.untilDate, bounds)}
-            bounds={bounds}
-            onChange={(untilDate) => onChange({ ...repeat, untilDate })}
+          <RepeatEndRows
+            isOpenEnded={repeat.isOpenEnded}
+            period={resolveNewPeriod(repeat, firstDates, now)}
+            onChange={(changes) => onChange({ ...repeat, ...changes })}
           />
           {skipped.length > 0 && (
             <Box padding="l" paddingTop="none">

@@ -1,4 +1,4 @@
-// Repeating bookings and classes. Each occurrence is its own record, and they share a `seriesId`.
+// Repeating bookings and classes. Each occurrence is its own record, whose `seriesId` names its series.
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import {
   type ConflictCode,
@@ -6,21 +6,24 @@ import {
   type RuleContext,
 } from "@/lib/booking-rules/rules";
 import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
-import { countDaysBetween, shiftDate } from "@/lib/core/dates";
+import {
+  countWeeksBetween,
+  getLastPatternDate,
+  getPatternDate,
+} from "@/lib/bookings/series-pattern";
+import { findById, groupByKey, sortByKey, sortChronologically } from "@/lib/core/collections";
+import { includesDate, shiftDate } from "@/lib/core/dates";
 import type { BarnRecords, Profile } from "@/lib/core/records";
-import { isStaffForBooking } from "@/lib/permissions";
-import type { BookingRecord, GroupClassRecord, NewBooking } from "@/types/api.generated";
+import { canSeeBooking, isStaffForBooking } from "@/lib/permissions";
+import type {
+  BookingRecord,
+  GroupClassRecord,
+  NewBooking,
+  NewGroupClass,
+  SeriesRecord,
+} from "@/types/api.generated";
 
 const ENDING_SERIES_DAY_COUNT = 21;
-export const DEFAULT_REPEAT_WEEK_COUNT = 12;
-
-export type RepeatWeeks = NonNullable<BookingRecord["repeatWeeks"]>;
-
-export interface Repeat {
-  repeatWeeks: RepeatWeeks;
-  untilDate: string;
-}
 
 export type SeriesScope = "single" | "following";
 
@@ -37,19 +40,6 @@ export interface Plan<Item> {
   context: RuleContext;
 }
 
-/** Lists `firstDate` and its repeats up to and including `repeat.untilDate`. */
-export function listRepeatDates(firstDate: string, repeat: Repeat | null): string[] {
-  if (!repeat) return [firstDate];
-  const stepDays = 7 * repeat.repeatWeeks;
-  const repeatCount = Math.max(
-    0,
-    Math.floor(countDaysBetween(firstDate, repeat.untilDate) / stepDays),
-  );
-  return Array.from({ length: repeatCount + 1 }, (_, index) =>
-    shiftDate(firstDate, index * stepDays),
-  );
-}
-
 /** Lists `occurrence` and, for the scope "following", the later booked ones of its series. */
 export function listOccurrencesInScope<T extends Occurrence>(
   candidates: readonly T[],
@@ -62,10 +52,9 @@ export function listOccurrencesInScope<T extends Occurrence>(
       other.seriesId === occurrence.seriesId &&
       other.id !== occurrence.id &&
       other.state === "booked" &&
-      other.date >= occurrence.date &&
-      getSeriesKey(other) === getSeriesKey(occurrence),
+      getPatternDate(other) >= getPatternDate(occurrence),
   );
-  return [occurrence, ...sortChronologically(laterOccurrences)];
+  return [occurrence, ...sortByKey(laterOccurrences, getPatternDate)];
 }
 
 export function hasFollowingOccurrences<T extends Occurrence>(
@@ -75,9 +64,24 @@ export function hasFollowingOccurrences<T extends Occurrence>(
   return listOccurrencesInScope(candidates, occurrence, "following").length > 1;
 }
 
-/** Includes the client, so that a change to one rider's seats never reaches another's. */
-function getSeriesKey(occurrence: Occurrence): string {
-  return `${occurrence.seriesId} ${"clientProfileId" in occurrence ? occurrence.clientProfileId : ""}`;
+export function isInOpenEndedSeries(records: BarnRecords, { seriesId }: Occurrence): boolean {
+  return findById(records.series, seriesId)?.state === "openEnded";
+}
+
+/** Returns the series that `viewer` can change from `occurrence` on, if any date follows it. */
+export function findEditableSeries(
+  { records, viewer }: { records: BarnRecords; viewer: Profile },
+  occurrence: Occurrence,
+): SeriesRecord | undefined {
+  const series = findById(records.series, occurrence.seriesId);
+  if (!series || !canSeeBooking(viewer, series)) return undefined;
+  const candidates =
+    series.kind === "class"
+      ? records.groupClasses.filter((other) => isStaffForBooking(viewer, other))
+      : records.bookings;
+  const hasLaterDates =
+    series.state === "openEnded" || hasFollowingOccurrences<Occurrence>(candidates, occurrence);
+  return hasLaterDates ? series : undefined;
 }
 
 /** Returns a copy of `context` whose schedule lacks the stored copies of `items`. */
@@ -123,14 +127,29 @@ export function planBookings<Booking extends NewBooking>(
   return planEntries(bookings, buildBookingEntry, context);
 }
 
-/** Lists the booked classes that follow the class of `seat` in that class's series. */
-export function listClassesAfterSeat(
+/** Compares weeks, so that a rider who comes every two weeks skips the classes between. */
+export function isSeatDue(
+  { nextDates, repeatWeeks }: SeriesRecord,
+  groupClass: NewGroupClass,
+): boolean {
+  return nextDates.some((date) => {
+    const weekCount = countWeeksBetween(date, getPatternDate(groupClass));
+    return weekCount >= 0 && weekCount % repeatWeeks === 0;
+  });
+}
+
+/** Lists the booked classes into which `seatSeries` can be extended. */
+export function listClassesAfterSeats(
   records: BarnRecords,
-  seat: BookingRecord,
+  seatSeries: SeriesRecord,
 ): GroupClassRecord[] {
-  const groupClass = findById(records.groupClasses, seat.groupClassId);
-  if (!groupClass) return [];
-  return listOccurrencesInScope(records.groupClasses, groupClass, "following").slice(1);
+  const groupClasses = records.groupClasses.filter(
+    ({ seriesId, state }) =>
+      seriesId !== null && seriesId === seatSeries.classSeriesId && state === "booked",
+  );
+  return sortChronologically(
+    groupClasses.filter((groupClass) => isSeatDue(seatSeries, groupClass)),
+  );
 }
 
 export interface EndingSeries {
@@ -139,34 +158,27 @@ export interface EndingSeries {
   lastOccurrence: Occurrence;
 }
 
-/** Lists the series in their last three weeks that `viewer` can extend. */
+/** Lists the fixed-term series in their last three weeks that `viewer` can extend. */
 export function listEndingSeries(
   records: BarnRecords,
   viewer: Profile,
   today: string,
 ): EndingSeries[] {
-  const ownClasses = records.groupClasses.filter((item) => isStaffForBooking(viewer, item));
-  const upcomingOccurrences = sortChronologically<Occurrence>(
-    [...records.bookings, ...ownClasses].filter(
-      ({ seriesId, date }) => seriesId !== null && date >= today,
+  const period = { startDate: today, endDate: shiftDate(today, ENDING_SERIES_DAY_COUNT - 1) };
+  const extendableSeries = records.series.filter(
+    (series) =>
+      series.state === "fixedTerm" &&
+      canSeeBooking(viewer, series) &&
+      includesDate(period, getLastPatternDate(series)) &&
+      (series.kind !== "seat" || listClassesAfterSeats(records, series).length > 0),
+  );
+  const seriesIds = new Set<string | null>(extendableSeries.map(({ id }) => id));
+  const occurrences = sortChronologically<Occurrence>(
+    [...records.bookings, ...records.groupClasses].filter(
+      ({ seriesId, state, date }) => seriesIds.has(seriesId) && state === "booked" && date >= today,
     ),
   );
-  return [...groupByKey(upcomingOccurrences, getSeriesKey).values()].flatMap((occurrences) => {
-    const lastOccurrence = occurrences.filter(({ state }) => state === "booked").at(-1);
-    // Cancelled dates count towards the end, so that a series which was stopped is not offered.
-    const finalOccurrence = occurrences.at(-1);
-    if (!lastOccurrence?.seriesId || !finalOccurrence) return [];
-    const isEnding = countDaysBetween(today, finalOccurrence.date) < ENDING_SERIES_DAY_COUNT;
-    return isEnding && !isSeatInFinalClass(records, finalOccurrence)
-      ? [{ seriesId: lastOccurrence.seriesId, lastOccurrence }]
-      : [];
-  });
-}
-
-function isSeatInFinalClass(records: BarnRecords, occurrence: Occurrence): boolean {
-  return (
-    "groupClassId" in occurrence &&
-    occurrence.groupClassId !== null &&
-    listClassesAfterSeat(records, occurrence).length === 0
+  return [...groupByKey(occurrences, ({ seriesId }) => seriesId ?? "")].flatMap(
+    ([seriesId, group]) => group.slice(-1).map((lastOccurrence) => ({ seriesId, lastOccurrence })),
   );
 }

@@ -13,7 +13,7 @@ import { buildBooking, buildGroupClass } from "@/testing/builders";
 import { buildClassRecords } from "@/testing/class-builders";
 import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 
-const REPEAT = { repeatWeeks: 1, untilDate: NEXT_TUESDAY } as const;
+const REPEAT = { repeatWeeks: 1, isOpenEnded: false, untilDate: NEXT_TUESDAY } as const;
 const EMMA = { clientProfileId: "emma", horseId: "clover" };
 const LEO = { clientProfileId: "leo", horseId: null };
 

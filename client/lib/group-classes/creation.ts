@@ -4,7 +4,8 @@ import { findNextFreeDate, listFreeSlots } from "@/lib/booking-rules/slots";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { getSlotMinutes } from "@/lib/bookings/forms/lesson";
 import { normalizeLocation, resolveLocation } from "@/lib/bookings/location";
-import { listRepeatDates, type Plan, planEntries, type Repeat } from "@/lib/bookings/series";
+import { listOccurrenceDrafts, type Repeat } from "@/lib/bookings/repeat";
+import { type Plan, planEntries } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
 import { countMinutesBetween, shiftTime } from "@/lib/core/dates";
 import { WHOLE_DAY } from "@/lib/core/intervals";
@@ -87,11 +88,10 @@ export function planClassCreation(
   riders: Rider[],
   context: RuleContext,
 ): CreationPlan {
-  const fields = { ...extractClassDetails(details), repeatWeeks: repeat?.repeatWeeks ?? null };
-  const drafts = listRepeatDates(details.date, repeat).map((date) => ({
+  const fields = extractClassDetails(details);
+  const drafts = listOccurrenceDrafts([details.date], repeat, context.now).map((draft) => ({
     ...fields,
-    id: date,
-    date,
+    ...draft,
   }));
   const classPlan = planEntries(drafts, buildGroupClassEntry, context);
   const seats = classPlan.accepted.flatMap((draft) =>

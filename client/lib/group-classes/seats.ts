@@ -6,6 +6,7 @@ import { listEntries, type Schedule, type ScheduleEntry } from "@/lib/booking-ru
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { listHorseChoices } from "@/lib/bookings/horse-choices";
 import {
+  isInOpenEndedSeries,
   listOccurrencesInScope,
   type Plan,
   planBookings,
@@ -23,7 +24,7 @@ export interface SeatPlan extends Omit<Plan<NewBooking>, "context"> {
 }
 
 export function buildSeat(groupClass: NewGroupClass, rider: Rider): NewBooking {
-  const { id, trainerProfileId, date, start, end, repeatWeeks } = groupClass;
+  const { id, trainerProfileId, date, start, end, repeatWeeks, isOpenEnded } = groupClass;
   return {
     ...rider,
     id: `${id} ${rider.clientProfileId}`,
@@ -34,6 +35,7 @@ export function buildSeat(groupClass: NewGroupClass, rider: Rider): NewBooking {
     start,
     end,
     repeatWeeks,
+    isOpenEnded,
   };
 }
 
@@ -97,9 +99,10 @@ export function planEnrollment(
 ): SeatPlan {
   const { records } = context;
   const repeatWeeks = scope === "following" ? groupClass.repeatWeeks : null;
+  const isOpenEnded = scope === "following" && isInOpenEndedSeries(records, groupClass);
   const seats = listOccurrencesInScope(records.groupClasses, groupClass, scope)
     .filter(({ id }) => !findSeat(records, id, rider.clientProfileId))
-    .map((occurrence) => ({ ...buildSeat(occurrence, rider), repeatWeeks }));
+    .map((occurrence) => ({ ...buildSeat(occurrence, rider), repeatWeeks, isOpenEnded }));
   return planPermittedSeats(seats, groupClass.trainerProfileId, context);
 }
 

@@ -10,7 +10,9 @@ import {
   canApplyToCreation,
   findDeletedId,
   findSavedRecord,
+  isOpenEndedCreation,
   listScheduleEdits,
+  listSeriesEdits,
   mergeIntoPayload,
   omitFromCreation,
 } from "@/lib/sync/payload-edits";
@@ -57,6 +59,8 @@ function foldCancellation(
       isUnattemptedCreation(item) && namesAnyId(item, cancelledIds) && !hasDependents(queue, item),
   );
   if (creations.length === 0) return undefined;
+  // The server would book an omitted last date of an open-ended series, and never learn of its end.
+  if (creations.some((item) => isOpenEndedCreation(item.mutation))) return undefined;
   if (mayEarnMakeUp(previewQueue([...queue, buildQueueItem(mutation)]), cancelledIds))
     return undefined;
 
@@ -90,7 +94,13 @@ function foldScheduleEdit(
   mutation: Mutation,
   previewQueue: PreviewQueue,
 ): QueueItem[] | undefined {
-  const edits = listScheduleEdits(mutation);
+  // A queued edit of a series changes occurrences that it does not name, and must stay earlier.
+  if (queue.some((item) => item.mutation.type === "updateSeries")) return undefined;
+  const isEditOfNewSeries =
+    mutation.type === "updateSeries" && !findById(previewQueue([]).series, mutation.payload.id);
+  const edits = isEditOfNewSeries
+    ? listSeriesEdits(mutation.payload, previewQueue([...queue, buildQueueItem(mutation)]))
+    : listScheduleEdits(mutation);
   if (edits.length === 0 || !edits.every(canApplyToCreation)) return undefined;
   const editedIds = new Set(edits.map(({ id }) => id));
   const creations = queue.filter((item) => namesAnyId(item, editedIds));

@@ -1,6 +1,9 @@
 // Reads and rewrites the payloads of the mutation types that can be folded.
+import { getPatternDate } from "@/lib/bookings/series-pattern";
+import { sortByKey } from "@/lib/core/collections";
+import type { BarnRecords } from "@/lib/core/records";
 import { updateRecords } from "@/lib/sync/list-edits";
-import type { NewBooking, NewGroupClass } from "@/types/api.generated";
+import type { NewBooking, NewGroupClass, UpdateSeriesPayload } from "@/types/api.generated";
 import type { Mutation } from "@/types/mutations";
 
 /** The fields that one mutation changes on one booking or class. */
@@ -13,6 +16,7 @@ interface ScheduleEdit {
 const CREATION_FIELDS: string[] = [
   "trainerProfileId",
   "date",
+  "originalDate",
   "start",
   "end",
   "venueId",
@@ -82,6 +86,28 @@ export function listScheduleEdits({ type, payload }: Mutation): ScheduleEdit[] {
   return [];
 }
 
+/** Expands an edit that covers every occurrence of its series; `editedRecords` include it. */
+export function listSeriesEdits(
+  { id, occurrenceId, ...fields }: UpdateSeriesPayload,
+  editedRecords: BarnRecords,
+): ScheduleEdit[] {
+  const occurrences = [...editedRecords.bookings, ...editedRecords.groupClasses].filter(
+    ({ seriesId }) => seriesId === id,
+  );
+  if (sortByKey(occurrences, getPatternDate)[0]?.id !== occurrenceId) return [];
+  return occurrences.map((occurrence) => ({
+    id: occurrence.id,
+    changes: Object.fromEntries(
+      Object.entries(occurrence).filter(([field]) => field in fields || field === "originalDate"),
+    ),
+  }));
+}
+
+export function isOpenEndedCreation({ type, payload }: Mutation): boolean {
+  if (type === "createBookings") return payload.bookings.some((item) => item.isOpenEnded);
+  return type === "createGroupClasses" && payload.groupClasses.some((item) => item.isOpenEnded);
+}
+
 export function canApplyToCreation({ changes }: ScheduleEdit): boolean {
   return Object.keys(changes).every((field) => CREATION_FIELDS.includes(field));
 }
@@ -95,9 +121,15 @@ export function mergeIntoPayload<T extends Mutation>(
 
 export function applyEditsToCreation(creation: Mutation, edits: ScheduleEdit[]): Mutation {
   const changesById = new Map(edits.map(({ id, changes }) => [id, changes]));
-  return rewriteCreatedRecords(creation, (records) =>
-    updateRecords(records, ({ id }) => changesById.get(id)),
-  );
+  return rewriteCreatedRecords(creation, (records) => {
+    // An edited occurrence keeps its date in the pattern, and goes last, as the first is the template.
+    const editedOccurrences = records.filter(({ id, seriesId }) => seriesId && changesById.has(id));
+    const orderedRecords = [
+      ...records.filter((record) => !editedOccurrences.includes(record)),
+      ...editedOccurrences.map((record) => ({ ...record, originalDate: getPatternDate(record) })),
+    ];
+    return updateRecords(orderedRecords, ({ id }) => changesById.get(id));
+  });
 }
 
 /** Also omits the seats of an omitted class. */
@@ -112,7 +144,9 @@ export function omitFromCreation(
 
 function rewriteCreatedRecords(
   creation: Mutation,
-  rewriteRecords: <T extends Pick<NewBooking, "id" | "groupClassId">>(records: T[]) => T[],
+  rewriteRecords: <T extends Pick<NewBooking, "id" | "groupClassId" | "seriesId" | "date">>(
+    records: T[],
+  ) => T[],
 ): Mutation {
   if (creation.type === "createBookings") {
     return mergeIntoPayload(creation, { bookings: rewriteRecords(creation.payload.bookings) });

@@ -7,7 +7,7 @@ import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { isStaffForBooking } from "@/lib/permissions";
 import { addMissingRecords, type MutationContext, updateRecords } from "@/lib/sync/list-edits";
-import { storeSeries } from "@/lib/sync/series-changes";
+import { endSeries, storeSeries } from "@/lib/sync/series-changes";
 import type {
   KeepScheduleProblemsPayload,
   AssignBookingHorsePayload,
@@ -225,6 +225,7 @@ export function cancelBookings(
   }
 
   return {
+    series: cause === "seriesEnd" && actor ? endSeries(records, actor, ids) : records.series,
     waitlistEntries: records.waitlistEntries.filter(({ groupClassId }) => !ids.has(groupClassId)),
     groupClasses: updateRecords(
       records.groupClasses,

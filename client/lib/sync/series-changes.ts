@@ -2,8 +2,9 @@
 import type { Occurrence } from "@/lib/bookings/series";
 import { getLatestDate, getPatternDate, listDatesAfter } from "@/lib/bookings/series-pattern";
 import { findById, groupByKey } from "@/lib/core/collections";
-import type { BarnRecords } from "@/lib/core/records";
-import { type MutationContext, removeRecord } from "@/lib/sync/list-edits";
+import type { BarnRecords, Profile } from "@/lib/core/records";
+import { canSeeBooking } from "@/lib/permissions";
+import { type MutationContext, removeRecord, updateRecords } from "@/lib/sync/list-edits";
 import type { NewBooking, SeriesRecord } from "@/types/api.generated";
 
 const EMPTY_TEMPLATE = {
@@ -81,4 +82,22 @@ export function storeSeries(
     ];
   }
   return result;
+}
+
+/** Ends the series of `occurrenceIds`, with those of a class's regular riders. */
+export function endSeries(
+  records: BarnRecords,
+  actor: Profile,
+  occurrenceIds: Set<string | null>,
+): SeriesRecord[] {
+  const endedIds = new Set<string | null>();
+  for (const { id, seriesId } of [...records.bookings, ...records.groupClasses]) {
+    const series = occurrenceIds.has(id) && findById(records.series, seriesId);
+    if (series && canSeeBooking(actor, series)) endedIds.add(series.id);
+  }
+  return updateRecords(
+    records.series,
+    ({ id, classSeriesId }) =>
+      (endedIds.has(id) || endedIds.has(classSeriesId)) && { state: "ended" },
+  );
 }

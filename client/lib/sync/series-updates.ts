@@ -17,11 +17,10 @@ export function updateSeries(
   const { records, profileId } = context;
   const series = findById(records.series, id);
   const actor = findById(records.profiles, profileId);
-  if (!series || !actor) return {};
-  const candidates =
-    series.kind === "class" ? listManagedClasses(records, actor) : records.bookings;
+  const groupClasses = actor ? listManagedClasses(records, actor) : records.groupClasses;
+  const candidates = series?.kind === "class" ? groupClasses : records.bookings;
   const occurrence = findById<Occurrence>(candidates, occurrenceId);
-  if (occurrence?.state !== "booked") return {};
+  if (!series || !occurrence) return {};
 
   const shiftDate = (patternDate: string): string =>
     date ? shiftPatternDate(series, patternDate, getPatternDate(occurrence), date) : patternDate;

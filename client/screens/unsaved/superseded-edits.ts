@@ -22,6 +22,7 @@ export function findDraftValues(
   if (type === "moveBookings") return payload.moves.find((move) => move.bookingId === recordId);
   if (type === "updateGroupClasses") return findById(payload.groupClasses, recordId);
   if (type === "assignHorseTrainer") return { assignedTrainerId: payload.trainerProfileId };
+  if (type === "updateSeries") return findRecord(previewDrafts(records, [draft]), recordId);
   if (type === "saveBarn") return previewDrafts(records, [draft]).barn;
   return payload;
 }
@@ -48,6 +49,10 @@ export function selectSupersededFields(
   if (type === "assignBookingHorse") {
     const bookingIds = supersededFields.map(({ recordId }) => recordId);
     return { type, payload: { ...payload, bookingIds } };
+  }
+  if (type === "updateSeries") {
+    const { occurrenceId } = payload;
+    return { type, payload: { ...selectUnits(payload, supersededFields), occurrenceId } };
   }
   // An override that lost to another one for its date was never created.
   if (type === "saveHorseLimitOverride" && selectEdit(payload, payload.id).length === 0)

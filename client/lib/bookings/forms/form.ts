@@ -2,13 +2,8 @@
 // every other value, so its preselections follow the records as they sync.
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { isOffSite } from "@/lib/bookings/location";
-import {
-  listRepeatDates,
-  type Plan,
-  planBookings,
-  type Repeat,
-  type SkippedEntry,
-} from "@/lib/bookings/series";
+import { listOccurrenceDrafts, type Repeat } from "@/lib/bookings/repeat";
+import { type Plan, planBookings, type SkippedEntry } from "@/lib/bookings/series";
 import { findById, sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMembers } from "@/lib/core/selectors";
@@ -58,11 +53,9 @@ export function planRepeats(
   { repeat = null, note = "", serverConflicts = [] }: BookingEdits,
   context: RuleContext,
 ): Plan<NewBooking> {
-  const fields = { ...booking, note: note.trim(), repeatWeeks: repeat?.repeatWeeks ?? null };
-  const bookings = [...new Set(dates.flatMap((date) => listRepeatDates(date, repeat)))]
-    .filter((date) => !serverConflicts.some((conflict) => conflict.date === date))
-    .sort()
-    .map((date) => ({ ...fields, id: date, date }));
+  const bookings = listOccurrenceDrafts(dates, repeat, context.now)
+    .filter(({ date }) => !serverConflicts.some((conflict) => conflict.date === date))
+    .map((draft) => ({ ...booking, ...draft, note: note.trim() }));
   const plan = planBookings(bookings, context);
   return { ...plan, skipped: sortChronologically([...plan.skipped, ...serverConflicts]) };
 }

@@ -13,6 +13,7 @@ import {
   REPEAT_LABELS,
 } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
+import { isInOpenEndedSeries } from "@/lib/bookings/series";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { formatBookingTime, formatDate, formatDateList } from "@/services/locale";
@@ -40,6 +41,7 @@ export function ConfirmationDetails({ booking, dates }: ConfirmationDetailsProps
           )}
           subtitle={joinDetails(
             booking.repeatWeeks && REPEAT_LABELS[booking.repeatWeeks],
+            isInOpenEndedSeries(records, booking) && "No end date",
             formatDateList(dates),
           )}
           leading={calendarIcon}

@@ -11,10 +11,12 @@ import { useAssignHorse } from "@/hooks/useAssignHorse";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
+import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { canManageBarn, isStaff } from "@/lib/permissions";
 import type { BookingActions } from "@/screens/booking/detail/booking-actions";
 import { NoteRow } from "@/screens/booking/detail/NoteRow";
+import { SeriesRow } from "@/screens/booking/detail/SeriesRow";
 import type { BookingRecord } from "@/types/api.generated";
 
 interface BookingDetailRowsProps {
@@ -29,6 +31,7 @@ export function BookingDetailRows({ booking, actions }: BookingDetailRowsProps):
   const { canMove, canChangeHorse, canEditNote, canEditTrainerNote } = actions;
   const canChangeTrainer = canMove && canManageBarn(viewer);
   const { groupClassId } = booking;
+  const series = findById(records.series, booking.seriesId);
   const isOffSiteBooking = isOffSite(records, booking);
   const openMoveScreen = (): void => navigation.navigate("MoveBooking", { bookingId: booking.id });
   return (
@@ -63,6 +66,7 @@ export function BookingDetailRows({ booking, actions }: BookingDetailRowsProps):
           onPress={() => navigation.navigate("GroupClassDetail", { groupClassId })}
         />
       )}
+      {series && series.state !== "ended" && <SeriesRow series={series} />}
       {(canEditNote || booking.note !== "") && (
         <NoteRow booking={booking} field="note" canEdit={canEditNote} />
       )}

@@ -6,18 +6,20 @@ import { Text } from "@/components/base/Text";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
-import { getBookingTone, REPEAT_LABELS } from "@/lib/bookings/descriptions";
+import { getBookingTone } from "@/lib/bookings/descriptions";
+import { findRepeatLabel } from "@/lib/bookings/series-descriptions";
 import { countMinutesBetween } from "@/lib/core/dates";
 import { joinDetails } from "@/lib/core/text";
 import { getDetailHeading, getDetailStatus } from "@/screens/booking/detail/descriptions";
-import { formatBookingTime, formatDate } from "@/services/locale";
+import { dateFormatter, formatBookingTime, formatDate } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
 
 export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNode {
   const records = useRecords();
   const context = useRuleContext();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
-  const { date, start, end, repeatWeeks } = booking;
+  const { date, start, end } = booking;
+  const repeatLabel = findRepeatLabel(booking, dateFormatter);
   const tone = getBookingTone(records, booking);
   return (
     <Card accent={tone} gap="m">
@@ -57,7 +59,7 @@ export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNo
       </Box>
       <Box flexDirection="row" flexWrap="wrap" gap="s">
         <StatusChip {...getDetailStatus(records, booking, isUnsent, context)} />
-        {repeatWeeks !== null && <StatusChip label={REPEAT_LABELS[repeatWeeks]} tone="neutral" />}
+        {repeatLabel !== undefined && <StatusChip label={repeatLabel} tone="neutral" />}
       </Box>
     </Card>
   );

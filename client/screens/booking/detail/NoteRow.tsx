@@ -1,14 +1,17 @@
 import { type ReactNode, useState } from "react";
 
+import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { IconTile } from "@/components/images/IconTile";
 import { Sheet } from "@/components/layout/Sheet";
 import { ListRow } from "@/components/lists/ListRow";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { useBookingContext } from "@/hooks/useBookingContext";
 import { useEditBase } from "@/hooks/useEditBase";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
+import { findEditableSeries, type SeriesScope } from "@/lib/bookings/series";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { buildEditDrafts } from "@/lib/sync/field-edits";
@@ -68,11 +71,22 @@ interface NoteSheetProps extends Omit<NoteRowProps, "canEdit"> {
 function NoteSheet({ booking, field, onClose }: NoteSheetProps): ReactNode {
   const session = useProfileSession();
   const base = useEditBase(booking);
+  const context = useBookingContext();
+  const [scope, setScope] = useState<SeriesScope>("single");
+  // A trainer's note is about one date, so a series has none.
+  const series = field === "note" ? findEditableSeries(context, booking) : undefined;
   const { title, label, hint } = NOTE_KINDS[field];
   const { control, submission, requestClose } = useTextSheetForm({
     limits: FIELD_LIMITS.UpdateBookingNotePayload[field],
     initialText: booking[field],
     saveText: (text) => {
+      if (series && scope === "following") {
+        return session.enqueueMutations({
+          type: "updateSeries",
+          payload: { id: series.id, occurrenceId: booking.id, note: text },
+          baseRevision: base.revision,
+        });
+      }
       const payload = { bookingId: booking.id, [field]: text };
       return session.enqueueMutations(
         ...buildEditDrafts(base, { type: "updateBookingNote", payload }),
@@ -86,6 +100,7 @@ function NoteSheet({ booking, field, onClose }: NoteSheetProps): ReactNode {
       footer={<SubmitFooter label="Save note" control={control} submit={submission} />}
       onClose={requestClose}
     >
+      {series && <SeriesScopeControl scope={scope} onChange={setScope} />}
       <FormTextField control={control} name="text" label={label} hint={hint} multiline autoFocus />
     </Sheet>
   );

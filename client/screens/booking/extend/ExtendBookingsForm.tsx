@@ -1,27 +1,26 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Screen } from "@/components/layout/Screen";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { formatBookingCount, getBookingTitle, getBookingTone } from "@/lib/bookings/descriptions";
+import { formatBookingCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
+import { getProfileName } from "@/lib/core/selectors";
 import {
   findExtensionBlocker,
-  getDefaultUntilDate,
-  getExtensionBounds,
+  type BookingSeries,
   planNextBookings,
 } from "@/screens/booking/extend/extension";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
-import type { Series } from "@/screens/booking/extend/series-pattern";
+import { useExtensionForm } from "@/screens/booking/extend/useExtensionForm";
 import { generateId } from "@/services/ids";
-import type { BookingRecord } from "@/types/api.generated";
 
 interface ExtendBookingsFormProps {
-  series: Series<BookingRecord>;
+  series: BookingSeries;
   context: BookingContext;
 }
 
@@ -29,10 +28,9 @@ interface ExtendBookingsFormProps {
 export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps): ReactNode {
   const navigation = useNavigation();
   const session = useProfileSession();
-  const { records, viewer } = context;
-  const bounds = getExtensionBounds(series, context);
-  const [untilDate, setUntilDate] = useState(getDefaultUntilDate(bounds));
-  const plan = planNextBookings(context, series, untilDate);
+  const form = useExtensionForm(series, context);
+  const plan = planNextBookings(form, context);
+  const [firstBooking] = plan.accepted;
 
   const extend = useAction(async () => {
     const bookings = plan.accepted.map((booking) => ({ ...booking, id: generateId() }));
@@ -43,32 +41,25 @@ export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps)
   });
 
   const blocker = findExtensionBlocker(context, series);
-  // While they are being saved, the new seats already reach the end of their class.
+  // While they are being saved, the new dates have already changed the series.
   if (blocker && !extend.isPending) return <ExtensionUnavailable blocker={blocker} />;
 
   const footer = (
     <BookingFooter
-      label={`Book ${formatBookingCount(plan.accepted.length, series.last)}`}
+      label={
+        firstBooking ? `Book ${formatBookingCount(plan.accepted.length, firstBooking)}` : "Book"
+      }
       status={extend}
-      missingStep={plan.accepted.length === 0 ? "Pick a later date" : undefined}
+      missingStep={form.missingStep ?? (firstBooking ? undefined : "Pick a later date")}
       onPress={extend.run}
     />
   );
+  const riderName = getProfileName(context.records, series.clientProfileId);
+  const subjectName = (series.kind === "training" && series.horseName) || riderName;
   return (
-    <Screen
-      title="Add more weeks"
-      subtitle={getBookingTitle(records, series.last, viewer)}
-      footer={footer}
-    >
-      <ExtensionPreview
-        series={series}
-        plan={plan}
-        tone={getBookingTone(records, series.last)}
-        untilDate={untilDate}
-        bounds={bounds}
-        onChangeUntilDate={setUntilDate}
-      />
-      <SkippedDates title="A spot, but no horse yet" skipped={plan.horseConflicts} />
+    <Screen title="Add more weeks" subtitle={subjectName} footer={footer}>
+      <ExtensionPreview form={form} plan={plan} />
+      <SkippedDates title="Booked, but with no horse yet" skipped={plan.horseConflicts} />
     </Screen>
   );
 }

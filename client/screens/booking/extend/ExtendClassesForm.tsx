@@ -19,19 +19,19 @@ import { getProfileName } from "@/lib/core/selectors";
 import { planSeats } from "@/lib/group-classes/seats";
 import {
   buildExtensionPayload,
-  getDefaultUntilDate,
-  getExtensionBounds,
+  findExtensionBlocker,
   listNextClasses,
   listNextSeats,
-  listRegularSeats,
+  listRegularSeatSeries,
 } from "@/screens/booking/extend/extension";
 import { ExtensionPreview } from "@/screens/booking/extend/ExtensionPreview";
-import type { Series } from "@/screens/booking/extend/series-pattern";
+import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
+import { useExtensionForm } from "@/screens/booking/extend/useExtensionForm";
 import { generateId } from "@/services/ids";
-import type { GroupClassRecord } from "@/types/api.generated";
+import type { SeriesRecord } from "@/types/api.generated";
 
 interface ExtendClassesFormProps {
-  series: Series<GroupClassRecord>;
+  series: SeriesRecord;
   context: BookingContext;
 }
 
@@ -40,20 +40,19 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
   const navigation = useNavigation();
   const session = useProfileSession();
   const { records } = context;
-  const bounds = getExtensionBounds(series, context);
-  const [untilDate, setUntilDate] = useState(getDefaultUntilDate(bounds));
+  const form = useExtensionForm(series, context);
   const [excludedRiderIds, setExcludedRiderIds] = useState<string[]>([]);
 
-  const regularSeats = listRegularSeats(records, series);
+  const regularRiders = listRegularSeatSeries(records, series);
   const classPlan = planEntries(
-    listNextClasses(context, series, untilDate),
+    listNextClasses(form, context.now.date),
     buildGroupClassEntry,
     context,
   );
   const seatPlan = planSeats(
-    regularSeats
+    regularRiders
       .filter(({ clientProfileId }) => !excludedRiderIds.includes(clientProfileId))
-      .flatMap((seat) => listNextSeats(records, seat, classPlan.accepted)),
+      .flatMap((rider) => listNextSeats(rider, classPlan.accepted, form.isOpenEnded)),
     classPlan.context,
   );
 
@@ -65,28 +64,26 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
     navigation.goBack();
   });
 
+  const blocker = findExtensionBlocker(context, series);
+  if (blocker && !extend.isPending) return <ExtensionUnavailable blocker={blocker} />;
+
   const footer = (
     <BookingFooter
       label={`Add ${formatClassCount(classPlan.accepted.length)}`}
       status={extend}
-      missingStep={classPlan.accepted.length === 0 ? "Pick a later date" : undefined}
+      missingStep={
+        form.missingStep ?? (classPlan.accepted.length === 0 ? "Pick a later date" : undefined)
+      }
       onPress={extend.run}
     />
   );
   return (
-    <Screen title="Add more weeks" subtitle={series.last.title} footer={footer}>
-      <ExtensionPreview
-        series={series}
-        plan={classPlan}
-        tone="class"
-        untilDate={untilDate}
-        bounds={bounds}
-        onChangeUntilDate={setUntilDate}
-      />
-      {regularSeats.length > 0 && (
+    <Screen title="Add more weeks" subtitle={series.title ?? undefined} footer={footer}>
+      <ExtensionPreview form={form} plan={classPlan} />
+      {regularRiders.length > 0 && (
         <Section title="Regular riders">
           <RowGroup>
-            {regularSeats.map(({ clientProfileId, horseName }) => (
+            {regularRiders.map(({ clientProfileId, horseName }) => (
               <ChoiceRow
                 key={clientProfileId}
                 role="checkbox"
@@ -98,8 +95,8 @@ export function ExtendClassesForm({ series, context }: ExtendClassesFormProps): 
               />
             ))}
           </RowGroup>
-          {regularSeats.map((seat) => (
-            <SeatWarnings key={seat.clientProfileId} rider={seat} plan={seatPlan} />
+          {regularRiders.map((rider) => (
+            <SeatWarnings key={rider.id} rider={rider} plan={seatPlan} />
           ))}
         </Section>
       )}

@@ -1,23 +1,19 @@
 import type { ReactNode } from "react";
 
 import { useBookingContext } from "@/hooks/useBookingContext";
-import { isStaffForBooking } from "@/lib/permissions";
+import { findById } from "@/lib/core/collections";
+import { canSeeBooking } from "@/lib/permissions";
 import { ExtendBookingsForm } from "@/screens/booking/extend/ExtendBookingsForm";
 import { ExtendClassesForm } from "@/screens/booking/extend/ExtendClassesForm";
+import { isBookingSeries } from "@/screens/booking/extend/extension";
 import { ExtensionUnavailable } from "@/screens/booking/extend/ExtensionUnavailable";
-import { findSeries } from "@/screens/booking/extend/series-pattern";
 import type { ScreenProps } from "@/types/routes";
 
 export function ExtendSeriesScreen({ route }: ScreenProps<"ExtendSeries">): ReactNode {
   const context = useBookingContext();
-  const { records, viewer } = context;
-  const { seriesId } = route.params;
-
-  const classSeries = findSeries(records.groupClasses, seriesId);
-  if (classSeries?.templates.every((template) => isStaffForBooking(viewer, template))) {
-    return <ExtendClassesForm series={classSeries} context={context} />;
-  }
-  const bookingSeries = findSeries(records.bookings, seriesId);
-  if (bookingSeries) return <ExtendBookingsForm series={bookingSeries} context={context} />;
-  return <ExtensionUnavailable blocker="notFound" />;
+  const series = findById(context.records.series, route.params.seriesId);
+  if (!series || !canSeeBooking(context.viewer, series))
+    return <ExtensionUnavailable blocker="ended" />;
+  if (isBookingSeries(series)) return <ExtendBookingsForm series={series} context={context} />;
+  return <ExtendClassesForm series={series} context={context} />;
 }

@@ -1,70 +1,78 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
+import { DateChips } from "@/components/booking/DateChips";
+import { LocationRows } from "@/components/booking/LocationRows";
+import { RepeatEndRows } from "@/components/booking/RepeatEndRows";
 import { SkippedDates } from "@/components/booking/SkippedDates";
-import { DateRow } from "@/components/forms/DateRow";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
-import { StatusChip } from "@/components/messages/StatusChip";
+import { Banner } from "@/components/messages/Banner";
 import { AccessBanner } from "@/components/status/AccessBanner";
-import type { Tone } from "@/constants/theme";
 import { useRecords } from "@/hooks/useProfileSession";
-import { REPEAT_LABELS } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
-import type { Occurrence, Plan } from "@/lib/bookings/series";
-import type { DateRange } from "@/lib/core/dates";
+import type { Plan } from "@/lib/bookings/series";
+import { describePatternDays, SERIES_TONES } from "@/lib/bookings/series-descriptions";
+import { getLastPatternDate } from "@/lib/bookings/series-pattern";
 import { getProfileName } from "@/lib/core/selectors";
-import { formatList, joinDetails } from "@/lib/core/text";
-import type { Series } from "@/screens/booking/extend/series-pattern";
-import { formatDate, formatTime } from "@/services/locale";
+import { joinDetails } from "@/lib/core/text";
+import type { ExtensionForm } from "@/screens/booking/extend/useExtensionForm";
+import { dateFormatter, formatDate, formatTime } from "@/services/locale";
 
 interface ExtensionPreviewProps {
-  series: Series<Occurrence>;
+  form: ExtensionForm;
   plan: Omit<Plan<{ date: string }>, "context">;
-  tone: Tone;
-  untilDate: string;
-  bounds: DateRange;
-  onChangeUntilDate: (untilDate: string) => void;
 }
 
-export function ExtensionPreview({
-  series: { last, templates },
-  plan,
-  tone,
-  untilDate,
-  bounds,
-  onChangeUntilDate,
-}: ExtensionPreviewProps): ReactNode {
+export function ExtensionPreview({ form, plan }: ExtensionPreviewProps): ReactNode {
   const records = useRecords();
-  const template = templates.at(-1) ?? last;
-  const weekdays = formatList(templates.map(({ date }) => formatDate(date, "longWeekday")));
+  const { series, slotSeries, isVenueDeleted } = form;
+  const tone = SERIES_TONES[series.kind];
+  const locationName = findLocationName(records, slotSeries);
   return (
     <>
       <AccessBanner />
+      {isVenueDeleted && (
+        <Banner
+          tone="warning"
+          icon="location-outline"
+          message={`${locationName} has been deleted, so the new dates need another venue.`}
+        />
+      )}
       <RowGroup>
         <ListRow
-          title={`${REPEAT_LABELS[last.repeatWeeks ?? 1]} on ${weekdays}`}
+          title={`Every ${describePatternDays(series, dateFormatter)}`}
           subtitle={joinDetails(
-            template.start && formatTime(template.start),
-            getProfileName(records, template.trainerProfileId),
-            findLocationName(records, template),
+            slotSeries.start && formatTime(slotSeries.start),
+            getProfileName(records, series.trainerProfileId),
+            !isVenueDeleted && locationName,
+            series.kind !== "training" && series.horseName && `On ${series.horseName}`,
           )}
           leading={<IconTile icon="repeat" tone={tone} />}
         />
-        <DateRow title="Until" date={untilDate} bounds={bounds} onChange={onChangeUntilDate} />
+        {isVenueDeleted && <LocationRows location={form.location} onChange={form.setLocation} />}
+        {series.note !== "" && (
+          <ListRow
+            title="Note"
+            subtitle={series.note}
+            leading={<IconTile icon="document-text-outline" tone="neutral" />}
+          />
+        )}
+        <RepeatEndRows
+          isOpenEnded={form.isOpenEnded}
+          canBeOpenEnded={form.canBeOpenEnded}
+          period={form.period}
+          onChange={form.updateEnd}
+        />
       </RowGroup>
-      <Section title={`New dates after ${formatDate(last.date, "monthDay")}`}>
-        <Box flexDirection="row" flexWrap="wrap" gap="s">
-          {plan.accepted.map(({ date }) => (
-            <StatusChip key={date} label={formatDate(date, "monthDay")} tone={tone} />
-          ))}
-          {plan.accepted.length === 0 && (
-            <Text variant="secondary">No free dates in that period.</Text>
-          )}
-        </Box>
+      <Section title={`New dates after ${formatDate(getLastPatternDate(series), "monthDay")}`}>
+        {plan.accepted.length > 0 ? (
+          <DateChips dates={plan.accepted.map(({ date }) => date)} tone={tone} />
+        ) : (
+          <Text variant="secondary">No free dates in that period.</Text>
+        )}
         <SkippedDates skipped={plan.skipped} />
       </Section>
     </>

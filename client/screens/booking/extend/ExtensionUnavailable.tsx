@@ -4,7 +4,8 @@ import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import type { ExtensionBlocker } from "@/screens/booking/extend/extension";
 
 const BLOCKER_MESSAGES: Record<ExtensionBlocker, string> = {
-  notFound: "It ended a while ago or is no longer yours. Start a new one instead.",
+  openEnded: "It has no end date, so new weeks are added for you.",
+  ended: "It has ended or is no longer yours. Start a new one instead.",
   horseDeleted: "Its horse has been deleted.",
   classEnds: "The class has no later dates yet. It has to be extended first.",
   trainerUnavailable: "You can’t book with its trainer any more. Start a new one, or ask the barn.",

@@ -1,18 +1,29 @@
+import { getBookingWindow } from "@/lib/booking-rules/rules";
 import type { BarnRecords } from "@/lib/core/records";
-import { findExtensionBlocker, planNextBookings } from "@/screens/booking/extend/extension";
-import { findSeries } from "@/screens/booking/extend/series-pattern";
-import { buildRuleContext, buildSeries, TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
-import { buildGroupClass, buildProfile, buildRecords } from "@/testing/builders";
+import {
+  findExtensionBlocker,
+  isBookingSeries,
+  planNextBookings,
+} from "@/screens/booking/extend/extension";
+import { buildBookingContext, buildSeries, TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
+import { buildGroupClass } from "@/testing/builders";
 import { TUESDAY } from "@/testing/dates";
 
 function buildClientSeries(overrides: Partial<BarnRecords>) {
-  const records = buildRecords(overrides);
-  const series = findSeries(records.bookings, "series");
-  if (!series) throw new Error('overrides.bookings must include seriesId "series"');
-  return {
-    series,
-    context: { ...buildRuleContext(overrides), records, viewer: buildProfile({ id: "emma" }) },
-  };
+  const context = buildBookingContext("emma", overrides);
+  const series = context.records.series.find(isBookingSeries);
+  if (!series) throw new Error("overrides.bookings must include a seriesId");
+  return { series, context };
+}
+
+function planUntilFebruary2(overrides: Partial<BarnRecords>) {
+  const { context, series } = buildClientSeries(overrides);
+  const period = { untilDate: "2027-02-02", bounds: getBookingWindow(context) };
+  return planNextBookings({ series, location: series, isOpenEnded: false, period }, context);
+}
+
+function buildMovedLesson(date: string) {
+  return buildSeries([date], { originalDate: "2027-01-26" });
 }
 
 const WEEKLY_CLASSES = [TUESDAY, "2027-01-19", "2027-01-26", "2027-02-02"].map((date) =>
@@ -32,12 +43,12 @@ test.each<[string, Partial<BarnRecords>, string[]]>([
   ],
   [
     "a lesson whose last date was moved later",
-    { bookings: buildSeries([TUESDAY, "2027-01-19", "2027-01-27"]) },
+    { bookings: buildMovedLesson("2027-01-27") },
     ["2027-02-02"],
   ],
   [
     "a lesson whose last date was moved earlier",
-    { bookings: buildSeries([TUESDAY, "2027-01-19", "2027-01-25"]) },
+    { bookings: buildMovedLesson("2027-01-22") },
     ["2027-02-02"],
   ],
   [
@@ -64,18 +75,14 @@ test.each<[string, Partial<BarnRecords>, string[]]>([
     ["2027-01-26"],
   ],
 ])("continues %s on its regular days", (_, records, expectedDates) => {
-  const { context, series } = buildClientSeries(records);
-
-  expect(planNextBookings(context, series, "2027-02-02").accepted.map(({ date }) => date)).toEqual(
-    expectedDates,
-  );
+  expect(planUntilFebruary2(records).accepted.map(({ date }) => date)).toEqual(expectedDates);
 });
 
 test.each([
   ["horseDeleted", TRAINING_DAY_FIELDS],
   ["trainerUnavailable", { trainerProfileId: "tom" }],
   ["staffOnly", { end: "11:30" }],
-  ["classEnds", { groupClassId: "class 2027-02-02" }],
+  ["classEnds", { groupClassId: "class 2027-02-02", originalDate: "2027-02-02" }],
 ])("reports %s to a client", (expectedBlocker, overrides) => {
   const { context, series } = buildClientSeries({
     groupClasses: WEEKLY_CLASSES,
@@ -86,14 +93,14 @@ test.each([
 });
 
 test("skips a substitute trainer's class, for which the server would refuse every seat", () => {
-  const { context, series } = buildClientSeries({
+  const plan = planUntilFebruary2({
     groupClasses: WEEKLY_CLASSES.map((groupClass) =>
       groupClass.date === "2027-01-26" ? { ...groupClass, trainerProfileId: "tom" } : groupClass,
     ),
     bookings: buildSeries([TUESDAY], { groupClassId: `class ${TUESDAY}` }),
   });
 
-  expect(planNextBookings(context, series, "2027-02-02")).toMatchObject({
+  expect(plan).toMatchObject({
     accepted: [{ date: "2027-01-19" }, { date: "2027-02-02" }],
     skipped: [{ date: "2027-01-26", code: "trainer_unavailable" }],
   });

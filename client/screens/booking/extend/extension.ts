@@ -1,122 +1,110 @@
-// Continuing a series past its last date. The drafts have placeholder ids until they are saved.
-import { getBookingWindow } from "@/lib/booking-rules/rules";
+// Continuing a series from its pattern and template. The drafts have placeholder ids until saved.
 import { type BookingContext, listTrainerChoices } from "@/lib/bookings/forms/form";
 import { getSlotMinutes } from "@/lib/bookings/forms/lesson";
-import {
-  DEFAULT_REPEAT_WEEK_COUNT,
-  listClassesAfterSeat,
-  type Occurrence,
-  planBookings,
-} from "@/lib/bookings/series";
-import { findById, sortChronologically } from "@/lib/core/collections";
-import {
-  clampDate,
-  countDaysBetween,
-  countMinutesBetween,
-  type DateRange,
-  shiftDate,
-} from "@/lib/core/dates";
+import { type BookingLocation, normalizeLocation } from "@/lib/bookings/location";
+import type { RepeatPeriod } from "@/lib/bookings/repeat";
+import { isSeatDue, listClassesAfterSeats, planBookings } from "@/lib/bookings/series";
+import { getLastPatternDate, listPatternDates } from "@/lib/bookings/series-pattern";
+import { findById } from "@/lib/core/collections";
+import { countMinutesBetween } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";
 import { listMembers } from "@/lib/core/selectors";
-import { planPermittedSeats, type SeatPlan } from "@/lib/group-classes/seats";
-import { listNextOccurrences, type Series } from "@/screens/booking/extend/series-pattern";
+import { buildSeat, planPermittedSeats, planSeats, type SeatPlan } from "@/lib/group-classes/seats";
 import type {
-  BookingRecord,
   CreateGroupClassesPayload,
-  GroupClassRecord,
   NewBooking,
   NewGroupClass,
+  SeriesRecord,
 } from "@/types/api.generated";
 
-/** The fields that a new booking and a new class both take from an existing record. */
-function copySharedFields(
-  source: Occurrence | NewGroupClass,
-): Omit<NewGroupClass, "title" | "capacity" | "start" | "end"> {
-  const { id, date, trainerProfileId, categoryId, venueId, offSiteText, seriesId, repeatWeeks } =
-    source;
-  return { id, date, trainerProfileId, categoryId, venueId, offSiteText, seriesId, repeatWeeks };
+/** A series of lessons, training days or seats. */
+export type BookingSeries = SeriesRecord & { clientProfileId: string };
+
+export function isBookingSeries(series: SeriesRecord): series is BookingSeries {
+  return series.clientProfileId !== null;
 }
 
-/** Drops a deleted horse, and for a client a horse that only staff may assign. */
-function copyBooking(records: BarnRecords, booking: BookingRecord): NewBooking {
-  const { kind, clientProfileId, start, end } = booking;
-  const horseId = findById(records.horses, booking.horseId)?.id ?? null;
-  return { ...copySharedFields(booking), kind, clientProfileId, start, end, horseId };
+export interface Extension<Series = SeriesRecord> {
+  series: Series;
+  location: BookingLocation;
+  isOpenEnded: boolean;
+  period: RepeatPeriod;
 }
 
-/** Repeats `seat` in `groupClasses`; a rider who comes every two weeks skips the weeks between. */
+/** Lists what a new booking and a new class both take from the series, for each new date. */
+function listNextOccurrences(
+  { series, location, isOpenEnded, period }: Extension,
+  today: string,
+): Omit<NewGroupClass, "title" | "capacity" | "start" | "end">[] {
+  const { id: seriesId, repeatWeeks, trainerProfileId, categoryId } = series;
+  const fields = { seriesId, repeatWeeks, isOpenEnded, trainerProfileId, categoryId };
+  return listPatternDates(series, period.untilDate)
+    .filter((date) => date >= today)
+    .map((date) => ({ ...fields, ...normalizeLocation(location), id: date, date }));
+}
+
+export function listNextClasses(extension: Extension, today: string): NewGroupClass[] {
+  const { title, capacity, start, end } = extension.series;
+  if (title === null || capacity === null || start === null || end === null) return [];
+  const fields = { title, capacity, start, end };
+  return listNextOccurrences(extension, today).map((draft) => ({ ...draft, ...fields }));
+}
+
 export function listNextSeats(
-  records: BarnRecords,
-  seat: BookingRecord,
+  seatSeries: BookingSeries,
   groupClasses: NewGroupClass[],
+  isOpenEnded: boolean,
 ): NewBooking[] {
-  const { seriesId, repeatWeeks } = seat;
+  const { id: seriesId, repeatWeeks, clientProfileId, horseId, note } = seatSeries;
+  const fields = { seriesId, repeatWeeks, isOpenEnded, note };
   return groupClasses
-    .filter(
-      ({ date }) => Math.round(countDaysBetween(seat.date, date) / 7) % (repeatWeeks ?? 1) === 0,
-    )
-    .map((groupClass) => ({
-      ...copyBooking(records, seat),
-      ...copySharedFields(groupClass),
-      id: `${groupClass.id} ${seat.clientProfileId}`,
-      groupClassId: groupClass.id,
-      start: groupClass.start,
-      end: groupClass.end,
-      seriesId,
-      repeatWeeks,
-    }));
+    .filter((groupClass) => isSeatDue(seatSeries, groupClass))
+    .map((groupClass) => ({ ...buildSeat(groupClass, { clientProfileId, horseId }), ...fields }));
 }
 
 export function planNextBookings(
+  extension: Extension<BookingSeries>,
   context: BookingContext,
-  series: Series<BookingRecord>,
-  untilDate: string,
 ): SeatPlan {
-  const { records, now } = context;
-  const { last } = series;
-  const isInPeriod = ({ date }: NewBooking): boolean => now.date <= date && date <= untilDate;
-  if (last.groupClassId) {
-    const seats = listNextSeats(records, last, listClassesAfterSeat(records, last));
-    const { trainerProfileId } = series.templates.at(-1) ?? last;
-    return planPermittedSeats(seats.filter(isInPeriod), trainerProfileId, context);
+  const { series } = extension;
+  if (series.horseId === null || findById(context.records.horses, series.horseId))
+    return planWithTemplate(extension, context);
+  // A client's phone lacks a horse that staff assigned. The server drops it where it is not free.
+  const plan = planWithTemplate({ ...extension, series: { ...series, horseId: null } }, context);
+  const { horseId } = series;
+  return { ...plan, accepted: plan.accepted.map((booking) => ({ ...booking, horseId })) };
+}
+
+function planWithTemplate(extension: Extension<BookingSeries>, context: BookingContext): SeatPlan {
+  const { series, isOpenEnded, period } = extension;
+  const { kind, clientProfileId, start, end, horseId, note } = series;
+  const today = context.now.date;
+  if (kind !== "lesson" && kind !== "training") {
+    const groupClasses = listClassesAfterSeats(context.records, series).filter(
+      ({ date }) => today <= date && date <= period.untilDate,
+    );
+    const seats = listNextSeats(series, groupClasses, isOpenEnded);
+    return planPermittedSeats(seats, series.trainerProfileId, context);
   }
-  const bookings = listNextOccurrences(series, untilDate).map((booking) =>
-    copyBooking(records, booking),
-  );
-  return { ...planBookings(bookings.filter(isInPeriod), context), horseConflicts: [] };
+  const fields = { kind, clientProfileId, start, end, horseId, note };
+  const bookings = listNextOccurrences(extension, today).map((draft) => ({ ...draft, ...fields }));
+  // Like a seat, a lesson is booked without a horse that is not free.
+  if (kind === "lesson") return planSeats(bookings, context);
+  return { ...planBookings(bookings, context), horseConflicts: [] };
 }
 
-export function listNextClasses(
-  { now }: BookingContext,
-  series: Series<GroupClassRecord>,
-  untilDate: string,
-): NewGroupClass[] {
-  return listNextOccurrences(series, untilDate)
-    .filter(({ date }) => date >= now.date)
-    .map((groupClass) => {
-      const { title, capacity, start, end } = groupClass;
-      return { ...copySharedFields(groupClass), title, capacity, start, end };
-    });
-}
-
-/** Lists the latest seat of each member with a repeating seat in one of the last two classes. */
-export function listRegularSeats(
-  records: BarnRecords,
-  { last }: Series<GroupClassRecord>,
-): BookingRecord[] {
-  const finalClasses = sortChronologically(
-    records.groupClasses.filter(
-      ({ seriesId, state }) => seriesId === last.seriesId && state === "booked",
-    ),
-  ).slice(-2);
-  const seats = sortChronologically(
-    records.bookings.filter(
-      ({ state, seriesId, groupClassId }) =>
-        state === "booked" && seriesId !== null && findById(finalClasses, groupClassId),
-    ),
-  );
-  return listMembers(records, "client").flatMap(({ id }) =>
-    seats.filter(({ clientProfileId }) => clientProfileId === id).slice(-1),
+/** Lists each member's series of seats that reaches one of the last two classes of `series`. */
+export function listRegularSeatSeries(records: BarnRecords, series: SeriesRecord): BookingSeries[] {
+  const seatSeries = records.series
+    .filter(isBookingSeries)
+    .filter(
+      ({ classSeriesId, state, nextDates }) =>
+        classSeriesId === series.id &&
+        state !== "ended" &&
+        nextDates.some((date) => date >= getLastPatternDate(series)),
+    );
+  return listMembers(records, "client").flatMap(
+    ({ id }) => seatSeries.find(({ clientProfileId }) => clientProfileId === id) ?? [],
   );
 }
 
@@ -138,39 +126,24 @@ export function buildExtensionPayload(
 }
 
 export type ExtensionBlocker =
-  "notFound" | "horseDeleted" | "classEnds" | "trainerUnavailable" | "staffOnly";
+  "ended" | "openEnded" | "horseDeleted" | "classEnds" | "trainerUnavailable" | "staffOnly";
 
 export function findExtensionBlocker(
   context: BookingContext,
-  { last, templates }: Series<BookingRecord>,
+  series: SeriesRecord,
 ): ExtensionBlocker | undefined {
   const { records, schedule, isStaff } = context;
-  const hasTrainer = (booking: BookingRecord): boolean =>
-    findById(listTrainerChoices(context, booking), booking.trainerProfileId) !== undefined;
-  const hasSlotLength = ({ start, end, trainerProfileId }: BookingRecord): boolean =>
-    !start ||
-    !end ||
+  const { kind, state, trainerProfileId, horseId, start, end } = series;
+  if (state !== "fixedTerm") return state;
+  if (kind === "training" && !findById(records.horses, horseId)) return "horseDeleted";
+  const trainers = listTrainerChoices(context, {
+    kind: kind === "training" ? kind : "lesson",
+    horseId,
+  });
+  if (!findById(trainers, trainerProfileId)) return "trainerUnavailable";
+  if (kind === "seat" && listClassesAfterSeats(records, series).length === 0) return "classEnds";
+  if (isStaff || start === null || end === null) return undefined;
+  const hasSlotLength =
     countMinutesBetween(start, end) === getSlotMinutes(schedule, trainerProfileId);
-
-  if (last.kind === "training" && !findById(records.horses, last.horseId)) return "horseDeleted";
-  if (!templates.every(hasTrainer)) return "trainerUnavailable";
-  if (last.groupClassId)
-    return listClassesAfterSeat(records, last).length === 0 ? "classEnds" : undefined;
-  return isStaff || templates.every(hasSlotLength) ? undefined : "staffOnly";
-}
-
-/** Returns the dates until which `series` can be extended. */
-export function getExtensionBounds(
-  { last }: Series<Occurrence>,
-  context: BookingContext,
-): DateRange {
-  const { date: today } = context.now;
-  return {
-    startDate: last.date > today ? last.date : today,
-    endDate: getBookingWindow(context).endDate,
-  };
-}
-
-export function getDefaultUntilDate(bounds: DateRange): string {
-  return clampDate(shiftDate(bounds.startDate, 7 * DEFAULT_REPEAT_WEEK_COUNT), bounds);
+  return hasSlotLength ? undefined : "staffOnly";
 }

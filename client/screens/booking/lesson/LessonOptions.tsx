@@ -42,7 +42,7 @@ export function LessonOptions({
           />
         )}
         <RepeatRows
-          firstDate={form.query.date}
+          firstDates={[form.query.date]}
           repeat={edits.repeat ?? null}
           skipped={form.plan?.skipped ?? []}
           onChange={(repeat) => updateEdits({ repeat })}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import { LocationRows } from "@/components/booking/LocationRows";
+import { SeriesPreview } from "@/components/booking/SeriesPreview";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Screen } from "@/components/layout/Screen";
@@ -15,7 +16,7 @@ import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatBookingCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findLocationStep } from "@/lib/bookings/location";
-import { hasFollowingOccurrences, removeEntries, type SeriesScope } from "@/lib/bookings/series";
+import { findEditableSeries, removeEntries, type SeriesScope } from "@/lib/bookings/series";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { type MoveEdits, type MoveForm, resolveMoveForm } from "@/screens/booking/move/move-form";
 import { findMoveWarning } from "@/screens/booking/move/move-warning";
@@ -51,18 +52,17 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
   const base = useEditBase();
   const [edits, setEdits] = useState<MoveEdits>({});
   const [scope, setScope] = useState<SeriesScope>("single");
-  const form = resolveMoveForm(context, booking, edits, scope);
-  const { target, targets, moves } = form;
-  const hasChanges = moves.length > 0;
+  const series = findEditableSeries(context, booking);
+  const form = resolveMoveForm(context, booking, edits, scope === "following" ? series : undefined);
+  const { target, targets, drafts, editedSeries } = form;
+  const hasChanges = drafts.length > 0;
   const leaveScreen = useDiscardGuard(hasChanges);
   const updateEdits = (changes: MoveEdits): void => setEdits({ ...edits, ...changes });
 
   const move = useAction(async () => {
-    await session.enqueueMutations({
-      type: "moveBookings",
-      payload: { moves },
-      baseRevision: base.revision,
-    });
+    await session.enqueueMutations(
+      ...drafts.map((draft) => ({ ...draft, baseRevision: base.revision })),
+    );
     leaveScreen();
   });
 
@@ -84,14 +84,13 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
     >
       <AccessBanner />
       <BookingCard booking={booking} lead="date" />
-      {hasFollowingOccurrences(context.records.bookings, booking) && (
-        <SeriesScopeControl scope={scope} onChange={setScope} />
-      )}
+      {series && <SeriesScopeControl scope={scope} onChange={setScope} />}
       <MoveTargetPicker
         target={target}
         context={removeEntries(context, targets)}
         onChange={updateEdits}
       />
+      {editedSeries && <SeriesPreview series={editedSeries} occurrences={targets} />}
       {targets.length > 1 && (
         <SkippedDates title="Dates that don’t fit" skipped={form.plan.skipped} />
       )}

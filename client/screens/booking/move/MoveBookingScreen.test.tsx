@@ -57,9 +57,22 @@ test("moves this and following in one mutation", async () => {
   await pressControl("radio", "This and following");
   await pressControl("radio", /^Wednesday/);
 
-  expect(await submitMove()).toMatchObject([
-    { moves: [{ date: WEDNESDAY }, { date: "2027-01-20" }] },
-  ]);
+  expect(await submitMove()).toEqual([{ id: "series", occurrenceId: TUESDAY, date: WEDNESDAY }]);
+});
+
+test("previews this and following from the pattern, although the first date was moved", async () => {
+  await renderMove({
+    bookings: [
+      ...buildSeries([TUESDAY], { date: WEDNESDAY }),
+      ...buildSeries(["2027-01-19", "2027-01-26"]),
+    ],
+  });
+
+  await pressControl("radio", "This and following");
+  await pressControl("radio", /^Thursday/);
+
+  expect(screen.getByRole("heading", { name: "Every Thursday at 10:00 AM" })).toBeVisible();
+  expect(screen.getByLabelText("Jan 14, Jan 21 and Jan 28")).toBeVisible();
 });
 
 test("names a later date that does not fit, and blocks the move", async () => {

@@ -1,16 +1,13 @@
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { LessonEdits } from "@/lib/bookings/forms/lesson";
 import { normalizeLocation } from "@/lib/bookings/location";
-import {
-  listOccurrencesInScope,
-  type Plan,
-  planBookings,
-  type SeriesScope,
-} from "@/lib/bookings/series";
+import { listOccurrencesInScope, type Plan, planBookings } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
-import { countDaysBetween, countMinutesBetween, shiftDate, shiftTime } from "@/lib/core/dates";
+import { countMinutesBetween, shiftTime } from "@/lib/core/dates";
 import { omitUnchangedFields } from "@/lib/sync/field-edits";
-import type { BookingMove, BookingRecord } from "@/types/api.generated";
+import { planSeriesEdit } from "@/lib/sync/series-edits";
+import type { BookingRecord, SeriesRecord } from "@/types/api.generated";
+import type { MutationDraft } from "@/types/mutations";
 
 export type MoveEdits = Pick<
   LessonEdits,
@@ -22,55 +19,52 @@ export interface MoveForm {
   target: BookingRecord;
   /** Every booking in the scope with the edits applied. */
   targets: BookingRecord[];
-  /** The changed fields of each booking in the scope. */
-  moves: BookingMove[];
+  /** Empty if nothing is changed. */
+  drafts: MutationDraft[];
+  editedSeries?: SeriesRecord;
   plan: Plan<BookingRecord>;
 }
 
-/** Later occurrences shift by as many days as `booking`, and keep whatever was not edited. */
+/** Moves `booking` alone, or `series` from that booking on. */
 export function resolveMoveForm(
   context: BookingContext,
   booking: BookingRecord,
   edits: MoveEdits,
-  scope: SeriesScope,
+  series?: SeriesRecord,
 ): MoveForm {
-  const { records } = context;
-  const { date = booking.date, start: editedStart, slotMinutes, ...placement } = edits;
-  const dayCount = countDaysBetween(booking.date, date);
-
-  function applyEdits(occurrence: BookingRecord): BookingRecord {
-    const moved = {
-      ...occurrence,
-      ...placement,
-      date: shiftDate(occurrence.date, dayCount),
-      // The server drops a lesson's horse if it has left, or is hidden from a client and not free.
-      horseId:
-        occurrence.kind === "training" || findById(context.schedule.horses, occurrence.horseId)
-          ? occurrence.horseId
-          : null,
-    };
-    if (!occurrence.start || !occurrence.end) return moved;
-    const start = editedStart ?? occurrence.start;
-    const end = shiftTime(
-      start,
-      slotMinutes ?? countMinutesBetween(occurrence.start, occurrence.end),
-    );
-    return { ...moved, start, end };
+  const target = omitUncheckedHorse(applyEdits(booking, edits), context);
+  const { trainerProfileId, date, start, end } = target;
+  const values = { ...normalizeLocation(target), trainerProfileId, date };
+  if (!series) {
+    const move = omitUnchangedFields(booking, { ...values, start, end, bookingId: booking.id });
+    const drafts: MutationDraft[] = move
+      ? [{ type: "moveBookings", payload: { moves: [move] } }]
+      : [];
+    return { target, targets: [target], drafts, plan: planBookings([target], context) };
   }
 
-  const target = applyEdits(booking);
-  const occurrences = listOccurrencesInScope(records.bookings, booking, scope);
-  const targets = occurrences.map(applyEdits);
-  return {
-    target,
-    targets,
-    moves: occurrences.flatMap((occurrence) => findMove(occurrence, applyEdits(occurrence)) ?? []),
-    plan: planBookings(targets, context),
-  };
+  const { editedRecords, ...seriesEdit } = planSeriesEdit(context, series, booking, {
+    ...values,
+    ...(start && end && { start, end }),
+  });
+  const targets = listOccurrencesInScope(context.records.bookings, booking, "following").map(
+    (occurrence) =>
+      omitUncheckedHorse(findById(editedRecords.bookings, occurrence.id) ?? occurrence, context),
+  );
+  return { ...seriesEdit, target, targets, plan: planBookings(targets, context) };
 }
 
-function findMove(booking: BookingRecord, target: BookingRecord): BookingMove | undefined {
-  const { id, trainerProfileId, date, start, end } = target;
-  const move = { ...normalizeLocation(target), bookingId: id, trainerProfileId, date, start, end };
-  return omitUnchangedFields(booking, move);
+function applyEdits(booking: BookingRecord, edits: MoveEdits): BookingRecord {
+  const { start: editedStart, slotMinutes, ...placement } = edits;
+  const moved = { ...booking, ...placement };
+  if (!booking.start || !booking.end) return moved;
+  const start = editedStart ?? booking.start;
+  const minuteCount = slotMinutes ?? countMinutesBetween(booking.start, booking.end);
+  return { ...moved, start, end: shiftTime(start, minuteCount) };
+}
+
+/** The server drops a lesson's horse if it has left, or is hidden from a client and not free. */
+function omitUncheckedHorse(booking: BookingRecord, { schedule }: BookingContext): BookingRecord {
+  const isChecked = booking.kind === "training" || findById(schedule.horses, booking.horseId);
+  return isChecked ? booking : { ...booking, horseId: null };
 }

@@ -91,7 +91,7 @@ export function BookTrainingScreen({
       </Text>
       <RowGroup>
         <RepeatRows
-          firstDate={firstDate}
+          firstDates={dates}
           repeat={edits.repeat ?? null}
           skipped={form.plan.skipped}
           onChange={(repeat) => updateEdits({ repeat })}

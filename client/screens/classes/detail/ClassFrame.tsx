@@ -12,12 +12,13 @@ import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { useRiderName } from "@/hooks/useRiderName";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
+import { describeMove } from "@/lib/bookings/series-descriptions";
 import { getProfileName } from "@/lib/core/selectors";
 import { getFirstName, joinDetails } from "@/lib/core/text";
 import { getClassStatus } from "@/lib/group-classes/roster";
 import { describeClassRepeat } from "@/screens/classes/detail/descriptions";
 import type { GroupClassProps } from "@/screens/classes/props";
-import { formatInterval, formatRelativeDate } from "@/services/locale";
+import { dateFormatter, formatInterval, formatRelativeDate } from "@/services/locale";
 
 /** The header of a small phone truncates a longer title, so the body repeats it in full. */
 const MAX_HEADER_TITLE_LENGTH = 22;
@@ -58,7 +59,7 @@ export function ClassFrame({
           subtitle={joinDetails(
             isOffSite(records, groupClass) && "Off-site",
             findLocationName(records, groupClass) ?? "At the barn",
-            groupClass.repeatWeeks !== null && describeClassRepeat(groupClass),
+            describeMove(groupClass, dateFormatter) ?? describeClassRepeat(records, groupClass),
           )}
           trailing={<StatusChip {...getClassStatus(groupClass, isUnsent, now)} />}
         />

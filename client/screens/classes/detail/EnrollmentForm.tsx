@@ -9,17 +9,18 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useBookingForm } from "@/hooks/useBookingForm";
 import { formatClassCount } from "@/lib/bookings/descriptions";
 import { listOccurrencesInScope } from "@/lib/bookings/series";
+import { describePatternDays } from "@/lib/bookings/series-descriptions";
+import { findById } from "@/lib/core/collections";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { countFreeSeats } from "@/lib/group-classes/roster";
 import { buildRider, buildSeatEntry, planEnrollment } from "@/lib/group-classes/seats";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
-import { describeClassRepeat } from "@/screens/classes/detail/descriptions";
 import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
 import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
 import { useJoinWaitlist } from "@/screens/classes/detail/useWaitlistActions";
 import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
 import type { GroupClassProps } from "@/screens/classes/props";
-import { formatDate } from "@/services/locale";
+import { dateFormatter, formatDate } from "@/services/locale";
 
 const CLIENT_CONFLICT_MESSAGES = {
   ...CONFLICT_MESSAGES,
@@ -40,7 +41,8 @@ export function EnrollmentForm(props: GroupClassProps): ReactNode {
   const lastClass = listOccurrencesInScope(records.groupClasses, groupClass, "following")
     .slice(1)
     .at(-1);
-  const canRepeat = !isFull && lastClass !== undefined;
+  const series = findById(records.series, groupClass.seriesId);
+  const canRepeat = !isFull && series !== undefined && lastClass !== undefined;
   const plan = planEnrollment(context, groupClass, rider, isRepeating ? "following" : "single");
   const seatCount = plan.accepted.length;
   const conflict = seatCount === 0 ? plan.skipped[0] : undefined;
@@ -76,8 +78,12 @@ export function EnrollmentForm(props: GroupClassProps): ReactNode {
           )}
           {canRepeat && (
             <SwitchRow
-              title={`Ride ${describeClassRepeat(groupClass)}`}
-              subtitle={`Until ${formatDate(lastClass.date, "monthDay")}`}
+              title={`Ride every ${describePatternDays(series, dateFormatter)}`}
+              subtitle={
+                series.state === "openEnded"
+                  ? "No end date"
+                  : `Until ${formatDate(lastClass.date, "monthDay")}`
+              }
               leading={<IconTile icon="repeat" tone="neutral" />}
               isOn={isRepeating}
               onChange={setIsRepeating}

@@ -47,7 +47,7 @@ test("assigns a horse only to the following seats on which it is free", async ()
 
   await waitFor(() =>
     expect(listQueuedDrafts()).toMatchObject([
-      { payload: { bookingIds: [`emma ${TUESDAY}`], horseId: "clover" } },
+      { type: "updateSeries", payload: { occurrenceId: `emma ${TUESDAY}`, horseId: "clover" } },
     ]),
   );
 });

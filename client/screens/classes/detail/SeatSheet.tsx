@@ -19,7 +19,7 @@ import { type CancellationDecision, getCauseFields } from "@/lib/bookings/cancel
 import { formatClassCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import {
-  hasFollowingOccurrences,
+  findEditableSeries,
   listOccurrencesInScope,
   type SeriesScope,
 } from "@/lib/bookings/series";
@@ -36,13 +36,11 @@ interface SeatSheetProps {
 }
 
 /** Changes a rider's horse or removes the rider, in this class or from it on. */
-export function SeatSheet({
-  seat,
-  context: { records, schedule },
-  onClose,
-}: SeatSheetProps): ReactNode {
+export function SeatSheet({ seat, context, onClose }: SeatSheetProps): ReactNode {
   const navigation = useNavigation();
   const session = useProfileSession();
+  const { records, schedule } = context;
+  const series = findEditableSeries(context, seat);
   const [scope, setScope] = useState<SeriesScope>("single");
   const [pickedHorseId, setPickedHorseId] = useState<string | null>();
   // Undefined until the user asks to remove the rider.
@@ -56,11 +54,11 @@ export function SeatSheet({
   const hasHorseChoice = pickedHorseId !== undefined || horseId !== null;
 
   const assignment = useAction(async () => {
-    const bookingIds = accepted.map(({ id }) => id);
-    await session.enqueueMutations({
-      type: "assignBookingHorse",
-      payload: { bookingIds, horseId },
-    });
+    await session.enqueueMutations(
+      series && scope === "following"
+        ? { type: "updateSeries", payload: { id: series.id, occurrenceId: seat.id, horseId } }
+        : { type: "assignBookingHorse", payload: { bookingIds: [seat.id], horseId } },
+    );
     onClose();
   });
 
@@ -123,9 +121,7 @@ export function SeatSheet({
 
   return (
     <Sheet title={name} footer={footer} onClose={onClose}>
-      {hasFollowingOccurrences(records.bookings, seat) && (
-        <SeriesScopeControl scope={scope} onChange={setScope} />
-      )}
+      {series && <SeriesScopeControl scope={scope} onChange={setScope} />}
       <RowGroup>
         {records.horses.length > 0 && (
           <SeatHorseRow

@@ -2,11 +2,15 @@ import type { RuleContext } from "@/lib/booking-rules/rules";
 import { listRides } from "@/lib/booking-rules/schedule";
 import { hasEnded } from "@/lib/bookings/agenda";
 import type { BookingContext } from "@/lib/bookings/forms/form";
+import { describePatternDays } from "@/lib/bookings/series-descriptions";
+import { getPatternDate } from "@/lib/bookings/series-pattern";
 import { findById } from "@/lib/core/collections";
+import { getWeekday } from "@/lib/core/dates";
 import type { StatusLabel } from "@/lib/core/labels";
+import type { BarnRecords } from "@/lib/core/records";
 import { formatOrdinal } from "@/lib/core/text";
 import { findRestPeriod, needsHorse } from "@/lib/horses/missing-horses";
-import { formatDate } from "@/services/locale";
+import { dateFormatter } from "@/services/locale";
 import type { BookingRecord, GroupClassRecord, HorseRecord } from "@/types/api.generated";
 
 interface SeatHorseDescription {
@@ -14,9 +18,17 @@ interface SeatHorseDescription {
   detail: string;
 }
 
-/** Gives "every Tuesday" or "every other Tuesday". */
-export function describeClassRepeat({ date, repeatWeeks }: GroupClassRecord): string {
-  return `${repeatWeeks === 2 ? "every other" : "every"} ${formatDate(date, "longWeekday")}`;
+/** Gives "every Tuesday" or "every other Tuesday", or undefined outside a series. */
+export function describeClassRepeat(
+  records: BarnRecords,
+  groupClass: GroupClassRecord,
+): string | undefined {
+  const series = findById(records.series, groupClass.seriesId);
+  if (!series) return undefined;
+  const weekday = getWeekday(getPatternDate(groupClass));
+  // The weekday may have changed from a later class on.
+  const isCurrent = series.nextDates.some((date) => getWeekday(date) === weekday);
+  return `${isCurrent ? "every" : "later every"} ${describePatternDays(series, dateFormatter)}`;
 }
 
 export function describeSeatHorse(

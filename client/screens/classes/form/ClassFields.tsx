@@ -28,6 +28,7 @@ interface ClassFieldsProps {
   /** The capacity cannot go below this. */
   riderCount: number;
   repeatRows?: ReactNode;
+  seriesPreview?: ReactNode;
 }
 
 export function ClassFields({
@@ -35,6 +36,7 @@ export function ClassFields({
   context,
   riderCount,
   repeatRows,
+  seriesPreview,
 }: ClassFieldsProps): ReactNode {
   const { records, viewer } = context;
   const { start, end } = details;
@@ -95,6 +97,7 @@ export function ClassFields({
           />
           {repeatRows}
         </RowGroup>
+        {seriesPreview}
         <TimeZoneNote />
       </Section>
       <Section title="Where">

@@ -5,7 +5,7 @@ import { buildRestDay } from "@/testing/booking-builders";
 import { buildProfile } from "@/testing/builders";
 import { buildClassRecords } from "@/testing/class-builders";
 import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
-import { pickTime, pressButton, pressControl } from "@/testing/form-actions";
+import { pickTime, pressButton, pressControl, pickDate } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 function renderForm(overrides: Partial<BarnRecords> = {}, profileId = "owner") {
@@ -24,23 +24,33 @@ async function addEmmaOnClover() {
   await pressControl("radio", /Clover/);
 }
 
-test("queues a weekly class and its seats as one mutation", async () => {
+test("queues a weekly class and its seats as one mutation, with no end date", async () => {
   const { listQueuedDrafts } = await renderForm();
   fireEvent.changeText(screen.getByLabelText("Class name"), " Pony club ");
   await pressControl("switch", /Repeat/);
   await addEmmaOnClover();
 
-  await pressButton("Create 12 classes");
+  await pressButton("Create 16 classes");
 
   await screen.findByText("Not sent yet");
   expect(listQueuedDrafts()).toMatchObject([
     {
       payload: {
-        groupClasses: Array(12).fill({ title: "Pony club" }),
-        seats: Array(12).fill({ clientProfileId: "emma", horseId: "clover" }),
+        groupClasses: Array(16).fill({ title: "Pony club", isOpenEnded: true }),
+        seats: Array(16).fill({ clientProfileId: "emma", horseId: "clover", isOpenEnded: true }),
       },
     },
   ]);
+});
+
+test("repeats for the whole term from a later date that is picked after Repeat", async () => {
+  await renderForm();
+  await pressControl("switch", /Repeat/);
+  await pressControl("switch", /No end date/);
+
+  await pickDate(/^Date/, "2027-01-26");
+
+  expect(screen.getByRole("button", { name: "Create 12 classes" })).toBeVisible();
 });
 
 test("names the date on which a rider's horse does not fit", async () => {

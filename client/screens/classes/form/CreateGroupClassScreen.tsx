@@ -12,7 +12,7 @@ import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatClassCount } from "@/lib/bookings/descriptions";
 import { type BookingContext, getTrainerBlocker } from "@/lib/bookings/forms/form";
 import { findLessonTrainer } from "@/lib/bookings/forms/lesson";
-import type { Repeat } from "@/lib/bookings/series";
+import type { Repeat } from "@/lib/bookings/repeat";
 import { findById } from "@/lib/core/collections";
 import {
   buildCreationPayload,
@@ -121,7 +121,7 @@ function CreateClassForm({
         riderCount={riders.length}
         repeatRows={
           <RepeatRows
-            firstDate={details.date}
+            firstDates={[details.date]}
             repeat={repeat}
             skipped={firstClass ? skipped : []}
             onChange={setRepeat}

@@ -4,7 +4,7 @@ import type { BarnRecords } from "@/lib/core/records";
 import { buildBooking } from "@/testing/builders";
 import { buildSeatSeries, CLASS_DATES, renderClassDetail } from "@/testing/class-builders";
 import { NEXT_TUESDAY } from "@/testing/dates";
-import { pickTime, pressButton, pressControl } from "@/testing/form-actions";
+import { pickDate, pickTime, pressButton, pressControl } from "@/testing/form-actions";
 
 async function moveSeriesToAfternoon(overrides: Partial<BarnRecords>) {
   const app = await renderClassDetail("owner", overrides);
@@ -21,8 +21,20 @@ test("moves this and following classes in one mutation", async () => {
 
   await screen.findByText("Tomorrow, 2:00 – 3:00 PM");
   expect(listQueuedDrafts()).toMatchObject([
-    { payload: { groupClasses: CLASS_DATES.map((id) => ({ id, start: "14:00", end: "15:00" })) } },
+    {
+      type: "updateSeries",
+      payload: { occurrenceId: CLASS_DATES[0], start: "14:00", end: "15:00" },
+    },
   ]);
+});
+
+test("previews the pattern and the dates of this and following classes", async () => {
+  await moveSeriesToAfternoon({});
+
+  await pickDate(/^Date/, "2027-01-14");
+
+  expect(screen.getByRole("heading", { name: "Every Thursday at 2:00 PM" })).toBeVisible();
+  expect(screen.getByLabelText("Jan 14 and Jan 21")).toBeVisible();
 });
 
 test("names the rider and the date that block a move", async () => {

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { SeriesPreview } from "@/components/booking/SeriesPreview";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { Screen } from "@/components/layout/Screen";
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
@@ -11,10 +12,9 @@ import { useEditBase } from "@/hooks/useEditBase";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatClassCount } from "@/lib/bookings/descriptions";
-import { hasFollowingOccurrences, type SeriesScope } from "@/lib/bookings/series";
+import { findEditableSeries, type SeriesScope } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
 import { countTakenSeats } from "@/lib/core/selectors";
-import { listManagedClasses } from "@/lib/group-classes/roster";
 import { isStaffForBooking } from "@/lib/permissions";
 import { ClassFields } from "@/screens/classes/form/ClassFields";
 import { ClassFormFooter } from "@/screens/classes/form/ClassFormFooter";
@@ -44,25 +44,24 @@ export function EditGroupClassScreen({ route }: ScreenProps<"EditGroupClass">): 
 
 function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
   const session = useProfileSession();
-  const { records, viewer } = context;
+  const { records } = context;
   const base = useEditBase();
   const form = useClassForm(groupClass);
   const [scope, setScope] = useState<SeriesScope>("single");
   const leaveScreen = useDiscardGuard(form.hasEdits);
-  const { targets, classEdits, conflicts } = planClassUpdate(
+  const series = findEditableSeries(context, groupClass);
+  const { targets, drafts, editedSeries, conflicts } = planClassUpdate(
     context,
     groupClass,
     form.edits,
-    scope,
+    scope === "following" ? series : undefined,
   );
   const riderCount = countTakenSeats(records, groupClass.id);
 
   const submit = useFormSubmit(form.titleForm, async () => {
-    await session.enqueueMutations({
-      type: "updateGroupClasses",
-      payload: { groupClasses: classEdits },
-      baseRevision: base.revision,
-    });
+    await session.enqueueMutations(
+      ...drafts.map((draft) => ({ ...draft, baseRevision: base.revision })),
+    );
     leaveScreen();
   });
 
@@ -72,7 +71,7 @@ function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
       details={form.details}
       context={context}
       conflict={conflicts[0]}
-      missingStep={classEdits.length > 0 ? undefined : "No changes yet"}
+      missingStep={drafts.length > 0 ? undefined : "No changes yet"}
       submit={submit}
     />
   );
@@ -80,10 +79,15 @@ function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
   return (
     <Screen title={TITLE} subtitle={formatStart(groupClass)} footer={footer}>
       <AccessBanner />
-      {hasFollowingOccurrences(listManagedClasses(records, viewer), groupClass) && (
-        <SeriesScopeControl scope={scope} onChange={setScope} />
-      )}
-      <ClassFields form={form} context={context} riderCount={riderCount} />
+      {series && <SeriesScopeControl scope={scope} onChange={setScope} />}
+      <ClassFields
+        form={form}
+        context={context}
+        riderCount={riderCount}
+        seriesPreview={
+          editedSeries && <SeriesPreview series={editedSeries} occurrences={targets} />
+        }
+      />
       {riderCount > 0 && (
         <IconNote
           icon="people-outline"

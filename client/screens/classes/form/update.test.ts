@@ -19,7 +19,7 @@ function planSeriesUpdate(
     { ...buildRuleContext(records), isStaff: true, records, viewer },
     groupClass,
     edits,
-    "following",
+    records.series[0],
   );
 }
 

@@ -6,18 +6,17 @@ import {
   listOccurrencesInScope,
   planBookings,
   planEntries,
-  type SeriesScope,
   type SkippedEntry,
 } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
-import { countDaysBetween, shiftDate } from "@/lib/core/dates";
 import { countTakenSeats } from "@/lib/core/selectors";
 import { extractClassDetails } from "@/lib/group-classes/creation";
 import { listClassSeats, listManagedClasses } from "@/lib/group-classes/roster";
 import { omitUnchangedFields } from "@/lib/sync/field-edits";
 import { PLACEMENT_FIELDS, TIME_FIELDS } from "@/lib/sync/schedule-changes";
-import type { GroupClassEdit, GroupClassRecord } from "@/types/api.generated";
-import type { GroupClassDetails } from "@/types/mutations";
+import { planSeriesEdit } from "@/lib/sync/series-edits";
+import type { GroupClassEdit, GroupClassRecord, SeriesRecord } from "@/types/api.generated";
+import type { GroupClassDetails, MutationDraft } from "@/types/mutations";
 
 export type ClassEdits = Partial<Omit<GroupClassDetails, "id">>;
 
@@ -28,34 +27,40 @@ interface ClassChange {
 
 interface ClassUpdate {
   targets: GroupClassDetails[];
-  /** The changed fields of each class in the scope. */
-  classEdits: GroupClassEdit[];
+  /** Empty if nothing is changed. */
+  drafts: MutationDraft[];
+  editedSeries?: SeriesRecord;
   /** The conflicting classes or seats. The server refuses the whole update if there is one. */
   conflicts: SkippedEntry[];
 }
 
-/** Later classes shift by as many days as `groupClass`, and keep whatever was not edited. */
+/** Edits `groupClass` alone, or `series` from that class on. */
 export function planClassUpdate(
   context: BookingContext,
   groupClass: GroupClassRecord,
   edits: ClassEdits,
-  scope: SeriesScope,
+  series?: SeriesRecord,
 ): ClassUpdate {
-  const dayCount = countDaysBetween(groupClass.date, edits.date ?? groupClass.date);
+  const target = extractClassDetails({ ...groupClass, ...edits });
+  if (!series) {
+    const edit = omitUnchangedFields<GroupClassEdit>(groupClass, target);
+    return {
+      targets: [target],
+      drafts: edit ? [{ type: "updateGroupClasses", payload: { groupClasses: [edit] } }] : [],
+      conflicts: listUpdateConflicts([{ original: groupClass, target }], context),
+    };
+  }
+  const { editedRecords, ...seriesEdit } = planSeriesEdit(context, series, groupClass, target);
   const managedClasses = listManagedClasses(context.records, context.viewer);
-  const changes = listOccurrencesInScope(managedClasses, groupClass, scope).map((original) => ({
-    original,
-    target: extractClassDetails({
-      ...original,
-      ...edits,
-      date: shiftDate(original.date, dayCount),
+  const changes = listOccurrencesInScope(managedClasses, groupClass, "following").map(
+    (original) => ({
+      original,
+      target: findById(editedRecords.groupClasses, original.id) ?? original,
     }),
-  }));
+  );
   return {
-    targets: changes.map(({ target }) => target),
-    classEdits: changes.flatMap(
-      ({ original, target }) => omitUnchangedFields<GroupClassEdit>(original, target) ?? [],
-    ),
+    ...seriesEdit,
+    targets: changes.map((change) => change.target),
     conflicts: listUpdateConflicts(changes, context),
   };
 }

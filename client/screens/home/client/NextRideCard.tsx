@@ -9,12 +9,13 @@ import { ProblemMark } from "@/components/schedule/ProblemMark";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { useProblemDescriptions } from "@/hooks/useScheduleProblems";
-import { getActivityName, REPEAT_LABELS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { getActivityName, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
+import { findRepeatLabel } from "@/lib/bookings/series-descriptions";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCountdown } from "@/screens/home/client/countdown";
-import { formatRelativeDate, formatTime } from "@/services/locale";
+import { dateFormatter, formatRelativeDate, formatTime } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
 
 export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode {
@@ -24,7 +25,7 @@ export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode
   const now = useBarnTime();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
   const start = { date: booking.date, time: booking.start ?? WHOLE_DAY.start };
-  const repeatLabel = booking.repeatWeeks && REPEAT_LABELS[booking.repeatWeeks];
+  const repeatLabel = findRepeatLabel(booking, dateFormatter);
   const badgeLabel = isUnsent ? UNSENT_STATUS.label : repeatLabel;
   return (
     <Touchable onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}>

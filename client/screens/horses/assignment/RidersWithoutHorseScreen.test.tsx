@@ -32,8 +32,8 @@ test("assigns a series only on the dates on which the horse is free", async () =
 
   await pickOption(/This and following/, /Clover/);
 
-  expect(await screen.findByText(/Clover isn’t free on Jan 19\./)).toBeVisible();
+  expect(await screen.findByText(/on 2 dates\. Clover isn’t free on Jan 19\./)).toBeVisible();
   expect(listQueuedDrafts()).toMatchObject([
-    { payload: { bookingIds: [TUESDAY, "2027-01-26"], horseId: "clover" } },
+    { type: "updateSeries", payload: { occurrenceId: TUESDAY, horseId: "clover" } },
   ]);
 });

@@ -3,14 +3,17 @@ import { type ReactNode, useState } from "react";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
-import { useRuleContext } from "@/hooks/useBookingContext";
-import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useBookingContext } from "@/hooks/useBookingContext";
+import { useProfileSession } from "@/hooks/useProfileSession";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { findEditableSeries, listOccurrencesInScope } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { type HorseAssignment, planHorseAssignment } from "@/lib/horses/assignment";
 import { formatDate, formatDateList } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
+import type { MutationDraft } from "@/types/mutations";
 
 interface HorseAssignmentAction {
   /** Queues the horse for those of `lessons` for which it is free. */
@@ -21,8 +24,8 @@ interface HorseAssignmentAction {
 
 export function useHorseAssignment(): HorseAssignmentAction {
   const session = useProfileSession();
-  const records = useRecords();
-  const { schedule } = useRuleContext();
+  const context = useBookingContext();
+  const { records, schedule } = context;
   const [lastAssignment, setLastAssignment] = useState<HorseAssignment>();
 
   const { run, errorMessage } = useAction(
@@ -30,10 +33,12 @@ export function useHorseAssignment(): HorseAssignmentAction {
       const assignment = planHorseAssignment(lessons, horseId, schedule);
       const bookingIds = assignment.accepted.map(({ id }) => id);
       if (bookingIds.length > 0) {
-        await session.enqueueMutations({
-          type: "assignBookingHorse",
-          payload: { bookingIds, horseId },
-        });
+        await session.enqueueMutations(
+          findSeriesDraft(context, lessons, horseId) ?? {
+            type: "assignBookingHorse",
+            payload: { bookingIds, horseId },
+          },
+        );
       }
       setLastAssignment(assignment);
     },
@@ -51,6 +56,20 @@ export function useHorseAssignment(): HorseAssignmentAction {
   }
 
   return { assignHorse: run, resultBanner: renderResult() };
+}
+
+/** If `lessons` are the whole rest of a series, its future dates take the horse too. */
+function findSeriesDraft(
+  context: BookingContext,
+  lessons: BookingRecord[],
+  horseId: string | null,
+): MutationDraft | undefined {
+  const [lesson, nextLesson] = lessons;
+  const series = lesson && nextLesson && findEditableSeries(context, lesson);
+  if (!series) return undefined;
+  const following = listOccurrencesInScope(context.records.bookings, lesson, "following");
+  if (following.length > lessons.length) return undefined;
+  return { type: "updateSeries", payload: { id: series.id, occurrenceId: lesson.id, horseId } };
 }
 
 /** Returns undefined if the assignment gives no lesson a horse. */

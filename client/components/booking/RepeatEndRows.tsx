@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+
+import { DateRow } from "@/components/forms/DateRow";
+import { SwitchRow } from "@/components/forms/SwitchRow";
+import { IconTile } from "@/components/images/IconTile";
+import { HORIZON_WEEK_COUNT, type RepeatEnd, type RepeatPeriod } from "@/lib/bookings/repeat";
+
+interface RepeatEndRowsProps {
+  isOpenEnded: boolean;
+  period: RepeatPeriod;
+  canBeOpenEnded?: boolean;
+  onChange: (changes: RepeatEnd) => void;
+}
+
+export function RepeatEndRows({
+  isOpenEnded,
+  period,
+  canBeOpenEnded = true,
+  onChange,
+}: RepeatEndRowsProps): ReactNode {
+  return (
+    <>
+      {canBeOpenEnded && (
+        <SwitchRow
+          title="No end date"
+          subtitle={`Stays booked ${HORIZON_WEEK_COUNT} weeks ahead`}
+          leading={<IconTile icon="infinite" tone="neutral" />}
+          isOn={isOpenEnded}
+          onChange={(isOn) => onChange({ isOpenEnded: isOn })}
+        />
+      )}
+      {!isOpenEnded && (
+        <DateRow
+          title="Until"
+          date={period.untilDate}
+          bounds={period.bounds}
+          onChange={(untilDate) => onChange({ isOpenEnded, untilDate })}
+        />
+      )}
+    </>
+  );
+}
