@@ -190,7 +190,7 @@ def get_write_outcome(response):
     body = response.json() if response.content else {}
     if response.is_error:
         return body["code"]
-    return get_outcome(body["results"][0]) if body.get("results") else "applied"
+    return get_outcome(body["results"][0]) if "results" in body and body["results"] else "applied"
 
 
 def list_leaves(value, path=()):
