@@ -5,9 +5,15 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useKeepProblems, useScheduleProblems } from "@/hooks/useScheduleProblems";
+import { getBookingTypeName } from "@/lib/bookings/descriptions";
 import { describeProblem } from "@/lib/bookings/problem-descriptions";
-import { listItemProblems, needsDecision } from "@/lib/bookings/problems";
+import { listItemProblems, needsDecision, type ScheduleProblem } from "@/lib/bookings/problems";
 import type { Occurrence } from "@/lib/bookings/series";
+
+function describeState({ item, isKept }: ScheduleProblem): string {
+  const noun = getBookingTypeName(item).toLowerCase();
+  return isKept ? `The ${noun} was kept anyway.` : `The ${noun} is still booked.`;
+}
 
 /** The problems of a booking or class on its own screen, which also has the fixes. */
 export function ProblemBanners({ occurrence }: { occurrence: Occurrence }): ReactNode {
@@ -23,7 +29,7 @@ export function ProblemBanners({ occurrence }: { occurrence: Occurrence }): Reac
           key={`${problem.item.id} ${problem.code}`}
           tone="warning"
           icon="warning-outline"
-          message={`${describeProblem(records, problem)}. ${problem.isKept ? "The booking was kept anyway." : "It’s still booked for now."}`}
+          message={`${describeProblem(records, problem)}. ${describeState(problem)}`}
           action={
             hasWriteAccess && needsDecision(problem, viewer)
               ? { label: "Keep", onPress: () => keep.run([problem]) }

@@ -24,7 +24,7 @@ export const RIDER_TOPIC: HelpTopic = {
     {
       question: "How do classes and waitlists work?",
       answer:
-        "Your trainer’s classes appear in the Lesson tab with the spots left. If a class is full, join its waitlist. When a spot opens, it goes to the first rider waiting who is free then, and they get a message.",
+        "Your trainer’s classes appear in the Lesson tab with the spots left. If a class is full, join its waitlist. When a spot opens, it goes to the first rider waiting who is free then, and they get a message. If your horse can’t go, you still get the spot.",
     },
     {
       question: "How do I book training for my horse?",
@@ -34,7 +34,7 @@ export const RIDER_TOPIC: HelpTopic = {
     {
       question: "Can I move or cancel?",
       answer:
-        "Yes, until it starts. Tap the booking on Home. If your barn asks for notice, a cancellation inside that time is marked late. Past and cancelled bookings are in History.",
+        "Yes, until it starts. Tap the booking on Home. If your barn asks for notice, you can’t move it inside that time, and a cancellation is marked late. Past and cancelled bookings are in History.",
     },
     {
       question: "Can my family share one phone?",
@@ -69,6 +69,16 @@ export const TRAINER_TOPIC: HelpTopic = {
       question: "How do I set my hours?",
       answer:
         "Open Lesson hours in the menu. Set your weekly times and lesson length, and add days away or different hours for a date. If a change affects bookings, you see them first and choose to keep or cancel them.",
+    },
+    {
+      question: "Why does a booking have a warning?",
+      answer:
+        "Something changed after it was booked, such as a day away or a resting horse. Open it under “Needs you” on Home to fix, cancel or keep it. If you keep it, the warning stays, and the rider sees it too.",
+    },
+    {
+      question: "What if I teach at two barns?",
+      answer:
+        "Join both with the same account. Each barn then sees your lessons at the other only as busy time. If two people share the account, turn off “Share busy times” in Settings.",
     },
     {
       question: "How many horses do I take a day?",
