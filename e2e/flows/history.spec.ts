@@ -82,7 +82,7 @@ test("the later of two offline bookings of one slot is told why and rebooks", as
   await earlierPhone.setAirplaneMode(false);
   await expect.poll(listBookedStarts).toEqual({ [client.profileId]: "10:00" });
   await laterPhone.setAirplaneMode(false);
-  await laterPhone.getButton("Review").click();
+  await laterPhone.getButton(/^Review$/).click();
   await expect(laterPhone.getText("The trainer is already booked then.")).toBeVisible();
   await laterPhone.page.getByRole("radio", { name: /at 11:00 AM/ }).click();
   await getBookButton(laterPhone).click();

@@ -23,7 +23,7 @@ test("a lesson booked and moved offline is booked although its first time is tak
   await phone.openRoute({ name: "BookingDetail", params: { bookingId: lesson.id } });
   await expect(phone.getText(/^Booked$/)).toBeVisible();
   await expect(phone.getText(/11:15/)).toBeVisible();
-  await expect(phone.getButton("Review")).toBeHidden();
+  await expect(phone.getButton(/^Review$/)).toBeHidden();
 });
 
 test("a rider renamed after a lost response has the new name", async ({ server, openPhone }) => {

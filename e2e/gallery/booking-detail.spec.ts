@@ -80,13 +80,13 @@ test("unsaved changes", async ({ openPhone, server }) => {
   );
   await server.pushMutations(barn.owner, { ...noteDraft, payload: { bookingId, note: "" } });
   await phone.setAirplaneMode(false);
-  await phone.getButton("Review").click();
+  await phone.getButton(/^Review$/).click();
   await phone.page.getByRole("radio", { name: /at 11:00 AM/ }).click();
   await captureScreen(phone, "booking-detail/unsaved-client-conflict");
   await phone.openRoute({ name: "BookingDetail", params: { bookingId: refusedLesson.id } });
   await captureScreen(phone, "booking-detail/lesson-client-conflict");
 
-  await phone.getButton("Review").click();
+  await phone.getButton(/^Review$/).click();
   await phone.getButton("Dismiss").first().click();
   await expect(phone.getButton("Dismiss")).toHaveCount(1);
   await phone.getButton("Dismiss").click();

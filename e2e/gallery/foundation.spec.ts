@@ -34,7 +34,7 @@ test("a member who was removed with an unsent change", async ({ server, openPhon
   await expect(phone.getText("No longer a member")).toBeVisible();
   await expect(phone.getText("1 change didn’t go through.")).toBeVisible();
   await captureScreen(phone, "foundation/home-client-removed-unsent");
-  await phone.getButton("Review").click();
+  await phone.getButton(/^Review$/).click();
   await expect(phone.getText("Save Juniper")).toBeVisible();
   await captureScreen(phone, "foundation/unsaved-changes-client-removed");
 });
