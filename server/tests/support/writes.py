@@ -190,7 +190,8 @@ def get_write_outcome(response):
     body = response.json() if response.content else {}
     if response.is_error:
         return body["code"]
-    return get_outcome(body["results"][0]) if "results" in body and body["results"] else "applied"
+    results = body.get("results") if isinstance(body, dict) else None
+    return get_outcome(results[0]) if results else "applied"
 
 
 def list_leaves(value, path=()):
