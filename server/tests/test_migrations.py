@@ -8,7 +8,7 @@ from dev.server.databases import create_temporary_database
 from dev.server.sqlite import create_sqlite_engine
 from tackboard.core.database import create_database_engine
 from tackboard.migrations.runner import upgrade_database
-from tackboard.models import Barn, Notification, PendingEmail, Profile
+from tackboard.models import Barn, Booking, Notification, PendingEmail, Profile
 from tackboard.models.base import Base
 from tests.support.dumps import RELEASED_DUMP_PATHS, restore_dump
 
@@ -95,3 +95,30 @@ def test_upgrade_makes_a_released_barn_searchable(empty_engine):
 
     with Session(empty_engine) as session:
         assert session.scalar(select(Barn.search_text)).startswith("maple stables san jose ca")
+
+
+@pytest.mark.parametrize(
+    ("statement", "expected_values"),
+    [
+        (
+            "UPDATE bookings SET state = 'cancelled', cancelled_by = client_profile_id",
+            ("rider", None),
+        ),
+        (
+            "UPDATE bookings SET state = 'cancelled', cancelled_by = trainer_profile_id",
+            ("barn", None),
+        ),
+        ("UPDATE bookings SET state = 'cancelled', conflict_code = 'trainer_busy'", (None, None)),
+        ("UPDATE horses SET is_deleted = true", (None, "horse_departed")),
+    ],
+)
+def test_upgrade_derives_the_cancellation_cause_and_horse_problem(
+    empty_engine, statement, expected_values
+):
+    restore_dump(empty_engine, RELEASED_DUMP_PATHS[0], statement)
+
+    upgrade_database(empty_engine)
+
+    with Session(empty_engine) as session:
+        query = select(Booking.cancellation_cause, Booking.horse_problem_code)
+        assert session.execute(query).one() == expected_values
