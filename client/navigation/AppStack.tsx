@@ -13,6 +13,7 @@ import { VenuesScreen } from "@/screens/availability/venues/VenuesScreen";
 import { BookingConfirmationScreen } from "@/screens/booking/confirmation/BookingConfirmationScreen";
 import { BookingDetailScreen } from "@/screens/booking/detail/BookingDetailScreen";
 import { ExtendSeriesScreen } from "@/screens/booking/extend/ExtendSeriesScreen";
+import { BookMakeUpScreen } from "@/screens/booking/make-up/BookMakeUpScreen";
 import { MoveBookingScreen } from "@/screens/booking/move/MoveBookingScreen";
 import { GroupClassDetailScreen } from "@/screens/classes/detail/GroupClassDetailScreen";
 import { CreateGroupClassScreen } from "@/screens/classes/form/CreateGroupClassScreen";
@@ -40,6 +41,9 @@ import { FindBarnScreen } from "@/screens/onboarding/join/FindBarnScreen";
 import { JoinBarnScreen } from "@/screens/onboarding/join/JoinBarnScreen";
 import { RequestMembershipScreen } from "@/screens/onboarding/join/RequestMembershipScreen";
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
+import { EditPackageScreen } from "@/screens/packages/EditPackageScreen";
+import { PackagesScreen } from "@/screens/packages/PackagesScreen";
+import { StatementScreen } from "@/screens/packages/StatementScreen";
 import { ScheduleProblemsScreen } from "@/screens/problems/ScheduleProblemsScreen";
 import { EditListingScreen } from "@/screens/profiles/EditListingScreen";
 import { EditProfileScreen } from "@/screens/profiles/EditProfileScreen";
@@ -93,6 +97,11 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="EditRestPeriod" component={EditRestPeriodScreen} />
           <Stack.Screen name="ScheduleProblems" component={ScheduleProblemsScreen} />
           <Stack.Screen name="RidersWithoutHorse" component={RidersWithoutHorseScreen} />
+
+          <Stack.Screen name="Packages" component={PackagesScreen} />
+          <Stack.Screen name="EditPackage" component={EditPackageScreen} />
+          <Stack.Screen name="Statement" component={StatementScreen} />
+          <Stack.Screen name="BookMakeUp" component={BookMakeUpScreen} />
 
           <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
           <Stack.Screen name="MemberSchedule" component={MemberScheduleScreen} />

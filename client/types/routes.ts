@@ -88,6 +88,12 @@ export type StackRoutes = {
   RidersWithoutHorse: undefined;
   ScheduleProblems: undefined;
 
+  Packages: undefined;
+  /** `prepaymentId` names a package or a tuition. */
+  EditPackage: { clientProfileId: string; prepaymentId?: string };
+  Statement: { clientProfileId: string; monthStart?: string };
+  BookMakeUp: undefined;
+
   MemberDetail: { profileId: string };
   MemberSchedule: { profileId: string };
   TrainerClients: { profileId: string };

@@ -4,14 +4,19 @@ import { AnnouncedText } from "@/components/base/AnnouncedText";
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import type { LabelledAction } from "@/components/buttons/TextButton";
+import { CreditPreview } from "@/components/credits/CreditPreview";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import type { Action } from "@/hooks/useAction";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useRiderName } from "@/hooks/useRiderName";
+import { buildCreditBooking } from "@/lib/credits/preview";
+import type { NewBooking } from "@/types/api.generated";
 
 interface BookingFooterProps extends LabelledAction {
   status: Pick<Action, "isPending" | "errorMessage">;
+  /** What the button books or moves, for the note on what that uses. */
+  bookings?: NewBooking[];
   /** What the user has yet to do. It disables the button and replaces its label. */
   missingStep?: string;
   /** Why the selection breaks a rule. It disables the button. */
@@ -25,6 +30,7 @@ export function BookingFooter({
   label,
   onPress,
   status,
+  bookings = [],
   missingStep,
   conflictMessage,
   conflictAction,
@@ -55,6 +61,9 @@ export function BookingFooter({
         <Text variant="label" textAlign="center" numberOfLines={1}>
           For {riderName}
         </Text>
+      )}
+      {missingStep === undefined && !hasConflict && (
+        <CreditPreview bookings={bookings.map(buildCreditBooking)} />
       )}
       <Button
         label={missingStep ?? label}

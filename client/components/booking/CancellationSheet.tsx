@@ -5,6 +5,7 @@ import { CancellationCauseChoice } from "@/components/booking/CancellationCauseC
 import { CancellationDelayBanner } from "@/components/booking/CancellationDelayBanner";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { Button } from "@/components/buttons/Button";
+import { CancellationPreview } from "@/components/credits/CancellationPreview";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/layout/Sheet";
 import { Banner } from "@/components/messages/Banner";
@@ -57,13 +58,14 @@ export function CancellationSheet({
   const lastDate = targets.slice(1).at(-1)?.date;
   const noun = getBookingTypeName(occurrence).toLowerCase();
   const pluralNoun = isBooking ? `${noun}s` : "classes";
+  const ids = targets.map(({ id }) => id);
+  const idLists = isBooking ? { bookingIds: ids } : { bookingIds: [], groupClassIds: ids };
+  const payload = { ...idLists, ...getCauseFields(scope, decision) };
 
   async function cancelTargets(reason: string): Promise<void> {
-    const ids = targets.map(({ id }) => id);
-    const idLists = isBooking ? { bookingIds: ids } : { bookingIds: [], groupClassIds: ids };
     await session.enqueueMutations({
       type: "cancelBookings",
-      payload: { ...idLists, ...getCauseFields(scope, decision), reason: reason || null },
+      payload: { ...payload, reason: reason || null },
     });
     onCancelled?.();
   }
@@ -107,6 +109,7 @@ export function CancellationSheet({
       {isBooking && isStaff && scope === "single" && (
         <CancellationCauseChoice booking={occurrence} decision={decision} onChange={setDecision} />
       )}
+      <CancellationPreview payload={payload} />
       <FormTextField control={control} name="text" label="Reason (optional)" enterKeyHint="done" />
     </Sheet>
   );

@@ -3,6 +3,9 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import type { Tone } from "@/constants/theme";
+import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+
+const MAX_LARGE_COUNT_LENGTH = 3;
 
 interface StatisticTileProps {
   tone: Tone;
@@ -13,6 +16,8 @@ interface StatisticTileProps {
 }
 
 export function StatisticTile({ tone, count, label, period }: StatisticTileProps): ReactNode {
+  const longCountVariant = useIsWindowNarrow() ? "section" : "title";
+  const isLong = String(count).length > MAX_LARGE_COUNT_LENGTH;
   return (
     <Card
       accessible
@@ -22,7 +27,12 @@ export function StatisticTile({ tone, count, label, period }: StatisticTileProps
       borderTopWidth={4}
       borderTopColor={tone}
     >
-      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isLong ? longCountVariant : "display"}
+        lineHeight={34}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {count}
       </Text>
       <Text variant="secondary" maxFontSizeMultiplier={1.4}>

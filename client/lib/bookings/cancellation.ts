@@ -44,7 +44,7 @@ export function buildCancellationDraft(
   items: AgendaItem[],
   reason: string,
   { onlyIfInvalid }: { onlyIfInvalid?: boolean } = {},
-): MutationDraft {
+): Extract<MutationDraft, { type: "cancelBookings" }> {
   return {
     type: "cancelBookings",
     payload: {

@@ -14,9 +14,14 @@ const BYTE_ORDER_MARK = "\uFEFF";
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
-interface CsvFile {
+export interface CsvFile {
   fileName: string;
   content: string;
+}
+
+/** The keys of the first row are the headings. */
+export function formatCsv(rows: Record<string, unknown>[]): string {
+  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });
 }
 
 /** Writes a row for each booking, oldest first, in the barn's time. */
@@ -25,7 +30,7 @@ export function buildHistoryCsv(records: BarnRecords, bookings: BookingRecord[])
   const rows = sortedBookings.map((booking) => buildRow(records, booking));
   return {
     fileName: `tackboard-${sortedBookings[0]?.date}-to-${sortedBookings.at(-1)?.date}.csv`,
-    content: BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN }),
+    content: formatCsv(rows),
   };
 }
 

@@ -2,11 +2,11 @@ import { sortByName } from "@/lib/core/collections";
 import { type DateRange, getMonthStart, shiftDate, shiftMonth } from "@/lib/core/dates";
 import type { BarnRecords, Profile, Role } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
-import { formatCount, joinDetails, preventLineBreaks } from "@/lib/core/text";
+import { formatNonZeroCounts } from "@/lib/core/text";
 import { canManageBarn } from "@/lib/permissions";
 import type { HorseRecord } from "@/types/api.generated";
 
-const ALL_DATES: DateRange = { startDate: "0001-01-01", endDate: "9999-12-31" };
+export const ALL_DATES: DateRange = { startDate: "0001-01-01", endDate: "9999-12-31" };
 
 export type PeriodPreset = "allTime" | "thisMonth" | "lastMonth" | "lastThreeMonths" | "thisYear";
 export type Period = PeriodPreset | DateRange;
@@ -49,6 +49,10 @@ export function getYearStart(date: string): string {
   return `${date.slice(0, 4)}-01-01`;
 }
 
+export function getMonthRange(date: string): DateRange {
+  return buildMonthRange(getMonthStart(date), 1);
+}
+
 function buildMonthRange(startDate: string, monthCount: number): DateRange {
   return { startDate, endDate: shiftDate(shiftMonth(startDate, monthCount), -1) };
 }
@@ -83,12 +87,10 @@ export interface MonthTotals {
 }
 
 export function formatMonthTotals(totals: MonthTotals): string {
-  const { lessonCount, trainingDayCount, noShowCount, cancelledCount } = totals;
-  const counts = [
-    lessonCount > 0 && formatCount(lessonCount, "lesson"),
-    trainingDayCount > 0 && formatCount(trainingDayCount, "training day"),
-    noShowCount > 0 && formatCount(noShowCount, "no-show"),
-    cancelledCount > 0 && `${cancelledCount} cancelled`,
-  ];
-  return joinDetails(...counts.map((text) => text && preventLineBreaks(text)));
+  return formatNonZeroCounts(
+    [totals.lessonCount, "lesson"],
+    [totals.trainingDayCount, "training day"],
+    [totals.noShowCount, "no-show"],
+    [totals.cancelledCount, "cancelled", "cancelled"],
+  );
 }

@@ -13,19 +13,29 @@ import {
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
-import { isBarnProfile, isClient, isTrainer } from "@/lib/permissions";
+import { isClient, isTrainer } from "@/lib/permissions";
 import { formatTime } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
 
 function formatSubtitle(records: BarnRecords, booking: BookingRecord, viewer: Profile): string {
-  if (booking.cancellationReason) return booking.cancellationReason;
-  const trainerName = getProfileName(records, booking.trainerProfileId);
-  if (booking.start === null) {
-    return isTrainer(viewer) ? getProfileName(records, booking.clientProfileId) : trainerName;
+  const trainerName = !isTrainer(viewer) && getProfileName(records, booking.trainerProfileId);
+  return joinDetails(
+    booking.start && formatTime(booking.start),
+    trainerName,
+    describeActivity(records, booking, viewer),
+    booking.cancellationReason,
+  );
+}
+
+/** Gives what the title omits, which names the activity for a client and the rider for staff. */
+function describeActivity(records: BarnRecords, booking: BookingRecord, viewer: Profile): string {
+  if (booking.kind === "training") {
+    return isTrainer(viewer) ? getProfileName(records, booking.clientProfileId) : "";
   }
-  const time = formatTime(booking.start);
-  if (isClient(viewer)) return joinDetails(booking.horseName ?? time, trainerName);
-  return joinDetails(time, isBarnProfile(viewer) ? trainerName : getActivityName(records, booking));
+  if (isClient(viewer)) return joinDetails(booking.groupClassId && "Class spot", booking.horseName);
+  const activityName = getActivityName(records, booking);
+  if (booking.groupClassId) return `Class: ${activityName}`;
+  return isTrainer(viewer) ? activityName : "";
 }
 
 /** The chip always gives the outcome, so the subtitle says when a change is unsent. */

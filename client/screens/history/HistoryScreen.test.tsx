@@ -42,7 +42,7 @@ test("explains an empty history", async () => {
 test("opens while the barn is paused", async () => {
   await openHistory({ barn: buildBarn({ state: "expired" }), bookings: [OLD_LESSON] });
 
-  expect(await screen.findByRole("button", { name: /Finn · Sarah Cole/ })).toBeVisible();
+  expect(await screen.findByRole("button", { name: /Sarah Cole · Finn/ })).toBeVisible();
 });
 
 test("totals the whole month before all of it is loaded", async () => {

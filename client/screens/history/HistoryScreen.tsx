@@ -1,96 +1,63 @@
 import { type ReactNode, useState } from "react";
 
-import { Box } from "@/components/base/Box";
-import { ScreenList } from "@/components/layout/ScreenList";
+import { SegmentedControl } from "@/components/buttons/SegmentedControl";
 import { TabScreen } from "@/components/layout/TabScreen";
-import { SkeletonList } from "@/components/lists/SkeletonList";
-import { Banner } from "@/components/messages/Banner";
-import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { StatusBanners } from "@/components/status/StatusBanners";
-import { useHistory } from "@/hooks/useHistory";
-import { useIsBackfilling } from "@/hooks/useProfileSession";
-import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { buildBookingItem, insertDateHeadings } from "@/lib/bookings/agenda";
-import { EMPTY_FILTER, isFilterEmpty } from "@/lib/bookings/history";
-import { getMonthStart } from "@/lib/core/dates";
-import { describeQueryError } from "@/lib/core/error-messages";
-import { EmptyHistory } from "@/screens/history/EmptyHistory";
-import { HistoryCard } from "@/screens/history/HistoryCard";
-import { HistoryToolbar } from "@/screens/history/HistoryToolbar";
-import { MonthHeading } from "@/screens/history/MonthHeading";
-import { canFetchNextPage } from "@/services/query-client";
+import { useBarnTime } from "@/hooks/useClock";
+import { useProfile } from "@/hooks/useProfileSession";
+import { EMPTY_FILTER, getMonthRange } from "@/lib/bookings/history";
+import { getMonthStart, shiftDate } from "@/lib/core/dates";
+import { canManageBarn, isStaff } from "@/lib/permissions";
+import { HistoryList } from "@/screens/history/HistoryList";
+import { MonthReportList, type ReportGrouping } from "@/screens/history/MonthReportList";
+
+type HistoryView = "bookings" | ReportGrouping;
+
+/** In a month's first days, staff are closing the previous one. */
+const MONTH_END_DAY_COUNT = 5;
+
+const BARN_VIEWS = [
+  { value: "bookings", label: "Bookings" },
+  { value: "rider", label: "By rider" },
+  { value: "trainer", label: "By trainer" },
+] as const;
+const TRAINER_VIEWS = [
+  { value: "bookings", label: "Bookings" },
+  { value: "rider", label: "My totals" },
+] as const;
 
 export function HistoryScreen(): ReactNode {
+  const viewer = useProfile();
+  const today = useBarnTime().date;
+  const [view, setView] = useState<HistoryView>("bookings");
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [pickedMonthStart, setPickedMonthStart] = useState<string>();
+  const monthStart = pickedMonthStart ?? getMonthStart(shiftDate(today, -MONTH_END_DAY_COUNT));
+
+  function showBookings(memberId: string): void {
+    setFilter({ ...EMPTY_FILTER, period: getMonthRange(monthStart), memberId });
+    setView("bookings");
+  }
+
+  const viewControl = isStaff(viewer) && (
+    <SegmentedControl<HistoryView>
+      options={canManageBarn(viewer) ? BARN_VIEWS : TRAINER_VIEWS}
+      value={view}
+      onChange={setView}
+    />
+  );
   return (
     <TabScreen title="History" hasOwnScrolling>
-      <HistoryList />
-    </TabScreen>
-  );
-}
-
-function HistoryList(): ReactNode {
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-  const history = useHistory(filter);
-  const isBackfilling = useIsBackfilling();
-  const refreshControl = useRefreshControl();
-  const bookings = history.data?.pages.flatMap((page) => page.bookings) ?? [];
-  const monthTotals = history.data?.pages.flatMap((page) => page.monthTotals) ?? [];
-  const hasBookings = bookings.length > 0;
-  const isFiltered = !isFilterEmpty(filter);
-  const rows = insertDateHeadings(bookings.map(buildBookingItem), ({ date }) =>
-    getMonthStart(date),
-  );
-
-  const header = (
-    <Box gap="s">
-      <StatusBanners />
-      {isBackfilling && (
-        <Banner
-          tone="neutral"
-          icon="cloud-download-outline"
-          message="Older history is still arriving. You can export once it’s all here."
-        />
-      )}
-      {(hasBookings || isFiltered) && (
-        <HistoryToolbar
-          filter={filter}
-          onChange={setFilter}
-          canExport={hasBookings && !isBackfilling}
-        />
-      )}
-      <ErrorBanner message={describeQueryError(history)} onRetry={() => void history.refetch()} />
-    </Box>
-  );
-  const emptyState = history.data && (
-    <Box paddingTop="l">
-      {isBackfilling ? (
-        <SkeletonList />
+      {view === "bookings" ? (
+        <HistoryList filter={filter} viewControl={viewControl} onChangeFilter={setFilter} />
       ) : (
-        <EmptyHistory isFiltered={isFiltered} onClearFilter={() => setFilter(EMPTY_FILTER)} />
+        <MonthReportList
+          grouping={view}
+          monthStart={monthStart}
+          viewControl={viewControl}
+          onChangeMonth={setPickedMonthStart}
+          onShowBookings={showBookings}
+        />
       )}
-    </Box>
-  );
-  return (
-    <ScreenList
-      aria-label="Past and cancelled bookings"
-      data={rows}
-      keyExtractor={({ id }) => id}
-      getItemType={({ type }) => type}
-      refreshControl={refreshControl}
-      onEndReached={canFetchNextPage(history) ? history.fetchNextPage : undefined}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      renderItem={({ item: row }) =>
-        row.type === "heading" ? (
-          <MonthHeading
-            monthStart={row.date}
-            totals={monthTotals.find(({ monthStart }) => monthStart === row.date)}
-          />
-        ) : (
-          <HistoryCard booking={row} />
-        )
-      }
-    />
+    </TabScreen>
   );
 }

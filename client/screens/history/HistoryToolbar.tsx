@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
 
 import { Box } from "@/components/base/Box";
 import { IconButton } from "@/components/buttons/IconButton";
@@ -34,35 +33,30 @@ export function HistoryToolbar({ filter, onChange, canExport }: HistoryToolbarPr
 
   return (
     <>
-      <Box flexDirection="row" alignItems="center">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <Box flexDirection="row" gap="xs">
-            <PeriodChip
-              period={filter.period}
-              onChange={(period) => onChange({ ...filter, period })}
-            />
+      <Box flexDirection="row">
+        <Box flex={1} flexDirection="row" flexWrap="wrap" columnGap="xs">
+          <PeriodChip
+            period={filter.period}
+            onChange={(period) => onChange({ ...filter, period })}
+          />
+          <FilterChip
+            title="Horse"
+            emptyLabel="All horses"
+            options={horseOptions}
+            value={filter.horseId}
+            onChange={(horseId) => onChange({ ...filter, horseId })}
+          />
+          {isStaff(viewer) && (
             <FilterChip
-              title="Horse"
-              emptyLabel="All horses"
-              options={horseOptions}
-              value={filter.horseId}
-              onChange={(horseId) => onChange({ ...filter, horseId })}
+              title="Member"
+              emptyLabel="Everyone"
+              options={memberOptions}
+              value={filter.memberId}
+              onChange={(memberId) => onChange({ ...filter, memberId })}
             />
-            {isStaff(viewer) && (
-              <FilterChip
-                title="Member"
-                emptyLabel="Everyone"
-                options={memberOptions}
-                value={filter.memberId}
-                onChange={(memberId) => onChange({ ...filter, memberId })}
-              />
-            )}
-          </Box>
-        </ScrollView>
+          )}
+        </Box>
+
         <IconButton
           icon="share-outline"
           label="Export as a spreadsheet"

@@ -43,7 +43,7 @@ beforeAll(async () => {
   const address = server.address();
   const url = `http://127.0.0.1:${typeof address === "object" && address?.port}`;
   // The preset's `fetch` is a native module's mock, so take Node's own.
-  globalThis.fetch = jest.fn(runInThisContext("fetch"));
+  globalThis.fetch = jest.fn<Promise<Response>, unknown[]>(runInThisContext("fetch"));
   ErrorUtils.setGlobalHandler(handleFatalError);
   jest.spyOn(Bugsnag, "start").mockImplementation((options) => {
     const endpoints = { notify: url, sessions: url };

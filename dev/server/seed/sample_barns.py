@@ -4,6 +4,7 @@ from uuid import UUID
 
 from dev.server.access import AccessChange, change_access
 from dev.server.seed.maple_data import LOGINS, SARAH, TIME_ZONE
+from dev.server.seed.maple_packages import add_packages
 from dev.server.seed.maple_schedule import add_schedule
 from dev.server.seed.maple_stables import create_maple_stables, get_date
 from dev.server.seed.seed_client import SeedClient, generate_id
@@ -22,7 +23,9 @@ FOX_HOLLOW_LISTING = {
 def create_sample_barns(collaborators: Collaborators, *, domain: str) -> None:
     """Create both barns, with test logins whose email addresses are at `domain`."""
     client = SeedClient(collaborators, domain)
-    add_schedule(create_maple_stables(client))
+    maple_stables = create_maple_stables(client)
+    add_schedule(maple_stables)
+    add_packages(maple_stables)
     create_fox_hollow_farm(client)
 
 

@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 
 import { CancellationDelayBanner } from "@/components/booking/CancellationDelayBanner";
 import { Button } from "@/components/buttons/Button";
+import { CancellationPreview } from "@/components/credits/CancellationPreview";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Sheet } from "@/components/layout/Sheet";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import type { AgendaItem } from "@/lib/bookings/agenda";
+import { buildCancellationDraft } from "@/lib/bookings/cancellation";
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
 
 interface BulkCancellationSheetProps {
@@ -50,6 +52,7 @@ export function BulkCancellationSheet({
         enterKeyHint="done"
       />
       <CancellationSummary items={items} />
+      <CancellationPreview payload={buildCancellationDraft(items, "").payload} />
     </Sheet>
   );
 }

@@ -28,6 +28,7 @@ import { CalendarRow } from "@/screens/booking/detail/CalendarRow";
 import { CancellationDetails } from "@/screens/booking/detail/CancellationDetails";
 import { ChangeButtons } from "@/screens/booking/detail/ChangeButtons";
 import { NoShowSwitch } from "@/screens/booking/detail/NoShowSwitch";
+import { WaiveSwitch } from "@/screens/booking/detail/WaiveSwitch";
 import type { BookingRecord } from "@/types/api.generated";
 import type { ScreenProps } from "@/types/routes";
 
@@ -94,6 +95,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
       )}
       {actions.canMarkNoShow && <NoShowSwitch booking={booking} />}
       <BookingDetailRows booking={booking} actions={actions} />
+      {actions.canWaive && <WaiveSwitch booking={booking} />}
       {(actions.canAddToCalendar || isChangePrimary) && (
         <RowGroup>
           {actions.canAddToCalendar && <CalendarRow booking={booking} />}

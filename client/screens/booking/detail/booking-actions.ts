@@ -3,6 +3,7 @@ import { getBookingWindow, hasStarted } from "@/lib/booking-rules/rules";
 import { hasEnded } from "@/lib/bookings/agenda";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { includesDate } from "@/lib/core/dates";
+import { isUsingPackages } from "@/lib/credits/balances";
 import { isStaffForBooking } from "@/lib/permissions";
 import type { BookingRecord } from "@/types/api.generated";
 
@@ -13,6 +14,7 @@ export interface BookingActions {
   canEditNote: boolean;
   canEditTrainerNote: boolean;
   canMarkNoShow: boolean;
+  canWaive: boolean;
   canAddToCalendar: boolean;
   canBookAgain: boolean;
   /** True for the booking's client while it is in progress. */
@@ -38,6 +40,8 @@ export function getBookingActions(
     canEditNote: hasWriteAccess && isBooked,
     canEditTrainerNote: hasWriteAccess && isBooked && isStaff,
     canMarkNoShow: hasWriteAccess && isBooked && isStaff && isStarted,
+    canWaive:
+      hasWriteAccess && isStaff && !booking.conflictCode && isUsingPackages(context.records),
     canAddToCalendar: isBooked && !isStarted,
     canBookAgain: hasWriteAccess,
     isLockedByStart: hasWriteAccess && isBooked && !canCancel && !hasEnded(booking, now),

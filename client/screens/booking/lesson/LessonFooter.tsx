@@ -35,6 +35,7 @@ export function LessonFooter({ form, state: { edits, submit } }: LessonFooterPro
   return (
     <BookingFooter
       label={`Book ${subject} at ${formatTime(start)}`}
+      bookings={accepted}
       status={submit}
       missingStep={findMissingStep(form)}
       conflictMessage={conflict && describeConflict(conflict.code, edits.wasOffered)}

@@ -38,6 +38,7 @@ export function TrainingFooter({
   return (
     <BookingFooter
       label={`Book ${formatCount(plan.accepted.length + conflicts.length, "training day")}`}
+      bookings={plan.accepted}
       status={state.submit}
       missingStep={dates.length === 0 ? "Pick one or more days" : findLocationStep(location)}
       conflictMessage={describeConflicts(conflicts)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { PunchCard } from "@/components/credits/PunchCard";
 import { Section } from "@/components/lists/Section";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
@@ -21,8 +22,9 @@ export function ClientHome(): ReactNode {
   return (
     <AgendaList items={otherItems} lead="date" today={now.date}>
       <HomeBanners />
-      {items.length === 0 && <NoClientBookings />}
       {nextRide && <NextRideCard booking={nextRide} />}
+      <PunchCard clientProfileId={profile.id} />
+      {items.length === 0 && <NoClientBookings />}
       <HomeShortcuts />
       <HomePrompt />
       {otherItems.length > 0 && <Section title="Coming up" />}

@@ -7,11 +7,13 @@ import { Section } from "@/components/lists/Section";
 import { ClientTrainerPicker } from "@/components/membership/ClientTrainerPicker";
 import { MembershipRequestCard } from "@/components/membership/MembershipRequestCard";
 import { useBarnTime } from "@/hooks/useClock";
+import { useLastCredits } from "@/hooks/useLedgers";
 import { useOpenRoute, useOpenTab } from "@/hooks/useOpenRoute";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useScheduleProblems } from "@/hooks/useScheduleProblems";
 import { listPendingProfiles } from "@/lib/memberships/roster";
 import { canManageBarn } from "@/lib/permissions";
+import { findLastCreditTask } from "@/screens/home/staff/last-credit-task";
 import { listStaffTasks, type StaffTask } from "@/screens/home/staff/staff-tasks";
 import { dateFormatter } from "@/services/locale";
 
@@ -22,7 +24,10 @@ export function StaffTasks(): ReactNode {
   const viewer = useProfile();
   const now = useBarnTime();
   const problems = useScheduleProblems();
-  const tasks = listStaffTasks(records, viewer, now, problems, dateFormatter);
+  const lastCreditTask = findLastCreditTask(useLastCredits());
+  const tasks = listStaffTasks(records, viewer, now, problems, dateFormatter).concat(
+    lastCreditTask ?? [],
+  );
   const pendingProfiles = canManageBarn(viewer) ? listPendingProfiles(records) : [];
   const [pendingProfile] = pendingProfiles;
   if (!pendingProfile && tasks.length === 0) return null;

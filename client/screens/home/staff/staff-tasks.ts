@@ -17,7 +17,12 @@ const MAX_PROBLEM_TASK_COUNT = 2;
 
 export interface StaffTask {
   id: string;
-  icon: "person-add-outline" | "lock-closed-outline" | "alert-circle-outline" | "warning-outline";
+  icon:
+    | "person-add-outline"
+    | "ticket-outline"
+    | "lock-closed-outline"
+    | "alert-circle-outline"
+    | "warning-outline";
   title: string;
   subtitle: string;
   /** The screen to open, or the client whose trainer is picked in place. */

@@ -22,6 +22,7 @@ import { ClientsSection } from "@/screens/network/member/ClientsSection";
 import { HorsesSection } from "@/screens/network/member/HorsesSection";
 import { ManagementSection } from "@/screens/network/member/ManagementSection";
 import { MemberSummaryCard } from "@/screens/network/member/MemberSummaryCard";
+import { PackageSection } from "@/screens/network/member/PackageSection";
 import { TrainerSection } from "@/screens/network/member/TrainerSection";
 import { UpcomingSection } from "@/screens/network/member/UpcomingSection";
 import { MemberRow } from "@/screens/network/MemberRow";
@@ -82,6 +83,7 @@ function CurrentMemberScreen({ member }: { member: Profile }): ReactNode {
       <AccessBanner />
       <MemberSummaryCard member={member} />
       {canSeeRecords && !isTrainer(member) && <TrainerSection client={member} />}
+      <PackageSection member={member} />
       {canSeeRecords || isTrainer(member) ? (
         <UpcomingSection member={member} />
       ) : (

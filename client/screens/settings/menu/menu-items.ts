@@ -15,6 +15,7 @@ interface MenuItem {
     | "BarnHours"
     | "TrainerDefaults"
     | "EditListing"
+    | "Packages"
     | "Horses"
     | "BulkCancellation"
     | "Welcome"
@@ -33,6 +34,7 @@ const BARN_PANELS: MenuItem[] = [
   { title: "Barn hours", icon: "sunny-outline", tone: "class", routeName: "BarnHours" },
   { title: "Trainer defaults", icon: "copy-outline", tone: "class", routeName: "TrainerDefaults" },
   { title: "Listing", icon: "storefront-outline", tone: "class", routeName: "EditListing" },
+  { title: "Packages", icon: "ticket-outline", tone: "class", routeName: "Packages" },
 ];
 
 const HORSES_ITEM: MenuItem = {

@@ -1,0 +1,51 @@
+import { screen } from "@testing-library/react-native";
+
+import type { BarnRecords } from "@/lib/core/records";
+import { submitBookings } from "@/testing/booking-screens";
+import { buildGroupClass, buildRecords } from "@/testing/builders";
+import { buildMissedLesson, buildTuition } from "@/testing/credit-builders";
+import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
+import { renderApp } from "@/testing/render-app";
+
+/** The make-up's last day is Tuesday. */
+async function openMakeUpScreen(overrides: Partial<BarnRecords> = {}) {
+  const records = buildRecords({
+    tuitions: [buildTuition({ makeUpDays: 7 })],
+    bookings: [buildMissedLesson("2027-01-05", "barn")],
+    ...overrides,
+  });
+  const app = await renderApp({ profileId: "emma", records });
+  await screen.findByText("1 make-up");
+  await pressButton("Book a make-up");
+  return app;
+}
+
+test("books a free time in three taps", async () => {
+  const app = await openMakeUpScreen();
+
+  await pressControl("radio", /Private lesson, Tue.*10:00/);
+
+  expect(await submitBookings(app)).toMatchObject([
+    { date: TUESDAY, start: "10:00", seriesId: null },
+  ]);
+});
+
+test("books a class spot, and says which make-up it uses", async () => {
+  const groupClass = buildGroupClass({ title: "Pony club" });
+  const app = await openMakeUpScreen({ groupClasses: [groupClass] });
+
+  await pressControl("radio", /Pony club/);
+
+  expect(await screen.findByText("Uses the make-up for Jan 5.")).toBeVisible();
+  expect(await submitBookings(app)).toMatchObject([{ groupClassId: groupClass.id }]);
+});
+
+test("offers nothing after the deadline", async () => {
+  await openMakeUpScreen({
+    trainerHours: [],
+    groupClasses: [buildGroupClass({ date: NEXT_TUESDAY })],
+  });
+
+  expect(await screen.findByText("Nothing to book by Jan 12")).toBeVisible();
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { PunchCard } from "@/components/credits/PunchCard";
+import { Section } from "@/components/lists/Section";
+import { useWritePermission } from "@/hooks/usePermissions";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import type { Profile } from "@/lib/core/records";
+import { hasVisibleBalance, listPrepayments } from "@/lib/credits/balances";
+import { canManageBarn } from "@/lib/permissions";
+
+export function PackageSection({ member }: { member: Profile }): ReactNode {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const viewer = useProfile();
+  const canAdd = useWritePermission(canManageBarn);
+  const hasPrepaid = listPrepayments(records).some((item) => item.clientProfileId === member.id);
+  if (!hasVisibleBalance(records, viewer, member) || !(canAdd || hasPrepaid)) return null;
+  const addAction = {
+    label: "Add a package",
+    onPress: () => navigation.navigate("EditPackage", { clientProfileId: member.id }),
+  };
+  return (
+    <Section title={hasPrepaid ? "Package" : "No package"} action={canAdd ? addAction : undefined}>
+      <PunchCard clientProfileId={member.id} />
+    </Section>
+  );
+}

@@ -1,0 +1,94 @@
+// Reads the bookings that balances and monthly totals need, and allocates each client's credits.
+import { ALL_DATES } from "@/lib/bookings/history";
+import { groupByKey } from "@/lib/core/collections";
+import type { DateRange } from "@/lib/core/dates";
+import { allocateCredits } from "@/lib/credits/allocation";
+import { listPrepayments } from "@/lib/credits/balances";
+import type { CreditBooking, Ledger, Prepayment } from "@/lib/credits/ledger";
+import type { Database } from "@/services/database/database";
+import { loadQueuedBookings } from "@/services/database/history";
+import { CREDIT_FIELDS_SQL } from "@/services/database/migrations";
+import type { ProfileState } from "@/stores/profile-store";
+
+// ?2 maps each client's id to a range of dates. One JSON array a client crosses the native boundary.
+const CLIENT_BOOKINGS_SQL = `
+  SELECT key AS clientProfileId, (
+    SELECT '[' || coalesce(group_concat(${CREDIT_FIELDS_SQL}), '') || ']' FROM records
+    WHERE profile_id = ?1 AND collection = 'bookings' AND data ->> 'clientProfileId' = key
+      AND date BETWEEN value ->> 'startDate' AND value ->> 'endDate'
+  ) AS bookings
+  FROM json_each(?2)`;
+
+/** Each row holds the values of `CREDIT_FIELDS_SQL`, in its order. */
+function parseBookings(json: string, clientProfileId: string): CreditBooking[] {
+  const bookings: CreditBooking[] = [];
+  for (const row of JSON.parse(json)) {
+    bookings.push({
+      clientProfileId,
+      id: row[0],
+      kind: row[1],
+      state: row[2],
+      trainerProfileId: row[3],
+      groupClassId: row[4],
+      seriesId: row[5],
+      date: row[6],
+      start: row[7],
+      end: row[8],
+      attendance: row[9],
+      isWaived: row[10],
+      conflictCode: row[11],
+      cancelledAt: row[12],
+      cancellationCause: row[13],
+      isLateCancellation: row[14],
+      originalDate: row[15],
+    });
+  }
+  return bookings;
+}
+
+/** A later booking matters too: once cancelled, it can earn a make-up for an earlier one. */
+function getRequiredDates(prepayments: Prepayment[], month: DateRange): DateRange {
+  const [firstDate] = prepayments.map(({ startDate }) => startDate).sort();
+  if (!firstDate) return month;
+  return { ...ALL_DATES, startDate: firstDate < month.startDate ? firstDate : month.startDate };
+}
+
+/** Each ledger has complete balances, and a line for every booking in `month`. */
+export async function loadLedgers(
+  database: Database,
+  state: ProfileState,
+  clientProfileIds: string[],
+  month: DateRange,
+): Promise<Map<string, Ledger>> {
+  const { packages, tuitions, barn } = state.records;
+  const getClientId = (record: Prepayment | CreditBooking): string => record.clientProfileId;
+  const packagesByClient = groupByKey(packages, getClientId);
+  const tuitionsByClient = groupByKey(tuitions, getClientId);
+  const prepaymentsByClient = groupByKey(listPrepayments(state.records), getClientId);
+  const datesByClient = clientProfileIds.map((id) => [
+    id,
+    getRequiredDates(prepaymentsByClient.get(id) ?? [], month),
+  ]);
+  const rows = await database.queryRows<{ clientProfileId: string; bookings: string }>(
+    CLIENT_BOOKINGS_SQL,
+    [state.deviceProfile.profileId, JSON.stringify(Object.fromEntries(datesByClient))],
+  );
+  const queuedBookings = await loadQueuedBookings(database, state);
+  const queuedIds = new Set(queuedBookings.map(({ id }) => id));
+  const queuedBookingsByClient = groupByKey(queuedBookings, getClientId);
+
+  return new Map(
+    rows.map(({ clientProfileId, bookings }) => {
+      const ledger = allocateCredits({
+        bookings: [
+          ...parseBookings(bookings, clientProfileId).filter(({ id }) => !queuedIds.has(id)),
+          ...(queuedBookingsByClient.get(clientProfileId) ?? []),
+        ],
+        packages: packagesByClient.get(clientProfileId) ?? [],
+        tuitions: tuitionsByClient.get(clientProfileId) ?? [],
+        timeZone: barn.timeZone,
+      });
+      return [clientProfileId, ledger];
+    }),
+  );
+}

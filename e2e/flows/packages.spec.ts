@@ -1,0 +1,78 @@
+import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+
+import { getBarnDate } from "../support/dates";
+import { test } from "../support/fixtures";
+import { createLesson } from "../support/lessons";
+
+test("the barn's table, its CSV and the client's phone agree", async ({ openPhone, server }) => {
+  const barn = await server.createStaffedBarn();
+  // By rider opens on the month of this date.
+  const date = getBarnDate(-5);
+  await createLesson(server, barn, { date });
+  await createLesson(server, barn, { date, start: "12:00", end: "13:00" });
+  const bookingId = await createLesson(server, barn, { date, start: "14:00", end: "15:00" });
+  const clientProfileId = barn.client.profileId;
+  await server.pushMutations(
+    barn.owner,
+    { type: "setAttendance", payload: { bookingId, attendance: "noShow" } },
+    {
+      type: "savePackage",
+      payload: {
+        id: randomUUID(),
+        clientProfileId,
+        kind: "lesson",
+        bookingCount: 2,
+        startDate: date,
+      },
+    },
+  );
+  const barnPhone = await openPhone(barn.owner);
+  const clientPhone = await openPhone(barn.client);
+
+  await barnPhone.openTab("History");
+  await barnPhone.page.getByRole("radio", { name: "By rider" }).click();
+  const [download] = await Promise.all([
+    barnPhone.page.waitForEvent("download"),
+    barnPhone.getButton("Export as a spreadsheet").click(),
+  ]);
+  await clientPhone.getText("0 of 2 lessons left").click();
+  if (!getBarnDate(0).startsWith(date.slice(0, 7)))
+    await clientPhone.getButton("Previous month").click();
+
+  await expect(barnPhone.getButton(/Emma Ward/)).toHaveText(/2\slessons · 1\sno-show1 to bill/);
+  expect((await readFile(await download.path(), "utf8")).split("\r\n")[1]).toBe(
+    "Emma Ward,2,0,0,1,0,1,0,0",
+  );
+  await expect(clientPhone.getText(/2\slessons · 1\sno-show · 1 to bill/)).toBeVisible();
+});
+
+test("a rained-out lesson earns a make-up, which takes three taps to book", async ({
+  openPhone,
+  server,
+}) => {
+  const barn = await server.createStaffedBarn();
+  const bookingId = await createLesson(server, barn, { seriesId: randomUUID(), repeatWeeks: 1 });
+  const clientProfileId = barn.client.profileId;
+  const phone = await openPhone(barn.client);
+  await server.pushMutations(
+    barn.owner,
+    {
+      type: "saveTuition",
+      payload: { id: randomUUID(), clientProfileId, kind: "lesson", startDate: getBarnDate(0) },
+    },
+    { type: "cancelBookings", payload: { bookingIds: [bookingId], reason: "Rain" } },
+  );
+
+  await phone.getButton("Book a make-up").click();
+  await phone.page
+    .getByRole("radio", { name: /^Private lesson/ })
+    .nth(1)
+    .click();
+  await expect(phone.getText(/^Uses the make-up for/)).toBeVisible();
+  await phone.getButton(/^Book .* at /).click();
+
+  await phone.getButton("Done").click();
+  await expect(phone.getText(/^Make-up for .* · booked for/)).toBeVisible();
+});

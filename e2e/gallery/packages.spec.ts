@@ -1,0 +1,65 @@
+import { expect } from "@playwright/test";
+
+import { captureScreen } from "./capture";
+import { test } from "../support/fixtures";
+
+test("a client's punch card, statement and make-up", async ({ openPhone, server }) => {
+  const phone = await openPhone((await server.createSampleBarns())("Emma Ward"));
+  await expect(phone.getButton("Book a make-up")).toBeVisible();
+  await captureScreen(phone, "packages/home-client-filled");
+  await phone.getText(/training days left/).click();
+  await expect(phone.getButton("Share as PDF")).toBeVisible();
+  await captureScreen(phone, "packages/statement-client-filled");
+  await phone.getButton("Back").click();
+  await phone.getButton("Book a make-up").click();
+  await phone.page.getByRole("radio").first().click();
+  await expect(phone.getText(/^Uses the make-up/)).toBeVisible();
+  await captureScreen(phone, "packages/make-up-client-filled");
+});
+
+test("the barn's packages", async ({ openPhone, server }) => {
+  const phone = await openPhone((await server.createSampleBarns())("Maple Stables"));
+  await phone.getText("Grace Okafor is on their last lesson").click();
+  await phone.getText("1 of 3 lessons left").scrollIntoViewIfNeeded();
+  await captureScreen(phone, "packages/member-barn-last-lesson");
+  await phone.getButton("Add a package").click();
+  await captureScreen(phone, "packages/form-barn-package");
+  await phone.page.getByRole("radio", { name: "Monthly tuition" }).click();
+  await captureScreen(phone, "packages/form-barn-tuition");
+  await phone.getButton("Save tuition").click();
+  await phone.getText("1 make-up a month, good for 30 days").waitFor();
+  await phone.getButton("Back").click();
+  await phone.getButton("Menu").click();
+  await phone.getButton("Packages").click();
+  await expect(phone.getText(/not marked paid/)).toBeVisible();
+  await captureScreen(phone, "packages/packages-barn-filled");
+});
+
+test("the barn's month", async ({ openPhone, server }) => {
+  const phone = await openPhone((await server.createSampleBarns())("Maple Stables"));
+  await phone.openTab("History");
+  await phone.page.getByRole("radio", { name: "By rider" }).click();
+  await expect(phone.getText(/^To bill$/)).toBeVisible();
+  await captureScreen(phone, "packages/month-barn-by-rider");
+  await phone.page.getByRole("radio", { name: "By trainer" }).click();
+  await captureScreen(phone, "packages/month-barn-by-trainer");
+});
+
+test("a trainer's month", async ({ openPhone, server }) => {
+  const phone = await openPhone((await server.createSampleBarns())("Tom Reyes"));
+  await phone.openTab("History");
+  await phone.page.getByRole("radio", { name: "My totals" }).click();
+  await expect(phone.getText("Hours taught")).toBeVisible();
+  await captureScreen(phone, "packages/month-trainer-filled");
+});
+
+test("a barn without packages", async ({ openPhone, server }) => {
+  const phone = await openPhone((await server.createStaffedBarn()).owner);
+  await phone.openTab("History");
+  await phone.page.getByRole("radio", { name: "By rider" }).click();
+  await expect(phone.getText(/^Nothing in/)).toBeVisible();
+  await captureScreen(phone, "packages/month-barn-empty");
+  await phone.getButton("Menu").click();
+  await phone.getButton("Packages").click();
+  await captureScreen(phone, "packages/packages-barn-empty");
+});
