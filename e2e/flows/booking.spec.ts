@@ -131,6 +131,7 @@ test("a trainer extends a class with its five regular riders", async ({ server, 
   const phone = await openPhone(trainer);
 
   await phone.openRoute({ name: "ExtendSeries", params: { seriesId: ponyClub?.seriesId ?? "" } });
+  await phone.page.getByRole("switch", { name: "No end date" }).click();
   await phone.getButton("Add 12 classes").click();
 
   await expect.poll(countSeats).toBe(initialSeatCount + 5 * 12);

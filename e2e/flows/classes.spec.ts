@@ -34,6 +34,7 @@ test("a new owner sets up a weekly class with five regulars and their horses in 
   await phone.getButton("New class").click();
   await phone.getField("Class name").fill("Pony club");
   await phone.page.getByRole("switch", { name: "Repeat" }).click();
+  await phone.page.getByRole("switch", { name: "No end date" }).click();
   await phone.getButton("Choose riders").click();
   await pickRegularRiders(phone, HORSES_BY_RIDER);
   await phone.getButton("Create 12 classes").click();

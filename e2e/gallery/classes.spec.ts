@@ -27,13 +27,13 @@ test("the barn creates a class", async ({ server, openPhone }) => {
     "Grace Okafor": "Finn",
   });
   await captureState(phone, "Add or remove riders", "create-barn-riders");
-  await phone.getButton("Create 12 classes").click();
+  await phone.getButton(/^Create \d+ classes/).click();
   await phone.getButton("Increase Spots").click();
   await captureState(phone, "Give the class a name.", "create-barn-invalid");
   await phone.getButton("Decrease Spots").click();
   await phone.getField("Class name").fill("Advanced gridwork and course building for juniors");
   await phone.setAirplaneMode(true);
-  await phone.getButton("Create 12 classes").click();
+  await phone.getButton(/^Create \d+ classes/).click();
   await captureState(phone, "Not sent yet", "detail-barn-unsent");
 });
 

@@ -1,0 +1,70 @@
+import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
+
+import { getWeekday, shiftDate } from "@/lib/core/dates";
+
+import { captureScreen } from "./capture";
+import { pickLessonDate } from "../support/booking";
+import { getNextWeekday } from "../support/dates";
+import { test } from "../support/fixtures";
+
+test("a trainer manages a repeating lesson", async ({ server, openPhone }) => {
+  const { owner, trainer, client } = await server.createStaffedBarn();
+  const venueId = (await server.pullSnapshot(owner)).venues[0]?.id ?? "";
+  const date = getNextWeekday(2);
+  const seriesId = randomUUID();
+  const bookingId = randomUUID();
+  const bookings = [0, 7, 14].map(
+    (dayCount) =>
+      ({
+        id: dayCount === 0 ? bookingId : randomUUID(),
+        kind: "lesson",
+        trainerProfileId: trainer.profileId,
+        clientProfileId: client.profileId,
+        venueId,
+        date: shiftDate(date, dayCount),
+        start: "10:00",
+        end: "11:00",
+        note: "Short stirrups",
+        seriesId,
+        repeatWeeks: 1,
+      }) as const,
+  );
+  await server.pushMutations(
+    owner,
+    { type: "createBookings", payload: { bookings } },
+    { type: "moveBookings", payload: { moves: [{ bookingId, date: shiftDate(date, 1) }] } },
+    { type: "saveVenue", payload: { id: randomUUID(), name: "Round pen", capacity: 2 } },
+    { type: "deleteVenue", payload: { venueId } },
+  );
+  const phone = await openPhone(trainer);
+
+  await phone.openRoute({ name: "BookingDetail", params: { bookingId } });
+  await expect(phone.getText("Moved from Tuesday")).toBeVisible();
+  await captureScreen(phone, "series/detail-trainer-moved");
+  await phone.getButton(/^Every Tuesday/).click();
+  await expect(phone.getButton("Choose a venue")).toBeVisible();
+  await captureScreen(phone, "series/extend-trainer-venue-deleted");
+  await phone.getButton(/^Venue/).click();
+  await phone.page.getByRole("radio", { name: "Round pen" }).click();
+  await phone.getButton(/^Book \d+ lessons/).click();
+  await expect(phone.getText(/^Every week · No end date/)).toBeVisible();
+  await captureScreen(phone, "series/confirmation-trainer-open-ended");
+
+  await phone.openRoute({ name: "MoveBooking", params: { bookingId } });
+  await phone.getText("This and following").click();
+  await phone.getButton(/^Venue/).click();
+  await phone.page.getByRole("radio", { name: "Round pen" }).click();
+  await pickLessonDate(phone, shiftDate(date, 2));
+  await phone.getText("And so on").scrollIntoViewIfNeeded();
+  await captureScreen(phone, "series/move-trainer-following");
+  await phone.getButton(/^Move \d+ lessons/).click();
+  await expect
+    .poll(
+      async () =>
+        new Set(
+          (await server.pullSnapshot(client)).bookings.map((booking) => getWeekday(booking.date)),
+        ),
+    )
+    .toEqual(new Set([4]));
+});
