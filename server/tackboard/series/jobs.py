@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from contextlib import suppress
-from dataclasses import replace
 from datetime import date, timedelta
 
 from sqlalchemy import ColumnElement, and_, select
@@ -45,20 +44,21 @@ def build_due_condition(today: date) -> ColumnElement[bool]:
 def extend_due_series(write: BarnWrite) -> None:
     today = write.barn_time.date
     last_date = today + BOOKING_HORIZON
-    messages = []
-    due_series = list_rows(write, Series, build_due_condition(today))
-    # Seats come last, because they need their classes.
-    for series in sorted(due_series, key=lambda series: series.kind == "seat"):
+    dates_by_series = {}
+    for series in list_rows(write, Series, build_due_condition(today)):
         creator = get_row(write, Profile, series.created_by)
         # Staff may book for an expired client, but that client's own series waits for renewal.
         if is_client(creator) and creator.has_access_ended(write.now):
             continue
-        dates = [day for day in list_pattern_dates(series, last_date) if day > today]
-        # The rows are as old as their template, so that they supersede no queued edit of it.
-        skipped_rows = add_occurrences(replace(write, updated_at=series.updated_at), series, dates)
+        dates = list_pattern_dates(series, last_date)
+        dates_by_series[series] = [day for day in dates if day > today]
         advance_pattern(series, series.next_dates, last_date)
-        if skipped_rows:
-            messages += build_skip_messages(write, series, skipped_rows)
+
+    skipped_rows = add_occurrences(write, dates_by_series)
+    messages = []
+    for series in dates_by_series:
+        if rows := [row for row in skipped_rows if row.series_id == series.id]:
+            messages += build_skip_messages(write, series, rows)
     send_messages(write, messages)
 
 

@@ -1,8 +1,8 @@
 """Booking further dates of a series from its template."""
 
-from collections.abc import Sequence
-from datetime import date
-from uuid import uuid4
+from collections.abc import Mapping, Sequence
+from datetime import date, datetime
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -20,19 +20,29 @@ from tackboard.transactions.rows import get_row, list_rows
 from tackboard.transactions.writes import BarnWrite
 
 
-def add_occurrences(write: BarnWrite, series: Series, dates: Sequence[date]) -> list[ScheduledRow]:
+DatesBySeries = Mapping[Series, Sequence[date]]
+
+
+def add_occurrences(write: BarnWrite, dates_by_series: DatesBySeries) -> list[ScheduledRow]:
     """Store the occurrences that pass the rules, and return the others with a `conflict_code`."""
-    rows: Sequence[ScheduledRow] = (
-        add_classes(write, series, dates)
-        if series.kind == "class"
-        else add_bookings(write, series, dates)
-    )
+    rows: list[ScheduledRow] = [
+        # Classes come first, because seats need them.
+        *add_classes(write, dates_by_series),
+        *add_bookings(write, dates_by_series, is_created_by_staff=True),
+        *add_bookings(write, dates_by_series, is_created_by_staff=False),
+    ]
+    # A row is as old as its template, so that it supersedes no queued edit of its series.
+    edit_times: dict[UUID | None, datetime] = {row.id: row.updated_at for row in dates_by_series}
+    for row in rows:
+        row.initial_updated_at = edit_times[row.series_id]
     return [row for row in rows if row.conflict_code]
 
 
-def add_classes(write: BarnWrite, series: Series, dates: Sequence[date]) -> list[GroupClass]:
+def add_classes(write: BarnWrite, dates_by_series: DatesBySeries) -> list[GroupClass]:
     rows = [
         GroupClass(**build_values(series, day), state="booked", created_by=series.created_by)
+        for series, dates in dates_by_series.items()
+        if series.kind == "class"
         for day in dates
     ]
     cancel_conflicting_rows(write, rows, list_row_conflicts(write, rows, is_staff=True))
@@ -40,19 +50,32 @@ def add_classes(write: BarnWrite, series: Series, dates: Sequence[date]) -> list
     return rows
 
 
-def add_bookings(write: BarnWrite, series: Series, dates: Sequence[date]) -> list[Booking]:
-    creator = get_row(write, Profile, series.created_by)
+def add_bookings(
+    write: BarnWrite, dates_by_series: DatesBySeries, *, is_created_by_staff: bool
+) -> list[Booking]:
+    """Check the series of staff or of clients, under the rules that bind their creators."""
     rows = [
-        build_booking(write, NewBooking.model_validate(values), created_by=creator.id)
-        for values in list_booking_values(write, series, dates)
+        row
+        for series, dates in dates_by_series.items()
+        if series.kind != "class"
+        and is_staff(get_row(write, Profile, series.created_by)) == is_created_by_staff
+        for row in build_bookings(write, series, dates)
     ]
-    for row in rows:
-        row.note_author_id = series.note_author_id
-    context = load_rule_context(write, list(map(build_entry, rows)), is_staff=is_staff(creator))
+    context = load_rule_context(write, list(map(build_entry, rows)), is_staff=is_created_by_staff)
     lessons = [row for row in rows if row.kind == "lesson"]
     result = check_with_optional_horses(write, rows, context, optional_for=lessons)
     cancel_conflicting_rows(write, rows, result.conflicts)
     insert_bookings(write, [row for row in rows if row.state == "booked"])
+    return rows
+
+
+def build_bookings(write: BarnWrite, series: Series, dates: Sequence[date]) -> list[Booking]:
+    rows = [
+        build_booking(write, NewBooking.model_validate(values), created_by=series.created_by)
+        for values in list_booking_values(write, series, dates)
+    ]
+    for row in rows:
+        row.note_author_id = series.note_author_id
     return rows
 
 
