@@ -22,14 +22,14 @@ import {
 } from "@/lib/bookings/cancellation";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
 import {
-  hasFollowingOccurrences,
+  findEditableSeries,
   listOccurrencesInScope,
   type Occurrence,
   type SeriesScope,
 } from "@/lib/bookings/series";
 import { listManagedClasses } from "@/lib/group-classes/roster";
 import { isStaffForBooking } from "@/lib/permissions";
-import { formatDate, formatStart } from "@/services/locale";
+import { formatDateList, formatStart } from "@/services/locale";
 
 interface CancellationSheetProps {
   /** A booking, or a whole class with its seats. */
@@ -55,7 +55,7 @@ export function CancellationSheet({
     ? records.bookings
     : listManagedClasses(records, viewer);
   const targets = listOccurrencesInScope(candidates, occurrence, scope);
-  const lastDate = targets.slice(1).at(-1)?.date;
+  const laterDates = targets.slice(1).map(({ date }) => date);
   const noun = getBookingTypeName(occurrence).toLowerCase();
   const pluralNoun = isBooking ? `${noun}s` : "classes";
   const ids = targets.map(({ id }) => id);
@@ -81,7 +81,9 @@ export function CancellationSheet({
     <>
       <ErrorBanner message={submission.errorMessage} />
       <Button
-        label={lastDate ? `Cancel ${targets.length} ${pluralNoun}` : `Cancel this ${noun}`}
+        label={
+          laterDates.length > 0 ? `Cancel ${targets.length} ${pluralNoun}` : `Cancel this ${noun}`
+        }
         variant="danger"
         isPending={submission.isPending}
         onPress={submission.run}
@@ -92,7 +94,8 @@ export function CancellationSheet({
     <Sheet title={`Cancel ${noun}?`} footer={footer} onClose={requestClose}>
       <Text color="secondaryText">
         {formatStart(occurrence)}
-        {lastDate && `, through ${formatDate(lastDate, "monthDay")}`}.
+        {laterDates.length > 0 && `, then ${formatDateList(laterDates)}`}.
+        {scope === "following" && " It stops repeating."}
         {!isBooking && " Every rider loses their spot and is told."} This can’t be undone.
       </Text>
       {isBooking && isLateToCancel(occurrence, context) && (
@@ -103,7 +106,7 @@ export function CancellationSheet({
         />
       )}
       <CancellationDelayBanner />
-      {hasFollowingOccurrences(candidates, occurrence) && (
+      {findEditableSeries(context, occurrence) && (
         <SeriesScopeControl scope={scope} onChange={setScope} />
       )}
       {isBooking && isStaff && scope === "single" && (

@@ -19,7 +19,6 @@ from tackboard.permissions import is_staff
 from tackboard.transactions.rows import get_row, list_rows
 from tackboard.transactions.writes import BarnWrite
 
-
 DatesBySeries = Mapping[Series, Sequence[date]]
 
 

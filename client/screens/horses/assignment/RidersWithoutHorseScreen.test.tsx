@@ -32,7 +32,9 @@ test("assigns a series only on the dates on which the horse is free", async () =
 
   await pickOption(/This and following/, /Clover/);
 
-  expect(await screen.findByText(/on 2 dates\. Clover isn’t free on Jan 19\./)).toBeVisible();
+  expect(
+    await screen.findByText(/on Jan 12 and Jan 26\. Clover isn’t free on Jan 19\./),
+  ).toBeVisible();
   expect(listQueuedDrafts()).toMatchObject([
     { type: "updateSeries", payload: { occurrenceId: TUESDAY, horseId: "clover" } },
   ]);

@@ -81,7 +81,9 @@ function describeHorseAssignment(
   const horse = findById(records.horses, lesson?.horseId);
   if (!horse || !lesson?.clientProfileId) return undefined;
   const dateText =
-    accepted.length === 1 ? formatDate(lesson.date, "short") : `${accepted.length} dates`;
+    accepted.length === 1
+      ? formatDate(lesson.date, "short")
+      : formatDateList(accepted.map(({ date }) => date));
   const summary = `${getProfileName(records, lesson.clientProfileId)} rides ${horse.name} on ${dateText}.`;
   if (skipped.length === 0) return summary;
   return `${summary} ${horse.name} isn’t free on ${formatDateList(skipped.map(({ date }) => date))}.`;
