@@ -14,7 +14,7 @@ export const RIDER_TOPIC: HelpTopic = {
     {
       question: "How do I book a lesson?",
       answer:
-        "Open the Lesson tab, pick a day and a free time, and tap Book. You only see times when your trainer and the venue are free. For a regular time, repeat the lesson every week or two.",
+        "Open the Lesson tab, pick a day and a free time, and tap Book. You only see times when your trainer and the venue are free. For a regular time, repeat the lesson every week or two. To change or stop it later, open one lesson and choose “This and following”.",
     },
     {
       question: "When is the arena free?",
@@ -88,7 +88,7 @@ export const TRAINER_TOPIC: HelpTopic = {
     {
       question: "Can I book for a client?",
       answer:
-        "Yes, for any client of the barn, from the Lesson and Training tabs. You can choose any free start and length, repeat it every week or two, and enter a lesson up to 30 days back.",
+        "Yes, for any client of the barn, from the Lesson and Training tabs. You can choose any free start and length, repeat it every week or two, and enter a lesson up to 30 days back. A repeat with no end date stays booked 16 weeks ahead, and you’re told if a date has to be skipped. To change or stop it, open one date and choose “This and following”.",
     },
     {
       question: "What is the Board?",
