@@ -1,4 +1,5 @@
 // Hooks for balances, which need bookings of any age and so wait until all history has arrived.
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useBarnTime } from "@/hooks/useClock";
@@ -27,11 +28,13 @@ export function useLedgers(clientProfileIds: string[], month: DateRange): Ledger
   const { database } = useRuntime();
   const { profileId, store } = useProfileSession();
   const isBackfilling = useIsBackfilling();
+  const isFocused = useIsFocused();
   const query = useQuery({
     // With `isBackfilling` in the key, a snapshot discards the result from before it.
     queryKey: ["replica", profileId, "ledgers", clientProfileIds, month, isBackfilling],
     queryFn: () => loadLedgers(database, store.getState(), clientProfileIds, month),
-    enabled: !isBackfilling && clientProfileIds.length > 0,
+    // A hidden screen stays mounted, and would read every client's history after each change.
+    enabled: isFocused && !isBackfilling && clientProfileIds.length > 0,
   });
   return {
     ledgers: query.data,

@@ -2,14 +2,26 @@ import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
-import { getBarnDate } from "../support/dates";
+import { getBarnDate, getPastTuesday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { createLesson } from "../support/lessons";
+import type { Phone } from "../support/phone";
+
+/** `date` is in the month on screen, or in the one before it. */
+async function showMonth(phone: Phone, date: string) {
+  const monthName = new Date(date).toLocaleDateString("en-US", {
+    month: "long",
+    year: "numeric",
+    timeZone: "UTC",
+  });
+  const previousButton = phone.getButton("Previous month");
+  if (!(await previousButton.locator("..").innerText()).includes(monthName))
+    await previousButton.click();
+}
 
 test("the barn's table, its CSV and the client's phone agree", async ({ openPhone, server }) => {
   const barn = await server.createStaffedBarn();
-  // By rider opens on the month of this date.
-  const date = getBarnDate(-5);
+  const date = getPastTuesday();
   await createLesson(server, barn, { date });
   await createLesson(server, barn, { date, start: "12:00", end: "13:00" });
   const bookingId = await createLesson(server, barn, { date, start: "14:00", end: "15:00" });
@@ -33,13 +45,13 @@ test("the barn's table, its CSV and the client's phone agree", async ({ openPhon
 
   await barnPhone.openTab("History");
   await barnPhone.page.getByRole("radio", { name: "By rider" }).click();
+  await showMonth(barnPhone, date);
   const [download] = await Promise.all([
     barnPhone.page.waitForEvent("download"),
     barnPhone.getButton("Export as a spreadsheet").click(),
   ]);
   await clientPhone.getText("0 of 2 lessons left").click();
-  if (!getBarnDate(0).startsWith(date.slice(0, 7)))
-    await clientPhone.getButton("Previous month").click();
+  await showMonth(clientPhone, date);
 
   await expect(barnPhone.getButton(/Emma Ward/)).toHaveText(/2\slessons · 1\sno-show1 to bill/);
   expect((await readFile(await download.path(), "utf8")).split("\r\n")[1]).toBe(

@@ -52,6 +52,9 @@ export function BookingFooter({
       ) : (
         <ErrorBanner message={status.errorMessage} />
       )}
+      {missingStep === undefined && !hasConflict && (
+        <CreditPreview bookings={bookings.map(buildCreditBooking)} />
+      )}
       {warning !== undefined && !hasConflict && (
         <AnnouncedText variant="label" color="warning" textAlign="center">
           {warning}
@@ -61,9 +64,6 @@ export function BookingFooter({
         <Text variant="label" textAlign="center" numberOfLines={1}>
           For {riderName}
         </Text>
-      )}
-      {missingStep === undefined && !hasConflict && (
-        <CreditPreview bookings={bookings.map(buildCreditBooking)} />
       )}
       <Button
         label={missingStep ?? label}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/buttons/Button";
+import { CreditPreview } from "@/components/credits/CreditPreview";
 import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Section } from "@/components/lists/Section";
 import { Banner } from "@/components/messages/Banner";
@@ -16,6 +17,7 @@ import {
   type FreeTime,
   listNearestFreeTimes,
 } from "@/lib/bookings/nearest-free-times";
+import { buildCreditBooking } from "@/lib/credits/preview";
 import { listFailedMutations } from "@/lib/sync/queue";
 import { generateId } from "@/services/ids";
 import { formatDate, formatStart, formatTime } from "@/services/locale";
@@ -85,6 +87,11 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
         ))}
       </TileGrid>
       <ErrorBanner message={rebooking.errorMessage} />
+      {selectedTime && (
+        <CreditPreview
+          bookings={[buildCreditBooking(buildReplacement(booking, selectedTime, "new"))]}
+        />
+      )}
       {selectedTime && (
         <Button
           label={`Book ${formatStart(selectedTime)}`}

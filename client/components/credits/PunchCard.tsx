@@ -22,7 +22,7 @@ import {
   hasExpired,
   listCurrentMakeUps,
   listCurrentPackages,
-  listPrepayments,
+  listClientPrepayments,
   listUnusedMakeUps,
 } from "@/lib/credits/balances";
 import { describeMakeUpTerms, getPrepaymentTitle, KIND_NOUNS } from "@/lib/credits/descriptions";
@@ -33,12 +33,12 @@ import { formatDate } from "@/services/locale";
 export function PunchCard({ clientProfileId }: { clientProfileId: string }): ReactNode {
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const prepayments = listPrepayments(useRecords());
+  const prepayments = listClientPrepayments(useRecords(), clientProfileId);
   const today = useBarnTime().date;
   const canBook = useWritePermission(({ id }) => id === clientProfileId);
   const query = usePrepaidLedgers([clientProfileId]);
   const ledger = query.ledgers?.get(clientProfileId);
-  if (!prepayments.some((item) => item.clientProfileId === clientProfileId)) return null;
+  if (prepayments.length === 0) return null;
   if (!ledger) return <PendingBalance query={query} />;
 
   const [nextMakeUp] = listUnusedMakeUps(ledger, today);

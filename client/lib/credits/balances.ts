@@ -32,6 +32,10 @@ export function listPrepayments({
   return [...packages, ...tuitions];
 }
 
+export function listClientPrepayments(records: BarnRecords, clientProfileId: string): Prepayment[] {
+  return listPrepayments(records).filter((item) => item.clientProfileId === clientProfileId);
+}
+
 /** True once `booking` is in History: it has ended, or was cancelled. */
 export function isSettled(booking: CreditBooking, now: BarnTime): boolean {
   return booking.state === "cancelled" || hasEnded(booking, now);

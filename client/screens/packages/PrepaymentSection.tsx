@@ -8,7 +8,7 @@ import { Section } from "@/components/lists/Section";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import { sortByKey } from "@/lib/core/collections";
-import { listPrepayments } from "@/lib/credits/balances";
+import { listClientPrepayments } from "@/lib/credits/balances";
 import { describePrepayment, getPrepaymentTitle } from "@/lib/credits/descriptions";
 import { canManageBarn } from "@/lib/permissions";
 import { dateFormatter } from "@/services/locale";
@@ -18,7 +18,7 @@ export function PrepaymentSection({ clientProfileId }: { clientProfileId: string
   const navigation = useNavigation();
   const canEdit = useWritePermission(canManageBarn);
   const prepayments = sortByKey(
-    listPrepayments(useRecords()).filter((item) => item.clientProfileId === clientProfileId),
+    listClientPrepayments(useRecords(), clientProfileId),
     ({ startDate, id }) => `${startDate} ${id}`,
   ).reverse();
   if (prepayments.length === 0) return null;

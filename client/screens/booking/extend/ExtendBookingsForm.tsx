@@ -49,6 +49,7 @@ export function ExtendBookingsForm({ series, context }: ExtendBookingsFormProps)
       label={
         firstBooking ? `Book ${formatBookingCount(plan.accepted.length, firstBooking)}` : "Book"
       }
+      bookings={plan.accepted}
       status={extend}
       missingStep={form.missingStep ?? (firstBooking ? undefined : "Pick a later date")}
       onPress={extend.run}

@@ -15,7 +15,8 @@ import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useBookingForm } from "@/hooks/useBookingForm";
-import { usePrepaidLedgers } from "@/hooks/useLedgers";
+import { useLedgers } from "@/hooks/useLedgers";
+import { getMonthRange } from "@/lib/bookings/history";
 import { findLocationName } from "@/lib/bookings/location";
 import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
@@ -29,7 +30,7 @@ const TITLE = "Book a make-up";
 export function BookMakeUpScreen(): ReactNode {
   const context = useBookingContext();
   const { records, viewer, now } = context;
-  const query = usePrepaidLedgers([viewer.id]);
+  const query = useLedgers([viewer.id], getMonthRange(now.date));
   const { submit } = useBookingForm(undefined);
   const [selectedKey, setSelectedKey] = useState<string>();
   const ledger = query.ledgers?.get(viewer.id);

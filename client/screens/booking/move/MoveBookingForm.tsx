@@ -69,6 +69,7 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
   const footer = (
     <BookingFooter
       label={formatSubmitLabel(form)}
+      bookings={form.plan.accepted}
       status={move}
       missingStep={findLocationStep(target) ?? (hasChanges ? undefined : "Pick what to change")}
       conflictMessage={hasChanges ? describeConflicts(form) : undefined}

@@ -39,6 +39,7 @@ export function AddSeatSheet({ groupClass, context, onClose }: GroupClassSheetPr
   const footer = (
     <BookingFooter
       label={`Add to ${scope === "single" || conflict ? "this class" : formatClassCount(seats.length)}`}
+      bookings={plan?.accepted}
       status={submit}
       missingStep={seats.length === 0 && !conflict ? "Pick a rider" : undefined}
       conflictMessage={conflict && CONFLICT_MESSAGES[conflict.code]}

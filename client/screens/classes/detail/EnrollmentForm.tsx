@@ -59,6 +59,7 @@ export function EnrollmentForm(props: GroupClassProps): ReactNode {
   ) : (
     <BookingFooter
       label={seatCount > 1 ? `Take a spot in ${formatClassCount(seatCount)}` : "Take a spot"}
+      bookings={plan.accepted}
       status={submit}
       conflictMessage={conflict && CLIENT_CONFLICT_MESSAGES[conflict.code]}
       onPress={() => submit.run(plan.accepted)}

@@ -6,7 +6,7 @@ import { Section } from "@/components/lists/Section";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
-import { hasVisibleBalance, listPrepayments } from "@/lib/credits/balances";
+import { hasVisibleBalance, listClientPrepayments } from "@/lib/credits/balances";
 import { canManageBarn } from "@/lib/permissions";
 
 export function PackageSection({ member }: { member: Profile }): ReactNode {
@@ -14,7 +14,7 @@ export function PackageSection({ member }: { member: Profile }): ReactNode {
   const records = useRecords();
   const viewer = useProfile();
   const canAdd = useWritePermission(canManageBarn);
-  const hasPrepaid = listPrepayments(records).some((item) => item.clientProfileId === member.id);
+  const hasPrepaid = listClientPrepayments(records, member.id).length > 0;
   if (!hasVisibleBalance(records, viewer, member) || !(canAdd || hasPrepaid)) return null;
   const addAction = {
     label: "Add a package",
