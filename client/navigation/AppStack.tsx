@@ -27,6 +27,7 @@ import { EditRestPeriodScreen } from "@/screens/horses/edit/EditRestPeriodScreen
 import { HorsesScreen } from "@/screens/horses/list/HorsesScreen";
 import { AddOwnerTrainerScreen } from "@/screens/network/add/AddOwnerTrainerScreen";
 import { AddRiderScreen } from "@/screens/network/add/AddRiderScreen";
+import { ImportRidersScreen } from "@/screens/network/import/ImportRidersScreen";
 import { MemberDetailScreen } from "@/screens/network/member/MemberDetailScreen";
 import { MemberScheduleScreen } from "@/screens/network/member/MemberScheduleScreen";
 import { TrainerClientsScreen } from "@/screens/network/roster/TrainerClientsScreen";
@@ -45,6 +46,7 @@ import { EditPackageScreen } from "@/screens/packages/EditPackageScreen";
 import { PackagesScreen } from "@/screens/packages/PackagesScreen";
 import { StatementScreen } from "@/screens/packages/StatementScreen";
 import { ScheduleProblemsScreen } from "@/screens/problems/ScheduleProblemsScreen";
+import { EditContactDetailsScreen } from "@/screens/profiles/EditContactDetailsScreen";
 import { EditListingScreen } from "@/screens/profiles/EditListingScreen";
 import { EditProfileScreen } from "@/screens/profiles/EditProfileScreen";
 import { ProfileSwitcherScreen } from "@/screens/profiles/ProfileSwitcherScreen";
@@ -109,10 +111,12 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="LinkMember" component={LinkMemberScreen} />
           <Stack.Screen name="RemoveMember" component={RemoveMemberScreen} />
           <Stack.Screen name="AddRider" component={AddRiderScreen} />
+          <Stack.Screen name="ImportRiders" component={ImportRidersScreen} />
           <Stack.Screen name="AddOwnerTrainer" component={AddOwnerTrainerScreen} />
 
           <Stack.Screen name="ProfileSwitcher" component={ProfileSwitcherScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="EditContactDetails" component={EditContactDetailsScreen} />
           <Stack.Screen name="EditListing" component={EditListingScreen} />
           <Stack.Screen name="Sharing" component={SharingScreen} />
 

@@ -155,6 +155,7 @@ export class Runtime {
       lastUsedAtMs: 0,
       inboxReadAtMs: 0,
       dismissedPromptIds: [],
+      trackedBookings: [],
       revision: null,
       isSnapshotRequired: false,
       backfill: null,

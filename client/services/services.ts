@@ -4,6 +4,7 @@ import type { ComponentType } from "react";
 
 import type { ConfirmationRequest } from "@/constants/confirmations";
 import type { PushMessage, Reminder } from "@/lib/notifications/messages";
+import type { DialableNumber } from "@/lib/profiles/phone-numbers";
 import type { SqlConnection } from "@/services/database/database";
 import type { SubscriptionStatus } from "@/types/api.generated";
 
@@ -18,6 +19,7 @@ export interface Services {
   confirmAction: (request: ConfirmationRequest) => Promise<boolean>;
   TimePicker: ComponentType<TimePickerProps>;
   sharing: Sharing;
+  dialer: Dialer;
   addCalendarEvent: (event: CalendarEvent) => Promise<void>;
   /** Resolves to a form whose `file` field is the chosen photo, or to null if none was chosen. */
   pickPhoto: () => Promise<FormData | null>;
@@ -74,6 +76,12 @@ export interface Sharing {
   shareCsv: (fileName: string, csv: string) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;
   printHtml: (html: string) => Promise<void>;
+}
+
+/** Each function opens the phone's own app, and resolves to false if that did not open. */
+export interface Dialer {
+  startCall: (number: DialableNumber) => Promise<boolean>;
+  composeText: (number: DialableNumber, body: string) => Promise<boolean>;
 }
 
 export interface CalendarEvent {

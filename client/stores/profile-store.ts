@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
+import type { TrackedBooking } from "@/lib/bookings/riders-to-call";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { applyMutations } from "@/lib/sync/apply-mutations";
@@ -20,6 +21,8 @@ export interface DeviceProfile {
   lastUsedAtMs: number;
   inboxReadAtMs: number;
   dismissedPromptIds: string[];
+  /** The bookings that staff changed on this phone, until they have told the riders. */
+  trackedBookings: TrackedBooking[];
   /** Null until the first pull. */
   revision: number | null;
   /** True from an upgrade of the database until the next snapshot. */

@@ -67,6 +67,10 @@ export async function createFakePhone({ isOnline = false } = {}) {
       sharePdf: createAsyncMock(),
       printHtml: createAsyncMock(),
     },
+    dialer: {
+      startCall: jest.fn().mockResolvedValue(true),
+      composeText: jest.fn().mockResolvedValue(true),
+    },
     addCalendarEvent: createAsyncMock(),
     pickPhoto: jest.fn().mockResolvedValue(new FormData()),
     clearPhotoCache: createAsyncMock(),

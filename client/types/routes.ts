@@ -97,9 +97,10 @@ export type StackRoutes = {
   MemberDetail: { profileId: string };
   MemberSchedule: { profileId: string };
   TrainerClients: { profileId: string };
-  LinkMember: { profileId: string };
+  LinkMember: { profileId: string; counterpartId?: string };
   RemoveMember: { profileId: string };
-  AddRider: undefined;
+  AddRider: { displayName: string } | undefined;
+  ImportRiders: undefined;
   AddOwnerTrainer: undefined;
 
   Welcome: VerifiedAccount | undefined;
@@ -114,6 +115,8 @@ export type StackRoutes = {
 
   ProfileSwitcher: undefined;
   EditProfile: { profileId: string };
+  /** Defaults to the active profile. */
+  EditContactDetails: { profileId: string } | undefined;
   EditListing: undefined;
   Sharing: undefined;
 

@@ -92,8 +92,8 @@ test("a linked profile receives the horse of the earlier one", async ({ server, 
   await clientPhone.openRoute(route);
 
   await ownerPhone.openRoute(route);
-  await ownerPhone.getButton("Link an earlier profile").click();
-  await ownerPhone.getButton(/^Earlier profile/).click();
+  await ownerPhone.getButton("Link their other profile").click();
+  await ownerPhone.getButton(/^Their other profile/).click();
   await ownerPhone.page.getByRole("radio", { name: "Emma Ward" }).click();
   await ownerPhone.getButton("Link profiles").click();
 

@@ -36,6 +36,12 @@ export async function captureScreen({ page }: Phone, name: string, sizes = PHONE
   await sheet.close();
 }
 
+/** Captures the screen once `text` has appeared and is in view. */
+export async function captureScreenAt(phone: Phone, text: string | RegExp, name: string) {
+  await phone.getText(text).first().scrollIntoViewIfNeeded();
+  await captureScreen(phone, name);
+}
+
 /** Safe area insets reach the app at the end of a CSS transition, and it renders a frame later. */
 function waitForLayout(page: Page) {
   return page.evaluate(async () => {

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { captureScreen } from "./capture";
+import { captureScreenAt } from "./capture";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 import { pickPhoto } from "../support/photos";
@@ -8,10 +8,8 @@ import type { Login } from "../support/server";
 
 const LONG_NAME = "Alexandria Montgomery-Featherstonehaugh of Willowbrook";
 
-/** Captures the screen once `text` has appeared and is in view. */
-async function captureAt(phone: Phone, text: string | RegExp, name: string) {
-  await phone.getText(text).first().scrollIntoViewIfNeeded();
-  await captureScreen(phone, `network/${name}`);
+function captureAt(phone: Phone, text: string | RegExp, name: string) {
+  return captureScreenAt(phone, text, `network/${name}`);
 }
 
 function openMember(phone: Phone, { profileId }: Login) {
@@ -65,9 +63,9 @@ test("a new barn", async ({ server, openPhone }) => {
   await phone.getButton("Add rider").click();
   await server.joinBarn(owner, "client", "Walter Brandt");
   await phone.getButton("Walt Brandt").click();
-  await phone.getButton("Link an earlier profile").click();
-  await selectOption(phone, /^Earlier profile/, /^Walter Brandt/);
-  await captureAt(phone, "would lose the app", "link-barn-no-phone");
+  await phone.getButton("Link their other profile").click();
+  await selectOption(phone, /^Their other profile/, /^Walter Brandt/);
+  await captureAt(phone, "Profile to keep", "link-barn-no-app");
 });
 
 test("a listed barn with long names", async ({ server, openPhone }) => {
@@ -98,9 +96,9 @@ test("the barn manages a client", async ({ server, openPhone }) => {
   await phone.getButton("Assign a trainer").click();
   await captureAt(phone, "Priya Shah", "trainer-picker-barn-filled");
   await phone.getButton("Close").click();
-  await phone.getButton("Link an earlier profile").click();
+  await phone.getButton("Link their other profile").click();
   await captureAt(phone, "Tap to choose", "link-barn-empty");
-  await selectOption(phone, /^Earlier profile/, /^Emma Ward/);
+  await selectOption(phone, /^Their other profile/, /^Emma Ward/);
   await captureAt(phone, "What will move", "link-barn-filled");
   await phone.getButton("Link profiles").click();
   await captureAt(phone, "Profiles linked", "link-barn-done");

@@ -24,6 +24,8 @@ export interface PickerProps<Value> {
   options: PickerOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Renders a way to create what a search did not find. */
+  renderAddButton?: (query: string, selectValue: (value: Value) => void) => ReactNode;
 }
 
 interface PickerWithTriggerProps<Value> extends PickerProps<Value> {
@@ -40,6 +42,7 @@ export function Picker<Value>({
   value,
   onChange,
   renderTrigger,
+  renderAddButton,
 }: PickerWithTriggerProps<Value>): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -52,19 +55,31 @@ export function Picker<Value>({
     setIsOpen(true);
   }
 
+  function selectValue(newValue: Value): void {
+    setIsOpen(false);
+    onChange(newValue);
+  }
+
+  function renderNoMatches(): React.JSX.Element {
+    return (
+      <Box padding="xl" gap="m">
+        <Text color="secondaryText" textAlign="center">
+          Nothing matches.
+        </Text>
+        {renderAddButton?.(query, selectValue)}
+      </Box>
+    );
+  }
+
   function renderOption(index: number): ReactNode {
     const option = options[index];
     if (!option) return null;
-    const selectOption = (): void => {
-      setIsOpen(false);
-      onChange(option.value);
-    };
     return (
       <ChoiceRow
         {...option}
         role="radio"
         isSelected={option === selectedOption}
-        onPress={selectOption}
+        onPress={() => selectValue(option.value)}
       />
     );
   }
@@ -90,7 +105,7 @@ export function Picker<Value>({
               <Divider />
             </Box>
           )}
-          ListEmptyComponent={NoMatches}
+          ListEmptyComponent={renderNoMatches}
           CloseIconComponent={CloseIcon}
           containerStyle={styles.builtInTrigger}
           props={{ "aria-hidden": true }}
@@ -146,14 +161,6 @@ function CloseIcon(): React.JSX.Element {
     >
       <Icon name="close" color="onBrand" size={22} />
     </Box>
-  );
-}
-
-function NoMatches(): React.JSX.Element {
-  return (
-    <Text color="secondaryText" textAlign="center" padding="xl">
-      Nothing matches.
-    </Text>
   );
 }
 

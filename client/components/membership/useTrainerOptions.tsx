@@ -34,7 +34,8 @@ export function useTrainerOptions(
   });
 }
 
-export function useClientTrainerOptions(clientId: string): TrainerOption[] {
+/** `clientId` is null for a rider who is yet to be added. */
+export function useClientTrainerOptions(clientId: string | null): TrainerOption[] {
   const records = useRecords();
   return useTrainerOptions((trainer) =>
     hasBookableOffer(records, trainer, clientId)

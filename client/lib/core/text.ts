@@ -67,6 +67,12 @@ function foldText(text: string): string {
   return deburr(text.toLowerCase()).replace(/['‘’ʼ]/g, "");
 }
 
+/** Is equal for two spellings of a name that differ only in case, accents and punctuation. */
+export function getNameKey(name: string): string {
+  const words = foldText(name).replace(PUNCTUATION_PATTERN, " ").match(/\S+/g);
+  return words?.join(" ") ?? name.trim();
+}
+
 /** Ignores case, accents and punctuation; a query of only punctuation must occur as is. */
 export function containsEveryWord(text: string, query: string): boolean {
   const words = foldText(query).replace(PUNCTUATION_PATTERN, " ").match(/\S+/g);

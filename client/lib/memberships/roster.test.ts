@@ -15,7 +15,7 @@ test.each([
   { overrides: { id: "unassigned" }, expectedLabel: "Assign" },
   { overrides: { state: "trialFaceToFace" }, expectedLabel: "Face-to-face" },
   { overrides: { state: "expired" }, expectedLabel: "Read-only" },
-  { overrides: { accountId: null }, expectedLabel: "No phone" },
+  { overrides: { accountId: null }, expectedLabel: "No app" },
 ] as const)(
   "findRosterStatus gives the barn $expectedLabel for $overrides",
   ({ overrides, expectedLabel }) => {

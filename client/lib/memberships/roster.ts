@@ -16,7 +16,7 @@ export function listPendingProfiles(records: BarnRecords): Profile[] {
 
 export function describeMemberState({ state, accountId }: Profile): StatusLabel {
   if (state === "trialFaceToFace") return { label: "Face-to-face", tone: "primary" };
-  if (state === "active" && accountId === null) return { label: "No phone", tone: "neutral" };
+  if (state === "active" && accountId === null) return { label: "No app", tone: "neutral" };
   return describeAccess({ status: state === "expired" ? "member_expired" : state });
 }
 
@@ -68,7 +68,7 @@ export function listTrainerClients(records: BarnRecords, trainerProfileId: strin
 export function hasBookableOffer(
   records: BarnRecords,
   trainer: Profile,
-  clientId: string,
+  clientId: string | null,
 ): boolean {
   return trainer.offersLessons || records.horses.some((horse) => horse.ownerProfileId === clientId);
 }

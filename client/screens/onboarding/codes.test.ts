@@ -6,7 +6,10 @@ test.each([
   [" K7M 4QX\n", "K7M4QX"],
   ["k7m-4qx", "k7m4qx"],
   ["K7M – 4QX", "K7M4QX"],
-  [buildInvitation("Dress Code Riders", "K7M4QX"), "K7M4QX"],
+  [
+    buildInvitation("Dress Code Riders", "K7M4QX", { iPhone: "https://example.com/id123456" }),
+    "K7M4QX",
+  ],
 ])("extractJoinCode(%j) is %j", (text, expectedCode) => {
   expect(extractJoinCode(text)).toBe(expectedCode);
 });

@@ -40,6 +40,10 @@ export async function addRider(api: ApiClient, rider: NewRider): Promise<void> {
   await api.post("/memberships/riders", rider);
 }
 
+export async function addRiders(api: ApiClient, riders: NewRider[]): Promise<void> {
+  await api.post("/memberships/riders/batch", { riders });
+}
+
 export async function addOwnerTrainer(api: ApiClient, trainer: NewProfile): Promise<void> {
   await api.post("/memberships/owner-trainer", trainer);
 }

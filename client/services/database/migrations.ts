@@ -74,4 +74,5 @@ export const MIGRATIONS = [
   `CREATE INDEX bookings_by_client
    ON records (profile_id, data ->> 'clientProfileId', date, ${CREDIT_FIELDS_SQL})
    WHERE collection = 'bookings'`,
+  `UPDATE device_profiles SET data = json_insert(data, '$.trackedBookings', json('[]'))`,
 ];

@@ -3,6 +3,7 @@ import { openDatabaseAsync } from "expo-sqlite";
 
 import { addCalendarEvent } from "@/services/device/calendar";
 import { confirmAction } from "@/services/device/confirm-action";
+import { dialer } from "@/services/device/dialer";
 import { network } from "@/services/device/network";
 import { pickPhoto } from "@/services/device/pick-photo";
 import { sharing } from "@/services/device/sharing";
@@ -19,6 +20,7 @@ export const DEVICE_SERVICES: Omit<
   openDatabase: () => openDatabaseAsync("tackboard.db"),
   confirmAction,
   sharing,
+  dialer,
   addCalendarEvent,
   pickPhoto,
   clearPhotoCache: () => Image.clearDiskCache(),

@@ -1,6 +1,8 @@
+import { addTrackedBookings, listChangedBookings } from "@/lib/bookings/riders-to-call";
 import { ApiError, hasErrorCode, isTransientError } from "@/lib/core/api-error";
+import { convertToBarnTime } from "@/lib/core/barn-time";
 import { isClosedProfile } from "@/lib/core/selectors";
-import { canWrite, getAccess } from "@/lib/permissions";
+import { isStaffForBooking, canWrite, getAccess } from "@/lib/permissions";
 import { splitOversizedDraft } from "@/lib/sync/limits";
 import { buildQueueItem, listUnsentMutations } from "@/lib/sync/queue";
 import type { Accounts } from "@/services/accounts";
@@ -12,7 +14,7 @@ import type { Replica } from "@/services/sync/replica";
 import { RevisionSocket } from "@/services/sync/revision-socket";
 import { SyncLoop } from "@/services/sync/sync-loop";
 import type { ProfileStore } from "@/stores/profile-store";
-import type { NewBooking } from "@/types/api.generated";
+import type { BookingRecord, NewBooking } from "@/types/api.generated";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 
 interface ProfileSessionOptions {
@@ -89,7 +91,9 @@ export class ProfileSession {
   async enqueueMutations(...drafts: MutationDraft[]): Promise<string[]> {
     this.checkWriteAccess();
     const mutations = drafts.flatMap(splitOversizedDraft).map((draft) => this.buildMutation(draft));
+    const { bookings } = this.store.getState().records;
     const mutationIds = await this.replica.addToQueue(mutations.map(buildQueueItem));
+    await this.trackBookings(listChangedBookings(bookings, this.store.getState().records.bookings));
     void this.requestSync();
     return mutationIds;
   }
@@ -124,6 +128,28 @@ export class ProfileSession {
   /** Removes failed or unsent mutations from the queue. */
   discardMutations(mutationIds: string[]): Promise<void> {
     return this.replica.removeFromQueue(mutationIds);
+  }
+
+  /** Remembers `bookings` as they are, so that staff see whom to call once they have changed. */
+  async trackBookings(bookings: BookingRecord[]): Promise<void> {
+    const { records, profile, deviceProfile } = this.store.getState();
+    const managedBookings = bookings.filter(
+      (booking) => isStaffForBooking(profile, booking) && booking.clientProfileId !== profile.id,
+    );
+    if (managedBookings.length === 0) return;
+    const { date } = convertToBarnTime(this.getServerTimeMs(), records.barn.timeZone);
+    await this.replica.updateDeviceProfile({
+      trackedBookings: addTrackedBookings(
+        records,
+        deviceProfile.trackedBookings,
+        managedBookings,
+        date,
+      ),
+    });
+  }
+
+  clearTrackedBookings(): Promise<void> {
+    return this.replica.updateDeviceProfile({ trackedBookings: [] });
   }
 
   markInboxRead(inboxReadAtMs: number): Promise<void> {

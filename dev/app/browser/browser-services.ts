@@ -39,6 +39,10 @@ export const BROWSER_SERVICES = {
     sharePdf: (fileName, html) => downloadFile(`${fileName}.html`, html),
     printHtml: (html) => downloadFile("print.html", html),
   },
+  dialer: {
+    startCall: ({ number }) => downloadFile("call.txt", number).then(() => true),
+    composeText: ({ number }, body) => downloadFile(`text-${number}.txt`, body).then(() => true),
+  },
   addCalendarEvent: (event) => downloadFile("calendar-event.json", JSON.stringify(event)),
   pickPhoto,
 } satisfies Partial<Services>;

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from dev.server.access import AccessChange, change_access
+from dev.server.seed.maple_contacts import add_contact_details
 from dev.server.seed.maple_data import LOGINS, SARAH, TIME_ZONE
 from dev.server.seed.maple_packages import add_packages
 from dev.server.seed.maple_schedule import add_schedule
@@ -24,6 +25,7 @@ def create_sample_barns(collaborators: Collaborators, *, domain: str) -> None:
     """Create both barns, with test logins whose email addresses are at `domain`."""
     client = SeedClient(collaborators, domain)
     maple_stables = create_maple_stables(client)
+    add_contact_details(maple_stables)
     add_schedule(maple_stables)
     add_packages(maple_stables)
     create_fox_hollow_farm(client)

@@ -86,7 +86,7 @@ export function describeBlocker(
       return canManageBarn(viewer)
         ? {
             title: "No clients yet",
-            message: "Share your join code from Network, or add a rider who has no phone.",
+            message: "Share your join code from Network, or add a rider who doesn’t use the app.",
             actionLabel: "Add a rider",
             route: { name: "AddRider", params: undefined },
           }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { RidersToCallSection } from "@/components/contacts/RidersToCall";
 import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
@@ -27,7 +28,7 @@ export function BulkCancellationResult({
   const outcome = {
     sent: {
       title: "Cancelled",
-      message: `${itemCounts} cancelled. Each person gets one message.`,
+      message: `${itemCounts} cancelled.`,
     },
     unsent: {
       title: "Not sent yet",
@@ -49,6 +50,7 @@ export function BulkCancellationResult({
     <>
       <UnsavedChangesBanner />
       <IllustratedMessage illustration={<RainyPaddockScene />} {...outcome} />
+      <RidersToCallSection />
       {mutationStatus !== "failed" && (
         <RowGroup>
           <ListRow

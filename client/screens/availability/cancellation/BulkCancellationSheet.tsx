@@ -48,7 +48,7 @@ export function BulkCancellationSheet({
         name="text"
         label="Reason (optional)"
         placeholder="Snowstorm"
-        hint="Each person gets one message. Cancelling can’t be undone."
+        hint="Riders with the app get one message, and you’ll see who to call. Cancelling can’t be undone."
         enterKeyHint="done"
       />
       <CancellationSummary items={items} />

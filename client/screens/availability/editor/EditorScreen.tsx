@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/buttons/Button";
+import { RidersToCallBanner } from "@/components/contacts/RidersToCall";
 import { Screen } from "@/components/layout/Screen";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
@@ -46,6 +47,7 @@ export function EditorScreen({
     lastSave && !hasEdits ? (
       <>
         <SavedBanner {...lastSave} />
+        <RidersToCallBanner />
         <Button label="Done" variant="tinted" onPress={navigation.goBack} />
       </>
     ) : (

@@ -3,6 +3,9 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/base/Card";
 import { NearestFreeTimes } from "@/components/booking/NearestFreeTimes";
 import { Button } from "@/components/buttons/Button";
+import { ContactCard } from "@/components/contacts/ContactCard";
+import { RidersToCallSection } from "@/components/contacts/RidersToCall";
+import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { SignpostScene } from "@/components/illustrations/SignpostScene";
 import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
@@ -21,6 +24,7 @@ import { useRiderName } from "@/hooks/useRiderName";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
 import { joinDetails } from "@/lib/core/text";
+import { isStaffForBooking } from "@/lib/permissions";
 import { getBookingActions } from "@/screens/booking/detail/booking-actions";
 import { BookingDetailRows } from "@/screens/booking/detail/BookingDetailRows";
 import { BookingSummary } from "@/screens/booking/detail/BookingSummary";
@@ -76,8 +80,9 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
       subtitle={joinDetails(riderName, barn.name)}
       footer={renderFooter()}
     >
-      <StatusBanners />
+      <StatusBanners hasOwnCallList />
       <BookingSummary booking={booking} />
+      <RidersToCallSection />
       <ProblemBanners occurrence={booking} />
       <TimeZoneNote />
       {actions.isLockedByStart && (
@@ -94,7 +99,11 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
         </Card>
       )}
       {actions.canMarkNoShow && <NoShowSwitch booking={booking} />}
+      {isStaffForBooking(context.viewer, booking) && (
+        <ContactCard profileId={booking.clientProfileId} />
+      )}
       <BookingDetailRows booking={booking} actions={actions} />
+      <StaffContactRows trainerProfileId={booking.trainerProfileId} />
       {actions.canWaive && <WaiveSwitch booking={booking} />}
       {(actions.canAddToCalendar || isChangePrimary) && (
         <RowGroup>

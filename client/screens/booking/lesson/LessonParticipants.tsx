@@ -5,6 +5,7 @@ import { PickerChip } from "@/components/forms/PickerChip";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { RowGroup } from "@/components/lists/RowGroup";
+import { useRiderCreation } from "@/components/membership/useRiderCreation";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { LessonEdits, LessonForm } from "@/lib/bookings/forms/lesson";
 import { findById } from "@/lib/core/collections";
@@ -22,6 +23,7 @@ interface LessonParticipantsProps {
 export function LessonParticipants({ form, onChange }: LessonParticipantsProps): ReactNode {
   const records = useRecords();
   const viewer = useProfile();
+  const renderAddButton = useRiderCreation();
   const { trainerProfileId, clientProfileId, slotMinutes } = form.query;
   const categoryChip = form.categoryId !== null && (
     <PickerChip
@@ -60,6 +62,7 @@ export function LessonParticipants({ form, onChange }: LessonParticipantsProps):
         options={listMembers(records, "client").map(buildProfileOption)}
         value={clientProfileId ?? undefined}
         onChange={changeRider}
+        renderAddButton={renderAddButton}
       />
       <Box
         flexDirection="row"

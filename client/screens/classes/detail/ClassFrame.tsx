@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Text } from "@/components/base/Text";
+import { RidersToCallSection } from "@/components/contacts/RidersToCall";
+import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { Avatar } from "@/components/images/Avatar";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
@@ -48,7 +50,7 @@ export function ClassFrame({
       )}
       footer={footer}
     >
-      <StatusBanners />
+      <StatusBanners hasOwnCallList />
       {groupClass.title.length > MAX_HEADER_TITLE_LENGTH && (
         <Text variant="section">{groupClass.title}</Text>
       )}
@@ -66,7 +68,9 @@ export function ClassFrame({
       </RowGroup>
       <ProblemBanners occurrence={groupClass} />
       <TimeZoneNote />
+      <RidersToCallSection />
       {children}
+      <StaffContactRows trainerProfileId={groupClass.trainerProfileId} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { PickerOption } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { RowGroup } from "@/components/lists/RowGroup";
+import { useRiderCreation } from "@/components/membership/useRiderCreation";
 import type { Profile } from "@/lib/core/records";
 import { listMembers } from "@/lib/core/selectors";
 import {
@@ -25,6 +26,7 @@ interface RiderFieldsProps extends GroupClassProps {
 /** Picks a client who has no seat in the class, and their horse. */
 export function RiderFields({ groupClass, context, rider, onChange }: RiderFieldsProps): ReactNode {
   const { records, viewer } = context;
+  const renderAddButton = useRiderCreation();
   const seatedIds = listClassSeats(records, groupClass.id).map((seat) => seat.clientProfileId);
   const waitingIds = listWaitlist(records, groupClass.id).map((entry) => entry.clientProfileId);
   const isFull = countFreeSeats(records, groupClass) === 0;
@@ -45,6 +47,7 @@ export function RiderFields({ groupClass, context, rider, onChange }: RiderField
         icon="person-outline"
         options={listMembers(records, "client").map(buildOption)}
         value={rider?.clientProfileId}
+        renderAddButton={renderAddButton}
         onChange={(profileId) => onChange(buildRider(context, groupClass, profileId))}
       />
       {rider && records.horses.length > 0 && (

@@ -4,6 +4,7 @@ import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { Chip } from "@/components/buttons/Chip";
+import { CallButton } from "@/components/contacts/CallButton";
 import { Avatar } from "@/components/images/Avatar";
 import { ListRow, ROW_LAYOUT } from "@/components/lists/ListRow";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
@@ -66,6 +67,7 @@ export function SeatRow({ seat, context, canEdit, isStarted }: SeatRowProps): Re
         leading={avatar}
         title={name}
         subtitle={joinDetails(seat.horseName ? `On ${seat.horseName}` : detail, attendance?.label)}
+        trailing={<CallButton profileId={seat.clientProfileId} />}
       />
     );
   }

@@ -7,6 +7,7 @@ import { CancellationDelayBanner } from "@/components/booking/CancellationDelayB
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Button } from "@/components/buttons/Button";
+import { ContactCard } from "@/components/contacts/ContactCard";
 import { IconTile } from "@/components/images/IconTile";
 import { Sheet } from "@/components/layout/Sheet";
 import { ListRow } from "@/components/lists/ListRow";
@@ -121,6 +122,7 @@ export function SeatSheet({ seat, context, onClose }: SeatSheetProps): ReactNode
 
   return (
     <Sheet title={name} footer={footer} onClose={onClose}>
+      <ContactCard profileId={seat.clientProfileId} onNavigate={onClose} />
       {series && <SeriesScopeControl scope={scope} onChange={setScope} />}
       <RowGroup>
         {records.horses.length > 0 && (

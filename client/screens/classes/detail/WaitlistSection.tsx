@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from "react";
 
+import { Box } from "@/components/base/Box";
 import { BookingFooter } from "@/components/booking/BookingFooter";
 import { IconButton } from "@/components/buttons/IconButton";
+import { CallButton } from "@/components/contacts/CallButton";
 import { Avatar } from "@/components/images/Avatar";
 import { IconTile } from "@/components/images/IconTile";
 import { Sheet } from "@/components/layout/Sheet";
@@ -46,14 +48,17 @@ export function WaitlistSection({ groupClass, context, canEdit }: WaitlistSectio
           unsentIds.has(entry.id) && UNSENT_STATUS.label,
         )}
         trailing={
-          canEdit && (
-            <IconButton
-              icon="close"
-              label={`Remove ${name} from the waitlist`}
-              color="secondaryText"
-              onPress={() => removal.run(entry)}
-            />
-          )
+          <Box flexDirection="row">
+            <CallButton profileId={entry.clientProfileId} />
+            {canEdit && (
+              <IconButton
+                icon="close"
+                label={`Remove ${name} from the waitlist`}
+                color="secondaryText"
+                onPress={() => removal.run(entry)}
+              />
+            )}
+          </Box>
         }
       />
     );

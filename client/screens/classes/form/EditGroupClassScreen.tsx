@@ -91,7 +91,7 @@ function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
       {riderCount > 0 && (
         <IconNote
           icon="people-outline"
-          text="If the class moves, its riders move with it and are told."
+          text="If the class moves, its riders move with it. You’ll see who to call."
         />
       )}
     </Screen>

@@ -8,6 +8,7 @@ import { buildProfileOption } from "@/components/forms/profile-options";
 import { SearchField } from "@/components/forms/SearchField";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { Sheet } from "@/components/layout/Sheet";
+import { useRiderCreation } from "@/components/membership/useRiderCreation";
 import { IconNote } from "@/components/messages/IconNote";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
@@ -32,6 +33,7 @@ export function RiderSelectionSheet({
 }: RiderSelectionSheetProps): ReactNode {
   const records = useRecords();
   const viewer = useProfile();
+  const renderAddButton = useRiderCreation();
   const [query, setQuery] = useState("");
   const clients = listMembers(records, "client");
   const matches = searchProfiles(clients, query);
@@ -80,7 +82,10 @@ export function RiderSelectionSheet({
           />
         </Card>
       ) : (
-        <IconNote icon="search" text="No client has that name. Check the spelling." />
+        <>
+          <IconNote icon="search" text="No client has that name. Check the spelling." />
+          {selectedIds.length < MAX_RIDER_COUNT && renderAddButton(query, onToggle)}
+        </>
       )}
     </Sheet>
   );

@@ -14,7 +14,9 @@ import { useScheduleProblems } from "@/hooks/useScheduleProblems";
 import { listPendingProfiles } from "@/lib/memberships/roster";
 import { canManageBarn } from "@/lib/permissions";
 import { findLastCreditTask } from "@/screens/home/staff/last-credit-task";
+import { LinkSuggestionCard } from "@/screens/home/staff/LinkSuggestionCard";
 import { listStaffTasks, type StaffTask } from "@/screens/home/staff/staff-tasks";
+import { useLinkSuggestion } from "@/screens/home/staff/useLinkSuggestion";
 import { dateFormatter } from "@/services/locale";
 
 /** Shows one membership request at a time, so that today's schedule stays near the top. */
@@ -29,8 +31,9 @@ export function StaffTasks(): ReactNode {
     lastCreditTask ?? [],
   );
   const pendingProfiles = canManageBarn(viewer) ? listPendingProfiles(records) : [];
-  const [pendingProfile] = pendingProfiles;
-  if (!pendingProfile && tasks.length === 0) return null;
+  const linkSuggestion = useLinkSuggestion();
+  const pendingProfile = pendingProfiles.find(({ id }) => id !== linkSuggestion?.newProfile.id);
+  if (!linkSuggestion && !pendingProfile && tasks.length === 0) return null;
 
   const requestsAction = {
     label: `See ${pendingProfiles.length} requests`,
@@ -38,6 +41,9 @@ export function StaffTasks(): ReactNode {
   };
   return (
     <Section title="Needs you" action={pendingProfiles.length > 1 ? requestsAction : undefined}>
+      {linkSuggestion && (
+        <LinkSuggestionCard key={linkSuggestion.newProfile.id} {...linkSuggestion} />
+      )}
       {pendingProfile && <MembershipRequestCard key={pendingProfile.id} profile={pendingProfile} />}
       {tasks.length > 0 && (
         <RowGroup>

@@ -12,14 +12,16 @@ import { useProfileSession } from "@/hooks/useProfileSession";
 import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import type { ProfileValues } from "@/lib/profiles/profile-form";
 import { NewMemberForm } from "@/screens/network/add/NewMemberForm";
+import { ImportRidersRow } from "@/screens/network/import/ImportRidersRow";
 import { addRider } from "@/services/api/members";
 import { generateId } from "@/services/ids";
+import type { ScreenProps } from "@/types/routes";
 
-export function AddRiderScreen(): ReactNode {
+export function AddRiderScreen({ route }: ScreenProps<"AddRider">): ReactNode {
   const session = useProfileSession();
   const runCreation = useRetriedCreation();
   const [id] = useState(generateId);
-  const trainerOptions = useClientTrainerOptions(id);
+  const trainerOptions = useClientTrainerOptions(null);
   const [trainerProfileId, setTrainerProfileId] = useState(findDefaultTrainerId(trainerOptions));
 
   function createRider({ displayName }: ProfileValues): Promise<void> {
@@ -36,8 +38,9 @@ export function AddRiderScreen(): ReactNode {
   return (
     <NewMemberForm
       title="Add a rider"
-      introduction="For a rider who has no phone. You and your trainers book for them, and they need no subscription."
+      introduction="For a rider who doesn’t use the app. You and your trainers book for them, and they need no subscription."
       submitLabel="Add rider"
+      initialName={route.params?.displayName}
       createMember={createRider}
     >
       <ProfileFields nameLabel="Rider’s name" isOwnName={false} hasOffers={false} />
@@ -52,6 +55,9 @@ export function AddRiderScreen(): ReactNode {
           />
         </RowGroup>
       )}
+      <RowGroup>
+        <ImportRidersRow />
+      </RowGroup>
     </NewMemberForm>
   );
 }

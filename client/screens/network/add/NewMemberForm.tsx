@@ -21,6 +21,7 @@ interface NewMemberFormProps {
   title: string;
   introduction: string;
   submitLabel: string;
+  initialName?: string;
   createMember: (values: ProfileValues) => Promise<void>;
   /** `ProfileFields`, and any further rows. */
   children: ReactNode;
@@ -31,6 +32,7 @@ export function NewMemberForm({
   title,
   introduction,
   submitLabel,
+  initialName = "",
   createMember,
   children,
 }: NewMemberFormProps): ReactNode {
@@ -39,7 +41,7 @@ export function NewMemberForm({
   const canManage = useWritePermission(canManageBarn);
   const form = useForm({
     resolver: zodResolver(PROFILE_SCHEMA),
-    defaultValues: NEW_PROFILE_VALUES,
+    defaultValues: { ...NEW_PROFILE_VALUES, displayName: initialName },
   });
   const { control } = form;
   const leaveScreen = useDiscardGuard(useFormState({ control }).isDirty);

@@ -33,6 +33,14 @@ export function ManagementSection({ member }: ManagementSectionProps): ReactNode
           leading={<IconTile icon="create-outline" />}
           onPress={() => navigation.navigate("EditProfile", { profileId })}
         />
+        {isMember(member) && (
+          <ListRow
+            title="Edit contact details"
+            subtitle="Phone, emergency contacts, safety note"
+            leading={<IconTile icon="call-outline" />}
+            onPress={() => navigation.navigate("EditContactDetails", { profileId })}
+          />
+        )}
         {hasAvailability && (
           <ListRow
             title="Lesson hours"
@@ -49,8 +57,8 @@ export function ManagementSection({ member }: ManagementSectionProps): ReactNode
         )}
         {canManage && listLinkCandidates(records, member).length > 0 && (
           <ListRow
-            title="Link an earlier profile"
-            subtitle="From the free month or a lost phone"
+            title="Link their other profile"
+            subtitle="If they are in your barn twice"
             leading={<IconTile icon="link-outline" tone="class" />}
             onPress={() => navigation.navigate("LinkMember", { profileId })}
           />

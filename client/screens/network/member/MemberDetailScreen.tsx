@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { ContactCard } from "@/components/contacts/ContactCard";
+import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { Screen } from "@/components/layout/Screen";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
@@ -39,6 +41,7 @@ export function MemberDetailScreen({ route }: ScreenProps<"MemberDetail">): Reac
       <Screen title={ROLE_NAMES.barn} subtitle={records.barn.name}>
         <AccessBanner />
         <BarnOverviewCard />
+        <StaffContactRows />
         <HorsesCard />
       </Screen>
     );
@@ -82,6 +85,7 @@ function CurrentMemberScreen({ member }: { member: Profile }): ReactNode {
     >
       <AccessBanner />
       <MemberSummaryCard member={member} />
+      <ContactCard profileId={member.id} />
       {canSeeRecords && !isTrainer(member) && <TrainerSection client={member} />}
       <PackageSection member={member} />
       {canSeeRecords || isTrainer(member) ? (

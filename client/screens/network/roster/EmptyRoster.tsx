@@ -12,8 +12,9 @@ import { NoteCard } from "@/components/messages/NoteCard";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import { canManageBarn } from "@/lib/permissions";
+import { ImportRidersRow } from "@/screens/network/import/ImportRidersRow";
 
-/** Shows the three actions that add a barn's first member. */
+/** Shows the actions that add a barn's first member. */
 export function EmptyRoster(): ReactNode {
   const navigation = useNavigation();
   const { joinCode } = useRecords().barn;
@@ -45,10 +46,11 @@ export function EmptyRoster(): ReactNode {
       />
       <ListRow
         title="Add a rider"
-        subtitle="For someone who has no phone"
+        subtitle="For someone without the app"
         leading={<IconTile icon="person-add-outline" />}
         onPress={() => navigation.navigate("AddRider")}
       />
+      <ImportRidersRow />
     </RowGroup>
   );
 }

@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
+import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { SearchField } from "@/components/forms/SearchField";
-import { OpenGateScene } from "@/components/illustrations/OpenGateScene";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { CardCell } from "@/components/lists/CardCell";
 import { Section } from "@/components/lists/Section";
 import { MembershipRequestCard } from "@/components/membership/MembershipRequestCard";
-import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
@@ -20,6 +19,7 @@ import { BarnOverviewCard } from "@/screens/network/barn/BarnOverviewCard";
 import { HorsesCard } from "@/screens/network/barn/HorsesCard";
 import { MemberRow } from "@/screens/network/MemberRow";
 import { EmptyRoster } from "@/screens/network/roster/EmptyRoster";
+import { NoMatchingMembers } from "@/screens/network/roster/NoMatchingMembers";
 import {
   ROSTER_ROLES,
   RosterHeading,
@@ -76,6 +76,7 @@ function Roster(): ReactNode {
         <SearchField placeholder="Search members" query={query} onChangeQuery={setQuery} />
       )}
       {!isSearching && <BarnOverviewCard />}
+      {!isSearching && <StaffContactRows />}
       {pendingProfiles.length > 0 && (
         <Section title={`Requests · ${pendingProfiles.length}`}>
           {pendingProfiles.map((profile) => (
@@ -86,12 +87,7 @@ function Roster(): ReactNode {
       {!isSearching && memberCount === 0 && <EmptyRoster />}
       {!isSearching && <HorsesCard />}
       {isSearching && items.length === 0 && pendingProfiles.length === 0 && (
-        <IllustratedMessage
-          title="No members match"
-          message="Check the spelling, or try part of the name."
-          illustration={<OpenGateScene />}
-          action={{ label: "Show everyone", onPress: () => setQuery("") }}
-        />
+        <NoMatchingMembers query={query} onClear={() => setQuery("")} />
       )}
     </Box>
   );

@@ -1,7 +1,5 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/base/Box";
-import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import { PickerRow } from "@/components/forms/PickerRow";
@@ -9,17 +7,18 @@ import { Avatar } from "@/components/images/Avatar";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { Banner } from "@/components/messages/Banner";
+import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useRuleContext } from "@/hooks/useBookingContext";
 import { useWritePermission } from "@/hooks/usePermissions";
-import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useRecords } from "@/hooks/useProfileSession";
 import { listUpcomingItems } from "@/lib/bookings/agenda";
-import { findById } from "@/lib/core/collections";
-import { isMember } from "@/lib/core/selectors";
+import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
+import type { Profile } from "@/lib/core/records";
+import { isClosedProfile } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
-import { describeRosterMember } from "@/lib/memberships/roster";
+import { describeLinkProfile, orderLinkPair } from "@/lib/memberships/linking";
 import { canManageBarn } from "@/lib/permissions";
 import { MissingMemberScreen } from "@/screens/network/MissingMemberScreen";
 import { OutcomeScreen } from "@/screens/network/OutcomeScreen";
@@ -28,21 +27,29 @@ import { listLinkCandidates, listLinkEffects } from "@/screens/network/transfer/
 import { EffectSection } from "@/screens/network/transfer/EffectSection";
 import { useTransfer } from "@/screens/network/transfer/useTransfer";
 import { linkProfiles } from "@/services/api/members";
+import { formatStart } from "@/services/locale";
 import type { ScreenProps } from "@/types/routes";
 
 const SCREEN_TITLE = "Link profiles";
 
 export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNode {
   const records = useRecords();
-  const viewer = useProfile();
   const context = useRuleContext();
   const canManage = useWritePermission(canManageBarn);
-  const transfer = useTransfer();
-  const newProfile = findById(records.profiles, route.params.profileId);
-  const oldProfile = findById(records.profiles, transfer.counterpartId);
+  const transfer = useTransfer(route.params.counterpartId);
+  const profile = findById(records.profiles, route.params.profileId);
+  const counterpart = findById(records.profiles, transfer.counterpartId);
+  const bookingsByClientId = groupByKey(
+    sortChronologically(
+      records.bookings.filter(({ state, date }) => state === "booked" && date >= context.now.date),
+    ),
+    ({ clientProfileId }) => clientProfileId,
+  );
 
-  if (!newProfile || !(isMember(newProfile) || newProfile.state === "pending"))
-    return <MissingMemberScreen />;
+  if (!profile) return <MissingMemberScreen />;
+  const { oldProfile, newProfile } = counterpart
+    ? orderLinkPair(profile, counterpart)
+    : { oldProfile: undefined, newProfile: profile };
   const { id, displayName } = newProfile;
   if (oldProfile && newProfile.linkedFromProfileId === oldProfile.id) {
     return (
@@ -53,15 +60,21 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
       />
     );
   }
+  if (isClosedProfile(profile)) return <MissingMemberScreen />;
+
+  function describeProfile(member: Profile): string {
+    const [nextBooking] = bookingsByClientId.get(member.id) ?? [];
+    return joinDetails(
+      describeLinkProfile(records, member),
+      nextBooking && `Next: ${formatStart(nextBooking)}`,
+    );
+  }
 
   const upcomingItems = oldProfile ? listUpcomingItems(records, oldProfile, context) : [];
-  const options = listLinkCandidates(records, newProfile).map((candidate) => ({
+  const options = listLinkCandidates(records, profile).map((candidate) => ({
     value: candidate.id,
     label: candidate.displayName,
-    description: joinDetails(
-      candidate.accountId === null ? "No phone" : candidate.faceToFace && "Face-to-face",
-      describeRosterMember(records, viewer, candidate),
-    ),
+    description: describeProfile(candidate),
     leading: <Avatar name={candidate.displayName} />,
   }));
 
@@ -70,12 +83,26 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
     transfer.run({
       confirmation: {
         title: "Link these profiles?",
-        message: `Everything moves from ${oldProfile.displayName} to ${displayName}, and the earlier profile is closed. This can’t be undone.`,
+        message: `Everything moves from ${oldProfile.displayName} (${describeLinkProfile(records, oldProfile)}) to ${displayName} (${describeLinkProfile(records, newProfile)}), and the first profile is closed. This can’t be undone.`,
         confirmLabel: "Link",
         cancelLabel: "Not now",
       },
       sendRequest: (api) => linkProfiles(api, id, { linkedFromProfileId: oldProfile.id }),
     });
+  }
+
+  function renderProfile(title: string, member: Profile): ReactNode {
+    return (
+      <Section title={title}>
+        <RowGroup>
+          <ListRow
+            title={member.displayName}
+            subtitle={describeProfile(member)}
+            leading={<Avatar name={member.displayName} />}
+          />
+        </RowGroup>
+      </Section>
+    );
   }
 
   const actionLabel = newProfile.state === "pending" ? "Approve and link" : "Link profiles";
@@ -99,34 +126,19 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
       <RowGroup>
         <PickerRow
           icon="link-outline"
-          title="Earlier profile"
+          title="Their other profile"
           options={options}
-          value={oldProfile?.id}
+          value={counterpart?.id}
           onChange={transfer.selectCounterpart}
         />
       </RowGroup>
-      <Box alignItems="center">
-        <Icon name="arrow-down-circle" color="primary" size={28} />
-      </Box>
-      <RowGroup>
-        <ListRow
-          title={displayName}
-          subtitle="Profile to keep"
-          leading={<Avatar name={displayName} />}
-        />
-      </RowGroup>
-      {oldProfile?.accountId && newProfile.accountId === null ? (
-        <Banner
-          tone="warning"
-          icon="phone-portrait-outline"
-          message={`The profile to keep has no phone, so ${oldProfile.displayName} would lose the app. To avoid that, open the other profile and link from there.`}
-        />
-      ) : null}
+      {oldProfile && renderProfile("Profile to close", oldProfile)}
+      {oldProfile && renderProfile("Profile to keep", newProfile)}
       <ConflictSection upcomingItems={upcomingItems} conflicts={transfer.conflicts} />
       {oldProfile && (
         <EffectSection
           title="What will move"
-          effects={listLinkEffects({ records, member: oldProfile, upcomingItems })}
+          effects={listLinkEffects({ records, member: oldProfile, upcomingItems }, newProfile)}
         />
       )}
     </Screen>

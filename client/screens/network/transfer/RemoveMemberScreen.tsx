@@ -12,7 +12,7 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useRuleContext } from "@/hooks/useBookingContext";
 import { useWritePermission } from "@/hooks/usePermissions";
-import { useRecords } from "@/hooks/useProfileSession";
+import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { listUnavailableItems, listUpcomingItems } from "@/lib/bookings/agenda";
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import { findById } from "@/lib/core/collections";
@@ -55,6 +55,7 @@ export function RemoveMemberScreen({ route }: ScreenProps<"RemoveMember">): Reac
 }
 
 function RemovalForm({ member }: { member: Profile }): ReactNode {
+  const session = useProfileSession();
   const records = useRecords();
   const context = useRuleContext();
   const canManage = useWritePermission(canManageBarn);
@@ -66,6 +67,7 @@ function RemovalForm({ member }: { member: Profile }): ReactNode {
   const { transferredItems, cancelledItems } = planRemoval(removal, replacement);
 
   function submitRemoval(): void {
+    const upcomingIds = new Set(upcomingItems.map(({ id }) => id));
     const sentences = [
       transferredItems.length > 0 &&
         `${summarizeItems(transferredItems)} will go to ${replacement?.displayName}.`,
@@ -80,8 +82,15 @@ function RemovalForm({ member }: { member: Profile }): ReactNode {
         confirmLabel: "Remove",
         cancelLabel: "Keep",
       },
-      sendRequest: (api) =>
-        removeMember(api, member.id, { replacementTrainerProfileId: transfer.counterpartId }),
+      sendRequest: async (api) => {
+        await session.trackBookings(
+          records.bookings.filter(
+            ({ id, groupClassId, state }) =>
+              state === "booked" && upcomingIds.has(groupClassId ?? id),
+          ),
+        );
+        await removeMember(api, member.id, { replacementTrainerProfileId: transfer.counterpartId });
+      },
     });
   }
 

@@ -1,9 +1,12 @@
+import { sortBy } from "es-toolkit/array";
+
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMemberHorses, listMembers } from "@/lib/core/selectors";
-import { formatCount, formatList } from "@/lib/core/text";
+import { formatCount, formatList, getNameKey } from "@/lib/core/text";
 import { listTrainerClients } from "@/lib/memberships/roster";
 import { isTrainer } from "@/lib/permissions";
+import { listContacts } from "@/lib/profiles/contacts";
 import { planRemoval, type Transfer } from "@/screens/network/transfer/removal-plan";
 import type { HorseRecord } from "@/types/api.generated";
 
@@ -14,21 +17,35 @@ export interface TransferEffect {
   description: string;
 }
 
-/** Lists the other members of the same role, face-to-face ones first. */
+/** Lists the other members of the same role: namesakes first, then face-to-face ones. */
 export function listLinkCandidates(records: BarnRecords, profile: Profile): Profile[] {
   const members = listMembers(records, profile.role).filter(({ id }) => id !== profile.id);
-  return [
-    ...members.filter(({ faceToFace }) => faceToFace),
-    ...members.filter(({ faceToFace }) => !faceToFace),
-  ];
+  const nameKey = getNameKey(profile.displayName);
+  return sortBy(members, [
+    ({ displayName }) => getNameKey(displayName) !== nameKey,
+    ({ faceToFace }) => !faceToFace,
+  ]);
 }
 
-export function listLinkEffects({ records, member, upcomingItems }: Transfer): TransferEffect[] {
+export function listLinkEffects(
+  { records, member, upcomingItems }: Transfer,
+  newProfile: Profile,
+): TransferEffect[] {
   return [
     ...buildEffect("bookings", "Upcoming bookings", summarizeItems(upcomingItems)),
     ...buildEffect("history", "History", "Past and cancelled bookings"),
     ...buildEffect("horses", "Horses", formatHorseNames(listMemberHorses(records, member.id))),
-    ...buildEffect("people", "Trainer", findAssignedTrainer(records, member.id)?.displayName),
+    ...buildEffect(
+      "people",
+      "Trainer",
+      !findAssignedTrainer(records, newProfile.id) &&
+        findAssignedTrainer(records, member.id)?.displayName,
+    ),
+    ...buildEffect(
+      "people",
+      "Contact details",
+      listContacts(records, member).length > 0 && "Added to any that they have entered",
+    ),
     ...buildEffect("people", "Clients", formatClientCount(listTrainerClients(records, member.id))),
     ...buildEffect(
       "hours",

@@ -14,7 +14,7 @@ interface TransferOptions {
 }
 
 interface TransferAction extends Action<[TransferOptions]> {
-  /** The other profile: the earlier one of a link, or the replacement of a removed trainer. */
+  /** The other profile of a link, or the replacement of a removed trainer. */
   counterpartId: string | null;
   selectCounterpart: (profileId: string | null) => void;
   /** Why the server refused the last attempt with this counterpart. */
@@ -22,10 +22,10 @@ interface TransferAction extends Action<[TransferOptions]> {
 }
 
 /** Confirms and sends a link or a removal, either of which is refused if it would double-book. */
-export function useTransfer(): TransferAction {
+export function useTransfer(initialCounterpartId: string | null = null): TransferAction {
   const session = useProfileSession();
   const { confirmAction } = useServices();
-  const [counterpartId, setCounterpartId] = useState<string | null>(null);
+  const [counterpartId, setCounterpartId] = useState(initialCounterpartId);
   const [conflicts, setConflicts] = useState<BookingConflict[]>([]);
 
   function storeConflicts(error: unknown): void {

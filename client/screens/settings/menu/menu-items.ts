@@ -16,6 +16,7 @@ interface MenuItem {
     | "TrainerDefaults"
     | "EditListing"
     | "Packages"
+    | "EditContactDetails"
     | "Horses"
     | "BulkCancellation"
     | "Welcome"
@@ -44,8 +45,16 @@ const HORSES_ITEM: MenuItem = {
   routeName: "Horses",
 };
 
+const CONTACT_ITEM: MenuItem = {
+  title: "Contact details",
+  icon: "call-outline",
+  tone: "primary",
+  routeName: "EditContactDetails",
+};
+
 const STAFF_ITEMS: MenuItem[] = [
   HORSES_ITEM,
+  CONTACT_ITEM,
   {
     title: "Cancel for weather or illness",
     icon: "thunderstorm-outline",
@@ -57,7 +66,7 @@ const STAFF_ITEMS: MenuItem[] = [
 const GROUPS_BY_ROLE: Record<Role, MenuItem[][]> = {
   barn: [[...TRAINER_PANELS, ...BARN_PANELS], STAFF_ITEMS],
   trainer: [TRAINER_PANELS, STAFF_ITEMS],
-  client: [[HORSES_ITEM]],
+  client: [[HORSES_ITEM, CONTACT_ITEM]],
 };
 
 const GENERAL_ITEMS: MenuItem[] = [

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { IconButton } from "@/components/buttons/IconButton";
+import { FieldError } from "@/components/forms/FieldError";
+import { Avatar } from "@/components/images/Avatar";
+import { ROW_LAYOUT } from "@/components/lists/ListRow";
+import { useServices } from "@/hooks/useRuntime";
+import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import type { Contact } from "@/lib/profiles/contacts";
+import { parsePhoneNumber } from "@/lib/profiles/phone-numbers";
+
+interface ContactRowProps extends Contact {
+  /** What a text message starts with. */
+  textBody?: string;
+}
+
+export function ContactRow({
+  name,
+  description,
+  phone,
+  textBody = "",
+}: ContactRowProps): ReactNode {
+  const { dialer } = useServices();
+  const isNarrow = useIsWindowNarrow();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const number = parsePhoneNumber(phone);
+
+  async function reportFailure(launch: Promise<boolean>, message: string): Promise<void> {
+    setErrorMessage((await launch) ? undefined : message);
+  }
+
+  return (
+    <Box {...ROW_LAYOUT}>
+      {!isNarrow && <Avatar name={name} size={38} />}
+      <Box flex={1}>
+        <Text variant="strong">{name}</Text>
+        {description !== "" && <Text variant="secondary">{description}</Text>}
+        <Text variant="secondary" selectable>
+          {phone}
+        </Text>
+        <FieldError message={errorMessage} />
+      </Box>
+      {number && (
+        <Box flexDirection="row" gap="s">
+          <IconButton
+            icon="chatbubble-outline"
+            label={`Text ${name}`}
+            backgroundColor="primaryTint"
+            onPress={() =>
+              void reportFailure(dialer.composeText(number, textBody), "This device can’t text.")
+            }
+          />
+          <IconButton
+            icon="call-outline"
+            label={`Call ${name}`}
+            backgroundColor="primaryTint"
+            onPress={() => void reportFailure(dialer.startCall(number), "The call didn’t start.")}
+          />
+        </Box>
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,29 @@
+import { sendSMSAsync } from "expo-sms";
+import { Linking } from "react-native";
+
+import { dialer } from "@/services/device/dialer";
+
+jest.mock("expo-sms", () => ({ sendSMSAsync: jest.fn() }));
+
+const OFFICE_NUMBER = { number: "+18455550142", extension: "12" };
+
+test("dials the extension after a pause", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+
+  expect(await dialer.startCall(OFFICE_NUMBER)).toBe(true);
+  expect(openUrl).toHaveBeenCalledWith("tel:+18455550142,12");
+});
+
+test("resolves to false on a device that cannot call", async () => {
+  jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("Unable to open URL"));
+
+  expect(await dialer.startCall(OFFICE_NUMBER)).toBe(false);
+});
+
+test("addresses a text without the extension", async () => {
+  jest.mocked(sendSMSAsync).mockResolvedValue({ result: "sent" });
+
+  await dialer.composeText(OFFICE_NUMBER, "Running late");
+
+  expect(sendSMSAsync).toHaveBeenCalledWith("+18455550142", "Running late");
+});
