@@ -14,7 +14,7 @@ from tackboard.core.settings import Settings
 
 def create_dev_app(collaborators: Collaborators) -> FastAPI:
     if not list_test_logins(collaborators, domain="example.com"):
-        create_sample_barns(collaborators, domain="example.com")
+        create_sample_barns(collaborators, domain="example.com", is_busy=True)
     app = create_app(collaborators)
     app.include_router(router)
     # The browser preview has an origin of its own.

@@ -29,10 +29,13 @@ def create_token(
 
 
 @router.post("/sample-barns")
-def create_sample_barn_copy(collaborators: CollaboratorsDependency) -> list[TestLogin]:
+def create_sample_barn_copy(
+    collaborators: CollaboratorsDependency,
+    is_busy: Annotated[bool, Body(embed=True, alias="isBusy")] = True,
+) -> list[TestLogin]:
     """Seed a private copy of the sample barns, and return its logins."""
     domain = f"{uuid4().hex[:6]}.example.com"
-    create_sample_barns(collaborators, domain=domain)
+    create_sample_barns(collaborators, domain=domain, is_busy=is_busy)
     return list_test_logins(collaborators, domain=domain)
 
 

@@ -23,9 +23,12 @@ export class Server {
     readonly url: string,
   ) {}
 
-  /** Seeds a private copy of the sample barns, and returns a lookup of its logins by name. */
-  async createSampleBarns() {
-    const logins = await this.sendRequest<TestLogin[]>("POST", "/dev/sample-barns");
+  /**
+   * Seeds a private copy of the sample barns, and returns a lookup of its logins by name.
+   * `isBusy` gives Maple Stables all 70 riders and 12 lesson horses, which takes longer.
+   */
+  async createSampleBarns({ isBusy = false } = {}) {
+    const logins = await this.sendRequest<TestLogin[]>("POST", "/dev/sample-barns", { isBusy });
     return (displayName: string, barnName = "Maple Stables"): Login => {
       const login = logins.find(
         (other) => other.displayName === displayName && other.barnName === barnName,

@@ -8,7 +8,7 @@ WEEK_OFFSETS = range(-2, 5)
 
 
 def add_schedule(barn: SeededBarn) -> None:
-    add_lessons(barn)
+    add_missed_lessons(barn, add_lessons(barn, data.LESSONS))
     add_training_days(barn)
     for group_class in data.GROUP_CLASSES:
         add_group_class(barn, group_class)
@@ -57,17 +57,20 @@ def build_rider_fields(barn: SeededBarn, rider: str, horse: str | None) -> Json:
     }
 
 
-def add_lessons(barn: SeededBarn) -> None:
+def add_lessons(barn: SeededBarn, timetable: list[data.Lesson]) -> list[Json]:
     lessons = [
         occurrence
-        for lesson in data.LESSONS
+        for lesson in timetable
         for occurrence in repeat_weekly(
             lesson.day,
             build_slot_fields(barn, lesson) | build_rider_fields(barn, lesson.rider, lesson.horse),
         )
     ]
     barn.owner.push_mutations("createBookings", {"bookings": lessons})
+    return lessons
 
+
+def add_missed_lessons(barn: SeededBarn, lessons: list[Json]) -> None:
     def list_lesson_ids(day: int) -> list[str]:
         date = get_date(day)
         return [lesson["id"] for lesson in lessons if lesson["date"] == date]
@@ -94,7 +97,8 @@ def add_training_days(barn: SeededBarn) -> None:
         barn.owner.push_mutations("createBookings", {"bookings": bookings})
 
 
-def add_group_class(barn: SeededBarn, group_class: data.GroupClass) -> None:
+def add_group_class(barn: SeededBarn, group_class: data.GroupClass) -> list[Json]:
+    """Return the seats of every occurrence."""
     slot_fields = build_slot_fields(barn, group_class)
     occurrences = repeat_weekly(
         group_class.day,
@@ -116,3 +120,4 @@ def add_group_class(barn: SeededBarn, group_class: data.GroupClass) -> None:
             "clientProfileId": barn.ids["Emma Ward"],
         }
         barn.owner.push_mutations("joinWaitlist", entry)
+    return seats

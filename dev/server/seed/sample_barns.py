@@ -1,4 +1,4 @@
-"""The sample data: a busy trial barn, and a listed barn that takes requests."""
+"""The sample data: a trial barn, and a listed barn that takes requests."""
 
 from uuid import UUID
 
@@ -6,6 +6,7 @@ from dev.server.access import AccessChange, change_access
 from dev.server.seed.maple_contacts import add_contact_details
 from dev.server.seed.maple_data import LOGINS, SARAH, TIME_ZONE
 from dev.server.seed.maple_packages import add_packages
+from dev.server.seed.maple_program import add_lesson_program
 from dev.server.seed.maple_schedule import add_schedule
 from dev.server.seed.maple_stables import create_maple_stables, get_date
 from dev.server.seed.seed_client import SeedClient, generate_id
@@ -21,13 +22,18 @@ FOX_HOLLOW_LISTING = {
 }
 
 
-def create_sample_barns(collaborators: Collaborators, *, domain: str) -> None:
-    """Create both barns, with test logins whose email addresses are at `domain`."""
+def create_sample_barns(collaborators: Collaborators, *, domain: str, is_busy: bool) -> None:
+    """Create both barns, with test logins whose email addresses are at `domain`.
+
+    Without `is_busy`, Maple Stables has 13 riders instead of 70, and is faster to seed.
+    """
     client = SeedClient(collaborators, domain)
     maple_stables = create_maple_stables(client)
     add_contact_details(maple_stables)
     add_schedule(maple_stables)
     add_packages(maple_stables)
+    if is_busy:
+        add_lesson_program(maple_stables)
     create_fox_hollow_farm(client)
 
 
