@@ -1,6 +1,7 @@
 import { useAccess, useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import { findViewerLimits } from "@/lib/booking-rules/client-limits";
 import { getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
 import type { BookingContext, FormBlocker } from "@/lib/bookings/forms/form";
 import type { DateRange } from "@/lib/core/dates";
@@ -18,7 +19,12 @@ export function useRuleContext(): RuleContext {
   const now = useBarnTime();
   const viewer = useProfile();
   const schedule = buildSchedule(records);
-  return { schedule, now, isStaff: isStaff(viewer) };
+  return {
+    schedule,
+    now,
+    isStaff: isStaff(viewer),
+    policyLimits: findViewerLimits(records, viewer, now),
+  };
 }
 
 /** Returns the range from today to the last date that can be booked. */

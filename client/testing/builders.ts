@@ -89,6 +89,7 @@ export function buildHorse(overrides: Partial<HorseRecord> = {}): HorseRecord {
     notes: "",
     assignedTrainerId: null,
     maxLessonsPerDay: null,
+    minLevelId: null,
     photoId: null,
     ...overrides,
   };
@@ -147,6 +148,8 @@ export function buildGroupClass(overrides: Partial<GroupClassRecord> = {}): Grou
     ...buildScheduledFields(),
     title: "Pony club",
     capacity: 4,
+    audience: "trainerClients",
+    minLevelId: null,
     keptProblemCodes: [],
     ...overrides,
   };

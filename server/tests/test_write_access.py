@@ -30,12 +30,15 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
     ("owner",): [
         "assignClientTrainer",
         "assignHorseTrainer",
+        "deleteLevel",
         "deletePackage",
         "deleteTuition",
         "deleteVenue",
         "deleteVenueBlock",
         "saveBarn",
         "saveBarnHours",
+        "saveBookingPolicy",
+        "saveLevel",
         "savePackage",
         "saveTrainerDefaults",
         "saveTuition",
@@ -65,6 +68,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
         "updateGroupClasses",
         "waiveBooking",
     ],
+    ("owner", "trainer", "other_trainer"): ["assignRiderLevel"],
     ("owner", "client"): [
         "deleteHorse",
         "deleteHorseRestPeriod",

@@ -3,14 +3,14 @@ import { groupByKey } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords } from "@/lib/core/records";
 import { isClosedProfile, listBookableTrainers, listVenues } from "@/lib/core/selectors";
-import type { NewBooking } from "@/types/api.generated";
-import type { GroupClassDetails } from "@/types/mutations";
+import type { BookingRecord, NewBooking, NewGroupClass } from "@/types/api.generated";
 
 /** The fields that a new booking, a stored one and a busy record have in common. */
 type BookingFields = Pick<NewBooking, "id" | "kind" | "date" | "trainerProfileId"> &
-  Partial<NewBooking>;
+  Partial<NewBooking & Pick<BookingRecord, "createdBy">>;
 
 export function buildBookingEntry(booking: BookingFields): ScheduleEntry {
+  const { seriesId, clientProfileId, createdBy = clientProfileId } = booking;
   return {
     id: booking.id,
     kind: booking.groupClassId ? "seat" : booking.kind,
@@ -18,15 +18,16 @@ export function buildBookingEntry(booking: BookingFields): ScheduleEntry {
     start: booking.start ?? WHOLE_DAY.start,
     end: booking.end ?? WHOLE_DAY.end,
     trainerProfileId: booking.trainerProfileId,
-    clientProfileId: booking.clientProfileId ?? null,
+    clientProfileId: clientProfileId ?? null,
     horseId: booking.horseId ?? null,
     venueId: booking.venueId ?? null,
     groupClassId: booking.groupClassId ?? null,
     riderCount: 1,
+    isInStaffSeries: Boolean(seriesId) && createdBy !== clientProfileId,
   };
 }
 
-export function buildGroupClassEntry(groupClass: GroupClassDetails): ScheduleEntry {
+export function buildGroupClassEntry(groupClass: NewGroupClass): ScheduleEntry {
   return {
     id: groupClass.id,
     kind: "class",
@@ -39,6 +40,8 @@ export function buildGroupClassEntry(groupClass: GroupClassDetails): ScheduleEnt
     venueId: groupClass.venueId,
     groupClassId: null,
     riderCount: groupClass.capacity,
+    audience: groupClass.audience,
+    minLevelId: groupClass.minLevelId,
   };
 }
 

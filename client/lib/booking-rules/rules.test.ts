@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 
+import { resolvePolicyLimits } from "@/lib/booking-rules/client-limits";
 import { findBookingConflict, type RuleContext } from "@/lib/booking-rules/rules";
 import { groupByKey } from "@/lib/core/collections";
 
@@ -7,6 +8,7 @@ interface ContractCase extends Partial<RuleContext> {
   name: string;
   entry: object;
   others?: object[];
+  policy?: object;
   expected: string | null;
 }
 
@@ -14,7 +16,7 @@ const { defaults, cases } = JSON.parse(readFileSync("contract/booking-rule-cases
 
 test.each<ContractCase>(cases)(
   "$name",
-  ({ entry, others = [], schedule, now, isStaff, expected }) => {
+  ({ entry, others = [], schedule, now = defaults.now, isStaff, policy, expected }) => {
     const otherEntries = others.map((other) => ({ ...defaults.entry, ...other }));
     const context = {
       schedule: {
@@ -22,7 +24,8 @@ test.each<ContractCase>(cases)(
         ...schedule,
         entriesByDate: groupByKey(otherEntries, ({ date }) => date),
       },
-      now: now ?? defaults.now,
+      now,
+      policyLimits: resolvePolicyLimits({ ...defaults.policy, ...policy }, now, defaults.timeZone),
       isStaff: isStaff ?? defaults.isStaff,
     };
 

@@ -1,6 +1,12 @@
 // The booking rules. The server is the authority, so `server/tackboard/booking_rules/rules.py`
 // repeats this module. Both run every case in `contract/booking-rule-cases.json`.
 import {
+  type ClientLimitCode,
+  findAdmissionConflict,
+  findPolicyConflict,
+  type PolicyLimits,
+} from "@/lib/booking-rules/client-limits";
+import {
   getHorseLimit,
   getStartTime,
   isHorseResting,
@@ -27,6 +33,10 @@ export interface RuleContext {
   schedule: Schedule;
   now: BarnTime;
   isStaff: boolean;
+  /** Absent for staff, and in a barn without a booking policy. */
+  policyLimits?: PolicyLimits;
+  /** The entries that `findClientLimitConflict` accepts unchecked. */
+  exemptIds?: string[];
 }
 
 /** Returns the first rule that `entry` breaks; it never conflicts with its own stored copy. */
@@ -34,9 +44,24 @@ export function findBookingConflict(
   entry: ScheduleEntry,
   context: RuleContext,
 ): ConflictCode | null {
+  if (isOutsideBookingWindow(entry, context)) return "outside_booking_window";
+  return findClientLimitConflict(entry, context) ?? findScheduleConflict(entry, context);
+}
+
+export function findClientLimitConflict(
+  entry: ScheduleEntry,
+  { schedule, now, isStaff, policyLimits, exemptIds }: RuleContext,
+): ClientLimitCode | null {
+  if (isStaff || exemptIds?.includes(entry.id)) return null;
+  return (
+    findAdmissionConflict(entry, schedule) ??
+    (policyLimits ? findPolicyConflict(entry, policyLimits, schedule, now) : null)
+  );
+}
+
+function findScheduleConflict(entry: ScheduleEntry, context: RuleContext): ConflictCode | null {
   const { schedule } = context;
   const others = listOtherEntries(entry, schedule);
-  if (isOutsideBookingWindow(entry, context)) return "outside_booking_window";
   const resourceConflict = entry.kind !== "seat" && findResourceConflict(entry, others, schedule);
   if (resourceConflict) return resourceConflict;
   const isClientSeat = entry.kind === "seat" && !context.isStaff;

@@ -4,7 +4,12 @@ import { findByTrainerId, sortChronologically } from "@/lib/core/collections";
 import { getWeekday, includesDate } from "@/lib/core/dates";
 import { mergeIntervals, WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords, Profile } from "@/lib/core/records";
-import type { HoursExceptionRecord, TimeRange, WeeklyRange } from "@/types/api.generated";
+import type {
+  GroupClassRecord,
+  HoursExceptionRecord,
+  TimeRange,
+  WeeklyRange,
+} from "@/types/api.generated";
 
 /** A booking or a group class as the rules see it; a training day spans the whole day. */
 export interface ScheduleEntry extends TimeRange {
@@ -18,6 +23,11 @@ export interface ScheduleEntry extends TimeRange {
   groupClassId: string | null;
   /** 1 for a booking; the capacity for a class. */
   riderCount: number;
+  /** This and `minLevelId` are set only for a class. */
+  audience?: GroupClassRecord["audience"];
+  minLevelId?: string | null;
+  /** True for a repeating booking that staff made for its client. */
+  isInStaffSeries?: boolean;
 }
 
 type RuleRecords = Pick<
@@ -30,6 +40,8 @@ type RuleRecords = Pick<
   | "venueBlocks"
   | "horses"
   | "horseRestPeriods"
+  | "levels"
+  | "riderLevels"
 >;
 
 /** Holds nothing deleted or cancelled, no former member's horse, and only bookable trainers. */

@@ -1,4 +1,5 @@
 import {
+  findClientLimitConflict,
   findHorseConflict,
   getBookingWindow,
   isClientBusy,
@@ -18,7 +19,7 @@ import {
 } from "@/lib/booking-rules/schedule";
 import { findById } from "@/lib/core/collections";
 import { shiftDate } from "@/lib/core/dates";
-import { invertIntervals, splitInterval } from "@/lib/core/intervals";
+import { invertIntervals, splitInterval, WHOLE_DAY } from "@/lib/core/intervals";
 import type { TimeRange } from "@/types/api.generated";
 
 /** A lesson without its time. When it is being moved, its `id` frees the time that it has now. */
@@ -37,8 +38,11 @@ export function listFreeSlots(query: SlotQuery, context: RuleContext): TimeRange
   const lessons = listFreeIntervals(query, others, schedule)
     .flatMap((interval) => splitInterval(interval, query.slotMinutes))
     .map((slot) => buildLessonEntry(query, slot));
-  // Within one date, the booking window excludes only the earliest lessons or all of them.
-  const firstIndex = lessons.findIndex((lesson) => !isOutsideBookingWindow(lesson, context));
+  // Within one date, the window and the policy exclude only the earliest lessons or all of them.
+  const firstIndex = lessons.findIndex(
+    (lesson) =>
+      !isOutsideBookingWindow(lesson, context) && !findClientLimitConflict(lesson, context),
+  );
   if (firstIndex === -1) return [];
   return lessons
     .slice(firstIndex)
@@ -56,6 +60,12 @@ export function listFreeSlots(query: SlotQuery, context: RuleContext): TimeRange
 export function findNextFreeDate(query: SlotQuery, context: RuleContext): string | undefined {
   const { endDate } = getBookingWindow(context);
   for (let { date } = query; date <= endDate; date = shiftDate(date, 1)) {
+    const limitCode = findClientLimitConflict(
+      buildLessonEntry({ ...query, date }, WHOLE_DAY),
+      context,
+    );
+    // Every other limit also excludes all later dates.
+    if (limitCode && limitCode !== "notice_too_short") return undefined;
     if (listFreeSlots({ ...query, date }, context).length > 0) return date;
   }
   return undefined;

@@ -7,6 +7,12 @@ const UNKNOWN_ERROR_MESSAGE = "Something went wrong. Please try again.";
 
 export const CONFLICT_MESSAGES: Record<BookingConflict["code"], string> = {
   outside_booking_window: "That time has passed or is too far ahead.",
+  class_staff_only: "The barn picks the riders for this class.",
+  level_too_low: "The class is for riders at a higher level.",
+  lesson_booking_closed: "Private lessons are booked through the barn.",
+  notice_too_short: "The barn needs more notice than that.",
+  too_far_ahead: "The barn doesn’t take bookings that far ahead.",
+  upcoming_limit_reached: "That’s more upcoming lessons than the barn allows at once.",
   barn_closed: "The barn is closed then.",
   trainer_unavailable: "The trainer isn’t available then.",
   venue_unavailable: "The venue isn’t available then.",

@@ -1,3 +1,4 @@
+import { getBookingPolicy } from "@/lib/booking-rules/client-limits";
 import type { BarnRecords } from "@/lib/core/records";
 import {
   applyHoursEdit,
@@ -8,6 +9,7 @@ import {
   saveVenueBlock,
 } from "@/lib/sync/availability-changes";
 import { deleteHorse, saveHorse, saveHorseRestPeriod } from "@/lib/sync/horse-changes";
+import { assignRiderLevel, deleteLevel, saveLevel } from "@/lib/sync/level-changes";
 import {
   addMissingRecords,
   type MutationContext,
@@ -106,6 +108,14 @@ function computeChanges(
 
     case "saveBarnHours":
       return { barnHours: records.barnHours && applyHoursEdit(records.barnHours, payload) };
+    case "saveBookingPolicy":
+      return {
+        bookingPolicy: {
+          ...(records.bookingPolicy ?? metadata),
+          ...getBookingPolicy(records),
+          ...payload,
+        },
+      };
     case "saveTrainerDefaults":
       return {
         trainerDefaults:
@@ -158,6 +168,13 @@ function computeChanges(
       return { tuitions: removeRecord(records.tuitions, payload.tuitionId) };
     case "waiveBooking":
       return waiveBooking(context, payload);
+
+    case "saveLevel":
+      return saveLevel(context, payload);
+    case "deleteLevel":
+      return deleteLevel(context, payload.levelId);
+    case "assignRiderLevel":
+      return assignRiderLevel(context, payload);
 
     case "saveBarn":
       return saveBarn(context, payload);

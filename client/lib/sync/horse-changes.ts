@@ -19,6 +19,7 @@ export function saveHorse(
     name: REQUIRED,
     notes: "",
     maxLessonsPerDay: null,
+    minLevelId: null,
     assignedTrainerId: null,
     photoId: null,
   });

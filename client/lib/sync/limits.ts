@@ -34,10 +34,12 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     case "assignBookingHorse":
     case "assignClientTrainer":
     case "assignHorseTrainer":
+    case "assignRiderLevel":
     case "deleteHorse":
     case "deleteHorseLimitOverride":
     case "deleteHorseRestPeriod":
     case "deleteHoursException":
+    case "deleteLevel":
     case "deletePackage":
     case "deleteTuition":
     case "deleteVenue":
@@ -47,12 +49,14 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     case "moveBookings":
     case "saveBarn":
     case "saveBarnHours":
+    case "saveBookingPolicy":
     case "saveContactDetails":
     case "saveHorse":
     case "saveHorseLimit":
     case "saveHorseLimitOverride":
     case "saveHorseRestPeriod":
     case "saveHoursException":
+    case "saveLevel":
     case "savePackage":
     case "saveProfile":
     case "saveTrainerDefaults":

@@ -32,7 +32,7 @@ function applyCase(records: BarnRecords, contractCase: ContractCase) {
 
 function findRecord(records: BarnRecords, path: string): FieldValues | undefined {
   const [collection = "", key] = path.split("/");
-  const candidates: FieldValues[] = [new Map(Object.entries(records)).get(collection)].flat();
+  const candidates: FieldValues[] = [new Map(Object.entries(records)).get(collection) ?? []].flat();
   return (
     candidates.find(({ id }) => !key || id === key) ??
     candidates.find((record) => Object.values(record).includes(key))

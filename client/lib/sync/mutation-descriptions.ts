@@ -151,6 +151,8 @@ export function describeMutation(
 
     case "saveBarnHours":
       return { title: "Change the barn hours" };
+    case "saveBookingPolicy":
+      return { title: "Change the booking rules" };
     case "saveTrainerDefaults":
       return { title: "Change the trainer defaults" };
     case "saveTrainerHours":
@@ -228,6 +230,19 @@ export function describeMutation(
       return {
         title: payload.isWaived ? "Waive a booking" : "Count a waived booking again",
         subtitle: storedItemsText,
+      };
+
+    case "saveLevel":
+      return {
+        title: "Save a level",
+        subtitle: payload.name ?? findById(records.levels, payload.id)?.name,
+      };
+    case "deleteLevel":
+      return { title: "Delete a level", subtitle: findById(records.levels, payload.levelId)?.name };
+    case "assignRiderLevel":
+      return {
+        title: `Change the level of ${getName(payload.clientProfileId)}`,
+        subtitle: findById(records.levels, payload.levelId)?.name ?? "No level",
       };
 
     case "saveBarn":

@@ -135,10 +135,12 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
       return [payload.id];
     case "assignClientTrainer":
     case "assignHorseTrainer":
+    case "assignRiderLevel":
     case "deleteHorse":
     case "deleteHorseLimitOverride":
     case "deleteHorseRestPeriod":
     case "deleteHoursException":
+    case "deleteLevel":
     case "deletePackage":
     case "deleteTuition":
     case "deleteVenue":
@@ -146,12 +148,14 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
     case "leaveWaitlist":
     case "saveBarn":
     case "saveBarnHours":
+    case "saveBookingPolicy":
     case "saveContactDetails":
     case "saveHorse":
     case "saveHorseLimit":
     case "saveHorseLimitOverride":
     case "saveHorseRestPeriod":
     case "saveHoursException":
+    case "saveLevel":
     case "savePackage":
     case "saveProfile":
     case "saveTrainerDefaults":

@@ -259,6 +259,8 @@ export function createGroupClasses(
       cancellationReason: null,
       conflictCode: null,
       keptProblemCodes: [],
+      audience: "trainerClients",
+      minLevelId: null,
       createdAt: metadata.updatedAt,
       ...groupClass,
       originalDate: groupClass.seriesId ? getPatternDate(groupClass) : null,

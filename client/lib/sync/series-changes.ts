@@ -15,6 +15,8 @@ const EMPTY_TEMPLATE = {
   end: null,
   title: null,
   capacity: null,
+  audience: null,
+  minLevelId: null,
   clientProfileId: null,
   horseId: null,
   horseName: null,
@@ -27,8 +29,10 @@ type Template = Pick<SeriesRecord, "kind" | "trainerProfileId"> & Partial<Series
 function extractTemplate(records: BarnRecords, occurrence: Occurrence): Template {
   const { trainerProfileId, categoryId, venueId, offSiteText, start, end } = occurrence;
   const slot = { trainerProfileId, categoryId, venueId, offSiteText, start, end };
-  if ("title" in occurrence)
-    return { ...slot, kind: "class", title: occurrence.title, capacity: occurrence.capacity };
+  if ("title" in occurrence) {
+    const { title, capacity, audience, minLevelId } = occurrence;
+    return { ...slot, kind: "class", title, capacity, audience, minLevelId };
+  }
 
   const { kind, clientProfileId, horseId, horseName, note, groupClassId } = occurrence;
   const rider = { clientProfileId, horseId, horseName, note };

@@ -75,4 +75,6 @@ export const MIGRATIONS = [
    ON records (profile_id, data ->> 'clientProfileId', date, ${CREDIT_FIELDS_SQL})
    WHERE collection = 'bookings'`,
   `UPDATE device_profiles SET data = json_insert(data, '$.trackedBookings', json('[]'))`,
+  addRecordFields("groupClasses", { audience: "trainerClients", minLevelId: null }),
+  addRecordFields("horses", { minLevelId: null }),
 ];

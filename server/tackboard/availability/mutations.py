@@ -15,6 +15,14 @@ class SaveBarnHoursMutation(BaseMutation):
         service.save_barn_hours(write, self.payload)
 
 
+class SaveBookingPolicyMutation(BaseMutation):
+    type: Literal["saveBookingPolicy"]
+    payload: schemas.SaveBookingPolicyPayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        service.save_booking_policy(write, self.payload)
+
+
 class SaveTrainerDefaultsMutation(BaseMutation):
     type: Literal["saveTrainerDefaults"]
     payload: schemas.SaveTrainerDefaultsPayload
@@ -105,6 +113,7 @@ class DeleteVenueBlockMutation(BaseMutation):
 
 AvailabilityMutation = (
     SaveBarnHoursMutation
+    | SaveBookingPolicyMutation
     | SaveTrainerDefaultsMutation
     | SaveTrainerHoursMutation
     | SaveHoursExceptionMutation

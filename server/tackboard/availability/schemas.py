@@ -54,6 +54,13 @@ class BarnHoursRecord(SyncedRecord):
     cancellation_notice_hours: int
 
 
+class BookingPolicyRecord(SyncedRecord):
+    min_notice_hours: int | None
+    max_days_ahead: int | None
+    max_upcoming_lessons: int | None
+    can_clients_book_lessons: bool
+
+
 class TrainerDefaultsRecord(SyncedRecord):
     weekly: list[WeeklyRange]
     slot_minutes: int
@@ -120,6 +127,19 @@ class WeeklyHoursEdit(RequestModel):
 
 class SaveBarnHoursPayload(WeeklyHoursEdit):
     cancellation_notice_hours: int | MISSING = Field(default=MISSING, ge=0, le=168)
+
+
+class SaveBookingPolicyPayload(RequestModel):
+    """Limits what clients book themselves; null removes a limit.
+
+    `maxUpcomingLessons` also counts class seats. `canClientsBookLessons` covers only private
+    lessons, because each class has its own `audience`.
+    """
+
+    min_notice_hours: int | MISSING | None = Field(default=MISSING, ge=0, le=720)
+    max_days_ahead: int | MISSING | None = Field(default=MISSING, ge=1, le=366)
+    max_upcoming_lessons: int | MISSING | None = Field(default=MISSING, ge=1, le=100)
+    can_clients_book_lessons: bool | MISSING = MISSING
 
 
 class SaveTrainerDefaultsPayload(WeeklyHoursEdit):

@@ -7,6 +7,7 @@ from pydantic import MISSING
 from tackboard.availability import schemas
 from tackboard.models import (
     BarnHours,
+    BookingPolicy,
     HorseLimit,
     HorseLimitOverride,
     HoursException,
@@ -43,6 +44,11 @@ from tackboard.transactions.writes import ProfileWrite
 def save_barn_hours(write: ProfileWrite, payload: schemas.SaveBarnHoursPayload) -> None:
     require_permission(can_manage_barn, write.actor)
     save_unique_row(write, BarnHours, payload)
+
+
+def save_booking_policy(write: ProfileWrite, payload: schemas.SaveBookingPolicyPayload) -> None:
+    require_permission(can_manage_barn, write.actor)
+    save_unique_row(write, BookingPolicy, payload)
 
 
 def save_trainer_defaults(write: ProfileWrite, payload: schemas.SaveTrainerDefaultsPayload) -> None:

@@ -21,9 +21,19 @@ BOOKING_ENTRY_COLUMNS = Booking.__table__.columns[
     "horse_id",
     "venue_id",
     "group_class_id",
+    "series_id",
+    "created_by",
 ]
 CLASS_ENTRY_COLUMNS = GroupClass.__table__.columns[
-    "id", "date", "start", "end", "trainer_profile_id", "venue_id", "capacity"
+    "id",
+    "date",
+    "start",
+    "end",
+    "trainer_profile_id",
+    "venue_id",
+    "capacity",
+    "audience",
+    "min_level_id",
 ]
 
 
@@ -44,6 +54,8 @@ def build_booking_entry(booking: Booking | ColumnRow) -> ScheduleEntry:
         venue_id=booking.venue_id,
         group_class_id=booking.group_class_id,
         rider_count=1,
+        is_in_staff_series=bool(booking.series_id)
+        and booking.created_by != booking.client_profile_id,
     )
 
 
@@ -60,6 +72,8 @@ def build_class_entry(group_class: GroupClass | ColumnRow) -> ScheduleEntry:
         venue_id=group_class.venue_id,
         group_class_id=None,
         rider_count=group_class.capacity,
+        audience=group_class.audience,
+        min_level_id=group_class.min_level_id,
     )
 
 

@@ -4,9 +4,16 @@ The phone needs them offline, so `client/lib/booking-rules/rules.ts` repeats thi
 every case in `contract/booking-rule-cases.json`.
 """
 
-from dataclasses import dataclass
+from collections.abc import Collection
+from dataclasses import dataclass, field
+from uuid import UUID
 
 from tackboard.availability.intervals import has_overlap, is_covered
+from tackboard.booking_rules.client_limits import (
+    PolicyLimits,
+    find_admission_conflict,
+    find_policy_conflict,
+)
 from tackboard.booking_rules.schedule import (
     Schedule,
     ScheduleEntry,
@@ -30,14 +37,29 @@ class RuleContext:
     schedule: Schedule
     now: BarnTime
     is_staff: bool
+    policy_limits: PolicyLimits = field(default_factory=PolicyLimits)
+    # The entries that `find_client_limit_conflict` accepts unchecked.
+    exempt_ids: Collection[UUID] = ()
 
 
 def find_booking_conflict(entry: ScheduleEntry, context: RuleContext) -> ConflictCode | None:
     """Return the first rule that `entry` breaks; it never conflicts with its own stored copy."""
-    schedule = context.schedule
-    others = list_other_entries(entry, schedule)
     if is_outside_booking_window(entry, context):
         return "outside_booking_window"
+    return find_client_limit_conflict(entry, context) or find_schedule_conflict(entry, context)
+
+
+def find_client_limit_conflict(entry: ScheduleEntry, context: RuleContext) -> ConflictCode | None:
+    if context.is_staff or entry.id in context.exempt_ids:
+        return None
+    return find_admission_conflict(entry, context.schedule) or find_policy_conflict(
+        entry, context.policy_limits, context.schedule, context.now
+    )
+
+
+def find_schedule_conflict(entry: ScheduleEntry, context: RuleContext) -> ConflictCode | None:
+    schedule = context.schedule
+    others = list_other_entries(entry, schedule)
     if entry.kind != "seat" and (code := find_resource_conflict(entry, others, schedule)):
         return code
     is_client_seat = entry.kind == "seat" and not context.is_staff

@@ -17,12 +17,15 @@ from tackboard.models import (
     HorseLimitOverride,
     HorseRestPeriod,
     HoursException,
+    Level,
     Profile,
+    RiderLevel,
     TrainerHours,
     Venue,
     VenueBlock,
 )
 from tackboard.models.availability import StoredWeeklyRange
+from tackboard.models.group_classes import ClassAudience
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -41,6 +44,11 @@ class ScheduleEntry:
     group_class_id: UUID | None
     # 1 for a booking; the capacity for a class.
     rider_count: int
+    # Set only for a class.
+    audience: ClassAudience | None = None
+    min_level_id: UUID | None = None
+    # True for a repeating booking that staff made for its client.
+    is_in_staff_series: bool = False
 
     @property
     def interval(self) -> Interval:
@@ -61,6 +69,8 @@ class Schedule:
     venue_blocks: Sequence[VenueBlock]
     horses: Sequence[Horse]
     horse_rest_periods: Sequence[HorseRestPeriod]
+    levels: Sequence[Level]
+    rider_levels: Sequence[RiderLevel]
     entries_by_date: defaultdict[date, list[ScheduleEntry]]
 
 

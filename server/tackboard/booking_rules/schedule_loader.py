@@ -2,12 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date
+from itertools import chain
 from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, bindparam, literal, null, select, union_all
 
+from tackboard.booking_rules.client_limits import resolve_policy_limits
 from tackboard.booking_rules.entries import (
     BOOKING_ENTRY_COLUMNS,
     CLASS_ENTRY_COLUMNS,
@@ -20,14 +23,17 @@ from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
 from tackboard.models import (
     BarnHours,
     Booking,
+    BookingPolicy,
     GroupClass,
     Horse,
     HorseLimit,
     HorseLimitOverride,
     HorseRestPeriod,
     HoursException,
+    Level,
     MirroredBusyTime,
     Profile,
+    RiderLevel,
     TrainerHours,
     Venue,
     VenueBlock,
@@ -112,14 +118,44 @@ BOOKINGS_QUERY = union_all(
     ),
 )
 CLASSES_QUERY = select(*CLASS_ENTRY_COLUMNS).where(build_booked_filter(GroupClass))
+LEVELS_QUERY = (
+    select(Level, RiderLevel)
+    .outerjoin(
+        RiderLevel,
+        and_(RiderLevel.level_id == Level.id, RiderLevel.client_profile_id.in_(bindparam("keys"))),
+    )
+    .where(build_undeleted_filter(Level))
+)
+POLICY_QUERY = select(BookingPolicy).where(BookingPolicy.barn_id == bindparam("barn_id"))
 
 
 def load_rule_context(
     write: BarnWrite, entries: Sequence[ScheduleEntry], *, is_staff: bool
 ) -> RuleContext:
-    return RuleContext(
-        schedule=load_schedule(write, entries), now=write.barn_time, is_staff=is_staff
+    schedule = load_schedule(write, entries)
+    context = RuleContext(schedule=schedule, now=write.barn_time, is_staff=is_staff)
+    policy = None if is_staff else write.session.scalar(POLICY_QUERY, {"barn_id": write.barn.id})
+    if policy is None:
+        return context
+    if policy.max_upcoming_lessons:
+        for entry in load_other_client_entries(write, entries):
+            schedule.entries_by_date[entry.date].append(entry)
+    limits = resolve_policy_limits(policy, context.now, write.barn.time_zone)
+    return replace(context, policy_limits=limits)
+
+
+def load_other_client_entries(
+    write: BarnWrite, entries: Sequence[ScheduleEntry]
+) -> list[ScheduleEntry]:
+    """Load the upcoming bookings that the clients of `entries` have on any other date."""
+    query = select(*BOOKING_ENTRY_COLUMNS).where(
+        Booking.barn_id == write.barn.id,
+        Booking.client_profile_id.in_({entry.client_profile_id for entry in entries}),
+        Booking.state == "booked",
+        Booking.date >= write.barn_time.date,
+        Booking.date.not_in({entry.date for entry in entries}),
     )
+    return [build_booking_entry(row) for row in write.session.execute(query)]
 
 
 def load_schedule(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> Schedule:
@@ -137,6 +173,9 @@ def load_schedule(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> Schedul
     horse_limits, overrides = load_joined_rows(write, HORSE_LIMITS_QUERY, horse_trainer_ids, dates)
     venues, venue_blocks = load_joined_rows(write, VENUES_QUERY, venue_ids, dates)
     horses, rest_periods = load_joined_rows(write, HORSES_QUERY, horse_ids, dates)
+    entries_by_date = load_entries_by_date(write, dates)
+    rider_ids = collect_rider_ids_needing_level(entries, entries_by_date)
+    levels, rider_levels = load_joined_rows(write, LEVELS_QUERY, rider_ids, dates)
     return Schedule(
         barn_weekly=barn_hours.weekly,
         hours_exceptions=hours_exceptions,
@@ -152,8 +191,18 @@ def load_schedule(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> Schedul
         venue_blocks=venue_blocks,
         horses=horses,
         horse_rest_periods=rest_periods,
-        entries_by_date=load_entries_by_date(write, dates),
+        levels=levels,
+        rider_levels=rider_levels,
+        entries_by_date=entries_by_date,
     )
+
+
+def collect_rider_ids_needing_level(
+    entries: Sequence[ScheduleEntry], entries_by_date: dict[date, list[ScheduleEntry]]
+) -> set[UUID]:
+    class_ids = {entry.id for entry in chain(*entries_by_date.values()) if entry.min_level_id}
+    seats = [entry for entry in entries if entry.group_class_id in class_ids]
+    return {seat.client_profile_id for seat in seats if seat.client_profile_id}
 
 
 def load_joined_rows(

@@ -1,6 +1,7 @@
 """Moving lessons and training days to another time, venue or trainer."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from tackboard.booking_rules.batch_check import require_no_conflicts
 from tackboard.booking_rules.entries import ScheduledRow, build_entry, count_minutes
@@ -25,6 +26,7 @@ from tackboard.permissions import (
     can_manage_barn,
     can_see_booking,
     can_see_horse,
+    is_client,
     is_staff_for_booking,
     require_permission,
 )
@@ -41,9 +43,10 @@ def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
     messages = build_move_messages(write, write.actor, placements)
 
     old_entries = [build_entry(booking) for booking in bookings]
+    rescheduled_bookings = [row for row in bookings if is_rescheduled(row, placements[row])]
+    for booking in rescheduled_bookings:
+        clear_field(write, booking, "attendance")
     for booking in bookings:
-        if is_rescheduled(booking, placements[booking]):
-            clear_field(write, booking, "attendance")
         apply_placement(booking, placements[booking])
     new_entries = [build_entry(booking) for booking in bookings]
 
@@ -60,7 +63,23 @@ def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
             # A client may keep a length that staff chose.
             if count_minutes(new_entry) != count_minutes(old_entry):
                 require_slot_length(new_entry, context.schedule)
+        context = relax_policy(
+            context, bookings, rescheduled_bookings if is_client(write.actor) else []
+        )
     send_messages(write, [*messages, *check_moved_bookings(write, bookings, context)])
+
+
+def relax_policy(
+    context: RuleContext, bookings: Sequence[Booking], rescheduled_bookings: Sequence[Booking]
+) -> RuleContext:
+    """A move adds no lesson, so the policy binds only new times: of a series, only the first."""
+    latest_first = sorted(rescheduled_bookings, key=lambda booking: booking.date, reverse=True)
+    first_ids_by_series = {booking.series_id or booking.id: booking.id for booking in latest_first}
+    return replace(
+        context,
+        policy_limits=replace(context.policy_limits, max_upcoming_lessons=None),
+        exempt_ids={booking.id for booking in bookings} - set(first_ids_by_series.values()),
+    )
 
 
 def check_moved_bookings(

@@ -9,7 +9,7 @@ from tackboard.booking_rules.rules import RuleContext, has_started
 from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
 from tackboard.bookings.series_templates import has_template_horse
 from tackboard.core.errors import ApiError
-from tackboard.models import Assignment, Booking, Horse
+from tackboard.models import Assignment, Booking, GroupClass, Horse
 from tackboard.permissions import (
     can_manage_profile,
     can_see_horse,
@@ -52,12 +52,21 @@ def require_booking_permission(write: ProfileWrite, bookings: Sequence[Booking])
                 require_permission(can_see_horse, write.actor, horse)
             if booking.kind == "training":
                 allowed_trainer_ids.append(horse.assigned_trainer_id)
-        if booking.trainer_profile_id not in allowed_trainer_ids:
+        if booking.trainer_profile_id not in allowed_trainer_ids and needs_assigned_trainer(
+            write, booking
+        ):
             raise ApiError(
                 "forbidden",
                 f"trainer {booking.trainer_profile_id} is not assigned to client {write.actor.id}",
                 "trainer_not_assigned",
             )
+
+
+def needs_assigned_trainer(write: ProfileWrite, booking: Booking) -> bool:
+    """The booking rules refuse a seat in a `staffOnly` class, whoever teaches it."""
+    if booking.group_class_id is None:
+        return True
+    return get_row(write, GroupClass, booking.group_class_id).audience == "trainerClients"
 
 
 def require_slot_length(entry: ScheduleEntry, schedule: Schedule) -> None:

@@ -1,10 +1,12 @@
 """Giving free seats to waiting clients."""
 
+from dataclasses import replace
 from uuid import uuid4
 
 from sqlalchemy import bindparam, func, select
 
 from tackboard.booking_rules.entries import build_entry
+from tackboard.booking_rules.rules import RuleContext
 from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.booking_horses import check_with_optional_horses
 from tackboard.bookings.insertion import build_booking, insert_bookings
@@ -43,20 +45,33 @@ def promote_waiting_clients(write: BarnWrite) -> list[Message]:
     if write.barn.has_access_ended(write.now):
         return []
     parameters = {"barn_id": write.barn.id, "today": write.barn_time.date}
-    candidates = [
-        build_seat(write, entry)
+    entries_by_seat = {
+        build_seat(write, entry): entry
         for entry, client in write.session.execute(PROMOTABLE_ENTRIES_QUERY, parameters).all()
         if client.is_member and not client.has_access_ended(write.now)
-    ]
+    }
+    candidates = list(entries_by_seat)
     if not candidates:
         return []
-    # A client's rules apply, so nobody is seated in a class that has started or cannot be held.
-    context = load_rule_context(write, [build_entry(seat) for seat in candidates], is_staff=False)
+    context = load_promotion_context(write, entries_by_seat)
     result = check_with_optional_horses(write, candidates, context, optional_for=candidates)
     refused_ids = {conflict.booking_id for conflict in result.conflicts}
     seats = [seat for seat in candidates if seat.id not in refused_ids]
     insert_bookings(write, seats)
     return build_promotion_messages(write, seats, result.dropped_horses)
+
+
+def load_promotion_context(
+    write: BarnWrite, entries_by_seat: dict[Booking, WaitlistEntry]
+) -> RuleContext:
+    """A client's rules apply, so nobody is seated in a class that has started or cannot be held."""
+    context = load_rule_context(write, list(map(build_entry, entries_by_seat)), is_staff=False)
+    return replace(
+        context,
+        # These two were checked when the client joined the waitlist.
+        policy_limits=replace(context.policy_limits, earliest_start=None, last_date=None),
+        exempt_ids={seat.id for seat, entry in entries_by_seat.items() if entry.is_added_by_staff},
+    )
 
 
 def build_seat(write: BarnWrite, waitlist_entry: WaitlistEntry) -> Booking:

@@ -21,7 +21,7 @@ RIDER_COLUMNS = ("client_profile_id", "horse_id", "horse_name", "note", "note_au
 TEMPLATE_COLUMNS = {
     "lesson": (*SLOT_COLUMNS, *RIDER_COLUMNS),
     "training": (*SLOT_COLUMNS, *RIDER_COLUMNS),
-    "class": (*SLOT_COLUMNS, "title", "capacity"),
+    "class": (*SLOT_COLUMNS, "title", "capacity", "audience", "min_level_id"),
     "seat": ("trainer_profile_id", *RIDER_COLUMNS),
 }
 

@@ -8,6 +8,12 @@ from tackboard.core.schemas import ResponseModel
 # In the order in which the rules are checked.
 ConflictCode = Literal[
     "outside_booking_window",
+    "class_staff_only",
+    "level_too_low",
+    "lesson_booking_closed",
+    "notice_too_short",
+    "too_far_ahead",
+    "upcoming_limit_reached",
     "barn_closed",
     "trainer_unavailable",
     "venue_unavailable",

@@ -14,6 +14,7 @@ from tackboard.bookings.lookups import check_category_ids, check_placement_ids, 
 from tackboard.bookings.series_records import set_original_date, store_series
 from tackboard.core.conflicts import BookingConflict
 from tackboard.group_classes.schemas import CreateGroupClassesPayload, NewGroupClass
+from tackboard.levels.replacements import resolve_payload_min_level
 from tackboard.models import GroupClass
 from tackboard.permissions import is_staff, is_staff_for_booking, require_permission
 from tackboard.transactions.writes import ProfileWrite
@@ -40,7 +41,11 @@ def add_group_classes(write: ProfileWrite, requests: Sequence[NewGroupClass]) ->
     """Check and add the classes that the actor has not created before."""
     replayed_ids = find_replayed_ids(write, GroupClass, [request.id for request in requests])
     group_classes = [
-        GroupClass(**request.model_dump(), state="booked", created_by=write.actor.id)
+        GroupClass(
+            **resolve_payload_min_level(write, request).model_dump(),
+            state="booked",
+            created_by=write.actor.id,
+        )
         for request in requests
         if request.id not in replayed_ids
     ]

@@ -23,6 +23,7 @@ from tackboard.core.schemas import (
     TimeRange,
 )
 from tackboard.models.bookings import BookingState
+from tackboard.models.group_classes import ClassAudience
 
 MAX_GROUP_CLASS_COUNT = 100
 
@@ -40,6 +41,8 @@ class GroupClassRecord(SyncedRecord):
     start: str
     end: str
     capacity: int
+    audience: ClassAudience
+    min_level_id: UUID | None
     kept_problem_codes: list[ProblemCode]
     series_id: UUID | None
     repeat_weeks: RepeatWeeks | None
@@ -65,6 +68,8 @@ class NewGroupClass(TimeRange, SeriesFields):
     off_site_text: ShortText | None
     date: CalendarDate
     capacity: ClassCapacity
+    audience: ClassAudience = "trainerClients"
+    min_level_id: UUID | None = None
 
 
 class CreateGroupClassesPayload(RequestModel):
@@ -100,6 +105,8 @@ class GroupClassEdit(RequestModel):
     start: StartTime | MISSING = MISSING
     end: RangeEndTime | MISSING = MISSING
     capacity: ClassCapacity | MISSING = MISSING
+    audience: ClassAudience | MISSING = MISSING
+    min_level_id: UUID | MISSING | None = MISSING
 
 
 class UpdateGroupClassesPayload(RequestModel):

@@ -20,6 +20,7 @@ from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.bookings.roster import copy_class_to_seat, list_seats, resync_waitlist_entries
 from tackboard.core.conflicts import BookingConflict
 from tackboard.group_classes.schemas import GroupClassEdit
+from tackboard.levels.replacements import resolve_payload_min_level
 from tackboard.models import GroupClass
 from tackboard.notifications.service import Message, send_messages
 from tackboard.permissions import can_manage_schedule, is_staff_for_booking, require_permission
@@ -57,7 +58,7 @@ def merge_class_edit(
     if edit.trainer_profile_id is not MISSING:
         require_permission(can_manage_schedule, write.actor, edit.trainer_profile_id)
     require_booked(group_class)
-    return merge_payload(write, group_class, edit)
+    return merge_payload(write, group_class, resolve_payload_min_level(write, edit))
 
 
 def apply_class_changes(

@@ -1,17 +1,23 @@
 """Joining and leaving the waitlist of a class."""
 
+from dataclasses import replace
 from uuid import UUID
 
+from tackboard.booking_rules.entries import build_entry
+from tackboard.booking_rules.rules import find_client_limit_conflict
+from tackboard.booking_rules.schedule import ScheduleEntry
+from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.cancellation import cancel_rows
 from tackboard.bookings.preconditions import require_booked, require_booking_permission
 from tackboard.bookings.promotion import build_seat, promote_waiting_clients
 from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
 from tackboard.core.clock import BarnTime
-from tackboard.core.errors import ApiError
+from tackboard.core.conflicts import BookingConflict
+from tackboard.core.errors import ApiError, BookingConflictError
 from tackboard.group_classes.schemas import JoinWaitlistPayload
 from tackboard.models import Booking, GroupClass, WaitlistEntry
 from tackboard.notifications.service import send_messages
-from tackboard.permissions import can_manage_waitlist_entry, is_client, require_permission
+from tackboard.permissions import can_manage_waitlist_entry, is_client, is_staff, require_permission
 from tackboard.transactions.rows import find_row, get_member, get_row
 from tackboard.transactions.writes import ProfileWrite
 
@@ -22,8 +28,11 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
         return
     group_class = get_row(write, GroupClass, payload.group_class_id)
     waitlist = list_waitlist_entries(write, [group_class.id])
-    new_entry = WaitlistEntry(**payload.model_dump(), position=len(waitlist) + 1)
-    require_booking_permission(write, [build_seat(write, new_entry)])
+    new_entry = WaitlistEntry(
+        **payload.model_dump(), position=len(waitlist) + 1, is_added_by_staff=is_staff(write.actor)
+    )
+    new_seat = build_seat(write, new_entry)
+    require_booking_permission(write, [new_seat])
     client = get_member(write, payload.client_profile_id, is_client)
 
     require_booked(group_class)
@@ -36,9 +45,17 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
             "invalid_state",
             f"client {client.id} is already seated in or waiting for class {group_class.id}",
         )
+    if not new_entry.is_added_by_staff:
+        require_client_limits(write, replace(build_entry(new_seat), id=new_entry.id))
 
     write.add_rows(new_entry)
     send_messages(write, promote_waiting_clients(write))
+
+
+def require_client_limits(write: ProfileWrite, seat: ScheduleEntry) -> None:
+    context = load_rule_context(write, [seat], is_staff=False)
+    if code := find_client_limit_conflict(seat, context):
+        raise BookingConflictError([BookingConflict(booking_id=seat.id, code=code)])
 
 
 def leave_waitlist(write: ProfileWrite, waitlist_entry_id: UUID) -> None:

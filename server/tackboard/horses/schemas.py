@@ -19,6 +19,7 @@ class HorseRecord(SyncedRecord):
     notes: str
     assigned_trainer_id: UUID | None
     max_lessons_per_day: int | None
+    min_level_id: UUID | None
     photo_id: UUID | None
 
 
@@ -35,6 +36,7 @@ class SaveHorsePayload(RequestModel):
     name: Name | MISSING = MISSING
     notes: LongText | MISSING = MISSING
     max_lessons_per_day: int | MISSING | None = Field(default=MISSING, ge=1, le=12)
+    min_level_id: UUID | MISSING | None = MISSING
 
 
 class DeleteHorsePayload(RequestModel):

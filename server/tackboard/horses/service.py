@@ -12,6 +12,7 @@ from tackboard.horses.schemas import (
     SaveHorsePayload,
     SaveHorseRestPeriodPayload,
 )
+from tackboard.levels.replacements import resolve_payload_min_level
 from tackboard.models import Booking, Horse, HorseRestPeriod, Profile, Series, WaitlistEntry
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_edit_horse, can_manage_barn, is_trainer, require_permission
@@ -31,6 +32,7 @@ from tackboard.transactions.writes import ProfileWrite
 
 def save_horse(write: ProfileWrite, payload: SaveHorsePayload) -> None:
     horse = find_row(write, Horse, payload.id)
+    payload = resolve_payload_min_level(write, payload)
     if payload.owner_profile_id is not MISSING:
         require_permission(can_edit_horse, write.actor, write.barn, payload.owner_profile_id)
         if horse is None:

@@ -10,6 +10,7 @@ from tackboard.bookings.roster import list_seats, remove_waitlist_entries, resyn
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
 from tackboard.contacts.service import merge_contact_details
 from tackboard.core.errors import InvalidFieldError
+from tackboard.levels.service import copy_rider_level
 from tackboard.memberships.decisions import admit_applicant
 from tackboard.memberships.notifications import (
     LINKED_FROM_PROFILE,
@@ -124,6 +125,7 @@ def list_earlier_profiles(write: BarnWrite, profile: Profile) -> list[Profile]:
 def move_records(write: ProfileWrite, old_profile: Profile, new_profile: Profile) -> None:
     rows_to_check = list_rows_to_check(write, old_profile, new_profile)
     copy_assignment(write, old_profile, new_profile)
+    copy_rider_level(write, old_profile, new_profile)
     copy_hours_and_limit(write, old_profile, new_profile)
     merge_contact_details(write, old_profile, new_profile)
     delete_replaced_overrides(write, old_profile, new_profile)

@@ -31,6 +31,7 @@ from tackboard.models import (
     HorseLimitOverride,
     HoursException,
     Profile,
+    RiderLevel,
     Series,
     TrainerHours,
     WaitlistEntry,
@@ -149,6 +150,7 @@ def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
     delete_rows(write, *list_rows(write, Assignment, Assignment.client_profile_id == profile.id))
     for model in (Assignment, TrainerHours, HoursException, HorseLimit, HorseLimitOverride):
         delete_rows(write, *list_rows(write, model, model.trainer_profile_id == profile.id))
+    resync_rows(write, RiderLevel, RiderLevel.client_profile_id == profile.id, level_id=None)
     resync_rows(write, Horse, Horse.assigned_trainer_id == profile.id, assigned_trainer_id=None)
     for horse in list_rows(write, Horse, Horse.owner_profile_id == profile.id):
         update_horse_problem_codes(write, horse)

@@ -5,6 +5,7 @@ from typing import get_args
 from tackboard.models.auth import Account, AuthSession, SignInCode
 from tackboard.models.availability import (
     BarnHours,
+    BookingPolicy,
     HorseLimit,
     HorseLimitOverride,
     HoursException,
@@ -20,6 +21,7 @@ from tackboard.models.contacts import ContactDetails
 from tackboard.models.delegates import Delegate, Invitation
 from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
+from tackboard.models.levels import Level, RiderLevel
 from tackboard.models.notifications import AccountNotice, Notification, PendingEmail
 from tackboard.models.packages import Package, Tuition
 from tackboard.models.profiles import Assignment, Profile
@@ -34,6 +36,7 @@ __all__ = [
     "Barn",
     "BarnHours",
     "Booking",
+    "BookingPolicy",
     "Category",
     "ContactDetails",
     "Delegate",
@@ -44,12 +47,14 @@ __all__ = [
     "HorseRestPeriod",
     "HoursException",
     "Invitation",
+    "Level",
     "MirroredBusyTime",
     "Notification",
     "Package",
     "PendingEmail",
     "ProcessedMutation",
     "Profile",
+    "RiderLevel",
     "Series",
     "SignInCode",
     "TrainerDefaults",
@@ -65,6 +70,7 @@ SyncedRow = (
     Assignment
     | BarnHours
     | Booking
+    | BookingPolicy
     | ContactDetails
     | GroupClass
     | Horse
@@ -72,10 +78,12 @@ SyncedRow = (
     | HorseLimitOverride
     | HorseRestPeriod
     | HoursException
+    | Level
     | MirroredBusyTime
     | Notification
     | Package
     | Profile
+    | RiderLevel
     | Series
     | TrainerDefaults
     | TrainerHours

@@ -26,6 +26,18 @@ class BarnHours(BarnRow):
     cancellation_notice_hours: Mapped[int] = mapped_column(default=0)
 
 
+class BookingPolicy(BarnRow):
+    """The limits of a client's own bookings; null, like a missing row, is no limit."""
+
+    __tablename__ = "booking_policies"
+    __table_args__ = (build_revision_index(), UniqueConstraint("barn_id"))
+
+    min_notice_hours: Mapped[int | None]
+    max_days_ahead: Mapped[int | None]
+    max_upcoming_lessons: Mapped[int | None]
+    can_clients_book_lessons: Mapped[bool] = mapped_column(default=True)
+
+
 class TrainerDefaults(BarnRow):
     __tablename__ = "trainer_defaults"
     __table_args__ = (build_revision_index(), UniqueConstraint("barn_id"))

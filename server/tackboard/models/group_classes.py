@@ -1,4 +1,5 @@
 import datetime
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
@@ -9,6 +10,9 @@ from tackboard.core.clock import get_current_instant
 from tackboard.core.conflicts import ConflictCode, ProblemCode
 from tackboard.models.base import BarnRow, DeletableBarnRow, build_revision_index
 from tackboard.models.bookings import BookingState
+
+# The clients who may take a seat themselves.
+ClassAudience = Literal["trainerClients", "allClients", "staffOnly"]
 
 
 class GroupClass(BarnRow):
@@ -27,6 +31,8 @@ class GroupClass(BarnRow):
     start: Mapped[str]
     end: Mapped[str]
     capacity: Mapped[int]
+    audience: Mapped[ClassAudience] = mapped_column(default="trainerClients")
+    min_level_id: Mapped[UUID | None] = mapped_column(ForeignKey("levels.id"))
     kept_problem_codes: Mapped[list[ProblemCode]] = mapped_column(JSONB, default=list)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_instant)
@@ -47,5 +53,7 @@ class WaitlistEntry(DeletableBarnRow):
     horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id"))
     # Starts at 1, and is renumbered when an earlier entry leaves.
     position: Mapped[int]
+    # Such an entry is promoted whatever the class's audience and level, and the booking policy.
+    is_added_by_staff: Mapped[bool] = mapped_column(default=False)
     # The booking that ended the wait.
     seat_id: Mapped[UUID | None]

@@ -18,6 +18,7 @@ class Horse(DeletableBarnRow):
     notes: Mapped[str] = mapped_column(default="")
     assigned_trainer_id: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))
     max_lessons_per_day: Mapped[int | None]
+    min_level_id: Mapped[UUID | None] = mapped_column(ForeignKey("levels.id"))
     photo_id: Mapped[UUID | None]
 
 

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tackboard.models.base import BarnRow, build_revision_index
+from tackboard.models.group_classes import ClassAudience
 
 SeriesKind = Literal["lesson", "training", "class", "seat"]
 # The scheduled job extends an open-ended series, and a member may extend a fixed-term one.
@@ -39,6 +40,8 @@ class Series(BarnRow):
     # Set only for a class.
     title: Mapped[str | None]
     capacity: Mapped[int | None]
+    audience: Mapped[ClassAudience | None]
+    min_level_id: Mapped[UUID | None] = mapped_column(ForeignKey("levels.id"))
     # Set only for a booking.
     client_profile_id: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))
     horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id"))

@@ -10,6 +10,7 @@ from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.descriptions import describe_rows
 from tackboard.bookings.messages import explain_conflicts
 from tackboard.bookings.series_pattern import advance_pattern, list_pattern_dates
+from tackboard.bookings.series_records import get_pattern_date
 from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
@@ -22,6 +23,8 @@ from tackboard.transactions.transaction import open_transaction
 from tackboard.transactions.writes import BarnWrite, lock_barn
 
 BOOKING_HORIZON = timedelta(weeks=16)
+# The limits of the booking policy that a date can pass later.
+TEMPORARY_CONFLICT_CODES = ("too_far_ahead", "upcoming_limit_reached")
 
 
 def extend_open_ended_series(collaborators: Collaborators) -> None:
@@ -52,14 +55,27 @@ def extend_due_series(write: BarnWrite) -> None:
             continue
         dates = list_pattern_dates(series, last_date)
         dates_by_series[series] = [day for day in dates if day > today]
-        advance_pattern(series, series.next_dates, last_date)
 
-    skipped_rows = add_occurrences(write, dates_by_series)
+    refused_rows = add_occurrences(write, dates_by_series)
     messages = []
     for series in dates_by_series:
-        if rows := [row for row in skipped_rows if row.series_id == series.id]:
-            messages += build_skip_messages(write, series, rows)
+        rows = [row for row in refused_rows if row.series_id == series.id]
+        retry_date = find_retry_date(rows, today)
+        last_final_date = retry_date - timedelta(days=1) if retry_date else last_date
+        advance_pattern(series, series.next_dates, last_final_date)
+        if skipped_rows := [row for row in rows if get_pattern_date(row) <= last_final_date]:
+            messages += build_skip_messages(write, series, skipped_rows)
     send_messages(write, messages)
+
+
+def find_retry_date(refused_rows: Sequence[ScheduledRow], today: date) -> date | None:
+    """Return the first date that the booking policy may yet allow; tomorrow's refusal is final."""
+    dates = [
+        get_pattern_date(row)
+        for row in refused_rows
+        if row.conflict_code in TEMPORARY_CONFLICT_CODES
+    ]
+    return min((day for day in dates if day > today + timedelta(days=1)), default=None)
 
 
 def build_skip_messages(

@@ -7,6 +7,7 @@ from pydantic import MISSING, model_validator
 from tackboard.bookings.schemas import RepeatWeeks, build_validation_error
 from tackboard.core.schemas import Note, SyncedRecord
 from tackboard.group_classes.schemas import GroupClassEdit
+from tackboard.models.group_classes import ClassAudience
 from tackboard.models.series import SeriesKind, SeriesState
 
 
@@ -29,6 +30,8 @@ class SeriesRecord(SyncedRecord):
     end: str | None
     title: str | None
     capacity: int | None
+    audience: ClassAudience | None
+    min_level_id: UUID | None
     client_profile_id: UUID | None
     horse_id: UUID | None
     horse_name: str | None

@@ -29,6 +29,7 @@ from tackboard.bookings.series_records import (
 from tackboard.core.errors import InvalidFieldError, NotFoundError
 from tackboard.group_classes.schemas import GroupClassEdit
 from tackboard.group_classes.updates import update_group_classes
+from tackboard.levels.replacements import resolve_payload_min_level
 from tackboard.models import Booking, GroupClass, Horse, Series, Venue
 from tackboard.permissions import (
     can_manage_barn,
@@ -55,7 +56,7 @@ EDITABLE_FIELDS = {
 def update_series(write: ProfileWrite, payload: UpdateSeriesPayload) -> None:
     series = get_row(write, Series, payload.id)
     require_permission(can_see_booking, write.actor, series)
-    values = dump_edited_fields(payload)
+    values = dump_edited_fields(resolve_payload_min_level(write, payload))
     check_values(write, series, values)
     occurrence = get_occurrence(write, series, payload.occurrence_id)
     rows = list_following_rows(write, series, occurrence)

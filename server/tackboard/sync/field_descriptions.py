@@ -17,7 +17,9 @@ WEEKDAY_NAMES = ("Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday
 # Any other unit is labelled with the words of its name.
 UNIT_LABELS = {
     "assigned_trainer_id": "trainer",
+    "audience": "sign-up",
     "booking_count": "package size",
+    "can_clients_book_lessons": "booking of private lessons by clients",
     "cancellation_notice_hours": "cancellation notice",
     "category_names": "categories",
     "display_name": "name",
@@ -27,15 +29,26 @@ UNIT_LABELS = {
     "locale": "location",
     "make_up_days": "days to use a make-up",
     "make_ups_per_month": "make-ups a month",
+    "max_days_ahead": "days that clients can book ahead",
     "max_lessons_per_day": "lessons a day",
+    "max_upcoming_lessons": "limit of upcoming lessons",
+    "min_level_id": "minimum level",
+    "min_notice_hours": "booking notice",
     "off_site": "off-site setting",
     "offers_lessons": "offer of lessons",
     "offers_training": "offer of training",
     "per_day": "horses a day",
     "ranges": "hours",
+    "rank": "position",
     "slot_minutes": "lesson length",
     "trainer_note": "trainer’s note",
     "website_url": "website",
+}
+VALUE_LABELS = {
+    ("attendance", "noShow"): "no-show",
+    ("audience", "allClients"): "all clients",
+    ("audience", "staffOnly"): "staff add the riders",
+    ("audience", "trainerClients"): "the trainer’s clients",
 }
 MODELS_BY_TABLE = {mapper.local_table: mapper.class_ for mapper in Base.registry.mappers}
 
@@ -90,8 +103,8 @@ def format_scalar(field: str, value: object) -> str:
             return embed_date(value)
         case str() if field in ("start", "end"):
             return embed_time(value)
-        case "noShow" if field == "attendance":
-            return "“no-show”"
+        case str():
+            return f"“{VALUE_LABELS.get((field, value), value)}”"
     return f"“{value}”"
 
 

@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session
 from tackboard import models
 from tackboard.availability.schemas import (
     BarnHoursRecord,
+    BookingPolicyRecord,
     HorseLimitOverrideRecord,
     HorseLimitRecord,
     HoursExceptionRecord,
@@ -32,6 +33,7 @@ from tackboard.core.clock import convert_to_barn_time, get_current_instant
 from tackboard.core.schemas import ResponseModel
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
 from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
+from tackboard.levels.schemas import LevelRecord, RiderLevelRecord
 from tackboard.models.base import BarnRow, is_tombstone
 from tackboard.models.notifications import OWN_MEMBERSHIP_TYPES
 from tackboard.notifications.schemas import NotificationRecord
@@ -121,6 +123,8 @@ def add_availability(pull: Pull) -> None:
     response = pull.response
     for barn_hours in list_changed_rows(pull, models.BarnHours):
         response.barn_hours = BarnHoursRecord.model_validate(barn_hours)
+    for policy in list_changed_rows(pull, models.BookingPolicy):
+        response.booking_policy = BookingPolicyRecord.model_validate(policy)
     for trainer_defaults in list_changed_rows(pull, models.TrainerDefaults):
         response.trainer_defaults = TrainerDefaultsRecord.model_validate(trainer_defaults)
     response.trainer_hours = collect_records(pull, models.TrainerHours, TrainerHoursRecord)
@@ -145,6 +149,8 @@ def add_members(pull: Pull) -> None:
     response.assignments = collect_records(pull, models.Assignment, AssignmentRecord)
     response.packages = collect_records(pull, models.Package, PackageRecord)
     response.tuitions = collect_records(pull, models.Tuition, TuitionRecord)
+    response.levels = collect_records(pull, models.Level, LevelRecord)
+    response.rider_levels = collect_records(pull, models.RiderLevel, RiderLevelRecord)
     response.horses = collect_records(pull, models.Horse, HorseRecord)
     response.horse_rest_periods = collect_records(
         pull, models.HorseRestPeriod, HorseRestPeriodRecord

@@ -22,6 +22,8 @@ from tackboard.group_classes.mutations import GroupClassMutation
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
 from tackboard.horses.mutations import HorseMutation
 from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
+from tackboard.levels.mutations import LevelMutation
+from tackboard.levels.schemas import LevelRecord, RiderLevelRecord
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.packages.mutations import PackageMutation
 from tackboard.packages.schemas import PackageRecord, TuitionRecord
@@ -36,6 +38,7 @@ Mutation = Annotated[
     | BookingMutation
     | GroupClassMutation
     | HorseMutation
+    | LevelMutation
     | PackageMutation
     | ProfileMutation
     | SaveBarnMutation
@@ -93,11 +96,14 @@ class PullResponse(ResponseModel):
     server_time: AwareDatetime
     barn: BarnRecord | BarnCard | None = None
     barn_hours: availability.BarnHoursRecord | None = None
+    booking_policy: availability.BookingPolicyRecord | None = None
     trainer_defaults: availability.TrainerDefaultsRecord | None = None
     profiles: list[ProfileRecord | ProfileSummary] = []
     assignments: list[AssignmentRecord] = []
     contact_details: list[ContactDetailsRecord] = []
     email_reachability: list[EmailReachabilityRecord] = []
+    levels: list[LevelRecord] = []
+    rider_levels: list[RiderLevelRecord] = []
     categories: list[CategoryRecord] = []
     trainer_hours: list[availability.TrainerHoursRecord] = []
     hours_exceptions: list[availability.HoursExceptionRecord] = []

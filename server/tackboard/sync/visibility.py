@@ -115,6 +115,8 @@ def can_see_row(viewer: Viewer, row: models.SyncedRow) -> bool:
             return True
         case models.HorseLimit() | models.HorseLimitOverride() | models.MirroredBusyTime():
             return True
+        case models.BookingPolicy() | models.Level():
+            return True
         case models.Profile():
             return can_manage_profile(profile, row.id)
         case models.ContactDetails():
@@ -122,7 +124,7 @@ def can_see_row(viewer: Viewer, row: models.SyncedRow) -> bool:
             return can_manage_profile(profile, row.profile_id) or (
                 is_for_client and is_staff(profile)
             )
-        case models.Assignment():
+        case models.Assignment() | models.RiderLevel():
             return is_staff(profile) or row.client_profile_id == profile.id
         case models.Horse():
             return can_see_horse(profile, row)

@@ -8,6 +8,7 @@ from typing import get_args
 import pytest
 from pydantic.alias_generators import to_snake
 
+from tackboard.booking_rules.client_limits import resolve_policy_limits
 from tackboard.booking_rules.rules import RuleContext, find_booking_conflict
 from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
 from tackboard.core.clock import BarnTime
@@ -46,9 +47,12 @@ def build_schedule(case):
 
 @pytest.mark.parametrize("case", CONTRACT["cases"], ids=lambda case: case["name"])
 def test_find_booking_conflict_matches_contract(case):
+    now = BarnTime(**convert_fields(case.get("now", DEFAULTS["now"])))
+    policy = SimpleNamespace(**convert_fields(DEFAULTS["policy"] | case.get("policy", {})))
     context = RuleContext(
         schedule=build_schedule(case),
-        now=BarnTime(**convert_fields(case.get("now", DEFAULTS["now"]))),
+        now=now,
+        policy_limits=resolve_policy_limits(policy, now, DEFAULTS["timeZone"]),
         is_staff=case.get("isStaff", DEFAULTS["isStaff"]),
     )
 

@@ -16,6 +16,7 @@ from tackboard.models import (
     Notification,
     ProcessedMutation,
     Profile,
+    RiderLevel,
     TrainerHours,
 )
 from tackboard.models.base import Base
@@ -63,6 +64,7 @@ def store_override(barn, trainer, limit):
 
 def test_linking_handles_every_foreign_key_to_profiles():
     copied = [
+        RiderLevel.client_profile_id,
         Assignment.client_profile_id,
         ContactDetails.profile_id,
         TrainerHours.trainer_profile_id,

@@ -217,6 +217,19 @@ class PayloadGenerator:
             "deletePackage": lambda: {"packageId": self.choose_id("packages")},
             "saveTuition": lambda: self.build_prepayment("tuitions"),
             "deleteTuition": lambda: {"tuitionId": self.choose_id("tuitions")},
+            "saveLevel": lambda: (
+                self.build_identity("levels")
+                | {"name": self.build_text(), "rank": self.random.randint(1, 3)}
+            ),
+            "deleteLevel": lambda: {"levelId": self.choose_id("levels")},
+            "assignRiderLevel": lambda: {
+                "clientProfileId": self.choose_profile_id("client"),
+                "levelId": self.choose_optional_id("levels"),
+            },
+            "saveBookingPolicy": lambda: {
+                "minNoticeHours": self.random.choice([None, 2]),
+                "maxUpcomingLessons": self.random.choice([None, 5]),
+            },
             "saveBarnHours": self.build_weekly,
             "saveTrainerDefaults": lambda: (
                 self.build_weekly() | {"slotMinutes": 60, "horsesPerDay": MAX_TRAINING_DAYS}

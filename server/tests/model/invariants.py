@@ -77,6 +77,7 @@ def assert_privacy(replica):
     if profile["role"] == "client":
         owner_fields_by_collection["horses"] = ["ownerProfileId"]
         owner_fields_by_collection["assignments"] = ["clientProfileId"]
+        owner_fields_by_collection["riderLevels"] = ["clientProfileId"]
         owner_fields_by_collection["waitlistEntries"] = ["clientProfileId"]
     for collection, fields in owner_fields_by_collection.items():
         for record in replica.list_records(collection):

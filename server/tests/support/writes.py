@@ -29,6 +29,7 @@ def prepare_barn_writes(barn):
     """
     saves = build_saves(barn)
     horse_id = saves["saveHorse"]["id"]
+    level_id = saves["saveLevel"]["id"]
     lesson = build_lesson(barn, seriesId=generate_id(), date=MONDAY)
     group_class = build_group_class(barn, date=MONDAY, capacity=1)
     empty_class = build_group_class(barn, date=FRIDAY)
@@ -52,7 +53,7 @@ def prepare_barn_writes(barn):
     [category_id] = barn.owner.pull_changes()["barn"]["categoryIds"]
     details = {"date": FRIDAY, "categoryId": category_id, "offSiteText": "North field"}
     new_lesson = build_lesson(barn, **details, horseId=horse_id, note="Bring boots")
-    new_class = build_group_class(barn, **details, start="13:00", end="14:00")
+    new_class = build_group_class(barn, **details, start="13:00", end="14:00", minLevelId=level_id)
     trainer = {"trainerProfileId": barn.trainer.id}
     applicant = {"profile_id": add_applicant(barn).id}
     profile = {"displayName": "Ava Hill", "offersLessons": True, "offersTraining": True}
@@ -68,6 +69,7 @@ def prepare_barn_writes(barn):
         "deleteHorseRestPeriod": {"horseRestPeriodId": saves["saveHorseRestPeriod"]["id"]},
         "deleteHorseLimitOverride": {"horseLimitOverrideId": saves["saveHorseLimitOverride"]["id"]},
         "deleteHoursException": {"hoursExceptionId": saves["saveHoursException"]["id"]},
+        "deleteLevel": {"levelId": level_id},
         "deletePackage": {"packageId": saves["savePackage"]["id"]},
         "deleteTuition": {"tuitionId": saves["saveTuition"]["id"]},
         "deleteVenue": {"venueId": barn.venue_id},
@@ -93,7 +95,7 @@ def prepare_barn_writes(barn):
             "groupClasses": [new_class],
             "seats": [build_seat(new_class, barn.client, horseId=horse_id)],
         },
-        "updateGroupClasses": {"groupClasses": [empty_class | details]},
+        "updateGroupClasses": {"groupClasses": [empty_class | details | {"minLevelId": level_id}]},
         "joinWaitlist": entry | {"id": generate_id(), "groupClassId": empty_class["id"]},
         "leaveWaitlist": {"waitlistEntryId": entry["id"]},
         "POST /sync": {"mutations": []},
@@ -120,7 +122,8 @@ def prepare_barn_writes(barn):
 
 
 def build_saves(barn):
-    horse = payloads.build_horse(barn)
+    level = {"id": generate_id(), "name": "Novice", "rank": 1}
+    horse = payloads.build_horse(barn, minLevelId=level["id"])
     weekly = [{"weekday": weekday, "start": "09:00", "end": "17:00"} for weekday in (1, 5)]
     return {
         "saveBarnHours": payloads.build_barn_hours(barn, weekly=weekly, cancellationNoticeHours=1),
@@ -134,6 +137,9 @@ def build_saves(barn):
         "savePackage": payloads.build_package(barn),
         "saveTuition": payloads.build_tuition(barn),
         "saveContactDetails": DETAILS | {"profileId": barn.client.id},
+        "saveBookingPolicy": {"maxDaysAhead": 60, "maxUpcomingLessons": 20},
+        "saveLevel": level,
+        "assignRiderLevel": {"clientProfileId": barn.client.id, "levelId": level["id"]},
         "saveHorse": horse,
         "saveHorseRestPeriod": payloads.build_rest_period(horse),
     }
