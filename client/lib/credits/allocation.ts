@@ -15,27 +15,35 @@ import type { TuitionRecord } from "@/types/api.generated";
 
 const NO_END_DATE = "9999-12-31";
 
-interface Credits extends Pick<Ledger, "packages" | "makeUps"> {
+interface Credits {
   tuitions: TuitionRecord[];
+  makeUps: MakeUp[];
+  /** Those that are not used up. */
+  openPackages: PackageCredit[];
 }
 
 /** Derives what covers each of one client's bookings. The order of the records has no effect. */
 export function allocateCredits(records: CreditRecords): Ledger {
-  const bookings = sortByKey(
-    records.bookings.filter(({ conflictCode }) => conflictCode === null),
-    ({ date, start, id }) => `${date} ${start ?? ""} ${id}`,
-  );
+  const bookings = records.bookings
+    .filter(({ conflictCode }) => conflictCode === null)
+    .sort(compareBookings);
   const tuitions = sortByExpiry(records.tuitions);
   const packages = sortByExpiry(records.packages).map((record): PackageCredit => ({
     ...record,
     bookings: [],
   }));
   const makeUps = listEarnedMakeUps(bookings, tuitions, records.timeZone);
-  const credits = { tuitions, packages, makeUps };
+  const credits = { tuitions, makeUps, openPackages: packages };
   const lines = bookings.map((booking) =>
     isCounted(booking) ? coverBooking(booking, credits) : buildUncountedLine(booking, credits),
   );
   return { records, lines, packages, makeUps };
+}
+
+/** Avoids the keys of `sortByKey`, because a long history arrives almost sorted. */
+function compareBookings(first: CreditBooking, second: CreditBooking): number {
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  return `${first.start ?? ""} ${first.id}` < `${second.start ?? ""} ${second.id}` ? -1 : 1;
 }
 
 function isCounted({ state, isLateCancellation, isWaived }: CreditBooking): boolean {
@@ -110,10 +118,7 @@ function listEarnedMakeUps(
 function coverBooking(booking: CreditBooking, credits: Credits): LedgerLine {
   if (findTuition(credits.tuitions, booking)) return { booking, result: "tuition" };
   const makeUp = credits.makeUps.find((candidate) => canUseMakeUp(candidate, booking));
-  const credit = credits.packages.find(
-    (candidate) =>
-      candidate.bookings.length < candidate.bookingCount && isValidFor(candidate, booking),
-  );
+  const credit = credits.openPackages.find((candidate) => isValidFor(candidate, booking));
   if (makeUp && (!credit || makeUp.endDate <= getEndDate(credit))) {
     makeUp.booking = booking;
     return { booking, result: "makeUpUsed", makeUp };
@@ -121,6 +126,8 @@ function coverBooking(booking: CreditBooking, credits: Credits): LedgerLine {
   if (!credit) return { booking, result: "toBill" };
   credit.bookings.push(booking);
   const remainingCount = credit.bookingCount - credit.bookings.length;
+  if (remainingCount === 0)
+    credits.openPackages = credits.openPackages.filter((other) => other !== credit);
   return { booking, result: "package", credit, remainingCount };
 }
 

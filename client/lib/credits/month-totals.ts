@@ -4,7 +4,7 @@ import { sumBy } from "es-toolkit/math";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { findById, groupByKey, sortByName } from "@/lib/core/collections";
-import { clampDate, countMinutesBetween, type DateRange, includesDate } from "@/lib/core/dates";
+import { clampDate, countMinutesBetween, type DateRange } from "@/lib/core/dates";
 import { getProfileName, isMember } from "@/lib/core/selectors";
 import { hasExpired, hasVisibleBalance, isSettled } from "@/lib/credits/balances";
 import type { CreditBooking, Ledger, LedgerLine } from "@/lib/credits/ledger";
@@ -47,8 +47,8 @@ export interface MonthReport {
   trainers: TrainerTotals[];
 }
 
-export function listMonthLines(ledger: Ledger, month: DateRange): LedgerLine[] {
-  return ledger.lines.filter(({ booking }) => includesDate(month, booking.date));
+export function listMonthLines(ledger: Ledger, { startDate, endDate }: DateRange): LedgerLine[] {
+  return ledger.lines.filter(({ booking }) => startDate <= booking.date && booking.date <= endDate);
 }
 
 export function listSettledBookings(lines: LedgerLine[], now: BarnTime): CreditBooking[] {

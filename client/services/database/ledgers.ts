@@ -1,4 +1,5 @@
 // Reads the bookings that balances and monthly totals need, and allocates each client's credits.
+import { addMissingRecords } from "@/lib/sync/list-edits";
 import { ALL_DATES } from "@/lib/bookings/history";
 import { groupByKey } from "@/lib/core/collections";
 import type { DateRange } from "@/lib/core/dates";
@@ -46,6 +47,13 @@ function parseBookings(json: string, clientProfileId: string): CreditBooking[] {
   return bookings;
 }
 
+function overlayBookings(
+  storedBookings: CreditBooking[],
+  queuedBookings: CreditBooking[] | undefined,
+): CreditBooking[] {
+  return queuedBookings ? addMissingRecords(queuedBookings, storedBookings) : storedBookings;
+}
+
 /** A later booking matters too: once cancelled, it can earn a make-up for an earlier one. */
 function getRequiredDates(prepayments: Prepayment[], month: DateRange): DateRange {
   const [firstDate] = prepayments.map(({ startDate }) => startDate).sort();
@@ -74,16 +82,15 @@ export async function loadLedgers(
     [state.deviceProfile.profileId, JSON.stringify(Object.fromEntries(datesByClient))],
   );
   const queuedBookings = await loadQueuedBookings(database, state);
-  const queuedIds = new Set(queuedBookings.map(({ id }) => id));
   const queuedBookingsByClient = groupByKey(queuedBookings, getClientId);
 
   return new Map(
     rows.map(({ clientProfileId, bookings }) => {
       const ledger = allocateCredits({
-        bookings: [
-          ...parseBookings(bookings, clientProfileId).filter(({ id }) => !queuedIds.has(id)),
-          ...(queuedBookingsByClient.get(clientProfileId) ?? []),
-        ],
+        bookings: overlayBookings(
+          parseBookings(bookings, clientProfileId),
+          queuedBookingsByClient.get(clientProfileId),
+        ),
         packages: packagesByClient.get(clientProfileId) ?? [],
         tuitions: tuitionsByClient.get(clientProfileId) ?? [],
         timeZone: barn.timeZone,
