@@ -1,11 +1,11 @@
 // Reads the bookings that balances and monthly totals need, and allocates each client's credits.
-import { addMissingRecords } from "@/lib/sync/list-edits";
 import { ALL_DATES } from "@/lib/bookings/history";
 import { groupByKey } from "@/lib/core/collections";
 import type { DateRange } from "@/lib/core/dates";
 import { allocateCredits } from "@/lib/credits/allocation";
 import { listPrepayments } from "@/lib/credits/balances";
 import type { CreditBooking, Ledger, Prepayment } from "@/lib/credits/ledger";
+import { addMissingRecords } from "@/lib/sync/list-edits";
 import type { Database } from "@/services/database/database";
 import { loadQueuedBookings } from "@/services/database/history";
 import { CREDIT_FIELDS_SQL } from "@/services/database/migrations";

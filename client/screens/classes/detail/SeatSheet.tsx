@@ -8,6 +8,7 @@ import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Button } from "@/components/buttons/Button";
 import { ContactCard } from "@/components/contacts/ContactCard";
+import { CancellationPreview } from "@/components/credits/CancellationPreview";
 import { IconTile } from "@/components/images/IconTile";
 import { Sheet } from "@/components/layout/Sheet";
 import { ListRow } from "@/components/lists/ListRow";
@@ -28,7 +29,7 @@ import { getProfileName } from "@/lib/core/selectors";
 import { formatCount } from "@/lib/core/text";
 import { planHorseAssignment } from "@/lib/horses/assignment";
 import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
-import type { BookingRecord } from "@/types/api.generated";
+import type { BookingRecord, CancelBookingsPayload } from "@/types/api.generated";
 
 interface SeatSheetProps {
   seat: BookingRecord;
@@ -63,11 +64,8 @@ export function SeatSheet({ seat, context, onClose }: SeatSheetProps): ReactNode
     onClose();
   });
 
-  const removal = useAction((chosenDecision: CancellationDecision) =>
-    session.enqueueMutations({
-      type: "cancelBookings",
-      payload: { bookingIds: seats.map(({ id }) => id), ...getCauseFields(scope, chosenDecision) },
-    }),
+  const removal = useAction((payload: CancelBookingsPayload) =>
+    session.enqueueMutations({ type: "cancelBookings", payload }),
   );
 
   function openBooking(): void {
@@ -76,6 +74,7 @@ export function SeatSheet({ seat, context, onClose }: SeatSheetProps): ReactNode
   }
 
   if (decision) {
+    const payload = { bookingIds: seats.map(({ id }) => id), ...getCauseFields(scope, decision) };
     const removalFooter = (
       <>
         <ErrorBanner message={removal.errorMessage} />
@@ -83,7 +82,7 @@ export function SeatSheet({ seat, context, onClose }: SeatSheetProps): ReactNode
           label="Remove"
           variant="danger"
           isPending={removal.isPending}
-          onPress={() => removal.run(decision)}
+          onPress={() => removal.run(payload)}
         />
       </>
     );
@@ -96,6 +95,7 @@ export function SeatSheet({ seat, context, onClose }: SeatSheetProps): ReactNode
         {scope === "single" && (
           <CancellationCauseChoice booking={seat} decision={decision} onChange={setDecision} />
         )}
+        <CancellationPreview payload={payload} />
       </Sheet>
     );
   }

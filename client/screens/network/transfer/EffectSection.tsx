@@ -13,6 +13,7 @@ const EFFECT_ICONS: Record<TransferEffect["subject"], { icon: IconName; tone: To
   cancellations: { icon: "close-circle-outline", tone: "danger" },
   history: { icon: "time-outline", tone: "neutral" },
   horses: { icon: "heart-outline", tone: "training" },
+  packages: { icon: "ticket-outline", tone: "primary" },
   people: { icon: "people-outline", tone: "class" },
   hours: { icon: "alarm-outline", tone: "primary" },
   access: { icon: "key-outline", tone: "warning" },

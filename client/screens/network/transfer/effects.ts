@@ -4,6 +4,7 @@ import { summarizeItems } from "@/lib/bookings/descriptions";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMemberHorses, listMembers } from "@/lib/core/selectors";
 import { formatCount, formatList, getNameKey } from "@/lib/core/text";
+import { listClientPrepayments } from "@/lib/credits/balances";
 import { listTrainerClients } from "@/lib/memberships/roster";
 import { isTrainer } from "@/lib/permissions";
 import { listContacts } from "@/lib/profiles/contacts";
@@ -12,7 +13,15 @@ import type { HorseRecord } from "@/types/api.generated";
 
 /** One effect of a link or a removal, for the barn to read before it confirms. */
 export interface TransferEffect {
-  subject: "bookings" | "cancellations" | "history" | "horses" | "people" | "hours" | "access";
+  subject:
+    | "bookings"
+    | "cancellations"
+    | "history"
+    | "horses"
+    | "packages"
+    | "people"
+    | "hours"
+    | "access";
   title: string;
   description: string;
 }
@@ -34,6 +43,11 @@ export function listLinkEffects(
   return [
     ...buildEffect("bookings", "Upcoming bookings", summarizeItems(upcomingItems)),
     ...buildEffect("history", "History", "Past and cancelled bookings"),
+    ...buildEffect(
+      "packages",
+      "Packages and tuition",
+      listClientPrepayments(records, member.id).length > 0 && "With what is left, and any make-ups",
+    ),
     ...buildEffect("horses", "Horses", formatHorseNames(listMemberHorses(records, member.id))),
     ...buildEffect(
       "people",

@@ -92,7 +92,7 @@ export const PRIVACY_TOPIC: HelpTopic = {
     {
       question: "Who sees my bookings?",
       answer:
-        "You, the trainer you booked with, and the barn. Everyone else sees only that the time is busy. Other clients see how many spots a class has left, never who is in it.",
+        "You, the trainer you booked with, and the barn. Everyone else sees only that the time is busy. Other clients see how many spots a class has left, never who is in it. Only you and the barn see your packages and tuition.",
     },
     {
       question: "Who sees my name, horses and email?",

@@ -37,6 +37,11 @@ export const RIDER_TOPIC: HelpTopic = {
         "Yes, until it starts. Tap the booking on Home. If your barn asks for notice, you can’t move it inside that time, and a cancellation is marked late. Past and cancelled bookings are in History.",
     },
     {
+      question: "How many lessons do I have left?",
+      answer:
+        "If your barn gives you a package or monthly tuition, Home shows what is left and any make-ups. Tap it for a statement that explains each booking, or tap “Book a make-up”.",
+    },
+    {
       question: "Can my family share one phone?",
       answer:
         "Yes. Choose Sign up in the menu for each rider, at any barn. Tap the name at the top of Home to switch, or to see everyone’s schedule together.",
@@ -108,7 +113,7 @@ export const TRAINER_TOPIC: HelpTopic = {
     {
       question: "How do I bill my clients?",
       answer:
-        "Tackboard takes no payments for lessons. Filter History by dates and member, then export it as a spreadsheet, with late cancellations and no-shows marked.",
+        "Tackboard takes no payments for lessons. “My totals” in History counts your month for each rider, with no-shows, late cancellations and your hours taught, and exports it as a spreadsheet.",
     },
   ],
 };
@@ -153,6 +158,16 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
       question: "How do I close the barn or an arena?",
       answer:
         "Add a closed date under Barn hours, or block a time under Venues. You see the bookings affected, and choose to keep or cancel them. Barn hours is also where you ask for notice of cancellations.",
+    },
+    {
+      question: "Can Tackboard count prepaid lessons?",
+      answer:
+        "Yes. Under Packages in the menu, give a client a number of lessons or training days, or monthly tuition for their repeating bookings. No-shows and late cancellations count unless you open the booking and waive it. On tuition, a lesson that you cancel earns a make-up, and so does one that they cancel in time, up to your monthly limit.",
+    },
+    {
+      question: "How do I close the month?",
+      answer:
+        "Open History, choose “By rider” or “By trainer”, and export the table. Tap a rider for their statement, which you can share as a PDF.",
     },
     {
       question: "What happens when I remove a member?",
