@@ -46,6 +46,7 @@ export const LIGHT_THEME = createTheme({
     secondaryText: "#526175",
     disabledText: "#94A3B8",
     onPrimary: "#FFFFFF",
+    brand: BRAND_GRADIENT[0],
     onBrand: "#FFFFFF",
     onBrandSecondary: "#DDF1E6",
     brandSurface: "rgba(255, 255, 255, 0.14)",

@@ -18,7 +18,8 @@ import { MoveBookingScreen } from "@/screens/booking/move/MoveBookingScreen";
 import { GroupClassDetailScreen } from "@/screens/classes/detail/GroupClassDetailScreen";
 import { CreateGroupClassScreen } from "@/screens/classes/form/CreateGroupClassScreen";
 import { EditGroupClassScreen } from "@/screens/classes/form/EditGroupClassScreen";
-import { VenueBoardScreen } from "@/screens/home/board/VenueBoardScreen";
+import { BoardScreen } from "@/screens/home/board/BoardScreen";
+import { VenueBoardScreen } from "@/screens/home/board/venue/VenueBoardScreen";
 import { CombinedScheduleScreen } from "@/screens/home/combined/CombinedScheduleScreen";
 import { RidersWithoutHorseScreen } from "@/screens/horses/assignment/RidersWithoutHorseScreen";
 import { HorseDetailScreen } from "@/screens/horses/detail/HorseDetailScreen";
@@ -91,7 +92,11 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="EditGroupClass" component={EditGroupClassScreen} />
 
           <Stack.Screen name="CombinedSchedule" component={CombinedScheduleScreen} />
-          <Stack.Screen name="VenueBoard" component={VenueBoardScreen} />
+          {/* A swipe changes their day, so iOS goes back only from the edge. */}
+          <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+            <Stack.Screen name="Board" component={BoardScreen} />
+            <Stack.Screen name="VenueBoard" component={VenueBoardScreen} />
+          </Stack.Group>
 
           <Stack.Screen name="Horses" component={HorsesScreen} />
           <Stack.Screen name="HorseDetail" component={HorseDetailScreen} />

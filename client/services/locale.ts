@@ -20,6 +20,7 @@ export const {
   formatBlockedTimes,
   formatBookingTime,
   formatCompactRange,
+  formatCompactTime,
   formatDate,
   formatDateList,
   formatDatePhrase,

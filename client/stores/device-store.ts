@@ -14,11 +14,18 @@ export interface DeletedProfile extends Pick<Profile, "id" | "displayName" | "ro
   revocation?: { lostChanges: LostChange[] };
 }
 
+export interface BoardLayout {
+  view: "rides" | "grid" | "horses" | "week";
+  /** The columns of the grid view. */
+  grouping: "trainer" | "venue";
+}
+
 /** The settings of this phone, shared by its profiles. */
 export interface Preferences {
   /** Null until the user has been asked. */
   notificationsEnabled: boolean | null;
   reminderLeadMinutes: number;
+  boardLayout: BoardLayout;
   /** Profiles that the server deleted, until the user dismisses their notices. */
   deletedProfiles: DeletedProfile[];
   /** Profiles that the user took off this phone, which discovery must not add again. */

@@ -2,10 +2,22 @@ import { buildSchedule } from "@/lib/booking-rules/build-schedule";
 import { listScheduleProblems } from "@/lib/bookings/problems";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
+import { isStaff } from "@/lib/permissions";
 import { type BoardGrouping, listBoardColumns } from "@/screens/home/board/model/columns";
-import { listBoardEntries } from "@/screens/home/board/model/entries";
+import { buildBoardDay } from "@/screens/home/board/model/day";
 import { buildProfile } from "@/testing/builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
+
+export function buildTuesday(
+  records: BarnRecords,
+  viewerId: string,
+  now = { date: MONDAY, time: "08:00" },
+) {
+  const viewer = buildProfile(findById(records.profiles, viewerId));
+  const schedule = buildSchedule(records);
+  const context = { records, viewer, now, schedule, isStaff: isStaff(viewer) };
+  return buildBoardDay(context, TUESDAY, listScheduleProblems(records, viewer, now));
+}
 
 /** Returns the Board's columns for TUESDAY. */
 export function buildBoardColumns(
@@ -14,9 +26,8 @@ export function buildBoardColumns(
   grouping: BoardGrouping,
   today = MONDAY,
 ) {
-  const viewer = buildProfile(findById(records.profiles, viewerId));
-  const problems = listScheduleProblems(records, viewer, { date: today, time: "08:00" });
-  const entries = listBoardEntries(records, viewer, TUESDAY, problems);
-  const schedule = buildSchedule(records);
-  return listBoardColumns({ date: TUESDAY, today, entries, records, schedule, viewer }, grouping);
+  return listBoardColumns(
+    buildTuesday(records, viewerId, { date: today, time: "08:00" }),
+    grouping,
+  );
 }

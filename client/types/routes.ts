@@ -79,6 +79,7 @@ export type StackRoutes = {
   EditGroupClass: { groupClassId: string };
 
   CombinedSchedule: undefined;
+  Board: undefined;
   VenueBoard: { date?: string };
 
   Horses: undefined;

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import { groupByKey } from "@/lib/core/collections";
 
+import { openBoard } from "../support/board";
 import { createHorse, pickLessonDate } from "../support/booking";
 import { pickRegularRiders } from "../support/classes";
 import { getNextWeekday } from "../support/dates";
@@ -29,8 +30,9 @@ test("a new owner sets up a weekly class with five regulars and their horses in 
   }
   const phone = await openPhone(owner);
 
-  await phone.page.getByRole("radio", { name: "Board" }).click();
+  await openBoard(phone);
   await pickLessonDate(phone, getNextWeekday(2));
+  await phone.getButton("Add to this day").click();
   await phone.getButton("New class").click();
   await phone.getField("Class name").fill("Pony club");
   await phone.page.getByRole("switch", { name: "Repeat" }).click();

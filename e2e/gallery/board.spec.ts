@@ -2,44 +2,43 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import { captureScreen } from "./capture";
+import { openBoard, selectBoardOption } from "../support/board";
 import { pickLessonDate } from "../support/booking";
 import { setBarnClock } from "../support/clock";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
-import type { Phone } from "../support/phone";
 
 const TABLET_SIZES = [{ width: 1024, height: 768, insets: { top: 24, bottom: 20 } }];
 // The printable area of a Letter page, in CSS pixels.
 const PAGE_SIZE = { width: 755, height: 995 };
 
-function selectOption({ page }: Phone, name: string) {
-  return page.getByRole("radio", { name }).click();
-}
-
-async function openBoard(phone: Phone) {
-  await setBarnClock(phone, "14:25");
-  await selectOption(phone, "Board");
-}
+const VIEWS = ["Grid", "Horses", "Week", "Rides"];
 
 test("the Board of a busy barn", async ({ server, openPhone }) => {
   const getLogin = await server.createSampleBarns();
   const phone = await openPhone(getLogin("Maple Stables"));
   await openBoard(phone);
-  await captureScreen(phone, "board/board-barn-tablet", TABLET_SIZES);
-  await captureScreen(phone, "board/board-barn-trainers");
-  await phone.getButton("Sarah Cole, 1 in training").click();
-  await captureScreen(phone, "board/training-days-barn-filled");
-  await phone.getButton("Close").click();
-  await selectOption(phone, "Venues");
-  await captureScreen(phone, "board/board-barn-venues");
-  await selectOption(phone, "Horses");
-  await phone.getText("Pepper").scrollIntoViewIfNeeded();
-  await captureScreen(phone, "board/board-barn-horses");
+  await pickLessonDate(phone, getNextWeekday(2));
+  for (const view of VIEWS) {
+    await selectBoardOption(phone, view);
+    await captureScreen(phone, `board/${view.toLowerCase()}-barn-tablet`, TABLET_SIZES);
+    await captureScreen(phone, `board/${view.toLowerCase()}-barn-filled`);
+  }
+  await phone.getButton("Add to this day").click();
+  await captureScreen(phone, "board/add-menu-barn-filled");
+});
 
-  await phone.signInAs(getLogin("Sarah Cole"));
+test("the Board of a trainer and of a client", async ({ server, openPhone }) => {
+  const getLogin = await server.createSampleBarns();
+  const phone = await openPhone(getLogin("Sarah Cole"));
+  await setBarnClock(phone, "14:25");
   await openBoard(phone);
   await phone.setAirplaneMode(true);
-  await captureScreen(phone, "board/board-trainer-offline");
+  await captureScreen(phone, "board/rides-trainer-offline");
+  await selectBoardOption(phone, "Grid");
+  await captureScreen(phone, "board/grid-trainer-offline");
+  await phone.getButton(/^Sarah Cole, \d+ in training/).click();
+  await captureScreen(phone, "board/training-days-trainer-filled");
 
   const clientPhone = await openPhone(getLogin("Emma Ward"));
   await setBarnClock(clientPhone, "14:25");
@@ -86,33 +85,41 @@ test("the Board with a shared and a blocked venue", async ({ server, openPhone }
   );
 
   const phone = await openPhone(owner);
-  await openBoard(phone);
-  await selectOption(phone, "Venues");
+  await openBoard(phone, "Grid");
+  await selectBoardOption(phone, "Venues");
   await pickLessonDate(phone, date);
-  await captureScreen(phone, "board/board-barn-overlap-long-names");
+  await captureScreen(phone, "board/grid-barn-overlap-long-names");
 });
 
-test("the day sheet", async ({ server, openPhone, page }) => {
-  const getLogin = await server.createSampleBarns();
-  const phone = await openPhone(getLogin("Maple Stables"));
-  await openBoard(phone);
-  await phone.getButton("Print or share this day").click();
-  await captureScreen(phone, "board/day-sheet-barn-options");
+for (const [view, period] of [
+  ["Rides", "day"],
+  ["Week", "week"],
+]) {
+  test(`the ${period} sheet`, async ({ server, openPhone, page }) => {
+    const getLogin = await server.createSampleBarns();
+    const phone = await openPhone(getLogin("Maple Stables"));
+    await openBoard(phone, view);
+    await phone.getButton(`Print or share this ${period}`).click();
+    await captureScreen(phone, `board/${period}-sheet-barn-options`);
 
-  const download = phone.page.waitForEvent("download");
-  await phone.getButton("Share as PDF").click();
-  await page.setViewportSize(PAGE_SIZE);
-  await page.setContent(await readFile(await (await download).path(), "utf8"));
-  await page.screenshot({ path: "screenshots/board/day-sheet-barn-printed.png", fullPage: true });
-});
+    const download = phone.page.waitForEvent("download");
+    await phone.getButton("Share as PDF").click();
+    await page.setViewportSize(PAGE_SIZE);
+    await page.setContent(await readFile(await (await download).path(), "utf8"));
+    await page.screenshot({
+      path: `screenshots/board/${period}-sheet-barn-printed.png`,
+      fullPage: true,
+    });
+  });
+}
 
 test("the Board of a new barn", async ({ server, openPhone }) => {
   const owner = await server.createBarn();
   const phone = await openPhone(owner);
   await openBoard(phone);
-  await captureScreen(phone, "board/board-barn-empty");
-  await selectOption(phone, "Venues");
+  await captureScreen(phone, "board/rides-barn-empty");
+  await selectBoardOption(phone, "Horses");
   await server.changeAccess(owner, { trialDays: -1 });
   await phone.getText(/^Barn paused/).waitFor();
-  await captureScreen(phone, "board/board-barn-paused");
+  await captureScreen(phone, "board/horses-barn-paused");
 });

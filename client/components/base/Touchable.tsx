@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 
 import type { Theme } from "@/constants/theme";
 
-const PressableBox = createBox<Theme, PressableProps>(Pressable);
+export const PressableBox = createBox<Theme, PressableProps>(Pressable);
 const AnimatedPressableBox = Animated.createAnimatedComponent(PressableBox);
 
 const PRESS_SPRING = { duration: 150, dampingRatio: 1 };

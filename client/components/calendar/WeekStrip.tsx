@@ -10,12 +10,13 @@ import { useBarnTime } from "@/hooks/useClock";
 import {
   clampDate,
   type DateRange,
+  getWeekday,
   getWeekStart,
   includesDate,
   listDates,
   shiftDate,
 } from "@/lib/core/dates";
-import { FIRST_WEEKDAY, formatDate } from "@/services/locale";
+import { formatDate } from "@/services/locale";
 
 interface WeekStripProps {
   date: string;
@@ -26,11 +27,11 @@ interface WeekStripProps {
   onChange: (date: string) => void;
 }
 
-/** The seven days around `date`, under a heading that pages by week and opens a month calendar. */
+/** Seven days at a time, counted from today, under a heading that pages and opens a calendar. */
 export function WeekStrip({ date, bounds, describeMarker, onChange }: WeekStripProps): ReactNode {
   const today = useBarnTime().date;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const weekStart = getWeekStart(date, FIRST_WEEKDAY);
+  const weekStart = getWeekStart(date, getWeekday(today));
   const shiftWeek = (weekCount: number): void =>
     onChange(clampDate(shiftDate(date, 7 * weekCount), bounds));
   return (

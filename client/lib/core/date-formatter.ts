@@ -114,6 +114,12 @@ export class DateFormatter {
     return `${sharesPeriod ? digits : this.formatTime(start)} – ${this.formatTime(end)}`;
   };
 
+  /** Gives "4 PM" or "4:30 PM". A 24-hour clock keeps its minutes. */
+  formatCompactTime = (time: string): string => {
+    const text = this.formatTime(time);
+    return this.formatTimeParts(time).period ? text.replace(":00", "") : text;
+  };
+
   /** Gives "9 AM – 12 PM" or "3 – 6:30 PM". A 24-hour clock keeps its minutes. */
   formatCompactRange = (range: TimeRange): string => {
     if (isCovered(WHOLE_DAY, [range])) return "All day";

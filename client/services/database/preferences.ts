@@ -4,6 +4,7 @@ import type { Preferences } from "@/stores/device-store";
 const DEFAULT_PREFERENCES: Preferences = {
   notificationsEnabled: null,
   reminderLeadMinutes: 120,
+  boardLayout: { view: "rides", grouping: "trainer" },
   deletedProfiles: [],
   removedProfileIds: [],
 };

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
+import { HorseChip } from "@/components/booking/HorseChip";
 import { Chip } from "@/components/buttons/Chip";
 import { CallButton } from "@/components/contacts/CallButton";
 import { Avatar } from "@/components/images/Avatar";
@@ -18,7 +19,6 @@ import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { describeSeatHorse } from "@/screens/classes/detail/descriptions";
 import { SeatSheet } from "@/screens/classes/detail/SeatSheet";
-import { HorseChip } from "@/screens/classes/HorseChip";
 import type { BookingRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { HorseChip } from "@/components/booking/HorseChip";
 import { SeatWarnings } from "@/components/booking/SeatWarnings";
 import { Avatar } from "@/components/images/Avatar";
 import { IconTile } from "@/components/images/IconTile";
@@ -20,7 +21,6 @@ import {
   type SeatPlan,
 } from "@/lib/group-classes/seats";
 import { RiderSelectionSheet } from "@/screens/classes/form/RiderSelectionSheet";
-import { HorseChip } from "@/screens/classes/HorseChip";
 import type { NewGroupClass } from "@/types/api.generated";
 
 interface RegularRidersProps {

@@ -33,7 +33,7 @@ export function EmptyBoard({ grouping }: { grouping: BoardGrouping }): ReactNode
       <IllustratedMessage
         illustration={<WhiteboardScene />}
         title={`No ${noun}s yet`}
-        message={`Each ${noun} that the barn adds gets a column here.`}
+        message={`Each ${noun} that the barn adds appears here.`}
         action={canAdd ? action : undefined}
       />
     </ScrollView>

@@ -2,68 +2,68 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Icon } from "@/components/base/Icon";
-import { Touchable } from "@/components/base/Touchable";
 import { FONTS } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { countMinutesBetween } from "@/lib/core/dates";
+import { getFirstName } from "@/lib/core/text";
+import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { type BoardEntry, listEntryLines } from "@/screens/home/board/model/entries";
 import type { Block } from "@/screens/home/board/model/layout";
-import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
+import { getFrame, type Timeline } from "@/screens/home/board/model/timeline";
 import { formatInterval } from "@/services/locale";
 
-const BLOCK_STYLE = {
-  margin: 2,
-  paddingVertical: 3,
-  paddingLeft: 5,
-  paddingRight: 2,
-  borderRadius: 8,
-};
-const VERTICAL_INSET = 2 * (BLOCK_STYLE.margin + BLOCK_STYLE.paddingVertical);
+const BLOCK_STYLE = { margin: 2, paddingVertical: 3, paddingLeft: 4, borderRadius: 8 };
+/** The height of one line of text with its share of the block's insets, at any text size. */
+const MINUTES_PER_LINE = 19;
 
 interface EntryBlockProps {
   block: Block<BoardEntry>;
   columnTitle: string;
+  timeline: Timeline;
 }
 
-export function EntryBlock({ block, columnTitle }: EntryBlockProps): ReactNode {
+/** On a horizontal timeline, a block has room only for a first name. */
+export function EntryBlock({ block, columnTitle, timeline }: EntryBlockProps): ReactNode {
   const { entry } = block;
   const { details, problemDescriptions } = entry;
+  const { isHorizontal } = timeline;
   const openRoute = useOpenRoute();
-  const { minuteHeight, lineHeight } = useBoardMetrics();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(entry.id));
 
-  const [title, ...entryLines] = listEntryLines(entry);
+  const [title = "", ...entryLines] = listEntryLines(entry);
   const lines = [
     ...problemDescriptions,
     ...(isUnsent ? [UNSENT_STATUS.label] : []),
     ...entryLines.filter((line) => line !== columnTitle),
     formatInterval(entry),
   ];
-  const textHeight = countMinutesBetween(block.start, block.end) * minuteHeight - VERTICAL_INSET;
-  const lineCapacity = Math.max(0, Math.floor(textHeight / lineHeight) - 1);
+  const lineCount = Math.floor(countMinutesBetween(block.start, block.end) / MINUTES_PER_LINE);
+  const visibleLines = isHorizontal ? [] : lines.slice(0, Math.max(0, lineCount - 1));
   const hasProblem = problemDescriptions.length > 0;
   const tone = hasProblem ? "warning" : (details?.tone ?? "neutral");
-  const accessibilityLabel = [title, ...lines, columnTitle].join(", ");
+  const frameProps = {
+    "aria-label": [title, ...lines, columnTitle].join(", "),
+    style: getFrame(timeline, block),
+  };
 
   const content = (
     <Box
       flex={1}
       overflow="hidden"
+      justifyContent={isHorizontal ? "center" : "flex-start"}
       borderLeftWidth={3}
       borderLeftColor={tone}
       backgroundColor={details ? `${tone}Tint` : "border"}
       style={BLOCK_STYLE}
     >
-      <Box flexDirection="row" alignItems="center" gap="xs">
-        {hasProblem && <Icon name="warning" color="warning" size={13} />}
-        <BoardText color="text" fontFamily={FONTS.extraBold} fontSize={13} flexShrink={1}>
-          {title}
-        </BoardText>
-      </Box>
-      {lines.slice(0, lineCapacity).map((line, index) => (
+      <BoardText color="text" fontFamily={FONTS.extraBold} fontSize={isHorizontal ? 12 : 13}>
+        {hasProblem && <Icon name="warning" color="warning" size={12} />}
+        {isHorizontal ? getFirstName(title) : title}
+      </BoardText>
+      {visibleLines.map((line, index) => (
         <BoardText key={index} color={tone}>
           {line}
         </BoardText>
@@ -71,11 +71,11 @@ export function EntryBlock({ block, columnTitle }: EntryBlockProps): ReactNode {
     </Box>
   );
   return details ? (
-    <Touchable flex={1} aria-label={accessibilityLabel} onPress={() => openRoute(details.route)}>
+    <BoardPressable {...frameProps} onPress={() => openRoute(details.route)}>
       {content}
-    </Touchable>
+    </BoardPressable>
   ) : (
-    <Box flex={1} accessible aria-label={accessibilityLabel}>
+    <Box {...frameProps} accessible>
       {content}
     </Box>
   );

@@ -2,66 +2,53 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { useBarnTime } from "@/hooks/useClock";
-import { countMinutesBetween } from "@/lib/core/dates";
 import { splitInterval } from "@/lib/core/intervals";
 import { BoardText } from "@/screens/home/board/BoardText";
-import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
-import { formatTime, formatTimeParts } from "@/services/locale";
-import type { TimeRange } from "@/types/api.generated";
+import { getFrame, getOffset, type Timeline } from "@/screens/home/board/model/timeline";
+import { formatCompactTime, formatTime } from "@/services/locale";
 
 interface TimeAxisProps {
-  range: TimeRange;
+  timeline: Timeline;
 }
 
-/** Gives "2 PM", or "14:00" on a 24-hour clock. */
-function formatHour(time: string): string {
-  const { digits, period } = formatTimeParts(time);
-  return period ? `${digits.replace(/\D00$/, "")} ${period}` : digits;
+export function HourLabels({ timeline }: TimeAxisProps): ReactNode {
+  return splitInterval(timeline.range, 60).map((hour) => (
+    <BoardText
+      key={hour.start}
+      aria-hidden
+      textAlign={timeline.isHorizontal ? "left" : "right"}
+      style={getFrame(timeline, hour)}
+    >
+      {formatCompactTime(hour.start)}
+    </BoardText>
+  ));
 }
 
-export function HourLabels({ range }: TimeAxisProps): ReactNode {
-  const { minuteHeight, lineHeight } = useBoardMetrics();
-  return (
-    <Box aria-hidden top={-lineHeight / 2} paddingRight="xs">
-      {splitInterval(range, 60).map(({ start }) => (
-        <Box key={start} height={60 * minuteHeight}>
-          <BoardText textAlign="right">{formatHour(start)}</BoardText>
-        </Box>
-      ))}
-    </Box>
-  );
+/** One set of lines, which lies behind all columns or rows. */
+export function HourLines({ timeline }: TimeAxisProps): ReactNode {
+  const edge = timeline.isHorizontal ? { borderLeftWidth: 1 } : { borderTopWidth: 1 };
+  return splitInterval(timeline.range, 60).map((hour) => (
+    <Box key={hour.start} {...edge} borderColor="border" style={getFrame(timeline, hour)} />
+  ));
 }
 
-/** Gives a column its height. */
-export function HourLines({ range }: TimeAxisProps): ReactNode {
-  const { minuteHeight } = useBoardMetrics();
-  return (
-    <Box pointerEvents="none" borderLeftWidth={1} borderBottomWidth={1} borderColor="border">
-      {splitInterval(range, 60).map(({ start }) => (
-        <Box key={start} height={60 * minuteHeight} borderTopWidth={1} borderColor="border" />
-      ))}
-    </Box>
-  );
-}
-
-export function CurrentTimeLine({ date, range }: TimeAxisProps & { date: string }): ReactNode {
+export function CurrentTimeLine({ date, timeline }: TimeAxisProps & { date: string }): ReactNode {
   const now = useBarnTime();
-  const { minuteHeight } = useBoardMetrics();
+  const { range, isHorizontal } = timeline;
   if (date !== now.date || now.time < range.start || now.time > range.end) return null;
+  const offset = getOffset(timeline, now.time) - 1;
+  const frame = isHorizontal
+    ? { left: offset, width: 2, top: 0, bottom: 0 }
+    : { top: offset, height: 2, left: 0, right: 0 };
   return (
     <Box
+      {...frame}
       accessible
       aria-label={`Now, ${formatTime(now.time)}`}
       pointerEvents="none"
       position="absolute"
-      top={countMinutesBetween(range.start, now.time) * minuteHeight - 1}
-      left={0}
-      right={0}
-      height={2}
-      justifyContent="center"
       backgroundColor="danger"
-    >
-      <Box width={8} height={8} borderRadius="round" backgroundColor="danger" />
-    </Box>
+      opacity={0.7}
+    />
   );
 }

@@ -1,27 +1,40 @@
 import { useWindowDimensions } from "react-native";
 
-import { SIZES } from "@/constants/theme";
-import { CELL_MINUTES } from "@/screens/home/board/model/layout";
+import { LIGHT_THEME, SIZES } from "@/constants/theme";
 
 export const MAX_BOARD_FONT_SCALE = 2;
+const MIN_TABLET_WIDTH = 600;
 
-export interface BoardMetrics {
-  minuteHeight: number;
+interface BoardMetrics {
+  /** A tablet fits the whole day into `cardWidth`, where a phone may scroll sideways. */
+  isTablet: boolean;
+  cardWidth: number;
+  minuteSize: number;
   lineHeight: number;
   hourLabelWidth: number;
+  startTimeWidth: number;
   minColumnWidth: number;
   minLaneWidth: number;
+  horseLabelWidth: number;
+  horseRowHeight: number;
+  minTagWidth: number;
 }
 
-/** Returns the grid's sizes in points. They grow with the user's text size. */
+/** Returns the Board's sizes in points. They grow with the user's text size. */
 export function useBoardMetrics(): BoardMetrics {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), MAX_BOARD_FONT_SCALE);
   return {
-    minuteHeight: (SIZES.touchTarget / CELL_MINUTES) * scale,
+    isTablet: width >= MIN_TABLET_WIDTH,
+    cardWidth: width - 2 * LIGHT_THEME.spacing.l,
+    minuteSize: scale,
     lineHeight: 16 * scale,
     hourLabelWidth: 46 * scale,
+    startTimeWidth: 56 * scale,
     minColumnWidth: 102 * scale,
-    minLaneWidth: 96 * scale,
+    minLaneWidth: 76 * scale,
+    horseLabelWidth: 100 * scale,
+    horseRowHeight: SIZES.touchTarget * scale,
+    minTagWidth: 96 * scale,
   };
 }

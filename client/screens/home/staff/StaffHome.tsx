@@ -1,26 +1,75 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { Box } from "@/components/base/Box";
-import { SegmentedControl } from "@/components/buttons/SegmentedControl";
-import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
-import { StaffBoard } from "@/screens/home/board/StaffBoard";
-import { StaffOverview } from "@/screens/home/staff/StaffOverview";
+import { Section } from "@/components/lists/Section";
+import { useBarnTime } from "@/hooks/useClock";
+import { useOpenTab } from "@/hooks/useOpenRoute";
+import { useCanWrite } from "@/hooks/usePermissions";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { hasEnded, listAgendaItems } from "@/lib/bookings/agenda";
+import { sortByKey } from "@/lib/core/collections";
+import { WHOLE_DAY } from "@/lib/core/intervals";
+import { canManageBarn } from "@/lib/permissions";
+import { AgendaList } from "@/screens/home/AgendaList";
+import { HomeBanners } from "@/screens/home/HomeBanners";
+import { HomePrompt } from "@/screens/home/HomePrompt";
+import { HomeShortcuts } from "@/screens/home/HomeShortcuts";
+import { NoBookings } from "@/screens/home/NoBookings";
+import { BoardCard } from "@/screens/home/staff/BoardCard";
+import { NextItemCard } from "@/screens/home/staff/NextItemCard";
+import { getSetupProgress } from "@/screens/home/staff/setup-progress";
+import { SetupChecklist } from "@/screens/home/staff/SetupChecklist";
+import { StaffTasks } from "@/screens/home/staff/StaffTasks";
+import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
 
-type HomeView = "overview" | "board";
-
-const VIEW_OPTIONS: { value: HomeView; label: string }[] = [
-  { value: "overview", label: "Overview" },
-  { value: "board", label: "Board" },
-];
+const SETUP_PROMPT_ID = "setupChecklist";
 
 export function StaffHome(): ReactNode {
-  const [view, setView] = useState<HomeView>("overview");
+  const openTab = useOpenTab();
+  const records = useRecords();
+  const profile = useProfile();
+  const now = useBarnTime();
+  const hasWriteAccess = useCanWrite();
+  const { isDismissed, dismissPrompt } = usePromptDismissal();
+
+  const items = listAgendaItems(records, profile, now.date);
+  // Training days sort last, or they would hide the next lesson for the whole day.
+  const upcomingItems = sortByKey(
+    items.filter((item) => !hasEnded(item, now)),
+    ({ date, start }) => `${date} ${start ?? WHOLE_DAY.end}`,
+  );
+  const timedItems = upcomingItems.filter(({ start }) => start !== null);
+  const [nextItem] = timedItems;
+  const listedItems = upcomingItems.filter((item) => item !== nextItem);
+  const isSettingUp =
+    canManageBarn(profile) &&
+    hasWriteAccess &&
+    !isDismissed(SETUP_PROMPT_ID) &&
+    !getSetupProgress(records).hasBooking;
+
   return (
-    <>
-      <Box {...CENTERED_COLUMN} paddingHorizontal="l" paddingTop="m" paddingBottom="xs">
-        <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
-      </Box>
-      {view === "board" ? <StaffBoard /> : <StaffOverview onOpenBoard={() => setView("board")} />}
-    </>
+    <AgendaList
+      items={listedItems}
+      lead="time"
+      today={now.date}
+      todayFooter={
+        <>
+          <HomeShortcuts />
+          <HomePrompt />
+        </>
+      }
+    >
+      <HomeBanners />
+      {nextItem && <NextItemCard item={nextItem} />}
+      <BoardCard remainingItems={timedItems.filter(({ date }) => date === now.date)} />
+      {hasWriteAccess && <StaffTasks />}
+      {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
+      {items.length === 0 && !isSettingUp && (
+        <NoBookings
+          message="Lessons, classes and training days appear here as they’re booked."
+          onBook={() => openTab({ screen: "Lesson" })}
+        />
+      )}
+      {listedItems[0]?.date === now.date && <Section title="Today" />}
+    </AgendaList>
   );
 }

@@ -1,9 +1,10 @@
-import type { Schedule } from "@/lib/booking-rules/schedule";
+import { partition } from "es-toolkit/array";
+
 import { sortByName } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
-import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isLessonHorse, isMember, listHorses } from "@/lib/core/selectors";
 import { canManageBarn, canManageSchedule, isClient, isTrainer } from "@/lib/permissions";
+import type { BoardDay } from "@/screens/home/board/model/day";
 import type { BoardEntry } from "@/screens/home/board/model/entries";
 import {
   listClosedTime,
@@ -25,15 +26,6 @@ export interface BoardColumn {
   unavailableRanges: UnavailableRange[];
   /** What a tap on free time starts a booking with; null if the viewer cannot book here. */
   prefill: BookingPrefill | null;
-}
-
-export interface BoardDay {
-  date: string;
-  today: string;
-  entries: BoardEntry[];
-  records: BarnRecords;
-  schedule: Schedule;
-  viewer: Profile;
 }
 
 const GROUPINGS = {
@@ -74,11 +66,11 @@ export function listBoardColumns(day: BoardDay, grouping: BoardGrouping): BoardC
 }
 
 /** A trainer's phone has no busy records of past dates, so only their own column is complete. */
-function listHiddenTime(
-  { date, today, viewer }: BoardDay,
+export function listHiddenTime(
+  { date, now, viewer }: BoardDay,
   { id }: BoardColumn,
 ): UnavailableRange[] {
-  const isComplete = date >= today || canManageBarn(viewer) || id === viewer.id;
+  const isComplete = date >= now.date || canManageBarn(viewer) || id === viewer.id;
   return isComplete ? [] : [{ ...WHOLE_DAY, label: "Past not shown" }];
 }
 
@@ -95,7 +87,7 @@ function listTrainerColumns({ date, entries, records, schedule, viewer }: BoardD
       title: trainer.displayName,
       entries: entries.filter(({ trainerProfileId }) => trainerProfileId === trainer.id),
       unavailableRanges: listTrainerUnavailability(schedule, trainer, date),
-      prefill: canBook ? { trainerProfileId: trainer.id } : null,
+      prefill: canBook ? { date, trainerProfileId: trainer.id } : null,
     };
     return isMember(trainer) || column.entries.length > 0 ? [column] : [];
   });
@@ -109,20 +101,21 @@ function listVenueColumns({ date, entries, schedule, viewer }: BoardDay): BoardC
       title: venue.name,
       entries: entries.filter(({ venueId }) => venueId === venue.id),
       unavailableRanges: listVenueUnavailability(schedule, venue.id, date),
-      prefill: isClient(viewer) ? null : { venueId: venue.id },
+      prefill: isClient(viewer) ? null : { date, venueId: venue.id },
     }));
 }
 
-/** Lists every lesson horse, and a member's horse on the dates when it is booked. */
+/** Lists every lesson horse, and then the members' horses that are booked on the date. */
 function listHorseColumns({ date, entries, records, schedule }: BoardDay): BoardColumn[] {
-  return listHorses(records).flatMap((horse) => {
-    const column = {
-      id: horse.id,
-      title: horse.name,
-      entries: entries.filter(({ horseId }) => horseId === horse.id),
-      unavailableRanges: listHorseUnavailability(schedule, horse.id, date),
-      prefill: { horseId: horse.id },
-    };
-    return isLessonHorse(records, horse) || column.entries.length > 0 ? [column] : [];
-  });
+  const bookedIds = new Set(entries.map(({ horseId }) => horseId));
+  const [lessonHorses, memberHorses] = partition(listHorses(records), (horse) =>
+    isLessonHorse(records, horse),
+  );
+  return [...lessonHorses, ...memberHorses.filter(({ id }) => bookedIds.has(id))].map((horse) => ({
+    id: horse.id,
+    title: horse.name,
+    entries: entries.filter(({ horseId }) => horseId === horse.id),
+    unavailableRanges: listHorseUnavailability(schedule, horse.id, date),
+    prefill: { date, horseId: horse.id },
+  }));
 }

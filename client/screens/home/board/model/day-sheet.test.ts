@@ -13,11 +13,11 @@ import {
 import { TUESDAY } from "@/testing/dates";
 
 function renderSheet(records: BarnRecords, overrides: Partial<DaySheet> = {}) {
-  const columns = buildBoardColumns(records, "owner", "trainer");
+  const sections = buildBoardColumns(records, "owner", "trainer");
   return renderDaySheet({
     barnName: records.barn.name,
     date: TUESDAY,
-    columns,
+    sections,
     isBarnClosed: false,
     unsentIds: new Set(),
     ...overrides,

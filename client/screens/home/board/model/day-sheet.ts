@@ -1,16 +1,17 @@
-// The printed form of the Board: a table with a section for each of its columns.
+// The printed form of the Board's day: a table for each of its sections.
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
-import type { BoardColumn } from "@/screens/home/board/model/columns";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
+import type { BoardSection } from "@/screens/home/board/model/rides";
 import { formatDate, formatInterval } from "@/services/locale";
 import { escapeHtml, renderPage, renderTable } from "@/services/printed-page";
 
 const COLUMN_HEADINGS = ["Time", "What", "Client", "Horse", "Trainer", "Where"];
+export const SHEET_FOOTER = "Plans can change. Tackboard has the latest.";
 
 export interface DaySheet {
   barnName: string;
   date: string;
-  columns: BoardColumn[];
+  sections: BoardSection[];
   isBarnClosed: boolean;
   unsentIds: ReadonlySet<string>;
 }
@@ -18,32 +19,32 @@ export interface DaySheet {
 export function renderDaySheet({
   barnName,
   date,
-  columns,
+  sections,
   isBarnClosed,
   unsentIds,
 }: DaySheet): string {
-  const sections = columns
+  const tables = sections
     .filter(({ entries }) => entries.length > 0)
-    .map((column) => renderSection(column, unsentIds));
+    .map((section) => renderSection(section, unsentIds));
   const title = `${formatDate(date, "longWeekday")}, ${formatDate(date, "monthDayYear")}`;
   const closureHtml = isBarnClosed ? '<h2 class="notice">The barn is closed this day.</h2>' : "";
   return renderPage({
     barnName,
     title,
-    bodyHtml: closureHtml + (sections.join("") || "<p>Nothing is booked for this day.</p>"),
-    footer: "Plans can change. Tackboard has the latest.",
+    bodyHtml: closureHtml + (tables.join("") || "<p>Nothing is booked for this day.</p>"),
+    footer: SHEET_FOOTER,
   });
 }
 
-function renderSection({ title, entries }: BoardColumn, unsentIds: ReadonlySet<string>): string {
+function renderSection({ title, entries }: BoardSection, unsentIds: ReadonlySet<string>): string {
   const bodiesHtml = entries.map((entry) => renderEntry(entry, listNotices(entry, unsentIds)));
   return renderTable(title, COLUMN_HEADINGS, bodiesHtml);
 }
 
-function listNotices(entry: BoardEntry, unsentIds: ReadonlySet<string>): string[] {
+export function listNotices(entry: BoardEntry, unsentIds: ReadonlySet<string>): string[] {
   if (unsentIds.has(entry.id)) return [...entry.problemDescriptions, UNSENT_STATUS.label];
   const unsentRiders =
-    entry.details?.riders.filter(({ bookingId }) => unsentIds.has(bookingId)) ?? [];
+    entry.details?.riders.filter(({ booking }) => unsentIds.has(booking.id)) ?? [];
   return [
     ...entry.problemDescriptions,
     ...unsentRiders.map(({ name }) => `${name}: ${UNSENT_STATUS.label}`),

@@ -16,8 +16,9 @@ import type { BookingRecord, GroupClassRecord } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
 
 export interface BoardRider {
-  bookingId: string;
+  booking: BookingRecord;
   name: string;
+  needsHorse: boolean;
   /** The horse's name, or a notice that the rider needs one. */
   horseLabel: string | null;
 }
@@ -68,6 +69,10 @@ export function listBoardEntries(
   ]);
 }
 
+export function isTimed({ kind }: BoardEntry): boolean {
+  return kind !== "training";
+}
+
 /** Returns the text of an entry's block, most important line first. */
 export function listEntryLines({ kind, riderCount, trainerName, details }: BoardEntry): string[] {
   if (!details) return ["Busy"];
@@ -112,10 +117,12 @@ function describeClass(
 }
 
 function describeRider(records: BarnRecords, booking: BookingRecord): BoardRider {
+  const isHorseMissing = needsHorse(records, booking);
   return {
-    bookingId: booking.id,
+    booking,
     name: getProfileName(records, booking.clientProfileId),
-    horseLabel: needsHorse(records, booking) ? "Needs a horse" : booking.horseName,
+    needsHorse: isHorseMissing,
+    horseLabel: isHorseMissing ? "Needs a horse" : booking.horseName,
   };
 }
 

@@ -7,7 +7,7 @@ import {
   getColumnWidth,
   getGridRange,
   layOutBlocks,
-  listFreeCells,
+  listBookableIntervals,
 } from "@/screens/home/board/model/layout";
 
 function parseInterval(text: string) {
@@ -104,11 +104,10 @@ test("clipIntervals keeps only the parts inside the range", () => {
   );
 });
 
-test("listFreeCells starts a cell where an entry ends", () => {
-  const cells = listFreeCells(parseInterval("09:00-11:00"), [parseInterval("09:30-10:15")]);
-
-  expect(cells).toEqual([
-    { start: "09:00", end: "09:30", freeMinutes: 30 },
-    { start: "10:15", end: "10:45", freeMinutes: 45 },
+test("listBookableIntervals omits a gap that is shorter than a cell", () => {
+  const intervals = listBookableIntervals(parseInterval("09:00-11:00"), [
+    parseInterval("09:15-10:15"),
   ]);
+
+  expect(intervals).toEqual([parseInterval("10:15-11:00")]);
 });

@@ -1,20 +1,15 @@
 // The geometry of the Board's time grid.
 import { sortByKey } from "@/lib/core/collections";
 import { convertMinutesToTime, convertTimeToMinutes, countMinutesBetween } from "@/lib/core/dates";
-import { hasOverlap, invertIntervals, splitInterval, WHOLE_DAY } from "@/lib/core/intervals";
+import { hasOverlap, invertIntervals, WHOLE_DAY } from "@/lib/core/intervals";
 import type { TimeRange } from "@/types/api.generated";
 
-/** The length of a free cell, and the least that an entry is drawn with: one touch target. */
+/** The length of a free cell, and the least that an entry is drawn with. */
 export const CELL_MINUTES = 30;
 
 /** The part of the next column that shows when the columns scroll sideways. */
 const PARTIAL_COLUMN_FRACTION = 0.3;
 const CLOSED_DAY_RANGE: TimeRange = { start: "08:00", end: "18:00" };
-
-interface FreeCell extends TimeRange {
-  /** From the cell's start to the next occupied time. */
-  freeMinutes: number;
-}
 
 export interface Block<Entry> extends TimeRange {
   entry: Entry;
@@ -54,13 +49,13 @@ export function clipIntervals<T extends TimeRange>(intervals: readonly T[], rang
     }));
 }
 
-/** Steps from the start of each free interval, so that a cell begins where a lesson ends. */
-export function listFreeCells(range: TimeRange, occupied: readonly TimeRange[]): FreeCell[] {
-  return clipIntervals(invertIntervals(occupied), range).flatMap((interval) =>
-    splitInterval(interval, CELL_MINUTES).map((cell) => ({
-      ...cell,
-      freeMinutes: countMinutesBetween(cell.start, interval.end),
-    })),
+/** Lists the parts of `range` that are free for at least `CELL_MINUTES`. */
+export function listBookableIntervals(
+  range: TimeRange,
+  occupied: readonly TimeRange[],
+): TimeRange[] {
+  return clipIntervals(invertIntervals(occupied), range).filter(
+    ({ start, end }) => countMinutesBetween(start, end) >= CELL_MINUTES,
   );
 }
 

@@ -13,7 +13,12 @@ import { formatCount } from "@/lib/core/text";
 import { BoardText } from "@/screens/home/board/BoardText";
 import type { BoardColumn } from "@/screens/home/board/model/columns";
 
-const HEADER_LAYOUT = { alignItems: "center", gap: "xs", paddingVertical: "s" } as const;
+const HEADER_LAYOUT = {
+  alignItems: "center",
+  overflow: "hidden",
+  gap: "xs",
+  paddingVertical: "s",
+} as const;
 
 /** A column's title, above its training days, which have no time and so no block on the grid. */
 export function ColumnHeader({ column }: { column: BoardColumn }): ReactNode {
@@ -22,8 +27,7 @@ export function ColumnHeader({ column }: { column: BoardColumn }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const trainingDays = column.entries.filter(({ kind }) => kind === "training");
   const canOpen = trainingDays.some(({ details }) => details !== null);
-  const isHorseColumn = trainingDays.some(({ horseId }) => horseId === column.id);
-  const trainingLabel = isHorseColumn ? "In training" : `${trainingDays.length} in training`;
+  const trainingLabel = `${trainingDays.length} in training`;
   const problemCount = trainingDays.flatMap((entry) => entry.problemDescriptions).length;
   const problemLabel = problemCount > 0 && formatCount(problemCount, "problem");
 

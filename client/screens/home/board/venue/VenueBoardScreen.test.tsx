@@ -23,6 +23,14 @@ test("shows a client when the arena is busy", async () => {
   expect(screen.getByLabelText("Busy, 2:00 – 3:00 PM, Main arena")).toBeVisible();
 });
 
+test("says in words when the arena is free", async () => {
+  await renderVenueBoard();
+
+  expect(
+    screen.getByText("Main arena: free until 10 AM, 11 AM – 2 PM and from 3 PM"),
+  ).toBeVisible();
+});
+
 test("does not say who or what keeps it busy", async () => {
   await renderVenueBoard();
 

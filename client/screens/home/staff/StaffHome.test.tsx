@@ -23,12 +23,22 @@ describe("today", () => {
     ],
   });
 
-  test("counts the lessons, training days and classes", async () => {
+  test("counts the lessons and classes that are left", async () => {
     await renderApp({ profileId: "owner", records });
 
-    expect(screen.getByLabelText("2 lessons today")).toBeVisible();
-    expect(screen.getByLabelText("1 in training today")).toBeVisible();
-    expect(screen.getByLabelText("1 class today")).toBeVisible();
+    expect(screen.getByText("1 lesson and 1 class left today")).toBeVisible();
+  });
+
+  test.each([
+    { time: "14:00", expectedText: /Next · 3:00\sPM.*Emma Ward on Clover/ },
+    { time: "15:10", expectedText: /Now · until 4:00\sPM.*Emma Ward on Clover/ },
+    { time: "21:00", expectedText: /Next · Tomorrow, 10:00\sAM.*Emma Ward on Biscuit/ },
+  ])("highlights what is next at $time", async ({ time, expectedText }) => {
+    jest.setSystemTime(Date.parse(`${MONDAY}T${time}:00-05:00`));
+
+    await renderApp({ profileId: "sarah", records });
+
+    expect(screen.getByRole("button", { name: /^(Next|Now) · / })).toHaveTextContent(expectedText);
   });
 
   test("shows a class as one card, without its seats", async () => {
@@ -64,7 +74,7 @@ describe("today", () => {
     await act(() => jest.advanceTimersByTimeAsync(60_000));
 
     expect(screen.getByText("Barn · Tue, Jan 12")).toBeVisible();
-    expect(screen.getByLabelText("1 lesson today")).toBeVisible();
+    expect(screen.getByText("1 lesson left today")).toBeVisible();
   });
 });
 

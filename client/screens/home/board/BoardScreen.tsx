@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/base/Box";
+import { SegmentedControl } from "@/components/buttons/SegmentedControl";
+import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
+import { StatusBanners } from "@/components/status/StatusBanners";
+import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { BoardActions } from "@/screens/home/board/BoardActions";
+import { BoardHeader } from "@/screens/home/board/BoardHeader";
+import { GridView } from "@/screens/home/board/grid/GridView";
+import { HorsesView } from "@/screens/home/board/horses/HorsesView";
+import { summarizeEntries } from "@/screens/home/board/model/rides";
+import { PrintSheet } from "@/screens/home/board/PrintSheet";
+import { RidesView } from "@/screens/home/board/rides/RidesView";
+import { SwipeArea } from "@/screens/home/board/SwipeArea";
+import { useBoardDate } from "@/screens/home/board/useBoardDate";
+import { useBoardDay } from "@/screens/home/board/useBoardDay";
+import { useBoardLayout } from "@/screens/home/board/useBoardLayout";
+import { WeekView } from "@/screens/home/board/week/WeekView";
+import type { BoardLayout } from "@/stores/device-store";
+
+const VIEW_OPTIONS: { value: BoardLayout["view"]; label: string }[] = [
+  { value: "rides", label: "Rides" },
+  { value: "grid", label: "Grid" },
+  { value: "horses", label: "Horses" },
+  { value: "week", label: "Week" },
+];
+
+export function BoardScreen(): ReactNode {
+  const selection = useBoardDate();
+  const day = useBoardDay(selection.date);
+  const [layout, changeLayout] = useBoardLayout();
+  const [isPrinting, setIsPrinting] = useState(false);
+  const { date } = day;
+  const isWeek = layout.view === "week";
+
+  function openDay(pressedDate: string): void {
+    selection.selectDate(pressedDate);
+    changeLayout({ view: "rides" });
+  }
+
+  // The keys reset each day's scroll position.
+  function renderView(): ReactNode {
+    switch (layout.view) {
+      case "rides":
+        return <RidesView key={date} day={day} />;
+      case "grid":
+        return (
+          <GridView
+            day={day}
+            grouping={layout.grouping}
+            onChangeGrouping={(grouping) => changeLayout({ grouping })}
+          />
+        );
+      case "horses":
+        return <HorsesView key={date} day={day} />;
+      case "week":
+        return <WeekView date={date} bounds={selection.bounds} onOpenDay={openDay} />;
+    }
+  }
+
+  return (
+    <Box flex={1} backgroundColor="page">
+      <BoardHeader
+        selection={selection}
+        subtitle={summarizeEntries(day.entries)}
+        action={{
+          icon: "print-outline",
+          label: `Print or share this ${isWeek ? "week" : "day"}`,
+          onPress: () => setIsPrinting(true),
+        }}
+      />
+      <Box {...CENTERED_COLUMN} paddingHorizontal="l" paddingTop="m" paddingBottom="xs" gap="s">
+        <Box flexDirection="row" alignItems="center" gap="s">
+          <Box flex={1}>
+            <SegmentedControl
+              options={VIEW_OPTIONS}
+              value={layout.view}
+              onChange={(view) => changeLayout({ view })}
+            />
+          </Box>
+          <BoardActions date={date} />
+        </Box>
+        <StatusBanners />
+        <TimeZoneNote />
+      </Box>
+      <SwipeArea flex={1} onSwipe={(step) => selection.shiftDays(isWeek ? 7 * step : step)}>
+        {renderView()}
+      </SwipeArea>
+      {isPrinting && <PrintSheet day={day} layout={layout} onClose={() => setIsPrinting(false)} />}
+    </Box>
+  );
+}

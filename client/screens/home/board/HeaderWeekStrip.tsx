@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
+import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import { getWeekStart, includesDate, listDates } from "@/lib/core/dates";
+import { BoardPressable } from "@/screens/home/board/BoardPressable";
+import { SwipeArea } from "@/screens/home/board/SwipeArea";
+import type { DateSelection } from "@/screens/home/board/useBoardDate";
+import { FIRST_WEEKDAY, formatDate } from "@/services/locale";
+
+/** The week of the selected date, on the brand gradient. A swipe changes the week. */
+export function HeaderWeekStrip({ selection }: { selection: DateSelection }): ReactNode {
+  const { date, today, bounds, selectDate, shiftDays } = selection;
+  const isNarrow = useIsWindowNarrow();
+  return (
+    <SwipeArea onSwipe={(step) => shiftDays(7 * step)}>
+      <Box
+        {...CENTERED_COLUMN}
+        role="radiogroup"
+        flexDirection="row"
+        paddingHorizontal={isNarrow ? "xs" : "m"}
+        paddingBottom="s"
+      >
+        {listDates(getWeekStart(date, FIRST_WEEKDAY), 7).map((cellDate) => (
+          <DateCell
+            key={cellDate}
+            date={cellDate}
+            isSelected={cellDate === date}
+            isToday={cellDate === today}
+            isEnabled={includesDate(bounds, cellDate)}
+            onSelect={selectDate}
+          />
+        ))}
+      </Box>
+    </SwipeArea>
+  );
+}
+
+interface DateCellProps {
+  date: string;
+  isSelected: boolean;
+  isToday: boolean;
+  isEnabled: boolean;
+  onSelect: (date: string) => void;
+}
+
+function DateCell({ date, isSelected, isToday, isEnabled, onSelect }: DateCellProps): ReactNode {
+  const textProps = {
+    color: isSelected ? "brand" : "onBrand",
+    opacity: isEnabled ? 1 : 0.4,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+  } as const;
+  return (
+    <BoardPressable
+      role="radio"
+      aria-label={formatDate(date, "long")}
+      aria-checked={isSelected}
+      disabled={!isEnabled}
+      onPress={() => onSelect(date)}
+      flex={1}
+      alignItems="center"
+      paddingVertical="xs"
+      borderRadius="cell"
+      backgroundColor={isSelected ? "onBrand" : "transparent"}
+    >
+      <Text {...textProps} variant="caption">
+        {isToday ? "Today" : formatDate(date, "weekday")}
+      </Text>
+      <Text {...textProps} variant="section">
+        {formatDate(date, "day")}
+      </Text>
+    </BoardPressable>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/base/Box";
+import { FONTS } from "@/constants/theme";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
+import { splitInterval } from "@/lib/core/intervals";
+import { BoardPressable } from "@/screens/home/board/BoardPressable";
+import { BoardText } from "@/screens/home/board/BoardText";
+import { EntryBlock } from "@/screens/home/board/EntryBlock";
+import { FreeTime } from "@/screens/home/board/FreeTime";
+import type { HorseRow } from "@/screens/home/board/model/horse-rows";
+import type { Timeline } from "@/screens/home/board/model/timeline";
+
+/** A notice repeats, so that one is in view at any scroll offset. */
+const MINUTES_PER_NOTICE = 180;
+
+interface HorseRowProps {
+  row: HorseRow;
+  /** The height of one lane. */
+  height: number;
+}
+
+export function HorseLabel({ row, height }: HorseRowProps): ReactNode {
+  const openRoute = useOpenRoute();
+  return (
+    <BoardPressable
+      height={height * row.laneCount}
+      justifyContent="center"
+      paddingLeft="m"
+      paddingRight="xs"
+      borderTopWidth={1}
+      borderColor="border"
+      onPress={() => openRoute(row.route)}
+    >
+      <BoardText variant="label" fontFamily={FONTS.extraBold} color="text">
+        {row.title}
+      </BoardText>
+      <BoardText fontFamily={FONTS.medium}>{row.summary}</BoardText>
+    </BoardPressable>
+  );
+}
+
+export function HorseTrack({
+  row,
+  height,
+  timeline,
+}: HorseRowProps & { timeline: Timeline }): ReactNode {
+  const { title, blocks, notice } = row;
+  return (
+    <Box height={height * row.laneCount} borderTopWidth={1} borderColor="border">
+      {notice !== undefined && (
+        <Box
+          accessible
+          aria-label={`${title}, ${notice}`}
+          flex={1}
+          flexDirection="row"
+          alignItems="center"
+          margin="xs"
+          borderRadius="card"
+          backgroundColor="neutralTint"
+        >
+          {splitInterval(timeline.range, MINUTES_PER_NOTICE).map(({ start }) => (
+            <BoardText key={start} flex={1} paddingLeft="s">
+              {notice}
+            </BoardText>
+          ))}
+        </Box>
+      )}
+      <FreeTime column={row} blocks={blocks} timeline={timeline} />
+      {blocks.map((block) => (
+        <EntryBlock key={block.entry.id} block={block} columnTitle={title} timeline={timeline} />
+      ))}
+    </Box>
+  );
+}

@@ -1,0 +1,54 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderBoard } from "@/testing/board-screen";
+import { buildBusyBooking } from "@/testing/booking-builders";
+import { buildBooking, buildHorse, buildMetadata, buildProfile } from "@/testing/builders";
+import { MONDAY, WEDNESDAY } from "@/testing/dates";
+import { pressButton } from "@/testing/form-actions";
+
+const horses = [
+  buildHorse({ id: "dot", name: "Dot", ownerProfileId: "owner", maxLessonsPerDay: 3 }),
+];
+
+test("counts a colleague's ride in a horse's day", async () => {
+  const busyTime = { date: MONDAY, start: "14:00", end: "15:00" };
+  const records = {
+    horses,
+    profiles: [buildProfile({ id: "tom", role: "trainer" })],
+    bookings: [buildBooking({ date: MONDAY, horseId: "dot", horseName: "Dot" })],
+    busyBookings: [buildBusyBooking({ ...busyTime, trainerProfileId: "tom", horseId: "dot" })],
+  };
+
+  await renderBoard("sarah", records, "Horses");
+
+  expect(screen.getByText("2 of 3 rides")).toBeVisible();
+  expect(screen.getByLabelText("Busy, 2:00 – 3:00 PM, Dot")).toBeVisible();
+});
+
+test("says how long a horse rests", async () => {
+  const restPeriod = {
+    ...buildMetadata(),
+    horseId: "dot",
+    startDate: MONDAY,
+    endDate: WEDNESDAY,
+    reason: "",
+  };
+
+  await renderBoard("owner", { horses, horseRestPeriods: [restPeriod] }, "Horses");
+
+  expect(screen.getByLabelText("Dot, Resting through Jan 13")).toBeVisible();
+});
+
+test("starts a lesson on the horse whose free time is pressed", async () => {
+  await renderBoard("owner", { horses }, "Horses");
+
+  await pressButton(/^Book Dot, 9:00/);
+
+  expect(screen.getByRole("button", { name: /^Horse/ })).toHaveTextContent(/Dot/);
+});
+
+test("says what to add when there are no horses", async () => {
+  await renderBoard("owner", {}, "Horses");
+
+  expect(screen.getByRole("button", { name: "Add a lesson horse" })).toBeVisible();
+});

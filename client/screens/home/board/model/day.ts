@@ -1,0 +1,29 @@
+import { getBookingWindow } from "@/lib/booking-rules/rules";
+import { listBarnIntervals } from "@/lib/booking-rules/schedule";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import type { ScheduleProblem } from "@/lib/bookings/problems";
+import { type BoardEntry, listBoardEntries } from "@/screens/home/board/model/entries";
+
+/** One date as the viewer may see it. Every view and printed sheet is derived from this. */
+export interface BoardDay extends BookingContext {
+  date: string;
+  entries: BoardEntry[];
+  isClosed: boolean;
+  /** True before the booking window, where only History has the bookings. */
+  isArchived: boolean;
+}
+
+export function buildBoardDay(
+  context: BookingContext,
+  date: string,
+  problems: ScheduleProblem[],
+): BoardDay {
+  const isArchived = date < getBookingWindow(context).startDate;
+  return {
+    ...context,
+    date,
+    entries: isArchived ? [] : listBoardEntries(context.records, context.viewer, date, problems),
+    isClosed: listBarnIntervals(context.schedule, date).length === 0,
+    isArchived,
+  };
+}

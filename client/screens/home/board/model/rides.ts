@@ -1,0 +1,42 @@
+import { occupiesTrainerAndVenue } from "@/lib/booking-rules/rules";
+import { hasEnded } from "@/lib/bookings/agenda";
+import { formatNonZeroCounts } from "@/lib/core/text";
+import type { BoardDay } from "@/screens/home/board/model/day";
+import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
+
+export interface BoardSection {
+  title: string;
+  entries: BoardEntry[];
+}
+
+/** Omits a colleague's training days, which keep nobody else from booking a time. */
+export function listTrainingDays(entries: BoardEntry[]): BoardEntry[] {
+  return entries.filter(({ kind, details }) => kind === "training" && details);
+}
+
+export function listRideSections(entries: BoardEntry[]): BoardSection[] {
+  return [
+    { title: "Rides", entries: entries.filter(occupiesTrainerAndVenue) },
+    { title: "In training", entries: listTrainingDays(entries) },
+  ];
+}
+
+function listRiders(entries: BoardEntry[]): BoardRider[] {
+  return entries.filter(occupiesTrainerAndVenue).flatMap(({ details }) => details?.riders ?? []);
+}
+
+export function countRidersWithoutHorse({ entries, now }: BoardDay): number {
+  return listRiders(entries).filter((rider) => rider.needsHorse && !hasEnded(rider.booking, now))
+    .length;
+}
+
+/** Gives "14 rides · 6 in training", without what the viewer sees only as busy. */
+export function summarizeEntries(entries: BoardEntry[]): string {
+  const emptyClassCount = entries.filter(({ details }) => details?.riders.length === 0).length;
+  const summary = formatNonZeroCounts(
+    [listRiders(entries).length, "ride"],
+    [listTrainingDays(entries).length, "in training", "in training"],
+    [emptyClassCount, "empty class", "empty classes"],
+  );
+  return summary || (entries.length > 0 ? "Nothing booked with you" : "Nothing booked");
+}

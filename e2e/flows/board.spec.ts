@@ -1,0 +1,72 @@
+import { expect } from "@playwright/test";
+
+import { openBoard } from "../support/board";
+import { createHorse, pickLessonDate } from "../support/booking";
+import { getNextWeekday } from "../support/dates";
+import { test } from "../support/fixtures";
+import { createLesson } from "../support/lessons";
+import type { Phone } from "../support/phone";
+
+async function swipeLeft({ page }: Phone, y: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchStart",
+    touchPoints: [{ x: 260, y }],
+  });
+  for (const x of [230, 190, 150, 110]) {
+    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [{ x, y }] });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+test("a swipe on the Board shows the next day", async ({ server, openPhone }) => {
+  const { owner } = await server.createStaffedBarn();
+  const phone = await openPhone(owner);
+  await openBoard(phone);
+  await pickLessonDate(phone, getNextWeekday(2));
+
+  await swipeLeft(phone, 400);
+
+  await expect(phone.page.getByRole("radio", { name: /^Wednesday/ })).toBeChecked();
+});
+
+test("the Grid opens at the day's bookings with seven hours in view", async ({
+  server,
+  openPhone,
+}) => {
+  const barn = await server.createStaffedBarn();
+  const date = getNextWeekday(2);
+  await createLesson(server, barn, { date, start: "10:00", end: "11:00" });
+  await createLesson(server, barn, { date, start: "16:00", end: "17:00" });
+  const phone = await openPhone(barn.owner);
+
+  await openBoard(phone, "Grid");
+  await pickLessonDate(phone, date);
+
+  await expect(phone.getButton(/^Emma.*10:00 – 11:00/)).toBeInViewport({ ratio: 1 });
+  await expect(phone.getButton(/^Emma.*4:00 – 5:00/)).toBeInViewport({ ratio: 1 });
+});
+
+test("the Horses view shows twelve horses", async ({ server, openPhone }) => {
+  const { owner } = await server.createStaffedBarn();
+  for (const letter of "ABCDEFGHIJKL") await createHorse(server, owner, `Pony ${letter}`);
+  const phone = await openPhone(owner);
+
+  await openBoard(phone, "Horses");
+
+  await expect(phone.getButton(/^Pony L/)).toBeInViewport({ ratio: 1 });
+});
+
+test("a tablet shows eight trainers without scrolling sideways", async ({ server, openPhone }) => {
+  const owner = await server.createBarn();
+  for (const letter of "ABCDEFGH") {
+    const { profileId } = await server.joinBarn(owner, "trainer", `Trainer ${letter}`);
+    await server.sendAs(owner, "POST", `/memberships/${profileId}/approve`);
+  }
+  const phone = await openPhone(owner);
+  await phone.page.setViewportSize({ width: 768, height: 1024 });
+
+  await openBoard(phone, "Grid");
+
+  await expect(phone.getText("Trainer H")).toBeInViewport({ ratio: 1 });
+});
