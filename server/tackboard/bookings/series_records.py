@@ -13,7 +13,7 @@ from tackboard.bookings.series_pattern import advance_pattern
 from tackboard.core.errors import ApiError
 from tackboard.models import Booking, GroupClass, Series, Venue
 from tackboard.permissions import can_see_booking, is_staff_for_booking
-from tackboard.transactions.rows import find_row, get_row, list_rows, resync_rows
+from tackboard.transactions.rows import get_row, list_rows, resync_rows
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 SLOT_COLUMNS = ("trainer_profile_id", "category_id", "venue_id", "off_site_text", "start", "end")
@@ -38,6 +38,13 @@ def set_original_date(new_row: ScheduledRow) -> None:
     new_row.original_date = get_pattern_date(new_row) if new_row.series_id else None
 
 
+def load_series_by_id(write: BarnWrite, rows: Sequence[ScheduledRow]) -> dict[UUID | None, Series]:
+    series_ids = {row.series_id for row in rows if row.series_id}
+    if not series_ids:
+        return {}
+    return {series.id: series for series in list_rows(write, Series, Series.id.in_(series_ids))}
+
+
 def store_series(
     write: ProfileWrite, new_rows: Sequence[ScheduledRow], requests: Sequence[SeriesFields]
 ) -> None:
@@ -48,15 +55,21 @@ def store_series(
         if row.series_id is not None:
             rows_by_series_id[row.series_id].append(row)
 
+    stored_series = load_series_by_id(write, new_rows)
+    new_series = []
     for series_id, rows in rows_by_series_id.items():
-        series = find_row(write, Series, series_id) or create_series(write, series_id, rows)
+        series = stored_series.get(series_id)
+        if series is None:
+            series = build_series(write, series_id, rows)
+            new_series.append(series)
         require_occurrences_of_series(write, series, rows)
         # Refused rows change nothing, so that a series which was never booked does not continue.
         if any(row.state == "booked" for row in rows):
             extend_series(write, series, rows, is_open_ended=series_id in open_ended_ids)
+    write.add_rows(*new_series)
 
 
-def create_series(write: ProfileWrite, series_id: UUID, rows: Sequence[ScheduledRow]) -> Series:
+def build_series(write: ProfileWrite, series_id: UUID, rows: Sequence[ScheduledRow]) -> Series:
     """Take the template from the first of `rows`, and the pattern from the dates of all."""
     first_row = rows[0]
     kind = build_entry(first_row).kind
@@ -78,7 +91,6 @@ def create_series(write: ProfileWrite, series_id: UUID, rows: Sequence[Scheduled
         class_series = get_row(write, Series, series.class_series_id)
         series.trainer_profile_id = class_series.trainer_profile_id
     advance_pattern(series, dates, dates[-1])
-    write.add_rows(series)
     return series
 
 

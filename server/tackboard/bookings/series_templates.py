@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from tackboard.bookings.series_pattern import list_pattern_dates
+from tackboard.bookings.series_records import load_series_by_id
 from tackboard.models import Booking, GroupClass, Horse, Series
 from tackboard.permissions import can_see_horse
 from tackboard.transactions.rows import find_row, get_row
@@ -14,11 +15,10 @@ def apply_stored_templates(write: ProfileWrite, bookings: Sequence[Booking]) -> 
 
     Return the bookings that inherit such a horse, whose rules the client's phone cannot check.
     """
-    series_ids = {booking.series_id for booking in bookings if booking.series_id}
-    series_by_id = {series_id: find_row(write, Series, series_id) for series_id in series_ids}
+    series_by_id = load_series_by_id(write, bookings)
     inheriting_bookings = []
     for booking in bookings:
-        if not (booking.series_id and (series := series_by_id[booking.series_id])):
+        if not (series := series_by_id.get(booking.series_id)):
             continue
         if booking.note == series.note:
             booking.note_author_id = series.note_author_id
