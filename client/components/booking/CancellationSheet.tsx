@@ -96,7 +96,7 @@ export function CancellationSheet({
         {formatStart(occurrence)}
         {laterDates.length > 0 && `, then ${formatDateList(laterDates)}`}.
         {scope === "following" && " It stops repeating."}
-        {!isBooking && " Every rider loses their spot and is told."} This can’t be undone.
+        {!isBooking && " Every rider loses their spot."} This can’t be undone.
       </Text>
       {isBooking && isLateToCancel(occurrence, context) && (
         <Banner

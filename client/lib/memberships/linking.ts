@@ -51,8 +51,8 @@ export function describeLinkProfile(records: BarnRecords, profile: Profile): str
   const trainer = findAssignedTrainer(records, profile.id);
   return joinDetails(
     hasAccount(profile) ? "Uses the app" : "No app",
-    trainer && `With ${trainer.displayName}`,
     preventLineBreaks(getContactValues(records, profile.id).phone),
+    trainer && `With ${trainer.displayName}`,
     formatList(listMemberHorses(records, profile.id).map(({ name }) => name)),
   );
 }

@@ -7,7 +7,7 @@ export type ContactValues = Pick<
   "phone" | "emergencyContacts" | "safetyNote"
 >;
 
-export const EMPTY_CONTACT_VALUES: ContactValues = {
+const EMPTY_CONTACT_VALUES: ContactValues = {
   phone: "",
   emergencyContacts: [],
   safetyNote: "",

@@ -44,7 +44,7 @@ export function LinkSuggestionCard({
         subtitle={
           isAmbiguous
             ? "Several riders have this name"
-            : `You added ${oldProfile.displayName} earlier: ${describeLinkProfile(records, oldProfile)}`
+            : `Same name as a rider you added:\n${describeLinkProfile(records, oldProfile)}`
         }
         leading={<IconTile icon="link-outline" tone="class" />}
         onPress={openLinkScreen}

@@ -42,6 +42,11 @@ export const RIDER_TOPIC: HelpTopic = {
         "If your barn gives you a package or monthly tuition, Home shows what is left and any make-ups. Tap it for a statement that explains each booking, or tap “Book a make-up”.",
     },
     {
+      question: "Who does the barn call after a fall?",
+      answer:
+        "Open Contact details in the menu, and add your number, emergency contacts and a safety note. Only you, the barn and its trainers see them.",
+    },
+    {
       question: "Can my family share one phone?",
       answer:
         "Yes. Choose Sign up in the menu for each rider, at any barn. Tap the name at the top of Home to switch, or to see everyone’s schedule together.",
@@ -91,6 +96,11 @@ export const TRAINER_TOPIC: HelpTopic = {
         "You decide, under Horse limits in the menu. Set your usual number, and a different one for any date. Zero closes that day to training.",
     },
     {
+      question: "How do I call a rider or their parent?",
+      answer:
+        "Open the lesson, or tap the rider in a class or in Network. Their safety note and numbers are there, with Call and Text, even without internet.",
+    },
+    {
       question: "Can I book for a client?",
       answer:
         "Yes, for any client of the barn, from the Lesson and Training tabs. You can choose any free start and length, repeat it every week or two, and enter a lesson up to 30 days back. A repeat with no end date stays booked 16 weeks ahead, and you’re told if a date has to be skipped. To change or stop it, open one date and choose “This and following”.",
@@ -108,7 +118,7 @@ export const TRAINER_TOPIC: HelpTopic = {
     {
       question: "What about bad weather or illness?",
       answer:
-        "Choose “Cancel for weather or illness” in the menu. Pick the dates, check who is affected and give one reason. Each person gets one message.",
+        "Choose “Cancel for weather or illness” in the menu. Pick the dates, check who is affected and give one reason. Riders with the app get one message, and you get a list of those to call or text because no email reaches them.",
     },
     {
       question: "How do I bill my clients?",
@@ -145,9 +155,14 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
         "In Settings, tap “Share this profile”. An assistant then runs the barn with their own email, but can’t delete it. To pass the barn to a new owner, share it with them, tap their email and choose “Hand over the barn”.",
     },
     {
-      question: "What about a rider with no phone?",
+      question: "How do I add all my riders at once?",
       answer:
-        "Tap “Add a rider” in Network. You and your trainers book for them, and they need no subscription. If they get the app later, open their new profile and tap “Link an earlier profile”. Their horses and bookings move over.",
+        "Copy them from a spreadsheet or a note, tap “Add a rider” in Network, then “Paste a list”. Names, phone numbers and trainers are picked out, and you check a preview first.",
+    },
+    {
+      question: "What about a rider without the app?",
+      answer:
+        "Tap “Add a rider” in Network. You and your trainers book for them, and they need no subscription. If they join later under the same name, Home offers to link them; otherwise open either profile and tap “Link their other profile”. Their horses, bookings and contact details move over.",
     },
     {
       question: "How do lesson horses work?",
