@@ -9,7 +9,16 @@ from typing import Protocol, TypeVarTuple
 from uuid import UUID
 
 from tackboard.core.errors import ApiError, RefusalReason
-from tackboard.models import Barn, Booking, GroupClass, Horse, Profile, Series, WaitlistEntry
+from tackboard.models import (
+    Barn,
+    BarnEvent,
+    Booking,
+    GroupClass,
+    Horse,
+    Profile,
+    Series,
+    WaitlistEntry,
+)
 from tackboard.models.profiles import ProfileState
 
 ArgumentsT = TypeVarTuple("ArgumentsT")
@@ -112,6 +121,14 @@ def can_see_horse(actor: Profile, horse: Horse) -> bool:
 def can_edit_horse(actor: Profile, barn: Barn, owner_profile_id: UUID) -> bool:
     is_lesson_horse = owner_profile_id == barn.owner_profile_id
     return is_staff(actor) if is_lesson_horse else can_manage_profile(actor, owner_profile_id)
+
+
+def can_see_event(actor: Profile, event: BarnEvent) -> bool:
+    return is_staff(actor) or event.audience == "everyone"
+
+
+def can_manage_sign_up(actor: Profile, profile_id: UUID) -> bool:
+    return is_staff(actor) or actor.id == profile_id
 
 
 # The permissions that a member can lose while their change is queued.

@@ -64,11 +64,12 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
         "saveHoursException",
         "saveTrainerHours",
         "keepScheduleProblems",
+        "reassignBookings",
         "setAttendance",
         "updateGroupClasses",
         "waiveBooking",
     ],
-    ("owner", "trainer", "other_trainer"): ["assignRiderLevel"],
+    ("owner", "trainer", "other_trainer"): ["deleteBarnEvent", "saveBarnEvent", "assignRiderLevel"],
     ("owner", "client"): [
         "deleteHorse",
         "deleteHorseRestPeriod",
@@ -90,6 +91,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
         "updateSeries",
         "POST /bookings",
     ],
+    ("owner", "trainer", "other_trainer", "client"): ["saveEventSignUp"],
     MEMBERS: ["POST /sync"],
 }
 # Neither role nor state affects these. No holder's account has an email.

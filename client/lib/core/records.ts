@@ -61,6 +61,8 @@ export function buildEmptyRecords(barn: Barn): BarnRecords {
     waitlistEntries: [],
     packages: [],
     tuitions: [],
+    barnEvents: [],
+    eventSignUps: [],
     notifications: [],
   };
 }
@@ -108,6 +110,8 @@ export function mergePulledChanges(records: BarnRecords, changes: PullResponse):
     waitlistEntries: mergeList(base.waitlistEntries, changes.waitlistEntries),
     packages: mergeList(base.packages, changes.packages),
     tuitions: mergeList(base.tuitions, changes.tuitions),
+    barnEvents: mergeList(base.barnEvents, changes.barnEvents),
+    eventSignUps: mergeList(base.eventSignUps, changes.eventSignUps),
     notifications: mergeList(base.notifications, changes.notifications),
   };
 }

@@ -8,6 +8,7 @@ import {
   saveVenue,
   saveVenueBlock,
 } from "@/lib/sync/availability-changes";
+import { deleteBarnEvent, saveBarnEvent, saveEventSignUp } from "@/lib/sync/event-changes";
 import { deleteHorse, saveHorse, saveHorseRestPeriod } from "@/lib/sync/horse-changes";
 import { assignRiderLevel, deleteLevel, saveLevel } from "@/lib/sync/level-changes";
 import {
@@ -23,6 +24,7 @@ import {
   saveContactDetails,
   saveProfile,
 } from "@/lib/sync/profile-changes";
+import { reassignBookings } from "@/lib/sync/reassignment";
 import {
   keepScheduleProblems,
   assignBookingHorse,
@@ -64,6 +66,8 @@ function computeChanges(
       return createBookings(context, payload.bookings);
     case "moveBookings":
       return moveBookings(context, payload.moves);
+    case "reassignBookings":
+      return reassignBookings(context, payload);
     case "cancelBookings":
       return cancelBookings(context, payload);
     case "keepScheduleProblems":
@@ -175,6 +179,13 @@ function computeChanges(
       return deleteLevel(context, payload.levelId);
     case "assignRiderLevel":
       return assignRiderLevel(context, payload);
+
+    case "saveBarnEvent":
+      return saveBarnEvent(context, payload);
+    case "deleteBarnEvent":
+      return deleteBarnEvent(context, payload.barnEventId);
+    case "saveEventSignUp":
+      return saveEventSignUp(context, payload);
 
     case "saveBarn":
       return saveBarn(context, payload);

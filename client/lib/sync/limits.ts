@@ -29,12 +29,15 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     }
     case "cancelBookings":
       return splitIdLists(payload).map((part) => ({ type, payload: part }));
+    case "reassignBookings":
+      return splitIdLists(payload).map((part) => ({ type, payload: part }));
     case "keepScheduleProblems":
       return splitIdLists(payload).map((part) => ({ type, payload: part }));
     case "assignBookingHorse":
     case "assignClientTrainer":
     case "assignHorseTrainer":
     case "assignRiderLevel":
+    case "deleteBarnEvent":
     case "deleteHorse":
     case "deleteHorseLimitOverride":
     case "deleteHorseRestPeriod":
@@ -48,9 +51,11 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
     case "leaveWaitlist":
     case "moveBookings":
     case "saveBarn":
+    case "saveBarnEvent":
     case "saveBarnHours":
     case "saveBookingPolicy":
     case "saveContactDetails":
+    case "saveEventSignUp":
     case "saveHorse":
     case "saveHorseLimit":
     case "saveHorseLimitOverride":

@@ -32,6 +32,8 @@ export function describeMutation(
     findById(records.horses, horseId)?.name ?? "a horse";
   const getVenueName = (venueId: string | undefined): string =>
     findById(records.venues, venueId)?.name ?? "a venue";
+  const getEventTitle = (barnEventId: string): string =>
+    findById(records.barnEvents, barnEventId)?.title ?? "an event";
   const describeTrainerChange = (
     subject: string,
     trainerId: string | null,
@@ -73,6 +75,13 @@ export function describeMutation(
         title: `Move ${formatQuantity(payload.moves.length, "booking")}`,
         subtitle: joinDetails(storedItemsText, date && `To ${formatStart({ date, start })}`),
       };
+    }
+    case "reassignBookings": {
+      const quantity = formatQuantity(ids.size, "booking");
+      const title = payload.trainerProfileId
+        ? `Give ${quantity} to ${getName(payload.trainerProfileId)}`
+        : `Move ${quantity} to ${getVenueName(payload.venueId)}`;
+      return { title, subtitle: storedItemsText };
     }
     case "updateSeries": {
       const { date, start } = payload;
@@ -243,6 +252,19 @@ export function describeMutation(
       return {
         title: `Change the level of ${getName(payload.clientProfileId)}`,
         subtitle: findById(records.levels, payload.levelId)?.name ?? "No level",
+      };
+
+    case "saveBarnEvent":
+      return {
+        title: `Save ${payload.title ?? getEventTitle(payload.id)}`,
+        subtitle: joinDetails(formatPeriod(payload), payload.note),
+      };
+    case "deleteBarnEvent":
+      return { title: `Delete ${getEventTitle(payload.barnEventId)}` };
+    case "saveEventSignUp":
+      return {
+        title: `${payload.isGoing ? "Sign up for" : "Drop out of"} ${getEventTitle(payload.barnEventId)}`,
+        subtitle: getName(payload.profileId),
       };
 
     case "saveBarn":

@@ -31,6 +31,7 @@ const CREATION_FIELDS: string[] = [
 /** The collection of each mutation type whose `payload.id` can name a new record. */
 const SAVED_COLLECTIONS = {
   joinWaitlist: "waitlistEntries",
+  saveBarnEvent: "barnEvents",
   saveHorse: "horses",
   saveHorseLimitOverride: "horseLimitOverrides",
   saveHorseRestPeriod: "horseRestPeriods",
@@ -59,6 +60,7 @@ export function findSavedRecord(mutation: Mutation): SavedRecord | undefined {
 
 export function findDeletedId({ type, payload }: Mutation): string | undefined {
   if (type === "leaveWaitlist") return payload.waitlistEntryId;
+  if (type === "deleteBarnEvent") return payload.barnEventId;
   if (type === "deleteHorse") return payload.horseId;
   if (type === "deleteHorseLimitOverride") return payload.horseLimitOverrideId;
   if (type === "deleteHorseRestPeriod") return payload.horseRestPeriodId;

@@ -118,6 +118,7 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
       return payload.moves.map(({ bookingId }) => bookingId);
     case "cancelBookings":
     case "keepScheduleProblems":
+    case "reassignBookings":
       return [...payload.bookingIds, ...(payload.groupClassIds ?? [])];
     case "assignBookingHorse":
       return payload.bookingIds;
@@ -136,6 +137,7 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
     case "assignClientTrainer":
     case "assignHorseTrainer":
     case "assignRiderLevel":
+    case "deleteBarnEvent":
     case "deleteHorse":
     case "deleteHorseLimitOverride":
     case "deleteHorseRestPeriod":
@@ -147,9 +149,11 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
     case "deleteVenueBlock":
     case "leaveWaitlist":
     case "saveBarn":
+    case "saveBarnEvent":
     case "saveBarnHours":
     case "saveBookingPolicy":
     case "saveContactDetails":
+    case "saveEventSignUp":
     case "saveHorse":
     case "saveHorseLimit":
     case "saveHorseLimitOverride":

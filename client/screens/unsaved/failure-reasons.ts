@@ -6,6 +6,7 @@ import type { Mutation } from "@/types/mutations";
 
 const DELETED_RECORD_NAMES: Partial<Record<Mutation["type"], string>> = {
   assignHorseTrainer: "This horse",
+  saveBarnEvent: "This event",
   saveHorse: "This horse",
   saveVenue: "This venue",
 };

@@ -18,6 +18,8 @@ const FIELD_LABELS: Record<string, string> = {
   categoryNames: "Categories",
   date: "When",
   displayName: "Name",
+  hasSignUp: "Sign-up",
+  horseIds: "Horses",
   horsesPerDay: "Horses a day",
   isPaid: "Paid",
   isWaived: "Waived",

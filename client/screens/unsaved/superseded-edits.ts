@@ -46,6 +46,13 @@ export function selectSupersededFields(
     const groupClasses = payload.groupClasses.flatMap((edit) => selectEdit(edit, edit.id));
     return { type, payload: { ...payload, groupClasses } };
   }
+  if (type === "reassignBookings") {
+    const isSuperseded = (id: string): boolean =>
+      supersededFields.some(({ recordId }) => recordId === id);
+    const bookingIds = payload.bookingIds.filter(isSuperseded);
+    const groupClassIds = payload.groupClassIds?.filter(isSuperseded);
+    return { type, payload: { ...payload, bookingIds, groupClassIds } };
+  }
   if (type === "assignBookingHorse") {
     const bookingIds = supersededFields.map(({ recordId }) => recordId);
     return { type, payload: { ...payload, bookingIds } };

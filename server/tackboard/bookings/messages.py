@@ -106,8 +106,7 @@ def build_cancellation_messages(
         body = f"{mention_profile(actor)} cancelled {description}."
         if any(isinstance(row, Booking) and row.is_late_cancellation for row in rows):
             body += " This is a late cancellation."
-        if reason:
-            body += f" Reason: {end_sentence(reason)}"
+        body += describe_reason(reason)
         title = build_title(rows, "cancelled")
         messages.append(Message(recipient, "bookingCancelled", title, body, rows[0]))
     return messages
@@ -142,6 +141,10 @@ def build_dropped_horse_messages(
                 Message(recipient, "bookingMoved", "Moved without the horse", body, rows[0])
             )
     return messages
+
+
+def describe_reason(reason: str | None) -> str:
+    return f" Reason: {end_sentence(reason)}" if reason else ""
 
 
 def end_sentence(text: str) -> str:

@@ -5,6 +5,7 @@ from typing import Literal
 from tackboard.core.conflicts import BookingConflict
 from tackboard.group_classes import schemas
 from tackboard.group_classes.creation import create_group_classes
+from tackboard.group_classes.reassignment import reassign_bookings
 from tackboard.group_classes.updates import update_group_classes
 from tackboard.group_classes.waitlist import join_waitlist, leave_waitlist
 from tackboard.transactions.base_mutation import BaseMutation
@@ -27,6 +28,14 @@ class UpdateGroupClassesMutation(BaseMutation):
         update_group_classes(write, self.payload.group_classes)
 
 
+class ReassignBookingsMutation(BaseMutation):
+    type: Literal["reassignBookings"]
+    payload: schemas.ReassignBookingsPayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        reassign_bookings(write, self.payload)
+
+
 class JoinWaitlistMutation(BaseMutation):
     type: Literal["joinWaitlist"]
     payload: schemas.JoinWaitlistPayload
@@ -46,6 +55,7 @@ class LeaveWaitlistMutation(BaseMutation):
 GroupClassMutation = (
     CreateGroupClassesMutation
     | UpdateGroupClassesMutation
+    | ReassignBookingsMutation
     | JoinWaitlistMutation
     | LeaveWaitlistMutation
 )

@@ -117,6 +117,19 @@ class UpdateGroupClassesPayload(RequestModel):
     )
 
 
+class ReassignBookingsPayload(RequestModel):
+    """Gives bookings and classes another venue or trainer, and notifies each person once.
+
+    A cancelled one is skipped; one broken rule rejects the whole change.
+    """
+
+    booking_ids: list[UUID] = Field(max_length=MAX_BOOKING_COUNT)
+    group_class_ids: list[UUID] = Field(default=[], max_length=MAX_BOOKING_COUNT)
+    trainer_profile_id: UUID | MISSING = MISSING
+    venue_id: UUID | MISSING = MISSING
+    reason: ShortText | None = None
+
+
 class JoinWaitlistPayload(RequestModel):
     id: UUID
     group_class_id: UUID

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from pydantic import MISSING
+from sqlalchemy import Text
 
 from tackboard.bookings.series_records import build_current_series_condition, remove_template_horses
 from tackboard.bookings.upcoming import list_upcoming_rows
@@ -13,7 +14,15 @@ from tackboard.horses.schemas import (
     SaveHorseRestPeriodPayload,
 )
 from tackboard.levels.replacements import resolve_payload_min_level
-from tackboard.models import Booking, Horse, HorseRestPeriod, Profile, Series, WaitlistEntry
+from tackboard.models import (
+    BarnEvent,
+    Booking,
+    Horse,
+    HorseRestPeriod,
+    Profile,
+    Series,
+    WaitlistEntry,
+)
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_edit_horse, can_manage_barn, is_trainer, require_permission
 from tackboard.profiles.trainer_changes import build_horse_trainer_messages
@@ -124,6 +133,11 @@ def transfer_series(write: ProfileWrite, horse: Horse, new_owner_id: UUID) -> No
 
 
 def resync_owner_dependent_rows(write: ProfileWrite, horse_id: UUID) -> None:
-    """The owner decides who sees a rest period, and whether a busy record names the horse."""
+    """The owner decides who sees the horse's rests, and which events and busy records name it."""
+    resync_events_with_horse(write, horse_id)
     resync_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id == horse_id)
     resync_rows(write, Booking, Booking.horse_id == horse_id, Booking.date >= write.barn_time.date)
+
+
+def resync_events_with_horse(write: ProfileWrite, horse_id: UUID) -> None:
+    resync_rows(write, BarnEvent, BarnEvent.horse_ids.cast(Text).contains(str(horse_id)))

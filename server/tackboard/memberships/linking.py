@@ -10,6 +10,8 @@ from tackboard.bookings.roster import list_seats, remove_waitlist_entries, resyn
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
 from tackboard.contacts.service import merge_contact_details
 from tackboard.core.errors import InvalidFieldError
+from tackboard.events.sign_ups import delete_duplicate_sign_ups
+from tackboard.horses.service import resync_events_with_horse
 from tackboard.levels.service import copy_rider_level
 from tackboard.memberships.decisions import admit_applicant
 from tackboard.memberships.notifications import (
@@ -21,6 +23,7 @@ from tackboard.memberships.removal import cascade_member_removal
 from tackboard.models import (
     Assignment,
     Booking,
+    EventSignUp,
     GroupClass,
     Horse,
     HorseLimit,
@@ -62,6 +65,7 @@ REASSIGNED_COLUMNS: dict[type[BarnRow], list[InstrumentedAttribute[UUID | None]]
         Booking.trainer_note_author_id,
         Booking.trainer_profile_id,
     ],
+    EventSignUp: [EventSignUp.profile_id],
     GroupClass: [GroupClass.created_by, GroupClass.trainer_profile_id],
     Horse: [Horse.assigned_trainer_id, Horse.owner_profile_id],
     HorseLimitOverride: [HorseLimitOverride.trainer_profile_id],
@@ -129,6 +133,7 @@ def move_records(write: ProfileWrite, old_profile: Profile, new_profile: Profile
     copy_hours_and_limit(write, old_profile, new_profile)
     merge_contact_details(write, old_profile, new_profile)
     delete_replaced_overrides(write, old_profile, new_profile)
+    delete_duplicate_sign_ups(write, old_profile, new_profile)
     for model, columns in REASSIGNED_COLUMNS.items():
         for column in columns:
             resync_rows(write, model, column == old_profile.id, **{column.key: new_profile.id})
@@ -215,6 +220,8 @@ def resync_newly_visible_rows(write: ProfileWrite, profile: Profile) -> None:
     """Send `profile` the rows that it sees through a transferred horse or class."""
     horses = list_rows(write, Horse, Horse.owner_profile_id == profile.id)
     resync_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id.in_([row.id for row in horses]))
+    for horse in horses:
+        resync_events_with_horse(write, horse.id)
     group_classes = list_rows(write, GroupClass, GroupClass.trainer_profile_id == profile.id)
     resync_waitlist_entries(write, [row.id for row in group_classes])
 

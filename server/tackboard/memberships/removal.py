@@ -16,6 +16,7 @@ from tackboard.bookings.series_records import (
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
 from tackboard.contacts.service import erase_contact_details
 from tackboard.core.errors import ApiError, InvalidFieldError
+from tackboard.events.sign_ups import delete_sign_ups
 from tackboard.horses.problem_codes import update_horse_problem_codes
 from tackboard.memberships.notifications import (
     MEMBER_LEFT,
@@ -25,6 +26,7 @@ from tackboard.memberships.notifications import (
 from tackboard.models import (
     Assignment,
     Booking,
+    EventSignUp,
     GroupClass,
     Horse,
     HorseLimit,
@@ -131,6 +133,7 @@ def transfer_trainer_records(write: ProfileWrite, trainer: Profile, replacement:
 def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
     """Cancel the upcoming bookings of `profile`, and drop the records only a member has."""
     erase_contact_details(write, profile)
+    delete_sign_ups(write, EventSignUp.profile_id == profile.id)
     remove_waitlist_entries(
         write, list_rows(write, WaitlistEntry, WaitlistEntry.client_profile_id == profile.id)
     )

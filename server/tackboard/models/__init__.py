@@ -19,6 +19,7 @@ from tackboard.models.bookings import Booking
 from tackboard.models.busy_times import MirroredBusyTime
 from tackboard.models.contacts import ContactDetails
 from tackboard.models.delegates import Delegate, Invitation
+from tackboard.models.events import BarnEvent, EventSignUp
 from tackboard.models.group_classes import GroupClass, WaitlistEntry
 from tackboard.models.horses import Horse, HorseRestPeriod
 from tackboard.models.levels import Level, RiderLevel
@@ -34,12 +35,14 @@ __all__ = [
     "Assignment",
     "AuthSession",
     "Barn",
+    "BarnEvent",
     "BarnHours",
     "Booking",
     "BookingPolicy",
     "Category",
     "ContactDetails",
     "Delegate",
+    "EventSignUp",
     "GroupClass",
     "Horse",
     "HorseLimit",
@@ -68,10 +71,12 @@ __all__ = [
 # The rows that reach phones through a pull.
 SyncedRow = (
     Assignment
+    | BarnEvent
     | BarnHours
     | Booking
     | BookingPolicy
     | ContactDetails
+    | EventSignUp
     | GroupClass
     | Horse
     | HorseLimit

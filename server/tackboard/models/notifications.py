@@ -15,6 +15,8 @@ NotificationType = Literal[
     "bookingConflict",
     "seriesSkipped",
     "waitlistPromoted",
+    "eventAnnounced",
+    "eventCancelled",
     "editReplaced",
     "membershipRequested",
     "memberJoined",
@@ -34,7 +36,7 @@ OWN_MEMBERSHIP_TYPES: tuple[NotificationType, ...] = (
     "membershipRejected",
     "membershipRemoved",
 )
-SubjectType = Literal["booking", "groupClass", "horse", "profile", "subscription"]
+SubjectType = Literal["barnEvent", "booking", "groupClass", "horse", "profile", "subscription"]
 
 
 class Notification(DeletableBarnRow):

@@ -8,7 +8,15 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Text, delete, or_, select
 
-from tackboard.models import Booking, GroupClass, Horse, Notification, PendingEmail, Profile
+from tackboard.models import (
+    BarnEvent,
+    Booking,
+    GroupClass,
+    Horse,
+    Notification,
+    PendingEmail,
+    Profile,
+)
 from tackboard.models.notifications import NotificationType, SubjectType
 from tackboard.notifications.emails import enqueue_emails
 from tackboard.notifications.markup import extract_mentions
@@ -25,7 +33,7 @@ class Message:
     # Names, quoted text, dates and times come from `tackboard.notifications.markup`.
     body: str
     # What opens when the message is tapped; "subscription" is the recipient's own.
-    subject: Booking | GroupClass | Horse | Profile | Literal["subscription"]
+    subject: BarnEvent | Booking | GroupClass | Horse | Profile | Literal["subscription"]
 
 
 def send_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
@@ -63,6 +71,8 @@ def create_notification(write: BarnWrite, message: Message) -> None:
 
 def get_subject_reference(message: Message) -> tuple[SubjectType, UUID]:
     match message.subject:
+        case BarnEvent():
+            return "barnEvent", message.subject.id
         case Booking():
             return "booking", message.subject.id
         case GroupClass():

@@ -5,10 +5,11 @@
 
 import re
 from datetime import date
+from uuid import UUID
 
-from tackboard.models import Profile
+from tackboard.models import Horse, Profile
 from tackboard.models.base import Base
-from tackboard.notifications.markup import embed_date, embed_time, mention_profile
+from tackboard.notifications.markup import attribute_text, embed_date, embed_time, mention_profile
 from tackboard.transactions.edit_log import Collision
 from tackboard.transactions.field_units import EditableRow, FieldUnit, FieldValues
 from tackboard.transactions.writes import BarnWrite
@@ -23,6 +24,8 @@ UNIT_LABELS = {
     "cancellation_notice_hours": "cancellation notice",
     "category_names": "categories",
     "display_name": "name",
+    "has_sign_up": "sign-up",
+    "horse_ids": "horses",
     "horses_per_day": "horses a day",
     "is_paid": "paid mark",
     "is_waived": "waived mark",
@@ -109,7 +112,10 @@ def format_scalar(field: str, value: object) -> str:
 
 
 def format_reference(write: BarnWrite, row: EditableRow, field: str, row_id: object) -> str:
-    """Name the row to which the foreign key `field` refers."""
+    """Name the row to which `field` refers."""
+    if field == "horse_ids":
+        horse = write.session.get_one(Horse, UUID(str(row_id)))
+        return attribute_text(horse.name, horse.owner_profile_id)
     for foreign_key in row.__table__.columns[field].foreign_keys:
         other = write.session.get_one(MODELS_BY_TABLE[foreign_key.column.table], row_id)
         return mention_profile(other) if isinstance(other, Profile) else str(other.name)

@@ -31,6 +31,7 @@ from tackboard.busy_times.schemas import MirroredBusyRecord
 from tackboard.contacts.reachability import list_email_reachability
 from tackboard.core.clock import convert_to_barn_time, get_current_instant
 from tackboard.core.schemas import ResponseModel
+from tackboard.events.schemas import BarnEventRecord, EventSignUpRecord
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
 from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
 from tackboard.levels.schemas import LevelRecord, RiderLevelRecord
@@ -47,6 +48,7 @@ from tackboard.sync.visibility import (
     Viewer,
     build_booking_view,
     build_contact_view,
+    build_event_view,
     build_profile_view,
     can_see_row,
 )
@@ -101,6 +103,7 @@ def pull_changes(
         add_availability(pull)
         add_members(pull)
         add_schedule(pull)
+        add_events(pull)
         add_contacts(pull)
         add_notifications(pull)
     return response
@@ -189,6 +192,16 @@ def list_bookings(pull: Pull) -> list[BookingRecord]:
     if models.Booking in pull.changed_models:
         return list_changed_bookings(viewer.session, viewer.barn.id, pull.since)
     return []
+
+
+def add_events(pull: Pull) -> None:
+    events = collect_records(pull, models.BarnEvent, BarnEventRecord)
+    pull.response.barn_events = [build_event_view(pull.viewer, event) for event in events]
+    has_listed_event = models.EventSignUp.barn_event_id.in_([event.id for event in events])
+    conditions = [has_listed_event] if pull.response.is_snapshot else []
+    pull.response.event_sign_ups = collect_records(
+        pull, models.EventSignUp, EventSignUpRecord, *conditions
+    )
 
 
 def add_contacts(pull: Pull) -> None:

@@ -8,7 +8,15 @@ from pydantic.alias_generators import to_snake
 
 from tackboard.bookings.descriptions import describe_rows
 from tackboard.bookings.recipients import sort_by_start
-from tackboard.models import Booking, ContactDetails, GroupClass, Horse, HorseRestPeriod, Profile
+from tackboard.models import (
+    BarnEvent,
+    Booking,
+    ContactDetails,
+    GroupClass,
+    Horse,
+    HorseRestPeriod,
+    Profile,
+)
 from tackboard.notifications.markup import attribute_text, mention_profile
 from tackboard.notifications.service import Message, send_messages
 from tackboard.sync.field_descriptions import describe_stored_values, get_unit_label
@@ -88,7 +96,7 @@ def build_contact_message(
 
 def describe_subject(
     write: ProfileWrite, author: Profile, collisions: Sequence[Collision]
-) -> tuple[str, Booking | GroupClass | Horse | Profile]:
+) -> tuple[str, BarnEvent | Booking | GroupClass | Horse | Profile]:
     """Return the phrase for the edited rows, which share a model, and what the message opens."""
     rows = list(dict.fromkeys(collision.row for collision in collisions))
     match rows[0]:
@@ -96,6 +104,8 @@ def describe_subject(
             scheduled = sort_by_start(row for row in rows if isinstance(row, Booking | GroupClass))
             omitted_profiles = [write.actor, author]
             return describe_rows(write, scheduled, omitted_profiles=omitted_profiles), scheduled[0]
+        case BarnEvent() as event:
+            return f"“{event.title}”", event
         case Horse() as horse:
             return attribute_text(horse.name, horse.owner_profile_id), horse
         case HorseRestPeriod(horse_id=horse_id):

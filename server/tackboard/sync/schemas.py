@@ -18,6 +18,8 @@ from tackboard.contacts.schemas import ContactDetailsRecord, EmailReachabilityRe
 from tackboard.core.conflicts import BookingConflict
 from tackboard.core.errors import ErrorCode, OptionalRefusalReason
 from tackboard.core.schemas import RequestModel, ResponseModel
+from tackboard.events.mutations import EventMutation
+from tackboard.events.schemas import BarnEventRecord, EventSignUpRecord
 from tackboard.group_classes.mutations import GroupClassMutation
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
 from tackboard.horses.mutations import HorseMutation
@@ -36,6 +38,7 @@ from tackboard.transactions.base_mutation import omit_type_from_error_paths
 Mutation = Annotated[
     AvailabilityMutation
     | BookingMutation
+    | EventMutation
     | GroupClassMutation
     | HorseMutation
     | LevelMutation
@@ -120,5 +123,7 @@ class PullResponse(ResponseModel):
     waitlist_entries: list[WaitlistEntryRecord] = []
     packages: list[PackageRecord] = []
     tuitions: list[TuitionRecord] = []
+    barn_events: list[BarnEventRecord] = []
+    event_sign_ups: list[EventSignUpRecord] = []
     notifications: list[NotificationRecord] = []
     removed_ids: list[UUID] = []

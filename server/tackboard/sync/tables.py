@@ -8,6 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tackboard.models import (
     SYNCED_MODELS,
+    BarnEvent,
     GroupClass,
     HorseLimitOverride,
     HorseRestPeriod,
@@ -19,6 +20,7 @@ from tackboard.models.base import BarnRow
 
 # The last date on which a row matters to the booking rules.
 LAST_DATE_COLUMNS: dict[type[BarnRow], InstrumentedAttribute[date]] = {
+    BarnEvent: BarnEvent.end_date,
     GroupClass: GroupClass.date,
     HorseLimitOverride: HorseLimitOverride.date,
     HorseRestPeriod: HorseRestPeriod.end_date,

@@ -15,11 +15,14 @@ from tackboard.bookings.schemas import (
     LessonHorseBusyBookingRecord,
 )
 from tackboard.contacts.schemas import ContactDetailsRecord
+from tackboard.events.schemas import BarnEventRecord
 from tackboard.models.base import BarnRow
 from tackboard.permissions import (
     IS_STAFF_CONDITION,
     can_manage_profile,
+    can_manage_sign_up,
     can_see_booking,
+    can_see_event,
     can_see_horse,
     is_client,
     is_staff,
@@ -93,6 +96,13 @@ def build_contact_view(
     return None
 
 
+def build_event_view(viewer: Viewer, event: BarnEventRecord) -> BarnEventRecord:
+    if is_staff(viewer.profile):
+        return event
+    horse_ids = [horse_id for horse_id in event.horse_ids if horse_id in viewer.own_horse_ids]
+    return event.model_copy(update={"horse_ids": horse_ids})
+
+
 def build_booking_view(
     viewer: Viewer, booking: BookingRecord
 ) -> BookingRecord | BusyBookingRecord | None:
@@ -136,5 +146,9 @@ def can_see_row(viewer: Viewer, row: models.SyncedRow) -> bool:
             return row.group_class_id in viewer.own_group_class_ids
         case models.WaitlistEntry() | models.Package() | models.Tuition():
             return can_manage_profile(profile, row.client_profile_id)
+        case models.BarnEvent():
+            return can_see_event(profile, row)
+        case models.EventSignUp():
+            return can_manage_sign_up(profile, row.profile_id)
         case models.Notification():
             return row.profile_id == profile.id

@@ -15,8 +15,19 @@ def assert_effect(mutation, result, records_by_id):
         [record_id] = payload.values()
         assert record_id not in records_by_id or records_by_id[record_id]["isDeleted"], mutation
         return
+    if mutation_type == "reassignBookings":
+        assert_reassignment(payload, result, records_by_id)
+        return
     for fields in list_expected_records(mutation_type, payload, result):
         assert any(contains_fields(record, fields) for record in records_by_id.values()), mutation
+
+
+def assert_reassignment(payload, result, records_by_id):
+    changes = select_fields(payload, *payload.keys() & {"trainerProfileId", "venueId"})
+    superseded_ids = {unit["recordId"] for unit in result.get("supersededFields", [])}
+    for row_id in {*payload["bookingIds"], *payload["groupClassIds"]} - superseded_ids:
+        record = records_by_id[row_id]
+        assert record["state"] == "cancelled" or contains_fields(record, changes), payload
 
 
 def list_expected_records(mutation_type, payload, result):

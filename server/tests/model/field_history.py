@@ -19,6 +19,7 @@ SIDE_EFFECT_FIELDS = {
         "weekly",
     },
     "moveBookings": {"attendance", "horseId"},
+    "reassignBookings": {"horseId", "offSiteText", "trainerProfileId", "venueId"},
     "saveBarn": {"displayName"},
     "updateGroupClasses": {"attendance"},
     "updateSeries": {"attendance", "date", "horseId", "note"},

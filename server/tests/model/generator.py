@@ -129,6 +129,19 @@ class PayloadGenerator:
             return {"bookingIds": [], "groupClassIds": [self.choose_id("groupClasses")]}
         return {"bookingIds": [self.choose_id("bookings", state="booked")], "groupClassIds": []}
 
+    def build_reassignment(self):
+        changes = [self.build_trainer(), {"venueId": self.choose_id("venues")}]
+        return self.build_cancellation() | self.random.choice(changes)
+
+    def build_event(self):
+        return self.build_period("barnEvents") | {
+            "title": self.build_text(),
+            "audience": self.random.choice(["staff", "everyone", "everyone"]),
+            "horseIds": [horse["id"] for horse in self.replica.list_records("horses")],
+            "hasSignUp": True,
+            "shouldNotify": self.random.choice([True, False]),
+        }
+
     def build_horse(self):
         owner_id = self.random.choice([self.replica.profile.id, self.choose_id("profiles")])
         details = {"name": self.build_text(), "maxLessonsPerDay": MAX_HORSE_LESSONS}
@@ -156,6 +169,7 @@ class PayloadGenerator:
             "createBookings": self.build_bookings,
             "moveBookings": self.build_moves,
             "updateSeries": self.build_series_update,
+            "reassignBookings": self.build_reassignment,
             "cancelBookings": self.build_cancellation,
             "updateBookingNote": lambda: {
                 "bookingId": self.choose_id("bookings"),
@@ -229,6 +243,13 @@ class PayloadGenerator:
             "saveBookingPolicy": lambda: {
                 "minNoticeHours": self.random.choice([None, 2]),
                 "maxUpcomingLessons": self.random.choice([None, 5]),
+            },
+            "saveBarnEvent": self.build_event,
+            "deleteBarnEvent": lambda: {"barnEventId": self.choose_id("barnEvents")},
+            "saveEventSignUp": lambda: {
+                "barnEventId": self.choose_id("barnEvents"),
+                "profileId": self.choose_profile_id("client"),
+                "isGoing": self.random.choice([True, False]),
             },
             "saveBarnHours": self.build_weekly,
             "saveTrainerDefaults": lambda: (

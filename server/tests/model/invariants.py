@@ -76,6 +76,7 @@ def assert_privacy(replica):
         owner_fields_by_collection["bookings"] = ["clientProfileId", "trainerProfileId"]
     if profile["role"] == "client":
         owner_fields_by_collection["horses"] = ["ownerProfileId"]
+        owner_fields_by_collection["eventSignUps"] = ["profileId"]
         owner_fields_by_collection["assignments"] = ["clientProfileId"]
         owner_fields_by_collection["riderLevels"] = ["clientProfileId"]
         owner_fields_by_collection["waitlistEntries"] = ["clientProfileId"]

@@ -97,3 +97,8 @@ def build_package(barn, **overrides):
 
 def build_tuition(barn):
     return build_prepayment(barn) | {"endDate": FRIDAY, "makeUpsPerMonth": 1, "makeUpDays": 30}
+
+
+def build_event(**overrides):
+    dates = {"startDate": TUESDAY, "endDate": TUESDAY}
+    return {"id": generate_id(), "title": "Farrier", "audience": "everyone"} | dates | overrides

@@ -65,6 +65,7 @@ def prepare_barn_writes(barn):
         "saveProfile": profile | {"id": barn.client.id},
         "assignClientTrainer": trainer | {"clientProfileId": barn.client.id},
         "assignHorseTrainer": trainer | {"horseId": horse_id},
+        "deleteBarnEvent": {"barnEventId": saves["saveBarnEvent"]["id"]},
         "deleteHorse": {"horseId": horse_id},
         "deleteHorseRestPeriod": {"horseRestPeriodId": saves["saveHorseRestPeriod"]["id"]},
         "deleteHorseLimitOverride": {"horseLimitOverrideId": saves["saveHorseLimitOverride"]["id"]},
@@ -85,6 +86,9 @@ def prepare_barn_writes(barn):
             "horseId": horse_id,
             "note": "Bring boots",
         },
+        "reassignBookings": trainer
+        | {"bookingIds": [lesson["id"]], "groupClassIds": [group_class["id"]]}
+        | {"venueId": saves["saveVenue"]["id"], "reason": "Rain"},
         "cancelBookings": {"bookingIds": [lesson["id"]], "reason": "Snow"},
         "updateBookingNote": {"bookingId": lesson["id"], "note": "Bring boots"},
         "assignBookingHorse": {"bookingIds": [lesson["id"]], "horseId": horse_id},
@@ -124,6 +128,7 @@ def prepare_barn_writes(barn):
 def build_saves(barn):
     level = {"id": generate_id(), "name": "Novice", "rank": 1}
     horse = payloads.build_horse(barn, minLevelId=level["id"])
+    event = payloads.build_event(horseIds=[horse["id"]], hasSignUp=True, note="Bring them in")
     weekly = [{"weekday": weekday, "start": "09:00", "end": "17:00"} for weekday in (1, 5)]
     return {
         "saveBarnHours": payloads.build_barn_hours(barn, weekly=weekly, cancellationNoticeHours=1),
@@ -142,6 +147,12 @@ def build_saves(barn):
         "assignRiderLevel": {"clientProfileId": barn.client.id, "levelId": level["id"]},
         "saveHorse": horse,
         "saveHorseRestPeriod": payloads.build_rest_period(horse),
+        "saveBarnEvent": event,
+        "saveEventSignUp": {
+            "barnEventId": event["id"],
+            "profileId": barn.client.id,
+            "isGoing": True,
+        },
     }
 
 

@@ -51,6 +51,8 @@ VIEWERS_BY_COLLECTION = {
     "bookings": {"owner", "trainer", "client"},
     "busyBookings": {"other_trainer", "other_client"},
     "waitlistEntries": {"owner", "trainer", "client"},
+    "barnEvents": MEMBERS,
+    "eventSignUps": STAFF | {"client"},
     "notifications": {"client"},
 }
 
@@ -61,6 +63,11 @@ def populate_barn(barn):
     apply_mutation(barn.owner, "saveHoursException", payloads.build_hours_exception(barn))
     apply_mutation(barn.owner, "saveHorseLimitOverride", payloads.build_horse_limit_override(barn))
     apply_mutation(barn.owner, "saveVenueBlock", payloads.build_venue_block(barn))
+    event = apply_mutation(
+        barn.owner, "saveBarnEvent", payloads.build_event(horseIds=[horse["id"]], hasSignUp=True)
+    )
+    sign_up = {"barnEventId": event["id"], "profileId": barn.client.id, "isGoing": True}
+    apply_mutation(barn.client, "saveEventSignUp", sign_up)
     store_lesson_with_horse(barn, horse, note="Sore back")
     store_lesson(barn, group_class_id=store_class(barn))
     store_waitlist_entry(barn, store_class(barn), barn.client)

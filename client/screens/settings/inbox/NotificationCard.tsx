@@ -18,6 +18,8 @@ const TILES_BY_TYPE: Record<NotificationRecord["type"], TileProps> = {
   bookingConflict: { icon: "alert-circle-outline", tone: "warning" },
   seriesSkipped: { icon: "repeat-outline", tone: "warning" },
   waitlistPromoted: { icon: "ticket-outline", tone: "class" },
+  eventAnnounced: { icon: "pin-outline", tone: "offSite" },
+  eventCancelled: { icon: "close-circle-outline", tone: "danger" },
   editReplaced: { icon: "create-outline", tone: "warning" },
   membershipRequested: { icon: "person-add-outline", tone: "offSite" },
   memberJoined: { icon: "people-outline", tone: "offSite" },

@@ -1,0 +1,93 @@
+import pytest
+
+from tests.support.dates import TUESDAY
+from tests.support.factories import build_lesson
+from tests.support.payloads import build_venue
+from tests.support.records import (
+    apply_mutation,
+    get_outcome,
+    get_revision,
+    list_notification_bodies,
+    pull_values,
+)
+from tests.support.scheduling import (
+    cancel_bookings,
+    create_booking,
+    create_group_class,
+    list_conflict_codes,
+)
+
+
+@pytest.fixture
+def lesson(barn):
+    details = {"date": TUESDAY, "venueId": None, "offSiteText": "North field"}
+    return create_booking(barn.owner, build_lesson(barn, **details))
+
+
+@pytest.fixture
+def row_ids(barn, lesson):
+    """The ids of a lesson and a class, in both of which `barn.client` rides."""
+    group_class = create_group_class(barn, riders=[barn.client])
+    return {"bookingIds": [lesson["id"]], "groupClassIds": [group_class["id"]]}
+
+
+def create_venue(barn, capacity=10):
+    return apply_mutation(barn.owner, "saveVenue", build_venue(barn, capacity=capacity))["id"]
+
+
+def test_new_venue_replaces_the_location_of_bookings_classes_and_seats(barn, row_ids):
+    venue_id = create_venue(barn)
+
+    apply_mutation(barn.trainer, "reassignBookings", row_ids | {"venueId": venue_id})
+
+    assert pull_values(barn.client, "groupClasses", "venueId") == [venue_id]
+    assert pull_values(barn.client, "bookings", "venueId") == [venue_id, venue_id]
+    assert pull_values(barn.client, "bookings", "offSiteText") == [None, None]
+
+
+def test_rider_with_a_lesson_and_a_class_gets_one_message(barn, row_ids):
+    change = {"venueId": create_venue(barn), "reason": "Rain"}
+    revision = get_revision(barn)
+
+    apply_mutation(barn.owner, "reassignBookings", row_ids | change)
+
+    [body] = list_notification_bodies(barn.client, revision)
+    assert "changed 2 sessions" in body
+    assert body.endswith("They’re now at Round pen. Reason: Rain.")
+
+
+def test_substitute_receives_the_bookings_and_both_trainers_are_told(barn, row_ids):
+    substitute = barn.add_trainer()
+    revision = get_revision(barn)
+
+    apply_mutation(barn.owner, "reassignBookings", row_ids | {"trainerProfileId": substitute.id})
+
+    assert len(substitute.pull_changes(revision)["bookings"]) == 2
+    assert barn.trainer.pull_changes()["bookings"] == []
+    for trainer in (barn.trainer, substitute):
+        assert len(list_notification_bodies(trainer, revision)) == 1
+
+
+@pytest.mark.parametrize("omitted_field", ["bookingIds", "groupClassIds"])
+def test_trainer_cannot_name_a_substitute(barn, row_ids, omitted_field):
+    payload = row_ids | {omitted_field: [], "trainerProfileId": barn.add_trainer().id}
+
+    assert get_outcome(barn.trainer.push_mutation("reassignBookings", payload)) == "forbidden"
+
+
+def test_one_conflict_rejects_the_whole_change(barn, row_ids):
+    venue_id = create_venue(barn, capacity=1)
+
+    result = barn.owner.push_mutation("reassignBookings", row_ids | {"venueId": venue_id})
+
+    assert list_conflict_codes(result) == ["venue_full"]
+    assert venue_id not in pull_values(barn.owner, "bookings", "venueId")
+
+
+def test_booking_that_was_cancelled_meanwhile_is_skipped(barn, lesson, row_ids):
+    venue_id = create_venue(barn)
+    cancel_bookings(barn.client, lesson)
+
+    apply_mutation(barn.owner, "reassignBookings", row_ids | {"venueId": venue_id})
+
+    assert pull_values(barn.owner, "groupClasses", "venueId") == [venue_id]
