@@ -6,7 +6,7 @@ from tackboard.booking_rules.batch_check import list_horse_conflicts, require_no
 from tackboard.booking_rules.entries import build_entry
 from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.booking_horses import set_booking_horse
-from tackboard.bookings.preconditions import require_booked, require_not_started
+from tackboard.bookings.preconditions import omit_cancelled_rows, require_booked, require_not_started
 from tackboard.bookings.schemas import (
     AssignBookingHorsePayload,
     SetAttendancePayload,
@@ -52,7 +52,7 @@ def assign_booking_horse(write: ProfileWrite, payload: AssignBookingHorsePayload
         require_permission(can_see_horse, write.actor, horse)
 
     entries = []
-    for booking in get_rows(write, Booking, payload.booking_ids):
+    for booking in omit_cancelled_rows(get_rows(write, Booking, payload.booking_ids)):
         require_permission(can_see_booking, write.actor, booking)
         require_booked(booking)
         if booking.kind == "training":

@@ -13,6 +13,7 @@ from tackboard.bookings.messages import build_dropped_horse_messages, build_move
 from tackboard.bookings.notice_period import list_ids_in_notice_period
 from tackboard.bookings.placement import Placement, apply_placement, build_placement, is_rescheduled
 from tackboard.bookings.preconditions import (
+    omit_cancelled_rows,
     require_booked,
     require_not_started,
     require_slot_length,
@@ -107,10 +108,10 @@ def check_moved_bookings(
 def merge_moves(write: ProfileWrite, moves: Sequence[BookingMove]) -> dict[ScheduledRow, Placement]:
     """Return the new placement of each booking that `moves` changes."""
     placements: dict[ScheduledRow, Placement] = {}
-    bookings = get_rows(write, Booking, [move.booking_id for move in moves])
-    for booking, move in zip(bookings, moves, strict=True):
+    moves_by_id = {move.booking_id: move for move in moves}
+    for booking in omit_cancelled_rows(get_rows(write, Booking, list(moves_by_id))):
         require_movable(write, booking)
-        if changes := merge_payload(write, booking, move):
+        if changes := merge_payload(write, booking, moves_by_id[booking.id]):
             placements[booking] = build_placement(booking, changes)
             check_placement(write, booking, placements[booking])
     return placements

@@ -1,6 +1,7 @@
 """The checks that precede the booking rules: state, start time, trainer and length."""
 
 from collections.abc import Sequence
+from typing import TypeVar
 
 from sqlalchemy import bindparam, select
 
@@ -20,6 +21,8 @@ from tackboard.permissions import (
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import ProfileWrite
 
+ScheduledRowT = TypeVar("ScheduledRowT", bound=ScheduledRow)
+
 TRAINER_ID_QUERY = select(Assignment.trainer_profile_id).where(
     Assignment.client_profile_id == bindparam("client_id"), ~Assignment.is_deleted
 )
@@ -28,6 +31,11 @@ TRAINER_ID_QUERY = select(Assignment.trainer_profile_id).where(
 def require_booked(row: ScheduledRow) -> None:
     if row.state != "booked":
         raise ApiError("booking_cancelled", f"{type(row).__name__} {row.id} is cancelled")
+
+
+def omit_cancelled_rows(rows: Sequence[ScheduledRowT]) -> Sequence[ScheduledRowT]:
+    """Keep `rows` if all are cancelled, so that `require_booked` then rejects their edit."""
+    return [row for row in rows if row.state == "booked"] or rows
 
 
 def require_not_started(entries: Sequence[ScheduleEntry], context: RuleContext) -> None:

@@ -15,7 +15,7 @@ from tackboard.bookings.placement import (
     build_placement,
     is_rescheduled,
 )
-from tackboard.bookings.preconditions import require_booked
+from tackboard.bookings.preconditions import omit_cancelled_rows, require_booked
 from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.bookings.roster import copy_class_to_seat, list_seats, resync_waitlist_entries
 from tackboard.core.conflicts import BookingConflict
@@ -32,11 +32,11 @@ from tackboard.transactions.writes import ProfileWrite
 
 def update_group_classes(write: ProfileWrite, edits: Sequence[GroupClassEdit]) -> None:
     """Apply every edit, or raise `BookingConflictError` naming the classes or seats at fault."""
-    class_ids = [edit.id for edit in edits]
-    group_classes = get_rows(write, GroupClass, class_ids)
+    edits_by_id = {edit.id: edit for edit in edits}
+    group_classes = omit_cancelled_rows(get_rows(write, GroupClass, list(edits_by_id)))
     changes_by_class = {
-        group_class: merge_class_edit(write, group_class, edit)
-        for group_class, edit in zip(group_classes, edits, strict=True)
+        group_class: merge_class_edit(write, group_class, edits_by_id[group_class.id])
+        for group_class in group_classes
     }
     placements: dict[ScheduledRow, Placement] = {
         group_class: build_placement(group_class, changes)
