@@ -4,6 +4,7 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { formatList, joinParagraphs } from "@/lib/core/text";
 import { isBarnProfile } from "@/lib/permissions";
 import { formatProfileName } from "@/lib/profiles/names";
+import { deleteAccountAndProfiles } from "@/services/account-actions";
 import { fetchAccountProfiles } from "@/services/api/account";
 import type { AccountProfile } from "@/types/api.generated";
 
@@ -43,6 +44,6 @@ export function useAccountDeletion(accountId: string): Action {
     // The account can have profiles that are not on this phone.
     const profiles = await fetchAccountProfiles(runtime.accounts.createAccountApi(accountId));
     if (!(await runtime.services.confirmAction(buildConfirmation(accountId, profiles)))) return;
-    await runtime.deleteAccount(accountId);
+    await deleteAccountAndProfiles(runtime, accountId);
   });
 }

@@ -4,7 +4,7 @@ import { startReportingLocale } from "@/services/notifications/email-locale";
 import { startOpeningMessages, startShowingMessages } from "@/services/notifications/messages";
 import { startSchedulingReminders } from "@/services/notifications/reminders";
 import { startClearingPhotoCache } from "@/services/photo-cache";
-import { discoverProfiles } from "@/services/profile-discovery";
+import { discoverProfiles } from "@/services/profile-import";
 import type { Runtime } from "@/services/runtime";
 import { reconcileSubscription } from "@/services/subscriptions";
 

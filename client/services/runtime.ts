@@ -1,9 +1,7 @@
 import { Mutex } from "async-mutex";
 
-import { ApiError } from "@/lib/core/api-error";
-import { isClosedProfile } from "@/lib/core/selectors";
+import type { ApiError } from "@/lib/core/api-error";
 import { Accounts } from "@/services/accounts";
-import { deleteAccount, fetchAccountProfiles, revokeToken } from "@/services/api/account";
 import { type Database, prepareDatabase } from "@/services/database/database";
 import { insertDeviceProfile, loadDeviceProfiles } from "@/services/database/device-profiles";
 import { loadPreferences, savePreferences } from "@/services/database/preferences";
@@ -15,8 +13,8 @@ import type { Services } from "@/services/services";
 import { ProfileSession } from "@/services/sync/profile-session";
 import { loadReplica } from "@/services/sync/replica";
 import { createDeviceStore, type DeviceStore, type Preferences } from "@/stores/device-store";
-import type { DeviceProfile } from "@/stores/profile-store";
-import type { AccountProfile, EmailVerification, ProfileRecord } from "@/types/api.generated";
+import { buildDeviceProfile, type DeviceProfile } from "@/stores/profile-store";
+import type { AccountProfile } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
 
 /** The running app apart from its screens: the profiles on this phone, and which one is active. */
@@ -41,16 +39,6 @@ export class Runtime {
     return this.store.getState().sessions.find((session) => session.profileId === profileId);
   }
 
-  /** The active session is last, so that removing them in order switches profile only once. */
-  listAccountSessions(accountId: string): ProfileSession[] {
-    const { sessions, activation } = this.store.getState();
-    const accountSessions = sessions.filter((session) => session.accountId === accountId);
-    return [
-      ...accountSessions.filter((session) => session !== activation?.session),
-      ...accountSessions.filter((session) => session === activation?.session),
-    ];
-  }
-
   async restoreSessions(): Promise<void> {
     for (const deviceProfile of await loadDeviceProfiles(this.database)) {
       await this.accounts.restoreCredentials(deviceProfile.accountId);
@@ -59,40 +47,10 @@ export class Runtime {
     this.activateLastUsedProfile();
   }
 
-  /**
-   * Puts the account's profiles on this phone, or only `onlyProfileId`, and returns their ids.
-   * One that is already here keeps its records and its queue.
-   */
-  importProfiles(accountId: string, onlyProfileId?: string): Promise<string[]> {
-    return this.importMatchingProfiles(
-      accountId,
-      ({ id }) => !onlyProfileId || id === onlyProfileId,
-    );
-  }
-
-  /** Like `importProfiles`, but adds no rejected or removed profile to this phone. */
-  importOpenProfiles(accountId: string): Promise<string[]> {
-    return this.importMatchingProfiles(
-      accountId,
-      (profile) => !isClosedProfile(profile) || this.findSession(profile.id) !== undefined,
-    );
-  }
-
   /** Returns the id of an anonymous account without a profile; failed sign-ups share one. */
   async getOrCreateEmptyAccount(): Promise<string> {
     this.emptyAccountId ??= await this.accounts.signInAnonymously();
     return this.emptyAccountId;
-  }
-
-  /** Returns the id of the account that has the email, to which this phone's profiles move. */
-  async addAccountEmail(accountId: string, verification: EmailVerification): Promise<string> {
-    const targetAccountId = await this.accounts.addEmail(accountId, verification);
-    if (targetAccountId === accountId) return accountId;
-    for (const { replica } of this.listAccountSessions(accountId)) {
-      await replica.updateDeviceProfile({ accountId: targetAccountId });
-    }
-    await this.accounts.deleteCredentials(accountId);
-    return targetAccountId;
   }
 
   /** Switches to the profile's Home, with `routes` open on top of it. */
@@ -102,12 +60,6 @@ export class Runtime {
     if (!session) return;
     this.store.setState({ activation: { id: generateId(), session, routes } });
     await session.replica.updateDeviceProfile({ lastUsedAtMs: Date.now() });
-  }
-
-  /** Puts a profile that the server has just created on this phone, and switches to it. */
-  async activateNewProfile(accountId: string, profileId: string): Promise<void> {
-    await this.importProfiles(accountId, profileId);
-    await this.activateProfile(profileId);
   }
 
   /** Erases the profile's local copy, and keeps it off this phone until the user imports it. */
@@ -130,18 +82,20 @@ export class Runtime {
     }
   }
 
-  async signOut(accountId: string): Promise<void> {
-    await revokeToken(this.accounts.createAccountApi(accountId)).catch((error: unknown) => {
-      // The only copy of the token is erased next, so signing out needs no connection.
-      if (!(error instanceof ApiError)) throw error;
+  /** Also erases the token of an account that no other profile uses. */
+  eraseProfiles(erasedSessions: ProfileSession[]): Promise<void> {
+    return this.sessionsMutex.runExclusive(async () => {
+      for (const session of erasedSessions) {
+        session.setSyncEnabled(false);
+        await session.replica.eraseData();
+        const sessions = this.store.getState().sessions.filter((other) => other !== session);
+        this.store.setState({ sessions });
+        if (this.store.getState().activation?.session === session) this.activateLastUsedProfile();
+        if (!sessions.some(({ accountId }) => accountId === session.accountId)) {
+          await this.accounts.deleteCredentials(session.accountId);
+        }
+      }
     });
-    await this.eraseProfiles(this.listAccountSessions(accountId));
-  }
-
-  async deleteAccount(accountId: string): Promise<void> {
-    const api = this.accounts.createAccountApi(accountId);
-    await this.closeProfiles(this.listAccountSessions(accountId), () => deleteAccount(api));
-    await this.accounts.deleteCredentials(accountId);
   }
 
   updatePreferences(changes: Partial<Preferences>): Promise<void> {
@@ -149,19 +103,7 @@ export class Runtime {
   }
 
   async addProfile(accountId: string, { profile, barn }: AccountProfile): Promise<ProfileSession> {
-    const deviceProfile: DeviceProfile = {
-      profileId: profile.id,
-      accountId,
-      lastUsedAtMs: 0,
-      inboxReadAtMs: 0,
-      dismissedPromptIds: [],
-      trackedBookings: [],
-      revision: null,
-      isSnapshotRequired: false,
-      backfill: null,
-      clockOffsetMs: 0,
-      isQueueBlocked: false,
-    };
+    const deviceProfile = buildDeviceProfile(profile.id, accountId);
     await this.database.runTransaction(async (connection) => {
       await insertDeviceProfile(connection, deviceProfile);
       await saveRecords(connection, profile.id, { barn, profiles: [profile] });
@@ -181,17 +123,13 @@ export class Runtime {
     });
   }
 
-  async importMatchingProfiles(
-    accountId: string,
-    isMatch: (profile: ProfileRecord) => boolean,
-  ): Promise<string[]> {
-    const accountProfiles = await fetchAccountProfiles(this.accounts.createAccountApi(accountId));
+  /** Returns the profiles' ids. One that is already on this phone keeps its records and queue. */
+  addProfiles(accountId: string, accountProfiles: AccountProfile[]): Promise<string[]> {
     return this.sessionsMutex.runExclusive(async () => {
-      const selectedProfiles = accountProfiles.filter(({ profile }) => isMatch(profile));
-      // The user can sign out while the request runs.
-      if (selectedProfiles.length === 0 || this.accounts.getToken(accountId) === null) return [];
+      // The user can sign out while `accountProfiles` are being fetched.
+      if (accountProfiles.length === 0 || this.accounts.getToken(accountId) === null) return [];
       await this.accounts.persistCredentials(accountId);
-      for (const accountProfile of selectedProfiles) {
+      for (const accountProfile of accountProfiles) {
         const { id, accountId: holderId } = accountProfile.profile;
         const session = this.findSession(id) ?? (await this.addProfile(accountId, accountProfile));
         // A delegate who signs in on the holder's phone must not replace the holder's rights.
@@ -199,7 +137,7 @@ export class Runtime {
           await session.replica.updateDeviceProfile({ accountId });
         session.setSyncEnabled(true);
       }
-      const profileIds = selectedProfiles.map(({ profile }) => profile.id);
+      const profileIds = accountProfiles.map(({ profile }) => profile.id);
       await this.changePreferences(({ removedProfileIds }) => ({
         removedProfileIds: removedProfileIds.filter((id) => !profileIds.includes(id)),
       }));
@@ -216,22 +154,6 @@ export class Runtime {
     });
     this.store.setState(({ sessions }) => ({ sessions: [...sessions, session] }));
     return session;
-  }
-
-  /** Also erases the token of an account that no other profile uses. */
-  private eraseProfiles(erasedSessions: ProfileSession[]): Promise<void> {
-    return this.sessionsMutex.runExclusive(async () => {
-      for (const session of erasedSessions) {
-        session.setSyncEnabled(false);
-        await session.replica.eraseData();
-        const sessions = this.store.getState().sessions.filter((other) => other !== session);
-        this.store.setState({ sessions });
-        if (this.store.getState().activation?.session === session) this.activateLastUsedProfile();
-        if (!sessions.some(({ accountId }) => accountId === session.accountId)) {
-          await this.accounts.deleteCredentials(session.accountId);
-        }
-      }
-    });
   }
 
   private async eraseDeletedProfile(session: ProfileSession, error: ApiError): Promise<void> {

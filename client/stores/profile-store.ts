@@ -35,6 +35,22 @@ export interface DeviceProfile {
   isQueueBlocked: boolean;
 }
 
+export function buildDeviceProfile(profileId: string, accountId: string): DeviceProfile {
+  return {
+    profileId,
+    accountId,
+    lastUsedAtMs: 0,
+    inboxReadAtMs: 0,
+    dismissedPromptIds: [],
+    trackedBookings: [],
+    revision: null,
+    isSnapshotRequired: false,
+    backfill: null,
+    clockOffsetMs: 0,
+    isQueueBlocked: false,
+  };
+}
+
 /** The part of a profile's state that SQLite holds. */
 export interface StoredProfileState {
   deviceProfile: DeviceProfile;

@@ -16,6 +16,7 @@ import { type ApiError, hasErrorCode } from "@/lib/core/api-error";
 import { describeError } from "@/lib/core/error-messages";
 import { extractInvitationCode, INVITATION_CODE_LENGTH } from "@/lib/profiles/invitation-codes";
 import { acceptInvitation } from "@/services/api/delegates";
+import { activateNewProfile } from "@/services/profile-import";
 import type { ScreenProps } from "@/types/routes";
 
 const INVITATION_SCHEMA = z.object({
@@ -47,7 +48,7 @@ export function AcceptInvitationScreen({
 
   const accept = useFormSubmit(form, ({ code }) =>
     acceptInvitation(runtime.accounts.createAccountApi(accountId), code).then(
-      ({ profile }) => runtime.activateNewProfile(accountId, profile.id),
+      ({ profile }) => activateNewProfile(runtime, accountId, profile.id),
       showCodeError,
     ),
   );

@@ -20,6 +20,7 @@ import { useBuiltInCategories } from "@/screens/onboarding/useBuiltInCategories"
 import { createBarn } from "@/services/api/sign-up";
 import { generateId } from "@/services/ids";
 import { PHONE_TIME_ZONE } from "@/services/locale";
+import { activateNewProfile } from "@/services/profile-import";
 import type { ScreenProps } from "@/types/routes";
 
 export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn">): ReactNode {
@@ -41,7 +42,7 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
       async createRecord() {
         const api = runtime.accounts.createAccountApi(accountId);
         const { profile } = await createBarn(api, { id: barnId, ...listing });
-        await runtime.activateNewProfile(accountId, profile.id);
+        await activateNewProfile(runtime, accountId, profile.id);
         return runtime.findSession(profile.id);
       },
       drafts: [{ type: "saveBarn", payload: listing }],

@@ -12,6 +12,7 @@ import { useAction } from "@/hooks/useAction";
 import { useRuntime } from "@/hooks/useRuntime";
 import { isBarnProfile } from "@/lib/permissions";
 import { fetchAccountProfiles } from "@/services/api/account";
+import { activateNewProfile } from "@/services/profile-import";
 
 /** Offers the barns that an account already runs, if any, before it creates another. */
 export function OwnBarnsSheet({ accountId }: { accountId: string }): ReactNode {
@@ -21,7 +22,7 @@ export function OwnBarnsSheet({ accountId }: { accountId: string }): ReactNode {
     queryKey: ["profiles", accountId],
     queryFn: () => fetchAccountProfiles(runtime.accounts.createAccountApi(accountId)),
   });
-  const open = useAction((profileId: string) => runtime.activateNewProfile(accountId, profileId));
+  const open = useAction((profileId: string) => activateNewProfile(runtime, accountId, profileId));
   const barnProfiles = accountProfiles.filter(({ profile }) => isBarnProfile(profile));
   if (isDismissed || barnProfiles.length === 0) return null;
 

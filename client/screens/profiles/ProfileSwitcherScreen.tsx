@@ -11,7 +11,7 @@ import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
 import { groupByKey } from "@/lib/core/collections";
 import { ProfileCard } from "@/screens/profiles/ProfileCard";
-import { discoverProfiles } from "@/services/profile-discovery";
+import { discoverProfiles } from "@/services/profile-import";
 import type { ProfileSession } from "@/services/sync/profile-session";
 import type { ScreenProps } from "@/types/routes";
 

@@ -1,4 +1,5 @@
 // What end-to-end tests call in the page, in place of tapping through the dev panel.
+import { importProfiles } from "@/services/profile-import";
 import type { Runtime } from "@/services/runtime";
 import type { TokenResponse } from "@/types/api.generated";
 
@@ -20,7 +21,7 @@ declare global {
 export async function signInAs(runtime: Runtime, email: string, profileId: string): Promise<void> {
   const { data } = await runtime.accounts.publicApi.post<TokenResponse>("/dev/tokens", { email });
   runtime.accounts.setCredentials(data, email);
-  await runtime.importProfiles(data.accountId);
+  await importProfiles(runtime, data.accountId);
   await runtime.activateProfile(profileId);
 }
 

@@ -11,6 +11,7 @@ import { NewMemberForm } from "@/screens/network/add/NewMemberForm";
 import { OutcomeScreen } from "@/screens/network/OutcomeScreen";
 import { addOwnerTrainer } from "@/services/api/members";
 import { generateId } from "@/services/ids";
+import { importProfiles } from "@/services/profile-import";
 
 const SCREEN_TITLE = "Add myself";
 
@@ -26,7 +27,7 @@ export function AddOwnerTrainerScreen(): ReactNode {
     return runCreation({
       async createRecord() {
         await addOwnerTrainer(session.api, { id, ...values });
-        await runtime.importProfiles(session.accountId, id);
+        await importProfiles(runtime, session.accountId, id);
         return session;
       },
       drafts: [{ type: "saveProfile", payload: { id, ...values } }],

@@ -2,6 +2,8 @@ import { useRef } from "react";
 
 import { useRuntime } from "@/hooks/useRuntime";
 import { NEXT_ROUTE_NAMES } from "@/screens/onboarding/email/next-routes";
+import { addEmailToAccount } from "@/services/account-actions";
+import { importOpenProfiles } from "@/services/profile-import";
 import type { ScreenProps } from "@/types/routes";
 
 /** Returns a function that redeems a sign-in code and then continues with the route's `purpose`. */
@@ -16,7 +18,7 @@ export function useEmailVerification({
 
   function redeemCode(code: string): Promise<string> {
     return anonymousAccountId
-      ? runtime.addAccountEmail(anonymousAccountId, { email, code })
+      ? addEmailToAccount(runtime, anonymousAccountId, { email, code })
       : runtime.accounts.signIn({ email, code });
   }
 
@@ -49,7 +51,7 @@ export function useEmailVerification({
     const accountId = verifiedAccountIdRef.current ?? (await redeemCode(code));
     verifiedAccountIdRef.current = accountId;
     const isSameAccount = accountId === anonymousAccountId;
-    const profileIds = isSameAccount ? [] : await runtime.importOpenProfiles(accountId);
+    const profileIds = isSameAccount ? [] : await importOpenProfiles(runtime, accountId);
     const [firstProfileId] = profileIds;
     if (firstProfileId && purpose === "signIn") {
       await activateSignedInProfile(firstProfileId, profileIds);

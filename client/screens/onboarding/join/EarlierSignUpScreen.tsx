@@ -8,10 +8,11 @@ import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useAction } from "@/hooks/useAction";
 import { useRuntime } from "@/hooks/useRuntime";
 import type { EarlierSignUp } from "@/screens/onboarding/join/useSignUp";
+import { activateNewProfile } from "@/services/profile-import";
 
 export function EarlierSignUpScreen({ accountId, profile, barn }: EarlierSignUp): ReactNode {
   const runtime = useRuntime();
-  const activation = useAction(() => runtime.activateNewProfile(accountId, profile.id));
+  const activation = useAction(() => activateNewProfile(runtime, accountId, profile.id));
   const verb = profile.state === "pending" ? "asked to join" : "joined";
   const footer = (
     <>

@@ -7,6 +7,7 @@ import type { SeparateAccountSwitchProps } from "@/screens/onboarding/SeparateAc
 import { fetchAccountProfiles } from "@/services/api/account";
 import type { ApiClient } from "@/services/api/client";
 import { generateId } from "@/services/ids";
+import { activateNewProfile } from "@/services/profile-import";
 import type { AccountProfile, JoinRequest, ProfileRecord } from "@/types/api.generated";
 import type { SignUpParams } from "@/types/routes";
 
@@ -65,7 +66,7 @@ export function useSignUp({ role, accountId: signedInAccountId }: SignUpParams):
     lastAttemptRef.current = attempt;
     // The id differs if the account already has a profile with this name and role in the barn.
     const profile = await sendRequest(runtime.accounts.createAccountApi(accountId), { id, role });
-    await runtime.activateNewProfile(accountId, profile.id);
+    await activateNewProfile(runtime, accountId, profile.id);
   }
 
   const hasChoice = session !== null && signedInAccountId === undefined;

@@ -7,6 +7,7 @@ import {
   buildRemovalConfirmation,
   buildSignOutConfirmation,
 } from "@/screens/settings/account/confirmations";
+import { listAccountSessions, signOutOfAccount } from "@/services/account-actions";
 
 interface AccountActions {
   signOut: Action;
@@ -22,11 +23,11 @@ export function useAccountActions(): AccountActions {
   const { confirmAction } = runtime.services;
 
   const signOut = useAction(async () => {
-    const states = runtime
-      .listAccountSessions(session.accountId)
-      .map(({ store }) => store.getState());
+    const states = listAccountSessions(runtime, session.accountId).map(({ store }) =>
+      store.getState(),
+    );
     if (!(await confirmAction(buildSignOutConfirmation(states, email)))) return;
-    await runtime.signOut(session.accountId);
+    await signOutOfAccount(runtime, session.accountId);
   });
 
   const removeProfile = useAction(async () => {

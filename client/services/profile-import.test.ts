@@ -1,4 +1,5 @@
-import { discoverProfiles } from "@/services/profile-discovery";
+import { signOutOfAccount } from "@/services/account-actions";
+import { discoverProfiles, importProfiles } from "@/services/profile-import";
 import { buildBarn, buildProfile } from "@/testing/builders";
 import { advancePastBackoff, launchRuntime, launchSyncedPhone } from "@/testing/launch-runtime";
 import type { ProfileRecord } from "@/types/api.generated";
@@ -27,7 +28,7 @@ test("a profile that another phone added appears on reconnecting", async () => {
 test("simultaneous discoveries add a profile once", async () => {
   const { runtime } = await launchWithNewProfile();
 
-  await Promise.all([discoverProfiles(runtime), runtime.importProfiles("account", "jack")]);
+  await Promise.all([discoverProfiles(runtime), importProfiles(runtime, "account", "jack")]);
 
   expect(runtime.store.getState().sessions).toHaveLength(2);
 });
@@ -55,7 +56,7 @@ test("a profile that was removed from this phone stays off it after a restart", 
 test("a response that arrives after signing out adds nothing", async () => {
   const { phone, runtime } = await launchWithNewProfile();
   phone.server.setRoute("GET /profiles", async () => {
-    await runtime.signOut("account");
+    await signOutOfAccount(runtime, "account");
     return [{ profile: buildProfile(), barn: buildBarn() }];
   });
 
