@@ -5,6 +5,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  type UseQueryResult,
 } from "@tanstack/react-query";
 import { useEffect } from "react";
 
@@ -15,6 +16,7 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { buildHistoryCsv } from "@/lib/bookings/csv";
 import { type HistoryFilter, listFilterHorses, type NamedHorse } from "@/lib/bookings/history";
 import { findById } from "@/lib/core/collections";
+import { describeQueryError } from "@/lib/core/error-messages";
 import {
   type HistoryPage,
   loadBookedHorses,
@@ -51,27 +53,37 @@ export function useHistory(
   return history;
 }
 
-/** Takes a recent booking from the store, and an older one from SQLite. Null if neither has it. */
-export function useBooking(bookingId: string): BookingRecord | null | undefined {
+interface BookingQuery {
+  /** Null if the phone does not have it; undefined until SQLite has answered. */
+  booking: BookingRecord | null | undefined;
+  errorMessage: string | undefined;
+  retry: () => void;
+}
+
+/** Takes a recent booking from the store, and an older one from SQLite. */
+export function useBooking(bookingId: string): BookingQuery {
   const { database } = useRuntime();
   const { profileId, store } = useProfileSession();
   const recentBooking = findById(useRecords().bookings, bookingId);
-  const { data: storedBooking } = useQuery({
+  const query = useQuery({
     queryKey: ["replica", profileId, "booking", bookingId],
     queryFn: async () => (await loadBooking(database, store.getState(), bookingId)) ?? null,
     enabled: !recentBooking,
   });
-  return recentBooking ?? storedBooking;
+  return {
+    booking: recentBooking ?? query.data,
+    errorMessage: describeQueryError(query),
+    retry: () => void query.refetch(),
+  };
 }
 
-/** Undefined while it is loading. */
-export function useStoredSeats(groupClassId: string): BookingRecord[] | undefined {
+export function useStoredSeats(groupClassId: string): UseQueryResult<BookingRecord[]> {
   const { database } = useRuntime();
   const { profileId, store } = useProfileSession();
   return useQuery({
     queryKey: ["replica", profileId, "seats", groupClassId],
     queryFn: () => loadClassSeats(database, store.getState(), groupClassId),
-  }).data;
+  });
 }
 
 export function useFilterHorses(): NamedHorse[] {

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useDebounce } from "use-debounce";
 
 import { Banner } from "@/components/messages/Banner";
 import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
@@ -7,18 +8,26 @@ import { useDeviceState } from "@/hooks/useRuntime";
 import { formatCount } from "@/lib/core/text";
 import { listUnsentMutations } from "@/lib/sync/queue";
 
-/** With `hasQueueLink`, it counts the changes that wait for a connection, and opens them. */
+// A usual push ends sooner, so that a save does not make the banner flash.
+const SLOW_PUSH_MS = 2000;
+
+/** With `hasQueueLink`, it counts the changes that the server has not confirmed, and opens them. */
 export function SyncBanner({ hasQueueLink = true }: { hasQueueLink?: boolean }): ReactNode {
   const navigation = useNavigation();
   const session = useProfileSession();
   const isOnline = useDeviceState((state) => state.isOnline);
   const syncStatus = useProfileState((state) => state.syncStatus);
+  const isQueueBlocked = useProfileState(({ deviceProfile }) => deviceProfile.isQueueBlocked);
   const unsentCount = useProfileState(({ queue }) => listUnsentMutations(queue).length);
+  const [isPushSlow] = useDebounce(unsentCount > 0, SLOW_PUSH_MS);
   const waitingText = `${formatCount(unsentCount, "change is", "changes are")} waiting.`;
   const queueLink =
     hasQueueLink && unsentCount > 0
       ? { label: "View", onPress: () => navigation.navigate("UnsavedChanges") }
       : undefined;
+  const waitingBanner = queueLink && (
+    <Banner tone="neutral" icon="cloud-upload-outline" message={waitingText} action={queueLink} />
+  );
   if (!isOnline) {
     return (
       <Banner
@@ -51,17 +60,11 @@ export function SyncBanner({ hasQueueLink = true }: { hasQueueLink?: boolean }):
               onPress: () => navigation.navigate("Email", { purpose: "signIn" }),
             }}
           />
-          {queueLink && (
-            <Banner
-              tone="neutral"
-              icon="cloud-upload-outline"
-              message={waitingText}
-              action={queueLink}
-            />
-          )}
+          {waitingBanner}
         </>
       );
     case "ok":
-      return null;
+      // `UnsavedChangesBanner` counts a blocked queue.
+      return isPushSlow && !isQueueBlocked && waitingBanner;
   }
 }

@@ -26,6 +26,7 @@ test.each<[Partial<BookingRecord>, Record<string, string>]>([
   [{ state: "cancelled", isLateCancellation: true }, { Status: "Cancelled late" }],
   [{ cancelledAt: "2027-01-12T02:30:00Z" }, { "Cancelled at": "2027-01-11 21:30" }],
   [{ note: 'Zoë said "yes",\nthen no' }, { Note: 'Zoë said "yes",\nthen no' }],
+  [{ trainerNote: "Bring gloves" }, { "Trainer’s note": "Bring gloves" }],
 ])("writes %j as %j", (fields, expectedCells) => {
   expect(exportRow(fields)).toMatchObject(expectedCells);
 });

@@ -55,6 +55,7 @@ function buildRow(records: BarnRecords, booking: BookingRecord): Record<string, 
     "Cancelled by": cancelledBy && getProfileName(records, cancelledBy),
     Reason: booking.cancellationReason,
     Note: booking.note,
+    "Trainer’s note": booking.trainerNote,
   };
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
+import { useReviewedSave } from "@/components/booking/useReviewedSave";
 import { Button } from "@/components/buttons/Button";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import type { ColorName } from "@/constants/theme";
@@ -10,6 +11,7 @@ import { useBooking } from "@/hooks/useHistory";
 import { useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount, joinDetails } from "@/lib/core/text";
+import { listScheduleIds } from "@/lib/sync/queue";
 import { formatUnitLabel, formatUnitValue } from "@/screens/unsaved/field-descriptions";
 import {
   findDraftValues,
@@ -40,10 +42,14 @@ export function SupersededValues({
   const baseRevision = useProfileState(({ deviceProfile }) => deviceProfile.revision ?? 0);
   const isPulled = baseRevision >= revision;
   const hiddenCount = supersededFields.length - MAX_SHOWN_COUNT;
+  const discardCard = (): Promise<void> => session.discardMutations([mutation.id]);
+  const { saveDrafts, reviewSheet } = useReviewedSave(discardCard);
   const reapplication = useAction(async () => {
-    const draft = selectSupersededFields(mutation, supersededFields);
-    await session.enqueueMutations({ ...draft, baseRevision });
-    await session.discardMutations([mutation.id]);
+    const draft = { ...selectSupersededFields(mutation, supersededFields), baseRevision };
+    if (listScheduleIds(draft).length === 0) return saveDrafts([draft]);
+    // An edit of a booking or class displaces no other: the server rejects it instead.
+    await session.enqueueMutations(draft);
+    await discardCard();
   });
   return (
     <>
@@ -61,6 +67,7 @@ export function SupersededValues({
         isPending={reapplication.isPending}
         onPress={reapplication.run}
       />
+      {reviewSheet}
     </>
   );
 }
@@ -76,7 +83,7 @@ function ValueComparison({ mutation, unit, isPulled }: ValueComparisonProps): Re
   const { recordId, changedBy, fields } = unit;
   const { profileId } = useProfileSession();
   const records = useRecords();
-  const booking = useBooking(recordId);
+  const { booking } = useBooking(recordId);
   const keptValues = booking ?? findRecord(records, recordId) ?? {};
   const ownValues = {
     ...keptValues,

@@ -4,7 +4,9 @@ import type { BarnRecords } from "@/lib/core/records";
 import type { MutationOutcome } from "@/lib/sync/queue";
 import { buildBooking, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { getInstantInDays } from "@/testing/dates";
+import { createFakePhone } from "@/testing/fake-phone";
 import { renderApp } from "@/testing/render-app";
+import { SyncServer } from "@/testing/sync-server";
 import type { MutationDraft } from "@/types/mutations";
 
 const NOTE_DRAFT: MutationDraft = {
@@ -84,6 +86,14 @@ test.each<[Partial<MutationOutcome>, RegExp]>([
   expect(screen.getByText(expectedReason)).toBeVisible();
 });
 
+test("describes a booking that is too old for the store", async () => {
+  const bookings = [buildBooking({ id: "lesson", date: "2026-06-02" })];
+
+  await renderUnsavedChanges(NOTE_DRAFT, { code: "forbidden" }, { bookings });
+
+  expect(screen.getByText(/Emma Ward with Sarah Cole · Tue, Jun 2, 2026/)).toBeVisible();
+});
+
 test("explains a queued booking that is no longer permitted", async () => {
   await renderUnsavedChanges(
     { type: "createBookings", payload: { bookings: [buildBooking()] } },
@@ -138,6 +148,19 @@ test("opens from the count of waiting changes on Home", async () => {
   await userEvent.press(screen.getByRole("button", { name: "View" }));
 
   expect(screen.getByText("Change a booking’s note")).toBeVisible();
+});
+
+test("Home counts a change whose request is slow", async () => {
+  const phone = await createFakePhone({ isOnline: true });
+  new SyncServer(phone.server);
+  phone.server.setRoute("POST /sync", () => new Promise(() => {}));
+  const { runtime } = await renderApp({ profileId: "emma", phone });
+  await act(async () => runtime.findSession("emma")?.enqueueMutations(NOTE_DRAFT));
+  expect(screen.queryByText("1 change is waiting.")).toBeNull();
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(screen.getByText("1 change is waiting.")).toBeVisible();
 });
 
 test("removes a dismissed change", async () => {

@@ -182,13 +182,25 @@ export async function loadQueuedBookings(
   const seatIds = confirmedRecords.bookings
     .filter(({ groupClassId }) => groupClassId !== null && namedIds.has(groupClassId))
     .map(({ id }) => id);
-  const bookings = await queryBookings(
+  const bookings = await loadBookingsById(database, deviceProfile.profileId, [
+    ...namedIds,
+    ...seatIds,
+  ]);
+  return applyQueue({ ...confirmedRecords, bookings }, state).bookings;
+}
+
+/** Loads confirmed bookings, without the queue, and ignores the `ids` of other records. */
+export function loadBookingsById(
+  database: Database,
+  profileId: string,
+  ids: string[],
+): Promise<BookingRecord[]> {
+  return queryBookings(
     database,
     `SELECT data FROM records
      WHERE profile_id = ? AND collection = 'bookings' AND id IN (SELECT value FROM json_each(?))`,
-    [deviceProfile.profileId, JSON.stringify([...namedIds, ...seatIds])],
+    [profileId, JSON.stringify(ids)],
   );
-  return applyQueue({ ...confirmedRecords, bookings }, state).bookings;
 }
 
 function buildParameters(query: HistoryQuery): SqlValue[] {

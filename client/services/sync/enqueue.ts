@@ -1,14 +1,20 @@
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { BarnRecords } from "@/lib/core/records";
 import { foldIntoQueue } from "@/lib/sync/folding";
+import { addMissingRecords } from "@/lib/sync/list-edits";
 import { describeMutation } from "@/lib/sync/mutation-descriptions";
 import { type QueuedMutation, type QueueItem, resolveStoredCreations } from "@/lib/sync/queue";
 import { applyQueue, type ProfileState } from "@/stores/profile-store";
+import type { BookingRecord } from "@/types/api.generated";
 
-/** Returns the queue of `state` with `items` described, and folded in or appended. */
+/**
+ * Returns the queue of `state` with `items` described, and folded in or appended.
+ * `namedBookings` lets a description name a booking that is too old for the store.
+ */
 export function extendQueue(
   state: ProfileState,
   items: QueueItem[],
+  namedBookings: BookingRecord[],
   dateFormatter: DateFormatter,
 ): QueuedMutation[] {
   const { confirmedRecords, deviceProfile } = state;
@@ -17,7 +23,7 @@ export function extendQueue(
   let { queue, records } = state;
   for (const item of items) {
     queue = addMissingDescriptions(
-      records,
+      { ...records, bookings: addMissingRecords(records.bookings, namedBookings) },
       foldIntoQueue(queue, item, previewQueue),
       dateFormatter,
     );

@@ -5,6 +5,7 @@ import type { DateFormatter } from "@/lib/core/date-formatter";
 import { buildEmptyRecords, mergePulledChanges } from "@/lib/core/records";
 import { addMissingRecords, updateRecords } from "@/lib/sync/list-edits";
 import {
+  listScheduleIds,
   type MutationOutcome,
   pruneQueue,
   type QueuedMutation,
@@ -13,6 +14,7 @@ import {
 } from "@/lib/sync/queue";
 import type { Database, SqlConnection } from "@/services/database/database";
 import { deleteDeviceProfile, updateDeviceProfile } from "@/services/database/device-profiles";
+import { loadBookingsById } from "@/services/database/history";
 import { loadQueue, saveQueue } from "@/services/database/mutations";
 import {
   deleteAllRecords,
@@ -54,9 +56,11 @@ export class Replica {
 
   /** Folds or appends `items`, and returns the ids of the mutations that now carry their changes. */
   async addToQueue(items: QueueItem[]): Promise<string[]> {
+    const namedIds = items.flatMap(({ mutation }) => listScheduleIds(mutation));
+    const namedBookings = await loadBookingsById(this.database, this.profileId, namedIds);
     let mutationIds: string[] = [];
     await this.commitChange((state) => {
-      const queue = extendQueue(state, items, this.dateFormatter);
+      const queue = extendQueue(state, items, namedBookings, this.dateFormatter);
       const previousItems = new Set(state.queue);
       mutationIds = queue
         .filter((item) => !previousItems.has(item))

@@ -6,7 +6,11 @@ from tackboard.booking_rules.batch_check import list_horse_conflicts, require_no
 from tackboard.booking_rules.entries import build_entry
 from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.booking_horses import set_booking_horse
-from tackboard.bookings.preconditions import omit_cancelled_rows, require_booked, require_not_started
+from tackboard.bookings.preconditions import (
+    omit_cancelled_rows,
+    require_booked,
+    require_not_started,
+)
 from tackboard.bookings.schemas import (
     AssignBookingHorsePayload,
     SetAttendancePayload,

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import type { SaveResult } from "@/components/booking/useReviewedSave";
 import { RidersToCallSection } from "@/components/contacts/RidersToCall";
 import { RainyPaddockScene } from "@/components/illustrations/RainyPaddockScene";
 import { IconTile } from "@/components/images/IconTile";
@@ -10,7 +11,6 @@ import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
 import type { CancellationFilter } from "@/lib/bookings/cancellation";
 import { summarizeItems } from "@/lib/bookings/descriptions";
-import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 
 interface BulkCancellationResultProps extends SaveResult {

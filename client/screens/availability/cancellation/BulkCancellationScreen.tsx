@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
 import { CancellableItemCard } from "@/components/booking/CancellableItemCard";
+import type { SaveResult } from "@/components/booking/useReviewedSave";
 import { Button } from "@/components/buttons/Button";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
@@ -21,7 +22,6 @@ import { BulkCancellationResult } from "@/screens/availability/cancellation/Bulk
 import { BulkCancellationSheet } from "@/screens/availability/cancellation/BulkCancellationSheet";
 import { CancellationFilterFields } from "@/screens/availability/cancellation/CancellationFilterFields";
 import { CancellationSummary } from "@/screens/availability/cancellation/CancellationSummary";
-import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 import type { ScreenProps } from "@/types/routes";
 
 const TITLE = "Cancel bookings";

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
+import { type SaveResult, useReviewedSave } from "@/components/booking/useReviewedSave";
 import { Button } from "@/components/buttons/Button";
 import { RidersToCallBanner } from "@/components/contacts/RidersToCall";
 import { Screen } from "@/components/layout/Screen";
@@ -13,7 +14,6 @@ import { describeAccess } from "@/lib/core/labels";
 import { canWrite } from "@/lib/permissions";
 import { SavedBanner } from "@/screens/availability/editor/SavedBanner";
 import type { DraftState } from "@/screens/availability/editor/useDrafts";
-import { type SaveResult, useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
 
 interface EditorScreenProps {
   title: string;

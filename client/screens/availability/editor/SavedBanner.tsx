@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
+import type { SaveResult } from "@/components/booking/useReviewedSave";
 import { Banner } from "@/components/messages/Banner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
 import { useRecords } from "@/hooks/useProfileSession";
 import { summarizeItems } from "@/lib/bookings/descriptions";
-import type { SaveResult } from "@/screens/availability/editor/useReviewedSave";
 import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 
 export function SavedBanner({ mutationIds, cancelledItems }: SaveResult): ReactNode {

@@ -4,6 +4,7 @@ import { Controller, useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
 import { Box } from "@/components/base/Box";
+import { useReviewedSave } from "@/components/booking/useReviewedSave";
 import { Button } from "@/components/buttons/Button";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { StepperRow } from "@/components/forms/StepperRow";
@@ -26,7 +27,6 @@ import { buildRequiredTextSchema } from "@/lib/core/field-schemas";
 import { listVenues } from "@/lib/core/selectors";
 import { buildEditDrafts } from "@/lib/sync/field-edits";
 import { useDrafts } from "@/screens/availability/editor/useDrafts";
-import { useReviewedSave } from "@/screens/availability/editor/useReviewedSave";
 import { VenueBlockSection } from "@/screens/availability/venues/VenueBlockSection";
 import { generateId } from "@/services/ids";
 import type { VenueRecord } from "@/types/api.generated";

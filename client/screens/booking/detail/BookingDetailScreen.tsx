@@ -12,6 +12,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Banner } from "@/components/messages/Banner";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { ProblemBanners } from "@/components/schedule/ProblemBanners";
 import { StatusBanners } from "@/components/status/StatusBanners";
@@ -40,11 +41,12 @@ export function BookingDetailScreen({
   navigation,
   route,
 }: ScreenProps<"BookingDetail">): ReactNode {
-  const booking = useBooking(route.params.bookingId);
+  const { booking, errorMessage, retry } = useBooking(route.params.bookingId);
   if (booking) return <BookingDetail key={booking.id} booking={booking} />;
   return (
     <Screen title="Booking">
       <StatusBanners />
+      <ErrorBanner message={errorMessage} onRetry={retry} />
       {booking === null && (
         <IllustratedMessage
           illustration={<SignpostScene />}

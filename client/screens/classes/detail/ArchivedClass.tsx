@@ -6,6 +6,7 @@ import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
+import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { useStoredSeats } from "@/hooks/useHistory";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
@@ -13,6 +14,7 @@ import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findBookingStatus } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
 import { sortByName } from "@/lib/core/collections";
+import { describeQueryError } from "@/lib/core/error-messages";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { isStaff } from "@/lib/permissions";
@@ -23,8 +25,15 @@ import type { BookingRecord } from "@/types/api.generated";
 export function ArchivedClass({ groupClassId }: { groupClassId: string }): ReactNode {
   const records = useRecords();
   const viewer = useProfile();
-  const seats = useStoredSeats(groupClassId);
-  if (!seats) return <Screen title="Class">{null}</Screen>;
+  const query = useStoredSeats(groupClassId);
+  const seats = query.data;
+  if (!seats) {
+    return (
+      <Screen title="Class">
+        <ErrorBanner message={describeQueryError(query)} onRetry={() => void query.refetch()} />
+      </Screen>
+    );
+  }
 
   // A cancelled seat keeps the time that the class had then.
   const seat = seats.find(({ state }) => state === "booked") ?? seats[0];

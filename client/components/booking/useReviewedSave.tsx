@@ -19,7 +19,9 @@ interface ReviewedSave {
   reviewSheet: ReactNode;
 }
 
-export function useReviewedSave(onSaved: (result: SaveResult) => void): ReviewedSave {
+export function useReviewedSave(
+  onSaved: (result: SaveResult) => void | Promise<void>,
+): ReviewedSave {
   const session = useProfileSession();
   const context = useBookingContext();
   const hasWriteAccess = useCanWrite();
@@ -31,7 +33,7 @@ export function useReviewedSave(onSaved: (result: SaveResult) => void): Reviewed
   ): Promise<void> {
     const mutationIds = await session.enqueueMutations(...drafts);
     setReviewedDrafts(undefined);
-    onSaved({ mutationIds, cancelledItems });
+    await onSaved({ mutationIds, cancelledItems });
   }
 
   async function saveDrafts(drafts: MutationDraft[]): Promise<void> {

@@ -1,0 +1,27 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { ApiError } from "@/lib/core/api-error";
+import { buildBooking, buildRecords } from "@/testing/builders";
+import { pressButton } from "@/testing/form-actions";
+import { renderApp } from "@/testing/render-app";
+import type { StackRoute } from "@/types/routes";
+
+const OLD_SEAT = buildBooking({ id: "seat", groupClassId: "class", date: "2026-06-02" });
+
+test.each<StackRoute>([
+  { name: "BookingDetail", params: { bookingId: "seat" } },
+  { name: "GroupClassDetail", params: { groupClassId: "class" } },
+])("$name offers a retry after SQLite fails to read an old booking", async (route) => {
+  const records = buildRecords({ bookings: [OLD_SEAT] });
+  const { runtime } = await renderApp({ profileId: "emma", records });
+  const queryRows = jest.spyOn(runtime.database, "queryRows");
+  // Any other error is also reported as an unhandled rejection, which fails a test.
+  queryRows.mockRejectedValue(new ApiError({ code: "internal_error", message: "disk I/O error" }));
+  await act(() => runtime.activateProfile("emma", route));
+  await screen.findByRole("button", { name: "Retry" });
+  queryRows.mockRestore();
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText(/June? 2, 2026/)).toBeVisible();
+});
