@@ -47,6 +47,8 @@ def create_fox_hollow_farm(client: SeedClient) -> None:
         LOGINS[SARAH],
         {"joinCode": join_code, "role": "trainer", "displayName": SARAH, "offersLessons": True},
     )
+    # Otherwise a run of `mirror_busy_times` could block the overlapping lesson below.
+    trainer.send_request("PATCH", "/account", {"busyTimeMirroringEnabled": False})
     owner.send_request("POST", f"/memberships/{trainer.id}/approve")
     client.join_barn(
         LOGINS["Emma Ward"], {"joinCode": join_code, "role": "client", "displayName": "Emma Ward"}
@@ -69,3 +71,4 @@ def create_fox_hollow_farm(client: SeedClient) -> None:
         "end": "12:00",
     }
     owner.push_mutations("createBookings", {"bookings": [lesson]})
+    trainer.send_request("PATCH", "/account", {"busyTimeMirroringEnabled": True})
