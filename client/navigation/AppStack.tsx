@@ -22,6 +22,7 @@ import { BoardScreen } from "@/screens/home/board/BoardScreen";
 import { VenueBoardScreen } from "@/screens/home/board/venue/VenueBoardScreen";
 import { CombinedScheduleScreen } from "@/screens/home/combined/CombinedScheduleScreen";
 import { RidersWithoutHorseScreen } from "@/screens/horses/assignment/RidersWithoutHorseScreen";
+import { SuggestHorsesScreen } from "@/screens/horses/assignment/SuggestHorsesScreen";
 import { HorseDetailScreen } from "@/screens/horses/detail/HorseDetailScreen";
 import { EditHorseScreen } from "@/screens/horses/edit/EditHorseScreen";
 import { EditRestPeriodScreen } from "@/screens/horses/edit/EditRestPeriodScreen";
@@ -104,6 +105,7 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="EditRestPeriod" component={EditRestPeriodScreen} />
           <Stack.Screen name="ScheduleProblems" component={ScheduleProblemsScreen} />
           <Stack.Screen name="RidersWithoutHorse" component={RidersWithoutHorseScreen} />
+          <Stack.Screen name="SuggestHorses" component={SuggestHorsesScreen} />
 
           <Stack.Screen name="Packages" component={PackagesScreen} />
           <Stack.Screen name="EditPackage" component={EditPackageScreen} />

@@ -1,15 +1,20 @@
 import type { BarnRecords } from "@/lib/core/records";
 import { buildBooking, buildHorse, buildRecords } from "@/testing/builders";
-import type { BookingRecord } from "@/types/api.generated";
+import type { BookingRecord, HorseRecord } from "@/types/api.generated";
+
+/** The id is `name` in lowercase. */
+export function buildLessonHorse(name: string, overrides: Partial<HorseRecord> = {}) {
+  const id = name.toLowerCase();
+  return buildHorse({ id, name, ownerProfileId: "owner", maxLessonsPerDay: 2, ...overrides });
+}
 
 /** A barn with Emma's Juniper and the lesson horses Clover and Pepper, each for two rides a day. */
 export function buildHorseRecords(overrides: Partial<BarnRecords> = {}) {
-  const lessonHorse = { ownerProfileId: "owner", maxLessonsPerDay: 2 };
   return buildRecords({
     horses: [
       buildHorse({ id: "juniper", assignedTrainerId: "sarah" }),
-      buildHorse({ ...lessonHorse, id: "clover", name: "Clover" }),
-      buildHorse({ ...lessonHorse, id: "pepper", name: "Pepper" }),
+      buildLessonHorse("Clover"),
+      buildLessonHorse("Pepper"),
     ],
     ...overrides,
   });

@@ -44,6 +44,11 @@ interface EmailParams {
   anonymousAccountId?: string;
 }
 
+export interface SuggestionPeriod {
+  date: string;
+  period: "day" | "week";
+}
+
 export type HelpTopicId =
   "riders" | "trainers" | "barnOwners" | "offline" | "subscriptions" | "privacy";
 
@@ -87,6 +92,8 @@ export type StackRoutes = {
   EditHorse: { horseId?: string; ownerProfileId?: string };
   EditRestPeriod: { horseId: string; restPeriodId?: string };
   RidersWithoutHorse: undefined;
+  /** With `horseId`, covers the rides that this horse can no longer take. */
+  SuggestHorses: SuggestionPeriod | { horseId: string };
   ScheduleProblems: undefined;
 
   Packages: undefined;

@@ -55,12 +55,7 @@ test("the barn rests a horse and swaps its lessons", async ({ server, openPhone 
   await phone.getButton("Last day").click();
   await (await findCalendarDay(phone, date, "radio")).click();
   await phone.getButton("Save rest").click();
-  for (const remainingCount of [1, 0]) {
-    await phone.getButton("Swap horse").first().click();
-    await phone.page.getByRole("radio", { name: "Clover" }).click();
-    await expect(phone.getText(/^Swap horse$/)).toHaveCount(remainingCount);
-  }
-  await phone.getButton("Save the change").click();
+  await phone.getButton("Swap 2 rides and save").click();
 
   await expect(phone.getText(/^Resting until/)).toBeVisible();
   const expectedLesson = { state: "booked", horseName: "Clover" };

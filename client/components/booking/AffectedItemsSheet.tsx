@@ -28,7 +28,7 @@ import type { MutationDraft } from "@/types/mutations";
 const TITLE = "Keep or cancel?";
 const PAGE_SIZE = 20;
 
-export interface AffectedItemsSheetProps {
+interface AffectedItemsSheetProps {
   /** The change under review. */
   drafts: MutationDraft[];
   items: AgendaItem[];

@@ -5,6 +5,8 @@ import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { ROW_LAYOUT } from "@/components/lists/ListRow";
+import { StatusChip } from "@/components/messages/StatusChip";
+import type { StatusLabel } from "@/lib/core/labels";
 
 const CHOICE_ICONS = {
   radio: { selected: "checkmark-circle", unselected: "ellipse-outline" },
@@ -15,6 +17,9 @@ export interface Choice {
   label: string;
   /** For a disabled choice, says why. */
   description?: string;
+  /** Text that a user wrote about the choice. */
+  note?: string;
+  status?: StatusLabel;
   leading?: ReactNode;
   isDisabled?: boolean;
 }
@@ -28,6 +33,8 @@ interface ChoiceRowProps extends Choice {
 export function ChoiceRow({
   label,
   description,
+  note,
+  status,
   leading,
   isDisabled = false,
   role,
@@ -45,10 +52,18 @@ export function ChoiceRow({
     >
       {leading}
       <Box flex={1}>
-        <Text variant="strong" color={isDisabled ? "secondaryText" : "text"}>
-          {label}
-        </Text>
+        <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
+          <Text variant="strong" color={isDisabled ? "secondaryText" : "text"} flexShrink={1}>
+            {label}
+          </Text>
+          {status && <StatusChip {...status} />}
+        </Box>
         {description ? <Text variant="secondary">{description}</Text> : null}
+        {note ? (
+          <Text variant="label" color={isDisabled ? "secondaryText" : "text"}>
+            {note}
+          </Text>
+        ) : null}
       </Box>
       {isSelected ? (
         <Icon name={icons.selected} color="primary" size={24} />

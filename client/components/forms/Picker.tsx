@@ -35,28 +35,48 @@ interface PickerWithTriggerProps<Value> extends PickerProps<Value> {
   ) => ReactNode;
 }
 
-/** The app's only use of react-native-dropdown-picker: its full-screen list behind our own trigger. */
+/** Opens a full-screen list of options from its trigger. */
 export function Picker<Value>({
+  renderTrigger,
+  ...listProps
+}: PickerWithTriggerProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = listProps.options.find((option) => option.value === listProps.value);
+  return (
+    <>
+      {renderTrigger(() => setIsOpen(true), selectedOption)}
+      {isOpen && <PickerList {...listProps} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+interface PickerHeadingProps {
+  title: string;
+  subtitle: string;
+}
+
+interface PickerListProps<Value> extends PickerProps<Value> {
+  /** Stays above the options, also when a search field replaces `title`. */
+  heading?: PickerHeadingProps;
+  onClose: () => void;
+}
+
+/** The app's only use of react-native-dropdown-picker. It is open for as long as it is mounted. */
+export function PickerList<Value>({
   title,
+  heading,
   options,
   value,
   onChange,
-  renderTrigger,
+  onClose,
   renderAddButton,
-}: PickerWithTriggerProps<Value>): ReactNode {
+}: PickerListProps<Value>): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState("");
-  const selectedOption = options.find((option) => option.value === value);
-
-  function openPicker(): void {
-    setQuery("");
-    setIsOpen(true);
-  }
 
   function selectValue(newValue: Value): void {
-    setIsOpen(false);
+    onClose();
     onChange(newValue);
   }
 
@@ -78,71 +98,79 @@ export function Picker<Value>({
       <ChoiceRow
         {...option}
         role="radio"
-        isSelected={option === selectedOption}
+        isSelected={option.value === value}
         onPress={() => selectValue(option.value)}
       />
     );
   }
 
   return (
-    <>
-      {renderTrigger(openPicker, selectedOption)}
-      {isOpen && (
-        <DropDownPicker
-          open
-          setOpen={setIsOpen}
-          listMode="MODAL"
-          dropDownDirection="BOTTOM"
-          // The library takes only strings and numbers, so it gets indexes, and each row selects itself.
-          items={options
-            .map(({ label }, index) => ({ label, value: index }))
-            .filter(({ label }) => containsEveryWord(label, query))}
-          value={null}
-          setValue={() => undefined}
-          renderListItem={(item) => (
-            <Box>
-              {renderOption(item.value)}
-              <Divider />
-            </Box>
-          )}
-          ListEmptyComponent={renderNoMatches}
-          CloseIconComponent={CloseIcon}
-          containerStyle={styles.builtInTrigger}
-          props={{ "aria-hidden": true }}
-          modalTitle={title}
-          modalAnimationType="slide"
-          modalTitleStyle={[LIGHT_THEME.textVariants.title, { color: colors.onBrand }]}
-          // The library's safe area view has an effect only on iOS.
-          modalContentContainerStyle={[
-            styles.modal,
-            Platform.OS === "android" && { paddingTop: insets.top, paddingBottom: insets.bottom },
-          ]}
-          flatListProps={{
-            // The list extends into the bottom inset.
-            style: { backgroundColor: colors.card, marginBottom: -insets.bottom },
-            contentContainerStyle: { paddingBottom: insets.bottom },
-            keyboardShouldPersistTaps: "handled",
-            keyboardDismissMode: "on-drag",
-          }}
-          searchable={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
-          disableLocalSearch
-          onChangeSearchText={setQuery}
-          searchTextInputProps={{
-            "aria-label": "Search by name",
-            autoCorrect: false,
-            enterKeyHint: "search",
-          }}
-          searchPlaceholder={`${title}: search by name`}
-          searchPlaceholderTextColor={colors.secondaryText}
-          searchContainerStyle={styles.header}
-          searchTextInputStyle={[
-            inputStyles.input,
-            styles.searchInput,
-            { color: colors.text, backgroundColor: colors.card },
-          ]}
-        />
+    <DropDownPicker
+      open
+      setOpen={() => onClose()}
+      listMode="MODAL"
+      dropDownDirection="BOTTOM"
+      // The library takes only strings and numbers, so it gets indexes, and each row selects itself.
+      items={options
+        .map(({ label }, index) => ({ label, value: index }))
+        .filter(({ label }) => containsEveryWord(label, query))}
+      value={null}
+      setValue={() => undefined}
+      renderListItem={(item) => (
+        <Box>
+          {renderOption(item.value)}
+          <Divider />
+        </Box>
       )}
-    </>
+      ListEmptyComponent={renderNoMatches}
+      CloseIconComponent={CloseIcon}
+      containerStyle={styles.builtInTrigger}
+      props={{ "aria-hidden": true }}
+      modalTitle={title}
+      modalAnimationType="slide"
+      modalTitleStyle={[LIGHT_THEME.textVariants.title, { color: colors.onBrand }]}
+      // The library's safe area view has an effect only on iOS.
+      modalContentContainerStyle={[
+        styles.modal,
+        Platform.OS === "android" && { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+      flatListProps={{
+        // The list extends into the bottom inset.
+        style: { backgroundColor: colors.card, marginBottom: -insets.bottom },
+        contentContainerStyle: { paddingBottom: insets.bottom },
+        keyboardShouldPersistTaps: "handled",
+        keyboardDismissMode: "on-drag",
+        ListHeaderComponent: heading && <PickerHeading {...heading} />,
+        stickyHeaderIndices: heading && [0],
+      }}
+      searchable={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
+      disableLocalSearch
+      onChangeSearchText={setQuery}
+      searchTextInputProps={{
+        "aria-label": "Search by name",
+        autoCorrect: false,
+        enterKeyHint: "search",
+      }}
+      searchPlaceholder={`${title}: search by name`}
+      searchPlaceholderTextColor={colors.secondaryText}
+      searchContainerStyle={styles.header}
+      searchTextInputStyle={[
+        inputStyles.input,
+        styles.searchInput,
+        { color: colors.text, backgroundColor: colors.card },
+      ]}
+    />
+  );
+}
+
+function PickerHeading({ title, subtitle }: PickerHeadingProps): ReactNode {
+  return (
+    <Box paddingHorizontal="l" paddingVertical="m" backgroundColor="primaryTint">
+      <Text role="heading" variant="section" numberOfLines={2}>
+        {title}
+      </Text>
+      <Text variant="secondary">{subtitle}</Text>
+    </Box>
   );
 }
 

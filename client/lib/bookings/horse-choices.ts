@@ -1,54 +1,51 @@
-import { type ConflictCode, findHorseConflict } from "@/lib/booking-rules/rules";
-import { listRides, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { sortByName, sortChronologically } from "@/lib/core/collections";
-import type { BarnRecords } from "@/lib/core/records";
+import { findUnmetHorseLevel } from "@/lib/booking-rules/levels";
+import { findHorseConflict } from "@/lib/booking-rules/rules";
+import { listRides, type ScheduleEntry } from "@/lib/booking-rules/schedule";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { listRecentHorses, type RecentHorse } from "@/lib/bookings/recent-horses";
+import { sortByName } from "@/lib/core/collections";
 import { isLessonHorse } from "@/lib/core/selectors";
 import type { HorseRecord } from "@/types/api.generated";
 
 export interface HorseChoice {
   horse: HorseRecord;
-  isLastRidden: boolean;
+  recentHorse: RecentHorse | undefined;
   /** The horse's lessons and class seats on the entry's date. */
   rideCount: number;
-  conflictCode: ConflictCode | null;
+  conflictCode: ReturnType<typeof findHorseConflict>;
+  isAboveLevel: boolean;
 }
 
 /**
- * Lists the horses for `entry`: the rider's last horse, their own, lesson horses, then the rest.
- * A client's `records` hold only their own horses.
+ * Lists the horses for `entry`: the rider's recent horses, their own, the lesson horses that are
+ * free and suit them, the other lesson horses, then the rest. A client has only their own horses.
  */
 export function listHorseChoices(
-  records: BarnRecords,
-  schedule: Schedule,
   entry: ScheduleEntry,
+  { records, schedule, now }: BookingContext,
 ): HorseChoice[] {
-  const lastHorseId = findLastHorseId(records, entry);
+  const riderId = entry.clientProfileId;
+  const recentHorses = listRecentHorses(
+    records.bookings.filter(
+      ({ id, clientProfileId }) => clientProfileId === riderId && id !== entry.id,
+    ),
+    now,
+  );
 
-  function getRank(horse: HorseRecord): number {
-    if (horse.id === lastHorseId) return 0;
-    if (horse.ownerProfileId === entry.clientProfileId) return 1;
-    return isLessonHorse(records, horse) ? 2 : 3;
+  function getRank({ horse, recentHorse, conflictCode, isAboveLevel }: HorseChoice): number {
+    if (recentHorse) return recentHorses.indexOf(recentHorse) - recentHorses.length;
+    if (horse.ownerProfileId === riderId) return 0;
+    if (!isLessonHorse(records, horse)) return 3;
+    return conflictCode || isAboveLevel ? 2 : 1;
   }
 
   return sortByName(schedule.horses, ({ name }) => name)
-    .sort((first, second) => getRank(first) - getRank(second))
     .map((horse) => ({
       horse,
-      isLastRidden: horse.id === lastHorseId,
+      recentHorse: recentHorses.find(({ horseId }) => horseId === horse.id),
       rideCount: listRides(schedule, horse.id, entry.date).length,
       conflictCode: findHorseConflict({ ...entry, horseId: horse.id }, schedule),
-    }));
-}
-
-function findLastHorseId(records: BarnRecords, entry: ScheduleEntry): string | null {
-  const earlierRides = records.bookings.filter(
-    (booking) =>
-      booking.clientProfileId === entry.clientProfileId &&
-      booking.id !== entry.id &&
-      booking.kind === "lesson" &&
-      booking.state === "booked" &&
-      booking.horseId !== null &&
-      booking.date <= entry.date,
-  );
-  return sortChronologically(earlierRides).at(-1)?.horseId ?? null;
+      isAboveLevel: riderId !== null && findUnmetHorseLevel(records, riderId, horse) !== undefined,
+    }))
+    .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -56,6 +56,10 @@ export function isLessonHorse(records: BarnRecords, horse: HorseRecord): boolean
   return horse.ownerProfileId === records.barn.ownerProfileId;
 }
 
+export function listLessonHorses(records: BarnRecords): HorseRecord[] {
+  return listHorses(records).filter((horse) => isLessonHorse(records, horse));
+}
+
 export function countTakenSeats(records: BarnRecords, groupClassId: string): number {
   const visibleSeats = records.bookings.filter(
     (seat) => seat.groupClassId === groupClassId && seat.state === "booked",

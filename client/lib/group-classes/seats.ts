@@ -58,12 +58,12 @@ export function addSeatsToSchedule(
 
 /** Preselects a free horse that the client owns, preferring the one that they rode last. */
 export function buildRider(
-  { records, schedule }: BookingContext,
+  context: BookingContext,
   groupClass: NewGroupClass,
   clientProfileId: string,
 ): Rider {
   const entry = buildSeatEntry(groupClass, { clientProfileId, horseId: null });
-  const choice = listHorseChoices(records, schedule, entry).find(
+  const choice = listHorseChoices(entry, context).find(
     ({ horse, conflictCode }) => horse.ownerProfileId === clientProfileId && conflictCode === null,
   );
   return { clientProfileId, horseId: choice?.horse.id ?? null };

@@ -1,9 +1,13 @@
-import { hasEnded } from "@/lib/bookings/agenda";
+import { isHorseCode } from "@/lib/booking-rules/rules";
+import { hasEnded, isLessonItem } from "@/lib/bookings/agenda";
+import type { BookingContext } from "@/lib/bookings/forms/form";
+import { needsDecision, type ScheduleProblem } from "@/lib/bookings/problems";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { sortChronologically } from "@/lib/core/collections";
-import { includesDate, shiftDate } from "@/lib/core/dates";
-import type { BarnRecords } from "@/lib/core/records";
+import { type DateRange, includesDate, shiftDate } from "@/lib/core/dates";
+import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isLessonHorse } from "@/lib/core/selectors";
+import { isStaffForBooking } from "@/lib/permissions";
 import type { BookingRecord, HorseRestPeriodRecord } from "@/types/api.generated";
 
 const LOOKAHEAD_DAYS = 7;
@@ -32,5 +36,40 @@ export function listLessonsWithoutHorse(records: BarnRecords, now: BarnTime): Bo
       (booking) =>
         booking.date < endDate && !hasEnded(booking, now) && needsHorse(records, booking),
     ),
+  );
+}
+
+/** Lists the viewer's lessons in `range` that have no horse, or an undecided problem with theirs. */
+export function listLessonsToAssign(
+  { records, viewer, now }: Pick<BookingContext, "records" | "viewer" | "now">,
+  problems: ScheduleProblem[],
+  range: DateRange,
+): BookingRecord[] {
+  const lessons = [
+    ...records.bookings.filter((booking) => needsHorse(records, booking)),
+    ...listLessonsWithHorseProblem(problems.filter((problem) => needsDecision(problem, viewer))),
+  ];
+  return lessons.filter(
+    (lesson) =>
+      includesDate(range, lesson.date) &&
+      !hasEnded(lesson, now) &&
+      isStaffForBooking(viewer, lesson),
+  );
+}
+
+/** Lists the viewer's lessons that `horseId` can no longer take, even those that staff have kept. */
+export function listLessonsToSwap(
+  problems: ScheduleProblem[],
+  viewer: Profile,
+  horseId: string,
+): BookingRecord[] {
+  return listLessonsWithHorseProblem(problems).filter(
+    (lesson) => lesson.horseId === horseId && isStaffForBooking(viewer, lesson),
+  );
+}
+
+export function listLessonsWithHorseProblem(problems: ScheduleProblem[]): BookingRecord[] {
+  return problems.flatMap(({ item, code }) =>
+    isLessonItem(item) && isHorseCode(code) ? item : [],
   );
 }

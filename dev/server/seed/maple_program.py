@@ -1,6 +1,7 @@
 """The riders without the app, lesson horses and classes that make Maple Stables a busy barn."""
 
 from dev.server.seed import maple_program_data as data
+from dev.server.seed.maple_levels import add_levels
 from dev.server.seed.maple_schedule import add_group_class, add_lessons
 from dev.server.seed.maple_stables import SeededBarn, get_date
 from dev.server.seed.seed_client import generate_id
@@ -9,6 +10,7 @@ from dev.server.seed.seed_client import generate_id
 def add_lesson_program(barn: SeededBarn) -> None:
     add_riders(barn)
     add_lesson_horses(barn)
+    add_levels(barn)
     add_lessons(barn, data.LESSONS)
     today = get_date(0)
     for group_class in data.GROUP_CLASSES:

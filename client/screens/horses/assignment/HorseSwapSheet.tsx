@@ -1,64 +1,98 @@
-import { type ReactNode, useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
-import {
-  AffectedItemsSheet,
-  type AffectedItemsSheetProps,
-} from "@/components/booking/AffectedItemsSheet";
 import { Button } from "@/components/buttons/Button";
 import { Sheet } from "@/components/layout/Sheet";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { useAction } from "@/hooks/useAction";
-import { useBarnTime } from "@/hooks/useClock";
-import { type BookingItem, insertDateHeadings } from "@/lib/bookings/agenda";
+import { useBookingContext } from "@/hooks/useBookingContext";
+import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
+import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import { isLessonItem } from "@/lib/bookings/agenda";
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import { formatCount } from "@/lib/core/text";
-import { HorseAssignmentCard } from "@/screens/horses/assignment/HorseAssignmentCard";
-import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
-import { formatRelativeDate } from "@/services/locale";
+import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { listAffectedItems } from "@/lib/sync/review";
+import { useHorseSuggestions } from "@/screens/horses/assignment/useHorseSuggestions";
+import type { MutationDraft } from "@/types/mutations";
 
 const PAGE_SIZE = 10;
 
-interface HorseSwapSheetProps extends AffectedItemsSheetProps {
-  items: BookingItem[];
+interface HorseSwapSheetProps {
+  /** The change under review. */
+  drafts: MutationDraft[];
   /** Other trainers' lessons, which a trainer has only as busy records. */
   busyCount: number;
+  /** Renders "Keep or cancel?" for the bookings that the given drafts still break. */
+  renderDecision: (drafts: MutationDraft[], onClose: () => void) => ReactNode;
+  onSave: (drafts: MutationDraft[]) => Promise<void>;
+  onClose: () => void;
 }
 
-/** Offers another horse for each affected lesson, then asks whether to keep or cancel the others. */
+/** Suggests another horse for each affected lesson, and saves the swaps with the change. */
 export function HorseSwapSheet({
+  drafts,
   busyCount,
+  renderDecision,
+  onSave,
   onClose,
-  ...decisionProps
 }: HorseSwapSheetProps): ReactNode {
-  const { items, onSave } = decisionProps;
-  const now = useBarnTime();
+  const context = useBookingContext();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const [isDecisionOpen, setIsDecisionOpen] = useState(false);
-  const { assignHorse, resultBanner } = useHorseAssignment();
-  const saveAction = useAction(() => onSave([], ""));
+  const [decisionDrafts, setDecisionDrafts] = useState<MutationDraft[]>();
+  const items = listAffectedItems(context, drafts);
+  const lessons = items.filter(isLessonItem);
+  const records = previewDrafts(context.records, drafts);
+  const changedContext = { ...context, records, schedule: buildSchedule(records) };
+  const {
+    groups,
+    renderGroup,
+    drafts: swapDrafts,
+    hasEdits,
+  } = useHorseSuggestions(lessons, changedContext);
+  const confirmDiscard = useConfirmDiscard(hasEdits);
+  const draftsWithSwaps = [...swapDrafts, ...drafts];
+  const saveAction = useAction(() => onSave(draftsWithSwaps));
+  const remainingCount = items.length - swapDrafts.length;
+  const hasSwaps = swapDrafts.length > 0;
+  const swapText = `Swap ${formatCount(swapDrafts.length, "ride")}`;
 
   const footer = (
     <>
-      {resultBanner}
       <ErrorBanner message={saveAction.errorMessage} />
-      {items.length === 0 ? (
-        <Button label="Save the change" isPending={saveAction.isPending} onPress={saveAction.run} />
-      ) : (
+      {remainingCount === 0 && (
         <Button
-          label={`Keep or cancel ${formatCount(items.length, "booking")}`}
-          onPress={() => setIsDecisionOpen(true)}
+          label={hasSwaps ? `${swapText} and save` : "Save the change"}
+          isPending={saveAction.isPending}
+          onPress={saveAction.run}
+        />
+      )}
+      {remainingCount > 0 && hasSwaps && (
+        <Button
+          label={`${swapText}, decide on ${remainingCount} more`}
+          onPress={() => setDecisionDrafts(draftsWithSwaps)}
+        />
+      )}
+      {items.length > 0 && (
+        <Button
+          label={
+            hasSwaps
+              ? "Keep or cancel instead"
+              : `Keep or cancel ${formatCount(items.length, "booking")}`
+          }
+          variant={hasSwaps ? "plain" : "primary"}
+          onPress={() => setDecisionDrafts(drafts)}
         />
       )}
     </>
   );
   return (
-    <Sheet title="Swap horses" footer={footer} onClose={onClose}>
+    <Sheet title="Swap horses" footer={footer} onClose={() => void confirmDiscard(onClose)}>
       <Text color="secondaryText">
         {items.length > 0
-          ? `This change affects ${summarizeItems(items)}. Each swap is saved right away.`
+          ? `This change affects ${summarizeItems(items)}.`
           : "Nothing is left for you to swap."}
       </Text>
       {busyCount > 0 && (
@@ -68,36 +102,20 @@ export function HorseSwapSheet({
           message={`${formatCount(busyCount, "lesson with another trainer stays", "lessons with other trainers stay")} booked on this horse. Let them know.`}
         />
       )}
-      {insertDateHeadings(items.slice(0, visibleCount), ({ date }) => date).map((row) =>
-        row.type === "heading" ? (
-          <Text key={row.id} role="heading" variant="label" color="secondaryText">
-            {formatRelativeDate(row.date, now.date)}
-          </Text>
-        ) : (
-          <HorseAssignmentCard
-            key={row.id}
-            booking={row}
-            seriesCandidates={items}
-            note={
-              row.kind === "training" && (
-                <IconNote icon="lock-closed-outline" text="A training day can’t change horse." />
-              )
-            }
-            pickLabel="Swap horse"
-            onAssign={assignHorse}
-          />
-        ),
+      {lessons.length < items.length && (
+        <IconNote icon="lock-closed-outline" text="A training day can’t change horse." />
       )}
-      {items.length > visibleCount && (
+      {groups.slice(0, visibleCount).map((group) => (
+        <Fragment key={group.id}>{renderGroup(group)}</Fragment>
+      ))}
+      {groups.length > visibleCount && (
         <Button
-          label="Show more"
+          label={`Show more (${groups.length - visibleCount} left)`}
           variant="plain"
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {isDecisionOpen && items.length > 0 && (
-        <AffectedItemsSheet {...decisionProps} onClose={() => setIsDecisionOpen(false)} />
-      )}
+      {decisionDrafts && renderDecision(decisionDrafts, () => setDecisionDrafts(undefined))}
     </Sheet>
   );
 }

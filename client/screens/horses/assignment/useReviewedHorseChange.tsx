@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import {
-  AffectedItemsSheet,
-  type AffectedItemsSheetProps,
-} from "@/components/booking/AffectedItemsSheet";
+import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
 import { useBookingContext } from "@/hooks/useBookingContext";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
@@ -47,19 +44,31 @@ export function useReviewedHorseChange(horseId: string, onSaved: () => void): Re
     setReview({ drafts, hasSwapStep: canSwap || busyCount > 0 });
   }
 
+  function renderDecision(drafts: MutationDraft[], onClose: () => void): ReactNode {
+    return (
+      <AffectedItemsSheet
+        drafts={drafts}
+        // Derived on each render, so that a lesson swapped on another phone is never cancelled.
+        items={listAffectedItems(context, drafts)}
+        onSave={(cancelledItems, reason) =>
+          enqueueDrafts(buildReviewedDrafts(context, drafts, cancelledItems, reason))
+        }
+        onClose={onClose}
+      />
+    );
+  }
+
   function renderSheet({ drafts, hasSwapStep }: HorseReview): ReactNode {
-    // Derived on each render, so that a swapped lesson leaves the list and is never cancelled.
-    const items = listAffectedItems(context, drafts).filter((item) => item.type === "booking");
-    const busyCount = countAffectedBusyBookings(horseId, drafts, context);
-    const sheetProps = {
-      drafts,
-      items,
-      onSave: (cancelledItems, reason) =>
-        enqueueDrafts(buildReviewedDrafts(context, drafts, cancelledItems, reason)),
-      onClose: closeReview,
-    } satisfies AffectedItemsSheetProps;
-    if (hasSwapStep) return <HorseSwapSheet {...sheetProps} busyCount={busyCount} />;
-    return <AffectedItemsSheet {...sheetProps} />;
+    if (!hasSwapStep) return renderDecision(drafts, closeReview);
+    return (
+      <HorseSwapSheet
+        drafts={drafts}
+        busyCount={countAffectedBusyBookings(horseId, drafts, context)}
+        renderDecision={renderDecision}
+        onSave={enqueueDrafts}
+        onClose={closeReview}
+      />
+    );
   }
 
   return { saveDrafts, reviewSheet: review && renderSheet(review) };

@@ -4,6 +4,7 @@ import { Box } from "@/components/base/Box";
 import { Button } from "@/components/buttons/Button";
 import type { HeaderAction } from "@/components/layout/Header";
 import { Screen } from "@/components/layout/Screen";
+import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { StatusBanners } from "@/components/status/StatusBanners";
@@ -11,8 +12,11 @@ import { useAction } from "@/hooks/useAction";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
+import { useScheduleProblems } from "@/hooks/useScheduleProblems";
 import { findById } from "@/lib/core/collections";
 import { isLessonHorse, isMember } from "@/lib/core/selectors";
+import { formatCount } from "@/lib/core/text";
+import { listLessonsToSwap } from "@/lib/horses/missing-horses";
 import { canEditHorse } from "@/lib/permissions";
 import { useReviewedHorseChange } from "@/screens/horses/assignment/useReviewedHorseChange";
 import { HorseBookingButtons } from "@/screens/horses/detail/HorseBookingButtons";
@@ -28,6 +32,7 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<"HorseDetai
   const records = useRecords();
   const viewer = useProfile();
   const hasWriteAccess = useCanWrite();
+  const swapCount = listLessonsToSwap(useScheduleProblems(), viewer, horseId).length;
   const { confirmAction } = useServices();
   const { saveDrafts, reviewSheet } = useReviewedHorseChange(horseId, navigation.goBack);
   const deletion = useAction(async (horseName: string) => {
@@ -58,6 +63,17 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<"HorseDetai
       footer={hasWriteAccess && owner && <HorseBookingButtons horseId={horseId} owner={owner} />}
     >
       <StatusBanners />
+      {hasWriteAccess && swapCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="sparkles-outline"
+          message={`${formatCount(swapCount, "ride needs", "rides need")} another horse`}
+          action={{
+            label: "Suggest",
+            onPress: () => navigation.navigate("SuggestHorses", { horseId }),
+          }}
+        />
+      )}
       <HorseSummaryCard horse={horse} canEdit={canEdit} />
       {!owner && (
         <IconNote

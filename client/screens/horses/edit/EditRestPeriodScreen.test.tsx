@@ -20,12 +20,24 @@ function renderRestEditor(overrides: Partial<BarnRecords>, restPeriodId?: string
   });
 }
 
+test("saves the rest with the adjusted swaps", async () => {
+  const { listQueuedDrafts } = await renderRestEditor({ bookings: BOOKINGS.slice(0, 1) });
+
+  await pressButton("Save rest");
+  await pickOption(/Horse for Emma Ward: Clover/, /Juniper/);
+  await pressButton("Swap 1 ride and save");
+
+  expect(listQueuedDrafts()).toMatchObject([
+    { type: "assignBookingHorse", payload: { bookingIds: ["lesson"], horseId: "juniper" } },
+    { type: "saveHorseRestPeriod" },
+  ]);
+});
+
 test("cancels only the bookings that were not swapped", async () => {
   const { listQueuedDrafts } = await renderRestEditor({ bookings: BOOKINGS });
 
   await pressButton("Save rest");
-  await pickOption(/Swap horse/, /Clover/);
-  await pressButton("Keep or cancel 1 booking");
+  await pressButton("Swap 1 ride, decide on 1 more");
   await pressButton("Save and cancel it");
 
   expect(listQueuedDrafts()).toMatchObject([
@@ -39,7 +51,7 @@ test("keeps the affected bookings on request", async () => {
   const { listQueuedDrafts } = await renderRestEditor({ bookings: BOOKINGS });
 
   await pressButton("Save rest");
-  await pressButton("Keep or cancel 2 bookings");
+  await pressButton("Keep or cancel instead");
   await pressButton("Save and keep them");
 
   expect(listQueuedDrafts()).toMatchObject([

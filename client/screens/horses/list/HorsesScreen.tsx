@@ -8,7 +8,7 @@ import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { isLessonHorse, listHorses } from "@/lib/core/selectors";
+import { listLessonHorses } from "@/lib/core/selectors";
 import { isClient } from "@/lib/permissions";
 import { HorseList } from "@/screens/horses/list/HorseList";
 import { WeekWorkload } from "@/screens/horses/workload/WeekWorkload";
@@ -24,7 +24,7 @@ export function HorsesScreen({ navigation }: ScreenProps<"Horses">): ReactNode {
   const viewer = useProfile();
   const canAdd = useCanWrite();
   const [view, setView] = useState<"list" | "workload">("list");
-  const lessonHorses = listHorses(records).filter((horse) => isLessonHorse(records, horse));
+  const lessonHorses = listLessonHorses(records);
   const hasWorkload = lessonHorses.length > 0;
 
   const titleProps = {
