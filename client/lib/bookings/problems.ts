@@ -22,10 +22,10 @@ const LIMIT_CODES: ProblemCode[] = [
 ];
 
 /**
- * The order in which a day's entries count towards a limit. A busy record has no `createdAt`: staff
- * see any excess that they could resolve, and a client only one that is certainly theirs.
+ * The order in which a day's entries count towards a limit. A busy record has no `createdAt`, so it
+ * comes first: a viewer sees every excess that one of their own bookings is part of.
  */
-const RANKS = { busyForStaff: "0", class: "1", booking: "2", busyForClient: "3", keptExcess: "4" };
+const RANKS = { busy: "0", class: "1", booking: "2", keptExcess: "3" };
 
 export interface ScheduleProblem {
   /** A booking or a class. */
@@ -59,7 +59,7 @@ function listDayProblems(
 ): ScheduleProblem[] {
   const occurrencesById = new Map(occurrences.map((occurrence) => [occurrence.id, occurrence]));
   const entries = sortByKey(listEntries(schedule, date), ({ id }) =>
-    getPrecedenceKey(occurrencesById.get(id), viewer),
+    getPrecedenceKey(occurrencesById.get(id)),
   );
   return entries.flatMap((entry, index) => {
     const occurrence = occurrencesById.get(entry.id);
@@ -80,8 +80,8 @@ function listDayProblems(
   });
 }
 
-function getPrecedenceKey(occurrence: Occurrence | undefined, viewer: Profile): string {
-  if (!occurrence) return isStaff(viewer) ? RANKS.busyForStaff : RANKS.busyForClient;
+function getPrecedenceKey(occurrence: Occurrence | undefined): string {
+  if (!occurrence) return RANKS.busy;
   const isKeptExcess = occurrence.keptProblemCodes.some((code) => LIMIT_CODES.includes(code));
   const kindRank = "kind" in occurrence ? RANKS.booking : RANKS.class;
   const rank = isKeptExcess ? RANKS.keptExcess : kindRank;

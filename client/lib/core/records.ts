@@ -2,7 +2,7 @@ import type {
   BarnCard,
   BarnRecord,
   BusyBookingRecord,
-  LessonHorseBusyBookingRecord,
+  HorseBusyBookingRecord,
   ProfileRecord,
   ProfileSummary,
   PullResponse,
@@ -11,7 +11,7 @@ import type {
 // The optional fields of these three are the ones that the server sends only to some viewers.
 export type Barn = BarnCard & Partial<BarnRecord>;
 export type Profile = ProfileSummary & Partial<ProfileRecord>;
-export type BusyBooking = BusyBookingRecord & Partial<LessonHorseBusyBookingRecord>;
+export type BusyBooking = BusyBookingRecord & Partial<HorseBusyBookingRecord>;
 
 export type Role = Profile["role"];
 

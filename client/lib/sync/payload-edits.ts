@@ -90,9 +90,11 @@ export function listScheduleEdits({ type, payload }: Mutation): ScheduleEdit[] {
 
 /** Expands an edit that covers every occurrence of its series; `editedRecords` include it. */
 export function listSeriesEdits(
-  { id, occurrenceId, ...fields }: UpdateSeriesPayload,
+  { id, occurrenceId, excludedIds = [], ...fields }: UpdateSeriesPayload,
   editedRecords: BarnRecords,
 ): ScheduleEdit[] {
+  // The server would take the weekday of an excluded occurrence into the new series' pattern.
+  if (excludedIds.length > 0) return [];
   const occurrences = [...editedRecords.bookings, ...editedRecords.groupClasses].filter(
     ({ seriesId }) => seriesId === id,
   );

@@ -135,7 +135,7 @@ export function moveBookings(
   const changesById = new Map(moves.map(({ bookingId, ...changes }) => [bookingId, changes]));
   return editBookings(records, (booking) => {
     const changes = changesById.get(booking.id);
-    return changes && { ...changes, ...clearProblems(booking) };
+    return changes && { ...changes, ...clearProblems(booking), attendance: null };
   });
 }
 

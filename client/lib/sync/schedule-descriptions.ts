@@ -1,3 +1,4 @@
+import { describeDates } from "@/lib/bookings/series-descriptions";
 import { findById } from "@/lib/core/collections";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { BarnRecords } from "@/lib/core/records";
@@ -13,14 +14,23 @@ type ScheduleItem = NewBooking | NewGroupClass;
 export function describeScheduleItems(
   records: BarnRecords,
   items: ScheduleItem[],
-  { formatStart }: DateFormatter,
+  dateFormatter: DateFormatter,
 ): string | undefined {
   const [firstItem] = items;
   if (!firstItem) return undefined;
   const subjects = formatNames(items.map((item) => getSubjectName(records, item)));
   const trainers = formatNames(items.map((item) => getProfileName(records, item.trainerProfileId)));
-  const start = formatStart(firstItem);
-  return joinDetails(`${subjects} with ${trainers}`, items.length === 1 ? start : `From ${start}`);
+  const participants = `${subjects} with ${trainers}`;
+  const { date, start } = firstItem;
+  if (items.every((item) => item.date === date))
+    return joinDetails(participants, dateFormatter.formatStart(firstItem));
+  const dates = items.map((item) => item.date);
+  const hasOneStart = items.every((item) => item.start === start);
+  return joinDetails(
+    participants,
+    describeDates(dates, dateFormatter),
+    start && hasOneStart ? dateFormatter.formatTime(start) : undefined,
+  );
 }
 
 export function describeWaitlistEntry(

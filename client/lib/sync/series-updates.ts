@@ -12,7 +12,7 @@ import type { BookingRecord, UpdateSeriesPayload } from "@/types/api.generated";
 
 export function updateSeries(
   context: MutationContext,
-  { id, occurrenceId, date, horseId, ...fields }: UpdateSeriesPayload,
+  { id, occurrenceId, excludedIds = [], date, horseId, ...fields }: UpdateSeriesPayload,
 ): Partial<BarnRecords> {
   const { records, profileId } = context;
   const series = findById(records.series, id);
@@ -24,12 +24,12 @@ export function updateSeries(
 
   const shiftDate = (patternDate: string): string =>
     date ? shiftPatternDate(series, patternDate, getPatternDate(occurrence), date) : patternDate;
-  const edits = listOccurrencesInScope<Occurrence>(candidates, occurrence, "following").map(
-    (other) => {
+  const edits = listOccurrencesInScope<Occurrence>(candidates, occurrence, "following")
+    .filter((other) => !excludedIds.includes(other.id))
+    .map((other) => {
       const newDate = shiftDate(getPatternDate(other));
       return { ...fields, ...(date && { date: newDate, originalDate: newDate }), id: other.id };
-    },
-  );
+    });
   const horse =
     horseId === undefined
       ? undefined

@@ -58,8 +58,11 @@ export function selectSupersededFields(
     return { type, payload: { ...payload, bookingIds } };
   }
   if (type === "updateSeries") {
-    const { occurrenceId } = payload;
-    return { type, payload: { ...selectUnits(payload, supersededFields), occurrenceId } };
+    const { occurrenceId, excludedIds } = payload;
+    return {
+      type,
+      payload: { ...selectUnits(payload, supersededFields), occurrenceId, excludedIds },
+    };
   }
   // An override that lost to another one for its date was never created.
   if (type === "saveHorseLimitOverride" && selectEdit(payload, payload.id).length === 0)

@@ -20,6 +20,7 @@ from tackboard.bookings.messages import (
 )
 from tackboard.bookings.preconditions import require_booking_permission, require_slot_length
 from tackboard.bookings.schemas import BookingRecord, CreateBookingsResponse, NewBooking
+from tackboard.bookings.series_ids import separate_shared_series_ids
 from tackboard.bookings.series_records import store_series
 from tackboard.bookings.series_templates import apply_stored_templates
 from tackboard.core.conflicts import BookingConflict
@@ -65,6 +66,7 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
         for request in requests
         if request.id not in replayed_ids
     ]
+    separate_shared_series_ids(write, bookings)
     inheriting_bookings = apply_stored_templates(write, bookings)
     entries = [build_entry(booking) for booking in bookings]
     # Loaded first, so that the id checks find the trainers, venues and horses in the session.

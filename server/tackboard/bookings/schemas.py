@@ -73,8 +73,8 @@ class BusyBookingRecord(ResponseModel):
     end: str | None
 
 
-class LessonHorseBusyBookingRecord(BusyBookingRecord):
-    """A busy record as a trainer sees it when it uses one of the barn's lesson horses."""
+class HorseBusyBookingRecord(BusyBookingRecord):
+    """A busy record that names its horse: the viewer's own, or for a trainer a lesson horse."""
 
     horse_id: UUID
 

@@ -10,7 +10,6 @@ from sqlalchemy import ColumnElement, and_, exists, or_
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
 from tackboard.bookings.schemas import SeriesFields
 from tackboard.bookings.series_pattern import advance_pattern
-from tackboard.core.errors import ApiError
 from tackboard.models import Booking, GroupClass, Series, Venue
 from tackboard.permissions import can_see_booking, is_staff_for_booking
 from tackboard.transactions.rows import get_row, list_rows, resync_rows
@@ -62,7 +61,6 @@ def store_series(
         if series is None:
             series = build_series(write, series_id, rows)
             new_series.append(series)
-        require_occurrences_of_series(write, series, rows)
         # Refused rows change nothing, so that a series which was never booked does not continue.
         if any(row.state == "booked" for row in rows):
             extend_series(write, series, rows, is_open_ended=series_id in open_ended_ids)
@@ -92,15 +90,6 @@ def build_series(write: ProfileWrite, series_id: UUID, rows: Sequence[ScheduledR
         series.trainer_profile_id = class_series.trainer_profile_id
     advance_pattern(series, dates, dates[-1])
     return series
-
-
-def require_occurrences_of_series(
-    write: ProfileWrite, series: Series, rows: Sequence[ScheduledRow]
-) -> None:
-    keys = {(entry.kind, entry.client_profile_id) for entry in map(build_entry, rows)}
-    is_same_series = keys == {(series.kind, series.client_profile_id)}
-    if not (is_same_series and can_see_booking(write.actor, series)):
-        raise ApiError("id_in_use", f"seriesId {series.id} has another kind, client or trainer")
 
 
 def extend_series(

@@ -27,7 +27,7 @@ ConflictCode = Literal[
     "training_limit_reached",
 ]
 
-HorseProblemCode = Literal["horse_departed", "horse_resting"]
+HorseProblemCode = Literal["horse_departed", "horse_resting", "horse_lesson_limit_reached"]
 # A rule that a stored booking or class no longer passes; phones derive these.
 ProblemCode = Literal[
     "barn_closed",
@@ -42,7 +42,6 @@ ProblemCode = Literal[
     "client_busy",
     HorseProblemCode,
     "horse_busy",
-    "horse_lesson_limit_reached",
     "training_limit_reached",
 ]
 

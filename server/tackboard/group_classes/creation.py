@@ -11,6 +11,7 @@ from tackboard.bookings.creation import (
     send_creation_messages,
 )
 from tackboard.bookings.lookups import check_category_ids, check_placement_ids, find_replayed_ids
+from tackboard.bookings.series_ids import separate_shared_series_ids
 from tackboard.bookings.series_records import set_original_date, store_series
 from tackboard.core.conflicts import BookingConflict
 from tackboard.group_classes.schemas import CreateGroupClassesPayload, NewGroupClass
@@ -52,6 +53,7 @@ def add_group_classes(write: ProfileWrite, requests: Sequence[NewGroupClass]) ->
     for group_class in group_classes:
         require_permission(is_staff_for_booking, write.actor, group_class)
         set_original_date(group_class)
+    separate_shared_series_ids(write, group_classes)
     check_placement_ids(write, group_classes)
     check_category_ids(write, {group_class.category_id for group_class in group_classes})
     conflicts = list_row_conflicts(write, group_classes, is_staff=True)

@@ -7,7 +7,7 @@ from tackboard.booking_rules.entries import build_entry
 from tackboard.booking_rules.rules import find_client_limit_conflict
 from tackboard.booking_rules.schedule import ScheduleEntry
 from tackboard.booking_rules.schedule_loader import load_rule_context
-from tackboard.bookings.cancellation import cancel_rows
+from tackboard.bookings.cancellation import cancel_rows, mark_late_cancellations
 from tackboard.bookings.preconditions import require_booked, require_booking_permission
 from tackboard.bookings.promotion import build_seat, promote_waiting_clients
 from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
@@ -69,6 +69,9 @@ def leave_waitlist(write: ProfileWrite, waitlist_entry_id: UUID) -> None:
         write, get_row(write, GroupClass, entry.group_class_id)
     ):
         seat = get_row(write, Booking, entry.seat_id)
+        # Otherwise a client could avoid the late mark by leaving instead of cancelling.
+        if seat.state == "booked" and write.updated_at > seat.created_at:
+            mark_late_cancellations(write, [seat], is_late_for_staff=False)
         cancel_rows(
             write,
             bookings=[seat],

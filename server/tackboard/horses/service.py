@@ -66,7 +66,7 @@ def edit_horse(write: ProfileWrite, horse: Horse, payload: SaveHorsePayload) -> 
         resync_rows(write, Booking, Booking.horse_id == horse.id, horse_name=new_name)
         resync_rows(write, Series, Series.horse_id == horse.id, horse_name=new_name)
     set_columns(horse, changes)
-    if new_owner_id:
+    if new_owner_id or "max_lessons_per_day" in changes:
         update_horse_problem_codes(write, horse)
 
 

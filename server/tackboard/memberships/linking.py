@@ -11,7 +11,7 @@ from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_bo
 from tackboard.contacts.service import merge_contact_details
 from tackboard.core.errors import InvalidFieldError
 from tackboard.events.sign_ups import delete_duplicate_sign_ups
-from tackboard.horses.service import resync_events_with_horse
+from tackboard.horses.service import resync_owner_dependent_rows
 from tackboard.levels.service import copy_rider_level
 from tackboard.memberships.decisions import admit_applicant
 from tackboard.memberships.notifications import (
@@ -28,7 +28,6 @@ from tackboard.models import (
     Horse,
     HorseLimit,
     HorseLimitOverride,
-    HorseRestPeriod,
     HoursException,
     MirroredBusyTime,
     Package,
@@ -218,10 +217,8 @@ def remove_redundant_waitlist_entries(write: ProfileWrite, client: Profile) -> N
 
 def resync_newly_visible_rows(write: ProfileWrite, profile: Profile) -> None:
     """Send `profile` the rows that it sees through a transferred horse or class."""
-    horses = list_rows(write, Horse, Horse.owner_profile_id == profile.id)
-    resync_rows(write, HorseRestPeriod, HorseRestPeriod.horse_id.in_([row.id for row in horses]))
-    for horse in horses:
-        resync_events_with_horse(write, horse.id)
+    for horse in list_rows(write, Horse, Horse.owner_profile_id == profile.id):
+        resync_owner_dependent_rows(write, horse.id)
     group_classes = list_rows(write, GroupClass, GroupClass.trainer_profile_id == profile.id)
     resync_waitlist_entries(write, [row.id for row in group_classes])
 

@@ -17,7 +17,7 @@ from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_bo
 from tackboard.contacts.service import erase_contact_details
 from tackboard.core.errors import ApiError, InvalidFieldError
 from tackboard.events.sign_ups import delete_sign_ups
-from tackboard.horses.problem_codes import update_horse_problem_codes
+from tackboard.horses.problem_codes import update_horse_problem_codes, update_overbooked_horses
 from tackboard.memberships.notifications import (
     MEMBER_LEFT,
     MEMBERSHIP_REMOVED,
@@ -157,3 +157,4 @@ def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
     resync_rows(write, Horse, Horse.assigned_trainer_id == profile.id, assigned_trainer_id=None)
     for horse in list_rows(write, Horse, Horse.owner_profile_id == profile.id):
         update_horse_problem_codes(write, horse)
+    update_overbooked_horses(write)

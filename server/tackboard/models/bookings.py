@@ -26,6 +26,7 @@ class Booking(BarnRow):
         Index(None, "barn_id", "date", "id"),
         Index(None, "trainer_profile_id", "date", "id"),
         Index(None, "client_profile_id", "date", "id"),
+        Index(None, "horse_problem_code", "barn_id"),
     )
 
     kind: Mapped[BookingKind]

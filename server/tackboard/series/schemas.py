@@ -2,9 +2,9 @@ import datetime
 from typing import Self
 from uuid import UUID
 
-from pydantic import MISSING, model_validator
+from pydantic import MISSING, Field, model_validator
 
-from tackboard.bookings.schemas import RepeatWeeks, build_validation_error
+from tackboard.bookings.schemas import MAX_BOOKING_COUNT, RepeatWeeks, build_validation_error
 from tackboard.core.schemas import Note, SyncedRecord
 from tackboard.group_classes.schemas import GroupClassEdit
 from tackboard.models.group_classes import ClassAudience
@@ -47,6 +47,12 @@ class UpdateSeriesPayload(GroupClassEdit):
     """
 
     occurrence_id: UUID
+    excluded_ids: list[UUID] = Field(
+        default=[],
+        max_length=MAX_BOOKING_COUNT,
+        exclude=True,
+        description="The occurrences that stay as they are.",
+    )
     horse_id: UUID | MISSING | None = MISSING
     note: Note | MISSING = MISSING
 

@@ -59,7 +59,8 @@ def update_series(write: ProfileWrite, payload: UpdateSeriesPayload) -> None:
     values = dump_edited_fields(resolve_payload_min_level(write, payload))
     check_values(write, series, values)
     occurrence = get_occurrence(write, series, payload.occurrence_id)
-    rows = list_following_rows(write, series, occurrence)
+    following_rows = list_following_rows(write, series, occurrence)
+    rows = [row for row in following_rows if row.id not in payload.excluded_ids]
 
     # Each occurrence reports its own collisions, which those of the series would repeat.
     series_write = replace(write, edit_log=EditLog())
@@ -85,7 +86,8 @@ def update_series(write: ProfileWrite, payload: UpdateSeriesPayload) -> None:
 
 
 def check_values(write: ProfileWrite, series: Series, values: FieldValues) -> None:
-    for field in map(to_camel, values.keys() - EDITABLE_FIELDS[series.kind]):
+    if invalid_fields := values.keys() - EDITABLE_FIELDS[series.kind]:
+        field = to_camel(min(invalid_fields))
         raise InvalidFieldError(field, f"{field} cannot be set for a series of kind {series.kind}")
     if values.get("trainer_profile_id") not in (None, series.trainer_profile_id):
         require_permission(can_manage_barn, write.actor)

@@ -10,6 +10,7 @@ from sqlalchemy.exc import OperationalError
 
 from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.core.errors import ApiError, ErrorCode
+from tackboard.horses.problem_codes import update_overbooked_horses
 from tackboard.models import ProcessedMutation
 from tackboard.notifications.service import send_messages
 from tackboard.sync.replaced_edits import notify_replaced_authors
@@ -47,6 +48,7 @@ def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushRespon
         )
     # Almost any mutation can let a waiting client ride: a move, new hours, a lifted block.
     send_messages(write, promote_waiting_clients(write))
+    update_overbooked_horses(write)
     return PushResponse(
         revision=write.barn.revision,
         results=[results_by_id[mutation.id] for mutation in mutations],

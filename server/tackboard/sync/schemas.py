@@ -11,7 +11,7 @@ from tackboard.bookings.mutations import BookingMutation
 from tackboard.bookings.schemas import (
     BookingRecord,
     BusyBookingRecord,
-    LessonHorseBusyBookingRecord,
+    HorseBusyBookingRecord,
 )
 from tackboard.contacts.mutations import SaveContactDetailsMutation
 from tackboard.contacts.schemas import ContactDetailsRecord, EmailReachabilityRecord
@@ -117,7 +117,7 @@ class PullResponse(ResponseModel):
     horses: list[HorseRecord] = []
     horse_rest_periods: list[HorseRestPeriodRecord] = []
     bookings: list[BookingRecord] = []
-    busy_bookings: list[LessonHorseBusyBookingRecord | BusyBookingRecord] = []
+    busy_bookings: list[HorseBusyBookingRecord | BusyBookingRecord] = []
     group_classes: list[GroupClassRecord] = []
     series: list[SeriesRecord] = []
     waitlist_entries: list[WaitlistEntryRecord] = []

@@ -12,7 +12,7 @@ from tackboard import models
 from tackboard.bookings.schemas import (
     BookingRecord,
     BusyBookingRecord,
-    LessonHorseBusyBookingRecord,
+    HorseBusyBookingRecord,
 )
 from tackboard.contacts.schemas import ContactDetailsRecord
 from tackboard.events.schemas import BarnEventRecord
@@ -110,8 +110,11 @@ def build_booking_view(
         return booking
     if booking.state != "booked" or booking.date < viewer.today:
         return None
-    if is_trainer(viewer.profile) and booking.horse_id in viewer.lesson_horse_ids:
-        return LessonHorseBusyBookingRecord.model_validate(booking)
+    is_lesson_horse_for_trainer = (
+        is_trainer(viewer.profile) and booking.horse_id in viewer.lesson_horse_ids
+    )
+    if is_lesson_horse_for_trainer or booking.horse_id in viewer.own_horse_ids:
+        return HorseBusyBookingRecord.model_validate(booking)
     return BusyBookingRecord.model_validate(booking)
 
 

@@ -1,5 +1,6 @@
 """The uniqueness of ids across every table whose rows reach phones."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, union_all
@@ -14,6 +15,10 @@ RECORD_IDS = union_all(
 USED_ID_QUERY = select(RECORD_IDS.c.id).where(RECORD_IDS.c.id.in_(bindparam("row_ids")))
 
 
+def load_used_ids(session: Session, row_ids: Iterable[UUID]) -> set[UUID]:
+    return set(session.scalars(USED_ID_QUERY, {"row_ids": list(row_ids)}))
+
+
 def check_ids_unused(session: Session, row_ids: list[UUID]) -> None:
     """Keep ids unique across tables.
 
@@ -22,5 +27,5 @@ def check_ids_unused(session: Session, row_ids: list[UUID]) -> None:
     """
     if len(set(row_ids)) < len(row_ids):
         raise ApiError("id_in_use", "the ids of new records must be distinct")
-    if used_id := session.scalar(USED_ID_QUERY, {"row_ids": row_ids}):
-        raise ApiError("id_in_use", f"id {used_id} is not available for a new record")
+    if used_ids := load_used_ids(session, row_ids):
+        raise ApiError("id_in_use", f"id {min(used_ids)} is not available for a new record")

@@ -2,8 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.dates import START_INSTANT
 from tests.support.records import list_bookings, list_notification_bodies, pull_values
-from tests.support.rows import store_horse
+from tests.support.rows import set_notice_hours, store_horse
 from tests.support.scheduling import cancel_bookings, join_waitlist, list_waitlist_positions
 
 
@@ -12,8 +13,8 @@ def get_entry_id(client):
     return entry["id"]
 
 
-def leave_waitlist(actor, entry_id):
-    return actor.push_mutation("leaveWaitlist", {"waitlistEntryId": entry_id})
+def leave_waitlist(actor, entry_id, **overrides):
+    return actor.push_mutation("leaveWaitlist", {"waitlistEntryId": entry_id}, **overrides)
 
 
 def test_positions_follow_the_order_of_joining(waiting_clients):
@@ -34,6 +35,24 @@ def test_leaving_after_a_promotion_passes_the_seat_to_the_next_client(barn, wait
 
     states = [pull_values(client, "bookings", "state") for client in waiting_clients]
     assert states == [["cancelled"], ["booked"], []]
+
+
+@pytest.mark.parametrize(("leave_hour", "expected_is_late"), [(9, False), (11, True)])
+def test_leaving_inside_the_notice_period_is_late_only_if_made_after_the_promotion(
+    barn, clock, waiting_clients, leave_hour, expected_is_late
+):
+    set_notice_hours(barn, 24)
+    client = waiting_clients[0]
+    entry_id = get_entry_id(client)
+    clock.shift(timedelta(hours=10))
+    cancel_bookings(barn.client, *list_bookings(barn.client))
+    clock.shift(timedelta(hours=2))
+    updated_at = START_INSTANT + timedelta(hours=leave_hour)
+
+    leave_waitlist(client, entry_id, updatedAt=updated_at.isoformat())
+
+    [seat] = list_bookings(client)
+    assert (seat["state"], seat["isLateCancellation"]) == ("cancelled", expected_is_late)
 
 
 def test_leaving_after_the_class_has_started_keeps_the_seat(barn, clock, waiting_clients):

@@ -1,9 +1,13 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.support.dates import FRIDAY
+from tests.support.factories import build_lesson
 from tests.support.payloads import build_rest_period
 from tests.support.records import apply_mutation, create_horse, get_revision, pull_values
 from tests.support.rows import store_lesson_with_horse
+from tests.support.scheduling import cancel_bookings, create_booking
 
 
 @pytest.fixture
@@ -76,3 +80,31 @@ def test_another_horse_clears_the_code(barn, horse):
     apply_mutation(barn.owner, "assignBookingHorse", payload)
 
     assert pull_codes(barn) == [None]
+
+
+class TestLoweredMaximum:
+    @pytest.fixture(autouse=True)
+    def earlier_lesson(self, barn, clock):
+        """Another client's lesson, booked before that of `barn.client` on the same horse."""
+        horse = create_horse(barn, ownerProfileId=barn.owner.id)
+        fields = {"clientProfileId": barn.add_client().id, "start": "14:00", "end": "15:00"}
+        lesson = create_booking(barn.owner, build_lesson(barn, horseId=horse["id"], **fields))
+        clock.shift(timedelta(minutes=1))
+        create_booking(barn.owner, build_lesson(barn, horseId=horse["id"]))
+        apply_mutation(barn.owner, "saveHorse", {"id": horse["id"], "maxLessonsPerDay": 1})
+        return lesson
+
+    def test_marks_the_last_booked_lesson(self, barn):
+        assert pull_codes(barn) == ["horse_lesson_limit_reached"]
+
+    def test_cancelling_the_other_lesson_clears_the_code(self, barn, earlier_lesson):
+        cancel_bookings(barn.owner, earlier_lesson)
+
+        assert pull_codes(barn) == [None]
+
+    def test_keeping_the_other_lesson_as_the_excess_clears_the_code(self, barn, earlier_lesson):
+        payload = {"code": "horse_lesson_limit_reached", "bookingIds": [earlier_lesson["id"]]}
+
+        apply_mutation(barn.owner, "keepScheduleProblems", payload)
+
+        assert pull_codes(barn) == [None]

@@ -6,7 +6,7 @@ from tests.support.factories import build_lesson
 from tests.support.payloads import build_rest_period, build_venue
 from tests.support.profile_client import generate_id
 from tests.support.rows import store_horse
-from tests.support.scheduling import create_booking, move_booking, post_bookings
+from tests.support.scheduling import create_booking, move_booking
 from tests.support.series import (
     TRAINING_FIELDS,
     TUESDAYS,
@@ -117,16 +117,6 @@ def test_stored_series_id_extends_its_series(barn, is_open_ended, expected_state
 
     [series] = list_series(barn.client)
     assert (series["state"], series["nextDates"]) == (expected_state, ["2027-02-09"])
-
-
-def test_series_id_of_another_client_is_refused(barn):
-    [lesson, *_] = create_series(barn)
-    other_client = barn.add_client()
-    fields = {"clientProfileId": other_client.id, "seriesId": lesson["seriesId"]}
-
-    response = post_bookings(other_client, build_lesson(barn, date=NEXT_DATE, **fields))
-
-    assert response.json()["code"] == "id_in_use"
 
 
 def test_extension_replaces_a_deleted_venue_in_the_template(barn):

@@ -176,7 +176,7 @@ def test_client_does_not_see_lesson_horses(barn):
         ("other_trainer", "owner", BUSY_FIELDS | {"horseId"}),
     ],
 )
-def test_busy_record_names_only_a_lesson_horse_and_only_to_a_trainer(
+def test_busy_record_names_a_lesson_horse_only_to_a_trainer(
     barn, viewer_name, horse_owner_name, expected_fields
 ):
     store_lesson_with_horse(
@@ -186,6 +186,15 @@ def test_busy_record_names_only_a_lesson_horse_and_only_to_a_trainer(
     [busy_booking] = resolve_actor(barn, viewer_name).pull_changes()["busyBookings"]
 
     assert busy_booking.keys() == expected_fields
+
+
+def test_busy_record_names_a_horse_to_its_owner(barn):
+    horse_owner = barn.add_client()
+    store_lesson_with_horse(barn, create_horse(barn, ownerProfileId=horse_owner.id))
+
+    [busy_booking] = horse_owner.pull_changes()["busyBookings"]
+
+    assert busy_booking.keys() == BUSY_FIELDS | {"horseId"}
 
 
 @pytest.mark.parametrize(

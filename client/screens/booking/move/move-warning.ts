@@ -19,7 +19,7 @@ export function findMoveWarning(
       : hasStarted(buildBookingEntry(target), context);
   const warnings = [
     isRescheduled && isPast && "That time has already passed.",
-    isRescheduled && booking.attendance === "noShow" && "Moving it clears the no-show.",
+    booking.attendance === "noShow" && "Moving it clears the no-show.",
     findHorseWarning(booking, context),
   ];
   return warnings.filter(Boolean).join(" ") || undefined;

@@ -35,8 +35,10 @@ def upgrade() -> None:
     for table_name in ("group_classes", "bookings"):
         op.add_column(table_name, sa.Column("original_date", sa.Date))
         op.create_index(f"ix_{table_name}_series_id", table_name, ["series_id"])
-    classes = sa.Table("group_classes", sa.MetaData(), autoload_with=op.get_bind())
-    bookings = sa.Table("bookings", sa.MetaData(), autoload_with=op.get_bind())
+    classes = sa.Table(
+        "group_classes", sa.MetaData(), autoload_with=op.get_bind(), resolve_fks=False
+    )
+    bookings = sa.Table("bookings", sa.MetaData(), autoload_with=op.get_bind(), resolve_fks=False)
 
     class_query = sa.select(
         classes, sa.literal("class").label("series_kind"), sa.null().label("client_profile_id")
