@@ -17,8 +17,8 @@ const VIEWS = ["Grid", "Horses", "Week", "Rides"];
 test("the Board of a busy barn", async ({ server, openPhone }) => {
   const getLogin = await server.createSampleBarns();
   const phone = await openPhone(getLogin("Maple Stables"));
+  await setBarnClock(phone, "14:25");
   await openBoard(phone);
-  await pickLessonDate(phone, getNextWeekday(2));
   for (const view of VIEWS) {
     await selectBoardOption(phone, view);
     await captureScreen(phone, `board/${view.toLowerCase()}-barn-tablet`, TABLET_SIZES);

@@ -34,7 +34,6 @@ export function SegmentedControl<Value>({
             <Box
               flexGrow={1}
               justifyContent="center"
-              paddingHorizontal="xs"
               borderRadius="card"
               backgroundColor={isSelected ? "card" : "transparent"}
             >

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
-import { SegmentedControl } from "@/components/buttons/SegmentedControl";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
@@ -16,15 +15,8 @@ import { SwipeArea } from "@/screens/home/board/SwipeArea";
 import { useBoardDate } from "@/screens/home/board/useBoardDate";
 import { useBoardDay } from "@/screens/home/board/useBoardDay";
 import { useBoardLayout } from "@/screens/home/board/useBoardLayout";
+import { ViewSelector } from "@/screens/home/board/ViewSelector";
 import { WeekView } from "@/screens/home/board/week/WeekView";
-import type { BoardLayout } from "@/stores/device-store";
-
-const VIEW_OPTIONS: { value: BoardLayout["view"]; label: string }[] = [
-  { value: "rides", label: "Rides" },
-  { value: "grid", label: "Grid" },
-  { value: "horses", label: "Horses" },
-  { value: "week", label: "Week" },
-];
 
 export function BoardScreen(): ReactNode {
   const selection = useBoardDate();
@@ -72,13 +64,7 @@ export function BoardScreen(): ReactNode {
       />
       <Box {...CENTERED_COLUMN} paddingHorizontal="l" paddingTop="m" paddingBottom="xs" gap="s">
         <Box flexDirection="row" alignItems="center" gap="s">
-          <Box flex={1}>
-            <SegmentedControl
-              options={VIEW_OPTIONS}
-              value={layout.view}
-              onChange={(view) => changeLayout({ view })}
-            />
-          </Box>
+          <ViewSelector value={layout.view} onChange={(view) => changeLayout({ view })} />
           <BoardActions date={date} />
         </Box>
         <StatusBanners />

@@ -4,7 +4,7 @@ import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { useIsWindowNarrow } from "@/hooks/useWindowSize";
-import { getWeekStart, includesDate, listDates } from "@/lib/core/dates";
+import { getWeekday, getWeekStart, includesDate, listDates } from "@/lib/core/dates";
 import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { SwipeArea } from "@/screens/home/board/SwipeArea";
 import type { DateSelection } from "@/screens/home/board/useBoardDate";
@@ -14,6 +14,8 @@ import { FIRST_WEEKDAY, formatDate } from "@/services/locale";
 export function HeaderWeekStrip({ selection }: { selection: DateSelection }): ReactNode {
   const { date, today, bounds, selectDate, shiftDays } = selection;
   const isNarrow = useIsWindowNarrow();
+  // A client cannot open past dates, so their weeks start today.
+  const firstWeekday = bounds.startDate === today ? getWeekday(today) : FIRST_WEEKDAY;
   return (
     <SwipeArea onSwipe={(step) => shiftDays(7 * step)}>
       <Box
@@ -23,7 +25,7 @@ export function HeaderWeekStrip({ selection }: { selection: DateSelection }): Re
         paddingHorizontal={isNarrow ? "xs" : "m"}
         paddingBottom="s"
       >
-        {listDates(getWeekStart(date, FIRST_WEEKDAY), 7).map((cellDate) => (
+        {listDates(getWeekStart(date, firstWeekday), 7).map((cellDate) => (
           <DateCell
             key={cellDate}
             date={cellDate}

@@ -40,3 +40,12 @@ test.each([
 ])("on a later date the arena can be $expectedText", ({ records, expectedText }) => {
   expect(describeArena(records)).toBe(expectedText);
 });
+
+test("omits a quarter of an hour between two lessons", () => {
+  const busyBookings = [
+    buildBusyBooking({ date: TUESDAY, start: "15:00", end: "15:45" }),
+    buildBusyBooking({ date: TUESDAY, start: "16:00", end: "16:45" }),
+  ];
+
+  expect(describeArena({ busyBookings })).toBe("free until 3 PM and from 4:45 PM");
+});

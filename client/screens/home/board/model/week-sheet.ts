@@ -1,4 +1,5 @@
 // The printed form of the Board's week: one table with a column for each day.
+import { LIGHT_THEME } from "@/constants/theme";
 import { joinDetails } from "@/lib/core/text";
 import type { BoardDay } from "@/screens/home/board/model/day";
 import { listNotices, SHEET_FOOTER } from "@/screens/home/board/model/day-sheet";
@@ -7,10 +8,12 @@ import { listRideSections } from "@/screens/home/board/model/rides";
 import { formatCompactRange, formatDate } from "@/services/locale";
 import { escapeHtml, renderPage } from "@/services/printed-page";
 
+const { colors } = LIGHT_THEME;
 const STYLESHEET = `
   table.week tr th { width: auto; }
   table.week tr:first-child td { padding-right: 5pt; font-size: 7.5pt; font-weight: 400; line-height: 1.3; }
-  table.week p { margin: 0 0 5pt; break-inside: avoid; }
+  table.week p { margin: 0 0 3pt; padding-bottom: 3pt; border-bottom: 0.5pt solid ${colors.border}; break-inside: avoid; }
+  table.week small { color: ${colors.secondaryText}; }
 `;
 
 interface WeekSheet {
@@ -45,10 +48,14 @@ function renderEntry(entry: BoardEntry, unsentIds: ReadonlySet<string>): string 
     kind === "class" && details?.activityName,
   );
   const riderLines = details?.riders.map(({ name, horseLabel }) => joinDetails(name, horseLabel));
-  const lines = [...(riderLines ?? ["Busy"]), joinDetails(trainerName, details?.locationName)];
   const noticesHtml = listNotices(entry, unsentIds).map(
     (notice) => `<span class="notice">${escapeHtml(notice)}</span>`,
   );
-  const linesHtml = [`<b>${escapeHtml(heading)}</b>`, ...lines.map(escapeHtml), ...noticesHtml];
+  const linesHtml = [
+    `<b>${escapeHtml(heading)}</b>`,
+    ...(riderLines ?? ["Busy"]).map(escapeHtml),
+    `<small>${escapeHtml(joinDetails(trainerName, details?.locationName))}</small>`,
+    ...noticesHtml,
+  ];
   return `<p>${linesHtml.join("<br>")}</p>`;
 }

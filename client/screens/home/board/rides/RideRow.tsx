@@ -5,7 +5,7 @@ import { Text } from "@/components/base/Text";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { ProblemMark } from "@/components/schedule/ProblemMark";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
-import { useProfileState } from "@/hooks/useProfileSession";
+import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { joinDetails } from "@/lib/core/text";
 import { BoardPressable } from "@/screens/home/board/BoardPressable";
@@ -19,6 +19,7 @@ import { formatTime, formatTimeParts } from "@/services/locale";
 export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
   const { kind, details, trainerName } = entry;
   const openRoute = useOpenRoute();
+  const viewer = useProfile();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(entry.id));
   if (!details) return <BusyRow entry={entry} />;
 
@@ -41,7 +42,7 @@ export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
             <Text variant="secondary">
               {joinDetails(
                 isUnsent && UNSENT_STATUS.label,
-                trainerName,
+                entry.trainerProfileId !== viewer.id && trainerName,
                 isTraining ? rider && `${rider.name}’s horse` : locationName,
               )}
             </Text>
