@@ -8,6 +8,7 @@ import { BarnHoursScreen } from "@/screens/availability/hours/BarnHoursScreen";
 import { LessonHoursScreen } from "@/screens/availability/hours/LessonHoursScreen";
 import { TrainerDefaultsScreen } from "@/screens/availability/hours/TrainerDefaultsScreen";
 import { HorseLimitsScreen } from "@/screens/availability/limits/HorseLimitsScreen";
+import { BookingRulesScreen } from "@/screens/availability/rules/BookingRulesScreen";
 import { EditVenueScreen } from "@/screens/availability/venues/EditVenueScreen";
 import { VenuesScreen } from "@/screens/availability/venues/VenuesScreen";
 import { BookingConfirmationScreen } from "@/screens/booking/confirmation/BookingConfirmationScreen";
@@ -27,6 +28,7 @@ import { HorseDetailScreen } from "@/screens/horses/detail/HorseDetailScreen";
 import { EditHorseScreen } from "@/screens/horses/edit/EditHorseScreen";
 import { EditRestPeriodScreen } from "@/screens/horses/edit/EditRestPeriodScreen";
 import { HorsesScreen } from "@/screens/horses/list/HorsesScreen";
+import { LevelsScreen } from "@/screens/levels/LevelsScreen";
 import { AddOwnerTrainerScreen } from "@/screens/network/add/AddOwnerTrainerScreen";
 import { AddRiderScreen } from "@/screens/network/add/AddRiderScreen";
 import { ImportRidersScreen } from "@/screens/network/import/ImportRidersScreen";
@@ -78,6 +80,8 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="Venues" component={VenuesScreen} />
           <Stack.Screen name="EditVenue" component={EditVenueScreen} />
           <Stack.Screen name="BarnHours" component={BarnHoursScreen} />
+          <Stack.Screen name="BookingRules" component={BookingRulesScreen} />
+          <Stack.Screen name="Levels" component={LevelsScreen} />
           <Stack.Screen name="TrainerDefaults" component={TrainerDefaultsScreen} />
           <Stack.Screen name="BulkCancellation" component={BulkCancellationScreen} />
 

@@ -1,4 +1,5 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import { findViewerLimits } from "@/lib/booking-rules/client-limits";
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import type { BarnRecords, BusyBooking } from "@/lib/core/records";
 import { isStaff } from "@/lib/permissions";
@@ -30,7 +31,9 @@ export function buildBookingContext(viewerId: string, overrides: Partial<BarnRec
   const records = buildRecords(overrides);
   const viewer = records.profiles.find(({ id }) => id === viewerId);
   if (!viewer) throw new Error(`records.profiles must include viewerId ${viewerId}`);
-  return { ...buildRuleContext(records), records, viewer, isStaff: isStaff(viewer) };
+  const context = buildRuleContext(records);
+  const policyLimits = findViewerLimits(records, viewer, context.now);
+  return { ...context, records, viewer, isStaff: isStaff(viewer), policyLimits };
 }
 
 export function buildClosedDate(date: string): HoursExceptionRecord {

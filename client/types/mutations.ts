@@ -8,4 +8,4 @@ type Draft<T> = T extends Mutation ? Pick<T, "type" | "payload" | "baseRevision"
 export type MutationDraft = Draft<Mutation>;
 
 /** Every field of a class that its form edits. */
-export type GroupClassDetails = Required<Omit<GroupClassEdit, "audience" | "minLevelId">>;
+export type GroupClassDetails = Required<GroupClassEdit>;

@@ -68,6 +68,8 @@ export type StackRoutes = {
   Venues: undefined;
   EditVenue: { venueId: string } | undefined;
   BarnHours: undefined;
+  BookingRules: undefined;
+  Levels: undefined;
   TrainerDefaults: undefined;
   BulkCancellation: { date: string } | undefined;
 

@@ -3,7 +3,10 @@ import type { ReactNode } from "react";
 import { DateRow } from "@/components/forms/DateRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { IconTile } from "@/components/images/IconTile";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { getBookingPolicy } from "@/lib/booking-rules/client-limits";
 import { HORIZON_WEEK_COUNT, type RepeatEnd, type RepeatPeriod } from "@/lib/bookings/repeat";
+import { isClient } from "@/lib/permissions";
 
 interface RepeatEndRowsProps {
   isOpenEnded: boolean;
@@ -18,12 +21,18 @@ export function RepeatEndRows({
   canBeOpenEnded = true,
   onChange,
 }: RepeatEndRowsProps): ReactNode {
+  const { maxDaysAhead, maxUpcomingLessons } = getBookingPolicy(useRecords());
+  const isLimited = isClient(useProfile()) && (maxDaysAhead ?? maxUpcomingLessons) !== null;
   return (
     <>
       {canBeOpenEnded && (
         <SwitchRow
           title="No end date"
-          subtitle={`Stays booked ${HORIZON_WEEK_COUNT} weeks ahead`}
+          subtitle={
+            isLimited
+              ? "Stays booked as far ahead as the barn allows"
+              : `Stays booked ${HORIZON_WEEK_COUNT} weeks ahead`
+          }
           leading={<IconTile icon="infinite" tone="neutral" />}
           isOn={isOpenEnded}
           onChange={(isOn) => onChange({ isOpenEnded: isOn })}

@@ -30,7 +30,7 @@ export type ClientLimitCode = AdmissionCode | PolicyCode;
 
 /** The booking policy at one moment; null is no limit. */
 export interface PolicyLimits {
-  earliestStart: BarnTime;
+  earliestStart: BarnTime | null;
   lastDate: string | null;
   maxUpcomingLessons: number | null;
   canBookLessons: boolean;
@@ -65,7 +65,10 @@ export function resolvePolicyLimits(
 ): PolicyLimits {
   const noticeMs = (policy.minNoticeHours ?? 0) * millisecondsInHour;
   return {
-    earliestStart: convertToBarnTime(convertToInstantMs(now, timeZone) + noticeMs, timeZone),
+    earliestStart:
+      noticeMs > 0
+        ? convertToBarnTime(convertToInstantMs(now, timeZone) + noticeMs, timeZone)
+        : null,
     lastDate: policy.maxDaysAhead ? shiftDate(now.date, policy.maxDaysAhead) : null,
     maxUpcomingLessons: policy.maxUpcomingLessons,
     canBookLessons: policy.canClientsBookLessons,
@@ -92,7 +95,7 @@ export function findPolicyConflict(
 ): PolicyCode | null {
   if (entry.kind === "lesson" && !limits.canBookLessons) return "lesson_booking_closed";
   const start = { date: entry.date, time: getStartTime(schedule, entry) };
-  if (!isAtOrBefore(limits.earliestStart, start)) return "notice_too_short";
+  if (limits.earliestStart && !isAtOrBefore(limits.earliestStart, start)) return "notice_too_short";
   if (limits.lastDate && entry.date > limits.lastDate) return "too_far_ahead";
   const maxCount = entry.kind === "training" ? null : limits.maxUpcomingLessons;
   if (maxCount && countUpcomingLessons(entry, schedule, now) >= maxCount)

@@ -1,3 +1,4 @@
+import type { ClientLimitCode } from "@/lib/booking-rules/client-limits";
 import {
   findClientLimitConflict,
   findHorseConflict,
@@ -38,12 +39,15 @@ export function listFreeSlots(query: SlotQuery, context: RuleContext): TimeRange
   const lessons = listFreeIntervals(query, others, schedule)
     .flatMap((interval) => splitInterval(interval, query.slotMinutes))
     .map((slot) => buildLessonEntry(query, slot));
-  // Within one date, the window and the policy exclude only the earliest lessons or all of them.
+  // Within one date, the window and the notice exclude only the earliest lessons or all of them.
   const firstIndex = lessons.findIndex(
     (lesson) =>
-      !isOutsideBookingWindow(lesson, context) && !findClientLimitConflict(lesson, context),
+      !isOutsideBookingWindow(lesson, context) &&
+      findClientLimitConflict(lesson, context) !== "notice_too_short",
   );
-  if (firstIndex === -1) return [];
+  const firstLesson = lessons[firstIndex];
+  // Any other limit excludes the whole date.
+  if (!firstLesson || findClientLimitConflict(firstLesson, context)) return [];
   return lessons
     .slice(firstIndex)
     .filter(
@@ -69,6 +73,14 @@ export function findNextFreeDate(query: SlotQuery, context: RuleContext): string
     if (listFreeSlots({ ...query, date }, context).length > 0) return date;
   }
   return undefined;
+}
+
+/** Returns the limit of the booking policy that hides some or all of the times on `query.date`. */
+export function findDateLimitCode(query: SlotQuery, context: RuleContext): ClientLimitCode | null {
+  if (!context.policyLimits) return null;
+  const [firstSlot] = listFreeSlots(query, { ...context, policyLimits: undefined });
+  const code = findClientLimitConflict(buildLessonEntry(query, firstSlot ?? WHOLE_DAY), context);
+  return code === "notice_too_short" && !firstSlot ? null : code;
 }
 
 /** Keeps only the horse and venue of `query`, because the rules look them up for each slot. */

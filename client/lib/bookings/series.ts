@@ -24,6 +24,8 @@ import type {
 } from "@/types/api.generated";
 
 const ENDING_SERIES_DAY_COUNT = 21;
+/** The server books such a date of an open-ended series once the booking policy allows it. */
+const TEMPORARY_CONFLICT_CODES: ConflictCode[] = ["too_far_ahead", "upcoming_limit_reached"];
 
 export type SeriesScope = "single" | "following";
 
@@ -124,7 +126,10 @@ export function planBookings<Booking extends NewBooking>(
   bookings: readonly Booking[],
   context: RuleContext,
 ): Plan<Booking> {
-  return planEntries(bookings, buildBookingEntry, context);
+  const plan = planEntries(bookings, buildBookingEntry, context);
+  if (!plan.accepted.some(({ isOpenEnded }) => isOpenEnded)) return plan;
+  const skipped = plan.skipped.filter(({ code }) => !TEMPORARY_CONFLICT_CODES.includes(code));
+  return { ...plan, skipped };
 }
 
 /** Compares weeks, so that a rider who comes every two weeks skips the classes between. */

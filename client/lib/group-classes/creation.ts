@@ -62,6 +62,8 @@ export function buildDefaultClass(
     categoryId: listBarnCategories(records)[0]?.id ?? null,
     date,
     capacity: Math.min(DEFAULT_CAPACITY, venueCapacity),
+    audience: "trainerClients",
+    minLevelId: null,
   };
 }
 
@@ -78,6 +80,8 @@ export function extractClassDetails(groupClass: GroupClassDetails): GroupClassDe
     start,
     end,
     capacity,
+    audience: groupClass.audience,
+    minLevelId: groupClass.minLevelId,
   };
 }
 

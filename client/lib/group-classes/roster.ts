@@ -1,10 +1,17 @@
+import type { RuleContext } from "@/lib/booking-rules/rules";
+import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { CANCELLED_STATUS, REFUSED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { type BarnTime, isAtOrBefore } from "@/lib/core/barn-time";
 import { findById, sortByName } from "@/lib/core/collections";
 import type { StatusLabel } from "@/lib/core/labels";
 import type { BarnRecords, Profile } from "@/lib/core/records";
-import { countTakenSeats, getProfileName, listMembers } from "@/lib/core/selectors";
+import {
+  countTakenSeats,
+  getProfileName,
+  listMembers,
+  findAssignedTrainer,
+} from "@/lib/core/selectors";
 import { isStaffForBooking } from "@/lib/permissions";
 import type { BookingRecord, GroupClassRecord, WaitlistEntryRecord } from "@/types/api.generated";
 
@@ -13,6 +20,29 @@ export type Rider = Pick<BookingRecord, "clientProfileId" | "horseId">;
 /** For a trainer, excludes the dates of their series that were reassigned to another trainer. */
 export function listManagedClasses(records: BarnRecords, viewer: Profile): GroupClassRecord[] {
   return records.groupClasses.filter((groupClass) => isStaffForBooking(viewer, groupClass));
+}
+
+export function isForOtherClients(
+  records: BarnRecords,
+  { audience, trainerProfileId }: GroupClassRecord,
+  clientProfileId: string,
+): boolean {
+  return (
+    audience === "trainerClients" &&
+    findAssignedTrainer(records, clientProfileId)?.id !== trainerProfileId
+  );
+}
+
+/** Beside a trainer's free times go their classes, and for a client those for all clients. */
+export function isClassListed(
+  groupClass: Pick<ScheduleEntry, "trainerProfileId" | "audience">,
+  trainerProfileId: string,
+  { isStaff }: RuleContext,
+): boolean {
+  return (
+    groupClass.trainerProfileId === trainerProfileId ||
+    (!isStaff && groupClass.audience === "allClients")
+  );
 }
 
 export function hasClassStarted({ date, start }: GroupClassRecord, now: BarnTime): boolean {

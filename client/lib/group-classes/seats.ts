@@ -14,8 +14,8 @@ import {
   type SkippedEntry,
 } from "@/lib/bookings/series";
 import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
-import { findSeat, type Rider } from "@/lib/group-classes/roster";
-import { canManageBarn } from "@/lib/permissions";
+import { findSeat, type Rider, isForOtherClients } from "@/lib/group-classes/roster";
+import { canManageBarn, isClient } from "@/lib/permissions";
 import type { GroupClassRecord, NewBooking, NewGroupClass } from "@/types/api.generated";
 
 export interface SeatPlan extends Omit<Plan<NewBooking>, "context"> {
@@ -106,14 +106,18 @@ export function planEnrollment(
   return planPermittedSeats(seats, groupClass.trainerProfileId, context);
 }
 
-/** Also skips the dates that a substitute trainer teaches, which only the barn may book. */
+/** Also skips a substitute's dates for a trainer, and those for other clients for a client. */
 export function planPermittedSeats(
   seats: NewBooking[],
   regularTrainerId: string,
   context: BookingContext,
 ): SeatPlan {
-  const isPermitted = ({ trainerProfileId }: NewBooking): boolean =>
-    canManageBarn(context.viewer) || trainerProfileId === regularTrainerId;
+  const { records, viewer } = context;
+  function isPermitted({ trainerProfileId, groupClassId }: NewBooking): boolean {
+    const groupClass = findById(records.groupClasses, groupClassId);
+    if (isClient(viewer) && groupClass) return !isForOtherClients(records, groupClass, viewer.id);
+    return canManageBarn(viewer) || trainerProfileId === regularTrainerId;
+  }
   const forbiddenSeats = seats
     .filter((seat) => !isPermitted(seat))
     .map((seat): SkippedEntry => ({ ...buildBookingEntry(seat), code: "trainer_unavailable" }));

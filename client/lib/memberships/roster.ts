@@ -1,3 +1,4 @@
+import { findRiderLevel } from "@/lib/booking-rules/levels";
 import { sortByName } from "@/lib/core/collections";
 import { describeAccess, type StatusLabel } from "@/lib/core/labels";
 import type { BarnRecords, Profile } from "@/lib/core/records";
@@ -52,7 +53,10 @@ function describeTrainer(records: BarnRecords, viewer: Profile, trainer: Profile
 function describeClient(records: BarnRecords, viewer: Profile, client: Profile): string {
   if (!canSeeRecordsOf(viewer, client)) return "";
   const trainer = findAssignedTrainer(records, client.id);
-  return trainer ? `With ${trainer.displayName}` : "No trainer yet";
+  return joinDetails(
+    trainer ? `With ${trainer.displayName}` : "No trainer yet",
+    findRiderLevel(records, client.id)?.name,
+  );
 }
 
 export function listTrainerClients(records: BarnRecords, trainerProfileId: string): Profile[] {

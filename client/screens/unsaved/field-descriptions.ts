@@ -2,6 +2,7 @@
 // describes the same units in notifications.
 import { listDayRanges } from "@/lib/availability/hours";
 import { formatTimeZone } from "@/lib/barns/time-zones";
+import { AUDIENCE_LABELS } from "@/lib/bookings/level-descriptions";
 import type { BarnRecords } from "@/lib/core/records";
 import { formatCount, joinDetails } from "@/lib/core/text";
 import type { FieldUnit, FieldValues } from "@/lib/sync/field-edits";
@@ -13,7 +14,9 @@ const EMPTY_TEXT = "None";
 // Any other field is labelled with the words of its name.
 const FIELD_LABELS: Record<string, string> = {
   assignedTrainerId: "Trainer",
+  audience: "Who can sign up",
   bookingCount: "Package size",
+  canClientsBookLessons: "Clients book private lessons",
   cancellationNoticeHours: "Cancellation notice",
   categoryNames: "Categories",
   date: "When",
@@ -26,9 +29,14 @@ const FIELD_LABELS: Record<string, string> = {
   locale: "Location",
   makeUpDays: "Days to use a make-up",
   makeUpsPerMonth: "Make-ups a month",
+  maxDaysAhead: "Days ahead",
   maxLessonsPerDay: "Lessons a day",
+  maxUpcomingLessons: "Lessons at a time",
+  minLevelId: "Minimum level",
+  minNoticeHours: "Booking notice",
   perDay: "Horses a day",
   ranges: "Hours",
+  rank: "Position",
   slotMinutes: "Lesson length",
   startDate: "When",
   trainerNote: "Trainer’s note",
@@ -76,6 +84,8 @@ function formatValue(records: BarnRecords, field: string, value: unknown): strin
   if (field.endsWith("Minutes")) return formatCount(Number(value), "minute");
   if (field.endsWith("Hours")) return formatCount(Number(value), "hour");
   if (field === "attendance") return value === "noShow" ? "No-show" : "Present";
+  if (field === "audience")
+    return new Map(Object.entries(AUDIENCE_LABELS)).get(String(value)) ?? "";
   if (field === "timeZone") return formatTimeZone(String(value));
   if (!/Ids?$/.test(field)) return String(value);
   const record = findRecord(records, String(value));

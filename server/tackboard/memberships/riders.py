@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 
+from tackboard.levels.replacements import resolve_rider_level_id
 from tackboard.memberships.schemas import NewRider
-from tackboard.models import Assignment, ContactDetails, Profile
+from tackboard.models import Assignment, ContactDetails, Profile, RiderLevel
 from tackboard.permissions import can_manage_barn, is_trainer, require_permission
 from tackboard.transactions.rows import get_member, list_rows
 from tackboard.transactions.writes import ProfileWrite
@@ -25,6 +26,10 @@ def add_riders(write: ProfileWrite, riders: Sequence[NewRider]) -> list[Profile]
 def insert_riders(write: ProfileWrite, riders: Sequence[NewRider]) -> list[Profile]:
     for trainer_id in {rider.trainer_profile_id for rider in riders if rider.trainer_profile_id}:
         get_member(write, trainer_id, is_trainer)
+    requested_level_ids = {rider.level_id for rider in riders if rider.level_id}
+    current_level_ids = {
+        level_id: resolve_rider_level_id(write, level_id) for level_id in requested_level_ids
+    }
     profiles = [
         Profile(
             id=rider.id,
@@ -43,6 +48,9 @@ def insert_riders(write: ProfileWrite, riders: Sequence[NewRider]) -> list[Profi
             write.add_rows(
                 Assignment(client_profile_id=rider.id, trainer_profile_id=trainer_profile_id)
             )
+        if rider.level_id:
+            level_id = current_level_ids[rider.level_id]
+            write.add_rows(RiderLevel(client_profile_id=rider.id, level_id=level_id))
         if rider.phone:
             write.add_rows(ContactDetails(profile_id=rider.id, phone=rider.phone))
     return profiles

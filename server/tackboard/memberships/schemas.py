@@ -35,6 +35,7 @@ class NewRider(RequestModel):
     display_name: Name
     trainer_profile_id: UUID | None = None
     phone: Phone = ""
+    level_id: UUID | None = None
 
 
 class NewRiders(RequestModel):

@@ -1,6 +1,8 @@
 import pytest
 
 from tests.support.contacts import pull_details
+from tests.support.factories import create_barn
+from tests.support.levels import create_level
 from tests.support.memberships import post_decision
 from tests.support.profile_client import generate_id
 from tests.support.records import get_revision, list_ids, pull_record, pull_values
@@ -33,6 +35,21 @@ def test_batch_outside_the_size_limits_returns_422(barn, rider_count):
     response = post_riders(barn, *(build_rider() for _ in range(rider_count)))
 
     assert list_invalid_fields(response) == ["riders"]
+
+
+def test_batch_stores_the_level(barn):
+    rider = build_rider(levelId=create_level(barn))
+
+    post_riders(barn, rider, build_rider())
+
+    [record] = barn.owner.pull_changes()["riderLevels"]
+    assert (record["clientProfileId"], record["levelId"]) == (rider["id"], rider["levelId"])
+
+
+def test_batch_with_another_barns_level_returns_404(api, barn):
+    rider = build_rider(levelId=create_level(create_barn(api, "Cedar Farm")))
+
+    assert get_error(post_riders(barn, rider)) == (404, "not_found")
 
 
 def test_batch_stores_phone_and_trainer(barn):

@@ -10,7 +10,7 @@ const FAILURE_MESSAGE = "1 change didn’t go through.";
 async function renderOnlineEditor() {
   const { server, setOnline } = await renderApp({
     profileId: "owner",
-    route: { name: "BarnHours", params: undefined },
+    route: { name: "BookingRules", params: undefined },
   });
   const syncServer = new SyncServer(server);
   await act(async () => setOnline(true));
@@ -19,7 +19,7 @@ async function renderOnlineEditor() {
 
 async function saveNotice(optionName: string) {
   await pickOption(/Cancellation notice/, optionName);
-  await pressButton("Save hours");
+  await pressButton("Save rules");
 }
 
 test("reports a change that the server rejects", async () => {

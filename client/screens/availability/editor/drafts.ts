@@ -1,10 +1,12 @@
 // An editor's unsaved changes, as at most one draft mutation for each record.
+import { getBookingPolicy } from "@/lib/booking-rules/client-limits";
 import { findById, findByTrainerId } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { buildEditDrafts, type EditBase, type FieldValues } from "@/lib/sync/field-edits";
 import type { MutationDraft } from "@/types/mutations";
 
-type SettingName = "BarnHours" | "TrainerDefaults" | "TrainerHours" | "HorseLimit";
+type SettingName =
+  "BarnHours" | "BookingPolicy" | "TrainerDefaults" | "TrainerHours" | "HorseLimit";
 type DatedRecordName = "HoursException" | "HorseLimitOverride" | "VenueBlock";
 
 export type EditorDraft = Extract<
@@ -49,6 +51,8 @@ function getDraftTarget(records: BarnRecords, { type, payload }: EditorDraft): D
   switch (type) {
     case "saveBarnHours":
       return { key: type, storedRecord: records.barnHours };
+    case "saveBookingPolicy":
+      return { key: type, storedRecord: getBookingPolicy(records) };
     case "saveTrainerDefaults":
       return { key: type, storedRecord: records.trainerDefaults };
     case "saveTrainerHours":

@@ -44,9 +44,9 @@ function listNextOccurrences(
 }
 
 export function listNextClasses(extension: Extension, today: string): NewGroupClass[] {
-  const { title, capacity, start, end } = extension.series;
+  const { title, capacity, audience, minLevelId, start, end } = extension.series;
   if (title === null || capacity === null || start === null || end === null) return [];
-  const fields = { title, capacity, start, end };
+  const fields = { title, capacity, audience: audience ?? undefined, minLevelId, start, end };
   return listNextOccurrences(extension, today).map((draft) => ({ ...draft, ...fields }));
 }
 
@@ -140,7 +140,10 @@ export function findExtensionBlocker(
     kind: kind === "training" ? kind : "lesson",
     horseId,
   });
-  if (!findById(trainers, trainerProfileId)) return "trainerUnavailable";
+  const isForAllClients =
+    !isStaff && findById(records.series, series.classSeriesId)?.audience === "allClients";
+  if (!findById(isForAllClients ? schedule.trainers : trainers, trainerProfileId))
+    return "trainerUnavailable";
   if (kind === "seat" && listClassesAfterSeats(records, series).length === 0) return "classEnds";
   if (isStaff || start === null || end === null) return undefined;
   const hasSlotLength =

@@ -15,6 +15,7 @@ import { DayClasses } from "@/screens/booking/lesson/DayClasses";
 import { LessonFooter } from "@/screens/booking/lesson/LessonFooter";
 import { LessonOptions } from "@/screens/booking/lesson/LessonOptions";
 import { LessonParticipants } from "@/screens/booking/lesson/LessonParticipants";
+import { OpenClasses } from "@/screens/booking/lesson/OpenClasses";
 import { SlotPicker } from "@/screens/booking/lesson/SlotPicker";
 import type { TabRoutes } from "@/types/routes";
 
@@ -34,6 +35,7 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
     return (
       <TabScreen title={TITLE}>
         <BlockerNotice kind="lesson" blocker={blocker} />
+        {!accessBlocker && <OpenClasses context={context} />}
       </TabScreen>
     );
   }
@@ -47,6 +49,7 @@ export function BookLessonScreen({ route }: BottomTabScreenProps<TabRoutes, "Les
       <TabScreen title={TITLE}>
         {canManageBarn(context.viewer) && participants}
         <BlockerNotice kind="lesson" blocker="noHours" trainer={trainer} />
+        <OpenClasses context={context} />
       </TabScreen>
     );
   }

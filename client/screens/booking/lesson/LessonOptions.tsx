@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { HorsePicker } from "@/components/booking/HorsePicker";
 import { LocationRows } from "@/components/booking/LocationRows";
 import { RepeatRows } from "@/components/booking/RepeatRows";
+import { LevelWarning } from "@/components/levels/LevelWarning";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import type { BookingFormState } from "@/hooks/useBookingForm";
@@ -20,6 +21,7 @@ export function LessonOptions({
   state: { edits, updateEdits },
 }: LessonOptionsProps): ReactNode {
   const { horses } = useRecords();
+  const { clientProfileId, horseId } = form.entry;
   return (
     <>
       <RowGroup>
@@ -48,6 +50,7 @@ export function LessonOptions({
           onChange={(repeat) => updateEdits({ repeat })}
         />
       </RowGroup>
+      {clientProfileId !== null && <LevelWarning rider={{ clientProfileId, horseId }} />}
       <NoteField note={edits.note} onChange={(note) => updateEdits({ note })} />
     </>
   );

@@ -1,18 +1,26 @@
 import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
+import { ClientLimitNotice } from "@/components/booking/ClientLimitNotice";
 import type { LabelledAction } from "@/components/buttons/TextButton";
 import { WeekStrip } from "@/components/calendar/WeekStrip";
+import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Section } from "@/components/lists/Section";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useServices } from "@/hooks/useRuntime";
 import { findBookingConflict, getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
 import { listEntries } from "@/lib/booking-rules/schedule";
-import { buildLessonEntry, listFreeSlots, type SlotQuery } from "@/lib/booking-rules/slots";
+import {
+  buildLessonEntry,
+  listFreeSlots,
+  type SlotQuery,
+  findDateLimitCode,
+} from "@/lib/booking-rules/slots";
 import { formatClassCount } from "@/lib/bookings/descriptions";
 import { shiftTime } from "@/lib/core/dates";
 import { formatCount, joinDetails } from "@/lib/core/text";
+import { isClassListed } from "@/lib/group-classes/roster";
 import { NoSlotsCard } from "@/screens/booking/lesson/NoSlotsCard";
 import { formatDate, formatTime } from "@/services/locale";
 
@@ -34,7 +42,7 @@ function listStartTimes(
 function describeAvailability(query: SlotQuery, context: RuleContext): string | undefined {
   const slotCount = listFreeSlots(query, context).length;
   const classCount = listEntries(context.schedule, query.date).filter(
-    ({ kind, trainerProfileId }) => kind === "class" && trainerProfileId === query.trainerProfileId,
+    (entry) => entry.kind === "class" && isClassListed(entry, query.trainerProfileId, context),
   ).length;
   if (slotCount + classCount === 0) return undefined;
   return joinDetails(
@@ -66,6 +74,7 @@ export function SlotPicker({
   const { TimePicker } = useServices();
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
   const startTimes = listStartTimes(query, context, start);
+  const limitCode = findDateLimitCode(query, context);
 
   function confirmOtherTime(time: string): void {
     setIsTimePickerOpen(false);
@@ -83,7 +92,7 @@ export function SlotPicker({
       />
       <Section title={formatDate(query.date, "long")} action={action}>
         <TimeZoneNote />
-        {startTimes.length === 0 && (
+        {startTimes.length === 0 && !limitCode && (
           <NoSlotsCard query={query} context={context} onChangeDate={onChangeDate} />
         )}
         <TileGrid role="radiogroup" label="Free times" columnCount={3}>
@@ -100,6 +109,10 @@ export function SlotPicker({
             <Tile role="button" label="Other time" onPress={() => setIsTimePickerOpen(true)} />
           )}
         </TileGrid>
+        {limitCode && (
+          <ClientLimitNotice codes={[limitCode]} trainerProfileId={query.trainerProfileId} />
+        )}
+        {limitCode && <StaffContactRows trainerProfileId={query.trainerProfileId} />}
       </Section>
       {isTimePickerOpen && (
         <TimePicker

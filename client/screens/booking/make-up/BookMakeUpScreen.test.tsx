@@ -2,10 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
 import { submitBookings } from "@/testing/booking-screens";
-import { buildGroupClass, buildRecords } from "@/testing/builders";
+import { buildGroupClass, buildRecords, buildProfile } from "@/testing/builders";
 import { buildMissedLesson, buildTuition } from "@/testing/credit-builders";
 import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";
+import { buildLevelRecords } from "@/testing/level-builders";
 import { renderApp } from "@/testing/render-app";
 
 /** The make-up's last day is Tuesday. */
@@ -48,4 +49,23 @@ test("offers nothing after the deadline", async () => {
   });
 
   expect(await screen.findByText("Nothing to book by Jan 12")).toBeVisible();
+});
+
+test("offers only the classes that are open to the rider at their level", async () => {
+  const tom = { trainerProfileId: "tom" };
+  await openMakeUpScreen({
+    ...buildLevelRecords({ emma: "novice" }),
+    profiles: [buildProfile({ id: "tom", role: "trainer" })],
+    groupClasses: [
+      buildGroupClass({ title: "Novice class", minLevelId: "novice", start: "09:00" }),
+      buildGroupClass({ title: "Advanced class", minLevelId: "advanced" }),
+      buildGroupClass({ title: "Team class", audience: "staffOnly" }),
+      buildGroupClass({ title: "Open class", audience: "allClients", ...tom }),
+      buildGroupClass({ title: "Tom’s class", ...tom }),
+    ],
+  });
+
+  expect(await screen.findByText("Novice class")).toBeVisible();
+  expect(screen.getByText("Open class")).toBeVisible();
+  expect(screen.queryByText(/(Advanced|Team|Tom’s) class/)).toBeNull();
 });

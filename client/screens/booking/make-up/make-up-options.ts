@@ -3,7 +3,6 @@ import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findLessonTrainer, resolveLessonForm } from "@/lib/bookings/forms/lesson";
 import { groupByKey, sortChronologically } from "@/lib/core/collections";
 import { countDaysBetween, listDates } from "@/lib/core/dates";
-import { findAssignedTrainer } from "@/lib/core/selectors";
 import { buildRider, planEnrollment } from "@/lib/group-classes/seats";
 import type { GroupClassRecord, NewBooking } from "@/types/api.generated";
 
@@ -31,12 +30,8 @@ export function listMakeUpDays(context: BookingContext, endDate: string): MakeUp
 }
 
 function listSeatOptions(context: BookingContext, dates: string[]): MakeUpOption[] {
-  const trainer = findAssignedTrainer(context.records, context.viewer.id);
   return context.records.groupClasses
-    .filter(
-      ({ state, date, trainerProfileId }) =>
-        state === "booked" && dates.includes(date) && trainerProfileId === trainer?.id,
-    )
+    .filter(({ state, date }) => state === "booked" && dates.includes(date))
     .map((groupClass) => ({
       key: groupClass.id,
       date: groupClass.date,

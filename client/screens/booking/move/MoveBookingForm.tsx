@@ -18,7 +18,12 @@ import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findLocationStep } from "@/lib/bookings/location";
 import { findEditableSeries, removeEntries, type SeriesScope } from "@/lib/bookings/series";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
-import { type MoveEdits, type MoveForm, resolveMoveForm } from "@/screens/booking/move/move-form";
+import {
+  type MoveEdits,
+  type MoveForm,
+  resolveMoveForm,
+  omitUpcomingLimit,
+} from "@/screens/booking/move/move-form";
 import { findMoveWarning } from "@/screens/booking/move/move-warning";
 import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
 import { formatDate, formatDateList, formatStart } from "@/services/locale";
@@ -88,7 +93,7 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
       {series && <SeriesScopeControl scope={scope} onChange={setScope} />}
       <MoveTargetPicker
         target={target}
-        context={removeEntries(context, targets)}
+        context={removeEntries(omitUpcomingLimit(context), targets)}
         onChange={updateEdits}
       />
       {editedSeries && <SeriesPreview series={editedSeries} occurrences={targets} />}

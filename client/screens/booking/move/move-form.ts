@@ -1,3 +1,4 @@
+import type { RuleContext } from "@/lib/booking-rules/rules";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { LessonEdits } from "@/lib/bookings/forms/lesson";
 import { normalizeLocation } from "@/lib/bookings/location";
@@ -5,6 +6,7 @@ import { listOccurrencesInScope, type Plan, planBookings } from "@/lib/bookings/
 import { findById } from "@/lib/core/collections";
 import { countMinutesBetween, shiftTime } from "@/lib/core/dates";
 import { omitUnchangedFields } from "@/lib/sync/field-edits";
+import { TIME_FIELDS } from "@/lib/sync/schedule-changes";
 import { planSeriesEdit } from "@/lib/sync/series-edits";
 import type { BookingRecord, SeriesRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
@@ -40,7 +42,7 @@ export function resolveMoveForm(
     const drafts: MutationDraft[] = move
       ? [{ type: "moveBookings", payload: { moves: [move] } }]
       : [];
-    return { target, targets: [target], drafts, plan: planBookings([target], context) };
+    return { target, targets: [target], drafts, plan: planMoves(booking, [target], context) };
   }
 
   const { editedRecords, ...seriesEdit } = planSeriesEdit(context, series, booking, {
@@ -51,7 +53,28 @@ export function resolveMoveForm(
     (occurrence) =>
       omitUncheckedHorse(findById(editedRecords.bookings, occurrence.id) ?? occurrence, context),
   );
-  return { ...seriesEdit, target, targets, plan: planBookings(targets, context) };
+  return { ...seriesEdit, target, targets, plan: planMoves(booking, targets, context) };
+}
+
+/** A move adds no lesson, so the limit of upcoming lessons does not bind it. */
+export function omitUpcomingLimit(context: RuleContext): RuleContext {
+  const { policyLimits } = context;
+  return {
+    ...context,
+    policyLimits: policyLimits && { ...policyLimits, maxUpcomingLessons: null },
+  };
+}
+
+/** As on the server, the policy binds only a new time of `booking`, and no later occurrence. */
+function planMoves(
+  booking: BookingRecord,
+  targets: BookingRecord[],
+  context: RuleContext,
+): Plan<BookingRecord> {
+  const isExempt = (target: BookingRecord): boolean =>
+    target.id !== booking.id || TIME_FIELDS.every((field) => target[field] === booking[field]);
+  const exemptIds = targets.filter(isExempt).map(({ id }) => id);
+  return planBookings(targets, { ...omitUpcomingLimit(context), exemptIds });
 }
 
 function applyEdits(booking: BookingRecord, edits: MoveEdits): BookingRecord {

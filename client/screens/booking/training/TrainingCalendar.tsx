@@ -1,17 +1,21 @@
 import type { ReactNode } from "react";
 
+import { ClientLimitNotice } from "@/components/booking/ClientLimitNotice";
 import type { DayRole, DayStatus } from "@/components/calendar/DayCell";
 import { MonthCalendar } from "@/components/calendar/MonthCalendar";
+import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import {
   type ConflictCode,
   findBookingConflict,
   getBookingWindow,
   type RuleContext,
+  findClientLimitConflict,
 } from "@/lib/booking-rules/rules";
 import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { getTrainingLoad } from "@/lib/bookings/training-load";
 
 const CONFLICT_CAPTIONS: Partial<Record<ConflictCode, string>> = {
+  notice_too_short: "Call",
   barn_closed: "Closed",
   trainer_unavailable: "Away",
   venue_unavailable: "Blocked",
@@ -42,11 +46,19 @@ export function TrainingCalendar({
     return { caption: `${limit - horseCount} left` };
   }
 
+  const bounds = getBookingWindow(context);
+  const limitCodes = [bounds.startDate, bounds.endDate].flatMap(
+    (date) => findClientLimitConflict({ ...entry, date }, context) ?? [],
+  );
   return (
-    <MonthCalendar
-      {...calendarProps}
-      bounds={getBookingWindow(context)}
-      getDayStatus={getDayStatus}
-    />
+    <>
+      <MonthCalendar {...calendarProps} bounds={bounds} getDayStatus={getDayStatus} />
+      {limitCodes.length > 0 && (
+        <>
+          <ClientLimitNotice codes={limitCodes} trainerProfileId={entry.trainerProfileId} />
+          <StaffContactRows trainerProfileId={entry.trainerProfileId} />
+        </>
+      )}
+    </>
   );
 }

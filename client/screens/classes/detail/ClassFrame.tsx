@@ -4,6 +4,7 @@ import { Text } from "@/components/base/Text";
 import { RidersToCallSection } from "@/components/contacts/RidersToCall";
 import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { Avatar } from "@/components/images/Avatar";
+import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
@@ -13,8 +14,10 @@ import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { useRiderName } from "@/hooks/useRiderName";
+import { AUDIENCE_LABELS, formatMinLevel } from "@/lib/bookings/level-descriptions";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
 import { describeMove } from "@/lib/bookings/series-descriptions";
+import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { getFirstName, joinDetails } from "@/lib/core/text";
 import { getClassStatus } from "@/lib/group-classes/roster";
@@ -39,6 +42,8 @@ export function ClassFrame({
 }: ClassFrameProps): ReactNode {
   const riderName = useRiderName();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(groupClass.id));
+  const { audience } = groupClass;
+  const minLevel = findById(records.levels, groupClass.minLevelId);
   const trainerName = getProfileName(records, groupClass.trainerProfileId);
 
   return (
@@ -65,6 +70,13 @@ export function ClassFrame({
           )}
           trailing={<StatusChip {...getClassStatus(groupClass, isUnsent, now)} />}
         />
+        {(minLevel !== undefined || audience !== "trainerClients") && (
+          <ListRow
+            leading={<IconTile icon="podium-outline" tone="class" />}
+            title={minLevel ? formatMinLevel(minLevel) : AUDIENCE_LABELS[audience]}
+            subtitle={minLevel ? AUDIENCE_LABELS[audience] : "Who can sign up"}
+          />
+        )}
       </RowGroup>
       <ProblemBanners occurrence={groupClass} />
       <TimeZoneNote />

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { ClientLimitNotice } from "@/components/booking/ClientLimitNotice";
 import { Button } from "@/components/buttons/Button";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
@@ -9,12 +10,16 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileState } from "@/hooks/useProfileSession";
-import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
-import { findSignUpConflict } from "@/lib/booking-rules/rules";
+import { findSignUpConflict, findClientLimitConflict } from "@/lib/booking-rules/rules";
 import { describeRiderHorse } from "@/lib/bookings/descriptions";
-import { findAssignedTrainer } from "@/lib/core/selectors";
 import { formatOrdinal } from "@/lib/core/text";
-import { findSeat, findWaitlistEntry, hasClassStarted } from "@/lib/group-classes/roster";
+import {
+  findSeat,
+  findWaitlistEntry,
+  hasClassStarted,
+  isForOtherClients,
+} from "@/lib/group-classes/roster";
+import { buildSeatEntry } from "@/lib/group-classes/seats";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import { EnrollmentForm } from "@/screens/classes/detail/EnrollmentForm";
 import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
@@ -31,16 +36,21 @@ export function ClientClass(props: GroupClassProps): ReactNode {
   const seat = findSeat(records, groupClass.id, viewer.id);
   const waitlistEntry = findWaitlistEntry(records, groupClass.id, viewer.id);
   const isStarted = hasClassStarted(groupClass, now);
-  const isOwnTrainer = findAssignedTrainer(records, viewer.id)?.id === groupClass.trainerProfileId;
-  const isOnHold = findSignUpConflict(buildGroupClassEntry(groupClass), schedule) !== null;
+  const isInAudience = !isForOtherClients(records, groupClass, viewer.id);
+  const seatEntry = buildSeatEntry(groupClass, { clientProfileId: viewer.id, horseId: null });
+  const limitCode = findClientLimitConflict(seatEntry, props.context);
+  const isOnHold = findSignUpConflict(seatEntry, schedule) !== null;
+  const isOpen = isInAudience && !isStarted && !isOnHold;
 
   if (seat) return <SeatedClass {...props} seat={seat} />;
   if (waitlistEntry && !isStarted) return <WaitlistedClass {...props} entry={waitlistEntry} />;
-  if (hasWriteAccess && isOwnTrainer && !isStarted && !isOnHold)
-    return <EnrollmentForm {...props} />;
+  if (hasWriteAccess && isOpen && !limitCode) return <EnrollmentForm {...props} />;
   return (
     <ClassFrame {...props}>
       <SeatCountCard {...props} />
+      {isOpen && limitCode && (
+        <ClientLimitNotice codes={[limitCode]} trainerProfileId={groupClass.trainerProfileId} />
+      )}
       {isStarted && <IconNote icon="time-outline" text="Sign-up closed when the class started." />}
       {!isStarted && isOnHold && (
         <IconNote
@@ -48,7 +58,7 @@ export function ClientClass(props: GroupClassProps): ReactNode {
           text="Sign-up is on hold. Ask the barn if you’d like a spot."
         />
       )}
-      {!isStarted && !isOnHold && !isOwnTrainer && (
+      {!isStarted && !isOnHold && !isInAudience && (
         <IconNote
           icon="information-circle-outline"
           text="This class is for its trainer’s clients. Ask the barn if you’d like a spot."

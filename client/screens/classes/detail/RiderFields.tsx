@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { PickerOption } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
+import { LevelWarning } from "@/components/levels/LevelWarning";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { useRiderCreation } from "@/components/membership/useRiderCreation";
 import type { Profile } from "@/lib/core/records";
@@ -41,21 +42,24 @@ export function RiderFields({ groupClass, context, rider, onChange }: RiderField
   }
 
   return (
-    <RowGroup>
-      <PickerRow
-        title="Rider"
-        icon="person-outline"
-        options={listMembers(records, "client").map(buildOption)}
-        value={rider?.clientProfileId}
-        renderAddButton={renderAddButton}
-        onChange={(profileId) => onChange(buildRider(context, groupClass, profileId))}
-      />
-      {rider && records.horses.length > 0 && (
-        <SeatHorseRow
-          entry={buildSeatEntry(groupClass, rider)}
-          onChange={(horseId) => onChange({ ...rider, horseId })}
+    <>
+      <RowGroup>
+        <PickerRow
+          title="Rider"
+          icon="person-outline"
+          options={listMembers(records, "client").map(buildOption)}
+          value={rider?.clientProfileId}
+          renderAddButton={renderAddButton}
+          onChange={(profileId) => onChange(buildRider(context, groupClass, profileId))}
         />
-      )}
-    </RowGroup>
+        {rider && records.horses.length > 0 && (
+          <SeatHorseRow
+            entry={buildSeatEntry(groupClass, rider)}
+            onChange={(horseId) => onChange({ ...rider, horseId })}
+          />
+        )}
+      </RowGroup>
+      {rider && <LevelWarning rider={rider} classMinLevelId={groupClass.minLevelId} />}
+    </>
   );
 }

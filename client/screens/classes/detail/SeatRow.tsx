@@ -15,6 +15,8 @@ import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
+import { summarizeLevelWarning } from "@/lib/bookings/level-descriptions";
+import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { describeSeatHorse } from "@/screens/classes/detail/descriptions";
@@ -48,6 +50,8 @@ export function SeatRow({ seat, context, canEdit, isStarted }: SeatRowProps): Re
   );
   const name = getProfileName(context.records, seat.clientProfileId);
   const { chip, detail } = describeSeatHorse(context, seat);
+  const { minLevelId } = findById(context.records.groupClasses, seat.groupClassId) ?? {};
+  const levelWarning = summarizeLevelWarning(context.records, seat, minLevelId);
   const avatar = <Avatar name={name} size={AVATAR_SIZE} />;
 
   function assignHorse(horseId: string | null): void {
@@ -80,6 +84,11 @@ export function SeatRow({ seat, context, canEdit, isStarted }: SeatRowProps): Re
           <Box flex={1}>
             <Text variant="strong">{name}</Text>
             <Text variant="secondary">{joinDetails(detail, isUnsent && UNSENT_STATUS.label)}</Text>
+            {levelWarning !== undefined && (
+              <Text variant="secondary" color="warning">
+                {levelWarning}
+              </Text>
+            )}
           </Box>
         </Touchable>
         {context.records.horses.length > 0 && (

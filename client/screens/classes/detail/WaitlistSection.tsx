@@ -13,6 +13,7 @@ import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { summarizeLevelWarning } from "@/lib/bookings/level-descriptions";
 import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatOrdinal, joinDetails } from "@/lib/core/text";
@@ -45,6 +46,7 @@ export function WaitlistSection({ groupClass, context, canEdit }: WaitlistSectio
         subtitle={joinDetails(
           `${formatOrdinal(index + 1)} in line`,
           findById(records.horses, entry.horseId)?.name,
+          summarizeLevelWarning(records, entry, groupClass.minLevelId),
           unsentIds.has(entry.id) && UNSENT_STATUS.label,
         )}
         trailing={

@@ -18,6 +18,7 @@ import { countMinutesBetween } from "@/lib/core/dates";
 import { listBarnCategories } from "@/lib/core/selectors";
 import { buildClassInterval } from "@/lib/group-classes/creation";
 import { canManageBarn } from "@/lib/permissions";
+import { AdmissionRows } from "@/screens/classes/form/AdmissionRows";
 import type { ClassForm } from "@/screens/classes/form/useClassForm";
 
 const CAPACITY_LIMITS = FIELD_LIMITS.NewGroupClass.capacity;
@@ -112,6 +113,7 @@ export function ClassFields({
           />
         </RowGroup>
       </Section>
+      <AdmissionRows details={details} updateEdits={updateEdits} />
     </>
   );
 }

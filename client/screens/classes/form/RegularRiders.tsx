@@ -9,6 +9,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { formatClassCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
+import { summarizeLevelWarning } from "@/lib/bookings/level-descriptions";
 import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
@@ -59,6 +60,7 @@ export function RegularRiders({
     const horse = findById(records.horses, rider.horseId);
     const { skipped, horseConflicts } = getRiderConflicts(plan, rider);
     const warning = joinDetails(
+      summarizeLevelWarning(records, rider, firstClass.minLevelId),
       skipped.length > 0 && `Misses ${formatClassCount(skipped.length)}`,
       horseConflicts.length > 0 && `No horse in ${formatClassCount(horseConflicts.length)}`,
     );

@@ -8,6 +8,8 @@ import { Photo } from "@/components/images/Photo";
 import { IconNote } from "@/components/messages/IconNote";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { findHorseMinLevel } from "@/lib/booking-rules/levels";
+import { formatMinLevel } from "@/lib/bookings/level-descriptions";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount, joinDetails } from "@/lib/core/text";
 import { findRestPeriod } from "@/lib/horses/missing-horses";
@@ -27,6 +29,7 @@ export function HorseSummaryCard({ horse, canEdit }: HorseSummaryCardProps): Rea
   const viewer = useProfile();
   const { date } = useBarnTime();
   const restPeriod = findRestPeriod(records, { horseId: horse.id, date });
+  const minLevel = findHorseMinLevel(records, horse);
   const { photoId, assignedTrainerId, maxLessonsPerDay } = horse;
   return (
     <Card padding="none">
@@ -58,6 +61,7 @@ export function HorseSummaryCard({ horse, canEdit }: HorseSummaryCardProps): Rea
               : "No trainer yet"
           }
         />
+        {minLevel && <IconNote icon="podium-outline" text={`For ${formatMinLevel(minLevel)}`} />}
         {restPeriod && (
           <IconNote
             icon="moon-outline"

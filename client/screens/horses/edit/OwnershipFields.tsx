@@ -6,6 +6,7 @@ import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
+import { MinLevelRow } from "@/components/levels/MinLevelRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
@@ -30,6 +31,7 @@ export function OwnershipFields({ control, isNew }: OwnershipFieldsProps): React
   });
   const { field: memberField, fieldState } = useController({ control, name: "memberProfileId" });
   const { field: maximumField } = useController({ control, name: "maxLessonsPerDay" });
+  const { field: levelField } = useController({ control, name: "minLevelId" });
   const isOwnedByBarn = barnField.value;
 
   // A former member stays selectable for a horse that they already own.
@@ -75,6 +77,9 @@ export function OwnershipFields({ control, isNew }: OwnershipFieldsProps): React
             limits={FIELD_LIMITS.SaveHorsePayload.maxLessonsPerDay}
             onChange={maximumField.onChange}
           />
+        )}
+        {isOwnedByBarn && records.levels.length > 0 && (
+          <MinLevelRow minLevelId={levelField.value} onChange={levelField.onChange} />
         )}
       </RowGroup>
       <FieldError message={fieldState.error?.message} />

@@ -17,6 +17,7 @@ export const HORSE_SCHEMA = z
     /** The owner unless `isOwnedByBarn`; empty until one is picked. */
     memberProfileId: z.string(),
     maxLessonsPerDay: z.number().nullable(),
+    minLevelId: z.string().nullable(),
     assignedTrainerId: z.string().nullable(),
   })
   .refine(({ isOwnedByBarn, memberProfileId }) => isOwnedByBarn || memberProfileId !== "", {
@@ -34,11 +35,20 @@ export function buildHorseValues(records: BarnRecords, horse: InitialHorse): Hor
     name = "",
     notes = "",
     maxLessonsPerDay = DEFAULT_MAX_LESSONS_PER_DAY,
+    minLevelId = null,
     assignedTrainerId = null,
   } = horse;
   const isOwnedByBarn = horse.ownerProfileId === records.barn.ownerProfileId;
   const memberProfileId = isOwnedByBarn ? "" : horse.ownerProfileId;
-  return { name, notes, isOwnedByBarn, memberProfileId, maxLessonsPerDay, assignedTrainerId };
+  return {
+    name,
+    notes,
+    isOwnedByBarn,
+    memberProfileId,
+    maxLessonsPerDay,
+    minLevelId,
+    assignedTrainerId,
+  };
 }
 
 /** Builds a mutation only for what differs from `horse`, so that it overwrites no one else's edit. */
@@ -52,7 +62,8 @@ export function buildHorseDrafts(
   const ownerProfileId = isOwnedByBarn ? records.barn.ownerProfileId : memberProfileId;
   if (!ownerProfileId) throw new Error(`horse ${horse.id} must have an ownerProfileId`);
   const maxLessonsPerDay = isOwnedByBarn ? values.maxLessonsPerDay : null;
-  const payload = { id: horse.id, name, notes, ownerProfileId, maxLessonsPerDay };
+  const minLevelId = isOwnedByBarn ? values.minLevelId : null;
+  const payload = { id: horse.id, name, notes, ownerProfileId, maxLessonsPerDay, minLevelId };
 
   const drafts = buildEditDrafts<MutationDraft>(base, { type: "saveHorse", payload });
   if (assignedTrainerId !== (horse.assignedTrainerId ?? null)) {

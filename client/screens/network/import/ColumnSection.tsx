@@ -6,6 +6,7 @@ import { Text } from "@/components/base/Text";
 import { Chip } from "@/components/buttons/Chip";
 import { Picker, type PickerOption } from "@/components/forms/Picker";
 import { Section } from "@/components/lists/Section";
+import { useRecords } from "@/hooks/useProfileSession";
 import type { ColumnType } from "@/screens/network/import/model/cells";
 import { assignColumnType, type Column } from "@/screens/network/import/model/columns";
 
@@ -16,6 +17,7 @@ const TYPE_OPTIONS: PickerOption<ColumnType>[] = [
   { value: "lastName", label: "Last name" },
   { value: "phone", label: "Phone" },
   { value: "trainer", label: "Trainer" },
+  { value: "level", label: "Level" },
   { value: "ignored", label: "Leave out" },
 ];
 
@@ -31,6 +33,8 @@ function formatSamples({ samples }: Column): string {
 
 /** Asks about one ambiguous column at a time, and then shows what each column is read as. */
 export function ColumnSection({ columns, onChange, onEditText }: ColumnSectionProps): ReactNode {
+  const { levels } = useRecords();
+  const typeOptions = TYPE_OPTIONS.filter(({ value }) => value !== "level" || levels.length > 0);
   const ambiguousColumn = columns.find(({ isAmbiguous }) => isAmbiguous);
   const assignType = ({ index }: Column, type: ColumnType): void =>
     onChange(assignColumnType(columns, index, type));
@@ -44,7 +48,7 @@ export function ColumnSection({ columns, onChange, onEditText }: ColumnSectionPr
           {formatSamples(column)}
         </Text>
         <Box role="radiogroup" flexDirection="row" flexWrap="wrap" columnGap="s">
-          {TYPE_OPTIONS.map(({ value, label }) => (
+          {typeOptions.map(({ value, label }) => (
             <Chip
               key={value}
               role="radio"
@@ -65,7 +69,7 @@ export function ColumnSection({ columns, onChange, onEditText }: ColumnSectionPr
       <Picker
         key={column.index}
         title={columnName}
-        options={TYPE_OPTIONS}
+        options={typeOptions}
         value={column.type}
         onChange={(type) => assignType(column, type)}
         renderTrigger={(openPicker, option) => (

@@ -69,11 +69,12 @@ export function ImportPreview({
   const submission = useAction(async () => {
     await addRiders(
       session.api,
-      selectedRiders.map(({ key, displayName, phone, trainer }) => ({
+      selectedRiders.map(({ key, displayName, phone, trainer, level }) => ({
         id: getRiderId(key),
         displayName,
         phone,
         trainerProfileId: trainer?.id ?? null,
+        levelId: level?.id ?? null,
       })),
     );
     onAdded(selectedRiders.length);

@@ -10,7 +10,6 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import { useStableIds } from "@/hooks/useStableIds";
-import { listBookableTrainers } from "@/lib/core/selectors";
 import { formatCount } from "@/lib/core/text";
 import { canManageBarn } from "@/lib/permissions";
 import { ImportPreview } from "@/screens/network/import/ImportPreview";
@@ -30,7 +29,7 @@ export function ImportRidersScreen(): ReactNode {
   useDiscardGuard(text.trim() !== "" && addedCount === 0);
 
   function openPreview(): void {
-    const result = parseRoster(text, listBookableTrainers(records));
+    const result = parseRoster(text, records);
     if ("errorMessage" in result) setErrorMessage(result.errorMessage);
     else setRoster(result);
   }
@@ -68,8 +67,9 @@ export function ImportRidersScreen(): ReactNode {
     >
       <AccessBanner />
       <Text color="secondaryText">
-        Copy your riders from a spreadsheet or a note, one to a line. Names are enough; phone
-        numbers and trainers come along if they’re there.
+        Copy your riders from a spreadsheet or a note, one to a line. Names are enough; phone{" "}
+        {records.levels.length > 0 ? "numbers, trainers and levels" : "numbers and trainers"} come
+        along if they’re there.
       </Text>
       <TextField
         label="Your riders"

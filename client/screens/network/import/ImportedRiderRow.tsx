@@ -25,20 +25,26 @@ function listWarnings({
   exclusion,
   invalidPhone,
   unknownTrainer,
+  unknownLevel,
   trainer,
 }: ImportedRider): string[] {
   return [
     exclusion && EXCLUSION_MESSAGES[exclusion],
     invalidPhone && `“${invalidPhone}” isn’t one phone number, so it’s left out`,
     unknownTrainer && `“${unknownTrainer}” doesn’t match one trainer, so none is assigned`,
+    unknownLevel && `“${unknownLevel}” isn’t one of your levels, so none is given`,
     trainer?.offersLessons === false && "This trainer offers no lessons",
   ].flatMap((warning) => warning || []);
 }
 
 export function ImportedRiderRow({ rider, ...choiceProps }: ImportedRiderRowProps): ReactNode {
-  const { displayName, phone, trainer } = rider;
+  const { displayName, phone, trainer, level } = rider;
   const warnings = listWarnings(rider);
-  const details = joinDetails(preventLineBreaks(phone), trainer && `With ${trainer.displayName}`);
+  const details = joinDetails(
+    preventLineBreaks(phone),
+    trainer && `With ${trainer.displayName}`,
+    level?.name,
+  );
   return (
     <ChoiceRow
       {...choiceProps}

@@ -22,6 +22,7 @@ import { getBookableKinds } from "@/screens/network/member/bookable-kinds";
 import { BookingButtons } from "@/screens/network/member/BookingButtons";
 import { ClientsSection } from "@/screens/network/member/ClientsSection";
 import { HorsesSection } from "@/screens/network/member/HorsesSection";
+import { LevelCard } from "@/screens/network/member/LevelCard";
 import { ManagementSection } from "@/screens/network/member/ManagementSection";
 import { MemberSummaryCard } from "@/screens/network/member/MemberSummaryCard";
 import { PackageSection } from "@/screens/network/member/PackageSection";
@@ -86,6 +87,7 @@ function CurrentMemberScreen({ member }: { member: Profile }): ReactNode {
       <AccessBanner />
       <MemberSummaryCard member={member} />
       <ContactCard profileId={member.id} />
+      {canSeeRecords && !isTrainer(member) && <LevelCard client={member} />}
       {canSeeRecords && !isTrainer(member) && <TrainerSection client={member} />}
       <PackageSection member={member} />
       {canSeeRecords || isTrainer(member) ? (

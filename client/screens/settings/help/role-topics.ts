@@ -37,6 +37,11 @@ export const RIDER_TOPIC: HelpTopic = {
         "Yes, until it starts. Tap the booking on Home. If your barn asks for notice, you can’t move it inside that time, and a cancellation is marked late. Past and cancelled bookings are in History.",
     },
     {
+      question: "Why can’t I book a time or a class?",
+      answer:
+        "Your barn may ask for notice, or limit how far ahead and how many lessons you book, and a class may need a level. The screen says which. Your trainer or the barn can still book it for you.",
+    },
+    {
       question: "How many lessons do I have left?",
       answer:
         "If your barn gives you a package or monthly tuition, Home shows what is left and any make-ups. Tap it for a statement that explains each booking, or tap “Book a make-up”.",
@@ -172,7 +177,17 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
     {
       question: "How do I close the barn or an arena?",
       answer:
-        "Add a closed date under Barn hours, or block a time under Venues. You see the bookings affected, and choose to keep or cancel them. Barn hours is also where you ask for notice of cancellations.",
+        "Add a closed date under Barn hours, or block a time under Venues. You see the bookings affected, and choose to keep or cancel them.",
+    },
+    {
+      question: "How do I keep beginners out of a class?",
+      answer:
+        "Open Levels in the menu and give each rider one. Then set a minimum level on the class, or on a lesson horse. Clients below a class’s level can’t sign up; you and your trainers are only warned. A class can also be open to all clients, or filled by staff only.",
+    },
+    {
+      question: "Can I limit what clients book?",
+      answer:
+        "Yes. Under Booking rules, set the notice for bookings and cancellations, how far ahead clients book, and how many lessons they can have coming up. You can also keep private lessons for staff to book.",
     },
     {
       question: "Can Tackboard count prepaid lessons?",

@@ -14,7 +14,15 @@ jest.mock("expo-constants", () => ({
 
 const route = { name: "Menu", params: undefined } as const;
 const TRAINER_TITLES = ["Lesson hours", "Horse limits", "Horses", "Cancel for weather or illness"];
-const BARN_TITLES = [...TRAINER_TITLES, "Venues", "Barn hours", "Trainer defaults", "Listing"];
+const BARN_TITLES = [
+  ...TRAINER_TITLES,
+  "Venues",
+  "Barn hours",
+  "Booking rules",
+  "Levels",
+  "Trainer defaults",
+  "Listing",
+];
 
 test.each([
   ["a barn", "owner", BARN_TITLES],

@@ -13,6 +13,8 @@ interface MenuItem {
     | "HorseLimits"
     | "Venues"
     | "BarnHours"
+    | "BookingRules"
+    | "Levels"
     | "TrainerDefaults"
     | "EditListing"
     | "Packages"
@@ -33,6 +35,8 @@ const TRAINER_PANELS: MenuItem[] = [
 const BARN_PANELS: MenuItem[] = [
   { title: "Venues", icon: "location-outline", tone: "class", routeName: "Venues" },
   { title: "Barn hours", icon: "sunny-outline", tone: "class", routeName: "BarnHours" },
+  { title: "Booking rules", icon: "options-outline", tone: "class", routeName: "BookingRules" },
+  { title: "Levels", icon: "podium-outline", tone: "class", routeName: "Levels" },
   { title: "Trainer defaults", icon: "copy-outline", tone: "class", routeName: "TrainerDefaults" },
   { title: "Listing", icon: "storefront-outline", tone: "class", routeName: "EditListing" },
   { title: "Packages", icon: "ticket-outline", tone: "class", routeName: "Packages" },

@@ -3,8 +3,10 @@ import { FIELD_LIMITS } from "@/constants/limits.generated";
 import type { Profile } from "@/lib/core/records";
 import { getNameKey } from "@/lib/core/text";
 import { isPhoneNumber } from "@/lib/profiles/phone-numbers";
+import type { LevelRecord } from "@/types/api.generated";
 
-export type ColumnType = "name" | "firstName" | "lastName" | "phone" | "trainer" | "ignored";
+export type ColumnType =
+  "name" | "firstName" | "lastName" | "phone" | "trainer" | "level" | "ignored";
 
 const RIDER = "(rider|student|client|child|member|customer|participant)s?";
 // Each is matched against a heading's `getNameKey`, in this order.
@@ -13,8 +15,9 @@ const HEADING_PATTERNS: [ColumnType, RegExp][] = [
   ["lastName", new RegExp(`^(${RIDER} )?(last|(last|family|sur) ?name)$`)],
   ["name", new RegExp(`^(${RIDER}|(${RIDER} ?)?(full ?|display ?)?names?)$`)],
   ["trainer", /^(assigned )?(trainer|instructor|coach|teacher)s? ?(name)?$/],
-  ["phone", /phone|\b(mobile|cell|tel)\b|^contact (number|no)$/],
-  ["ignored", /^(e ?mail( address)?|address|age|dob|birthday|horses?|pony|notes?|level|id)$/],
+  ["level", new RegExp(`^((${RIDER}|riding|skill|ability|current) )?(level|lvl|ability)$`)],
+  ["phone", /\b(tele|cell|home)?phone|\b(mobile|cell|tel)\b|^contact (number|no)$/],
+  ["ignored", /^(e ?mail( address)?|address|age|dob|birthday|horses?|pony|notes?|id)$/],
 ];
 const DATE_PATTERN =
   /^(\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.](\d\d){1,2}|20\d\d ?[-–/] ?(20)?\d\d)$/;
@@ -54,4 +57,14 @@ export function findTrainer(cell: string, trainers: Profile[]): Profile | undefi
   });
   const matches = exactMatches.length > 0 ? exactMatches : partialMatches;
   return matches.length === 1 ? matches[0] : undefined;
+}
+
+/** Also accepts "2" for a level that is named "Level 2". */
+export function findLevel(cell: string, levels: LevelRecord[]): LevelRecord | undefined {
+  const getKey = (text: string): string => getNameKey(text).replace(/^level /, "");
+  const matches = levels.filter(({ name }) => getKey(name) === getKey(cell));
+  // "Novice" and "Novice+" have the same key.
+  return matches.length === 1
+    ? matches[0]
+    : matches.find(({ name }) => name.toLowerCase() === cell.toLowerCase());
 }

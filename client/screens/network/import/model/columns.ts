@@ -1,5 +1,6 @@
 // Deciding what each column of a pasted list holds, from its heading or else from its values.
-import type { Profile } from "@/lib/core/records";
+import type { BarnRecords } from "@/lib/core/records";
+import { listBookableTrainers } from "@/lib/core/selectors";
 import {
   type ColumnType,
   findHeadingType,
@@ -7,6 +8,7 @@ import {
   isNameCell,
   isPhoneCell,
   isPlaceholderCell,
+  findLevel,
 } from "@/screens/network/import/model/cells";
 import type { Row } from "@/screens/network/import/model/table";
 
@@ -23,7 +25,7 @@ export interface Column {
 }
 
 /** Omits the columns that have no value. */
-export function inferColumns(header: Row | undefined, rows: Row[], trainers: Profile[]): Column[] {
+export function inferColumns(header: Row | undefined, rows: Row[], records: BarnRecords): Column[] {
   const columnCount = Math.max(0, ...rows.map((row) => row.length));
   const columns = Array.from({ length: columnCount }, (_, index): Column => {
     const heading = header?.[index] ?? "";
@@ -31,7 +33,7 @@ export function inferColumns(header: Row | undefined, rows: Row[], trainers: Pro
       .map((row) => row[index] ?? "")
       .filter((cell) => !isPlaceholderCell(cell))
       .slice(0, MAX_SAMPLE_COUNT);
-    return { index, heading, samples, ...inferType(heading, samples, trainers) };
+    return { index, heading, samples, ...inferType(heading, samples, records) };
   }).filter(({ samples }) => samples.length > 0);
   return markRepeatedTypes(inferNameColumns(columns));
 }
@@ -58,15 +60,21 @@ function isMajority(samples: string[], predicate: (cell: string) => boolean): bo
 function inferType(
   heading: string,
   samples: string[],
-  trainers: Profile[],
+  records: BarnRecords,
 ): Pick<Column, "type" | "isAmbiguous"> {
   const headingType = findHeadingType(heading);
+  if (headingType === "level" && records.levels.length === 0)
+    return { type: "ignored", isAmbiguous: false };
   const isAnotherPersons = /emergency|vet|farrier|doctor|trainer/i.test(heading);
   if (headingType)
     return { type: headingType, isAmbiguous: headingType === "phone" && isAnotherPersons };
   // Under an unknown heading, such as "Member no.", the values may only resemble the type.
   const isAmbiguous = heading !== "";
   if (isMajority(samples, isPhoneCell)) return { type: "phone", isAmbiguous };
+  // Without letters, the values may be row numbers or ages.
+  if (isMajority(samples, (cell) => findLevel(cell, records.levels) !== undefined))
+    return { type: "level", isAmbiguous: isAmbiguous || !/\p{L}/u.test(samples.join("")) };
+  const trainers = listBookableTrainers(records);
   if (isMajority(samples, (cell) => findTrainer(cell, trainers) !== undefined))
     return { type: "trainer", isAmbiguous };
   return { type: "ignored", isAmbiguous: false };

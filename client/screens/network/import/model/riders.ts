@@ -11,10 +11,12 @@ import {
   isNameCell,
   isPhoneCell,
   isPlaceholderCell,
+  findLevel,
 } from "@/screens/network/import/model/cells";
 import type { Column } from "@/screens/network/import/model/columns";
 import type { Roster } from "@/screens/network/import/model/roster";
 import type { Row } from "@/screens/network/import/model/table";
+import type { LevelRecord } from "@/types/api.generated";
 
 export type Exclusion = "missingName" | "nameTooLong" | "notAName" | "existing" | "repeated";
 
@@ -24,9 +26,11 @@ export interface ImportedRider {
   displayName: string;
   phone: string;
   trainer: Profile | undefined;
+  level: LevelRecord | undefined;
   /** The text of each cell that could not be used; empty otherwise. */
   invalidPhone: string;
   unknownTrainer: string;
+  unknownLevel: string;
   /** Why the row is not selected by default. */
   exclusion: Exclusion | undefined;
 }
@@ -38,6 +42,7 @@ export function listImportedRiders(
 ): ImportedRider[] {
   const trainers = listBookableTrainers(records);
   const findCellTrainer = memoize((cell: string) => findTrainer(cell, trainers));
+  const findCellLevel = memoize((cell: string) => findLevel(cell, records.levels));
   const currentProfiles = records.profiles.filter((profile) => !isClosedProfile(profile));
   const existingKeys = new Set(currentProfiles.map(({ displayName }) => getNameKey(displayName)));
   const countsByKey = new Map<string, number>();
@@ -54,13 +59,17 @@ export function listImportedRiders(
     const hasPhone = isPhoneCell(phoneCell);
     const trainerCell = readCell(row, columns, "trainer");
     const trainer = findCellTrainer(trainerCell);
+    const levelCell = readCell(row, columns, "level");
+    const level = levelCell ? findCellLevel(levelCell) : undefined;
     return {
       key: `${nameKey}:${occurrence}`,
       displayName: name || row.filter(Boolean).join(", "),
       phone: hasPhone ? phoneCell : "",
       trainer,
+      level,
       invalidPhone: hasPhone ? "" : phoneCell,
       unknownTrainer: trainer ? "" : trainerCell,
+      unknownLevel: level ? "" : levelCell,
       exclusion:
         row === titleRow ? "notAName" : findExclusion(name, existingKeys.has(nameKey), occurrence),
     };

@@ -1,8 +1,8 @@
-import { listBookableTrainers } from "@/lib/core/selectors";
 import { assignColumnType } from "@/screens/network/import/model/columns";
 import { listImportedRiders } from "@/screens/network/import/model/riders";
 import { parseRoster } from "@/screens/network/import/model/roster";
 import { buildProfile, buildRecords } from "@/testing/builders";
+import { buildLevelRecords } from "@/testing/level-builders";
 
 const RECORDS = buildRecords({
   profiles: [
@@ -57,7 +57,7 @@ const VARIANTS = {
 };
 
 function readRoster(text: string) {
-  const roster = parseRoster(text, listBookableTrainers(RECORDS));
+  const roster = parseRoster(text, RECORDS);
   if ("errorMessage" in roster) throw new Error(roster.errorMessage);
   return roster;
 }
@@ -152,4 +152,54 @@ test.each([
   ["501 riders", "Ava Lin\n".repeat(501), "Paste up to 500 riders at a time."],
 ])("refuses a list with %s", (_, text, expectedMessage) => {
   expect(() => readRoster(text)).toThrow(expectedMessage);
+});
+
+describe("a level column", () => {
+  const { levels } = buildLevelRecords();
+
+  function importRiders(text: string, levelNames?: string[]) {
+    const namedLevels = levels.map((level, index) => ({
+      ...level,
+      name: levelNames?.[index] ?? level.name,
+    }));
+    const records = buildRecords({ levels: namedLevels.slice(0, levelNames?.length) });
+    const roster = parseRoster(text, records);
+    if ("errorMessage" in roster) throw new Error(roster.errorMessage);
+    return listImportedRiders(roster, records);
+  }
+
+  test.each([
+    "Name,Level\nAva Lin,Novice\nLeo Grant,Advanced",
+    "Riding level;Student\nNOVICE;Ava Lin\n advanced ;Leo Grant",
+    "Novice\tAva Lin\nAdvanced\tLeo Grant",
+  ])("is read from %j", (text) => {
+    expect(importRiders(text)).toMatchObject([
+      { displayName: "Ava Lin", level: { id: "novice" } },
+      { displayName: "Leo Grant", level: { id: "advanced" } },
+    ]);
+  });
+
+  test.each([
+    ["2", ["Level 1", "Level 2"]],
+    ["walk/trot", ["Lead line", "Walk-trot"]],
+    ["novice+", ["Novice", "Novice+"]],
+  ])("reads %j as the second of %j", (cell, levelNames) => {
+    expect(importRiders(`Name,Level\nAva Lin,${cell}`, levelNames)).toMatchObject([
+      { level: { rank: 2 } },
+    ]);
+  });
+
+  test("reports a value that names no level", () => {
+    expect(importRiders("Name,Level\nAva Lin,Expert")).toMatchObject([
+      { level: undefined, unknownLevel: "Expert" },
+    ]);
+  });
+
+  test("is ignored in a barn without levels", () => {
+    expect(importRiders("Name,Level\nAva Lin,Expert", [])).toMatchObject([{ unknownLevel: "" }]);
+  });
+});
+
+test("does not read a name that contains “phone” as a heading", () => {
+  expect(readSelectedRows("Persephone Lee")).toEqual([["Persephone Lee", "", ""]]);
 });

@@ -1,6 +1,6 @@
 // Reading a pasted list into the rows and columns from which `listImportedRiders` builds riders.
 import { FIELD_LIMITS } from "@/constants/limits.generated";
-import type { Profile } from "@/lib/core/records";
+import type { BarnRecords } from "@/lib/core/records";
 import { findHeadingType, isNameCell, isPhoneCell } from "@/screens/network/import/model/cells";
 import { type Column, inferColumns } from "@/screens/network/import/model/columns";
 import { parseTable, type Row } from "@/screens/network/import/model/table";
@@ -15,7 +15,7 @@ export interface Roster {
   rows: Row[];
 }
 
-export function parseRoster(text: string, trainers: Profile[]): Roster | { errorMessage: string } {
+export function parseRoster(text: string, records: BarnRecords): Roster | { errorMessage: string } {
   if (text.length > MAX_TEXT_LENGTH) return { errorMessage: TOO_LONG_MESSAGE };
   const table = parseTable(text);
   if (!("rows" in table))
@@ -30,7 +30,7 @@ export function parseRoster(text: string, trainers: Profile[]): Roster | { error
   if (rows.length > MAX_RIDER_COUNT) return { errorMessage: TOO_LONG_MESSAGE };
   // A title or a total stays in `rows`, so that the preview shows it as left out.
   const dataRows = rows.filter(isDataRow);
-  return { rows, columns: inferColumns(header, dataRows.length > 0 ? dataRows : rows, trainers) };
+  return { rows, columns: inferColumns(header, dataRows.length > 0 ? dataRows : rows, records) };
 }
 
 function isSameRow(first: Row, second: Row): boolean {
