@@ -1,3 +1,4 @@
+import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { splitOversizedDraft, takeBatch } from "@/lib/sync/limits";
 import { listScheduleIds } from "@/lib/sync/queue";
 import { buildBooking, buildGroupClass, buildMetadata } from "@/testing/builders";
@@ -21,6 +22,23 @@ test.each<[MutationDraft["type"], MutationDraft, number[]]>([
   expect(splitOversizedDraft(draft).map((part) => listScheduleIds(part).length)).toEqual(
     expectedIdCounts,
   );
+});
+
+test("each payload with a list of up to 1,000 items is split, or is never that long", () => {
+  const splitPayloads = [
+    "CancelBookingsPayload",
+    "CreateBookingsPayload",
+    "CreateGroupClassesPayload",
+    "KeepScheduleProblemsPayload",
+    "ReassignBookingsPayload",
+  ];
+  const shortPayloads = ["AssignBookingHorsePayload", "MoveBookingsPayload", "UpdateSeriesPayload"];
+
+  const payloads = Object.entries(FIELD_LIMITS)
+    .filter(([, fields]) => Object.values(fields).some(({ maxItems }) => maxItems === 1000))
+    .map(([name]) => name);
+
+  expect(new Set(payloads)).toEqual(new Set([...splitPayloads, ...shortPayloads]));
 });
 
 test("large mutations are sent one to a request", () => {

@@ -33,47 +33,7 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
       return splitIdLists(payload).map((part) => ({ type, payload: part }));
     case "keepScheduleProblems":
       return splitIdLists(payload).map((part) => ({ type, payload: part }));
-    case "assignBookingHorse":
-    case "assignClientTrainer":
-    case "assignHorseTrainer":
-    case "assignRiderLevel":
-    case "deleteBarnEvent":
-    case "deleteHorse":
-    case "deleteHorseLimitOverride":
-    case "deleteHorseRestPeriod":
-    case "deleteHoursException":
-    case "deleteLevel":
-    case "deletePackage":
-    case "deleteTuition":
-    case "deleteVenue":
-    case "deleteVenueBlock":
-    case "joinWaitlist":
-    case "leaveWaitlist":
-    case "moveBookings":
-    case "saveBarn":
-    case "saveBarnEvent":
-    case "saveBarnHours":
-    case "saveBookingPolicy":
-    case "saveContactDetails":
-    case "saveEventSignUp":
-    case "saveHorse":
-    case "saveHorseLimit":
-    case "saveHorseLimitOverride":
-    case "saveHorseRestPeriod":
-    case "saveHoursException":
-    case "saveLevel":
-    case "savePackage":
-    case "saveProfile":
-    case "saveTrainerDefaults":
-    case "saveTrainerHours":
-    case "saveTuition":
-    case "saveVenue":
-    case "saveVenueBlock":
-    case "setAttendance":
-    case "updateBookingNote":
-    case "updateGroupClasses":
-    case "updateSeries":
-    case "waiveBooking":
+    default:
       return [draft];
   }
 }
