@@ -63,7 +63,7 @@ def remove_member(write: ProfileWrite, profile_id: UUID, replacement_id: UUID | 
     return member
 
 
-def leave_barn(write: ProfileWrite, profile_id: UUID) -> Profile:
+def end_own_membership(write: ProfileWrite, profile_id: UUID) -> Profile:
     member = write.actor
     require_permission(is_own_profile, member, profile_id)
     require_holder(member, write.delegate_account_id)

@@ -182,7 +182,7 @@ def withdraw_membership(
 
 
 @router.post("/memberships/{profile_id}/leave", responses=WRITE_ERRORS)
-def leave_barn(
+def end_own_membership(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     profile_id: UUID,
@@ -190,7 +190,7 @@ def leave_barn(
     """End the acting profile's own membership, also after expiry, and cancel its bookings."""
     with open_transaction(collaborators) as transaction:
         write = lock_barn_as_profile(transaction, credentials)
-        return ProfileRecord.model_validate(removal.leave_barn(write, profile_id))
+        return ProfileRecord.model_validate(removal.end_own_membership(write, profile_id))
 
 
 @router.post("/memberships/{profile_id}/remove", responses=WRITE_ERRORS)
