@@ -19,7 +19,10 @@ export type Access =
   | { status: "trial"; daysLeft: number }
   | { status: "active" | "pending" | "rejected" | "removed" | "member_expired" | "barn_expired" };
 
-type PulledRecords = Omit<PullResponse, "revision" | "isSnapshot" | "serverTime" | "removedIds">;
+type PulledRecords = Omit<
+  PullResponse,
+  "revision" | "isSnapshot" | "serverTime" | "removedIds" | "storedIds"
+>;
 
 /** What one profile knows of its barn. The lists are in no particular order. */
 export interface BarnRecords extends PulledRecords {

@@ -94,6 +94,17 @@ export function resolveStoredCreations(
   });
 }
 
+/** Omits the mutations that a removed profile's pull reports in `storedIds`. */
+export function omitStoredMutations(
+  queue: QueuedMutation[],
+  storedIds: string[],
+): QueuedMutation[] {
+  return queue.filter(({ mutation }) => {
+    const createdIds = isScheduleCreation(mutation) ? listScheduleIds(mutation) : [];
+    return ![mutation.id, ...createdIds].some((id) => storedIds.includes(id));
+  });
+}
+
 export function isScheduleCreation({ type }: MutationDraft): boolean {
   return type === "createBookings" || type === "createGroupClasses";
 }

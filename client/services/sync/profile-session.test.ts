@@ -1,4 +1,4 @@
-import { buildBarn, buildRecords } from "@/testing/builders";
+import { buildBarn, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { getInstantInDays } from "@/testing/dates";
 import { buildNewLesson, buildSaveHorse, launchSyncedPhone } from "@/testing/launch-runtime";
 
@@ -62,6 +62,23 @@ test("a booking that the server stored leaves the queue although access then exp
   await session.requestSync();
 
   expect(getState()).toMatchObject({ records: { bookings: [LESSON] }, queue: [] });
+});
+
+test("a removed member's queue keeps only what the server did not store", async () => {
+  const { phone, session, getState } = await launchSyncedPhone({ isOnline: false });
+  await session.confirmBookings([LESSON]);
+  const storedIds = [LESSON.id, ...(await session.enqueueMutations(buildSaveHorse("Atlas")))];
+  await session.enqueueMutations(buildSaveHorse("Willow"));
+  const profiles = [buildProfile({ id: "emma", state: "removed" })];
+  phone.server.setError("POST /sync", 403, { code: "forbidden" });
+  phone.server.setRoute("GET /sync", () =>
+    buildPullResponse({ revision: 0, isSnapshot: true, profiles, storedIds }),
+  );
+
+  phone.setOnline(true);
+  await session.requestSync();
+
+  expect(getState().queue).toMatchObject([{ mutation: buildSaveHorse("Willow") }]);
 });
 
 test("a refusal whose response was lost is reported from the pulled booking", async () => {

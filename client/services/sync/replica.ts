@@ -7,6 +7,7 @@ import { addMissingRecords, updateRecords } from "@/lib/sync/list-edits";
 import {
   listScheduleIds,
   type MutationOutcome,
+  omitStoredMutations,
   pruneQueue,
   type QueuedMutation,
   type QueueItem,
@@ -90,7 +91,7 @@ export class Replica {
   }
 
   applyPull(response: PullResponse, requestedAtMs = Date.now()): Promise<void> {
-    const { revision, isSnapshot, serverTime } = response;
+    const { revision, isSnapshot, serverTime, storedIds } = response;
     return this.commitChange(async ({ deviceProfile, confirmedRecords, queue }, connection) => {
       const changes = applyRetention(response, confirmedRecords);
       if (isSnapshot) await deleteAllRecords(connection, this.profileId);
@@ -104,6 +105,7 @@ export class Replica {
       const hasChanges =
         isSnapshot || revision !== deviceProfile.revision || changes.removedIds.length > 0;
       const records = hasChanges ? mergePulledChanges(confirmedRecords, changes) : confirmedRecords;
+      const resolvedQueue = resolveStoredCreations(omitStoredMutations(queue, storedIds ?? []), records);
       return {
         deviceProfile: {
           ...deviceProfile,
@@ -117,7 +119,7 @@ export class Replica {
           backfill: revision === 0 ? null : backfill,
         },
         confirmedRecords: records,
-        queue: pruneQueue(resolveStoredCreations(queue, records), revision),
+        queue: pruneQueue(resolvedQueue, revision),
       };
     });
   }

@@ -16,6 +16,8 @@ from tackboard.transactions.transaction import open_transaction
 from tackboard.transactions.writes import lock_barn
 
 NOTIFICATION_LIFETIME = timedelta(days=90)
+# A removed profile's next pull still reports which of its mutations were applied.
+REMOVED_PROFILE_RESULT_LIFETIME = timedelta(days=90)
 
 
 def prune_obsolete_rows(collaborators: Collaborators) -> None:
@@ -56,4 +58,9 @@ def delete_expired_notices(session: Session) -> None:
 def delete_results_of_removed_profiles(session: Session) -> None:
     """Only removal rules out a replay: a member's phone may resend its queue at any time."""
     removed_ids = select(Profile.id).where(Profile.state == "removed")
-    session.execute(delete(ProcessedMutation).where(ProcessedMutation.profile_id.in_(removed_ids)))
+    cutoff = get_current_instant() - REMOVED_PROFILE_RESULT_LIFETIME
+    session.execute(
+        delete(ProcessedMutation).where(
+            ProcessedMutation.profile_id.in_(removed_ids), ProcessedMutation.updated_at <= cutoff
+        )
+    )

@@ -43,6 +43,7 @@ from tackboard.permissions import is_staff
 from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord
 from tackboard.series.schemas import SeriesRecord
 from tackboard.sync.schemas import PullResponse
+from tackboard.sync.stored_changes import list_stored_ids
 from tackboard.sync.tables import LAST_DATE_COLUMNS, list_changed_models
 from tackboard.sync.visibility import (
     Viewer,
@@ -93,6 +94,8 @@ def pull_changes(
             profiles=[ProfileRecord.model_validate(profile)],
         )
         add_notifications(Pull(viewer, 0, response))
+        if since > 0:
+            response.stored_ids = list_stored_ids(session, profile, since)
         return response
 
     is_snapshot = since == 0 or not 0 <= barn.revision - since <= MAX_REVISION_GAP

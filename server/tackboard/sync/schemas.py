@@ -127,3 +127,9 @@ class PullResponse(ResponseModel):
     event_sign_ups: list[EventSignUpRecord] = []
     notifications: list[NotificationRecord] = []
     removed_ids: list[UUID] = []
+    stored_ids: list[UUID] | None = Field(
+        default=None,
+        exclude_if=lambda value: value is None,
+        description="For a removed profile: its mutations and bookings that were stored after "
+        "`since`.",
+    )

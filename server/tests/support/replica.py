@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from tackboard.core.clock import convert_to_barn_time, get_current_instant
 
-METADATA_FIELDS = ("revision", "isSnapshot", "serverTime", "removedIds")
+METADATA_FIELDS = ("revision", "isSnapshot", "serverTime", "removedIds", "storedIds")
 # The app reads these collections only within `LOADED_PERIOD` before the date in UTC.
 LAST_DATE_FIELDS = {
     "groupClasses": "date",

@@ -1,0 +1,28 @@
+"""What a removed profile stored, which its phone can neither pull nor push again to find out."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tackboard.models import Booking, ProcessedMutation, Profile
+
+
+def list_stored_ids(session: Session, profile: Profile, since: int) -> list[UUID]:
+    """List the applied mutations and the bookings of `profile` with a revision after `since`."""
+    mutations = session.scalars(
+        select(ProcessedMutation).where(
+            ProcessedMutation.profile_id == profile.id, ProcessedMutation.revision > since
+        )
+    )
+    mutation_ids = [row.mutation_id for row in mutations if row.result["status"] == "applied"]
+    # `POST /bookings` stores no mutation.
+    booking_ids = session.scalars(
+        select(Booking.id).where(
+            Booking.barn_id == profile.barn_id,
+            Booking.revision > since,
+            Booking.created_by == profile.id,
+            Booking.conflict_code.is_(None),
+        )
+    )
+    return [*mutation_ids, *booking_ids]

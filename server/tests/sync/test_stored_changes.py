@@ -1,0 +1,39 @@
+from tackboard.sync.jobs import prune_obsolete_rows
+from tests.support.factories import build_lesson
+from tests.support.memberships import post_decision
+from tests.support.payloads import build_horse
+from tests.support.records import get_revision
+from tests.support.scheduling import create_booking
+
+
+def remove_client(barn):
+    post_decision(barn.owner, "remove", barn.client).raise_for_status()
+
+
+def test_removed_profile_pulls_the_id_of_a_booking_that_it_stored(barn):
+    revision = get_revision(barn)
+    lesson = create_booking(barn.client, build_lesson(barn))
+
+    remove_client(barn)
+
+    assert barn.client.pull_changes(revision)["storedIds"] == [lesson["id"]]
+
+
+def test_removed_profile_pulls_the_id_of_an_applied_mutation_after_pruning(barn, collaborators):
+    revision = get_revision(barn)
+    result = barn.client.push_mutation("saveHorse", build_horse(barn))
+    remove_client(barn)
+
+    prune_obsolete_rows(collaborators)
+
+    assert barn.client.pull_changes(revision)["storedIds"] == [result["id"]]
+
+
+def test_stored_ids_omit_refused_bookings_and_those_of_other_profiles(barn):
+    revision = get_revision(barn)
+    create_booking(barn.trainer, build_lesson(barn))
+    barn.client.push_mutation("createBookings", {"bookings": [build_lesson(barn)]})
+
+    remove_client(barn)
+
+    assert barn.client.pull_changes(revision)["storedIds"] == []
