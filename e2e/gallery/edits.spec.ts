@@ -40,6 +40,29 @@ test("two edits of one field", async ({ openPhone, server }) => {
   await captureScreen(trainerPhone, "edits/inbox-trainer-replaced");
 });
 
+test("restoring hours that break a lesson", async ({ openPhone, server }) => {
+  const barn = await server.createStaffedBarn();
+  const buildHours = (start: string): MutationDraft => ({
+    type: "saveTrainerHours",
+    payload: {
+      trainerProfileId: barn.trainer.profileId,
+      weekly: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start, end: "19:00" })),
+    },
+  });
+  const phone = await openPhone(barn.owner);
+  await phone.setAirplaneMode(true);
+  await phone.enqueueMutations(buildHours("17:00"));
+  await phone.openRoute({ name: "UnsavedChanges", params: undefined });
+  await server.pushMutations(barn.trainer, buildHours("08:00"));
+  await createLesson(server, barn);
+  await phone.setAirplaneMode(false);
+  await phone.getButton("Use mine").click();
+  await expect(phone.getText("1 lesson no longer fits")).toBeVisible();
+  await captureScreen(phone, "edits/unsaved-barn-review");
+  await phone.getButton("Save and cancel it").click();
+  await expect(phone.getText("All caught up")).toBeVisible();
+});
+
 test("a booking's two notes", async ({ openPhone, server }) => {
   const barn = await server.createStaffedBarn();
   const bookingId = await createLesson(server, barn, {

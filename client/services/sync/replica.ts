@@ -105,7 +105,10 @@ export class Replica {
       const hasChanges =
         isSnapshot || revision !== deviceProfile.revision || changes.removedIds.length > 0;
       const records = hasChanges ? mergePulledChanges(confirmedRecords, changes) : confirmedRecords;
-      const resolvedQueue = resolveStoredCreations(omitStoredMutations(queue, storedIds ?? []), records);
+      const resolvedQueue = resolveStoredCreations(
+        omitStoredMutations(queue, storedIds ?? []),
+        records,
+      );
       return {
         deviceProfile: {
           ...deviceProfile,
