@@ -2,7 +2,8 @@
 
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from tackboard.auth.router import router as auth_router
 from tackboard.barns.router import router as barns_router
@@ -17,8 +18,12 @@ from tackboard.notifications.router import router as notifications_router
 from tackboard.photos.router import router as photos_router
 from tackboard.subscriptions.router import router as subscriptions_router
 from tackboard.sync.router import router as sync_router
+from tackboard.write_queue import WriteQueue, queue_write
 
 MAX_BODY_BYTES = 1024 * 1024
+# A smaller body fits in one packet.
+MIN_COMPRESSED_BYTES = 1400
+COMPRESSION_LEVEL = 4
 ROUTERS = (
     auth_router,
     notifications_router,
@@ -47,8 +52,17 @@ def build_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
+    app.state.write_queue = WriteQueue()
     register_error_handlers(app)
+    app.add_middleware(
+        GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=COMPRESSION_LEVEL
+    )
     # A limit on the app itself would respond outside `BodyLimitErrorMiddleware`.
     for router in ROUTERS:
-        app.include_router(router, max_body_size=MAX_BODY_BYTES, responses=declare_errors(413, 503))
+        app.include_router(
+            router,
+            dependencies=[Depends(queue_write, scope="function")],
+            max_body_size=MAX_BODY_BYTES,
+            responses=declare_errors(413, 503),
+        )
     return app

@@ -1,6 +1,7 @@
 """The `JobQueue` that sends jobs to the Celery worker through Redis."""
 
 import logging
+import ssl
 
 from celery import Celery
 from kombu.exceptions import OperationalError
@@ -12,13 +13,24 @@ SIGN_IN_EMAIL_TASK = "send_sign_in_email"
 NOTIFICATION_EMAILS_TASK = "send_notification_emails"
 # What Celery's logs and events show in place of an email address and its code.
 REDACTED_ARGUMENTS = "<redacted>"
+# A worker takes the task with the lowest number first.
+TASK_ROUTES = {SIGN_IN_EMAIL_TASK: {"priority": 0}, "*": {"priority": 6}}
 
 logger = logging.getLogger(__name__)
 
 
+def create_celery_app(redis_url: str) -> Celery:
+    app = Celery("tackboard", broker=redis_url, set_as_current=False)
+    app.conf.task_routes = TASK_ROUTES
+    if redis_url.startswith("rediss://"):
+        # Celery's default accepts any certificate.
+        app.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True}
+    return app
+
+
 def create_producer(redis_url: str, *, timeout_seconds: float) -> Celery:
     """Create a Celery app that only enqueues, and never retries while a request waits."""
-    producer = Celery(broker=redis_url, set_as_current=False)
+    producer = create_celery_app(redis_url)
     producer.conf.update(
         task_publish_retry=False,
         broker_transport_options={

@@ -1,17 +1,26 @@
 """The Celery tasks that run the background jobs, and their schedule."""
 
+import fcntl
 import logging
 from datetime import timedelta
+from pathlib import Path
+from tempfile import mkstemp
 
 from celery import Celery
 from celery.schedules import crontab
+from kombu.transport.redis import QoS
 
 from tackboard.auth import jobs as auth_jobs
 from tackboard.busy_times import jobs as busy_time_jobs
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.mail import MailError, MailRejectedError
 from tackboard.core.settings import Settings
-from tackboard.job_queue import NOTIFICATION_EMAILS_TASK, REDACTED_ARGUMENTS, SIGN_IN_EMAIL_TASK
+from tackboard.job_queue import (
+    NOTIFICATION_EMAILS_TASK,
+    REDACTED_ARGUMENTS,
+    SIGN_IN_EMAIL_TASK,
+    create_celery_app,
+)
 from tackboard.notifications import jobs as notification_jobs
 from tackboard.series import jobs as series_jobs
 from tackboard.subscriptions import jobs as subscription_jobs
@@ -20,11 +29,26 @@ from tackboard.sync import jobs as sync_jobs
 EVERY_MINUTE = timedelta(minutes=1)
 EVERY_HOUR = crontab(minute=5)
 EVERY_DAY = crontab(hour=7, minute=0)
+# Jobs mostly wait for SMTP or PostgreSQL, so this does not depend on the number of cores.
+PROCESS_COUNT = 4
+# An unacknowledged task is delivered again after this, which exceeds the longest retry delay.
+VISIBILITY_TIMEOUT_SECONDS = 300
 
 
 def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
-    worker = Celery("tackboard", broker=settings.redis_url)
-    worker.conf.broker_connection_max_retries = None
+    worker = create_celery_app(settings.redis_url)
+    worker.conf.update(
+        broker_connection_max_retries=None,
+        broker_transport_options={"visibility_timeout": VISIBILITY_TIMEOUT_SECONDS},
+        worker_concurrency=PROCESS_COUNT,
+        # A prefetched task would run before a sign-in email that arrives later.
+        worker_disable_prefetch=True,
+    )
+    # Restoring unacknowledged tasks over a lost connection raises in kombu and stops the worker.
+    QoS.restore_at_shutdown = False
+    # The worker's processes inherit this file, and the kernel releases the lock of one that dies.
+    sender_lock_descriptor, sender_lock_path = mkstemp()
+    Path(sender_lock_path).unlink()
     # At the DEBUG level, the pool logs each task's raw arguments.
     logging.getLogger("celery.pool").setLevel(logging.INFO)
 
@@ -45,7 +69,15 @@ def create_worker(collaborators: Collaborators, settings: Settings) -> Celery:
 
     @worker.task(name=NOTIFICATION_EMAILS_TASK, shared=False)
     def send_notification_emails() -> None:
-        notification_jobs.send_notification_emails(collaborators, settings)
+        """Occupy one of the worker's processes at most, however slow SMTP is."""
+        try:
+            fcntl.lockf(sender_lock_descriptor, fcntl.LOCK_EX | fcntl.LOCK_NB)
+        except BlockingIOError:
+            return
+        try:
+            notification_jobs.send_notification_emails(collaborators, settings)
+        finally:
+            fcntl.lockf(sender_lock_descriptor, fcntl.LOCK_UN)
 
     @worker.task(name="delete_expired_sign_in_codes", shared=False)
     def delete_expired_sign_in_codes() -> None:

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 import time_machine
+import trustme
 from fastapi.testclient import TestClient
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
@@ -112,6 +113,21 @@ def smtp_server():
     server.controller.start()
     yield server
     server.controller.stop()
+
+
+@pytest.fixture
+def trusted_authority(monkeypatch):
+    authority = trustme.CA()
+    with authority.cert_pem.tempfile() as path:
+        monkeypatch.setenv("SSL_CERT_FILE", path)
+        yield authority
+
+
+@pytest.fixture(params=["unknown authority", "other host"])
+def invalid_certificate(request, trusted_authority):
+    if request.param == "unknown authority":
+        return trustme.CA().issue_cert(LOOPBACK_HOST)
+    return trusted_authority.issue_cert("other.example.com")
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from limits import RateLimitItemPerMinute
 
 from tackboard.barns import search, service
 from tackboard.barns.categories import list_built_in_categories
@@ -14,9 +15,12 @@ from tackboard.barns.schemas import (
 )
 from tackboard.core.collaborators import CollaboratorsDependency
 from tackboard.core.errors import declare_errors
+from tackboard.core.rate_limits import ClientAddressDependency, count_attempt
 from tackboard.credentials import AuthSessionIdDependency, lock_account
 from tackboard.profiles.schemas import ProfileRecord
 from tackboard.transactions.transaction import open_transaction
+
+SEARCHES_PER_ADDRESS = RateLimitItemPerMinute(120, namespace="searches-per-address")
 
 router = APIRouter(tags=["barns"])
 
@@ -36,10 +40,13 @@ def create_barn(
         )
 
 
-@router.get("/barns", responses=declare_errors(422))
+@router.get("/barns", responses=declare_errors(422, 429))
 def search_barns(
-    collaborators: CollaboratorsDependency, query: Annotated[BarnSearch, Query()]
+    collaborators: CollaboratorsDependency,
+    client_address: ClientAddressDependency,
+    query: Annotated[BarnSearch, Query()],
 ) -> BarnPage:
+    count_attempt(collaborators.rate_limiter, SEARCHES_PER_ADDRESS, client_address)
     with collaborators.read_sessions.begin() as session:
         return search.search_barns(session, query)
 

@@ -1,21 +1,50 @@
-"""The PostgreSQL engine."""
+"""The PostgreSQL engine, for a direct connection or one through a pooler such as PgBouncer."""
 
-from sqlalchemy import Engine, create_engine, make_url
+import psycopg
+from sqlalchemy import Connection, Engine, create_engine, event, make_url
+from sqlalchemy.pool import ConnectionPoolEntry
 
+POOL_SIZE = 10
 # Releases the barn locks of a host that stopped without closing its connections.
 IDLE_TRANSACTION_TIMEOUT = "2min"
+# PgBouncer refuses these as startup options. No query runs long enough to repay JIT compilation.
+SETTINGS_QUERY = """
+    SELECT pg_backend_pid(),
+        set_config('timezone', 'UTC', %(is_local)s),
+        set_config('jit', 'off', %(is_local)s),
+        set_config('idle_in_transaction_session_timeout', %(timeout)s, %(is_local)s)
+"""
 
 
 def create_database_engine(database_url: str) -> Engine:
-    options = f"-c timezone=UTC -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT}"
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"options": options, "connect_timeout": 3},
+        connect_args={"connect_timeout": 3},
         # Parameters include email addresses, which must not reach the logs through an error.
         hide_parameters=True,
         pool_pre_ping=True,
-        pool_size=10,
+        pool_size=POOL_SIZE,
         max_overflow=0,
         # The connection that was used last has the statements prepared.
         pool_use_lifo=True,
     )
+    event.listen(engine, "connect", configure_connection, insert=True)
+    event.listen(engine, "begin", configure_pooled_transaction)
+    return engine
+
+
+def configure_connection(connection: psycopg.Connection, entry: ConnectionPoolEntry) -> None:
+    parameters = {"timeout": IDLE_TRANSACTION_TIMEOUT, "is_local": False}
+    [(backend_pid, *_)] = connection.execute(SETTINGS_QUERY, parameters)
+    connection.commit()
+    # A pooler answers the handshake with a process id of its own.
+    entry.info["has_pooler"] = backend_pid != connection.info.backend_pid
+    if entry.info["has_pooler"]:
+        connection.prepare_threshold = None
+
+
+def configure_pooled_transaction(connection: Connection) -> None:
+    """A pooler may run each transaction on another backend, which lacks the session's settings."""
+    if connection.info["has_pooler"]:
+        parameters = {"timeout": IDLE_TRANSACTION_TIMEOUT, "is_local": True}
+        connection.exec_driver_sql(SETTINGS_QUERY, parameters)

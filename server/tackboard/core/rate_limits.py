@@ -1,5 +1,6 @@
 """Rate limit checks; each feature declares its own limits, with a namespace of its own."""
 
+from ipaddress import IPv6Address, IPv6Network
 from math import floor
 from typing import Annotated
 
@@ -9,6 +10,9 @@ from limits.strategies import RateLimiter
 
 from tackboard.core.clock import get_current_instant
 from tackboard.core.errors import RateLimitedError
+
+# One subscriber controls every address of such a network.
+IPV6_PREFIX_LENGTH = 64
 
 
 def count_attempt(rate_limiter: RateLimiter, limit: RateLimitItem, key: str) -> None:
@@ -33,7 +37,16 @@ def build_rate_limited_error(
 
 async def read_client_address(request: Request) -> str:
     """Return the peer's address, which uvicorn takes from a trusted proxy's X-Forwarded-For."""
-    return request.client.host if request.client else "unknown"
+    return mask_address(request.client.host) if request.client else "unknown"
+
+
+def mask_address(host: str) -> str:
+    """Replace an IPv6 address with its network."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), IPV6_PREFIX_LENGTH), strict=False))
 
 
 ClientAddressDependency = Annotated[str, Depends(read_client_address)]

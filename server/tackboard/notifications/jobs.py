@@ -1,6 +1,7 @@
 """The background job that empties the email outbox."""
 
 import logging
+from collections.abc import Iterator
 from datetime import timedelta
 from uuid import UUID
 
@@ -24,13 +25,24 @@ logger = logging.getLogger(__name__)
 
 def send_notification_emails(collaborators: Collaborators, mail_settings: MailSettings) -> None:
     """Send the pending emails, oldest first; if SMTP is down, raise and leave them pending."""
-    with collaborators.read_sessions.begin() as session:
-        email_ids = session.scalars(select(PendingEmail.id).order_by(PendingEmail.created_at)).all()
-    for email_id in email_ids:
+    for email_id in iterate_pending_ids(collaborators):
         try:
             send_pending_email(collaborators, mail_settings, email_id)
         except MailDeferredError as error:
             logger.warning("email %s stays pending: %s", email_id, error)
+
+
+def iterate_pending_ids(collaborators: Collaborators) -> Iterator[UUID]:
+    """Yield each id once, including those of emails that are added meanwhile."""
+    query = select(PendingEmail.id).order_by(PendingEmail.created_at)
+    seen_ids: set[UUID] = set()
+    while True:
+        with collaborators.read_sessions.begin() as session:
+            new_ids = [email_id for email_id in session.scalars(query) if email_id not in seen_ids]
+        if not new_ids:
+            return
+        seen_ids.update(new_ids)
+        yield from new_ids
 
 
 def send_pending_email(

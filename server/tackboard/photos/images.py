@@ -1,21 +1,21 @@
-"""Conversion of an uploaded image to the JPEG that is stored."""
+"""Conversion of an uploaded image in a child process, whose memory the kernel limits.
+
+An image's header does not tell how much memory its pixels and metadata take to decode.
+"""
 
 import asyncio
+import subprocess
+import sys
 from concurrent.futures import ThreadPoolExecutor
-from io import BytesIO
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageOps
-
 from tackboard.core.errors import InvalidFieldError
+from tackboard.photos import conversion
 
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_PIXEL_COUNT = 50_000_000
-MAX_STORED_SIZE = (1600, 1600)
-JPEG_QUALITY = 85
+# -P keeps the working directory out of the import path.
+CONVERSION_COMMAND = (sys.executable, "-P", "-m", conversion.__name__)
 
-# A decoded image takes up to 200 MB, so only two are converted at a time.
-conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo-conversion")
+conversion_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-conversion")
 
 
 async def convert_upload(upload: BinaryIO) -> bytes:
@@ -24,31 +24,15 @@ async def convert_upload(upload: BinaryIO) -> bytes:
 
 
 def convert_to_jpeg(upload: BinaryIO) -> bytes:
-    output = BytesIO()
-    try:
-        decode_image(upload).save(output, "JPEG", quality=JPEG_QUALITY)
-    # Pillow's decoders report corrupt data with several exception types.
-    except (IndexError, OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    process = subprocess.run(
+        CONVERSION_COMMAND, input=upload.read(), stdout=subprocess.PIPE, check=False
+    )
+    # A negative code is a signal: the CPU limit, or a decoder's crash.
+    if process.returncode == conversion.INVALID_IMAGE_EXIT_CODE or process.returncode < 0:
         raise InvalidFieldError(
-            "file", f"file must be a JPEG, PNG or WebP image of at most {MAX_PIXEL_COUNT} pixels"
-        ) from error
-    return output.getvalue()
-
-
-def decode_image(upload: BinaryIO) -> Image.Image:
-    """Return the image upright, opaque, without metadata and within `MAX_STORED_SIZE`."""
-    with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
-        # Only the header has been read at this point.
-        pixel_count = image.width * image.height
-        if pixel_count > MAX_PIXEL_COUNT:
-            raise InvalidFieldError(
-                "file", f"file must have at most {MAX_PIXEL_COUNT} pixels, got {pixel_count}"
-            )
-        image.thumbnail(MAX_STORED_SIZE)
-        pixels = image.convert("RGBA")
-        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
-    canvas = Image.new("RGB", pixels.size, "white")
-    canvas.paste(pixels, mask=pixels)
-    # Copy only this tag, because `exif_transpose` fails on any other that is malformed.
-    canvas.getexif()[ExifTags.Base.Orientation] = orientation
-    return ImageOps.exif_transpose(canvas)
+            "file",
+            f"file must be a JPEG, PNG or WebP image of at most {conversion.MAX_PIXEL_COUNT} "
+            f"pixels that decodes within {conversion.MAX_MEMORY_BYTES} bytes of memory",
+        )
+    process.check_returncode()
+    return process.stdout

@@ -108,6 +108,18 @@ def test_write_does_not_wait_for_an_email_that_is_being_sent(recipient, run_job,
         smtp_server.reply_allowed.set()
 
 
+def test_run_sends_an_email_that_is_added_meanwhile(barn, run_job, smtp_server):
+    smtp_server.reply_allowed.clear()
+    with ThreadPoolExecutor(1) as executor:
+        executor.submit(run_job)
+        smtp_server.wait_for_message()
+
+        notify_profile(barn, barn.add_client(email=OTHER_EMAIL))
+        smtp_server.reply_allowed.set()
+
+    assert smtp_server.recipients == [EMAIL, OTHER_EMAIL]
+
+
 def test_email_that_is_three_days_old_is_dropped(clock, run_job, smtp_server):
     clock.shift(timedelta(days=3))
 

@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from tests.support.photos import COVER_PHOTO_PATH, encode_image, put_photo
 from tests.support.responses import list_invalid_fields
@@ -14,6 +14,7 @@ INVALID_FILES = {
     "truncated": lambda: encode_image(size=(400, 400))[:-1000],
     "over 50 megapixels": lambda: encode_image("PNG", "1", (10_000, 5_001)),
     "over Pillow's own limit": lambda: encode_image("PNG", "1", (14_000, 14_000)),
+    "over the memory limit": lambda: encode_image("WEBP", size=(5000, 5000), lossless=True),
 }
 
 
@@ -24,6 +25,12 @@ def convert_through_api(barn, content):
 
 def load_stored_image(barn, content):
     return Image.open(BytesIO(convert_through_api(barn, content)))
+
+
+def build_swapped_profile():
+    """Build an ICC profile in which the red and blue channels have each other's primaries."""
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    return profile.replace(b"rXYZ", b"temp").replace(b"bXYZ", b"rXYZ").replace(b"temp", b"bXYZ")
 
 
 def build_exif():
@@ -52,6 +59,14 @@ def test_upload_is_reduced_to_1600_pixels(barn, size, expected_size):
     assert load_stored_image(barn, encode_image(mode="L", size=size)).size == expected_size
 
 
+@pytest.mark.parametrize(
+    ("image_format", "size"),
+    [("JPEG", (8160, 6120)), ("PNG", (5600, 4200)), ("WEBP", (4032, 3024))],
+)
+def test_large_photo_is_within_the_memory_limit(barn, image_format, size):
+    assert load_stored_image(barn, encode_image(image_format, size=size)).size == (1600, 1200)
+
+
 def test_exif_orientation_is_applied(barn):
     assert load_stored_image(barn, encode_image(size=(40, 20), exif=build_exif())).size == (20, 40)
 
@@ -75,6 +90,25 @@ def test_metadata_is_stripped(barn):
 
 def test_transparent_areas_become_white(barn):
     assert load_stored_image(barn, encode_image("PNG", "RGBA")).getpixel((0, 0)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_colors_are_converted_from_the_profile_to_srgb(barn, image_format):
+    content = encode_image(image_format, color="red", icc_profile=build_swapped_profile())
+
+    assert load_stored_image(barn, content).getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=8)
+
+
+def test_unusable_profile_is_ignored(barn):
+    content = encode_image(color="red", icc_profile=b"not a profile")
+
+    assert load_stored_image(barn, content).getpixel((0, 0)) == pytest.approx((255, 0, 0), abs=8)
+
+
+def test_refusal_names_the_accepted_formats(barn):
+    response = put_photo(barn.owner, COVER_PHOTO_PATH, encode_image("TIFF"))
+
+    assert "JPEG, PNG or WebP" in response.json()["message"]
 
 
 @pytest.mark.parametrize("file_kind", INVALID_FILES)

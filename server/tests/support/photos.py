@@ -11,9 +11,9 @@ def build_horse_photo_path(horse):
     return f"/horses/{horse['id']}/photo"
 
 
-def encode_image(image_format="JPEG", mode="RGB", size=(40, 20), **save_options):
+def encode_image(image_format="JPEG", mode="RGB", size=(40, 20), color=0, **save_options):
     output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **save_options)
+    Image.new(mode, size, color).save(output, image_format, **save_options)
     return output.getvalue()
 
 

@@ -11,6 +11,7 @@ from aiosmtpd.smtp import AuthResult
 from tackboard.core.settings import MailSettings
 
 LOOPBACK_HOST = "127.0.0.1"
+PASSWORD = "password"
 WAIT_TIMEOUT_SECONDS = 30
 
 
@@ -22,7 +23,7 @@ def find_free_port():
 class SmtpServer:
     """Records what it receives; a test queues refusals in the two lists of reply codes."""
 
-    def __init__(self):
+    def __init__(self, **controller_options):
         self.messages = []
         self.recipients = []
         self.logins = []
@@ -46,11 +47,12 @@ class SmtpServer:
             port=self.settings.smtp_port,
             authenticator=self.record_login,
             auth_require_tls=False,
+            **controller_options,
         )
 
     def record_login(self, _server, _session, _envelope, _mechanism, credentials):
         self.logins.append((credentials.login.decode(), credentials.password.decode()))
-        return AuthResult(success=True)
+        return AuthResult(success=credentials.password.decode() == PASSWORD, handled=False)
 
     async def handle_RCPT(self, _server, _session, envelope, address, _options):
         if self.recipient_refusal_codes:
