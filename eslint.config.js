@@ -21,6 +21,7 @@ const LIB_SUBJECTS = [
   "barns",
   "profiles",
   "availability",
+  "events",
   "booking-rules",
   "memberships",
   "bookings",

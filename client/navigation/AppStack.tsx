@@ -3,7 +3,6 @@ import { type ReactNode, use } from "react";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { Tabs } from "@/navigation/Tabs";
-import { BulkCancellationScreen } from "@/screens/availability/cancellation/BulkCancellationScreen";
 import { BarnHoursScreen } from "@/screens/availability/hours/BarnHoursScreen";
 import { LessonHoursScreen } from "@/screens/availability/hours/LessonHoursScreen";
 import { TrainerDefaultsScreen } from "@/screens/availability/hours/TrainerDefaultsScreen";
@@ -16,9 +15,12 @@ import { BookingDetailScreen } from "@/screens/booking/detail/BookingDetailScree
 import { ExtendSeriesScreen } from "@/screens/booking/extend/ExtendSeriesScreen";
 import { BookMakeUpScreen } from "@/screens/booking/make-up/BookMakeUpScreen";
 import { MoveBookingScreen } from "@/screens/booking/move/MoveBookingScreen";
+import { ChangeDayScreen } from "@/screens/change-day/ChangeDayScreen";
 import { GroupClassDetailScreen } from "@/screens/classes/detail/GroupClassDetailScreen";
 import { CreateGroupClassScreen } from "@/screens/classes/form/CreateGroupClassScreen";
 import { EditGroupClassScreen } from "@/screens/classes/form/EditGroupClassScreen";
+import { EditEventScreen } from "@/screens/events/EditEventScreen";
+import { EventDetailScreen } from "@/screens/events/EventDetailScreen";
 import { BoardScreen } from "@/screens/home/board/BoardScreen";
 import { VenueBoardScreen } from "@/screens/home/board/venue/VenueBoardScreen";
 import { CombinedScheduleScreen } from "@/screens/home/combined/CombinedScheduleScreen";
@@ -83,7 +85,9 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="BookingRules" component={BookingRulesScreen} />
           <Stack.Screen name="Levels" component={LevelsScreen} />
           <Stack.Screen name="TrainerDefaults" component={TrainerDefaultsScreen} />
-          <Stack.Screen name="BulkCancellation" component={BulkCancellationScreen} />
+          <Stack.Screen name="ChangeDay" component={ChangeDayScreen} />
+          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+          <Stack.Screen name="EditEvent" component={EditEventScreen} />
 
           <Stack.Screen name="BookingConfirmation" component={BookingConfirmationScreen} />
           <Stack.Screen name="MoveBooking" component={MoveBookingScreen} />

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { BarnCard, JoinRequest, NewBooking } from "@/types/api.generated";
+import type { BarnCard, JoinRequest, NewBooking, TimeRange } from "@/types/api.generated";
 import type { GroupClassDetails } from "@/types/mutations";
 
 export type ClassPrefill = Partial<
@@ -24,6 +24,25 @@ export type BookingPrefill = Partial<
     | "replacesBookingId"
   > & { slotMinutes: number }
 >;
+
+export type DayAction = "move" | "substitute" | "cancel";
+
+/** The times apply to each date. A null id matches every trainer or venue. */
+export interface DayFilter extends TimeRange {
+  startDate: string;
+  endDate: string;
+  trainerProfileId: string | null;
+  venueId: string | null;
+}
+
+export interface DayChangeParams extends Partial<
+  Pick<DayFilter, "endDate" | "trainerProfileId" | "venueId">
+> {
+  date: string;
+  action?: DayAction;
+  /** The bookings and classes that start ticked; all if omitted. */
+  itemIds?: string[];
+}
 
 export type EmailPurpose = "signIn" | "createBarn" | "acceptInvitation" | "addEmail";
 
@@ -71,7 +90,10 @@ export type StackRoutes = {
   BookingRules: undefined;
   Levels: undefined;
   TrainerDefaults: undefined;
-  BulkCancellation: { date: string } | undefined;
+  ChangeDay: DayChangeParams | undefined;
+
+  EventDetail: { barnEventId: string };
+  EditEvent: { barnEventId?: string; date?: string } | undefined;
 
   BookingConfirmation: { bookingIds: string[] };
   MoveBooking: { bookingId: string };

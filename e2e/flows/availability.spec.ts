@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { getBarnDate, getNextWeekday } from "../support/dates";
+import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
@@ -53,37 +53,4 @@ test("hours saved on a stale phone keep a day away from another phone", async ({
     trainerHours: [{ slotMinutes: 45 }],
     hoursExceptions: [dayAway],
   });
-});
-
-test("a bulk cancellation reaches a client's phone as one notification", async ({
-  server,
-  openPhone,
-}) => {
-  const { owner, trainer, client } = await server.createStaffedBarn();
-  const { barn, venues } = await server.pullSnapshot(owner);
-  const date = getNextWeekday(2);
-  const bookings = [
-    { start: "10:00", end: "11:00" },
-    { start: "14:00", end: "15:00" },
-  ].map((range) => ({
-    ...range,
-    id: randomUUID(),
-    kind: "lesson" as const,
-    date,
-    clientProfileId: client.profileId,
-    trainerProfileId: trainer.profileId,
-    categoryId: barn?.categoryIds[0],
-    venueId: venues[0]?.id,
-  }));
-  await server.pushMutations(client, { type: "createBookings", payload: { bookings } });
-  const clientPhone = await openPhone(client);
-  const ownerPhone = await openPhone(owner);
-
-  await ownerPhone.openRoute({ name: "BulkCancellation", params: { date } });
-  await ownerPhone.getButton("Review and cancel").click();
-  await ownerPhone.getField("Reason").fill("Snowstorm");
-  await ownerPhone.getButton("Cancel and notify").click();
-
-  await clientPhone.getButton("Inbox").click();
-  await expect(clientPhone.getText("Reason: Snowstorm")).toHaveText([/cancelled 2 lessons/]);
 });

@@ -1,7 +1,6 @@
 import { expect } from "@playwright/test";
 
 import { captureScreen } from "./capture";
-import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
@@ -72,8 +71,6 @@ test("a new barn's empty states", async ({ server, openPhone }) => {
   const phone = await openPhone(await server.createBarn());
   await phone.openRoute({ name: "LessonHours", params: undefined });
   await captureAfter(phone, "lesson-hours-barn-empty");
-  await phone.openRoute({ name: "BulkCancellation", params: undefined });
-  await captureAfter(phone, "bulk-cancellation-barn-empty");
   await phone.openRoute({ name: "Venues", params: undefined });
   await captureAfter(phone, "venues-barn-empty", "Main arena", "Delete venue");
 });
@@ -84,17 +81,4 @@ test("a paused barn", async ({ server, openPhone }) => {
   const phone = await openPhone(trainer);
   await phone.openRoute({ name: "LessonHours", params: undefined });
   await captureAfter(phone, "lesson-hours-trainer-barn-paused", "Save hours");
-});
-
-test("bulk cancellation", async ({ server, openPhone }) => {
-  const getLogin = await server.createSampleBarns();
-  const phone = await openPhone(getLogin("Maple Stables"));
-  await phone.openRoute({ name: "BulkCancellation", params: { date: getBarnDate(7) } });
-  await captureAfter(phone, "bulk-cancellation-barn-filled");
-  await captureAfter(phone, "bulk-cancellation-barn-confirmation", "Review and cancel");
-  await phone.setAirplaneMode(true);
-  await captureAfter(phone, "bulk-cancellation-barn-unsent", "Cancel and notify");
-  await phone.setAirplaneMode(false);
-  await expect(phone.getText(/^Cancelled$/)).toBeVisible();
-  await captureAfter(phone, "bulk-cancellation-barn-finished");
 });

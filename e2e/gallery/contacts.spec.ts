@@ -40,9 +40,8 @@ test("contact details", async ({ server, openPhone }) => {
 
 test("riders to call", async ({ server, openPhone }) => {
   const phone = await openPhone((await server.createSampleBarns())("Maple Stables"));
-  await phone.openRoute({ name: "BulkCancellation", params: { date: getBarnDate(7) } });
-  await phone.getButton("Review and cancel").click();
-  await phone.getButton("Cancel and notify").click();
+  await phone.openRoute({ name: "ChangeDay", params: { date: getBarnDate(7), action: "cancel" } });
+  await phone.getButton(/^Cancel \d/).click();
   await captureScreenAt(phone, /is cancelled/, "contacts/riders-to-call-barn-filled");
   await phone.getButton("Done").click();
   await captureScreenAt(phone, "no email about", "contacts/riders-to-call-barn-banner");

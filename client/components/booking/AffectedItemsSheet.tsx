@@ -5,7 +5,9 @@ import { CancellationDelayBanner } from "@/components/booking/CancellationDelayB
 import { CancellationOptionRow } from "@/components/booking/CancellationOptionRow";
 import { Button } from "@/components/buttons/Button";
 import { FormTextField } from "@/components/forms/FormTextField";
+import { IconTile } from "@/components/images/IconTile";
 import { Sheet } from "@/components/layout/Sheet";
+import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { Banner } from "@/components/messages/Banner";
@@ -33,6 +35,8 @@ interface AffectedItemsSheetProps {
   drafts: MutationDraft[];
   items: AgendaItem[];
   onSave: (cancelledItems: AgendaItem[], reason: string) => Promise<void>;
+  /** Saves, and opens the screen that moves `items` or gives them to a substitute. */
+  onChangeDay?: () => Promise<void>;
   onClose: () => void;
 }
 
@@ -41,6 +45,7 @@ export function AffectedItemsSheet({
   drafts,
   items,
   onSave,
+  onChangeDay,
   onClose,
 }: AffectedItemsSheetProps): ReactNode {
   const profile = useProfile();
@@ -63,9 +68,12 @@ export function AffectedItemsSheet({
     onClose,
   });
   const keepAction = useAction(() => onSave([], ""));
+  const changeDayAction = useAction(async () => onChangeDay?.());
   const [verb, pronoun] = items.length === 1 ? ["fits", "it"] : ["fit", "them"];
   const errorBanner = (
-    <ErrorBanner message={keepAction.errorMessage ?? cancelAction.errorMessage} />
+    <ErrorBanner
+      message={keepAction.errorMessage ?? cancelAction.errorMessage ?? changeDayAction.errorMessage}
+    />
   );
   const keepButtonProps = { isPending: keepAction.isPending, onPress: keepAction.run };
 
@@ -102,6 +110,16 @@ export function AffectedItemsSheet({
         icon="alert-circle-outline"
         message={`${summarizeItems(items)} no longer ${verb} after this change.`}
       />
+      {onChangeDay && (
+        <RowGroup>
+          <ListRow
+            title="Save and change the day"
+            subtitle={`Give ${pronoun} another venue or a substitute`}
+            leading={<IconTile icon="swap-horizontal-outline" />}
+            onPress={changeDayAction.run}
+          />
+        </RowGroup>
+      )}
       <CancellationDelayBanner />
       <FormTextField
         control={control}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
@@ -5,7 +6,9 @@ import { useBookingContext } from "@/hooks/useBookingContext";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/bookings/agenda";
-import { buildReviewedDrafts, listAffectedItems } from "@/lib/sync/review";
+import { buildDayChangeParams } from "@/lib/bookings/day-change";
+import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { buildReviewedDrafts, listAffectedItems, listNewProblems } from "@/lib/sync/review";
 import type { MutationDraft } from "@/types/mutations";
 
 export interface SaveResult {
@@ -22,6 +25,7 @@ interface ReviewedSave {
 export function useReviewedSave(
   onSaved: (result: SaveResult) => void | Promise<void>,
 ): ReviewedSave {
+  const navigation = useNavigation();
   const session = useProfileSession();
   const context = useBookingContext();
   const hasWriteAccess = useCanWrite();
@@ -43,18 +47,29 @@ export function useReviewedSave(
     else await enqueueDrafts(drafts, []);
   }
 
-  const reviewSheet = reviewedDrafts && (
-    <AffectedItemsSheet
-      drafts={reviewedDrafts}
-      items={listAffectedItems(context, reviewedDrafts)}
-      onSave={(cancelledItems, reason) =>
-        enqueueDrafts(
-          buildReviewedDrafts(context, reviewedDrafts, cancelledItems, reason),
-          cancelledItems,
-        )
-      }
-      onClose={() => setReviewedDrafts(undefined)}
-    />
-  );
-  return { saveDrafts, reviewSheet };
+  function renderSheet(drafts: MutationDraft[]): ReactNode {
+    const params = buildDayChangeParams(
+      listNewProblems(context, previewDrafts(context.records, drafts)),
+    );
+    const saveAndChangeDay = async (): Promise<void> => {
+      await enqueueDrafts(drafts, []);
+      navigation.navigate("ChangeDay", params);
+    };
+    return (
+      <AffectedItemsSheet
+        drafts={drafts}
+        items={listAffectedItems(context, drafts)}
+        onSave={(cancelledItems, reason) =>
+          enqueueDrafts(
+            buildReviewedDrafts(context, drafts, cancelledItems, reason),
+            cancelledItems,
+          )
+        }
+        onChangeDay={params && saveAndChangeDay}
+        onClose={() => setReviewedDrafts(undefined)}
+      />
+    );
+  }
+
+  return { saveDrafts, reviewSheet: reviewedDrafts && renderSheet(reviewedDrafts) };
 }

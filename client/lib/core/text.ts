@@ -13,6 +13,14 @@ export function formatList(items: string[]): string {
   return `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
 }
 
+/** Gives "A, B, C and 2 more". */
+export function formatShortList(items: string[], maxCount = 3): string {
+  const omittedCount = items.length - maxCount;
+  return formatList(
+    omittedCount > 0 ? [...items.slice(0, maxCount), `${omittedCount} more`] : items,
+  );
+}
+
 /** Joins the details that are present with a middle dot. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(" · ");

@@ -33,6 +33,8 @@ export function formatNotificationBody(
 
 export function getSubjectRoute({ subjectType, subjectId }: NotificationSubject): StackRoute {
   switch (subjectType) {
+    case "barnEvent":
+      return { name: "EventDetail", params: { barnEventId: subjectId } };
     case "booking":
       return { name: "BookingDetail", params: { bookingId: subjectId } };
     case "groupClass":

@@ -47,7 +47,7 @@ export function buildReviewedDrafts(
   return [...decidedDrafts, ...buildKeepDrafts(keptProblems)];
 }
 
-function listNewProblems(
+export function listNewProblems(
   { records, viewer, now }: BookingContext,
   changedRecords: BarnRecords,
 ): ScheduleProblem[] {

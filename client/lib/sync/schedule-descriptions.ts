@@ -3,10 +3,8 @@ import { findById } from "@/lib/core/collections";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
-import { formatList, joinDetails } from "@/lib/core/text";
+import { formatShortList, joinDetails } from "@/lib/core/text";
 import type { NewBooking, NewGroupClass, WaitlistEntryRecord } from "@/types/api.generated";
-
-const MAX_NAME_COUNT = 3;
 
 type ScheduleItem = NewBooking | NewGroupClass;
 
@@ -58,8 +56,5 @@ function getSubjectName(records: BarnRecords, item: ScheduleItem): string {
 }
 
 function formatNames(names: string[]): string {
-  const distinctNames = [...new Set(names)];
-  const omittedCount = distinctNames.length - MAX_NAME_COUNT;
-  if (omittedCount <= 0) return formatList(distinctNames);
-  return formatList([...distinctNames.slice(0, MAX_NAME_COUNT), `${omittedCount} more`]);
+  return formatShortList([...new Set(names)]);
 }

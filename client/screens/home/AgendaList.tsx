@@ -5,17 +5,19 @@ import { ScreenBody } from "@/components/layout/ScreenBody";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { ListHeading } from "@/components/lists/ListHeading";
 import { AgendaCard } from "@/components/schedule/AgendaCard";
+import { EventCard } from "@/components/schedule/EventCard";
 import type { ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { type AgendaItem, getDetailRoute, insertDateHeadings } from "@/lib/bookings/agenda";
 import { getMonthStart } from "@/lib/core/dates";
+import type { EventItem } from "@/lib/events/events";
 import { formatDate, formatRelativeDate } from "@/services/locale";
 
 const FOOTER_ROW = { type: "footer", id: "today" } as const;
 
 interface AgendaListProps extends Pick<ScheduleCardOptions, "lead"> {
-  items: AgendaItem[];
+  items: (AgendaItem | EventItem)[];
   today: string;
   /** Scrolls above the items, and ends with the heading of the current day or month. */
   children: ReactNode;
@@ -55,6 +57,7 @@ export function AgendaList({
   function renderRow(row: (typeof rows)[number]): ReactElement {
     if (row.type === "heading") return <ListHeading title={formatHeading(row.date)} />;
     if (row.type === "footer") return <Box gap="m">{todayFooter}</Box>;
+    if (row.type === "event") return <EventCard event={row} lead={lead} />;
     return <AgendaCard item={row} lead={lead} onPress={() => openRoute(getDetailRoute(row))} />;
   }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
@@ -8,6 +9,7 @@ import { useBarnTime } from "@/hooks/useClock";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useKeepProblems } from "@/hooks/useScheduleProblems";
 import { insertDateHeadings } from "@/lib/bookings/agenda";
+import { buildDayChangeParams } from "@/lib/bookings/day-change";
 import type { ProblemGroup } from "@/lib/bookings/problem-descriptions";
 import { ProblemCard } from "@/screens/problems/ProblemCard";
 import { formatRelativeDate } from "@/services/locale";
@@ -17,10 +19,12 @@ const INITIAL_CARD_COUNT = 3;
 const PAGE_SIZE = 20;
 
 export function ProblemSection({ description, problems }: ProblemGroup): ReactNode {
+  const navigation = useNavigation();
   const now = useBarnTime();
   const hasWriteAccess = useCanWrite();
   const keep = useKeepProblems();
   const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
+  const dayChangeParams = buildDayChangeParams(problems);
   const keepAllAction = { label: `Keep all ${problems.length}`, onPress: () => keep.run(problems) };
   return (
     <Section
@@ -28,6 +32,14 @@ export function ProblemSection({ description, problems }: ProblemGroup): ReactNo
       action={hasWriteAccess && problems.length > 1 ? keepAllAction : undefined}
     >
       <ErrorBanner message={keep.errorMessage} />
+      {hasWriteAccess && dayChangeParams && (
+        <Button
+          label="Change the day"
+          variant="tinted"
+          icon="swap-horizontal-outline"
+          onPress={() => navigation.navigate("ChangeDay", dayChangeParams)}
+        />
+      )}
       {insertDateHeadings(problems.slice(0, visibleCount), ({ item }) => item.date).map((row) =>
         "item" in row ? (
           <ProblemCard key={row.item.id} problem={row} onKeep={() => keep.run([row])} />

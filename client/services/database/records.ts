@@ -3,6 +3,7 @@ import type { Database, SqlConnection } from "@/services/database/database";
 
 /** The field that fills the `date` column, for the collections whose old records are not loaded. */
 const DATE_FIELDS: Record<string, string> = {
+  barnEvents: "endDate",
   bookings: "date",
   busyBookings: "date",
   groupClasses: "date",

@@ -5,6 +5,7 @@ from uuid import UUID
 from dev.server.access import AccessChange, change_access
 from dev.server.seed.maple_contacts import add_contact_details
 from dev.server.seed.maple_data import LOGINS, SARAH, TIME_ZONE
+from dev.server.seed.maple_events import add_events
 from dev.server.seed.maple_packages import add_packages
 from dev.server.seed.maple_program import add_lesson_program
 from dev.server.seed.maple_schedule import add_schedule
@@ -34,6 +35,7 @@ def create_sample_barns(collaborators: Collaborators, *, domain: str, is_busy: b
     add_packages(maple_stables)
     if is_busy:
         add_lesson_program(maple_stables)
+        add_events(maple_stables)
     create_fox_hollow_farm(client)
 
 

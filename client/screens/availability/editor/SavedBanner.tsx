@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import type { SaveResult } from "@/components/booking/useReviewedSave";
 import { Banner } from "@/components/messages/Banner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
+import { useMutationStatus } from "@/hooks/useMutationStatus";
 import { useRecords } from "@/hooks/useProfileSession";
 import { summarizeItems } from "@/lib/bookings/descriptions";
-import { useMutationStatus } from "@/screens/availability/useMutationStatus";
 
 export function SavedBanner({ mutationIds, cancelledItems }: SaveResult): ReactNode {
   const mutationStatus = useMutationStatus(mutationIds);

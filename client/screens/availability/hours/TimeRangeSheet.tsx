@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 
+import { TimeRangeRows } from "@/components/forms/TimeRangeRows";
 import { findRangeError } from "@/lib/availability/hours";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
-import { TimeRangeRows } from "@/screens/availability/editor/TimeRangeRows";
 import type { TimeRange } from "@/types/api.generated";
 
 interface TimeRangeSheetProps extends EntryEditorProps<TimeRange> {

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/base/Box";
 import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
+import { DateTile } from "@/components/calendar/DateTile";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
@@ -24,21 +25,7 @@ export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNo
   return (
     <Card accent={tone} gap="m">
       <Box flexDirection="row" alignItems="center" gap="l">
-        <Box
-          aria-hidden
-          minWidth={64}
-          alignItems="center"
-          padding="m"
-          borderRadius="cell"
-          backgroundColor={`${tone}Tint`}
-        >
-          <Text variant="caption" color={tone}>
-            {formatDate(date, "weekday")}
-          </Text>
-          <Text variant="display" color={tone}>
-            {formatDate(date, "day")}
-          </Text>
-        </Box>
+        <DateTile date={date} tone={tone} />
         <Box flex={1} gap="xs">
           <Text role="heading" variant="title">
             {getDetailHeading(records, booking)}

@@ -1,21 +1,14 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { Card } from "@/components/base/Card";
-import { Divider } from "@/components/base/Divider";
-import { Button } from "@/components/buttons/Button";
-import { ChoiceRow } from "@/components/forms/ChoiceRow";
+import { MultiPickerSheet } from "@/components/forms/MultiPickerSheet";
+import type { PickerOption } from "@/components/forms/Picker";
 import { buildProfileOption } from "@/components/forms/profile-options";
-import { SearchField } from "@/components/forms/SearchField";
-import { ScreenList } from "@/components/layout/ScreenList";
-import { Sheet } from "@/components/layout/Sheet";
 import { useRiderCreation } from "@/components/membership/useRiderCreation";
-import { IconNote } from "@/components/messages/IconNote";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
 import { listMembers } from "@/lib/core/selectors";
-import { formatCount, joinDetails } from "@/lib/core/text";
-import { describeRosterMember, searchProfiles } from "@/lib/memberships/roster";
+import { describeRosterMember } from "@/lib/memberships/roster";
 import { NoClientsSheet } from "@/screens/classes/NoClientsSheet";
 
 const MAX_RIDER_COUNT = FIELD_LIMITS.NewGroupClass.capacity.maximum;
@@ -34,59 +27,29 @@ export function RiderSelectionSheet({
   const records = useRecords();
   const viewer = useProfile();
   const renderAddButton = useRiderCreation();
-  const [query, setQuery] = useState("");
   const clients = listMembers(records, "client");
-  const matches = searchProfiles(clients, query);
 
-  function renderClient(client: Profile): ReactElement {
+  function buildOption(client: Profile): PickerOption<string> {
     const isSelected = selectedIds.includes(client.id);
     const isDisabled = !isSelected && selectedIds.length >= MAX_RIDER_COUNT;
-    return (
-      <ChoiceRow
-        {...buildProfileOption(client)}
-        role="checkbox"
-        description={
-          isDisabled
-            ? `A class holds at most ${MAX_RIDER_COUNT} riders`
-            : describeRosterMember(records, viewer, client)
-        }
-        isSelected={isSelected}
-        isDisabled={isDisabled}
-        onPress={() => onToggle(client.id)}
-      />
-    );
+    const description = isDisabled
+      ? `A class holds at most ${MAX_RIDER_COUNT} riders`
+      : describeRosterMember(records, viewer, client);
+    return { ...buildProfileOption(client), description, isDisabled };
   }
 
   if (clients.length === 0) return <NoClientsSheet onClose={onClose} />;
 
-  const doneLabel = joinDetails(
-    "Done",
-    selectedIds.length > 0 && formatCount(selectedIds.length, "rider"),
-  );
   return (
-    <Sheet
-      title="Choose riders"
-      hasOwnScrolling
-      footer={<Button label={doneLabel} onPress={onClose} />}
+    <MultiPickerSheet
+      noun="rider"
+      options={clients.map(buildOption)}
+      selectedIds={selectedIds}
+      onToggle={onToggle}
+      renderNoMatchAction={(query) =>
+        selectedIds.length < MAX_RIDER_COUNT && renderAddButton(query, onToggle)
+      }
       onClose={onClose}
-    >
-      <SearchField placeholder="Search by name" query={query} onChangeQuery={setQuery} />
-      {matches.length > 0 ? (
-        <Card flex={1} padding="none" overflow="hidden">
-          <ScreenList
-            data={matches}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => renderClient(item)}
-            ItemSeparatorComponent={Divider}
-            contentContainerStyle={{ padding: 0 }}
-          />
-        </Card>
-      ) : (
-        <>
-          <IconNote icon="search" text="No client has that name. Check the spelling." />
-          {selectedIds.length < MAX_RIDER_COUNT && renderAddButton(query, onToggle)}
-        </>
-      )}
-    </Sheet>
+    />
   );
 }

@@ -36,6 +36,11 @@ export function BoardActions({ date }: { date: string }): ReactNode {
             title: "Book a training day",
             route: { name: "Tabs", params: { screen: "Training", params: { date } } },
           },
+          hasWriteAccess && {
+            icon: "pin-outline",
+            title: "Add an event",
+            route: { name: "EditEvent", params: { date } },
+          },
         ]}
       />
       <RouteMenu
@@ -45,8 +50,8 @@ export function BoardActions({ date }: { date: string }): ReactNode {
         items={[
           hasWriteAccess && {
             icon: "rainy-outline",
-            title: "Cancel bookings",
-            route: { name: "BulkCancellation", params: { date } },
+            title: "Change the day",
+            route: { name: "ChangeDay", params: { date } },
           },
           {
             icon: "list-outline",

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/messages/Banner";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { formatCount } from "@/lib/core/text";
+import { EventBanner } from "@/screens/home/board/EventBanner";
 import type { BoardDay } from "@/screens/home/board/model/day";
 import { countRidersWithoutHorse } from "@/screens/home/board/model/rides";
 
@@ -14,6 +15,9 @@ export function BoardBanners({ day }: { day: BoardDay }): ReactNode {
   const riderCount = countRidersWithoutHorse(day);
   return (
     <>
+      {day.events.map((event) => (
+        <EventBanner key={event.id} event={event} />
+      ))}
       {day.isClosed && (
         <Banner tone="neutral" icon="lock-closed-outline" message="The barn is closed this day" />
       )}

@@ -10,7 +10,7 @@ import { useServices } from "@/hooks/useRuntime";
 import { getWeekStart } from "@/lib/core/dates";
 import { listBoardColumns } from "@/screens/home/board/model/columns";
 import type { BoardDay } from "@/screens/home/board/model/day";
-import { renderDaySheet } from "@/screens/home/board/model/day-sheet";
+import { listEventLines, renderDaySheet } from "@/screens/home/board/model/day-sheet";
 import { type BoardSection, listRideSections } from "@/screens/home/board/model/rides";
 import { renderWeekSheet } from "@/screens/home/board/model/week-sheet";
 import { useBoardWeek } from "@/screens/home/board/useBoardDay";
@@ -38,7 +38,13 @@ export function PrintSheet({ day, layout, onClose }: PrintSheetProps): ReactNode
     const sheet = { barnName: day.records.barn.name, unsentIds };
     if (isWeek) return renderWeekSheet({ ...sheet, title: `Week of ${weekStartText}`, days });
     const sections = listSections(day, layout);
-    return renderDaySheet({ ...sheet, date, sections, isBarnClosed: day.isClosed });
+    return renderDaySheet({
+      ...sheet,
+      date,
+      sections,
+      eventLines: listEventLines(day),
+      isBarnClosed: day.isClosed,
+    });
   }
 
   const printAction = useAction(() => sharing.printHtml(renderHtml()));
@@ -47,7 +53,7 @@ export function PrintSheet({ day, layout, onClose }: PrintSheetProps): ReactNode
     <Sheet title={isWeek ? "Week sheet" : "Day sheet"} onClose={onClose}>
       <Text color="secondaryText">
         The Board for {isWeek ? `the week of ${weekStartText}` : formatDate(date, "long")}, ready
-        for the barn aisle. Notes are left off.
+        for the barn aisle. Notes and staff-only events are left off.
       </Text>
       <ErrorBanner message={printAction.errorMessage ?? shareAction.errorMessage} />
       <Button

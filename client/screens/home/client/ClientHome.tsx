@@ -5,6 +5,8 @@ import { Section } from "@/components/lists/Section";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { isLessonItem, listUnfinishedItems } from "@/lib/bookings/agenda";
+import { sortChronologically } from "@/lib/core/collections";
+import { listUpcomingEvents } from "@/lib/events/events";
 import { AgendaList } from "@/screens/home/AgendaList";
 import { NextRideCard } from "@/screens/home/client/NextRideCard";
 import { NoClientBookings } from "@/screens/home/client/NoClientBookings";
@@ -18,7 +20,10 @@ export function ClientHome(): ReactNode {
   const now = useBarnTime();
   const items = listUnfinishedItems(records, profile, now);
   const nextRide = items.find(isLessonItem);
-  const otherItems = items.filter((item) => item !== nextRide);
+  const otherItems = sortChronologically([
+    ...listUpcomingEvents(records, now),
+    ...items.filter((item) => item !== nextRide),
+  ]);
   return (
     <AgendaList items={otherItems} lead="date" today={now.date}>
       <HomeBanners />

@@ -6,17 +6,30 @@ import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import type { AgendaItem } from "@/lib/bookings/agenda";
 import { summarizeItems } from "@/lib/bookings/descriptions";
+import { joinDetails } from "@/lib/core/text";
+import { summarizeEvent } from "@/lib/events/events";
+import { dateFormatter } from "@/services/locale";
+import type { BarnEventRecord } from "@/types/api.generated";
 
-/** `remainingItems` are today's lessons and classes that have not ended. */
-export function BoardCard({ remainingItems }: { remainingItems: AgendaItem[] }): ReactNode {
+/** Both lists hold what is today and has not ended. */
+interface BoardCardProps {
+  remainingItems: AgendaItem[];
+  events: BarnEventRecord[];
+}
+
+export function BoardCard({ remainingItems, events }: BoardCardProps): ReactNode {
   const navigation = useNavigation();
   const summary = summarizeItems(remainingItems);
+  const details = joinDetails(
+    summary && `${summary} left today`,
+    ...events.map((event) => summarizeEvent(event, dateFormatter)),
+  );
   return (
     <Card padding="none">
       <ListRow
         leading={<IconTile icon="grid-outline" />}
         title="Open the Board"
-        subtitle={summary ? `${summary} left today` : "Every ride and horse, day by day"}
+        subtitle={details || "Every ride and horse, day by day"}
         onPress={() => navigation.navigate("Board")}
       />
     </Card>

@@ -8,6 +8,7 @@ import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { hasEnded, listAgendaItems } from "@/lib/bookings/agenda";
 import { sortByKey } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
+import { listUpcomingEvents } from "@/lib/events/events";
 import { canManageBarn } from "@/lib/permissions";
 import { AgendaList } from "@/screens/home/AgendaList";
 import { HomeBanners } from "@/screens/home/HomeBanners";
@@ -39,7 +40,11 @@ export function StaffHome(): ReactNode {
   );
   const timedItems = upcomingItems.filter(({ start }) => start !== null);
   const [nextItem] = timedItems;
-  const listedItems = upcomingItems.filter((item) => item !== nextItem);
+  const events = listUpcomingEvents(records, now);
+  const listedItems = sortByKey(
+    [...events, ...upcomingItems.filter((item) => item !== nextItem)],
+    ({ date }) => date,
+  );
   const isSettingUp =
     canManageBarn(profile) &&
     hasWriteAccess &&
@@ -60,7 +65,10 @@ export function StaffHome(): ReactNode {
     >
       <HomeBanners />
       {nextItem && <NextItemCard item={nextItem} />}
-      <BoardCard remainingItems={timedItems.filter(({ date }) => date === now.date)} />
+      <BoardCard
+        events={events.filter(({ date }) => date === now.date)}
+        remainingItems={timedItems.filter(({ date }) => date === now.date)}
+      />
       {hasWriteAccess && <StaffTasks />}
       {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
       {items.length === 0 && !isSettingUp && (

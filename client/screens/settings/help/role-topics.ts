@@ -123,7 +123,12 @@ export const TRAINER_TOPIC: HelpTopic = {
     {
       question: "What about bad weather or illness?",
       answer:
-        "Choose “Cancel for weather or illness” in the menu. Pick the dates, check who is affected and give one reason. Riders with the app get one message, and you get a list of those to call or text because no email reaches them.",
+        "Choose “Change the day” in the menu or on the Board. Pick the days and times and tick the lessons. Then move them to another venue or cancel them; the barn can also give them to a substitute. You see first which don’t fit, and afterwards who gets no email and needs a call.",
+    },
+    {
+      question: "Where do the farrier and the show go?",
+      answer:
+        "Choose “Add an event” in the menu, or tap + on the Board. It shows on Home and the Board, for everyone or only staff. You can add horses, send a message and ask who’s going. An event stops no bookings unless you also rest the horses or the barn blocks a venue.",
     },
     {
       question: "How do I bill my clients?",

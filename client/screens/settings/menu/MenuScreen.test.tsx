@@ -13,7 +13,7 @@ jest.mock("expo-constants", () => ({
 }));
 
 const route = { name: "Menu", params: undefined } as const;
-const TRAINER_TITLES = ["Lesson hours", "Horse limits", "Horses", "Cancel for weather or illness"];
+const TRAINER_TITLES = ["Lesson hours", "Horse limits", "Horses", "Add an event", "Change the day"];
 const BARN_TITLES = [
   ...TRAINER_TITLES,
   "Venues",

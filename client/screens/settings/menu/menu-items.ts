@@ -20,7 +20,8 @@ interface MenuItem {
     | "Packages"
     | "EditContactDetails"
     | "Horses"
-    | "BulkCancellation"
+    | "ChangeDay"
+    | "EditEvent"
     | "Welcome"
     | "ProfileSwitcher"
     | "Settings"
@@ -60,10 +61,18 @@ const STAFF_ITEMS: MenuItem[] = [
   HORSES_ITEM,
   CONTACT_ITEM,
   {
-    title: "Cancel for weather or illness",
-    icon: "thunderstorm-outline",
-    tone: "danger",
-    routeName: "BulkCancellation",
+    title: "Add an event",
+    subtitle: "The farrier, the vet or a show",
+    icon: "pin-outline",
+    tone: "offSite",
+    routeName: "EditEvent",
+  },
+  {
+    title: "Change the day",
+    subtitle: "Move, find a substitute or cancel",
+    icon: "rainy-outline",
+    tone: "warning",
+    routeName: "ChangeDay",
   },
 ];
 

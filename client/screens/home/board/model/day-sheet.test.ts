@@ -1,5 +1,9 @@
 import type { BarnRecords } from "@/lib/core/records";
-import { type DaySheet, renderDaySheet } from "@/screens/home/board/model/day-sheet";
+import {
+  type DaySheet,
+  listEventLines,
+  renderDaySheet,
+} from "@/screens/home/board/model/day-sheet";
 import { buildBoardColumns } from "@/testing/board-builders";
 import { buildDayAway } from "@/testing/booking-builders";
 import {
@@ -11,6 +15,7 @@ import {
   buildVenue,
 } from "@/testing/builders";
 import { TUESDAY } from "@/testing/dates";
+import { buildEvent } from "@/testing/event-builders";
 
 function renderSheet(records: BarnRecords, overrides: Partial<DaySheet> = {}) {
   const sections = buildBoardColumns(records, "owner", "trainer");
@@ -18,6 +23,7 @@ function renderSheet(records: BarnRecords, overrides: Partial<DaySheet> = {}) {
     barnName: records.barn.name,
     date: TUESDAY,
     sections,
+    eventLines: [],
     isBarnClosed: false,
     unsentIds: new Set(),
     ...overrides,
@@ -92,4 +98,17 @@ test.each([
 
 test("says that the barn is closed", () => {
   expect(renderSheet(buildRecords(), { isBarnClosed: true })).toContain("The barn is closed");
+});
+
+test("prints an event for everyone as text, and omits one for staff", () => {
+  const events = [
+    buildEvent({ title: "<Farrier>" }),
+    buildEvent({ title: "Payroll", audience: "staff" }),
+  ];
+  const records = buildRecords();
+
+  const html = renderSheet(records, { eventLines: listEventLines({ records, events }) });
+
+  expect(html).toContain("&#60;Farrier&#62;");
+  expect(html).not.toContain("Payroll");
 });

@@ -1,8 +1,11 @@
 // The printed form of the Board's day: a table for each of its sections.
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { formatList, joinDetails } from "@/lib/core/text";
+import { listEventHorseNames, summarizeEvent } from "@/lib/events/events";
+import type { BoardDay } from "@/screens/home/board/model/day";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
 import type { BoardSection } from "@/screens/home/board/model/rides";
-import { formatDate, formatInterval } from "@/services/locale";
+import { dateFormatter, formatDate, formatInterval } from "@/services/locale";
 import { escapeHtml, renderPage, renderTable } from "@/services/printed-page";
 
 const COLUMN_HEADINGS = ["Time", "What", "Client", "Horse", "Trainer", "Where"];
@@ -12,6 +15,7 @@ export interface DaySheet {
   barnName: string;
   date: string;
   sections: BoardSection[];
+  eventLines: string[];
   isBarnClosed: boolean;
   unsentIds: ReadonlySet<string>;
 }
@@ -20,6 +24,7 @@ export function renderDaySheet({
   barnName,
   date,
   sections,
+  eventLines,
   isBarnClosed,
   unsentIds,
 }: DaySheet): string {
@@ -28,12 +33,29 @@ export function renderDaySheet({
     .map((section) => renderSection(section, unsentIds));
   const title = `${formatDate(date, "longWeekday")}, ${formatDate(date, "monthDayYear")}`;
   const closureHtml = isBarnClosed ? '<h2 class="notice">The barn is closed this day.</h2>' : "";
+  const eventsHtml = eventLines.map((line) => `<p><b>${escapeHtml(line)}</b></p>`).join("");
   return renderPage({
     barnName,
     title,
-    bodyHtml: closureHtml + (tables.join("") || "<p>Nothing is booked for this day.</p>"),
+    bodyHtml:
+      closureHtml + eventsHtml + (tables.join("") || "<p>Nothing is booked for this day.</p>"),
     footer: SHEET_FOOTER,
   });
+}
+
+/** Omits the events that are for staff only, because clients read the sheet in the aisle. */
+export function listEventLines({
+  records,
+  events,
+}: Pick<BoardDay, "records" | "events">): string[] {
+  return events
+    .filter(({ audience }) => audience === "everyone")
+    .map((event) =>
+      joinDetails(
+        summarizeEvent(event, dateFormatter),
+        formatList(listEventHorseNames(records, event)),
+      ),
+    );
 }
 
 function renderSection({ title, entries }: BoardSection, unsentIds: ReadonlySet<string>): string {

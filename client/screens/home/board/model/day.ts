@@ -2,12 +2,15 @@ import { getBookingWindow } from "@/lib/booking-rules/rules";
 import { listBarnIntervals } from "@/lib/booking-rules/schedule";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { ScheduleProblem } from "@/lib/bookings/problems";
+import { listEventsOnDate } from "@/lib/events/events";
 import { type BoardEntry, listBoardEntries } from "@/screens/home/board/model/entries";
+import type { BarnEventRecord } from "@/types/api.generated";
 
 /** One date as the viewer may see it. Every view and printed sheet is derived from this. */
 export interface BoardDay extends BookingContext {
   date: string;
   entries: BoardEntry[];
+  events: BarnEventRecord[];
   isClosed: boolean;
   /** True before the booking window, where only History has the bookings. */
   isArchived: boolean;
@@ -23,6 +26,7 @@ export function buildBoardDay(
     ...context,
     date,
     entries: isArchived ? [] : listBoardEntries(context.records, context.viewer, date, problems),
+    events: listEventsOnDate(context.records, date),
     isClosed: listBarnIntervals(context.schedule, date).length === 0,
     isArchived,
   };

@@ -7,7 +7,6 @@ import { formatNonZeroCounts, getFirstName, joinDetails } from "@/lib/core/text"
 import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import type { BoardDay } from "@/screens/home/board/model/day";
-import type { BoardEntry } from "@/screens/home/board/model/entries";
 import { countRidersWithoutHorse, summarizeEntries } from "@/screens/home/board/model/rides";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
 import { formatDate, formatTimeParts } from "@/services/locale";
@@ -21,14 +20,18 @@ interface Tag {
   tone: Tone;
 }
 
-/** Lists the viewer's lessons and classes; the last of `maxCount` tags counts those left out. */
-function listTags(entries: BoardEntry[], maxCount: number): Tag[] {
-  const tags = entries.filter(occupiesTrainerAndVenue).flatMap(({ kind, start, details }) => {
+/** Lists the events, lessons and classes; the last of `maxCount` tags counts those left out. */
+function listTags({ events, entries }: BoardDay, maxCount: number): Tag[] {
+  const entryTags = entries.filter(occupiesTrainerAndVenue).flatMap(({ kind, start, details }) => {
     if (!details) return [];
     const rider = kind === "lesson" ? details.riders[0] : undefined;
     const name = rider ? getFirstName(rider.name) : details.activityName;
     return [{ label: `${formatTimeParts(start).digits} ${name}`, tone: details.tone }];
   });
+  const tags = [
+    ...events.map(({ title }): Tag => ({ label: title, tone: "offSite" })),
+    ...entryTags,
+  ];
   if (tags.length <= maxCount) return tags;
   const visibleTags = tags.slice(0, maxCount - 1);
   return [...visibleTags, { label: `${tags.length - visibleTags.length} more`, tone: "neutral" }];
@@ -61,7 +64,12 @@ export function WeekDayRow({ day, isEnabled, onOpen }: WeekDayRowProps): ReactNo
   );
   return (
     <BoardPressable
-      aria-label={joinDetails(formatDate(date, "long"), summary, warning)}
+      aria-label={joinDetails(
+        formatDate(date, "long"),
+        summary,
+        warning,
+        ...day.events.map(({ title }) => title),
+      )}
       disabled={!isEnabled}
       onPress={() => onOpen(date)}
       flexDirection="row"
@@ -93,7 +101,7 @@ export function WeekDayRow({ day, isEnabled, onOpen }: WeekDayRowProps): ReactNo
           {warning ? <BoardText color="warning">{warning}</BoardText> : null}
         </Box>
         <Box flexDirection="row" flexWrap="wrap">
-          {listTags(entries, TAG_LINE_COUNT * tagsPerLine).map(({ label, tone }, index) => (
+          {listTags(day, TAG_LINE_COUNT * tagsPerLine).map(({ label, tone }, index) => (
             <Box key={index} width={`${Math.floor(100 / tagsPerLine)}%`}>
               <Box backgroundColor={`${tone}Tint`} paddingLeft="xs" style={TAG_STYLE}>
                 <BoardText color={tone}>{label}</BoardText>

@@ -1,0 +1,63 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildRecords } from "@/testing/builders";
+import { MONDAY } from "@/testing/dates";
+import { buildEvent } from "@/testing/event-builders";
+import { pressButton, pressControl } from "@/testing/form-actions";
+import { renderApp } from "@/testing/render-app";
+
+const SIGN_UP_DRAFT = {
+  type: "saveEventSignUp",
+  payload: { barnEventId: "event", profileId: "emma", isGoing: true },
+};
+
+const records = buildRecords({
+  barnEvents: [buildEvent({ title: "Winter show", hasSignUp: true })],
+});
+
+async function openEventFromHome(profileId: string) {
+  const app = await renderApp({ profileId, records });
+  await pressButton(/Winter show/);
+  return app;
+}
+
+test("signs a client up, and shows them no list of names", async () => {
+  const { listQueuedDrafts } = await openEventFromHome("emma");
+
+  await pressButton("I’m going");
+
+  expect(await screen.findByRole("button", { name: "I’m not going after all" })).toBeVisible();
+  expect(screen.queryByRole("heading", { name: /^Going/ })).toBeNull();
+  expect(listQueuedDrafts()).toEqual([SIGN_UP_DRAFT]);
+});
+
+test("lets staff sign a rider up", async () => {
+  const { listQueuedDrafts } = await openEventFromHome("sarah");
+
+  await pressButton("Add or remove");
+  await pressControl("checkbox", /Emma Ward/);
+  await pressButton("Done · 1 member");
+
+  expect(screen.getByRole("heading", { name: "Going · 1" })).toBeVisible();
+  expect(listQueuedDrafts()).toEqual([SIGN_UP_DRAFT]);
+});
+
+test("removes a deleted event from Home", async () => {
+  const { listQueuedDrafts } = await openEventFromHome("owner");
+
+  await pressButton("Delete event");
+
+  expect(listQueuedDrafts()).toEqual([
+    { type: "deleteBarnEvent", payload: { barnEventId: "event" } },
+  ]);
+  expect(screen.queryByText("Winter show")).toBeNull();
+});
+
+test("omits an event that has ended from a client's Home", async () => {
+  const event = buildEvent({ startDate: MONDAY, endDate: MONDAY, start: "06:00", end: "07:00" });
+
+  await renderApp({ profileId: "emma", records: buildRecords({ barnEvents: [event] }) });
+
+  expect(await screen.findByText("No bookings yet")).toBeVisible();
+  expect(screen.queryByText("Farrier")).toBeNull();
+});

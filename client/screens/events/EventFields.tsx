@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { Box } from "@/components/base/Box";
+import { Chip } from "@/components/buttons/Chip";
+import { SegmentedControl } from "@/components/buttons/SegmentedControl";
+import { DateRangeRows } from "@/components/forms/DateRangeRows";
+import { FieldError } from "@/components/forms/FieldError";
+import { FormTextField } from "@/components/forms/FormTextField";
+import { SwitchRow } from "@/components/forms/SwitchRow";
+import { TimeRangeRows } from "@/components/forms/TimeRangeRows";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Section } from "@/components/lists/Section";
+import { useUpcomingDates } from "@/hooks/useBookingContext";
+import type { EventValues } from "@/screens/events/event-form";
+
+const COMMON_TITLES = ["Farrier", "Vet", "Show", "Clinic"];
+const DEFAULT_TIMES = { start: "09:00", end: "12:00" };
+const AUDIENCE_OPTIONS = [
+  { value: "everyone", label: "Everyone" },
+  { value: "staff", label: "Staff only" },
+] as const;
+
+export function EventFields({ control }: { control: Control<EventValues> }): ReactNode {
+  const bounds = useUpcomingDates();
+  const { field: title } = useController({ control, name: "title" });
+  const { field: dates } = useController({ control, name: "dates" });
+  const { field: times, fieldState: timesState } = useController({ control, name: "times" });
+  const { field: audience } = useController({ control, name: "audience" });
+  const { field: shouldNotify } = useController({ control, name: "shouldNotify" });
+  const { field: hasSignUp } = useController({ control, name: "hasSignUp" });
+  return (
+    <>
+      <Box gap="xs">
+        <FormTextField
+          control={control}
+          name="title"
+          label="What’s happening?"
+          enterKeyHint="done"
+        />
+        <Box role="radiogroup" flexDirection="row" flexWrap="wrap" columnGap="s">
+          {COMMON_TITLES.map((text) => (
+            <Chip
+              key={text}
+              role="radio"
+              label={text}
+              isSelected={title.value === text}
+              onPress={() => title.onChange(text)}
+            />
+          ))}
+        </Box>
+      </Box>
+      <DateRangeRows range={dates.value} bounds={bounds} onChange={dates.onChange} />
+      <RowGroup>
+        <SwitchRow
+          title="All day"
+          isOn={times.value === null}
+          onChange={(isOn) => times.onChange(isOn ? null : DEFAULT_TIMES)}
+        />
+      </RowGroup>
+      {times.value && <TimeRangeRows range={times.value} onChange={times.onChange} />}
+      <FieldError message={timesState.error?.message} />
+      <Section title="Who sees it">
+        <SegmentedControl
+          options={AUDIENCE_OPTIONS}
+          value={audience.value}
+          onChange={audience.onChange}
+        />
+        <RowGroup>
+          <SwitchRow
+            title="Send them a message"
+            subtitle="With the date and your note"
+            isOn={shouldNotify.value}
+            onChange={shouldNotify.onChange}
+          />
+          <SwitchRow
+            title="Ask who’s going"
+            subtitle="Only staff see the names"
+            isOn={hasSignUp.value}
+            onChange={hasSignUp.onChange}
+          />
+        </RowGroup>
+      </Section>
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="Such as when the trailer leaves"
+        multiline
+      />
+    </>
+  );
+}
