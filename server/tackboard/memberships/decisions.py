@@ -10,6 +10,7 @@ from tackboard.core.errors import InvalidFieldError
 from tackboard.memberships.notifications import (
     MEMBERSHIP_APPROVED,
     MEMBERSHIP_REJECTED,
+    MEMBERSHIP_RESTORED,
     build_membership_message,
     notify_of_membership,
 )
@@ -27,7 +28,7 @@ from tackboard.permissions import (
 from tackboard.profiles.assignments import set_client_trainer
 from tackboard.profiles.service import require_state
 from tackboard.profiles.trainer_changes import build_client_trainer_message
-from tackboard.subscriptions.states import derive_member_state
+from tackboard.subscriptions.states import store_derived_state
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
@@ -41,9 +42,10 @@ def approve_request(write: ProfileWrite, profile_id: UUID, trainer_id: UUID | No
         raise InvalidFieldError(
             "trainerProfileId", f"trainerProfileId requires role client, got {applicant.role}"
         )
+    template = MEMBERSHIP_RESTORED if applicant.trial_ends_at else MEMBERSHIP_APPROVED
     admit_applicant(write, applicant)
     set_client_trainer(write, applicant, trainer_id)
-    messages = [build_membership_message(write, applicant, MEMBERSHIP_APPROVED)]
+    messages = [build_membership_message(write, applicant, template)]
     if trainer_id is not None:
         messages.append(build_client_trainer_message(write, applicant, trainer_id))
     send_messages(write, messages)
@@ -71,8 +73,10 @@ def withdraw_request(write: ProfileWrite, profile_id: UUID) -> Profile:
 def admit_applicant(write: BarnWrite, applicant: Profile) -> None:
     require_state(applicant, "pending")
     applicant.face_to_face = write.barn.is_in_trial(write.now)
-    applicant.trial_ends_at = write.now + TRIAL_DURATION
-    applicant.state = derive_member_state(applicant, write.now)
+    # A former member's application already has the end of their first trial.
+    applicant.trial_ends_at = applicant.trial_ends_at or write.now + TRIAL_DURATION
+    applicant.state = "active"
+    store_derived_state(applicant, write.now)
     if is_trainer(applicant):
         apply_trainer_defaults(write, applicant.id)
 

@@ -10,6 +10,7 @@ from tackboard.bookings.roster import list_seats, remove_waitlist_entries, resyn
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
 from tackboard.contacts.service import merge_contact_details
 from tackboard.core.errors import InvalidFieldError
+from tackboard.delegates.service import list_delegates
 from tackboard.events.sign_ups import delete_duplicate_sign_ups
 from tackboard.horses.service import resync_owner_dependent_rows
 from tackboard.levels.service import copy_rider_level
@@ -17,7 +18,8 @@ from tackboard.memberships.decisions import admit_applicant
 from tackboard.memberships.notifications import (
     LINKED_FROM_PROFILE,
     LINKED_TO_PROFILE,
-    notify_of_membership,
+    SHARING_NOT_LINKED,
+    build_membership_message,
 )
 from tackboard.memberships.removal import cascade_member_removal
 from tackboard.models import (
@@ -39,6 +41,7 @@ from tackboard.models import (
 )
 from tackboard.models.base import BarnRow
 from tackboard.models.profiles import MEMBER_STATES
+from tackboard.notifications.service import send_messages
 from tackboard.permissions import (
     can_link_profiles,
     can_manage_barn,
@@ -112,9 +115,22 @@ def link_profiles(write: ProfileWrite, *, new_profile_id: UUID, old_profile_id: 
     new_profile.linked_from_profile_id = old_profile.id
     old_profile.state = "removed"
     cascade_member_removal(write, old_profile)
-    notify_of_membership(write, old_profile, LINKED_FROM_PROFILE)
-    notify_of_membership(write, new_profile, LINKED_TO_PROFILE)
+    announce_link(write, old_profile, new_profile)
     return new_profile
+
+
+def announce_link(write: BarnWrite, old_profile: Profile, new_profile: Profile) -> None:
+    messages = [
+        build_membership_message(write, old_profile, LINKED_FROM_PROFILE),
+        build_membership_message(write, new_profile, LINKED_TO_PROFILE),
+    ]
+    # Delegates do not move, because only the holder of `new_profile` may share it.
+    if list_delegates(write.session, old_profile):
+        messages += [
+            build_membership_message(write, profile, SHARING_NOT_LINKED)
+            for profile in (old_profile, new_profile)
+        ]
+    send_messages(write, messages)
 
 
 def list_earlier_profiles(write: BarnWrite, profile: Profile) -> list[Profile]:

@@ -34,6 +34,9 @@ MEMBER_JOINED = MessageTemplate(
 MEMBERSHIP_APPROVED = MessageTemplate(
     "membershipApproved", "Request approved", "Welcome to {barn}! Your free month starts today."
 )
+MEMBERSHIP_RESTORED = MessageTemplate(
+    "membershipApproved", "Request approved", "Welcome back to {barn}!"
+)
 MEMBERSHIP_REJECTED = MessageTemplate(
     "membershipRejected", "Request declined", "{barn} didn’t accept your request to join."
 )
@@ -57,6 +60,11 @@ LINKED_TO_PROFILE = MessageTemplate(
     "membershipApproved",
     "Profiles linked",
     "{barn} moved the bookings and horses from your earlier profile to this one.",
+)
+SHARING_NOT_LINKED = MessageTemplate(
+    "membershipRemoved",
+    "Sharing ended",
+    "Anyone the earlier profile was shared with needs a new code from the new profile’s Settings.",
 )
 
 

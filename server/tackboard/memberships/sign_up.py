@@ -30,6 +30,7 @@ from tackboard.permissions import (
 )
 from tackboard.profiles.schemas import NewProfile
 from tackboard.profiles.service import set_name_and_offers
+from tackboard.subscriptions.purchases import transfer_purchase
 from tackboard.transactions.rows import find_row, list_rows
 from tackboard.transactions.transaction import Transaction
 from tackboard.transactions.writes import BarnWrite, ProfileWrite, lock_barn
@@ -93,8 +94,11 @@ def find_existing_profile(
         .join(PROFILE_ACCESS, PROFILE_ACCESS.c.profile_id == Profile.id)
         .where(PROFILE_ACCESS.c.account_id == account.id, Profile.state.not_in(EXCLUDED_STATES))
     )
-    name = fold_name(request.display_name)
-    return next((profile for profile in profiles if fold_name(profile.display_name) == name), None)
+    return next((profile for profile in profiles if has_name(profile, request.display_name)), None)
+
+
+def has_name(profile: Profile, name: str) -> bool:
+    return fold_name(profile.display_name) == fold_name(name)
 
 
 def fold_name(name: str) -> str:
@@ -111,6 +115,7 @@ def add_applicant(write: BarnWrite, request: NewApplicant, account: Account) -> 
         face_to_face=write.barn.is_in_trial(write.now),
     )
     set_name_and_offers(applicant, request)
+    inherit_trial_and_purchase(write, applicant)
     insert_profile(write, applicant)
     # Showing the code approves a client. A trainer sees more, so the barn must confirm.
     if applicant.face_to_face and is_client(applicant):
@@ -119,6 +124,21 @@ def add_applicant(write: BarnWrite, request: NewApplicant, account: Account) -> 
     else:
         notify_of_membership(write, applicant, MEMBERSHIP_REQUESTED)
     return applicant
+
+
+def inherit_trial_and_purchase(write: BarnWrite, applicant: Profile) -> None:
+    """A former member continues their trial and paid time, so that leaving restarts neither."""
+    for closed_profile in list_rows(
+        write,
+        Profile,
+        Profile.account_id == applicant.account_id,
+        Profile.role == applicant.role,
+        Profile.state.in_(EXCLUDED_STATES),
+        Profile.trial_ends_at.is_not(None),
+    ):
+        if has_name(closed_profile, applicant.display_name):
+            applicant.trial_ends_at = closed_profile.trial_ends_at
+            transfer_purchase(source=closed_profile, target=applicant)
 
 
 def add_owner_trainer(write: ProfileWrite, request: NewProfile) -> Profile:

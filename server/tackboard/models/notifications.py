@@ -30,12 +30,8 @@ NotificationType = Literal[
     "barnPaused",
     "barnResumed",
 ]
-# The only types that a pending, rejected or removed profile receives.
-OWN_MEMBERSHIP_TYPES: tuple[NotificationType, ...] = (
-    "membershipApproved",
-    "membershipRejected",
-    "membershipRemoved",
-)
+# The only types that a pending, rejected or removed profile receives; they name nobody else.
+OWN_MEMBERSHIP_TYPES: tuple[NotificationType, ...] = ("membershipRejected", "membershipRemoved")
 SubjectType = Literal["barnEvent", "booking", "groupClass", "horse", "profile", "subscription"]
 
 

@@ -1,5 +1,7 @@
 """What a delegate reads and writes, and how that ends."""
 
+from unittest.mock import ANY
+
 import pytest
 
 from tackboard.notifications.jobs import send_notification_emails
@@ -9,7 +11,7 @@ from tests.support.delegates import DELEGATE_EMAIL, add_delegate, get_delegates,
 from tests.support.factories import build_lesson
 from tests.support.memberships import add_applicant, add_profile_to_account, post_decision
 from tests.support.notifications import notify_profile
-from tests.support.records import apply_mutation, get_revision, list_bookings
+from tests.support.records import apply_mutation, get_revision, list_bookings, pull_values
 from tests.support.responses import get_error
 from tests.support.sockets import open_socket, receive_close
 from tests.support.writes import prepare_barn_writes, send_write
@@ -89,6 +91,16 @@ def test_linking_does_not_share_the_new_profile(barn, delegate):
     assert account_profile["profile"]["state"] == "removed"
 
 
+def test_linking_tells_the_delegate_and_the_new_holder_to_share_again(barn, delegate):
+    applicant = add_applicant(barn)
+
+    post_decision(barn.owner, "link", applicant, linkedFromProfileId=barn.client.id)
+
+    for reader in (delegate, applicant):
+        [body] = pull_values(reader, "notifications", "body")
+        assert "was shared with needs a new code" in body
+
+
 def test_revoked_delegate_is_told_to_erase_its_copy(barn, delegate):
     revoke_delegate(barn.client, delegate)
 
@@ -152,7 +164,8 @@ def test_delegates_account_deletion_changes_nothing_in_the_barn(barn):
 
     assistant.request("DELETE", "/account").raise_for_status()
 
-    assert barn.owner.pull_changes() == expected_changes
+    # The delegate had the profile's only email address.
+    assert barn.owner.pull_changes() == expected_changes | {"emailReachability": ANY}
     assert get_delegates(barn.owner).json()["delegates"] == []
 
 

@@ -79,6 +79,7 @@ def test_removal_of_a_seated_client_promotes_a_waiting_client(barn):
 
 def test_removed_client_leaves_the_waitlist(barn):
     class_id = store_class(barn)
+    store_lesson(barn, group_class_id=class_id, client_profile_id=barn.add_client("Ava Park").id)
     store_waitlist_entry(barn, class_id, barn.client)
     store_waitlist_entry(barn, class_id, barn.add_client(), position=2)
 

@@ -3,7 +3,7 @@ import json
 import pytest
 
 from tests.support.factories import build_lesson
-from tests.support.memberships import post_decision
+from tests.support.memberships import add_applicant, post_decision
 from tests.support.records import apply_mutation, create_horse, pull_values
 
 
@@ -39,6 +39,15 @@ def test_former_member_receives_only_messages_about_their_membership(
     assert changes["isSnapshot"]
     assert [record["type"] for record in changes["notifications"]] == ["membershipRemoved"]
     assert [text for text in ("Emma", "Biscuit", "Jan 12") if text in json.dumps(changes)] == []
+
+
+def test_former_client_does_not_receive_the_approval_that_names_their_trainer(barn):
+    client = add_applicant(barn)
+    post_decision(barn.owner, "approve", client, trainerProfileId=barn.trainer.id)
+
+    post_decision(barn.owner, "remove", client).raise_for_status()
+
+    assert "Sarah" not in json.dumps(client.pull_changes())
 
 
 @pytest.mark.parametrize("name", ["Jan", "Biscuit", "Emma Ward"])

@@ -10,6 +10,7 @@ from tests.support.actors import resolve_actor
 from tests.support.dates import TODAY, TOMORROW, YESTERDAY
 from tests.support.factories import create_barn
 from tests.support.listings import save_listing
+from tests.support.memberships import post_decision
 from tests.support.notifications import notify_profile
 from tests.support.profile_client import generate_id
 from tests.support.records import apply_mutation, create_horse, get_revision, list_ids, pull_values
@@ -137,9 +138,8 @@ def test_approved_profile_receives_everything(barn):
 
 def test_removed_profile_receives_a_snapshot_without_the_barns_records(barn):
     store_lesson_with_horse(barn, create_horse(barn))
-    notify_profile(barn, barn.client)
     revision = get_revision(barn)
-    set_profile_state(barn, barn.client, "removed")
+    post_decision(barn.owner, "remove", barn.client)
 
     changes = barn.client.pull_changes(revision)
 

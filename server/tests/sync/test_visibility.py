@@ -4,8 +4,11 @@ import pytest
 
 from tests.support import payloads
 from tests.support.actors import resolve_actor
-from tests.support.dates import TODAY, YESTERDAY
+from tests.support.contacts import DETAILS
+from tests.support.dates import FRIDAY, TODAY, YESTERDAY
+from tests.support.factories import build_lesson
 from tests.support.notifications import notify_profile
+from tests.support.profile_client import generate_id
 from tests.support.records import apply_mutation, create_horse, get_revision, list_ids, pull_record
 from tests.support.rows import (
     store_class,
@@ -17,6 +20,7 @@ from tests.support.rows import (
 STAFF = {"owner", "trainer", "other_trainer"}
 MEMBERS = STAFF | {"client", "other_client"}
 NON_MEMBERS = {"pending", "rejected", "removed"}
+METADATA_FIELDS = {"revision", "isSnapshot", "serverTime", "removedIds", "storedIds"}
 SUMMARY_FIELDS = {"id", "barnId", "role", "displayName", "offersLessons", "offersTraining", "state"}
 BUSY_FIELDS = {"id", "kind", "trainerProfileId", "venueId", "groupClassId", "date", "start", "end"}
 CARD_FIELDS = {
@@ -44,6 +48,8 @@ VIEWERS_BY_COLLECTION = {
     "venues": MEMBERS,
     "venueBlocks": MEMBERS,
     "categories": MEMBERS,
+    "bookingPolicy": MEMBERS,
+    "levels": MEMBERS,
     "groupClasses": MEMBERS,
     "assignments": STAFF | {"client"},
     "horses": STAFF | {"client"},
@@ -53,6 +59,12 @@ VIEWERS_BY_COLLECTION = {
     "waitlistEntries": {"owner", "trainer", "client"},
     "barnEvents": MEMBERS,
     "eventSignUps": STAFF | {"client"},
+    "riderLevels": STAFF | {"client"},
+    "contactDetails": STAFF | {"client"},
+    "emailReachability": STAFF,
+    "series": {"owner", "trainer", "client"},
+    "packages": {"owner", "client"},
+    "tuitions": {"owner", "client"},
     "notifications": {"client"},
 }
 
@@ -68,6 +80,16 @@ def populate_barn(barn):
     )
     sign_up = {"barnEventId": event["id"], "profileId": barn.client.id, "isGoing": True}
     apply_mutation(barn.client, "saveEventSignUp", sign_up)
+    apply_mutation(barn.owner, "saveBookingPolicy", {"maxDaysAhead": 60})
+    level = {"id": generate_id(), "name": "Novice", "rank": 1}
+    apply_mutation(barn.owner, "saveLevel", level)
+    rider_level = {"clientProfileId": barn.client.id, "levelId": level["id"]}
+    apply_mutation(barn.owner, "assignRiderLevel", rider_level)
+    apply_mutation(barn.owner, "saveContactDetails", DETAILS | {"profileId": barn.client.id})
+    apply_mutation(barn.owner, "savePackage", payloads.build_package(barn))
+    apply_mutation(barn.owner, "saveTuition", payloads.build_tuition(barn))
+    weekly_lesson = build_lesson(barn, seriesId=generate_id(), date=FRIDAY)
+    apply_mutation(barn.trainer, "createBookings", {"bookings": [weekly_lesson]})
     store_lesson_with_horse(barn, horse, note="Sore back")
     store_lesson(barn, group_class_id=store_class(barn))
     store_waitlist_entry(barn, store_class(barn), barn.client)
@@ -81,7 +103,7 @@ def test_each_collection_reaches_only_its_viewers(barn):
 
     snapshots = {name: viewer.pull_changes() for name, viewer in viewers.items()}
 
-    collections = snapshots["owner"].keys() - {"revision", "isSnapshot", "serverTime", "removedIds"}
+    collections = snapshots["owner"].keys() - METADATA_FIELDS
     viewers_by_collection = {
         collection: {name for name, snapshot in snapshots.items() if snapshot[collection]}
         for collection in collections
