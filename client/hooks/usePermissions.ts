@@ -20,3 +20,10 @@ export function useIsDelegate(): boolean {
     ({ profile, deviceProfile }) => profile.accountId !== deviceProfile.accountId,
   );
 }
+
+/** Returns the check for removing or linking away a profile; the holder's own need the holder. */
+export function useCanCloseProfile(): (member: Profile) => boolean {
+  const { accountId } = useProfile();
+  const isDelegate = useIsDelegate();
+  return (member) => !isDelegate || member.accountId !== accountId;
+}

@@ -1,5 +1,5 @@
 import type { ApiError } from "@/lib/core/api-error";
-import { listLostChanges } from "@/lib/sync/lost-changes";
+import { countLostChanges } from "@/lib/sync/lost-changes";
 import type { Accounts } from "@/services/accounts";
 import { generateId } from "@/services/ids";
 import type { ProfileSession } from "@/services/sync/profile-session";
@@ -16,6 +16,6 @@ export async function buildDeletedProfile(
   // Not the profile's id, because a delegate can be invited and revoked again.
   const fields = { id: generateId(), displayName, role, barnName: records.barn.name };
   return error.reason === "delegate_revoked"
-    ? { ...fields, revocation: { lostChanges: listLostChanges(queue) } }
+    ? { ...fields, revocation: countLostChanges(queue) }
     : { ...fields, notice: await accounts.findDeletionNotice(session.accountId, profile.id) };
 }

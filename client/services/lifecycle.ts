@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 
+import { startDismissingMessages } from "@/services/notifications/dismissal";
 import { startReportingLocale } from "@/services/notifications/email-locale";
 import { startOpeningMessages, startShowingMessages } from "@/services/notifications/messages";
 import { startSchedulingReminders } from "@/services/notifications/reminders";
@@ -9,6 +10,7 @@ import type { Runtime } from "@/services/runtime";
 import { reconcileSubscription } from "@/services/subscriptions";
 
 const CLOCK_INTERVAL_MS = 15_000;
+const DISCOVERY_INTERVAL_MS = 60_000;
 
 /** Keeps the clock current and syncs on reconnect and foreground; returns the function that stops it. */
 function startSyncing(runtime: Runtime): () => void {
@@ -48,6 +50,14 @@ function startSyncing(runtime: Runtime): () => void {
   };
 }
 
+/** Polls, because a socket signals only its own barn; returns the function that stops it. */
+function startDiscoveringProfiles(runtime: Runtime): () => void {
+  const intervalId = setInterval(() => {
+    if (runtime.store.getState().isOnline) void discoverProfiles(runtime);
+  }, DISCOVERY_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
+
 /** Starts the work that no screen owns; returns the function that stops it. */
 export function startLifecycle(runtime: Runtime): () => void {
   // Before any permission request, because Android asks only once the app has a channel.
@@ -55,9 +65,11 @@ export function startLifecycle(runtime: Runtime): () => void {
   const stopFunctions = [
     startShowingMessages(runtime),
     startOpeningMessages(runtime),
+    startDismissingMessages(runtime),
     startSchedulingReminders(runtime),
     startReportingLocale(runtime),
     startClearingPhotoCache(runtime),
+    startDiscoveringProfiles(runtime),
     startSyncing(runtime),
   ];
   return () => stopFunctions.forEach((stopTask) => stopTask());

@@ -25,6 +25,14 @@ test("a profile that another phone added appears on reconnecting", async () => {
   expect(runtime.store.getState().activation?.session.profileId).toBe("emma");
 });
 
+test("a profile that another phone added appears within a minute while the app is open", async () => {
+  const { runtime } = await launchWithNewProfile();
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(runtime.findSession("jack")?.accountId).toBe("account");
+});
+
 test("simultaneous discoveries add a profile once", async () => {
   const { runtime } = await launchWithNewProfile();
 

@@ -48,7 +48,7 @@ export async function discoverProfiles(runtime: Runtime): Promise<void> {
     // An account without an email cannot be on another phone.
     if (accounts.getEmail(accountId) === null) continue;
     await importMatchingProfiles(runtime, accountId, isNew).catch((error: unknown) => {
-      // The next foreground or reconnect tries again, and the sync loop reports a lost session.
+      // The next discovery tries again, and the sync loop reports a lost session.
       if (!(error instanceof ApiError)) throw error;
     });
   }

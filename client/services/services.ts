@@ -60,6 +60,8 @@ export interface Push {
 
 export interface LocalNotifications {
   showMessage: (message: PushMessage) => Promise<void>;
+  /** Removes the matching messages and delivered reminders from the system's list. */
+  dismissMessages: (isMatch: (message: PushMessage) => boolean) => Promise<void>;
   replaceReminders: (reminders: Reminder[]) => Promise<void>;
 }
 

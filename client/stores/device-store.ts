@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Profile } from "@/lib/core/records";
-import type { LostChange } from "@/lib/sync/lost-changes";
+import type { LostChangeCounts } from "@/lib/sync/lost-changes";
 import type { ProfileState, ProfileStore } from "@/stores/profile-store";
 import type { AccountNoticeRecord } from "@/types/api.generated";
 import type { StackRoute } from "@/types/routes";
@@ -11,7 +11,7 @@ export interface DeletedProfile extends Pick<Profile, "id" | "displayName" | "ro
   /** The server's explanation, if the profile was deleted with its barn. */
   notice?: AccountNoticeRecord;
   /** Set if the profile still exists, and only this account's access as a delegate has ended. */
-  revocation?: { lostChanges: LostChange[] };
+  revocation?: LostChangeCounts;
 }
 
 export interface BoardLayout {

@@ -58,7 +58,11 @@ export async function createFakePhone({ isOnline = false } = {}) {
       register: createAsyncMock(),
       onMessage: jest.fn().mockReturnValue(jest.fn()),
     },
-    localNotifications: { showMessage: createAsyncMock(), replaceReminders: createAsyncMock() },
+    localNotifications: {
+      showMessage: createAsyncMock(),
+      dismissMessages: createAsyncMock(),
+      replaceReminders: createAsyncMock(),
+    },
     confirmAction: jest.fn().mockResolvedValue(true),
     TimePicker: FakeTimePicker,
     sharing: {

@@ -59,6 +59,12 @@ test("a lesson shows its trainer the rider's safety note", async () => {
   expect(await screen.findByText("Asthma.")).toBeVisible();
 });
 
+test("a lesson names its rider once", async () => {
+  await renderRoute("sarah", LESSON_ROUTE);
+
+  expect(await screen.findAllByText("Emma Ward")).toHaveLength(1);
+});
+
 test("says so when a call does not start", async () => {
   const dialer = await renderRoute("sarah", LESSON_ROUTE);
   dialer.startCall.mockResolvedValue(false);

@@ -37,9 +37,11 @@ export function ContactRow({
       <Box flex={1}>
         <Text variant="strong">{name}</Text>
         {description !== "" && <Text variant="secondary">{description}</Text>}
-        <Text variant="secondary" selectable>
-          {phone}
-        </Text>
+        {phone !== "" && (
+          <Text variant="secondary" selectable>
+            {phone}
+          </Text>
+        )}
         <FieldError message={errorMessage} />
       </Box>
       {number && (

@@ -9,11 +9,16 @@ import { canEditProfile } from "@/lib/permissions";
 
 interface MissingNumberRowProps {
   member: Profile;
+  title?: string;
   /** Called before the form opens, so that a sheet can close. */
   onNavigate?: () => void;
 }
 
-export function MissingNumberRow({ member, onNavigate }: MissingNumberRowProps): ReactNode {
+export function MissingNumberRow({
+  member,
+  title = "No number yet",
+  onNavigate,
+}: MissingNumberRowProps): ReactNode {
   const navigation = useNavigation();
   const canEdit = useWritePermission((actor) => canEditProfile(actor, member));
 
@@ -25,7 +30,7 @@ export function MissingNumberRow({ member, onNavigate }: MissingNumberRowProps):
   return (
     <ListRow
       leading={<IconTile icon="call-outline" tone="neutral" />}
-      title={`No number for ${member.displayName}`}
+      title={title}
       subtitle={canEdit ? "Tap to add one" : "They or the barn can add one"}
       onPress={canEdit ? openForm : undefined}
     />

@@ -32,7 +32,11 @@ export function RiderToCallCard({ rider, changes, onNavigate }: RiderToCallCardP
           textBody={`${records.barn.name}, for ${rider.displayName}: ${summary}`}
         />
       ) : (
-        <MissingNumberRow member={rider} onNavigate={onNavigate} />
+        <MissingNumberRow
+          member={rider}
+          title={`No number for ${rider.displayName}`}
+          onNavigate={onNavigate}
+        />
       )}
       <Divider />
       <Box paddingHorizontal="l" paddingVertical="m">

@@ -6,7 +6,7 @@ import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { TextButton } from "@/components/buttons/TextButton";
 import { IconTile } from "@/components/images/IconTile";
-import { LostChangeList } from "@/components/status/LostChangeList";
+import { LostChangeSummary } from "@/components/status/LostChangeSummary";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
 import { isBarnProfile } from "@/lib/permissions";
 import { removeRecord } from "@/lib/sync/list-edits";
@@ -51,7 +51,7 @@ export function DeletedProfileBanners(): ReactNode {
           <AnnouncedText variant="secondary" color="text">
             {profile.notice?.body ?? describeDeletion(profile)}
           </AnnouncedText>
-          {profile.revocation && <LostChangeList changes={profile.revocation.lostChanges} />}
+          {profile.revocation && <LostChangeSummary {...profile.revocation} />}
         </Card>
       ))}
     </Box>

@@ -29,6 +29,9 @@ function PendingNotice({ status }: NoticeProps): ReactNode {
   const runtime = useRuntime();
   const session = useProfileSession();
   const { barn } = useRecords();
+  // A former member's application already has the end of their first trial.
+  const { trialEndsAt } = useProfile();
+  const outcome = trialEndsAt ? "You’re back in" : "Your free month starts";
   const withdraw = useAction(async () => {
     const isConfirmed = await runtime.services.confirmAction({
       title: "Withdraw your request?",
@@ -44,7 +47,7 @@ function PendingNotice({ status }: NoticeProps): ReactNode {
     <>
       <NoticeHeading
         title="Waiting for approval"
-        message={`${barn.name} has your request. Your free month starts when they approve it.`}
+        message={`${barn.name} has your request. ${outcome} when they approve it.`}
       />
       <ListingCard barn={barn} status={status} />
       <ErrorBanner message={withdraw.errorMessage} />

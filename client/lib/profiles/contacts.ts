@@ -29,13 +29,17 @@ export function getContactValues(records: BarnRecords, profileId: string): Conta
 
 /** Lists the member's own number, if any, before their emergency contacts. */
 export function listContacts(records: BarnRecords, member: Profile): Contact[] {
-  const { phone, emergencyContacts } = getContactValues(records, member.id);
+  const { phone } = getContactValues(records, member.id);
   return [
     ...(phone ? [{ name: member.displayName, description: "", phone }] : []),
-    ...emergencyContacts.map((contact) => ({
-      name: contact.name || "Emergency contact",
-      description: joinDetails(contact.relationship, contact.name && "Emergency contact"),
-      phone: contact.phone,
-    })),
+    ...listEmergencyContacts(records, member.id),
   ];
+}
+
+export function listEmergencyContacts(records: BarnRecords, profileId: string): Contact[] {
+  return getContactValues(records, profileId).emergencyContacts.map((contact) => ({
+    name: contact.name || "Emergency contact",
+    description: joinDetails(contact.relationship, contact.name && "Emergency contact"),
+    phone: contact.phone,
+  }));
 }

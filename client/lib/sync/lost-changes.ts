@@ -1,18 +1,16 @@
-import type { MutationDescription, QueuedMutation } from "@/lib/sync/queue";
+import type { QueuedMutation } from "@/lib/sync/queue";
 
-/** What remains of a queued mutation after its profile was erased from the phone. */
-export interface LostChange extends MutationDescription {
-  id: string;
-  /** "unconfirmed" if the server may have stored some or all of it. */
-  status: "unsaved" | "unconfirmed";
+/** All that remains of an erased profile's queue, because a description can name a rider. */
+export interface LostChangeCounts {
+  unsavedCount: number;
+  /** The mutations of which the server may have stored some or all. */
+  unconfirmedCount: number;
 }
 
-export function listLostChanges(queue: QueuedMutation[]): LostChange[] {
-  return queue
-    .filter(({ outcome }) => outcome?.status !== "applied")
-    .map(({ mutation, description, isAttempted, outcome }) => ({
-      ...description,
-      id: mutation.id,
-      status: isAttempted && outcome?.status !== "rejected" ? "unconfirmed" : "unsaved",
-    }));
+export function countLostChanges(queue: QueuedMutation[]): LostChangeCounts {
+  const lostItems = queue.filter(({ outcome }) => outcome?.status !== "applied");
+  const unconfirmedCount = lostItems.filter(
+    ({ isAttempted, outcome }) => isAttempted && outcome?.status !== "rejected",
+  ).length;
+  return { unsavedCount: lostItems.length - unconfirmedCount, unconfirmedCount };
 }

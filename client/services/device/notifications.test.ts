@@ -6,6 +6,8 @@ jest.mock("expo-notifications", () => ({
   SchedulableTriggerInputTypes: { DATE: "date" },
   scheduleNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -46,6 +48,18 @@ test("reports the tap that launched the app, and clears it", async () => {
 
   expect(listener.mock.calls).toEqual([[message]]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test.each([
+  ["message", [["message"]]],
+  ["other", []],
+])("dismissing the id %s removes the presented messages %j", async (dismissedId, expectedCalls) => {
+  const { notification } = await buildTapResponse();
+  library.getPresentedNotificationsAsync.mockResolvedValue([notification]);
+
+  await localNotifications.dismissMessages(({ id }) => id === dismissedId);
+
+  expect(library.dismissNotificationAsync.mock.calls).toEqual(expectedCalls);
 });
 
 test("leaves only the later reminders after overlapping replacements", async () => {

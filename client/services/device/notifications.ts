@@ -21,6 +21,11 @@ function scheduleMessage(
   });
 }
 
+function parseMessage({ request }: Notifications.Notification): PushMessage | null {
+  const messageJson = request.content.data?.message;
+  return typeof messageJson === "string" ? JSON.parse(messageJson) : null;
+}
+
 export const devicePush: Push = {
   requestPermission: async () => (await Notifications.requestPermissionsAsync()).granted,
 
@@ -41,10 +46,10 @@ export const devicePush: Push = {
 
   onMessage(listener) {
     function reportTap(response: Notifications.NotificationResponse | null): void {
-      const message = response?.notification.request.content.data?.message;
-      if (typeof message !== "string") return;
+      const message = response && parseMessage(response.notification);
+      if (!message) return;
       Notifications.clearLastNotificationResponse();
-      listener(JSON.parse(message));
+      listener(message);
     }
     // The tap that launched the app came before this subscription.
     reportTap(Notifications.getLastNotificationResponse());
@@ -56,6 +61,15 @@ export const devicePush: Push = {
 export const localNotifications: LocalNotifications = {
   async showMessage(message) {
     await scheduleMessage(message, { channelId: CHANNEL_ID });
+  },
+
+  async dismissMessages(isMatch) {
+    for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+      const message = parseMessage(notification);
+      if (message && isMatch(message)) {
+        await Notifications.dismissNotificationAsync(notification.request.identifier);
+      }
+    }
   },
 
   replaceReminders: (reminders) =>

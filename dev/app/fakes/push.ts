@@ -32,12 +32,15 @@ export const fakeLocalNotifications: LocalNotifications = {
     if (!devStore.getState().isPushAllowed) return;
     notificationCenter.setState(({ messages }) => ({ messages: [message, ...messages] }));
   },
+  async dismissMessages(isMatch) {
+    notificationCenter.setState(({ messages }) => ({
+      messages: messages.filter((message) => !isMatch(message)),
+    }));
+  },
   replaceReminders: async (reminders) => notificationCenter.setState({ reminders }),
 };
 
 export function tapMessage(message: PushMessage): void {
-  notificationCenter.setState(({ messages }) => ({
-    messages: messages.filter((other) => other !== message),
-  }));
+  void fakeLocalNotifications.dismissMessages((other) => other === message);
   listeners.forEach((listener) => listener(message));
 }

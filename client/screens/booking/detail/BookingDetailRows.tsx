@@ -13,7 +13,7 @@ import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
 import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
-import { canManageBarn, isStaff } from "@/lib/permissions";
+import { canManageBarn } from "@/lib/permissions";
 import type { BookingActions } from "@/screens/booking/detail/booking-actions";
 import { NoteRow } from "@/screens/booking/detail/NoteRow";
 import { SeriesRow } from "@/screens/booking/detail/SeriesRow";
@@ -36,12 +36,6 @@ export function BookingDetailRows({ booking, actions }: BookingDetailRowsProps):
   const openMoveScreen = (): void => navigation.navigate("MoveBooking", { bookingId: booking.id });
   return (
     <RowGroup>
-      {isStaff(viewer) && (
-        <NameRow
-          name={getProfileName(records, booking.clientProfileId)}
-          label={booking.kind === "training" ? "Owner" : "Rider"}
-        />
-      )}
       <NameRow
         name={getProfileName(records, booking.trainerProfileId)}
         label={canChangeTrainer ? "Trainer · tap to change" : "Trainer"}

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/base/Card";
 import { NearestFreeTimes } from "@/components/booking/NearestFreeTimes";
 import { Button } from "@/components/buttons/Button";
-import { ContactCard } from "@/components/contacts/ContactCard";
 import { RidersToCallSection } from "@/components/contacts/RidersToCall";
 import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { SignpostScene } from "@/components/illustrations/SignpostScene";
@@ -25,7 +24,7 @@ import { useRiderName } from "@/hooks/useRiderName";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
 import { joinDetails } from "@/lib/core/text";
-import { isStaffForBooking } from "@/lib/permissions";
+import { isStaff } from "@/lib/permissions";
 import { getBookingActions } from "@/screens/booking/detail/booking-actions";
 import { BookingDetailRows } from "@/screens/booking/detail/BookingDetailRows";
 import { BookingSummary } from "@/screens/booking/detail/BookingSummary";
@@ -33,6 +32,7 @@ import { CalendarRow } from "@/screens/booking/detail/CalendarRow";
 import { CancellationDetails } from "@/screens/booking/detail/CancellationDetails";
 import { ChangeButtons } from "@/screens/booking/detail/ChangeButtons";
 import { NoShowSwitch } from "@/screens/booking/detail/NoShowSwitch";
+import { RiderCard } from "@/screens/booking/detail/RiderCard";
 import { WaiveSwitch } from "@/screens/booking/detail/WaiveSwitch";
 import type { BookingRecord } from "@/types/api.generated";
 import type { ScreenProps } from "@/types/routes";
@@ -101,9 +101,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
         </Card>
       )}
       {actions.canMarkNoShow && <NoShowSwitch booking={booking} />}
-      {isStaffForBooking(context.viewer, booking) && (
-        <ContactCard profileId={booking.clientProfileId} />
-      )}
+      {isStaff(context.viewer) && <RiderCard booking={booking} />}
       <BookingDetailRows booking={booking} actions={actions} />
       <StaffContactRows trainerProfileId={booking.trainerProfileId} />
       {actions.canWaive && <WaiveSwitch booking={booking} />}

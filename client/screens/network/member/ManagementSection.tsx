@@ -5,12 +5,11 @@ import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
-import { useWritePermission } from "@/hooks/usePermissions";
-import { useRecords } from "@/hooks/useProfileSession";
+import { useCanCloseProfile, useWritePermission } from "@/hooks/usePermissions";
 import type { Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
 import { canEditProfile, canManageBarn, isTrainer } from "@/lib/permissions";
-import { listLinkCandidates } from "@/screens/network/transfer/effects";
+import { useLinkCandidates } from "@/screens/network/transfer/useLinkCandidates";
 
 interface ManagementSectionProps {
   /** A member, or a pending profile. */
@@ -19,7 +18,8 @@ interface ManagementSectionProps {
 
 export function ManagementSection({ member }: ManagementSectionProps): ReactNode {
   const navigation = useNavigation();
-  const records = useRecords();
+  const linkCandidates = useLinkCandidates(member);
+  const canCloseProfile = useCanCloseProfile();
   const canManage = useWritePermission(canManageBarn);
   const canEdit = useWritePermission((actor) => canEditProfile(actor, member));
   if (!canEdit) return null;
@@ -55,7 +55,7 @@ export function ManagementSection({ member }: ManagementSectionProps): ReactNode
             onPress={() => navigation.navigate("HorseLimits", { trainerProfileId: profileId })}
           />
         )}
-        {canManage && listLinkCandidates(records, member).length > 0 && (
+        {canManage && linkCandidates.length > 0 && (
           <ListRow
             title="Link their other profile"
             subtitle="If they are in your barn twice"
@@ -63,7 +63,7 @@ export function ManagementSection({ member }: ManagementSectionProps): ReactNode
             onPress={() => navigation.navigate("LinkMember", { profileId })}
           />
         )}
-        {canManage && isMember(member) && (
+        {canManage && isMember(member) && canCloseProfile(member) && (
           <ListRow
             title="Remove from the barn"
             titleColor="danger"

@@ -23,8 +23,9 @@ import { canManageBarn } from "@/lib/permissions";
 import { MissingMemberScreen } from "@/screens/network/MissingMemberScreen";
 import { OutcomeScreen } from "@/screens/network/OutcomeScreen";
 import { ConflictSection } from "@/screens/network/transfer/ConflictSection";
-import { listLinkCandidates, listLinkEffects } from "@/screens/network/transfer/effects";
+import { listLinkEffects } from "@/screens/network/transfer/effects";
 import { EffectSection } from "@/screens/network/transfer/EffectSection";
+import { useLinkCandidates } from "@/screens/network/transfer/useLinkCandidates";
 import { useTransfer } from "@/screens/network/transfer/useTransfer";
 import { linkProfiles } from "@/services/api/members";
 import { formatStart } from "@/services/locale";
@@ -39,6 +40,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
   const transfer = useTransfer(route.params.counterpartId);
   const profile = findById(records.profiles, route.params.profileId);
   const counterpart = findById(records.profiles, transfer.counterpartId);
+  const candidates = useLinkCandidates(profile);
   const bookingsByClientId = groupByKey(
     sortChronologically(
       records.bookings.filter(({ state, date }) => state === "booked" && date >= context.now.date),
@@ -71,7 +73,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
   }
 
   const upcomingItems = oldProfile ? listUpcomingItems(records, oldProfile, context) : [];
-  const options = listLinkCandidates(records, profile).map((candidate) => ({
+  const options = candidates.map((candidate) => ({
     value: candidate.id,
     label: candidate.displayName,
     description: describeProfile(candidate),
@@ -140,6 +142,12 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
           title="What will move"
           effects={listLinkEffects({ records, member: oldProfile, upcomingItems }, newProfile)}
         />
+      )}
+      {oldProfile && oldProfile.accountId !== null && (
+        <Text variant="secondary">
+          Sharing doesn’t move. Anyone the closed profile is shared with is told to ask for a new
+          code.
+        </Text>
       )}
     </Screen>
   );

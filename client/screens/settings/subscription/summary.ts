@@ -37,7 +37,9 @@ export function describeSubscription(
     case "pending":
       return {
         title: "Nothing to pay yet",
-        message: `Your free month starts when ${barn.name} approves your request.`,
+        message: profile.trialEndsAt
+          ? `Any free or paid time that you have left applies once ${barn.name} approves your request.`
+          : `Your free month starts when ${barn.name} approves your request.`,
       };
     case "rejected":
     case "removed":

@@ -22,8 +22,7 @@ async function revokeAccess({ server, setOnline }: Awaited<ReturnType<typeof ren
 test("a revoked delegate is told that a change made offline was not saved", async () => {
   await revokeAccess(await renderWithQueuedChange());
 
-  expect(screen.getByText(/Clover/)).toBeVisible();
-  expect(screen.getByText(/Not saved\./)).toBeVisible();
+  expect(screen.getByText(/^Not saved: 1 change/)).toBeVisible();
 });
 
 test("a change whose response was lost before the revocation is reported as unconfirmed", async () => {
@@ -33,7 +32,7 @@ test("a change whose response was lost before the revocation is reported as unco
 
   await revokeAccess(app);
 
-  expect(screen.getByText(/Not confirmed\./)).toBeVisible();
+  expect(screen.getByText(/^Not confirmed: 1 change/)).toBeVisible();
 });
 
 test("a revocation erases the records, the queue and the cached photos", async () => {
@@ -44,4 +43,12 @@ test("a revocation erases the records, the queue and the cached photos", async (
   const query = "SELECT id FROM records UNION ALL SELECT id FROM mutations";
   expect(await app.runtime.database.queryRows(query, [])).toEqual([]);
   expect(app.services.clearPhotoCache).toHaveBeenCalled();
+});
+
+test("the stored notice keeps nothing that a change named", async () => {
+  const app = await renderWithQueuedChange();
+
+  await revokeAccess(app);
+
+  expect(JSON.stringify(app.runtime.store.getState().preferences)).not.toContain("Clover");
 });
