@@ -14,6 +14,12 @@ import { SeatRow } from "@/screens/classes/detail/SeatRow";
 import type { GroupClassProps } from "@/screens/classes/props";
 import type { MutationDraft } from "@/types/mutations";
 
+const SIGN_UP_HINTS = {
+  trainerClients: "The trainer’s clients can take a spot from Book lesson.",
+  allClients: "Clients can take a spot from Book lesson.",
+  staffOnly: "Only staff add riders to this class.",
+};
+
 interface RosterSectionProps extends GroupClassProps {
   canEdit: boolean;
 }
@@ -54,7 +60,7 @@ export function RosterSection({ groupClass, context, canEdit }: RosterSectionPro
           <ListRow
             leading={<IconTile icon="people-outline" tone="class" />}
             title="No riders yet"
-            subtitle="The trainer’s clients can take a spot from Book lesson."
+            subtitle={SIGN_UP_HINTS[groupClass.audience]}
           />
         )}
       </RowGroup>

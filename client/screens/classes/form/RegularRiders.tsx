@@ -96,7 +96,11 @@ export function RegularRiders({
         <ListRow
           title={riders.length > 0 ? "Add or remove riders" : "Choose riders"}
           titleColor="primary"
-          subtitle={riders.length > 0 ? undefined : "Or leave every spot open for clients"}
+          subtitle={
+            riders.length > 0 || firstClass.audience === "staffOnly"
+              ? undefined
+              : "Or leave every spot open for clients"
+          }
           leading={<IconTile icon="people-outline" />}
           onPress={() => setIsChoosing(true)}
         />

@@ -29,6 +29,15 @@ export function NoClientBookings(): ReactNode {
     );
   }
 
+  if (context.policyLimits?.canBookLessons === false) {
+    return (
+      <NoBookings
+        message={`Call ${trainerName} or the barn for a private lesson, or look for a class.`}
+        onBook={() => openTab({ screen: "Lesson" })}
+      />
+    );
+  }
+
   const lesson = findNextFreeLesson(
     { clientProfileId: profile.id, trainerProfileId: trainer.id },
     context,

@@ -48,7 +48,7 @@ export function OwnershipFields({ control, isNew }: OwnershipFieldsProps): React
         {canChangeOwner && (
           <SwitchRow
             title="Lesson horse"
-            subtitle="The barn’s own, for any rider"
+            subtitle="The barn’s own, for its riders"
             isOn={isOwnedByBarn}
             onChange={barnField.onChange}
           />
