@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { readFile } from "node:fs/promises";
 
-import { captureScreen } from "./capture";
+import { capturePrintedPage, captureScreen } from "./capture";
 import { openBoard, selectBoardOption } from "../support/board";
 import { pickLessonDate } from "../support/booking";
 import { setBarnClock } from "../support/clock";
@@ -9,8 +8,6 @@ import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 
 const TABLET_SIZES = [{ width: 1024, height: 768, insets: { top: 24, bottom: 20 } }];
-// The printable area of a Letter page, in CSS pixels.
-const PAGE_SIZE = { width: 755, height: 995 };
 
 const VIEWS = ["Grid", "Horses", "Week", "Rides"];
 
@@ -101,15 +98,7 @@ for (const [view, period] of [
     await openBoard(phone, view);
     await phone.getButton(`Print or share this ${period}`).click();
     await captureScreen(phone, `board/${period}-sheet-barn-options`);
-
-    const download = phone.page.waitForEvent("download");
-    await phone.getButton("Share as PDF").click();
-    await page.setViewportSize(PAGE_SIZE);
-    await page.setContent(await readFile(await (await download).path(), "utf8"));
-    await page.screenshot({
-      path: `screenshots/board/${period}-sheet-barn-printed.png`,
-      fullPage: true,
-    });
+    await capturePrintedPage(phone, page, `board/${period}-sheet-barn-printed`);
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { readFile } from "node:fs/promises";
 
 import type { Phone } from "../support/phone";
 
@@ -8,6 +9,8 @@ const PHONE_SIZES = [
   { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 ];
+// The printable area of a Letter page, in CSS pixels.
+const PAGE_SIZE = { width: 755, height: 995 };
 
 /** Saves `screenshots/<name>.png`, which shows the screen in each size and theme side by side. */
 export async function captureScreen({ page }: Phone, name: string, sizes = PHONE_SIZES) {
@@ -40,6 +43,15 @@ export async function captureScreen({ page }: Phone, name: string, sizes = PHONE
 export async function captureScreenAt(phone: Phone, text: string | RegExp, name: string) {
   await phone.getText(text).first().scrollIntoViewIfNeeded();
   await captureScreen(phone, name);
+}
+
+/** Shares the open print sheet, and captures its document in `page`. */
+export async function capturePrintedPage(phone: Phone, page: Page, name: string) {
+  const download = phone.page.waitForEvent("download");
+  await phone.getButton("Share as PDF").click();
+  await page.setViewportSize(PAGE_SIZE);
+  await page.setContent(await readFile(await (await download).path(), "utf8"));
+  await page.screenshot({ path: `screenshots/${name}.png`, fullPage: true });
 }
 
 /** Safe area insets reach the app at the end of a CSS transition, and it renders a frame later. */

@@ -1,7 +1,9 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { captureScreen } from "./capture";
+import { capturePrintedPage, captureScreen } from "./capture";
+import { openBoard, selectBoardOption } from "../support/board";
+import { pickLessonDate } from "../support/booking";
 import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { buildLesson, createLesson } from "../support/lessons";
@@ -71,6 +73,22 @@ test("a trainer's day away and a resting horse", async ({ openPhone, server }) =
   await captureScreen(phone, "problems/home-client-marked");
   await phone.openRoute({ name: "GroupClassDetail", params: { groupClassId } });
   await captureScreen(phone, "problems/class-client-on-hold");
+});
+
+test("the Board and the day sheet of a trainer's day away", async ({ openPhone, server, page }) => {
+  const barn = await server.createStaffedBarn();
+  await createLesson(server, barn);
+  const rider = await server.joinBarn(barn.owner, "client", "Leo Grant");
+  await createClass(server, barn, rider.profileId);
+  await markTrainerAway(server, barn);
+  const phone = await openPhone(barn.owner);
+  await openBoard(phone, "Grid");
+  await pickLessonDate(phone, getNextWeekday(2));
+  await captureScreen(phone, "problems/grid-barn-marked");
+  await selectBoardOption(phone, "Rides");
+  await captureScreen(phone, "problems/rides-barn-marked");
+  await phone.getButton("Print or share this day").click();
+  await capturePrintedPage(phone, page, "problems/day-sheet-barn-marked");
 });
 
 test("a move inside the notice period", async ({ openPhone, server }) => {

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import { getWeekday, shiftDate } from "@/lib/core/dates";
 
-import { captureScreen } from "./capture";
+import { captureScreen, captureScreenAt } from "./capture";
 import { pickLessonDate } from "../support/booking";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
@@ -67,4 +67,33 @@ test("a trainer manages a repeating lesson", async ({ server, openPhone }) => {
         ),
     )
     .toEqual(new Set([4]));
+});
+
+test("a trainer repeats a class, and moves it past a closed day", async ({ server, openPhone }) => {
+  const { owner, trainer } = await server.createStaffedBarn();
+  const date = getNextWeekday(2);
+  const phone = await openPhone(trainer);
+  await phone.openRoute({ name: "CreateGroupClass", params: { date } });
+  await phone.getField("Class name").fill("Pony club");
+  await phone.page.getByRole("switch", { name: "Repeat" }).click();
+  await captureScreenAt(phone, /^No end date/, "series/class-trainer-repeat");
+  await phone.getButton(/^Create \d+ classes/).click();
+  const findFirstClass = async () =>
+    (await server.pullSnapshot(owner)).groupClasses.find((row) => row.date === date);
+  await expect.poll(findFirstClass).toBeDefined();
+
+  const closedDates = { startDate: shiftDate(date, 14), endDate: shiftDate(date, 14) };
+  await server.pushMutations(owner, {
+    type: "saveHoursException",
+    payload: { id: randomUUID(), trainerProfileId: null, ...closedDates, ranges: [] },
+  });
+  const groupClassId = (await findFirstClass())?.id ?? "";
+  await phone.openRoute({ name: "EditGroupClass", params: { groupClassId } });
+  await phone.getText("This and following").click();
+  await phone.getButton(/Venue$/).click();
+  await phone.page.getByRole("radio", { name: /Somewhere off-site/ }).click();
+  await phone.getField("Where off-site?").fill("County fairground");
+  await captureScreenAt(phone, /The barn is closed then/, "series/class-trainer-excluded-date");
+  await phone.getButton(/^Save \d+ classes/).click();
+  await expect.poll(findFirstClass).toMatchObject({ offSiteText: "County fairground" });
 });

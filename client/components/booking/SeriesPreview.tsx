@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { DateChips } from "@/components/booking/DateChips";
+import { SkippedDates } from "@/components/booking/SkippedDates";
+import type { SkippedEntry } from "@/lib/bookings/series";
 import { describePatternDays, SERIES_TONES } from "@/lib/bookings/series-descriptions";
 import { dateFormatter, formatTime } from "@/services/locale";
 import type { SeriesRecord } from "@/types/api.generated";
@@ -10,10 +12,15 @@ import type { SeriesRecord } from "@/types/api.generated";
 interface SeriesPreviewProps {
   series: SeriesRecord;
   occurrences: { date: string }[];
+  excludedEntries: SkippedEntry[];
 }
 
 /** The pattern and the dates that "This and following" results in. */
-export function SeriesPreview({ series, occurrences }: SeriesPreviewProps): ReactNode {
+export function SeriesPreview({
+  series,
+  occurrences,
+  excludedEntries,
+}: SeriesPreviewProps): ReactNode {
   return (
     <Card gap="s">
       <Text role="heading" variant="strong">
@@ -27,6 +34,7 @@ export function SeriesPreview({ series, occurrences }: SeriesPreviewProps): Reac
       {series.state === "openEnded" && (
         <Text variant="secondary">And so on, with no end date.</Text>
       )}
+      <SkippedDates title="Dates that don’t fit stay as they are" skipped={excludedEntries} />
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export function SkippedDates({
       </Text>
       {[...entriesByReason].map(([reason, entries]) => (
         <Text key={reason} variant="secondary" color="warning">
-          {`${formatDateList(entries.map(({ date }) => date))}: ${reason}`}
+          {`${formatDateList([...new Set(entries.map(({ date }) => date))])}: ${reason}`}
         </Text>
       ))}
     </Box>

@@ -84,7 +84,7 @@ test.each([
     bookings: [buildBooking(), booking],
   });
 
-  const { plan } = resolveMoveForm(context, booking, edits);
+  const { conflicts } = resolveMoveForm(context, booking, edits);
 
-  expect(plan.skipped.map(({ code }) => code)).toEqual(expectedCodes);
+  expect(conflicts.map(({ code }) => code)).toEqual(expectedCodes);
 });

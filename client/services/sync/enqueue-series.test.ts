@@ -51,6 +51,14 @@ test.each([
   },
 );
 
+test("an edit that excludes an occurrence does not fold into an unsent series", async () => {
+  const payload = { ...NEW_TIME, id: "series", occurrenceId: TUESDAY, excludedIds: [NEXT_TUESDAY] };
+
+  expect(await changeUnsentSeries({ type: "updateSeries", payload })).toMatchObject({
+    types: ["createBookings", "updateSeries"],
+  });
+});
+
 test("the end of an unsent open-ended series reaches the server", async () => {
   const draft: MutationDraft = {
     type: "cancelBookings",

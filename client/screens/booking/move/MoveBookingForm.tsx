@@ -4,7 +4,6 @@ import { BookingFooter } from "@/components/booking/BookingFooter";
 import { LocationRows } from "@/components/booking/LocationRows";
 import { SeriesPreview } from "@/components/booking/SeriesPreview";
 import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
-import { SkippedDates } from "@/components/booking/SkippedDates";
 import { Screen } from "@/components/layout/Screen";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { BookingCard } from "@/components/schedule/BookingCard";
@@ -26,25 +25,12 @@ import {
 } from "@/screens/booking/move/move-form";
 import { findMoveWarning } from "@/screens/booking/move/move-warning";
 import { MoveTargetPicker } from "@/screens/booking/move/MoveTargetPicker";
-import { formatDate, formatDateList, formatStart } from "@/services/locale";
+import { formatDate, formatStart } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
-
-const MAX_NAMED_DATE_COUNT = 3;
 
 function formatSubmitLabel({ target, targets }: MoveForm): string {
   if (targets.length > 1) return `Move ${formatBookingCount(targets.length, target)}`;
   return `Move to ${formatStart(target)}`;
-}
-
-function describeConflicts({ target, plan: { skipped } }: MoveForm): string | undefined {
-  const [conflict] = skipped;
-  if (!conflict) return undefined;
-  if (conflict.id === target.id) return CONFLICT_MESSAGES[conflict.code];
-  const dates =
-    skipped.length > MAX_NAMED_DATE_COUNT
-      ? `${skipped.length} later dates`
-      : formatDateList(skipped.map(({ date }) => date));
-  return `${dates} won’t fit. Pick again, or move only this one.`;
 }
 
 interface MoveBookingFormProps {
@@ -59,7 +45,8 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
   const [scope, setScope] = useState<SeriesScope>("single");
   const series = findEditableSeries(context, booking);
   const form = resolveMoveForm(context, booking, edits, scope === "following" ? series : undefined);
-  const { target, targets, drafts, editedSeries } = form;
+  const { target, targets, drafts, preview } = form;
+  const [conflict] = form.conflicts;
   const hasChanges = drafts.length > 0;
   const leaveScreen = useDiscardGuard(hasChanges);
   const updateEdits = (changes: MoveEdits): void => setEdits({ ...edits, ...changes });
@@ -74,10 +61,10 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
   const footer = (
     <BookingFooter
       label={formatSubmitLabel(form)}
-      bookings={form.plan.accepted}
+      bookings={targets}
       status={move}
       missingStep={findLocationStep(target) ?? (hasChanges ? undefined : "Pick what to change")}
-      conflictMessage={hasChanges ? describeConflicts(form) : undefined}
+      conflictMessage={hasChanges && conflict ? CONFLICT_MESSAGES[conflict.code] : undefined}
       warning={hasChanges ? findMoveWarning(booking, target, context) : undefined}
       onPress={move.run}
     />
@@ -96,10 +83,7 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
         context={removeEntries(omitUpcomingLimit(context), targets)}
         onChange={updateEdits}
       />
-      {editedSeries && <SeriesPreview series={editedSeries} occurrences={targets} />}
-      {targets.length > 1 && (
-        <SkippedDates title="Dates that don’t fit" skipped={form.plan.skipped} />
-      )}
+      {preview && <SeriesPreview {...preview} occurrences={targets} />}
       <RowGroup>
         <LocationRows location={target} onChange={updateEdits} />
       </RowGroup>

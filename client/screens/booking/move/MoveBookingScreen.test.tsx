@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
 import {
+  buildBusyTrainingDay,
   buildClosedDate,
   buildSeries,
   buildTrainerHours,
@@ -75,8 +76,8 @@ test("previews this and following from the pattern, although the first date was 
   expect(screen.getByLabelText("Jan 14, Jan 21 and Jan 28")).toBeVisible();
 });
 
-test("names a later date that does not fit, and blocks the move", async () => {
-  await renderMove({
+test("names a later date that does not fit, and moves the others", async () => {
+  const { submitMove } = await renderMove({
     bookings: buildSeries(SERIES_DATES),
     hoursExceptions: [buildClosedDate("2027-01-20")],
   });
@@ -85,7 +86,20 @@ test("names a later date that does not fit, and blocks the move", async () => {
   await pressControl("radio", /^Wednesday/);
 
   expect(screen.getByText("Jan 20: The barn is closed then.")).toBeVisible();
-  expect(screen.getByRole("button", { name: "Move 2 lessons" })).toBeDisabled();
+  expect(await submitMove()).toMatchObject([{ date: WEDNESDAY, excludedIds: ["2027-01-19"] }]);
+});
+
+test("offers no time at which the client's own horse has another rider", async () => {
+  const lessonFields = { trainerProfileId: "tom", start: "14:00", end: "15:00" };
+  await renderMove({
+    horses: [buildHorse({ id: "juniper" })],
+    bookings: buildSeries([TUESDAY], { horseId: "juniper" }),
+    busyBookings: [
+      { ...buildBusyTrainingDay(TUESDAY), ...lessonFields, kind: "lesson", horseId: "juniper" },
+    ],
+  });
+
+  expect(screen.queryByRole("radio", { name: "2:00 PM" })).toBeNull();
 });
 
 test("moves a training day", async () => {

@@ -2,12 +2,12 @@ import type { RuleContext } from "@/lib/booking-rules/rules";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { LessonEdits } from "@/lib/bookings/forms/lesson";
 import { normalizeLocation } from "@/lib/bookings/location";
-import { listOccurrencesInScope, type Plan, planBookings } from "@/lib/bookings/series";
+import { planBookings, type SkippedEntry } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
 import { countMinutesBetween, shiftTime } from "@/lib/core/dates";
 import { omitUnchangedFields } from "@/lib/sync/field-edits";
 import { TIME_FIELDS } from "@/lib/sync/schedule-changes";
-import { planSeriesEdit } from "@/lib/sync/series-edits";
+import { planSeriesEdit, type SeriesEdit } from "@/lib/sync/series-edits";
 import type { BookingRecord, SeriesRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 
@@ -16,15 +16,9 @@ export type MoveEdits = Pick<
   "trainerProfileId" | "date" | "start" | "slotMinutes" | "venueId" | "offSiteText"
 >;
 
-export interface MoveForm {
+export interface MoveForm extends SeriesEdit<BookingRecord> {
   /** The booking with the edits applied. */
   target: BookingRecord;
-  /** Every booking in the scope with the edits applied. */
-  targets: BookingRecord[];
-  /** Empty if nothing is changed. */
-  drafts: MutationDraft[];
-  editedSeries?: SeriesRecord;
-  plan: Plan<BookingRecord>;
 }
 
 /** Moves `booking` alone, or `series` from that booking on. */
@@ -42,18 +36,22 @@ export function resolveMoveForm(
     const drafts: MutationDraft[] = move
       ? [{ type: "moveBookings", payload: { moves: [move] } }]
       : [];
-    return { target, targets: [target], drafts, plan: planMoves(booking, [target], context) };
+    return {
+      target,
+      targets: [target],
+      drafts,
+      conflicts: listMoveConflicts(booking, [target], context),
+    };
   }
 
-  const { editedRecords, ...seriesEdit } = planSeriesEdit(context, series, booking, {
-    ...values,
-    ...(start && end && { start, end }),
+  const seriesEdit = planSeriesEdit(context, {
+    series,
+    occurrence: booking,
+    values: { ...values, ...(start && end && { start, end }) },
+    listCandidates: ({ bookings }) => bookings,
+    listConflicts: (targets) => listMoveConflicts(booking, targets, context),
   });
-  const targets = listOccurrencesInScope(context.records.bookings, booking, "following").map(
-    (occurrence) =>
-      omitUncheckedHorse(findById(editedRecords.bookings, occurrence.id) ?? occurrence, context),
-  );
-  return { ...seriesEdit, target, targets, plan: planMoves(booking, targets, context) };
+  return { ...seriesEdit, target };
 }
 
 /** A move adds no lesson, so the limit of upcoming lessons does not bind it. */
@@ -66,15 +64,16 @@ export function omitUpcomingLimit(context: RuleContext): RuleContext {
 }
 
 /** As on the server, the policy binds only a new time of `booking`, and no later occurrence. */
-function planMoves(
+function listMoveConflicts(
   booking: BookingRecord,
   targets: BookingRecord[],
   context: RuleContext,
-): Plan<BookingRecord> {
+): SkippedEntry[] {
   const isExempt = (target: BookingRecord): boolean =>
     target.id !== booking.id || TIME_FIELDS.every((field) => target[field] === booking[field]);
   const exemptIds = targets.filter(isExempt).map(({ id }) => id);
-  return planBookings(targets, { ...omitUpcomingLimit(context), exemptIds });
+  const checkedTargets = targets.map((target) => omitUncheckedHorse(target, context));
+  return planBookings(checkedTargets, { ...omitUpcomingLimit(context), exemptIds }).skipped;
 }
 
 function applyEdits(booking: BookingRecord, edits: MoveEdits): BookingRecord {
@@ -87,7 +86,7 @@ function applyEdits(booking: BookingRecord, edits: MoveEdits): BookingRecord {
 }
 
 /** The server drops a lesson's horse if it has left, or is hidden from a client and not free. */
-function omitUncheckedHorse(booking: BookingRecord, { schedule }: BookingContext): BookingRecord {
+function omitUncheckedHorse(booking: BookingRecord, { schedule }: RuleContext): BookingRecord {
   const isChecked = booking.kind === "training" || findById(schedule.horses, booking.horseId);
   return isChecked ? booking : { ...booking, horseId: null };
 }

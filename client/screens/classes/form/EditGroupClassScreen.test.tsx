@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { BarnRecords } from "@/lib/core/records";
 import { buildBooking } from "@/testing/builders";
 import { buildSeatSeries, CLASS_DATES, renderClassDetail } from "@/testing/class-builders";
-import { NEXT_TUESDAY } from "@/testing/dates";
+import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { pickDate, pickTime, pressButton, pressControl } from "@/testing/form-actions";
 
 async function moveSeriesToAfternoon(overrides: Partial<BarnRecords>) {
@@ -37,16 +37,24 @@ test("previews the pattern and the dates of this and following classes", async (
   expect(screen.getByLabelText("Jan 14 and Jan 21")).toBeVisible();
 });
 
-test("names the rider and the date that block a move", async () => {
-  const lesson = buildBooking({
-    trainerProfileId: "tom",
-    date: NEXT_TUESDAY,
-    start: "14:00",
-    end: "15:00",
-  });
+function moveSeriesOntoLesson(date: string) {
+  const lesson = buildBooking({ trainerProfileId: "tom", date, start: "14:00", end: "15:00" });
+  return moveSeriesToAfternoon({ bookings: [...buildSeatSeries("emma"), lesson] });
+}
 
-  await moveSeriesToAfternoon({ bookings: [...buildSeatSeries("emma"), lesson] });
+test("names the rider who blocks the move of the chosen class", async () => {
+  await moveSeriesOntoLesson(TUESDAY);
 
-  expect(screen.getByText(/Jan 19.*Emma Ward.*already has a lesson/)).toBeVisible();
+  expect(screen.getByText(/Emma Ward.*already has a lesson/)).toBeVisible();
   expect(screen.getByRole("button", { name: "Save 2 classes" })).toBeDisabled();
+});
+
+test("names a later class that does not fit, and moves the others", async () => {
+  const { listQueuedDrafts } = await moveSeriesOntoLesson(NEXT_TUESDAY);
+  expect(screen.getByText(/Jan 19.*already has a lesson/)).toBeVisible();
+
+  await pressButton("Save this class");
+
+  await screen.findByText("Tomorrow, 2:00 – 3:00 PM");
+  expect(listQueuedDrafts()).toMatchObject([{ payload: { excludedIds: [NEXT_TUESDAY] } }]);
 });

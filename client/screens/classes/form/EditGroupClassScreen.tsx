@@ -50,7 +50,7 @@ function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
   const [scope, setScope] = useState<SeriesScope>("single");
   const leaveScreen = useDiscardGuard(form.hasEdits);
   const series = findEditableSeries(context, groupClass);
-  const { targets, drafts, editedSeries, conflicts } = planClassUpdate(
+  const { targets, drafts, preview, conflicts } = planClassUpdate(
     context,
     groupClass,
     form.edits,
@@ -84,9 +84,7 @@ function EditClassForm({ groupClass, context }: GroupClassProps): ReactNode {
         form={form}
         context={context}
         riderCount={riderCount}
-        seriesPreview={
-          editedSeries && <SeriesPreview series={editedSeries} occurrences={targets} />
-        }
+        seriesPreview={preview && <SeriesPreview {...preview} occurrences={targets} />}
       />
       {riderCount > 0 && (
         <IconNote

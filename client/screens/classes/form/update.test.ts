@@ -56,11 +56,11 @@ test("lets a class on a closed date be renamed", () => {
   expect(conflicts).toEqual([]);
 });
 
-test("reports each class that has more seats than the new capacity", () => {
-  const { conflicts } = planSeriesUpdate(
+test("excludes a later class that has more seats than the new capacity", () => {
+  const { preview } = planSeriesUpdate(
     { capacity: 1 },
     { bookings: [...buildSeatSeries("emma"), ...buildSeatSeries("leo").slice(1)] },
   );
 
-  expect(conflicts).toMatchObject([{ date: NEXT_TUESDAY, code: "class_full" }]);
+  expect(preview?.excludedEntries).toMatchObject([{ date: NEXT_TUESDAY, code: "class_full" }]);
 });

@@ -2,21 +2,16 @@
 
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import type { BookingContext } from "@/lib/bookings/forms/form";
-import {
-  listOccurrencesInScope,
-  planBookings,
-  planEntries,
-  type SkippedEntry,
-} from "@/lib/bookings/series";
+import { planBookings, planEntries, type SkippedEntry } from "@/lib/bookings/series";
 import { findById } from "@/lib/core/collections";
 import { countTakenSeats } from "@/lib/core/selectors";
 import { extractClassDetails } from "@/lib/group-classes/creation";
 import { listClassSeats, listManagedClasses } from "@/lib/group-classes/roster";
 import { omitUnchangedFields } from "@/lib/sync/field-edits";
 import { PLACEMENT_FIELDS, TIME_FIELDS } from "@/lib/sync/schedule-changes";
-import { planSeriesEdit } from "@/lib/sync/series-edits";
+import { planSeriesEdit, type SeriesEdit } from "@/lib/sync/series-edits";
 import type { GroupClassEdit, GroupClassRecord, SeriesRecord } from "@/types/api.generated";
-import type { GroupClassDetails, MutationDraft } from "@/types/mutations";
+import type { GroupClassDetails } from "@/types/mutations";
 
 export type ClassEdits = Partial<Omit<GroupClassDetails, "id">>;
 
@@ -25,22 +20,13 @@ interface ClassChange {
   target: GroupClassDetails;
 }
 
-interface ClassUpdate {
-  targets: GroupClassDetails[];
-  /** Empty if nothing is changed. */
-  drafts: MutationDraft[];
-  editedSeries?: SeriesRecord;
-  /** The conflicting classes or seats. The server refuses the whole update if there is one. */
-  conflicts: SkippedEntry[];
-}
-
 /** Edits `groupClass` alone, or `series` from that class on. */
 export function planClassUpdate(
   context: BookingContext,
   groupClass: GroupClassRecord,
   edits: ClassEdits,
   series?: SeriesRecord,
-): ClassUpdate {
+): SeriesEdit<GroupClassDetails> {
   const target = extractClassDetails({ ...groupClass, ...edits });
   if (!series) {
     const edit = omitUnchangedFields<GroupClassEdit>(groupClass, target);
@@ -50,19 +36,17 @@ export function planClassUpdate(
       conflicts: listUpdateConflicts([{ original: groupClass, target }], context),
     };
   }
-  const { editedRecords, ...seriesEdit } = planSeriesEdit(context, series, groupClass, target);
-  const managedClasses = listManagedClasses(context.records, context.viewer);
-  const changes = listOccurrencesInScope(managedClasses, groupClass, "following").map(
-    (original) => ({
-      original,
-      target: findById(editedRecords.groupClasses, original.id) ?? original,
-    }),
-  );
-  return {
-    ...seriesEdit,
-    targets: changes.map((change) => change.target),
-    conflicts: listUpdateConflicts(changes, context),
-  };
+  const buildChange = (editedClass: GroupClassRecord): ClassChange => ({
+    original: findById(context.records.groupClasses, editedClass.id) ?? editedClass,
+    target: editedClass,
+  });
+  return planSeriesEdit(context, {
+    series,
+    occurrence: groupClass,
+    values: target,
+    listCandidates: (records) => listManagedClasses(records, context.viewer),
+    listConflicts: (targets) => listUpdateConflicts(targets.map(buildChange), context),
+  });
 }
 
 function changesAnyField(
