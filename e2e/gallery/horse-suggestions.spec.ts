@@ -1,7 +1,6 @@
 import { captureScreen } from "./capture";
-import { openBoard } from "../support/board";
-import { createHorse } from "../support/booking";
 import { setBarnClock } from "../support/clock";
+import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
 
 test("the barn suggests horses for a busy week", async ({ server, openPhone }) => {
@@ -14,11 +13,8 @@ test("the barn suggests horses for a busy week", async ({ server, openPhone }) =
   await setBarnClock(phone, "08:00");
   await phone.getButton(/riders need a horse/).click();
   await captureWithText("Next 7 days", "riders-barn-filled");
-  await phone.getButton("Back").click();
-  await openBoard(phone);
-  await phone.getButton("Suggest").click();
-  await phone.page.getByRole("radio", { name: "Whole week" }).click();
-  await captureWithText("Walk-trot", "suggestions-barn-week");
+  await phone.getButton("Suggest horses").click();
+  await captureWithText("Whole week", "suggestions-barn-week");
   await phone.getButton("Horse for Lily Chen").click();
   await captureWithText("For Lily Chen", "picker-barn-filled");
   await phone.page.getByRole("radio", { name: "Comet" }).scrollIntoViewIfNeeded();
@@ -31,12 +27,8 @@ test("the barn suggests horses for a busy week", async ({ server, openPhone }) =
 });
 
 test("no rider needs a horse", async ({ server, openPhone }) => {
-  const barn = await server.createStaffedBarn();
-  await createHorse(server, barn.owner, "Clover");
-  const phone = await openPhone(barn.owner);
-  await openBoard(phone);
-  await phone.getButton("More").click();
-  await phone.getButton("Suggest horses").click();
+  const phone = await openPhone(await server.createBarn());
+  await phone.openRoute({ name: "SuggestHorses", params: { date: getBarnDate(1), period: "day" } });
   await phone.getText("Everyone has a horse").waitFor();
   await captureScreen(phone, "horses/suggestions-barn-empty");
 });

@@ -12,7 +12,7 @@ import { findById } from "@/lib/core/collections";
 import { hasOverlap } from "@/lib/core/intervals";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName, isLessonHorse } from "@/lib/core/selectors";
-import { joinDetails } from "@/lib/core/text";
+import { joinDetails, preventLineBreaks } from "@/lib/core/text";
 import { formatRideCount } from "@/lib/horses/workload";
 import { formatStart } from "@/services/locale";
 import type { HorseRecord } from "@/types/api.generated";
@@ -92,7 +92,7 @@ export function HorsePickerList({
         recentHorse && describeRecentHorse(recentHorse),
         !isOwnedByBarn && option.description,
         (isOwnedByBarn || rideCount > 0) &&
-          `${formatRideCount(rideCount, horse.maxLessonsPerDay)} that day`,
+          preventLineBreaks(`${formatRideCount(rideCount, horse.maxLessonsPerDay)} that day`),
       ),
       note: horse.notes,
       status: minLevel && {

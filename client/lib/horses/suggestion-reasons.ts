@@ -17,12 +17,15 @@ export function describeSuggestion(records: BarnRecords, suggestion: HorseSugges
     return joinDetails("Your pick", unmetLevel && `${horse.name} is for ${unmetLevel.name} and up`);
   }
   if (usualHorse?.horseId === horseId) return describeRecentHorse(usualHorse);
-  return joinDetails(
+  const lines = [
     describeReplacedHorse(records, suggestion),
     horse
       ? `Evens the work: ${formatCount(weekRideCount, "ride")} that week`
       : describeShortage(records, lesson.clientProfileId),
-  );
+    // Notes can hold a limit that no rule checks, such as the rider's weight.
+    horse?.notes.split("\n")[0],
+  ];
+  return lines.filter(Boolean).join("\n");
 }
 
 /** Says why the rider gets neither the lesson's present horse nor their usual one. */

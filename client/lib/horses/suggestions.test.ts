@@ -69,8 +69,16 @@ test("gives a shared usual horse to the rider who has ridden it more often", () 
 
   expect(runSuggestion([EMMA_LESSON, LEO_LESSON], { bookings })).toMatchObject({
     horseIds: ["clover", "pepper"],
-    reasons: ["Pepper isn’t free · Evens the work: 1 ride that week", "Rode the last 2 times"],
+    reasons: ["Pepper isn’t free\nEvens the work: 1 ride that week", "Rode the last 2 times"],
   });
+});
+
+test("adds the first line of the notes of a horse that is not the usual one", () => {
+  const horses = [{ ...CLOVER, notes: "Riders under 90 lb.\nSnaffle only." }];
+
+  const { reasons } = runSuggestion([EMMA_LESSON], { horses });
+
+  expect(reasons).toEqual(["Evens the work: 1 ride that week\nRiders under 90 lb."]);
 });
 
 test("counts another trainer's busy record towards the week's workload", () => {

@@ -11,6 +11,7 @@ import { useKeepProblems } from "@/hooks/useScheduleProblems";
 import { insertDateHeadings } from "@/lib/bookings/agenda";
 import { buildDayChangeParams } from "@/lib/bookings/day-change";
 import type { ProblemGroup } from "@/lib/bookings/problem-descriptions";
+import { listLessonsWithHorseProblem } from "@/lib/horses/missing-horses";
 import { ProblemCard } from "@/screens/problems/ProblemCard";
 import { formatRelativeDate } from "@/services/locale";
 
@@ -25,6 +26,7 @@ export function ProblemSection({ description, problems }: ProblemGroup): ReactNo
   const keep = useKeepProblems();
   const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
   const dayChangeParams = buildDayChangeParams(problems);
+  const horseId = listLessonsWithHorseProblem(problems)[0]?.horseId;
   const keepAllAction = { label: `Keep all ${problems.length}`, onPress: () => keep.run(problems) };
   return (
     <Section
@@ -38,6 +40,14 @@ export function ProblemSection({ description, problems }: ProblemGroup): ReactNo
           variant="tinted"
           icon="swap-horizontal-outline"
           onPress={() => navigation.navigate("ChangeDay", dayChangeParams)}
+        />
+      )}
+      {hasWriteAccess && horseId && (
+        <Button
+          label="Suggest horses"
+          variant="tinted"
+          icon="sparkles-outline"
+          onPress={() => navigation.navigate("SuggestHorses", { horseId })}
         />
       )}
       {insertDateHeadings(problems.slice(0, visibleCount), ({ item }) => item.date).map((row) =>

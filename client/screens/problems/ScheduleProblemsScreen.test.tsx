@@ -67,6 +67,15 @@ test("swapping a resting horse resolves the problem", async () => {
   expect(await screen.findByText("Nothing left to decide")).toBeOnTheScreen();
 });
 
+test("assigning the suggested horses resolves a resting horse's problems", async () => {
+  await renderProblems("sarah", { horseRestPeriods: [buildRestDay("pepper", TUESDAY)] });
+
+  await pressButton("Suggest horses");
+  await pressButton("Assign 1 horse");
+
+  expect(await screen.findByText("Nothing left to decide")).toBeOnTheScreen();
+});
+
 test("cancels as the barn's decision", async () => {
   const app = await renderProblems("sarah", TRAINER_AWAY);
 

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/base/Box";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useCanWrite, useWritePermission } from "@/hooks/usePermissions";
-import { useProfile } from "@/hooks/useProfileSession";
+import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { listLessonHorses } from "@/lib/core/selectors";
 import { canManageBarn, canScheduleLessons } from "@/lib/permissions";
 import { RouteMenu } from "@/screens/home/board/RouteMenu";
 
@@ -12,6 +13,7 @@ export function BoardActions({ date }: { date: string }): ReactNode {
   const viewer = useProfile();
   const hasWriteAccess = useCanWrite();
   const canSchedule = useWritePermission(canScheduleLessons);
+  const hasLessonHorses = listLessonHorses(useRecords()).length > 0;
   const canBookTraining = hasWriteAccess && (canManageBarn(viewer) || viewer.offersTraining);
   return (
     // The last icon is narrow, so its touch target extends into the page's gutter.
@@ -52,6 +54,11 @@ export function BoardActions({ date }: { date: string }): ReactNode {
             icon: "rainy-outline",
             title: "Change the day",
             route: { name: "ChangeDay", params: { date } },
+          },
+          hasWriteAccess && hasLessonHorses && {
+            icon: "sparkles-outline",
+            title: "Suggest horses",
+            route: { name: "SuggestHorses", params: { date, period: "week" } },
           },
           {
             icon: "list-outline",

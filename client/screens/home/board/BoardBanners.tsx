@@ -3,16 +3,19 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/messages/Banner";
 import { useCanWrite } from "@/hooks/usePermissions";
+import { useScheduleProblems } from "@/hooks/useScheduleProblems";
 import { formatCount } from "@/lib/core/text";
+import { listLessonsToAssign } from "@/lib/horses/missing-horses";
 import { EventBanner } from "@/screens/home/board/EventBanner";
 import type { BoardDay } from "@/screens/home/board/model/day";
-import { countRidersWithoutHorse } from "@/screens/home/board/model/rides";
 
 /** What applies to the whole day. It scrolls away above the rides. */
 export function BoardBanners({ day }: { day: BoardDay }): ReactNode {
   const navigation = useNavigation();
   const hasWriteAccess = useCanWrite();
-  const riderCount = countRidersWithoutHorse(day);
+  const problems = useScheduleProblems();
+  const { date } = day;
+  const riderCount = listLessonsToAssign(day, problems, { startDate: date, endDate: date }).length;
   return (
     <>
       {day.events.map((event) => (
@@ -24,9 +27,9 @@ export function BoardBanners({ day }: { day: BoardDay }): ReactNode {
       {hasWriteAccess && riderCount > 0 && (
         <Banner
           tone="warning"
-          icon="alert-circle-outline"
+          icon="sparkles-outline"
           message={`${formatCount(riderCount, "rider needs", "riders need")} a horse`}
-          action={{ label: "Pick", onPress: () => navigation.navigate("RidersWithoutHorse") }}
+          action={{ label: "Suggest", onPress: () => navigation.navigate("SuggestHorses", { date, period: "day" }) }}
         />
       )}
     </>

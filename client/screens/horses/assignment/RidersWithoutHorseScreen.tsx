@@ -85,7 +85,7 @@ export function RidersWithoutHorseScreen({
   return (
     <Screen {...screenProps} footer={hasWriteAccess ? footer : resultBanner} hasOwnScrolling>
       <ScreenList
-        data={groupByClass(lessons, (lesson) => lesson)}
+        data={groupByClass(records, lessons, (lesson) => lesson)}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <Box gap="m" paddingBottom="xs">

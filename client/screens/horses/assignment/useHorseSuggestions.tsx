@@ -67,7 +67,7 @@ export function useHorseSuggestions(
   }
 
   return {
-    groups: groupByClass(suggestions, ({ lesson }) => lesson),
+    groups: groupByClass(context.records, suggestions, ({ lesson }) => lesson),
     renderGroup: (group) => <LessonGroupCard group={group} renderRow={renderRow} />,
     drafts: buildAssignmentDrafts(suggestions),
     hasEdits: pins.length > 0,

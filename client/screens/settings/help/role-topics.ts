@@ -177,7 +177,12 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
     {
       question: "How do lesson horses work?",
       answer:
-        "Add one under Horses in the menu, with “Lesson horse” on, and set its daily maximum. Add rest days, and you see the lessons that need another horse. Home tells you which riders still need a horse.",
+        "Add one under Horses in the menu, with “Lesson horse” on, and set its daily maximum. Add rest days, and another horse is suggested for each of its rides. Home tells you which riders still need a horse.",
+    },
+    {
+      question: "How do I pick horses for a whole day or week?",
+      answer:
+        "Tap Suggest on the Board, or Suggest horses under “Need a horse”. Each rider gets their usual horse if it’s free, and otherwise one that suits their level and has less work that week. Tap a horse to change it. Nothing is saved until you tap Assign.",
     },
     {
       question: "How do I close the barn or an arena?",

@@ -10,7 +10,7 @@ import {
   buildProfile,
 } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
-import { pickOption } from "@/testing/form-actions";
+import { pickOption, pressButton } from "@/testing/form-actions";
 
 const CLASS_TIME = { date: MONDAY, start: "15:00", end: "16:00" };
 const RECORDS = {
@@ -50,6 +50,14 @@ test("counts the day's riders without a horse", async () => {
   await renderBoard("owner", RECORDS);
 
   expect(screen.getByText("1 rider needs a horse")).toBeVisible();
+});
+
+test("opens the day’s horse suggestions", async () => {
+  await renderBoard("owner", RECORDS);
+
+  await pressButton("Suggest");
+
+  expect(await screen.findByRole("button", { name: "Assign 1 horse" })).toBeVisible();
 });
 
 test("shows horses that cannot be changed while the barn is paused", async () => {
