@@ -55,11 +55,12 @@ export function BoardActions({ date }: { date: string }): ReactNode {
             title: "Change the day",
             route: { name: "ChangeDay", params: { date } },
           },
-          hasWriteAccess && hasLessonHorses && {
-            icon: "sparkles-outline",
-            title: "Suggest horses",
-            route: { name: "SuggestHorses", params: { date, period: "week" } },
-          },
+          hasWriteAccess &&
+            hasLessonHorses && {
+              icon: "sparkles-outline",
+              title: "Suggest horses",
+              route: { name: "SuggestHorses", params: { date, period: "week" } },
+            },
           {
             icon: "list-outline",
             title: "All horses",

@@ -29,7 +29,10 @@ export function BoardBanners({ day }: { day: BoardDay }): ReactNode {
           tone="warning"
           icon="sparkles-outline"
           message={`${formatCount(riderCount, "rider needs", "riders need")} a horse`}
-          action={{ label: "Suggest", onPress: () => navigation.navigate("SuggestHorses", { date, period: "day" }) }}
+          action={{
+            label: "Suggest",
+            onPress: () => navigation.navigate("SuggestHorses", { date, period: "day" }),
+          }}
         />
       )}
     </>

@@ -24,9 +24,12 @@ export function groupByClass<Item>(
   getLesson: (item: Item) => BookingRecord,
 ): LessonGroup<Item>[] {
   const groups = groupByKey(items, (item) => getLesson(item).groupClassId ?? getLesson(item).id);
-  const getRiderName = (item: Item): string => getProfileName(records, getLesson(item).clientProfileId);
+  const getRiderName = (item: Item): string =>
+    getProfileName(records, getLesson(item).clientProfileId);
   return [...groups].flatMap(([id, groupItems]) =>
-    groupItems[0] ? [{ id, firstLesson: getLesson(groupItems[0]), items: sortByName(groupItems, getRiderName) }] : [],
+    groupItems[0]
+      ? [{ id, firstLesson: getLesson(groupItems[0]), items: sortByName(groupItems, getRiderName) }]
+      : [],
   );
 }
 
