@@ -95,6 +95,7 @@ function buildConfig(assetDirectory) {
     extra: {
       apiUrl: process.env.TACKBOARD_API_URL,
       bugsnagApiKey: process.env.TACKBOARD_BUGSNAG_API_KEY,
+      supportEmail: process.env.TACKBOARD_SUPPORT_EMAIL,
       // The App Store assigns the address of a page only once the app is registered there.
       appStoreUrl:
         process.env.TACKBOARD_APP_STORE_URL ?? "https://apps.apple.com/search?term=Tackboard",

@@ -6,6 +6,7 @@ const extra: Partial<Record<string, string>> = Constants.expoConfig?.extra ?? {}
 
 export const APP_VERSION = Constants.expoConfig?.version;
 export const BUGSNAG_API_KEY = extra.bugsnagApiKey;
+export const SUPPORT_EMAIL = extra.supportEmail;
 export const STORE_URLS_BY_PHONE = { iPhone: extra.appStoreUrl, Android: extra.playStoreUrl };
 export const STORE_URL = Platform.OS === "ios" ? extra.appStoreUrl : extra.playStoreUrl;
 

@@ -45,6 +45,8 @@ export type BillingPlan = NonNullable<SubscriptionStatus["plan"]>;
 
 /** Each call rejects if the store fails or cannot be reached. */
 export interface Billing {
+  /** False in a build that is connected to no store. */
+  isAvailable: boolean;
   getStatus: () => Promise<SubscriptionStatus>;
   purchase: (plan: BillingPlan) => Promise<SubscriptionStatus>;
   restore: () => Promise<SubscriptionStatus>;
@@ -84,6 +86,7 @@ export interface Sharing {
 export interface Dialer {
   startCall: (number: DialableNumber) => Promise<boolean>;
   composeText: (number: DialableNumber, body: string) => Promise<boolean>;
+  composeEmail: (email: { recipient: string; subject: string; body: string }) => Promise<boolean>;
 }
 
 export interface CalendarEvent {

@@ -22,6 +22,7 @@ export async function createFakePhone({ isOnline = false } = {}) {
   const tokens = new Map<string, string>();
   const sockets: Record<keyof ReturnType<Network["openSocket"]>, jest.Mock>[] = [];
   const billing = {
+    isAvailable: true,
     getStatus: jest.fn().mockResolvedValue({ active: false, expiresAt: null }),
     purchase: jest.fn(),
     restore: jest.fn(),
@@ -73,6 +74,7 @@ export async function createFakePhone({ isOnline = false } = {}) {
     },
     dialer: {
       startCall: jest.fn().mockResolvedValue(true),
+      composeEmail: jest.fn().mockResolvedValue(true),
       composeText: jest.fn().mockResolvedValue(true),
     },
     addCalendarEvent: createAsyncMock(),

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-export type BillingOutcome = "active" | "expired" | "cancelled" | "failed";
+export type BillingOutcome = "active" | "expired" | "cancelled" | "failed" | "unavailable";
 
 export interface DevSettings {
   isAirplaneMode: boolean;

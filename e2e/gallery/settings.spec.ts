@@ -79,6 +79,9 @@ test("subscription", async ({ server, openPhone }) => {
   await captureRoute(phone, "Subscription", "client-active", "Active until");
   await server.changeAccess(owner, { trialDays: -40, subscriptionDays: -1 });
   await captureRoute(phone, "Subscription", "client-barn-paused", "restart the barn");
+  await phone.changeDevSettings({ billingOutcome: "unavailable" });
+  await phone.signInAs(owner);
+  await captureRoute(phone, "Subscription", "barn-without-billing", "Email us to subscribe");
 });
 
 test.describe("a 24-hour clock and day-first dates", () => {

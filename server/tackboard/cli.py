@@ -8,26 +8,36 @@ from uuid import UUID
 
 import click
 
+from tackboard.administration import (
+    describe_account,
+    describe_subscriber,
+    find_profiles,
+    lock_named_account,
+    require_barn,
+)
 from tackboard.app import build_api
 from tackboard.core.database import create_database_engine
 from tackboard.core.errors import ApiError
 from tackboard.core.schemas import check_date_bounds
 from tackboard.core.settings import DatabaseSettings, Settings
+from tackboard.memberships import account_deletion
 from tackboard.migrations.runner import upgrade_database
 from tackboard.models import Barn, Profile
 from tackboard.production import build_collaborators
 from tackboard.subscriptions import service as subscriptions
+from tackboard.subscriptions.states import get_subscriber
 from tackboard.sync.reset import advance_all_revisions
-from tackboard.transactions.transaction import open_transaction
-from tackboard.transactions.writes import BarnWrite
+from tackboard.transactions.transaction import Transaction, open_transaction
 
 INSTANT_HELP = "An ISO 8601 date or time, such as 2027-03-01T00:00:00Z; UTC by default."
 
-profile_id_option = click.option(
+profile_ids_option = click.option(
     "--profile-id",
+    "profile_ids",
     type=click.UUID,
     required=True,
-    help="A member's profile, or a barn profile to address its barn.",
+    multiple=True,
+    help="An id from find-profiles; a barn profile addresses its barn. Can be repeated.",
 )
 
 
@@ -38,19 +48,12 @@ def parse_instant(text: str) -> datetime:
 
 
 @contextmanager
-def edit_subscriber(profile_id: UUID) -> Iterator[tuple[BarnWrite, Barn | Profile]]:
-    """Yield the barn or member that `profile_id` addresses, and print its state once committed."""
+def open_command_transaction() -> Iterator[Transaction]:
     try:
         with open_transaction(build_collaborators(Settings())) as transaction:
-            write, subscriber = subscriptions.lock_subscriber(transaction, profile_id)
-            yield write, subscriber
-            summary = (
-                f"{type(subscriber).__name__} {subscriber.id} is {subscriber.state}; "
-                f"access ends: {subscriber.access_ends_at or 'never'}"
-            )
+            yield transaction
     except ApiError as error:
         raise click.ClickException(str(error)) from error
-    click.echo(summary)
 
 
 @click.group()
@@ -70,22 +73,103 @@ def print_openapi() -> None:
     click.echo(json.dumps(build_api().openapi(), indent=2))
 
 
+@main.command("find-profiles")
+@click.argument("query", nargs=-1, required=True)
+def print_profiles(query: tuple[str, ...]) -> None:
+    """List the profiles whose name, barn or email has every word of QUERY, separated by tabs."""
+    with open_command_transaction() as transaction:
+        rows = find_profiles(transaction.session, " ".join(query))
+        if not rows:
+            raise click.ClickException(f"no profile matches {' '.join(query)!r}")
+        click.echo("profile id\tname\trole\tbarn\temail\tstate\taccess ends")
+        for profile, barn, email in rows:
+            subscriber = get_subscriber(barn, profile)
+            values = [profile.id, profile.display_name, profile.role, barn.name, email]
+            values += [subscriber.state, subscriber.access_ends_at]
+            click.echo("\t".join(str(value or "-") for value in values))
+
+
 @main.command("set-subscription")
-@profile_id_option
+@profile_ids_option
 @click.option("--expires-at", type=parse_instant, metavar="TIME", required=True, help=INSTANT_HELP)
-def set_subscription(profile_id: UUID, expires_at: datetime) -> None:
-    """Grant, extend or end a subscription."""
-    with edit_subscriber(profile_id) as (write, subscriber):
-        subscriptions.set_subscription_end(write, subscriber, expires_at)
+@click.option("--include-members", is_flag=True, help="Also extend those of the barn's members.")
+def set_subscription(
+    profile_ids: tuple[UUID, ...], expires_at: datetime, include_members: bool
+) -> None:
+    """Grant, extend or end subscriptions."""
+    subscribers: list[Barn | Profile] = []
+    with open_command_transaction() as transaction:
+        for profile_id in profile_ids:
+            write, subscriber = subscriptions.lock_subscriber(transaction, profile_id)
+            subscriptions.set_subscription_end(write, subscriber, expires_at)
+            subscribers.append(subscriber)
+            if include_members:
+                require_barn(subscriber)
+                subscribers += subscriptions.extend_member_subscriptions(write, expires_at)
+        lines = [describe_subscriber(subscriber) for subscriber in subscribers]
+    click.echo("\n".join(lines))
 
 
 @main.command("set-trial-end")
-@profile_id_option
+@profile_ids_option
 @click.option("--ends-at", type=parse_instant, metavar="TIME", required=True, help=INSTANT_HELP)
-def set_trial_end(profile_id: UUID, ends_at: datetime) -> None:
-    """Extend or end a trial."""
-    with edit_subscriber(profile_id) as (write, subscriber):
-        subscriptions.set_trial_end(write, subscriber, ends_at)
+def set_trial_end(profile_ids: tuple[UUID, ...], ends_at: datetime) -> None:
+    """Extend or end trials."""
+    lines = []
+    with open_command_transaction() as transaction:
+        for profile_id in profile_ids:
+            write, subscriber = subscriptions.lock_subscriber(transaction, profile_id)
+            subscriptions.set_trial_end(write, subscriber, ends_at)
+            lines.append(describe_subscriber(subscriber))
+    click.echo("\n".join(lines))
+
+
+@main.command("unlist-barn")
+@profile_ids_option
+@click.option("--undo", is_flag=True, help="Let the barn be listed again.")
+def unlist_barn(profile_ids: tuple[UUID, ...], undo: bool) -> None:
+    """Keep barns out of the public list; their members and join codes keep working."""
+    lines = []
+    with open_command_transaction() as transaction:
+        for profile_id in profile_ids:
+            write, subscriber = subscriptions.lock_subscriber(transaction, profile_id)
+            require_barn(subscriber)
+            write.barn.is_unlisted = not undo
+            listing_state = "listed" if write.barn.listed else "not listed"
+            lines.append(f"{describe_subscriber(subscriber)}; {listing_state}")
+    click.echo("\n".join(lines))
+
+
+@main.command("delete-account")
+@click.option("--email", "emails", multiple=True, help="The account's email.")
+@click.option(
+    "--profile-id",
+    "profile_ids",
+    type=click.UUID,
+    multiple=True,
+    help="A profile that the account holds.",
+)
+@click.option("--yes", "is_confirmed", is_flag=True, help="Do not ask for confirmation.")
+def delete_account(
+    emails: tuple[str, ...], profile_ids: tuple[UUID, ...], is_confirmed: bool
+) -> None:
+    """Delete one account and the barns that it owns, as its holder can in the app."""
+    # Collected as lists, because click would silently keep the last of a repeated option.
+    if len(emails + profile_ids) != 1:
+        raise click.UsageError("pass exactly one --email or --profile-id")
+    [identifier] = emails + profile_ids
+    with open_command_transaction() as transaction:
+        description = describe_account(
+            transaction.session, lock_named_account(transaction.session, identifier)
+        )
+    # No lock is held while the operator decides.
+    if not is_confirmed:
+        click.confirm(f"Permanently delete {description}?", abort=True)
+    with open_command_transaction() as transaction:
+        account_deletion.delete_account(
+            transaction, lock_named_account(transaction.session, identifier)
+        )
+    click.echo(f"Deleted {description}.")
 
 
 @main.command("reset-sync")

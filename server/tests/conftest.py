@@ -1,11 +1,13 @@
 import socket
 import sys
+from functools import partial
 from logging.handlers import BufferingHandler
 from uuid import uuid4
 
 import pytest
 import time_machine
 import trustme
+from click.testing import CliRunner
 from fastapi.testclient import TestClient
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
@@ -16,6 +18,7 @@ from sqlalchemy.orm import sessionmaker
 
 from dev.server.databases import REDIS_URL, create_temporary_database, execute_database_command
 from tackboard.app import build_api
+from tackboard.cli import main
 from tackboard.core.billing import RefusingSubscriptionVerifier
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.database import create_database_engine
@@ -173,6 +176,11 @@ def environment(collaborators, database_url):
         "MAIL_FROM": "tackboard@example.com",
         "UPLOAD_DIRECTORY": str(collaborators.upload_directory),
     }
+
+
+@pytest.fixture
+def run_command(environment):
+    return partial(CliRunner(env=environment).invoke, main)
 
 
 @pytest.fixture

@@ -1,10 +1,8 @@
 from datetime import timedelta
 
 import pytest
-from click.testing import CliRunner
 from sqlalchemy import update
 
-from tackboard.cli import main
 from tackboard.models import Barn
 from tackboard.subscriptions.jobs import store_due_state_changes
 from tests.support.factories import create_barn
@@ -16,17 +14,15 @@ PAST_DATE = "2027-01-01"
 FUTURE_DATE = "2027-06-01"
 
 
-@pytest.fixture
-def run_command(environment):
-    return lambda command_line: CliRunner(env=environment).invoke(main, command_line)
-
-
 def test_subscription_and_ended_trial_make_a_barn_active(barn, run_command):
     run_command(f"set-subscription --profile-id {barn.owner.id} --expires-at {FUTURE_DATE}")
 
     result = run_command(f"set-trial-end --profile-id {barn.owner.id} --ends-at {PAST_DATE}")
 
-    assert result.output == f"Barn {barn.id} is active; access ends: 2027-06-01 00:00:00+00:00\n"
+    assert result.output == (
+        f"Barn Maple Stables (profile {barn.owner.id}) is active; "
+        "access ends: 2027-06-01 00:00:00+00:00\n"
+    )
     assert barn.owner.pull_changes()["barn"]["listed"] is True
 
 

@@ -44,6 +44,7 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   invalid_sign_in_code: "That code is wrong or has expired.",
   invalid_state: "That has changed in the meantime. Have another look.",
   invalid_token: "Please sign in again.",
+  limit_reached: "There’s no room for more of these. Remove some that you no longer need.",
   member_expired: "Your profile is read-only. Renew to book or change anything.",
   method_not_allowed: UNKNOWN_ERROR_MESSAGE,
   network_unreachable: "Can’t reach Tackboard. Check your signal and try again.",
@@ -61,7 +62,13 @@ const REASON_MESSAGES: Record<NonNullable<ApiError["reason"]>, string> = {
   member_left: "That person is no longer a member of the barn.",
   not_own_booking: "That now belongs to another trainer or rider.",
   not_own_horse: "That horse now has another owner.",
+  too_many_applicants: "This barn has too many requests waiting. Ask it for its join code.",
+  too_many_barns: "One account can own up to 20 barns.",
+  too_many_bookings:
+    "That’s more bookings than one person can make, counting cancelled ones. Ask someone at the barn to book it.",
+  too_many_horses: "A member can have up to 100 horses, and a barn 1,000. Delete one first.",
   trainer_not_assigned: "That trainer is no longer your trainer.",
+  unusable_photo: "That photo can’t be used. Pick a JPEG, PNG or WebP, or a smaller one.",
   wrong_lesson_length: "The trainer’s lesson length has changed. Please pick a time again.",
 };
 

@@ -14,6 +14,10 @@ test.each([
     expected: "Listed, and open to requests.",
   },
   {
+    overrides: { accessEndsAt: getInstantInDays(40), state: "active" as const },
+    expected: "Taken off the barn list by Tackboard. The join code still works.",
+  },
+  {
     overrides: { accessEndsAt: getInstantInDays(0), listed: true },
     expected: "Not listed while the barn is paused.",
   },

@@ -14,6 +14,8 @@ export function describeBarnStatus(barn: Barn, viewer: Profile, access: Access):
 export function describeListing(barn: Barn, ownerAccess: Access): string {
   if (ownerAccess.status === "barn_expired") return "Not listed while the barn is paused.";
   if (barn.listed || !barn.trialEndsAt) return "Listed, and open to requests.";
+  if (barn.state === "active")
+    return "Taken off the barn list by Tackboard. The join code still works.";
   const listingDate = formatBarnDate(barn.trialEndsAt, barn);
   return barn.subscriptionActive
     ? `Will be listed on ${listingDate}.`

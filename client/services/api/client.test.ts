@@ -63,3 +63,14 @@ test("an error code from a newer server gets a general message", async () => {
     "Something went wrong. Please try again.",
   );
 });
+
+test.each([
+  [{ code: "limit_reached" }, /no room for more/],
+  [{ code: "limit_reached", reason: "too_many_barns" }, /up to 20 barns/],
+  [{ code: "validation_failed", reason: "unusable_photo" }, /JPEG, PNG or WebP/],
+] as const)("the refusal %j is explained", async (body, expectedMessage) => {
+  const { api, server } = await createClient();
+  server.setError("POST /barns", 409, body);
+
+  expect(await api.post("/barns").catch(describeError)).toMatch(expectedMessage);
+});

@@ -2,6 +2,7 @@ import {
   type AxiosInstance,
   type AxiosResponse,
   create as createAxios,
+  getAdapter,
   HttpStatusCode,
   isAxiosError,
 } from "axios";
@@ -9,10 +10,11 @@ import configureRetry, { exponentialDelay, isSafeRequestError } from "axios-retr
 import type { ZodType } from "zod";
 
 import { ApiError } from "@/lib/core/api-error";
+import { addInactivityTimeout } from "@/services/api/inactivity-timeout";
 import type { Services } from "@/services/services";
 import type { ErrorResponse } from "@/types/api.generated";
 
-const REQUEST_TIMEOUT_MS = 20_000;
+const INACTIVITY_TIMEOUT_MS = 20_000;
 
 /** An axios instance whose requests fail only with `ApiError`. */
 export type ApiClient = AxiosInstance;
@@ -30,8 +32,8 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   const client = createAxios({
     baseURL: apiUrl,
-    adapter: network.httpAdapter,
-    timeout: REQUEST_TIMEOUT_MS,
+    adapter: addInactivityTimeout(getAdapter(network.httpAdapter)),
+    timeout: INACTIVITY_TIMEOUT_MS,
     // Otherwise a truncated body, or a proxy's page with status 200, counts as the server's answer.
     responseType: "json",
     transitional: { silentJSONParsing: false },

@@ -1,6 +1,6 @@
 import type { ApiClient } from "@/services/api/client";
 
-// Longer than the default, as a photo can have 10 MB and the connection can be slow.
+// Longer than the default, as no progress shows while the phone's send buffer drains.
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 export type PhotoPath = "/barn/cover-photo" | `/horses/${string}/photo`;

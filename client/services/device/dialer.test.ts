@@ -27,3 +27,11 @@ test("addresses a text without the extension", async () => {
 
   expect(sendSMSAsync).toHaveBeenCalledWith("+18455550142", "Running late");
 });
+
+test("keeps the subject and body of an email as text", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+
+  await dialer.composeEmail({ recipient: "a@example.com", subject: "A&cc=b", body: "1 +\n2" });
+
+  expect(openUrl).toHaveBeenCalledWith("mailto:a@example.com?subject=A%26cc%3Db&body=1%20%2B%0A2");
+});

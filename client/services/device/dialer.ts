@@ -16,4 +16,8 @@ export const dialer: Dialer = {
   startCall: ({ number, extension }) =>
     reportSuccess(Linking.openURL(`tel:${number}${extension ? `,${extension}` : ""}`)),
   composeText: ({ number }, body) => reportSuccess(sendSMSAsync(number, body)),
+  composeEmail: ({ recipient, subject, body }) => {
+    const query = `subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
+    return reportSuccess(Linking.openURL(`mailto:${recipient}?${query}`));
+  },
 };

@@ -10,5 +10,5 @@ export function createUnavailableBilling(profileId: string): Billing {
         message: `no store is connected for profile ${profileId}`,
       }),
     );
-  return { getStatus: rejectCall, purchase: rejectCall, restore: rejectCall };
+  return { isAvailable: false, getStatus: rejectCall, purchase: rejectCall, restore: rejectCall };
 }

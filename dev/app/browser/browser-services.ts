@@ -41,6 +41,7 @@ export const BROWSER_SERVICES = {
   },
   dialer: {
     startCall: ({ number }) => downloadFile("call.txt", number).then(() => true),
+    composeEmail: (email) => downloadFile("email.json", JSON.stringify(email)).then(() => true),
     composeText: ({ number }, body) => downloadFile(`text-${number}.txt`, body).then(() => true),
   },
   addCalendarEvent: (event) => downloadFile("calendar-event.json", JSON.stringify(event)),

@@ -38,6 +38,7 @@ export function createFakeBilling(profileId: string): Billing {
   }
 
   return {
+    isAvailable: devStore.getState().billingOutcome !== "unavailable",
     getStatus,
     purchase: completeTransaction,
     restore: completeTransaction,

@@ -20,6 +20,7 @@ const BILLING_OPTIONS: { value: BillingOutcome; label: string }[] = [
   { value: "expired", label: "Expired" },
   { value: "cancelled", label: "Cancelled" },
   { value: "failed", label: "Failed" },
+  { value: "unavailable", label: "Off" },
 ];
 
 /** A handle on the screen's right edge that opens the test logins and the fakes' switches. */

@@ -7,9 +7,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tackboard.barns.schemas import MAX_CATEGORY_COUNT
-from tackboard.core.errors import InvalidFieldError, NotFoundError
+from tackboard.core.errors import InvalidFieldError, LimitReachedError, NotFoundError
 from tackboard.models import Category
 from tackboard.transactions.writes import BarnWrite
+
+# Those that a listing no longer names stay, because bookings may refer to them.
+MAX_AVAILABLE_CATEGORY_COUNT = 200
 
 
 def list_built_in_categories(session: Session) -> Sequence[Category]:
@@ -38,6 +41,8 @@ def resolve_categories(
         new_category = Category(barn_id=write.barn.id, name=name)
         categories.add(categories_by_name.setdefault(name.casefold(), new_category))
 
+    if len(categories_by_name) > max(MAX_AVAILABLE_CATEGORY_COUNT, len(available_categories)):
+        raise LimitReachedError(Category, MAX_AVAILABLE_CATEGORY_COUNT, None)
     if not 1 <= len(categories) <= MAX_CATEGORY_COUNT:
         raise InvalidFieldError(
             "categoryIds",

@@ -53,7 +53,7 @@ def search_barns(session: Session, search: BarnSearch) -> BarnPage:
 
 def build_listed_condition(now: datetime) -> ColumnElement[bool]:
     """Express `Barn.listed` in SQL."""
-    return and_(Barn.trial_ends_at <= now, Barn.select_subscription_end() > now)
+    return and_(~Barn.is_unlisted, Barn.trial_ends_at <= now, Barn.select_subscription_end() > now)
 
 
 def build_search_text(barn: Barn) -> str:

@@ -1,6 +1,9 @@
 """Creating a barn and editing its listing."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from tackboard.availability.defaults import create_default_availability
 from tackboard.barns.categories import resolve_categories
@@ -14,11 +17,13 @@ from tackboard.models import Account, Barn, Booking, Profile
 from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.permissions import can_manage_barn, require_permission
 from tackboard.transactions.edits import edit_row, merge_values
+from tackboard.transactions.record_limits import check_row_limit
 from tackboard.transactions.rows import resync_rows
 from tackboard.transactions.transaction import Transaction
 from tackboard.transactions.writes import ProfileWrite, lock_barn
 
 CATEGORY_FIELDS = {"category_ids", "new_category_names"}
+MAX_OWNED_BARN_COUNT = 20
 
 
 def create_barn(
@@ -34,6 +39,7 @@ def create_barn(
 
 def insert_barn(transaction: Transaction, account: Account, request: CreateBarnRequest) -> Barn:
     require_email(account)
+    check_owned_barn_count(transaction.session, account.id)
     now = get_current_instant()
     barn = Barn(
         id=request.id,
@@ -64,6 +70,13 @@ def insert_barn(transaction: Transaction, account: Account, request: CreateBarnR
     barn.search_text = build_search_text(barn)
     create_default_availability(write)
     return barn
+
+
+def check_owned_barn_count(session: Session, account_id: UUID) -> None:
+    is_owned = Barn.id.in_(select(Profile.barn_id).filter_by(account_id=account_id, role="barn"))
+    check_row_limit(
+        session, Barn, is_owned, max_count=MAX_OWNED_BARN_COUNT, reason="too_many_barns"
+    )
 
 
 def save_barn(write: ProfileWrite, payload: SaveBarnPayload) -> None:

@@ -8,9 +8,19 @@ from itertools import chain
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, literal, null, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    func,
+    literal,
+    null,
+    select,
+    union_all,
+)
 
-from tackboard.booking_rules.client_limits import resolve_policy_limits
+from tackboard.booking_rules.client_limits import PolicyLimits, resolve_policy_limits
 from tackboard.booking_rules.entries import (
     BOOKING_ENTRY_COLUMNS,
     CLASS_ENTRY_COLUMNS,
@@ -43,6 +53,9 @@ from tackboard.transactions.rows import RowT
 from tackboard.transactions.writes import BarnWrite
 
 ChildT = TypeVar("ChildT", bound=BarnRow)
+
+# Binds the clients of a barn whose policy sets no limit. Phones do not check it.
+DEFAULT_MAX_UPCOMING_LESSONS = 200
 
 
 def build_undeleted_filter(model: type[DeletableBarnRow]) -> ColumnElement[bool]:
@@ -127,6 +140,9 @@ LEVELS_QUERY = (
     .where(build_undeleted_filter(Level))
 )
 POLICY_QUERY = select(BookingPolicy).where(BookingPolicy.barn_id == bindparam("barn_id"))
+UPCOMING_COUNT_QUERY = select(func.count()).where(
+    Booking.client_profile_id.in_(bindparam("client_ids")), Booking.date >= bindparam("first_date")
+)
 
 
 def load_rule_context(
@@ -134,14 +150,30 @@ def load_rule_context(
 ) -> RuleContext:
     schedule = load_schedule(write, entries)
     context = RuleContext(schedule=schedule, now=write.barn_time, is_staff=is_staff)
-    policy = None if is_staff else write.session.scalar(POLICY_QUERY, {"barn_id": write.barn.id})
-    if policy is None:
+    if is_staff:
         return context
-    if policy.max_upcoming_lessons:
+    limits = load_policy_limits(write, entries)
+    if limits.max_upcoming_lessons:
         for entry in load_other_client_entries(write, entries):
             schedule.entries_by_date[entry.date].append(entry)
-    limits = resolve_policy_limits(policy, context.now, write.barn.time_zone)
     return replace(context, policy_limits=limits)
+
+
+def load_policy_limits(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> PolicyLimits:
+    limits = PolicyLimits()
+    if policy := write.session.scalar(POLICY_QUERY, {"barn_id": write.barn.id}):
+        limits = resolve_policy_limits(policy, write.barn_time, write.barn.time_zone)
+    if limits.max_upcoming_lessons is None and can_reach_default_limit(write, entries):
+        return replace(limits, max_upcoming_lessons=DEFAULT_MAX_UPCOMING_LESSONS)
+    return limits
+
+
+def can_reach_default_limit(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> bool:
+    """An upper bound, which saves most bookings from loading their client's other lessons."""
+    client_ids = list({entry.client_profile_id for entry in entries})
+    parameters = {"client_ids": client_ids, "first_date": write.barn_time.date}
+    upcoming_count = write.session.scalars(UPCOMING_COUNT_QUERY, parameters).one()
+    return upcoming_count + len(entries) > DEFAULT_MAX_UPCOMING_LESSONS
 
 
 def load_other_client_entries(

@@ -7,6 +7,7 @@ from tackboard.booking_rules.entries import ScheduledRow, build_entry
 from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.booking_horses import check_with_optional_horses
 from tackboard.bookings.insertion import build_booking, insert_bookings
+from tackboard.bookings.limits import check_booking_count, is_storable
 from tackboard.bookings.lookups import (
     check_category_ids,
     check_client_ids,
@@ -52,7 +53,7 @@ def create_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> Crea
 def create_queued_bookings(
     write: ProfileWrite, requests: Sequence[NewBooking]
 ) -> list[BookingConflict]:
-    """Store every booking, as cancelled if it breaks a rule, and return the conflicts."""
+    """Store each storable booking, as cancelled if it breaks a rule, and return the conflicts."""
     bookings = add_bookings(write, requests)
     send_creation_messages(write, bookings)
     return list_stored_conflicts(bookings)
@@ -73,6 +74,8 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
     context = load_rule_context(write, entries, is_staff=is_staff(write.actor))
 
     require_booking_permission(write, bookings)
+    storable_bookings = [booking for booking in bookings if is_storable(write, booking)]
+    check_booking_count(write, storable_bookings)
     if not context.is_staff:
         for entry in entries:
             require_slot_length(entry, context.schedule)
@@ -83,8 +86,8 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
 
     result = check_with_optional_horses(write, bookings, context, optional_for=inheriting_bookings)
     cancel_conflicting_rows(write, bookings, result.conflicts)
-    insert_bookings(write, bookings)
-    store_series(write, bookings, requests)
+    insert_bookings(write, storable_bookings)
+    store_series(write, storable_bookings, requests)
     return bookings
 
 
@@ -102,7 +105,7 @@ def cancel_conflicting_rows(
 
 def send_creation_messages(write: ProfileWrite, rows: Sequence[ScheduledRow]) -> None:
     booked_rows = [row for row in rows if row.state == "booked"]
-    refused_rows = [row for row in rows if row.state == "cancelled"]
+    refused_rows = [row for row in rows if row.state == "cancelled" and is_storable(write, row)]
     send_messages(write, build_creation_messages(write, write.actor, booked_rows))
     send_messages(write, build_conflict_messages(write, write.actor, refused_rows))
 

@@ -24,6 +24,7 @@ ErrorCode = Literal[
     "invalid_sign_in_code",
     "invalid_state",
     "invalid_token",
+    "limit_reached",
     "member_expired",
     "method_not_allowed",
     "not_found",
@@ -42,7 +43,12 @@ RefusalReason = Literal[
     "member_left",
     "not_own_booking",
     "not_own_horse",
+    "too_many_applicants",
+    "too_many_barns",
+    "too_many_bookings",
+    "too_many_horses",
     "trainer_not_assigned",
+    "unusable_photo",
     "wrong_lesson_length",
 ]
 OptionalRefusalReason = Annotated[
@@ -66,6 +72,7 @@ STATUS_CODES: dict[ErrorCode, int] = {
     "id_in_use": 409,
     "inside_notice_period": 409,
     "invalid_state": 409,
+    "limit_reached": 409,
     "account_deleted": 410,
     "profile_deleted": 410,
     "body_too_large": 413,
@@ -106,8 +113,8 @@ class NotFoundError(ApiError):
 
 
 class InvalidFieldError(ApiError):
-    def __init__(self, field: str, message: str) -> None:
-        super().__init__("validation_failed", message)
+    def __init__(self, field: str, message: str, reason: RefusalReason | None = None) -> None:
+        super().__init__("validation_failed", message, reason)
         self.body.field_errors = [FieldError(field=field, message=message)]
 
 
@@ -115,6 +122,12 @@ class BookingConflictError(ApiError):
     def __init__(self, conflicts: list[BookingConflict]) -> None:
         super().__init__("booking_conflict", f"the rule check found {len(conflicts)} conflict(s)")
         self.body.conflicts = conflicts
+
+
+class LimitReachedError(ApiError):
+    def __init__(self, model: type[object], max_count: int, reason: RefusalReason | None) -> None:
+        message = f"the limit of {max_count} {model.__name__} records would be exceeded"
+        super().__init__("limit_reached", message, reason)
 
 
 class RateLimitedError(ApiError):

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from tackboard.barns.service import check_owned_barn_count
 from tackboard.core.errors import NotFoundError
 from tackboard.delegates.invitations import delete_invitations
 from tackboard.delegates.service import find_delegate, grant_access, revoke_access
@@ -9,7 +10,7 @@ from tackboard.models import Account, Delegate, Profile
 from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.notifications.markup import mention_profile
 from tackboard.notifications.service import Message, send_messages
-from tackboard.permissions import require_holder, require_membership
+from tackboard.permissions import can_manage_barn, require_holder, require_membership
 from tackboard.subscriptions.states import store_derived_state
 from tackboard.transactions.rows import get_row, list_rows
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
@@ -23,6 +24,8 @@ def transfer_profile(write: ProfileWrite, account_id: UUID) -> None:
     delegate = find_delegate(write.session, profile, account_id)
     if delegate is None or delegate.is_revoked:
         raise NotFoundError(Delegate, account_id)
+    if can_manage_barn(profile):
+        check_owned_barn_count(write.session, account_id)
     previous_holder = write.session.get_one(Account, profile.account_id)
 
     # Otherwise the previous holder could return with a saved code after a revocation.

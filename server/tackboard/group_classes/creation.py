@@ -10,6 +10,7 @@ from tackboard.bookings.creation import (
     list_stored_conflicts,
     send_creation_messages,
 )
+from tackboard.bookings.limits import check_class_count, is_storable
 from tackboard.bookings.lookups import check_category_ids, check_placement_ids, find_replayed_ids
 from tackboard.bookings.series_ids import separate_shared_series_ids
 from tackboard.bookings.series_records import set_original_date, store_series
@@ -24,10 +25,13 @@ from tackboard.transactions.writes import ProfileWrite
 def create_group_classes(
     write: ProfileWrite, payload: CreateGroupClassesPayload
 ) -> list[BookingConflict]:
-    """Store every class and seat, as cancelled if it breaks a rule, and return the conflicts."""
+    """Store each storable row, as cancelled if it breaks a rule, and return the conflicts."""
     require_permission(is_staff, write.actor)
     group_classes = add_group_classes(write, payload.group_classes)
-    seats = add_bookings(write, payload.seats)
+    unstored_ids = {row.id for row in group_classes if not is_storable(write, row)}
+    seats = add_bookings(
+        write, [seat for seat in payload.seats if seat.group_class_id not in unstored_ids]
+    )
     # The rules give `class_full` for a seat in a cancelled class; the class's code is the cause.
     codes_by_class_id = {row.id: row.conflict_code for row in group_classes if row.conflict_code}
     for seat in seats:
@@ -35,7 +39,11 @@ def create_group_classes(
             seat.conflict_code = codes_by_class_id[seat.group_class_id]
     rows: list[ScheduledRow] = [*group_classes, *seats]
     send_creation_messages(write, rows)
-    return list_stored_conflicts(rows)
+    return list_stored_conflicts(rows) + [
+        BookingConflict(booking_id=seat.id, code="outside_booking_window")
+        for seat in payload.seats
+        if seat.group_class_id in unstored_ids
+    ]
 
 
 def add_group_classes(write: ProfileWrite, requests: Sequence[NewGroupClass]) -> list[GroupClass]:
@@ -56,8 +64,10 @@ def add_group_classes(write: ProfileWrite, requests: Sequence[NewGroupClass]) ->
     separate_shared_series_ids(write, group_classes)
     check_placement_ids(write, group_classes)
     check_category_ids(write, {group_class.category_id for group_class in group_classes})
+    storable_classes = [row for row in group_classes if is_storable(write, row)]
+    check_class_count(write, storable_classes)
     conflicts = list_row_conflicts(write, group_classes, is_staff=True)
     cancel_conflicting_rows(write, group_classes, conflicts)
-    write.add_rows(*group_classes)
-    store_series(write, group_classes, requests)
+    write.add_rows(*storable_classes)
+    store_series(write, storable_classes, requests)
     return group_classes

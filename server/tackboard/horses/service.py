@@ -7,6 +7,7 @@ from sqlalchemy import Text
 
 from tackboard.bookings.series_records import build_current_series_condition, remove_template_horses
 from tackboard.bookings.upcoming import list_upcoming_rows
+from tackboard.horses.limits import check_horse_count, check_rest_period_count
 from tackboard.horses.problem_codes import update_horse_problem_codes
 from tackboard.horses.schemas import (
     AssignHorseTrainerPayload,
@@ -46,6 +47,7 @@ def save_horse(write: ProfileWrite, payload: SaveHorsePayload) -> None:
         require_permission(can_edit_horse, write.actor, write.barn, payload.owner_profile_id)
         if horse is None:
             get_member(write, payload.owner_profile_id)
+            check_horse_count(write, payload.owner_profile_id)
     if horse is None:
         create_row(write, Horse, payload)
     else:
@@ -59,6 +61,7 @@ def edit_horse(write: ProfileWrite, horse: Horse, payload: SaveHorsePayload) -> 
         require_permission(can_manage_barn, write.actor)
         # Only a new owner must be a member, so that a former member's horse stays editable.
         get_member(write, new_owner_id)
+        check_horse_count(write, new_owner_id)
         transfer_training_days(write, horse, new_owner_id)
         transfer_series(write, horse, new_owner_id)
         resync_owner_dependent_rows(write, horse.id)
@@ -96,7 +99,10 @@ def save_horse_rest_period(write: ProfileWrite, payload: SaveHorseRestPeriodPayl
         get_undeleted_row(write, Horse, payload.horse_id)
         changed_horses.add(get_editable_horse(write, payload.horse_id))
     stored_period = find_row(write, HorseRestPeriod, payload.id)
-    if stored_period is not None:
+    if stored_period is None:
+        for horse in changed_horses:
+            check_rest_period_count(write, horse.owner_profile_id)
+    else:
         changed_horses.add(get_editable_horse(write, stored_period.horse_id))
     save_row(write, HorseRestPeriod, stored_period, payload)
     for horse in changed_horses:

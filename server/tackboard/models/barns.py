@@ -52,6 +52,8 @@ class Barn(Editable, Subscriber, Base):
     join_code: Mapped[str] = mapped_column(unique=True)
     # Whether a package or a tuition exists, for the phones that receive neither.
     uses_packages: Mapped[bool] = mapped_column(default=False)
+    # Set by the operator.
+    is_unlisted: Mapped[bool] = mapped_column(default=False)
 
     categories: Mapped[list[Category]] = relationship(
         secondary=barn_categories, order_by=Category.name, passive_deletes=True
@@ -61,7 +63,7 @@ class Barn(Editable, Subscriber, Base):
     def listed(self) -> bool:
         """Use the current time, because `state` lags behind it until the scheduled job runs."""
         now = get_current_instant()
-        return not self.is_in_trial(now) and self.is_subscribed(now)
+        return not self.is_unlisted and not self.is_in_trial(now) and self.is_subscribed(now)
 
     @property
     def category_ids(self) -> list[UUID]:

@@ -33,6 +33,7 @@ def convert_to_jpeg(upload: BinaryIO) -> bytes:
             "file",
             f"file must be a JPEG, PNG or WebP image of at most {conversion.MAX_PIXEL_COUNT} "
             f"pixels that decodes within {conversion.MAX_MEMORY_BYTES} bytes of memory",
+            "unusable_photo",
         )
     process.check_returncode()
     return process.stdout

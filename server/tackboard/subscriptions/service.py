@@ -11,6 +11,7 @@ from tackboard.notifications.service import send_messages
 from tackboard.subscriptions.messages import announce_pause, announce_renewal
 from tackboard.subscriptions.purchases import record_purchase
 from tackboard.subscriptions.states import get_subscriber, store_derived_state
+from tackboard.transactions.rows import list_rows
 from tackboard.transactions.transaction import Transaction
 from tackboard.transactions.writes import BarnWrite, ProfileWrite, lock_barn
 
@@ -38,6 +39,18 @@ def set_subscription_end(
     subscriber.subscription_expires_at = expires_at
     subscriber.credited_until = None
     update_state(write, subscriber)
+
+
+def extend_member_subscriptions(write: BarnWrite, expires_at: datetime) -> list[Profile]:
+    """Extend, and return, the members who need a subscription and have none that lasts as long."""
+    members = [
+        profile
+        for profile in list_rows(write, Profile, Profile.trial_ends_at.is_not(None))
+        if profile.is_member and not profile.is_subscribed(expires_at)
+    ]
+    for member in members:
+        set_subscription_end(write, member, expires_at)
+    return members
 
 
 def set_trial_end(write: BarnWrite, subscriber: Barn | Profile, ends_at: datetime) -> None:

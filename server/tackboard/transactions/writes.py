@@ -18,6 +18,7 @@ from tackboard.models.base import BarnRow
 from tackboard.permissions import check_write_access
 from tackboard.transactions.edit_log import EditLog
 from tackboard.transactions.record_ids import check_ids_unused
+from tackboard.transactions.record_limits import check_barn_limits
 from tackboard.transactions.transaction import Transaction, open_transaction
 
 MIN_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
@@ -52,6 +53,7 @@ class BarnWrite:
         """Raise `id_in_use` if an id that is already set, which a phone chose, is not unique."""
         if row_ids := [row.id for row in rows if row.id]:
             check_ids_unused(self.session, row_ids)
+        check_barn_limits(self.session, self.barn.id, rows)
         for row in rows:
             row.barn_id = self.barn.id
             row.updated_at = row.initial_updated_at = self.updated_at

@@ -7,7 +7,7 @@ import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useNowMs } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { useDeviceState } from "@/hooks/useRuntime";
+import { useDeviceState, useServices } from "@/hooks/useRuntime";
 import { isMember } from "@/lib/core/selectors";
 import { getSubscriber, isBarnProfile } from "@/lib/permissions";
 import { BenefitList } from "@/screens/settings/subscription/BenefitList";
@@ -18,12 +18,14 @@ import {
   describeSubscription,
   findBillingPeriod,
 } from "@/screens/settings/subscription/summary";
+import { SupportRequest } from "@/screens/settings/subscription/SupportRequest";
 import { useStoreTransaction } from "@/screens/settings/subscription/useStoreTransaction";
 import type { ScreenProps } from "@/types/routes";
 
 export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">): ReactNode {
   const profile = useProfile();
   const { barn } = useRecords();
+  const { createBilling } = useServices();
   const nowMs = useNowMs();
   const isOnline = useDeviceState((state) => state.isOnline);
   const [period, setPeriod] = useState<BillingPeriod>("Monthly");
@@ -31,20 +33,21 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
   const transaction = useStoreTransaction(() => setIsChangingPlan(false));
   const plan = `${isBarnProfile(profile) ? "barn" : "member"}${period}` as const;
   const canSubscribe = isMember(profile) && !profile.coveredByBarn;
+  const canPurchase = canSubscribe && createBilling(profile.id).isAvailable;
   const subscriber = getSubscriber(barn, profile);
   const { subscriptionExpiresAt } = subscriber;
   const isSubscribed = subscriptionExpiresAt ? Date.parse(subscriptionExpiresAt) > nowMs : false;
   const currentPeriod = isSubscribed ? findBillingPeriod(subscriber) : undefined;
-  const arePlansShown = canSubscribe && (!isSubscribed || isChangingPlan);
+  const arePlansShown = canPurchase && (!isSubscribed || isChangingPlan);
   const hasStatus = !isOnline || Boolean(transaction.notice ?? transaction.errorMessage);
-  const hasFooter = arePlansShown || (canSubscribe && hasStatus);
+  const hasStoreFooter = arePlansShown || (canPurchase && hasStatus);
 
   function startPlanChange(): void {
     setPeriod(currentPeriod === "Monthly" ? "Yearly" : "Monthly");
     setIsChangingPlan(true);
   }
 
-  const footer = (
+  const storeFooter = hasStoreFooter && (
     <>
       {transaction.notice && <Banner {...transaction.notice} />}
       <ErrorBanner message={transaction.errorMessage} onRetry={transaction.retryRequest} />
@@ -65,17 +68,19 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
       )}
     </>
   );
+  const footer =
+    canSubscribe && !canPurchase ? <SupportRequest isSubscribed={isSubscribed} /> : storeFooter;
   return (
-    <Screen title="Subscription" subtitle={profile.displayName} footer={hasFooter && footer}>
+    <Screen title="Subscription" subtitle={profile.displayName} footer={footer}>
       <SubscriptionCard {...describeSubscription(barn, profile, nowMs)} barnName={barn.name} />
       {arePlansShown && (
         <PlanChoice period={period} currentPeriod={currentPeriod} onChange={setPeriod} />
       )}
       <BenefitList role={profile.role} />
-      {canSubscribe && !arePlansShown && (
+      {canPurchase && !arePlansShown && (
         <Button label="Change plan" variant="tinted" onPress={startPlanChange} />
       )}
-      {canSubscribe && (
+      {canPurchase && (
         <Button
           label="Restore a purchase"
           variant="plain"
