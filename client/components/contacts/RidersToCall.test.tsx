@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { createRuntime } from "@/services/runtime";
-import { buildBooking, buildGroupClass, buildProfile, buildRecords } from "@/testing/builders";
+import { buildBooking, buildGroupClass, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { buildContactDetails, buildReachability } from "@/testing/contact-builders";
 import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
@@ -120,4 +120,14 @@ test("keeps the list across a restart", async () => {
 
   const state = store.getState().activation?.session.store.getState();
   expect(state?.deviceProfile.trackedBookings).toMatchObject([{ id: "lesson" }]);
+});
+
+test("a removed trainer's phone keeps no changed booking's time or address", async () => {
+  const { session } = await renderBarn();
+  await act(() => session.enqueueMutations(CANCELLATION));
+
+  const profiles = [buildProfile({ id: "sarah", role: "trainer", state: "removed" })];
+  await act(() => session.replica.applyPull(buildPullResponse({ revision: 0, isSnapshot: true, profiles })));
+
+  expect(session.store.getState().deviceProfile.trackedBookings).toEqual([]);
 });

@@ -120,6 +120,7 @@ export class Replica {
             requestedAtMs,
           ),
           backfill: revision === 0 ? null : backfill,
+          trackedBookings: revision === 0 ? [] : deviceProfile.trackedBookings,
         },
         confirmedRecords: records,
         queue: pruneQueue(resolvedQueue, revision),
