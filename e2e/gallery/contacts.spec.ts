@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { captureScreenAt } from "./capture";
+import { openSampleClass } from "../support/classes";
 import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
 
@@ -36,6 +37,20 @@ test("contact details", async ({ server, openPhone }) => {
   await phone.getField("Phone number").fill("0142");
   await phone.getButton("Save details").click();
   await captureScreenAt(phone, "Only you", "contacts/form-client-invalid");
+});
+
+test("calling from a class", async ({ server, openPhone }) => {
+  const owner = (await server.createSampleBarns())("Maple Stables");
+  const phone = await openPhone(owner);
+  await openSampleClass(phone, server, owner, "Pony club", 0);
+  await phone.getText("Henry Kim").click();
+  await captureScreenAt(phone, "Open the booking", "contacts/seat-barn-filled");
+  await phone.getButton("Close").click();
+
+  await openSampleClass(phone, server, owner, "Gridwork class", 4);
+  await captureScreenAt(phone, "1st in line", "contacts/waitlist-barn-filled");
+  await phone.getButton(/^Call or text/).click();
+  await captureScreenAt(phone, "1st in line", "contacts/waitlist-barn-sheet");
 });
 
 test("riders to call", async ({ server, openPhone }) => {

@@ -1,7 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { createRuntime } from "@/services/runtime";
-import { buildBooking, buildGroupClass, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
+import {
+  buildBooking,
+  buildGroupClass,
+  buildProfile,
+  buildPullResponse,
+  buildRecords,
+} from "@/testing/builders";
 import { buildContactDetails, buildReachability } from "@/testing/contact-builders";
 import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
@@ -127,7 +133,9 @@ test("a removed trainer's phone keeps no changed booking's time or address", asy
   await act(() => session.enqueueMutations(CANCELLATION));
 
   const profiles = [buildProfile({ id: "sarah", role: "trainer", state: "removed" })];
-  await act(() => session.replica.applyPull(buildPullResponse({ revision: 0, isSnapshot: true, profiles })));
+  await act(() =>
+    session.replica.applyPull(buildPullResponse({ revision: 0, isSnapshot: true, profiles })),
+  );
 
   expect(session.store.getState().deviceProfile.trackedBookings).toEqual([]);
 });
