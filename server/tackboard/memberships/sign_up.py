@@ -31,6 +31,7 @@ from tackboard.permissions import (
 from tackboard.profiles.schemas import NewProfile
 from tackboard.profiles.service import set_name_and_offers
 from tackboard.subscriptions.purchases import transfer_purchase
+from tackboard.transactions.record_limits import check_row_limit
 from tackboard.transactions.rows import find_row, list_rows
 from tackboard.transactions.transaction import Transaction
 from tackboard.transactions.writes import BarnWrite, ProfileWrite, lock_barn
@@ -39,6 +40,8 @@ WRONG_CODES_PER_ACCOUNT = RateLimitItemPerHour(10, namespace="wrong-join-codes-p
 WRONG_CODES_PER_ADDRESS = RateLimitItemPerHour(100, namespace="wrong-join-codes-per-address")
 # Each application emails a barn's owner. A whole barn may sign up on one shared account.
 APPLICATIONS_PER_ACCOUNT = RateLimitItemPerDay(100, namespace="applications-per-account")
+# Not checked for a join code, so that strangers cannot keep a barn from adding members.
+MAX_APPLICANT_COUNT = 500
 
 
 def join_barn(
@@ -81,7 +84,17 @@ def request_membership(
     write = lock_barn(transaction, request.barn_id)
     if not write.barn.listed:
         raise NotFoundError(Barn, request.barn_id)
-    return find_existing_profile(write, request, account) or add_applicant(write, request, account)
+    if profile := find_existing_profile(write, request, account):
+        return profile
+    check_row_limit(
+        write.session,
+        Profile,
+        Profile.barn_id == write.barn.id,
+        Profile.state == "pending",
+        max_count=MAX_APPLICANT_COUNT,
+        reason="too_many_applicants",
+    )
+    return add_applicant(write, request, account)
 
 
 def find_existing_profile(

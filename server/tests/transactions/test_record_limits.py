@@ -4,13 +4,14 @@ from tackboard import models
 from tackboard.barns import categories
 from tackboard.barns import service as barn_service
 from tackboard.horses import limits as horse_limits
+from tackboard.memberships import sign_up
 from tackboard.transactions.record_limits import MAX_COUNTS_PER_BARN
 from tests.support import payloads
 from tests.support.accounts import build_auth_headers, sign_in
 from tests.support.delegates import add_delegate, transfer_profile
 from tests.support.factories import create_barn
 from tests.support.listings import build_listing, save_listing
-from tests.support.memberships import post_decision
+from tests.support.memberships import add_applicant, create_listed_barn, post_decision
 from tests.support.profile_client import build_mutation, generate_id
 from tests.support.records import apply_mutation, create_horse, get_outcome
 from tests.support.responses import get_error
@@ -138,3 +139,16 @@ def test_category_past_the_limit_is_refused(barn, monkeypatch):
     results = [save_listing(barn, newCategoryNames=[name]) for name in ("Dressage", "Jousting")]
 
     assert list(map(get_outcome, results)) == ["applied", "limit_reached"]
+
+
+@pytest.mark.parametrize(("path", "expected_status_code"), [("/memberships", 409), ("/join", 201)])
+def test_applicant_limit_does_not_bind_a_join_code(api, monkeypatch, path, expected_status_code):
+    monkeypatch.setattr(sign_up, "MAX_APPLICANT_COUNT", 1)
+    barn = create_listed_barn(api)
+    add_applicant(barn)
+    target = {"joinCode": barn.join_code} if path == "/join" else {"barnId": barn.id}
+    body = {"id": generate_id(), "role": "client", "displayName": "Ava Hill"} | target
+
+    response = api.post(path, json=body, headers=build_auth_headers(sign_in(api)["token"]))
+
+    assert response.status_code == expected_status_code
