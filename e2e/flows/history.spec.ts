@@ -119,8 +119,8 @@ test("the barn's CSV has what an invoice needs, and keeps names as text", async 
   ]);
 
   expect((await readFile(await download.path(), "utf8")).split("\r\n")).toEqual([
-    "\uFEFFDate,Start,End,Minutes,Type,Status,Client,Trainer,Horse,Category,Class,Venue,Cancelled at,Cancelled by,Reason,Note",
-    `${date},10:00,11:00,60,Lesson,Completed,Emma Ward,Sarah Cole,,,,,,,,`,
-    `${date},14:00,14:45,45,Lesson,No-show,"'=Zoë Hart",Sarah Cole,,,,,,,,`,
+    "\uFEFFDate,Start,End,Minutes,Type,Status,Client,Trainer,Horse,Category,Class,Venue,Cancelled at,Cancelled by,Reason,Note,Trainer’s note",
+    `${date},10:00,11:00,60,Lesson,Completed,Emma Ward,Sarah Cole,,,,,,,,,`,
+    `${date},14:00,14:45,45,Lesson,No-show,"'=Zoë Hart",Sarah Cole,,,,,,,,,`,
   ]);
 });

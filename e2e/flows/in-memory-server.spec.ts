@@ -15,7 +15,7 @@ test("the in-memory server delivers a booking to the trainer's phone", async ({
 
   await server.createBookings(client, buildLesson({ trainer, client }));
 
-  await expect(phone.getButton(/Emma Ward/)).toBeVisible();
+  await expect(phone.getButton(/^Next.*Emma Ward/)).toBeVisible();
 });
 
 test("the in-memory server fills History with past bookings", async ({ server, openPhone }) => {

@@ -39,12 +39,12 @@ async function assignTrainer(ownerPhone: Phone, clientName: string, trainerName:
   await ownerPhone.page.getByRole("radio", { name: trainerName }).click();
 }
 
-async function bookMondayLesson(phone: Phone, time: RegExp) {
+async function bookMondayLesson(phone: Phone, time: RegExp, expectedStatus = /^Booked$/) {
   await phone.openTab("Lesson");
   await pickLessonDate(phone, getNextWeekday(MONDAY));
   await getFreeTimes(phone).filter({ hasText: time }).click();
   await getBookButton(phone).click();
-  await expect(phone.getText(/^Booked$/)).toBeVisible();
+  await expect(phone.getText(expectedStatus).first()).toBeVisible();
   await phone.getButton("Done").click();
 }
 
@@ -90,19 +90,26 @@ test("a trainer at two barns sees the lessons of both, and their overlap", async
 }) => {
   const trainerPhone = await openPhone();
 
-  async function joinAndBookRider(barnName: string, riderName: string) {
+  async function joinBarnWithRider(barnName: string, riderName: string) {
     const ownerPhone = await openPhone();
     await joinAsTrainer(trainerPhone, await createBarn(ownerPhone, server, barnName));
     await ownerPhone.getButton("Approve").click();
     await ownerPhone.getButton(/^Add a client/).click();
     await ownerPhone.getField("Rider’s name").fill(riderName);
     await ownerPhone.getButton("Add rider").click();
-    await bookMondayLesson(trainerPhone, /^10:00/);
+    await trainerPhone.openTab("Lesson");
+    await expect(trainerPhone.getText(riderName)).toBeVisible();
   }
 
-  await joinAndBookRider("Maple Stables", "Emma Ward");
+  await joinBarnWithRider("Maple Stables", "Emma Ward");
   await startNewProfile(trainerPhone);
-  await joinAndBookRider("Cedar Ridge", "Leo Grant");
+  await joinBarnWithRider("Cedar Ridge", "Leo Grant");
+  // Offline, so that the worker cannot mirror the first lesson before the second is booked.
+  await trainerPhone.setAirplaneMode(true);
+  await bookMondayLesson(trainerPhone, /^10:00/, /^Not sent yet$/);
+  await trainerPhone.getButton("Switch profile").click();
+  await trainerPhone.page.getByRole("radio", { name: "Sarah Cole", checked: false }).click();
+  await bookMondayLesson(trainerPhone, /^10:00/, /^Not sent yet$/);
   await openCombinedSchedule(trainerPhone);
 
   await expect(trainerPhone.getText("Overlaps a lesson at Maple Stables")).toBeVisible();
