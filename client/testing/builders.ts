@@ -127,6 +127,7 @@ export function buildBooking(overrides: Partial<BookingRecord> = {}): BookingRec
     trainerNote: "",
     trainerNoteAuthorId: null,
     attendance: null,
+    trainingOutcome: null,
     horseId: null,
     horseName: null,
     groupClassId: null,

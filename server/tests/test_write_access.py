@@ -66,6 +66,7 @@ BARN_WRITES_BY_ALLOWED_ACTORS = {
         "keepScheduleProblems",
         "reassignBookings",
         "setAttendance",
+        "setTrainingOutcome",
         "updateGroupClasses",
         "waiveBooking",
     ],

@@ -7,12 +7,14 @@ import { SIZES } from "@/constants/theme";
 
 interface SectionProps {
   title: string;
+  /** Follows the title, at the end of its line. */
+  detail?: string;
   action?: LabelledAction;
   /** Omitted when the section heads rows of a virtualized list. */
   children?: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps): ReactNode {
+export function Section({ title, detail, action, children }: SectionProps): ReactNode {
   return (
     <Box>
       <Box
@@ -26,6 +28,11 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
         <Text role="heading" variant="section" flexGrow={1} flexShrink={1}>
           {title}
         </Text>
+        {detail !== undefined && (
+          <Text variant="label" color="primary">
+            {detail}
+          </Text>
+        )}
         {action && <TextButton {...action} />}
       </Box>
       <Box gap="m">{children}</Box>

@@ -30,6 +30,7 @@ export function BookingCard({ booking, lead, ...options }: BookingCardProps): Re
     isTrainer(viewer) && booking.kind === "lesson" && getActivityName(records, booking),
     booking.trainerProfileId !== viewer.id && getProfileName(records, booking.trainerProfileId),
     (lead === "time" || isTrainer(viewer)) && findLocationName(records, booking),
+    booking.trainingOutcome && booking.trainerNote,
   );
   return (
     <ScheduleCard

@@ -1,6 +1,6 @@
 import { unparse } from "papaparse";
 
-import { getBookingTypeName } from "@/lib/bookings/descriptions";
+import { getBookingTypeName, findOutcomeStatus } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
 import { convertToBarnTime } from "@/lib/core/barn-time";
 import { findById, sortChronologically } from "@/lib/core/collections";
@@ -62,5 +62,5 @@ function buildRow(records: BarnRecords, booking: BookingRecord): Record<string, 
 function getOutcomeName(booking: BookingRecord): string {
   if (booking.isLateCancellation) return "Cancelled late";
   if (booking.state === "cancelled") return "Cancelled";
-  return booking.attendance === "noShow" ? "No-show" : "Completed";
+  return findOutcomeStatus(booking)?.label ?? "Completed";
 }

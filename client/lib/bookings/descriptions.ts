@@ -16,6 +16,15 @@ export const UNSENT_STATUS: StatusLabel = { label: "Not sent yet", tone: "neutra
 export const REFUSED_STATUS: StatusLabel = { label: "Not booked", tone: "danger" };
 export const CANCELLED_STATUS: StatusLabel = { label: "Cancelled", tone: "danger" };
 
+type TrainingOutcome = NonNullable<BookingRecord["trainingOutcome"]>;
+
+export const TRAINING_OUTCOME_STATUSES: Record<TrainingOutcome, StatusLabel> = {
+  ridden: { label: "Ridden", tone: "primary" },
+  lunged: { label: "Lunged", tone: "primary" },
+  groundwork: { label: "Groundwork", tone: "primary" },
+  skipped: { label: "Skipped", tone: "neutral" },
+};
+
 export function getBookingTone(records: BarnRecords, booking: BookingRecord): Tone {
   if (booking.state === "cancelled") return "neutral";
   if (booking.kind === "training") return "training";
@@ -42,6 +51,17 @@ export function getBookingTitle(
   return booking.horseName ? `${riderName} on ${booking.horseName}` : riderName;
 }
 
+/** Returns what staff marked on a booking that was not cancelled, if anything. */
+export function findOutcomeStatus({
+  trainingOutcome,
+  attendance,
+}: Pick<BookingRecord, "trainingOutcome" | "attendance">): StatusLabel | undefined {
+  // As in the credits and totals, a skipped day is never a no-show.
+  if (attendance === "noShow" && trainingOutcome !== "skipped")
+    return { label: "No-show", tone: "warning" };
+  return trainingOutcome ? TRAINING_OUTCOME_STATUSES[trainingOutcome] : undefined;
+}
+
 /** Returns the booking's highest-priority status, or undefined if it has none. */
 export function findBookingStatus(
   records: BarnRecords,
@@ -52,7 +72,8 @@ export function findBookingStatus(
   if (booking.conflictCode) return REFUSED_STATUS;
   if (booking.isLateCancellation) return { label: "Cancelled late", tone: "danger" };
   if (booking.state === "cancelled") return CANCELLED_STATUS;
-  if (booking.attendance === "noShow") return { label: "No-show", tone: "warning" };
+  const outcomeStatus = findOutcomeStatus(booking);
+  if (outcomeStatus) return outcomeStatus;
   if (isOffSite(records, booking)) return { label: "Off-site", tone: "offSite" };
   return undefined;
 }

@@ -51,6 +51,12 @@ test.each<[string, Partial<BookingRecord>, string[]]>([
   ["a lesson after its last date", { date: "2027-02-01" }, ["toBill"]],
   ["a lesson before its first date", { date: "2026-12-31" }, ["toBill"]],
   ["a training day", TRAINING_DAY_FIELDS, ["toBill"]],
+  ["a lunged training day", { ...TRAINING_DAY_FIELDS, trainingOutcome: "lunged" }, ["toBill"]],
+  [
+    "a skipped training day",
+    { ...TRAINING_DAY_FIELDS, trainingOutcome: "skipped" },
+    ["notCounted"],
+  ],
   ["a cancellation in time", { state: "cancelled", cancellationCause: "rider" }, ["notCounted"]],
   ["a waived no-show", { attendance: "noShow", isWaived: true }, ["waived"]],
   ["a refused booking", { state: "cancelled", conflictCode: "trainer_busy" }, []],

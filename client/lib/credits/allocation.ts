@@ -46,8 +46,13 @@ function compareBookings(first: CreditBooking, second: CreditBooking): number {
   return `${first.start ?? ""} ${first.id}` < `${second.start ?? ""} ${second.id}` ? -1 : 1;
 }
 
-function isCounted({ state, isLateCancellation, isWaived }: CreditBooking): boolean {
-  return !isWaived && (state === "booked" || isLateCancellation);
+function isCounted({
+  state,
+  isLateCancellation,
+  isWaived,
+  trainingOutcome,
+}: CreditBooking): boolean {
+  return !isWaived && (state === "booked" ? trainingOutcome !== "skipped" : isLateCancellation);
 }
 
 function getEndDate({ endDate }: Prepayment): string {

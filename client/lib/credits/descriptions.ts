@@ -1,3 +1,4 @@
+import { findOutcomeStatus } from "@/lib/bookings/descriptions";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { StatusLabel } from "@/lib/core/labels";
 import { formatCount, formatNonZeroCounts, joinDetails } from "@/lib/core/text";
@@ -75,7 +76,7 @@ export function describePrepayment(prepayment: Prepayment, { formatDate }: DateF
 }
 
 function describeOutcome(booking: CreditBooking): string | undefined {
-  if (booking.state === "booked") return booking.attendance === "noShow" ? "No-show" : undefined;
+  if (booking.state === "booked") return findOutcomeStatus(booking)?.label;
   if (booking.isLateCancellation) return "Cancelled late";
   if (booking.cancellationCause === "seriesEnd") return "The series ended";
   return booking.cancellationCause === "rider" ? "Cancelled in time" : "Cancelled by the barn";

@@ -17,6 +17,7 @@ export type CreditBooking = Pick<
   | "start"
   | "end"
   | "attendance"
+  | "trainingOutcome"
   | "isWaived"
   | "conflictCode"
   | "cancelledAt"

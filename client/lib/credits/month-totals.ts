@@ -59,6 +59,7 @@ function findTotalName(booking: CreditBooking): keyof BookingTotals | undefined 
   if (booking.state === "cancelled") {
     return booking.isLateCancellation ? "lateCancellationCount" : undefined;
   }
+  if (booking.trainingOutcome === "skipped") return undefined;
   if (booking.attendance === "noShow") return "noShowCount";
   if (booking.kind === "training") return "trainingDayCount";
   return booking.groupClassId ? "seatCount" : "lessonCount";

@@ -18,6 +18,7 @@ export function buildCreditBooking(draft: NewBooking): CreditBooking {
     state: "booked",
     originalDate: null,
     attendance: null,
+    trainingOutcome: null,
     isWaived: false,
     conflictCode: null,
     cancelledAt: null,

@@ -30,6 +30,7 @@ import {
   assignBookingHorse,
   cancelBookings,
   setAttendance,
+  setTrainingOutcome,
   updateBookingNote,
   createBookings,
   createGroupClasses,
@@ -76,6 +77,8 @@ function computeChanges(
       return updateBookingNote(context, payload);
     case "setAttendance":
       return setAttendance(context, payload);
+    case "setTrainingOutcome":
+      return setTrainingOutcome(context, payload);
     case "assignBookingHorse":
       return assignBookingHorse(context, payload);
 

@@ -111,6 +111,11 @@ export function describeMutation(
           : "Take the horse off a lesson",
         subtitle: storedItemsText,
       };
+    case "setTrainingOutcome":
+      return {
+        title: `Mark a training day as ${payload.trainingOutcome ?? "not done"}`,
+        subtitle: storedItemsText,
+      };
     case "setAttendance":
       return {
         title: payload.attendance === "noShow" ? "Mark a no-show" : "Change attendance",

@@ -78,7 +78,8 @@ export function listScheduleEdits({ type, payload }: Mutation): ScheduleEdit[] {
     changes,
   });
   if (type === "moveBookings") return payload.moves.map(buildBookingEdit);
-  if (type === "updateBookingNote" || type === "setAttendance") return [buildBookingEdit(payload)];
+  if (type === "updateBookingNote" || type === "setAttendance" || type === "setTrainingOutcome")
+    return [buildBookingEdit(payload)];
   if (type === "assignBookingHorse") {
     const { bookingIds, ...changes } = payload;
     return bookingIds.map((id) => ({ id, changes }));

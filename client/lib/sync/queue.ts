@@ -135,6 +135,7 @@ export function listScheduleIds({ type, payload }: MutationDraft): string[] {
       return payload.bookingIds;
     case "updateBookingNote":
     case "setAttendance":
+    case "setTrainingOutcome":
     case "waiveBooking":
       return [payload.bookingId];
     case "createGroupClasses":

@@ -14,6 +14,7 @@ import type {
   BookingMove,
   GroupClassEdit,
   SetAttendancePayload,
+  SetTrainingOutcomePayload,
   UpdateBookingNotePayload,
   BookingRecord,
   CancelBookingsPayload,
@@ -72,6 +73,7 @@ function buildBookingRecord(
     seriesId: null,
     repeatWeeks: null,
     attendance: null,
+    trainingOutcome: null,
     cancelledAt: null,
     cancelledBy: null,
     cancellationReason: null,
@@ -103,7 +105,7 @@ export function createBookings(
   };
 }
 
-/** Edits bookings that are not cancelled. Attendance describes one time, so a new time clears it. */
+/** Edits bookings that are not cancelled. A new time clears the attendance and the outcome. */
 export function editBookings(
   { bookings }: BarnRecords,
   findChanges: (booking: BookingRecord) => Partial<BookingRecord> | false | undefined,
@@ -114,7 +116,9 @@ export function editBookings(
       if (!changes) return undefined;
       const edited = { ...booking, ...changes };
       const isRescheduled = TIME_FIELDS.some((field) => edited[field] !== booking[field]);
-      return isRescheduled ? { ...changes, ...clearProblems(booking), attendance: null } : changes;
+      return isRescheduled
+        ? { ...changes, ...clearProblems(booking), attendance: null, trainingOutcome: null }
+        : changes;
     }),
   };
 }
@@ -144,6 +148,13 @@ export function setAttendance(
   { bookingId, attendance }: SetAttendancePayload,
 ): Partial<BarnRecords> {
   return editBookings(records, ({ id }) => id === bookingId && { attendance });
+}
+
+export function setTrainingOutcome(
+  { records }: MutationContext,
+  { bookingId, trainingOutcome }: SetTrainingOutcomePayload,
+): Partial<BarnRecords> {
+  return editBookings(records, ({ id }) => id === bookingId && { trainingOutcome });
 }
 
 export function assignBookingHorse(

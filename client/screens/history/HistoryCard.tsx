@@ -23,6 +23,7 @@ function formatSubtitle(records: BarnRecords, booking: BookingRecord, viewer: Pr
     booking.start && formatTime(booking.start),
     trainerName,
     describeActivity(records, booking, viewer),
+    booking.trainingOutcome && booking.trainerNote,
     booking.cancellationReason,
   );
 }

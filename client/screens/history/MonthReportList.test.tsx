@@ -29,6 +29,7 @@ const BOOKINGS = [
   }),
   buildBooking({ date: "2027-01-08", state: "cancelled", conflictCode: "trainer_busy" }),
   buildBooking({ ...TRAINING_DAY_FIELDS, date: "2027-01-09" }),
+  buildBooking({ ...TRAINING_DAY_FIELDS, date: "2027-01-10", trainingOutcome: "skipped" }),
   buildBooking({ date: "2027-01-19" }),
 ];
 const PACKAGES = [buildPackage({ startDate: "2026-12-01" })];

@@ -128,6 +128,7 @@ test("totals cover the whole month of oldestDate, with unsent changes", async ()
       buildBooking({ date: "2027-01-01" }),
       buildBooking({ date: "2027-01-02", attendance: "noShow" }),
       buildBooking({ ...TRAINING_DAY_FIELDS, date: "2027-01-03" }),
+      buildBooking({ ...TRAINING_DAY_FIELDS, date: "2027-01-02", trainingOutcome: "skipped" }),
       buildBooking({ id: "cancelled", date: PAST_DATE }),
     ],
     { drafts: [{ type: "cancelBookings", payload: { bookingIds: ["cancelled"] } }] },

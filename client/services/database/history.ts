@@ -116,6 +116,7 @@ export function loadMonthTotals(
        SELECT date(date, 'start of month') AS monthStart,
          CASE
            WHEN data ->> 'state' = 'cancelled' THEN 'cancelled'
+           WHEN data ->> 'trainingOutcome' = 'skipped' THEN 'skipped'
            WHEN data ->> 'attendance' = 'noShow' THEN 'noShow'
            ELSE data ->> 'kind'
          END AS outcome

@@ -42,6 +42,7 @@ function parseBookings(json: string, clientProfileId: string): CreditBooking[] {
       cancellationCause: row[13],
       isLateCancellation: row[14],
       originalDate: row[15],
+      trainingOutcome: row[16],
     });
   }
   return bookings;

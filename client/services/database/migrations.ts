@@ -16,7 +16,7 @@ function addRecordFields(collection: keyof BarnRecords, defaults: Record<string,
 export const CREDIT_FIELDS_SQL = `json_extract(data, '$.id', '$.kind', '$.state',
   '$.trainerProfileId', '$.groupClassId', '$.seriesId', '$.date', '$.start', '$.end',
   '$.attendance', '$.isWaived', '$.conflictCode', '$.cancelledAt', '$.cancellationCause',
-  '$.isLateCancellation', '$.originalDate')`;
+  '$.isLateCancellation', '$.originalDate', '$.trainingOutcome')`;
 
 // The index of a statement is the `user_version` that it upgrades. A released statement never
 // changes: append a new one.
@@ -77,4 +77,5 @@ export const MIGRATIONS = [
   `UPDATE device_profiles SET data = json_insert(data, '$.trackedBookings', json('[]'))`,
   addRecordFields("groupClasses", { audience: "trainerClients", minLevelId: null }),
   addRecordFields("horses", { minLevelId: null }),
+  addRecordFields("bookings", { trainingOutcome: null }),
 ];

@@ -1,4 +1,4 @@
-"""Changing a booking's note, horse or attendance."""
+"""Changing a booking's note, horse, attendance or training outcome."""
 
 from pydantic import MISSING
 
@@ -14,6 +14,7 @@ from tackboard.bookings.preconditions import (
 from tackboard.bookings.schemas import (
     AssignBookingHorsePayload,
     SetAttendancePayload,
+    SetTrainingOutcomePayload,
     UpdateBookingNotePayload,
 )
 from tackboard.core.errors import ApiError
@@ -47,6 +48,18 @@ def set_attendance(write: ProfileWrite, payload: SetAttendancePayload) -> None:
     require_permission(is_staff_for_booking, write.actor, booking)
     require_booked(booking)
     edit_row(write, booking, {"attendance": payload.attendance})
+
+
+def set_training_outcome(write: ProfileWrite, payload: SetTrainingOutcomePayload) -> None:
+    booking = get_row(write, Booking, payload.booking_id)
+    require_permission(is_staff_for_booking, write.actor, booking)
+    require_booked(booking)
+    if booking.kind != "training":
+        raise ApiError("invalid_state", f"booking {booking.id} is not a training day")
+    # Another phone may have postponed the day while this mutation was queued.
+    if booking.date > write.barn_time.date:
+        raise ApiError("invalid_state", f"training day {booking.id} is not until {booking.date}")
+    edit_row(write, booking, {"training_outcome": payload.training_outcome})
 
 
 def assign_booking_horse(write: ProfileWrite, payload: AssignBookingHorsePayload) -> None:

@@ -45,6 +45,8 @@ def move_bookings(write: ProfileWrite, moves: Sequence[BookingMove]) -> None:
 
     old_entries = [build_entry(booking) for booking in bookings]
     rescheduled_bookings = [row for row in bookings if is_rescheduled(row, placements[row])]
+    for booking in rescheduled_bookings:
+        clear_field(write, booking, "training_outcome")
     for booking in bookings:
         clear_field(write, booking, "attendance")
         apply_placement(booking, placements[booking])

@@ -5,7 +5,12 @@ from typing import Literal
 from tackboard.bookings import schemas
 from tackboard.bookings.cancellation import cancel_bookings
 from tackboard.bookings.creation import create_queued_bookings
-from tackboard.bookings.edits import assign_booking_horse, set_attendance, update_booking_note
+from tackboard.bookings.edits import (
+    assign_booking_horse,
+    set_attendance,
+    set_training_outcome,
+    update_booking_note,
+)
 from tackboard.bookings.moves import move_bookings
 from tackboard.bookings.problems import keep_schedule_problems
 from tackboard.core.conflicts import BookingConflict
@@ -69,6 +74,14 @@ class SetAttendanceMutation(BaseMutation):
         set_attendance(write, self.payload)
 
 
+class SetTrainingOutcomeMutation(BaseMutation):
+    type: Literal["setTrainingOutcome"]
+    payload: schemas.SetTrainingOutcomePayload
+
+    def apply_payload(self, write: ProfileWrite) -> None:
+        set_training_outcome(write, self.payload)
+
+
 BookingMutation = (
     CreateBookingsMutation
     | MoveBookingsMutation
@@ -77,4 +90,5 @@ BookingMutation = (
     | UpdateBookingNoteMutation
     | AssignBookingHorseMutation
     | SetAttendanceMutation
+    | SetTrainingOutcomeMutation
 )

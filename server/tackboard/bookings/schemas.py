@@ -16,7 +16,13 @@ from tackboard.core.schemas import (
     StartTime,
     SyncedRecord,
 )
-from tackboard.models.bookings import Attendance, BookingKind, BookingState, CancellationCause
+from tackboard.models.bookings import (
+    Attendance,
+    BookingKind,
+    BookingState,
+    CancellationCause,
+    TrainingOutcome,
+)
 
 MAX_BOOKING_COUNT = 1000
 
@@ -39,6 +45,7 @@ class BookingRecord(SyncedRecord):
     trainer_note: str
     trainer_note_author_id: UUID | None
     attendance: Attendance | None
+    training_outcome: TrainingOutcome | None
     is_waived: bool
     kept_problem_codes: list[ProblemCode]
     created_by: UUID
@@ -244,3 +251,10 @@ class AssignBookingHorsePayload(RequestModel):
 class SetAttendancePayload(RequestModel):
     booking_id: UUID
     attendance: Attendance | None
+
+
+class SetTrainingOutcomePayload(RequestModel):
+    """What the horse did on a training day that is not in the future. Null clears it."""
+
+    booking_id: UUID
+    training_outcome: TrainingOutcome | None

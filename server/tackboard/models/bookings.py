@@ -14,6 +14,7 @@ BookingKind = Literal["lesson", "training"]
 # "Completed" is not stored: it is derived from the current time.
 BookingState = Literal["booked", "cancelled"]
 Attendance = Literal["present", "noShow"]
+TrainingOutcome = Literal["ridden", "lunged", "groundwork", "skipped"]
 CancellationCause = Literal["barn", "rider", "seriesEnd"]
 
 
@@ -40,6 +41,7 @@ class Booking(BarnRow):
     start: Mapped[str | None]
     end: Mapped[str | None]
     attendance: Mapped[Attendance | None]
+    training_outcome: Mapped[TrainingOutcome | None]
     is_waived: Mapped[bool] = mapped_column(default=False)
     kept_problem_codes: Mapped[list[ProblemCode]] = mapped_column(JSONB, default=list)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))

@@ -18,11 +18,11 @@ SIDE_EFFECT_FIELDS = {
         "trainerProfileId",
         "weekly",
     },
-    "moveBookings": {"attendance", "horseId"},
+    "moveBookings": {"attendance", "horseId", "trainingOutcome"},
     "reassignBookings": {"horseId", "offSiteText", "trainerProfileId", "venueId"},
     "saveBarn": {"displayName"},
     "updateGroupClasses": {"attendance"},
-    "updateSeries": {"attendance", "date", "horseId", "note"},
+    "updateSeries": {"attendance", "date", "horseId", "note", "trainingOutcome"},
 }
 
 
@@ -56,7 +56,7 @@ def list_edits(mutation_type, payload):
             ]
         case "assignHorseTrainer":
             return [{"id": payload["horseId"], "assignedTrainerId": payload["trainerProfileId"]}]
-        case "updateBookingNote" | "setAttendance" | "waiveBooking":
+        case "updateBookingNote" | "setAttendance" | "setTrainingOutcome" | "waiveBooking":
             return [payload]
     return [payload] if mutation_type.startswith("save") else []
 

@@ -184,6 +184,10 @@ class PayloadGenerator:
                 "bookingId": self.choose_id("bookings"),
                 "attendance": self.random.choice(["present", "noShow"]),
             },
+            "setTrainingOutcome": lambda: {
+                "bookingId": self.choose_id("bookings"),
+                "trainingOutcome": self.random.choice(["ridden", "skipped", None]),
+            },
             "waiveBooking": lambda: {
                 "bookingId": self.choose_id("bookings"),
                 "isWaived": self.random.choice([True, False]),

@@ -19,7 +19,7 @@ from tests.support.memberships import add_applicant, create_listed_barn
 from tests.support.photos import encode_image, put_photo
 from tests.support.profile_client import build_mutation, generate_id
 from tests.support.records import get_outcome
-from tests.support.scheduling import build_group_class, build_move, build_seat
+from tests.support.scheduling import build_group_class, build_move, build_seat, build_training_day
 
 
 def prepare_barn_writes(barn):
@@ -31,6 +31,7 @@ def prepare_barn_writes(barn):
     horse_id = saves["saveHorse"]["id"]
     level_id = saves["saveLevel"]["id"]
     lesson = build_lesson(barn, seriesId=generate_id(), date=MONDAY)
+    training_day = build_training_day(barn, horse_id, date=MONDAY)
     group_class = build_group_class(barn, date=MONDAY, capacity=1)
     empty_class = build_group_class(barn, date=FRIDAY)
     seat = build_seat(group_class, barn.add_client())
@@ -42,7 +43,7 @@ def prepare_barn_writes(barn):
     }
     creations = {
         "saveBarn": build_listing(newCategoryNames=["Polo"]),
-        "createBookings": {"bookings": [lesson]},
+        "createBookings": {"bookings": [lesson, training_day]},
         "createGroupClasses": {"groupClasses": [group_class, empty_class], "seats": [seat]},
         "joinWaitlist": entry,
     }
@@ -95,6 +96,7 @@ def prepare_barn_writes(barn):
         "keepScheduleProblems": {"code": "trainer_away", "bookingIds": [lesson["id"]]},
         "waiveBooking": {"bookingId": lesson["id"], "isWaived": True},
         "setAttendance": {"bookingId": lesson["id"], "attendance": "noShow"},
+        "setTrainingOutcome": {"bookingId": training_day["id"], "trainingOutcome": "ridden"},
         "createGroupClasses": {
             "groupClasses": [new_class],
             "seats": [build_seat(new_class, barn.client, horseId=horse_id)],

@@ -33,6 +33,7 @@ import { CancellationDetails } from "@/screens/booking/detail/CancellationDetail
 import { ChangeButtons } from "@/screens/booking/detail/ChangeButtons";
 import { NoShowSwitch } from "@/screens/booking/detail/NoShowSwitch";
 import { RiderCard } from "@/screens/booking/detail/RiderCard";
+import { TrainingOutcomeRow } from "@/screens/booking/detail/TrainingOutcomeRow";
 import { WaiveSwitch } from "@/screens/booking/detail/WaiveSwitch";
 import type { BookingRecord } from "@/types/api.generated";
 import type { ScreenProps } from "@/types/routes";
@@ -100,6 +101,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
           <NearestFreeTimes booking={booking} />
         </Card>
       )}
+      {actions.canMarkTraining && <TrainingOutcomeRow booking={booking} />}
       {actions.canMarkNoShow && <NoShowSwitch booking={booking} />}
       {isStaff(context.viewer) && <RiderCard booking={booking} />}
       <BookingDetailRows booking={booking} actions={actions} />

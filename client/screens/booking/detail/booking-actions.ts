@@ -14,6 +14,7 @@ export interface BookingActions {
   canEditNote: boolean;
   canEditTrainerNote: boolean;
   canMarkNoShow: boolean;
+  canMarkTraining: boolean;
   canWaive: boolean;
   canAddToCalendar: boolean;
   canBookAgain: boolean;
@@ -40,6 +41,12 @@ export function getBookingActions(
     canEditNote: hasWriteAccess && isBooked,
     canEditTrainerNote: hasWriteAccess && isBooked && isStaff,
     canMarkNoShow: hasWriteAccess && isBooked && isStaff && isStarted,
+    canMarkTraining:
+      hasWriteAccess &&
+      isBooked &&
+      isStaff &&
+      booking.kind === "training" &&
+      booking.date <= now.date,
     canWaive:
       hasWriteAccess && isStaff && !booking.conflictCode && isUsingPackages(context.records),
     canAddToCalendar: isBooked && !isStarted,

@@ -20,6 +20,9 @@ export function findMoveWarning(
   const warnings = [
     isRescheduled && isPast && "That time has already passed.",
     booking.attendance === "noShow" && "Moving it clears the no-show.",
+    isRescheduled &&
+      booking.trainingOutcome !== null &&
+      `Moving it clears the “${booking.trainingOutcome}” mark.`,
     findHorseWarning(booking, context),
   ];
   return warnings.filter(Boolean).join(" ") || undefined;

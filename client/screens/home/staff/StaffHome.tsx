@@ -6,7 +6,7 @@ import { useOpenTab } from "@/hooks/useOpenRoute";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { hasEnded, listAgendaItems } from "@/lib/bookings/agenda";
-import { sortByKey } from "@/lib/core/collections";
+import { findById, sortByKey } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import { listUpcomingEvents } from "@/lib/events/events";
 import { canManageBarn } from "@/lib/permissions";
@@ -20,6 +20,7 @@ import { NextItemCard } from "@/screens/home/staff/NextItemCard";
 import { getSetupProgress } from "@/screens/home/staff/setup-progress";
 import { SetupChecklist } from "@/screens/home/staff/SetupChecklist";
 import { StaffTasks } from "@/screens/home/staff/StaffTasks";
+import { TrainingChecklist } from "@/screens/home/staff/TrainingChecklist";
 import { usePromptDismissal } from "@/screens/home/usePromptDismissal";
 
 const SETUP_PROMPT_ID = "setupChecklist";
@@ -33,9 +34,16 @@ export function StaffHome(): ReactNode {
   const { isDismissed, dismissPrompt } = usePromptDismissal();
 
   const items = listAgendaItems(records, profile, now.date);
+  const checklistItems = records.bookings.filter(
+    ({ kind, state, date, trainerProfileId }) =>
+      kind === "training" &&
+      state === "booked" &&
+      date === now.date &&
+      trainerProfileId === profile.id,
+  );
   // Training days sort last, or they would hide the next lesson for the whole day.
   const upcomingItems = sortByKey(
-    items.filter((item) => !hasEnded(item, now)),
+    items.filter((item) => !hasEnded(item, now) && !findById(checklistItems, item.id)),
     ({ date, start }) => `${date} ${start ?? WHOLE_DAY.end}`,
   );
   const timedItems = upcomingItems.filter(({ start }) => start !== null);
@@ -70,6 +78,7 @@ export function StaffHome(): ReactNode {
         remainingItems={timedItems.filter(({ date }) => date === now.date)}
       />
       {hasWriteAccess && <StaffTasks />}
+      {checklistItems.length > 0 && <TrainingChecklist bookings={checklistItems} />}
       {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
       {items.length === 0 && !isSettingUp && (
         <NoBookings

@@ -6,7 +6,7 @@ import { StatusChip } from "@/components/messages/StatusChip";
 import { ProblemMark } from "@/components/schedule/ProblemMark";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
-import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
+import { findOutcomeStatus, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { joinDetails } from "@/lib/core/text";
 import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
@@ -27,6 +27,7 @@ export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
   const rider = kind === "class" ? undefined : riders[0];
   const isTraining = kind === "training";
   const title = (isTraining ? rider?.horseLabel : rider?.name) ?? activityName;
+  const outcomeStatus = isTraining && rider && findOutcomeStatus(rider.booking);
   return (
     <Box paddingHorizontal="l">
       <Box flexDirection="row" alignItems="center" gap="s">
@@ -55,6 +56,7 @@ export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
           <StatusChip label={`${riders.length} of ${entry.riderCount}`} tone="class" />
         )}
         {rider && !isTraining && <RiderHorse key={entry.id} rider={rider} />}
+        {outcomeStatus && <StatusChip {...outcomeStatus} />}
       </Box>
       {kind === "class" && riders.map((seat) => <SeatLine key={seat.booking.id} rider={seat} />)}
     </Box>
