@@ -142,14 +142,7 @@ def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
     )
     horse_ids = select(Horse.id).where(Horse.owner_profile_id == profile.id)
     remove_template_horses(write, Series.horse_id.in_(horse_ids))
-    rows = list_upcoming_rows(write, profile)
-    cancel_rows(
-        write,
-        bookings=[row for row in rows if isinstance(row, Booking)],
-        group_classes=[row for row in rows if isinstance(row, GroupClass)],
-        cancelled_by=write.actor,
-        reason=None,
-    )
+    cancel_upcoming_rows(write, profile)
     delete_rows(write, *list_rows(write, Assignment, Assignment.client_profile_id == profile.id))
     for model in (Assignment, TrainerHours, HoursException, HorseLimit, HorseLimitOverride):
         delete_rows(write, *list_rows(write, model, model.trainer_profile_id == profile.id))
@@ -158,3 +151,19 @@ def cascade_member_removal(write: ProfileWrite, profile: Profile) -> None:
     for horse in list_rows(write, Horse, Horse.owner_profile_id == profile.id):
         update_horse_problem_codes(write, horse)
     update_overbooked_horses(write)
+
+
+def cancel_upcoming_rows(write: ProfileWrite, profile: Profile) -> None:
+    rows = list_upcoming_rows(write, profile)
+    bookings = [row for row in rows if isinstance(row, Booking)]
+    cancel_rows(
+        write,
+        bookings=bookings,
+        group_classes=[row for row in rows if isinstance(row, GroupClass)],
+        cancelled_by=write.actor,
+        reason=None,
+    )
+    # With any other cause, each remaining date of a series could earn a make-up.
+    for booking in bookings:
+        if booking.series_id is not None:
+            booking.cancellation_cause = "seriesEnd"

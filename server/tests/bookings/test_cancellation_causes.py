@@ -2,11 +2,13 @@ import pytest
 
 from tests.support.dates import FRIDAY
 from tests.support.factories import build_lesson
+from tests.support.memberships import post_decision
 from tests.support.profile_client import build_mutation
 from tests.support.records import apply_mutation, get_booking, list_bookings
 from tests.support.responses import list_invalid_fields
 from tests.support.rows import set_notice_hours
 from tests.support.scheduling import create_booking, create_group_class
+from tests.support.series import create_series
 
 
 def get_cause(barn, booking):
@@ -76,3 +78,14 @@ def test_late_mark_without_the_rider_cause_returns_422(barn, lesson):
     response = barn.owner.request("POST", "/sync", json={"mutations": [mutation]})
 
     assert list_invalid_fields(response) == ["mutations.0.payload.isLate"]
+
+
+@pytest.mark.parametrize("role", ["trainer", "client"])
+def test_removal_ends_a_series_and_cancels_a_single_lesson_as_the_barn(barn, role):
+    occurrence, *_ = create_series(barn)
+    single_lesson = create_booking(barn.client, build_lesson(barn, date=FRIDAY))
+
+    post_decision(barn.owner, "remove", getattr(barn, role))
+
+    assert get_cause(barn, occurrence) == ("seriesEnd", False)
+    assert get_cause(barn, single_lesson) == ("barn", False)
