@@ -1,20 +1,32 @@
 import { expect } from "@playwright/test";
 
-import { captureScreen } from "./capture";
+import { capturePrintedPage, captureScreen, captureScreenAt } from "./capture";
 import { test } from "../support/fixtures";
 
-test("a client's punch card, statement and make-up", async ({ openPhone, server }) => {
+test("a client's punch card, statement and make-up", async ({ openPhone, server, page }) => {
   const phone = await openPhone((await server.createSampleBarns())("Emma Ward"));
   await expect(phone.getButton("Book a make-up")).toBeVisible();
   await captureScreen(phone, "packages/home-client-filled");
   await phone.getText(/training days left/).click();
   await expect(phone.getButton("Share as PDF")).toBeVisible();
   await captureScreen(phone, "packages/statement-client-filled");
+  await capturePrintedPage(phone, page, "packages/statement-client-printed");
   await phone.getButton("Back").click();
   await phone.getButton("Book a make-up").click();
   await phone.page.getByRole("radio").first().click();
   await expect(phone.getText(/^Uses the make-up/)).toBeVisible();
   await captureScreen(phone, "packages/make-up-client-filled");
+});
+
+test("a make-up in a barn that books private lessons itself", async ({ openPhone, server }) => {
+  const getLogin = await server.createSampleBarns();
+  await server.pushMutations(getLogin("Maple Stables"), {
+    type: "saveBookingPolicy",
+    payload: { canClientsBookLessons: false, maxDaysAhead: 3 },
+  });
+  const phone = await openPhone(getLogin("Emma Ward"));
+  await phone.getButton("Book a make-up").click();
+  await captureScreenAt(phone, "The barn books private lessons", "packages/make-up-client-limited");
 });
 
 test("the barn's packages", async ({ openPhone, server }) => {

@@ -1,11 +1,18 @@
 import { screen } from "@testing-library/react-native";
 
+import type { BarnRecords } from "@/lib/core/records";
+import { buildSeries } from "@/testing/booking-builders";
 import { submitBookings } from "@/testing/booking-screens";
-import { buildBooking, buildRecords } from "@/testing/builders";
+import { buildBooking, buildGroupClass, buildRecords } from "@/testing/builders";
 import { buildPackage, buildTuition, buildWeeklyLesson } from "@/testing/credit-builders";
 import { TUESDAY } from "@/testing/dates";
-import { pressButton } from "@/testing/form-actions";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
+import type { StackRoute } from "@/types/routes";
+
+function renderRoute(profileId: string, route: StackRoute, overrides: Partial<BarnRecords>) {
+  return renderApp({ profileId, route, records: buildRecords(overrides) });
+}
 
 function renderLessonForm(bookingCount: number) {
   const records = buildRecords({
@@ -46,4 +53,70 @@ test.each([
   await pressButton(/^Cancel/);
 
   expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test("a class says what its spot uses", async () => {
+  await renderRoute(
+    "emma",
+    { name: "GroupClassDetail", params: { groupClassId: "class" } },
+    { packages: [buildPackage()], groupClasses: [buildGroupClass({ id: "class" })] },
+  );
+
+  expect(await screen.findByText("Uses lesson 1 of 10 in the package.")).toBeVisible();
+});
+
+test.each([
+  ["package", { packages: [buildPackage({ endDate: TUESDAY })] }, /it will be billed/],
+  ["tuition", { tuitions: [buildTuition({ endDate: TUESDAY })] }, /Covered by monthly tuition/],
+])("a move past the last day of a %s says what covers it", async (_, overrides, expectedText) => {
+  await renderRoute(
+    "emma",
+    { name: "MoveBooking", params: { bookingId: TUESDAY } },
+    { ...overrides, bookings: buildSeries([TUESDAY]) },
+  );
+
+  await pressControl("radio", /^Wednesday/);
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test("extending a series says how many dates the package covers", async () => {
+  await renderRoute(
+    "emma",
+    { name: "ExtendSeries", params: { seriesId: "series" } },
+    { packages: [buildPackage()], bookings: buildSeries([TUESDAY]) },
+  );
+
+  expect(await screen.findByText("9 from the package · 3 to bill.")).toBeVisible();
+});
+
+test("rebooking a refused lesson uses one lesson of the package", async () => {
+  const lesson = buildBooking({ state: "cancelled", conflictCode: "trainer_busy" });
+  await renderRoute(
+    "emma",
+    { name: "BookingDetail", params: { bookingId: lesson.id } },
+    { packages: [buildPackage()], bookings: [lesson] },
+  );
+
+  await pressControl("radio", "Tue, Jan 12 at 11:00 AM");
+
+  expect(await screen.findByText("Uses lesson 1 of 10 in the package.")).toBeVisible();
+});
+
+test("cancelling a day counts the make-ups of its lessons and class spots", async () => {
+  const classTime = { start: "14:00", end: "15:00" };
+  await renderRoute(
+    "owner",
+    { name: "ChangeDay", params: { date: TUESDAY, action: "cancel" } },
+    {
+      tuitions: [buildTuition()],
+      groupClasses: [buildGroupClass({ id: "class", ...classTime })],
+      bookings: [
+        buildWeeklyLesson(TUESDAY),
+        buildWeeklyLesson(TUESDAY, { groupClassId: "class", ...classTime }),
+      ],
+    },
+  );
+
+  expect(await screen.findByText("2 make-ups earned.")).toBeVisible();
 });

@@ -26,8 +26,10 @@ import {
   listUnusedMakeUps,
 } from "@/lib/credits/balances";
 import { describeMakeUpTerms, getPrepaymentTitle, KIND_NOUNS } from "@/lib/credits/descriptions";
-import type { Ledger, MakeUp, PackageCredit } from "@/lib/credits/ledger";
+import type { Ledger, MakeUp, PackageCredit, Prepayment } from "@/lib/credits/ledger";
 import { formatDate } from "@/services/locale";
+
+const CHEVRON = <Icon name="chevron-forward" color="secondaryText" size={18} />;
 
 /** A client's packages, tuition and make-ups, which opens their statement. Absent without any. */
 export function PunchCard({ clientProfileId }: { clientProfileId: string }): ReactNode {
@@ -78,28 +80,29 @@ function Balances({ ledger }: { ledger: Ledger }): ReactNode {
   const packages = listCurrentPackages(ledger, now);
   const tuitions = ledger.records.tuitions.filter((tuition) => !hasExpired(tuition, now.date));
   const makeUps = listCurrentMakeUps(ledger, now);
-  const [firstItem] = [...packages, ...tuitions];
-  const trailing =
-    makeUps.length > 0 ? (
-      <StatusChip label={formatCount(makeUps.length, "make-up")} tone="class" />
-    ) : (
-      <Icon name="chevron-forward" color="secondaryText" size={18} />
-    );
+  const prepayments = [...packages, ...tuitions];
+
+  /** A make-up is counted beside the first package or tuition of its kind. */
+  function renderTrailing(prepayment: Prepayment): ReactNode {
+    const makeUpCount = makeUps.filter(
+      ({ missedBooking }) =>
+        prepayments.find(({ kind }) => kind === missedBooking.kind) === prepayment,
+    ).length;
+    if (makeUpCount === 0) return prepayment === prepayments[0] && CHEVRON;
+    return <StatusChip label={formatCount(makeUpCount, "make-up")} tone="class" />;
+  }
+
   return (
     <>
-      {!firstItem && (
+      {prepayments.length === 0 && (
         <BalanceHeading
           title="No current package"
           subtitle="See the statement"
-          trailing={trailing}
+          trailing={CHEVRON}
         />
       )}
       {packages.map((credit) => (
-        <PackageBalance
-          key={credit.id}
-          credit={credit}
-          trailing={credit === firstItem && trailing}
-        />
+        <PackageBalance key={credit.id} credit={credit} trailing={renderTrailing(credit)} />
       ))}
       {tuitions.map((tuition) => (
         <BalanceHeading
@@ -110,7 +113,7 @@ function Balances({ ledger }: { ledger: Ledger }): ReactNode {
               ? `From ${formatDate(tuition.startDate, "monthDay")}`
               : describeMakeUpTerms(tuition)
           }
-          trailing={tuition === firstItem && trailing}
+          trailing={renderTrailing(tuition)}
         />
       ))}
       {makeUps.map((makeUp) => (

@@ -39,6 +39,24 @@ test("the punch card gives a make-up's deadline", async () => {
   expect(await screen.findByText("Make-up for Jan 5 · use by Feb 4")).toBeVisible();
 });
 
+test.each([
+  ["lesson", /lessons left.*1\smake-up.*Monthly tuition/],
+  ["training", /training days left.*Monthly tuition.*1\smake-up/],
+] as const)(
+  "with a %s package, a make-up is counted beside its own kind",
+  async (kind, expectedText) => {
+    const records = buildRecords({
+      packages: [buildPackage({ kind })],
+      tuitions: [buildTuition({ makeUpsPerMonth: 2 })],
+      bookings: [buildMissedLesson("2027-01-05", "barn")],
+    });
+
+    await renderApp({ profileId: "emma", records });
+
+    expect(await screen.findByRole("button", { name: /10 of 10/ })).toHaveTextContent(expectedText);
+  },
+);
+
 test("shows no balance while history is arriving", async () => {
   const records = buildRecords(PACKAGE_RECORDS);
   const { runtime } = await renderApp({ profileId: "emma", records });

@@ -6,7 +6,7 @@ import { buildGroupClass, buildRecords, buildProfile } from "@/testing/builders"
 import { buildMissedLesson, buildTuition } from "@/testing/credit-builders";
 import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";
-import { buildLevelRecords } from "@/testing/level-builders";
+import { buildLevelRecords, buildPolicy } from "@/testing/level-builders";
 import { renderApp } from "@/testing/render-app";
 
 /** The make-up's last day is Tuesday. */
@@ -69,3 +69,19 @@ test("offers only the classes that are open to the rider at their level", async 
   expect(screen.getByText("Open class")).toBeVisible();
   expect(screen.queryByText(/(Advanced|Team|Tom’s) class/)).toBeNull();
 });
+
+test.each([
+  [{ minNoticeHours: 72 }, 0, "For anything sooner, call Sarah Cole or the barn."],
+  [{ canClientsBookLessons: false }, 1, "Call Sarah Cole or the barn to book or move one."],
+])(
+  "under %j, offers %i times and says whom to call",
+  async (policy, expectedCount, expectedText) => {
+    await openMakeUpScreen({
+      bookingPolicy: buildPolicy(policy),
+      groupClasses: [buildGroupClass()],
+    });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+    expect(screen.queryAllByRole("radio")).toHaveLength(expectedCount);
+  },
+);

@@ -2,6 +2,8 @@ import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
 import { BookingFooter } from "@/components/booking/BookingFooter";
+import { ClientLimitNotice } from "@/components/booking/ClientLimitNotice";
+import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { PendingBalance } from "@/components/credits/PendingBalance";
 import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
@@ -22,7 +24,7 @@ import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { listUnusedMakeUps } from "@/lib/credits/balances";
-import { listMakeUpDays, planMakeUp } from "@/screens/booking/make-up/make-up-options";
+import { buildMakeUpOffer, planMakeUp } from "@/screens/booking/make-up/make-up-options";
 import { formatDate, formatStart, formatTime } from "@/services/locale";
 
 const TITLE = "Book a make-up";
@@ -56,8 +58,8 @@ export function BookMakeUpScreen(): ReactNode {
     );
   }
   const deadline = formatDate(lastMakeUp.endDate, "monthDay");
-  const days = listMakeUpDays(context, lastMakeUp.endDate);
-  if (days.length === 0) {
+  const { days, trainerProfileId, limitCodes } = buildMakeUpOffer(context, lastMakeUp.endDate);
+  if (days.length === 0 && limitCodes.length === 0) {
     return (
       <UnavailableScreen
         screenTitle={TITLE}
@@ -74,7 +76,14 @@ export function BookMakeUpScreen(): ReactNode {
   const bookings = selectedOption ? planMakeUp(context, selectedOption) : [];
   const [booking] = bookings;
   const { venueId = null, offSiteText = null } = selectedOption?.groupClass ?? booking ?? {};
-  const footer = (
+  const limitNotice =
+    trainerProfileId && limitCodes.length > 0 ? (
+      <Box gap="s" paddingTop="m">
+        <ClientLimitNotice codes={limitCodes} trainerProfileId={trainerProfileId} />
+        <StaffContactRows trainerProfileId={trainerProfileId} />
+      </Box>
+    ) : null;
+  const footer = days.length > 0 && (
     <>
       {booking && (
         <IconNote
@@ -107,6 +116,7 @@ export function BookMakeUpScreen(): ReactNode {
             <TimeZoneNote />
           </Box>
         }
+        ListFooterComponent={limitNotice}
         renderItem={({ item: { date, options } }) => (
           <Section title={formatDate(date, "long")}>
             <TileGrid role="radiogroup" label={formatDate(date, "long")} columnCount={3}>

@@ -1,4 +1,5 @@
-import { listFreeSlots } from "@/lib/booking-rules/slots";
+import type { ClientLimitCode } from "@/lib/booking-rules/client-limits";
+import { findDateLimitCode, listFreeSlots, type SlotQuery } from "@/lib/booking-rules/slots";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findLessonTrainer, resolveLessonForm } from "@/lib/bookings/forms/lesson";
 import { groupByKey, sortChronologically } from "@/lib/core/collections";
@@ -19,14 +20,33 @@ interface MakeUpDay {
   options: MakeUpOption[];
 }
 
-/** Lists what the viewer could book from today to `endDate`, leaving out the days with nothing. */
-export function listMakeUpDays(context: BookingContext, endDate: string): MakeUpDay[] {
+interface MakeUpOffer {
+  /** Only those with an option. */
+  days: MakeUpDay[];
+  trainerProfileId: string | undefined;
+  /** The limits of the booking policy that hide some of the trainer's times. */
+  limitCodes: ClientLimitCode[];
+}
+
+/** Finds what the viewer could book from today to `endDate`. */
+export function buildMakeUpOffer(context: BookingContext, endDate: string): MakeUpOffer {
   const { date: today } = context.now;
   const dates = listDates(today, countDaysBetween(today, endDate) + 1);
-  const options = [...listSeatOptions(context, dates), ...listLessonOptions(context, dates)];
-  return [...groupByKey(sortChronologically(options), ({ date }) => date)].map(
-    ([date, dayOptions]) => ({ date, options: dayOptions }),
-  );
+  const trainer = findLessonTrainer(context, {});
+  const lessonQuery = trainer && resolveLessonForm(context, trainer.id, {}).query;
+  const queries = lessonQuery ? dates.map((date) => ({ ...lessonQuery, date })) : [];
+  const options = sortChronologically([
+    ...listSeatOptions(context, dates),
+    ...queries.flatMap((query) => listLessonOptions(context, query)),
+  ]);
+  return {
+    days: [...groupByKey(options, ({ date }) => date)].map(([date, dayOptions]) => ({
+      date,
+      options: dayOptions,
+    })),
+    trainerProfileId: trainer?.id,
+    limitCodes: [...new Set(queries.flatMap((query) => findDateLimitCode(query, context) ?? []))],
+  };
 }
 
 function listSeatOptions(context: BookingContext, dates: string[]): MakeUpOption[] {
@@ -41,17 +61,13 @@ function listSeatOptions(context: BookingContext, dates: string[]): MakeUpOption
     .filter((option) => planMakeUp(context, option).length > 0);
 }
 
-function listLessonOptions(context: BookingContext, dates: string[]): MakeUpOption[] {
-  const trainer = findLessonTrainer(context, {});
-  if (!trainer) return [];
-  const { query } = resolveLessonForm(context, trainer.id, {});
-  return dates.flatMap((date) =>
-    listFreeSlots({ ...query, date }, context).map(({ start }) => ({
-      key: `${date} ${start}`,
-      date,
-      start,
-    })),
-  );
+function listLessonOptions(context: BookingContext, query: SlotQuery): MakeUpOption[] {
+  const { date } = query;
+  return listFreeSlots(query, context).map(({ start }) => ({
+    key: `${date} ${start}`,
+    date,
+    start,
+  }));
 }
 
 /** Returns the booking, with the client's usual horse and venue, or none if a rule refuses it. */
