@@ -52,18 +52,21 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
       <Chip
         role="button"
         label={datesLabel}
+        tone="primary"
         accessibilityLabel={`Days: ${datesLabel}`}
         onPress={() => setOpenSheet("dates")}
       />
       <Chip
         role="button"
         label={timesLabel}
+        tone="primary"
         accessibilityLabel={`Times: ${timesLabel}`}
         onPress={() => setOpenSheet("times")}
       />
       {canManageBarn(viewer) && (trainers.length > 1 || filter.trainerProfileId !== null) && (
         <PickerChip<string | null>
           title="Trainer"
+          tone="primary"
           options={[{ value: null, label: "All trainers" }, ...trainers.map(buildProfileOption)]}
           value={filter.trainerProfileId}
           onChange={(trainerProfileId) => changeFilter({ trainerProfileId })}
@@ -71,6 +74,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
       )}
       <PickerChip<string | null>
         title="Venue"
+        tone="primary"
         options={[
           { value: null, label: "All venues" },
           ...listVenues(records).map(({ id, name }) => ({ value: id, label: name })),

@@ -29,8 +29,9 @@ export function ItemChecklist({ change, selection, onChange }: ItemChecklistProp
   const viewer = useProfile();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { filter, action, target, rows, includedItems } = change;
+  const fitCount = rows.filter(({ blocker }) => !blocker).length;
   const title = target
-    ? `${rows.filter(({ blocker }) => !blocker).length} of ${rows.length} fit`
+    ? `${fitCount} of ${rows.length} fit`
     : `${includedItems.length} of ${rows.length} selected`;
   const isEmpty = includedItems.length === 0;
   const selectAction = {
@@ -46,7 +47,7 @@ export function ItemChecklist({ change, selection, onChange }: ItemChecklistProp
       item.type === "booking" ? getBookingTitle(records, item, viewer) : item.title,
     );
   return (
-    <Section title={title} action={selectAction}>
+    <Section title={title} action={fitCount > 0 ? selectAction : undefined}>
       <RowGroup>
         {rows.slice(0, visibleCount).map((row) => (
           <ChoiceRow

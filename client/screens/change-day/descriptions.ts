@@ -21,10 +21,10 @@ export function describeRow(
   { item, blocker }: DayChangeRow,
   targetName = "",
 ): string {
-  if (blocker === "unchanged") return `${targetName} already has this one`;
-  if (blocker === "venue_full") return `${targetName} has no room then`;
-  if (blocker === "venue_unavailable") return `${targetName} is blocked then`;
-  if (blocker === "trainer_busy") return `${targetName} is teaching then`;
+  if (blocker === "unchanged") return `${targetName} already has this one.`;
+  if (blocker === "venue_full") return `${targetName} has no room then.`;
+  if (blocker === "venue_unavailable") return `${targetName} is blocked then.`;
+  if (blocker === "trainer_busy") return `${targetName} is teaching then.`;
   if (blocker) return CONFLICT_MESSAGES[blocker];
   return joinDetails(
     getFirstName(getProfileName(records, item.trainerProfileId)),

@@ -30,7 +30,7 @@ export interface DayChangeChoices {
   targetId?: string;
 }
 
-export interface Target extends Reassignment {
+interface Target extends Reassignment {
   name: string;
   fitCount: number;
 }

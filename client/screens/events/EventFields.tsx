@@ -69,7 +69,7 @@ export function EventFields({ control }: { control: Control<EventValues> }): Rea
         <RowGroup>
           <SwitchRow
             title="Send them a message"
-            subtitle="With the date and your note"
+            subtitle="To those who have the app"
             isOn={shouldNotify.value}
             onChange={shouldNotify.onChange}
           />

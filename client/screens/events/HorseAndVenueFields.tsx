@@ -59,7 +59,7 @@ export function HorseAndVenueFields({ control }: { control: Control<EventValues>
             title="Block a venue"
             icon="lock-closed-outline"
             options={[
-              { value: null, label: "No venue blocked" },
+              { value: null, label: "No new block" },
               ...venues.map(({ id, name }) => ({ value: id, label: name })),
             ]}
             value={venueId.value}
