@@ -54,6 +54,11 @@ const STORAGE_ZONE = {
   from: ["client/services/database", "client/services/sync/replica.ts"],
   message: STORAGE_MESSAGE,
 };
+const MODAL_IMPORT = {
+  name: "react-native",
+  importNames: ["Modal"],
+  message: "Use Overlay: on iOS, a Modal can outlive its component and block every touch.",
+};
 const DEV_IMPORTS = {
   regex: "(^|/)(dev|tackboard-dev)(/|$)",
   message: "client/ must not import dev/.",
@@ -137,7 +142,7 @@ module.exports = defineConfig([
         },
       ],
       "no-restricted-globals": ["error", "__DEV__"],
-      "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS] }],
+      "no-restricted-imports": ["error", { paths: [MODAL_IMPORT], patterns: [DEV_IMPORTS] }],
       "no-restricted-properties": ["error", ...HERMES_PROPERTIES],
       "no-restricted-syntax": ["error", ITERATOR_HELPERS],
     },
@@ -146,6 +151,10 @@ module.exports = defineConfig([
     files: ["client/**"],
     ignores: ["client/lib/permissions.ts", "client/testing/**", "**/*.test.*"],
     rules: { "no-restricted-syntax": ["error", ITERATOR_HELPERS, ROLE_COMPARISONS] },
+  },
+  {
+    files: ["client/components/layout/Overlay*.tsx"],
+    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS] }] },
   },
   {
     files: ["client/lib/**"],

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { OverlayHost } from "@/components/layout/Overlay";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { QueryProvider } from "@/contexts/QueryProvider";
 import { useColors } from "@/hooks/useColors";
@@ -21,6 +22,7 @@ export function Navigation(): ReactNode {
       >
         <QueryProvider>
           <AppStack />
+          <OverlayHost />
         </QueryProvider>
       </NavigationContainer>
     </ProfileSessionContext>

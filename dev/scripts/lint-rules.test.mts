@@ -26,6 +26,7 @@ const REJECTED_CASES = [
   ["lib/core", 'import { getLocales } from "expo-localization"'],
   ["lib/core", 'import { Platform } from "react-native"'],
   ["lib/core", 'import { APP_VERSION } from "@/constants/configuration"'],
+  ["components", 'import { Modal } from "react-native"'],
   ["screens/horses", 'import "@/screens/home/HomeScreen"'],
   ["screens/home", 'import "@/services/database/records"'],
   ["screens/home", "session.replica.eraseData()"],

@@ -33,8 +33,6 @@ export function MultiPickerSheet({
   renderNoMatchAction,
   onClose,
 }: MultiPickerSheetProps): ReactNode {
-  const [query, setQuery] = useState("");
-  const matches = options.filter(({ label }) => containsEveryWord(label, query));
   const allIds = options.map(({ value }) => value);
   const selectedCount = allIds.filter((id) => selectedIds.includes(id)).length;
   const isAllSelected = selectedCount === options.length;
@@ -55,6 +53,28 @@ export function MultiPickerSheet({
   );
   return (
     <Sheet title={`Choose ${noun}s`} hasOwnScrolling footer={footer} onClose={onClose}>
+      <SearchableOptions
+        noun={noun}
+        options={options}
+        selectedIds={selectedIds}
+        onToggle={onToggle}
+        renderNoMatchAction={renderNoMatchAction}
+      />
+    </Sheet>
+  );
+}
+
+function SearchableOptions({
+  noun,
+  options,
+  selectedIds,
+  onToggle,
+  renderNoMatchAction,
+}: Omit<MultiPickerSheetProps, "onReplaceSelection" | "onClose">): ReactNode {
+  const [query, setQuery] = useState("");
+  const matches = options.filter(({ label }) => containsEveryWord(label, query));
+  return (
+    <>
       <SearchField placeholder="Search by name" query={query} onChangeQuery={setQuery} />
       {matches.length > 0 ? (
         <Card flex={1} padding="none" overflow="hidden">
@@ -79,6 +99,6 @@ export function MultiPickerSheet({
           {renderNoMatchAction?.(query)}
         </>
       )}
-    </Sheet>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { ThemeProvider } from "@shopify/restyle";
 import { render, screen, userEvent } from "@testing-library/react-native";
 
 import { PickerChip } from "@/components/forms/PickerChip";
+import { OverlayHost } from "@/components/layout/Overlay";
 import { LIGHT_THEME } from "@/constants/theme";
 import { pressButton, pressControl } from "@/testing/form-actions";
 
@@ -13,6 +14,7 @@ async function searchPicker(query: string) {
   render(
     <ThemeProvider theme={LIGHT_THEME}>
       <PickerChip title="Rider" options={options} value={undefined} onChange={onChange} />
+      <OverlayHost />
     </ThemeProvider>,
   );
   await pressButton("Rider");

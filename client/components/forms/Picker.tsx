@@ -1,15 +1,16 @@
 import { type ReactNode, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 import DropDownPicker from "react-native-dropdown-picker";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Box } from "@/components/base/Box";
 import { Divider } from "@/components/base/Divider";
-import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
+import { IconButton } from "@/components/buttons/IconButton";
 import { type Choice, ChoiceRow } from "@/components/forms/ChoiceRow";
 import { inputStyles } from "@/components/forms/TextField";
-import { BRAND_GRADIENT, LIGHT_THEME, SIZES } from "@/constants/theme";
+import { Overlay } from "@/components/layout/Overlay";
+import { BRAND_GRADIENT } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { containsEveryWord } from "@/lib/core/text";
 
@@ -105,61 +106,68 @@ export function PickerList<Value>({
   }
 
   return (
-    <DropDownPicker
-      open
-      setOpen={() => onClose()}
-      listMode="MODAL"
-      dropDownDirection="BOTTOM"
-      // The library takes only strings and numbers, so it gets indexes, and each row selects itself.
-      items={options
-        .map(({ label }, index) => ({ label, value: index }))
-        .filter(({ label }) => containsEveryWord(label, query))}
-      value={null}
-      setValue={() => undefined}
-      renderListItem={(item) => (
-        <Box>
-          {renderOption(item.value)}
-          <Divider />
+    <Overlay onClose={onClose}>
+      <Box style={[styles.header, { paddingTop: insets.top }]}>
+        <Box flexDirection="row" alignItems="center" gap="m" padding="l">
+          {options.length >= MIN_SEARCHABLE_OPTION_COUNT ? (
+            <TextInput
+              aria-label="Search by name"
+              placeholder={`${title}: search by name`}
+              placeholderTextColor={colors.secondaryText}
+              onChangeText={setQuery}
+              autoCorrect={false}
+              enterKeyHint="search"
+              style={[
+                inputStyles.input,
+                styles.searchInput,
+                { color: colors.text, backgroundColor: colors.card },
+              ]}
+            />
+          ) : (
+            <Text variant="title" color="onBrand" flex={1}>
+              {title}
+            </Text>
+          )}
+          <IconButton
+            icon="close"
+            label="Close"
+            color="onBrand"
+            backgroundColor="brandSurface"
+            onPress={onClose}
+          />
         </Box>
-      )}
-      ListEmptyComponent={renderNoMatches}
-      CloseIconComponent={CloseIcon}
-      containerStyle={styles.builtInTrigger}
-      props={{ "aria-hidden": true }}
-      modalTitle={title}
-      modalAnimationType="slide"
-      modalTitleStyle={[LIGHT_THEME.textVariants.title, { color: colors.onBrand }]}
-      // The library's safe area view has an effect only on iOS.
-      modalContentContainerStyle={[
-        styles.modal,
-        Platform.OS === "android" && { paddingTop: insets.top, paddingBottom: insets.bottom },
-      ]}
-      flatListProps={{
-        // The list extends into the bottom inset.
-        style: { backgroundColor: colors.card, marginBottom: -insets.bottom },
-        contentContainerStyle: { paddingBottom: insets.bottom },
-        keyboardShouldPersistTaps: "handled",
-        keyboardDismissMode: "on-drag",
-        ListHeaderComponent: heading && <PickerHeading {...heading} />,
-        stickyHeaderIndices: heading && [0],
-      }}
-      searchable={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
-      disableLocalSearch
-      onChangeSearchText={setQuery}
-      searchTextInputProps={{
-        "aria-label": "Search by name",
-        autoCorrect: false,
-        enterKeyHint: "search",
-      }}
-      searchPlaceholder={`${title}: search by name`}
-      searchPlaceholderTextColor={colors.secondaryText}
-      searchContainerStyle={styles.header}
-      searchTextInputStyle={[
-        inputStyles.input,
-        styles.searchInput,
-        { color: colors.text, backgroundColor: colors.card },
-      ]}
-    />
+      </Box>
+      <DropDownPicker
+        open
+        setOpen={() => onClose()}
+        // The "MODAL" mode would bypass `Overlay`.
+        listMode="FLATLIST"
+        dropDownDirection="BOTTOM"
+        // The library takes only strings and numbers, so it gets indexes, and each row selects itself.
+        items={options
+          .map(({ label }, index) => ({ label, value: index }))
+          .filter(({ label }) => containsEveryWord(label, query))}
+        value={null}
+        setValue={() => undefined}
+        renderListItem={(item) => (
+          <Box>
+            {renderOption(item.value)}
+            <Divider />
+          </Box>
+        )}
+        ListEmptyComponent={renderNoMatches}
+        props={{ style: styles.builtInTrigger }}
+        containerStyle={styles.container}
+        dropDownContainerStyle={[styles.list, { backgroundColor: colors.card }]}
+        flatListProps={{
+          contentContainerStyle: { paddingBottom: insets.bottom },
+          keyboardShouldPersistTaps: "handled",
+          keyboardDismissMode: "on-drag",
+          ListHeaderComponent: heading && <PickerHeading {...heading} />,
+          stickyHeaderIndices: heading && [0],
+        }}
+      />
+    </Overlay>
   );
 }
 
@@ -174,27 +182,10 @@ function PickerHeading({ title, subtitle }: PickerHeadingProps): ReactNode {
   );
 }
 
-function CloseIcon(): React.JSX.Element {
-  return (
-    <Box
-      accessible
-      role="button"
-      aria-label="Close"
-      width={SIZES.touchTarget}
-      height={SIZES.touchTarget}
-      alignItems="center"
-      justifyContent="center"
-      borderRadius="cell"
-      backgroundColor="brandSurface"
-    >
-      <Icon name="close" color="onBrand" size={22} />
-    </Box>
-  );
-}
-
 const styles = StyleSheet.create({
-  builtInTrigger: { position: "absolute", width: 0, height: 0, overflow: "hidden" },
-  modal: { flex: 1, backgroundColor: BRAND_GRADIENT[1] },
-  header: { padding: 16, borderBottomWidth: 0 },
-  searchInput: { minWidth: 0, borderWidth: 0, borderRadius: 12 },
+  builtInTrigger: { display: "none" },
+  container: { flex: 1 },
+  list: { top: 0, height: "100%", maxHeight: "100%", borderWidth: 0, borderRadius: 0 },
+  header: { backgroundColor: BRAND_GRADIENT[1] },
+  searchInput: { flex: 1, minWidth: 0, borderWidth: 0, borderRadius: 12 },
 });

@@ -4,6 +4,7 @@ import { act, render, screen, userEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { TimePicker } from "@/components/forms/TimePicker";
+import { OverlayHost } from "@/components/layout/Overlay";
 import { LIGHT_THEME } from "@/constants/theme";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -19,6 +20,7 @@ function buildPicker(onConfirm: (time: string) => void) {
   return (
     <ThemeProvider theme={LIGHT_THEME}>
       <TimePicker title="Start" time="09:00" onConfirm={onConfirm} onCancel={jest.fn()} />
+      <OverlayHost />
     </ThemeProvider>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { IconButton } from "@/components/buttons/IconButton";
+import { Overlay } from "@/components/layout/Overlay";
 import { LIGHT_THEME, SIZES } from "@/constants/theme";
 
 const CONTENT_LAYOUT = { paddingHorizontal: "l", paddingVertical: "s", gap: "m" } as const;
@@ -30,17 +31,10 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <Overlay onClose={onClose}>
       <Box
         flex={1}
         backgroundColor="backdrop"
-        onAccessibilityEscape={() => onClose()}
         style={{ paddingTop: insets.top + SIZES.touchTarget }}
       >
         <Pressable
@@ -93,7 +87,7 @@ export function Sheet({
           </Box>
         </KeyboardAvoidingView>
       </Box>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -45,7 +45,7 @@ export function VenueBlockSheet({
       <TextField
         label="Reason (optional)"
         placeholder="New footing"
-        value={block.reason ?? ""}
+        defaultValue={block.reason ?? ""}
         onChangeText={(reason) => changeBlock({ reason })}
         maxLength={FIELD_LIMITS.SaveVenueBlockPayload.reason.maxLength}
         enterKeyHint="done"
