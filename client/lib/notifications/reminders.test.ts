@@ -50,12 +50,20 @@ test.each([
 test.each([
   ["a cancelled lesson", client, buildBooking({ state: "cancelled" })],
   ["a training day", client, buildBooking({ kind: "training", start: null, end: null })],
-  ["a lesson whose reminder is already due", client, buildBooking({ date: MONDAY })],
+  ["a lesson that has started", client, buildBooking({ date: MONDAY, start: "06:00" })],
   ["a barn profile", buildProfile({ id: "owner", role: "barn" }), buildBooking()],
 ])("has no reminder for %s", (_, profile, booking) => {
   const records = buildRecords({ bookings: [booking] });
 
   expect(listReminders([{ profile, records }], 120, NOW_MS, dateFormatter)).toEqual([]);
+});
+
+test("keeps a due reminder until its lesson starts", () => {
+  const records = buildRecords({ bookings: [buildBooking({ date: MONDAY })] });
+
+  const [reminder] = listReminders([{ profile: client, records }], 240, NOW_MS, dateFormatter);
+
+  expect(reminder?.triggerAtMs).toBeLessThan(NOW_MS);
 });
 
 test("reminds a trainer of a class once, not of each seat", () => {

@@ -66,7 +66,7 @@ function buildReminder(
   };
 }
 
-/** Lists the nearest reminders of all `profiles` that are due after `nowMs`. */
+/** Lists the nearest reminders, due or not, for what `profiles` have starting after `nowMs`. */
 export function listReminders(
   profiles: ProfileRecords[],
   leadMinutes: number,
@@ -75,7 +75,7 @@ export function listReminders(
 ): Reminder[] {
   const leadMs = leadMinutes * millisecondsInMinute;
   const reminders = profiles.flatMap((profileRecords) => {
-    const cutoff = convertToBarnTime(nowMs + leadMs, profileRecords.records.barn.timeZone);
+    const cutoff = convertToBarnTime(nowMs, profileRecords.records.barn.timeZone);
     const occurrences = listTimedOccurrences(profileRecords).filter(
       ({ date, start }) => !isAtOrBefore({ date, time: start }, cutoff),
     );

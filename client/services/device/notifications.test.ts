@@ -5,7 +5,9 @@ import { NOW_MS } from "@/testing/dates";
 jest.mock("expo-notifications", () => ({
   SchedulableTriggerInputTypes: { DATE: "date" },
   scheduleNotificationAsync: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -62,17 +64,77 @@ test.each([
   expect(library.dismissNotificationAsync.mock.calls).toEqual(expectedCalls);
 });
 
-test("leaves only the later reminders after overlapping replacements", async () => {
-  const { scheduleNotificationAsync, cancelAllScheduledNotificationsAsync } = library;
-  cancelAllScheduledNotificationsAsync.mockImplementation(scheduleNotificationAsync.mockClear);
+test.each([
+  [{ status: "granted", granted: true }, true],
+  [{ status: "denied", granted: false }, false],
+])("reports the permission %j as %s", async (permission, expectedIsAllowed) => {
+  library.requestPermissionsAsync.mockResolvedValue(permission);
 
-  await Promise.all(
-    ["old", "new"].map((id) =>
-      localNotifications.replaceReminders([{ ...message, id, triggerAtMs: NOW_MS }]),
-    ),
-  );
+  expect(await devicePush.requestPermission()).toBe(expectedIsAllowed);
+});
 
-  expect(scheduleNotificationAsync.mock.calls).toMatchObject([
-    [{ identifier: "new", trigger: { type: "date", date: NOW_MS } }],
-  ]);
+describe("reminders", () => {
+  const TRIGGER_AT_MS = NOW_MS + 60_000;
+  const pendingRequests = new Map<string, object>();
+  const listPendingIds = () => [...pendingRequests.keys()];
+  const buildReminder = (id: string, triggerAtMs = TRIGGER_AT_MS) => ({
+    ...message,
+    id,
+    triggerAtMs,
+  });
+
+  beforeEach(() => {
+    pendingRequests.clear();
+    library.scheduleNotificationAsync.mockImplementation(async (request: { identifier: string }) =>
+      pendingRequests.set(request.identifier, request),
+    );
+    library.cancelScheduledNotificationAsync.mockImplementation(async (id: string) =>
+      pendingRequests.delete(id),
+    );
+    library.getAllScheduledNotificationsAsync.mockImplementation(async () => [
+      ...pendingRequests.values(),
+    ]);
+  });
+
+  test("leaves only the later reminders after overlapping replacements", async () => {
+    await Promise.all(
+      ["old", "new"].map((id) => localNotifications.replaceReminders([buildReminder(id)])),
+    );
+
+    expect([...pendingRequests.values()]).toMatchObject([
+      { identifier: "new", trigger: { type: "date", date: TRIGGER_AT_MS } },
+    ]);
+  });
+
+  test("keeps a due reminder that the system has not delivered yet", async () => {
+    await localNotifications.replaceReminders([buildReminder("late")]);
+    jest.setSystemTime(TRIGGER_AT_MS + 1);
+
+    await localNotifications.replaceReminders([buildReminder("late")]);
+
+    expect(listPendingIds()).toEqual(["late"]);
+  });
+
+  test("cancels a pending reminder whose trigger has moved into the past", async () => {
+    await localNotifications.replaceReminders([buildReminder("moved")]);
+
+    await localNotifications.replaceReminders([buildReminder("moved", NOW_MS - 1)]);
+
+    expect(listPendingIds()).toEqual([]);
+  });
+
+  test.each([-1, 999])("does not schedule a reminder that is due in %i ms", async (delayMs) => {
+    await localNotifications.replaceReminders([buildReminder("due", NOW_MS + delayMs)]);
+
+    expect(listPendingIds()).toEqual([]);
+  });
+
+  test("schedules the other reminders if one fails", async () => {
+    library.scheduleNotificationAsync.mockRejectedValueOnce(new Error("Failed to schedule"));
+    const reminders = [buildReminder("first"), buildReminder("second")];
+
+    await expect(localNotifications.replaceReminders(reminders)).rejects.toThrow("Failed");
+
+    expect(listPendingIds()).toEqual(["second"]);
+  });
 });

@@ -1,11 +1,14 @@
 // On-device notifications. No push vendor is involved.
 import { Mutex } from "async-mutex";
 import * as Notifications from "expo-notifications";
+import isEqual from "fast-deep-equal";
 
-import type { PushMessage } from "@/lib/notifications/messages";
+import type { PushMessage, Reminder } from "@/lib/notifications/messages";
 import type { LocalNotifications, Push } from "@/services/services";
 
 const CHANNEL_ID = "schedule";
+// iOS rounds a trigger down to the second, and throws unless the result is in the future.
+const MIN_TRIGGER_DELAY_MS = 2000;
 
 const reminderMutex = new Mutex();
 
@@ -21,9 +24,32 @@ function scheduleMessage(
   });
 }
 
-function parseMessage({ request }: Notifications.Notification): PushMessage | null {
+function parseMessage(request: Notifications.NotificationRequest): PushMessage | null {
   const messageJson = request.content.data?.message;
   return typeof messageJson === "string" ? JSON.parse(messageJson) : null;
+}
+
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  // Android delivers an inexact alarm up to an hour late, so a due reminder can still be pending.
+  for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+    const message = parseMessage(request);
+    if (!reminders.some((reminder) => isEqual(reminder, message))) {
+      await Notifications.cancelScheduledNotificationAsync(request.identifier);
+    }
+  }
+  const results = await Promise.allSettled(
+    reminders
+      .filter(({ triggerAtMs }) => triggerAtMs >= Date.now() + MIN_TRIGGER_DELAY_MS)
+      .map((reminder) =>
+        scheduleMessage(reminder, {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: reminder.triggerAtMs,
+          channelId: CHANNEL_ID,
+        }),
+      ),
+  );
+  const failure = results.find((result) => result.status === "rejected");
+  if (failure) throw failure.reason;
 }
 
 export const devicePush: Push = {
@@ -46,7 +72,7 @@ export const devicePush: Push = {
 
   onMessage(listener) {
     function reportTap(response: Notifications.NotificationResponse | null): void {
-      const message = response && parseMessage(response.notification);
+      const message = response && parseMessage(response.notification.request);
       if (!message) return;
       Notifications.clearLastNotificationResponse();
       listener(message);
@@ -64,23 +90,13 @@ export const localNotifications: LocalNotifications = {
   },
 
   async dismissMessages(isMatch) {
-    for (const notification of await Notifications.getPresentedNotificationsAsync()) {
-      const message = parseMessage(notification);
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+      const message = parseMessage(request);
       if (message && isMatch(message)) {
-        await Notifications.dismissNotificationAsync(notification.request.identifier);
+        await Notifications.dismissNotificationAsync(request.identifier);
       }
     }
   },
 
-  replaceReminders: (reminders) =>
-    reminderMutex.runExclusive(async () => {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      for (const { triggerAtMs, ...message } of reminders) {
-        await scheduleMessage(message, {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: triggerAtMs,
-          channelId: CHANNEL_ID,
-        });
-      }
-    }),
+  replaceReminders: (reminders) => reminderMutex.runExclusive(() => replaceReminders(reminders)),
 };

@@ -1,4 +1,5 @@
 import { isSameHour } from "date-fns";
+import { AppState } from "react-native";
 
 import { listReminders } from "@/lib/notifications/reminders";
 import { dateFormatter } from "@/services/locale";
@@ -34,7 +35,14 @@ export function startSchedulingReminders({ services, store }: Runtime): () => vo
       !isSameHour(state.clockMs, previousState.clockMs);
     if (isOutdated) updateReminders();
   });
+  // Retries a failed reminder, and makes alarms exact after the user has allowed that in Android.
+  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+    if (appState !== "active") return;
+    scheduledJson = undefined;
+    updateReminders();
+  });
   return () => {
+    appStateSubscription.remove();
     unsubscribeFromProfiles();
     unsubscribeFromDevice();
   };

@@ -37,7 +37,11 @@ export const fakeLocalNotifications: LocalNotifications = {
       messages: messages.filter((message) => !isMatch(message)),
     }));
   },
-  replaceReminders: async (reminders) => notificationCenter.setState({ reminders }),
+  async replaceReminders(reminders) {
+    notificationCenter.setState({
+      reminders: reminders.filter(({ triggerAtMs }) => triggerAtMs > Date.now()),
+    });
+  },
 };
 
 export function tapMessage(message: PushMessage): void {

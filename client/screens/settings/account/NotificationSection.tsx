@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { PickerRow } from "@/components/forms/PickerRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { Banner } from "@/components/messages/Banner";
@@ -15,6 +16,8 @@ import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
 import { isBarnProfile } from "@/lib/permissions";
 import type { Preferences } from "@/stores/device-store";
 
+const ANDROID_12_API_LEVEL = 31;
+const EXACT_ALARM_SETTINGS_ACTION = "android.settings.REQUEST_SCHEDULE_EXACT_ALARM";
 const LEAD_TIME_OPTIONS = [
   { value: 15, label: "15 minutes before" },
   { value: 30, label: "30 minutes before" },
@@ -29,6 +32,8 @@ export function NotificationSection(): ReactNode {
   const hasLessons = !isBarnProfile(useProfile());
   const preferences = useDeviceState((state) => state.preferences);
   const isEnabled = preferences.notificationsEnabled === true;
+  const needsAlarmPermission =
+    Platform.OS === "android" && Platform.Version >= ANDROID_12_API_LEVEL;
   const enableNotifications = useEnableNotifications();
   const updatePreferences = useAction((changes: Partial<Preferences>) =>
     runtime.updatePreferences(changes),
@@ -56,6 +61,14 @@ export function NotificationSection(): ReactNode {
             options={LEAD_TIME_OPTIONS}
             value={preferences.reminderLeadMinutes}
             onChange={(reminderLeadMinutes) => updatePreferences.run({ reminderLeadMinutes })}
+          />
+        )}
+        {isEnabled && hasLessons && needsAlarmPermission && (
+          <ListRow
+            title="On-time reminders"
+            subtitle="Allow Tackboard’s alarms, or reminders can be an hour late"
+            leading={<IconTile icon="timer-outline" />}
+            onPress={() => void Linking.sendIntent(EXACT_ALARM_SETTINGS_ACTION)}
           />
         )}
       </RowGroup>
