@@ -11,13 +11,13 @@ interface PhotoActions extends Omit<Action, "run"> {
 }
 
 /** Changes the photo at `path`, one change at a time. Both actions need a connection. */
-export function usePhotoActions(path: PhotoPath): PhotoActions {
+export function usePhotoActions(path: PhotoPath, aspectRatio: number): PhotoActions {
   const session = useProfileSession();
   const { pickPhoto, confirmAction } = useServices();
   const { run, ...status } = useAction((changePhoto: () => Promise<void>) => changePhoto());
 
   async function pickAndUploadPhoto(): Promise<void> {
-    const form = await pickPhoto();
+    const form = await pickPhoto(aspectRatio);
     if (!form) return;
     await uploadPhoto(session.api, path, form);
     await session.requestSync();

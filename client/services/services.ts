@@ -22,7 +22,7 @@ export interface Services {
   dialer: Dialer;
   addCalendarEvent: (event: CalendarEvent) => Promise<void>;
   /** Resolves to a form whose `file` field is the chosen photo, or to null if none was chosen. */
-  pickPhoto: () => Promise<FormData | null>;
+  pickPhoto: (aspectRatio: number) => Promise<FormData | null>;
   clearPhotoCache: () => Promise<unknown>;
 }
 
@@ -64,6 +64,7 @@ export interface LocalNotifications {
   showMessage: (message: PushMessage) => Promise<void>;
   /** Removes the matching messages and delivered reminders from the system's list. */
   dismissMessages: (isMatch: (message: PushMessage) => boolean) => Promise<void>;
+  /** A reminder that is already due stays pending if it is, and is never scheduled again. */
   replaceReminders: (reminders: Reminder[]) => Promise<void>;
 }
 

@@ -6,6 +6,8 @@ import { Photo } from "@/components/images/Photo";
 import { ILLUSTRATION_COLORS } from "@/constants/theme";
 import type { BarnCard } from "@/types/api.generated";
 
+export const COVER_ASPECT_RATIO = 3;
+
 interface BarnCoverProps {
   barn: Pick<BarnCard, "name" | "coverPhotoId">;
 }
@@ -14,7 +16,7 @@ interface BarnCoverProps {
 export function BarnCover({ barn }: BarnCoverProps): ReactNode {
   return (
     <Box
-      aspectRatio={3}
+      aspectRatio={COVER_ASPECT_RATIO}
       overflow="hidden"
       borderTopLeftRadius="card"
       borderTopRightRadius="card"

@@ -1,6 +1,6 @@
 import type { BookingConflict, ErrorResponse, FieldError } from "@/types/api.generated";
 
-export type ApiErrorCode = ErrorResponse["code"] | "network_unreachable";
+export type ApiErrorCode = ErrorResponse["code"] | "network_unreachable" | "secure_store_failed";
 
 interface ApiErrorDetails extends Partial<
   Pick<ErrorResponse, "reason" | "fieldErrors" | "conflicts">

@@ -29,6 +29,8 @@ export const CONFLICT_MESSAGES: Record<BookingConflict["code"], string> = {
 export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   account_deleted: "This account has been deleted.",
   barn_expired: "Barn paused. You can look back, but nothing can be booked or changed.",
+  secure_store_failed:
+    "This phone’s secure storage isn’t working. Restart the phone, then try again.",
   billing_unavailable: "Subscriptions can’t be bought in the app right now.",
   body_too_large: "That’s too large to send.",
   booking_cancelled: "That booking has been cancelled.",

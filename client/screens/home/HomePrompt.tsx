@@ -5,7 +5,7 @@ import { useAccountEmail } from "@/hooks/useAccountEmail";
 import { useBarnTime } from "@/hooks/useClock";
 import { useEnableNotifications } from "@/hooks/useEnableNotifications";
 import { useCanWrite } from "@/hooks/usePermissions";
-import { useProfile, useRecords } from "@/hooks/useProfileSession";
+import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { getBookingTitle } from "@/lib/bookings/descriptions";
 import { type EndingSeries, listEndingSeries } from "@/lib/bookings/series";
@@ -33,7 +33,8 @@ export function HomePrompt(): ReactNode {
 function useEmailPrompt(isEnabled: boolean): Prompt | null {
   const navigation = useNavigation();
   const email = useAccountEmail();
-  if (!isEnabled || email !== null) return null;
+  const isSignedOut = useProfileState(({ syncStatus }) => syncStatus === "signedOut");
+  if (!isEnabled || email !== null || isSignedOut) return null;
   return {
     id: EMAIL_PROMPT_ID,
     icon: "mail-outline",

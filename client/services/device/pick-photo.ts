@@ -1,4 +1,8 @@
-import { launchImageLibraryAsync } from "expo-image-picker";
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
+import { Platform } from "react-native";
 
 declare global {
   // React Native's FormData uploads a file from its URI.
@@ -7,11 +11,15 @@ declare global {
   }
 }
 
-export async function pickPhoto(): Promise<FormData | null> {
-  // Cropping makes the picker re-encode a HEIC original as JPEG.
+export async function pickPhoto(aspectRatio: number): Promise<FormData | null> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: "images",
-    allowsEditing: true,
+    // iOS can crop only to a square.
+    allowsEditing: Platform.OS === "android" || aspectRatio === 1,
+    // Android takes integers.
+    aspect: [Math.round(aspectRatio * 100), 100],
+    // Makes iOS convert an uncropped HEIC original to JPEG.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     quality: 0.8,
   });
   const asset = assets?.[0];

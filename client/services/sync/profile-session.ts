@@ -64,6 +64,12 @@ export class ProfileSession {
     return this.store.getState().deviceProfile.accountId;
   }
 
+  /** True if the server has refused the token, or if the phone has none, as after a restore. */
+  isSignedOut(): boolean {
+    const isTokenMissing = this.accounts.getToken(this.accountId) === null;
+    return isTokenMissing || this.store.getState().syncStatus === "signedOut";
+  }
+
   getHeaders(): Record<string, string> {
     return { ...this.accounts.getHeaders(this.accountId), "X-Profile-Id": this.profileId };
   }

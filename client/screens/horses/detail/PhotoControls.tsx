@@ -9,10 +9,13 @@ import { usePhotoActions } from "@/hooks/usePhotoActions";
 import { useDeviceState } from "@/hooks/useRuntime";
 import type { HorseRecord } from "@/types/api.generated";
 
+const AVATAR_ASPECT_RATIO = 1;
+
 export function PhotoControls({ horse }: { horse: HorseRecord }): ReactNode {
   const isOnline = useDeviceState((state) => state.isOnline);
   const { choosePhoto, removePhoto, isPending, errorMessage } = usePhotoActions(
     `/horses/${horse.id}/photo`,
+    AVATAR_ASPECT_RATIO,
   );
   const hasPhoto = horse.photoId !== null;
   return (

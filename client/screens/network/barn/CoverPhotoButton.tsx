@@ -6,7 +6,7 @@ import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
 import { Sheet } from "@/components/layout/Sheet";
-import { BarnCover } from "@/components/listing/BarnCover";
+import { BarnCover, COVER_ASPECT_RATIO } from "@/components/listing/BarnCover";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { usePhotoActions } from "@/hooks/usePhotoActions";
 import { useRecords } from "@/hooks/useProfileSession";
@@ -29,8 +29,10 @@ export function CoverPhotoButton(): ReactNode {
 
 function CoverPhotoSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { barn } = useRecords();
-  const { choosePhoto, removePhoto, isPending, errorMessage } =
-    usePhotoActions("/barn/cover-photo");
+  const { choosePhoto, removePhoto, isPending, errorMessage } = usePhotoActions(
+    "/barn/cover-photo",
+    COVER_ASPECT_RATIO,
+  );
   const footer = (
     <>
       <ErrorBanner message={errorMessage} />

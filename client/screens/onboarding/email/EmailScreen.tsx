@@ -13,6 +13,7 @@ import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRuntime } from "@/hooks/useRuntime";
 import { buildOptionalTextSchema, describeInvalidField } from "@/lib/core/field-schemas";
 import { FormIntroduction } from "@/screens/onboarding/email/FormIntroduction";
+import { RejoinCard } from "@/screens/onboarding/email/RejoinCard";
 import { SeparateAccountSwitch } from "@/screens/onboarding/SeparateAccountSwitch";
 import { requestSignInCode } from "@/services/api/account";
 import type { EmailPurpose, ScreenProps } from "@/types/routes";
@@ -91,6 +92,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<"Email">): ReactN
       {anonymousAccountId !== undefined && (
         <SeparateAccountSwitch isOn={isSeparateAccount} onChange={setIsSeparateAccount} />
       )}
+      {purpose === "signIn" && session?.isSignedOut() && <RejoinCard />}
     </Screen>
   );
 }

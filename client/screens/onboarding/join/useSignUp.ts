@@ -39,6 +39,7 @@ interface SignUp {
 export function useSignUp({ role, accountId: signedInAccountId }: SignUpParams): SignUp {
   const runtime = useRuntime();
   const session = use(ProfileSessionContext);
+  const sharedAccountId = session?.isSignedOut() ? undefined : session?.accountId;
   const [isSeparateAccount, setIsSeparateAccount] = useState(false);
   // One id for each account, because the server refuses an id that another account has used.
   const [profileIds] = useState(() => ({ shared: generateId(), separate: generateId() }));
@@ -52,7 +53,7 @@ export function useSignUp({ role, accountId: signedInAccountId }: SignUpParams):
   }
 
   async function createProfile(values: ProfileValues, sendRequest: SendRequest): Promise<void> {
-    const activeAccountId = isSeparateAccount ? undefined : session?.accountId;
+    const activeAccountId = isSeparateAccount ? undefined : sharedAccountId;
     const accountId =
       signedInAccountId ?? activeAccountId ?? (await runtime.getOrCreateEmptyAccount());
     const id = isSeparateAccount ? profileIds.separate : profileIds.shared;
@@ -69,7 +70,7 @@ export function useSignUp({ role, accountId: signedInAccountId }: SignUpParams):
     await activateNewProfile(runtime, accountId, profile.id);
   }
 
-  const hasChoice = session !== null && signedInAccountId === undefined;
+  const hasChoice = sharedAccountId !== undefined && signedInAccountId === undefined;
   return {
     accountSwitch: hasChoice ? { isOn: isSeparateAccount, onChange: setIsSeparateAccount } : null,
     earlierSignUp,
