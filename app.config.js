@@ -1,7 +1,8 @@
-const { withEntitlementsPlist } = require("expo/config-plugins");
+const { withEntitlementsPlist, withXcodeProject } = require("expo/config-plugins");
 
 const BRAND_COLOR = "#17714F";
 const DARK_BRAND_COLOR = "#0F3D2E";
+const BUILD_NUMBER = parseBuildNumber(process.env.TACKBOARD_BUILD_NUMBER ?? "1");
 
 // Libraries and Expo's template ask for these. The system's photo picker and event editor need none.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -13,6 +14,23 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "com.google.android.c2dm.permission.RECEIVE",
   "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
 ];
+
+function parseBuildNumber(text) {
+  if (/^[1-9]\d*$/.test(text)) return Number(text);
+  throw new Error(`TACKBOARD_BUILD_NUMBER must be a positive integer, got "${text}"`);
+}
+
+/** Gradle always writes a release's source map; Xcode does only if `SOURCEMAP_FILE` is set. */
+function enableIosSourceMap(config) {
+  return withXcodeProject(config, (modConfig) => {
+    modConfig.modResults.addBuildProperty(
+      "SOURCEMAP_FILE",
+      '"$(SRCROOT)/main.jsbundle.map"',
+      "Release",
+    );
+    return modConfig;
+  });
+}
 
 /** expo-notifications adds the remote push entitlement, which on-device notifications do not need. */
 function removePushEntitlement(config) {
@@ -34,6 +52,7 @@ function buildConfig(assetDirectory) {
     icon: `${assetDirectory}/icon.png`,
     ios: {
       bundleIdentifier: "app.tackboard",
+      buildNumber: String(BUILD_NUMBER),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
@@ -43,6 +62,9 @@ function buildConfig(assetDirectory) {
     android: {
       package: "app.tackboard",
       allowBackup: false,
+      versionCode: BUILD_NUMBER,
+      // Without it, Android 12 and later deliver a reminder up to an hour late.
+      permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
@@ -53,6 +75,7 @@ function buildConfig(assetDirectory) {
     plugins: [
       // First, because the changes of plugins are applied in reverse order.
       removePushEntitlement,
+      enableIosSourceMap,
       "expo-font",
       "expo-image",
       "expo-localization",
@@ -96,6 +119,9 @@ function buildConfig(assetDirectory) {
       apiUrl: process.env.TACKBOARD_API_URL,
       bugsnagApiKey: process.env.TACKBOARD_BUGSNAG_API_KEY,
       supportEmail: process.env.TACKBOARD_SUPPORT_EMAIL,
+      privacyPolicyUrl: process.env.TACKBOARD_PRIVACY_POLICY_URL,
+      termsUrl: process.env.TACKBOARD_TERMS_URL,
+      accountDeletionUrl: process.env.TACKBOARD_ACCOUNT_DELETION_URL,
       // The App Store assigns the address of a page only once the app is registered there.
       appStoreUrl:
         process.env.TACKBOARD_APP_STORE_URL ?? "https://apps.apple.com/search?term=Tackboard",

@@ -22,6 +22,16 @@ test("welcome and sign-in", async ({ openPhone, server }) => {
   await captureScreen(phone, "onboarding/welcome-visitor-signed-in");
 });
 
+test("a restored phone without its token", async ({ openPhone, server }) => {
+  const getLogin = await server.createSampleBarns();
+  const phone = await openPhone(getLogin("Emma Ward"));
+  await phone.page.evaluate(() => localStorage.clear());
+  await phone.page.reload();
+  await phone.getButton("Sign in").click();
+  await expect(phone.getText("Never added an email?")).toBeVisible();
+  await captureScreen(phone, "onboarding/email-client-signed-out");
+});
+
 test("create a barn", async ({ openPhone, server }) => {
   const phone = await openPhone();
   await phone.getButton("I run a barn").click();

@@ -1,4 +1,3 @@
-import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
@@ -8,7 +7,7 @@ import { Button } from "@/components/buttons/Button";
 import { BarnCover } from "@/components/listing/BarnCover";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { StatusChip } from "@/components/messages/StatusChip";
-import { useAction } from "@/hooks/useAction";
+import { useOpenWebPage } from "@/hooks/useOpenWebPage";
 import type { StatusLabel } from "@/lib/core/labels";
 import type { BarnCard } from "@/types/api.generated";
 
@@ -20,7 +19,7 @@ interface ListingCardProps {
 /** A barn as someone outside it sees it. */
 export function ListingCard({ barn, status }: ListingCardProps): ReactNode {
   const { description, websiteUrl } = barn;
-  const openWebsite = useAction((url: string) => openBrowserAsync(url));
+  const openWebsite = useOpenWebPage();
   return (
     <Card padding="none">
       <BarnCover barn={barn} />

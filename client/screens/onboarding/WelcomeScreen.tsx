@@ -6,6 +6,7 @@ import { Box } from "@/components/base/Box";
 import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
+import { LegalLinks } from "@/components/buttons/LegalLinks";
 import { IconTile } from "@/components/images/IconTile";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { ListRow } from "@/components/lists/ListRow";
@@ -36,7 +37,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
   function openWithVerifiedAccount(purpose: "createBarn" | "acceptInvitation"): void {
     const routeName = NEXT_ROUTE_NAMES[purpose];
     if (signedInAccount) return navigation.navigate(routeName, signedInAccount);
-    if (!session || session.store.getState().syncStatus === "signedOut") {
+    if (!session || session.isSignedOut()) {
       return navigation.navigate("Email", { purpose });
     }
     const email = accounts.getEmail(session.accountId);
@@ -106,6 +107,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
             <Text variant="secondary" textAlign="center">
               No ads. No feed. No tracking.
             </Text>
+            <LegalLinks />
           </Box>
           {accountId !== undefined && <DeleteAccountButton accountId={accountId} />}
         </Box>

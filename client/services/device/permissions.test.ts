@@ -3,9 +3,10 @@ import { execFileSync } from "node:child_process";
 
 const output = execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
   encoding: "utf8",
-  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", TACKBOARD_BUILD_NUMBER: "42" },
 });
-const { ios, android } = JSON.parse(output)._internal.modResults;
+const config = JSON.parse(output);
+const { ios, android } = config._internal.modResults;
 
 test("iOS has a purpose text for photos and the calendar, and for nothing else", () => {
   const entries = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith("UsageDescription"));
@@ -24,12 +25,20 @@ test("iOS allows no unencrypted connection to the internet", () => {
   expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 
-test("Android’s app manifest asks only for the network and haptics", () => {
+test("Android’s app manifest asks only for the network, exact alarms and haptics", () => {
   const elements: { $: Record<string, string> }[] = android.manifest.manifest["uses-permission"];
 
   const names = elements
     .filter((element) => element.$["tools:node"] !== "remove")
     .map((element) => element.$["android:name"]);
 
-  expect(names).toEqual(["android.permission.INTERNET", "android.permission.VIBRATE"]);
+  expect(names.sort()).toEqual([
+    "android.permission.INTERNET",
+    "android.permission.SCHEDULE_EXACT_ALARM",
+    "android.permission.VIBRATE",
+  ]);
+});
+
+test("both platforms get the build number", () => {
+  expect([ios.infoPlist.CFBundleVersion, config.android.versionCode]).toEqual(["42", 42]);
 });

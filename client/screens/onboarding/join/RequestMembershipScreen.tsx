@@ -5,6 +5,7 @@ import { FormProvider, useForm, useFormState } from "react-hook-form";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
 import { ListingCard } from "@/components/listing/ListingCard";
+import { ReportListingButton } from "@/components/listing/ReportListingButton";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
@@ -55,6 +56,7 @@ export function RequestMembershipScreen({ route }: ScreenProps<"RequestMembershi
       <FormProvider {...form}>
         <ApplicantFields role={role} accountSwitch={accountSwitch} />
       </FormProvider>
+      <ReportListingButton barn={barn} />
     </Screen>
   );
 }

@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
+import { Button } from "@/components/buttons/Button";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { ACCOUNT_DELETION_URL } from "@/constants/configuration";
 import { useColors } from "@/hooks/useColors";
+import { useOpenWebPage } from "@/hooks/useOpenWebPage";
 import { useAccountActions } from "@/screens/settings/account/useAccountActions";
 
 export function AccountSection(): ReactNode {
@@ -37,6 +40,22 @@ export function AccountSection(): ReactNode {
           onPress={deleteAccount.run}
         />
       </RowGroup>
+      {ACCOUNT_DELETION_URL ? <DeletionPageLink url={ACCOUNT_DELETION_URL} /> : null}
     </Section>
+  );
+}
+
+function DeletionPageLink({ url }: { url: string }): ReactNode {
+  const openWebPage = useOpenWebPage();
+  return (
+    <>
+      <Button
+        variant="plain"
+        icon="open-outline"
+        label="Request deletion on the web"
+        onPress={() => openWebPage.run(url)}
+      />
+      <ErrorBanner message={openWebPage.errorMessage} />
+    </>
   );
 }

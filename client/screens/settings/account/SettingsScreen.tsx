@@ -6,7 +6,7 @@ import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { APP_VERSION } from "@/constants/configuration";
+import { APP_VERSION, BUILD_NUMBER } from "@/constants/configuration";
 import { useAccess } from "@/hooks/useClock";
 import { useIsDelegate } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
@@ -61,7 +61,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       {isMember(profile) && !isDelegate && <MembershipSection />}
       <AccountSection />
       <Text variant="secondary" textAlign="center" paddingVertical="m">
-        Tackboard {APP_VERSION}
+        Tackboard {APP_VERSION} ({BUILD_NUMBER})
       </Text>
     </Screen>
   );

@@ -1,21 +1,18 @@
-import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { BrandGradient } from "@/components/base/BrandGradient";
-import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
+import { LegalLinks } from "@/components/buttons/LegalLinks";
 import { Logo } from "@/components/illustrations/Logo";
 import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { STORE_URL } from "@/constants/configuration";
-import { useAction } from "@/hooks/useAction";
 import { useProfile } from "@/hooks/useProfileSession";
 import { ROLE_NAMES } from "@/lib/core/labels";
 import { joinDetails } from "@/lib/core/text";
+import { AboutLinks } from "@/screens/settings/menu/AboutLinks";
 import { listMenuGroups } from "@/screens/settings/menu/menu-items";
 import type { ScreenProps } from "@/types/routes";
 
@@ -36,7 +33,7 @@ export function MenuScreen({ navigation }: ScreenProps<"Menu">): ReactNode {
           ))}
         </RowGroup>
       ))}
-      {STORE_URL ? <StoreLink url={STORE_URL} /> : null}
+      <AboutLinks />
       <Box flexGrow={1} alignItems="center" justifyContent="flex-end" gap="s" paddingTop="l">
         <BrandGradient borderRadius="cell">
           <Box padding="s">
@@ -46,24 +43,8 @@ export function MenuScreen({ navigation }: ScreenProps<"Menu">): ReactNode {
         <Text variant="secondary" textAlign="center">
           The barn whiteboard, in every pocket
         </Text>
+        <LegalLinks />
       </Box>
     </Screen>
-  );
-}
-
-function StoreLink({ url }: { url: string }): ReactNode {
-  const openStore = useAction(() => openBrowserAsync(url));
-  return (
-    <>
-      <RowGroup>
-        <ListRow
-          title="Tackboard in the store"
-          leading={<IconTile icon="star-outline" tone="warning" />}
-          trailing={<Icon name="open-outline" color="secondaryText" size={18} />}
-          onPress={openStore.run}
-        />
-      </RowGroup>
-      <ErrorBanner message={openStore.errorMessage} />
-    </>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
+import { LegalLinks } from "@/components/buttons/LegalLinks";
 import { Screen } from "@/components/layout/Screen";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
@@ -94,6 +95,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
         variant="plain"
         onPress={() => navigation.navigate("HelpTopic", { topicId: "subscriptions" })}
       />
+      <LegalLinks />
     </Screen>
   );
 }
