@@ -32,3 +32,11 @@ test("a snapshot drops the records that it lacks", () => {
 
   expect(records.horses).toEqual([]);
 });
+
+test("a list without changes keeps its identity", () => {
+  const records = buildRecords({ horses: [buildHorse()] });
+
+  const merged = mergePulledChanges(records, buildPullResponse({ bookings: [buildBooking()] }));
+
+  expect(merged.horses).toBe(records.horses);
+});

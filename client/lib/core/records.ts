@@ -82,7 +82,10 @@ export function mergePulledChanges(records: BarnRecords, changes: PullResponse):
       ...changes.removedIds,
       ...[...changed, ...movedRecords].map(({ id }) => id),
     ]);
-    return [...current.filter(({ id }) => !staleIds.has(id)), ...changed];
+    const unchanged = current.filter(({ id }) => !staleIds.has(id));
+    // An untouched list keeps its identity, so that what is memoized on it stays valid.
+    if (changed.length === 0 && unchanged.length === current.length) return current;
+    return [...unchanged, ...changed];
   }
 
   return {

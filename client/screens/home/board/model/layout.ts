@@ -60,7 +60,7 @@ export function listBookableIntervals(
 }
 
 /** Returns the time that an entry covers on the grid, which is at least `CELL_MINUTES`. */
-export function getDrawnInterval({ start, end }: TimeRange): TimeRange {
+function getDrawnInterval({ start, end }: TimeRange): TimeRange {
   const minimumEnd = convertMinutesToTime(
     Math.min(convertTimeToMinutes(start) + CELL_MINUTES, convertTimeToMinutes(WHOLE_DAY.end)),
   );
