@@ -81,7 +81,7 @@ test("subscription", async ({ server, openPhone }) => {
   await captureRoute(phone, "Subscription", "client-barn-paused", "restart the barn");
   await phone.changeDevSettings({ billingOutcome: "unavailable" });
   await phone.signInAs(owner);
-  await captureRoute(phone, "Subscription", "barn-without-billing", "Email us to subscribe");
+  await captureRoute(phone, "Subscription", "barn-without-billing", "Email us to");
 });
 
 test.describe("a 24-hour clock and day-first dates", () => {
