@@ -8,6 +8,7 @@ from tackboard.bookings.lookups import check_placement_ids
 from tackboard.bookings.messages import build_move_messages, describe_reason
 from tackboard.bookings.moves import check_moved_bookings, merge_moves
 from tackboard.bookings.placement import apply_placement, build_placement
+from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.bookings.schemas import BookingMove
 from tackboard.group_classes.schemas import GroupClassEdit, ReassignBookingsPayload
 from tackboard.group_classes.updates import apply_class_changes, merge_class_edit, update_seats
@@ -45,7 +46,8 @@ def reassign_bookings(write: ProfileWrite, payload: ReassignBookingsPayload) -> 
     apply_class_changes(write, changes_by_class)
     messages += update_seats(write, list(changes_by_class))
     context = load_rule_context(write, [build_entry(row) for row in bookings], is_staff=True)
-    send_messages(write, [*messages, *check_moved_bookings(write, bookings, context)])
+    messages += check_moved_bookings(write, bookings, context)
+    send_messages(write, [*messages, *promote_waiting_clients(write)])
 
 
 def list_booked_rows(write: ProfileWrite, payload: ReassignBookingsPayload) -> list[ScheduledRow]:

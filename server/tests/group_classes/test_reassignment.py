@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.dates import TUESDAY
@@ -7,6 +9,7 @@ from tests.support.records import (
     apply_mutation,
     get_outcome,
     get_revision,
+    list_bookings,
     list_notification_bodies,
     pull_values,
 )
@@ -14,6 +17,7 @@ from tests.support.scheduling import (
     cancel_bookings,
     create_booking,
     create_group_class,
+    join_waitlist,
     list_conflict_codes,
 )
 
@@ -29,6 +33,23 @@ def row_ids(barn, lesson):
     """The ids of a lesson and a class, in both of which `barn.client` rides."""
     group_class = create_group_class(barn, riders=[barn.client])
     return {"bookingIds": [lesson["id"]], "groupClassIds": [group_class["id"]]}
+
+
+@pytest.fixture
+def full_class(barn):
+    return create_group_class(barn, riders=[barn.client, barn.add_client()], capacity=2)
+
+
+@pytest.fixture
+def waiting_client(barn, full_class):
+    client = barn.add_client()
+    assert get_outcome(join_waitlist(client, full_class)) == "applied"
+    return client
+
+
+def assign_substitute(barn, group_class, substitute):
+    row_ids = {"bookingIds": [], "groupClassIds": [group_class["id"]]}
+    apply_mutation(barn.owner, "reassignBookings", row_ids | {"trainerProfileId": substitute.id})
 
 
 def create_venue(barn, capacity=10):
@@ -66,6 +87,31 @@ def test_substitute_receives_the_bookings_and_both_trainers_are_told(barn, row_i
     assert barn.trainer.pull_changes()["bookings"] == []
     for trainer in (barn.trainer, substitute):
         assert len(list_notification_bodies(trainer, revision)) == 1
+
+
+def test_waitlist_follows_the_class_to_its_substitute(barn, full_class, waiting_client):
+    substitute = barn.add_trainer()
+    [entry_id] = pull_values(waiting_client, "waitlistEntries", "id")
+    revision = get_revision(barn)
+
+    assign_substitute(barn, full_class, substitute)
+
+    assert pull_values(substitute, "waitlistEntries", "id", revision) == [entry_id]
+    assert entry_id in barn.trainer.pull_changes(revision)["removedIds"]
+
+
+def test_client_promoted_by_a_substitution_gets_one_message(barn, full_class, waiting_client):
+    substitute = barn.add_trainer()
+    dates = {"startDate": full_class["date"], "endDate": full_class["date"]}
+    day_away = {"id": str(uuid4()), "trainerProfileId": barn.trainer.id, "ranges": [], **dates}
+    apply_mutation(barn.owner, "saveHoursException", day_away)
+    cancel_bookings(barn.client, *list_bookings(barn.client))
+    revision = get_revision(barn)
+
+    assign_substitute(barn, full_class, substitute)
+
+    [body] = list_notification_bodies(waiting_client, revision)
+    assert "It’s now with Tom Reyes. You’re off the waitlist" in body
 
 
 @pytest.mark.parametrize("omitted_field", ["bookingIds", "groupClassIds"])
