@@ -75,6 +75,25 @@ test("rests only the lesson horses among those that a trainer picks", async () =
   ]);
 });
 
+test("keeps a staff-only title out of the rest periods and the venue block", async () => {
+  const { listQueuedDrafts } = await renderScreen("owner");
+
+  await pressControl("radio", "Vet");
+  await pressControl("radio", "Staff only");
+  await pressButton(/^Horses/);
+  await pressControl("checkbox", /Dot/);
+  await pressButton("Done · 1 horse");
+  await pressControl("switch", /Rest the horses/);
+  await pickOption(/Block a venue/, /Outdoor ring/);
+  await pressButton("Save and tell staff");
+
+  expect(listQueuedDrafts()).toMatchObject([
+    { type: "saveBarnEvent", payload: { audience: "staff" } },
+    { type: "saveHorseRestPeriod", payload: { reason: "" } },
+    { type: "saveVenueBlock", payload: { reason: "" } },
+  ]);
+});
+
 test("leads from a block of a booked venue to Change the day", async () => {
   const { listQueuedDrafts } = await renderScreen("owner", { date: TUESDAY });
 

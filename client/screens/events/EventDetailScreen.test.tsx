@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildRecords } from "@/testing/builders";
+import { buildBarn, buildRecords } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { buildEvent } from "@/testing/event-builders";
 import { pressButton, pressControl } from "@/testing/form-actions";
@@ -51,6 +51,15 @@ test("removes a deleted event from Home", async () => {
     { type: "deleteBarnEvent", payload: { barnEventId: "event" } },
   ]);
   expect(screen.queryByText("Winter show")).toBeNull();
+});
+
+test.each(["owner", "emma"])("is read-only for %s while the barn is paused", async (profileId) => {
+  await renderApp({ profileId, records: { ...records, barn: buildBarn({ state: "expired" }) } });
+
+  await pressButton(/Winter show/);
+
+  expect(screen.getByRole("heading", { name: "Winter show" })).toBeVisible();
+  expect(screen.queryByRole("button", { name: /Edit|Delete|Add or remove|going/ })).toBeNull();
 });
 
 test("omits an event that has ended from a client's Home", async () => {

@@ -77,7 +77,9 @@ export function buildAvailabilityDrafts(
   viewerRecords: ProfileRecords,
   values: EventValues,
 ): MutationDraft[] {
-  const { title: reason, dates, times, blockedVenueId: venueId } = values;
+  const { title, audience, dates, times, blockedVenueId: venueId } = values;
+  // Clients receive the `reason` of every venue block, and of their own horses' rest periods.
+  const reason = audience === "everyone" ? title : "";
   const horses = values.shouldRestHorses ? listRestableHorses(viewerRecords, values.horseIds) : [];
   const restDrafts = horses.map(({ id: horseId }): MutationDraft => ({
     type: "saveHorseRestPeriod",

@@ -1,7 +1,8 @@
 import pytest
 
+from tackboard.models import Barn
 from tests.support.actors import resolve_actor
-from tests.support.dates import FRIDAY, ONE_HOUR_AGO, YESTERDAY
+from tests.support.dates import FRIDAY, ONE_HOUR_AGO, START_INSTANT, YESTERDAY
 from tests.support.factories import build_lesson
 from tests.support.memberships import post_decision
 from tests.support.payloads import build_event
@@ -13,6 +14,7 @@ from tests.support.records import (
     list_notification_bodies,
     pull_values,
 )
+from tests.support.rows import update_row
 from tests.support.scheduling import create_booking
 
 
@@ -46,6 +48,14 @@ def test_narrowing_the_audience_removes_the_event_from_a_client(barn):
     apply_mutation(barn.trainer, "saveBarnEvent", {"id": event["id"], "audience": "staff"})
 
     assert barn.client.pull_changes(revision)["removedIds"] == [event["id"]]
+
+
+def test_event_stays_readable_in_an_expired_barn(barn):
+    create_event(barn)
+
+    update_row(barn, Barn, barn.id, trial_ends_at=START_INSTANT)
+
+    assert pull_values(barn.client, "barnEvents", "title") == ["Farrier"]
 
 
 def test_event_outside_opening_hours_blocks_no_booking(barn):
