@@ -12,7 +12,7 @@ const TABLET_SIZES = [{ width: 1024, height: 768, insets: { top: 24, bottom: 20 
 const VIEWS = ["Grid", "Horses", "Week", "Rides"];
 
 test("the Board of a busy barn", async ({ server, openPhone }) => {
-  const getLogin = await server.createSampleBarns();
+  const getLogin = await server.createSampleBarns({ isBusy: true });
   const phone = await openPhone(getLogin("Maple Stables"));
   await setBarnClock(phone, "14:25");
   await openBoard(phone);

@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { renderBoard } from "@/testing/board-screen";
 import { buildBarn, buildBooking } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
+import { buildEvent } from "@/testing/event-builders";
 import { pressButton, pressControl } from "@/testing/form-actions";
 
 const bookings = [
@@ -10,6 +11,8 @@ const bookings = [
   buildBooking({ date: MONDAY, kind: "training", start: null, end: null, horseName: "Juniper" }),
   buildBooking({ horseName: "Clover" }),
 ];
+
+const staffEvent = buildEvent({ startDate: MONDAY, endDate: MONDAY, audience: "staff" });
 
 test("opens on today's rides", async () => {
   await renderBoard("owner", { bookings });
@@ -78,6 +81,12 @@ test("opens a day's rides from the week", async () => {
   expect(screen.getByText("Clover")).toBeVisible();
 });
 
+test.each(["Rides", "Grid", "Horses", "Week"])("names the day's event in %s", async (view) => {
+  await renderBoard("owner", { barnEvents: [staffEvent] }, view);
+
+  expect(screen.getByRole("button", { name: /Farrier/ })).toBeVisible();
+});
+
 test("prints the day's sheet", async () => {
   const { services } = await renderBoard("owner", { bookings });
 
@@ -100,4 +109,29 @@ test.each([
     expectedName,
     expect.stringMatching(expectedHtml),
   );
+});
+
+describe.each(["Rides", "Week"])("a staff-only event on the sheet of %s", (view) => {
+  async function openPrintSheet() {
+    const { services } = await renderBoard("owner", { barnEvents: [staffEvent] }, view);
+    await pressButton(/^Print or share/);
+    return services.sharing;
+  }
+
+  test("is omitted by default", async () => {
+    const { printHtml } = await openPrintSheet();
+
+    await pressButton("Print");
+
+    expect(printHtml).toHaveBeenCalledWith(expect.not.stringContaining("Farrier"));
+  });
+
+  test("is printed on request", async () => {
+    const { printHtml } = await openPrintSheet();
+
+    await pressControl("switch", /Include staff-only events/);
+    await pressButton("Print");
+
+    expect(printHtml).toHaveBeenCalledWith(expect.stringContaining("Farrier"));
+  });
 });

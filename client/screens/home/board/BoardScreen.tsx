@@ -4,6 +4,7 @@ import { Box } from "@/components/base/Box";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { joinDetails } from "@/lib/core/text";
 import { BoardActions } from "@/screens/home/board/BoardActions";
 import { BoardHeader } from "@/screens/home/board/BoardHeader";
 import { GridView } from "@/screens/home/board/grid/GridView";
@@ -25,6 +26,8 @@ export function BoardScreen(): ReactNode {
   const [isPrinting, setIsPrinting] = useState(false);
   const { date } = day;
   const isWeek = layout.view === "week";
+  // Grid and Horses have no height to spare for event banners.
+  const headerEvents = layout.view === "grid" || layout.view === "horses" ? day.events : [];
 
   function openDay(pressedDate: string): void {
     selection.selectDate(pressedDate);
@@ -55,7 +58,10 @@ export function BoardScreen(): ReactNode {
     <Box flex={1} backgroundColor="page">
       <BoardHeader
         selection={selection}
-        subtitle={summarizeEntries(day.entries)}
+        subtitle={joinDetails(
+          ...headerEvents.map(({ title }) => title),
+          summarizeEntries(day.entries),
+        )}
         action={{
           icon: "print-outline",
           label: `Print or share this ${isWeek ? "week" : "day"}`,

@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
+import { SwitchRow } from "@/components/forms/SwitchRow";
 import { Sheet } from "@/components/layout/Sheet";
+import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useProfileState } from "@/hooks/useProfileSession";
@@ -29,20 +31,35 @@ export function PrintSheet({ day, layout, onClose }: PrintSheetProps): ReactNode
   const { sharing } = useServices();
   const days = useBoardWeek(date);
   const unsentIds = useProfileState((state) => state.unsentIds);
+  // Off by default, because clients read the sheet in the aisle.
+  const [shouldPrintStaffEvents, setShouldPrintStaffEvents] = useState(false);
   const isWeek = layout.view === "week";
   const weekStart = getWeekStart(date, FIRST_WEEKDAY);
   const weekStartText = formatDate(weekStart, "monthDayYear");
   const fileName = isWeek ? `week-sheet-${weekStart}.pdf` : `day-sheet-${date}.pdf`;
+  const hasStaffEvents = (isWeek ? days : [day])
+    .flatMap(({ events }) => events)
+    .some(({ audience }) => audience === "staff");
+
+  function filterEvents(boardDay: BoardDay): BoardDay {
+    const events = boardDay.events.filter(
+      ({ audience }) => shouldPrintStaffEvents || audience === "everyone",
+    );
+    return { ...boardDay, events };
+  }
 
   function renderHtml(): string {
     const sheet = { barnName: day.records.barn.name, unsentIds };
-    if (isWeek) return renderWeekSheet({ ...sheet, title: `Week of ${weekStartText}`, days });
+    if (isWeek) {
+      const title = `Week of ${weekStartText}`;
+      return renderWeekSheet({ ...sheet, title, days: days.map(filterEvents) });
+    }
     const sections = listSections(day, layout);
     return renderDaySheet({
       ...sheet,
       date,
       sections,
-      eventLines: listEventLines(day),
+      eventLines: listEventLines(filterEvents(day)),
       isBarnClosed: day.isClosed,
     });
   }
@@ -53,8 +70,18 @@ export function PrintSheet({ day, layout, onClose }: PrintSheetProps): ReactNode
     <Sheet title={isWeek ? "Week sheet" : "Day sheet"} onClose={onClose}>
       <Text color="secondaryText">
         The Board for {isWeek ? `the week of ${weekStartText}` : formatDate(date, "long")}, ready
-        for the barn aisle. Notes and staff-only events are left off.
+        for the barn aisle. Notes are left off.
       </Text>
+      {hasStaffEvents && (
+        <RowGroup>
+          <SwitchRow
+            title="Include staff-only events"
+            subtitle="Anyone who sees the sheet can read them"
+            isOn={shouldPrintStaffEvents}
+            onChange={setShouldPrintStaffEvents}
+          />
+        </RowGroup>
+      )}
       <ErrorBanner message={printAction.errorMessage ?? shareAction.errorMessage} />
       <Button
         label="Print"

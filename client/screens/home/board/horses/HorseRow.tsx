@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
 import { FONTS } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { splitInterval } from "@/lib/core/intervals";
+import { joinDetails } from "@/lib/core/text";
 import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { EntryBlock } from "@/screens/home/board/EntryBlock";
@@ -24,6 +26,7 @@ export function HorseLabel({ row, height }: HorseRowProps): ReactNode {
   const openRoute = useOpenRoute();
   return (
     <BoardPressable
+      aria-label={joinDetails(row.title, row.summary, ...row.eventTitles)}
       height={height * row.laneCount}
       justifyContent="center"
       paddingLeft="m"
@@ -32,9 +35,12 @@ export function HorseLabel({ row, height }: HorseRowProps): ReactNode {
       borderColor="border"
       onPress={() => openRoute(row.route)}
     >
-      <BoardText variant="label" fontFamily={FONTS.extraBold} color="text">
-        {row.title}
-      </BoardText>
+      <Box flexDirection="row" alignItems="center">
+        <BoardText variant="label" fontFamily={FONTS.extraBold} color="text" flexShrink={1}>
+          {row.title}
+        </BoardText>
+        {row.eventTitles.length > 0 && <Icon name="pin" color="offSite" size={14} />}
+      </Box>
       <BoardText fontFamily={FONTS.medium}>{row.summary}</BoardText>
     </BoardPressable>
   );

@@ -4,6 +4,7 @@ import { renderBoard } from "@/testing/board-screen";
 import { buildBusyBooking } from "@/testing/booking-builders";
 import { buildBooking, buildHorse, buildMetadata, buildProfile } from "@/testing/builders";
 import { MONDAY, WEDNESDAY } from "@/testing/dates";
+import { buildEvent } from "@/testing/event-builders";
 import { pressButton } from "@/testing/form-actions";
 
 const horses = [
@@ -23,6 +24,14 @@ test("counts a colleague's ride in a horse's day", async () => {
 
   expect(screen.getByText("2 of 3 rides")).toBeVisible();
   expect(screen.getByLabelText("Busy, 2:00 – 3:00 PM, Dot")).toBeVisible();
+});
+
+test("marks a horse that an event includes", async () => {
+  const barnEvents = [buildEvent({ startDate: MONDAY, horseIds: ["dot"] })];
+
+  await renderBoard("owner", { horses, barnEvents }, "Horses");
+
+  expect(screen.getByRole("button", { name: /^Dot.*Farrier$/ })).toBeVisible();
 });
 
 test("says how long a horse rests", async () => {

@@ -43,19 +43,16 @@ export function renderDaySheet({
   });
 }
 
-/** Omits the events that are for staff only, because clients read the sheet in the aisle. */
 export function listEventLines({
   records,
   events,
 }: Pick<BoardDay, "records" | "events">): string[] {
-  return events
-    .filter(({ audience }) => audience === "everyone")
-    .map((event) =>
-      joinDetails(
-        summarizeEvent(event, dateFormatter),
-        formatList(listEventHorseNames(records, event)),
-      ),
-    );
+  return events.map((event) =>
+    joinDetails(
+      summarizeEvent(event, dateFormatter),
+      formatList(listEventHorseNames(records, event)),
+    ),
+  );
 }
 
 function renderSection({ title, entries }: BoardSection, unsentIds: ReadonlySet<string>): string {

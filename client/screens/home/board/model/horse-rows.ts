@@ -26,6 +26,8 @@ interface HorseStatus {
 export interface HorseRow extends BoardColumn, HorseStatus {
   blocks: Block<BoardEntry>[];
   laneCount: number;
+  /** The day's events that include the horse. */
+  eventTitles: string[];
   route: StackRoute;
 }
 
@@ -34,7 +36,10 @@ export function listHorseRows(day: BoardDay): HorseRow[] {
   return listBoardColumns(day, "horse").map((column): HorseRow => {
     const blocks = layOutBlocks(column.entries.filter(isTimed));
     const laneCount = Math.max(1, ...blocks.map((block) => block.laneCount));
-    const row = { ...column, blocks, laneCount };
+    const eventTitles = day.events
+      .filter(({ horseIds }) => horseIds.includes(column.id))
+      .map(({ title }) => title);
+    const row = { ...column, blocks, laneCount, eventTitles };
     const horse = findById(day.records.horses, column.id);
     if (!horse) {
       const summary = formatCount(blocks.length, "rider");
