@@ -9,7 +9,7 @@ import { renderApp } from "@/testing/render-app";
 import type { StackRoutes } from "@/types/routes";
 
 const records = buildRecords({
-  barnEvents: [buildEvent()],
+  barnEvents: [buildEvent({ isAnnounced: true })],
   bookings: [buildBooking()],
   venues: [buildVenue({ id: "arena" }), buildVenue({ id: "ring", name: "Outdoor ring" })],
   horses: [
@@ -57,6 +57,15 @@ test("sends only the changed field of a stored event, without a message", async 
   expect(listQueuedDrafts()).toEqual([
     { type: "saveBarnEvent", payload: { id: "event", note: "Bring them in" } },
   ]);
+});
+
+test("announces the new times of an announced event by default", async () => {
+  const { listQueuedDrafts } = await renderScreen("sarah", { barnEventId: "event" });
+
+  await pressControl("switch", "All day");
+  await pressButton("Save and tell everyone");
+
+  expect(listQueuedDrafts()).toMatchObject([{ payload: { start: "09:00", shouldNotify: true } }]);
 });
 
 test("rests only the lesson horses among those that a trainer picks", async () => {

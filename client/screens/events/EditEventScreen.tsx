@@ -62,7 +62,7 @@ export function EditEventScreen({ navigation, route }: ScreenProps<"EditEvent">)
       footer={<SubmitFooter label={label} control={control} submit={submit} />}
     >
       <AccessBanner />
-      <EventFields control={control} />
+      <EventFields control={control} isAnnounced={event?.isAnnounced ?? false} />
       <HorseAndVenueFields control={control} />
       {reviewSheet}
     </Screen>

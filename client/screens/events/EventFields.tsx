@@ -21,7 +21,12 @@ const AUDIENCE_OPTIONS = [
   { value: "staff", label: "Staff only" },
 ] as const;
 
-export function EventFields({ control }: { control: Control<EventValues> }): ReactNode {
+interface EventFieldsProps {
+  control: Control<EventValues>;
+  isAnnounced: boolean;
+}
+
+export function EventFields({ control, isAnnounced }: EventFieldsProps): ReactNode {
   const bounds = useUpcomingDates();
   const { field: title } = useController({ control, name: "title" });
   const { field: dates } = useController({ control, name: "dates" });
@@ -29,6 +34,18 @@ export function EventFields({ control }: { control: Control<EventValues> }): Rea
   const { field: audience } = useController({ control, name: "audience" });
   const { field: shouldNotify } = useController({ control, name: "shouldNotify" });
   const { field: hasSignUp } = useController({ control, name: "hasSignUp" });
+
+  // By default, an audience that was sent the old dates or times is sent the new ones.
+  function changeDates(value: EventValues["dates"]): void {
+    dates.onChange(value);
+    if (isAnnounced) shouldNotify.onChange(true);
+  }
+
+  function changeTimes(value: EventValues["times"]): void {
+    times.onChange(value);
+    if (isAnnounced) shouldNotify.onChange(true);
+  }
+
   return (
     <>
       <Box gap="xs">
@@ -50,15 +67,15 @@ export function EventFields({ control }: { control: Control<EventValues> }): Rea
           ))}
         </Box>
       </Box>
-      <DateRangeRows range={dates.value} bounds={bounds} onChange={dates.onChange} />
+      <DateRangeRows range={dates.value} bounds={bounds} onChange={changeDates} />
       <RowGroup>
         <SwitchRow
           title="All day"
           isOn={times.value === null}
-          onChange={(isOn) => times.onChange(isOn ? null : DEFAULT_TIMES)}
+          onChange={(isOn) => changeTimes(isOn ? null : DEFAULT_TIMES)}
         />
       </RowGroup>
-      {times.value && <TimeRangeRows range={times.value} onChange={times.onChange} />}
+      {times.value && <TimeRangeRows range={times.value} onChange={changeTimes} />}
       <FieldError message={timesState.error?.message} />
       <Section title="Who sees it">
         <SegmentedControl
