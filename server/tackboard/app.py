@@ -1,10 +1,9 @@
 """Assembly of the FastAPI application."""
 
-from importlib.metadata import version
-
 from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from tackboard import __version__
 from tackboard.auth.router import router as auth_router
 from tackboard.barns.router import router as barns_router
 from tackboard.bookings.router import router as bookings_router
@@ -48,7 +47,7 @@ def build_api() -> FastAPI:
     """Build the routes without collaborators, which is enough for the OpenAPI document."""
     app = FastAPI(
         title="Tackboard",
-        version=version("tackboard"),
+        version=__version__,
         generate_unique_id_function=lambda route: route.name,
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
