@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Text, Uuid, cast, false, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Text, Uuid, cast, false, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from tackboard.availability.intervals import WHOLE_DAY
@@ -16,11 +16,12 @@ from tackboard.core.clock import convert_to_barn_time, get_current_instant
 from tackboard.core.errors import InvalidFieldError
 from tackboard.core.schemas import CalendarDate, StartTime
 from tackboard.models import Barn, Booking, Profile
+from tackboard.models.bookings import START_SORT_KEY
 from tackboard.permissions import can_manage_barn, is_client
 
 PAGE_SIZE = 1000
 
-SORT_COLUMNS = (Booking.date, func.coalesce(Booking.start, WHOLE_DAY.start), Booking.id)
+SORT_COLUMNS = (Booking.date, START_SORT_KEY, Booking.id)
 CURSOR_ADAPTER = TypeAdapter(tuple[CalendarDate, StartTime, UUID])
 
 # Ids stay text, because creating a page's 8,000 UUID objects only to print them is slow.

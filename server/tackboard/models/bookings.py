@@ -2,7 +2,7 @@ import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, Text, column, func, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -17,6 +17,9 @@ Attendance = Literal["present", "noShow"]
 TrainingOutcome = Literal["ridden", "lunged", "groundwork", "skipped"]
 CancellationCause = Literal["barn", "rider", "seriesEnd"]
 
+# A booking without a time sorts first in its day. A bound parameter would not match the index.
+START_SORT_KEY = func.coalesce(column("start", Text), text("'00:00'"))
+
 
 class Booking(BarnRow):
     """A lesson, a seat in a group class (a lesson with `group_class_id`) or a training day."""
@@ -24,7 +27,7 @@ class Booking(BarnRow):
     __tablename__ = "bookings"
     __table_args__ = (
         build_revision_index(),
-        Index(None, "barn_id", "date", "id"),
+        Index("ix_bookings_barn_id_date_start_id", "barn_id", "date", START_SORT_KEY, "id"),
         Index(None, "trainer_profile_id", "date", "id"),
         Index(None, "client_profile_id", "date", "id"),
         Index(None, "horse_problem_code", "barn_id"),
