@@ -113,7 +113,12 @@ export const TRAINER_TOPIC: HelpTopic = {
     {
       question: "What is the Board?",
       answer:
-        "The day at a glance, on Home, by trainer, venue or horse. Tap an entry to open it, or free time to book there. Other trainers’ bookings show as Busy. You can print or share the day’s sheet.",
+        "Tap “Open the Board” on Home, and swipe between days. Rides shows who rides which horse; tap a horse to change it. Grid shows trainers or venues, and Horses each horse’s day; tap free time to book there. Week shows all seven days. Other trainers’ bookings show as Busy. You can print the day or the week.",
+    },
+    {
+      question: "How do I tick off the horses I train?",
+      answer:
+        "On Home, tap the circle to mark a horse as ridden. Tap its name to pick lunged, groundwork or skipped, and to write a line that its owner reads. A skipped day uses no credit.",
     },
     {
       question: "How do I run a class?",
