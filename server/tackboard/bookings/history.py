@@ -1,17 +1,15 @@
 """Paging through a profile's past bookings."""
 
-from collections.abc import Mapping
 from uuid import UUID
 
+import msgspec
 from pydantic import TypeAdapter, ValidationError
-from pydantic.alias_generators import to_camel
-from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Text, Uuid, cast, false, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from tackboard.availability.intervals import WHOLE_DAY
-from tackboard.bookings.records import RECORD_COLUMNS
-from tackboard.bookings.schemas import BookingRecord
+from tackboard.booking_rules.entries import ColumnRow
+from tackboard.bookings.records import FIELD_NAMES, RECORD_COLUMNS
 from tackboard.core.clock import convert_to_barn_time, get_current_instant
 from tackboard.core.errors import InvalidFieldError
 from tackboard.core.schemas import CalendarDate, StartTime
@@ -27,11 +25,12 @@ CURSOR_ADAPTER = TypeAdapter(tuple[CalendarDate, StartTime, UUID])
 # Ids stay text, because creating a page's 8,000 UUID objects only to print them is slow.
 PAGE_QUERY = select(
     *(
-        cast(column, Text).label(None) if isinstance(column.type, Uuid) else column
+        cast(column, Text).label(f"{column.name}_text") if isinstance(column.type, Uuid) else column
         for column in RECORD_COLUMNS
     )
 )
-RECORD_KEYS = [to_camel(name) for name in BookingRecord.model_fields]
+# The fields of `BookingRecord`, without validation.
+PageItem = msgspec.defstruct("PageItem", FIELD_NAMES, rename="camel")
 
 
 def encode_history_page(
@@ -39,7 +38,7 @@ def encode_history_page(
 ) -> bytes:
     """Return the JSON of the `BookingPage` after `cursor`: bookings before today, newest first.
 
-    The rows are encoded directly, because validating 1,000 records adds half again to the time.
+    msgspec encodes the rows, because Pydantic takes longer to encode them than they take to load.
     """
     today = convert_to_barn_time(get_current_instant(), barn.time_zone).date
     query = (
@@ -51,9 +50,9 @@ def encode_history_page(
     if cursor is not None:
         query = query.where(build_cursor_filter(cursor))
     rows = session.connection().execute(query).all()
-    records = [dict(zip(RECORD_KEYS, row, strict=True)) for row in rows[:PAGE_SIZE]]
-    next_cursor = encode_cursor(records[-1]) if len(rows) > PAGE_SIZE else None
-    return to_json({"items": records, "nextCursor": next_cursor})
+    items = [PageItem(*row) for row in rows[:PAGE_SIZE]]
+    next_cursor = encode_cursor(rows[PAGE_SIZE - 1]) if len(rows) > PAGE_SIZE else None
+    return msgspec.json.encode({"items": items, "nextCursor": next_cursor})
 
 
 def build_visibility_filter(profile: Profile) -> ColumnElement[bool]:
@@ -68,8 +67,8 @@ def build_visibility_filter(profile: Profile) -> ColumnElement[bool]:
     return or_(Booking.trainer_profile_id == profile.id, Booking.client_profile_id == profile.id)
 
 
-def encode_cursor(record: Mapping[str, object]) -> str:
-    return f"{record['date']}_{record['start'] or WHOLE_DAY.start}_{record['id']}"
+def encode_cursor(row: ColumnRow) -> str:
+    return f"{row.date}_{row.start or WHOLE_DAY.start}_{row.id_text}"
 
 
 def build_cursor_filter(cursor: str) -> ColumnElement[bool]:

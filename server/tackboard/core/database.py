@@ -1,5 +1,6 @@
 """The PostgreSQL engine, for a direct connection or one through a pooler such as PgBouncer."""
 
+import msgspec
 import psycopg
 from sqlalchemy import Connection, Engine, create_engine, event, make_url
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -22,6 +23,7 @@ def create_database_engine(database_url: str) -> Engine:
         connect_args={"connect_timeout": 3},
         # Parameters include email addresses, which must not reach the logs through an error.
         hide_parameters=True,
+        json_deserializer=msgspec.json.decode,
         pool_pre_ping=True,
         pool_size=POOL_SIZE,
         max_overflow=0,
