@@ -2,6 +2,7 @@
 
 import logging
 import ssl
+from time import monotonic
 
 from celery import Celery
 from kombu.exceptions import OperationalError
@@ -15,6 +16,8 @@ NOTIFICATION_EMAILS_TASK = "send_notification_emails"
 REDACTED_ARGUMENTS = "<redacted>"
 # A worker takes the task with the lowest number first.
 TASK_ROUTES = {SIGN_IN_EMAIL_TASK: {"priority": 0}, "*": {"priority": 6}}
+# The task waits this long, so that it also sends the emails that are committed meanwhile.
+NOTIFICATION_DELAY_SECONDS = 1
 
 logger = logging.getLogger(__name__)
 
@@ -45,6 +48,7 @@ def create_producer(redis_url: str, *, timeout_seconds: float) -> Celery:
 class CeleryJobQueue:
     def __init__(self, producer: Celery) -> None:
         self._producer = producer
+        self._notification_task_due_time = monotonic()
 
     def enqueue_sign_in_email(self, *, email: str, code: str) -> None:
         try:
@@ -59,7 +63,12 @@ class CeleryJobQueue:
             raise ApiError("service_unavailable", "the job queue is unreachable") from error
 
     def enqueue_notification_emails(self) -> None:
+        """Enqueue nothing while the previous task is not yet due."""
+        now = monotonic()
+        if now < self._notification_task_due_time:
+            return
         try:
-            self._producer.send_task(NOTIFICATION_EMAILS_TASK)
+            self._producer.send_task(NOTIFICATION_EMAILS_TASK, countdown=NOTIFICATION_DELAY_SECONDS)
+            self._notification_task_due_time = now + NOTIFICATION_DELAY_SECONDS
         except OperationalError as error:
             logger.warning("task %s was not enqueued: %s", NOTIFICATION_EMAILS_TASK, error)

@@ -1,11 +1,18 @@
 """Celery's use of Redis, against servers of the test's own."""
 
 from contextlib import contextmanager
+from unittest.mock import Mock, call
 
 import pytest
 from kombu.exceptions import OperationalError
 
-from tackboard.job_queue import SIGN_IN_EMAIL_TASK, CeleryJobQueue, create_producer
+from tackboard.job_queue import (
+    NOTIFICATION_DELAY_SECONDS,
+    NOTIFICATION_EMAILS_TASK,
+    SIGN_IN_EMAIL_TASK,
+    CeleryJobQueue,
+    create_producer,
+)
 from tackboard.tasks import create_worker
 from tests.support.accounts import EMAIL
 from tests.support.processes import run_redis
@@ -59,3 +66,31 @@ def test_sign_in_email_is_delivered_before_an_earlier_task(tmp_path):
         message = connection.default_channel.basic_get("celery", no_ack=True)
 
     assert message.headers["task"] == SIGN_IN_EMAIL_TASK
+
+
+@pytest.mark.parametrize(("elapsed_fraction", "expected_task_count"), [(0.9, 1), (1, 2)])
+def test_notifications_share_a_task_until_it_is_due(
+    elapsed_fraction, expected_task_count, monkeypatch
+):
+    monotonic = Mock(return_value=0)
+    monkeypatch.setattr("tackboard.job_queue.monotonic", monotonic)
+    producer = Mock()
+    job_queue = CeleryJobQueue(producer)
+    job_queue.enqueue_notification_emails()
+
+    monotonic.return_value = elapsed_fraction * NOTIFICATION_DELAY_SECONDS
+    job_queue.enqueue_notification_emails()
+
+    expected_call = call(NOTIFICATION_EMAILS_TASK, countdown=NOTIFICATION_DELAY_SECONDS)
+    assert producer.send_task.call_args_list == [expected_call] * expected_task_count
+
+
+def test_notification_task_is_enqueued_again_after_a_failure():
+    producer = Mock()
+    producer.send_task.side_effect = [OperationalError(), None]
+    job_queue = CeleryJobQueue(producer)
+    job_queue.enqueue_notification_emails()
+
+    job_queue.enqueue_notification_emails()
+
+    assert producer.send_task.call_count == 2

@@ -67,22 +67,22 @@ def worker_log(environment, redis_url, smtp_server, tmp_path):
     smtp_server.reply_allowed.set()
 
 
-def block_on_notifications(barn, job_queue, smtp_server):
+def block_on_notifications(barn, producer, smtp_server):
     """Queue more notifications than the worker has processes, while SMTP answers none."""
     smtp_server.reply_allowed.clear()
     client = barn.add_client(email="leo@example.com")
     for _ in range(NOTIFICATION_COUNT):
         notify_profile(barn, client)
-        job_queue.enqueue_notification_emails()
+        producer.send_task(NOTIFICATION_EMAILS_TASK)
     smtp_server.wait_for_message()
 
 
 @pytest.mark.usefixtures("worker_log")
 def test_sign_in_code_does_not_wait_behind_notifications(
-    barn, job_queue, redis_port, smtp_server, tmp_path
+    barn, job_queue, producer, redis_port, smtp_server, tmp_path
 ):
     with run_redis(redis_port, tmp_path):
-        block_on_notifications(barn, job_queue, smtp_server)
+        block_on_notifications(barn, producer, smtp_server)
 
         job_queue.enqueue_sign_in_email(email=EMAIL, code="123456")
 
@@ -94,7 +94,7 @@ def test_busy_worker_sends_codes_after_a_redis_restart(
     barn, job_queue, producer, redis_port, smtp_server, tmp_path, worker_log
 ):
     with run_redis(redis_port, tmp_path):
-        block_on_notifications(barn, job_queue, smtp_server)
+        block_on_notifications(barn, producer, smtp_server)
         # A delayed task, such as a retry, stays unacknowledged even without prefetching.
         delayed_task = producer.send_task(NOTIFICATION_EMAILS_TASK, countdown=300)
         wait_until(lambda: delayed_task.id in worker_log.read_text())
