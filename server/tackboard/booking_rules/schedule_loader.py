@@ -13,6 +13,7 @@ from sqlalchemy import (
     Select,
     and_,
     bindparam,
+    cast,
     func,
     literal,
     null,
@@ -31,6 +32,7 @@ from tackboard.booking_rules.entries import (
 from tackboard.booking_rules.rules import RuleContext
 from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
 from tackboard.models import (
+    Barn,
     BarnHours,
     Booking,
     BookingPolicy,
@@ -56,6 +58,7 @@ ChildT = TypeVar("ChildT", bound=BarnRow)
 
 # Binds the clients of a barn whose policy sets no limit. Phones do not check it.
 DEFAULT_MAX_UPCOMING_LESSONS = 200
+ENTRY_COLUMNS = {**CLASS_ENTRY_COLUMNS, **BOOKING_ENTRY_COLUMNS}
 
 
 def build_undeleted_filter(model: type[DeletableBarnRow]) -> ColumnElement[bool]:
@@ -77,6 +80,19 @@ def build_booked_filter(model: type[ScheduledRow]) -> ColumnElement[bool]:
         model.barn_id == bindparam("barn_id"),
         model.date.in_(bindparam("dates")),
         model.state == "booked",
+    )
+
+
+def select_entries(
+    model: type[BarnRow], **constants: ColumnElement[str]
+) -> Select[*tuple[object, ...]]:
+    """Select every one of `ENTRY_COLUMNS`, as null if neither `model` nor `constants` has it."""
+    columns = {**model.__table__.columns, **constants}
+    return select(
+        *(
+            columns.get(name, cast(null(), column.type)).label(name)
+            for name, column in ENTRY_COLUMNS.items()
+        )
     )
 
 
@@ -122,15 +138,14 @@ HORSES_QUERY = (
     .where(Horse.id.in_(bindparam("keys")), build_undeleted_filter(Horse))
     .where(Profile.state != "removed")
 )
-# To the rules, a mirrored time is a lesson without a client, horse, venue or class.
-MIRRORED_COLUMNS = {**MirroredBusyTime.__table__.columns, "kind": literal("lesson")}
-BOOKINGS_QUERY = union_all(
-    select(*BOOKING_ENTRY_COLUMNS).where(build_booked_filter(Booking)),
-    select(*(MIRRORED_COLUMNS.get(column.name, null()) for column in BOOKING_ENTRY_COLUMNS)).where(
+ENTRIES_QUERY = union_all(
+    select_entries(Booking).where(build_booked_filter(Booking)),
+    # To the rules, a mirrored time is a lesson without a client, horse, venue or class.
+    select_entries(MirroredBusyTime, kind=literal("lesson")).where(
         build_undeleted_filter(MirroredBusyTime), MirroredBusyTime.date.in_(bindparam("dates"))
     ),
+    select_entries(GroupClass, kind=literal("class")).where(build_booked_filter(GroupClass)),
 )
-CLASSES_QUERY = select(*CLASS_ENTRY_COLUMNS).where(build_booked_filter(GroupClass))
 LEVELS_QUERY = (
     select(Level, RiderLevel)
     .outerjoin(
@@ -139,9 +154,13 @@ LEVELS_QUERY = (
     )
     .where(build_undeleted_filter(Level))
 )
-POLICY_QUERY = select(BookingPolicy).where(BookingPolicy.barn_id == bindparam("barn_id"))
 UPCOMING_COUNT_QUERY = select(func.count()).where(
     Booking.client_profile_id.in_(bindparam("client_ids")), Booking.date >= bindparam("first_date")
+)
+POLICY_QUERY = (
+    select(BookingPolicy, UPCOMING_COUNT_QUERY.scalar_subquery())
+    .outerjoin_from(Barn, BookingPolicy, BookingPolicy.barn_id == Barn.id)
+    .where(Barn.id == bindparam("barn_id"))
 )
 
 
@@ -160,20 +179,20 @@ def load_rule_context(
 
 
 def load_policy_limits(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> PolicyLimits:
+    parameters = {
+        "barn_id": write.barn.id,
+        "client_ids": list({entry.client_profile_id for entry in entries}),
+        "first_date": write.barn_time.date,
+    }
+    policy, upcoming_count = write.session.execute(POLICY_QUERY, parameters).one()
     limits = PolicyLimits()
-    if policy := write.session.scalar(POLICY_QUERY, {"barn_id": write.barn.id}):
+    if policy:
         limits = resolve_policy_limits(policy, write.barn_time, write.barn.time_zone)
-    if limits.max_upcoming_lessons is None and can_reach_default_limit(write, entries):
+    # An upper bound, which saves most bookings from loading their client's other lessons.
+    can_reach_default_limit = upcoming_count + len(entries) > DEFAULT_MAX_UPCOMING_LESSONS
+    if limits.max_upcoming_lessons is None and can_reach_default_limit:
         return replace(limits, max_upcoming_lessons=DEFAULT_MAX_UPCOMING_LESSONS)
     return limits
-
-
-def can_reach_default_limit(write: BarnWrite, entries: Sequence[ScheduleEntry]) -> bool:
-    """An upper bound, which saves most bookings from loading their client's other lessons."""
-    client_ids = list({entry.client_profile_id for entry in entries})
-    parameters = {"client_ids": client_ids, "first_date": write.barn_time.date}
-    upcoming_count = write.session.scalars(UPCOMING_COUNT_QUERY, parameters).one()
-    return upcoming_count + len(entries) > DEFAULT_MAX_UPCOMING_LESSONS
 
 
 def load_other_client_entries(
@@ -257,11 +276,8 @@ def load_entries_by_date(
     write: BarnWrite, dates: set[date]
 ) -> defaultdict[date, list[ScheduleEntry]]:
     parameters = {"barn_id": write.barn.id, "dates": list(dates)}
-    entries = [
-        *map(build_booking_entry, write.session.execute(BOOKINGS_QUERY, parameters).all()),
-        *map(build_class_entry, write.session.execute(CLASSES_QUERY, parameters).all()),
-    ]
     entries_by_date = defaultdict(list)
-    for entry in entries:
+    for row in write.session.execute(ENTRIES_QUERY, parameters).all():
+        entry = build_class_entry(row) if row.kind == "class" else build_booking_entry(row)
         entries_by_date[entry.date].append(entry)
     return entries_by_date

@@ -11,6 +11,7 @@ from tackboard.bookings.placement import Placement
 from tackboard.core.errors import InvalidFieldError, NotFoundError
 from tackboard.models import Booking, Category, Profile, Venue
 from tackboard.permissions import can_see_booking, is_client, is_trainer, require_permission
+from tackboard.transactions.record_ids import load_used_ids
 from tackboard.transactions.rows import get_member, get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
@@ -26,7 +27,11 @@ def find_replayed_ids(
     write: ProfileWrite, model: type[ScheduledRow], row_ids: Collection[UUID]
 ) -> set[UUID]:
     """Return the ids that the actor already created; `add_rows` refuses any other id in use."""
-    parameters = {"row_ids": list(row_ids), "actor_id": write.actor.id}
+    used_ids = load_used_ids(write.session, row_ids)
+    write.transaction.unused_ids.update(set(row_ids) - used_ids)
+    if not used_ids:
+        return set()
+    parameters = {"row_ids": list(used_ids), "actor_id": write.actor.id}
     return set(write.session.scalars(CREATED_IDS_QUERIES[model], parameters))
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from tackboard.core.errors import ApiError
 from tackboard.models import SYNCED_MODELS, Barn, Category
+from tackboard.transactions.transaction import Transaction
 
 RECORD_IDS = union_all(
     select(Barn.id), select(Category.id), *(select(model.id) for model in SYNCED_MODELS)
@@ -19,7 +20,7 @@ def load_used_ids(session: Session, row_ids: Iterable[UUID]) -> set[UUID]:
     return set(session.scalars(USED_ID_QUERY, {"row_ids": list(row_ids)}))
 
 
-def check_ids_unused(session: Session, row_ids: list[UUID]) -> None:
+def claim_ids(transaction: Transaction, row_ids: list[UUID]) -> None:
     """Keep ids unique across tables.
 
     `removedIds` does not say what kind of record an id names, so a horse that had a booking's id
@@ -27,5 +28,7 @@ def check_ids_unused(session: Session, row_ids: list[UUID]) -> None:
     """
     if len(set(row_ids)) < len(row_ids):
         raise ApiError("id_in_use", "the ids of new records must be distinct")
-    if used_ids := load_used_ids(session, row_ids):
+    unchecked_ids = set(row_ids) - transaction.unused_ids
+    transaction.unused_ids.difference_update(row_ids)
+    if unchecked_ids and (used_ids := load_used_ids(transaction.session, unchecked_ids)):
         raise ApiError("id_in_use", f"id {min(used_ids)} is not available for a new record")

@@ -17,7 +17,7 @@ from tackboard.models import Barn, Profile
 from tackboard.models.base import BarnRow
 from tackboard.permissions import check_write_access
 from tackboard.transactions.edit_log import EditLog
-from tackboard.transactions.record_ids import check_ids_unused
+from tackboard.transactions.record_ids import claim_ids
 from tackboard.transactions.record_limits import check_barn_limits
 from tackboard.transactions.transaction import Transaction, open_transaction
 
@@ -51,8 +51,7 @@ class BarnWrite:
 
     def add_rows(self, *rows: BarnRow) -> None:
         """Raise `id_in_use` if an id that is already set, which a phone chose, is not unique."""
-        if row_ids := [row.id for row in rows if row.id]:
-            check_ids_unused(self.session, row_ids)
+        claim_ids(self.transaction, [row.id for row in rows if row.id])
         check_barn_limits(self.session, self.barn.id, rows)
         for row in rows:
             row.barn_id = self.barn.id
