@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { OverlayHost } from "@/components/layout/Overlay";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { QueryProvider } from "@/contexts/QueryProvider";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { AppStack } from "@/navigation/AppStack";
 import { navigationRef } from "@/services/navigation-ref";

@@ -7,7 +7,7 @@ import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { SHADOWS, SIZES } from "@/constants/theme";
-import { useTabBarOffset } from "@/hooks/useBottomInset";
+import { useTabBarOffset } from "@/hooks/layout/useBottomInset";
 
 const TABS = [
   { name: "Home", icon: "home" },

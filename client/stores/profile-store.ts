@@ -4,7 +4,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import type { TrackedBooking } from "@/lib/bookings/riders-to-call";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
-import { applyMutations } from "@/lib/sync/apply-mutations";
+import { applyMutations } from "@/lib/sync/optimistic/apply-mutations";
 import {
   isAccepted,
   listScheduleIds,

@@ -1,7 +1,7 @@
 // Records of the test barn. Ids are readable words: "owner", "sarah", "emma", "arena", "jumping".
 import { type BarnRecords, buildEmptyRecords } from "@/lib/core/records";
-import { addMissingRecords } from "@/lib/sync/list-edits";
-import { storeSeries } from "@/lib/sync/series-changes";
+import { addMissingRecords } from "@/lib/sync/optimistic/list-edits";
+import { storeSeries } from "@/lib/sync/optimistic/series-changes";
 import { generateId } from "@/services/ids";
 import { getInstantInDays, TUESDAY } from "@/testing/dates";
 import type {

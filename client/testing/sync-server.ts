@@ -1,7 +1,7 @@
 import { listInvalidIds } from "@/lib/bookings/stored-conflicts";
 import type { BarnRecords } from "@/lib/core/records";
-import { applyMutations } from "@/lib/sync/apply-mutations";
-import { updateRecords } from "@/lib/sync/list-edits";
+import { applyMutations } from "@/lib/sync/optimistic/apply-mutations";
+import { updateRecords } from "@/lib/sync/optimistic/list-edits";
 import { listScheduleIds } from "@/lib/sync/queue";
 import { generateId } from "@/services/ids";
 import { buildPullResponse, buildRecords } from "@/testing/builders";

@@ -2,7 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ComponentProps, ReactNode } from "react";
 
 import type { ColorName } from "@/constants/theme";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 

@@ -13,10 +13,10 @@ import { Section } from "@/components/lists/Section";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { useTextSheetForm } from "@/hooks/forms/useTextSheetForm";
 import { useAction } from "@/hooks/useAction";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import type { AgendaItem } from "@/lib/bookings/agenda";
 import {
   type CancellationChoice,
@@ -24,7 +24,7 @@ import {
   toggleCancellation,
 } from "@/lib/bookings/cancellation-choice";
 import { summarizeItems } from "@/lib/bookings/descriptions";
-import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
 import type { MutationDraft } from "@/types/mutations";
 
 const TITLE = "Keep or cancel?";

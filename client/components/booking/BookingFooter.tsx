@@ -7,9 +7,9 @@ import type { LabelledAction } from "@/components/buttons/TextButton";
 import { CreditPreview } from "@/components/credits/CreditPreview";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useRiderName } from "@/hooks/accounts/useRiderName";
 import type { Action } from "@/hooks/useAction";
 import { useCanWrite } from "@/hooks/usePermissions";
-import { useRiderName } from "@/hooks/useRiderName";
 import { buildCreditBooking } from "@/lib/credits/preview";
 import type { NewBooking } from "@/types/api.generated";
 

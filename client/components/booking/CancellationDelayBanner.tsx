@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/messages/Banner";
-import { useCancellationDelayWarning } from "@/hooks/useCancellationDelayWarning";
+import { useCancellationDelayWarning } from "@/hooks/bookings/useCancellationDelayWarning";
 
 export function CancellationDelayBanner(): ReactNode {
   const warning = useCancellationDelayWarning();

@@ -11,9 +11,9 @@ import { Sheet } from "@/components/layout/Sheet";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
+import { useTextSheetForm } from "@/hooks/forms/useTextSheetForm";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import {
   type CancellationDecision,
   formatNoticePeriod,
@@ -26,7 +26,7 @@ import {
   listOccurrencesInScope,
   type Occurrence,
   type SeriesScope,
-} from "@/lib/bookings/series";
+} from "@/lib/bookings/series/series";
 import { listManagedClasses } from "@/lib/group-classes/roster";
 import { isStaffForBooking } from "@/lib/permissions";
 import { formatDateList, formatStart } from "@/services/locale";

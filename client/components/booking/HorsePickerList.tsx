@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { type PickerOption, PickerList } from "@/components/forms/Picker";
 import { HorseAvatar } from "@/components/images/HorseAvatar";
 import { IconTile } from "@/components/images/IconTile";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { findHorseMinLevel, findRiderLevel } from "@/lib/booking-rules/levels";
 import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { type HorseChoice, listHorseChoices } from "@/lib/bookings/horse-choices";

@@ -7,9 +7,9 @@ import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Section } from "@/components/lists/Section";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useBookAgain } from "@/hooks/bookings/useBookAgain";
+import { useRuleContext } from "@/hooks/bookings/useBookingContext";
 import { useAction } from "@/hooks/useAction";
-import { useBookAgain } from "@/hooks/useBookAgain";
-import { useRuleContext } from "@/hooks/useBookingContext";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import {
   buildReplacement,

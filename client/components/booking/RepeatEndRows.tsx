@@ -5,7 +5,11 @@ import { SwitchRow } from "@/components/forms/SwitchRow";
 import { IconTile } from "@/components/images/IconTile";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { getBookingPolicy } from "@/lib/booking-rules/client-limits";
-import { HORIZON_WEEK_COUNT, type RepeatEnd, type RepeatPeriod } from "@/lib/bookings/repeat";
+import {
+  HORIZON_WEEK_COUNT,
+  type RepeatEnd,
+  type RepeatPeriod,
+} from "@/lib/bookings/series/repeat";
 import { isClient } from "@/lib/permissions";
 
 interface RepeatEndRowsProps {

@@ -9,8 +9,8 @@ import { IconTile } from "@/components/images/IconTile";
 import { useBarnTime } from "@/hooks/useClock";
 import { useProfile } from "@/hooks/useProfileSession";
 import { REPEAT_LABELS } from "@/lib/bookings/descriptions";
-import { type Repeat, resolveNewPeriod } from "@/lib/bookings/repeat";
-import type { SkippedEntry } from "@/lib/bookings/series";
+import { type Repeat, resolveNewPeriod } from "@/lib/bookings/series/repeat";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
 import { isStaff } from "@/lib/permissions";
 
 const INTERVAL_OPTIONS = [

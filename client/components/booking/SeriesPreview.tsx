@@ -4,8 +4,8 @@ import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { DateChips } from "@/components/booking/DateChips";
 import { SkippedDates } from "@/components/booking/SkippedDates";
-import type { SkippedEntry } from "@/lib/bookings/series";
-import { describePatternDays, SERIES_TONES } from "@/lib/bookings/series-descriptions";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
+import { describePatternDays, SERIES_TONES } from "@/lib/bookings/series/series-descriptions";
 import { dateFormatter, formatTime } from "@/services/locale";
 import type { SeriesRecord } from "@/types/api.generated";
 

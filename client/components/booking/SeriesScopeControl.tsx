@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { SegmentedControl } from "@/components/buttons/SegmentedControl";
-import type { SeriesScope } from "@/lib/bookings/series";
+import type { SeriesScope } from "@/lib/bookings/series/series";
 
 const SCOPE_OPTIONS = [
   { value: "single", label: "This one" },

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
-import type { SkippedEntry } from "@/lib/bookings/series";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
 import { groupByKey } from "@/lib/core/collections";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { formatCount } from "@/lib/core/text";

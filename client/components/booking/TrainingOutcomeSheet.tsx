@@ -6,12 +6,12 @@ import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Sheet } from "@/components/layout/Sheet";
 import { IconNote } from "@/components/messages/IconNote";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
-import { useEditBase } from "@/hooks/useEditBase";
+import { useEditBase } from "@/hooks/forms/useEditBase";
+import { useTextSheetForm } from "@/hooks/forms/useTextSheetForm";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { useTextSheetForm } from "@/hooks/useTextSheetForm";
 import { TRAINING_OUTCOME_STATUSES } from "@/lib/bookings/descriptions";
 import { isUsingPackages } from "@/lib/credits/balances";
-import { buildEditDrafts } from "@/lib/sync/field-edits";
+import { buildEditDrafts } from "@/lib/sync/optimistic/field-edits";
 import type { BookingRecord } from "@/types/api.generated";
 
 const OUTCOMES = ["ridden", "lunged", "groundwork", "skipped"] as const;

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/bookings/agenda";
 import { buildDayChangeParams } from "@/lib/bookings/day-change";
-import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
 import { buildReviewedDrafts, listAffectedItems, listNewProblems } from "@/lib/sync/review";
 import type { MutationDraft } from "@/types/mutations";
 

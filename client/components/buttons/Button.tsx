@@ -5,7 +5,7 @@ import { Icon, type IconName } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { type ColorName, SIZES } from "@/constants/theme";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 
 const BUTTON_COLORS = {
   primary: { background: "primary", foreground: "onPrimary" },

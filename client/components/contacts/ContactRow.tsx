@@ -6,8 +6,8 @@ import { IconButton } from "@/components/buttons/IconButton";
 import { FieldError } from "@/components/forms/FieldError";
 import { Avatar } from "@/components/images/Avatar";
 import { ROW_LAYOUT } from "@/components/lists/ListRow";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import { useServices } from "@/hooks/useRuntime";
-import { useIsWindowNarrow } from "@/hooks/useWindowSize";
 import type { Contact } from "@/lib/profiles/contacts";
 import { parsePhoneNumber } from "@/lib/profiles/phone-numbers";
 

@@ -6,8 +6,8 @@ import { RiderToCallCard } from "@/components/contacts/RiderToCallCard";
 import { Sheet } from "@/components/layout/Sheet";
 import { Section } from "@/components/lists/Section";
 import { Banner } from "@/components/messages/Banner";
+import { useRidersToCall } from "@/hooks/bookings/useRidersToCall";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { useRidersToCall } from "@/hooks/useRidersToCall";
 import type { RiderToCall } from "@/lib/bookings/riders-to-call";
 import { formatCount } from "@/lib/core/text";
 

@@ -2,10 +2,10 @@ import { millisecondsInMinute } from "date-fns/constants";
 import type { ReactNode } from "react";
 
 import { CreditPreview } from "@/components/credits/CreditPreview";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { useNowMs } from "@/hooks/useClock";
 import { isLateToCancel } from "@/lib/bookings/cancellation";
-import { applyMutations } from "@/lib/sync/apply-mutations";
+import { applyMutations } from "@/lib/sync/optimistic/apply-mutations";
 import type { CancelBookingsPayload } from "@/types/api.generated";
 
 /** Says what the cancellation would use, return or earn if it reached the server now. */

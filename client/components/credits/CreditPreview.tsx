@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { IconNote } from "@/components/messages/IconNote";
-import { usePrepaidLedgers } from "@/hooks/useLedgers";
+import { usePrepaidLedgers } from "@/hooks/bookings/useLedgers";
 import type { CreditBooking } from "@/lib/credits/ledger";
 import { describeCreditChange } from "@/lib/credits/preview";
 import { dateFormatter } from "@/services/locale";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import type { LedgerQuery } from "@/hooks/useLedgers";
+import type { LedgerQuery } from "@/hooks/bookings/useLedgers";
 import { useIsBackfilling } from "@/hooks/useProfileSession";
 
 /** Says why `query` has no result, unless it is only being read. */

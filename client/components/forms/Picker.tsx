@@ -11,7 +11,7 @@ import { type Choice, ChoiceRow } from "@/components/forms/ChoiceRow";
 import { inputStyles } from "@/components/forms/TextField";
 import { Overlay } from "@/components/layout/Overlay";
 import { BRAND_GRADIENT } from "@/constants/theme";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 import { containsEveryWord } from "@/lib/core/text";
 
 const MIN_SEARCHABLE_OPTION_COUNT = 10;

@@ -5,7 +5,7 @@ import { Box } from "@/components/base/Box";
 import { Icon } from "@/components/base/Icon";
 import { IconButton } from "@/components/buttons/IconButton";
 import { inputStyles } from "@/components/forms/TextField";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 
 const MAX_QUERY_LENGTH = 60;
 

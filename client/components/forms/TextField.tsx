@@ -5,7 +5,7 @@ import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { FieldError } from "@/components/forms/FieldError";
 import { FONTS, SIZES } from "@/constants/theme";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
   label: string;

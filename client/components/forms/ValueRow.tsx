@@ -5,7 +5,7 @@ import { Icon, type IconName } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
-import { useIsTextLarge } from "@/hooks/useWindowSize";
+import { useIsTextLarge } from "@/hooks/layout/useWindowSize";
 
 interface ValueRowProps {
   icon: IconName;

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Circle, G, Path, Svg } from "react-native-svg";
 
 import { ILLUSTRATION_COLORS as COLORS } from "@/constants/theme";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 
 interface LogoProps {
   size: number;

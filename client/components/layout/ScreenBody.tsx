@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { Box } from "@/components/base/Box";
 import { SIZES } from "@/constants/theme";
 import { HasFooterContext } from "@/contexts/HasFooterContext";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useBottomInset } from "@/hooks/layout/useBottomInset";
 
 export const CENTERED_COLUMN = {
   width: "100%",

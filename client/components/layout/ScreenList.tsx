@@ -5,7 +5,7 @@ import { Box } from "@/components/base/Box";
 import { ListCell } from "@/components/layout/ListCell";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { LIGHT_THEME } from "@/constants/theme";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useBottomInset } from "@/hooks/layout/useBottomInset";
 
 const GUTTER = LIGHT_THEME.spacing.l;
 

@@ -6,8 +6,8 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { SkeletonList } from "@/components/lists/SkeletonList";
 import { MembershipNotice } from "@/components/status/MembershipNotice";
 import { StatusBanners } from "@/components/status/StatusBanners";
+import { useRefreshControl } from "@/hooks/layout/useRefreshControl";
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
-import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { isMember } from "@/lib/core/selectors";
 
 interface TabScreenProps extends ScreenBodyProps {

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import type { Tone } from "@/constants/theme";
-import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 
 const MAX_LARGE_COUNT_LENGTH = 3;
 

@@ -6,10 +6,10 @@ import {
   useClientTrainerOptions,
 } from "@/components/membership/useTrainerOptions";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useStableIds } from "@/hooks/forms/useStableIds";
 import { useAction } from "@/hooks/useAction";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { useStableIds } from "@/hooks/useStableIds";
 import { canManageBarn } from "@/lib/permissions";
 import { normalizeName } from "@/lib/profiles/normalize-name";
 import { addRider } from "@/services/api/members";

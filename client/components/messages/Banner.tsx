@@ -5,7 +5,7 @@ import { Box } from "@/components/base/Box";
 import { Icon, type IconName } from "@/components/base/Icon";
 import { type LabelledAction, TextButton } from "@/components/buttons/TextButton";
 import type { Tone } from "@/constants/theme";
-import { useIsTextLarge } from "@/hooks/useWindowSize";
+import { useIsTextLarge } from "@/hooks/layout/useWindowSize";
 
 interface BannerProps {
   tone: Tone;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
+import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
 import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
-import { useProblemDescriptions } from "@/hooks/useScheduleProblems";
 import {
   findBookingStatus,
   getActivityName,

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
+import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
-import { useProblemDescriptions } from "@/hooks/useScheduleProblems";
 import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
 import { countTakenSeats, getProfileName } from "@/lib/core/selectors";

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useKeepProblems, useScheduleProblems } from "@/hooks/bookings/useScheduleProblems";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { useKeepProblems, useScheduleProblems } from "@/hooks/useScheduleProblems";
 import { getBookingTypeName } from "@/lib/bookings/descriptions";
 import { describeProblem } from "@/lib/bookings/problem-descriptions";
 import { listItemProblems, needsDecision, type ScheduleProblem } from "@/lib/bookings/problems";
-import type { Occurrence } from "@/lib/bookings/series";
+import type { Occurrence } from "@/lib/bookings/series/series";
 
 function describeState({ item, isKept }: ScheduleProblem): string {
   const noun = getBookingTypeName(item).toLowerCase();

@@ -9,7 +9,7 @@ import { ROW_LAYOUT } from "@/components/lists/ListRow";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { ProblemMark } from "@/components/schedule/ProblemMark";
 import type { Tone } from "@/constants/theme";
-import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import type { StatusLabel } from "@/lib/core/labels";
 import { formatDate, formatTimeParts } from "@/services/locale";
 

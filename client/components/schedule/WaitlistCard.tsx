@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
+import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
 import { useProfileState, useRecords } from "@/hooks/useProfileSession";
-import { useProblemDescriptions } from "@/hooks/useScheduleProblems";
 import type { WaitlistItem } from "@/lib/bookings/agenda";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { getProfileName } from "@/lib/core/selectors";

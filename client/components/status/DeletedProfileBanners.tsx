@@ -9,7 +9,7 @@ import { IconTile } from "@/components/images/IconTile";
 import { LostChangeSummary } from "@/components/status/LostChangeSummary";
 import { useDeviceState, useRuntime } from "@/hooks/useRuntime";
 import { isBarnProfile } from "@/lib/permissions";
-import { removeRecord } from "@/lib/sync/list-edits";
+import { removeRecord } from "@/lib/sync/optimistic/list-edits";
 import type { DeletedProfile } from "@/stores/device-store";
 
 function describeDeletion({ displayName, role, barnName, revocation }: DeletedProfile): string {

@@ -9,7 +9,7 @@ import {
   buildItemEntry,
   hasEnded,
 } from "@/lib/bookings/agenda";
-import type { SkippedEntry } from "@/lib/bookings/series";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
 import { listStoredConflicts } from "@/lib/bookings/stored-conflicts";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { groupByKey, sortChronologically, toggleItem } from "@/lib/core/collections";

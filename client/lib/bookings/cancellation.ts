@@ -4,7 +4,7 @@ import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { getStartTime } from "@/lib/booking-rules/schedule";
 import { type AgendaItem, splitItemIds } from "@/lib/bookings/agenda";
 import type { BookingContext } from "@/lib/bookings/forms/form";
-import type { SeriesScope } from "@/lib/bookings/series";
+import type { SeriesScope } from "@/lib/bookings/series/series";
 import { convertToInstantMs } from "@/lib/core/barn-time";
 import type { BarnRecords } from "@/lib/core/records";
 import { formatCount } from "@/lib/core/text";

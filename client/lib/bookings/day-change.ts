@@ -9,7 +9,7 @@ import {
 } from "@/lib/bookings/agenda";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { ScheduleProblem } from "@/lib/bookings/problems";
-import type { SkippedEntry } from "@/lib/bookings/series";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
 import { listStoredConflicts } from "@/lib/bookings/stored-conflicts";
 import { findById, groupByKey } from "@/lib/core/collections";
 import { includesDate } from "@/lib/core/dates";

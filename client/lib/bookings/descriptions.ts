@@ -1,7 +1,7 @@
 import type { Tone } from "@/constants/theme";
 import { isOffSite } from "@/lib/bookings/location";
-import type { Occurrence } from "@/lib/bookings/series";
-import type { RepeatWeeks } from "@/lib/bookings/series-pattern";
+import type { Occurrence } from "@/lib/bookings/series/series";
+import type { RepeatWeeks } from "@/lib/bookings/series/series-pattern";
 import { findById } from "@/lib/core/collections";
 import type { StatusLabel } from "@/lib/core/labels";
 import type { BarnRecords, Profile } from "@/lib/core/records";

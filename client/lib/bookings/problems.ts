@@ -8,7 +8,7 @@ import {
   hasEnded,
   splitItemIds,
 } from "@/lib/bookings/agenda";
-import type { Occurrence } from "@/lib/bookings/series";
+import type { Occurrence } from "@/lib/bookings/series/series";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { findById, groupByKey, sortByKey } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";

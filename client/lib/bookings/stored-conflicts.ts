@@ -5,7 +5,7 @@ import {
   buildSchedule,
 } from "@/lib/booking-rules/build-schedule";
 import { listEntries, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
-import { planEntries, type SkippedEntry } from "@/lib/bookings/series";
+import { planEntries, type SkippedEntry } from "@/lib/bookings/series/series";
 import { groupByKey, sortByKey } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords } from "@/lib/core/records";

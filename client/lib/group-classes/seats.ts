@@ -12,7 +12,7 @@ import {
   planBookings,
   type SeriesScope,
   type SkippedEntry,
-} from "@/lib/bookings/series";
+} from "@/lib/bookings/series/series";
 import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
 import { findSeat, type Rider, isForOtherClients } from "@/lib/group-classes/roster";
 import { canManageBarn, isClient } from "@/lib/permissions";

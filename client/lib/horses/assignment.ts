@@ -1,7 +1,7 @@
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findHorseConflict } from "@/lib/booking-rules/rules";
 import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
-import type { Plan } from "@/lib/bookings/series";
+import type { Plan } from "@/lib/bookings/series/series";
 import { findById } from "@/lib/core/collections";
 import type { BookingRecord } from "@/types/api.generated";
 

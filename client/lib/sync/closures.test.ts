@@ -1,7 +1,7 @@
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
 import { listBlockedIntervals, listTrainerIntervals } from "@/lib/booking-rules/schedule";
-import { previewDrafts } from "@/lib/sync/apply-mutations";
 import { buildClosedHoursDrafts, buildVenueBlockDrafts } from "@/lib/sync/closures";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
 import { buildMetadata, buildRecords } from "@/testing/builders";
 import { MONDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
 import type { HoursExceptionRecord } from "@/types/api.generated";

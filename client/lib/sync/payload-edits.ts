@@ -1,8 +1,8 @@
 // Reads and rewrites the payloads of the mutation types that can be folded.
-import { getPatternDate } from "@/lib/bookings/series-pattern";
+import { getPatternDate } from "@/lib/bookings/series/series-pattern";
 import { sortByKey } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
-import { updateRecords } from "@/lib/sync/list-edits";
+import { updateRecords } from "@/lib/sync/optimistic/list-edits";
 import type { NewBooking, NewGroupClass, UpdateSeriesPayload } from "@/types/api.generated";
 import type { Mutation } from "@/types/mutations";
 

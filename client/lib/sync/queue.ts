@@ -1,5 +1,5 @@
 import type { BarnRecords } from "@/lib/core/records";
-import { updateRecords } from "@/lib/sync/list-edits";
+import { updateRecords } from "@/lib/sync/optimistic/list-edits";
 import type { MutationResult } from "@/types/api.generated";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 

@@ -12,7 +12,7 @@ import {
 import { listInvalidIds } from "@/lib/bookings/stored-conflicts";
 import type { BarnRecords } from "@/lib/core/records";
 import { isStaffForBooking } from "@/lib/permissions";
-import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
 import type { MutationDraft } from "@/types/mutations";
 
 /** Lists the bookings and classes that `drafts` would newly break and that the viewer can cancel. */

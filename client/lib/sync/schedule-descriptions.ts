@@ -1,4 +1,4 @@
-import { describeDates } from "@/lib/bookings/series-descriptions";
+import { describeDates } from "@/lib/bookings/series/series-descriptions";
 import { findById } from "@/lib/core/collections";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { BarnRecords } from "@/lib/core/records";

@@ -1,10 +1,14 @@
 // Turning a form's values for one occurrence into an edit of its series, with a preview.
 import type { BookingContext } from "@/lib/bookings/forms/form";
-import { listOccurrencesInScope, type Occurrence, type SkippedEntry } from "@/lib/bookings/series";
+import {
+  listOccurrencesInScope,
+  type Occurrence,
+  type SkippedEntry,
+} from "@/lib/bookings/series/series";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
-import { applyMutations } from "@/lib/sync/apply-mutations";
-import { omitUnchangedFields } from "@/lib/sync/field-edits";
+import { applyMutations } from "@/lib/sync/optimistic/apply-mutations";
+import { omitUnchangedFields } from "@/lib/sync/optimistic/field-edits";
 import type { SeriesRecord, UpdateSeriesPayload } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { PickerChip } from "@/components/forms/PickerChip";
 import { buildProfileOption } from "@/components/forms/profile-options";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { listTrainerChoices } from "@/lib/bookings/forms/form";
 import { canManageBarn } from "@/lib/permissions";
 import type { NewBooking } from "@/types/api.generated";

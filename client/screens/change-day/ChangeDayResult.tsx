@@ -8,7 +8,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import { useMutationStatus } from "@/hooks/useMutationStatus";
+import { useMutationStatus } from "@/hooks/forms/useMutationStatus";
 import { useRecords } from "@/hooks/useProfileSession";
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import { describeClosure, describeOutcome } from "@/screens/change-day/descriptions";

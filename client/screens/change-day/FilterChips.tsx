@@ -6,7 +6,7 @@ import { DateRangeRows } from "@/components/forms/DateRangeRows";
 import { PickerChip } from "@/components/forms/PickerChip";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { TimeRangeRows } from "@/components/forms/TimeRangeRows";
-import { useUpcomingDates } from "@/hooks/useBookingContext";
+import { useUpcomingDates } from "@/hooks/bookings/useBookingContext";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { TIME_ORDER_MESSAGE } from "@/lib/availability/hours";
 import { shiftDate } from "@/lib/core/dates";

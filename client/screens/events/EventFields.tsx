@@ -11,7 +11,7 @@ import { SwitchRow } from "@/components/forms/SwitchRow";
 import { TimeRangeRows } from "@/components/forms/TimeRangeRows";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
-import { useUpcomingDates } from "@/hooks/useBookingContext";
+import { useUpcomingDates } from "@/hooks/bookings/useBookingContext";
 import type { EventValues } from "@/screens/events/event-form";
 
 const COMMON_TITLES = ["Farrier", "Vet", "Show", "Clinic"];

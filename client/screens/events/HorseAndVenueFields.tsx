@@ -9,7 +9,7 @@ import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { IconNote } from "@/components/messages/IconNote";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { sortByName, toggleItem } from "@/lib/core/collections";
 import { getProfileName, listVenues } from "@/lib/core/selectors";
 import { formatShortList } from "@/lib/core/text";

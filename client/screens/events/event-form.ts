@@ -8,7 +8,7 @@ import type { ProfileRecords } from "@/lib/core/records";
 import { getEventTimes, listEventHorses } from "@/lib/events/events";
 import { canEditHorse } from "@/lib/permissions";
 import { buildVenueBlockDrafts } from "@/lib/sync/closures";
-import { buildEditDrafts, type EditBase } from "@/lib/sync/field-edits";
+import { buildEditDrafts, type EditBase } from "@/lib/sync/optimistic/field-edits";
 import { generateId } from "@/services/ids";
 import type { BarnEventRecord, HorseRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";

@@ -7,7 +7,7 @@ import { PickerChip } from "@/components/forms/PickerChip";
 import { Avatar } from "@/components/images/Avatar";
 import { IconTile } from "@/components/images/IconTile";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { useFilterHorses, useHistoryExport } from "@/hooks/useHistory";
+import { useFilterHorses, useHistoryExport } from "@/hooks/bookings/useHistory";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { type HistoryFilter, listFilterMembers } from "@/lib/bookings/history";
 import { ROLE_NAMES } from "@/lib/core/labels";

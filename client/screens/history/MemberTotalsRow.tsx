@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Avatar } from "@/components/images/Avatar";
 import { ListRow } from "@/components/lists/ListRow";
 import { StatusChip } from "@/components/messages/StatusChip";
-import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import type { StatusLabel } from "@/lib/core/labels";
 import { formatCount, joinDetails } from "@/lib/core/text";
 import { formatBookingTotals, getBalanceStatus } from "@/lib/credits/descriptions";

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { useAccountEmail } from "@/hooks/useAccountEmail";
+import { useAccountEmail } from "@/hooks/accounts/useAccountEmail";
 import { useBarnTime } from "@/hooks/useClock";
 import { useEnableNotifications } from "@/hooks/useEnableNotifications";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { useDeviceState } from "@/hooks/useRuntime";
 import { getBookingTitle } from "@/lib/bookings/descriptions";
-import { type EndingSeries, listEndingSeries } from "@/lib/bookings/series";
+import { type EndingSeries, listEndingSeries } from "@/lib/bookings/series/series";
 import { isBarnProfile } from "@/lib/permissions";
 import { type Prompt, PromptCard } from "@/screens/home/PromptCard";
 import { usePromptDismissal } from "@/screens/home/usePromptDismissal";

@@ -5,7 +5,7 @@ import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
-import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
 import type { MutationDraft } from "@/types/mutations";
 
 /** Lists the horse's bookings that have not ended, earliest first. */

@@ -10,7 +10,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { IconNote } from "@/components/messages/IconNote";
-import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useFormSubmit } from "@/hooks/forms/useFormSubmit";
 import { useRuntime } from "@/hooks/useRuntime";
 import { type ApiError, hasErrorCode } from "@/lib/core/api-error";
 import { describeError } from "@/lib/core/error-messages";

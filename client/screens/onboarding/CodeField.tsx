@@ -6,7 +6,7 @@ import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { FieldError } from "@/components/forms/FieldError";
 import { FONTS } from "@/constants/theme";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 import { CODE_LENGTH, extractJoinCode, extractSignInCode } from "@/screens/onboarding/codes";
 
 const CODE_KINDS = {

@@ -11,11 +11,11 @@ import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { AccessBanner } from "@/components/status/AccessBanner";
+import { useDiscardGuard } from "@/hooks/forms/useDiscardGuard";
+import { useEditBase } from "@/hooks/forms/useEditBase";
+import { useFormSubmit } from "@/hooks/forms/useFormSubmit";
 import { useAction } from "@/hooks/useAction";
 import { useBarnTime } from "@/hooks/useClock";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useEditBase } from "@/hooks/useEditBase";
-import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
@@ -23,7 +23,7 @@ import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { listPrepayments } from "@/lib/credits/balances";
 import type { Prepayment } from "@/lib/credits/ledger";
-import { buildEditDrafts } from "@/lib/sync/field-edits";
+import { buildEditDrafts } from "@/lib/sync/optimistic/field-edits";
 import {
   buildDeletionDraft,
   buildSaveDraft,

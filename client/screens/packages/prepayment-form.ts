@@ -4,7 +4,7 @@ import { z } from "zod";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { buildOptionalTextSchema } from "@/lib/core/field-schemas";
 import type { Prepayment } from "@/lib/credits/ledger";
-import { DEFAULT_MAKE_UP_TERMS } from "@/lib/sync/package-changes";
+import { DEFAULT_MAKE_UP_TERMS } from "@/lib/sync/optimistic/package-changes";
 import type { MutationDraft } from "@/types/mutations";
 
 const DEFAULT_BOOKING_COUNT = 10;

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { HorsePicker } from "@/components/booking/HorsePicker";
 import { TextButton } from "@/components/buttons/TextButton";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { useAssignHorse } from "@/hooks/useAssignHorse";
+import { useAssignHorse } from "@/hooks/bookings/useAssignHorse";
 import { useProfile } from "@/hooks/useProfileSession";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { isHorseCode } from "@/lib/booking-rules/rules";

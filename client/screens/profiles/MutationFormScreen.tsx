@@ -4,12 +4,12 @@ import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useEditBase } from "@/hooks/useEditBase";
-import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useDiscardGuard } from "@/hooks/forms/useDiscardGuard";
+import { useEditBase } from "@/hooks/forms/useEditBase";
+import { useFormSubmit } from "@/hooks/forms/useFormSubmit";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { buildEditDrafts } from "@/lib/sync/field-edits";
+import { buildEditDrafts } from "@/lib/sync/optimistic/field-edits";
 import type { MutationDraft } from "@/types/mutations";
 
 interface MutationFormScreenProps<Values extends FieldValues> {

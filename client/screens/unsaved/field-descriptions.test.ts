@@ -1,4 +1,4 @@
-import type { FieldValues } from "@/lib/sync/field-edits";
+import type { FieldValues } from "@/lib/sync/optimistic/field-edits";
 import { formatUnitLabel, formatUnitValue } from "@/screens/unsaved/field-descriptions";
 import { buildRecords, buildWeekly } from "@/testing/builders";
 import { FRIDAY, TUESDAY } from "@/testing/dates";

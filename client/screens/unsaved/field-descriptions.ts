@@ -5,7 +5,7 @@ import { formatTimeZone } from "@/lib/barns/time-zones";
 import { AUDIENCE_LABELS } from "@/lib/bookings/level-descriptions";
 import type { BarnRecords } from "@/lib/core/records";
 import { formatCount, joinDetails } from "@/lib/core/text";
-import type { FieldUnit, FieldValues } from "@/lib/sync/field-edits";
+import type { FieldUnit, FieldValues } from "@/lib/sync/optimistic/field-edits";
 import { findRecord } from "@/screens/unsaved/superseded-edits";
 import { formatCompactRange, formatDateRange, formatWeekday } from "@/services/locale";
 

@@ -1,8 +1,8 @@
 // The parts of a mutation that a later edit superseded.
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
-import { previewDrafts } from "@/lib/sync/apply-mutations";
-import { type FieldValues, selectUnits } from "@/lib/sync/field-edits";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
+import { type FieldValues, selectUnits } from "@/lib/sync/optimistic/field-edits";
 import type { SupersededFields } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 

@@ -5,7 +5,7 @@ import type { DateRange } from "@/lib/core/dates";
 import { allocateCredits } from "@/lib/credits/allocation";
 import { listPrepayments } from "@/lib/credits/balances";
 import type { CreditBooking, Ledger, Prepayment } from "@/lib/credits/ledger";
-import { addMissingRecords } from "@/lib/sync/list-edits";
+import { addMissingRecords } from "@/lib/sync/optimistic/list-edits";
 import type { Database } from "@/services/database/database";
 import { loadQueuedBookings } from "@/services/database/history";
 import { CREDIT_FIELDS_SQL } from "@/services/database/migrations";

@@ -1,8 +1,8 @@
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { BarnRecords } from "@/lib/core/records";
 import { foldIntoQueue } from "@/lib/sync/folding";
-import { addMissingRecords } from "@/lib/sync/list-edits";
 import { describeMutation } from "@/lib/sync/mutation-descriptions";
+import { addMissingRecords } from "@/lib/sync/optimistic/list-edits";
 import { type QueuedMutation, type QueueItem, resolveStoredCreations } from "@/lib/sync/queue";
 import { applyQueue, type ProfileState } from "@/stores/profile-store";
 import type { BookingRecord } from "@/types/api.generated";

@@ -3,7 +3,7 @@ import { Mutex } from "async-mutex";
 import { findById } from "@/lib/core/collections";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import { buildEmptyRecords, mergePulledChanges } from "@/lib/core/records";
-import { addMissingRecords, updateRecords } from "@/lib/sync/list-edits";
+import { addMissingRecords, updateRecords } from "@/lib/sync/optimistic/list-edits";
 import {
   listScheduleIds,
   type MutationOutcome,

@@ -1,4 +1,4 @@
-"""Date arithmetic on a series' pattern; `client/lib/bookings/series-pattern.ts` repeats it."""
+"""The dates of a series, as in client/lib/bookings/series/series-pattern.ts."""
 
 from collections.abc import Iterable
 from datetime import date, timedelta

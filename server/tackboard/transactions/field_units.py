@@ -1,6 +1,6 @@
 """The units in which edits are merged, and the version that a row stores for each.
 
-`client/lib/sync/field-edits.ts` has the same units.
+`client/lib/sync/optimistic/field-edits.ts` has the same units.
 """
 
 from collections.abc import Mapping

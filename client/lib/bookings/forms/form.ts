@@ -2,8 +2,8 @@
 // every other value, so its preselections follow the records as they sync.
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { isOffSite } from "@/lib/bookings/location";
-import { listOccurrenceDrafts, type Repeat } from "@/lib/bookings/repeat";
-import { type Plan, planBookings, type SkippedEntry } from "@/lib/bookings/series";
+import { listOccurrenceDrafts, type Repeat } from "@/lib/bookings/series/repeat";
+import { type Plan, planBookings, type SkippedEntry } from "@/lib/bookings/series/series";
 import { findById, sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { findAssignedTrainer, listMembers } from "@/lib/core/selectors";

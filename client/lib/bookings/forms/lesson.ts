@@ -20,7 +20,7 @@ import {
   planRepeats,
 } from "@/lib/bookings/forms/form";
 import { type BookingLocation, normalizeLocation, resolveLocation } from "@/lib/bookings/location";
-import type { Plan } from "@/lib/bookings/series";
+import type { Plan } from "@/lib/bookings/series/series";
 import { findById, findByTrainerId } from "@/lib/core/collections";
 import { includesDate, shiftTime } from "@/lib/core/dates";
 import type { Profile } from "@/lib/core/records";

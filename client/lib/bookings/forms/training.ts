@@ -9,7 +9,7 @@ import {
   planRepeats,
 } from "@/lib/bookings/forms/form";
 import { type BookingLocation, normalizeLocation, resolveLocation } from "@/lib/bookings/location";
-import type { Plan } from "@/lib/bookings/series";
+import type { Plan } from "@/lib/bookings/series/series";
 import { findById } from "@/lib/core/collections";
 import type { Profile } from "@/lib/core/records";
 import { findAssignedTrainer, isMember, listHorses } from "@/lib/core/selectors";

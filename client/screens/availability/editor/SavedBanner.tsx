@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { SaveResult } from "@/components/booking/useReviewedSave";
 import { Banner } from "@/components/messages/Banner";
 import { UnsavedChangesBanner } from "@/components/status/UnsavedChangesBanner";
-import { useMutationStatus } from "@/hooks/useMutationStatus";
+import { useMutationStatus } from "@/hooks/forms/useMutationStatus";
 import { useRecords } from "@/hooks/useProfileSession";
 import { summarizeItems } from "@/lib/bookings/descriptions";
 

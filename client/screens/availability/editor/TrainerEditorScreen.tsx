@@ -5,7 +5,7 @@ import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Banner } from "@/components/messages/Banner";
-import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
+import { useConfirmDiscard } from "@/hooks/forms/useDiscardGuard";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findById } from "@/lib/core/collections";
 import { listMembers } from "@/lib/core/selectors";

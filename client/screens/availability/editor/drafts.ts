@@ -2,7 +2,11 @@
 import { getBookingPolicy } from "@/lib/booking-rules/client-limits";
 import { findById, findByTrainerId } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
-import { buildEditDrafts, type EditBase, type FieldValues } from "@/lib/sync/field-edits";
+import {
+  buildEditDrafts,
+  type EditBase,
+  type FieldValues,
+} from "@/lib/sync/optimistic/field-edits";
 import type { MutationDraft } from "@/types/mutations";
 
 type SettingName =

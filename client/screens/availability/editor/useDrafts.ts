@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { useEditBase } from "@/hooks/useEditBase";
+import { useEditBase } from "@/hooks/forms/useEditBase";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { BarnRecords } from "@/lib/core/records";
-import { previewDrafts } from "@/lib/sync/apply-mutations";
-import type { FieldValues } from "@/lib/sync/field-edits";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
+import type { FieldValues } from "@/lib/sync/optimistic/field-edits";
 import { type EditorDraft, mergeDraft } from "@/screens/availability/editor/drafts";
 
 export interface DraftState {

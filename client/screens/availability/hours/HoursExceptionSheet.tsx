@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { useUpcomingDates } from "@/hooks/useBookingContext";
+import { useUpcomingDates } from "@/hooks/bookings/useBookingContext";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
 import { DayHoursRow } from "@/screens/availability/hours/DayHoursRow";
 import { findSpecialHoursError } from "@/screens/availability/validation";

@@ -4,7 +4,7 @@ import { DateRow } from "@/components/forms/DateRow";
 import { StepperRow } from "@/components/forms/StepperRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
-import { useUpcomingDates } from "@/hooks/useBookingContext";
+import { useUpcomingDates } from "@/hooks/bookings/useBookingContext";
 import { type EntryEditorProps, EntrySheet } from "@/screens/availability/editor/EntrySheet";
 import { findOverrideError } from "@/screens/availability/validation";
 import type { SaveHorseLimitOverridePayload } from "@/types/api.generated";

@@ -13,7 +13,7 @@ import {
   REPEAT_LABELS,
 } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
-import { isInOpenEndedSeries } from "@/lib/bookings/series";
+import { isInOpenEndedSeries } from "@/lib/bookings/series/series";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { formatBookingTime, formatDate, formatDateList } from "@/services/locale";

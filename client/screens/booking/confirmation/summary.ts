@@ -1,5 +1,5 @@
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
-import type { SkippedEntry } from "@/lib/bookings/series";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
 import { sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import type { BookingRecord } from "@/types/api.generated";

@@ -7,7 +7,7 @@ import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { useAssignHorse } from "@/hooks/useAssignHorse";
+import { useAssignHorse } from "@/hooks/bookings/useAssignHorse";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";

@@ -7,14 +7,14 @@ import { IconTile } from "@/components/images/IconTile";
 import { Sheet } from "@/components/layout/Sheet";
 import { ListRow } from "@/components/lists/ListRow";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
-import { useBookingContext } from "@/hooks/useBookingContext";
-import { useEditBase } from "@/hooks/useEditBase";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
+import { useEditBase } from "@/hooks/forms/useEditBase";
+import { useTextSheetForm } from "@/hooks/forms/useTextSheetForm";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { useTextSheetForm } from "@/hooks/useTextSheetForm";
-import { findEditableSeries, type SeriesScope } from "@/lib/bookings/series";
+import { findEditableSeries, type SeriesScope } from "@/lib/bookings/series/series";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
-import { buildEditDrafts } from "@/lib/sync/field-edits";
+import { buildEditDrafts } from "@/lib/sync/optimistic/field-edits";
 import type { BookingRecord } from "@/types/api.generated";
 
 const NOTE_KINDS = {

@@ -13,7 +13,7 @@ import { useProfileSession } from "@/hooks/useProfileSession";
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import { describeRiderHorse, formatClassCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
-import { planEntries } from "@/lib/bookings/series";
+import { planEntries } from "@/lib/bookings/series/series";
 import { toggleItem } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { planSeats } from "@/lib/group-classes/seats";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { findById } from "@/lib/core/collections";
 import { canSeeBooking } from "@/lib/permissions";
 import { ExtendBookingsForm } from "@/screens/booking/extend/ExtendBookingsForm";

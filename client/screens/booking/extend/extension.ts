@@ -2,9 +2,9 @@
 import { type BookingContext, listTrainerChoices } from "@/lib/bookings/forms/form";
 import { getSlotMinutes } from "@/lib/bookings/forms/lesson";
 import { type BookingLocation, normalizeLocation } from "@/lib/bookings/location";
-import type { RepeatPeriod } from "@/lib/bookings/repeat";
-import { isSeatDue, listClassesAfterSeats, planBookings } from "@/lib/bookings/series";
-import { getLastPatternDate, listPatternDates } from "@/lib/bookings/series-pattern";
+import type { RepeatPeriod } from "@/lib/bookings/series/repeat";
+import { isSeatDue, listClassesAfterSeats, planBookings } from "@/lib/bookings/series/series";
+import { getLastPatternDate, listPatternDates } from "@/lib/bookings/series/series-pattern";
 import { findById } from "@/lib/core/collections";
 import { countMinutesBetween } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";

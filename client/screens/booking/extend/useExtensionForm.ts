@@ -2,8 +2,8 @@ import { useState } from "react";
 
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { type BookingLocation, findLocationStep } from "@/lib/bookings/location";
-import { type RepeatEnd, resolveRepeatPeriod } from "@/lib/bookings/repeat";
-import { listDatesAfter } from "@/lib/bookings/series-pattern";
+import { type RepeatEnd, resolveRepeatPeriod } from "@/lib/bookings/series/repeat";
+import { listDatesAfter } from "@/lib/bookings/series/series-pattern";
 import { findById } from "@/lib/core/collections";
 import { shiftDate } from "@/lib/core/dates";
 import type { Extension } from "@/screens/booking/extend/extension";

@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 
 import { BlockerNotice } from "@/components/booking/BlockerNotice";
 import { TabScreen } from "@/components/layout/TabScreen";
-import { useAccessBlocker, useBookingContext } from "@/hooks/useBookingContext";
-import { useBookingForm } from "@/hooks/useBookingForm";
-import { useIsWindowTall } from "@/hooks/useWindowSize";
+import { useAccessBlocker, useBookingContext } from "@/hooks/bookings/useBookingContext";
+import { useBookingForm } from "@/hooks/bookings/useBookingForm";
+import { useIsWindowTall } from "@/hooks/layout/useWindowSize";
 import { getTrainerBlocker } from "@/lib/bookings/forms/form";
 import { findLessonTrainer, hasLessonHours, resolveLessonForm } from "@/lib/bookings/forms/lesson";
 import { listMembers } from "@/lib/core/selectors";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { sortChronologically } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
-import type { BookingFormState } from "@/hooks/useBookingForm";
+import type { BookingFormState } from "@/hooks/bookings/useBookingForm";
 import { useBarnTime } from "@/hooks/useClock";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import type { LessonForm } from "@/lib/bookings/forms/lesson";

@@ -6,7 +6,7 @@ import { RepeatRows } from "@/components/booking/RepeatRows";
 import { LevelWarning } from "@/components/levels/LevelWarning";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import type { BookingFormState } from "@/hooks/useBookingForm";
+import type { BookingFormState } from "@/hooks/bookings/useBookingForm";
 import { useRecords } from "@/hooks/useProfileSession";
 import type { LessonForm } from "@/lib/bookings/forms/lesson";
 import { NoteField } from "@/screens/booking/NoteField";

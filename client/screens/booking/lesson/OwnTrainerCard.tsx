@@ -5,7 +5,7 @@ import { Box } from "@/components/base/Box";
 import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { Avatar } from "@/components/images/Avatar";
-import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 
 /** With less room than this for the text, `trailing` wraps below it. */
 const MIN_TEXT_WIDTH = 105;

@@ -6,7 +6,7 @@ import { ClosedGateScene } from "@/components/illustrations/ClosedGateScene";
 import { Screen } from "@/components/layout/Screen";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { BookingCard } from "@/components/schedule/BookingCard";
-import { useBookAgain } from "@/hooks/useBookAgain";
+import { useBookAgain } from "@/hooks/bookings/useBookAgain";
 import { useRecords } from "@/hooks/useProfileSession";
 import { formatNoticePeriod } from "@/lib/bookings/cancellation";
 import type { BookingRecord } from "@/types/api.generated";

@@ -8,14 +8,14 @@ import { Screen } from "@/components/layout/Screen";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { BookingCard } from "@/components/schedule/BookingCard";
 import { AccessBanner } from "@/components/status/AccessBanner";
+import { useDiscardGuard } from "@/hooks/forms/useDiscardGuard";
+import { useEditBase } from "@/hooks/forms/useEditBase";
 import { useAction } from "@/hooks/useAction";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useEditBase } from "@/hooks/useEditBase";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatBookingCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findLocationStep } from "@/lib/bookings/location";
-import { findEditableSeries, removeEntries, type SeriesScope } from "@/lib/bookings/series";
+import { findEditableSeries, removeEntries, type SeriesScope } from "@/lib/bookings/series/series";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import {
   type MoveEdits,

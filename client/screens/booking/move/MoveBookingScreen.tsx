@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { hasStarted } from "@/lib/booking-rules/rules";
 import { isLateToCancel } from "@/lib/bookings/cancellation";

@@ -7,9 +7,9 @@ import { LocationRows } from "@/components/booking/LocationRows";
 import { RepeatRows } from "@/components/booking/RepeatRows";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { useAccessBlocker, useBookingContext } from "@/hooks/useBookingContext";
-import { useBookingForm } from "@/hooks/useBookingForm";
-import { useIsWindowTall } from "@/hooks/useWindowSize";
+import { useAccessBlocker, useBookingContext } from "@/hooks/bookings/useBookingContext";
+import { useBookingForm } from "@/hooks/bookings/useBookingForm";
+import { useIsWindowTall } from "@/hooks/layout/useWindowSize";
 import { getTrainerBlocker } from "@/lib/bookings/forms/form";
 import {
   findTrainingHorse,

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
-import type { BookingFormState } from "@/hooks/useBookingForm";
+import type { BookingFormState } from "@/hooks/bookings/useBookingForm";
 import { useBarnTime } from "@/hooks/useClock";
 import type { TrainingForm } from "@/lib/bookings/forms/training";
 import { findLocationStep } from "@/lib/bookings/location";
-import type { SkippedEntry } from "@/lib/bookings/series";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { formatCount } from "@/lib/core/text";
 import { formatDate, formatDateList } from "@/services/locale";

@@ -6,7 +6,7 @@ import { buildProfileOption } from "@/components/forms/profile-options";
 import { Avatar } from "@/components/images/Avatar";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { listTrainerChoices } from "@/lib/bookings/forms/form";
 import { listTrainingHorses, type TrainingEdits } from "@/lib/bookings/forms/training";
 import type { Profile } from "@/lib/core/records";

@@ -7,7 +7,7 @@ import { Sheet } from "@/components/layout/Sheet";
 import { useAction } from "@/hooks/useAction";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatClassCount } from "@/lib/bookings/descriptions";
-import { hasFollowingOccurrences, type SeriesScope } from "@/lib/bookings/series";
+import { hasFollowingOccurrences, type SeriesScope } from "@/lib/bookings/series/series";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { listMembers } from "@/lib/core/selectors";
 import type { Rider } from "@/lib/group-classes/roster";

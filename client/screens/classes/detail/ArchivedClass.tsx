@@ -8,7 +8,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { StatusChip } from "@/components/messages/StatusChip";
-import { useStoredSeats } from "@/hooks/useHistory";
+import { useStoredSeats } from "@/hooks/bookings/useHistory";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findBookingStatus } from "@/lib/bookings/descriptions";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { IconNote } from "@/components/messages/IconNote";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { findById } from "@/lib/core/collections";
 import { isStaffForBooking } from "@/lib/permissions";
 import { ArchivedClass } from "@/screens/classes/detail/ArchivedClass";

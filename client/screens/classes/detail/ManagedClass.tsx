@@ -5,7 +5,7 @@ import { CancellationSheet } from "@/components/booking/CancellationSheet";
 import { Button } from "@/components/buttons/Button";
 import { IconNote } from "@/components/messages/IconNote";
 import { useCanWrite } from "@/hooks/usePermissions";
-import { HORIZON_WEEK_COUNT } from "@/lib/bookings/repeat";
+import { HORIZON_WEEK_COUNT } from "@/lib/bookings/series/repeat";
 import { findById } from "@/lib/core/collections";
 import { hasClassStarted } from "@/lib/group-classes/roster";
 import { canManageBarn, canSeeBooking } from "@/lib/permissions";

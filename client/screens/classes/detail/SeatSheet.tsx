@@ -24,7 +24,7 @@ import {
   findEditableSeries,
   listOccurrencesInScope,
   type SeriesScope,
-} from "@/lib/bookings/series";
+} from "@/lib/bookings/series/series";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount } from "@/lib/core/text";
 import { planHorseAssignment } from "@/lib/horses/assignment";

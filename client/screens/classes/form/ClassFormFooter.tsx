@@ -6,7 +6,7 @@ import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { findRangeError } from "@/lib/availability/hours";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findLocationStep } from "@/lib/bookings/location";
-import type { SkippedEntry } from "@/lib/bookings/series";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
 import { explainClassConflict } from "@/screens/classes/form/conflict-messages";
 import { formatDate } from "@/services/locale";
 import type { GroupClassDetails } from "@/types/mutations";

@@ -5,14 +5,14 @@ import { BlockerNotice } from "@/components/booking/BlockerNotice";
 import { RepeatRows } from "@/components/booking/RepeatRows";
 import { Screen } from "@/components/layout/Screen";
 import { AccessBanner } from "@/components/status/AccessBanner";
-import { useAccessBlocker, useBookingContext } from "@/hooks/useBookingContext";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useAccessBlocker, useBookingContext } from "@/hooks/bookings/useBookingContext";
+import { useDiscardGuard } from "@/hooks/forms/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/forms/useFormSubmit";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { formatClassCount } from "@/lib/bookings/descriptions";
 import { type BookingContext, getTrainerBlocker } from "@/lib/bookings/forms/form";
 import { findLessonTrainer } from "@/lib/bookings/forms/lesson";
-import type { Repeat } from "@/lib/bookings/repeat";
+import type { Repeat } from "@/lib/bookings/series/repeat";
 import { findById } from "@/lib/core/collections";
 import {
   buildCreationPayload,

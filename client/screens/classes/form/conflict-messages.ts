@@ -1,7 +1,7 @@
 import { listConcurrentEntries, listOtherEntries } from "@/lib/booking-rules/rules";
 import { listBarnIntervals, listTrainerIntervals } from "@/lib/booking-rules/schedule";
 import type { BookingContext } from "@/lib/bookings/forms/form";
-import type { SkippedEntry } from "@/lib/bookings/series";
+import type { SkippedEntry } from "@/lib/bookings/series/series";
 import { findById } from "@/lib/core/collections";
 import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import { mergeIntervals } from "@/lib/core/intervals";

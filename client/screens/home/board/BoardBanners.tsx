@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/messages/Banner";
+import { useScheduleProblems } from "@/hooks/bookings/useScheduleProblems";
 import { useCanWrite } from "@/hooks/usePermissions";
-import { useScheduleProblems } from "@/hooks/useScheduleProblems";
 import { formatCount } from "@/lib/core/text";
 import { listLessonsToAssign } from "@/lib/horses/missing-horses";
 import { EventBanner } from "@/screens/home/board/EventBanner";

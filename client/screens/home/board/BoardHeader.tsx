@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { Touchable } from "@/components/base/Touchable";
 import { DateSheet } from "@/components/calendar/DateSheet";
 import { Header, type HeaderAction, HeaderButton, HeaderText } from "@/components/layout/Header";
-import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import { HeaderWeekStrip } from "@/screens/home/board/HeaderWeekStrip";
 import type { DateSelection } from "@/screens/home/board/useBoardDate";
 import { formatDate } from "@/services/locale";

@@ -3,10 +3,10 @@ import { ScrollView } from "react-native";
 
 import { WhiteboardScene } from "@/components/illustrations/WhiteboardScene";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useBottomInset } from "@/hooks/layout/useBottomInset";
+import { useRefreshControl } from "@/hooks/layout/useRefreshControl";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile } from "@/hooks/useProfileSession";
-import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { canManageBarn } from "@/lib/permissions";
 import type { BoardGrouping } from "@/screens/home/board/model/columns";
 import type { StackRoute } from "@/types/routes";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
-import { useIsWindowNarrow } from "@/hooks/useWindowSize";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import { getWeekday, getWeekStart, includesDate, listDates } from "@/lib/core/dates";
 import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { SwipeArea } from "@/screens/home/board/SwipeArea";

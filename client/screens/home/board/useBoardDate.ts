@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useRuleContext } from "@/hooks/useBookingContext";
+import { useRuleContext } from "@/hooks/bookings/useBookingContext";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
 import { clampDate, type DateRange, shiftDate } from "@/lib/core/dates";
 

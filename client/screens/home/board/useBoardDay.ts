@@ -1,5 +1,5 @@
-import { useBookingContext } from "@/hooks/useBookingContext";
-import { useScheduleProblems } from "@/hooks/useScheduleProblems";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
+import { useScheduleProblems } from "@/hooks/bookings/useScheduleProblems";
 import { getWeekStart, listDates } from "@/lib/core/dates";
 import { type BoardDay, buildBoardDay } from "@/screens/home/board/model/day";
 import { FIRST_WEEKDAY } from "@/services/locale";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useRuleContext } from "@/hooks/useBookingContext";
+import { useRuleContext } from "@/hooks/bookings/useBookingContext";
 import { useOpenTab } from "@/hooks/useOpenRoute";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { findAssignedTrainer } from "@/lib/core/selectors";

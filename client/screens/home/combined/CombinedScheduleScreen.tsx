@@ -5,7 +5,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { ListHeading } from "@/components/lists/ListHeading";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
-import { useAllProfileStates } from "@/hooks/useAllProfileStates";
+import { useAllProfileStates } from "@/hooks/accounts/useAllProfileStates";
 import { useBarnTime, useNowMs } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenRoute";
 import { useCanWrite } from "@/hooks/usePermissions";

@@ -1,4 +1,4 @@
-import type { LastCredit } from "@/hooks/useLedgers";
+import type { LastCredit } from "@/hooks/bookings/useLedgers";
 import { formatList } from "@/lib/core/text";
 import { KIND_NOUNS } from "@/lib/credits/descriptions";
 import type { StaffTask } from "@/screens/home/staff/staff-tasks";

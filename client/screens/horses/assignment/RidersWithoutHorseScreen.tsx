@@ -17,7 +17,7 @@ import {
   hasFollowingOccurrences,
   listOccurrencesInScope,
   type SeriesScope,
-} from "@/lib/bookings/series";
+} from "@/lib/bookings/series/series";
 import { findById } from "@/lib/core/collections";
 import { joinDetails } from "@/lib/core/text";
 import { listLessonsWithoutHorse } from "@/lib/horses/missing-horses";

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { useAction } from "@/hooks/useAction";
-import { useBookingContext } from "@/hooks/useBookingContext";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import type { BookingContext } from "@/lib/bookings/forms/form";
-import { findEditableSeries, listOccurrencesInScope } from "@/lib/bookings/series";
+import { findEditableSeries, listOccurrencesInScope } from "@/lib/bookings/series/series";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import type { BookingContext } from "@/lib/bookings/forms/form";
-import { removeEntries } from "@/lib/bookings/series";
+import { removeEntries } from "@/lib/bookings/series/series";
 import { describeSuggestion } from "@/lib/horses/suggestion-reasons";
 import {
   buildAssignmentDrafts,

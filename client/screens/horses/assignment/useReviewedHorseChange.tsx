@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
-import { useBookingContext } from "@/hooks/useBookingContext";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { isLessonItem } from "@/lib/bookings/agenda";

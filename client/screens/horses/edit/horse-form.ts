@@ -3,7 +3,7 @@ import { z } from "zod";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { buildOptionalTextSchema, buildRequiredTextSchema } from "@/lib/core/field-schemas";
 import type { BarnRecords } from "@/lib/core/records";
-import { buildEditDrafts, type EditBase } from "@/lib/sync/field-edits";
+import { buildEditDrafts, type EditBase } from "@/lib/sync/optimistic/field-edits";
 import type { HorseRecord } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
 

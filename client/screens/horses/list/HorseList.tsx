@@ -6,7 +6,7 @@ import { StallScene } from "@/components/illustrations/StallScene";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { ListHeading } from "@/components/lists/ListHeading";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
-import { useRuleContext } from "@/hooks/useBookingContext";
+import { useRuleContext } from "@/hooks/bookings/useBookingContext";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { getDayLoad } from "@/lib/horses/workload";
 import { listHorseRows } from "@/screens/horses/horse-list";

@@ -5,7 +5,7 @@ import { Text } from "@/components/base/Text";
 import { IconButton } from "@/components/buttons/IconButton";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { IconNote } from "@/components/messages/IconNote";
-import { useRuleContext } from "@/hooks/useBookingContext";
+import { useRuleContext } from "@/hooks/bookings/useBookingContext";
 import { useProfile } from "@/hooks/useProfileSession";
 import { getBookingWindow } from "@/lib/booking-rules/rules";
 import { getWeekStart, includesDate, listDates, shiftDate } from "@/lib/core/dates";

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 
 import { ProfileFields } from "@/components/forms/ProfileFields";
+import { useRetriedCreation } from "@/hooks/forms/useRetriedCreation";
 import { useIsDelegate } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
-import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import { useRuntime } from "@/hooks/useRuntime";
 import { findOwnerTrainer } from "@/lib/memberships/roster";
 import type { ProfileValues } from "@/lib/profiles/profile-form";

@@ -8,8 +8,8 @@ import {
   NO_TRAINER_OPTION,
   useClientTrainerOptions,
 } from "@/components/membership/useTrainerOptions";
+import { useRetriedCreation } from "@/hooks/forms/useRetriedCreation";
 import { useProfileSession } from "@/hooks/useProfileSession";
-import { useRetriedCreation } from "@/hooks/useRetriedCreation";
 import type { ProfileValues } from "@/lib/profiles/profile-form";
 import { NewMemberForm } from "@/screens/network/add/NewMemberForm";
 import { ImportRidersRow } from "@/screens/network/import/ImportRidersRow";

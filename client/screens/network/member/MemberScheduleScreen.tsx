@@ -5,7 +5,7 @@ import { ScreenList } from "@/components/layout/ScreenList";
 import { Section } from "@/components/lists/Section";
 import { NoteCard } from "@/components/messages/NoteCard";
 import { AgendaCard } from "@/components/schedule/AgendaCard";
-import { useRuleContext } from "@/hooks/useBookingContext";
+import { useRuleContext } from "@/hooks/bookings/useBookingContext";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useRecords } from "@/hooks/useProfileSession";
 import { getDetailRoute, listUpcomingItems } from "@/lib/bookings/agenda";

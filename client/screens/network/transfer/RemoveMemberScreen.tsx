@@ -10,7 +10,7 @@ import { Section } from "@/components/lists/Section";
 import { useTrainerOptions } from "@/components/membership/useTrainerOptions";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
-import { useRuleContext } from "@/hooks/useBookingContext";
+import { useRuleContext } from "@/hooks/bookings/useBookingContext";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { listUnavailableItems, listUpcomingItems } from "@/lib/bookings/agenda";

@@ -9,7 +9,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
-import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useFormSubmit } from "@/hooks/forms/useFormSubmit";
 import { useRuntime } from "@/hooks/useRuntime";
 import { buildOptionalTextSchema, describeInvalidField } from "@/lib/core/field-schemas";
 import { FormIntroduction } from "@/screens/onboarding/email/FormIntroduction";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
-import { useAccountEmail } from "@/hooks/useAccountEmail";
+import { useAccountEmail } from "@/hooks/accounts/useAccountEmail";
 import { useIsDelegate } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { isBarnProfile, isTrainer } from "@/lib/permissions";

@@ -4,7 +4,7 @@ import { Button } from "@/components/buttons/Button";
 import { Sheet } from "@/components/layout/Sheet";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { useAccountEmail } from "@/hooks/useAccountEmail";
+import { useAccountEmail } from "@/hooks/accounts/useAccountEmail";
 import { useAction } from "@/hooks/useAction";
 import { useProfile, useProfileSession } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";

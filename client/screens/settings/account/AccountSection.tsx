@@ -8,7 +8,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { ACCOUNT_DELETION_URL } from "@/constants/configuration";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/layout/useColors";
 import { useOpenWebPage } from "@/hooks/useOpenWebPage";
 import { useAccountActions } from "@/screens/settings/account/useAccountActions";
 

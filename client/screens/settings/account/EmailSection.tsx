@@ -7,7 +7,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { useAccountEmail } from "@/hooks/useAccountEmail";
+import { useAccountEmail } from "@/hooks/accounts/useAccountEmail";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { describeQueryError } from "@/lib/core/error-messages";
 import { useAccountSettings } from "@/screens/settings/account/useAccountSettings";

@@ -6,8 +6,8 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { useColors } from "@/hooks/useColors";
-import { useProfileClosure } from "@/hooks/useProfileClosure";
+import { useProfileClosure } from "@/hooks/accounts/useProfileClosure";
+import { useColors } from "@/hooks/layout/useColors";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import { isBarnProfile } from "@/lib/permissions";
 import {

@@ -6,7 +6,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { useAllProfileStates } from "@/hooks/useAllProfileStates";
+import { useAllProfileStates } from "@/hooks/accounts/useAllProfileStates";
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { describeQueryError } from "@/lib/core/error-messages";
 import type { Profile } from "@/lib/core/records";

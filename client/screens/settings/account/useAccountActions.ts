@@ -1,5 +1,5 @@
-import { useAccountDeletion } from "@/hooks/useAccountDeletion";
-import { useAccountEmail } from "@/hooks/useAccountEmail";
+import { useAccountDeletion } from "@/hooks/accounts/useAccountDeletion";
+import { useAccountEmail } from "@/hooks/accounts/useAccountEmail";
 import { type Action, useAction } from "@/hooks/useAction";
 import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 import { useRuntime } from "@/hooks/useRuntime";

@@ -4,8 +4,8 @@ import Animated from "react-native-reanimated";
 
 import { Box } from "@/components/base/Box";
 import { Card } from "@/components/base/Card";
-import { useBottomInset } from "@/hooks/useBottomInset";
-import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { useBottomInset } from "@/hooks/layout/useBottomInset";
+import { useRefreshControl } from "@/hooks/layout/useRefreshControl";
 import { countMinutesBetween } from "@/lib/core/dates";
 import { EmptyBoard } from "@/screens/home/board/EmptyBoard";
 import { HorseLabel, HorseTrack } from "@/screens/home/board/horses/HorseRow";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { HorseChip } from "@/components/booking/HorseChip";
 import { StatusChip } from "@/components/messages/StatusChip";
-import { useAssignHorse } from "@/hooks/useAssignHorse";
+import { useAssignHorse } from "@/hooks/bookings/useAssignHorse";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import type { StatusLabel } from "@/lib/core/labels";

@@ -3,8 +3,8 @@ import { ScrollView } from "react-native";
 
 import { Box } from "@/components/base/Box";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { useBottomInset } from "@/hooks/useBottomInset";
-import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { useBottomInset } from "@/hooks/layout/useBottomInset";
+import { useRefreshControl } from "@/hooks/layout/useRefreshControl";
 import { type DateRange, includesDate } from "@/lib/core/dates";
 import { useBoardWeek } from "@/screens/home/board/useBoardDay";
 import { WeekDayRow } from "@/screens/home/board/week/WeekDayRow";

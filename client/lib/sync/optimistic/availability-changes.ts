@@ -4,7 +4,12 @@ import { findById } from "@/lib/core/collections";
 import { listWeekdays } from "@/lib/core/dates";
 import { mergeIntervals } from "@/lib/core/intervals";
 import type { BarnRecords } from "@/lib/core/records";
-import { type MutationContext, REQUIRED, saveRecord, updateRecords } from "@/lib/sync/list-edits";
+import {
+  type MutationContext,
+  REQUIRED,
+  saveRecord,
+  updateRecords,
+} from "@/lib/sync/optimistic/list-edits";
 import type {
   SaveBarnHoursPayload,
   SaveHorseLimitOverridePayload,

@@ -1,7 +1,7 @@
 // Every form that edits a record, while another phone changes a different field of that record.
 import { act } from "@testing-library/react-native";
 
-import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
 import {
   buildGroupClass,
   buildHorse,

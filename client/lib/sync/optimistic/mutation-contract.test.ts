@@ -3,8 +3,8 @@ import isEqual from "fast-deep-equal";
 import { readFileSync } from "node:fs";
 
 import type { BarnRecords } from "@/lib/core/records";
-import { applyMutations } from "@/lib/sync/apply-mutations";
-import type { FieldValues } from "@/lib/sync/field-edits";
+import { applyMutations } from "@/lib/sync/optimistic/apply-mutations";
+import type { FieldValues } from "@/lib/sync/optimistic/field-edits";
 import { buildProfile, buildRecords } from "@/testing/builders";
 import type { MutationDraft } from "@/types/mutations";
 

@@ -4,8 +4,8 @@ import {
   listOccurrencesInScope,
   planBookings,
   planEntries,
-} from "@/lib/bookings/series";
-import { listPatternDates } from "@/lib/bookings/series-pattern";
+} from "@/lib/bookings/series/series";
+import { listPatternDates } from "@/lib/bookings/series/series-pattern";
 import {
   addOpenEndedSeries,
   buildClosedDate,

@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type Control, useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
+import { useConfirmDiscard } from "@/hooks/forms/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/forms/useFormSubmit";
 import type { Action } from "@/hooks/useAction";
-import { useConfirmDiscard } from "@/hooks/useDiscardGuard";
-import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { buildOptionalTextSchema } from "@/lib/core/field-schemas";
 
 interface TextSheetFormOptions {

@@ -7,24 +7,28 @@ import {
   saveHoursException,
   saveVenue,
   saveVenueBlock,
-} from "@/lib/sync/availability-changes";
-import { deleteBarnEvent, saveBarnEvent, saveEventSignUp } from "@/lib/sync/event-changes";
-import { deleteHorse, saveHorse, saveHorseRestPeriod } from "@/lib/sync/horse-changes";
-import { assignRiderLevel, deleteLevel, saveLevel } from "@/lib/sync/level-changes";
+} from "@/lib/sync/optimistic/availability-changes";
+import {
+  deleteBarnEvent,
+  saveBarnEvent,
+  saveEventSignUp,
+} from "@/lib/sync/optimistic/event-changes";
+import { deleteHorse, saveHorse, saveHorseRestPeriod } from "@/lib/sync/optimistic/horse-changes";
+import { assignRiderLevel, deleteLevel, saveLevel } from "@/lib/sync/optimistic/level-changes";
 import {
   addMissingRecords,
   type MutationContext,
   removeRecord,
   updateRecords,
-} from "@/lib/sync/list-edits";
-import { savePackage, saveTuition, waiveBooking } from "@/lib/sync/package-changes";
+} from "@/lib/sync/optimistic/list-edits";
+import { savePackage, saveTuition, waiveBooking } from "@/lib/sync/optimistic/package-changes";
 import {
   assignClientTrainer,
   saveBarn,
   saveContactDetails,
   saveProfile,
-} from "@/lib/sync/profile-changes";
-import { reassignBookings } from "@/lib/sync/reassignment";
+} from "@/lib/sync/optimistic/profile-changes";
+import { reassignBookings } from "@/lib/sync/optimistic/reassignment";
 import {
   keepScheduleProblems,
   assignBookingHorse,
@@ -36,8 +40,8 @@ import {
   createGroupClasses,
   moveBookings,
   updateGroupClasses,
-} from "@/lib/sync/schedule-changes";
-import { updateSeries } from "@/lib/sync/series-updates";
+} from "@/lib/sync/optimistic/schedule-changes";
+import { updateSeries } from "@/lib/sync/optimistic/series-updates";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 
 /**

@@ -1,13 +1,17 @@
 // The local effect of the mutations that change bookings and classes.
 import { isHorseCode } from "@/lib/booking-rules/rules";
-import type { Occurrence } from "@/lib/bookings/series";
-import { getPatternDate } from "@/lib/bookings/series-pattern";
+import type { Occurrence } from "@/lib/bookings/series/series";
+import { getPatternDate } from "@/lib/bookings/series/series-pattern";
 import { listInvalidIds } from "@/lib/bookings/stored-conflicts";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { isStaffForBooking } from "@/lib/permissions";
-import { addMissingRecords, type MutationContext, updateRecords } from "@/lib/sync/list-edits";
-import { endSeries, storeSeries } from "@/lib/sync/series-changes";
+import {
+  addMissingRecords,
+  type MutationContext,
+  updateRecords,
+} from "@/lib/sync/optimistic/list-edits";
+import { endSeries, storeSeries } from "@/lib/sync/optimistic/series-changes";
 import type {
   KeepScheduleProblemsPayload,
   AssignBookingHorsePayload,

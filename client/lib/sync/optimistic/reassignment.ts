@@ -1,6 +1,6 @@
 import type { BarnRecords } from "@/lib/core/records";
-import type { MutationContext } from "@/lib/sync/list-edits";
-import { moveBookings, updateGroupClasses } from "@/lib/sync/schedule-changes";
+import type { MutationContext } from "@/lib/sync/optimistic/list-edits";
+import { moveBookings, updateGroupClasses } from "@/lib/sync/optimistic/schedule-changes";
 import type { ReassignBookingsPayload } from "@/types/api.generated";
 
 export function reassignBookings(

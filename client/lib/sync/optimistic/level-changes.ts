@@ -8,7 +8,7 @@ import {
   REQUIRED,
   saveRecord,
   updateRecords,
-} from "@/lib/sync/list-edits";
+} from "@/lib/sync/optimistic/list-edits";
 import type { AssignRiderLevelPayload, SaveLevelPayload } from "@/types/api.generated";
 
 interface MinLevelField {

@@ -1,4 +1,4 @@
-import { listOccurrenceDrafts, type Repeat } from "@/lib/bookings/repeat";
+import { listOccurrenceDrafts, type Repeat } from "@/lib/bookings/series/repeat";
 import { MONDAY, TUESDAY } from "@/testing/dates";
 
 const NOW = { date: MONDAY, time: "08:00" };

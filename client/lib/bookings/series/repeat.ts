@@ -1,6 +1,10 @@
 // A form's choice of how a series repeats, and the dates that it gives.
 import { getBookingWindow } from "@/lib/booking-rules/rules";
-import { getLatestDate, listPatternDates, type RepeatWeeks } from "@/lib/bookings/series-pattern";
+import {
+  getLatestDate,
+  listPatternDates,
+  type RepeatWeeks,
+} from "@/lib/bookings/series/series-pattern";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { clampDate, type DateRange, includesDate, shiftDate } from "@/lib/core/dates";
 import type { NewBooking } from "@/types/api.generated";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
 
+import { useColors } from "@/hooks/layout/useColors";
 import { useAction } from "@/hooks/useAction";
-import { useColors } from "@/hooks/useColors";
 import { useProfileSession } from "@/hooks/useProfileSession";
 
 /** Returns a scroll view's `refreshControl`, which syncs the profile. */

@@ -1,5 +1,5 @@
 // `mutation-contract.test.ts` checks the effect of each mutation type.
-import { previewDrafts } from "@/lib/sync/apply-mutations";
+import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
 import { buildBooking, buildHorse, buildRecords } from "@/testing/builders";
 
 test("creating a booking that a pull has delivered keeps the server's copy", () => {

@@ -1,5 +1,10 @@
 import type { BarnRecords } from "@/lib/core/records";
-import { type MutationContext, removeRecord, REQUIRED, saveRecord } from "@/lib/sync/list-edits";
+import {
+  type MutationContext,
+  removeRecord,
+  REQUIRED,
+  saveRecord,
+} from "@/lib/sync/optimistic/list-edits";
 import type { SaveBarnEventPayload, SaveEventSignUpPayload } from "@/types/api.generated";
 
 export function saveBarnEvent(

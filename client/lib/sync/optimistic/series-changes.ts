@@ -1,10 +1,18 @@
 // The local effect of mutations on series, as in `server/tackboard/bookings/series_records.py`.
-import type { Occurrence } from "@/lib/bookings/series";
-import { getLatestDate, getPatternDate, listDatesAfter } from "@/lib/bookings/series-pattern";
+import type { Occurrence } from "@/lib/bookings/series/series";
+import {
+  getLatestDate,
+  getPatternDate,
+  listDatesAfter,
+} from "@/lib/bookings/series/series-pattern";
 import { findById, groupByKey } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { canSeeBooking } from "@/lib/permissions";
-import { type MutationContext, removeRecord, updateRecords } from "@/lib/sync/list-edits";
+import {
+  type MutationContext,
+  removeRecord,
+  updateRecords,
+} from "@/lib/sync/optimistic/list-edits";
 import type { NewBooking, SeriesRecord } from "@/types/api.generated";
 
 const EMPTY_TEMPLATE = {

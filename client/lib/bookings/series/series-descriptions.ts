@@ -1,7 +1,11 @@
 import type { Tone } from "@/constants/theme";
 import { REPEAT_LABELS } from "@/lib/bookings/descriptions";
-import type { Occurrence } from "@/lib/bookings/series";
-import { getLatestDate, listPatternDates, type Pattern } from "@/lib/bookings/series-pattern";
+import type { Occurrence } from "@/lib/bookings/series/series";
+import {
+  getLatestDate,
+  listPatternDates,
+  type Pattern,
+} from "@/lib/bookings/series/series-pattern";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import { countDaysBetween, getWeekday, listWeekdays } from "@/lib/core/dates";
 import { formatList } from "@/lib/core/text";

@@ -1,4 +1,8 @@
-import { buildEditDrafts, type FieldValues, omitUnchangedFields } from "@/lib/sync/field-edits";
+import {
+  buildEditDrafts,
+  type FieldValues,
+  omitUnchangedFields,
+} from "@/lib/sync/optimistic/field-edits";
 import { buildBooking, buildHorse, buildWeekly } from "@/testing/builders";
 import { FRIDAY, TUESDAY } from "@/testing/dates";
 

@@ -1,5 +1,10 @@
 import type { BarnRecords } from "@/lib/core/records";
-import { type MutationContext, REQUIRED, saveRecord, updateRecords } from "@/lib/sync/list-edits";
+import {
+  type MutationContext,
+  REQUIRED,
+  saveRecord,
+  updateRecords,
+} from "@/lib/sync/optimistic/list-edits";
 import type {
   SavePackagePayload,
   SaveTuitionPayload,

@@ -2,7 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { act, renderHook } from "@testing-library/react-native";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
-import { useBookingForm } from "@/hooks/useBookingForm";
+import { useBookingForm } from "@/hooks/bookings/useBookingForm";
 import { createRuntime } from "@/services/runtime";
 import { buildRecords } from "@/testing/builders";
 import { FRIDAY, TUESDAY } from "@/testing/dates";

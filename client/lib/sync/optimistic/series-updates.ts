@@ -1,13 +1,13 @@
 // "This and following", as in `server/tackboard/series/updates.py`.
 import { buildSchedule } from "@/lib/booking-rules/build-schedule";
-import { listOccurrencesInScope, type Occurrence } from "@/lib/bookings/series";
-import { getPatternDate, shiftPatternDate } from "@/lib/bookings/series-pattern";
+import { listOccurrencesInScope, type Occurrence } from "@/lib/bookings/series/series";
+import { getPatternDate, shiftPatternDate } from "@/lib/bookings/series/series-pattern";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { listManagedClasses } from "@/lib/group-classes/roster";
 import { planHorseAssignment } from "@/lib/horses/assignment";
-import { type MutationContext, updateRecords } from "@/lib/sync/list-edits";
-import { editBookings, updateGroupClasses } from "@/lib/sync/schedule-changes";
+import { type MutationContext, updateRecords } from "@/lib/sync/optimistic/list-edits";
+import { editBookings, updateGroupClasses } from "@/lib/sync/optimistic/schedule-changes";
 import type { BookingRecord, UpdateSeriesPayload } from "@/types/api.generated";
 
 export function updateSeries(

@@ -6,7 +6,7 @@ import {
   REQUIRED,
   saveRecord,
   updateRecords,
-} from "@/lib/sync/list-edits";
+} from "@/lib/sync/optimistic/list-edits";
 import type { SaveHorsePayload, SaveHorseRestPeriodPayload } from "@/types/api.generated";
 
 export function saveHorse(

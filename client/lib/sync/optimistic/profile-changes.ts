@@ -3,7 +3,7 @@ import { sortByName } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { isTrainer } from "@/lib/permissions";
 import { getContactValues } from "@/lib/profiles/contacts";
-import { type MutationContext, saveRecord, updateRecords } from "@/lib/sync/list-edits";
+import { type MutationContext, saveRecord, updateRecords } from "@/lib/sync/optimistic/list-edits";
 import type {
   AssignClientTrainerPayload,
   SaveBarnPayload,

@@ -10,7 +10,7 @@ import {
   countWeeksBetween,
   getLastPatternDate,
   getPatternDate,
-} from "@/lib/bookings/series-pattern";
+} from "@/lib/bookings/series/series-pattern";
 import { findById, groupByKey, sortByKey, sortChronologically } from "@/lib/core/collections";
 import { includesDate, shiftDate } from "@/lib/core/dates";
 import type { BarnRecords, Profile } from "@/lib/core/records";

@@ -8,7 +8,7 @@ import {
   listScheduleProblems,
   type ScheduleProblem,
 } from "@/lib/bookings/problems";
-import type { Occurrence } from "@/lib/bookings/series";
+import type { Occurrence } from "@/lib/bookings/series/series";
 import type { BarnTime } from "@/lib/core/barn-time";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 
