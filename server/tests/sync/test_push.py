@@ -209,7 +209,9 @@ def test_422_names_the_invalid_mutation_and_applies_nothing(barn, overrides, exp
 
 
 def test_batch_of_200_mutations_is_applied(barn):
-    barn.client.push_mutations(*(build_horse_mutation(barn) for _ in range(200)))
+    mutations = [build_horse_mutation(barn, ownerProfileId=barn.owner.id) for _ in range(200)]
+
+    barn.owner.push_mutations(*mutations)
 
     assert len(list_horse_names(barn)) == 200
 
