@@ -9,6 +9,7 @@ from dev.server.sqlite import create_sqlite_engine
 from tackboard.core.database import create_database_engine
 from tackboard.migrations.runner import upgrade_database
 from tackboard.models import Barn, Booking, Notification, PendingEmail, Profile
+from tackboard.models.barns import barn_categories
 from tackboard.models.base import Base
 from tests.support.dumps import RELEASED_DUMP_PATHS, restore_dump
 
@@ -49,7 +50,9 @@ def test_every_row_of_a_released_revision_loads_after_the_upgrade(empty_engine, 
             for mapper in Base.registry.mappers
             for row in session.scalars(select(mapper))
         ]
-    assert sum(row_id in dump for row_id in row_ids) == dump.count("INSERT INTO")
+        association_count = len(session.execute(select(barn_categories)).all())
+    loaded_row_count = sum(row_id in dump for row_id in row_ids) + association_count
+    assert loaded_row_count == dump.count("INSERT INTO")
 
 
 @pytest.mark.parametrize(

@@ -42,6 +42,17 @@ describe.each(readdirSync(DUMP_DIRECTORY))("the database in %s", (fileName) => {
     });
   });
 
+  test("loads every stored record", async () => {
+    const phone = await restoreDump(fileName);
+    const connection = await phone.services.openDatabase();
+    const rows = await connection.getAllAsync<{ id: string }>("SELECT id FROM records", []);
+
+    const { getState } = await launchRuntime(phone);
+
+    const records = Object.values(getState().confirmedRecords).flatMap((value) => value ?? []);
+    expect(records.map(({ id }) => id).sort()).toEqual(rows.map(({ id }) => id).sort());
+  });
+
   test("gives each record every field of the current version", async () => {
     const { getState } = await launchRuntime(await restoreDump(fileName));
     const currentRecords = buildRecords({
@@ -56,7 +67,19 @@ describe.each(readdirSync(DUMP_DIRECTORY))("the database in %s", (fileName) => {
     );
   });
 
-  test("sends its unsent change as it was written", async () => {
+  test("opens with its preferences", async () => {
+    const runtime = await openDump(fileName);
+
+    expect(runtime.store.getState().preferences.reminderLeadMinutes).toBe(30);
+  });
+});
+
+test.each([
+  { fileName: "1.0.0.sql", baseRevision: undefined },
+  { fileName: "1.1.0.sql", baseRevision: 2 },
+])(
+  "the unsent change in $fileName is sent as it was written",
+  async ({ fileName, baseRevision }) => {
     const phone = await restoreDump(fileName, { isOnline: true });
     const syncServer = new SyncServer(phone.server);
 
@@ -68,25 +91,29 @@ describe.each(readdirSync(DUMP_DIRECTORY))("the database in %s", (fileName) => {
         type: "updateBookingNote",
         payload: { bookingId: "lesson", note: "Not sent before the update" },
         updatedAt: "2027-01-11T13:00:00.000Z",
+        baseRevision,
       },
     ]);
-  });
+  },
+);
 
-  test("takes one snapshot, also if the first launch was offline", async () => {
-    const phone = await restoreDump(fileName);
-    const syncServer = new SyncServer(phone.server);
-    (await launchRuntime(phone)).stopLifecycle();
-    phone.setOnline(true);
+test("an upgraded database takes one snapshot, also if the first launch was offline", async () => {
+  const phone = await restoreDump("1.0.0.sql");
+  const syncServer = new SyncServer(phone.server);
+  (await launchRuntime(phone)).stopLifecycle();
+  phone.setOnline(true);
 
-    const { session } = await launchRuntime(phone);
-    await session.requestSync();
+  const { session } = await launchRuntime(phone);
+  await session.requestSync();
 
-    expect(listPulledRevisions(phone)).toEqual([0, syncServer.revision]);
-  });
+  expect(listPulledRevisions(phone)).toEqual([0, syncServer.revision]);
+});
 
-  test("opens with its preferences", async () => {
-    const runtime = await openDump(fileName);
+test("a change that release 1.1.0 stored as rejected keeps its error code", async () => {
+  const runtime = await openDump("1.1.0.sql");
 
-    expect(runtime.store.getState().preferences.reminderLeadMinutes).toBe(30);
+  expect(runtime.findSession("emma")?.store.getState().queue[0]).toMatchObject({
+    mutation: { type: "saveHorse", payload: { name: "Pepper" } },
+    outcome: { status: "rejected", code: "limit_reached" },
   });
 });
