@@ -57,6 +57,21 @@ test("the Horses view shows twelve horses", async ({ server, openPhone }) => {
   await expect(phone.getButton(/^Pony L/)).toBeInViewport({ ratio: 1 });
 });
 
+test("the Horses view opens at the hours with the most rides", async ({ server, openPhone }) => {
+  const barn = await server.createStaffedBarn();
+  const date = getNextWeekday(2);
+  await createLesson(server, barn, { date, start: "09:00", end: "10:00" });
+  await createLesson(server, barn, { date, start: "15:00", end: "16:00" });
+  await createLesson(server, barn, { date, start: "16:00", end: "17:00" });
+  const phone = await openPhone(barn.owner);
+
+  await openBoard(phone, "Horses");
+  await pickLessonDate(phone, date);
+
+  await expect(phone.getButton(/^Emma.*4:00 – 5:00/)).toBeInViewport();
+  await expect(phone.page.getByText("4 PM", { exact: true })).toBeInViewport();
+});
+
 test("a tablet shows eight trainers without scrolling sideways", async ({ server, openPhone }) => {
   const owner = await server.createBarn();
   for (const letter of "ABCDEFGH") {

@@ -18,11 +18,15 @@ test("the Board of a busy barn", async ({ server, openPhone }) => {
   await openBoard(phone);
   for (const view of VIEWS) {
     await selectBoardOption(phone, view);
-    await captureScreen(phone, `board/${view.toLowerCase()}-barn-tablet`, TABLET_SIZES);
     await captureScreen(phone, `board/${view.toLowerCase()}-barn-filled`);
   }
   await phone.getButton("Add to this day").click();
   await captureScreen(phone, "board/add-menu-barn-filled");
+  await phone.getButton("Close").click();
+  for (const view of VIEWS) {
+    await selectBoardOption(phone, view);
+    await captureScreen(phone, `board/${view.toLowerCase()}-barn-tablet`, TABLET_SIZES);
+  }
 });
 
 test("the Board of a trainer and of a client", async ({ server, openPhone }) => {

@@ -211,3 +211,12 @@ describe("staff", () => {
     expect(third).toHaveTextContent(/CloverResting/);
   });
 });
+
+test("offers seven days from today on a Friday", async () => {
+  jest.setSystemTime(Date.parse("2027-01-15T08:00:00-05:00"));
+
+  await renderTab("Lesson", "emma");
+
+  expect(screen.getByRole("radio", { name: /^Thursday, January 21/ })).toBeEnabled();
+  expect(screen.queryByRole("radio", { name: /^Thursday, January 14/ })).toBeNull();
+});
