@@ -71,12 +71,11 @@ test("a rained-out afternoon takes at most 7 taps, without signal", async ({
   openPhone,
 }) => {
   const { owner, ringId, createLessons } = await createBarn(server);
-  await createLessons(["10:00", "13:00", "14:00", "16:00"], {
-    date: getBarnDate(0),
-    venueId: ringId,
-  });
+  // The phone's clock moves forward only: an edit dated before the lessons would be superseded.
+  const date = getBarnDate(1);
+  await createLessons(["10:00", "13:00", "14:00", "16:00"], { date, venueId: ringId });
   const phone = await openPhone(owner);
-  await setBarnClock(phone, "08:00");
+  await setBarnClock(phone, "08:00", date);
   await phone.setAirplaneMode(true);
 
   const tapCount = await countTaps(phone, async () => {
