@@ -29,4 +29,6 @@ module.exports = {
     buildProject("android", ["**/*.test.tsx"]),
   ],
   testTimeout: 60_000,
+  // Each screen test loads the whole app, and a worker's heap grows with every file.
+  workerIdleMemoryLimit: "2GB",
 };
