@@ -89,8 +89,12 @@ def is_own_profile(actor: Profile, profile_id: UUID) -> bool:
     return actor.id == profile_id
 
 
+def has_same_role(first_profile: Profile, second_profile: Profile) -> bool:
+    return first_profile.role == second_profile.role
+
+
 def can_link_profiles(old_profile: Profile, new_profile: Profile) -> bool:
-    return old_profile is not new_profile and old_profile.role == new_profile.role
+    return old_profile is not new_profile and has_same_role(old_profile, new_profile)
 
 
 def can_manage_schedule(actor: Profile, trainer_profile_id: UUID | None) -> bool:

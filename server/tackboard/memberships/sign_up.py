@@ -24,6 +24,7 @@ from tackboard.models.profiles import MEMBER_STATES
 from tackboard.permissions import (
     EXCLUDED_STATES,
     can_manage_barn,
+    has_same_role,
     is_client,
     require_holder,
     require_permission,
@@ -145,11 +146,11 @@ def inherit_trial_and_purchase(write: BarnWrite, applicant: Profile) -> None:
         write,
         Profile,
         Profile.account_id == applicant.account_id,
-        Profile.role == applicant.role,
         Profile.state.in_(EXCLUDED_STATES),
         Profile.trial_ends_at.is_not(None),
     ):
-        if has_name(closed_profile, applicant.display_name):
+        is_same_name = has_name(closed_profile, applicant.display_name)
+        if is_same_name and has_same_role(closed_profile, applicant):
             applicant.trial_ends_at = closed_profile.trial_ends_at
             transfer_purchase(source=closed_profile, target=applicant)
 
