@@ -93,6 +93,7 @@ test("shows the new join code after it is replaced", async () => {
 
   fireEvent.press(screen.getByRole("button", { name: /^Join code/ }));
   fireEvent.press(screen.getByRole("button", { name: "Replace the code" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Close" }));
 
   expect(await screen.findByRole("button", { name: /^Join code A B C 2 3 4/ })).toBeVisible();
 });
