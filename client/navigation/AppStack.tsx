@@ -63,6 +63,7 @@ import { HelpTopicScreen } from "@/screens/settings/help/HelpTopicScreen";
 import { InboxScreen } from "@/screens/settings/inbox/InboxScreen";
 import { MenuScreen } from "@/screens/settings/menu/MenuScreen";
 import { SubscriptionScreen } from "@/screens/settings/subscription/SubscriptionScreen";
+import { ToolsScreen } from "@/screens/settings/tools/ToolsScreen";
 import { UnsavedChangesScreen } from "@/screens/unsaved/UnsavedChangesScreen";
 import type { StackRoutes } from "@/types/routes";
 
@@ -136,6 +137,7 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="Sharing" component={SharingScreen} />
 
           <Stack.Screen name="Menu" component={MenuScreen} />
+          <Stack.Screen name="Tools" component={ToolsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Subscription" component={SubscriptionScreen} />
           <Stack.Screen name="Help" component={HelpScreen} />

@@ -153,6 +153,7 @@ export type StackRoutes = {
   Sharing: undefined;
 
   Menu: undefined;
+  Tools: undefined;
   Settings: undefined;
   Subscription: undefined;
   Help: undefined;

@@ -12,7 +12,8 @@ test("a second parent accepts a code, and loses the profile at once when revoked
   const { client } = await server.createStaffedBarn();
   const email = generateEmail();
   const holderPhone = await openPhone(client);
-  await holderPhone.openRoute({ name: "Settings", params: undefined });
+  await holderPhone.getButton("Menu").click();
+  await holderPhone.getButton("More tools").click();
   await holderPhone.getButton("Share this profile").click();
   await holderPhone.getButton("Invite someone").click();
   const code = await holderPhone.getText(/^\w{5}-\w{5}$/).innerText();

@@ -1,27 +1,22 @@
 import type { Page } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 
-import type { Phone } from "../support/phone";
+import { type Phone, PHONE_SIZES } from "../support/phone";
 
 // The last variant is the default one, so that the test continues in it.
 const COLOR_SCHEMES = ["dark", "light"] as const;
-const PHONE_SIZES = [
-  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-];
 // The printable area of a Letter page, in CSS pixels.
 const PAGE_SIZE = { width: 755, height: 995 };
 
 /** Saves `screenshots/<name>.png`, which shows the screen in each size and theme side by side. */
-export async function captureScreen({ page }: Phone, name: string, sizes = PHONE_SIZES) {
-  const session = await page.context().newCDPSession(page);
+export async function captureScreen(phone: Phone, name: string, sizes = PHONE_SIZES) {
+  const { page } = phone;
   const images: Buffer[] = [];
-  for (const { insets, ...viewport } of sizes) {
-    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    await page.setViewportSize(viewport);
+  for (const size of sizes) {
+    await phone.setSize(size);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await waitForLayout(page);
+      await phone.waitForLayout();
       images.unshift(
         await page.screenshot({ style: '[aria-label="Dev panel"] { visibility: hidden }' }),
       );
@@ -52,15 +47,4 @@ export async function capturePrintedPage(phone: Phone, page: Page, name: string)
   await page.setViewportSize(PAGE_SIZE);
   await page.setContent(await readFile(await (await download).path(), "utf8"));
   await page.screenshot({ path: `screenshots/${name}.png`, fullPage: true });
-}
-
-/** Safe area insets reach the app at the end of a CSS transition, and it renders a frame later. */
-function waitForLayout(page: Page) {
-  return page.evaluate(async () => {
-    const transitions = document
-      .getAnimations()
-      .filter((animation) => animation.effect?.getTiming().iterations !== Infinity);
-    await Promise.allSettled(transitions.map((animation) => animation.finished));
-    for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
-  });
 }

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { captureScreen } from "./capture";
+import { captureScreen, captureScreenAt } from "./capture";
 import { addDelegate } from "../support/delegates";
 import { test } from "../support/fixtures";
 import { verifyEmail } from "../support/onboarding";
@@ -10,9 +10,8 @@ import { generateEmail } from "../support/server";
 test("share a profile", async ({ openPhone, server }) => {
   const { client } = await server.createStaffedBarn();
   const phone = await openPhone(client);
-  await phone.openRoute({ name: "Settings", params: undefined });
-  await phone.getButton("Leave this barn").scrollIntoViewIfNeeded();
-  await captureScreen(phone, "delegates/settings-client-holder");
+  await phone.openRoute({ name: "Tools", params: undefined });
+  await captureScreenAt(phone, "Share this profile", "delegates/tools-client-holder");
   await phone.getButton("Share this profile").click();
   await expect(phone.getText("Let someone help")).toBeVisible();
   await captureScreen(phone, "delegates/sharing-client-empty");

@@ -72,6 +72,7 @@ test("a barn without packages", async ({ openPhone, server }) => {
   await expect(phone.getText(/^Nothing in/)).toBeVisible();
   await captureScreen(phone, "packages/month-barn-empty");
   await phone.getButton("Menu").click();
+  await phone.getButton("More tools").click();
   await phone.getButton("Packages").click();
   await captureScreen(phone, "packages/packages-barn-empty");
 });

@@ -5,7 +5,7 @@ import { captureScreen } from "./capture";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
-type RouteName = "Menu" | "Settings" | "Subscription" | "Inbox" | "Help";
+type RouteName = "Menu" | "Tools" | "Settings" | "Subscription" | "Inbox" | "Help";
 
 async function captureRoute(phone: Phone, name: RouteName, variant: string, expectedText: string) {
   await phone.openRoute({ name, params: undefined });
@@ -30,6 +30,7 @@ test("menu and inbox", async ({ server, openPhone }) => {
   await captureRoute(phone, "Menu", "trainer-filled", "Sign up");
   await phone.signInAs(getLogin("Maple Stables"));
   await captureRoute(phone, "Menu", "barn-filled", "Sign up");
+  await captureRoute(phone, "Tools", "barn-filled", "In use");
   await captureRoute(phone, "Inbox", "barn-filled", "Today");
   await captureRoute(phone, "Settings", "barn-filled", "Email updates");
 });
@@ -58,6 +59,8 @@ test("settings and help", async ({ server, openPhone }) => {
 test("subscription", async ({ server, openPhone }) => {
   const { owner, client } = await server.createStaffedBarn();
   const phone = await openPhone(owner);
+  await captureRoute(phone, "Menu", "barn-new", "Sign up");
+  await captureRoute(phone, "Tools", "barn-new", "Levels");
   await captureRoute(phone, "Subscription", "barn-trial", "30 free days left");
   await phone.getButton("Subscribe monthly").click();
   await captureState(phone, "subscription-barn-paid-in-trial", "Thank you");

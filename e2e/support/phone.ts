@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { type CDPSession, expect, type Page } from "@playwright/test";
 
 import type { MutationDraft } from "@/types/mutations";
 import type { StackRoute } from "@/types/routes";
@@ -6,8 +6,15 @@ import type { StackRoute } from "@/types/routes";
 import type { Login } from "./server";
 import type { DevSettings } from "../../dev/app/dev-store";
 
+export const PHONE_SIZES = [
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+];
+
 /** One installation of the app. Its queries skip the screens that lie under the current one. */
 export class Phone {
+  private devToolsSession?: CDPSession;
+
   constructor(readonly page: Page) {}
 
   getText(text: string | RegExp) {
@@ -63,6 +70,25 @@ export class Phone {
   loseNextResponse(path: string) {
     return this.page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), {
       times: 1,
+    });
+  }
+
+  async setSize({ insets, ...viewport }: (typeof PHONE_SIZES)[number]) {
+    this.devToolsSession ??= await this.page.context().newCDPSession(this.page);
+    await this.devToolsSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await this.page.setViewportSize(viewport);
+    await this.waitForLayout();
+  }
+
+  /** Safe area insets reach the app at the end of a CSS transition, and it renders a frame later. */
+  waitForLayout() {
+    return this.page.evaluate(async () => {
+      const transitions = document
+        .getAnimations()
+        .filter((animation) => animation.effect?.getTiming().iterations !== Infinity);
+      await Promise.allSettled(transitions.map((animation) => animation.finished));
+      for (let frameIndex = 0; frameIndex < 3; frameIndex++)
+        await new Promise(requestAnimationFrame);
     });
   }
 

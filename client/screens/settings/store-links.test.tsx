@@ -18,7 +18,7 @@ jest.mock("expo-constants", () => ({
   },
 }));
 
-function openScreen(name: "Welcome" | "Menu" | "Subscription" | "Settings") {
+function openScreen(name: "Welcome" | "Help" | "Subscription" | "Settings") {
   return renderApp({ profileId: "emma", route: { name, params: undefined } });
 }
 
@@ -26,7 +26,7 @@ afterEach(() => void jest.mocked(openBrowserAsync).mockClear());
 
 test.each([
   ["Welcome", "Privacy policy", "https://example.com/privacy"],
-  ["Menu", "Privacy policy", "https://example.com/privacy"],
+  ["Help", "Privacy policy", "https://example.com/privacy"],
   ["Subscription", "Terms of use", "https://example.com/terms"],
   ["Settings", "Request deletion on the web", "https://example.com/delete"],
 ] as const)("%s links “%s” to %s", async (screenName, label, expectedUrl) => {
@@ -38,7 +38,7 @@ test.each([
 });
 
 test("an email to support names the profile and the build", async () => {
-  const { services } = await openScreen("Menu");
+  const { services } = await openScreen("Help");
 
   await pressButton(/Contact support/);
 

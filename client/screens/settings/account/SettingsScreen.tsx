@@ -47,9 +47,9 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
           leading={<IconTile icon="card-outline" tone={accessLabel.tone} />}
           onPress={() => navigation.navigate("Subscription")}
         />
-        {isMember(profile) && (
+        {isMember(profile) && isDelegate && (
           <ListRow
-            title={isDelegate ? "Shared with you" : "Share this profile"}
+            title="Shared with you"
             leading={<IconTile icon="people-outline" tone="class" />}
             onPress={() => navigation.navigate("Sharing")}
           />

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 
+import { LegalLinks } from "@/components/buttons/LegalLinks";
 import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
 import { HELP_TOPICS } from "@/screens/settings/help/help-topics";
+import { SupportRow } from "@/screens/settings/help/SupportRow";
 import type { HelpTopicId, ScreenProps } from "@/types/routes";
 
 const SECTIONS: { title: string; topicIds: HelpTopicId[] }[] = [
@@ -34,6 +36,8 @@ export function HelpScreen({ navigation }: ScreenProps<"Help">): ReactNode {
           <RowGroup>{topicIds.map(renderTopicRow)}</RowGroup>
         </Section>
       ))}
+      <SupportRow />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,47 +1,37 @@
 import type { IconName } from "@/components/base/Icon";
+import { STORE_URL } from "@/constants/configuration";
 import type { Tone } from "@/constants/theme";
-import type { Profile, Role } from "@/lib/core/records";
+import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
+import { isBarnProfile, isTrainer } from "@/lib/permissions";
+import { BARN_TOOLS, type Tool } from "@/screens/settings/tools/barn-tools";
 
-interface MenuItem {
+type MenuRouteName =
+  | Tool["routeName"]
+  | "ChangeDay"
+  | "EditEvent"
+  | "Horses"
+  | "LessonHours"
+  | "HorseLimits"
+  | "TrainerDefaults"
+  | "BarnHours"
+  | "Venues"
+  | "EditListing"
+  | "EditContactDetails"
+  | "Welcome"
+  | "ProfileSwitcher"
+  | "Settings"
+  | "Help"
+  | "Tools";
+
+export type MenuItem = { title: string; subtitle?: string; icon: IconName; tone: Tone } & (
+  { routeName: MenuRouteName } | { url: string }
+);
+
+export interface MenuGroup {
   title: string;
-  subtitle?: string;
-  icon: IconName;
-  tone: Tone;
-  routeName:
-    | "LessonHours"
-    | "HorseLimits"
-    | "Venues"
-    | "BarnHours"
-    | "BookingRules"
-    | "Levels"
-    | "TrainerDefaults"
-    | "EditListing"
-    | "Packages"
-    | "EditContactDetails"
-    | "Horses"
-    | "ChangeDay"
-    | "EditEvent"
-    | "Welcome"
-    | "ProfileSwitcher"
-    | "Settings"
-    | "Help";
+  items: MenuItem[];
 }
-
-const TRAINER_PANELS: MenuItem[] = [
-  { title: "Lesson hours", icon: "time-outline", tone: "primary", routeName: "LessonHours" },
-  { title: "Horse limits", icon: "ribbon-outline", tone: "primary", routeName: "HorseLimits" },
-];
-
-const BARN_PANELS: MenuItem[] = [
-  { title: "Venues", icon: "location-outline", tone: "class", routeName: "Venues" },
-  { title: "Barn hours", icon: "sunny-outline", tone: "class", routeName: "BarnHours" },
-  { title: "Booking rules", icon: "options-outline", tone: "class", routeName: "BookingRules" },
-  { title: "Levels", icon: "podium-outline", tone: "class", routeName: "Levels" },
-  { title: "Trainer defaults", icon: "copy-outline", tone: "class", routeName: "TrainerDefaults" },
-  { title: "Listing", icon: "storefront-outline", tone: "class", routeName: "EditListing" },
-  { title: "Packages", icon: "ticket-outline", tone: "class", routeName: "Packages" },
-];
 
 const HORSES_ITEM: MenuItem = {
   title: "Horses",
@@ -53,54 +43,76 @@ const HORSES_ITEM: MenuItem = {
 const CONTACT_ITEM: MenuItem = {
   title: "Contact details",
   icon: "call-outline",
-  tone: "primary",
+  tone: "neutral",
   routeName: "EditContactDetails",
 };
 
-const STAFF_ITEMS: MenuItem[] = [
-  HORSES_ITEM,
-  CONTACT_ITEM,
-  {
-    title: "Add an event",
-    subtitle: "The farrier, the vet or a show",
-    icon: "pin-outline",
-    tone: "offSite",
-    routeName: "EditEvent",
-  },
-  {
-    title: "Change the day",
-    subtitle: "Move, find a substitute or cancel",
-    icon: "rainy-outline",
-    tone: "warning",
-    routeName: "ChangeDay",
-  },
+const DAILY_GROUP: MenuGroup = {
+  title: "Day to day",
+  items: [
+    { title: "Change the day", icon: "rainy-outline", tone: "warning", routeName: "ChangeDay" },
+    { title: "Add an event", icon: "pin-outline", tone: "offSite", routeName: "EditEvent" },
+    HORSES_ITEM,
+  ],
+};
+
+const TRAINER_PANELS: MenuItem[] = [
+  { title: "Lesson hours", icon: "time-outline", tone: "primary", routeName: "LessonHours" },
+  { title: "Horse limits", icon: "ribbon-outline", tone: "primary", routeName: "HorseLimits" },
 ];
 
-const GROUPS_BY_ROLE: Record<Role, MenuItem[][]> = {
-  barn: [[...TRAINER_PANELS, ...BARN_PANELS], STAFF_ITEMS],
-  trainer: [TRAINER_PANELS, STAFF_ITEMS],
-  client: [[HORSES_ITEM, CONTACT_ITEM]],
-};
+const BARN_PANELS: MenuItem[] = [
+  {
+    title: "Trainer defaults",
+    icon: "copy-outline",
+    tone: "primary",
+    routeName: "TrainerDefaults",
+  },
+  { title: "Barn hours", icon: "sunny-outline", tone: "class", routeName: "BarnHours" },
+  { title: "Venues", icon: "location-outline", tone: "class", routeName: "Venues" },
+  { title: "Listing", icon: "storefront-outline", tone: "class", routeName: "EditListing" },
+];
+
+const STORE_ITEMS: MenuItem[] = STORE_URL
+  ? [{ title: "Store page", icon: "star-outline", tone: "neutral", url: STORE_URL }]
+  : [];
 
 const GENERAL_ITEMS: MenuItem[] = [
   {
     title: "Sign up",
-    subtitle: "Join or create a barn",
+    subtitle: "Add a profile",
     icon: "person-add-outline",
     tone: "neutral",
     routeName: "Welcome",
   },
   {
     title: "Sign in",
-    subtitle: "Use another profile",
+    subtitle: "Switch profile",
     icon: "swap-horizontal-outline",
     tone: "neutral",
     routeName: "ProfileSwitcher",
   },
   { title: "Settings", icon: "settings-outline", tone: "neutral", routeName: "Settings" },
   { title: "Help", icon: "help-circle-outline", tone: "neutral", routeName: "Help" },
+  ...STORE_ITEMS,
 ];
 
-export function listMenuGroups(profile: Profile): MenuItem[][] {
-  return isMember(profile) ? [...GROUPS_BY_ROLE[profile.role], GENERAL_ITEMS] : [GENERAL_ITEMS];
+function listRoleGroups(profile: Profile, records: BarnRecords): MenuGroup[] {
+  if (isBarnProfile(profile)) {
+    const usedTools = BARN_TOOLS.filter(({ isInUse }) => isInUse(records));
+    return [
+      DAILY_GROUP,
+      { title: "Your barn", items: [...TRAINER_PANELS, ...BARN_PANELS, ...usedTools] },
+    ];
+  }
+  return isTrainer(profile)
+    ? [DAILY_GROUP, { title: "Your availability", items: TRAINER_PANELS }]
+    : [{ title: "At the barn", items: [HORSES_ITEM] }];
+}
+
+export function listMenuGroups(profile: Profile, records: BarnRecords): MenuGroup[] {
+  const title = "You and the app";
+  return isMember(profile)
+    ? [...listRoleGroups(profile, records), { title, items: [CONTACT_ITEM, ...GENERAL_ITEMS] }]
+    : [{ title, items: GENERAL_ITEMS }];
 }

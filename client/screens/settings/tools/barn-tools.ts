@@ -1,0 +1,53 @@
+import type { IconName } from "@/components/base/Icon";
+import type { Tone } from "@/constants/theme";
+import { getBookingPolicy } from "@/lib/booking-rules/client-limits";
+import type { BarnRecords } from "@/lib/core/records";
+import { isUsingPackages } from "@/lib/credits/balances";
+
+export interface Tool {
+  title: string;
+  description: string;
+  icon: IconName;
+  tone: Tone;
+  routeName: "BookingRules" | "Levels" | "Packages" | "Sharing";
+}
+
+interface BarnTool extends Tool {
+  isInUse: (records: BarnRecords) => boolean;
+}
+
+function isUsingBookingRules(records: BarnRecords): boolean {
+  const { canClientsBookLessons, ...limits } = getBookingPolicy(records);
+  return (
+    !canClientsBookLessons ||
+    [...Object.values(limits), records.barnHours?.cancellationNoticeHours].some(Boolean)
+  );
+}
+
+/** The optional features. Until one is in use, only More tools and its Help page mention it. */
+export const BARN_TOOLS: BarnTool[] = [
+  {
+    title: "Booking rules",
+    description: "Ask for notice to book or cancel, and limit how much clients book",
+    icon: "options-outline",
+    tone: "offSite",
+    routeName: "BookingRules",
+    isInUse: isUsingBookingRules,
+  },
+  {
+    title: "Levels",
+    description: "Keep a class or a lesson horse for riders who are ready",
+    icon: "podium-outline",
+    tone: "offSite",
+    routeName: "Levels",
+    isInUse: ({ levels }) => levels.length > 0,
+  },
+  {
+    title: "Packages",
+    description: "Count prepaid lessons, monthly tuition and make-ups",
+    icon: "ticket-outline",
+    tone: "offSite",
+    routeName: "Packages",
+    isInUse: isUsingPackages,
+  },
+];
