@@ -9,7 +9,6 @@ from tackboard.core.schemas import ResponseModel
 from tackboard.credentials import (
     BearerDependency,
     ProfileCredentials,
-    ProfileCredentialsDependency,
     read_auth_session_id,
 )
 from tackboard.photos import service
@@ -22,6 +21,8 @@ PHOTO_HEADERS = {
     "Vary": "Authorization, X-Profile-Id",
     "X-Content-Type-Options": "nosniff",
 }
+
+PhotoEditorDependency = Annotated[service.PhotoEditor, Depends()]
 
 router = APIRouter(tags=["photos"], responses=declare_errors(401, 403, 404, 410, 422))
 
@@ -42,40 +43,24 @@ async def read_optional_credentials(
 
 @router.put("/horses/{horse_id}/photo", max_body_size=MAX_UPLOAD_BYTES)
 async def upload_horse_photo(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    horse_id: UUID,
-    file: UploadFile,
+    editor: PhotoEditorDependency, horse_id: UUID, file: UploadFile
 ) -> PhotoResponse:
-    target = HorsePhotoTarget(horse_id)
-    photo_id = await service.upload_photo(collaborators, credentials, target, file.file)
-    return PhotoResponse(photo_id=photo_id)
+    return PhotoResponse(photo_id=await editor.upload_photo(HorsePhotoTarget(horse_id), file.file))
 
 
 @router.delete("/horses/{horse_id}/photo", status_code=204)
-def delete_horse_photo(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    horse_id: UUID,
-) -> None:
-    service.set_photo(collaborators, credentials, HorsePhotoTarget(horse_id), photo_id=None)
+async def delete_horse_photo(editor: PhotoEditorDependency, horse_id: UUID) -> None:
+    await editor.delete_photo(HorsePhotoTarget(horse_id))
 
 
 @router.put("/barn/cover-photo", max_body_size=MAX_UPLOAD_BYTES)
-async def upload_cover_photo(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    file: UploadFile,
-) -> PhotoResponse:
-    photo_id = await service.upload_photo(collaborators, credentials, CoverPhotoTarget(), file.file)
-    return PhotoResponse(photo_id=photo_id)
+async def upload_cover_photo(editor: PhotoEditorDependency, file: UploadFile) -> PhotoResponse:
+    return PhotoResponse(photo_id=await editor.upload_photo(CoverPhotoTarget(), file.file))
 
 
 @router.delete("/barn/cover-photo", status_code=204)
-def delete_cover_photo(
-    collaborators: CollaboratorsDependency, credentials: ProfileCredentialsDependency
-) -> None:
-    service.set_photo(collaborators, credentials, CoverPhotoTarget(), photo_id=None)
+async def delete_cover_photo(editor: PhotoEditorDependency) -> None:
+    await editor.delete_photo(CoverPhotoTarget())
 
 
 @router.get(

@@ -1,5 +1,6 @@
 """Storing photos, and serving each only to those who may see its record."""
 
+from dataclasses import dataclass
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
@@ -8,16 +9,20 @@ from sqlalchemy import select
 
 from tackboard.barns.search import build_listed_condition
 from tackboard.core.clock import get_current_instant
-from tackboard.core.collaborators import Collaborators
+from tackboard.core.collaborators import Collaborators, CollaboratorsDependency
 from tackboard.core.errors import ApiError
 from tackboard.core.photo_storage import delete_photo_files, read_photo_file, write_photo_file
-from tackboard.credentials import ProfileCredentials, authenticate_profile
+from tackboard.core.request_queue import RequestQueuesDependency
+from tackboard.credentials import (
+    ProfileCredentials,
+    ProfileCredentialsDependency,
+    authenticate_actor,
+)
 from tackboard.models import Barn, Horse
 from tackboard.permissions import EXCLUDED_STATES, can_see_horse, check_write_access
-from tackboard.photos.images import convert_upload
+from tackboard.photos.images import convert_to_jpeg
 from tackboard.photos.targets import PhotoTarget
-from tackboard.transactions.transaction import Transaction
-from tackboard.transactions.writes import lock_barn_as_profile, open_profile_write
+from tackboard.transactions.writes import open_profile_write
 
 
 class PhotoNotFoundError(ApiError):
@@ -25,44 +30,47 @@ class PhotoNotFoundError(ApiError):
         super().__init__("not_found", f"photo {photo_id} does not exist")
 
 
-async def upload_photo(
-    collaborators: Collaborators,
-    credentials: ProfileCredentials,
-    target: PhotoTarget,
-    upload: BinaryIO,
-) -> UUID:
-    """Convert and store `upload` without holding the barn's lock or a database connection."""
-    await run_in_threadpool(check_upload_access, collaborators, credentials, target)
-    content = await convert_upload(upload)
-    photo_id = uuid4()
-    try:
-        await write_photo_file(collaborators.upload_directory, photo_id, content)
-        await run_in_threadpool(set_photo, collaborators, credentials, target, photo_id)
-    except Exception:
-        await run_in_threadpool(delete_photo_files, collaborators.upload_directory, [photo_id])
-        raise
-    return photo_id
+@dataclass(frozen=True)
+class PhotoEditor:
+    """Changes photos as the profile of one request."""
 
+    collaborators: CollaboratorsDependency
+    queues: RequestQueuesDependency
+    credentials: ProfileCredentialsDependency
 
-def check_upload_access(
-    collaborators: Collaborators, credentials: ProfileCredentials, target: PhotoTarget
-) -> None:
-    """Run the checks of `set_photo` in a transaction that is rolled back."""
-    with collaborators.write_sessions() as session:
-        write = lock_barn_as_profile(Transaction(session), credentials)
-        check_write_access(barn=write.barn, profile=write.actor, now=write.now)
-        target.check_permission(write)
+    async def upload_photo(self, target: PhotoTarget, upload: BinaryIO) -> UUID:
+        """Convert `upload` before queueing the write, so that no other write waits for it."""
+        barn_id = await run_in_threadpool(self._resolve_editable_barn, target)
+        async with self.queues.photo_conversions.admit_request(barn_id):
+            content = await run_in_threadpool(convert_to_jpeg, upload)
+        photo_id = uuid4()
+        upload_directory = self.collaborators.upload_directory
+        try:
+            await write_photo_file(upload_directory, photo_id, content)
+            async with self.queues.writes.admit_request(barn_id):
+                await run_in_threadpool(self._set_photo, target, photo_id)
+        except Exception:
+            await run_in_threadpool(delete_photo_files, upload_directory, [photo_id])
+            raise
+        return photo_id
 
+    async def delete_photo(self, target: PhotoTarget) -> None:
+        barn_id = await run_in_threadpool(self._resolve_editable_barn, target)
+        async with self.queues.writes.admit_request(barn_id):
+            await run_in_threadpool(self._set_photo, target, None)
 
-def set_photo(
-    collaborators: Collaborators,
-    credentials: ProfileCredentials,
-    target: PhotoTarget,
-    photo_id: UUID | None,
-) -> None:
-    with open_profile_write(collaborators, credentials) as write:
-        target.check_permission(write)
-        target.set_photo(write, photo_id)
+    def _resolve_editable_barn(self, target: PhotoTarget) -> UUID:
+        """Run the checks of `_set_photo` without the barn's lock, and return the barn's id."""
+        with self.collaborators.read_sessions.begin() as session:
+            actor = authenticate_actor(session, self.credentials)
+            check_write_access(barn=actor.barn, profile=actor.profile, now=get_current_instant())
+            target.check_permission(session, actor.barn, actor.profile)
+            return actor.barn.id
+
+    def _set_photo(self, target: PhotoTarget, photo_id: UUID | None) -> None:
+        with open_profile_write(self.collaborators, self.credentials) as write:
+            target.check_permission(write.session, write.barn, write.actor)
+            target.set_photo(write, photo_id)
 
 
 async def read_photo(
@@ -89,7 +97,7 @@ def can_see_photo(
             return True
         if credentials is None:
             return False
-        profile = authenticate_profile(session, credentials)
+        profile = authenticate_actor(session, credentials).profile
         if barn is not None:
             return profile.barn_id == barn.id and profile.state not in EXCLUDED_STATES
         horse = session.scalar(

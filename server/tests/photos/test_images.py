@@ -111,6 +111,12 @@ def test_refusal_names_the_accepted_formats(barn):
     assert "JPEG, PNG or WebP" in response.json()["message"]
 
 
+def test_refusal_of_a_large_webp_states_the_limit_of_its_format(barn):
+    response = put_photo(barn.owner, COVER_PHOTO_PATH, INVALID_FILES["over the memory limit"]())
+
+    assert "12 for a WebP" in response.json()["message"]
+
+
 @pytest.mark.parametrize("file_kind", INVALID_FILES)
 def test_invalid_file_returns_422_and_stores_nothing(barn, collaborators, file_kind):
     response = put_photo(barn.owner, COVER_PHOTO_PATH, INVALID_FILES[file_kind]())

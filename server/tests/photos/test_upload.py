@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tackboard.photos import images
+from tackboard.photos import service
 from tests.support.actors import resolve_actor
 from tests.support.dates import START_INSTANT
 from tests.support.photos import (
@@ -178,7 +178,7 @@ def test_removal_during_the_conversion_leaves_no_file(barn, collaborators, horse
         set_profile_state(barn, barn.client, "removed")
         return upload.read()
 
-    monkeypatch.setattr(images, "convert_to_jpeg", remove_client_during_conversion)
+    monkeypatch.setattr(service, "convert_to_jpeg", remove_client_during_conversion)
 
     response = put_photo(barn.client, build_horse_photo_path(horse), encode_image())
 
