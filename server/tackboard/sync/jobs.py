@@ -9,9 +9,17 @@ from sqlalchemy.orm import Session
 from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
-from tackboard.models import AccountNotice, Barn, Notification, ProcessedMutation, Profile
+from tackboard.models import (
+    AccountNotice,
+    Barn,
+    MirroredBusyTime,
+    Notification,
+    ProcessedMutation,
+    Profile,
+)
 from tackboard.notifications.service import erase_notifications
 from tackboard.sync.pull import MAX_REVISION_GAP
+from tackboard.sync.result_limits import delete_excess_results
 from tackboard.transactions.transaction import open_transaction
 from tackboard.transactions.writes import lock_barn
 
@@ -23,9 +31,10 @@ REMOVED_PROFILE_RESULT_LIFETIME = timedelta(days=90)
 def prune_obsolete_rows(collaborators: Collaborators) -> None:
     expire_notifications(collaborators)
     with open_transaction(collaborators) as transaction:
-        delete_notification_tombstones(transaction.session)
+        delete_old_tombstones(transaction.session)
         delete_expired_notices(transaction.session)
         delete_results_of_removed_profiles(transaction.session)
+        delete_excess_results(transaction.session)
 
 
 def expire_notifications(collaborators: Collaborators) -> None:
@@ -40,14 +49,15 @@ def expire_notifications(collaborators: Collaborators) -> None:
             erase_notifications(write, is_expired)
 
 
-def delete_notification_tombstones(session: Session) -> None:
-    """A phone that has not pulled one of these is far enough behind to get a snapshot."""
-    barn_revision = select(Barn.revision).where(Barn.id == Notification.barn_id).scalar_subquery()
-    session.execute(
-        delete(Notification).where(
-            Notification.is_deleted, Notification.revision <= barn_revision - MAX_REVISION_GAP
-        )
-    )
+def delete_old_tombstones(session: Session) -> None:
+    """A phone that has not pulled one of these is far enough behind to get a snapshot.
+
+    Those of other tables stay, because a queued edit would otherwise create the record again.
+    """
+    for model in (MirroredBusyTime, Notification):
+        barn_revision = select(Barn.revision).where(Barn.id == model.barn_id).scalar_subquery()
+        is_old = model.revision <= barn_revision - MAX_REVISION_GAP
+        session.execute(delete(model).where(model.is_deleted, is_old))
 
 
 def delete_expired_notices(session: Session) -> None:
@@ -56,7 +66,7 @@ def delete_expired_notices(session: Session) -> None:
 
 
 def delete_results_of_removed_profiles(session: Session) -> None:
-    """Only removal rules out a replay: a member's phone may resend its queue at any time."""
+    """A member's results have no lifetime, since a phone may resend its queue at any time."""
     removed_ids = select(Profile.id).where(Profile.state == "removed")
     cutoff = get_current_instant() - REMOVED_PROFILE_RESULT_LIFETIME
     session.execute(

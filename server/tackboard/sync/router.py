@@ -8,6 +8,7 @@ from tackboard.core.collaborators import CollaboratorsDependency
 from tackboard.core.errors import declare_errors
 from tackboard.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
 from tackboard.sync import pull, push, sockets
+from tackboard.sync.result_limits import check_result_count
 from tackboard.sync.schemas import PullResponse, PushRequest, PushResponse
 from tackboard.sync.socket_status import SocketStatusLoader
 from tackboard.transactions.writes import open_profile_write
@@ -40,13 +41,14 @@ def pull_changes(
     return Response(changes.model_dump_json(), media_type="application/json")
 
 
-@router.post("/sync")
+@router.post("/sync", responses=declare_errors(429))
 def push_mutations(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     request: PushRequest,
 ) -> PushResponse:
     with open_profile_write(collaborators, credentials) as write:
+        check_result_count(write)
         return push.push_mutations(write, request.mutations)
 
 

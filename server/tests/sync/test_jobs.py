@@ -3,13 +3,14 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
-from tackboard.models import Barn, Notification, ProcessedMutation
+from tackboard.models import Barn, MirroredBusyTime, Notification, ProcessedMutation
 from tackboard.sync.jobs import prune_obsolete_rows
+from tests.support.dates import TODAY
 from tests.support.notifications import notify_profile
 from tests.support.payloads import build_horse
 from tests.support.records import apply_mutation
 from tests.support.replica import Replica
-from tests.support.rows import set_profile_state, update_row
+from tests.support.rows import set_profile_state, store_row, update_row
 
 
 def count_rows(engine, model):
@@ -59,3 +60,19 @@ def test_mutation_result_is_kept_while_its_profile_can_replay_it(
     prune_obsolete_rows(collaborators)
 
     assert count_rows(engine, ProcessedMutation) == expected_row_count
+
+
+def test_old_tombstone_of_a_mirrored_time_is_deleted(barn, collaborators, engine):
+    columns = {
+        "trainer_profile_id": barn.trainer.id,
+        "date": TODAY,
+        "start": "09:00",
+        "end": "10:00",
+    }
+    for is_deleted in (True, False):
+        store_row(barn, MirroredBusyTime, **columns, is_deleted=is_deleted)
+    update_row(barn, Barn, barn.id, revision=3000)
+
+    prune_obsolete_rows(collaborators)
+
+    assert count_rows(engine, MirroredBusyTime) == 1
