@@ -44,6 +44,9 @@ import {
 import { updateSeries } from "@/lib/sync/optimistic/series-updates";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 
+// Each change to the queue applies all of it again, so the results up to that change are reused.
+const resultsByRecords = new WeakMap<BarnRecords, { mutation: Mutation; result: BarnRecords }>();
+
 /**
  * Returns `records` as they will be once the server has applied `mutations` for `profileId`.
  * Only the records that a mutation names change; consequences arrive with the next pull.
@@ -53,11 +56,15 @@ export function applyMutations(
   mutations: Mutation[],
   profileId: string,
 ): BarnRecords {
-  let result = records;
-  for (const mutation of mutations) {
-    const metadata = { id: mutation.id, barnId: records.barn.id, updatedAt: mutation.updatedAt };
-    result = { ...result, ...computeChanges({ records: result, metadata, profileId }, mutation) };
-  }
+  return mutations.reduce((result, mutation) => applyMutation(result, mutation, profileId), records);
+}
+
+function applyMutation(records: BarnRecords, mutation: Mutation, profileId: string): BarnRecords {
+  const previous = resultsByRecords.get(records);
+  if (previous?.mutation === mutation) return previous.result;
+  const metadata = { id: mutation.id, barnId: records.barn.id, updatedAt: mutation.updatedAt };
+  const result = { ...records, ...computeChanges({ records, metadata, profileId }, mutation) };
+  resultsByRecords.set(records, { mutation, result });
   return result;
 }
 
