@@ -1,22 +1,11 @@
 import { useAccess, useBarnTime } from "@/hooks/useClock";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
-import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import { getCachedSchedule } from "@/lib/booking-rules/build-schedule";
 import { findViewerLimits } from "@/lib/booking-rules/client-limits";
 import { getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
-import type { Schedule } from "@/lib/booking-rules/schedule";
 import type { BookingContext, FormBlocker } from "@/lib/bookings/forms/form";
 import type { DateRange } from "@/lib/core/dates";
-import type { BarnRecords } from "@/lib/core/records";
 import { isStaff } from "@/lib/permissions";
-
-// Many components read the schedule, so it is built once for each version of the records.
-const schedulesByRecords = new WeakMap<BarnRecords, Schedule>();
-
-function getCachedSchedule(records: BarnRecords): Schedule {
-  const schedule = schedulesByRecords.get(records) ?? buildSchedule(records);
-  schedulesByRecords.set(records, schedule);
-  return schedule;
-}
 
 export function useBookingContext(): BookingContext {
   const ruleContext = useRuleContext();

@@ -61,3 +61,12 @@ export function buildSchedule(records: BarnRecords): Schedule {
     entriesByDate: groupByKey(entries, ({ date }) => date),
   };
 }
+
+const schedulesByRecords = new WeakMap<BarnRecords, Schedule>();
+
+/** Builds the schedule once for each version of the records. */
+export function getCachedSchedule(records: BarnRecords): Schedule {
+  const schedule = schedulesByRecords.get(records) ?? buildSchedule(records);
+  schedulesByRecords.set(records, schedule);
+  return schedule;
+}

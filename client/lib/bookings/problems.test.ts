@@ -141,3 +141,16 @@ test("reports a class once, and marks its seats with it", () => {
   expect(problems).toMatchObject([{ item: { id: "class" }, code: "venue_full" }]);
   expect(listItemProblems(problems, seat)).toEqual(problems);
 });
+
+test.each<[string, Partial<BarnRecords>, ProblemCode]>([
+  ["booking", { bookings: [{ ...LESSON, venueId: "deleted" }] }, "venue_deleted"],
+  ["busy record", { busyBookings: [buildBusyBooking()] }, "trainer_busy"],
+  ["rule's record", { hoursExceptions: [buildClosedDate(TUESDAY)] }, "barn_closed"],
+])("checks a date again after a %s changes", (_name, changes, code) => {
+  const records = buildHorseRecords({ bookings: [LESSON] });
+  const viewer = buildProfile(findById(records.profiles, "owner"));
+  const now = { date: MONDAY, time: "08:00" };
+  listScheduleProblems(records, viewer, now);
+
+  expect(listScheduleProblems({ ...records, ...changes }, viewer, now)).toMatchObject([{ code }]);
+});

@@ -1,4 +1,4 @@
-import { buildSchedule } from "@/lib/booking-rules/build-schedule";
+import { getCachedSchedule } from "@/lib/booking-rules/build-schedule";
 import { listProblemCodes, type ProblemCode } from "@/lib/booking-rules/problem-codes";
 import { listEntries, type Schedule } from "@/lib/booking-rules/schedule";
 import {
@@ -10,7 +10,7 @@ import {
 } from "@/lib/bookings/agenda";
 import type { Occurrence } from "@/lib/bookings/series/series";
 import type { BarnTime } from "@/lib/core/barn-time";
-import { findById, groupByKey, sortByKey } from "@/lib/core/collections";
+import { findById, groupByKey, hasSameItems, sortByKey } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isStaff, isStaffForBooking } from "@/lib/permissions";
 import type { MutationDraft } from "@/types/mutations";
@@ -35,18 +35,42 @@ export interface ScheduleProblem {
   isKept: boolean;
 }
 
+interface DayCheck {
+  /** The records that `problems` were derived from. */
+  inputs: unknown[];
+  problems: ScheduleProblem[];
+}
+
+// Most changes touch one date, so the checks of the other dates are reused.
+const dayChecksByViewer = new WeakMap<Profile, Map<string, DayCheck>>();
+
 /** Lists each rule that a booking or class which has not ended breaks, earliest item first. */
 export function listScheduleProblems(
   records: BarnRecords,
   viewer: Profile,
   now: BarnTime,
 ): ScheduleProblem[] {
-  const schedule = buildSchedule(records);
-  const occurrences = [...records.groupClasses, ...records.bookings].filter(
+  // The rules read neither `notifications` nor `series`, which change along with most bookings.
+  const { bookings, busyBookings, groupClasses, notifications, series, ...ruleRecords } = records;
+  const ruleInputs = Object.values(ruleRecords);
+  const busyBookingsByDate = groupByKey(busyBookings, ({ date }) => date);
+  const occurrences = [...groupClasses, ...bookings].filter(
     ({ state, date }) => state === "booked" && date >= now.date,
   );
+  const dayChecks = dayChecksByViewer.get(viewer) ?? new Map<string, DayCheck>();
+  dayChecksByViewer.set(viewer, dayChecks);
+
+  function checkDay([date, dayOccurrences]: [string, Occurrence[]]): ScheduleProblem[] {
+    const inputs = [...ruleInputs, ...dayOccurrences, ...(busyBookingsByDate.get(date) ?? [])];
+    const previousCheck = dayChecks.get(date);
+    if (previousCheck && hasSameItems(previousCheck.inputs, inputs)) return previousCheck.problems;
+    const problems = listDayProblems(date, dayOccurrences, getCachedSchedule(records), viewer);
+    dayChecks.set(date, { inputs, problems });
+    return problems;
+  }
+
   const problems = [...groupByKey(occurrences, ({ date }) => date)]
-    .flatMap(([date, dayOccurrences]) => listDayProblems(date, dayOccurrences, schedule, viewer))
+    .flatMap(checkDay)
     .filter(({ item }) => !hasEnded(item, now));
   return sortByKey(problems, ({ item }) => `${item.date} ${item.start ?? ""}`);
 }

@@ -14,6 +14,10 @@ export function findByTrainerId<T extends { trainerProfileId: string }>(
   return records.find((record) => record.trainerProfileId === trainerProfileId);
 }
 
+export function hasSameItems(first: readonly unknown[], second: readonly unknown[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
 /** Removes `item` if `items` has it, and otherwise appends it. */
 export function toggleItem<T>(items: readonly T[], item: T): T[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
