@@ -13,7 +13,10 @@ interface CreditPreviewProps {
 
 /** Says what the action would use or earn. Renders nothing for clients who have not prepaid. */
 export function CreditPreview({ bookings }: CreditPreviewProps): ReactNode {
-  const { ledgers } = usePrepaidLedgers(bookings.map(({ clientProfileId }) => clientProfileId));
+  const { ledgers } = usePrepaidLedgers(
+    bookings.map(({ clientProfileId }) => clientProfileId),
+    "history",
+  );
   const text = ledgers && describeCreditChange(ledgers, bookings, dateFormatter);
   return text ? <IconNote icon="ticket-outline" text={text} /> : null;
 }

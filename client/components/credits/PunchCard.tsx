@@ -38,7 +38,7 @@ export function PunchCard({ clientProfileId }: { clientProfileId: string }): Rea
   const prepayments = listClientPrepayments(useRecords(), clientProfileId);
   const today = useBarnTime().date;
   const canBook = useWritePermission(({ id }) => id === clientProfileId);
-  const query = usePrepaidLedgers([clientProfileId]);
+  const query = usePrepaidLedgers([clientProfileId], "history");
   const ledger = query.ledgers?.get(clientProfileId);
   if (prepayments.length === 0) return null;
   if (!ledger) return <PendingBalance query={query} />;

@@ -14,7 +14,7 @@ import { listMembers } from "@/lib/core/selectors";
 import { findLastCreditKind, hasExpired, listPrepayments } from "@/lib/credits/balances";
 import type { BookingKind, Ledger } from "@/lib/credits/ledger";
 import { loadHistory, prepareHistoryQuery } from "@/services/database/history";
-import { loadLedgers } from "@/services/database/ledgers";
+import { type LedgerScope, loadLedgers } from "@/services/database/ledgers";
 import type { BookingRecord } from "@/types/api.generated";
 
 export interface LedgerQuery {
@@ -24,15 +24,19 @@ export interface LedgerQuery {
   retry: () => void;
 }
 
-export function useLedgers(clientProfileIds: string[], month: DateRange): LedgerQuery {
+export function useLedgers(
+  clientProfileIds: string[],
+  month: DateRange,
+  scope: LedgerScope = "month",
+): LedgerQuery {
   const { database } = useRuntime();
   const { profileId, store } = useProfileSession();
   const isBackfilling = useIsBackfilling();
   const isFocused = useIsFocused();
   const query = useQuery({
     // With `isBackfilling` in the key, a snapshot discards the result from before it.
-    queryKey: ["replica", profileId, "ledgers", clientProfileIds, month, isBackfilling],
-    queryFn: () => loadLedgers(database, store.getState(), clientProfileIds, month),
+    queryKey: ["replica", profileId, "ledgers", clientProfileIds, month, scope, isBackfilling],
+    queryFn: () => loadLedgers(database, store.getState(), clientProfileIds, month, scope),
     // A hidden screen stays mounted, and would read every client's history after each change.
     enabled: isFocused && !isBackfilling && clientProfileIds.length > 0,
   });
@@ -44,11 +48,12 @@ export function useLedgers(clientProfileIds: string[], month: DateRange): Ledger
 }
 
 /** Loads only those of the clients who have a package or a tuition. */
-export function usePrepaidLedgers(clientProfileIds: string[]): LedgerQuery {
+export function usePrepaidLedgers(clientProfileIds: string[], scope: LedgerScope): LedgerQuery {
   const prepaidIds = new Set(listPrepayments(useRecords()).map((item) => item.clientProfileId));
   return useLedgers(
     [...new Set(clientProfileIds)].filter((id) => prepaidIds.has(id)),
     getMonthRange(useBarnTime().date),
+    scope,
   );
 }
 
@@ -85,6 +90,7 @@ export function useLastCredits(): LastCredit[] {
       .filter((item) => !hasExpired(item, now.date))
       .map(({ clientProfileId }) => clientProfileId)
       .sort(),
+    "month",
   );
   return listMembers(records, "client").flatMap((client) => {
     const ledger = ledgers?.get(client.id);

@@ -13,8 +13,10 @@ import {
 
 import { convertToInstantMs } from "@/lib/core/barn-time";
 import { shiftDate } from "@/lib/core/dates";
-import { allocateCredits } from "@/lib/credits/allocation";
-import type { Ledger } from "@/lib/credits/ledger";
+import { allocateCredits, trimLedger } from "@/lib/credits/allocation";
+import { findLastCreditKind } from "@/lib/credits/balances";
+import type { CreditRecords, Ledger } from "@/lib/credits/ledger";
+import { getMonthBalance } from "@/lib/credits/month-totals";
 import { buildBooking } from "@/testing/builders";
 import { buildPackage, buildTuition } from "@/testing/credit-builders";
 import type { BookingRecord } from "@/types/api.generated";
@@ -22,6 +24,8 @@ import type { BookingRecord } from "@/types/api.generated";
 const RUN_PARAMETERS = { seed: 20_270_105, numRuns: 300 };
 const TIME_ZONE = "America/New_York";
 const MAKE_UP_DAYS = 10;
+const FEBRUARY = { startDate: "2027-02-01", endDate: "2027-02-28" };
+const NOW = { date: "2027-02-03", time: "08:00" };
 
 const dates = integer({ min: 0, max: 70 }).map((dayCount) => shiftDate("2027-01-01", dayCount));
 const kinds = constantFrom("lesson", "lesson", "training");
@@ -71,10 +75,10 @@ const creditRecords = record({
   timeZone: constant(TIME_ZONE),
 });
 
-function checkLedgers(checkLedger: (ledger: Ledger) => void) {
+function checkLedgers(checkLedger: (ledger: Ledger, records: CreditRecords) => void) {
   expect.hasAssertions();
   assert(
-    property(creditRecords, (records) => checkLedger(allocateCredits(records))),
+    property(creditRecords, (records) => checkLedger(allocateCredits(records), records)),
     RUN_PARAMETERS,
   );
 }
@@ -102,7 +106,7 @@ test("no make-up is used twice", () => {
 });
 
 test("each booking that was not refused has exactly one line", () => {
-  checkLedgers(({ records, lines }) => {
+  checkLedgers(({ lines }, records) => {
     const expectedIds = records.bookings
       .filter(({ conflictCode }) => !conflictCode)
       .map(({ id }) => id);
@@ -151,4 +155,20 @@ test("the order of the records does not matter", () => {
     }),
     RUN_PARAMETERS,
   );
+});
+
+test("trimming a ledger to a month keeps that month's balance", () => {
+  checkLedgers((ledger) => {
+    expect(getMonthBalance(trimLedger(ledger, FEBRUARY), FEBRUARY, NOW)).toEqual(
+      getMonthBalance(ledger, FEBRUARY, NOW),
+    );
+  });
+});
+
+test("trimming a ledger to the current month keeps its last credit", () => {
+  checkLedgers((ledger) => {
+    expect(findLastCreditKind(trimLedger(ledger, FEBRUARY), NOW)).toBe(
+      findLastCreditKind(ledger, NOW),
+    );
+  });
 });

@@ -1,7 +1,10 @@
+import { once } from "es-toolkit/function";
+
 import { hasEnded } from "@/lib/bookings/agenda";
 import { convertToBarnTime } from "@/lib/core/barn-time";
 import { sortByKey } from "@/lib/core/collections";
-import { getMonthStart, shiftDate } from "@/lib/core/dates";
+import { type DateRange, getMonthStart, shiftDate } from "@/lib/core/dates";
+import { hasExpired } from "@/lib/credits/balances";
 import type {
   CreditBooking,
   CreditRecords,
@@ -11,6 +14,7 @@ import type {
   PackageCredit,
   Prepayment,
 } from "@/lib/credits/ledger";
+import { listMonthLines } from "@/lib/credits/month-totals";
 import type { TuitionRecord } from "@/types/api.generated";
 
 const NO_END_DATE = "9999-12-31";
@@ -23,8 +27,8 @@ interface Credits {
 }
 
 /** Derives what covers each of one client's bookings. The order of the records has no effect. */
-export function allocateCredits(records: CreditRecords): Ledger {
-  const bookings = records.bookings
+export function allocateCredits({ bookings: allBookings, ...records }: CreditRecords): Ledger {
+  const bookings = allBookings
     .filter(({ conflictCode }) => conflictCode === null)
     .sort(compareBookings);
   const tuitions = sortByExpiry(records.tuitions);
@@ -38,6 +42,20 @@ export function allocateCredits(records: CreditRecords): Ledger {
     isCounted(booking) ? coverBooking(booking, credits) : buildUncountedLine(booking, credits),
   );
   return { records, lines, packages, makeUps };
+}
+
+/** Keeps the lines of `month`, and the credits that were not used up or expired before it. */
+export function trimLedger(ledger: Ledger, month: DateRange): Ledger {
+  const isUsedUp = ({ bookings, bookingCount }: PackageCredit): boolean =>
+    (bookings[bookingCount - 1]?.date ?? NO_END_DATE) < month.startDate;
+  return {
+    records: ledger.records,
+    lines: listMonthLines(ledger, month),
+    packages: ledger.packages.filter(
+      (credit) => !isUsedUp(credit) && !hasExpired(credit, month.startDate),
+    ),
+    makeUps: ledger.makeUps.filter((makeUp) => !hasExpired(makeUp, month.startDate)),
+  };
 }
 
 /** Avoids the keys of `sortByKey`, because a long history arrives almost sorted. */
@@ -112,11 +130,26 @@ function listEarnedMakeUps(
       if (earnedCount >= tuition.makeUpsPerMonth) continue;
       riderMakeUpCounts.set(monthKey, earnedCount + 1);
     }
-    const validFrom = convertToBarnTime(getCancellationMs(missedBooking), timeZone);
-    const endDate = shiftDate(missedBooking.date, tuition.makeUpDays);
-    makeUps.push({ missedBooking, validFrom, endDate, booking: null });
+    makeUps.push(buildMakeUp(missedBooking, tuition, timeZone));
   }
   return sortByKey(makeUps, ({ endDate }) => endDate);
+}
+
+function buildMakeUp(
+  missedBooking: CreditBooking,
+  tuition: TuitionRecord,
+  timeZone: string,
+): MakeUp {
+  // The conversion is slow on Hermes, and most make-ups of a long history never need it.
+  const getValidFrom = once(() => convertToBarnTime(getCancellationMs(missedBooking), timeZone));
+  return {
+    missedBooking,
+    get validFrom() {
+      return getValidFrom();
+    },
+    endDate: shiftDate(missedBooking.date, tuition.makeUpDays),
+    booking: null,
+  };
 }
 
 /** Adds `booking` to the credit in `credits` that covers it, if any. */

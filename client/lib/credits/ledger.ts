@@ -42,7 +42,7 @@ export interface PackageCredit extends PackageRecord {
 
 export interface MakeUp {
   missedBooking: CreditBooking;
-  validFrom: BarnTime;
+  readonly validFrom: BarnTime;
   endDate: string;
   /** The booking that it covers. */
   booking: CreditBooking | null;
@@ -55,7 +55,7 @@ export type LedgerLine = { booking: CreditBooking } & (
 );
 
 export interface Ledger {
-  records: CreditRecords;
+  records: Omit<CreditRecords, "bookings">;
   /** One for each booking that was not refused, in date order. */
   lines: LedgerLine[];
   /** These two are in the order in which they expire. */

@@ -63,7 +63,9 @@ export function describeCreditChange(
 
 function listLineChanges({ records, lines }: Ledger, bookings: CreditBooking[]): LineChange[] {
   const changedIds = new Set(bookings.map(({ id }) => id));
-  const unchangedBookings = records.bookings.filter(({ id }) => !changedIds.has(id));
+  const unchangedBookings = lines
+    .map(({ booking }) => booking)
+    .filter(({ id }) => !changedIds.has(id));
   const previousLinesById = new Map(lines.map((line) => [line.booking.id, line]));
   return allocateCredits({ ...records, bookings: [...unchangedBookings, ...bookings] }).lines.map(
     (line) => ({ previousLine: previousLinesById.get(line.booking.id), line }),

@@ -35,7 +35,7 @@ function describeBalance(ledger: Ledger, now: BarnTime): string {
   const labels = listBalanceLabels(balance).map(({ label }) => label);
   return joinDetails(
     joinDetails(balance.isOnTuition && "Monthly", ...labels) || "None left this month",
-    ledger.packages.some(({ isPaid }) => !isPaid) && "not marked paid",
+    ledger.records.packages.some(({ isPaid }) => !isPaid) && "not marked paid",
   );
 }
 
@@ -45,7 +45,10 @@ export function PackagesScreen({ navigation }: ScreenProps<"Packages">): ReactNo
   const now = useBarnTime();
   const hasWriteAccess = useCanWrite();
   const clients = listMembers(records, "client");
-  const query = usePrepaidLedgers(clients.map(({ id }) => id));
+  const query = usePrepaidLedgers(
+    clients.map(({ id }) => id),
+    "month",
+  );
   const lastCreditClients = useLastCredits().map(({ client }) => client);
   const prepaidIds = new Set(listPrepayments(records).map((item) => item.clientProfileId));
   const prepaidClients = [

@@ -2,7 +2,7 @@
 import { ALL_DATES } from "@/lib/bookings/history";
 import { groupByKey } from "@/lib/core/collections";
 import type { DateRange } from "@/lib/core/dates";
-import { allocateCredits } from "@/lib/credits/allocation";
+import { allocateCredits, trimLedger } from "@/lib/credits/allocation";
 import { listPrepayments } from "@/lib/credits/balances";
 import type { CreditBooking, Ledger, Prepayment } from "@/lib/credits/ledger";
 import { addMissingRecords } from "@/lib/sync/optimistic/list-edits";
@@ -62,12 +62,16 @@ function getRequiredDates(prepayments: Prepayment[], month: DateRange): DateRang
   return { ...ALL_DATES, startDate: firstDate < month.startDate ? firstDate : month.startDate };
 }
 
+/** "month" applies `trimLedger`, so that a whole barn's history is never in memory at once. */
+export type LedgerScope = "month" | "history";
+
 /** Each ledger has complete balances, and a line for every booking in `month`. */
 export async function loadLedgers(
   database: Database,
   state: ProfileState,
   clientProfileIds: string[],
   month: DateRange,
+  scope: LedgerScope,
 ): Promise<Map<string, Ledger>> {
   const { packages, tuitions, barn } = state.records;
   const getClientId = (record: Prepayment | CreditBooking): string => record.clientProfileId;
@@ -96,7 +100,7 @@ export async function loadLedgers(
         tuitions: tuitionsByClient.get(clientProfileId) ?? [],
         timeZone: barn.timeZone,
       });
-      return [clientProfileId, ledger];
+      return [clientProfileId, scope === "month" ? trimLedger(ledger, month) : ledger];
     }),
   );
 }

@@ -56,7 +56,10 @@ export function applyMutations(
   mutations: Mutation[],
   profileId: string,
 ): BarnRecords {
-  return mutations.reduce((result, mutation) => applyMutation(result, mutation, profileId), records);
+  return mutations.reduce(
+    (result, mutation) => applyMutation(result, mutation, profileId),
+    records,
+  );
 }
 
 function applyMutation(records: BarnRecords, mutation: Mutation, profileId: string): BarnRecords {
