@@ -3,6 +3,7 @@ import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
 interface PromptDismissal {
   isDismissed: (promptId: string) => boolean;
   dismissPrompt: (promptId: string) => void;
+  restorePrompt: (promptId: string) => void;
 }
 
 /** A dismissal is stored for this profile on this phone. */
@@ -11,6 +12,7 @@ export function usePromptDismissal(): PromptDismissal {
   const dismissedIds = useProfileState(({ deviceProfile }) => deviceProfile.dismissedPromptIds);
   return {
     isDismissed: (promptId) => dismissedIds.includes(promptId),
-    dismissPrompt: (promptId) => void session.dismissPrompt(promptId),
+    dismissPrompt: (promptId) => void session.setPromptDismissed(promptId, true),
+    restorePrompt: (promptId) => void session.setPromptDismissed(promptId, false),
   };
 }

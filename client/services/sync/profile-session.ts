@@ -162,9 +162,12 @@ export class ProfileSession {
     return this.replica.updateDeviceProfile({ inboxReadAtMs });
   }
 
-  dismissPrompt(promptId: string): Promise<void> {
-    const previousIds = this.store.getState().deviceProfile.dismissedPromptIds;
-    return this.replica.updateDeviceProfile({ dismissedPromptIds: [...previousIds, promptId] });
+  setPromptDismissed(promptId: string, isDismissed: boolean): Promise<void> {
+    const { dismissedPromptIds } = this.store.getState().deviceProfile;
+    const otherIds = dismissedPromptIds.filter((id) => id !== promptId);
+    return this.replica.updateDeviceProfile({
+      dismissedPromptIds: isDismissed ? [...otherIds, promptId] : otherIds,
+    });
   }
 
   /** Queues a failed mutation again. It gets a new id, since the server replays an id's result. */

@@ -213,6 +213,15 @@ describe("the set-up checklist", () => {
     expect(screen.queryByText("Set up your barn")).toBeNull();
   });
 
+  test("can be shown again after it was hidden", async () => {
+    await renderApp({ profileId: "owner" });
+    await pressButton("Hide");
+
+    await pressButton("Show the set-up steps");
+
+    expect(await screen.findByRole("heading", { name: "Set up your barn" })).toBeVisible();
+  });
+
   test("can be hidden", async () => {
     await renderApp({ profileId: "owner" });
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { Button } from "@/components/buttons/Button";
 import { Section } from "@/components/lists/Section";
 import { useBarnTime } from "@/hooks/useClock";
 import { useOpenTab } from "@/hooks/useOpenRoute";
@@ -31,7 +32,7 @@ export function StaffHome(): ReactNode {
   const profile = useProfile();
   const now = useBarnTime();
   const hasWriteAccess = useCanWrite();
-  const { isDismissed, dismissPrompt } = usePromptDismissal();
+  const { isDismissed, dismissPrompt, restorePrompt } = usePromptDismissal();
 
   const items = listAgendaItems(records, profile, now.date);
   const checklistItems = records.bookings.filter(
@@ -53,11 +54,8 @@ export function StaffHome(): ReactNode {
     [...events, ...upcomingItems.filter((item) => item !== nextItem)],
     ({ date }) => date,
   );
-  const isSettingUp =
-    canManageBarn(profile) &&
-    hasWriteAccess &&
-    !isDismissed(SETUP_PROMPT_ID) &&
-    !getSetupProgress(records).hasBooking;
+  const needsSetup = canManageBarn(profile) && hasWriteAccess && !getSetupProgress(records).hasBooking;
+  const isSettingUp = needsSetup && !isDismissed(SETUP_PROMPT_ID);
 
   return (
     <AgendaList
@@ -80,6 +78,9 @@ export function StaffHome(): ReactNode {
       {hasWriteAccess && <StaffTasks />}
       {checklistItems.length > 0 && <TrainingChecklist bookings={checklistItems} />}
       {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
+      {needsSetup && !isSettingUp && (
+        <Button variant="plain" label="Show the set-up steps" onPress={() => restorePrompt(SETUP_PROMPT_ID)} />
+      )}
       {items.length === 0 && !isSettingUp && (
         <NoBookings
           message="Lessons, classes and training days appear here as they’re booked."
