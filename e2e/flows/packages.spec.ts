@@ -53,9 +53,9 @@ test("the barn's table, its CSV and the client's phone agree", async ({ openPhon
   await clientPhone.getText("0 of 2 lessons left").click();
   await showMonth(clientPhone, date);
 
-  await expect(barnPhone.getButton(/Emma Ward/)).toHaveText(/2\slessons · 1\sno-show1 to bill/);
+  await expect(barnPhone.getButton(/Emma Ward/)).toHaveText(/1 to bill2\slessons · 1\sno-show/);
   expect((await readFile(await download.path(), "utf8")).split("\r\n")[1]).toBe(
-    "Emma Ward,2,0,0,1,0,1,0,0",
+    "Emma Ward,2,0,0,1,0,1,0,0,0",
   );
   await expect(clientPhone.getText(/2\slessons · 1\sno-show · 1 to bill/)).toBeVisible();
 });

@@ -32,15 +32,25 @@ export function formatBookingTotals(totals: BookingTotals): string {
   );
 }
 
+function listLeftLabels(leftCounts: MonthBalance["leftCounts"]): StatusLabel[] {
+  return (["lesson", "training"] as const)
+    .filter((kind) => leftCounts[kind] > 0)
+    .sort((first, second) => leftCounts[first] - leftCounts[second])
+    .map((kind) => ({
+      label: `${formatCount(leftCounts[kind], KIND_NOUNS[kind])} left`,
+      tone: leftCounts[kind] === 1 ? "warning" : "primary",
+    }));
+}
+
 /** Lists the balance's parts, the most urgent first. */
 export function listBalanceLabels({
   toBillCount,
-  leftCount,
+  leftCounts,
   makeUpCount,
 }: MonthBalance): StatusLabel[] {
   const labels: (StatusLabel | false)[] = [
     toBillCount > 0 && { label: `${toBillCount} to bill`, tone: "warning" },
-    leftCount > 0 && { label: `${leftCount} left`, tone: leftCount === 1 ? "warning" : "primary" },
+    ...listLeftLabels(leftCounts),
     makeUpCount > 0 && { label: formatCount(makeUpCount, "make-up"), tone: "class" },
   ];
   return labels.filter((label) => label !== false);
@@ -89,15 +99,15 @@ function describeResult(line: LedgerLine, { formatDate }: DateFormatter): string
         ? "Covered by tuition, with no make-up"
         : "Covered by tuition";
     case "package":
-      return `${line.remainingCount} of ${line.credit.bookingCount} left after this`;
+      return `From the package: ${line.remainingCount} of ${line.credit.bookingCount} left`;
     case "makeUpUsed":
       return `Makes up for ${formatDate(line.makeUp.missedBooking.date, "monthDay")}`;
     case "makeUpEarned":
-      return `Make-up until ${formatDate(line.makeUp.endDate, "monthDay")}`;
+      return `Earns a make-up, good until ${formatDate(line.makeUp.endDate, "monthDay")}`;
     case "toBill":
-      return "No package, tuition or make-up covers it";
+      return "To bill, since nothing prepaid covers it";
     case "overMakeUpLimit":
-      return "Over the month’s limit of make-ups";
+      return "No make-up: over the month’s limit";
     case "waived":
       return "Waived, so nothing is used or billed";
     case "notCounted":

@@ -34,7 +34,8 @@ export function buildRiderCsv(riders: RiderTotals[], monthStart: string): CsvFil
     ...buildTotalColumns(totals),
     ...(hasBalances && {
       "To bill": balance?.toBillCount,
-      Left: balance?.leftCount,
+      "Lessons left": balance?.leftCounts.lesson,
+      "Training days left": balance?.leftCounts.training,
       "Make-ups": balance?.makeUpCount,
     }),
   }));

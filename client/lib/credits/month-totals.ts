@@ -7,7 +7,7 @@ import { findById, groupByKey, sortByName } from "@/lib/core/collections";
 import { clampDate, countMinutesBetween, type DateRange } from "@/lib/core/dates";
 import { getProfileName, isMember } from "@/lib/core/selectors";
 import { hasExpired, hasVisibleBalance, isSettled } from "@/lib/credits/balances";
-import type { CreditBooking, Ledger, LedgerLine } from "@/lib/credits/ledger";
+import type { BookingKind, CreditBooking, Ledger, LedgerLine } from "@/lib/credits/ledger";
 import { isStaffForBooking } from "@/lib/permissions";
 
 /** A booking is in at most one of the counts, and in none before it has ended. */
@@ -22,7 +22,7 @@ export interface BookingTotals {
 /** What is owed for a month, and what is left at its end, or so far. */
 export interface MonthBalance {
   toBillCount: number;
-  leftCount: number;
+  leftCounts: Record<BookingKind, number>;
   makeUpCount: number;
   isOnTuition: boolean;
 }
@@ -97,14 +97,16 @@ export function getMonthBalance(ledger: Ledger, month: DateRange, now: BarnTime)
   const packages = ledger.packages.filter(
     (credit) => credit.startDate <= month.endDate && !hasExpired(credit, date),
   );
+  const countLeftOfKind = (kind: BookingKind): number =>
+    sumBy(
+      packages.filter((credit) => credit.kind === kind),
+      ({ bookingCount, bookings }) => bookingCount - bookings.filter(isUsed).length,
+    );
   return {
     toBillCount: listMonthLines(ledger, month).filter(
       ({ result, booking }) => result === "toBill" && isUsed(booking),
     ).length,
-    leftCount: sumBy(
-      packages,
-      ({ bookingCount, bookings }) => bookingCount - bookings.filter(isUsed).length,
-    ),
+    leftCounts: { lesson: countLeftOfKind("lesson"), training: countLeftOfKind("training") },
     makeUpCount: ledger.makeUps.filter(
       (makeUp) =>
         makeUp.validFrom.date <= date && !hasExpired(makeUp, date) && !isUsed(makeUp.booking),
@@ -113,6 +115,10 @@ export function getMonthBalance(ledger: Ledger, month: DateRange, now: BarnTime)
       (tuition) => tuition.startDate <= month.endDate && !hasExpired(tuition, month.startDate),
     ),
   };
+}
+
+function hasCredit({ isOnTuition, leftCounts, makeUpCount }: MonthBalance): boolean {
+  return isOnTuition || leftCounts.lesson > 0 || leftCounts.training > 0 || makeUpCount > 0;
 }
 
 type ReportContext = Pick<BookingContext, "records" | "viewer" | "now">;
@@ -140,9 +146,7 @@ export function buildMonthReport(
       profile && hasVisibleBalance(records, viewer, profile)
         ? getMonthBalance(ledger, month, now)
         : undefined;
-    const hasCredit =
-      balance && (balance.isOnTuition || balance.leftCount + balance.makeUpCount > 0);
-    if (bookings.length > 0 || (hasCredit && profile && isMember(profile))) {
+    if (bookings.length > 0 || (balance && hasCredit(balance) && profile && isMember(profile))) {
       riders.push({ ...buildTotals(profileId, bookings), balance });
     }
     monthBookings.push(...bookings);

@@ -1,7 +1,10 @@
 import type { ReactNode } from "react";
 
+import { Box } from "@/components/base/Box";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { Avatar } from "@/components/images/Avatar";
-import { ListRow } from "@/components/lists/ListRow";
+import { ROW_LAYOUT } from "@/components/lists/ListRow";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import type { StatusLabel } from "@/lib/core/labels";
@@ -28,12 +31,17 @@ export function MemberTotalsRow({ totals, onPress }: MemberTotalsRowProps): Reac
   const status = findStatus(totals);
   const isOnTuition = "balance" in totals && totals.balance?.isOnTuition;
   return (
-    <ListRow
-      title={totals.name}
-      subtitle={joinDetails(formatBookingTotals(totals) || "No lessons", isOnTuition && "monthly")}
-      leading={!isNarrow && <Avatar name={totals.name} />}
-      trailing={status && <StatusChip {...status} />}
-      onPress={onPress}
-    />
+    <Touchable {...ROW_LAYOUT} onPress={() => onPress()}>
+      {!isNarrow && <Avatar name={totals.name} />}
+      <Box flex={1}>
+        <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="s">
+          <Text variant="strong" flexShrink={1}>{totals.name}</Text>
+          {status && <StatusChip {...status} />}
+        </Box>
+        <Text variant="secondary">
+          {joinDetails(formatBookingTotals(totals) || "No lessons", isOnTuition && "monthly")}
+        </Text>
+      </Box>
+    </Touchable>
   );
 }

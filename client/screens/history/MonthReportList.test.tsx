@@ -59,7 +59,7 @@ test("counts each rider's month so far", async () => {
   await openHistory("owner", "By rider", { packages: PACKAGES });
 
   expect(screen.getByRole("button", { name: /Emma Ward/ })).toHaveTextContent(
-    /1 private lesson · 1 class spot · 1 training day · 1 no-show · 1 cancelled late1 to bill/,
+    /1 to bill1 private lesson · 1 class spot · 1 training day · 1 no-show · 1 cancelled late/,
   );
   expect(screen.getByLabelText("2 to bill in January")).toBeVisible();
 });
@@ -70,9 +70,9 @@ test("exports the riders' table on the third tap", async () => {
   await pressButton("Export as a spreadsheet");
 
   const expectedRows = [
-    "\uFEFFRider,Private lessons,Class spots,Training days,No-shows,Late cancellations,To bill,Left,Make-ups",
-    "Emma Ward,1,1,1,1,1,1,5,0",
-    "Leo Grant,0,1,0,0,0,1,0,0",
+    "\uFEFFRider,Private lessons,Class spots,Training days,No-shows,Late cancellations,To bill,Lessons left,Training days left,Make-ups",
+    "Emma Ward,1,1,1,1,1,1,5,0,0",
+    "Leo Grant,0,1,0,0,0,1,0,0,0",
   ];
   expect(services.sharing.shareCsv).toHaveBeenCalledWith(
     "tackboard-2027-01-by-rider.csv",
@@ -80,12 +80,41 @@ test("exports the riders' table on the third tap", async () => {
   );
 });
 
+describe("a rider with a package of each kind", () => {
+  const packages = [...PACKAGES, buildPackage({ kind: "training", bookingCount: 4 })];
+
+  test("shows the kind that runs out first", async () => {
+    await openHistory("owner", "By rider", { packages });
+
+    expect(screen.getByText("3 training days left")).toBeVisible();
+  });
+
+  test("has each kind in its own column of the spreadsheet", async () => {
+    const { services } = await openHistory("owner", "By rider", { packages });
+
+    await pressButton("Export as a spreadsheet");
+
+    expect(services.sharing.shareCsv).toHaveBeenCalledWith(
+      expect.any(String),
+      expect.stringContaining("Emma Ward,1,1,1,1,1,0,5,3,0"),
+    );
+  });
+
+  test("has both kinds on their statement", async () => {
+    await openHistory("owner", "By rider", { packages });
+
+    await pressButton(/Emma Ward/);
+
+    expect(await screen.findByText(/3 training days left · 5 lessons left$/)).toBeVisible();
+  });
+});
+
 test("a past month shows what was left at its end", async () => {
   await openHistory("owner", "By rider", { packages: PACKAGES });
 
   await pressButton("Previous month");
 
-  expect(await screen.findByText("9 left")).toBeVisible();
+  expect(await screen.findByText("9 lessons left")).toBeVisible();
 });
 
 test("a barn without packages sees nothing to bill", async () => {

@@ -39,7 +39,7 @@ test("gives a client a package", async () => {
 
   const payload = { ...NEW_FIELDS, endDate: null, bookingCount: 10, isPaid: false };
   await waitFor(() => expect(listQueuedDrafts()).toEqual([{ type: "savePackage", payload }]));
-  expect(await screen.findByText("10 left · not marked paid")).toBeVisible();
+  expect(await screen.findByText("10 lessons left · not marked paid")).toBeVisible();
 });
 
 test("puts a client on tuition to the end of the month", async () => {

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
 import { buildBarn, buildBooking, buildPullResponse, buildRecords } from "@/testing/builders";
-import { buildMissedLesson, buildPackage, buildTuition } from "@/testing/credit-builders";
+import { buildMissedLesson, buildPackage, buildTuition, buildWeeklyLesson } from "@/testing/credit-builders";
 import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
@@ -75,34 +75,52 @@ test("the punch card opens a statement that explains each line", async () => {
 
   await pressButton(/8 of 10 lessons left/);
 
-  expect(await screen.findByText("No-show · 8 of 10 left after this")).toBeVisible();
+  expect(await screen.findByText("No-show · From the package: 8 of 10 left")).toBeVisible();
   expect(screen.getByRole("button", { name: /Upcoming/ })).toHaveTextContent(/7 of 10 left/);
 });
 
-test("shares the month as a PDF, with a note as text", async () => {
-  const { services } = await renderStatement("emma", PACKAGE_RECORDS);
-  await screen.findByRole("button", { name: "Share as PDF" });
-
+async function shareStatement(overrides: Partial<BarnRecords>) {
+  const { services } = await renderStatement("emma", overrides);
   await pressButton("Share as PDF");
+  await waitFor(() => expect(services.sharing.sharePdf).toHaveBeenCalled());
+  return services.sharing.sharePdf;
+}
 
-  await waitFor(() =>
-    expect(services.sharing.sharePdf).toHaveBeenCalledWith(
-      "Emma Ward 2027-01.pdf",
-      expect.stringMatching(/1\sno-show · 8 left.*8 of 10 left after this.*&#60;b&#62;Gift/s),
-    ),
-  );
+test("names the PDF after the client and the month", async () => {
+  const sharePdf = await shareStatement(PACKAGE_RECORDS);
+
+  expect(sharePdf).toHaveBeenCalledWith("Emma Ward 2027-01.pdf", expect.any(String));
+});
+
+test.each([
+  ["gives the month’s totals", PACKAGE_RECORDS, /1\sno-show · 8 lessons left/],
+  ["keeps a note as text", PACKAGE_RECORDS, /&#60;b&#62;Gift/],
+  [
+    "states a line’s result once",
+    { tuitions: [buildTuition()], bookings: [buildWeeklyLesson("2027-01-05")] },
+    /<td>Covered by tuition<\/td>/,
+  ],
+  [
+    "gives a booking’s status in a barn without packages",
+    { bookings: PACKAGE_RECORDS.bookings },
+    /<td>No-show<\/td>/,
+  ],
+])("the PDF %s", async (_, overrides, expectedHtml) => {
+  const sharePdf = await shareStatement(overrides);
+
+  expect(sharePdf).toHaveBeenCalledWith(expect.any(String), expect.stringMatching(expectedHtml));
 });
 
 test("waiving an old lesson shows on the statement before it is sent", async () => {
   await renderStatement("owner", PACKAGE_RECORDS, "2026-06-01");
-  await screen.findByText("9 of 10 left after this");
-  await pressButton(/9 of 10 left after this/);
+  await screen.findByText("From the package: 9 of 10 left");
+  await pressButton(/9 of 10 left/);
   await screen.findByText("Waive this one");
 
   await pressControl("switch", /Waive this one/);
   await pressButton("Back");
 
-  expect(await screen.findByText("1 lesson · 10 left")).toBeVisible();
+  expect(await screen.findByText("1 lesson · 10 lessons left")).toBeVisible();
 });
 
 test.each([

@@ -106,7 +106,7 @@ export function renderStatement(statement: Statement, barnName: string, today: s
   const bookingRows = statement.lines.map(({ booking, title, details, status, explanation }) => [
     formatDate(booking.date, "short"),
     joinDetails(title, details),
-    joinDetails(status?.label, explanation),
+    explanation || (status?.label ?? ""),
   ]);
   const prepaymentRows = statement.prepayments.map((prepayment) => [
     getPrepaymentTitle(prepayment),
