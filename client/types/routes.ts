@@ -69,7 +69,7 @@ export interface SuggestionPeriod {
 }
 
 export type HelpTopicId =
-  "riders" | "trainers" | "barnOwners" | "offline" | "subscriptions" | "privacy";
+  "riders" | "trainers" | "barnOwners" | "tools" | "offline" | "subscriptions" | "privacy";
 
 export type TabRoutes = {
   Home: undefined;

@@ -10,6 +10,10 @@ interface LevelReplacements {
   minLevel: LevelRecord | undefined;
 }
 
+export function isUsingLevels({ levels }: LevelRecords): boolean {
+  return levels.length > 0;
+}
+
 /** Lists the barn's levels, lowest first. */
 export function listLevels({ levels }: LevelRecords): LevelRecord[] {
   return sortByKey(levels, ({ id }) => id).sort((first, second) => first.rank - second.rank);

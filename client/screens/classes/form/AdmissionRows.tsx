@@ -1,10 +1,12 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
+import { Button } from "@/components/buttons/Button";
 import type { PickerOption } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { MinLevelRow } from "@/components/levels/MinLevelRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { useRecords } from "@/hooks/useProfileSession";
+import { isUsingLevels } from "@/lib/booking-rules/levels";
 import { AUDIENCE_LABELS } from "@/lib/bookings/level-descriptions";
 import type { ClassForm } from "@/screens/classes/form/useClassForm";
 import type { GroupClassRecord } from "@/types/api.generated";
@@ -27,11 +29,20 @@ const AUDIENCE_OPTIONS: PickerOption<GroupClassRecord["audience"]>[] = [
   },
 ];
 
+/** Collapsed in a barn that has no levels and has never chosen an audience. */
 export function AdmissionRows({
   details,
   updateEdits,
 }: Pick<ClassForm, "details" | "updateEdits">): ReactNode {
-  const { levels } = useRecords();
+  const records = useRecords();
+  const [isExpanded, setIsExpanded] = useState(
+    () =>
+      isUsingLevels(records) ||
+      records.groupClasses.some(({ audience }) => audience !== "trainerClients"),
+  );
+  if (!isExpanded) {
+    return <Button variant="plain" label="More options" onPress={() => setIsExpanded(true)} />;
+  }
   return (
     <RowGroup>
       <PickerRow
@@ -41,7 +52,7 @@ export function AdmissionRows({
         value={details.audience}
         onChange={(audience) => updateEdits({ audience })}
       />
-      {levels.length > 0 && (
+      {isUsingLevels(records) && (
         <MinLevelRow
           minLevelId={details.minLevelId}
           onChange={(minLevelId) => updateEdits({ minLevelId })}

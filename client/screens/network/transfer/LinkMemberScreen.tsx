@@ -145,8 +145,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
       )}
       {oldProfile && oldProfile.accountId !== null && (
         <Text variant="secondary">
-          Sharing doesn’t move. Anyone the closed profile is shared with is told to ask for a new
-          code.
+          Anyone else who uses the closed profile loses it, and is told.
         </Text>
       )}
     </Screen>

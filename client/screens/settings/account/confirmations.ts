@@ -65,7 +65,7 @@ export function buildBarnDeletionConfirmation(barn: Barn): ConfirmationRequest {
     title: `Delete ${barn.name}?`,
     message: joinParagraphs(
       "Its schedule, history, horses and members’ profiles are erased on every phone, and each member is told. This can’t be undone.",
-      "To pass it to a new owner instead, share this profile with them and hand it over.",
+      "To pass it to a new owner instead, open More tools in the menu.",
       SUBSCRIPTION_REMINDER,
     ),
     confirmLabel: "Delete barn",

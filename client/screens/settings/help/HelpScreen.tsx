@@ -11,7 +11,7 @@ import { SupportRow } from "@/screens/settings/help/SupportRow";
 import type { HelpTopicId, ScreenProps } from "@/types/routes";
 
 const SECTIONS: { title: string; topicIds: HelpTopicId[] }[] = [
-  { title: "Guides", topicIds: ["riders", "trainers", "barnOwners"] },
+  { title: "Guides", topicIds: ["riders", "trainers", "barnOwners", "tools"] },
   { title: "Good to know", topicIds: ["offline", "subscriptions", "privacy"] },
 ];
 

@@ -29,7 +29,7 @@ export const OFFLINE_TOPIC: HelpTopic = {
     {
       question: "What needs signal?",
       answer:
-        "Signing in, joining, creating, leaving or deleting a barn, sharing a profile, subscribing, changing photos, and changing or deleting your account. A barn also needs it to add, approve, link or remove members, and to replace its join code.",
+        "Signing in, joining, creating, leaving or deleting a barn, subscribing, changing photos, and changing or deleting your account. A barn also needs it to add, approve, link or remove members, and to replace its join code.",
     },
     {
       question: "Will I still get reminders?",
@@ -74,49 +74,6 @@ export const SUBSCRIPTION_TOPIC: HelpTopic = {
       question: "How do I cancel or restore?",
       answer:
         "Cancel in your phone’s app store, and you keep the time that you paid for. Removing a profile or deleting your account doesn’t cancel it. If you paid and it doesn’t show, open Subscription in Settings and tap “Restore a purchase”.",
-    },
-  ],
-};
-
-export const PRIVACY_TOPIC: HelpTopic = {
-  title: "Privacy",
-  summary: "Who sees what, and what we keep",
-  icon: "lock-closed-outline",
-  tone: "offSite",
-  entries: [
-    {
-      question: "Where is my data?",
-      answer:
-        "Your schedule is read from your phone’s own copy. Our server holds what a barn’s members must share, such as names, hours, horses, photos and bookings, and sends each phone only what its profile may see.",
-    },
-    {
-      question: "Who sees my bookings?",
-      answer:
-        "You, the trainer you booked with, and the barn. Everyone else sees only that the time is busy. Other clients see how many spots a class has left, never who is in it. Only you and the barn see your packages and tuition.",
-    },
-    {
-      question: "Who sees my name, horses and email?",
-      answer:
-        "Members of your barn see your name, your role and the state of your membership. A client sees other clients only once the barn has given them a trainer. Only you, the trainers and the barn see your horses. Nobody at the barn sees your email: we use it for sign-in codes and, unless you turn them off, updates. If you use a profile that someone shares with you, that person sees it.",
-    },
-    {
-      question: "What is public?",
-      answer:
-        "Only a listed barn’s card: its name, description, location, categories, website and cover photo.",
-    },
-    {
-      question: "Does Tackboard track me?",
-      answer: "No. There are no ads, no feed and no record of what you tap or where you are.",
-    },
-    {
-      question: "What about crash reports?",
-      answer:
-        "If the app crashes, it sends a report to Bugsnag, a crash reporting service. The report holds the error, the app’s version, and technical details such as your phone’s model and system. It has no name, email or device ID. Without signal, it is dropped.",
-    },
-    {
-      question: "How do I erase my data?",
-      answer:
-        "In Settings, removing a profile erases its copy on this phone. Deleting your account erases your email, your and your horses’ names, your notes and photos, and the messages that mention you. It cancels your upcoming bookings. Past ones stay with the barn under “Former member”. If you own a barn, it is deleted too.",
     },
   ],
 };

@@ -1,4 +1,7 @@
+import { isUsingLevels } from "@/lib/booking-rules/levels";
+import { isUsingPackages } from "@/lib/credits/balances";
 import type { HelpTopic } from "@/screens/settings/help/types";
+import { isUsingBookingRules } from "@/screens/settings/tools/barn-tools";
 
 export const RIDER_TOPIC: HelpTopic = {
   title: "For riders",
@@ -14,12 +17,16 @@ export const RIDER_TOPIC: HelpTopic = {
     {
       question: "How do I book a lesson?",
       answer:
-        "Open the Lesson tab, pick a day and a free time, and tap Book. You only see times when your trainer and the venue are free. For a regular time, repeat the lesson every week or two. To change or stop it later, open one lesson and choose “This and following”.",
+        "Open the Lesson tab, pick a day and a free time, and tap Book. You only see times when your trainer and the venue are free. For a regular time, repeat the lesson every week or two, with or without an end date. To change or stop it later, open one lesson and choose “This and following”.",
     },
     {
       question: "When is the arena free?",
       answer:
         "Tap “Venue board” on Home to see each venue’s day. Other people’s lessons show only as Busy.",
+    },
+    {
+      question: "How do I hear of a show or the farrier?",
+      answer: "Your barn’s events appear on Home. If one asks who’s going, open it and tap “I’m going”.",
     },
     {
       question: "How do classes and waitlists work?",
@@ -29,7 +36,7 @@ export const RIDER_TOPIC: HelpTopic = {
     {
       question: "How do I book training for my horse?",
       answer:
-        "Add your horse under Horses in the menu. Then open the Training tab and pick one or more days. A day is full once the trainer has reached their horse limit.",
+        "Add your horse under Horses in the menu. Then open the Training tab and pick one or more days. A day is full once the trainer has reached their horse limit. Afterwards, History shows what your horse did, with the trainer’s note.",
     },
     {
       question: "Can I move or cancel?",
@@ -37,14 +44,20 @@ export const RIDER_TOPIC: HelpTopic = {
         "Yes, until it starts. Tap the booking on Home. If your barn asks for notice, you can’t move it inside that time, and a cancellation is marked late. Past and cancelled bookings are in History.",
     },
     {
-      question: "Why can’t I book a time or a class?",
-      answer:
-        "Your barn may ask for notice, or limit how far ahead and how many lessons you book, and a class may need a level. The screen says which. Your trainer or the barn can still book it for you.",
+      question: "Why can’t I book a time?",
+      answer: "Your barn may ask for notice, or limit how far ahead and how many lessons you book. The screen says which. Your trainer or the barn can still book it for you.",
+      isRelevant: isUsingBookingRules,
+    },
+    {
+      question: "Why does a class need a level?",
+      answer: "Your barn keeps some classes for riders who are ready. Tap your name in Network to see your level. Your trainer or the barn sets it, and can still add you to the class.",
+      isRelevant: isUsingLevels,
     },
     {
       question: "How many lessons do I have left?",
       answer:
         "If your barn gives you a package or monthly tuition, Home shows what is left and any make-ups. Tap it for a statement that explains each booking, or tap “Book a make-up”.",
+      isRelevant: isUsingPackages,
     },
     {
       question: "Who does the barn call after a fall?",
@@ -57,11 +70,6 @@ export const RIDER_TOPIC: HelpTopic = {
         "Yes. Choose Sign up in the menu for each rider, at any barn. Tap the name at the top of Home to switch, or to see everyone’s schedule together.",
     },
     {
-      question: "Can another parent book too?",
-      answer:
-        "Yes. In Settings, tap “Share this profile” and send them the code. They use their own phone and email, and get the same messages. You can stop sharing at any time.",
-    },
-    {
       question: "How do I leave a barn?",
       answer:
         "Tap “Leave this barn” in Settings. Your upcoming bookings there are cancelled, and your other profiles stay.",
@@ -69,7 +77,7 @@ export const RIDER_TOPIC: HelpTopic = {
     {
       question: "What if I get a new phone?",
       answer:
-        "Add your email in Settings now, and you can sign in on any phone with a code that we send you. If you lose a phone that had no email, join again and ask the barn to link your old profile.",
+        "Add your email in Settings now, and you can sign in on any phone with a code that we send you. A profile that you add on one phone appears on the others. If you lose a phone that had no email, join again and ask the barn to link your old profile.",
     },
   ],
 };
@@ -118,12 +126,16 @@ export const TRAINER_TOPIC: HelpTopic = {
     {
       question: "How do I tick off the horses I train?",
       answer:
-        "On Home, tap the circle to mark a horse as ridden. Tap its name to pick lunged, groundwork or skipped, and to write a line that its owner reads. A skipped day uses no credit.",
+        "On Home, tap the circle to mark a horse as ridden. Tap its name to pick lunged, groundwork or skipped, and to write a line that its owner reads.",
     },
     {
       question: "How do I run a class?",
       answer:
-        "Tap “New class” in the Lesson tab. Set its time, venue and number of spots, add your regulars, and repeat it weekly. Your clients can take the spots that are left. Open the class to give each rider a horse and mark who came.",
+        "Tap “New class” in the Lesson tab. Set its time, venue and number of spots, add your regulars, and repeat it weekly. Your clients can take the spots that are left, unless you open them to all clients or fill them yourself. Open the class to give each rider a horse and mark who came.",
+    },
+    {
+      question: "What if a rider calls to cancel?",
+      answer: "Open the booking, cancel it, and say whose decision it was: the barn’s, or the rider’s, in time or late. Late cancellations and no-shows are counted in the month’s totals.",
     },
     {
       question: "What about bad weather or illness?",
@@ -165,11 +177,6 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
         "A client needs a trainer. Open the client in Network and assign one, and check that the trainer has lesson hours.",
     },
     {
-      question: "Can someone help me, or take over?",
-      answer:
-        "In Settings, tap “Share this profile”. An assistant then runs the barn with their own email, but can’t delete it. To pass the barn to a new owner, share it with them, tap their email and choose “Hand over the barn”.",
-    },
-    {
       question: "How do I add all my riders at once?",
       answer:
         "Copy them from a spreadsheet or a note, tap “Add a rider” in Network, then “Paste a list”. Names, phone numbers and trainers are picked out, and you check a preview first.",
@@ -187,27 +194,12 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
     {
       question: "How do I pick horses for a whole day or week?",
       answer:
-        "Tap Suggest on the Board, or Suggest horses under “Need a horse”. Each rider gets their usual horse if it’s free, and otherwise one that suits their level and has less work that week. Tap a horse to change it. Nothing is saved until you tap Assign.",
+        "Tap Suggest on the Board, or Suggest horses under “Need a horse”. Each rider gets their usual horse if it’s free, and otherwise one that has less work that week. Tap a horse to change it. Nothing is saved until you tap Assign.",
     },
     {
       question: "How do I close the barn or an arena?",
       answer:
         "Add a closed date under Barn hours, or block a time under Venues. You see the bookings affected, and choose to keep or cancel them.",
-    },
-    {
-      question: "How do I keep beginners out of a class?",
-      answer:
-        "Open Levels in the menu and give each rider one. Then set a minimum level on the class, or on a lesson horse. Clients below a class’s level can’t sign up; you and your trainers are only warned. A class can also be open to all clients, or filled by staff only.",
-    },
-    {
-      question: "Can I limit what clients book?",
-      answer:
-        "Yes. Under Booking rules, set the notice for bookings and cancellations, how far ahead clients book, and how many lessons they can have coming up. You can also keep private lessons for staff to book.",
-    },
-    {
-      question: "Can Tackboard count prepaid lessons?",
-      answer:
-        "Yes. Under Packages in the menu, give a client a number of lessons or training days, or monthly tuition for their repeating bookings. No-shows and late cancellations count unless you open the booking and waive it. On tuition, a lesson that you cancel earns a make-up, and so does one that they cancel in time, up to your monthly limit.",
     },
     {
       question: "How do I close the month?",
@@ -218,6 +210,14 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
       question: "What happens when I remove a member?",
       answer:
         "Their upcoming bookings are cancelled, and their phone drops your barn’s data. Before you remove a trainer, you can hand their bookings to another.",
+    },
+    {
+      question: "What if my barn needs more?",
+      answer: "Open More tools in the menu. Nothing there shows in the rest of the app until you set it up.",
+    },
+    {
+      question: "How do I close my barn for good?",
+      answer: "Tap “Delete this barn” in Settings. Its members are told, and your account and other profiles stay.",
     },
   ],
 };

@@ -1,6 +1,7 @@
 import type { IconName } from "@/components/base/Icon";
 import type { Tone } from "@/constants/theme";
 import { getBookingPolicy } from "@/lib/booking-rules/client-limits";
+import { isUsingLevels } from "@/lib/booking-rules/levels";
 import type { BarnRecords } from "@/lib/core/records";
 import { isUsingPackages } from "@/lib/credits/balances";
 
@@ -16,7 +17,7 @@ interface BarnTool extends Tool {
   isInUse: (records: BarnRecords) => boolean;
 }
 
-function isUsingBookingRules(records: BarnRecords): boolean {
+export function isUsingBookingRules(records: BarnRecords): boolean {
   const { canClientsBookLessons, ...limits } = getBookingPolicy(records);
   return (
     !canClientsBookLessons ||
@@ -40,7 +41,7 @@ export const BARN_TOOLS: BarnTool[] = [
     icon: "podium-outline",
     tone: "offSite",
     routeName: "Levels",
-    isInUse: ({ levels }) => levels.length > 0,
+    isInUse: isUsingLevels,
   },
   {
     title: "Packages",
