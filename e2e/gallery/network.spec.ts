@@ -90,9 +90,9 @@ test("the barn manages a client", async ({ server, openPhone }) => {
   const getLogin = await server.createSampleBarns();
   const phone = await openPhone(getLogin("Maple Stables"));
   await openMember(phone, getLogin("Emma Ward"));
-  await captureAt(phone, "Free month ends", "member-barn-client");
+  await captureAt(phone, "Free trial ends", "member-barn-client");
   await openMember(phone, getLogin("Nora Patel"));
-  await captureAt(phone, "Free month ends", "member-barn-unassigned");
+  await captureAt(phone, "Free trial ends", "member-barn-unassigned");
   await phone.getButton("Assign a trainer").click();
   await captureAt(phone, "Priya Shah", "trainer-picker-barn-filled");
   await phone.getButton("Close").click();
@@ -110,7 +110,7 @@ test("the barn manages a trainer", async ({ server, openPhone }) => {
   const getLogin = await server.createSampleBarns();
   const phone = await openPhone(getLogin("Maple Stables"));
   await openMember(phone, getLogin("Sarah Cole"));
-  await captureAt(phone, "Free month ends", "member-barn-trainer");
+  await captureAt(phone, "Free trial ends", "member-barn-trainer");
   await phone.getButton("See all").click();
   await captureAt(phone, /^\w+ \d{4}$/, "schedule-barn-filled");
   await phone.getButton("Back").click();

@@ -47,7 +47,7 @@ test("create a barn", async ({ openPhone, server }) => {
   await phone.getField("Website").fill("maple.example.com");
   await phone.setAirplaneMode(true);
   await phone.getButton("Create barn").click();
-  await phone.getText("During your free month").scrollIntoViewIfNeeded();
+  await phone.getText("During your free trial").scrollIntoViewIfNeeded();
   await captureScreen(phone, "onboarding/create-barn-barn-offline");
 });
 

@@ -74,7 +74,7 @@ test("subscription", async ({ server, openPhone }) => {
 
   await server.changeAccess(client, { trialDays: -1 });
   await phone.signInAs(client);
-  await captureRoute(phone, "Subscription", "client-read-only", "Free month ended");
+  await captureRoute(phone, "Subscription", "client-read-only", "Free trial ended");
   await phone.changeDevSettings({ billingOutcome: "failed" });
   await phone.getButton("Subscribe monthly").click();
   await captureState(phone, "subscription-client-error", "Retry");
@@ -94,7 +94,7 @@ test.describe("a 24-hour clock and day-first dates", () => {
     const emma = (await server.createSampleBarns())("Emma Ward");
     const phone = await openPhone(emma);
     await captureRoute(phone, "Inbox", "client-en-gb", "Today");
-    await captureRoute(phone, "Subscription", "client-en-gb", "Your free month ends");
+    await captureRoute(phone, "Subscription", "client-en-gb", "Your free trial ends");
     await phone.openRoute({ name: "MemberDetail", params: { profileId: emma.profileId } });
     await captureState(phone, "member-client-en-gb", "Coming up");
   });

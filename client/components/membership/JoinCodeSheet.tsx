@@ -49,7 +49,7 @@ export function JoinCodeSheet({ joinCode, onClose }: JoinCodeSheetProps): ReactN
       <CodeCard label={barn.name} code={formatJoinCode(joinCode)} />
       <Text color="secondaryText" textAlign="center">
         {barn.state === "trial"
-          ? "During your free month, a client who types this code is in at once. A trainer waits for your approval."
+          ? "During your free trial, a client who types this code is in at once. A trainer waits for your approval."
           : "Whoever types this code sends you a request to approve."}
       </Text>
     </Sheet>

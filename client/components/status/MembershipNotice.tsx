@@ -31,7 +31,7 @@ function PendingNotice({ status }: NoticeProps): ReactNode {
   const { barn } = useRecords();
   // A former member's application already has the end of their first trial.
   const { trialEndsAt } = useProfile();
-  const outcome = trialEndsAt ? "You’re back in" : "Your free month starts";
+  const outcome = trialEndsAt ? "You’re back in" : "Your free trial starts";
   const withdraw = useAction(async () => {
     const isConfirmed = await runtime.services.confirmAction({
       title: "Withdraw your request?",

@@ -34,8 +34,16 @@ export function MemberTotalsRow({ totals, onPress }: MemberTotalsRowProps): Reac
     <Touchable {...ROW_LAYOUT} onPress={() => onPress()}>
       {!isNarrow && <Avatar name={totals.name} />}
       <Box flex={1}>
-        <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="s">
-          <Text variant="strong" flexShrink={1}>{totals.name}</Text>
+        <Box
+          flexDirection="row"
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          columnGap="s"
+        >
+          <Text variant="strong" flexShrink={1}>
+            {totals.name}
+          </Text>
           {status && <StatusChip {...status} />}
         </Box>
         <Text variant="secondary">

@@ -17,7 +17,7 @@ export function TrialNotice(): ReactNode {
   const access = useAccess();
   if (access.status !== "trial") return null;
 
-  const message = `${formatCount(access.daysLeft, "day")} left in your free month`;
+  const message = `${formatCount(access.daysLeft, "day")} left in your free trial`;
   const action = { label: "Subscribe", onPress: () => navigation.navigate("Subscription") };
   if (access.daysLeft <= MAX_BANNER_DAYS) {
     return <Banner tone="warning" icon="hourglass-outline" message={message} action={action} />;

@@ -30,7 +30,7 @@ test.each([
 });
 
 test.each([
-  { overrides: {}, expected: "Free month ends on Jan 23, 2027." },
+  { overrides: {}, expected: "Free trial ends on Jan 23, 2027." },
   {
     overrides: { accessEndsAt: "2027-03-01T02:00:00Z" },
     expected: "Subscribed until Feb 28, 2027.",

@@ -34,7 +34,7 @@ export function describeMemberAccess(
   const endDate = formatBarnDate(member.accessEndsAt, barn);
   switch (getAccess(barn, member, nowMs).status) {
     case "trial":
-      return `Free month ends on ${endDate}.`;
+      return `Free trial ends on ${endDate}.`;
     case "active":
       return `Subscribed until ${endDate}.`;
     case "member_expired":

@@ -52,7 +52,7 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
   return (
     <Screen
       title="Create your barn"
-      subtitle="Free for the first month"
+      subtitle="30-day free trial"
       footer={<SubmitFooter label="Create barn" control={control} submit={create} />}
     >
       {isError && (
@@ -68,7 +68,7 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
         />
       </RowGroup>
       <Text variant="secondary">
-        During your free month, the barn stays off the public list. Trainers and clients join with a
+        During your free trial, the barn stays off the public list. Trainers and clients join with a
         code that you give them.
       </Text>
       <OwnBarnsSheet key={accountId} accountId={accountId} />

@@ -88,7 +88,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
           <Card padding="none">
             <ListRow
               title="I run a barn"
-              subtitle="Free for the first month"
+              subtitle="30-day free trial"
               leading={<IconTile icon="home-outline" tone="class" />}
               onPress={() => openWithVerifiedAccount("createBarn")}
             />

@@ -2,7 +2,12 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
 import { buildBarn, buildBooking, buildPullResponse, buildRecords } from "@/testing/builders";
-import { buildMissedLesson, buildPackage, buildTuition, buildWeeklyLesson } from "@/testing/credit-builders";
+import {
+  buildMissedLesson,
+  buildPackage,
+  buildTuition,
+  buildWeeklyLesson,
+} from "@/testing/credit-builders";
 import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 

@@ -32,7 +32,7 @@ MEMBER_JOINED = MessageTemplate(
     is_for_barn=True,
 )
 MEMBERSHIP_APPROVED = MessageTemplate(
-    "membershipApproved", "Request approved", "Welcome to {barn}! Your free month starts today."
+    "membershipApproved", "Request approved", "Welcome to {barn}! Your free trial starts today."
 )
 MEMBERSHIP_RESTORED = MessageTemplate(
     "membershipApproved", "Request approved", "Welcome back to {barn}!"

@@ -82,7 +82,7 @@ test("moves to the next day when midnight passes", async () => {
 test("counts the days left in the trial", async () => {
   await renderApp({ profileId: "emma" });
 
-  expect(screen.getByText("12 days left in your free month")).toBeVisible();
+  expect(screen.getByText("12 days left in your free trial")).toBeVisible();
   expect(screen.getByRole("button", { name: "Subscribe" })).toBeVisible();
 });
 

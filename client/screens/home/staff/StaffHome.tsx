@@ -54,7 +54,8 @@ export function StaffHome(): ReactNode {
     [...events, ...upcomingItems.filter((item) => item !== nextItem)],
     ({ date }) => date,
   );
-  const needsSetup = canManageBarn(profile) && hasWriteAccess && !getSetupProgress(records).hasBooking;
+  const needsSetup =
+    canManageBarn(profile) && hasWriteAccess && !getSetupProgress(records).hasBooking;
   const isSettingUp = needsSetup && !isDismissed(SETUP_PROMPT_ID);
 
   return (
@@ -79,7 +80,11 @@ export function StaffHome(): ReactNode {
       {checklistItems.length > 0 && <TrainingChecklist bookings={checklistItems} />}
       {isSettingUp && <SetupChecklist onDismiss={() => dismissPrompt(SETUP_PROMPT_ID)} />}
       {needsSetup && !isSettingUp && (
-        <Button variant="plain" label="Show the set-up steps" onPress={() => restorePrompt(SETUP_PROMPT_ID)} />
+        <Button
+          variant="plain"
+          label="Show the set-up steps"
+          onPress={() => restorePrompt(SETUP_PROMPT_ID)}
+        />
       )}
       {items.length === 0 && !isSettingUp && (
         <NoBookings

@@ -111,7 +111,7 @@ function listExpiredTrainerTasks(records: BarnRecords): StaffTask[] {
       id: trainer.id,
       icon: "lock-closed-outline",
       title: `${trainer.displayName} can’t take bookings`,
-      subtitle: "Their free month or subscription has ended",
+      subtitle: "Their free trial or subscription has ended",
       target: { route: { name: "MemberDetail", params: { profileId: trainer.id } } },
     }));
 }

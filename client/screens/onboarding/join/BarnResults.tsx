@@ -62,7 +62,7 @@ export function BarnResults({
     return (
       <IllustratedMessage
         title="No listed barns match"
-        message="A barn in its free month isn’t listed yet. Ask yours for its join code."
+        message="A barn in its free trial isn’t listed yet. Ask yours for its join code."
         illustration={<SignpostScene />}
         action={{ label: "Enter a join code", onPress: onEnterCode }}
       />

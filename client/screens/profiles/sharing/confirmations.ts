@@ -29,7 +29,7 @@ export function buildTransferConfirmation(
         ? "You can keep using it until they stop sharing it with you."
         : "Your account has no email, so you lose it at once. Add an email first to keep using it.",
       coveredTrainer &&
-        `The barn’s subscription stops covering ${coveredTrainer.displayName}, who gets a free month.`,
+        `The barn’s subscription stops covering ${coveredTrainer.displayName}, who gets a free trial.`,
       "Time that is paid for stays. If you pay for it, cancel the renewal in your phone’s app store.",
     ),
     confirmLabel: "Hand over",

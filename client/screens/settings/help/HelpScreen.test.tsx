@@ -10,7 +10,7 @@ test.each([
   [/For barn owners/, "How do people join?"],
   [/More tools/, "Who earns a make-up?"],
   [/Without signal/, "What needs signal?"],
-  [/Subscriptions/, "When does the free month start?"],
+  [/Subscriptions/, "When does the free trial start?"],
   [/Privacy/, "What about crash reports?"],
 ])("opens the page %s offline", async (name, expectedHeading) => {
   await renderApp({ profileId: "emma", route: { name: "Help", params: undefined } });
@@ -24,10 +24,13 @@ test.each([
   ["riders", "Why can’t I book a time?", { bookingPolicy: buildPolicy({ minNoticeHours: 12 }) }],
   ["riders", "How many lessons do I have left?", { barn: buildBarn({ usesPackages: true }) }],
   ["privacy", "Who sees my level?", buildLevelRecords()],
-] as const)("the %s page answers “%s” once the barn uses that tool", async (topicId, name, overrides) => {
-  const route = { name: "HelpTopic", params: { topicId } } as const;
+] as const)(
+  "the %s page answers “%s” once the barn uses that tool",
+  async (topicId, name, overrides) => {
+    const route = { name: "HelpTopic", params: { topicId } } as const;
 
-  await renderApp({ profileId: "emma", records: buildRecords(overrides), route });
+    await renderApp({ profileId: "emma", records: buildRecords(overrides), route });
 
-  expect(screen.getByRole("heading", { name })).toBeVisible();
-});
+    expect(screen.getByRole("heading", { name })).toBeVisible();
+  },
+);

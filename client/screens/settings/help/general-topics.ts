@@ -41,12 +41,12 @@ export const OFFLINE_TOPIC: HelpTopic = {
 
 export const SUBSCRIPTION_TOPIC: HelpTopic = {
   title: "Subscriptions",
-  summary: "Your free month, and what comes after",
+  summary: "Your free trial, and what comes after",
   icon: "card-outline",
   tone: "warning",
   entries: [
     {
-      question: "When does the free month start?",
+      question: "When does the free trial start?",
       answer:
         "A barn’s 30 days start when it is created. A trainer’s or client’s start when the barn lets them in. You can book and change everything during that time. If you subscribe early, your unused free days are added to the time you buy.",
     },
@@ -58,7 +58,7 @@ export const SUBSCRIPTION_TOPIC: HelpTopic = {
     {
       question: "When is a barn listed?",
       answer:
-        "Once it has subscribed and its free month is over. Until then, people join in person with the join code. A barn that subscribes early keeps its free days.",
+        "Once it has subscribed and its free trial is over. Until then, people join in person with the join code. A barn that subscribes early keeps its free days.",
     },
     {
       question: "What if mine runs out?",

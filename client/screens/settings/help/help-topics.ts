@@ -1,7 +1,4 @@
-import {
-  OFFLINE_TOPIC,
-  SUBSCRIPTION_TOPIC,
-} from "@/screens/settings/help/general-topics";
+import { OFFLINE_TOPIC, SUBSCRIPTION_TOPIC } from "@/screens/settings/help/general-topics";
 import { PRIVACY_TOPIC } from "@/screens/settings/help/privacy-topic";
 import { BARN_OWNER_TOPIC, RIDER_TOPIC, TRAINER_TOPIC } from "@/screens/settings/help/role-topics";
 import { TOOLS_TOPIC } from "@/screens/settings/help/tools-topic";

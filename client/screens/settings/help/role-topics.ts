@@ -26,7 +26,8 @@ export const RIDER_TOPIC: HelpTopic = {
     },
     {
       question: "How do I hear of a show or the farrier?",
-      answer: "Your barn’s events appear on Home. If one asks who’s going, open it and tap “I’m going”.",
+      answer:
+        "Your barn’s events appear on Home. If one asks who’s going, open it and tap “I’m going”.",
     },
     {
       question: "How do classes and waitlists work?",
@@ -45,12 +46,14 @@ export const RIDER_TOPIC: HelpTopic = {
     },
     {
       question: "Why can’t I book a time?",
-      answer: "Your barn may ask for notice, or limit how far ahead and how many lessons you book. The screen says which. Your trainer or the barn can still book it for you.",
+      answer:
+        "Your barn may ask for notice, or limit how far ahead and how many lessons you book. The screen says which. Your trainer or the barn can still book it for you.",
       isRelevant: isUsingBookingRules,
     },
     {
       question: "Why does a class need a level?",
-      answer: "Your barn keeps some classes for riders who are ready. Tap your name in Network to see your level. Your trainer or the barn sets it, and can still add you to the class.",
+      answer:
+        "Your barn keeps some classes for riders who are ready. Tap your name in Network to see your level. Your trainer or the barn sets it, and can still add you to the class.",
       isRelevant: isUsingLevels,
     },
     {
@@ -135,7 +138,8 @@ export const TRAINER_TOPIC: HelpTopic = {
     },
     {
       question: "What if a rider calls to cancel?",
-      answer: "Open the booking, cancel it, and say whose decision it was: the barn’s, or the rider’s, in time or late. Late cancellations and no-shows are counted in the month’s totals.",
+      answer:
+        "Open the booking, cancel it, and say whose decision it was: the barn’s, or the rider’s, in time or late. Late cancellations and no-shows are counted in the month’s totals.",
     },
     {
       question: "What about bad weather or illness?",
@@ -169,7 +173,7 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
     {
       question: "How do people join?",
       answer:
-        "Show them the join code in Network. During your free month, a client who types it is in at once, and a trainer waits for your approval. After that, you approve everyone. You can replace the code at any time.",
+        "Show them the join code in Network. During your free trial, a client who types it is in at once, and a trainer waits for your approval. After that, you approve everyone. You can replace the code at any time.",
     },
     {
       question: "Why can’t a client book yet?",
@@ -213,11 +217,13 @@ export const BARN_OWNER_TOPIC: HelpTopic = {
     },
     {
       question: "What if my barn needs more?",
-      answer: "Open More tools in the menu. Nothing there shows in the rest of the app until you set it up.",
+      answer:
+        "Open More tools in the menu. Nothing there shows in the rest of the app until you set it up.",
     },
     {
       question: "How do I close my barn for good?",
-      answer: "Tap “Delete this barn” in Settings. Its members are told, and your account and other profiles stay.",
+      answer:
+        "Tap “Delete this barn” in Settings. Its members are told, and your account and other profiles stay.",
     },
   ],
 };

@@ -17,7 +17,7 @@ test.each([
   ["whose trial outlasts the paid month", buildPaidAccess(30, 28), "Subscribed", "until Feb 10"],
   ["who paid", buildPaidAccess(-5, 31), "Subscribed", "Active until Feb 11, 2027."],
   ["whose subscription ended", buildPaidAccess(-40, -1), "Subscription ended", "book again"],
-  ["whose trial ended", { accessEndsAt: getInstantInDays(0) }, "Free month ended", "book again"],
+  ["whose trial ended", { accessEndsAt: getInstantInDays(0) }, "Free trial ended", "book again"],
   [
     "whom the barn covers",
     { trialEndsAt: null, accessEndsAt: null },

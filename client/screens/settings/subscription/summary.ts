@@ -39,7 +39,7 @@ export function describeSubscription(
         title: "Nothing to pay yet",
         message: profile.trialEndsAt
           ? `Any free or paid time that you have left applies once ${barn.name} approves your request.`
-          : `Your free month starts when ${barn.name} approves your request.`,
+          : `Your free trial starts when ${barn.name} approves your request.`,
       };
     case "rejected":
     case "removed":
@@ -56,7 +56,7 @@ export function describeSubscription(
       };
     case "member_expired":
       return {
-        title: profile.subscriptionExpiresAt ? "Subscription ended" : "Free month ended",
+        title: profile.subscriptionExpiresAt ? "Subscription ended" : "Free trial ended",
         message: "Your bookings stand, and you can still look back. Subscribe to book again.",
       };
   }
@@ -74,14 +74,14 @@ export function describeSubscription(
     const benefit = isBarn ? "keep your barn running and get it listed" : "keep booking";
     return {
       title: `${formatCount(access.daysLeft, "free day")} left`,
-      message: `Your free month ends on ${accessEndDate}. Subscribe to ${benefit}. Your unused free days are added to the time you buy.`,
+      message: `Your free trial ends on ${accessEndDate}. Subscribe to ${benefit}. Your unused free days are added to the time you buy.`,
     };
   }
   const period = findBillingPeriod(subscriber);
   const status = `Active until ${accessEndDate}${period ? ` on the ${period.toLowerCase()} plan` : ""}.`;
   if (!trialEndDate) return { title: "Subscribed", message: status };
   const trialNote = isBarn
-    ? `Your barn joins the barn list on ${trialEndDate}, when its free month ends.`
-    : `Your free month runs until ${trialEndDate}.`;
+    ? `Your barn joins the barn list on ${trialEndDate}, when its free trial ends.`
+    : `Your free trial runs until ${trialEndDate}.`;
   return { title: "Subscribed", message: `${status} ${trialNote}` };
 }

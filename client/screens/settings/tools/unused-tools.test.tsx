@@ -1,7 +1,13 @@
 // A barn that has set up no optional feature must not meet one outside More tools.
 import { screen } from "@testing-library/react-native";
 
-import { buildBooking, buildGroupClass, buildHorse, buildProfile, buildRecords } from "@/testing/builders";
+import {
+  buildBooking,
+  buildGroupClass,
+  buildHorse,
+  buildProfile,
+  buildRecords,
+} from "@/testing/builders";
 import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import type { StackRoute } from "@/types/routes";
