@@ -150,6 +150,8 @@ export class Server {
       headers,
       failOnStatusCode: true,
       maxRetries: 1,
+      // Seeding the sample barns can outlast `actionTimeout`; the timeout of the test applies.
+      timeout: 0,
     });
     return JSON.parse((await response.text()) || "null");
   }
