@@ -6,7 +6,7 @@ import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { useBottomInset } from "@/hooks/layout/useBottomInset";
 import { useRefreshControl } from "@/hooks/layout/useRefreshControl";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
-import { useProfile } from "@/hooks/useProfileSession";
+import { useWritePermission } from "@/hooks/usePermissions";
 import { canManageBarn } from "@/lib/permissions";
 import type { BoardGrouping } from "@/screens/home/board/model/columns";
 import type { StackRoute } from "@/types/routes";
@@ -19,11 +19,10 @@ const SETUP_ROUTES: Record<BoardGrouping, StackRoute> = {
 
 export function EmptyBoard({ grouping }: { grouping: BoardGrouping }): ReactNode {
   const openRoute = useOpenRoute();
-  const viewer = useProfile();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl();
   const noun = grouping === "horse" ? "lesson horse" : grouping;
-  const canAdd = canManageBarn(viewer) || grouping === "horse";
+  const canAdd = useWritePermission((viewer) => canManageBarn(viewer) || grouping === "horse");
   const action = { label: `Add a ${noun}`, onPress: () => openRoute(SETUP_ROUTES[grouping]) };
   return (
     <ScrollView

@@ -15,7 +15,7 @@ import type { Block } from "@/screens/home/board/model/layout";
 import { getFrame, type Timeline } from "@/screens/home/board/model/timeline";
 import { formatInterval } from "@/services/locale";
 
-const BLOCK_STYLE = { margin: 2, paddingVertical: 3, paddingLeft: 4, borderRadius: 8 };
+const BLOCK_STYLE = { margin: 1.5, paddingVertical: 3, paddingLeft: 3, borderRadius: 8 };
 /** The height of one line of text with its share of the block's insets, at any text size. */
 const MINUTES_PER_LINE = 19;
 

@@ -24,8 +24,9 @@ interface BoardMetrics {
 export function useBoardMetrics(): BoardMetrics {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), MAX_BOARD_FONT_SCALE);
+  const isTablet = width >= MIN_TABLET_WIDTH;
   return {
-    isTablet: width >= MIN_TABLET_WIDTH,
+    isTablet,
     cardWidth: width - 2 * LIGHT_THEME.spacing.l,
     minuteSize: scale,
     lineHeight: 16 * scale,
@@ -35,6 +36,6 @@ export function useBoardMetrics(): BoardMetrics {
     minLaneWidth: 76 * scale,
     horseLabelWidth: 100 * scale,
     horseRowHeight: SIZES.touchTarget * scale,
-    minTagWidth: 96 * scale,
+    minTagWidth: (isTablet ? 132 : 96) * scale,
   };
 }

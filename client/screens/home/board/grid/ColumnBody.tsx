@@ -2,19 +2,17 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Box } from "@/components/base/Box";
-import { countMinutesBetween } from "@/lib/core/dates";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { EntryBlock } from "@/screens/home/board/EntryBlock";
 import { FreeTime } from "@/screens/home/board/FreeTime";
 import type { BoardColumn } from "@/screens/home/board/model/columns";
 import type { BoardEntry } from "@/screens/home/board/model/entries";
-import { type Block, clipIntervals } from "@/screens/home/board/model/layout";
+import { type Block, clipIntervals, listLabelIntervals } from "@/screens/home/board/model/layout";
 import { getFrame, type Timeline } from "@/screens/home/board/model/timeline";
 import type { UnavailableRange } from "@/screens/home/board/model/unavailability";
 import { formatInterval } from "@/services/locale";
 
-/** A long interval repeats its label, so that one is in view at any scroll offset. */
-const MINUTES_PER_LABEL = 240;
+const LABEL_SPACING = { minMinutes: 30, repeatMinutes: 180 };
 
 interface ColumnBodyProps {
   column: BoardColumn;
@@ -31,6 +29,7 @@ export function ColumnBody({ column, blocks, timeline }: ColumnBodyProps): React
           key={interval.start}
           title={title}
           interval={interval}
+          blocks={blocks}
           timeline={timeline}
         />
       ))}
@@ -45,28 +44,26 @@ export function ColumnBody({ column, blocks, timeline }: ColumnBodyProps): React
 interface UnavailableBlockProps {
   title: string;
   interval: UnavailableRange;
+  blocks: Block<BoardEntry>[];
   timeline: Timeline;
 }
 
-function UnavailableBlock({ title, interval, timeline }: UnavailableBlockProps): ReactNode {
-  const { start, end, label } = interval;
-  const labelCount = Math.ceil(countMinutesBetween(start, end) / MINUTES_PER_LABEL);
+function UnavailableBlock({ title, interval, blocks, timeline }: UnavailableBlockProps): ReactNode {
   return (
     <Box
       accessible
-      aria-label={`${title}, ${formatInterval(interval)}, ${label}`}
-      overflow="hidden"
+      aria-label={`${title}, ${formatInterval(interval)}, ${interval.label}`}
       style={getFrame(timeline, interval)}
     >
       <Box backgroundColor="border" opacity={0.45} style={StyleSheet.absoluteFill} />
-      {Array.from({ length: labelCount }, (_, index) => (
+      {listLabelIntervals(interval, blocks, LABEL_SPACING).map((labelInterval) => (
         <BoardText
-          key={index}
+          key={labelInterval.start}
           textAlign="center"
           padding="xs"
-          style={{ height: MINUTES_PER_LABEL * timeline.minuteSize, flexShrink: 0 }}
+          style={getFrame({ ...timeline, range: interval }, labelInterval)}
         >
-          {label}
+          {interval.label}
         </BoardText>
       ))}
     </Box>

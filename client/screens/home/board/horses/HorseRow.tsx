@@ -4,17 +4,16 @@ import { Box } from "@/components/base/Box";
 import { Icon } from "@/components/base/Icon";
 import { FONTS } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
-import { splitInterval } from "@/lib/core/intervals";
 import { joinDetails } from "@/lib/core/text";
 import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { EntryBlock } from "@/screens/home/board/EntryBlock";
 import { FreeTime } from "@/screens/home/board/FreeTime";
 import type { HorseRow } from "@/screens/home/board/model/horse-rows";
-import type { Timeline } from "@/screens/home/board/model/timeline";
+import { listLabelIntervals } from "@/screens/home/board/model/layout";
+import { getFrame, type Timeline } from "@/screens/home/board/model/timeline";
 
-/** A notice repeats, so that one is in view at any scroll offset. */
-const MINUTES_PER_NOTICE = 180;
+const NOTICE_SPACING = { minMinutes: 90, repeatMinutes: 180 };
 
 interface HorseRowProps {
   row: HorseRow;
@@ -59,16 +58,14 @@ export function HorseTrack({
           accessible
           aria-label={`${title}, ${notice}`}
           flex={1}
-          flexDirection="row"
-          alignItems="center"
           margin="xs"
           borderRadius="card"
           backgroundColor="neutralTint"
         >
-          {splitInterval(timeline.range, MINUTES_PER_NOTICE).map(({ start }) => (
-            <BoardText key={start} flex={1} paddingLeft="s">
-              {notice}
-            </BoardText>
+          {listLabelIntervals(timeline.range, blocks, NOTICE_SPACING).map((interval) => (
+            <Box key={interval.start} justifyContent="center" style={getFrame(timeline, interval)}>
+              <BoardText paddingHorizontal="s">{notice}</BoardText>
+            </Box>
           ))}
         </Box>
       )}

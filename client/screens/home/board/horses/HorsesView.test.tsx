@@ -2,7 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { renderBoard } from "@/testing/board-screen";
 import { buildBusyBooking } from "@/testing/booking-builders";
-import { buildBooking, buildHorse, buildMetadata, buildProfile } from "@/testing/builders";
+import {
+  buildBarn,
+  buildBooking,
+  buildHorse,
+  buildMetadata,
+  buildProfile,
+} from "@/testing/builders";
 import { MONDAY, WEDNESDAY } from "@/testing/dates";
 import { buildEvent } from "@/testing/event-builders";
 import { pressButton } from "@/testing/form-actions";
@@ -60,4 +66,10 @@ test("says what to add when there are no horses", async () => {
   await renderBoard("owner", {}, "Horses");
 
   expect(screen.getByRole("button", { name: "Add a lesson horse" })).toBeVisible();
+});
+
+test("does not offer to add a horse while the barn is paused", async () => {
+  await renderBoard("owner", { barn: buildBarn({ state: "expired" }) }, "Horses");
+
+  expect(screen.queryByRole("button", { name: "Add a lesson horse" })).toBeNull();
 });

@@ -8,6 +8,7 @@ import {
   getGridRange,
   layOutBlocks,
   listBookableIntervals,
+  listLabelIntervals,
 } from "@/screens/home/board/model/layout";
 
 function parseInterval(text: string) {
@@ -110,4 +111,21 @@ test("listBookableIntervals omits a gap that is shorter than a cell", () => {
   ]);
 
   expect(intervals).toEqual([parseInterval("10:15-11:00")]);
+});
+
+test.each([
+  ["repeats in a long interval", "17:00", [], ["09:00", "13:00"]],
+  ["is omitted from a short interval", "09:15", [], []],
+  [
+    "starts after a block that would cover it",
+    "11:00",
+    [{ start: "09:15", end: "10:00" }],
+    ["10:00"],
+  ],
+])("a label %s", (_behaviour, end, blocks, expectedStarts) => {
+  const spacing = { minMinutes: 30, repeatMinutes: 240 };
+
+  const intervals = listLabelIntervals({ start: "09:00", end }, blocks, spacing);
+
+  expect(intervals.map(({ start }) => start)).toEqual(expectedStarts);
 });

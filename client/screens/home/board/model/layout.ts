@@ -1,7 +1,7 @@
 // The geometry of the Board's time grid.
 import { sortByKey } from "@/lib/core/collections";
 import { convertMinutesToTime, convertTimeToMinutes, countMinutesBetween } from "@/lib/core/dates";
-import { hasOverlap, invertIntervals, WHOLE_DAY } from "@/lib/core/intervals";
+import { hasOverlap, invertIntervals, splitInterval, WHOLE_DAY } from "@/lib/core/intervals";
 import type { TimeRange } from "@/types/api.generated";
 
 /** The length of a free cell, and the least that an entry is drawn with. */
@@ -57,6 +57,21 @@ export function listBookableIntervals(
   return clipIntervals(invertIntervals(occupied), range).filter(
     ({ start, end }) => countMinutesBetween(start, end) >= CELL_MINUTES,
   );
+}
+
+/**
+ * Lists where the label of `interval` has room between `blocks`. It repeats, so that one is in
+ * view at any scroll offset.
+ */
+export function listLabelIntervals(
+  interval: TimeRange,
+  blocks: readonly TimeRange[],
+  { minMinutes, repeatMinutes }: { minMinutes: number; repeatMinutes: number },
+): TimeRange[] {
+  return clipIntervals(invertIntervals(blocks), interval).flatMap((gap) => {
+    const gapMinutes = countMinutesBetween(gap.start, gap.end);
+    return gapMinutes < minMinutes ? [] : splitInterval(gap, Math.min(gapMinutes, repeatMinutes));
+  });
 }
 
 /** Returns the time that an entry covers on the grid, which is at least `CELL_MINUTES`. */
