@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, and_, exists, or_
 
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
 from tackboard.bookings.schemas import SeriesFields
+from tackboard.bookings.series_limits import check_next_date, check_series_count
 from tackboard.bookings.series_pattern import advance_pattern
 from tackboard.models import Booking, GroupClass, Series, Venue
 from tackboard.permissions import can_see_booking, is_staff_for_booking
@@ -64,7 +65,9 @@ def store_series(
         # Refused rows change nothing, so that a series which was never booked does not continue.
         if any(row.state == "booked" for row in rows):
             extend_series(write, series, rows, is_open_ended=series_id in open_ended_ids)
-    write.add_rows(*new_series)
+    if new_series:
+        check_series_count(write, len(new_series))
+        write.add_rows(*new_series)
 
 
 def build_series(write: ProfileWrite, series_id: UUID, rows: Sequence[ScheduledRow]) -> Series:
@@ -89,6 +92,7 @@ def build_series(write: ProfileWrite, series_id: UUID, rows: Sequence[ScheduledR
         class_series = get_row(write, Series, series.class_series_id)
         series.trainer_profile_id = class_series.trainer_profile_id
     advance_pattern(series, dates, dates[-1])
+    check_next_date(write, series, field="originalDate")
     return series
 
 
@@ -96,6 +100,7 @@ def extend_series(
     write: ProfileWrite, series: Series, rows: Sequence[ScheduledRow], *, is_open_ended: bool
 ) -> None:
     advance_pattern(series, series.next_dates, max(map(get_pattern_date, rows)))
+    check_next_date(write, series, field="originalDate")
     if series.state != "openEnded":
         series.state = "openEnded" if is_open_ended else "fixedTerm"
     if series.venue_id is not None and get_row(write, Venue, series.venue_id).is_deleted:

@@ -21,11 +21,9 @@ from tackboard.bookings.schemas import (
     BookingMove,
     UpdateBookingNotePayload,
 )
+from tackboard.bookings.series_limits import check_next_date
 from tackboard.bookings.series_pattern import shift_pattern_date
-from tackboard.bookings.series_records import (
-    get_pattern_date,
-    list_following_rows,
-)
+from tackboard.bookings.series_records import get_pattern_date, list_following_rows
 from tackboard.core.errors import InvalidFieldError, NotFoundError
 from tackboard.group_classes.schemas import GroupClassEdit
 from tackboard.group_classes.updates import update_group_classes
@@ -76,6 +74,9 @@ def update_series(write: ProfileWrite, payload: UpdateSeriesPayload) -> None:
         update_group_classes(write, [GroupClassEdit(id=key, **edits[key]) for key in edits])
     elif series.kind != "seat":
         move_bookings(write, [BookingMove(booking_id=key, **edits[key]) for key in edits])
+    if payload.date is not MISSING:
+        # The rules above check no date if every occurrence is cancelled or excluded.
+        check_next_date(write, series, field="date")
     if payload.horse_id is not MISSING:
         assign_horse_where_free(write, rows, payload.horse_id)
     if payload.note is not MISSING:
