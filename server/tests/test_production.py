@@ -46,6 +46,11 @@ def test_health_is_ok_without_redis(api):
 
 
 @pytest.mark.usefixtures("collaborators_without_redis")
+def test_barn_search_works_without_redis(api):
+    assert api.get("/barns").status_code == 200
+
+
+@pytest.mark.usefixtures("collaborators_without_redis")
 def test_code_request_without_redis_gets_503(api):
     response = api.post("/auth/code", json={"email": EMAIL})
 

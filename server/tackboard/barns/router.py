@@ -15,7 +15,7 @@ from tackboard.barns.schemas import (
 )
 from tackboard.core.collaborators import CollaboratorsDependency
 from tackboard.core.errors import declare_errors
-from tackboard.core.rate_limits import ClientAddressDependency, count_attempt
+from tackboard.core.rate_limits import ClientAddressDependency, count_attempt_if_available
 from tackboard.credentials import AuthSessionIdDependency, lock_account
 from tackboard.profiles.schemas import ProfileRecord
 from tackboard.transactions.transaction import open_transaction
@@ -46,7 +46,7 @@ def search_barns(
     client_address: ClientAddressDependency,
     query: Annotated[BarnSearch, Query()],
 ) -> BarnPage:
-    count_attempt(collaborators.rate_limiter, SEARCHES_PER_ADDRESS, client_address)
+    count_attempt_if_available(collaborators.rate_limiter, SEARCHES_PER_ADDRESS, client_address)
     with collaborators.read_sessions.begin() as session:
         return search.search_barns(session, query)
 

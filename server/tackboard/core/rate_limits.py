@@ -1,24 +1,53 @@
 """Rate limit checks; each feature declares its own limits, with a namespace of its own."""
 
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from ipaddress import IPv6Address, IPv6Network
 from math import floor
 from typing import Annotated
 
 from fastapi import Depends, Request
 from limits import RateLimitItem
+from limits.errors import StorageError
 from limits.strategies import RateLimiter
 
 from tackboard.core.clock import get_current_instant
-from tackboard.core.errors import RateLimitedError
+from tackboard.core.errors import ApiError, RateLimitedError
 
 # One subscriber controls every address of such a network.
 IPV6_PREFIX_LENGTH = 64
+
+logger = logging.getLogger(__name__)
 
 
 def count_attempt(rate_limiter: RateLimiter, limit: RateLimitItem, key: str) -> None:
     """Count one attempt by `key`, or raise `RateLimitedError` if `limit` is reached."""
     if not rate_limiter.hit(limit, key):
         raise build_rate_limited_error(rate_limiter, limit, key)
+
+
+def count_attempt_if_available(rate_limiter: RateLimiter, limit: RateLimitItem, key: str) -> None:
+    """Allow the attempt while Redis is down, for a limit that protects only against load."""
+    try:
+        count_attempt(rate_limiter, limit, key)
+    except StorageError as error:
+        logger.warning("limit %s was not checked: %s", limit.namespace, error.storage_error)
+
+
+@contextmanager
+def count_refusals(
+    rate_limiter: RateLimiter, *limits_with_keys: tuple[RateLimitItem, str]
+) -> Iterator[None]:
+    """Check each limit on entry, and count an attempt only if the block raises `ApiError`."""
+    for limit, key in limits_with_keys:
+        check_rate_limit(rate_limiter, limit, key)
+    try:
+        yield
+    except ApiError:
+        for limit, key in limits_with_keys:
+            count_attempt(rate_limiter, limit, key)
+        raise
 
 
 def check_rate_limit(rate_limiter: RateLimiter, limit: RateLimitItem, key: str) -> None:

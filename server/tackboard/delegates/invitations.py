@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from tackboard.core.clock import get_current_instant
 from tackboard.core.codes import generate_code
 from tackboard.core.errors import ApiError
-from tackboard.core.rate_limits import check_rate_limit, count_attempt
+from tackboard.core.rate_limits import count_attempt, count_refusals
 from tackboard.delegates.schemas import INVITATION_CODE_LENGTH, NewInvitation
 from tackboard.delegates.service import (
     MAX_DELEGATE_COUNT,
@@ -74,15 +74,12 @@ def resolve_invitation_barn(
     session: Session, code: str, *, account: Account, rate_limiter: RateLimiter, client_address: str
 ) -> UUID:
     """Return the id of the barn to lock, or count a wrong code against the rate limits."""
-    limits = [(WRONG_CODES_PER_ACCOUNT, str(account.id)), (WRONG_CODES_PER_ADDRESS, client_address)]
-    for limit, key in limits:
-        check_rate_limit(rate_limiter, limit, key)
-    try:
+    with count_refusals(
+        rate_limiter,
+        (WRONG_CODES_PER_ACCOUNT, str(account.id)),
+        (WRONG_CODES_PER_ADDRESS, client_address),
+    ):
         _invitation, profile = get_invitation(session, code, account)
-    except InvalidInvitationError:
-        for limit, key in limits:
-            count_attempt(rate_limiter, limit, key)
-        raise
     return profile.barn_id
 
 
