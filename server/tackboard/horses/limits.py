@@ -21,7 +21,6 @@ def check_horse_count(write: BarnWrite, owner_id: UUID) -> None:
         Horse,
         Horse.barn_id == write.barn.id,
         Horse.owner_profile_id == owner_id,
-        ~Horse.is_deleted,
         max_count=MAX_LESSON_HORSE_COUNT if is_barn else MAX_MEMBER_HORSE_COUNT,
         reason="too_many_horses",
     )
@@ -35,6 +34,5 @@ def check_rest_period_count(write: BarnWrite, owner_id: UUID) -> None:
         HorseRestPeriod,
         HorseRestPeriod.barn_id == write.barn.id,
         HorseRestPeriod.horse_id.in_(horse_ids),
-        ~HorseRestPeriod.is_deleted,
         max_count=MAX_LESSON_HORSE_REST_PERIOD_COUNT if is_barn else MAX_MEMBER_REST_PERIOD_COUNT,
     )

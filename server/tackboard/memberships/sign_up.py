@@ -10,7 +10,7 @@ from sqlalchemy import select
 from tackboard.availability.defaults import apply_trainer_defaults
 from tackboard.barns.join_codes import generate_join_code
 from tackboard.core.errors import ApiError, NotFoundError
-from tackboard.core.rate_limits import check_rate_limit, count_attempt
+from tackboard.core.rate_limits import count_attempt, count_refusals
 from tackboard.memberships.decisions import admit_applicant
 from tackboard.memberships.notifications import (
     MEMBER_JOINED,
@@ -55,14 +55,15 @@ def join_barn(
 ) -> Profile:
     if profile := transaction.session.get(Profile, request.id):
         return require_same_account(profile, account.id)
-    limits = [(WRONG_CODES_PER_ACCOUNT, str(account.id)), (WRONG_CODES_PER_ADDRESS, client_address)]
-    for limit, key in limits:
-        check_rate_limit(rate_limiter, limit, key)
-    barn_id = transaction.session.scalar(select(Barn.id).where(Barn.join_code == request.join_code))
-    if barn_id is None:
-        for limit, key in limits:
-            count_attempt(rate_limiter, limit, key)
-        raise ApiError("invalid_join_code", f"no barn has joinCode {request.join_code}")
+    with count_refusals(
+        rate_limiter,
+        (WRONG_CODES_PER_ACCOUNT, str(account.id)),
+        (WRONG_CODES_PER_ADDRESS, client_address),
+    ):
+        barn_id = transaction.session.scalar(select(Barn.id).filter_by(join_code=request.join_code))
+        if barn_id is None:
+            raise ApiError("invalid_join_code", f"no barn has joinCode {request.join_code}")
+
     count_attempt(rate_limiter, APPLICATIONS_PER_ACCOUNT, str(account.id))
     write = lock_barn(transaction, barn_id)
     if profile := find_existing_profile(write, request, account):
@@ -91,7 +92,7 @@ def request_membership(
         write.session,
         Profile,
         Profile.barn_id == write.barn.id,
-        Profile.state == "pending",
+        Profile.state.in_(["pending", "rejected"]),
         max_count=MAX_APPLICANT_COUNT,
         reason="too_many_applicants",
     )

@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.orm import Session
 
 from tackboard import models
@@ -24,20 +24,15 @@ MAX_COUNTS_PER_BARN: dict[type[BarnRow], int] = {
     models.Venue: 200,
     models.VenueBlock: 20_000,
 }
+# A deleted row stays stored, so each limit times this one bounds the rows in any state.
+STORED_ROW_FACTOR = 10
 
 
 def check_barn_limits(session: Session, barn_id: UUID, new_rows: Sequence[BarnRow]) -> None:
-    """Deleted rows and former members do not count."""
     for model, new_count in Counter(type(row) for row in new_rows).items():
-        if model not in MAX_COUNTS_PER_BARN:
-            continue
-        conditions = [model.barn_id == barn_id]
-        if issubclass(model, DeletableBarnRow):
-            conditions.append(~model.is_deleted)
-        if model is models.Profile:
-            conditions.append(models.Profile.state.not_in(EXCLUDED_STATES))
-        max_count = MAX_COUNTS_PER_BARN[model]
-        check_row_limit(session, model, *conditions, max_count=max_count, new_count=new_count)
+        if max_count := MAX_COUNTS_PER_BARN.get(model):
+            is_in_barn = model.barn_id == barn_id
+            check_row_limit(session, model, is_in_barn, max_count=max_count, new_count=new_count)
 
 
 def check_row_limit(
@@ -48,7 +43,19 @@ def check_row_limit(
     new_count: int = 1,
     reason: RefusalReason | None = None,
 ) -> None:
-    """Raise `limit_reached` if the matching rows and `new_count` more exceed `max_count`."""
-    query = select(func.count()).select_from(model).where(*conditions)
-    if session.scalars(query).one() + new_count > max_count:
+    """Raise `limit_reached` unless `new_count` more rows fit beside those that match."""
+    counts = select(func.count(), func.count().filter(build_current_condition(model)))
+    stored_count, current_count = session.execute(
+        counts.select_from(model).where(*conditions)
+    ).one()
+    if current_count + new_count > max_count:
         raise LimitReachedError(model, max_count, reason)
+    if stored_count + new_count > max_count * STORED_ROW_FACTOR:
+        raise LimitReachedError(model, max_count * STORED_ROW_FACTOR, reason)
+
+
+def build_current_condition(model: type[Base]) -> ColumnElement[bool]:
+    """Exclude deleted rows, former members and closed requests."""
+    if model is models.Profile:
+        return models.Profile.state.not_in(EXCLUDED_STATES)
+    return ~model.is_deleted if issubclass(model, DeletableBarnRow) else true()

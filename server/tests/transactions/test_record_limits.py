@@ -11,7 +11,7 @@ from tests.support.accounts import build_auth_headers, sign_in
 from tests.support.delegates import add_delegate, transfer_profile
 from tests.support.factories import create_barn
 from tests.support.listings import build_listing, save_listing
-from tests.support.memberships import add_applicant, create_listed_barn, post_decision
+from tests.support.memberships import create_listed_barn, post_decision
 from tests.support.profile_client import build_mutation, generate_id
 from tests.support.records import apply_mutation, create_horse, get_outcome
 from tests.support.responses import get_error
@@ -29,12 +29,13 @@ UNIQUE_MODELS = {
     models.TrainerHours,
     models.WaitlistEntry,
 }
-DERIVED_MODELS = {models.MirroredBusyTime, models.Notification, models.Series}
+DERIVED_MODELS = {models.MirroredBusyTime, models.Notification}
 MODELS_LIMITED_PER_MEMBER = {
     models.Booking,
     models.GroupClass,
     models.Horse,
     models.HorseRestPeriod,
+    models.Series,
 }
 
 
@@ -86,9 +87,24 @@ def test_deleted_records_and_those_of_other_barns_do_not_count(api, barn, monkey
     assert get_outcome(result) == "applied"
 
 
-def test_removing_a_member_makes_room_for_another(barn, monkeypatch):
+def test_deleted_records_count_toward_ten_times_the_limit(barn, monkeypatch):
+    monkeypatch.setattr(horse_limits, "MAX_MEMBER_HORSE_COUNT", 1)
+    for _ in range(10):
+        apply_mutation(barn.client, "deleteHorse", {"horseId": create_horse(barn)["id"]})
+
+    result = barn.client.push_mutation("saveHorse", payloads.build_horse(barn))
+
+    assert get_outcome(result) == "limit_reached"
+
+
+def test_member_past_the_limit_is_refused(barn, monkeypatch):
     monkeypatch.setitem(MAX_COUNTS_PER_BARN, models.Profile, 3)
+
     assert get_error(post_rider(barn)) == (409, "limit_reached")
+
+
+def test_removed_member_does_not_count(barn, monkeypatch):
+    monkeypatch.setitem(MAX_COUNTS_PER_BARN, models.Profile, 3)
 
     post_decision(barn.owner, "remove", barn.client).raise_for_status()
 
@@ -142,10 +158,14 @@ def test_category_past_the_limit_is_refused(barn, monkeypatch):
 
 
 @pytest.mark.parametrize(("path", "expected_status_code"), [("/memberships", 409), ("/join", 201)])
-def test_applicant_limit_does_not_bind_a_join_code(api, monkeypatch, path, expected_status_code):
+@pytest.mark.parametrize(("state", "applicant_count"), [("pending", 1), ("rejected", 10)])
+def test_applicant_limit_does_not_bind_a_join_code(
+    api, monkeypatch, state, applicant_count, path, expected_status_code
+):
     monkeypatch.setattr(sign_up, "MAX_APPLICANT_COUNT", 1)
     barn = create_listed_barn(api)
-    add_applicant(barn)
+    for _ in range(applicant_count):
+        barn.add_profile("client", "Nina Park", state=state)
     target = {"joinCode": barn.join_code} if path == "/join" else {"barnId": barn.id}
     body = {"id": generate_id(), "role": "client", "displayName": "Ava Hill"} | target
 
