@@ -9,6 +9,7 @@ from tackboard.barns.search import fold_text
 from tackboard.core.errors import ApiError
 from tackboard.models import Account, Barn, Profile
 from tackboard.permissions import can_manage_barn
+from tackboard.subscriptions.states import get_subscriber
 
 PROFILES_QUERY = (
     select(Profile, Barn, Account.email)
@@ -18,19 +19,30 @@ PROFILES_QUERY = (
 
 
 def find_profiles(session: Session, query: str) -> list[Row[Profile, Barn, str | None]]:
-    """Require each word of `query` in the profile's name, its barn's name or its holder's email."""
+    """Match each word of `query` to the name or id of the profile or its barn, or to the email."""
     words = fold_text(query).split()
     # Compared here, because PostgreSQL removes accents only with an extension.
     texts_query = PROFILES_QUERY.with_only_columns(
-        Profile.id, Profile.display_name, Barn.name, Account.email
+        Profile.id, Barn.id, Profile.display_name, Barn.name, Account.email
     )
     profile_ids = []
-    for profile_id, name, barn_name, email in session.execute(texts_query):
+    for profile_id, barn_id, name, barn_name, email in session.execute(texts_query):
         text = fold_text(f"{name} {barn_name} {email or ''}")
-        if all(word in text for word in words):
+        if all(word in text or word in (str(profile_id), str(barn_id)) for word in words):
             profile_ids.append(profile_id)
     matches_query = PROFILES_QUERY.where(Profile.id == any_(literal(profile_ids, ARRAY(Uuid))))
     return list(session.execute(matches_query.order_by(Barn.name, Barn.id, Profile.display_name)))
+
+
+def format_profile_row(profile: Profile, barn: Barn, email: str | None) -> str:
+    subscriber = get_subscriber(barn, profile)
+    values = [str(profile.id), profile.display_name, profile.role, barn.name, email or "-"]
+    return "\t".join([*values, subscriber.state, format_access_end(subscriber)])
+
+
+def format_access_end(subscriber: Barn | Profile) -> str:
+    ends_at = subscriber.access_ends_at
+    return ends_at.isoformat(" ", "seconds") if ends_at else "-"
 
 
 def lock_named_account(session: Session, email_or_profile_id: str | UUID) -> Account:
@@ -55,7 +67,7 @@ def describe_subscriber(subscriber: Barn | Profile) -> str:
         if isinstance(subscriber, Barn)
         else f"{subscriber.display_name} (profile {subscriber.id})"
     )
-    return f"{subject} is {subscriber.state}; access ends: {subscriber.access_ends_at or 'never'}"
+    return f"{subject} is {subscriber.state}; access ends: {format_access_end(subscriber)}"
 
 
 def describe_account(session: Session, account: Account) -> str:

@@ -1,17 +1,20 @@
 """The `tackboard` command."""
 
 import json
-from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager
 from datetime import UTC, datetime
+from typing import TypeVar
 from uuid import UUID
 
 import click
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
 from tackboard.administration import (
     describe_account,
     describe_subscriber,
     find_profiles,
+    format_profile_row,
     lock_named_account,
     require_barn,
 )
@@ -19,17 +22,19 @@ from tackboard.app import build_api
 from tackboard.core.database import create_database_engine
 from tackboard.core.errors import ApiError
 from tackboard.core.schemas import check_date_bounds
-from tackboard.core.settings import DatabaseSettings, Settings
+from tackboard.core.settings import DatabaseSettings, EnvironmentSettings, Settings
 from tackboard.memberships import account_deletion
 from tackboard.migrations.runner import upgrade_database
 from tackboard.models import Barn, Profile
 from tackboard.production import build_collaborators
 from tackboard.subscriptions import service as subscriptions
-from tackboard.subscriptions.states import get_subscriber
 from tackboard.sync.reset import advance_all_revisions
 from tackboard.transactions.transaction import Transaction, open_transaction
 
-INSTANT_HELP = "An ISO 8601 date or time, such as 2027-03-01T00:00:00Z; UTC by default."
+INSTANT_FORMAT = "an ISO 8601 date or time, such as 2027-03-01 or 2027-03-01T17:00-05:00"
+INSTANT_HELP = f"As {INSTANT_FORMAT}; UTC by default."
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
 
 profile_ids_option = click.option(
     "--profile-id",
@@ -37,26 +42,44 @@ profile_ids_option = click.option(
     type=click.UUID,
     required=True,
     multiple=True,
-    help="An id from find-profiles; a barn profile addresses its barn. Can be repeated.",
+    help="An id from find-profiles, or a barn's id from a reported listing. Can be repeated.",
 )
 
 
+class ReportingGroup(click.Group):
+    """Reports a refusal or an unreachable database without a traceback."""
+
+    def invoke(self, ctx: click.Context) -> object:
+        try:
+            return super().invoke(ctx)
+        except ApiError as error:
+            raise click.ClickException(str(error)) from error
+        except OperationalError as error:
+            raise click.ClickException(f"the database is unavailable: {error.orig}") from error
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise click.ClickException("; ".join(problems)) from error
+
+
 def parse_instant(text: str) -> datetime:
-    instant = datetime.fromisoformat(text)
+    try:
+        instant = datetime.fromisoformat(text)
+    except ValueError as error:
+        raise ValueError(f"expected {INSTANT_FORMAT}, got {text!r}") from error
     check_date_bounds(instant.date())
     return instant.astimezone(UTC) if instant.tzinfo else instant.replace(tzinfo=UTC)
 
 
-@contextmanager
-def open_command_transaction() -> Iterator[Transaction]:
-    try:
-        with open_transaction(build_collaborators(Settings())) as transaction:
-            yield transaction
-    except ApiError as error:
-        raise click.ClickException(str(error)) from error
+def open_command_transaction() -> AbstractContextManager[Transaction]:
+    return open_transaction(build_collaborators(load_settings(Settings)))
 
 
-@click.group()
+@click.group(cls=ReportingGroup)
 def main() -> None:
     """Operate a Tackboard server."""
 
@@ -64,7 +87,7 @@ def main() -> None:
 @main.command("migrate")
 def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to the current schema."""
-    upgrade_database(create_database_engine(DatabaseSettings().database_url))
+    upgrade_database(create_database_engine(load_settings(DatabaseSettings).database_url))
 
 
 @main.command("print-openapi")
@@ -76,17 +99,14 @@ def print_openapi() -> None:
 @main.command("find-profiles")
 @click.argument("query", nargs=-1, required=True)
 def print_profiles(query: tuple[str, ...]) -> None:
-    """List the profiles whose name, barn or email has every word of QUERY, separated by tabs."""
+    """List the profiles whose name, barn, email or id has every word of QUERY, in tab columns."""
+    query_text = " ".join(query)
     with open_command_transaction() as transaction:
-        rows = find_profiles(transaction.session, " ".join(query))
-        if not rows:
-            raise click.ClickException(f"no profile matches {' '.join(query)!r}")
-        click.echo("profile id\tname\trole\tbarn\temail\tstate\taccess ends")
-        for profile, barn, email in rows:
-            subscriber = get_subscriber(barn, profile)
-            values = [profile.id, profile.display_name, profile.role, barn.name, email]
-            values += [subscriber.state, subscriber.access_ends_at]
-            click.echo("\t".join(str(value or "-") for value in values))
+        lines = [format_profile_row(*row) for row in find_profiles(transaction.session, query_text)]
+    if not lines:
+        raise click.ClickException(f"no profile matches {query_text!r}")
+    click.echo("profile id\tname\trole\tbarn\temail\tstate\taccess ends")
+    click.echo("\n".join(lines))
 
 
 @main.command("set-subscription")
@@ -175,5 +195,5 @@ def delete_account(
 @main.command("reset-sync")
 def reset_sync() -> None:
     """Make every phone take a snapshot; run it after restoring a backup."""
-    barn_count = advance_all_revisions(build_collaborators(Settings()))
+    barn_count = advance_all_revisions(build_collaborators(load_settings(Settings)))
     click.echo(f"Advanced the revision of {barn_count} barn(s).")

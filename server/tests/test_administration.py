@@ -1,6 +1,7 @@
 """The operator's commands that find and change several profiles, barns and accounts."""
 
 from datetime import UTC, datetime
+from operator import attrgetter
 
 import pytest
 
@@ -29,6 +30,13 @@ def test_profile_is_found_by_name_barn_or_email(barn, run_command, query):
     assert [row.split("\t")[:6] for row in rows] == [
         [client.id, "Zoë O’Neil", "client", "Maple Stables", EMAIL, "active"]
     ]
+
+
+@pytest.mark.parametrize("query", ["{barn.client.id}", "{barn.id} emma"])
+def test_profile_is_found_by_its_id_or_its_barns(barn, run_command, query):
+    _header, *rows = run_command(f"find-profiles {query.format(barn=barn)}").output.splitlines()
+
+    assert [row.split("\t")[0] for row in rows] == [barn.client.id]
 
 
 def test_search_without_a_match_fails(barn, run_command):
@@ -73,15 +81,32 @@ def test_command_for_a_barn_refuses_a_member_profile(barn, run_command, command)
     assert result.output == f"Error: profile {barn.client.id} is not a barn profile\n"
 
 
-def test_unlisted_barn_and_its_cover_are_not_public(api, run_command):
+@pytest.mark.parametrize(
+    "get_id", [attrgetter("owner.id"), attrgetter("id")], ids=["profile", "barn"]
+)
+def test_barn_is_unlisted_by_its_profiles_id_or_its_own(api, run_command, get_id):
+    barn = create_listed_barn(api)
+
+    run_command(f"unlist-barn --profile-id {get_id(barn)}")
+
+    assert api.get("/barns").json()["items"] == []
+
+
+def test_cover_of_an_unlisted_barn_is_not_public(api, run_command):
     barn = create_listed_barn(api)
     photo_id = upload_photo(barn.owner, COVER_PHOTO_PATH)
+
+    run_command(f"unlist-barn --profile-id {barn.owner.id}")
+
+    assert api.get(f"/photos/{photo_id}").status_code == 404
+
+
+def test_unlisting_arrives_in_the_next_pull(api, run_command):
+    barn = create_listed_barn(api)
     revision = get_revision(barn)
 
     run_command(f"unlist-barn --profile-id {barn.owner.id}")
 
-    assert api.get("/barns").json()["items"] == []
-    assert api.get(f"/photos/{photo_id}").status_code == 404
     assert barn.owner.pull_changes(revision)["barn"]["listed"] is False
 
 

@@ -80,6 +80,20 @@ def test_unknown_profile_is_reported_in_one_line(run_command):
     assert (result.exit_code, result.output) == (1, f"Error: Profile {profile_id} does not exist\n")
 
 
+def test_missing_setting_is_reported_by_its_variable(run_command):
+    result = run_command("find-profiles emma", env={"SMTP_HOST": None})
+
+    assert (result.exit_code, result.output) == (1, "Error: SMTP_HOST: Field required\n")
+
+
+def test_unreachable_database_is_reported_without_a_traceback(run_command, unused_socket):
+    host, port = unused_socket.getsockname()
+
+    result = run_command("migrate", env={"DATABASE_URL": f"postgresql://{host}:{port}/tackboard"})
+
+    assert result.output.startswith("Error: the database is unavailable: ")
+
+
 def test_trial_end_is_refused_for_a_profile_without_a_trial(barn, run_command):
     applicant = add_applicant(barn)
 

@@ -17,6 +17,7 @@ from tackboard.models import Account, Barn, Booking, Profile
 from tackboard.models.subscriptions import TRIAL_DURATION
 from tackboard.permissions import can_manage_barn, require_permission
 from tackboard.transactions.edits import edit_row, merge_values
+from tackboard.transactions.record_ids import claim_ids
 from tackboard.transactions.record_limits import check_row_limit
 from tackboard.transactions.rows import resync_rows
 from tackboard.transactions.transaction import Transaction
@@ -40,6 +41,7 @@ def create_barn(
 def insert_barn(transaction: Transaction, account: Account, request: CreateBarnRequest) -> Barn:
     require_email(account)
     check_owned_barn_count(transaction.session, account.id)
+    claim_ids(transaction, [request.id])
     now = get_current_instant()
     barn = Barn(
         id=request.id,

@@ -17,7 +17,12 @@ from tackboard.transactions.writes import BarnWrite, ProfileWrite, lock_barn
 
 
 def lock_subscriber(transaction: Transaction, profile_id: UUID) -> tuple[BarnWrite, Barn | Profile]:
-    """Lock the barn of `profile_id` without credentials, for a change by the operator."""
+    """Lock the barn of `profile_id` without credentials, for a change by the operator.
+
+    A barn's own id stands for its profile, because a reported listing has no other.
+    """
+    if barn := transaction.session.get(Barn, profile_id):
+        profile_id = barn.owner_profile_id
     profile = transaction.session.get(Profile, profile_id)
     if profile is None:
         raise NotFoundError(Profile, profile_id)

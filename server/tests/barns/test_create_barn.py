@@ -97,6 +97,10 @@ def test_id_of_a_barn_of_another_account_is_refused(api, barn, token):
     assert get_error(post_barn(api, token, id=barn.id)) == (409, "id_in_use")
 
 
+def test_id_of_another_kind_of_record_is_refused(api, barn, token):
+    assert get_error(post_barn(api, token, id=barn.owner.id)) == (409, "id_in_use")
+
+
 def test_category_of_another_barn_is_refused(api, token):
     other_barn = post_barn(api, token, newCategoryNames=["Vaulting"]).json()["barn"]
 
