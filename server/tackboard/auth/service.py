@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from tackboard.core.clock import get_current_instant
 from tackboard.core.errors import ApiError
-from tackboard.models import Account, AuthSession, Profile
+from tackboard.models import Account, AccountNotice, AuthSession, Delegate, Profile
 from tackboard.transactions.transaction import Transaction
 from tackboard.transactions.writes import lock_barn
 
@@ -57,7 +57,8 @@ def merge_accounts(transaction: Transaction, *, source: Account, target: Account
     for profile in profiles:
         lock_barn(transaction, profile.barn_id)
         profile.account_id = target.id
-    session.execute(
-        update(AuthSession).where(AuthSession.account_id == source.id).values(account_id=target.id)
-    )
+        # The holder of a profile is never also its delegate.
+        session.execute(delete(Delegate).filter_by(profile_id=profile.id, account_id=target.id))
+    for model in (AccountNotice, AuthSession):
+        session.execute(update(model).filter_by(account_id=source.id).values(account_id=target.id))
     session.delete(source)

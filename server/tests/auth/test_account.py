@@ -12,6 +12,7 @@ from tests.support.accounts import (
     sign_in,
     verify_code,
 )
+from tests.support.delegates import add_delegate
 from tests.support.factories import create_barn
 from tests.support.responses import get_error, list_invalid_fields
 
@@ -148,3 +149,20 @@ def test_merge_works_after_the_barn_has_expired(api, barn, clock):
     clock.shift(timedelta(days=31))
 
     assert add_email(barn.client, request_code(api)).status_code == 200
+
+
+def test_merge_into_a_delegates_account_lists_the_profile_once(api, barn):
+    add_delegate(barn.client, EMAIL)
+
+    add_email(barn.client, request_code(api))
+
+    assert len(barn.client.request("GET", "/profiles").json()) == 1
+
+
+def test_merge_keeps_the_notice_of_a_deleted_barn(api, barn):
+    sign_in(api)
+    barn.owner.request("DELETE", f"/barns/{barn.id}")
+
+    add_email(barn.client, request_code(api))
+
+    assert len(barn.client.request("GET", "/account/notices").json()) == 1
