@@ -2,6 +2,7 @@
 
 import asyncio
 import time
+import warnings
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from threading import Thread
@@ -10,6 +11,7 @@ from uuid import UUID
 from fastapi import FastAPI
 from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
+from sqlalchemy import Engine
 from sqlalchemy.orm import sessionmaker
 
 from dev.server.api import create_dev_app
@@ -66,10 +68,18 @@ def run_scheduled_jobs(collaborators: Collaborators, settings: Settings) -> None
         send_notification_emails(collaborators, settings)
 
 
+def create_sqlite_database() -> Engine:
+    engine = create_sqlite_engine()
+    with warnings.catch_warnings():
+        # To alter a table, Alembic copies it without such an index, which only PostgreSQL needs.
+        warnings.filterwarnings("ignore", "Skipped unsupported reflection of expression-based")
+        upgrade_database(engine)
+    return engine
+
+
 def create_in_memory_app() -> FastAPI:
     settings = Settings()
-    engine = create_sqlite_engine()
-    upgrade_database(engine)
+    engine = create_sqlite_database()
     collaborators = Collaborators(
         write_sessions=sessionmaker(engine),
         read_sessions=sessionmaker(engine),

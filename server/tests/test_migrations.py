@@ -5,7 +5,7 @@ from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session
 
 from dev.server.databases import create_temporary_database
-from dev.server.sqlite import create_sqlite_engine
+from dev.server.in_memory import create_sqlite_database
 from tackboard.core.database import create_database_engine
 from tackboard.migrations.runner import upgrade_database
 from tackboard.models import Barn, Booking, Notification, PendingEmail, Profile
@@ -29,12 +29,11 @@ def test_migrations_build_the_schema_of_the_models(engine):
     assert differences == []
 
 
+@pytest.mark.filterwarnings("error")
 def test_migrations_create_every_table_of_the_in_memory_server():
-    engine = create_sqlite_engine()
+    table_names = inspect(create_sqlite_database()).get_table_names()
 
-    upgrade_database(engine)
-
-    assert set(Base.metadata.tables) <= set(inspect(engine).get_table_names())
+    assert set(Base.metadata.tables) <= set(table_names)
 
 
 @pytest.mark.parametrize("dump_path", RELEASED_DUMP_PATHS, ids=lambda path: path.stem)
