@@ -13,6 +13,7 @@ from tackboard.core.errors import ApiError, ErrorCode
 from tackboard.horses.problem_codes import update_overbooked_horses
 from tackboard.models import ProcessedMutation
 from tackboard.notifications.service import send_messages
+from tackboard.sync.linked_profiles import load_successor_ids, replace_linked_profile_ids
 from tackboard.sync.replaced_edits import notify_replaced_authors
 from tackboard.sync.schemas import Mutation, MutationResult, PushResponse, SupersededFields
 from tackboard.transactions.edit_log import EditLog
@@ -34,9 +35,11 @@ def push_mutations(write: ProfileWrite, mutations: list[Mutation]) -> PushRespon
         row.mutation_id: MutationResult.model_validate(row.result, by_alias=True)
         for row in processed_mutations
     }
+    successor_ids = load_successor_ids(write.session, write.barn.id)
     for mutation in mutations:
         if mutation.id in results_by_id:
             continue
+        replace_linked_profile_ids(mutation, successor_ids)
         result = apply_mutation(write, mutation)
         results_by_id[mutation.id] = result
         write.add_rows(

@@ -20,8 +20,9 @@ from tackboard.models import (
 from tackboard.notifications.markup import attribute_text, mention_profile
 from tackboard.notifications.service import Message, send_messages
 from tackboard.sync.field_descriptions import describe_stored_values, get_unit_label
+from tackboard.sync.linked_profiles import load_successor_ids, resolve_profile_id
 from tackboard.transactions.edit_log import Collision
-from tackboard.transactions.rows import get_row, list_rows
+from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import ProfileWrite
 
 MESSAGE_TITLE = "Your edit was replaced"
@@ -51,11 +52,9 @@ def notify_replaced_authors(write: ProfileWrite) -> None:
 
 def find_current_profile(write: ProfileWrite, profile_id: UUID) -> Profile | None:
     """Return the member who has `profile_id`, or into whom that profile was linked."""
-    profile = get_row(write, Profile, profile_id)
-    if profile.is_member:
-        return profile
-    successors = list_rows(write, Profile, Profile.linked_from_profile_id == profile_id)
-    return find_current_profile(write, successors[0].id) if successors else None
+    successor_ids = load_successor_ids(write.session, write.barn.id)
+    profile = get_row(write, Profile, resolve_profile_id(profile_id, successor_ids))
+    return profile if profile.is_member else None
 
 
 def build_message(write: ProfileWrite, author: Profile, collisions: Sequence[Collision]) -> Message:

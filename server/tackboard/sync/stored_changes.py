@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tackboard.models import Booking, ProcessedMutation, Profile
+from tackboard.sync.linked_profiles import load_successor_ids, resolve_profile_id
 
 
 def list_stored_ids(session: Session, profile: Profile, since: int) -> list[UUID]:
@@ -16,12 +17,14 @@ def list_stored_ids(session: Session, profile: Profile, since: int) -> list[UUID
         )
     )
     mutation_ids = [row.mutation_id for row in mutations if row.result["status"] == "applied"]
+    # A link makes the new profile the creator.
+    creator_id = resolve_profile_id(profile.id, load_successor_ids(session, profile.barn_id))
     # `POST /bookings` stores no mutation.
     booking_ids = session.scalars(
         select(Booking.id).where(
             Booking.barn_id == profile.barn_id,
             Booking.revision > since,
-            Booking.created_by == profile.id,
+            Booking.created_by == creator_id,
             Booking.conflict_code.is_(None),
         )
     )

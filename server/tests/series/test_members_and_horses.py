@@ -3,8 +3,10 @@
 import pytest
 
 from tackboard.series.jobs import extend_open_ended_series
+from tests.support.dates import TUESDAY
 from tests.support.memberships import post_decision
-from tests.support.payloads import build_horse
+from tests.support.payloads import build_horse, build_package
+from tests.support.records import apply_mutation, get_revision, list_ids
 from tests.support.rows import store_horse
 from tests.support.series import (
     TRAINING_FIELDS,
@@ -42,6 +44,30 @@ def test_hand_over_continues_each_series_with_the_replacement(barn, collaborator
 
     assert len(list_series(replacement, state="openEnded")) == 3
     assert len(list_occurrences(replacement)) == 2 * 16
+
+
+def test_hand_over_keeps_the_package_and_the_lessons_that_it_covers(barn):
+    lessons = create_series(barn)
+    package = apply_mutation(barn.owner, "savePackage", build_package(barn))
+    replacement = barn.add_trainer()
+
+    post_decision(barn.owner, "remove", barn.trainer, replacementTrainerProfileId=replacement.id)
+
+    assert list_ids(list_occurrences(barn.client)) == list_ids(lessons)
+    assert list_ids(barn.client.pull_changes()["packages"]) == [package["id"]]
+
+
+def test_link_sends_the_new_profile_the_package_with_the_lessons_that_used_it(barn):
+    lessons = create_series(barn, ["2027-01-05", TUESDAY])
+    package = apply_mutation(barn.owner, "savePackage", build_package(barn, startDate="2027-01-01"))
+    new_client = barn.add_client()
+    revision = get_revision(barn)
+
+    post_decision(barn.owner, "link", new_client, linkedFromProfileId=barn.client.id)
+
+    changes = new_client.pull_changes(revision)
+    assert set(list_ids(changes["bookings"])) == set(list_ids(lessons))
+    assert list_ids(changes["packages"]) == [package["id"]]
 
 
 def test_hand_over_ends_the_training_of_the_trainers_own_horse(barn):

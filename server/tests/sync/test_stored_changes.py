@@ -37,3 +37,12 @@ def test_stored_ids_omit_refused_bookings_and_those_of_other_profiles(barn):
     remove_client(barn)
 
     assert barn.client.pull_changes(revision)["storedIds"] == []
+
+
+def test_linked_profile_pulls_the_id_of_a_booking_that_moved_to_the_new_profile(barn):
+    revision = get_revision(barn)
+    lesson = create_booking(barn.client, build_lesson(barn))
+
+    post_decision(barn.owner, "link", barn.add_client(), linkedFromProfileId=barn.client.id)
+
+    assert barn.client.pull_changes(revision)["storedIds"] == [lesson["id"]]
