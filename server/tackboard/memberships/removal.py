@@ -11,6 +11,7 @@ from tackboard.bookings.roster import remove_waitlist_entries, resync_waitlist_e
 from tackboard.bookings.series_records import (
     build_current_series_condition,
     end_series,
+    load_series_by_id,
     remove_template_horses,
 )
 from tackboard.bookings.upcoming import list_upcoming_rows, require_no_double_booking
@@ -164,6 +165,9 @@ def cancel_upcoming_rows(write: ProfileWrite, profile: Profile) -> None:
         reason=None,
     )
     # With any other cause, each remaining date of a series could earn a make-up.
+    # A substitute's date does earn one, since its series continues.
+    series_by_id = load_series_by_id(write, bookings)
     for booking in bookings:
-        if booking.series_id is not None:
+        series = series_by_id.get(booking.series_id)
+        if series and profile.id in (series.client_profile_id, series.trainer_profile_id):
             booking.cancellation_cause = "seriesEnd"

@@ -7,7 +7,7 @@ from tests.support.profile_client import build_mutation
 from tests.support.records import apply_mutation, get_booking, list_bookings
 from tests.support.responses import list_invalid_fields
 from tests.support.rows import set_notice_hours
-from tests.support.scheduling import create_booking, create_group_class
+from tests.support.scheduling import create_booking, create_group_class, move_booking
 from tests.support.series import create_series
 
 
@@ -89,3 +89,13 @@ def test_removal_ends_a_series_and_cancels_a_single_lesson_as_the_barn(barn, rol
 
     assert get_cause(barn, occurrence) == ("seriesEnd", False)
     assert get_cause(barn, single_lesson) == ("barn", False)
+
+
+def test_removal_of_a_substitute_cancels_their_date_of_a_series_as_the_barn(barn):
+    occurrence, *_ = create_series(barn)
+    substitute = barn.add_trainer()
+    move_booking(barn.owner, occurrence, trainerProfileId=substitute.id)
+
+    post_decision(barn.owner, "remove", substitute)
+
+    assert get_cause(barn, occurrence) == ("barn", False)
