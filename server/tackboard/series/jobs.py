@@ -49,9 +49,7 @@ def extend_due_series(write: BarnWrite) -> None:
     last_date = today + BOOKING_HORIZON
     dates_by_series = {}
     for series in list_rows(write, Series, build_due_condition(today)):
-        creator = get_row(write, Profile, series.created_by)
-        # Staff may book for an expired client, but that client's own series waits for renewal.
-        if is_client(creator) and creator.has_access_ended(write.now):
+        if is_waiting_for_renewal(write, series):
             continue
         dates = list_pattern_dates(series, last_date)
         dates_by_series[series] = [day for day in dates if day > today]
@@ -66,6 +64,15 @@ def extend_due_series(write: BarnWrite) -> None:
         if skipped_rows := [row for row in rows if get_pattern_date(row) <= last_final_date]:
             messages += build_skip_messages(write, series, skipped_rows)
     send_messages(write, messages)
+
+
+def is_waiting_for_renewal(write: BarnWrite, series: Series) -> bool:
+    """A skipped date is never booked again, so an expiry must not cause one."""
+    creator = get_row(write, Profile, series.created_by)
+    # Staff may book for an expired client, so only that client's own series waits.
+    if is_client(creator) and creator.has_access_ended(write.now):
+        return True
+    return get_row(write, Profile, series.trainer_profile_id).has_access_ended(write.now)
 
 
 def find_retry_date(refused_rows: Sequence[ScheduledRow], today: date) -> date | None:

@@ -204,3 +204,15 @@ def test_books_for_an_expired_client_only_if_staff_made_the_series(
     run_job()
 
     assert list_booked_dates(barn.client) == expected_dates
+
+
+def test_skips_no_date_for_a_trainer_who_expires_and_renews(barn, run_job):
+    create_series(barn, isOpenEnded=True)
+    create_class_series(barn, is_open_ended=True)
+    update_row(barn, Profile, barn.trainer.id, trial_ends_at=START_INSTANT)
+    run_job()
+    update_row(barn, Profile, barn.trainer.id, subscription_expires_at=PAID_UNTIL)
+
+    run_job()
+
+    assert list_booked_dates(barn.client) == sorted(2 * HORIZON_TUESDAYS)
