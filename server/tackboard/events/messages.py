@@ -9,6 +9,7 @@ from tackboard.bookings.messages import end_sentence
 from tackboard.models import BarnEvent, Horse, Profile
 from tackboard.notifications.markup import attribute_text, embed_date, embed_time, mention_profile
 from tackboard.notifications.service import Message, send_messages
+from tackboard.transactions.field_units import get_version
 from tackboard.transactions.rows import get_rows
 from tackboard.transactions.writes import ProfileWrite
 
@@ -21,7 +22,7 @@ def send_event_messages(
 ) -> None:
     horses = get_rows(write, Horse, [UUID(horse_id) for horse_id in event.horse_ids])
     summary = f"{mention_profile(write.actor)} {verb} {describe_event(event)}."
-    note = event.note and end_sentence(event.note)
+    note = quote_note(event)
     messages = []
     for recipient in list_recipients(write, event, profiles):
         body = " ".join(filter(None, [summary, describe_own_horses(horses, recipient), note]))
@@ -57,6 +58,12 @@ def describe_event(event: BarnEvent) -> str:
     if event.start and event.end:
         return f"{phrase} from {embed_time(event.start)} to {embed_time(event.end)}"
     return phrase
+
+
+def quote_note(event: BarnEvent) -> str:
+    author_id = get_version(event, "note").profile_id
+    note = event.note and end_sentence(event.note)
+    return attribute_text(note, author_id) if note and author_id else note
 
 
 def describe_own_horses(horses: Sequence[Horse], owner: Profile) -> str:

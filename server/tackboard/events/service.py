@@ -12,8 +12,9 @@ from tackboard.models import BarnEvent, EventSignUp, Horse, Profile
 from tackboard.models.profiles import MEMBER_STATES
 from tackboard.permissions import can_see_event, is_staff, require_permission
 from tackboard.transactions.edits import create_row, merge_payload, set_columns
+from tackboard.transactions.field_units import get_version
 from tackboard.transactions.rows import delete_rows, find_row, get_row, get_rows, list_rows
-from tackboard.transactions.writes import ProfileWrite
+from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
 def save_barn_event(write: ProfileWrite, payload: SaveBarnEventPayload) -> None:
@@ -30,6 +31,9 @@ def save_barn_event(write: ProfileWrite, payload: SaveBarnEventPayload) -> None:
             "end", f"start and end must both be set or both be null, got {event.start}, {event.end}"
         )
 
+    # An edit that was superseded in full has no change to announce.
+    if event.is_announced and write.edit_log.is_superseded and not changes:
+        return
     if payload.should_notify:
         audience = list_audience(write, event)
         send_event_messages(write, event, audience, "changed" if event.is_announced else "added")
@@ -47,6 +51,12 @@ def delete_barn_event(write: ProfileWrite, barn_event_id: UUID) -> None:
     send_cancellation_messages(write, event, recipients)
     delete_rows(write, event)
     delete_sign_ups(write, EventSignUp.barn_event_id == event.id)
+
+
+def erase_event_notes(write: BarnWrite, author: Profile) -> None:
+    for event in list_rows(write, BarnEvent, BarnEvent.note != ""):
+        if get_version(event, "note").profile_id == author.id:
+            event.note = ""
 
 
 def list_audience(write: ProfileWrite, event: BarnEvent) -> list[Profile]:

@@ -3,6 +3,7 @@
 from sqlalchemy import delete, or_, select
 
 from tackboard.delegates.service import revoke_access
+from tackboard.events.service import erase_event_notes
 from tackboard.horses.service import delete_horse
 from tackboard.memberships.decisions import close_request
 from tackboard.memberships.linking import list_earlier_profiles
@@ -86,6 +87,7 @@ def erase_profile(write: BarnWrite, profile: Profile) -> None:
     for model in (Package, Tuition):
         resync_rows(write, model, model.client_profile_id == profile.id, note="")
     erase_series_text(write, profile)
+    erase_event_notes(write, profile)
     profile.display_name = FORMER_MEMBER_NAME
 
 

@@ -150,3 +150,13 @@ def test_replaced_horse_list_is_quoted_to_its_author(barn):
         "Maple Stables changed “Farrier” before seeing your edit. "
         "You had set the horses to Juniper."
     ]
+
+
+def test_superseded_edit_announces_no_change(barn):
+    event = create_event(barn, shouldNotify=True)
+    revision = get_revision(barn)
+    edit = {"id": event["id"], "endDate": FRIDAY, "shouldNotify": True}
+
+    barn.trainer.push_mutation("saveBarnEvent", edit, updatedAt=ONE_HOUR_AGO)
+
+    assert list_notification_bodies(barn.client, revision) == []
