@@ -1,6 +1,7 @@
 """Joining and leaving the waitlist of a class."""
 
 from dataclasses import replace
+from datetime import timedelta
 from uuid import UUID
 
 from tackboard.booking_rules.entries import build_entry
@@ -20,6 +21,10 @@ from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_manage_waitlist_entry, is_client, is_staff, require_permission
 from tackboard.transactions.rows import find_row, get_member, get_row
 from tackboard.transactions.writes import ProfileWrite
+
+# Leaving that arrives this soon after a promotion crossed with it, and is never late.
+# The server's clock measures it, because a phone can state any `updated_at`.
+LEAVE_GRACE_PERIOD = timedelta(minutes=15)
 
 
 def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
@@ -70,7 +75,7 @@ def leave_waitlist(write: ProfileWrite, waitlist_entry_id: UUID) -> None:
     ):
         seat = get_row(write, Booking, entry.seat_id)
         # Otherwise a client could avoid the late mark by leaving instead of cancelling.
-        if seat.state == "booked" and write.updated_at > seat.created_at:
+        if seat.state == "booked" and write.now > seat.created_at + LEAVE_GRACE_PERIOD:
             mark_late_cancellations(write, [seat], is_late_for_staff=False)
         cancel_rows(
             write,

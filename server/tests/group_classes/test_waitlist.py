@@ -37,19 +37,18 @@ def test_leaving_after_a_promotion_passes_the_seat_to_the_next_client(barn, wait
     assert states == [["cancelled"], ["booked"], []]
 
 
-@pytest.mark.parametrize(("leave_hour", "expected_is_late"), [(9, False), (11, True)])
-def test_leaving_inside_the_notice_period_is_late_only_if_made_after_the_promotion(
-    barn, clock, waiting_clients, leave_hour, expected_is_late
+@pytest.mark.parametrize(("delay_minutes", "expected_is_late"), [(15, False), (16, True)])
+def test_leaving_after_a_promotion_is_late_by_its_arrival_whatever_its_updated_at(
+    barn, clock, waiting_clients, delay_minutes, expected_is_late
 ):
     set_notice_hours(barn, 24)
     client = waiting_clients[0]
     entry_id = get_entry_id(client)
     clock.shift(timedelta(hours=10))
     cancel_bookings(barn.client, *list_bookings(barn.client))
-    clock.shift(timedelta(hours=2))
-    updated_at = START_INSTANT + timedelta(hours=leave_hour)
+    clock.shift(timedelta(minutes=delay_minutes))
 
-    leave_waitlist(client, entry_id, updatedAt=updated_at.isoformat())
+    leave_waitlist(client, entry_id, updatedAt=START_INSTANT.isoformat())
 
     [seat] = list_bookings(client)
     assert (seat["state"], seat["isLateCancellation"]) == ("cancelled", expected_is_late)

@@ -1,7 +1,9 @@
+import { useCancellationDelayWarning } from "@/hooks/bookings/useCancellationDelayWarning";
 import { type Action, useAction } from "@/hooks/useAction";
 import { useProfileSession, useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { getProfileName } from "@/lib/core/selectors";
+import { joinParagraphs } from "@/lib/core/text";
 import type { Rider } from "@/lib/group-classes/roster";
 import { generateId } from "@/services/ids";
 import type { WaitlistEntryRecord } from "@/types/api.generated";
@@ -22,6 +24,7 @@ export function useLeaveWaitlist(): Action<[WaitlistEntryRecord]> {
   const session = useProfileSession();
   const records = useRecords();
   const services = useServices();
+  const delayWarning = useCancellationDelayWarning();
 
   return useAction(async ({ id, clientProfileId }: WaitlistEntryRecord) => {
     const isOwnEntry = clientProfileId === session.profileId;
@@ -29,7 +32,10 @@ export function useLeaveWaitlist(): Action<[WaitlistEntryRecord]> {
       title: isOwnEntry
         ? "Leave the waitlist?"
         : `Remove ${getProfileName(records, clientProfileId)} from the waitlist?`,
-      message: "Joining again starts at the end of the list.",
+      message: joinParagraphs(
+        "Joining again starts at the end of the list.",
+        delayWarning && `${delayWarning} Until then, the wait can still end with a spot.`,
+      ),
       confirmLabel: isOwnEntry ? "Leave" : "Remove",
       cancelLabel: isOwnEntry ? "Stay" : "Keep",
     });
