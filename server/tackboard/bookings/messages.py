@@ -20,6 +20,7 @@ from tackboard.notifications.service import Message
 from tackboard.permissions import is_client
 from tackboard.transactions.writes import BarnWrite
 
+PROMOTION_TITLE = "A spot opened up"
 CONFLICT_EXPLANATIONS: dict[ConflictCode, str] = {
     "outside_booking_window": "That time has passed or is too far ahead.",
     "class_staff_only": "The barn picks the riders for this class.",
@@ -121,8 +122,30 @@ def build_promotion_messages(
     for recipient, rows in group_by_recipient(write, participations, excluded=None).items():
         description = describe_rows(write, rows, omitted_profiles=[recipient])
         body = f"You’re off the waitlist and have {description}."
-        messages.append(Message(recipient, "waitlistPromoted", "A spot opened up", body, rows[0]))
+        messages.append(Message(recipient, "waitlistPromoted", PROMOTION_TITLE, body, rows[0]))
+        if recipient.account_id is None:
+            messages += build_staff_promotion_messages(write, recipient, rows)
     return [*messages, *build_dropped_horse_messages(write, participations, dropped_horses)]
+
+
+def build_staff_promotion_messages(
+    write: BarnWrite, rider: Profile, seats: Sequence[ScheduledRow]
+) -> list[Message]:
+    """Ask the barn and the trainer to tell `rider`, who reads no message."""
+    participations = [
+        Participation(staff_id, seat)
+        for seat in seats
+        for staff_id in (write.barn.owner_profile_id, seat.trainer_profile_id)
+    ]
+    messages = []
+    for staff, rows in group_by_recipient(write, participations, excluded=None).items():
+        description = describe_rows(write, rows, omitted_profiles=[rider, staff])
+        body = (
+            f"{mention_profile(rider)} is off the waitlist and has {description}. "
+            "They don’t use the app, so let them know."
+        )
+        messages.append(Message(staff, "waitlistPromoted", PROMOTION_TITLE, body, rows[0]))
+    return messages
 
 
 def build_dropped_horse_messages(

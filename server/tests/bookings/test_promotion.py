@@ -9,7 +9,7 @@ from tackboard.subscriptions.service import set_subscription_end
 from tackboard.transactions.rows import get_row
 from tests.support.dates import FRIDAY, PAID_UNTIL, START_INSTANT, TUESDAY
 from tests.support.factories import build_lesson
-from tests.support.records import list_bookings, list_notification_bodies
+from tests.support.records import get_revision, list_bookings, list_notification_bodies
 from tests.support.rows import store_horse, store_rest_day, update_row
 from tests.support.scheduling import (
     cancel_bookings,
@@ -59,6 +59,18 @@ def test_promoted_client_is_notified(barn, waiting_clients):
         "You’re off the waitlist and have a spot in Beginner Jumping with Sarah Cole "
         "on Tue, Jan 12 at 4:00 PM."
     )
+
+
+@pytest.mark.parametrize("role", ["owner", "trainer"])
+def test_staff_are_told_of_the_promotion_of_a_rider_without_the_app(barn, waiting_clients, role):
+    update_row(barn, Profile, waiting_clients[0].id, account_id=None)
+    revision = get_revision(barn)
+
+    cancel_clients_seat(barn)
+
+    [body] = list_notification_bodies(getattr(barn, role), revision)
+    assert body.startswith("Ava Hill is off the waitlist and has a spot in Beginner Jumping")
+    assert body.endswith("They don’t use the app, so let them know.")
 
 
 def test_busy_client_is_skipped_and_keeps_their_position(barn, waiting_clients):
