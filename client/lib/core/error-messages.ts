@@ -61,7 +61,7 @@ const REASON_MESSAGES: Record<NonNullable<ApiError["reason"]>, string> = {
   delegate_limit_reached: "That profile is already shared with as many people as it can be.",
   delegate_revoked: "This profile is no longer shared with you.",
   holder_required: "Only the person who shared this profile with you can do that.",
-  member_left: "That person is no longer a member of the barn.",
+  member_left: "That person has left the barn, or has a new profile.",
   not_own_booking: "That now belongs to another trainer or rider.",
   not_own_horse: "That horse now has another owner.",
   too_many_applicants: "This barn has too many requests waiting. Ask it for its join code.",
@@ -69,7 +69,7 @@ const REASON_MESSAGES: Record<NonNullable<ApiError["reason"]>, string> = {
   too_many_bookings:
     "That’s more bookings than one person can make, counting cancelled ones. Ask someone at the barn to book it.",
   too_many_horses: "A member can have up to 100 horses, and a barn 1,000. Delete one first.",
-  trainer_not_assigned: "That trainer is no longer your trainer.",
+  trainer_not_assigned: "That’s with a trainer who isn’t yours now.",
   unusable_photo: "That photo can’t be used. Pick a JPEG, PNG or WebP, or a smaller one.",
   wrong_lesson_length: "The trainer’s lesson length has changed. Please pick a time again.",
 };

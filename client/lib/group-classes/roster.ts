@@ -1,5 +1,4 @@
 import type { RuleContext } from "@/lib/booking-rules/rules";
-import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { CANCELLED_STATUS, REFUSED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { type BarnTime, isAtOrBefore } from "@/lib/core/barn-time";
@@ -22,27 +21,42 @@ export function listManagedClasses(records: BarnRecords, viewer: Profile): Group
   return records.groupClasses.filter((groupClass) => isStaffForBooking(viewer, groupClass));
 }
 
-export function isForOtherClients(
+/** A class with a substitute is also a class of its series' trainer. */
+function isClassOfTrainer(
   records: BarnRecords,
-  { audience, trainerProfileId }: GroupClassRecord,
-  clientProfileId: string,
+  { trainerProfileId, seriesId }: GroupClassRecord,
+  trainerId: string,
 ): boolean {
   return (
-    audience === "trainerClients" &&
-    findAssignedTrainer(records, clientProfileId)?.id !== trainerProfileId
+    trainerProfileId === trainerId ||
+    findById(records.series, seriesId)?.trainerProfileId === trainerId
   );
 }
 
-/** Beside a trainer's free times go their classes, and for a client those for all clients. */
-export function isClassListed(
-  groupClass: Pick<ScheduleEntry, "trainerProfileId" | "audience">,
-  trainerProfileId: string,
-  { isStaff }: RuleContext,
+export function isForOtherClients(
+  records: BarnRecords,
+  groupClass: GroupClassRecord,
+  clientProfileId: string,
 ): boolean {
-  return (
-    groupClass.trainerProfileId === trainerProfileId ||
-    (!isStaff && groupClass.audience === "allClients")
-  );
+  if (groupClass.audience !== "trainerClients") return false;
+  const trainer = findAssignedTrainer(records, clientProfileId);
+  return !trainer || !isClassOfTrainer(records, groupClass, trainer.id);
+}
+
+/** Beside a trainer's free times go their classes, and for a client those for all clients. */
+export function listDayClasses(
+  records: BarnRecords,
+  { date, trainerProfileId }: Pick<GroupClassRecord, "date" | "trainerProfileId">,
+  { isStaff }: RuleContext,
+): GroupClassRecord[] {
+  return records.groupClasses.filter((groupClass) => {
+    if (groupClass.date !== date || groupClass.state !== "booked") return false;
+    if (isStaff) return groupClass.trainerProfileId === trainerProfileId;
+    return (
+      groupClass.audience === "allClients" ||
+      isClassOfTrainer(records, groupClass, trainerProfileId)
+    );
+  });
 }
 
 export function hasClassStarted({ date, start }: GroupClassRecord, now: BarnTime): boolean {

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from typing import TypeVar
+from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
@@ -10,7 +11,7 @@ from tackboard.booking_rules.rules import RuleContext, has_started
 from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
 from tackboard.bookings.series_templates import has_template_horse
 from tackboard.core.errors import ApiError
-from tackboard.models import Assignment, Booking, GroupClass, Horse
+from tackboard.models import Assignment, Booking, GroupClass, Horse, Series
 from tackboard.permissions import (
     can_manage_profile,
     can_see_horse,
@@ -60,8 +61,8 @@ def require_booking_permission(write: ProfileWrite, bookings: Sequence[Booking])
                 require_permission(can_see_horse, write.actor, horse)
             if booking.kind == "training":
                 allowed_trainer_ids.append(horse.assigned_trainer_id)
-        if booking.trainer_profile_id not in allowed_trainer_ids and needs_assigned_trainer(
-            write, booking
+        if booking.trainer_profile_id not in allowed_trainer_ids and not is_seat_permitted(
+            write, booking, assigned_trainer_id
         ):
             raise ApiError(
                 "forbidden",
@@ -70,11 +71,19 @@ def require_booking_permission(write: ProfileWrite, bookings: Sequence[Booking])
             )
 
 
-def needs_assigned_trainer(write: ProfileWrite, booking: Booking) -> bool:
-    """The booking rules refuse a seat in a `staffOnly` class, whoever teaches it."""
+def is_seat_permitted(
+    write: ProfileWrite, booking: Booking, assigned_trainer_id: UUID | None
+) -> bool:
+    """Tell whether a client may ask for a seat in a class that another trainer teaches."""
     if booking.group_class_id is None:
+        return False
+    group_class = get_row(write, GroupClass, booking.group_class_id)
+    # The booking rules refuse a seat in a `staffOnly` class, whoever teaches it.
+    if group_class.audience != "trainerClients":
         return True
-    return get_row(write, GroupClass, booking.group_class_id).audience == "trainerClients"
+    # Under a substitute, the class stays open to the clients of its regular trainer.
+    series = get_row(write, Series, group_class.series_id) if group_class.series_id else None
+    return series is not None and series.trainer_profile_id == assigned_trainer_id
 
 
 def require_slot_length(entry: ScheduleEntry, schedule: Schedule) -> None:

@@ -20,6 +20,7 @@ from tests.support.scheduling import (
     join_waitlist,
     list_conflict_codes,
 )
+from tests.support.series import create_class_series
 
 
 @pytest.fixture
@@ -112,6 +113,22 @@ def test_client_promoted_by_a_substitution_gets_one_message(barn, full_class, wa
 
     [body] = list_notification_bodies(waiting_client, revision)
     assert "It’s now with Tom Reyes. You’re off the waitlist" in body
+
+
+def test_waiting_client_is_promoted_under_a_substitute(barn, full_class, waiting_client):
+    substitute = barn.add_trainer()
+    assign_substitute(barn, full_class, substitute)
+
+    cancel_bookings(barn.client, *list_bookings(barn.client))
+
+    assert pull_values(waiting_client, "bookings", "trainerProfileId") == [substitute.id]
+
+
+def test_regular_trainers_client_can_join_a_substitutes_class(barn):
+    group_class, *_ = create_class_series(barn)
+    assign_substitute(barn, group_class, barn.add_trainer())
+
+    assert get_outcome(join_waitlist(barn.add_client(), group_class)) == "applied"
 
 
 @pytest.mark.parametrize("omitted_field", ["bookingIds", "groupClassIds"])

@@ -4,7 +4,7 @@ import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { sortChronologically } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
-import { isClassListed } from "@/lib/group-classes/roster";
+import { listDayClasses } from "@/lib/group-classes/roster";
 import { ClassOfferCard } from "@/screens/booking/lesson/ClassOfferCard";
 import { formatInterval } from "@/services/locale";
 import type { GroupClassRecord } from "@/types/api.generated";
@@ -14,12 +14,7 @@ type DayClassesProps = Pick<GroupClassRecord, "date" | "trainerProfileId">;
 export function DayClasses({ date, trainerProfileId }: DayClassesProps): ReactNode {
   const context = useBookingContext();
   const { records } = context;
-  const groupClasses = records.groupClasses.filter(
-    (groupClass) =>
-      groupClass.state === "booked" &&
-      groupClass.date === date &&
-      isClassListed(groupClass, trainerProfileId, context),
-  );
+  const groupClasses = listDayClasses(records, { date, trainerProfileId }, context);
 
   return sortChronologically(groupClasses).map((groupClass) => (
     <ClassOfferCard

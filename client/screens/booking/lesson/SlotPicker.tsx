@@ -8,9 +8,9 @@ import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { Tile, TileGrid } from "@/components/forms/TileGrid";
 import { Section } from "@/components/lists/Section";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
+import { useRecords } from "@/hooks/useProfileSession";
 import { useServices } from "@/hooks/useRuntime";
 import { findBookingConflict, getBookingWindow, type RuleContext } from "@/lib/booking-rules/rules";
-import { listEntries } from "@/lib/booking-rules/schedule";
 import {
   buildLessonEntry,
   listFreeSlots,
@@ -19,8 +19,9 @@ import {
 } from "@/lib/booking-rules/slots";
 import { formatClassCount } from "@/lib/bookings/descriptions";
 import { shiftTime } from "@/lib/core/dates";
+import type { BarnRecords } from "@/lib/core/records";
 import { formatCount, joinDetails } from "@/lib/core/text";
-import { isClassListed } from "@/lib/group-classes/roster";
+import { listDayClasses } from "@/lib/group-classes/roster";
 import { NoSlotsCard } from "@/screens/booking/lesson/NoSlotsCard";
 import { formatDate, formatTime } from "@/services/locale";
 
@@ -39,11 +40,13 @@ function listStartTimes(
   return findBookingConflict(lesson, context) ? startTimes : [...startTimes, selectedStart].sort();
 }
 
-function describeAvailability(query: SlotQuery, context: RuleContext): string | undefined {
+function describeAvailability(
+  records: BarnRecords,
+  query: SlotQuery,
+  context: RuleContext,
+): string | undefined {
   const slotCount = listFreeSlots(query, context).length;
-  const classCount = listEntries(context.schedule, query.date).filter(
-    (entry) => entry.kind === "class" && isClassListed(entry, query.trainerProfileId, context),
-  ).length;
+  const classCount = listDayClasses(records, query, context).length;
   if (slotCount + classCount === 0) return undefined;
   return joinDetails(
     slotCount > 0 && formatCount(slotCount, "free time"),
@@ -72,6 +75,7 @@ export function SlotPicker({
   onChangeStart,
 }: SlotPickerProps): ReactNode {
   const { TimePicker } = useServices();
+  const records = useRecords();
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
   const startTimes = listStartTimes(query, context, start);
   const limitCode = findDateLimitCode(query, context);
@@ -87,7 +91,7 @@ export function SlotPicker({
         date={query.date}
 
         bounds={getBookingWindow(context)}
-        describeMarker={(date) => describeAvailability({ ...query, date }, context)}
+        describeMarker={(date) => describeAvailability(records, { ...query, date }, context)}
         onChange={onChangeDate}
       />
       <Section title={formatDate(query.date, "long")} action={action}>

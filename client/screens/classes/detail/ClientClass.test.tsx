@@ -38,7 +38,7 @@ test("books a weekly seat on the client's own horse", async () => {
   ]);
 });
 
-test("skips a week that another trainer teaches", async () => {
+test("includes a week in which a substitute teaches the class", async () => {
   const groupClasses = [
     ...buildClassSeries().slice(0, 1),
     ...buildClassSeries({ trainerProfileId: "tom" }).slice(1),
@@ -47,7 +47,7 @@ test("skips a week that another trainer teaches", async () => {
 
   await pressControl("switch", /every Tuesday/);
 
-  expect(screen.getByText("Jan 19: The trainer isn’t available then.")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Take a spot in 2 classes" })).toBeVisible();
 });
 
 test("joins the waitlist of a full class while offline", async () => {
@@ -64,6 +64,15 @@ test("leaves the waitlist", async () => {
   await pressButton("Leave the waitlist");
 
   expect(await screen.findByRole("button", { name: "Join the waitlist" })).toBeVisible();
+});
+
+test("warns that leaving the waitlist without signal counts only on arrival", async () => {
+  const waitlistEntries = [buildClassWaitlistEntry("emma", 1)];
+  const { services } = await renderClientClass({ ...FULL_CLASS, waitlistEntries });
+
+  await pressButton("Leave the waitlist");
+
+  expect(services.confirmAction.mock.lastCall?.[0].message).toMatch(/only counts once it reaches/);
 });
 
 test.each<[RegExp, Partial<BarnRecords>]>([
