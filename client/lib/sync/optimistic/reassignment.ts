@@ -1,6 +1,10 @@
 import type { BarnRecords } from "@/lib/core/records";
 import type { MutationContext } from "@/lib/sync/optimistic/list-edits";
-import { moveBookings, updateGroupClasses } from "@/lib/sync/optimistic/schedule-changes";
+import {
+  clearProblems,
+  editBookings,
+  updateGroupClasses,
+} from "@/lib/sync/optimistic/schedule-changes";
 import type { ReassignBookingsPayload } from "@/types/api.generated";
 
 export function reassignBookings(
@@ -11,8 +15,11 @@ export function reassignBookings(
     ...(trainerProfileId && { trainerProfileId }),
     ...(venueId && { venueId, offSiteText: null }),
   };
-  const moves = bookingIds.map((bookingId) => ({ bookingId, ...changes }));
+  const bookingChanges = editBookings(
+    context.records,
+    (booking) => bookingIds.includes(booking.id) && { ...changes, ...clearProblems(booking) },
+  );
   const classEdits = groupClassIds.map((id) => ({ id, ...changes }));
-  const records = { ...context.records, ...moveBookings(context, moves) };
+  const records = { ...context.records, ...bookingChanges };
   return { ...records, ...updateGroupClasses({ ...context, records }, classEdits) };
 }

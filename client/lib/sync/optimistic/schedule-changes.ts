@@ -128,7 +128,7 @@ export function editBookings(
 }
 
 /** A moved booking passes the rules, if necessary without a horse that has left. */
-function clearProblems({ horseProblemCode }: BookingRecord): Partial<BookingRecord> {
+export function clearProblems({ horseProblemCode }: BookingRecord): Partial<BookingRecord> {
   return {
     keptProblemCodes: [],
     horseProblemCode: null,
