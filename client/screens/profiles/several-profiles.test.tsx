@@ -42,7 +42,7 @@ test("another profile's unread message shows on the header and in the switcher",
 
 test("another profile's refused change shows on the header and in the switcher", async () => {
   const { jack, server, setOnline } = await renderFamily();
-  server.setError("POST /sync", 403, { code: "forbidden" });
+  server.setError("POST /sync", 403, { code: "member_expired" });
   await act(() => jack?.enqueueMutations(buildSaveHorse("Clover")));
   await act(async () => setOnline(true));
 

@@ -81,6 +81,35 @@ test("a removed member's queue keeps only what the server did not store", async 
   expect(getState().queue).toMatchObject([{ mutation: buildSaveHorse("Willow") }]);
 });
 
+test("a removed member's booking is not reported as failed before a pull says so", async () => {
+  const { phone, session, getState } = await launchSyncedPhone();
+  phone.server.loseNextResponse("POST /bookings");
+  phone.server.setError("POST /sync", 403, { code: "forbidden" });
+  phone.server.setError("GET /sync", 503, {});
+
+  await session.confirmBookings([LESSON]);
+  await session.requestSync();
+
+  expect(getState().queue).toMatchObject([{ isAttempted: true, outcome: null }]);
+});
+
+test("a removed member's stored booking leaves the queue after an upgrade too", async () => {
+  const { phone, session, getState } = await launchSyncedPhone({ isOnline: false });
+  await session.confirmBookings([LESSON]);
+  await session.replica.updateDeviceProfile({ isSnapshotRequired: true });
+  const profiles = [buildProfile({ id: "emma", state: "removed" })];
+  phone.server.setError("POST /sync", 403, { code: "forbidden" });
+  phone.server.setRoute("GET /sync", ({ params }) => {
+    const storedIds = params.since > 0 ? [LESSON.id] : [];
+    return buildPullResponse({ revision: 0, isSnapshot: true, profiles, storedIds });
+  });
+
+  phone.setOnline(true);
+  await session.requestSync();
+
+  expect(getState().queue).toEqual([]);
+});
+
 test("a refusal whose response was lost is reported from the pulled booking", async () => {
   const { phone, session, syncServer, getState } = await launchSyncedPhone();
   syncServer.applyElsewhere({

@@ -8,7 +8,7 @@ import type { Mutation } from "@/types/mutations";
 
 const MAX_SERVER_ERROR_COUNT = 5;
 
-/** Sends the unsent mutations in order until none is left or access has expired. */
+/** Sends the unsent mutations in order until none is left or access has ended. */
 export async function pushQueue(api: ApiClient, replica: Replica): Promise<void> {
   let isQueueBlocked = false;
   try {
@@ -16,8 +16,9 @@ export async function pushQueue(api: ApiClient, replica: Replica): Promise<void>
       await pushNextBatch(api, replica);
     }
   } catch (error) {
-    if (!hasErrorCode(error, "member_expired", "barn_expired")) throw error;
-    isQueueBlocked = true;
+    isQueueBlocked = hasErrorCode(error, "member_expired", "barn_expired");
+    // Only a pull tells a removed profile which of its mutations were stored before the removal.
+    if (!isQueueBlocked && !hasErrorCode(error, "forbidden")) throw error;
   }
   if (isQueueBlocked !== replica.store.getState().deviceProfile.isQueueBlocked) {
     await replica.updateDeviceProfile({ isQueueBlocked });
@@ -66,7 +67,6 @@ async function sendBatch(api: ApiClient, batch: Mutation[]): Promise<MutationOut
     const { revision, results } = await postMutations(api, batch);
     return results.map((result) => ({ ...result, revision }));
   } catch (error) {
-    if (hasErrorCode(error, "forbidden")) return rejectMutations(batch, "forbidden");
     if (hasErrorCode(error, "body_too_large")) return rejectMutations(batch, "body_too_large");
     if (hasErrorCode(error, "validation_failed")) {
       return rejectMutations(listInvalidMutations(batch, error), "validation_failed");

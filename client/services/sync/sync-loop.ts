@@ -1,11 +1,20 @@
 import { Mutex } from "async-mutex";
 
 import { ApiError, hasErrorCode } from "@/lib/core/api-error";
+import { listUnsentMutations } from "@/lib/sync/queue";
 import type { ApiClient } from "@/services/api/client";
 import { fetchChanges, fetchPastBookings } from "@/services/api/sync";
 import { BackoffTimer } from "@/services/sync/backoff";
 import { pushQueue } from "@/services/sync/push";
 import type { Replica } from "@/services/sync/replica";
+import type { ProfileState } from "@/stores/profile-store";
+
+/** An upgrade's snapshot waits for the queue, since `storedIds` needs the last pulled revision. */
+function getPullRevision({ deviceProfile, queue }: ProfileState): number {
+  const { revision, isSnapshotRequired, isQueueBlocked } = deviceProfile;
+  const isPushPending = !isQueueBlocked && listUnsentMutations(queue).length > 0;
+  return isSnapshotRequired && !isPushPending ? 0 : (revision ?? 0);
+}
 
 /** Pushes, pulls and backfills one profile, one request at a time, and retries after a failure. */
 export class SyncLoop {
@@ -45,8 +54,7 @@ export class SyncLoop {
       await pushQueue(api, replica);
     } finally {
       // A failing push must not keep other people's changes from arriving.
-      const { revision, isSnapshotRequired } = replica.store.getState().deviceProfile;
-      const since = isSnapshotRequired ? 0 : (revision ?? 0);
+      const since = getPullRevision(replica.store.getState());
       const requestedAtMs = Date.now();
       await replica.applyPull(await fetchChanges(api, since), requestedAtMs);
     }
