@@ -39,12 +39,6 @@ test.each<[string, Partial<BookingRecord>]>([
   expect(await screen.findByText(expectedStatus)).toBeVisible();
 });
 
-test("says so when the booking is not on the phone", async () => {
-  await renderDetail("emma", {}, { bookings: [] });
-
-  expect(await screen.findByText("This booking isn’t here")).toBeVisible();
-});
-
 test("names the trainer in the heading of a lesson without a category", async () => {
   await renderDetail("emma", { categoryId: null });
 

@@ -5,14 +5,12 @@ import { NearestFreeTimes } from "@/components/booking/NearestFreeTimes";
 import { Button } from "@/components/buttons/Button";
 import { RidersToCallSection } from "@/components/contacts/RidersToCall";
 import { StaffContactRows } from "@/components/contacts/StaffContactRows";
-import { SignpostScene } from "@/components/illustrations/SignpostScene";
 import { IconTile } from "@/components/images/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
-import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
 import { ProblemBanners } from "@/components/schedule/ProblemBanners";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
@@ -31,6 +29,7 @@ import { BookingSummary } from "@/screens/booking/detail/BookingSummary";
 import { CalendarRow } from "@/screens/booking/detail/CalendarRow";
 import { CancellationDetails } from "@/screens/booking/detail/CancellationDetails";
 import { ChangeButtons } from "@/screens/booking/detail/ChangeButtons";
+import { MissingBooking } from "@/screens/booking/detail/MissingBooking";
 import { NoShowSwitch } from "@/screens/booking/detail/NoShowSwitch";
 import { RiderCard } from "@/screens/booking/detail/RiderCard";
 import { TrainingOutcomeRow } from "@/screens/booking/detail/TrainingOutcomeRow";
@@ -38,24 +37,14 @@ import { WaiveSwitch } from "@/screens/booking/detail/WaiveSwitch";
 import type { BookingRecord } from "@/types/api.generated";
 import type { ScreenProps } from "@/types/routes";
 
-export function BookingDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<"BookingDetail">): ReactNode {
+export function BookingDetailScreen({ route }: ScreenProps<"BookingDetail">): ReactNode {
   const { booking, errorMessage, retry } = useBooking(route.params.bookingId);
   if (booking) return <BookingDetail key={booking.id} booking={booking} />;
   return (
     <Screen title="Booking">
       <StatusBanners />
       <ErrorBanner message={errorMessage} onRetry={retry} />
-      {booking === null && (
-        <IllustratedMessage
-          illustration={<SignpostScene />}
-          title="This booking isn’t here"
-          message="It may have gone to another trainer, or not have reached this phone yet."
-          action={{ label: "Go back", onPress: navigation.goBack }}
-        />
-      )}
+      {booking === null && <MissingBooking bookingId={route.params.bookingId} />}
     </Screen>
   );
 }
