@@ -10,12 +10,15 @@ import type { BarnEventRecord } from "@/types/api.generated";
 export function useEventStatus(event: BarnEventRecord): StatusLabel | undefined {
   const viewer = useProfile();
   const attendeeCount = listAttendees(useRecords(), event).length;
-  const isUnsent = useProfileState(({ queue }) =>
-    listUnsentMutations(queue).some(
-      ({ type, payload }) =>
-        (type === "saveBarnEvent" && payload.id === event.id) ||
-        (type === "saveEventSignUp" && payload.barnEventId === event.id),
-    ),
+  // The records omit the changes of a blocked queue, so the event then shows as it is stored.
+  const isUnsent = useProfileState(
+    ({ queue, deviceProfile }) =>
+      !deviceProfile.isQueueBlocked &&
+      listUnsentMutations(queue).some(
+        ({ type, payload }) =>
+          (type === "saveBarnEvent" && payload.id === event.id) ||
+          (type === "saveEventSignUp" && payload.barnEventId === event.id),
+      ),
   );
   if (isUnsent) return UNSENT_STATUS;
   if (attendeeCount > 0) {

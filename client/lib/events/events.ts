@@ -1,10 +1,11 @@
 import { type BarnTime, isAtOrBefore } from "@/lib/core/barn-time";
-import { sortByKey, sortByName } from "@/lib/core/collections";
+import { findById, sortByKey, sortByName } from "@/lib/core/collections";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import { includesDate } from "@/lib/core/dates";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords, Profile } from "@/lib/core/records";
-import { listHorses } from "@/lib/core/selectors";
+import { isClosedProfile, listHorses } from "@/lib/core/selectors";
+import { isStaff } from "@/lib/permissions";
 import type { BarnEventRecord, HorseRecord, TimeRange } from "@/types/api.generated";
 
 /** An event in a list by date. Once it has begun, `date` is today. */
@@ -37,12 +38,15 @@ export function hasEventEnded(event: BarnEventRecord, now: BarnTime): boolean {
   return isAtOrBefore({ date: event.endDate, time: getEventTimes(event).end }, now);
 }
 
-/** Omits a horse that has been deleted since it was added. */
+/** Omits a horse that has been deleted, or whose owner has left, since it was added. */
 export function listEventHorses(
   records: BarnRecords,
   { horseIds }: Pick<BarnEventRecord, "horseIds">,
 ): HorseRecord[] {
-  return listHorses(records).filter(({ id }) => horseIds.includes(id));
+  const formerMembers = records.profiles.filter(isClosedProfile);
+  return listHorses(records).filter(
+    ({ id, ownerProfileId }) => horseIds.includes(id) && !findById(formerMembers, ownerProfileId),
+  );
 }
 
 export function listEventHorseNames(
@@ -50,6 +54,10 @@ export function listEventHorseNames(
   event: Pick<BarnEventRecord, "horseIds">,
 ): string[] {
   return listEventHorses(records, event).map(({ name }) => name);
+}
+
+export function isInAudience(profile: Profile, { audience }: BarnEventRecord): boolean {
+  return audience === "everyone" || isStaff(profile);
 }
 
 /** A client's records hold only their own sign-up. */
@@ -60,7 +68,9 @@ export function listAttendees(records: BarnRecords, event: BarnEventRecord): Pro
       .map(({ profileId }) => profileId),
   );
   return sortByName(
-    records.profiles.filter(({ id }) => profileIds.has(id)),
+    records.profiles.filter(
+      (profile) => profileIds.has(profile.id) && isInAudience(profile, event),
+    ),
     ({ displayName }) => displayName,
   );
 }

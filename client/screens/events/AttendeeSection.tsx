@@ -10,8 +10,7 @@ import { NoteCard } from "@/components/messages/NoteCard";
 import { useRecords } from "@/hooks/useProfileSession";
 import { sortByName } from "@/lib/core/collections";
 import { isMember } from "@/lib/core/selectors";
-import { listAttendees } from "@/lib/events/events";
-import { isStaff } from "@/lib/permissions";
+import { isInAudience, listAttendees } from "@/lib/events/events";
 import type { BarnEventRecord } from "@/types/api.generated";
 
 interface AttendeeSectionProps {
@@ -26,7 +25,7 @@ export function AttendeeSection({ event, isEditable, onToggle }: AttendeeSection
   const [isPicking, setIsPicking] = useState(false);
   const attendees = listAttendees(records, event);
   const audience = records.profiles.filter(
-    (profile) => isMember(profile) && (event.audience === "everyone" || isStaff(profile)),
+    (profile) => isMember(profile) && isInAudience(profile, event),
   );
   return (
     <Section

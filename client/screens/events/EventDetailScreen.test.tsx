@@ -1,6 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { buildBarn, buildRecords } from "@/testing/builders";
+import {
+  buildBarn,
+  buildHorse,
+  buildMetadata,
+  buildProfile,
+  buildRecords,
+} from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { buildEvent } from "@/testing/event-builders";
 import { pressButton, pressControl } from "@/testing/form-actions";
@@ -60,6 +66,40 @@ test.each(["owner", "emma"])("is read-only for %s while the barn is paused", asy
 
   expect(screen.getByRole("heading", { name: "Winter show" })).toBeVisible();
   expect(screen.queryByRole("button", { name: /Edit|Delete|Add or remove|going/ })).toBeNull();
+});
+
+test("does not mark the event as unsent for a sign-up that a paused barn refused", async () => {
+  const { server, setOnline } = await openEventFromHome("emma");
+  await pressButton("I’m going");
+  server.setError("POST /sync", 403, { code: "barn_expired" });
+
+  await act(async () => setOnline(true));
+
+  expect(await screen.findByText("1 change didn’t go through.")).toBeVisible();
+  expect(screen.queryByText("Not sent yet")).toBeNull();
+});
+
+test("does not count a client who signed up before the event became staff-only", async () => {
+  const barnEvents = [buildEvent({ hasSignUp: true, audience: "staff" })];
+  const eventSignUps = [{ ...buildMetadata(), ...SIGN_UP_DRAFT.payload }];
+  await renderApp({ profileId: "sarah", records: buildRecords({ barnEvents, eventSignUps }) });
+
+  await pressButton(/Farrier/);
+
+  expect(screen.getByText(/^Nobody has signed up/)).toBeVisible();
+});
+
+test("omits the horse of a former member", async () => {
+  const overrides = {
+    barnEvents: [buildEvent({ horseIds: ["juniper"] })],
+    horses: [buildHorse({ id: "juniper", ownerProfileId: "emma" })],
+    profiles: [buildProfile({ id: "emma", state: "removed" })],
+  };
+  await renderApp({ profileId: "sarah", records: buildRecords(overrides) });
+
+  await pressButton(/Farrier/);
+
+  expect(screen.queryByRole("heading", { name: /^Horses/ })).toBeNull();
 });
 
 test("omits an event that has ended from a client's Home", async () => {
