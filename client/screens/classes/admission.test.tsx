@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { renderTab } from "@/testing/booking-screens";
-import { buildGroupClass, buildHorse } from "@/testing/builders";
+import { buildGroupClass, buildHorse, buildPullResponse } from "@/testing/builders";
 import {
   buildClassRecords,
   buildClassSeries,
@@ -66,12 +66,26 @@ test("marks a rider below their horse's level on the roster", async () => {
   expect(screen.getByText("Below the level for Comet")).toBeVisible();
 });
 
-test("saves a class's audience and minimum level", async () => {
-  const { listQueuedDrafts } = await renderApp({
+function renderClassForm() {
+  return renderApp({
     profileId: "sarah",
     records: buildClassRecords({ ...LEVELS, groupClasses: buildClassSeries() }),
     route: { name: "EditGroupClass", params: { groupClassId: TUESDAY } },
   });
+}
+
+test("an open form shows the replacement of a level that is deleted", async () => {
+  const { runtime } = await renderClassForm();
+  await pickOption(/Minimum level/, "Novice and up");
+  const pull = buildPullResponse({ revision: 2, removedIds: ["novice"] });
+
+  await act(() => runtime.findSession("sarah")?.replica.applyPull(pull));
+
+  expect(screen.getByText("Advanced and up")).toBeVisible();
+});
+
+test("saves a class's audience and minimum level", async () => {
+  const { listQueuedDrafts } = await renderClassForm();
 
   await pickOption(/Who can sign up/, /All clients/);
   await pickOption(/Minimum level/, "Novice and up");
