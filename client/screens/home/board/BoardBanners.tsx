@@ -2,10 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/messages/Banner";
-import { useScheduleProblems } from "@/hooks/bookings/useScheduleProblems";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { formatCount } from "@/lib/core/text";
-import { listLessonsToAssign } from "@/lib/horses/missing-horses";
 import { EventBanner } from "@/screens/home/board/EventBanner";
 import type { BoardDay } from "@/screens/home/board/model/day";
 
@@ -13,9 +11,7 @@ import type { BoardDay } from "@/screens/home/board/model/day";
 export function BoardBanners({ day }: { day: BoardDay }): ReactNode {
   const navigation = useNavigation();
   const hasWriteAccess = useCanWrite();
-  const problems = useScheduleProblems();
-  const { date } = day;
-  const riderCount = listLessonsToAssign(day, problems, { startDate: date, endDate: date }).length;
+  const { date, ridersToAssignCount: riderCount } = day;
   return (
     <>
       {day.events.map((event) => (

@@ -1,7 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { renderBoard } from "@/testing/board-screen";
-import { buildBarn, buildBooking } from "@/testing/builders";
+import { buildRestDay } from "@/testing/booking-builders";
+import { buildBarn, buildBooking, buildHorse } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
 import { buildEvent } from "@/testing/event-builders";
 import { pressButton, pressControl } from "@/testing/form-actions";
@@ -135,3 +136,18 @@ describe.each(["Rides", "Week"])("a staff-only event on the sheet of %s", (view)
     expect(printHtml).toHaveBeenCalledWith(expect.stringContaining("Farrier"));
   });
 });
+
+test.each(["Rides", "Week"])(
+  "%s counts the rider of a resting horse as needing one",
+  async (view) => {
+    const records = {
+      bookings: [buildBooking({ date: MONDAY, horseId: "clover" })],
+      horses: [buildHorse({ id: "clover", ownerProfileId: "owner" })],
+      horseRestPeriods: [buildRestDay("clover", MONDAY)],
+    };
+
+    await renderBoard("owner", records, view);
+
+    expect(screen.getByText(/1\s(rider )?needs\sa\shorse/)).toBeVisible();
+  },
+);

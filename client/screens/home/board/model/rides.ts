@@ -1,7 +1,5 @@
 import { occupiesTrainerAndVenue } from "@/lib/booking-rules/rules";
-import { hasEnded } from "@/lib/bookings/agenda";
 import { formatNonZeroCounts } from "@/lib/core/text";
-import type { BoardDay } from "@/screens/home/board/model/day";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
 
 export interface BoardSection {
@@ -23,11 +21,6 @@ export function listRideSections(entries: BoardEntry[]): BoardSection[] {
 
 function listRiders(entries: BoardEntry[]): BoardRider[] {
   return entries.filter(occupiesTrainerAndVenue).flatMap(({ details }) => details?.riders ?? []);
-}
-
-export function countRidersWithoutHorse({ entries, now }: BoardDay): number {
-  return listRiders(entries).filter((rider) => rider.needsHorse && !hasEnded(rider.booking, now))
-    .length;
 }
 
 /** Gives "14 rides · 6 in training", without what the viewer sees only as busy. */

@@ -7,7 +7,7 @@ import { formatNonZeroCounts, getFirstName, joinDetails } from "@/lib/core/text"
 import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import type { BoardDay } from "@/screens/home/board/model/day";
-import { countRidersWithoutHorse, summarizeEntries } from "@/screens/home/board/model/rides";
+import { summarizeEntries } from "@/screens/home/board/model/rides";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
 import { formatDate, formatTimeParts } from "@/services/locale";
 
@@ -60,7 +60,7 @@ export function WeekDayRow({ day, isEnabled, onOpen }: WeekDayRowProps): ReactNo
   ).length;
   const warning = formatNonZeroCounts(
     [problemCount, "problem"],
-    [countRidersWithoutHorse(day), "needs a horse", "need a horse"],
+    [day.ridersToAssignCount, "needs a horse", "need a horse"],
   );
   return (
     <BoardPressable
