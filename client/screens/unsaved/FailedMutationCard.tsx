@@ -23,6 +23,7 @@ import { describeFailure } from "@/screens/unsaved/failure-reasons";
 import { MutationCard } from "@/screens/unsaved/MutationCard";
 import { SupersededValues } from "@/screens/unsaved/SupersededValues";
 import { formatStart } from "@/services/locale";
+import type { BookingConflict } from "@/types/api.generated";
 
 function listItemsById({ bookings, groupClasses }: BarnRecords, ids: string[]): AgendaItem[] {
   const isListed = ({ id }: { id: string }): boolean => ids.includes(id);
@@ -42,6 +43,7 @@ export function FailedMutationCard(failure: FailedMutation): ReactNode {
   const items = listItemsById(records, listScheduleIds(mutation));
   const [firstItem] = items;
   const isConflict = outcome.status === "conflict";
+  const namesSeveralItems = items.length > 1 || mutation.type === "updateSeries";
   const dismissal = useAction(() => session.discardMutations([mutation.id]));
   const retry = useAction(() => session.retryMutation(mutation.id));
   const canRetry = outcome.code === "internal_error";
@@ -53,6 +55,9 @@ export function FailedMutationCard(failure: FailedMutation): ReactNode {
       icon="alert-circle-outline"
     >
       {isConflict && <ConflictOptions items={items} />}
+      {outcome.status === "rejected" && namesSeveralItems && (
+        <BlockingItems conflicts={outcome.conflicts} />
+      )}
       {supersededFields && (
         <SupersededValues
           mutation={mutation}
@@ -90,7 +95,6 @@ export function FailedMutationCard(failure: FailedMutation): ReactNode {
 
 /** A single booking gets its free times here. Of several, each refused one links to its own. */
 function ConflictOptions({ items }: { items: AgendaItem[] }): ReactNode {
-  const openRoute = useOpenRoute();
   const hasWriteAccess = useCanWrite();
   const onlyItem = items.length === 1 ? items[0] : undefined;
   if (onlyItem?.type === "booking" && onlyItem.conflictCode && !onlyItem.groupClassId) {
@@ -98,14 +102,35 @@ function ConflictOptions({ items }: { items: AgendaItem[] }): ReactNode {
   }
   return items.map(
     (item) =>
-      item.conflictCode && (
-        <Box key={item.id} borderWidth={1.5} borderColor="border" borderRadius="card">
-          <ListRow
-            title={formatStart(item)}
-            subtitle={CONFLICT_MESSAGES[item.conflictCode]}
-            onPress={() => openRoute(getDetailRoute(item))}
-          />
-        </Box>
-      ),
+      item.conflictCode && <ConflictRow key={item.id} item={item} code={item.conflictCode} />,
+  );
+}
+
+/** Names the dates that made a whole change fail, which a phone cannot always foresee. */
+function BlockingItems({ conflicts }: { conflicts: BookingConflict[] }): ReactNode {
+  const records = useRecords();
+  return conflicts.flatMap(({ bookingId, code }) =>
+    listItemsById(records, [bookingId]).map((item) => (
+      <ConflictRow key={item.id} item={item} code={code} />
+    )),
+  );
+}
+
+function ConflictRow({
+  item,
+  code,
+}: {
+  item: AgendaItem;
+  code: BookingConflict["code"];
+}): ReactNode {
+  const openRoute = useOpenRoute();
+  return (
+    <Box borderWidth={1.5} borderColor="border" borderRadius="card">
+      <ListRow
+        title={formatStart(item)}
+        subtitle={CONFLICT_MESSAGES[code]}
+        onPress={() => openRoute(getDetailRoute(item))}
+      />
+    </Box>
   );
 }

@@ -86,6 +86,21 @@ test.each<[Partial<MutationOutcome>, RegExp]>([
   expect(screen.getByText(expectedReason)).toBeVisible();
 });
 
+test("names the later date for which the move of a series was refused", async () => {
+  const bookings = [
+    buildBooking({ id: "lesson" }),
+    buildBooking({ id: "later", date: "2027-01-19" }),
+  ];
+
+  await renderUnsavedChanges(
+    { type: "updateSeries", payload: { id: "series", occurrenceId: "lesson", date: "2027-01-13" } },
+    { code: "booking_conflict", conflicts: [{ bookingId: "later", code: "horse_busy" }] },
+    { bookings },
+  );
+
+  expect(screen.getByRole("button", { name: /Jan 19/ })).toBeVisible();
+});
+
 test("describes a booking that is too old for the store", async () => {
   const bookings = [buildBooking({ id: "lesson", date: "2026-06-02" })];
 
