@@ -63,6 +63,12 @@ const DEV_IMPORTS = {
   regex: "(^|/)(dev|tackboard-dev)(/|$)",
   message: "client/ must not import dev/.",
 };
+const BARREL_IMPORTS = {
+  regex: "^es-toolkit(/\\w+)?$",
+  message:
+    "Metro bundles a whole barrel file. Import the function's own, as in es-toolkit/math/sum.",
+};
+const IMPORT_PATTERNS = [DEV_IMPORTS, BARREL_IMPORTS];
 const PLATFORM_IMPORTS = {
   regex: "^(@?react|@?expo|axios|zustand|@/constants/(configuration|theme))",
   allowTypeImports: true,
@@ -142,7 +148,7 @@ module.exports = defineConfig([
         },
       ],
       "no-restricted-globals": ["error", "__DEV__"],
-      "no-restricted-imports": ["error", { paths: [MODAL_IMPORT], patterns: [DEV_IMPORTS] }],
+      "no-restricted-imports": ["error", { paths: [MODAL_IMPORT], patterns: IMPORT_PATTERNS }],
       "no-restricted-properties": ["error", ...HERMES_PROPERTIES],
       "no-restricted-syntax": ["error", ITERATOR_HELPERS],
     },
@@ -154,11 +160,13 @@ module.exports = defineConfig([
   },
   {
     files: ["client/components/layout/Overlay*.tsx"],
-    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS] }] },
+    rules: { "no-restricted-imports": ["error", { patterns: IMPORT_PATTERNS }] },
   },
   {
     files: ["client/lib/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS, PLATFORM_IMPORTS] }] },
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [...IMPORT_PATTERNS, PLATFORM_IMPORTS] }],
+    },
   },
   {
     files: ["client/{components,screens,navigation}/**"],

@@ -2,7 +2,7 @@
 // the share sheet, the photo picker) closes only the upper one, and the lower one stays, empty, and
 // blocks every touch. So on iOS an overlay is a plain view, which `OverlayHost` draws over the screens.
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
-import { omit } from "es-toolkit";
+import { omit } from "es-toolkit/object/omit";
 import { type ReactNode, use, useId, useLayoutEffect } from "react";
 import { Keyboard, Modal, Platform, StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";

@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit/function";
+import { memoize } from "es-toolkit/function/memoize";
 import { useState } from "react";
 
 import { generateId } from "@/services/ids";

@@ -1,5 +1,5 @@
 // The riders whom no email tells that staff cancelled or moved their bookings.
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 
 import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";

@@ -1,4 +1,4 @@
-import { deburr } from "es-toolkit/string";
+import { deburr } from "es-toolkit/string/deburr";
 
 const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
 const NO_BREAK_SPACE = "\u00A0";

@@ -1,4 +1,4 @@
-import { once } from "es-toolkit/function";
+import { once } from "es-toolkit/function/once";
 
 import { hasEnded } from "@/lib/bookings/agenda";
 import { convertToBarnTime } from "@/lib/core/barn-time";

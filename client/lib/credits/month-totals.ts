@@ -1,5 +1,5 @@
 // A month's totals, for History, its CSV and a client's statement alike.
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import type { BarnTime } from "@/lib/core/barn-time";

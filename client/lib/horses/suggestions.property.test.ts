@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import * as fc from "fast-check";
 
 import { buildBookingEntry, buildSchedule } from "@/lib/booking-rules/build-schedule";

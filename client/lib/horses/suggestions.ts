@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit/array";
+import { maxBy } from "es-toolkit/array/maxBy";
 
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { findUnmetHorseLevel } from "@/lib/booking-rules/levels";

@@ -1,4 +1,4 @@
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/buttons/Button";

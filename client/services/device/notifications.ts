@@ -1,7 +1,7 @@
 // On-device notifications. No push vendor is involved.
 import { Mutex } from "async-mutex";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import * as Notifications from "expo-notifications";
-import isEqual from "fast-deep-equal";
 
 import type { PushMessage, Reminder } from "@/lib/notifications/messages";
 import type { LocalNotifications, Push } from "@/services/services";

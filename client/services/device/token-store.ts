@@ -1,4 +1,4 @@
-import { retry } from "es-toolkit";
+import { retry } from "es-toolkit/function/retry";
 import * as SecureStore from "expo-secure-store";
 
 import { ApiError } from "@/lib/core/api-error";

@@ -1,4 +1,4 @@
-import { difference } from "es-toolkit/array";
+import { difference } from "es-toolkit/array/difference";
 
 import { isMember } from "@/lib/core/selectors";
 import type { Runtime } from "@/services/runtime";

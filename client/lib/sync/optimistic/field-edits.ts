@@ -1,6 +1,6 @@
 // Reducing a payload to its record's key and the fields that the user changed. The units are those
 // of `server/tackboard/transactions/field_units.py`.
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { listDayRanges } from "@/lib/availability/hours";
 import { listWeekdays } from "@/lib/core/dates";

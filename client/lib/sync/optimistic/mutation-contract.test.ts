@@ -1,5 +1,5 @@
 // The app's half of `contract/mutation-cases.json`; the server's stored result is the other.
-import isEqual from "fast-deep-equal";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { readFileSync } from "node:fs";
 
 import type { BarnRecords } from "@/lib/core/records";

@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import type { BarnRecords, Profile } from "@/lib/core/records";

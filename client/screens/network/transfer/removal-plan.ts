@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit/array";
+import { partition } from "es-toolkit/array/partition";
 
 import type { AgendaItem } from "@/lib/bookings/agenda";
 import type { BarnRecords, Profile } from "@/lib/core/records";

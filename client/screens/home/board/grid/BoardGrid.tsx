@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { sum } from "es-toolkit/math/sum";
 import { type ReactNode, useState } from "react";
 import { ScrollView } from "react-native";
 import Animated from "react-native-reanimated";

@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit/array";
+import { partition } from "es-toolkit/array/partition";
 
 import { sortByName } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";

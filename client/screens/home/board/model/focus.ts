@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit/array";
+import { maxBy } from "es-toolkit/array/maxBy";
 
 import { sortChronologically } from "@/lib/core/collections";
 import { countMinutesBetween } from "@/lib/core/dates";

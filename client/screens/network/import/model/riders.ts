@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit/function";
+import { memoize } from "es-toolkit/function/memoize";
 
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import type { BarnRecords, Profile } from "@/lib/core/records";
