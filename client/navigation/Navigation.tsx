@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { OverlayHost } from "@/components/layout/Overlay";
+import { OverlayHost } from "@/components/layout/OverlayHost";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import { QueryProvider } from "@/contexts/QueryProvider";
 import { useColors } from "@/hooks/layout/useColors";
@@ -21,8 +21,9 @@ export function Navigation(): ReactNode {
         initialState={activation ? { routes: [{ name: "Tabs" }, ...activation.routes] } : undefined}
       >
         <QueryProvider>
-          <AppStack />
-          <OverlayHost />
+          <OverlayHost>
+            <AppStack />
+          </OverlayHost>
         </QueryProvider>
       </NavigationContainer>
     </ProfileSessionContext>

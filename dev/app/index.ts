@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 
 import { App } from "@/App";
 import { TimePicker } from "@/components/forms/TimePicker";
+import { OverlayHost } from "@/components/layout/OverlayHost";
 import { DEVICE_SERVICES } from "@/services/device/device-services";
 import type { Services } from "@/services/services";
 
@@ -37,4 +38,6 @@ const services: Services = {
   localNotifications: fakeLocalNotifications,
 };
 
-registerRootComponent(() => createElement(App, { services }, createElement(DevPanel)));
+const devPanel = createElement(OverlayHost, null, createElement(DevPanel));
+
+registerRootComponent(() => createElement(App, { services }, devPanel));

@@ -2,7 +2,7 @@ import { ThemeProvider } from "@shopify/restyle";
 import { render, screen, userEvent } from "@testing-library/react-native";
 
 import { PickerChip } from "@/components/forms/PickerChip";
-import { OverlayHost } from "@/components/layout/Overlay";
+import { OverlayHost } from "@/components/layout/OverlayHost";
 import { LIGHT_THEME } from "@/constants/theme";
 import { pressButton, pressControl } from "@/testing/form-actions";
 
@@ -13,8 +13,9 @@ async function searchPicker(query: string) {
   const options = NAMES.map((name) => ({ label: name, value: name }));
   render(
     <ThemeProvider theme={LIGHT_THEME}>
-      <PickerChip title="Rider" options={options} value={undefined} onChange={onChange} />
-      <OverlayHost />
+      <OverlayHost>
+        <PickerChip title="Rider" options={options} value={undefined} onChange={onChange} />
+      </OverlayHost>
     </ThemeProvider>,
   );
   await pressButton("Rider");

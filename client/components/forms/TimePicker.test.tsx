@@ -4,7 +4,7 @@ import { act, render, screen, userEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { TimePicker } from "@/components/forms/TimePicker";
-import { OverlayHost } from "@/components/layout/Overlay";
+import { OverlayHost } from "@/components/layout/OverlayHost";
 import { LIGHT_THEME } from "@/constants/theme";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -19,8 +19,9 @@ const pickedValue = new Date(2027, 0, 11, 16, 45);
 function buildPicker(onConfirm: (time: string) => void) {
   return (
     <ThemeProvider theme={LIGHT_THEME}>
-      <TimePicker title="Start" time="09:00" onConfirm={onConfirm} onCancel={jest.fn()} />
-      <OverlayHost />
+      <OverlayHost>
+        <TimePicker title="Start" time="09:00" onConfirm={onConfirm} onCancel={jest.fn()} />
+      </OverlayHost>
     </ThemeProvider>
   );
 }

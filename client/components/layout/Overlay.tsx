@@ -3,11 +3,10 @@
 // blocks every touch. So on iOS an overlay is a plain view, which `OverlayHost` draws over the screens.
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { omit } from "es-toolkit/object/omit";
-import { type ReactNode, use, useId, useLayoutEffect } from "react";
-import { Keyboard, Modal, Platform, StyleSheet } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
-import { createStore, useStore } from "zustand";
+import { type ReactNode, use, useId, useLayoutEffect, useSyncExternalStore } from "react";
+import { Modal, Platform } from "react-native";
 
+import { OverlayStoreContext } from "@/contexts/OverlayStoreContext";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 
 interface OverlayProps {
@@ -15,9 +14,6 @@ interface OverlayProps {
   onClose: () => void;
   children: ReactNode;
 }
-
-/** The mounted overlays by id, from bottom to top. */
-const overlayStore = createStore<Record<string, OverlayProps>>(() => ({}));
 
 /**
  * Covers the window for as long as it is mounted. Of the contexts that a screen provides, `children`
@@ -40,10 +36,13 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
 }
 
 function OverlayPortal({ onClose, children }: OverlayProps): ReactNode {
+  const store = use(OverlayStoreContext);
+  if (!store) throw new Error("Overlay must be rendered below an OverlayHost");
   const id = useId();
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const session = use(ProfileSessionContext);
+  const isVisible = useIsScreenFocused();
 
   useLayoutEffect(() => {
     const content = (
@@ -53,29 +52,26 @@ function OverlayPortal({ onClose, children }: OverlayProps): ReactNode {
         </NavigationRouteContext>
       </NavigationContext>
     );
-    overlayStore.setState({ [id]: { onClose, children: content } });
-  }, [id, navigation, route, session, onClose, children]);
+    store.setState({ [id]: { content, isVisible, onClose } });
+  }, [store, id, navigation, route, session, isVisible, onClose, children]);
 
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () => overlayStore.setState((overlays) => omit(overlays, [id]), true);
-  }, [id]);
+  useLayoutEffect(() => () => store.setState((entries) => omit(entries, [id]), true), [store, id]);
 
   return null;
 }
 
-/** Draws the overlays on iOS. Mount it once, after the screens. */
-export function OverlayHost(): ReactNode {
-  const overlays = Object.entries(useStore(overlayStore));
-  return overlays.map(([id, { onClose, children }], index) => (
-    <Animated.View
-      key={id}
-      entering={FadeIn}
-      accessibilityViewIsModal={index === overlays.length - 1}
-      onAccessibilityEscape={() => onClose()}
-      style={StyleSheet.absoluteFill}
-    >
-      {children}
-    </Animated.View>
-  ));
+/** Unlike `useIsFocused`, this works outside a navigator, where it returns true. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+
+  function subscribeToFocus(onChange: () => void): () => void {
+    const unsubscribeFromFocus = navigation?.addListener("focus", onChange);
+    const unsubscribeFromBlur = navigation?.addListener("blur", onChange);
+    return () => {
+      unsubscribeFromFocus?.();
+      unsubscribeFromBlur?.();
+    };
+  }
+
+  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
 }
