@@ -23,10 +23,10 @@ function buildProject(platform, testMatch) {
 }
 
 module.exports = {
-  // Tests that render run for both platforms; the others do not depend on one.
+  // Tests that render or use the phone's features run for both platforms.
   projects: [
     buildProject("ios", ["**/*.test.{ts,tsx}"]),
-    buildProject("android", ["**/*.test.tsx"]),
+    buildProject("android", ["**/*.test.tsx", "**/services/{device/*,lifecycle}.test.ts"]),
   ],
   testTimeout: 60_000,
   // Each screen test loads the whole app, and a worker's heap grows with every file.

@@ -1,4 +1,4 @@
-// Runs the lifecycle on the real notification adapter; only the library is replaced.
+// Runs the lifecycle on the real notification adapter and library.
 import { AppState, type AppStateStatus } from "react-native";
 
 import { devicePush, localNotifications } from "@/services/device/notifications";
@@ -7,22 +7,8 @@ import { createRuntime } from "@/services/runtime";
 import { buildBooking, buildRecords } from "@/testing/builders";
 import { NOW_MS } from "@/testing/dates";
 import { createFakePhone, installProfile } from "@/testing/fake-phone";
-import { launchSyncedPhone } from "@/testing/launch-runtime";
-
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: { DEFAULT: 5 },
-  SchedulableTriggerInputTypes: { DATE: "date" },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: async () => [],
-  getPresentedNotificationsAsync: async () => [],
-  getLastNotificationResponse: jest.fn(() => null),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-}));
-
-const library = jest.requireMock("expo-notifications");
+import { launchRuntime, launchSyncedPhone } from "@/testing/launch-runtime";
+import { installNotificationCenter } from "@/testing/notification-center";
 
 async function emitAppState(appState: AppStateStatus) {
   for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(appState);
@@ -32,6 +18,7 @@ async function emitAppState(appState: AppStateStatus) {
 afterEach(() => void jest.clearAllMocks());
 
 test("a tap on a reminder opens its lesson after a cold start", async () => {
+  const center = installNotificationCenter();
   const services = { ...(await createFakePhone()).services, push: devicePush, localNotifications };
   const firstRuntime = await createRuntime(services);
   await firstRuntime.updatePreferences({ notificationsEnabled: true });
@@ -45,9 +32,8 @@ test("a tap on a reminder opens its lesson after a cold start", async () => {
   const stopLifecycle = startLifecycle(firstRuntime);
   await jest.advanceTimersByTimeAsync(0);
   stopLifecycle();
-  const [request] = library.scheduleNotificationAsync.mock.lastCall;
-  library.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
 
+  center.tapNotification("reminder-emma-lesson");
   const runtime = await createRuntime(services);
   startLifecycle(runtime);
   await jest.advanceTimersByTimeAsync(0);
@@ -74,6 +60,18 @@ describe("a resume from the background", () => {
     await emitAppState("active");
 
     expect(phone.sockets.map(({ close }) => close.mock.calls.length)).toEqual([1, 0]);
+  });
+
+  test("syncs with a token that could not be read at launch", async () => {
+    const { phone, stopLifecycle } = await launchSyncedPhone();
+    stopLifecycle();
+    jest.mocked(AppState.addEventListener).mockClear();
+    jest.spyOn(phone.services.tokenStore, "getItem").mockResolvedValueOnce(null);
+    await launchRuntime(phone);
+
+    await emitAppState("active");
+
+    expect(phone.server.listRequests("GET /sync").at(-1)?.headers.Authorization).toMatch(/^Bearer/);
   });
 
   test("updates the clock", async () => {

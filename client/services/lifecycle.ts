@@ -1,5 +1,4 @@
-import { AppState } from "react-native";
-
+import { subscribeToForeground } from "@/services/device/foreground";
 import { startDismissingMessages } from "@/services/notifications/dismissal";
 import { startReportingLocale } from "@/services/notifications/email-locale";
 import { startOpeningMessages, startShowingMessages } from "@/services/notifications/messages";
@@ -8,6 +7,7 @@ import { startClearingPhotoCache } from "@/services/photo-cache";
 import { discoverProfiles } from "@/services/profile-import";
 import type { Runtime } from "@/services/runtime";
 import { reconcileSubscription } from "@/services/subscriptions";
+import type { ProfileSession } from "@/services/sync/profile-session";
 
 const CLOCK_INTERVAL_MS = 15_000;
 const DISCOVERY_INTERVAL_MS = 60_000;
@@ -30,22 +30,30 @@ function startSyncing(runtime: Runtime): () => void {
     if (isEnabled) void discoverProfiles(runtime);
   }
 
+  /** Android's secure store can fail at launch, and work again later. */
+  async function restoreMissingToken(session: ProfileSession): Promise<void> {
+    const hasToken = (): boolean => accounts.getToken(session.accountId) !== null;
+    if (hasToken()) return;
+    await accounts.restoreCredentials(session.accountId);
+    if (hasToken()) session.setSyncEnabled(store.getState().isOnline);
+  }
+
   const intervalId = setInterval(updateClock, CLOCK_INTERVAL_MS);
   const unsubscribeFromConnectivity = services.network.subscribeToConnectivity((isOnline) => {
     store.setState({ isOnline });
     setSyncEnabled(isOnline);
   });
-  const appStateSubscription = AppState.addEventListener("change", (appState) => {
-    if (appState !== "active") return;
+  const unsubscribeFromForeground = subscribeToForeground(() => {
     updateClock();
     // The system drops a suspended app's sockets without telling it, so reopen them.
     setSyncEnabled(store.getState().isOnline);
+    for (const session of store.getState().sessions) void restoreMissingToken(session);
   });
 
   return () => {
     clearInterval(intervalId);
     unsubscribeFromConnectivity();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
     setSyncEnabled(false);
   };
 }

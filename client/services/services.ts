@@ -83,7 +83,7 @@ export interface Sharing {
   printHtml: (html: string) => Promise<void>;
 }
 
-/** Each function opens the phone's own app, and resolves to false if that did not open. */
+/** Each function opens the phone's own app, and resolves to false if the system reports a failure. */
 export interface Dialer {
   startCall: (number: DialableNumber) => Promise<boolean>;
   composeText: (number: DialableNumber, body: string) => Promise<boolean>;

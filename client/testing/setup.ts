@@ -1,4 +1,4 @@
-// Replaces the native halves of libraries with the mocks that their authors publish.
+// Replaces the native halves of libraries with mocks, their authors' own where there are any.
 import { NOW_MS } from "@/testing/dates";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -17,6 +17,9 @@ jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-US" }],
   getCalendars: () => [{ timeZone: "America/New_York", uses24hourClock: false, firstWeekday: 2 }],
 }));
+// jest-expo lacks the native modules that only Android has.
+jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
+jest.mock("expo-notifications/build/NotificationChannelManager", () => ({}));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),

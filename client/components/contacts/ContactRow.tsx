@@ -51,7 +51,7 @@ export function ContactRow({
             label={`Text ${name}`}
             backgroundColor="primaryTint"
             onPress={() =>
-              void reportFailure(dialer.composeText(number, textBody), "This device can’t text.")
+              void reportFailure(dialer.composeText(number, textBody), "The text wasn’t sent.")
             }
           />
           <IconButton

@@ -1,6 +1,8 @@
 import type { BookingConflict, ErrorResponse, FieldError } from "@/types/api.generated";
 
-export type ApiErrorCode = ErrorResponse["code"] | "network_unreachable" | "secure_store_failed";
+/** The failures that the phone itself detects. */
+type DeviceErrorCode = "network_unreachable" | "photo_unreadable" | "secure_store_failed";
+export type ApiErrorCode = ErrorResponse["code"] | DeviceErrorCode;
 
 interface ApiErrorDetails extends Partial<
   Pick<ErrorResponse, "reason" | "fieldErrors" | "conflicts">

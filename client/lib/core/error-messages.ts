@@ -51,6 +51,7 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   method_not_allowed: UNKNOWN_ERROR_MESSAGE,
   network_unreachable: "Can’t reach Tackboard. Check your signal and try again.",
   not_found: "That no longer exists.",
+  photo_unreadable: "That photo couldn’t be opened. Check your signal, or pick another.",
   profile_deleted: "This profile has been deleted.",
   rate_limited: "Too many tries. Wait a while, then try again.",
   service_unavailable: "Tackboard is having trouble. Try again in a moment.",

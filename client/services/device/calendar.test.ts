@@ -1,7 +1,8 @@
 import { createEventInCalendarAsync } from "expo-calendar/legacy";
-import { Alert, Platform } from "react-native";
+import { Alert, Linking, Platform } from "react-native";
 
 import { addCalendarEvent } from "@/services/device/calendar";
+import { buildCodedError } from "@/testing/coded-error";
 import { NOW_MS } from "@/testing/dates";
 
 const mockRequestPermission = jest.fn();
@@ -10,7 +11,7 @@ jest.mock("expo-calendar/legacy", () => ({
   requestCalendarPermissionsAsync: () => mockRequestPermission(),
 }));
 
-const event = {
+const EVENT = {
   title: "Juniper in training",
   location: "Main arena",
   notes: "",
@@ -19,7 +20,10 @@ const event = {
   allDay: true,
 };
 
-function configureSystem(version: string, isGranted: boolean) {
+const showAlert = jest.spyOn(Alert, "alert");
+
+function configureSystem(platform: "ios" | "android", version: string | number, isGranted = true) {
+  jest.replaceProperty(Platform, "OS", platform);
   jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
   mockRequestPermission.mockResolvedValue({ granted: isGranted });
 }
@@ -27,26 +31,53 @@ function configureSystem(version: string, isGranted: boolean) {
 afterEach(() => void jest.clearAllMocks());
 
 test.each([
-  ["17.0", 0],
-  ["16.7.2", 1],
-])(
-  "opens the event editor on iOS %s after %i permission requests",
-  async (version, requestCount) => {
-    configureSystem(version, true);
+  ["ios", "17.0", 0],
+  ["ios", "16.7.2", 1],
+  ["android", 34, 0],
+] as const)(
+  "opens the event editor on %s %s after %i permission requests",
+  async (platform, version, expectedRequestCount) => {
+    configureSystem(platform, version);
 
-    await addCalendarEvent(event);
+    await addCalendarEvent(EVENT);
 
-    expect(mockRequestPermission).toHaveBeenCalledTimes(requestCount);
-    expect(createEventInCalendarAsync).toHaveBeenCalledWith(event);
+    expect(mockRequestPermission).toHaveBeenCalledTimes(expectedRequestCount);
+    expect(createEventInCalendarAsync).toHaveBeenCalledWith(EVENT);
   },
 );
 
-test("explains a denied permission instead of opening the editor", async () => {
-  configureSystem("16.4", false);
-  const showAlert = jest.spyOn(Alert, "alert");
+test("passes a missing location as an empty string", async () => {
+  configureSystem("ios", "17.0");
 
-  await addCalendarEvent(event);
+  await addCalendarEvent({ ...EVENT, location: undefined });
 
-  expect(showAlert.mock.lastCall?.[0]).toBe("Calendar access is off");
-  expect(createEventInCalendarAsync).not.toHaveBeenCalled();
+  expect(createEventInCalendarAsync).toHaveBeenCalledWith({ ...EVENT, location: "" });
+});
+
+test("rejects if the editor cannot open", async () => {
+  configureSystem("ios", "17.0");
+  const error = buildCodedError("ERR_EVENT_DIALOG_IN_PROGRESS");
+  jest.mocked(createEventInCalendarAsync).mockRejectedValueOnce(error);
+
+  await expect(addCalendarEvent(EVENT)).rejects.toBe(error);
+});
+
+describe("a denied permission", () => {
+  beforeEach(() => configureSystem("ios", "16.4", false));
+
+  test("is explained instead of opening the editor", async () => {
+    await addCalendarEvent(EVENT);
+
+    expect(showAlert.mock.lastCall?.[0]).toBe("Calendar access is off");
+    expect(createEventInCalendarAsync).not.toHaveBeenCalled();
+  });
+
+  test("leads to the app’s page in Settings", async () => {
+    await addCalendarEvent(EVENT);
+    const buttons = showAlert.mock.lastCall?.[2];
+
+    buttons?.find(({ text }) => text === "Open Settings")?.onPress?.();
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,16 +1,18 @@
 import Bugsnag, { type Client } from "@bugsnag/expo";
 import NetInfo from "@react-native-community/netinfo";
+import { getItem } from "expo-secure-store";
 import { once } from "node:events";
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
 import { json as readJson } from "node:stream/consumers";
 import { runInThisContext } from "node:vm";
 
 import { startCrashReporting } from "@/services/device/crash-reporting";
+import { buildCodedError } from "@/testing/coded-error";
 
 jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
 );
-jest.mock("expo-secure-store", () => ({ getItem: () => null, setItem: jest.fn() }));
+jest.mock("expo-secure-store", () => ({ getItem: jest.fn(() => null), setItem: jest.fn() }));
 // The disk queue of the default delivery.
 jest.mock("@bugsnag/delivery-expo/queue");
 
@@ -18,7 +20,7 @@ const API_KEY = "0123456789abcdef0123456789abcdef";
 const server = createServer();
 const handleFatalError = jest.fn();
 let client: Client;
-let reportRenderError: (error: Error) => void;
+let reportRenderError: ReturnType<typeof startCrashReporting>;
 
 /** Resolves to the body of the next request to the loopback server, which `respond` then answers. */
 function receiveReport(respond: (response: ServerResponse) => void = (response) => response.end()) {
@@ -91,7 +93,7 @@ test("reports an unhandled error without identifiers or usage data", async () =>
 test("reports a render error as unhandled", async () => {
   const report = receiveReport();
 
-  reportRenderError(new Error("render failed"));
+  reportRenderError?.(new Error("render failed"));
 
   expect(await report).toMatchObject({ events: [{ unhandled: true, severity: "error" }] });
 });
@@ -110,4 +112,25 @@ test.each([
 
   expect(fetch).toHaveBeenCalledTimes(1);
   expect(jest.requireMock("@bugsnag/delivery-expo/queue").prototype.enqueue).not.toHaveBeenCalled();
+});
+
+describe("with a secure store that throws", () => {
+  beforeEach(() => {
+    ErrorUtils.setGlobalHandler(handleFatalError);
+    jest.spyOn(console, "warn").mockImplementation();
+    jest.mocked(getItem).mockImplementationOnce(() => {
+      throw buildCodedError("ERR_DECRYPT");
+    });
+  });
+
+  test("the app starts without crash reporting", () => {
+    expect(startCrashReporting(API_KEY)).toBeUndefined();
+  });
+
+  test("a fatal error still reaches React Native", async () => {
+    const error = new Error("fatal");
+    startCrashReporting(API_KEY);
+
+    expect(await throwFatalError(error)).toBe(error);
+  });
 });

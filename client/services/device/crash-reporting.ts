@@ -49,18 +49,32 @@ function removeIdentifiers(event: Event): void {
   }
 }
 
+/** Bugsnag reads the secure store as it starts. That can throw on Android, and must not stop the app. */
+function startClient(apiKey: string): Client | undefined {
+  const defaultErrorHandler = ErrorUtils.getGlobalHandler();
+  try {
+    return Bugsnag.start({
+      apiKey,
+      autoTrackSessions: false,
+      enabledBreadcrumbTypes: [],
+      logger: null,
+      onError(event) {
+        removeIdentifiers(event);
+        return event.unhandled;
+      },
+    });
+  } catch (error) {
+    // The handler of a client without a delivery would never pass a fatal error on.
+    ErrorUtils.setGlobalHandler(defaultErrorHandler);
+    console.warn("crash reporting is off, because Bugsnag.start failed", error);
+    return undefined;
+  }
+}
+
 /** Starts reporting unhandled errors; returns the function that reports a render error as one. */
-export function startCrashReporting(apiKey: string): (error: Error) => void {
-  const client = Bugsnag.start({
-    apiKey,
-    autoTrackSessions: false,
-    enabledBreadcrumbTypes: [],
-    logger: null,
-    onError(event) {
-      removeIdentifiers(event);
-      return event.unhandled;
-    },
-  });
+export function startCrashReporting(apiKey: string): ((error: Error) => void) | undefined {
+  const client = startClient(apiKey);
+  if (!client) return undefined;
   client._setDelivery(createSingleAttemptDelivery);
 
   return (error) => {

@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 
 import type { Dialer } from "@/services/services";
 
-/** Both platforms reject on a device without the app, such as a tablet. */
+/** Both platforms reject on a device without the app, and iOS also for a text that fails to send. */
 function reportSuccess(launch: Promise<unknown>): Promise<boolean> {
   return launch.then(
     () => true,

@@ -26,3 +26,13 @@ test.each([
 
   expect(listener).toHaveBeenCalledWith(expectedIsOnline);
 });
+
+test("unsubscribing removes NetInfo’s listener", () => {
+  const removeListener = jest.fn();
+  addEventListener.mockReturnValueOnce(removeListener);
+  const unsubscribe = network.subscribeToConnectivity(jest.fn());
+
+  unsubscribe();
+
+  expect(removeListener).toHaveBeenCalledTimes(1);
+});

@@ -1,108 +1,105 @@
+import { Platform } from "react-native";
+
 import type { PushMessage } from "@/lib/notifications/messages";
 import { devicePush, localNotifications } from "@/services/device/notifications";
+import { buildCodedError } from "@/testing/coded-error";
 import { NOW_MS } from "@/testing/dates";
+import { installNotificationCenter } from "@/testing/notification-center";
 
-jest.mock("expo-notifications", () => ({
-  SchedulableTriggerInputTypes: { DATE: "date" },
-  scheduleNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  getPresentedNotificationsAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
-
-const library = jest.requireMock("expo-notifications");
-const message: PushMessage = {
+const MESSAGE: PushMessage = {
   id: "message",
   title: "Lesson moved",
   body: "Now at 4:00 PM",
   subject: { profileId: "emma", subjectType: "booking", subjectId: "lesson" },
 };
 
-/** Shows `message`, and returns what the system reports when the user taps it. */
-async function buildTapResponse() {
-  await localNotifications.showMessage(message);
-  const [request] = library.scheduleNotificationAsync.mock.lastCall;
-  return { notification: { request } };
-}
+let center: ReturnType<typeof installNotificationCenter>;
 
-afterEach(() => void jest.resetAllMocks());
-
-test("reports a tap while the app runs", async () => {
-  const listener = jest.fn();
-  devicePush.onMessage(listener);
-  const [emitResponse] = library.addNotificationResponseReceivedListener.mock.lastCall;
-
-  emitResponse(await buildTapResponse());
-
-  expect(listener.mock.calls).toEqual([[message]]);
-});
-
-test("reports the tap that launched the app, and clears it", async () => {
-  const listener = jest.fn();
-  library.getLastNotificationResponse.mockReturnValue(await buildTapResponse());
-
-  devicePush.onMessage(listener);
-
-  expect(listener.mock.calls).toEqual([[message]]);
-  expect(library.clearLastNotificationResponse).toHaveBeenCalled();
-});
-
-test.each([
-  ["message", [["message"]]],
-  ["other", []],
-])("dismissing the id %s removes the presented messages %j", async (dismissedId, expectedCalls) => {
-  const { notification } = await buildTapResponse();
-  library.getPresentedNotificationsAsync.mockResolvedValue([notification]);
-
-  await localNotifications.dismissMessages(({ id }) => id === dismissedId);
-
-  expect(library.dismissNotificationAsync.mock.calls).toEqual(expectedCalls);
+beforeEach(() => {
+  center = installNotificationCenter();
 });
 
 test.each([
   [{ status: "granted", granted: true }, true],
   [{ status: "denied", granted: false }, false],
+  [{ status: "undetermined", granted: false }, false],
 ])("reports the permission %j as %s", async (permission, expectedIsAllowed) => {
-  library.requestPermissionsAsync.mockResolvedValue(permission);
+  center.requestPermissions.mockResolvedValue(permission);
 
   expect(await devicePush.requestPermission()).toBe(expectedIsAllowed);
 });
 
-describe("reminders", () => {
+describe("a message", () => {
+  beforeEach(() => localNotifications.showMessage(MESSAGE));
+
+  test("is shown at once, on Android in the channel that the app registers", async () => {
+    await devicePush.register();
+
+    const [channelId] = center.setChannel.mock.lastCall ?? [];
+    expect(center.presentedRequests.get("message")?.trigger).toEqual(
+      Platform.OS === "android" ? { type: "channel", channelId } : null,
+    );
+  });
+
+  test("has a banner while the app is open", async () => {
+    await devicePush.register();
+
+    expect(await center.deliverInForeground("message")).toMatchObject({ shouldShowBanner: true });
+  });
+
+  test("is reported when it is tapped while the app runs", () => {
+    const listener = jest.fn();
+    const unsubscribe = devicePush.onMessage(listener);
+
+    center.tapNotification("message");
+    unsubscribe();
+
+    expect(listener.mock.calls).toEqual([[MESSAGE]]);
+  });
+
+  test("is reported once when its tap launched the app", () => {
+    const listener = jest.fn();
+    center.tapNotification("message");
+
+    const unsubscribers = [devicePush.onMessage(listener), devicePush.onMessage(listener)];
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+
+    expect(listener.mock.calls).toEqual([[MESSAGE]]);
+  });
+
+  test("is dismissed without the others", async () => {
+    await localNotifications.showMessage({ ...MESSAGE, id: "other" });
+
+    await localNotifications.dismissMessages(({ id }) => id === "message");
+
+    expect([...center.presentedRequests.keys()]).toEqual(["other"]);
+  });
+});
+
+test("leaves a notification without data, such as Android’s group summary", async () => {
+  center.presentedRequests.set("summary", { identifier: "summary", content: {}, trigger: null });
+
+  await localNotifications.dismissMessages(() => true);
+
+  expect([...center.presentedRequests.keys()]).toEqual(["summary"]);
+});
+
+describe("replaceReminders", () => {
   const TRIGGER_AT_MS = NOW_MS + 60_000;
-  const pendingRequests = new Map<string, object>();
-  const listPendingIds = () => [...pendingRequests.keys()];
+  const listScheduledIds = () => [...center.scheduledRequests.keys()];
   const buildReminder = (id: string, triggerAtMs = TRIGGER_AT_MS) => ({
-    ...message,
+    ...MESSAGE,
     id,
     triggerAtMs,
   });
 
-  beforeEach(() => {
-    pendingRequests.clear();
-    library.scheduleNotificationAsync.mockImplementation(async (request: { identifier: string }) =>
-      pendingRequests.set(request.identifier, request),
-    );
-    library.cancelScheduledNotificationAsync.mockImplementation(async (id: string) =>
-      pendingRequests.delete(id),
-    );
-    library.getAllScheduledNotificationsAsync.mockImplementation(async () => [
-      ...pendingRequests.values(),
-    ]);
-  });
-
-  test("leaves only the later reminders after overlapping replacements", async () => {
+  test("leaves only the later reminders after overlapping calls", async () => {
     await Promise.all(
       ["old", "new"].map((id) => localNotifications.replaceReminders([buildReminder(id)])),
     );
 
-    expect([...pendingRequests.values()]).toMatchObject([
-      { identifier: "new", trigger: { type: "date", date: TRIGGER_AT_MS } },
+    expect([...center.scheduledRequests.values()]).toMatchObject([
+      { identifier: "new", trigger: { type: "date", timestamp: TRIGGER_AT_MS } },
     ]);
   });
 
@@ -112,7 +109,7 @@ describe("reminders", () => {
 
     await localNotifications.replaceReminders([buildReminder("late")]);
 
-    expect(listPendingIds()).toEqual(["late"]);
+    expect(listScheduledIds()).toEqual(["late"]);
   });
 
   test("cancels a pending reminder whose trigger has moved into the past", async () => {
@@ -120,21 +117,22 @@ describe("reminders", () => {
 
     await localNotifications.replaceReminders([buildReminder("moved", NOW_MS - 1)]);
 
-    expect(listPendingIds()).toEqual([]);
+    expect(listScheduledIds()).toEqual([]);
   });
 
   test.each([-1, 999])("does not schedule a reminder that is due in %i ms", async (delayMs) => {
     await localNotifications.replaceReminders([buildReminder("due", NOW_MS + delayMs)]);
 
-    expect(listPendingIds()).toEqual([]);
+    expect(listScheduledIds()).toEqual([]);
   });
 
   test("schedules the other reminders if one fails", async () => {
-    library.scheduleNotificationAsync.mockRejectedValueOnce(new Error("Failed to schedule"));
+    const error = buildCodedError("ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE");
+    center.scheduleNotification.mockRejectedValueOnce(error);
     const reminders = [buildReminder("first"), buildReminder("second")];
 
-    await expect(localNotifications.replaceReminders(reminders)).rejects.toThrow("Failed");
+    await expect(localNotifications.replaceReminders(reminders)).rejects.toBe(error);
 
-    expect(listPendingIds()).toEqual(["second"]);
+    expect(listScheduledIds()).toEqual(["second"]);
   });
 });

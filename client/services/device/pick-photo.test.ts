@@ -2,6 +2,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 
 import { pickPhoto } from "@/services/device/pick-photo";
+import { buildCodedError } from "@/testing/coded-error";
 
 jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(),
@@ -14,18 +15,37 @@ test("resolves to null if the user closes the picker", async () => {
   expect(await pickPhoto(1)).toBeNull();
 });
 
-test("puts the chosen photo in the form’s file field", async () => {
-  const asset = { uri: "file:///photo.png", mimeType: "image/png", width: 1, height: 1 };
+test.each([
+  ["image/png", "image/png"],
+  [undefined, "image/jpeg"],
+])("puts a photo with mimeType %s in the file field as %s", async (mimeType, expectedType) => {
+  const asset = { uri: "file:///photo", mimeType, width: 1, height: 1 };
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
   const appendField = jest.spyOn(FormData.prototype, "append");
 
   await pickPhoto(1);
 
-  expect(appendField).toHaveBeenCalledWith("file", {
+  expect(appendField).toHaveBeenLastCalledWith("file", {
     uri: asset.uri,
     name: "photo",
-    type: "image/png",
+    type: expectedType,
   });
+});
+
+test.each(["ERR_FAILED_TO_READ_IMAGE", "ERR_FAILED_TO_READ_FILE"])(
+  "rejects with photo_unreadable if the picker fails with %s",
+  async (code) => {
+    jest.mocked(launchImageLibraryAsync).mockRejectedValue(buildCodedError(code));
+
+    await expect(pickPhoto(1)).rejects.toMatchObject({ code: "photo_unreadable" });
+  },
+);
+
+test("passes any other failure on", async () => {
+  const error = buildCodedError("ERR_MISSING_CURRENT_VIEW_CONTROLLER");
+  jest.mocked(launchImageLibraryAsync).mockRejectedValue(error);
+
+  await expect(pickPhoto(1)).rejects.toBe(error);
 });
 
 test.each([

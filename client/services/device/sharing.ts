@@ -3,16 +3,12 @@ import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
+import { hasNativeErrorCode } from "@/services/device/native-errors";
 import type { Sharing } from "@/services/services";
 
 /** `fileName` can hold a barn's name, and so characters that a path reserves. */
 function createCacheFile(fileName: string): File {
   return new File(Paths.cache, fileName.replace(/[/\\:*?"<>|#%[\]{}^`]/g, "-"));
-}
-
-/** iOS rejects when the user closes the print dialog. */
-function isPrintCancellation(error: unknown): boolean {
-  return error instanceof Error && "code" in error && error.code === "ERR_PRINT_INCOMPLETE";
 }
 
 export const sharing: Sharing = {
@@ -35,7 +31,8 @@ export const sharing: Sharing = {
 
   async printHtml(html) {
     await printAsync({ html }).catch((error: unknown) => {
-      if (!isPrintCancellation(error)) throw error;
+      // iOS rejects when the user closes the print dialog.
+      if (!hasNativeErrorCode(error, "ERR_PRINT_INCOMPLETE")) throw error;
     });
   },
 };

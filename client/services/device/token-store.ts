@@ -16,7 +16,7 @@ function callSecureStore<Result>(operation: () => Promise<Result>): Promise<Resu
 }
 
 export const tokenStore: TokenStore = {
-  // An unreadable token must not stop the launch. It stays stored, and the next launch tries again.
+  // An unreadable token must not stop the launch. It stays stored, and each foreground tries again.
   getItem: (key) => callSecureStore(() => SecureStore.getItemAsync(key)).catch(() => null),
   setItem: (key, value) =>
     callSecureStore(() => SecureStore.setItemAsync(key, value, WRITE_OPTIONS)),

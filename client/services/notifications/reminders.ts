@@ -1,7 +1,7 @@
 import { isSameHour } from "date-fns";
-import { AppState } from "react-native";
 
 import { listReminders } from "@/lib/notifications/reminders";
+import { subscribeToForeground } from "@/services/device/foreground";
 import { dateFormatter } from "@/services/locale";
 import type { Runtime } from "@/services/runtime";
 import { subscribeToProfiles } from "@/stores/device-store";
@@ -36,13 +36,12 @@ export function startSchedulingReminders({ services, store }: Runtime): () => vo
     if (isOutdated) updateReminders();
   });
   // Retries a failed reminder, and makes alarms exact after the user has allowed that in Android.
-  const appStateSubscription = AppState.addEventListener("change", (appState) => {
-    if (appState !== "active") return;
+  const unsubscribeFromForeground = subscribeToForeground(() => {
     scheduledJson = undefined;
     updateReminders();
   });
   return () => {
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
     unsubscribeFromProfiles();
     unsubscribeFromDevice();
   };
