@@ -36,6 +36,8 @@ export interface PolicyLimits {
   canBookLessons: boolean;
 }
 
+/** As on the server, this applies if the policy sets no `maxUpcomingLessons`. */
+const DEFAULT_MAX_UPCOMING_LESSONS = 200;
 const DEFAULT_POLICY: BookingPolicy = {
   minNoticeHours: null,
   maxDaysAhead: null,
@@ -49,13 +51,18 @@ export function getBookingPolicy(records: BarnRecords): BookingPolicy {
   return { minNoticeHours, maxDaysAhead, maxUpcomingLessons, canClientsBookLessons };
 }
 
+export function getMaxUpcomingLessons(records: BarnRecords): number {
+  return records.bookingPolicy?.maxUpcomingLessons ?? DEFAULT_MAX_UPCOMING_LESSONS;
+}
+
 export function findViewerLimits(
-  { bookingPolicy, barn }: BarnRecords,
+  records: BarnRecords,
   viewer: Profile,
   now: BarnTime,
 ): PolicyLimits | undefined {
-  if (!bookingPolicy || !isClient(viewer)) return undefined;
-  return resolvePolicyLimits(bookingPolicy, now, barn.timeZone);
+  if (!isClient(viewer)) return undefined;
+  const limits = resolvePolicyLimits(getBookingPolicy(records), now, records.barn.timeZone);
+  return { ...limits, maxUpcomingLessons: getMaxUpcomingLessons(records) };
 }
 
 export function resolvePolicyLimits(

@@ -33,7 +33,7 @@ export interface RuleContext {
   schedule: Schedule;
   now: BarnTime;
   isStaff: boolean;
-  /** Absent for staff, and in a barn without a booking policy. */
+  /** Absent for staff. */
   policyLimits?: PolicyLimits;
   /** The entries that `findClientLimitConflict` accepts unchecked. */
   exemptIds?: string[];

@@ -63,14 +63,16 @@ export function listFreeSlots(query: SlotQuery, context: RuleContext): TimeRange
 /** Returns the first date from `query.date` on that has a free slot. */
 export function findNextFreeDate(query: SlotQuery, context: RuleContext): string | undefined {
   const { endDate } = getBookingWindow(context);
+  // The limits are checked only on a date with a slot, since one of them reads the whole schedule.
+  const unlimitedContext = { ...context, policyLimits: undefined };
   for (let { date } = query; date <= endDate; date = shiftDate(date, 1)) {
-    const limitCode = findClientLimitConflict(
-      buildLessonEntry({ ...query, date }, WHOLE_DAY),
-      context,
-    );
+    const dateQuery = { ...query, date };
+    const lastSlot = listFreeSlots(dateQuery, unlimitedContext).at(-1);
+    if (!lastSlot) continue;
+    const limitCode = findClientLimitConflict(buildLessonEntry(dateQuery, lastSlot), context);
+    if (!limitCode) return date;
     // Every other limit also excludes all later dates.
-    if (limitCode && limitCode !== "notice_too_short") return undefined;
-    if (listFreeSlots({ ...query, date }, context).length > 0) return date;
+    if (limitCode !== "notice_too_short") return undefined;
   }
   return undefined;
 }

@@ -1,4 +1,4 @@
-import { type ClientLimitCode, getBookingPolicy } from "@/lib/booking-rules/client-limits";
+import { type ClientLimitCode, getBookingPolicy, getMaxUpcomingLessons } from "@/lib/booking-rules/client-limits";
 import { findRiderLevel } from "@/lib/booking-rules/levels";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { getProfileName } from "@/lib/core/selectors";
@@ -15,7 +15,7 @@ export function describeClientLimit(
   trainerProfileId: string,
   { records, viewer }: Pick<BookingContext, "records" | "viewer">,
 ): LimitDescription {
-  const { minNoticeHours, maxDaysAhead, maxUpcomingLessons } = getBookingPolicy(records);
+  const { minNoticeHours, maxDaysAhead } = getBookingPolicy(records);
   const staffText = `${getProfileName(records, trainerProfileId)} or the barn`;
   switch (code) {
     case "class_staff_only":
@@ -48,7 +48,7 @@ export function describeClientLimit(
       };
     case "upcoming_limit_reached":
       return {
-        title: `You can book ${formatCount(maxUpcomingLessons ?? 0, "lesson")} at a time`,
+        title: `You can book ${formatCount(getMaxUpcomingLessons(records), "lesson")} at a time`,
         message: `Book again once you’ve ridden, or call ${staffText}.`,
       };
   }
