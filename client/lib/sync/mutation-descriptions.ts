@@ -1,17 +1,12 @@
-import { findById, sortChronologically } from "@/lib/core/collections";
+import { findById } from "@/lib/core/collections";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { DateRange } from "@/lib/core/dates";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount, joinDetails } from "@/lib/core/text";
-import { listScheduleIds, type MutationDescription } from "@/lib/sync/queue";
-import { describeScheduleItems, describeWaitlistEntry } from "@/lib/sync/schedule-descriptions";
+import type { MutationDescription } from "@/lib/sync/queue";
+import { describeScheduleMutation } from "@/lib/sync/schedule-descriptions";
 import type { MutationDraft } from "@/types/mutations";
-
-/** Gives "a lesson" or "3 lessons". */
-function formatQuantity(count: number, singular: string, plural?: string): string {
-  return count === 1 ? `a ${singular}` : formatCount(count, singular, plural);
-}
 
 function describeLimit(horseCount: number | undefined, suffix: string): string {
   if (horseCount === undefined) return "Change a horse limit";
@@ -24,7 +19,7 @@ export function describeMutation(
   draft: MutationDraft,
   dateFormatter: DateFormatter,
 ): MutationDescription {
-  const { formatDate, formatDateRange, formatStart } = dateFormatter;
+  const { formatDate, formatDateRange } = dateFormatter;
   const formatPeriod = ({ startDate, endDate }: Partial<DateRange> = {}): string | undefined =>
     startDate && endDate && formatDateRange(startDate, endDate);
   const getName = (profileId: string): string => getProfileName(records, profileId);
@@ -49,102 +44,9 @@ export function describeMutation(
     const { clientProfileId } = { ...stored, ...edit };
     return { title, subtitle: clientProfileId && getName(clientProfileId) };
   };
-  const ids = new Set(listScheduleIds(draft));
-  const storedItemsText = describeScheduleItems(
-    records,
-    sortChronologically(
-      [...records.groupClasses, ...records.bookings].filter(({ id }) => ids.has(id)),
-    ),
-    dateFormatter,
-  );
 
   const { type, payload } = draft;
   switch (type) {
-    case "createBookings": {
-      const { bookings } = payload;
-      const lessonNoun = bookings[0]?.groupClassId ? "class spot" : "lesson";
-      const noun = bookings[0]?.kind === "training" ? "training day" : lessonNoun;
-      return {
-        title: `Book ${formatQuantity(bookings.length, noun)}`,
-        subtitle: describeScheduleItems(records, bookings, dateFormatter),
-      };
-    }
-    case "moveBookings": {
-      const { date, start } = payload.moves[0] ?? {};
-      return {
-        title: `Move ${formatQuantity(payload.moves.length, "booking")}`,
-        subtitle: joinDetails(storedItemsText, date && `To ${formatStart({ date, start })}`),
-      };
-    }
-    case "reassignBookings": {
-      const quantity = formatQuantity(ids.size, "booking");
-      const title = payload.trainerProfileId
-        ? `Give ${quantity} to ${getName(payload.trainerProfileId)}`
-        : `Move ${quantity} to ${getVenueName(payload.venueId)}`;
-      return { title, subtitle: storedItemsText };
-    }
-    case "updateSeries": {
-      const { date, start } = payload;
-      return {
-        title: `${date || start ? "Move" : "Change"} this and following`,
-        subtitle: joinDetails(storedItemsText, date && `To ${formatStart({ date, start })}`),
-      };
-    }
-    case "cancelBookings": {
-      const quantity =
-        payload.bookingIds.length > 0
-          ? formatQuantity(ids.size, "booking")
-          : formatQuantity(ids.size, "class", "classes");
-      return { title: `Cancel ${quantity}`, subtitle: storedItemsText };
-    }
-    case "keepScheduleProblems":
-      return { title: `Keep ${formatQuantity(ids.size, "booking")}`, subtitle: storedItemsText };
-    case "updateBookingNote":
-      return {
-        title: "Change a booking’s note",
-        subtitle: joinDetails(storedItemsText, payload.note && `“${payload.note}”`),
-      };
-    case "assignBookingHorse":
-      return {
-        title: payload.horseId
-          ? `Pick ${getHorseName(payload.horseId)} for a lesson`
-          : "Take the horse off a lesson",
-        subtitle: storedItemsText,
-      };
-    case "setTrainingOutcome":
-      return {
-        title: `Mark a training day as ${payload.trainingOutcome ?? "not done"}`,
-        subtitle: storedItemsText,
-      };
-    case "setAttendance":
-      return {
-        title: payload.attendance === "noShow" ? "Mark a no-show" : "Change attendance",
-        subtitle: storedItemsText,
-      };
-
-    case "createGroupClasses":
-      return {
-        title: `Add ${formatQuantity(payload.groupClasses.length, "class", "classes")}`,
-        subtitle: describeScheduleItems(records, payload.groupClasses, dateFormatter),
-      };
-    case "updateGroupClasses":
-      return {
-        title: `Change ${formatQuantity(ids.size, "class", "classes")}`,
-        subtitle: storedItemsText,
-      };
-    case "joinWaitlist":
-      return {
-        title: "Join a waitlist",
-        subtitle: describeWaitlistEntry(records, payload, dateFormatter),
-      };
-    case "leaveWaitlist": {
-      const entry = findById(records.waitlistEntries, payload.waitlistEntryId);
-      return {
-        title: "Leave a waitlist",
-        subtitle: describeWaitlistEntry(records, entry, dateFormatter),
-      };
-    }
-
     case "saveHorse":
       return { title: `Save ${payload.name ?? getHorseName(payload.id)}`, subtitle: payload.notes };
     case "deleteHorse":
@@ -240,11 +142,6 @@ export function describeMutation(
       return describePrepayment("Save monthly tuition", payload);
     case "deleteTuition":
       return describePrepayment("Delete monthly tuition", { id: payload.tuitionId });
-    case "waiveBooking":
-      return {
-        title: payload.isWaived ? "Waive a booking" : "Count a waived booking again",
-        subtitle: storedItemsText,
-      };
 
     case "saveLevel":
       return {
@@ -280,5 +177,8 @@ export function describeMutation(
       return { title: "Change contact details", subtitle: getName(payload.profileId) };
     case "assignClientTrainer":
       return describeTrainerChange(getName(payload.clientProfileId), payload.trainerProfileId);
+
+    default:
+      return describeScheduleMutation(records, draft, dateFormatter);
   }
 }
