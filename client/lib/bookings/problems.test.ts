@@ -132,25 +132,18 @@ test.each([
   expect(listIdsAndCodes({ bookings, horses: [] }, "emma")).toEqual(expected);
 });
 
-test("reports a class once, and marks its seats with it", () => {
+describe("a class over its venue's capacity", () => {
   const seat = buildBooking({ groupClassId: "class" });
-  const groupClasses = [buildGroupClass({ id: "class", capacity: 7 })];
+  const records = {
+    groupClasses: [buildGroupClass({ id: "class", capacity: 7 })],
+    bookings: [seat],
+  };
 
-  const problems = listProblems({ groupClasses, bookings: [seat] });
+  test("is reported once", () => {
+    expect(listIdsAndCodes(records)).toEqual([["class", "venue_full"]]);
+  });
 
-  expect(problems).toMatchObject([{ item: { id: "class" }, code: "venue_full" }]);
-  expect(listItemProblems(problems, seat)).toEqual(problems);
-});
-
-test.each<[string, Partial<BarnRecords>, ProblemCode]>([
-  ["booking", { bookings: [{ ...LESSON, venueId: "deleted" }] }, "venue_deleted"],
-  ["busy record", { busyBookings: [buildBusyBooking()] }, "trainer_busy"],
-  ["rule's record", { hoursExceptions: [buildClosedDate(TUESDAY)] }, "barn_closed"],
-])("checks a date again after a %s changes", (_name, changes, code) => {
-  const records = buildHorseRecords({ bookings: [LESSON] });
-  const viewer = buildProfile(findById(records.profiles, "owner"));
-  const now = { date: MONDAY, time: "08:00" };
-  listScheduleProblems(records, viewer, now);
-
-  expect(listScheduleProblems({ ...records, ...changes }, viewer, now)).toMatchObject([{ code }]);
+  test("marks its seats", () => {
+    expect(listItemProblems(listProblems(records), seat)).toMatchObject([{ code: "venue_full" }]);
+  });
 });

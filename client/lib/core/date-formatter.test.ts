@@ -37,13 +37,16 @@ test("names both weekdays of an overnight block", () => {
   expect(formatBlockedTimes(period)).toBe("Mon 6:00\u00A0PM – Tue 8:00\u00A0AM");
 });
 
-test("follows the language and the clock format that it is given", () => {
+describe("for de-DE with a 24-hour clock", () => {
   const { formatDate, formatTime } = new DateFormatter("de-DE", true, () => 2027);
 
-  expect([formatDate(MONDAY, "long"), formatTime("08:30")]).toEqual([
-    "Montag, 11. Januar",
-    "08:30",
-  ]);
+  test("formats a date in German", () => {
+    expect(formatDate(MONDAY, "long")).toBe("Montag, 11. Januar");
+  });
+
+  test("gives the hour two digits", () => {
+    expect(formatTime("08:30")).toBe("08:30");
+  });
 });
 
 test.each([
