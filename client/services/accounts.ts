@@ -5,14 +5,13 @@ import { ApiError, hasErrorCode } from "@/lib/core/api-error";
 import {
   addAccountEmail,
   createAnonymousAccount,
-  fetchAccountNotices,
   fetchAccount,
   refreshToken,
   verifySignInCode,
 } from "@/services/api/account";
 import { type ApiClient, createApiClient } from "@/services/api/client";
 import type { Services } from "@/services/services";
-import type { AccountNoticeRecord, EmailVerification, TokenResponse } from "@/types/api.generated";
+import type { EmailVerification, TokenResponse } from "@/types/api.generated";
 
 const TOKEN_REFRESH_AGE_MS = 30 * millisecondsInDay;
 
@@ -106,20 +105,6 @@ export class Accounts {
   deleteCredentials(accountId: string): Promise<void> {
     this.store.setState({ [accountId]: undefined });
     return this.services.tokenStore.deleteItem(accountId);
-  }
-
-  async findDeletionNotice(
-    accountId: string,
-    profileId: string,
-  ): Promise<AccountNoticeRecord | undefined> {
-    try {
-      const notices = await fetchAccountNotices(this.createAccountApi(accountId));
-      return notices.find((notice) => notice.profileId === profileId);
-    } catch (error) {
-      // A deleted account has no notices, and a lost connection must not prevent the erasure.
-      if (!(error instanceof ApiError)) throw error;
-      return undefined;
-    }
   }
 
   async refreshTokenIfDue(accountId: string): Promise<void> {

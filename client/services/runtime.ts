@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { maxBy } from "es-toolkit/array/maxBy";
 
 import type { ApiError } from "@/lib/core/api-error";
 import { Accounts } from "@/services/accounts";
@@ -113,10 +114,9 @@ export class Runtime {
   }
 
   activateLastUsedProfile(): void {
-    const getLastUsedAtMs = ({ store }: ProfileSession): number =>
-      store.getState().deviceProfile.lastUsedAtMs;
-    const [session] = [...this.store.getState().sessions].sort(
-      (first, second) => getLastUsedAtMs(second) - getLastUsedAtMs(first),
+    const session = maxBy(
+      this.store.getState().sessions,
+      ({ store }) => store.getState().deviceProfile.lastUsedAtMs,
     );
     this.store.setState({
       activation: session ? { id: generateId(), session, routes: [] } : null,

@@ -7,6 +7,7 @@ import {
   type PolicyLimits,
 } from "@/lib/booking-rules/client-limits";
 import {
+  countTrainingDays,
   getHorseLimit,
   getStartTime,
   isHorseResting,
@@ -232,8 +233,6 @@ export function isTrainingLimitReached(
   others: ScheduleEntry[],
   schedule: Schedule,
 ): boolean {
-  const horseCount = others.filter(
-    (other) => other.kind === "training" && other.trainerProfileId === entry.trainerProfileId,
-  ).length;
+  const horseCount = countTrainingDays(others, entry.trainerProfileId);
   return horseCount >= getHorseLimit(schedule, entry.trainerProfileId, entry.date);
 }

@@ -95,6 +95,12 @@ export function getHorseLimit(schedule: Schedule, trainerId: string, date: strin
   return override?.limit ?? limit?.perDay ?? 0;
 }
 
+export function countTrainingDays(entries: ScheduleEntry[], trainerId: string): number {
+  return entries.filter(
+    ({ kind, trainerProfileId }) => kind === "training" && trainerProfileId === trainerId,
+  ).length;
+}
+
 export function isHorseResting(schedule: Schedule, horseId: string, date: string): boolean {
   return schedule.horseRestPeriods.some(
     (period) => period.horseId === horseId && includesDate(period, date),

@@ -8,7 +8,7 @@ import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatCount, formatList } from "@/lib/core/text";
 import { isClient } from "@/lib/permissions";
-import type { BookingRecord, GroupClassRecord, NewBooking } from "@/types/api.generated";
+import type { BookingRecord, NewBooking } from "@/types/api.generated";
 
 export const REPEAT_LABELS: Record<RepeatWeeks, string> = { 1: "Every week", 2: "Every 2 weeks" };
 
@@ -88,8 +88,6 @@ export function describeRiderHorse(horseName: string | null): string {
   return horseName ? `On ${horseName}` : "No horse yet";
 }
 
-type Item = BookingRecord | GroupClassRecord;
-
 const KIND_NAMES = [
   { kind: "lesson", singular: "lesson", plural: "lessons" },
   { kind: "class", singular: "class", plural: "classes" },
@@ -97,13 +95,13 @@ const KIND_NAMES = [
   { kind: "training", singular: "training day", plural: "training days" },
 ] as const;
 
-function getItemKind(item: Item): (typeof KIND_NAMES)[number]["kind"] {
+function getItemKind(item: Occurrence): (typeof KIND_NAMES)[number]["kind"] {
   if ("capacity" in item) return "class";
   return item.groupClassId ? "seat" : item.kind;
 }
 
 /** Gives "3 lessons and 1 training day", or "" for no items. */
-export function summarizeItems(items: Item[]): string {
+export function summarizeItems(items: Occurrence[]): string {
   return formatList(
     KIND_NAMES.flatMap(({ kind, singular, plural }) => {
       const count = items.filter((item) => getItemKind(item) === kind).length;

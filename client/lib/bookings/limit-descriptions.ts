@@ -1,4 +1,8 @@
-import { type ClientLimitCode, getBookingPolicy, getMaxUpcomingLessons } from "@/lib/booking-rules/client-limits";
+import {
+  type ClientLimitCode,
+  getBookingPolicy,
+  getMaxUpcomingLessons,
+} from "@/lib/booking-rules/client-limits";
 import { findRiderLevel } from "@/lib/booking-rules/levels";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { getProfileName } from "@/lib/core/selectors";

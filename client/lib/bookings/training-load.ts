@@ -1,22 +1,16 @@
 import {
+  countTrainingDays,
   getHorseLimit,
   isTrainerAway,
   listBarnIntervals,
   listEntries,
   type Schedule,
-  type ScheduleEntry,
 } from "@/lib/booking-rules/schedule";
 
 export interface TrainingLoad {
   horseCount: number;
   /** 0 on a date when the barn is closed or the trainer is away. */
   limit: number;
-}
-
-function countTrainingDays(entries: ScheduleEntry[], trainerId: string): number {
-  return entries.filter(
-    ({ kind, trainerProfileId }) => kind === "training" && trainerProfileId === trainerId,
-  ).length;
 }
 
 export function getTrainingLoad(schedule: Schedule, trainerId: string, date: string): TrainingLoad {

@@ -1,4 +1,5 @@
 // The only conversions between instants and a barn's wall clock.
+import { memoize } from "es-toolkit/function/memoize";
 
 export interface BarnTime {
   date: string;
@@ -6,11 +7,8 @@ export interface BarnTime {
 }
 
 // Constructing a formatter is slow on Hermes.
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
+const getFormatter = memoize(
+  (timeZone: string) =>
     new Intl.DateTimeFormat("en-US", {
       timeZone,
       year: "numeric",
@@ -19,10 +17,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       hour: "2-digit",
       minute: "2-digit",
       hourCycle: "h23",
-    });
-  formattersByTimeZone.set(timeZone, formatter);
-  return formatter;
-}
+    }),
+);
 
 export function convertToBarnTime(instantMs: number, timeZone: string): BarnTime {
   const parts = getFormatter(timeZone).formatToParts(instantMs);

@@ -52,9 +52,3 @@ export function sortChronologically<T extends { date: string; start: string | nu
 ): T[] {
   return sortByKey(items, (item) => `${item.date} ${item.start ?? ""}`);
 }
-
-export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}

@@ -106,12 +106,12 @@ export function planClassCreation(
 
 export function buildCreationPayload(
   { classPlan, seatPlan }: CreationPlan,
-  createId: () => string,
+  generateId: () => string,
 ): CreateGroupClassesPayload {
-  const seriesId = createId();
+  const seriesId = generateId();
   const groupClasses = classPlan.accepted.map((draft) => ({
     ...draft,
-    id: createId(),
+    id: generateId(),
     seriesId: draft.repeatWeeks ? seriesId : null,
   }));
   const classIdsByDate = new Map(groupClasses.map(({ date, id }) => [date, id]));
@@ -119,5 +119,5 @@ export function buildCreationPayload(
     ...seat,
     groupClassId: classIdsByDate.get(seat.date),
   }));
-  return { groupClasses, seats: assignSeatIds(seats, createId) };
+  return { groupClasses, seats: assignSeatIds(seats, generateId) };
 }

@@ -127,13 +127,13 @@ export function planPermittedSeats(
 }
 
 /** Replaces the placeholder ids, and makes each rider's repeating seats a series of their own. */
-export function assignSeatIds(drafts: NewBooking[], createId: () => string): NewBooking[] {
+export function assignSeatIds(drafts: NewBooking[], generateId: () => string): NewBooking[] {
   const draftsByRider = groupByKey(drafts, ({ clientProfileId }) => clientProfileId);
   return [...draftsByRider.values()].flatMap((seats) => {
-    const seriesId = createId();
+    const seriesId = generateId();
     return seats.map((seat) => ({
       ...seat,
-      id: createId(),
+      id: generateId(),
       seriesId: seat.repeatWeeks ? seriesId : null,
     }));
   });

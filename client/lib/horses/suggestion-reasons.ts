@@ -1,4 +1,5 @@
 import { findRiderLevel, findUnmetHorseLevel } from "@/lib/booking-rules/levels";
+import { formatMinLevel } from "@/lib/bookings/level-descriptions";
 import { describeRecentHorse } from "@/lib/bookings/recent-horses";
 import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
@@ -14,7 +15,10 @@ export function describeSuggestion(records: BarnRecords, suggestion: HorseSugges
   if (isManual) {
     if (!horse) return "Left for later";
     const unmetLevel = findUnmetHorseLevel(records, lesson.clientProfileId, horse);
-    return joinDetails("Your pick", unmetLevel && `${horse.name} is for ${unmetLevel.name} and up`);
+    return joinDetails(
+      "Your pick",
+      unmetLevel && `${horse.name} is for ${formatMinLevel(unmetLevel)}`,
+    );
   }
   if (usualHorse?.horseId === horseId) return describeRecentHorse(usualHorse);
   const lines = [
@@ -39,7 +43,7 @@ function describeReplacedHorse(
     return `${horse.name} is resting`;
   }
   const unmetLevel = findUnmetHorseLevel(records, lesson.clientProfileId, horse);
-  return `${horse.name} ${unmetLevel ? `is for ${unmetLevel.name} and up` : "isn’t free"}`;
+  return `${horse.name} ${unmetLevel ? `is for ${formatMinLevel(unmetLevel)}` : "isn’t free"}`;
 }
 
 function describeShortage(records: BarnRecords, riderId: string): string {

@@ -1,6 +1,7 @@
 // Keeps mutations and push requests within the server's limits.
+import { chunk } from "es-toolkit/array/chunk";
+
 import { FIELD_LIMITS } from "@/constants/limits.generated";
-import { splitIntoChunks } from "@/lib/core/collections";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 
 const MAX_BOOKING_COUNT = FIELD_LIMITS.CreateBookingsPayload.bookings.maxItems;
@@ -13,7 +14,7 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
   const { type, payload } = draft;
   switch (type) {
     case "createBookings":
-      return splitIntoChunks(payload.bookings, MAX_BOOKING_COUNT).map((bookings) => ({
+      return chunk(payload.bookings, MAX_BOOKING_COUNT).map((bookings) => ({
         type,
         payload: { bookings },
       }));
@@ -41,8 +42,8 @@ export function splitOversizedDraft(draft: MutationDraft): MutationDraft[] {
 function splitIdLists<Payload extends { bookingIds: string[]; groupClassIds?: string[] }>(
   payload: Payload,
 ): Payload[] {
-  const bookingChunks = splitIntoChunks(payload.bookingIds, MAX_BOOKING_COUNT);
-  const classChunks = splitIntoChunks(payload.groupClassIds ?? [], MAX_BOOKING_COUNT);
+  const bookingChunks = chunk(payload.bookingIds, MAX_BOOKING_COUNT);
+  const classChunks = chunk(payload.groupClassIds ?? [], MAX_BOOKING_COUNT);
   const chunkCount = Math.max(bookingChunks.length, classChunks.length);
   if (chunkCount <= 1) return [payload];
   return Array.from({ length: chunkCount }, (_, index) => ({

@@ -16,7 +16,8 @@ declare global {
 
 /** Reading fails for a damaged photo, and without a connection for one that is only in the cloud. */
 function throwPickerError(error: unknown): never {
-  if (!hasNativeErrorCode(error, "ERR_FAILED_TO_READ_IMAGE", "ERR_FAILED_TO_READ_FILE")) throw error;
+  if (!hasNativeErrorCode(error, "ERR_FAILED_TO_READ_IMAGE", "ERR_FAILED_TO_READ_FILE"))
+    throw error;
   throw new ApiError({ code: "photo_unreadable", message: String(error) });
 }
 

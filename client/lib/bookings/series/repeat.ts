@@ -37,8 +37,8 @@ export function resolveRepeatPeriod(
   minUntilDate: string,
   now: BarnTime,
 ): RepeatPeriod {
-  const window = getBookingWindow({ now, isStaff: true });
-  const bounds = { ...window, startDate: clampDate(minUntilDate, window) };
+  const bookingWindow = getBookingWindow({ now, isStaff: true });
+  const bounds = { ...bookingWindow, startDate: clampDate(minUntilDate, bookingWindow) };
   if (!isOpenEnded && untilDate && includesDate(bounds, untilDate)) return { untilDate, bounds };
   const defaultDate = isOpenEnded
     ? shiftDate(now.date, 7 * HORIZON_WEEK_COUNT)

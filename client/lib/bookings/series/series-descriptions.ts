@@ -5,13 +5,13 @@ import {
   getLatestDate,
   listPatternDates,
   type Pattern,
+  PATTERN_FIRST_WEEKDAY,
 } from "@/lib/bookings/series/series-pattern";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import { countDaysBetween, getWeekday, listWeekdays } from "@/lib/core/dates";
 import { formatList } from "@/lib/core/text";
 import type { SeriesRecord } from "@/types/api.generated";
 
-const MONDAY = 1;
 /** A pattern is given only if it is this many times shorter than the list of its dates. */
 const MIN_PATTERN_RATIO = 3;
 
@@ -27,7 +27,7 @@ export function describePatternDays(
   { nextDates, repeatWeeks }: Pattern,
   { formatWeekday }: DateFormatter,
 ): string {
-  const weekdayNames = listWeekdays(MONDAY)
+  const weekdayNames = listWeekdays(PATTERN_FIRST_WEEKDAY)
     .filter((weekday) => nextDates.some((date) => getWeekday(date) === weekday))
     .map((weekday) => formatWeekday(weekday, "longWeekday"));
   return `${repeatWeeks === 2 ? "other " : ""}${formatList(weekdayNames)}`;

@@ -2,7 +2,8 @@
 import { countDaysBetween, getWeekStart, shiftDate } from "@/lib/core/dates";
 import type { SeriesRecord } from "@/types/api.generated";
 
-const MONDAY = 1;
+/** A pattern's weeks start on Monday, whatever the phone's locale. */
+export const PATTERN_FIRST_WEEKDAY = 1;
 
 export type RepeatWeeks = SeriesRecord["repeatWeeks"];
 
@@ -36,7 +37,12 @@ export function listDatesAfter({ nextDates, repeatWeeks }: Pattern, lastDate: st
 }
 
 export function countWeeksBetween(startDate: string, endDate: string): number {
-  return countDaysBetween(getWeekStart(startDate, MONDAY), getWeekStart(endDate, MONDAY)) / 7;
+  return (
+    countDaysBetween(
+      getWeekStart(startDate, PATTERN_FIRST_WEEKDAY),
+      getWeekStart(endDate, PATTERN_FIRST_WEEKDAY),
+    ) / 7
+  );
 }
 
 /**
