@@ -20,6 +20,14 @@ function parseBuildNumber(text) {
   throw new Error(`TACKBOARD_BUILD_NUMBER must be a positive integer, got "${text}"`);
 }
 
+/** The in-app browser opens only web addresses, so any other value would ship as a dead link. */
+function readWebUrl(environment, variableName) {
+  const url = environment[variableName];
+  if (!url) return undefined;
+  if (/^https?:\/\//.test(url) && URL.canParse(url)) return url;
+  throw new Error(`${variableName} must be an http or https URL, got "${url}"`);
+}
+
 /** Gradle always writes a release's source map; Xcode does only if `SOURCEMAP_FILE` is set. */
 function enableIosSourceMap(config) {
   return withXcodeProject(config, (modConfig) => {
@@ -119,12 +127,13 @@ function buildConfig(assetDirectory) {
       apiUrl: process.env.TACKBOARD_API_URL,
       bugsnagApiKey: process.env.TACKBOARD_BUGSNAG_API_KEY,
       supportEmail: process.env.TACKBOARD_SUPPORT_EMAIL,
-      privacyPolicyUrl: process.env.TACKBOARD_PRIVACY_POLICY_URL,
-      termsUrl: process.env.TACKBOARD_TERMS_URL,
-      accountDeletionUrl: process.env.TACKBOARD_ACCOUNT_DELETION_URL,
+      privacyPolicyUrl: readWebUrl(process.env, "TACKBOARD_PRIVACY_POLICY_URL"),
+      termsUrl: readWebUrl(process.env, "TACKBOARD_TERMS_URL"),
+      accountDeletionUrl: readWebUrl(process.env, "TACKBOARD_ACCOUNT_DELETION_URL"),
       // The App Store assigns the address of a page only once the app is registered there.
       appStoreUrl:
-        process.env.TACKBOARD_APP_STORE_URL ?? "https://apps.apple.com/search?term=Tackboard",
+        readWebUrl(process.env, "TACKBOARD_APP_STORE_URL") ??
+        "https://apps.apple.com/search?term=Tackboard",
       playStoreUrl: "https://play.google.com/store/apps/details?id=app.tackboard",
     },
   };

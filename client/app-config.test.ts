@@ -42,3 +42,15 @@ test("Android’s app manifest asks only for the network, exact alarms and hapti
 test("both platforms get the build number", () => {
   expect([ios.infoPlist.CFBundleVersion, config.android.versionCode]).toEqual(["42", 42]);
 });
+
+test.each([
+  ["TACKBOARD_BUILD_NUMBER", "1.1"],
+  ["TACKBOARD_PRIVACY_POLICY_URL", "example.com/privacy"],
+])("the build stops if %s is %s", (variableName, value) => {
+  const script = 'require("./app.config.js")({ projectRoot: "." })';
+  const env = { ...process.env, [variableName]: value };
+
+  expect(() => execFileSync("node", ["--eval", script], { env, stdio: "pipe" })).toThrow(
+    `${variableName} must be`,
+  );
+});
