@@ -1,4 +1,6 @@
 // The HTML frame of everything that the app prints or shares as a PDF.
+import { escape as escapeHtml } from "es-toolkit/string/escape";
+
 import { LIGHT_THEME } from "@/constants/theme";
 
 const { colors } = LIGHT_THEME;
@@ -51,8 +53,4 @@ export function renderTable(title: string, headings: string[], bodiesHtml: strin
       <thead><tr>${headingCells.join("")}</tr></thead>
       ${bodiesHtml.join("")}
     </table>`;
-}
-
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

@@ -99,7 +99,7 @@ test("names the PDF after the client and the month", async () => {
 
 test.each([
   ["gives the month’s totals", PACKAGE_RECORDS, /1\sno-show · 8 lessons left/],
-  ["keeps a note as text", PACKAGE_RECORDS, /&#60;b&#62;Gift/],
+  ["keeps a note as text", PACKAGE_RECORDS, /&lt;b&gt;Gift/],
   [
     "states a line’s result once",
     { tuitions: [buildTuition()], bookings: [buildWeeklyLesson("2027-01-05")] },

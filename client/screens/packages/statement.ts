@@ -1,4 +1,6 @@
 // One client's month, as the screen shows it and as the PDF prints it.
+import { escape as escapeHtml } from "es-toolkit/string/escape";
+
 import { findBookingStatus, getActivityName } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findById, sortByKey } from "@/lib/core/collections";
@@ -25,7 +27,7 @@ import {
   listSettledBookings,
 } from "@/lib/credits/month-totals";
 import { dateFormatter, formatDate, formatTime } from "@/services/locale";
-import { escapeHtml, renderPage, renderTable } from "@/services/printed-page";
+import { renderPage, renderTable } from "@/services/printed-page";
 import type { BookingRecord } from "@/types/api.generated";
 
 export interface StatementLine {

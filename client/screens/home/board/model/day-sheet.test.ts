@@ -62,7 +62,7 @@ test("escapes every text that a user typed", () => {
   const html = renderSheet(records);
 
   expect(html).not.toContain("<img");
-  expect(html).toContain("&#60;img src=x&#62;");
+  expect(html).toContain("&lt;img src=x&gt;");
 });
 
 test("omits a booking's note from the sheet", () => {
@@ -106,5 +106,5 @@ test("escapes an event's title", () => {
 
   const html = renderSheet(records, { eventLines: listEventLines({ records, events }) });
 
-  expect(html).toContain("&#60;Farrier&#62;");
+  expect(html).toContain("&lt;Farrier&gt;");
 });

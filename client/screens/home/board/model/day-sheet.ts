@@ -1,4 +1,6 @@
 // The printed form of the Board's day: a table for each of its sections.
+import { escape as escapeHtml } from "es-toolkit/string/escape";
+
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { formatList, joinDetails } from "@/lib/core/text";
 import { listEventHorseNames, summarizeEvent } from "@/lib/events/events";
@@ -6,7 +8,7 @@ import type { BoardDay } from "@/screens/home/board/model/day";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
 import type { BoardSection } from "@/screens/home/board/model/rides";
 import { dateFormatter, formatDate, formatInterval } from "@/services/locale";
-import { escapeHtml, renderPage, renderTable } from "@/services/printed-page";
+import { renderPage, renderTable } from "@/services/printed-page";
 
 const COLUMN_HEADINGS = ["Time", "What", "Client", "Horse", "Trainer", "Where"];
 export const SHEET_FOOTER = "Plans can change. Tackboard has the latest.";

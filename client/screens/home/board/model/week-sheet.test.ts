@@ -13,7 +13,7 @@ function renderSheet(viewerId: string, records: Partial<BarnRecords>) {
 test("escapes the names that users typed", () => {
   const html = renderSheet("owner", { bookings: [buildBooking({ horseName: "<i>Dot" })] });
 
-  expect(html).toContain("Emma Ward · &#60;i&#62;Dot");
+  expect(html).toContain("Emma Ward · &lt;i&gt;Dot");
 });
 
 test("prints a colleague's class only as busy", () => {

@@ -1,4 +1,6 @@
 // The printed form of the Board's week: one table with a column for each day.
+import { escape as escapeHtml } from "es-toolkit/string/escape";
+
 import { LIGHT_THEME } from "@/constants/theme";
 import { joinDetails } from "@/lib/core/text";
 import type { BoardDay } from "@/screens/home/board/model/day";
@@ -6,7 +8,7 @@ import { listEventLines, listNotices, SHEET_FOOTER } from "@/screens/home/board/
 import type { BoardEntry } from "@/screens/home/board/model/entries";
 import { listRideSections } from "@/screens/home/board/model/rides";
 import { formatCompactRange, formatDate } from "@/services/locale";
-import { escapeHtml, renderPage } from "@/services/printed-page";
+import { renderPage } from "@/services/printed-page";
 
 const { colors } = LIGHT_THEME;
 const STYLESHEET = `
