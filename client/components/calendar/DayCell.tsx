@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { type ColorName, SIZES } from "@/constants/theme";
@@ -49,14 +50,21 @@ export function DayCell(props: DayCellProps): ReactNode {
       // A selected date that has become unavailable can still be deselected.
       disabled={isDisabled && !isSelected}
       onPress={() => onPress()}
-      // A cell without a background needs no gap, which leaves room for the longest captions.
-      width={colors.background === "transparent" ? "100%" : "94%"}
+      width="100%"
       minHeight={SIZES.field}
       alignItems="center"
       justifyContent="center"
-      borderRadius="card"
-      backgroundColor={colors.background}
     >
+      {/* The gap between two backgrounds is part of the touch target. */}
+      <Box
+        position="absolute"
+        top={0}
+        right={1.5}
+        bottom={0}
+        left={1.5}
+        borderRadius="card"
+        backgroundColor={colors.background}
+      />
       <Text
         variant="strong"
         color={colors.number}

@@ -6,6 +6,8 @@ import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { IconButton } from "@/components/buttons/IconButton";
 import { DayCell, type DayRole, type DayStatus } from "@/components/calendar/DayCell";
+import { LIGHT_THEME } from "@/constants/theme";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import { useBarnTime } from "@/hooks/useClock";
 import {
   type DateRange,
@@ -18,6 +20,8 @@ import { FIRST_WEEKDAY, formatDate, formatWeekday } from "@/services/locale";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 2 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
+// Seven touch targets fit a narrow window only without the page's gutters.
+const FULL_WIDTH_STYLE = { marginHorizontal: -LIGHT_THEME.spacing.l, borderRadius: 0 };
 
 interface MonthCalendarProps {
   initialDate: string;
@@ -35,10 +39,11 @@ const CalendarPropsContext = createContext<(MonthCalendarProps & { today: string
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   const { initialDate, bounds } = props;
   const today = useBarnTime().date;
+  const isNarrow = useIsWindowNarrow();
   const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
   const nextMonthStart = shiftMonth(monthStart, 1);
   return (
-    <Card paddingHorizontal="xs" paddingVertical="s">
+    <Card paddingHorizontal="xs" paddingVertical="s" style={isNarrow && FULL_WIDTH_STYLE}>
       <Box flexDirection="row" alignItems="center" paddingLeft="m">
         <Text role="heading" variant="section" flex={1}>
           {formatDate(monthStart, "monthYear")}

@@ -2,10 +2,11 @@ import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
-import { Touchable } from "@/components/base/Touchable";
 import { IconButton } from "@/components/buttons/IconButton";
 import { TextButton } from "@/components/buttons/TextButton";
 import { DateSheet } from "@/components/calendar/DateSheet";
+import { CELL_PADDING, WeekStripCell } from "@/components/calendar/WeekStripCell";
+import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import { useBarnTime } from "@/hooks/useClock";
 import {
   clampDate,
@@ -17,6 +18,9 @@ import {
   shiftDate,
 } from "@/lib/core/dates";
 import { formatDate } from "@/services/locale";
+
+// Seven touch targets fit a narrow window only by extending into the page's gutters.
+const NARROW_OVERHANG = 12;
 
 interface WeekStripProps {
   date: string;
@@ -30,6 +34,7 @@ interface WeekStripProps {
 /** Seven days at a time, counted from today, under a heading that pages and opens a calendar. */
 export function WeekStrip({ date, bounds, describeMarker, onChange }: WeekStripProps): ReactNode {
   const today = useBarnTime().date;
+  const overhang = useIsWindowNarrow() ? NARROW_OVERHANG : CELL_PADDING;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const weekStart = getWeekStart(date, getWeekday(today));
   const shiftWeek = (weekCount: number): void =>
@@ -60,7 +65,7 @@ export function WeekStrip({ date, bounds, describeMarker, onChange }: WeekStripP
           />
         </Box>
       </Box>
-      <Box role="radiogroup" flexDirection="row" gap="xs">
+      <Box role="radiogroup" flexDirection="row" style={{ marginHorizontal: -overhang }}>
         {listDates(weekStart, 7).map((cellDate) => {
           const isEnabled = includesDate(bounds, cellDate);
           return (
@@ -86,80 +91,5 @@ export function WeekStrip({ date, bounds, describeMarker, onChange }: WeekStripP
         />
       )}
     </Box>
-  );
-}
-
-const CELL_COLORS = {
-  selected: {
-    background: "primary",
-    border: "primary",
-    weekday: "onPrimary",
-    number: "onPrimary",
-    dot: "onPrimary",
-  },
-  enabled: {
-    background: "card",
-    border: "border",
-    weekday: "secondaryText",
-    number: "text",
-    dot: "primary",
-  },
-  disabled: {
-    background: "transparent",
-    border: "transparent",
-    weekday: "disabledText",
-    number: "disabledText",
-    dot: "transparent",
-  },
-} as const;
-
-interface WeekStripCellProps {
-  date: string;
-  marker: string | undefined;
-  isSelected: boolean;
-  isEnabled: boolean;
-  isToday: boolean;
-  onPress: () => void;
-}
-
-function WeekStripCell({
-  date,
-  marker,
-  isSelected,
-  isEnabled,
-  isToday,
-  onPress,
-}: WeekStripCellProps): ReactNode {
-  const unselectedColors = isEnabled ? CELL_COLORS.enabled : CELL_COLORS.disabled;
-  const colors = isSelected ? CELL_COLORS.selected : unselectedColors;
-  const dateLabel = formatDate(date, "long");
-  return (
-    <Touchable
-      role="radio"
-      aria-label={marker ? `${dateLabel}, ${marker}` : dateLabel}
-      aria-checked={isSelected}
-      disabled={!isEnabled}
-      onPress={() => onPress()}
-      flex={1}
-      alignItems="center"
-      paddingVertical="s"
-      borderWidth={1}
-      borderRadius="cell"
-      borderColor={colors.border}
-      backgroundColor={colors.background}
-    >
-      <Text variant="caption" color={colors.weekday} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {isToday ? "Today" : formatDate(date, "weekday")}
-      </Text>
-      <Text variant="section" color={colors.number} maxFontSizeMultiplier={1.5}>
-        {formatDate(date, "day")}
-      </Text>
-      <Box
-        width={5}
-        height={5}
-        borderRadius="round"
-        backgroundColor={marker ? colors.dot : "transparent"}
-      />
-    </Touchable>
   );
 }
