@@ -1,10 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { type RefreshControlProps, StyleSheet } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 
 import { Box } from "@/components/base/Box";
 import { SIZES } from "@/constants/theme";
+import { FieldErrorContext } from "@/contexts/FieldErrorContext";
 import { HasFooterContext } from "@/contexts/HasFooterContext";
+import { useScrollToError } from "@/hooks/forms/useScrollToError";
 import { useBottomInset } from "@/hooks/layout/useBottomInset";
 
 export const CENTERED_COLUMN = {
@@ -33,6 +39,8 @@ export function ScreenBody({
 }: RefreshableScreenBodyProps): ReactNode {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollViewRef, contentRef, errorHandlers } =
+    useScrollToError<KeyboardAwareScrollViewRef>();
   return (
     <>
       {hasOwnScrolling ? (
@@ -41,13 +49,14 @@ export function ScreenBody({
         </HasFooterContext>
       ) : (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={footerHeight + SIZES.field}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
         >
-          <Box {...CENTERED_COLUMN} flexGrow={1} padding="l" gap="m">
-            {children}
+          <Box {...CENTERED_COLUMN} ref={contentRef} flexGrow={1} padding="l" gap="m">
+            <FieldErrorContext value={errorHandlers}>{children}</FieldErrorContext>
           </Box>
         </KeyboardAwareScrollView>
       )}

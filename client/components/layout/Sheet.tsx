@@ -8,6 +8,8 @@ import { Text } from "@/components/base/Text";
 import { IconButton } from "@/components/buttons/IconButton";
 import { Overlay } from "@/components/layout/Overlay";
 import { LIGHT_THEME, SIZES } from "@/constants/theme";
+import { FieldErrorContext } from "@/contexts/FieldErrorContext";
+import { useScrollToError } from "@/hooks/forms/useScrollToError";
 
 const CONTENT_LAYOUT = { paddingHorizontal: "l", paddingVertical: "s", gap: "m" } as const;
 
@@ -30,6 +32,7 @@ export function Sheet({
   hasOwnScrolling = false,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { scrollViewRef, contentRef, errorHandlers } = useScrollToError();
   return (
     <Overlay onClose={onClose}>
       <Box
@@ -70,20 +73,24 @@ export function Sheet({
               </Text>
               <IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
             </Box>
-            {hasOwnScrolling ? (
-              <Box {...CONTENT_LAYOUT} flex={1}>
-                {children}
-              </Box>
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled">
-                <Box {...CONTENT_LAYOUT}>{children}</Box>
-              </ScrollView>
-            )}
-            {footer ? (
-              <Box paddingHorizontal="l" paddingTop="m" paddingBottom="s" gap="s">
-                {footer}
-              </Box>
-            ) : null}
+            <FieldErrorContext value={errorHandlers}>
+              {hasOwnScrolling ? (
+                <Box {...CONTENT_LAYOUT} flex={1}>
+                  {children}
+                </Box>
+              ) : (
+                <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+                  <Box {...CONTENT_LAYOUT} ref={contentRef}>
+                    {children}
+                  </Box>
+                </ScrollView>
+              )}
+              {footer ? (
+                <Box paddingHorizontal="l" paddingTop="m" paddingBottom="s" gap="s">
+                  {footer}
+                </Box>
+              ) : null}
+            </FieldErrorContext>
           </Box>
         </KeyboardAvoidingView>
       </Box>

@@ -1,0 +1,11 @@
+import { createContext } from "react";
+import type { View } from "react-native";
+
+export interface FieldErrorHandlers {
+  /** Returns the function that unregisters `view`. */
+  registerError: (view: View) => () => void;
+  revealError: (view: View) => void;
+}
+
+/** Connects each `FieldError` to the scroll view of its screen or sheet. */
+export const FieldErrorContext = createContext<FieldErrorHandlers | null>(null);

@@ -1,0 +1,42 @@
+import { type RefObject, useRef } from "react";
+import type { ScrollView, View } from "react-native";
+
+import { LIGHT_THEME, SIZES } from "@/constants/theme";
+import type { FieldErrorHandlers } from "@/contexts/FieldErrorContext";
+
+/** Above an error, this leaves room for a multiline field and its label. */
+const TOP_MARGIN = 3 * SIZES.field;
+const BOTTOM_MARGIN = LIGHT_THEME.spacing.s;
+
+interface ScrollToError<Instance> {
+  scrollViewRef: RefObject<Instance | null>;
+  /** For the scroll view's only child. */
+  contentRef: RefObject<View | null>;
+  errorHandlers: FieldErrorHandlers;
+}
+
+/** Scrolls a form's first error into view when it appears. */
+export function useScrollToError<Instance extends ScrollView>(): ScrollToError<Instance> {
+  const scrollViewRef = useRef<Instance>(null);
+  const contentRef = useRef<View>(null);
+  const errorViewsRef = useRef(new Set<View>());
+
+  function registerError(view: View): () => void {
+    errorViewsRef.current.add(view);
+    return () => errorViewsRef.current.delete(view);
+  }
+
+  function revealError(view: View): void {
+    const scrollView = scrollViewRef.current;
+    const viewport = scrollView?.getNativeScrollRef()?.getBoundingClientRect();
+    const content = contentRef.current?.getBoundingClientRect();
+    if (!scrollView || !viewport || !content) return;
+    const { top, bottom } = view.getBoundingClientRect();
+    if ([...errorViewsRef.current].some((other) => other.getBoundingClientRect().top < top)) return;
+    if (top < viewport.top) scrollView.scrollTo({ y: top - content.top - TOP_MARGIN });
+    else if (bottom > viewport.bottom)
+      scrollView.scrollTo({ y: bottom - content.top + BOTTOM_MARGIN - viewport.height });
+  }
+
+  return { scrollViewRef, contentRef, errorHandlers: { registerError, revealError } };
+}

@@ -1,0 +1,64 @@
+import { expect } from "@playwright/test";
+
+import { createHorse } from "../support/booking";
+import { test } from "../support/fixtures";
+import type { Phone } from "../support/phone";
+
+const MIN_TARGET_SIZE = 44;
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+for (const [tabName, role] of [
+  ["Lesson", "radio"],
+  ["Training", "checkbox"],
+] as const) {
+  test(`each day on the ${tabName} tab is a full-size touch target`, async ({
+    server,
+    openPhone,
+  }) => {
+    const { client } = await server.createStaffedBarn();
+    await createHorse(server, client, "Juniper");
+    const phone = await openPhone(client);
+    const days = phone.page.getByRole(role, { name: /^\w+day, / });
+
+    await phone.openTab(tabName);
+    await days.first().waitFor();
+
+    const sizes = await days.evaluateAll((cells) =>
+      cells.flatMap(({ clientWidth, clientHeight }) => [clientWidth, clientHeight]),
+    );
+    expect(Math.min(...sizes)).toBeGreaterThanOrEqual(MIN_TARGET_SIZE);
+  });
+}
+
+async function fillEventWithReversedTimes(phone: Phone) {
+  await phone.openRoute({ name: "EditEvent", params: undefined });
+  await phone.getField("What’s happening?").fill("Farrier");
+  await phone.page.getByRole("switch", { name: "All day" }).click();
+  await phone.getButton("End time").click();
+  await phone.page.getByLabel("Time picker").fill("08:00");
+  await phone.getButton("Set time").click();
+}
+
+test("a form scrolls down to an error that its footer would hide", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await server.createBarn());
+  await fillEventWithReversedTimes(phone);
+  await phone.getField("What’s happening?").scrollIntoViewIfNeeded();
+
+  await phone.getButton(/^Save/).click();
+
+  await expect(phone.page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+});
+
+test("a form scrolls up to an error that its header would hide", async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.createBarn());
+  await fillEventWithReversedTimes(phone);
+  await phone.getButton("Block a venue").scrollIntoViewIfNeeded();
+
+  await phone.getButton(/^Save/).click();
+
+  await expect(phone.page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+});
