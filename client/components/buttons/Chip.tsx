@@ -6,6 +6,8 @@ import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { type ColorName, SIZES, type Tone } from "@/constants/theme";
 
+const MAX_FONT_SCALE = 1.4;
+
 interface ChipProps {
   label: string;
   onPress: () => void;
@@ -34,6 +36,7 @@ export function Chip({
       onPress={() => onPress()}
       minHeight={SIZES.touchTarget}
       minWidth={SIZES.touchTarget}
+      maxWidth="100%"
       flexShrink={1}
       justifyContent="center"
       paddingVertical="xs"
@@ -45,14 +48,14 @@ export function Chip({
         paddingLeft={role === "button" ? "m" : "l"}
         paddingRight={role === "button" ? "s" : "l"}
         paddingVertical="s"
-        borderRadius="round"
+        borderRadius="sheet"
         borderWidth={1}
         // The neutral tint alone does not stand out from the page.
         borderColor={backgroundColor === "neutralTint" ? "border" : backgroundColor}
         backgroundColor={backgroundColor}
       >
         {role === "checkbox" && isSelected && <Icon name="checkmark" color={color} size={16} />}
-        <Text variant="label" color={color} numberOfLines={1} flexShrink={1}>
+        <Text variant="label" color={color} flexShrink={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </Text>
         {role === "button" && <Icon name="chevron-down" color={color} size={14} />}

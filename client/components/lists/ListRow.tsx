@@ -5,6 +5,7 @@ import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import type { ColorName } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/layout/useWindowSize";
 
 export const ROW_LAYOUT = {
   minHeight: 62,
@@ -14,6 +15,7 @@ export const ROW_LAYOUT = {
   paddingHorizontal: "l",
   paddingVertical: "m",
 } as const;
+const WRAPPING_ROW_LAYOUT = { ...ROW_LAYOUT, flexWrap: "wrap", alignContent: "center" } as const;
 
 interface ListRowProps {
   title: string;
@@ -33,10 +35,13 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  // Beside large text, a chip or a stepper would leave no room for the title.
+  const isTextLarge = useIsTextLarge();
+  const layout = isTextLarge && trailing ? WRAPPING_ROW_LAYOUT : ROW_LAYOUT;
   const content = (
     <>
       {leading}
-      <Box flex={1}>
+      <Box flex={1} minWidth={isTextLarge ? "50%" : undefined}>
         <Text variant="strong" color={titleColor}>
           {title}
         </Text>
@@ -46,10 +51,10 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable {...ROW_LAYOUT} onPress={() => onPress()}>
+    <Touchable {...layout} onPress={() => onPress()}>
       {content}
     </Touchable>
   ) : (
-    <Box {...ROW_LAYOUT}>{content}</Box>
+    <Box {...layout}>{content}</Box>
   );
 }

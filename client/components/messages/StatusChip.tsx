@@ -5,7 +5,7 @@ import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import type { StatusLabel } from "@/lib/core/labels";
 
-const MAX_WIDTH = 150;
+const MAX_WIDTH = 165;
 const MAX_FONT_SCALE = 1.4;
 
 export function StatusChip({ label, tone }: StatusLabel): ReactNode {
@@ -15,10 +15,15 @@ export function StatusChip({ label, tone }: StatusLabel): ReactNode {
       maxWidth={MAX_WIDTH * Math.min(fontScale, MAX_FONT_SCALE)}
       paddingHorizontal="m"
       paddingVertical="xs"
-      borderRadius="round"
+      borderRadius="cell"
       backgroundColor={`${tone}Tint`}
     >
-      <Text variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text
+        variant="caption"
+        color={tone}
+        textAlign="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Box>
