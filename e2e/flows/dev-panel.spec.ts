@@ -32,3 +32,11 @@ test("a tapped test message opens its subject", async ({ server, openPhone }) =>
     phone.page.getByRole("heading", { name: "Subscription", exact: true }),
   ).toBeVisible();
 });
+
+test("a test login names its role and state in words", async ({ openPhone }) => {
+  const phone = await openPhone();
+
+  await phone.getButton("Dev panel").click();
+
+  await expect(phone.getButton("Client · Free month").first()).toBeVisible();
+});

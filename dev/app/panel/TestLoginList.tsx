@@ -8,17 +8,28 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useAction } from "@/hooks/useAction";
 import { useRuntime } from "@/hooks/useRuntime";
 import { describeError } from "@/lib/core/error-messages";
+import { ROLE_NAMES } from "@/lib/core/labels";
 import { joinDetails } from "@/lib/core/text";
+import type { ProfileRecord } from "@/types/api.generated";
 
 import { signInAs } from "./automation";
+
+const STATE_LABELS: Record<ProfileRecord["state"], string> = {
+  pending: "Pending",
+  trialFaceToFace: "Free month",
+  active: "Active",
+  expired: "Read-only",
+  rejected: "Declined",
+  removed: "Removed",
+};
 
 export interface TestLogin {
   email: string;
   profileId: string;
   displayName: string;
   barnName: string;
-  role: string;
-  state: string;
+  role: ProfileRecord["role"];
+  state: ProfileRecord["state"];
 }
 
 export function TestLoginList({ onSignedIn }: { onSignedIn: () => void }): ReactNode {
@@ -44,7 +55,11 @@ export function TestLoginList({ onSignedIn }: { onSignedIn: () => void }): React
           <ListRow
             key={login.profileId}
             title={login.displayName}
-            subtitle={joinDetails(login.barnName, login.role, login.state)}
+            subtitle={joinDetails(
+              login.barnName,
+              ROLE_NAMES[login.role],
+              STATE_LABELS[login.state],
+            )}
             leading={<Avatar name={login.displayName} />}
             onPress={() => signIn.run(login)}
           />
