@@ -3,6 +3,7 @@ import { type ColorName, DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 const TONES = ["primary", "training", "class", "offSite", "warning", "danger", "neutral"] as const;
 const TEXT_ON_BACKGROUND: [ColorName, ColorName][] = [
   ["text", "page"],
+  ["text", "selectedSegment"],
   ["secondaryText", "page"],
   ["secondaryText", "border"],
   ["onPrimary", "primary"],

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 
-import { AnnouncedText } from "@/components/base/AnnouncedText";
-import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import type { LabelledAction } from "@/components/buttons/TextButton";
 import { CreditPreview } from "@/components/credits/CreditPreview";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { IconNote } from "@/components/messages/IconNote";
 import { useRiderName } from "@/hooks/accounts/useRiderName";
 import type { Action } from "@/hooks/useAction";
 import { useCanWrite } from "@/hooks/usePermissions";
@@ -56,14 +55,10 @@ export function BookingFooter({
         <CreditPreview bookings={bookings.map(buildCreditBooking)} />
       )}
       {warning !== undefined && !hasConflict && (
-        <AnnouncedText variant="label" color="warning" textAlign="center">
-          {warning}
-        </AnnouncedText>
+        <Banner tone="warning" icon="alert-circle-outline" message={warning} />
       )}
       {riderName !== undefined && (
-        <Text variant="label" textAlign="center" numberOfLines={1}>
-          For {riderName}
-        </Text>
+        <IconNote icon="person" tone="primary" text={`For ${riderName}`} />
       )}
       <Button
         label={missingStep ?? label}

@@ -10,7 +10,7 @@ import { useColors } from "@/hooks/layout/useColors";
 const BUTTON_COLORS = {
   primary: { background: "primary", foreground: "onPrimary" },
   tinted: { background: "primaryTint", foreground: "primary" },
-  neutral: { background: "neutralTint", foreground: "neutral" },
+  neutral: { background: "neutralTint", foreground: "text" },
   danger: { background: "dangerTint", foreground: "danger" },
   plain: { background: "transparent", foreground: "primary" },
   disabled: { background: "border", foreground: "secondaryText" },

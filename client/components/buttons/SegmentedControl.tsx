@@ -35,7 +35,7 @@ export function SegmentedControl<Value>({
               flexGrow={1}
               justifyContent="center"
               borderRadius="card"
-              backgroundColor={isSelected ? "card" : "transparent"}
+              backgroundColor={isSelected ? "selectedSegment" : "transparent"}
             >
               <Text
                 variant="label"

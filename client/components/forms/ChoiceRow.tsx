@@ -68,7 +68,11 @@ export function ChoiceRow({
       {isSelected ? (
         <Icon name={icons.selected} color="primary" size={24} />
       ) : (
-        <Icon name={isDisabled ? "ban-outline" : icons.unselected} color="disabledText" size={24} />
+        <Icon
+          name={isDisabled ? "ban-outline" : icons.unselected}
+          color={isDisabled ? "disabledText" : "secondaryText"}
+          size={24}
+        />
       )}
     </Touchable>
   );

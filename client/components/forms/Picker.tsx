@@ -6,11 +6,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Box } from "@/components/base/Box";
 import { Divider } from "@/components/base/Divider";
 import { Text } from "@/components/base/Text";
-import { IconButton } from "@/components/buttons/IconButton";
 import { type Choice, ChoiceRow } from "@/components/forms/ChoiceRow";
 import { inputStyles } from "@/components/forms/TextField";
+import { Header, HeaderButton } from "@/components/layout/Header";
 import { Overlay } from "@/components/layout/Overlay";
-import { BRAND_GRADIENT } from "@/constants/theme";
 import { useColors } from "@/hooks/layout/useColors";
 import { containsEveryWord } from "@/lib/core/text";
 
@@ -107,36 +106,28 @@ export function PickerList<Value>({
 
   return (
     <Overlay onClose={onClose}>
-      <Box style={[styles.header, { paddingTop: insets.top }]}>
-        <Box flexDirection="row" alignItems="center" gap="m" padding="l">
-          {options.length >= MIN_SEARCHABLE_OPTION_COUNT ? (
-            <TextInput
-              aria-label="Search by name"
-              placeholder={`${title}: search by name`}
-              placeholderTextColor={colors.secondaryText}
-              onChangeText={setQuery}
-              autoCorrect={false}
-              enterKeyHint="search"
-              style={[
-                inputStyles.input,
-                styles.searchInput,
-                { color: colors.text, backgroundColor: colors.card },
-              ]}
-            />
-          ) : (
-            <Text variant="title" color="onBrand" flex={1}>
-              {title}
-            </Text>
-          )}
-          <IconButton
-            icon="close"
-            label="Close"
-            color="onBrand"
-            backgroundColor="brandSurface"
-            onPress={onClose}
+      <Header>
+        {options.length >= MIN_SEARCHABLE_OPTION_COUNT ? (
+          <TextInput
+            aria-label="Search by name"
+            placeholder={`${title}: search by name`}
+            placeholderTextColor={colors.secondaryText}
+            onChangeText={setQuery}
+            autoCorrect={false}
+            enterKeyHint="search"
+            style={[
+              inputStyles.input,
+              styles.searchInput,
+              { color: colors.text, backgroundColor: colors.card },
+            ]}
           />
-        </Box>
-      </Box>
+        ) : (
+          <Text variant="title" color="onBrand" flex={1}>
+            {title}
+          </Text>
+        )}
+        <HeaderButton icon="close" label="Close" onPress={onClose} />
+      </Header>
       <DropDownPicker
         open
         setOpen={() => onClose()}
@@ -186,6 +177,5 @@ const styles = StyleSheet.create({
   builtInTrigger: { display: "none" },
   container: { flex: 1 },
   list: { top: 0, height: "100%", maxHeight: "100%", borderWidth: 0, borderRadius: 0 },
-  header: { backgroundColor: BRAND_GRADIENT[1] },
   searchInput: { flex: 1, minWidth: 0, borderWidth: 0, borderRadius: 12 },
 });

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
@@ -7,9 +6,7 @@ import { Button } from "@/components/buttons/Button";
 import type { LabelledAction } from "@/components/buttons/TextButton";
 import { BarnScene } from "@/components/illustrations/BarnScene";
 import { ILLUSTRATION_COLORS } from "@/constants/theme";
-
-// On a shorter screen, the full-size picture would push the action out of view.
-const MIN_TALL_SCREEN_HEIGHT = 700;
+import { useIsWindowTall } from "@/hooks/layout/useWindowSize";
 
 interface IllustratedMessageProps {
   title: string;
@@ -26,20 +23,21 @@ export function IllustratedMessage({
   action,
   illustration,
 }: IllustratedMessageProps): ReactNode {
-  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  // In a short window, the full-size picture would push the action out of view.
+  const isWindowTall = useIsWindowTall();
   return (
     <Box
       flexGrow={1}
       alignItems="center"
       justifyContent="center"
       gap="s"
-      padding={isTallScreen ? "l" : "none"}
+      padding={isWindowTall ? "l" : "none"}
     >
       <Box
         aria-hidden
-        width={isTallScreen ? 200 : 112}
+        width={isWindowTall ? 200 : 112}
         aspectRatio={1}
-        marginBottom={isTallScreen ? "m" : "none"}
+        marginBottom={isWindowTall ? "m" : "none"}
         borderRadius="round"
         overflow="hidden"
         style={{ backgroundColor: ILLUSTRATION_COLORS.sky }}

@@ -72,7 +72,7 @@ export function ConfirmationDetails({ booking, dates }: ConfirmationDetailsProps
         <ListRow
           title="Note"
           subtitle={booking.note}
-          leading={<IconTile icon="create-outline" tone={tone} />}
+          leading={<IconTile icon="document-text-outline" tone={tone} />}
         />
       )}
     </RowGroup>

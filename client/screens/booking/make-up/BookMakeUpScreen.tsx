@@ -87,7 +87,7 @@ export function BookMakeUpScreen(): ReactNode {
     <>
       {booking && (
         <IconNote
-          icon="person-outline"
+          icon="ribbon-outline"
           text={joinDetails(
             getProfileName(records, booking.trainerProfileId),
             findLocationName(records, { venueId, offSiteText }),
