@@ -16,7 +16,11 @@ function describeValues(
 test.each<[FieldValues, string]>([
   [{ notes: "Shy" }, "Notes: Shy"],
   [{ notes: "" }, "Notes: None"],
-  [{ maxLessonsPerDay: null }, "Lessons a day: None"],
+  [{ maxLessonsPerDay: null }, "Rides a day: None"],
+  [{ audience: "allClients" }, "Who it’s for: All clients"],
+  [{ audience: "everyone" }, "Who it’s for: Everyone"],
+  [{ audience: "staff" }, "Who it’s for: Staff only"],
+  [{ trainingOutcome: "lunged" }, "Training outcome: Lunged"],
   [{ limit: 0 }, "Limit: 0"],
   [{ offersLessons: false }, "Offers lessons: No"],
   [{ slotMinutes: 45 }, "Lesson length: 45 minutes"],

@@ -1,5 +1,7 @@
 // The label and the value of any unit of fields. `server/tackboard/sync/field_descriptions.py`
 // describes the same units in notifications.
+import { upperFirst } from "es-toolkit/string";
+
 import { listDayRanges } from "@/lib/availability/hours";
 import { formatTimeZone } from "@/lib/barns/time-zones";
 import { AUDIENCE_LABELS } from "@/lib/bookings/level-descriptions";
@@ -14,7 +16,7 @@ const EMPTY_TEXT = "None";
 // Any other field is labelled with the words of its name.
 const FIELD_LABELS: Record<string, string> = {
   assignedTrainerId: "Trainer",
-  audience: "Who can sign up",
+  audience: "Who it’s for",
   bookingCount: "Package size",
   canClientsBookLessons: "Clients book private lessons",
   cancellationNoticeHours: "Cancellation notice",
@@ -30,7 +32,7 @@ const FIELD_LABELS: Record<string, string> = {
   makeUpDays: "Days to use a make-up",
   makeUpsPerMonth: "Make-ups a month",
   maxDaysAhead: "Days ahead",
-  maxLessonsPerDay: "Lessons a day",
+  maxLessonsPerDay: "Rides a day",
   maxUpcomingLessons: "Lessons at a time",
   minLevelId: "Minimum level",
   minNoticeHours: "Booking notice",
@@ -43,13 +45,21 @@ const FIELD_LABELS: Record<string, string> = {
   websiteUrl: "Website",
 };
 
+// For each field that holds one of several constants. Any other constant is capitalized.
+const VALUE_LABELS: Record<string, Record<string, string>> = {
+  attendance: { noShow: "No-show" },
+  audience: { ...AUDIENCE_LABELS, staff: "Staff only" },
+  kind: {},
+  trainingOutcome: {},
+};
+
 export function formatUnitLabel({ fields: [field = ""], weekday }: FieldUnit): string {
   if (weekday !== null) return `${formatWeekday(weekday, "longWeekday")} hours`;
   const words = field
     .replace(/(Profile)?Ids?$/, "")
     .replace(/[A-Z]/g, " $&")
     .toLowerCase();
-  return FIELD_LABELS[field] ?? words.charAt(0).toUpperCase() + words.slice(1);
+  return FIELD_LABELS[field] ?? upperFirst(words);
 }
 
 export function formatUnitValue(
@@ -83,9 +93,8 @@ function formatValue(records: BarnRecords, field: string, value: unknown): strin
   if (typeof value === "boolean") return value ? "Yes" : "No";
   if (field.endsWith("Minutes")) return formatCount(Number(value), "minute");
   if (field.endsWith("Hours")) return formatCount(Number(value), "hour");
-  if (field === "attendance") return value === "noShow" ? "No-show" : "Present";
-  if (field === "audience")
-    return new Map(Object.entries(AUDIENCE_LABELS)).get(String(value)) ?? "";
+  const labels = VALUE_LABELS[field];
+  if (labels) return labels[String(value)] ?? upperFirst(String(value));
   if (field === "timeZone") return formatTimeZone(String(value));
   if (!/Ids?$/.test(field)) return String(value);
   const record = findRecord(records, String(value));
