@@ -10,13 +10,13 @@ import { Sheet } from "@/components/layout/Sheet";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
+import { usePagedItems } from "@/components/lists/usePagedItems";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { useTextSheetForm } from "@/hooks/forms/useTextSheetForm";
 import { useAction } from "@/hooks/useAction";
-import { useBarnTime } from "@/hooks/useClock";
-import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/bookings/agenda";
 import {
   type CancellationChoice,
@@ -24,7 +24,9 @@ import {
   toggleCancellation,
 } from "@/lib/bookings/cancellation-choice";
 import { summarizeItems } from "@/lib/bookings/descriptions";
+import { canManageBarn } from "@/lib/permissions";
 import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
+import { buildReviewedDrafts, listAffectedItems } from "@/lib/sync/review";
 import type { MutationDraft } from "@/types/mutations";
 
 const TITLE = "Keep or cancel?";
@@ -33,9 +35,9 @@ const PAGE_SIZE = 20;
 interface AffectedItemsSheetProps {
   /** The change under review. */
   drafts: MutationDraft[];
-  items: AgendaItem[];
-  onSave: (cancelledItems: AgendaItem[], reason: string) => Promise<void>;
-  /** Saves, and opens the screen that moves `items` or gives them to a substitute. */
+  /** `reviewedDrafts` are `drafts` and the decision about what they break. */
+  onSave: (reviewedDrafts: MutationDraft[], cancelledItems: AgendaItem[]) => Promise<void>;
+  /** Saves, and opens the screen that moves the bookings or gives them to a substitute. */
   onChangeDay?: () => Promise<void>;
   onClose: () => void;
 }
@@ -43,20 +45,23 @@ interface AffectedItemsSheetProps {
 /** Lists what a change would break, and asks whether to keep or cancel it. */
 export function AffectedItemsSheet({
   drafts,
-  items,
   onSave,
   onChangeDay,
   onClose,
 }: AffectedItemsSheetProps): ReactNode {
-  const profile = useProfile();
-  const records = previewDrafts(useRecords(), drafts);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const context = useBookingContext();
+  const { viewer: profile, now } = context;
+  // Derived on each render, so that a booking that another phone has fixed is never cancelled.
+  const items = listAffectedItems(context, drafts);
+  const records = previewDrafts(context.records, drafts);
   const [choice, setChoice] = useState<CancellationChoice>({ cancelledIds: [], keptIds: [] });
-  const selection = resolveCancellationChoice({ profile, records }, useBarnTime(), items, choice);
+  const selection = resolveCancellationChoice({ profile, records }, now, items, choice);
   const { options, selectedIds } = selection;
   const selectedItems = options.filter(({ id }) => selectedIds.includes(id));
-  const visibleOptions = options.slice(0, visibleCount);
+  const { visibleItems, showMoreButton } = usePagedItems(options, PAGE_SIZE);
   const hasChoice = selectedItems.length < options.length;
+  const saveDecision = (cancelledItems: AgendaItem[], reason: string): Promise<void> =>
+    onSave(buildReviewedDrafts(context, drafts, cancelledItems, reason), cancelledItems);
   const {
     control,
     submission: cancelAction,
@@ -64,10 +69,10 @@ export function AffectedItemsSheet({
   } = useTextSheetForm({
     limits: FIELD_LIMITS.CancelBookingsPayload.reason,
     initialText: "",
-    saveText: (reason) => onSave(selectedItems, reason),
+    saveText: (reason) => saveDecision(selectedItems, reason),
     onClose,
   });
-  const keepAction = useAction(() => onSave([], ""));
+  const keepAction = useAction(() => saveDecision([], ""));
   const changeDayAction = useAction(async () => onChangeDay?.());
   const [verb, pronoun] = items.length === 1 ? ["fits", "it"] : ["fit", "them"];
   const errorBanner = (
@@ -114,7 +119,11 @@ export function AffectedItemsSheet({
         <RowGroup>
           <ListRow
             title="Save and change the day"
-            subtitle={`Give ${pronoun} another venue or a substitute`}
+            subtitle={
+              canManageBarn(profile)
+                ? "Pick another venue or a substitute"
+                : "Decide on each booking"
+            }
             leading={<IconTile icon="swap-horizontal-outline" />}
             onPress={changeDayAction.run}
           />
@@ -131,7 +140,7 @@ export function AffectedItemsSheet({
       {hasChoice && (
         <Section title="Choose which to cancel">
           <RowGroup>
-            {visibleOptions.map((item) => (
+            {visibleItems.map((item) => (
               <CancellationOptionRow
                 key={item.id}
                 item={item}
@@ -143,16 +152,10 @@ export function AffectedItemsSheet({
         </Section>
       )}
       {!hasChoice &&
-        visibleOptions.map((item, index) => (
+        visibleItems.map((item, index) => (
           <CancellableItemCard key={item.id} item={item} previousItem={options[index - 1]} />
         ))}
-      {options.length > visibleCount && (
-        <Button
-          label={`Show more (${options.length - visibleCount} left)`}
-          variant="plain"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {showMoreButton}
     </Sheet>
   );
 }

@@ -48,7 +48,7 @@ export function buildHorseOption(
   records: BarnRecords,
   horse: HorseRecord,
   riderId: string | null,
-): HorseOption {
+): PickerOption<string> {
   const ownerText =
     horse.ownerProfileId === riderId
       ? "Own horse"

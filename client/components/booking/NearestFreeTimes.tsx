@@ -88,16 +88,16 @@ export function NearestFreeTimes({ booking }: { booking: BookingRecord }): React
       </TileGrid>
       <ErrorBanner message={rebooking.errorMessage} />
       {selectedTime && (
-        <CreditPreview
-          bookings={[buildCreditBooking(buildReplacement(booking, selectedTime, "new"))]}
-        />
-      )}
-      {selectedTime && (
-        <Button
-          label={`Book ${formatStart(selectedTime)}`}
-          isPending={rebooking.isPending}
-          onPress={() => rebooking.run(selectedTime)}
-        />
+        <>
+          <CreditPreview
+            bookings={[buildCreditBooking(buildReplacement(booking, selectedTime, "new"))]}
+          />
+          <Button
+            label={`Book ${formatStart(selectedTime)}`}
+            isPending={rebooking.isPending}
+            onPress={() => rebooking.run(selectedTime)}
+          />
+        </>
       )}
     </Section>
   );

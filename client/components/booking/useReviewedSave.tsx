@@ -8,7 +8,7 @@ import { useProfileSession } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/bookings/agenda";
 import { buildDayChangeParams } from "@/lib/bookings/day-change";
 import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
-import { buildReviewedDrafts, listAffectedItems, listNewProblems } from "@/lib/sync/review";
+import { listAffectedItems, listNewProblems } from "@/lib/sync/review";
 import type { MutationDraft } from "@/types/mutations";
 
 export interface SaveResult {
@@ -58,13 +58,7 @@ export function useReviewedSave(
     return (
       <AffectedItemsSheet
         drafts={drafts}
-        items={listAffectedItems(context, drafts)}
-        onSave={(cancelledItems, reason) =>
-          enqueueDrafts(
-            buildReviewedDrafts(context, drafts, cancelledItems, reason),
-            cancelledItems,
-          )
-        }
+        onSave={enqueueDrafts}
         onChangeDay={params && saveAndChangeDay}
         onClose={() => setReviewedDrafts(undefined)}
       />

@@ -20,20 +20,20 @@ export function SyncBanner({ hasQueueLink = true }: { hasQueueLink?: boolean }):
   const isQueueBlocked = useProfileState(({ deviceProfile }) => deviceProfile.isQueueBlocked);
   const unsentCount = useProfileState(({ queue }) => listUnsentMutations(queue).length);
   const [isPushSlow] = useDebounce(unsentCount > 0, SLOW_PUSH_MS);
-  const waitingText = `${formatCount(unsentCount, "change is", "changes are")} waiting.`;
+  const unsentText = `${formatCount(unsentCount, "change is", "changes are")} waiting.`;
   const queueLink =
     hasQueueLink && unsentCount > 0
       ? { label: "View", onPress: () => navigation.navigate("UnsavedChanges") }
       : undefined;
-  const waitingBanner = queueLink && (
-    <Banner tone="neutral" icon="cloud-upload-outline" message={waitingText} action={queueLink} />
+  const unsentBanner = queueLink && (
+    <Banner tone="neutral" icon="cloud-upload-outline" message={unsentText} action={queueLink} />
   );
   if (!isOnline) {
     return (
       <Banner
         tone="neutral"
         icon="cloud-offline-outline"
-        message={`No signal. ${queueLink ? waitingText : "We’ll send your changes later."}`}
+        message={`No signal. ${queueLink ? unsentText : "We’ll send your changes later."}`}
         action={queueLink}
       />
     );
@@ -44,7 +44,7 @@ export function SyncBanner({ hasQueueLink = true }: { hasQueueLink?: boolean }):
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"
-          message={`Can’t reach Tackboard. ${queueLink ? waitingText : "We’ll keep trying."}`}
+          message={`Can’t reach Tackboard. ${queueLink ? unsentText : "We’ll keep trying."}`}
           action={queueLink ?? { label: "Retry", onPress: () => void session.requestSync() }}
         />
       );
@@ -60,11 +60,11 @@ export function SyncBanner({ hasQueueLink = true }: { hasQueueLink?: boolean }):
               onPress: () => navigation.navigate("Email", { purpose: "signIn" }),
             }}
           />
-          {waitingBanner}
+          {unsentBanner}
         </>
       );
     case "ok":
       // `UnsavedChangesBanner` counts a blocked queue.
-      return isPushSlow && !isQueueBlocked && waitingBanner;
+      return isPushSlow && !isQueueBlocked && unsentBanner;
   }
 }

@@ -64,7 +64,7 @@ export function planReassignment(
   schedule: Schedule,
   items: AgendaItem[],
   { field, targetId }: Reassignment,
-  isTicked: (itemId: string) => boolean,
+  isSelected: (itemId: string) => boolean,
 ): DayChangeRow[] {
   const buildEntry = (item: AgendaItem): ScheduleEntry => ({
     ...buildItemEntry(item),
@@ -73,7 +73,7 @@ export function planReassignment(
     ...(isLessonItem(item) && item.horseProblemCode === "horse_departed" && { horseId: null }),
   });
   const entries = items
-    .filter((item) => isTicked(item.id) && item[field] !== targetId)
+    .filter((item) => isSelected(item.id) && item[field] !== targetId)
     .map(buildEntry);
   const codesById = new Map(listConflicts(schedule, entries).map(({ id, code }) => [id, code]));
   const acceptedByDate = groupByKey(
@@ -83,14 +83,14 @@ export function planReassignment(
 
   function findBlocker(item: AgendaItem): DayChangeRow["blocker"] {
     if (item[field] === targetId) return "unchanged";
-    if (isTicked(item.id)) return codesById.get(item.id);
+    if (isSelected(item.id)) return codesById.get(item.id);
     const dayEntries = [...(acceptedByDate.get(item.date) ?? []), buildEntry(item)];
     return findById(listStoredConflicts(schedule, dayEntries), item.id)?.code;
   }
 
   return items.map((item) => {
     const blocker = findBlocker(item);
-    return { item, blocker, isIncluded: isTicked(item.id) && !blocker };
+    return { item, blocker, isIncluded: isSelected(item.id) && !blocker };
   });
 }
 

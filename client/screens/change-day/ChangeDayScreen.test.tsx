@@ -75,7 +75,7 @@ test("gives a trainer's lessons and classes to a substitute with one mutation", 
   ]);
 });
 
-test("cancels what is ticked and has not ended with one mutation", async () => {
+test("cancels what is selected and has not ended with one mutation", async () => {
   const { listQueuedDrafts } = await renderScreen("owner");
 
   await pickOption(/^Days:/, /Next 7 days/);
@@ -129,7 +129,7 @@ test.each([
   ]);
 });
 
-test("opens from the problem list with that cause's bookings ticked", async () => {
+test("opens from the problem list with that cause's bookings selected", async () => {
   const block = {
     venueId: "ring",
     startDate: MONDAY,

@@ -46,7 +46,7 @@ function useInitialChoices(params: DayChangeParams | undefined): DayChangeChoice
   const { date = bounds.startDate, endDate = date, action, itemIds } = params ?? {};
   return {
     action,
-    selection: { isTickedByDefault: !itemIds, toggledIds: itemIds ?? [] },
+    selection: { isSelectedByDefault: !itemIds, toggledIds: itemIds ?? [] },
     filter: {
       ...WHOLE_DAY,
       startDate: clampDate(date, bounds),
@@ -94,7 +94,7 @@ export function ChangeDayScreen({ navigation, route }: ScreenProps<"ChangeDay">)
   function continueWithItems(itemIds: string[]): void {
     updateChoices({
       targetId: undefined,
-      selection: { isTickedByDefault: false, toggledIds: itemIds },
+      selection: { isSelectedByDefault: false, toggledIds: itemIds },
     });
     setResult(undefined);
   }

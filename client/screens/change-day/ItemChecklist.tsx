@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { Button } from "@/components/buttons/Button";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
+import { usePagedItems } from "@/components/lists/usePagedItems";
 import { Banner } from "@/components/messages/Banner";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { AgendaItem } from "@/lib/bookings/agenda";
@@ -12,23 +12,23 @@ import { getBookingTitle } from "@/lib/bookings/descriptions";
 import { toggleItem } from "@/lib/core/collections";
 import { getFirstName, joinDetails } from "@/lib/core/text";
 import { describeRidersToCall, describeRow } from "@/screens/change-day/descriptions";
-import type { DayChange, Selection } from "@/screens/change-day/form";
+import type { DayChange, ItemSelection } from "@/screens/change-day/form";
 import { formatDate, formatTime } from "@/services/locale";
 
 const PAGE_SIZE = 40;
 
 interface ItemChecklistProps {
   change: DayChange;
-  selection: Selection;
-  onChange: (selection: Selection) => void;
+  selection: ItemSelection;
+  onChange: (selection: ItemSelection) => void;
 }
 
 export function ItemChecklist({ change, selection, onChange }: ItemChecklistProps): ReactNode {
   const navigation = useNavigation();
   const records = useRecords();
   const viewer = useProfile();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { filter, action, target, rows, includedItems } = change;
+  const { visibleItems, showMoreButton } = usePagedItems(rows, PAGE_SIZE);
   const fitCount = rows.filter(({ blocker }) => !blocker).length;
   const title = target
     ? `${fitCount} of ${rows.length} fit`
@@ -36,7 +36,7 @@ export function ItemChecklist({ change, selection, onChange }: ItemChecklistProp
   const isEmpty = includedItems.length === 0;
   const selectAction = {
     label: isEmpty ? "Select all" : "Select none",
-    onPress: () => onChange({ isTickedByDefault: isEmpty, toggledIds: [] }),
+    onPress: () => onChange({ isSelectedByDefault: isEmpty, toggledIds: [] }),
   };
   const isOutsideHours =
     action === "substitute" && rows.some(({ blocker }) => blocker === "trainer_unavailable");
@@ -49,7 +49,7 @@ export function ItemChecklist({ change, selection, onChange }: ItemChecklistProp
   return (
     <Section title={title} action={fitCount > 0 ? selectAction : undefined}>
       <RowGroup>
-        {rows.slice(0, visibleCount).map((row) => (
+        {visibleItems.map((row) => (
           <ChoiceRow
             key={row.item.id}
             role="checkbox"
@@ -66,13 +66,7 @@ export function ItemChecklist({ change, selection, onChange }: ItemChecklistProp
           />
         ))}
       </RowGroup>
-      {rows.length > visibleCount && (
-        <Button
-          label={`Show more (${rows.length - visibleCount} left)`}
-          variant="plain"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {showMoreButton}
       {target && isOutsideHours && (
         <Banner
           tone="neutral"

@@ -17,15 +17,15 @@ import { generateId } from "@/services/ids";
 import type { MutationDraft } from "@/types/mutations";
 import type { DayAction, DayFilter } from "@/types/routes";
 
-export interface Selection {
-  isTickedByDefault: boolean;
+export interface ItemSelection {
+  isSelectedByDefault: boolean;
   toggledIds: string[];
 }
 
 /** An action or a target that is undefined, or no longer offered, takes its default. */
 export interface DayChangeChoices {
   filter: DayFilter;
-  selection: Selection;
+  selection: ItemSelection;
   action?: DayAction;
   targetId?: string;
 }
@@ -63,11 +63,11 @@ export function resolveDayChange(context: BookingContext, choices: DayChangeChoi
   const target =
     targets.find(({ targetId }) => targetId === choices.targetId) ??
     findDefaultTarget(context, items, targets);
-  const isTicked = (itemId: string): boolean =>
-    selection.isTickedByDefault !== selection.toggledIds.includes(itemId);
+  const isSelected = (itemId: string): boolean =>
+    selection.isSelectedByDefault !== selection.toggledIds.includes(itemId);
   const rows = target
-    ? planReassignment(context.schedule, items, target, isTicked)
-    : items.map((item) => ({ item, isIncluded: isTicked(item.id) }));
+    ? planReassignment(context.schedule, items, target, isSelected)
+    : items.map((item) => ({ item, isIncluded: isSelected(item.id) }));
   const includedItems = rows.filter(({ isIncluded }) => isIncluded).map(({ item }) => item);
   const closureScope = findClosureScope(context, filter, action, includedItems);
   return { filter, actions, action, targets, target, rows, includedItems, closureScope };

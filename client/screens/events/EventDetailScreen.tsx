@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/buttons/Button";
+import { DeleteButton } from "@/components/buttons/DeleteButton";
 import { HorseAvatar } from "@/components/images/HorseAvatar";
 import type { HeaderAction } from "@/components/layout/Header";
 import { Screen } from "@/components/layout/Screen";
@@ -84,7 +85,7 @@ function EventDetail({ event }: { event: BarnEventRecord }): ReactNode {
       footer={isSignUpOpen && !isBarnProfile(viewer) ? signUpButton : undefined}
     >
       <StatusBanners />
-      <ErrorBanner message={signUpToggle.errorMessage ?? deletion.errorMessage} />
+      <ErrorBanner message={signUpToggle.errorMessage} />
       <EventSummary event={event} />
       {event.hasSignUp && isStaff(viewer) && (
         <AttendeeSection event={event} isEditable={isSignUpOpen} onToggle={signUpToggle.run} />
@@ -109,15 +110,7 @@ function EventDetail({ event }: { event: BarnEventRecord }): ReactNode {
           text="Only the barn and its trainers see who’s going."
         />
       )}
-      {canEdit && (
-        <Button
-          label="Delete event"
-          variant="danger"
-          icon="trash-outline"
-          isPending={deletion.isPending}
-          onPress={deletion.run}
-        />
-      )}
+      {canEdit && <DeleteButton label="Delete event" status={deletion} onPress={deletion.run} />}
     </Screen>
   );
 }

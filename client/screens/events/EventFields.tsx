@@ -68,14 +68,11 @@ export function EventFields({ control, isAnnounced }: EventFieldsProps): ReactNo
         </Box>
       </Box>
       <DateRangeRows range={dates.value} bounds={bounds} onChange={changeDates} />
-      <RowGroup>
-        <SwitchRow
-          title="All day"
-          isOn={times.value === null}
-          onChange={(isOn) => changeTimes(isOn ? null : DEFAULT_TIMES)}
-        />
-      </RowGroup>
-      {times.value && <TimeRangeRows range={times.value} onChange={changeTimes} />}
+      <TimeRangeRows
+        range={times.value}
+        onChange={changeTimes}
+        onChangeAllDay={(isAllDay) => changeTimes(isAllDay ? null : DEFAULT_TIMES)}
+      />
       <FieldError message={timesState.error?.message} />
       <Section title="Who sees it">
         <SegmentedControl

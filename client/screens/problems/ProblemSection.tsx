@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import { Section } from "@/components/lists/Section";
+import { usePagedItems } from "@/components/lists/usePagedItems";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { useKeepProblems } from "@/hooks/bookings/useScheduleProblems";
 import { useBarnTime } from "@/hooks/useClock";
@@ -16,7 +17,7 @@ import { ProblemCard } from "@/screens/problems/ProblemCard";
 import { formatRelativeDate } from "@/services/locale";
 
 /** Few at first, so that a cause with many problems does not hide the next one. */
-const INITIAL_CARD_COUNT = 3;
+const INITIAL_COUNT = 3;
 const PAGE_SIZE = 20;
 
 export function ProblemSection({ description, problems }: ProblemGroup): ReactNode {
@@ -24,7 +25,7 @@ export function ProblemSection({ description, problems }: ProblemGroup): ReactNo
   const now = useBarnTime();
   const hasWriteAccess = useCanWrite();
   const keep = useKeepProblems();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
+  const { visibleItems, showMoreButton } = usePagedItems(problems, PAGE_SIZE, INITIAL_COUNT);
   const dayChangeParams = buildDayChangeParams(problems);
   const horseId = listLessonsWithHorseProblem(problems)[0]?.horseId;
   const keepAllAction = { label: `Keep all ${problems.length}`, onPress: () => keep.run(problems) };
@@ -50,7 +51,7 @@ export function ProblemSection({ description, problems }: ProblemGroup): ReactNo
           onPress={() => navigation.navigate("SuggestHorses", { horseId })}
         />
       )}
-      {insertDateHeadings(problems.slice(0, visibleCount), ({ item }) => item.date).map((row) =>
+      {insertDateHeadings(visibleItems, ({ item }) => item.date).map((row) =>
         "item" in row ? (
           <ProblemCard key={row.item.id} problem={row} onKeep={() => keep.run([row])} />
         ) : (
@@ -59,13 +60,7 @@ export function ProblemSection({ description, problems }: ProblemGroup): ReactNo
           </Text>
         ),
       )}
-      {problems.length > visibleCount && (
-        <Button
-          label={`Show more (${problems.length - visibleCount} left)`}
-          variant="plain"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {showMoreButton}
     </Section>
   );
 }

@@ -42,14 +42,14 @@ export function SupersededValues({
   const baseRevision = useProfileState(({ deviceProfile }) => deviceProfile.revision ?? 0);
   const isPulled = baseRevision >= revision;
   const hiddenCount = supersededFields.length - MAX_SHOWN_COUNT;
-  const discardCard = (): Promise<void> => session.discardMutations([mutation.id]);
-  const { saveDrafts, reviewSheet } = useReviewedSave(discardCard);
+  const discardMutation = (): Promise<void> => session.discardMutations([mutation.id]);
+  const { saveDrafts, reviewSheet } = useReviewedSave(discardMutation);
   const reapplication = useAction(async () => {
     const draft = { ...selectSupersededFields(mutation, supersededFields), baseRevision };
     if (listScheduleIds(draft).length === 0) return saveDrafts([draft]);
     // An edit of a booking or class displaces no other: the server rejects it instead.
     await session.enqueueMutations(draft);
-    await discardCard();
+    await discardMutation();
   });
   return (
     <>

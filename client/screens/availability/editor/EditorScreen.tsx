@@ -48,7 +48,7 @@ export function EditorScreen({
       <>
         <SavedBanner {...lastSave} />
         <RidersToCallBanner />
-        <Button label="Done" variant="tinted" onPress={navigation.goBack} />
+        <Button label="Done" onPress={navigation.goBack} />
       </>
     ) : (
       <>

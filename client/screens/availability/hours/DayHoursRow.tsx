@@ -37,13 +37,7 @@ export function DayHoursRow({
     onRemove: (range) => onChange(listOtherRanges(range)),
   });
   return (
-    <Box
-      flexDirection="row"
-      alignItems="center"
-      paddingLeft="l"
-      paddingRight="xs"
-      paddingVertical="xs"
-    >
+    <Box flexDirection="row" alignItems="center" paddingLeft="l" paddingVertical="xs">
       <Text variant="strong" minWidth={44} paddingRight="s">
         {label}
       </Text>

@@ -43,6 +43,8 @@ export function TrainerDefaultsScreen(): ReactNode {
           slotMinutes={slotMinutes}
           onChange={(minutes) => changeDefaults({ slotMinutes: minutes })}
         />
+      </RowGroup>
+      <RowGroup>
         <StepperRow
           title="Horses a day"
           subtitle="In training"

@@ -38,6 +38,8 @@ export function LimitOverrideSheet({
           bounds={upcomingDates}
           onChange={(date) => setOverride({ ...override, date })}
         />
+      </RowGroup>
+      <RowGroup>
         <StepperRow
           title="Limit"
           subtitle="0 for no training"

@@ -36,7 +36,7 @@ export function BookingRulesScreen(): ReactNode {
       draftState={draftState}
     >
       <Text variant="secondary">
-        These bind clients only, not you or your trainers. What is already booked stays.
+        These apply to clients, not to you or your trainers. What is already booked stays.
       </Text>
       <RowGroup>
         <DurationRow

@@ -3,17 +3,16 @@ import { type ReactNode, useState } from "react";
 import { Controller, useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
-import { Box } from "@/components/base/Box";
 import { useReviewedSave } from "@/components/booking/useReviewedSave";
-import { Button } from "@/components/buttons/Button";
+import { DeleteButton } from "@/components/buttons/DeleteButton";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { StepperRow } from "@/components/forms/StepperRow";
+import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
 import { Screen } from "@/components/layout/Screen";
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useDiscardGuard } from "@/hooks/forms/useDiscardGuard";
@@ -86,12 +85,7 @@ function VenueForm({ venue }: { venue: VenueRecord | undefined }): ReactNode {
     if (isConfirmed) await saveDrafts([{ type: "deleteVenue", payload: { venueId } }]);
   });
 
-  const footer = (
-    <>
-      <ErrorBanner message={saveAction.errorMessage ?? deleteAction.errorMessage} />
-      <Button label="Save venue" isPending={saveAction.isPending} onPress={saveAction.run} />
-    </>
-  );
+  const footer = <SubmitFooter label="Save venue" control={control} submit={saveAction} />;
   return (
     <Screen title={venue ? "Edit venue" : "New venue"} subtitle={name} footer={footer}>
       <AccessBanner />
@@ -99,7 +93,7 @@ function VenueForm({ venue }: { venue: VenueRecord | undefined }): ReactNode {
         control={control}
         name="name"
         label="Name"
-        placeholder="Indoor arena"
+        placeholder="Such as Indoor arena"
         autoComplete="off"
         enterKeyHint="done"
       />
@@ -132,15 +126,7 @@ function VenueForm({ venue }: { venue: VenueRecord | undefined }): ReactNode {
       </RowGroup>
       <VenueBlockSection venueId={venueId} draftState={blockDraftState} />
       {venue && (
-        <Box marginTop="m">
-          <Button
-            label="Delete venue"
-            variant="danger"
-            icon="trash-outline"
-            isPending={deleteAction.isPending}
-            onPress={deleteAction.run}
-          />
-        </Box>
+        <DeleteButton label="Delete venue" status={deleteAction} onPress={deleteAction.run} />
       )}
       {reviewSheet}
     </Screen>

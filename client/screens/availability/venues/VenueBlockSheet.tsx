@@ -2,10 +2,8 @@ import { type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
-import { SwitchRow } from "@/components/forms/SwitchRow";
 import { TextField } from "@/components/forms/TextField";
 import { TimeRangeRows } from "@/components/forms/TimeRangeRows";
-import { RowGroup } from "@/components/lists/RowGroup";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { useUpcomingDates } from "@/hooks/bookings/useBookingContext";
 import { useConfirmDiscard } from "@/hooks/forms/useDiscardGuard";
@@ -44,17 +42,19 @@ export function VenueBlockSheet({
     >
       <TextField
         label="Reason (optional)"
-        placeholder="New footing"
+        placeholder="Such as new footing"
+        hint="Clients can read it."
         defaultValue={block.reason ?? ""}
         onChangeText={(reason) => changeBlock({ reason })}
         maxLength={FIELD_LIMITS.SaveVenueBlockPayload.reason.maxLength}
         enterKeyHint="done"
       />
       <DateRangeRows range={block} bounds={upcomingDates} onChange={changeBlock} />
-      <RowGroup>
-        <SwitchRow title="All day" isOn={isAllDay} onChange={changeAllDay} />
-      </RowGroup>
-      {!isAllDay && <TimeRangeRows range={block} onChange={changeBlock} />}
+      <TimeRangeRows
+        range={isAllDay ? null : block}
+        onChange={changeBlock}
+        onChangeAllDay={changeAllDay}
+      />
       {!isAllDay && block.startDate !== block.endDate && (
         <Text variant="secondary">Blocked without a break: {formatBlockedTimes(block)}.</Text>
       )}

@@ -5,8 +5,8 @@ import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { DateTile } from "@/components/calendar/DateTile";
 import { StatusChip } from "@/components/messages/StatusChip";
-import { useRuleContext } from "@/hooks/bookings/useBookingContext";
-import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useBookingContext } from "@/hooks/bookings/useBookingContext";
+import { useProfileState } from "@/hooks/useProfileSession";
 import { getBookingTone } from "@/lib/bookings/descriptions";
 import { findRepeatLabel } from "@/lib/bookings/series/series-descriptions";
 import { countMinutesBetween } from "@/lib/core/dates";
@@ -16,11 +16,12 @@ import { dateFormatter, formatBookingTime, formatDate } from "@/services/locale"
 import type { BookingRecord } from "@/types/api.generated";
 
 export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNode {
-  const records = useRecords();
-  const context = useRuleContext();
+  const context = useBookingContext();
+  const { records, viewer } = context;
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
   const { date, start, end } = booking;
-  const repeatLabel = findRepeatLabel(booking, dateFormatter);
+  const isCancelled = booking.state === "cancelled";
+  const repeatLabel = isCancelled ? undefined : findRepeatLabel(booking, dateFormatter);
   const tone = getBookingTone(records, booking);
   return (
     <Card accent={tone} gap="m">
@@ -28,12 +29,9 @@ export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNo
         <DateTile date={date} tone={tone} />
         <Box flex={1} gap="xs">
           <Text role="heading" variant="title">
-            {getDetailHeading(records, booking)}
+            {getDetailHeading(records, booking, viewer)}
           </Text>
-          <Text
-            variant="strong"
-            textDecorationLine={booking.state === "cancelled" ? "line-through" : "none"}
-          >
+          <Text variant="strong" textDecorationLine={isCancelled ? "line-through" : "none"}>
             {formatBookingTime(booking)}
           </Text>
           <Text variant="secondary">

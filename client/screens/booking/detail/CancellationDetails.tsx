@@ -44,7 +44,7 @@ export function CancellationDetails({ booking }: { booking: BookingRecord }): Re
           title={formatTitle()}
           subtitle={joinDetails(
             cancelledAt && formatInstant(cancelledAt, records.barn.timeZone),
-            describeCause(booking),
+            cancelledBy !== booking.clientProfileId && describeCause(booking),
           )}
         />
       )}

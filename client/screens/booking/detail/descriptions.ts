@@ -7,15 +7,22 @@ import {
   getBookingTypeName,
 } from "@/lib/bookings/descriptions";
 import type { StatusLabel } from "@/lib/core/labels";
-import type { BarnRecords } from "@/lib/core/records";
+import type { BarnRecords, Profile } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
+import { getFirstName } from "@/lib/core/text";
 import type { BookingRecord } from "@/types/api.generated";
 
-/** Names the activity, or the trainer if the activity's name would repeat the type's. */
-export function getDetailHeading(records: BarnRecords, booking: BookingRecord): string {
+/** Names the activity, or the other person if the activity's name would repeat the type's. */
+export function getDetailHeading(
+  records: BarnRecords,
+  booking: BookingRecord,
+  viewer: Profile,
+): string {
   const activityName = getActivityName(records, booking);
   if (activityName !== getBookingTypeName(booking)) return activityName;
-  return `With ${getProfileName(records, booking.trainerProfileId)}`;
+  const { trainerProfileId, clientProfileId } = booking;
+  const otherProfileId = viewer.id === trainerProfileId ? clientProfileId : trainerProfileId;
+  return `With ${getFirstName(getProfileName(records, otherProfileId))}`;
 }
 
 /** Unlike a card's status, this one also names the default states. */

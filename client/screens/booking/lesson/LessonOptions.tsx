@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 
-import { HorsePicker } from "@/components/booking/HorsePicker";
+import { HorseRow } from "@/components/booking/HorseRow";
 import { LocationRows } from "@/components/booking/LocationRows";
 import { RepeatRows } from "@/components/booking/RepeatRows";
 import { LevelWarning } from "@/components/levels/LevelWarning";
-import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import type { BookingFormState } from "@/hooks/bookings/useBookingForm";
 import { useRecords } from "@/hooks/useProfileSession";
@@ -30,18 +29,7 @@ export function LessonOptions({
           onChange={(location) => updateEdits({ ...location, wasOffered: false })}
         />
         {horses.length > 0 && (
-          <HorsePicker
-            entry={form.entry}
-            onChange={(horseId) => updateEdits({ horseId })}
-            renderTrigger={(openPicker, option) => (
-              <ListRow
-                title={option?.label ?? "Horse"}
-                subtitle="Horse"
-                leading={option?.leading}
-                onPress={openPicker}
-              />
-            )}
-          />
+          <HorseRow entry={form.entry} onChange={(horseId) => updateEdits({ horseId })} />
         )}
         <RepeatRows
           firstDates={[form.query.date]}

@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
 
+import { buildHorseOption } from "@/components/booking/HorsePickerList";
 import { Picker } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
-import { Avatar } from "@/components/images/Avatar";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { listTrainerChoices } from "@/lib/bookings/forms/form";
 import { listTrainingHorses, type TrainingEdits } from "@/lib/bookings/forms/training";
 import type { Profile } from "@/lib/core/records";
-import { getProfileName, isLessonHorse } from "@/lib/core/selectors";
 import type { HorseRecord } from "@/types/api.generated";
 
 interface TrainingParticipantsProps {
@@ -28,23 +27,13 @@ export function TrainingParticipants({
   children,
 }: TrainingParticipantsProps): ReactNode {
   const context = useBookingContext();
-  const { records, isStaff, viewer } = context;
+  const { records, viewer } = context;
   const trainers = listTrainerChoices(context, { kind: "training", horseId: horse.id });
   const hasTrainerChoice = trainers.length > 1;
 
-  function describeOwner(candidate: HorseRecord): string {
-    if (!isStaff) return "Your horse";
-    return isLessonHorse(records, candidate)
-      ? "Lesson horse"
-      : `${getProfileName(records, candidate.ownerProfileId)}’s horse`;
-  }
-
-  const horseOptions = listTrainingHorses(context).map((candidate) => ({
-    value: candidate.id,
-    label: candidate.name,
-    description: describeOwner(candidate),
-    leading: <Avatar name={candidate.name} size={38} />,
-  }));
+  const horseOptions = listTrainingHorses(context).map((candidate) =>
+    buildHorseOption(records, candidate, viewer.id),
+  );
   return (
     <RowGroup>
       <Picker

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { BookingFooter } from "@/components/booking/BookingFooter";
+import { HorseRow } from "@/components/booking/HorseRow";
 import { SeatWarnings } from "@/components/booking/SeatWarnings";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { IconTile } from "@/components/images/IconTile";
@@ -16,7 +17,6 @@ import { countFreeSeats } from "@/lib/group-classes/roster";
 import { buildRider, buildSeatEntry, planEnrollment } from "@/lib/group-classes/seats";
 import { ClassFrame } from "@/screens/classes/detail/ClassFrame";
 import { SeatCountCard } from "@/screens/classes/detail/SeatCountCard";
-import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
 import { useJoinWaitlist } from "@/screens/classes/detail/useWaitlistActions";
 import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
 import type { GroupClassProps } from "@/screens/classes/props";
@@ -72,7 +72,7 @@ export function EnrollmentForm(props: GroupClassProps): ReactNode {
       {(hasHorses || canRepeat) && (
         <RowGroup>
           {hasHorses && (
-            <SeatHorseRow
+            <HorseRow
               entry={buildSeatEntry(groupClass, rider)}
               onChange={(horseId) => setRider({ ...rider, horseId })}
             />

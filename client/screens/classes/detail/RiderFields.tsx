@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { HorseRow } from "@/components/booking/HorseRow";
 import type { PickerOption } from "@/components/forms/Picker";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { buildProfileOption } from "@/components/forms/profile-options";
@@ -16,7 +17,6 @@ import {
 } from "@/lib/group-classes/roster";
 import { buildRider, buildSeatEntry } from "@/lib/group-classes/seats";
 import { describeRosterMember } from "@/lib/memberships/roster";
-import { SeatHorseRow } from "@/screens/classes/detail/SeatHorseRow";
 import type { GroupClassProps } from "@/screens/classes/props";
 
 interface RiderFieldsProps extends GroupClassProps {
@@ -29,14 +29,14 @@ export function RiderFields({ groupClass, context, rider, onChange }: RiderField
   const { records, viewer } = context;
   const renderAddButton = useRiderCreation();
   const seatedIds = listClassSeats(records, groupClass.id).map((seat) => seat.clientProfileId);
-  const waitingIds = listWaitlist(records, groupClass.id).map((entry) => entry.clientProfileId);
+  const waitlistedIds = listWaitlist(records, groupClass.id).map((entry) => entry.clientProfileId);
   const isFull = countFreeSeats(records, groupClass) === 0;
 
   function buildOption(client: Profile): PickerOption<string> {
     const option = buildProfileOption(client);
     if (seatedIds.includes(client.id))
       return { ...option, description: "Already in this class", isDisabled: true };
-    if (waitingIds.includes(client.id))
+    if (waitlistedIds.includes(client.id))
       return { ...option, description: "On the waitlist", isDisabled: isFull };
     return { ...option, description: describeRosterMember(records, viewer, client) };
   }
@@ -53,7 +53,7 @@ export function RiderFields({ groupClass, context, rider, onChange }: RiderField
           onChange={(profileId) => onChange(buildRider(context, groupClass, profileId))}
         />
         {rider && records.horses.length > 0 && (
-          <SeatHorseRow
+          <HorseRow
             entry={buildSeatEntry(groupClass, rider)}
             onChange={(horseId) => onChange({ ...rider, horseId })}
           />

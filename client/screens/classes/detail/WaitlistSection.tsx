@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
-import { BookingFooter } from "@/components/booking/BookingFooter";
 import { IconButton } from "@/components/buttons/IconButton";
 import { CallButton } from "@/components/contacts/CallButton";
 import { Avatar } from "@/components/images/Avatar";
 import { IconTile } from "@/components/images/IconTile";
-import { Sheet } from "@/components/layout/Sheet";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
@@ -17,11 +15,10 @@ import { summarizeLevelWarning } from "@/lib/bookings/level-descriptions";
 import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { formatOrdinal, joinDetails } from "@/lib/core/text";
-import { countFreeSeats, listWaitlist, type Rider } from "@/lib/group-classes/roster";
-import { RiderFields } from "@/screens/classes/detail/RiderFields";
-import { useJoinWaitlist, useLeaveWaitlist } from "@/screens/classes/detail/useWaitlistActions";
-import { WaitlistNote } from "@/screens/classes/detail/WaitlistNote";
-import type { GroupClassProps, GroupClassSheetProps } from "@/screens/classes/props";
+import { countFreeSeats, listWaitlist } from "@/lib/group-classes/roster";
+import { AddToWaitlistSheet } from "@/screens/classes/detail/AddToWaitlistSheet";
+import { useLeaveWaitlist } from "@/screens/classes/detail/useWaitlistActions";
+import type { GroupClassProps } from "@/screens/classes/props";
 import type { WaitlistEntryRecord } from "@/types/api.generated";
 
 interface WaitlistSectionProps extends GroupClassProps {
@@ -96,25 +93,5 @@ export function WaitlistSection({ groupClass, context, canEdit }: WaitlistSectio
         />
       )}
     </Section>
-  );
-}
-
-function AddToWaitlistSheet({ onClose, ...props }: GroupClassSheetProps): ReactNode {
-  const [rider, setRider] = useState<Rider>();
-  const submit = useJoinWaitlist(props.groupClass.id, onClose);
-  const footer = (
-    <BookingFooter
-      label="Put on the waitlist"
-      status={submit}
-      missingStep={rider ? undefined : "Pick a rider"}
-      onPress={() => rider && submit.run(rider)}
-    />
-  );
-
-  return (
-    <Sheet title="Add to waitlist" footer={footer} onClose={onClose}>
-      <RiderFields {...props} rider={rider} onChange={setRider} />
-      {rider && <WaitlistNote {...props} rider={rider} />}
-    </Sheet>
   );
 }

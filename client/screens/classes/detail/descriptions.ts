@@ -1,6 +1,7 @@
 import type { RuleContext } from "@/lib/booking-rules/rules";
 import { listRides } from "@/lib/booking-rules/schedule";
 import { hasEnded } from "@/lib/bookings/agenda";
+import { formatClassCount } from "@/lib/bookings/descriptions";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { describePatternDays } from "@/lib/bookings/series/series-descriptions";
 import { getPatternDate } from "@/lib/bookings/series/series-pattern";
@@ -28,7 +29,7 @@ export function describeClassRepeat(
   const weekday = getWeekday(getPatternDate(groupClass));
   // The weekday may have changed from a later class on.
   const isCurrent = series.nextDates.some((date) => getWeekday(date) === weekday);
-  return `${isCurrent ? "every" : "later every"} ${describePatternDays(series, dateFormatter)}`;
+  return `${isCurrent ? "every" : "later classes every"} ${describePatternDays(series, dateFormatter)}`;
 }
 
 export function describeSeatHorse(
@@ -65,4 +66,8 @@ function describeRideOrder(
   const position = rides.findIndex(({ id }) => id === seat.id) + 1;
   const ordinal = rides.length === 1 ? "only" : formatOrdinal(position);
   return `${horse.name}’s ${ordinal} ride ${seat.date === now.date ? "today" : "that day"}`;
+}
+
+export function describeClassScope(classCount: number): string {
+  return classCount > 1 ? formatClassCount(classCount) : "this class";
 }

@@ -1,8 +1,10 @@
 import { Fragment, type ReactNode, useState } from "react";
 
 import { Text } from "@/components/base/Text";
+import { AffectedItemsSheet } from "@/components/booking/AffectedItemsSheet";
 import { Button } from "@/components/buttons/Button";
 import { Sheet } from "@/components/layout/Sheet";
+import { usePagedItems } from "@/components/lists/usePagedItems";
 import { Banner } from "@/components/messages/Banner";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
@@ -25,8 +27,6 @@ interface HorseSwapSheetProps {
   drafts: MutationDraft[];
   /** Other trainers' lessons, which a trainer has only as busy records. */
   busyCount: number;
-  /** Renders "Keep or cancel?" for the bookings that the given drafts still break. */
-  renderDecision: (drafts: MutationDraft[], onClose: () => void) => ReactNode;
   onSave: (drafts: MutationDraft[]) => Promise<void>;
   onClose: () => void;
 }
@@ -35,12 +35,10 @@ interface HorseSwapSheetProps {
 export function HorseSwapSheet({
   drafts,
   busyCount,
-  renderDecision,
   onSave,
   onClose,
 }: HorseSwapSheetProps): ReactNode {
   const context = useBookingContext();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [decisionDrafts, setDecisionDrafts] = useState<MutationDraft[]>();
   const items = listAffectedItems(context, drafts);
   const lessons = items.filter(isLessonItem);
@@ -49,9 +47,11 @@ export function HorseSwapSheet({
   const {
     groups,
     renderGroup,
+    seriesControl,
     drafts: swapDrafts,
     hasEdits,
   } = useHorseSuggestions(lessons, changedContext);
+  const { visibleItems, showMoreButton } = usePagedItems(groups, PAGE_SIZE);
   const confirmDiscard = useConfirmDiscard(hasEdits);
   const draftsWithSwaps = [...swapDrafts, ...drafts];
   const saveAction = useAction(() => onSave(draftsWithSwaps));
@@ -105,17 +105,18 @@ export function HorseSwapSheet({
       {lessons.length < items.length && (
         <IconNote icon="lock-closed-outline" text="A training day can’t change horse." />
       )}
-      {groups.slice(0, visibleCount).map((group) => (
+      {seriesControl}
+      {visibleItems.map((group) => (
         <Fragment key={group.id}>{renderGroup(group)}</Fragment>
       ))}
-      {groups.length > visibleCount && (
-        <Button
-          label={`Show more (${groups.length - visibleCount} left)`}
-          variant="plain"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+      {showMoreButton}
+      {decisionDrafts && (
+        <AffectedItemsSheet
+          drafts={decisionDrafts}
+          onSave={onSave}
+          onClose={() => setDecisionDrafts(undefined)}
         />
       )}
-      {decisionDrafts && renderDecision(decisionDrafts, () => setDecisionDrafts(undefined))}
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
-import { SeriesScopeControl } from "@/components/booking/SeriesScopeControl";
 import { Button } from "@/components/buttons/Button";
 import { RosetteScene } from "@/components/illustrations/RosetteScene";
 import { Screen } from "@/components/layout/Screen";
@@ -21,6 +20,7 @@ import {
 import { findById } from "@/lib/core/collections";
 import { joinDetails } from "@/lib/core/text";
 import { listLessonsWithoutHorse } from "@/lib/horses/missing-horses";
+import { HorseScopeControl } from "@/screens/horses/assignment/HorseScopeControl";
 import { groupByClass, LessonGroupCard } from "@/screens/horses/assignment/LessonGroupCard";
 import { RiderHorseRow } from "@/screens/horses/assignment/RiderHorseRow";
 import { useHorseAssignment } from "@/screens/horses/assignment/useHorseAssignment";
@@ -90,7 +90,7 @@ export function RidersWithoutHorseScreen({
         ListHeaderComponent={
           <Box gap="m" paddingBottom="xs">
             <StatusBanners />
-            {hasRepeats && <SeriesScopeControl scope={scope} onChange={setScope} />}
+            {hasRepeats && <HorseScopeControl scope={scope} onChange={setScope} />}
           </Box>
         }
         renderItem={({ item }) => <LessonGroupCard group={item} renderRow={renderRow} />}

@@ -69,7 +69,7 @@ function PeriodSuggestions({ date, period: initialPeriod }: SuggestionPeriod): R
     <SuggestionScreen
       lessons={listLessonsToAssign(context, problems, range)}
       scopeText={formatDateRange(range.startDate, range.endDate)}
-      scopeControl={<SegmentedControl options={options} value={period} onChange={setPeriod} />}
+      periodControl={<SegmentedControl options={options} value={period} onChange={setPeriod} />}
       emptyMessage={`No rider still needs one that ${period}.`}
     />
   );
@@ -78,21 +78,24 @@ function PeriodSuggestions({ date, period: initialPeriod }: SuggestionPeriod): R
 interface SuggestionScreenProps {
   lessons: BookingRecord[];
   scopeText: string | undefined;
-  scopeControl?: ReactNode;
+  periodControl?: ReactNode;
   emptyMessage: string;
 }
 
 function SuggestionScreen({
   lessons,
   scopeText,
-  scopeControl,
+  periodControl,
   emptyMessage,
 }: SuggestionScreenProps): ReactNode {
   const navigation = useNavigation();
   const session = useProfileSession();
   const context = useBookingContext();
   const hasWriteAccess = useCanWrite();
-  const { groups, renderGroup, drafts, hasEdits } = useHorseSuggestions(lessons, context);
+  const { groups, renderGroup, seriesControl, drafts, hasEdits } = useHorseSuggestions(
+    lessons,
+    context,
+  );
   const leaveScreen = useDiscardGuard(hasEdits);
   const assignment = useAction(async () => {
     await session.enqueueMutations(...drafts);
@@ -125,7 +128,8 @@ function SuggestionScreen({
         ListHeaderComponent={
           <Box gap="m" paddingBottom="xs">
             <StatusBanners />
-            {scopeControl}
+            {periodControl}
+            {seriesControl}
           </Box>
         }
         ListEmptyComponent={

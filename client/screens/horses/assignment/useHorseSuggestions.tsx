@@ -1,14 +1,21 @@
-import { type ReactElement, useState } from "react";
+import { partition } from "es-toolkit/array";
+import { type ReactElement, type ReactNode, useState } from "react";
 
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import type { BookingContext } from "@/lib/bookings/forms/form";
-import { removeEntries } from "@/lib/bookings/series/series";
+import {
+  hasFollowingOccurrences,
+  listOccurrencesInScope,
+  removeEntries,
+  type SeriesScope,
+} from "@/lib/bookings/series/series";
 import { describeSuggestion } from "@/lib/horses/suggestion-reasons";
 import {
   buildAssignmentDrafts,
   type HorseSuggestion,
   suggestHorses,
 } from "@/lib/horses/suggestions";
+import { HorseScopeControl } from "@/screens/horses/assignment/HorseScopeControl";
 import {
   groupByClass,
   type LessonGroup,
@@ -22,6 +29,8 @@ import type { MutationDraft } from "@/types/mutations";
 interface SuggestionPreview {
   groups: LessonGroup<HorseSuggestion>[];
   renderGroup: (group: LessonGroup<HorseSuggestion>) => ReactElement;
+  /** Lets a pick apply to the later `lessons` of its series. Renders nothing if none has any. */
+  seriesControl: ReactNode;
   /** One for each lesson that would get a horse. */
   drafts: MutationDraft[];
   hasEdits: boolean;
@@ -33,6 +42,7 @@ export function useHorseSuggestions(
   context: BookingContext,
 ): SuggestionPreview {
   const [pins, setPins] = useState<HorseSuggestion[]>([]);
+  const [scope, setScope] = useState<SeriesScope>("single");
   const suggestions = suggestHorses(lessons, { ...context, firstWeekday: FIRST_WEEKDAY }, pins);
   const draftSchedule = removeEntries(context, lessons).schedule;
   const suggestedRides = suggestions.map(({ lesson, horseId }) => ({
@@ -42,10 +52,11 @@ export function useHorseSuggestions(
 
   /** Pins the rows in view too, so that only a rider who loses the picked horse changes. */
   function pickHorse(suggestion: HorseSuggestion, horseId: string | null): void {
-    const others = suggestions.filter((other) => other !== suggestion);
+    const pickedIds = listOccurrencesInScope(lessons, suggestion.lesson, scope).map(({ id }) => id);
+    const [picked, others] = partition(suggestions, ({ lesson }) => pickedIds.includes(lesson.id));
     const lessonIds = new Set(lessons.map(({ id }) => id));
     setPins([
-      { ...suggestion, horseId, isManual: true },
+      ...picked.map((pick) => ({ ...pick, horseId, isManual: true })),
       ...others.filter(({ isManual }) => isManual),
       ...others.filter((other) => !other.isManual && other.horseId !== null),
       ...pins.filter(({ lesson }) => !lessonIds.has(lesson.id)),
@@ -69,6 +80,9 @@ export function useHorseSuggestions(
   return {
     groups: groupByClass(context.records, suggestions, ({ lesson }) => lesson),
     renderGroup: (group) => <LessonGroupCard group={group} renderRow={renderRow} />,
+    seriesControl: lessons.some((lesson) => hasFollowingOccurrences(lessons, lesson)) && (
+      <HorseScopeControl scope={scope} onChange={setScope} />
+    ),
     drafts: buildAssignmentDrafts(suggestions),
     hasEdits: pins.length > 0,
   };

@@ -5,7 +5,7 @@ import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { useCanWrite } from "@/hooks/usePermissions";
 import { useProfileSession } from "@/hooks/useProfileSession";
 import { isLessonItem } from "@/lib/bookings/agenda";
-import { buildReviewedDrafts, listAffectedItems } from "@/lib/sync/review";
+import { listAffectedItems } from "@/lib/sync/review";
 import { HorseSwapSheet } from "@/screens/horses/assignment/HorseSwapSheet";
 import { countAffectedBusyBookings } from "@/screens/horses/horse-bookings";
 import type { MutationDraft } from "@/types/mutations";
@@ -44,27 +44,13 @@ export function useReviewedHorseChange(horseId: string, onSaved: () => void): Re
     setReview({ drafts, hasSwapStep: canSwap || busyCount > 0 });
   }
 
-  function renderDecision(drafts: MutationDraft[], onClose: () => void): ReactNode {
-    return (
-      <AffectedItemsSheet
-        drafts={drafts}
-        // Derived on each render, so that a lesson swapped on another phone is never cancelled.
-        items={listAffectedItems(context, drafts)}
-        onSave={(cancelledItems, reason) =>
-          enqueueDrafts(buildReviewedDrafts(context, drafts, cancelledItems, reason))
-        }
-        onClose={onClose}
-      />
-    );
-  }
-
   function renderSheet({ drafts, hasSwapStep }: HorseReview): ReactNode {
-    if (!hasSwapStep) return renderDecision(drafts, closeReview);
+    if (!hasSwapStep)
+      return <AffectedItemsSheet drafts={drafts} onSave={enqueueDrafts} onClose={closeReview} />;
     return (
       <HorseSwapSheet
         drafts={drafts}
         busyCount={countAffectedBusyBookings(horseId, drafts, context)}
-        renderDecision={renderDecision}
         onSave={enqueueDrafts}
         onClose={closeReview}
       />

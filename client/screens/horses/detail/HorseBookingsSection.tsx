@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { Text } from "@/components/base/Text";
-import { Button } from "@/components/buttons/Button";
 import { Section } from "@/components/lists/Section";
+import { usePagedItems } from "@/components/lists/usePagedItems";
 import { NoteCard } from "@/components/messages/NoteCard";
 import { BookingCard } from "@/components/schedule/BookingCard";
 import { useBarnTime } from "@/hooks/useClock";
@@ -22,10 +22,8 @@ export function HorseBookingsSection({ horseId }: { horseId: string }): ReactNod
   const now = useBarnTime();
   const viewer = useProfile();
   const bookings = listHorseBookings(useRecords(), horseId, now);
-  const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
-  const rows = insertDateHeadings(bookings.slice(0, visibleCount), ({ date }) =>
-    getMonthStart(date),
-  );
+  const { visibleItems, showMoreButton } = usePagedItems(bookings, PAGE_SIZE, INITIAL_COUNT);
+  const rows = insertDateHeadings(visibleItems, ({ date }) => getMonthStart(date));
   return (
     <Section title={isTrainer(viewer) ? "Coming up with you" : "Coming up"}>
       {rows.map((row) =>
@@ -45,13 +43,7 @@ export function HorseBookingsSection({ horseId }: { horseId: string }): ReactNod
         ),
       )}
       {bookings.length === 0 && <NoteCard message="Nothing booked." />}
-      {bookings.length > visibleCount && (
-        <Button
-          label={`Show more (${bookings.length - visibleCount} left)`}
-          variant="plain"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {showMoreButton}
     </Section>
   );
 }

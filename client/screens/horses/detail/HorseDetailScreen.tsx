@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/base/Box";
-import { Button } from "@/components/buttons/Button";
+import { DeleteButton } from "@/components/buttons/DeleteButton";
 import type { HeaderAction } from "@/components/layout/Header";
 import { Screen } from "@/components/layout/Screen";
 import { Banner } from "@/components/messages/Banner";
-import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useScheduleProblems } from "@/hooks/bookings/useScheduleProblems";
@@ -85,16 +83,11 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<"HorseDetai
       <HorseBookingsSection horseId={horseId} />
       <RestPeriodsSection horseId={horseId} canEdit={canEdit} />
       {canEdit && (
-        <Box marginTop="m" gap="s">
-          <ErrorBanner message={deletion.errorMessage} />
-          <Button
-            label="Delete horse"
-            variant="danger"
-            icon="trash-outline"
-            isPending={deletion.isPending}
-            onPress={() => deletion.run(horse.name)}
-          />
-        </Box>
+        <DeleteButton
+          label="Delete horse"
+          status={deletion}
+          onPress={() => deletion.run(horse.name)}
+        />
       )}
       {reviewSheet}
     </Screen>

@@ -1,9 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
-import { buildBusyBooking, buildRestDay } from "@/testing/booking-builders";
-import { MONDAY, TUESDAY } from "@/testing/dates";
-import { pickOption, pressButton } from "@/testing/form-actions";
+import { buildBusyBooking, buildRestDay, buildSeries } from "@/testing/booking-builders";
+import { MONDAY, NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
+import { pickDate, pickOption, pressButton, pressControl } from "@/testing/form-actions";
 import { buildHorseRecords, buildLessonOnPepper } from "@/testing/horse-builders";
 import { renderApp } from "@/testing/render-app";
 
@@ -32,6 +32,30 @@ test("saves the rest with the adjusted swaps", async () => {
     { type: "saveHorseRestPeriod" },
   ]);
 });
+
+test.each([
+  ["This one", ["juniper", "clover"]],
+  ["This and following", ["juniper", "juniper"]],
+])(
+  "a swap for %j gives a series' rides during the rest the horses %j",
+  async (scopeName, horseIds) => {
+    const { listQueuedDrafts } = await renderRestEditor({
+      bookings: buildSeries([TUESDAY, NEXT_TUESDAY, "2027-01-26"], { horseId: "pepper" }),
+    });
+    await pickDate(/Last day/, NEXT_TUESDAY);
+    await pressButton("Save rest");
+
+    await pressControl("radio", scopeName);
+    await userEvent.press(screen.getAllByRole("button", { name: /^Horse for Emma Ward/ })[0]);
+    await pressControl("radio", /Juniper/);
+    await pressButton("Swap 2 rides and save");
+
+    expect(listQueuedDrafts()).toMatchObject([
+      ...horseIds.map((horseId) => ({ type: "assignBookingHorse", payload: { horseId } })),
+      { type: "saveHorseRestPeriod" },
+    ]);
+  },
+);
 
 test("cancels only the bookings that were not swapped", async () => {
   const { listQueuedDrafts } = await renderRestEditor({ bookings: BOOKINGS });

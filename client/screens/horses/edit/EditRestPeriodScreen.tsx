@@ -3,12 +3,11 @@ import type { ReactNode } from "react";
 import { Controller, useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
-import { Button } from "@/components/buttons/Button";
+import { DeleteButton } from "@/components/buttons/DeleteButton";
 import { DateRangeRows } from "@/components/forms/DateRangeRows";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { SubmitFooter } from "@/components/forms/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
-import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { FIELD_LIMITS } from "@/constants/limits.generated";
@@ -97,15 +96,8 @@ export function EditRestPeriodScreen({ route }: ScreenProps<"EditRestPeriod">): 
         icon="moon-outline"
         text="A resting horse can’t be booked. If it already has lessons on these days, you can swap, keep or cancel them next."
       />
-      <ErrorBanner message={removal.errorMessage} />
       {period && (
-        <Button
-          label="Remove rest"
-          variant="danger"
-          icon="trash-outline"
-          isPending={removal.isPending}
-          onPress={() => removal.run(period.id)}
-        />
+        <DeleteButton label="Remove rest" status={removal} onPress={() => removal.run(period.id)} />
       )}
       {reviewSheet}
     </Screen>

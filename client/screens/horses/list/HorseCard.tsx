@@ -23,7 +23,7 @@ export function HorseCard({ horse, load }: { horse: HorseRecord; load: DayLoad }
   const records = useRecords();
   const viewer = useProfile();
   const isOwnedByBarn = isLessonHorse(records, horse);
-  const showsLoad = load.rideCount > 0 || (isOwnedByBarn && !load.isResting);
+  const isLoadShown = load.rideCount > 0 || (isOwnedByBarn && !load.isResting);
   return (
     <Card padding="none">
       <Touchable
@@ -41,10 +41,10 @@ export function HorseCard({ horse, load }: { horse: HorseRecord; load: DayLoad }
               Trains with {getProfileName(records, horse.assignedTrainerId)}
             </Text>
           )}
-          {(showsLoad || load.isResting) && (
+          {(isLoadShown || load.isResting) && (
             <Box flexDirection="row" flexWrap="wrap" gap="xs" marginTop="xs">
               {load.isResting && <StatusChip label="Resting" tone={LOAD_TONES.resting} />}
-              {showsLoad && (
+              {isLoadShown && (
                 <StatusChip
                   label={`${formatDayLoad(load)} today`}
                   tone={LOAD_TONES[getLoadLevel(load)]}

@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { Text } from "@/components/base/Text";
-import { Button } from "@/components/buttons/Button";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Section } from "@/components/lists/Section";
+import { usePagedItems } from "@/components/lists/usePagedItems";
 import type { Tone } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
@@ -33,7 +33,7 @@ export function AffectedItemSection({
   const records = useRecords();
   const viewer = useProfile();
   const openRoute = useOpenRoute();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleItems, showMoreButton } = usePagedItems(items, PAGE_SIZE);
   if (items.length === 0) return null;
   return (
     <Section title={`${title} · ${items.length}`}>
@@ -41,7 +41,7 @@ export function AffectedItemSection({
         <Text variant="label" color={tone} paddingHorizontal="l" paddingVertical="m">
           {message}
         </Text>
-        {items.slice(0, visibleCount).map((item) => (
+        {visibleItems.map((item) => (
           <ListRow
             key={item.id}
             title={item.type === "booking" ? getBookingTitle(records, item, viewer) : item.title}
@@ -50,13 +50,7 @@ export function AffectedItemSection({
             onPress={() => openRoute(getDetailRoute(item))}
           />
         ))}
-        {items.length > visibleCount && (
-          <Button
-            label="Show more"
-            variant="plain"
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-          />
-        )}
+        {showMoreButton}
       </RowGroup>
     </Section>
   );

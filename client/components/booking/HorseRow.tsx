@@ -1,15 +1,11 @@
 import type { ReactNode } from "react";
 
 import { HorsePicker } from "@/components/booking/HorsePicker";
+import type { HorseChoiceProps } from "@/components/booking/HorsePickerList";
 import { ListRow } from "@/components/lists/ListRow";
-import type { ScheduleEntry } from "@/lib/booking-rules/schedule";
 
-interface SeatHorseRowProps {
-  entry: ScheduleEntry;
-  onChange: (horseId: string | null) => void;
-}
-
-export function SeatHorseRow(props: SeatHorseRowProps): ReactNode {
+/** The row of a form that shows and picks a rider's horse. */
+export function HorseRow(props: HorseChoiceProps): ReactNode {
   return (
     <HorsePicker
       {...props}
