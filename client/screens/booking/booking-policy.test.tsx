@@ -9,16 +9,24 @@ import { MONDAY, NEXT_TUESDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
 import { pressControl } from "@/testing/form-actions";
 import { buildPolicy } from "@/testing/level-builders";
 
-test("opens on the first day with enough notice, and books in three taps", async () => {
-  const app = await renderTab("Lesson", "emma", {
-    bookingPolicy: buildPolicy({ minNoticeHours: 28 }),
+describe("with a booking notice", () => {
+  const renderLessonTab = () =>
+    renderTab("Lesson", "emma", { bookingPolicy: buildPolicy({ minNoticeHours: 28 }) });
+
+  test("offers no sooner time, and says whom to call", async () => {
+    await renderLessonTab();
+
+    expect(screen.queryByRole("radio", { name: "9:00 AM" })).toBeNull();
+    expect(screen.getByText("For anything sooner, call Sarah Cole or the barn.")).toBeVisible();
   });
-  expect(screen.queryByRole("radio", { name: "9:00 AM" })).toBeNull();
-  expect(screen.getByText("For anything sooner, call Sarah Cole or the barn.")).toBeVisible();
 
-  await pressControl("radio", "4:00 PM");
+  test("opens on the first day that can be booked", async () => {
+    const app = await renderLessonTab();
 
-  expect(await submitBookings(app)).toMatchObject([{ date: TUESDAY, start: "16:00" }]);
+    await pressControl("radio", "4:00 PM");
+
+    expect(await submitBookings(app)).toMatchObject([{ date: TUESDAY, start: "16:00" }]);
+  });
 });
 
 test.each([

@@ -47,14 +47,28 @@ function renderScreen(profileId: string, params?: DayChangeParams) {
   return renderApp({ profileId, records, route: { name: "ChangeDay", params } });
 }
 
-test("says which booking does not fit the other venue, and moves only the rest", async () => {
-  const { listQueuedDrafts } = await renderScreen("owner");
+test("says which booking does not fit the other venue", async () => {
+  await renderScreen("owner");
 
   await pickOption(/^Venue:/, /Outdoor ring/);
+
   expect(screen.getByRole("checkbox", { name: /Main arena has no room then/ })).toBeDisabled();
+});
+
+test("counts what did not fit after a move", async () => {
+  await renderScreen("owner", { venueId: "ring" });
+
   await pressButton("Move 1 to Main arena");
 
   expect(await screen.findByText("1 class didn’t fit")).toBeVisible();
+});
+
+test("moves only what fits the other venue", async () => {
+  const { listQueuedDrafts } = await renderScreen("owner", { venueId: "ring" });
+
+  await pressButton("Move 1 to Main arena");
+
+  await screen.findByRole("heading", { name: "Not sent yet" });
   expect(listQueuedDrafts()).toEqual([
     {
       type: "reassignBookings",

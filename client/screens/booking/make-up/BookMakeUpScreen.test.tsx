@@ -32,14 +32,20 @@ test("books a free time in three taps", async () => {
   ]);
 });
 
-test("books a class spot, and says which make-up it uses", async () => {
-  const groupClass = buildGroupClass({ title: "Pony club" });
-  const app = await openMakeUpScreen({ groupClasses: [groupClass] });
+test("books a class spot", async () => {
+  const app = await openMakeUpScreen({ groupClasses: [buildGroupClass({ id: "class" })] });
+
+  await pressControl("radio", /Pony club/);
+
+  expect(await submitBookings(app)).toMatchObject([{ groupClassId: "class" }]);
+});
+
+test("says which make-up the selection uses", async () => {
+  await openMakeUpScreen({ groupClasses: [buildGroupClass()] });
 
   await pressControl("radio", /Pony club/);
 
   expect(await screen.findByText("Uses the make-up for Jan 5.")).toBeVisible();
-  expect(await submitBookings(app)).toMatchObject([{ groupClassId: groupClass.id }]);
 });
 
 test("offers nothing after the deadline", async () => {

@@ -76,17 +76,28 @@ test("previews this and following from the pattern, although the first date was 
   expect(screen.getByLabelText("Jan 14, Jan 21 and Jan 28")).toBeVisible();
 });
 
-test("names a later date that does not fit, and moves the others", async () => {
-  const { submitMove } = await renderMove({
-    bookings: buildSeries(SERIES_DATES),
-    hoursExceptions: [buildClosedDate("2027-01-20")],
+describe("a later date that does not fit", () => {
+  async function pickWednesdays() {
+    const form = await renderMove({
+      bookings: buildSeries(SERIES_DATES),
+      hoursExceptions: [buildClosedDate("2027-01-20")],
+    });
+    await pressControl("radio", "This and following");
+    await pressControl("radio", /^Wednesday/);
+    return form;
+  }
+
+  test("is named with its reason", async () => {
+    await pickWednesdays();
+
+    expect(screen.getByText("Jan 20: The barn is closed then.")).toBeVisible();
   });
 
-  await pressControl("radio", "This and following");
-  await pressControl("radio", /^Wednesday/);
+  test("is excluded from the move", async () => {
+    const { submitMove } = await pickWednesdays();
 
-  expect(screen.getByText("Jan 20: The barn is closed then.")).toBeVisible();
-  expect(await submitMove()).toMatchObject([{ date: WEDNESDAY, excludedIds: ["2027-01-19"] }]);
+    expect(await submitMove()).toMatchObject([{ date: WEDNESDAY, excludedIds: ["2027-01-19"] }]);
+  });
 });
 
 test("offers no time at which the client's own horse has another rider", async () => {

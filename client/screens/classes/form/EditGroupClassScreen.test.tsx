@@ -49,9 +49,14 @@ test("names the rider who blocks the move of the chosen class", async () => {
   expect(screen.getByRole("button", { name: "Save 2 classes" })).toBeDisabled();
 });
 
-test("names a later class that does not fit, and moves the others", async () => {
-  const { listQueuedDrafts } = await moveSeriesOntoLesson(NEXT_TUESDAY);
+test("names a later class that does not fit", async () => {
+  await moveSeriesOntoLesson(NEXT_TUESDAY);
+
   expect(screen.getByText(/Jan 19.*already has a lesson/)).toBeVisible();
+});
+
+test("excludes a later class that does not fit from the move", async () => {
+  const { listQueuedDrafts } = await moveSeriesOntoLesson(NEXT_TUESDAY);
 
   await pressButton("Save this class");
 
