@@ -1,8 +1,10 @@
+import { randomUUID } from "node:crypto";
+
 import { expect } from "@playwright/test";
 
-import { captureScreen } from "./capture";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
+import { captureScreen } from "./capture";
 
 const LONG_NAME = "The Margaret Featherstonehaugh memorial cross-country course";
 
@@ -47,7 +49,8 @@ test("the barn's limits, hours and defaults", async ({ server, openPhone }) => {
   await captureAfter(phone, "trainer-defaults-barn-filled");
   await phone.openRoute({ name: "BarnHours", params: undefined });
   await captureAfter(phone, "barn-hours-barn-filled");
-  await captureAfter(phone, "notice-barn-open", "notice");
+  await phone.openRoute({ name: "BookingRules", params: undefined });
+  await captureAfter(phone, "notice-barn-open", "Cancellation notice");
   await phone.openRoute({ name: "HorseLimits", params: undefined });
   await captureAfter(phone, "limit-override-barn-new", "Add a date", "Decrease Limit");
   await captureAfter(phone, "horse-limits-barn-filled", /^Add$/);
@@ -73,6 +76,8 @@ test("a new barn's empty states", async ({ server, openPhone }) => {
   await captureAfter(phone, "lesson-hours-barn-empty");
   await phone.openRoute({ name: "Venues", params: undefined });
   await captureAfter(phone, "venues-barn-empty", "Main arena", "Delete venue");
+  await phone.openRoute({ name: "EditVenue", params: { venueId: randomUUID() } });
+  await captureAfter(phone, "venue-barn-missing");
 });
 
 test("a paused barn", async ({ server, openPhone }) => {

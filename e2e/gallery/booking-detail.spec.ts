@@ -1,12 +1,14 @@
-import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
+
+import { expect } from "@playwright/test";
 
 import { listWeekdays, shiftDate } from "@/lib/core/dates";
 
-import { captureScreen } from "./capture";
-import { getNextWeekday } from "../support/dates";
+import { createHorse } from "../support/booking";
+import { getNextWeekday, getPastTuesday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { buildLesson, createLesson } from "../support/lessons";
+import { captureScreen, captureScreenAt } from "./capture";
 
 test("a client's lesson, from booked to cancelled late", async ({ openPhone, server }) => {
   const barn = await server.createStaffedBarn();
@@ -112,4 +114,19 @@ test("unsaved changes", async ({ openPhone, server }) => {
   await phone.setAirplaneMode(false);
   await expect(phone.getText(/read-only/)).toBeVisible();
   await captureScreen(phone, "booking-detail/unsaved-client-read-only");
+});
+
+test("the barn's view of a training day that has started", async ({ openPhone, server }) => {
+  const barn = await server.createStaffedBarn();
+  const horseId = await createHorse(server, barn.client, "Juniper");
+  const bookingId = await createLesson(server, barn, {
+    kind: "training",
+    date: getPastTuesday(),
+    start: null,
+    end: null,
+    horseId,
+  });
+  const phone = await openPhone(barn.owner);
+  await phone.openRoute({ name: "BookingDetail", params: { bookingId } });
+  await captureScreenAt(phone, "What the horse did", "booking-detail/training-barn-unmarked");
 });

@@ -1,9 +1,9 @@
-import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
+
+import { expect } from "@playwright/test";
 
 import { shiftDate } from "@/lib/core/dates";
 
-import { captureScreen } from "./capture";
 import {
   bookOtherClient,
   createHorse,
@@ -16,6 +16,7 @@ import {
 import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
+import { captureScreen } from "./capture";
 
 async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
   await expect(phone.getText(text).first()).toBeVisible();
@@ -77,14 +78,14 @@ test("the barn books, moves and extends", async ({ server, openPhone }) => {
   await phone.getField("Note (optional)").scrollIntoViewIfNeeded();
   await captureWithText(phone, /will be skipped/, "lesson-barn-skipped-dates");
   await phone.getButton(/No horse yet/).click();
-  await captureWithText(phone, /Rode last time/, "horse-picker-barn-filled");
+  await captureWithText(phone, "For Ava Lin", "horse-picker-barn-filled");
 
   const lesson = bookings.find(({ date, start }) => date === getBarnDate(3) && start === "15:45");
   await phone.openRoute({ name: "MoveBooking", params: { bookingId: lesson?.id ?? "" } });
   await getFreeTimes(phone).first().click();
   await captureScreen(phone, "booking/move-barn-lesson");
   await phone.getText("This and following").click();
-  await captureWithText(phone, /won’t fit/, "move-barn-conflict");
+  await captureWithText(phone, /don’t fit/, "move-barn-conflict");
   const trainingDay = bookings.find(
     ({ date, kind }) => date === getBarnDate(3) && kind === "training",
   );

@@ -1,13 +1,15 @@
 import { expect } from "@playwright/test";
 
-import { captureScreen } from "./capture";
 import { setBarnClock } from "../support/clock";
 import { test } from "../support/fixtures";
+import { captureScreen } from "./capture";
 
 test("change the day in a new barn", async ({ server, openPhone }) => {
   const phone = await openPhone(await server.createBarn());
   await phone.openRoute({ name: "ChangeDay", params: undefined });
   await captureScreen(phone, "change-day/barn-empty");
+  await phone.getButton("Days:").click();
+  await captureScreen(phone, "change-day/barn-days");
 });
 
 test("change a busy day", async ({ server, openPhone }) => {

@@ -1,17 +1,17 @@
-import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { captureScreen } from "./capture";
+import { expect } from "@playwright/test";
+
 import { bookOtherClient } from "../support/booking";
 import { openSampleClass, pickRegularRiders } from "../support/classes";
 import { setBarnClock } from "../support/clock";
 import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { Phone } from "../support/phone";
+import { captureScreen, captureScreenAt } from "./capture";
 
-async function captureState(phone: Phone, expectedText: string | RegExp, name: string) {
-  await phone.getText(expectedText).first().scrollIntoViewIfNeeded();
-  await captureScreen(phone, `classes/${name}`);
+function captureState(phone: Phone, expectedText: string | RegExp, name: string) {
+  return captureScreenAt(phone, expectedText, `classes/${name}`);
 }
 
 test("the barn creates a class", async ({ server, openPhone }) => {
@@ -57,6 +57,10 @@ test("the barn manages a roster", async ({ server, openPhone }) => {
   await phone.getText("Sam Diaz").click();
   await phone.page.getByRole("radio", { name: "This and following" }).click();
   await captureState(phone, "Open the booking", "seat-barn-filled");
+  await phone.page.getByRole("radio", { name: "This one" }).click();
+  await phone.getButton("Remove from this class").click();
+  await captureState(phone, "Whose decision", "remove-seat-barn-filled");
+  await phone.getButton("Close").click();
   await phone.getButton("Close").click();
   await phone.getButton("Add a rider").click();
   await phone.getButton("Tap to choose").click();
@@ -134,4 +138,6 @@ test("the server refuses a class that was created offline", async ({ server, ope
   await captureState(phone, "This class couldn’t be booked", "detail-trainer-conflict");
   await phone.openRoute({ name: "GroupClassDetail", params: { groupClassId: randomUUID() } });
   await captureState(phone, "This class isn’t here", "detail-trainer-missing");
+  await phone.openRoute({ name: "EditGroupClass", params: { groupClassId: randomUUID() } });
+  await captureState(phone, "can’t be changed", "edit-trainer-missing");
 });

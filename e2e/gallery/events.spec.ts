@@ -1,9 +1,12 @@
+import { randomUUID } from "node:crypto";
+
 import { expect } from "@playwright/test";
 
-import { captureScreen } from "./capture";
 import { openBoard } from "../support/board";
+import { createHorse } from "../support/booking";
 import { setBarnClock } from "../support/clock";
 import { test } from "../support/fixtures";
+import { captureScreen } from "./capture";
 
 const LONG_TITLE = "The Margaret Featherstonehaugh memorial dressage clinic";
 
@@ -34,4 +37,32 @@ test("events", async ({ server, openPhone }) => {
   await captureScreen(clientPhone, "events/home-client-filled");
   await clientPhone.getButton("Winter schooling show").click();
   await captureScreen(clientPhone, "events/event-client-going");
+});
+
+test("an event's errors and pickers", async ({ server, openPhone }) => {
+  const { owner, client } = await server.createStaffedBarn();
+  await createHorse(server, client, "Juniper");
+  await createHorse(server, owner, "Biscuit");
+  const phone = await openPhone(owner);
+  await phone.openRoute({ name: "EditEvent", params: undefined });
+  await phone.page.getByRole("switch", { name: "All day" }).click();
+  await phone.page.getByRole("switch", { name: "Ask who’s going" }).click();
+  await phone.getButton(/^Horses/).click();
+  await phone.page.getByRole("checkbox", { name: "Juniper" }).click();
+  await captureScreen(phone, "events/horse-picker-barn-filled");
+  await phone.getButton(/^Done/).click();
+  await phone.getButton(/^Save/).click();
+  await expect(phone.page.getByRole("alert")).toBeInViewport();
+  await captureScreen(phone, "events/event-form-barn-invalid");
+
+  await phone.page.getByRole("radio", { name: "Show" }).click();
+  await phone.page.getByRole("switch", { name: "All day" }).click();
+  await phone.getButton(/^Save/).click();
+  await phone.getButton("Add or remove").click();
+  await phone.page.getByRole("checkbox", { name: "Emma Ward" }).click();
+  await phone.getButton("Done · 1").click();
+  await captureScreen(phone, "events/event-barn-attendees");
+
+  await phone.openRoute({ name: "EventDetail", params: { barnEventId: randomUUID() } });
+  await captureScreen(phone, "events/event-barn-missing");
 });

@@ -1,9 +1,9 @@
-import { captureScreen } from "./capture";
 import { findCalendarDay } from "../support/booking";
 import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 import { pickPhoto } from "../support/photos";
+import { captureScreen } from "./capture";
 
 const LONG_NAME = "Willowbrook’s Midnight Serenade of Featherstonehaugh";
 
@@ -46,6 +46,10 @@ test("a trainer rests a horse", async ({ server, openPhone }) => {
   await captureText(phone, "Swap horses", "swap-trainer-filled");
   await phone.getButton("Keep or cancel").click();
   await captureText(phone, "Keep or cancel?", "swap-trainer-decision");
+  await phone.getButton("Save and keep").click();
+  await captureText(phone, /another horse$/, "detail-trainer-resting");
+  await phone.getButton(/^Suggest$/).click();
+  await captureText(phone, "Instead of Clover", "suggestions-trainer-replacements");
 });
 
 test("no riders without a horse", async ({ server, openPhone }) => {
