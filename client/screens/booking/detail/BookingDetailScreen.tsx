@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 
-import { Card } from "@/components/base/Card";
 import { NearestFreeTimes } from "@/components/booking/NearestFreeTimes";
 import { Button } from "@/components/buttons/Button";
 import { RidersToCallSection } from "@/components/contacts/RidersToCall";
@@ -26,14 +25,13 @@ import { isStaff } from "@/lib/permissions";
 import { getBookingActions } from "@/screens/booking/detail/booking-actions";
 import { BookingDetailRows } from "@/screens/booking/detail/BookingDetailRows";
 import { BookingSummary } from "@/screens/booking/detail/BookingSummary";
+import { NoShowSwitch, WaiveSwitch } from "@/screens/booking/detail/BookingSwitches";
 import { CalendarRow } from "@/screens/booking/detail/CalendarRow";
 import { CancellationDetails } from "@/screens/booking/detail/CancellationDetails";
 import { ChangeButtons } from "@/screens/booking/detail/ChangeButtons";
 import { MissingBooking } from "@/screens/booking/detail/MissingBooking";
-import { NoShowSwitch } from "@/screens/booking/detail/NoShowSwitch";
 import { RiderCard } from "@/screens/booking/detail/RiderCard";
 import { TrainingOutcomeRow } from "@/screens/booking/detail/TrainingOutcomeRow";
-import { WaiveSwitch } from "@/screens/booking/detail/WaiveSwitch";
 import type { BookingRecord } from "@/types/api.generated";
 import type { ScreenProps } from "@/types/routes";
 
@@ -85,11 +83,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
         />
       )}
       {booking.state === "cancelled" && <CancellationDetails booking={booking} />}
-      {canReplace && (
-        <Card>
-          <NearestFreeTimes booking={booking} />
-        </Card>
-      )}
+      {canReplace && <NearestFreeTimes booking={booking} />}
       {actions.canMarkTraining && <TrainingOutcomeRow booking={booking} />}
       {actions.canMarkNoShow && <NoShowSwitch booking={booking} />}
       {isStaff(context.viewer) && <RiderCard booking={booking} />}
