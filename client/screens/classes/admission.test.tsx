@@ -38,20 +38,32 @@ test.each([
   expect(screen.getByRole("button", { name: "Take a spot" })).toBeEnabled();
 });
 
-test("warns a trainer of a rider below the minimum, and still adds them", async () => {
-  const { listQueuedDrafts } = await renderClassDetail("sarah", {
-    ...LEVELS,
-    groupClasses: buildClassSeries({ minLevelId: "novice" }),
+describe("a trainer who picks a rider below the minimum", () => {
+  async function pickRider() {
+    const app = await renderClassDetail("sarah", {
+      ...LEVELS,
+      groupClasses: buildClassSeries({ minLevelId: "novice" }),
+    });
+    await pressButton(/Add a rider/);
+    await pickOption(/^Rider/, /Emma Ward/);
+    return app;
+  }
+
+  test("is warned", async () => {
+    await pickRider();
+
+    expect(
+      screen.getByText("Emma Ward is at Beginner, but the class is for Novice and up."),
+    ).toBeVisible();
   });
 
-  await pressButton(/Add a rider/);
-  await pickOption(/^Rider/, /Emma Ward/);
-  expect(
-    screen.getByText("Emma Ward is at Beginner, but the class is for Novice and up."),
-  ).toBeVisible();
-  await pressButton("Add to this class");
+  test("can still add them", async () => {
+    const { listQueuedDrafts } = await pickRider();
 
-  expect(listQueuedDrafts()).toMatchObject([{ type: "createBookings" }]);
+    await pressButton("Add to this class");
+
+    expect(listQueuedDrafts()).toMatchObject([{ type: "createBookings" }]);
+  });
 });
 
 test("marks a rider below their horse's level on the roster", async () => {

@@ -27,14 +27,20 @@ async function openEventFromHome(profileId: string) {
   return app;
 }
 
-test("signs a client up, and shows them no list of names", async () => {
+test("signs a client up", async () => {
   const { listQueuedDrafts } = await openEventFromHome("emma");
 
   await pressButton("I’m going");
 
-  expect(await screen.findByRole("button", { name: "I’m not going after all" })).toBeVisible();
-  expect(screen.queryByRole("heading", { name: /^Going/ })).toBeNull();
+  await screen.findByRole("button", { name: "I’m not going after all" });
   expect(listQueuedDrafts()).toEqual([SIGN_UP_DRAFT]);
+});
+
+test("shows a client no list of names", async () => {
+  await openEventFromHome("emma");
+
+  await screen.findByRole("heading", { name: "Winter show" });
+  expect(screen.queryByRole("heading", { name: /^Going/ })).toBeNull();
 });
 
 test("lets staff sign a rider up", async () => {
