@@ -44,9 +44,10 @@ export function Chip({
       <Box
         flexDirection="row"
         alignItems="center"
+        justifyContent="center"
         gap="xs"
-        paddingLeft={role === "button" ? "m" : "l"}
-        paddingRight={role === "button" ? "s" : "l"}
+        paddingLeft="m"
+        paddingRight={role === "button" ? "s" : "m"}
         paddingVertical="s"
         borderRadius="sheet"
         borderWidth={1}

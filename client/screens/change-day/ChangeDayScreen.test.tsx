@@ -56,7 +56,7 @@ test("says which booking does not fit the other venue", async () => {
 });
 
 test("counts what did not fit after a move", async () => {
-  await renderScreen("owner", { venueId: "ring" });
+  await renderScreen("owner", { date: MONDAY, venueId: "ring" });
 
   await pressButton("Move 1 to Main arena");
 
@@ -64,7 +64,7 @@ test("counts what did not fit after a move", async () => {
 });
 
 test("moves only what fits the other venue", async () => {
-  const { listQueuedDrafts } = await renderScreen("owner", { venueId: "ring" });
+  const { listQueuedDrafts } = await renderScreen("owner", { date: MONDAY, venueId: "ring" });
 
   await pressButton("Move 1 to Main arena");
 

@@ -49,7 +49,8 @@ export function HorseAndVenueFields({ control }: { control: Control<EventValues>
         {restableHorses.length > 0 && (
           <SwitchRow
             title="Rest the horses"
-            subtitle={`${formatShortList(restableHorses.map(({ name }) => name))} can’t be booked on these days`}
+            subtitle={`Stops bookings for ${formatShortList(restableHorses.map(({ name }) => name))}`}
+            leading={<IconTile icon="moon-outline" tone="offSite" />}
             isOn={shouldRest.value}
             onChange={shouldRest.onChange}
           />
@@ -59,10 +60,10 @@ export function HorseAndVenueFields({ control }: { control: Control<EventValues>
             title="Block a venue"
             icon="lock-closed-outline"
             options={[
-              { value: null, label: "No new block" },
+              { value: null, label: "None" },
               ...venues.map(({ id, name }) => ({ value: id, label: name })),
             ]}
-            value={venueId.value}
+            value={venueId.value ?? undefined}
             onChange={venueId.onChange}
           />
         )}

@@ -3,17 +3,17 @@ import { useStore } from "zustand";
 
 import { Icon } from "@/components/base/Icon";
 import { Touchable } from "@/components/base/Touchable";
-import { SegmentedControl } from "@/components/buttons/SegmentedControl";
+import { PickerRow } from "@/components/forms/PickerRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
+import { IconTile } from "@/components/images/IconTile";
 import { Sheet } from "@/components/layout/Sheet";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { Section } from "@/components/lists/Section";
 import { useRuntime } from "@/hooks/useRuntime";
 
+import { type BillingOutcome, devStore } from "../dev-store";
 import { exposeAutomation } from "./automation";
 import { NotificationList } from "./NotificationList";
 import { TestLoginList } from "./TestLoginList";
-import { type BillingOutcome, devStore } from "../dev-store";
 
 const BILLING_OPTIONS: { value: BillingOutcome; label: string }[] = [
   { value: "active", label: "Active" },
@@ -54,22 +54,24 @@ export function DevPanel(): ReactNode {
       <RowGroup>
         <SwitchRow
           title="Airplane mode"
+          leading={<IconTile icon="airplane-outline" tone="neutral" />}
           isOn={settings.isAirplaneMode}
           onChange={(isAirplaneMode) => devStore.setState({ isAirplaneMode })}
         />
         <SwitchRow
           title="Push permission"
+          leading={<IconTile icon="notifications-outline" tone="neutral" />}
           isOn={settings.isPushAllowed}
           onChange={(isPushAllowed) => devStore.setState({ isPushAllowed })}
         />
-      </RowGroup>
-      <Section title="Billing outcome">
-        <SegmentedControl
+        <PickerRow
+          title="Billing outcome"
+          icon="card-outline"
           options={BILLING_OPTIONS}
           value={settings.billingOutcome}
           onChange={(billingOutcome) => devStore.setState({ billingOutcome })}
         />
-      </Section>
+      </RowGroup>
       <NotificationList onTapped={closePanel} />
       <TestLoginList onSignedIn={closePanel} />
     </Sheet>

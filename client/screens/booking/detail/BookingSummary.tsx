@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Card } from "@/components/base/Card";
-import { Text } from "@/components/base/Text";
-import { DateTile } from "@/components/calendar/DateTile";
+import { DatedHeading } from "@/components/calendar/DatedHeading";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { useBookingContext } from "@/hooks/bookings/useBookingContext";
 import { useProfileState } from "@/hooks/useProfileSession";
@@ -25,23 +24,17 @@ export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNo
   const tone = getBookingTone(records, booking);
   return (
     <Card accent={tone} gap="m">
-      <Box flexDirection="row" alignItems="center" gap="l">
-        <DateTile date={date} tone={tone} />
-        <Box flex={1} gap="xs">
-          <Text role="heading" variant="title">
-            {getDetailHeading(records, booking, viewer)}
-          </Text>
-          <Text variant="strong" textDecorationLine={isCancelled ? "line-through" : "none"}>
-            {formatBookingTime(booking)}
-          </Text>
-          <Text variant="secondary">
-            {joinDetails(
-              formatDate(date, "monthDayYear"),
-              start && end && `${countMinutesBetween(start, end)} min`,
-            )}
-          </Text>
-        </Box>
-      </Box>
+      <DatedHeading
+        date={date}
+        tone={tone}
+        title={getDetailHeading(records, booking, viewer)}
+        timeText={formatBookingTime(booking)}
+        dateText={joinDetails(
+          formatDate(date, "monthDayYear"),
+          start && end && `${countMinutesBetween(start, end)} min`,
+        )}
+        isCancelled={isCancelled}
+      />
       <Box flexDirection="row" flexWrap="wrap" gap="s">
         <StatusChip {...getDetailStatus(records, booking, isUnsent, context)} />
         {repeatLabel !== undefined && <StatusChip label={repeatLabel} tone="neutral" />}
