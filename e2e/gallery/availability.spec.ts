@@ -1,10 +1,9 @@
+import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { expect } from "@playwright/test";
-
+import { captureScreen } from "./capture";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
-import { captureScreen } from "./capture";
 
 const LONG_NAME = "The Margaret Featherstonehaugh memorial cross-country course";
 

@@ -1,14 +1,13 @@
-import { randomUUID } from "node:crypto";
-
 import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
 
 import { listWeekdays, shiftDate } from "@/lib/core/dates";
 
+import { captureScreen, captureScreenAt } from "./capture";
 import { createHorse } from "../support/booking";
 import { getNextWeekday, getPastTuesday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { buildLesson, createLesson } from "../support/lessons";
-import { captureScreen, captureScreenAt } from "./capture";
 
 test("a client's lesson, from booked to cancelled late", async ({ openPhone, server }) => {
   const barn = await server.createStaffedBarn();
@@ -89,8 +88,7 @@ test("unsaved changes", async ({ openPhone, server }) => {
   await captureScreen(phone, "booking-detail/lesson-client-conflict");
 
   await phone.getButton(/^Review$/).click();
-  await phone.getButton("Dismiss").first().click();
-  await expect(phone.getButton("Dismiss")).toHaveCount(1);
+  await phone.getButton("Keep theirs").click();
   await phone.getButton("Dismiss").click();
   await expect(phone.getText("All caught up")).toBeVisible();
   await captureScreen(phone, "booking-detail/unsaved-client-empty");

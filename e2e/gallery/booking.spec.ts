@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
-
 import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
 
 import { shiftDate } from "@/lib/core/dates";
 
+import { captureScreen } from "./capture";
 import {
   bookOtherClient,
   createHorse,
@@ -16,7 +16,6 @@ import {
 import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
-import { captureScreen } from "./capture";
 
 async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
   await expect(phone.getText(text).first()).toBeVisible();

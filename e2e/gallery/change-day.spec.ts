@@ -1,8 +1,8 @@
 import { expect } from "@playwright/test";
 
+import { captureScreen } from "./capture";
 import { setBarnClock } from "../support/clock";
 import { test } from "../support/fixtures";
-import { captureScreen } from "./capture";
 
 test("change the day in a new barn", async ({ server, openPhone }) => {
   const phone = await openPhone(await server.createBarn());

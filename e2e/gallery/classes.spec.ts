@@ -1,14 +1,13 @@
+import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { expect } from "@playwright/test";
-
+import { captureScreen, captureScreenAt } from "./capture";
 import { bookOtherClient } from "../support/booking";
 import { openSampleClass, pickRegularRiders } from "../support/classes";
 import { setBarnClock } from "../support/clock";
 import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { Phone } from "../support/phone";
-import { captureScreen, captureScreenAt } from "./capture";
 
 function captureState(phone: Phone, expectedText: string | RegExp, name: string) {
   return captureScreenAt(phone, expectedText, `classes/${name}`);

@@ -1,12 +1,11 @@
+import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { expect } from "@playwright/test";
-
+import { captureScreen } from "./capture";
 import { openBoard } from "../support/board";
 import { createHorse } from "../support/booking";
 import { setBarnClock } from "../support/clock";
 import { test } from "../support/fixtures";
-import { captureScreen } from "./capture";
 
 const LONG_TITLE = "The Margaret Featherstonehaugh memorial dressage clinic";
 

@@ -1,10 +1,9 @@
+import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { expect } from "@playwright/test";
-
+import { captureScreen } from "./capture";
 import { test } from "../support/fixtures";
 import { submitJoinForm } from "../support/onboarding";
-import { captureScreen } from "./capture";
 
 test("dev panel", async ({ server, openPhone }) => {
   const phone = await openPhone(await server.createBarn());

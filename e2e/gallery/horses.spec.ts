@@ -1,9 +1,9 @@
+import { captureScreen } from "./capture";
 import { findCalendarDay } from "../support/booking";
 import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 import { pickPhoto } from "../support/photos";
-import { captureScreen } from "./capture";
 
 const LONG_NAME = "Willowbrook’s Midnight Serenade of Featherstonehaugh";
 

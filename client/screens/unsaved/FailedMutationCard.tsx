@@ -47,6 +47,7 @@ export function FailedMutationCard(failure: FailedMutation): ReactNode {
   const dismissal = useAction(() => session.discardMutations([mutation.id]));
   const retry = useAction(() => session.retryMutation(mutation.id));
   const canRetry = outcome.code === "internal_error";
+  const dismissLabel = supersededFields?.length ? "Keep theirs" : "Dismiss";
   return (
     <MutationCard
       description={description}
@@ -83,7 +84,7 @@ export function FailedMutationCard(failure: FailedMutation): ReactNode {
         )}
         <Box flexGrow={1}>
           <Button
-            label={canRetry ? "Discard" : "Dismiss"}
+            label={canRetry ? "Discard" : dismissLabel}
             variant="neutral"
             onPress={dismissal.run}
           />
