@@ -1,6 +1,6 @@
 // The label and the value of any unit of fields. `server/tackboard/sync/field_descriptions.py`
 // describes the same units in notifications.
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 
 import { listDayRanges } from "@/lib/availability/hours";
 import { formatTimeZone } from "@/lib/barns/time-zones";

@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit/array";
+import { partition } from "es-toolkit/array/partition";
 import { type ReactElement, type ReactNode, useState } from "react";
 
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
