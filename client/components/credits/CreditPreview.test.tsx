@@ -6,7 +6,7 @@ import { submitBookings } from "@/testing/booking-screens";
 import { buildBooking, buildGroupClass, buildRecords } from "@/testing/builders";
 import { buildPackage, buildTuition, buildWeeklyLesson } from "@/testing/credit-builders";
 import { TUESDAY } from "@/testing/dates";
-import { pressButton, pressControl } from "@/testing/form-actions";
+import { pickOption, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import type { StackRoute } from "@/types/routes";
 
@@ -119,4 +119,41 @@ test("cancelling a day counts the make-ups of its lessons and class spots", asyn
   );
 
   expect(await screen.findByText("2 make-ups earned.")).toBeVisible();
+});
+
+describe("the waitlist of a weekly class", () => {
+  const route = { name: "GroupClassDetail", params: { groupClassId: "class" } } as const;
+  const fullClassRecords = {
+    groupClasses: [buildGroupClass({ id: "class", capacity: 1, seriesId: "series", repeatWeeks: 1 })],
+    bookings: [buildBooking({ groupClassId: "class", clientProfileId: "leo" })],
+  };
+
+  test.each([
+    ["a package", { packages: [buildPackage()] }, "With a spot: Uses lesson 1 of 10 in the package."],
+    ["tuition", { tuitions: [buildTuition()] }, "With a spot: No package covers this, so it will be billed."],
+  ])("tells a client with %s what a spot would use", async (_, overrides, expectedText) => {
+    await renderRoute("emma", route, { ...fullClassRecords, ...overrides });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  test("tells staff what a spot would use for the rider whom they add", async () => {
+    await renderRoute("owner", route, { ...fullClassRecords, packages: [buildPackage()] });
+    await pressButton("Add to waitlist");
+
+    await pickOption(/^Rider/, /Emma Ward/);
+
+    expect(await screen.findByText(/^With a spot: Uses lesson 1 of 10/)).toBeVisible();
+  });
+});
+
+test("a new weekly class says what a regular rider's spots use", async () => {
+  await renderRoute("owner", { name: "CreateGroupClass", params: {} }, { packages: [buildPackage()] });
+  await pressControl("switch", /Repeat/);
+  await pressButton(/Choose riders/);
+
+  await pressControl("checkbox", /Emma Ward/);
+  await pressButton(/^Done/);
+
+  expect(await screen.findByText(/^Emma Ward: 10 from the package · \d to bill/)).toBeVisible();
 });

@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
 
 import { HorseChip } from "@/components/booking/HorseChip";
 import { SeatWarnings } from "@/components/booking/SeatWarnings";
+import { CreditPreview } from "@/components/credits/CreditPreview";
 import { Avatar } from "@/components/images/Avatar";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
@@ -13,6 +14,7 @@ import { summarizeLevelWarning } from "@/lib/bookings/level-descriptions";
 import { findById } from "@/lib/core/collections";
 import { getProfileName } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
+import { buildCreditBooking } from "@/lib/credits/preview";
 import type { Rider } from "@/lib/group-classes/roster";
 import {
   addSeatsToSchedule,
@@ -87,6 +89,17 @@ export function RegularRiders({
     );
   }
 
+  function renderNotes(rider: Rider): ReactNode {
+    const { clientProfileId } = rider;
+    const seats = plan.accepted.filter((seat) => seat.clientProfileId === clientProfileId);
+    return (
+      <Fragment key={clientProfileId}>
+        <SeatWarnings rider={rider} plan={plan} />
+        <CreditPreview prefix={`${getProfileName(records, clientProfileId)}: `} bookings={seats.map(buildCreditBooking)} />
+      </Fragment>
+    );
+  }
+
   return (
     <Section
       title={joinDetails(title, riders.length > 0 && `${riders.length} of ${firstClass.capacity}`)}
@@ -105,9 +118,7 @@ export function RegularRiders({
           onPress={() => setIsChoosing(true)}
         />
       </RowGroup>
-      {riders.map((rider) => (
-        <SeatWarnings key={rider.clientProfileId} rider={rider} plan={plan} />
-      ))}
+      {riders.map(renderNotes)}
       {isChoosing && (
         <RiderSelectionSheet
           selectedIds={riderIds}
