@@ -9,6 +9,7 @@ import {
   buildRecords,
 } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const RECENT_LESSON = buildBooking({ date: "2027-01-05", horseId: "dot", horseName: "Dot" });
@@ -17,13 +18,13 @@ const SIXTY_LESSONS = Array.from({ length: 60 }, () => buildBooking({ date: "202
 
 async function openHistory(overrides: Partial<BarnRecords>, profileId = "emma") {
   const app = await renderApp({ profileId, records: buildRecords(overrides) });
-  await userEvent.press(screen.getByRole("tab", { name: "History" }));
+  await pressControl("tab", "History");
   return { ...app, session: app.runtime.findSession(profileId) };
 }
 
 async function pickFilter(chipName: string, optionName: RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name: chipName }));
-  await userEvent.press(await screen.findByRole("radio", { name: optionName }));
+  await pressButton(chipName);
+  await pressControl("radio", optionName);
 }
 
 async function scrollToEnd() {
@@ -115,9 +116,9 @@ test("lets staff filter by a former member", async () => {
 test("offers to clear a filter that matches nothing", async () => {
   await openHistory({ bookings: [OLD_LESSON] });
   await pickFilter("Dates: All time", /Choose dates/);
-  await userEvent.press(screen.getByRole("button", { name: "Show Jan 1 – Jan 11" }));
+  await pressButton("Show Jan 1 – Jan 11");
 
-  await userEvent.press(await screen.findByRole("button", { name: "Clear filters" }));
+  await pressButton("Clear filters");
 
   expect(await screen.findByRole("heading", { name: "June 2026" })).toBeVisible();
 });

@@ -68,8 +68,8 @@ test("gives a rider a level in two taps", async () => {
   ]);
 });
 
-test("deletes a level in use after saying what replaces it", async () => {
-  const { services, listQueuedDrafts } = await renderLevels({
+test("says what replaces a level in use before deleting it", async () => {
+  const { services } = await renderLevels({
     ...buildLevelRecords({ emma: "novice" }),
     groupClasses: [buildGroupClass({ minLevelId: "novice" })],
   });
@@ -82,5 +82,13 @@ test("deletes a level in use after saying what replaces it", async () => {
       message: expect.stringMatching(/1 rider will move to Beginner.*will need Advanced/s),
     }),
   );
+});
+
+test("deletes a level", async () => {
+  const { listQueuedDrafts } = await renderLevels();
+
+  await pressButton(/^Novice/);
+  await pressButton("Delete level");
+
   expect(listQueuedDrafts()).toEqual([{ type: "deleteLevel", payload: { levelId: "novice" } }]);
 });

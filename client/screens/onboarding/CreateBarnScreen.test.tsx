@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildProfile, buildTokenResponse } from "@/testing/builders";
-import { fillField, pressButton } from "@/testing/form-actions";
+import { fillField, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import { createSignUpPhone, findTabHeader, verifyEmail } from "@/testing/sign-up";
 
@@ -13,7 +13,7 @@ async function openBarnForm() {
 
 async function submitBarn() {
   await fillField("Barn name", "Maple Stables");
-  await userEvent.press(screen.getByRole("checkbox", { name: "Jumping" }));
+  await pressControl("checkbox", "Jumping");
   await pressButton("Create barn");
   await findTabHeader("Maple Stables");
 }

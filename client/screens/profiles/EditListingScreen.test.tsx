@@ -1,6 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { fillField, pressButton } from "@/testing/form-actions";
+import { fillField, pickOption, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import { findTabHeader } from "@/testing/sign-up";
 
@@ -36,8 +36,7 @@ test("saves the listing while offline", async () => {
 test("changes the time zone", async () => {
   const { listQueuedDrafts } = await renderEditor();
 
-  await pressButton(/Time zone/);
-  await userEvent.press(screen.getByRole("radio", { name: "Amsterdam" }));
+  await pickOption(/Time zone/, "Amsterdam");
   await saveListing();
 
   expect(listQueuedDrafts()).toMatchObject([{ payload: { timeZone: "Europe/Amsterdam" } }]);

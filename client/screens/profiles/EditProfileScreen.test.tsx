@@ -1,7 +1,7 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildProfile, buildRecords } from "@/testing/builders";
-import { fillField, pressButton } from "@/testing/form-actions";
+import { fillField, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import { findTabHeader } from "@/testing/sign-up";
 
@@ -31,8 +31,8 @@ test.each(["emma", "owner"])("%s renames a client while offline", async (editorI
 test("a trainer must offer lessons or training", async () => {
   await renderEditor("sarah", "sarah");
 
-  await userEvent.press(screen.getByRole("checkbox", { name: /Lessons/ }));
-  await userEvent.press(screen.getByRole("checkbox", { name: /Training/ }));
+  await pressControl("checkbox", /Lessons/);
+  await pressControl("checkbox", /Training/);
   await pressButton("Save profile");
 
   expect(await screen.findByRole("alert")).toHaveTextContent("Choose lessons, training or both.");

@@ -1,7 +1,7 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildBarn, buildProfile, buildRecords } from "@/testing/builders";
-import { pressButton } from "@/testing/form-actions";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import { findTabHeader } from "@/testing/sign-up";
 
@@ -38,7 +38,7 @@ test("marks the active profile", async () => {
 test("switches profile while offline", async () => {
   await renderSwitcher();
 
-  await userEvent.press(screen.getByRole("radio", { name: /Sarah Cole/ }));
+  await pressControl("radio", /Sarah Cole/);
 
   expect(await findTabHeader("Sarah")).toBeVisible();
 });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildBarn, buildProfile, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
+import { pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import type { StackRoute } from "@/types/routes";
 
@@ -17,9 +18,7 @@ test("puts the owner's trainer profile on this phone", async () => {
   );
 
   fireEvent.changeText(screen.getByLabelText("Your name"), "Kate Maple");
-  await act(async () =>
-    fireEvent.press(screen.getByRole("button", { name: "Add me as a trainer" })),
-  );
+  await pressButton("Add me as a trainer");
 
   const { sessions } = runtime.store.getState();
   expect(sessions.map(({ store }) => store.getState().profile.displayName)).toEqual([

@@ -54,15 +54,24 @@ test("assigns nobody in place of a trainer who has not joined", async () => {
   expect(listSentRiders()).toMatchObject([[{ trainerProfileId: null }]]);
 });
 
-test("adds nobody until an ambiguous column is answered, and then follows the answer", async () => {
-  const { listSentRiders } = await renderPreview("Name,Home phone,Cell\nAva Lin,555-0142,555-0143");
-  expect(screen.getByRole("button", { name: "Answer the question first" })).toBeDisabled();
+describe("a list with two phone columns", () => {
+  const text = "Name,Home phone,Cell\nAva Lin,555-0142,555-0143";
 
-  await pressControl("radio", "Leave out");
-  await pressControl("radio", "Phone");
-  await pressButton("Add 1 rider");
+  test("cannot be added before the question is answered", async () => {
+    await renderPreview(text);
 
-  expect(listSentRiders()).toMatchObject([[{ phone: "555-0143" }]]);
+    expect(screen.getByRole("button", { name: "Answer the question first" })).toBeDisabled();
+  });
+
+  test("takes the number from the chosen column", async () => {
+    const { listSentRiders } = await renderPreview(text);
+
+    await pressControl("radio", "Leave out");
+    await pressControl("radio", "Phone");
+    await pressButton("Add 1 rider");
+
+    expect(listSentRiders()).toMatchObject([[{ phone: "555-0143" }]]);
+  });
 });
 
 test("keeps a rider's id when the list is edited after a failure", async () => {

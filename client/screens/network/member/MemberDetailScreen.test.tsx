@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildBarn,
@@ -8,6 +8,7 @@ import {
   buildRecords,
 } from "@/testing/builders";
 import { FRIDAY, TUESDAY, WEDNESDAY } from "@/testing/dates";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 function renderMember(viewerId: string, profileId: string, records = buildRecords()) {
@@ -25,8 +26,8 @@ test("lets the barn assign a trainer while offline", async () => {
     buildRecords({ assignments: [] }),
   );
 
-  fireEvent.press(screen.getByRole("button", { name: "Assign a trainer" }));
-  fireEvent.press(screen.getByRole("radio", { name: /Sarah Cole/ }));
+  await pressButton("Assign a trainer");
+  await pressControl("radio", /Sarah Cole/);
 
   expect(await screen.findByRole("button", { name: /Sarah Cole/ })).toBeVisible();
   expect(listQueuedDrafts()).toEqual([
@@ -101,7 +102,7 @@ test("lists all upcoming bookings by month", async () => {
   const bookings = [TUESDAY, WEDNESDAY, FRIDAY, "2027-02-02"].map((date) => buildBooking({ date }));
   await renderMember("owner", "emma", buildRecords({ bookings }));
 
-  fireEvent.press(screen.getByRole("button", { name: "See all" }));
+  await pressButton("See all");
 
   expect(await screen.findByRole("heading", { name: "February 2027" })).toBeVisible();
 });
@@ -117,7 +118,7 @@ test("lists all clients of a trainer", async () => {
   }));
   await renderMember("owner", "sarah", buildRecords({ profiles, assignments }));
 
-  fireEvent.press(screen.getByRole("button", { name: "All clients" }));
+  await pressButton("All clients");
 
   expect(await screen.findByText("Zoë")).toBeVisible();
 });

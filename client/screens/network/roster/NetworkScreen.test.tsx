@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
 import { buildBarn, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
@@ -59,8 +59,8 @@ test("opens the barn's website", async () => {
   const records = buildRecords({ barn: buildBarn({ websiteUrl: "https://maple.example.com" }) });
   await renderApp({ profileId: "emma", route, records });
 
-  fireEvent.press(screen.getByRole("button", { name: /About this barn/ }));
-  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Visit website" })));
+  await pressButton(/About this barn/);
+  await pressButton("Visit website");
 
   expect(openBrowserAsync).toHaveBeenCalledWith("https://maple.example.com");
 });
@@ -78,7 +78,7 @@ test("lets a barn without members share its join code", async () => {
   const records = { ...buildRecords(), profiles: [buildProfile({ id: "owner", role: "barn" })] };
   const { services } = await renderApp({ profileId: "owner", route, records });
 
-  fireEvent.press(screen.getByRole("button", { name: "Share the code" }));
+  await pressButton("Share the code");
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining("K7M 4QX"));
 });
@@ -91,9 +91,9 @@ test("shows the new join code after it is replaced", async () => {
     server.setRoute("GET /sync", () => buildPullResponse({ revision: 2, barn })),
   );
 
-  fireEvent.press(screen.getByRole("button", { name: /^Join code/ }));
-  fireEvent.press(screen.getByRole("button", { name: "Replace the code" }));
-  fireEvent.press(await screen.findByRole("button", { name: "Close" }));
+  await pressButton(/^Join code/);
+  await pressButton("Replace the code");
+  await pressButton("Close");
 
   expect(await screen.findByRole("button", { name: /^Join code A B C 2 3 4/ })).toBeVisible();
 });
@@ -101,8 +101,8 @@ test("shows the new join code after it is replaced", async () => {
 test("says that a cover photo cannot be uploaded without a connection", async () => {
   await renderApp({ profileId: "owner", route });
 
-  fireEvent.press(screen.getByRole("button", { name: "Change cover photo" }));
-  fireEvent.press(screen.getByRole("button", { name: "Choose a photo" }));
+  await pressButton("Change cover photo");
+  await pressButton("Choose a photo");
 
   expect(await screen.findByText(/Check your signal/)).toBeVisible();
 });
@@ -115,8 +115,8 @@ test("removes the cover photo", async () => {
     server.setRoute("GET /sync", () => buildPullResponse({ revision: 2, barn: buildBarn() })),
   );
 
-  fireEvent.press(screen.getByRole("button", { name: "Change cover photo" }));
-  fireEvent.press(screen.getByRole("button", { name: "Remove photo" }));
+  await pressButton("Change cover photo");
+  await pressButton("Remove photo");
 
   await waitFor(() =>
     expect(screen.queryAllByLabelText("Cover photo of Maple Stables").length).toBe(0),

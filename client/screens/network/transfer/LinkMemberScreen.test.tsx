@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildBooking,
@@ -8,7 +8,7 @@ import {
   buildRecords,
 } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
-import { pressButton } from "@/testing/form-actions";
+import { pickOption, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import type { ProfileRecord } from "@/types/api.generated";
 
@@ -26,8 +26,7 @@ async function renderLink(overrides: Partial<ProfileRecord> = {}) {
     route: { name: "LinkMember", params: { profileId: "applicant" } },
     phone: await createFakePhone({ isOnline: true }),
   });
-  fireEvent.press(screen.getByRole("button", { name: /Their other profile/ }));
-  fireEvent.press(screen.getByRole("radio", { name: /Emma Ward/ }));
+  await pickOption(/Their other profile/, /Emma Ward/);
   return app;
 }
 
@@ -56,7 +55,7 @@ test("links the selected profile", async () => {
     server.setRoute("GET /sync", () => buildPullResponse({ revision: 2, profiles }));
   });
 
-  fireEvent.press(screen.getByRole("button", { name: "Approve and link" }));
+  await pressButton("Approve and link");
 
   expect(await screen.findByText("Profiles linked")).toBeVisible();
 });
@@ -68,7 +67,7 @@ test("names the bookings of a refusal that would double-book", async () => {
     conflicts: [{ bookingId: "lesson", code: "client_busy" }],
   });
 
-  fireEvent.press(screen.getByRole("button", { name: "Approve and link" }));
+  await pressButton("Approve and link");
 
   expect(await screen.findByText("Tue, Jan 12 · 10:00 – 11:00 AM")).toBeVisible();
   expect(screen.getByText("The rider already has a lesson then.")).toBeVisible();

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildBooking, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { createFakePhone } from "@/testing/fake-phone";
+import { pickOption, pressButton } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const REMOVAL_ROUTE = "POST /memberships/sarah/remove";
@@ -17,15 +18,14 @@ async function renderRemoval() {
   });
 }
 
-function selectReplacement() {
-  fireEvent.press(screen.getByRole("button", { name: /Who takes over/ }));
-  fireEvent.press(screen.getByRole("radio", { name: /Tom Reyes/ }));
+async function selectReplacement() {
+  await pickOption(/Who takes over/, /Tom Reyes/);
 }
 
 test("says in the confirmation what will be cancelled", async () => {
   const { services } = await renderRemoval();
 
-  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Remove Sarah" })));
+  await pressButton("Remove Sarah");
 
   expect(services.confirmAction).toHaveBeenCalledWith(
     expect.objectContaining({ message: "1 lesson will be cancelled. This can’t be undone." }),
@@ -36,7 +36,7 @@ test("sends nothing when the confirmation is declined", async () => {
   const { server, services } = await renderRemoval();
   services.confirmAction.mockResolvedValue(false);
 
-  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Remove Sarah" })));
+  await pressButton("Remove Sarah");
 
   expect(server.listRequests(REMOVAL_ROUTE)).toEqual([]);
 });
@@ -44,7 +44,7 @@ test("sends nothing when the confirmation is declined", async () => {
 test("warns about bookings outside the replacement's hours", async () => {
   await renderRemoval();
 
-  selectReplacement();
+  await selectReplacement();
 
   expect(screen.getByRole("heading", { name: "Tom isn’t available · 1" })).toBeVisible();
 });
@@ -56,8 +56,8 @@ test("transfers the trainer's records to the replacement", async () => {
     server.setRoute("GET /sync", () => buildPullResponse({ revision: 2, profiles })),
   );
 
-  selectReplacement();
-  fireEvent.press(screen.getByRole("button", { name: "Hand over and remove" }));
+  await selectReplacement();
+  await pressButton("Hand over and remove");
 
   expect(await screen.findByText("Member removed")).toBeVisible();
   expect(server.listRequests(REMOVAL_ROUTE)).toMatchObject([

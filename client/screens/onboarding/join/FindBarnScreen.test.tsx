@@ -1,7 +1,7 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildBarn } from "@/testing/builders";
-import { fillField, pressButton } from "@/testing/form-actions";
+import { fillField, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import { createSignUpPhone } from "@/testing/sign-up";
 
@@ -50,7 +50,7 @@ test("says when no barn matches the text and the category", async () => {
   await pressButton(/Find a barn/);
 
   await fillField("Name, location or category", " hudson ");
-  await userEvent.press(screen.getByRole("radio", { name: "Jumping" }));
+  await pressControl("radio", "Jumping");
 
   expect(await screen.findByRole("heading", { name: "No listed barns match" })).toBeVisible();
 });

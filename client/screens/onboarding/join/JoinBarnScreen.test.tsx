@@ -1,6 +1,6 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { fillField, pressButton } from "@/testing/form-actions";
+import { fillField, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import { createSignUpPhone, findTabHeader } from "@/testing/sign-up";
 
@@ -27,7 +27,7 @@ test("a client is in the barn after entering a code and a name", async () => {
 test("sends a trainer's offers", async () => {
   const { server } = await openJoinForm(null, /I’m a trainer/);
 
-  await userEvent.press(screen.getByRole("checkbox", { name: /Lessons/ }));
+  await pressControl("checkbox", /Lessons/);
   await pressButton("Join barn");
 
   await findTabHeader("Ann");
@@ -60,17 +60,28 @@ test("a retry reuses the anonymous account and the profile id", async () => {
   expect(server.listRequests("POST /auth/anonymous")).toHaveLength(1);
 });
 
-test("an edited retry says that the first attempt went through", async () => {
-  const { server } = await openJoinForm();
-  server.loseNextResponse("POST /join");
-  await pressButton("Join barn");
+describe("an edited retry after a lost response", () => {
+  async function retryWithOtherName() {
+    const { server } = await openJoinForm();
+    server.loseNextResponse("POST /join");
+    await pressButton("Join barn");
+    await fillField("Your name", "Anna Lee");
+    await pressButton("Join barn");
+  }
 
-  await fillField("Your name", "Anna Lee");
-  await pressButton("Join barn");
+  test("says that the first attempt went through", async () => {
+    await retryWithOtherName();
 
-  expect(await screen.findByText(/^You joined Maple Stables as Ann Lee\./)).toBeVisible();
-  await pressButton("Continue");
-  expect(await findTabHeader("Ann")).toBeVisible();
+    expect(await screen.findByText(/^You joined Maple Stables as Ann Lee\./)).toBeVisible();
+  });
+
+  test("continues to the first attempt's profile", async () => {
+    await retryWithOtherName();
+
+    await pressButton("Continue");
+
+    expect(await findTabHeader("Ann")).toBeVisible();
+  });
 });
 
 test("an edited retry is sent if the first attempt never arrived", async () => {
@@ -109,7 +120,7 @@ test("adds the profile to the active account", async () => {
 test("adds the profile to a separate account on request", async () => {
   const { server } = await openJoinForm("emma");
 
-  await userEvent.press(screen.getByRole("switch", { name: /Separate account/ }));
+  await pressControl("switch", /Separate account/);
   await pressButton("Join barn");
 
   await findTabHeader("Ann");

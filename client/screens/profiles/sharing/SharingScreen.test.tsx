@@ -34,13 +34,20 @@ async function renderSharing(names: string[], email: string | null = "ward@examp
   return renderApp({ profileId: "emma", email, route: ROUTE, phone });
 }
 
-test("shows a new code and sends it", async () => {
-  const { services } = await renderSharing([]);
+test("shows a new invitation's code", async () => {
+  await renderSharing([]);
 
   await pressButton("Invite someone");
+
+  expect(await screen.findByText("K7M4Q-X9P2D")).toBeVisible();
+});
+
+test("sends the code through the share sheet", async () => {
+  const { services } = await renderSharing([]);
+  await pressButton("Invite someone");
+
   await pressButton("Send the code");
 
-  expect(screen.getByText("K7M4Q-X9P2D")).toBeVisible();
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining("K7M4Q-X9P2D"));
 });
 
@@ -84,14 +91,25 @@ test("shows the previous holder as a delegate although the transfer's response w
   expect(await screen.findByText("Shared with you")).toBeVisible();
 });
 
-test("warns a holder without an email, whose phone then erases the profile", async () => {
-  const { services, runtime } = await renderSharing(["kate"], null);
-  await pressButton(/kate@example.com/);
+describe("a transfer by a holder without an email", () => {
+  async function transferProfile() {
+    const app = await renderSharing(["kate"], null);
+    await pressButton(/kate@example.com/);
+    await pressButton("Hand over the profile");
+    return app;
+  }
 
-  await pressButton("Hand over the profile");
+  test("warns that they lose the profile", async () => {
+    const { services } = await transferProfile();
 
-  expect(services.confirmAction.mock.lastCall[0].message).toContain("you lose it at once");
-  expect(runtime.findSession("emma")).toBeUndefined();
+    expect(services.confirmAction.mock.lastCall[0].message).toContain("you lose it at once");
+  });
+
+  test("erases the profile from their phone", async () => {
+    const { runtime } = await transferProfile();
+
+    expect(runtime.findSession("emma")).toBeUndefined();
+  });
 });
 
 test("a delegate can give up the profile, and gets no notice about that", async () => {

@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { createFakePhone } from "@/testing/fake-phone";
+import { pickOption, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const route = { name: "Settings", params: undefined } as const;
@@ -45,8 +46,7 @@ test("stores the chosen reminder lead time", async () => {
   const { runtime } = await renderApp({ profileId: "emma", route });
   await userEvent.press(getNotificationSwitch());
 
-  await userEvent.press(screen.getByRole("button", { name: /2 hours before/ }));
-  await userEvent.press(await screen.findByRole("radio", { name: "30 minutes before" }));
+  await pickOption(/2 hours before/, "30 minutes before");
 
   expect(runtime.store.getState().preferences.reminderLeadMinutes).toBe(30);
 });
@@ -61,7 +61,7 @@ test("turns email updates off", async () => {
   const { server } = await renderOnline();
   server.setRoute("PATCH /account", ({ body }) => ({ ...account, ...body }));
 
-  await userEvent.press(await screen.findByRole("switch", { name: /Email updates/ }));
+  await pressControl("switch", /Email updates/);
 
   expect(screen.getByRole("switch", { name: /Email updates/ })).not.toBeChecked();
 });
@@ -69,7 +69,7 @@ test("turns email updates off", async () => {
 test("keeps email updates on and says why if the change fails", async () => {
   await renderOnline();
 
-  await userEvent.press(await screen.findByRole("switch", { name: /Email updates/ }));
+  await pressControl("switch", /Email updates/);
 
   expect(await screen.findByText(/Check your signal/)).toBeVisible();
   expect(screen.getByRole("switch", { name: /Email updates/ })).toBeChecked();

@@ -1,6 +1,7 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildRecords } from "@/testing/builders";
+import { pressButton } from "@/testing/form-actions";
 import { buildNotification } from "@/testing/notification-builders";
 import { renderApp } from "@/testing/render-app";
 import type { NotificationRecord } from "@/types/api.generated";
@@ -36,8 +37,8 @@ test("marks a new message as unread during the first visit", async () => {
 test("shows a message as read on the second visit", async () => {
   await renderInbox(buildNotification());
 
-  await userEvent.press(screen.getByRole("button", { name: "Back" }));
-  await userEvent.press(screen.getByRole("button", { name: "Inbox" }));
+  await pressButton("Back");
+  await pressButton("Inbox");
 
   expect(screen.getByLabelText(/^Free trial ends soon/)).toBeVisible();
 });
@@ -51,7 +52,7 @@ test("shows a message whose type is unknown", async () => {
 test("opens the subject of a tapped message", async () => {
   await renderInbox(buildNotification());
 
-  await userEvent.press(screen.getByRole("button", { name: /Free trial ends soon/ }));
+  await pressButton(/Free trial ends soon/);
 
   expect(screen.getByRole("heading", { name: "Subscription" })).toBeVisible();
 });

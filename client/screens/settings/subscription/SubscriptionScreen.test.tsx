@@ -1,11 +1,11 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { ApiError } from "@/lib/core/api-error";
 import { buildBarn, buildProfile, buildPullResponse, buildRecords } from "@/testing/builders";
 import { getInstantInDays } from "@/testing/dates";
 import { createFakePhone } from "@/testing/fake-phone";
 import type { FakeServer } from "@/testing/fake-server";
-import { pressButton } from "@/testing/form-actions";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const route = { name: "Subscription", params: undefined } as const;
@@ -42,7 +42,7 @@ test.each([
 ])("sells %s the plan %s", async (profileId, expectedPlan) => {
   const { billing } = await renderOnline(profileId);
 
-  await userEvent.press(screen.getByRole("radio", { name: /Yearly/ }));
+  await pressControl("radio", /Yearly/);
   await pressButton("Subscribe yearly");
 
   expect(billing.purchase).toHaveBeenCalledWith(expectedPlan);
@@ -63,7 +63,7 @@ test("lets a subscriber change plan", async () => {
   await pressButton("Subscribe monthly");
 
   await pressButton("Change plan");
-  await userEvent.press(screen.getByRole("radio", { name: /Yearly/ }));
+  await pressControl("radio", /Yearly/);
   await pressButton("Subscribe yearly");
 
   expect(billing.purchase).toHaveBeenLastCalledWith("memberYearly");
@@ -76,7 +76,7 @@ test("stops offering plans once the plan has changed", async () => {
   billing.purchase.mockResolvedValue({ active: true, expiresAt: getInstantInDays(365) });
 
   await pressButton("Change plan");
-  await userEvent.press(screen.getByRole("radio", { name: /Yearly/ }));
+  await pressControl("radio", /Yearly/);
   await pressButton("Subscribe yearly");
 
   expect(await screen.findByRole("button", { name: "Change plan" })).toBeVisible();
@@ -161,7 +161,7 @@ test("does not sell the current plan again", async () => {
   await pressButton("Subscribe monthly");
 
   await pressButton("Change plan");
-  await userEvent.press(screen.getByRole("radio", { name: /Current plan/ }));
+  await pressControl("radio", /Current plan/);
 
   expect(screen.getByRole("button", { name: "Your current plan" })).toBeDisabled();
 });
