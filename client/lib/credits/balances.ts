@@ -12,6 +12,7 @@ import type {
   Prepayment,
 } from "@/lib/credits/ledger";
 import { canManageProfile, isClient } from "@/lib/permissions";
+import type { PackageRecord } from "@/types/api.generated";
 
 const FINISHED_PACKAGE_VISIBLE_DAYS = 30;
 
@@ -23,6 +24,10 @@ export function isUsingPackages({ barn, packages, tuitions }: BarnRecords): bool
 /** Nobody is billed for the barn's or a trainer's own horses. */
 export function hasVisibleBalance(records: BarnRecords, viewer: Profile, member: Profile): boolean {
   return isUsingPackages(records) && isClient(member) && canManageProfile(viewer, member.id);
+}
+
+export function isPackage(prepayment: Prepayment): prepayment is PackageRecord {
+  return "bookingCount" in prepayment;
 }
 
 export function listPrepayments({

@@ -2,6 +2,7 @@ import { findOutcomeStatus } from "@/lib/bookings/descriptions";
 import type { DateFormatter } from "@/lib/core/date-formatter";
 import type { StatusLabel } from "@/lib/core/labels";
 import { formatCount, formatNonZeroCounts, joinDetails } from "@/lib/core/text";
+import { isPackage } from "@/lib/credits/balances";
 import type { BookingKind, CreditBooking, LedgerLine, Prepayment } from "@/lib/credits/ledger";
 import type { BookingTotals, MonthBalance } from "@/lib/credits/month-totals";
 import type { TuitionRecord } from "@/types/api.generated";
@@ -61,7 +62,7 @@ export function getBalanceStatus(balance: MonthBalance): StatusLabel {
 }
 
 export function getPrepaymentTitle(prepayment: Prepayment): string {
-  if ("bookingCount" in prepayment) {
+  if (isPackage(prepayment)) {
     return `Package of ${formatCount(prepayment.bookingCount, KIND_NOUNS[prepayment.kind])}`;
   }
   return prepayment.kind === "lesson" ? "Monthly tuition" : "Monthly tuition for training";
@@ -81,7 +82,7 @@ export function describePrepayment(prepayment: Prepayment, { formatDate }: DateF
   const period = endDate
     ? `${startText} – ${formatDate(endDate, "monthDay")}`
     : `From ${startText}`;
-  if (!("isPaid" in prepayment)) return joinDetails(period, describeMakeUpTerms(prepayment), note);
+  if (!isPackage(prepayment)) return joinDetails(period, describeMakeUpTerms(prepayment), note);
   return joinDetails(period, prepayment.isPaid ? "Paid" : "Not marked paid", note);
 }
 

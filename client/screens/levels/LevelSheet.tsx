@@ -46,7 +46,7 @@ export function LevelSheet({ level, onClose }: LevelSheetProps): ReactNode {
   const { control } = form;
   const confirmDiscard = useConfirmDiscard(useFormState({ control }).isDirty);
 
-  const submit = useFormSubmit(form, async ({ name }) => {
+  const submission = useFormSubmit(form, async ({ name }) => {
     const rank = Math.min(
       Math.max(0, ...levels.map((other) => other.rank)) + 1,
       LIMITS.rank.maximum,
@@ -59,7 +59,7 @@ export function LevelSheet({ level, onClose }: LevelSheetProps): ReactNode {
   return (
     <Sheet
       title={level ? "Edit level" : "New level"}
-      footer={<SubmitFooter label="Save level" control={control} submit={submit} />}
+      footer={<SubmitFooter label="Save level" control={control} submit={submission} />}
       onClose={() => void confirmDiscard(onClose)}
     >
       <FormTextField

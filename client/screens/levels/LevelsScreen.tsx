@@ -11,7 +11,7 @@ import { Section } from "@/components/lists/Section";
 import { IconNote } from "@/components/messages/IconNote";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { useRecords } from "@/hooks/useProfileSession";
-import { findRiderLevel } from "@/lib/booking-rules/levels";
+import { findRiderLevel, isUsingLevels } from "@/lib/booking-rules/levels";
 import { listMembers } from "@/lib/core/selectors";
 import { joinDetails } from "@/lib/core/text";
 import { LevelSection } from "@/screens/levels/LevelSection";
@@ -19,7 +19,7 @@ import { NoLevelsScreen } from "@/screens/levels/NoLevelsScreen";
 
 export function LevelsScreen(): ReactNode {
   const records = useRecords();
-  if (records.levels.length === 0) return <NoLevelsScreen />;
+  if (!isUsingLevels(records)) return <NoLevelsScreen />;
 
   const clients = listMembers(records, "client");
   const unassignedCount = clients.filter(({ id }) => !findRiderLevel(records, id)).length;

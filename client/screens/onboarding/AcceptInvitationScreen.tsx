@@ -46,7 +46,7 @@ export function AcceptInvitationScreen({
     form.setError("code", { message: describeCodeError(error) });
   }
 
-  const accept = useFormSubmit(form, ({ code }) =>
+  const acceptance = useFormSubmit(form, ({ code }) =>
     acceptInvitation(runtime.accounts.createAccountApi(accountId), code).then(
       ({ profile }) => activateNewProfile(runtime, accountId, profile.id),
       showCodeError,
@@ -56,7 +56,7 @@ export function AcceptInvitationScreen({
   return (
     <Screen
       title="Shared profile"
-      footer={<SubmitFooter label="Add the profile" control={form.control} submit={accept} />}
+      footer={<SubmitFooter label="Add the profile" control={form.control} submit={acceptance} />}
     >
       <FormTextField
         control={form.control}
@@ -68,7 +68,7 @@ export function AcceptInvitationScreen({
         autoCorrect={false}
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={() => accept.run()}
+        onSubmitEditing={() => acceptance.run()}
       />
       <RowGroup>
         <ListRow

@@ -36,7 +36,7 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
   useDiscardGuard(useFormState({ control }).isDirty);
 
   const runCreation = useRetriedCreation();
-  const create = useFormSubmit(form, (values) => {
+  const submission = useFormSubmit(form, (values) => {
     const listing = buildListing(values, categories);
     return runCreation({
       async createRecord() {
@@ -53,7 +53,7 @@ export function CreateBarnScreen({ navigation, route }: ScreenProps<"CreateBarn"
     <Screen
       title="Create your barn"
       subtitle="30-day free trial"
-      footer={<SubmitFooter label="Create barn" control={control} submit={create} />}
+      footer={<SubmitFooter label="Create barn" control={control} submit={submission} />}
     >
       {isError && (
         <ErrorBanner message="The suggested categories didn’t load." onRetry={() => refetch()} />

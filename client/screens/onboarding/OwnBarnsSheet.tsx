@@ -22,7 +22,7 @@ export function OwnBarnsSheet({ accountId }: { accountId: string }): ReactNode {
     queryKey: ["profiles", accountId],
     queryFn: () => fetchAccountProfiles(runtime.accounts.createAccountApi(accountId)),
   });
-  const open = useAction((profileId: string) => activateNewProfile(runtime, accountId, profileId));
+  const activation = useAction((profileId: string) => activateNewProfile(runtime, accountId, profileId));
   const barnProfiles = accountProfiles.filter(({ profile }) => isBarnProfile(profile));
   if (isDismissed || barnProfiles.length === 0) return null;
 
@@ -43,11 +43,11 @@ export function OwnBarnsSheet({ accountId }: { accountId: string }): ReactNode {
             title={`Open ${barn.name}`}
             subtitle={barn.locale}
             leading={<IconTile icon="home-outline" />}
-            onPress={() => open.run(profile.id)}
+            onPress={() => activation.run(profile.id)}
           />
         ))}
       </RowGroup>
-      <ErrorBanner message={open.errorMessage} />
+      <ErrorBanner message={activation.errorMessage} />
     </Sheet>
   );
 }

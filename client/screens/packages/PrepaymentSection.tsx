@@ -8,7 +8,7 @@ import { Section } from "@/components/lists/Section";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import { sortByKey } from "@/lib/core/collections";
-import { listClientPrepayments } from "@/lib/credits/balances";
+import { isPackage, listClientPrepayments } from "@/lib/credits/balances";
 import { describePrepayment, getPrepaymentTitle } from "@/lib/credits/descriptions";
 import { canManageBarn } from "@/lib/permissions";
 import { dateFormatter } from "@/services/locale";
@@ -34,7 +34,7 @@ export function PrepaymentSection({ clientProfileId }: { clientProfileId: string
             subtitle={describePrepayment(prepayment, dateFormatter)}
             leading={
               <IconTile
-                icon={"bookingCount" in prepayment ? "ticket-outline" : "repeat"}
+                icon={isPackage(prepayment) ? "ticket-outline" : "repeat"}
                 tone={prepayment.kind === "lesson" ? "primary" : "training"}
               />
             }

@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { FIELD_LIMITS } from "@/constants/limits.generated";
 import { buildOptionalTextSchema } from "@/lib/core/field-schemas";
+import { isPackage } from "@/lib/credits/balances";
 import type { Prepayment } from "@/lib/credits/ledger";
 import { DEFAULT_MAKE_UP_TERMS } from "@/lib/sync/optimistic/package-changes";
 import type { MutationDraft } from "@/types/mutations";
@@ -28,7 +29,7 @@ export function getDefaultValues(
   today: string,
 ): PrepaymentValues {
   return {
-    type: prepayment && "makeUpDays" in prepayment ? "tuition" : "package",
+    type: prepayment && !isPackage(prepayment) ? "tuition" : "package",
     kind: "lesson",
     startDate: today,
     endDate: null,
@@ -51,7 +52,7 @@ export function buildSaveDraft(
 }
 
 export function buildDeletionDraft(prepayment: Prepayment): MutationDraft {
-  return "bookingCount" in prepayment
+  return isPackage(prepayment)
     ? { type: "deletePackage", payload: { packageId: prepayment.id } }
     : { type: "deleteTuition", payload: { tuitionId: prepayment.id } };
 }

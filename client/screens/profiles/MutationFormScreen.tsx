@@ -36,7 +36,7 @@ export function MutationFormScreen<Values extends FieldValues>({
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const leaveScreen = useDiscardGuard(isDirty);
-  const save = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     await session.enqueueMutations(...buildEditDrafts(base, buildDraft(values)));
     leaveScreen();
   });
@@ -48,7 +48,7 @@ export function MutationFormScreen<Values extends FieldValues>({
         <SubmitFooter
           label={submitLabel}
           control={control}
-          submit={save}
+          submit={submission}
           isDisabled={!hasWriteAccess}
         />
       }

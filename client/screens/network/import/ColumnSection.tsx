@@ -7,6 +7,7 @@ import { Chip } from "@/components/buttons/Chip";
 import { Picker, type PickerOption } from "@/components/forms/Picker";
 import { Section } from "@/components/lists/Section";
 import { useRecords } from "@/hooks/useProfileSession";
+import { isUsingLevels } from "@/lib/booking-rules/levels";
 import type { ColumnType } from "@/screens/network/import/model/cells";
 import { assignColumnType, type Column } from "@/screens/network/import/model/columns";
 
@@ -33,8 +34,8 @@ function formatSamples({ samples }: Column): string {
 
 /** Asks about one ambiguous column at a time, and then shows what each column is read as. */
 export function ColumnSection({ columns, onChange, onEditText }: ColumnSectionProps): ReactNode {
-  const { levels } = useRecords();
-  const typeOptions = TYPE_OPTIONS.filter(({ value }) => value !== "level" || levels.length > 0);
+  const hasLevels = isUsingLevels(useRecords());
+  const typeOptions = TYPE_OPTIONS.filter(({ value }) => value !== "level" || hasLevels);
   const ambiguousColumn = columns.find(({ isAmbiguous }) => isAmbiguous);
   const assignType = ({ index }: Column, type: ColumnType): void =>
     onChange(assignColumnType(columns, index, type));

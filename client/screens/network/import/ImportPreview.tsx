@@ -57,9 +57,9 @@ export function ImportPreview({
   const [selectionsByKey, setSelectionsByKey] = useState<Record<string, boolean>>({});
   const listedRiders = listImportedRiders(roster, records);
   const defaultTrainer = findById(records.profiles, defaultTrainerId);
-  const namesNoTrainer = (rider: ImportedRider): boolean => !rider.trainer && !rider.unknownTrainer;
+  const isTrainerCellEmpty = (rider: ImportedRider): boolean => !rider.trainer && !rider.unknownTrainer;
   const riders = listedRiders.map((rider) =>
-    namesNoTrainer(rider) ? { ...rider, trainer: defaultTrainer } : rider,
+    isTrainerCellEmpty(rider) ? { ...rider, trainer: defaultTrainer } : rider,
   );
   const isSelected = (rider: ImportedRider): boolean =>
     hasValidName(rider) && (selectionsByKey[rider.key] ?? !rider.exclusion);
@@ -84,7 +84,7 @@ export function ImportPreview({
   const header = (
     <Box gap="s">
       <ColumnSection columns={roster.columns} onChange={onChangeColumns} onEditText={onEditText} />
-      {trainerOptions.length > 0 && listedRiders.filter(isSelected).some(namesNoTrainer) && (
+      {trainerOptions.length > 0 && listedRiders.filter(isSelected).some(isTrainerCellEmpty) && (
         <RowGroup>
           <PickerRow
             icon="person-outline"

@@ -10,6 +10,7 @@ import { useDiscardGuard } from "@/hooks/forms/useDiscardGuard";
 import { useStableIds } from "@/hooks/forms/useStableIds";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
+import { isUsingLevels } from "@/lib/booking-rules/levels";
 import { formatCount } from "@/lib/core/text";
 import { canManageBarn } from "@/lib/permissions";
 import { ImportPreview } from "@/screens/network/import/ImportPreview";
@@ -68,7 +69,7 @@ export function ImportRidersScreen(): ReactNode {
       <AccessBanner />
       <Text color="secondaryText">
         Copy your riders from a spreadsheet or a note, one to a line. Names are enough; phone{" "}
-        {records.levels.length > 0 ? "numbers, trainers and levels" : "numbers and trainers"} come
+        {isUsingLevels(records) ? "numbers, trainers and levels" : "numbers and trainers"} come
         along if they’re there.
       </Text>
       <TextField

@@ -5,10 +5,11 @@ import { IconTile } from "@/components/images/IconTile";
 import { RiderLevelPicker } from "@/components/levels/RiderLevelPicker";
 import { ListRow } from "@/components/lists/ListRow";
 import { useRecords } from "@/hooks/useProfileSession";
+import { isUsingLevels } from "@/lib/booking-rules/levels";
 import type { Profile } from "@/lib/core/records";
 
 export function LevelCard({ client }: { client: Profile }): ReactNode {
-  if (useRecords().levels.length === 0) return null;
+  if (!isUsingLevels(useRecords())) return null;
   return (
     <RiderLevelPicker
       client={client}

@@ -23,7 +23,7 @@ export function CodeScreen(props: ScreenProps<"Code">): ReactNode {
   const [codeErrorMessage, setCodeErrorMessage] = useState<string>();
   const [isResent, setIsResent] = useState(false);
 
-  const verify = useAction(async (typedCode: string) => {
+  const verification = useAction(async (typedCode: string) => {
     if (typedCode.length < CODE_LENGTH) return setCodeErrorMessage("Enter all six digits.");
     setIsResent(false);
     await verifyEmail(typedCode).catch((error: unknown) => {
@@ -33,7 +33,7 @@ export function CodeScreen(props: ScreenProps<"Code">): ReactNode {
     });
   });
 
-  const resend = useAction(async () => {
+  const codeRequest = useAction(async () => {
     setIsResent(false);
     await requestSignInCode(accounts.publicApi, email);
     changeCode("");
@@ -43,7 +43,7 @@ export function CodeScreen(props: ScreenProps<"Code">): ReactNode {
   function changeCode(typedCode: string): void {
     setCode(typedCode);
     setCodeErrorMessage(undefined);
-    if (typedCode.length === CODE_LENGTH) verify.run(typedCode);
+    if (typedCode.length === CODE_LENGTH) verification.run(typedCode);
   }
 
   return (
@@ -51,8 +51,8 @@ export function CodeScreen(props: ScreenProps<"Code">): ReactNode {
       title="Enter your code"
       footer={
         <>
-          <ErrorBanner message={verify.errorMessage} />
-          <Button label="Continue" onPress={() => verify.run(code)} isPending={verify.isPending} />
+          <ErrorBanner message={verification.errorMessage} />
+          <Button label="Continue" onPress={() => verification.run(code)} isPending={verification.isPending} />
         </>
       }
     >
@@ -76,12 +76,12 @@ export function CodeScreen(props: ScreenProps<"Code">): ReactNode {
           message="A new code is on its way."
         />
       )}
-      <ErrorBanner message={resend.errorMessage} />
+      <ErrorBanner message={codeRequest.errorMessage} />
       <Button
         variant="plain"
         label="Send a new code"
-        onPress={resend.run}
-        isPending={resend.isPending}
+        onPress={codeRequest.run}
+        isPending={codeRequest.isPending}
       />
     </Screen>
   );

@@ -55,7 +55,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<"Email">): ReactN
   const [isSeparateAccount, setIsSeparateAccount] = useState(false);
   const form = useForm({ resolver: zodResolver(EMAIL_SCHEMA), defaultValues: { email: "" } });
 
-  const sendCode = useFormSubmit(form, async ({ email }) => {
+  const codeRequest = useFormSubmit(form, async ({ email }) => {
     await requestSignInCode(accounts.publicApi, email);
     const accountId = purpose === "addEmail" ? session?.accountId : anonymousAccountId;
     navigation.navigate("Code", {
@@ -70,8 +70,8 @@ export function EmailScreen({ navigation, route }: ScreenProps<"Email">): ReactN
       title={title}
       footer={
         <>
-          <ErrorBanner message={sendCode.errorMessage} />
-          <Button label="Send code" onPress={sendCode.run} isPending={sendCode.isPending} />
+          <ErrorBanner message={codeRequest.errorMessage} />
+          <Button label="Send code" onPress={codeRequest.run} isPending={codeRequest.isPending} />
         </>
       }
     >
@@ -87,7 +87,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<"Email">): ReactN
         autoCorrect={false}
         autoFocus
         enterKeyHint="send"
-        onSubmitEditing={() => sendCode.run()}
+        onSubmitEditing={() => codeRequest.run()}
       />
       {anonymousAccountId !== undefined && (
         <SeparateAccountSwitch isOn={isSeparateAccount} onChange={setIsSeparateAccount} />

@@ -49,7 +49,7 @@ export function JoinBarnScreen({ navigation, route }: ScreenProps<"JoinBarn">): 
     form.setError("joinCode", { message });
   }
 
-  const join = useFormSubmit(form, (values) =>
+  const submission = useFormSubmit(form, (values) =>
     createProfile(values, (api, applicant) => joinBarn(api, { ...applicant, ...values })).catch(
       showJoinCodeError,
     ),
@@ -60,7 +60,7 @@ export function JoinBarnScreen({ navigation, route }: ScreenProps<"JoinBarn">): 
     <Screen
       title="Join a barn"
       subtitle={`As a ${role}`}
-      footer={<SubmitFooter label="Join barn" control={control} submit={join} />}
+      footer={<SubmitFooter label="Join barn" control={control} submit={submission} />}
     >
       <CodeField
         kind="join"

@@ -33,7 +33,7 @@ export function RequestMembershipScreen({ route }: ScreenProps<"RequestMembershi
     setIsListed(false);
   }
 
-  const request = useFormSubmit(form, (values) =>
+  const submission = useFormSubmit(form, (values) =>
     createProfile(values, (api, applicant) =>
       requestMembership(api, { ...applicant, ...values, barnId: barn.id }),
     ).catch(showUnlistedError),
@@ -46,7 +46,7 @@ export function RequestMembershipScreen({ route }: ScreenProps<"RequestMembershi
       subtitle={`Join as a ${role}`}
       footer={
         isListed ? (
-          <SubmitFooter label="Ask to join" control={control} submit={request} />
+          <SubmitFooter label="Ask to join" control={control} submit={submission} />
         ) : (
           <ErrorBanner message="This barn has stopped taking requests. Go back to find another." />
         )

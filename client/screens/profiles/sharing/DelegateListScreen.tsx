@@ -50,11 +50,11 @@ export function DelegateListScreen(): ReactNode {
     placeholderData: keepPreviousData,
     queryFn: () => fetchDelegates(api, profileId),
   });
-  const invite = useAction(async () => {
+  const invitation = useAction(async () => {
     setCode((await createInvitation(api, profileId)).code);
     await query.refetch();
   });
-  const cancelInvitations = useAction(async () => {
+  const cancellation = useAction(async () => {
     await deleteInvitations(api, profileId);
     await query.refetch();
   });
@@ -64,7 +64,7 @@ export function DelegateListScreen(): ReactNode {
   const explanation = EXPLANATIONS_BY_ROLE[profile.role];
   const footer = (
     <>
-      <ErrorBanner message={invite.errorMessage ?? cancelInvitations.errorMessage} />
+      <ErrorBanner message={invitation.errorMessage ?? cancellation.errorMessage} />
       {isFull && (
         <Text variant="secondary" textAlign="center">
           You can share with up to {maxDelegateCount} people.
@@ -74,8 +74,8 @@ export function DelegateListScreen(): ReactNode {
         label="Invite someone"
         icon="person-add-outline"
         isDisabled={isFull}
-        isPending={invite.isPending}
-        onPress={invite.run}
+        isPending={invitation.isPending}
+        onPress={invitation.run}
       />
     </>
   );
@@ -88,7 +88,7 @@ export function DelegateListScreen(): ReactNode {
           tone="class"
           icon="hourglass-outline"
           message={`${formatCount(openInvitationCount, "invitation")} not used yet.`}
-          action={{ label: "Cancel", onPress: cancelInvitations.run }}
+          action={{ label: "Cancel", onPress: cancellation.run }}
         />
       )}
       {query.isPending && <SkeletonList />}

@@ -30,7 +30,7 @@ export function DelegateSheet({ delegate, onRevoked, onClose }: DelegateSheetPro
   const hasEmail = useAccountEmail() !== null;
   const { confirmAction } = runtime.services;
 
-  const revoke = useAction(async () => {
+  const revocation = useAction(async () => {
     if (!(await confirmAction(buildRevocationConfirmation(delegate)))) return;
     await revokeDelegate(session.api, profile.id, delegate.accountId);
     await onRevoked();
@@ -50,7 +50,7 @@ export function DelegateSheet({ delegate, onRevoked, onClose }: DelegateSheetPro
 
   const footer = (
     <>
-      <ErrorBanner message={revoke.errorMessage ?? transfer.errorMessage} />
+      <ErrorBanner message={revocation.errorMessage ?? transfer.errorMessage} />
       <Button
         variant="tinted"
         icon="key-outline"
@@ -62,8 +62,8 @@ export function DelegateSheet({ delegate, onRevoked, onClose }: DelegateSheetPro
         variant="danger"
         icon="person-remove-outline"
         label="Stop sharing"
-        isPending={revoke.isPending}
-        onPress={revoke.run}
+        isPending={revocation.isPending}
+        onPress={revocation.run}
       />
     </>
   );

@@ -17,11 +17,11 @@ interface InvitationSheetProps {
 
 export function InvitationSheet({ profileName, code, onClose }: InvitationSheetProps): ReactNode {
   const { sharing } = useServices();
-  const share = useAction(() => sharing.shareText(buildSharingMessage(profileName, code)));
+  const codeSharing = useAction(() => sharing.shareText(buildSharingMessage(profileName, code)));
   const footer = (
     <>
-      <ErrorBanner message={share.errorMessage} />
-      <Button label="Send the code" icon="share-outline" onPress={share.run} />
+      <ErrorBanner message={codeSharing.errorMessage} />
+      <Button label="Send the code" icon="share-outline" onPress={codeSharing.run} />
     </>
   );
   return (

@@ -1,4 +1,5 @@
 // Deciding what each column of a pasted list holds, from its heading or else from its values.
+import { isUsingLevels } from "@/lib/booking-rules/levels";
 import type { BarnRecords } from "@/lib/core/records";
 import { listBookableTrainers } from "@/lib/core/selectors";
 import {
@@ -63,7 +64,7 @@ function inferType(
   records: BarnRecords,
 ): Pick<Column, "type" | "isAmbiguous"> {
   const headingType = findHeadingType(heading);
-  if (headingType === "level" && records.levels.length === 0)
+  if (headingType === "level" && !isUsingLevels(records))
     return { type: "ignored", isAmbiguous: false };
   const isAnotherPersons = /emergency|vet|farrier|doctor|trainer/i.test(heading);
   if (headingType)
@@ -91,9 +92,9 @@ function inferNameColumns(columns: Column[]): Column[] {
   const isSplit = candidates.length > 1 && candidates.slice(0, 2).every(hasSingleWords);
   const types: ColumnType[] = isSplit ? ["firstName", "lastName"] : ["name"];
   return columns.map((column) => {
-    const position = candidates.indexOf(column);
-    if (position < 0) return column;
-    return { ...column, type: types[position] ?? "ignored", isAmbiguous: candidates.length > 1 };
+    const candidateIndex = candidates.indexOf(column);
+    if (candidateIndex < 0) return column;
+    return { ...column, type: types[candidateIndex] ?? "ignored", isAmbiguous: candidates.length > 1 };
   });
 }
 
