@@ -120,7 +120,10 @@ test("the barn's CSV has what an invoice needs", async ({ openPhone, server }) =
   ]);
 });
 
-test("the barn's CSV keeps a name that resembles a formula as text", async ({ openPhone, server }) => {
+test("the barn's CSV keeps a name that resembles a formula as text", async ({
+  openPhone,
+  server,
+}) => {
   const barn = await server.createStaffedBarn();
   const client = await server.joinBarn(barn.owner, "client", "=Zoë Hart");
   await createLesson(server, { ...barn, client }, { date: getPastTuesday() });

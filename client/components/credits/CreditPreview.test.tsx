@@ -124,13 +124,23 @@ test("cancelling a day counts the make-ups of its lessons and class spots", asyn
 describe("the waitlist of a weekly class", () => {
   const route = { name: "GroupClassDetail", params: { groupClassId: "class" } } as const;
   const fullClassRecords = {
-    groupClasses: [buildGroupClass({ id: "class", capacity: 1, seriesId: "series", repeatWeeks: 1 })],
+    groupClasses: [
+      buildGroupClass({ id: "class", capacity: 1, seriesId: "series", repeatWeeks: 1 }),
+    ],
     bookings: [buildBooking({ groupClassId: "class", clientProfileId: "leo" })],
   };
 
   test.each([
-    ["a package", { packages: [buildPackage()] }, "With a spot: Uses lesson 1 of 10 in the package."],
-    ["tuition", { tuitions: [buildTuition()] }, "With a spot: No package covers this, so it will be billed."],
+    [
+      "a package",
+      { packages: [buildPackage()] },
+      "With a spot: Uses lesson 1 of 10 in the package.",
+    ],
+    [
+      "tuition",
+      { tuitions: [buildTuition()] },
+      "With a spot: No package covers this, so it will be billed.",
+    ],
   ])("tells a client with %s what a spot would use", async (_, overrides, expectedText) => {
     await renderRoute("emma", route, { ...fullClassRecords, ...overrides });
 
@@ -148,7 +158,11 @@ describe("the waitlist of a weekly class", () => {
 });
 
 test("a new weekly class says what a regular rider's spots use", async () => {
-  await renderRoute("owner", { name: "CreateGroupClass", params: {} }, { packages: [buildPackage()] });
+  await renderRoute(
+    "owner",
+    { name: "CreateGroupClass", params: {} },
+    { packages: [buildPackage()] },
+  );
   await pressControl("switch", /Repeat/);
   await pressButton(/Choose riders/);
 

@@ -1,4 +1,10 @@
-import { containsEveryWord, formatOrdinal, hasVisibleCharacter } from "@/lib/core/text";
+import {
+  containsEveryWord,
+  formatInitials,
+  formatOrdinal,
+  getFirstName,
+  hasVisibleCharacter,
+} from "@/lib/core/text";
 
 import contract from "../../../contract/text-cases.json";
 
@@ -27,3 +33,26 @@ test.each(contract.names)(
     expect(hasVisibleCharacter(name)).toBe(isValid);
   },
 );
+
+test.each([
+  ["Emma Ward", "Emma"],
+  ["Dr. Kate Ward", "Kate"],
+  ["mrs Bell", "mrs Bell"],
+  ["Drew Bell", "Drew"],
+  ["🇸🇪 Mia Ross", "Mia"],
+  ["🐴", "🐴"],
+])("the first name of %s is %s", (name, expectedName) => {
+  expect(getFirstName(name)).toBe(expectedName);
+});
+
+test.each([
+  ["emma ward", "EW"],
+  ["Dr. Kate Ward", "KW"],
+  ["Emma (Pony club)", "EP"],
+  ["E\u0301mile Roux", "E\u0301R"],
+  ["🇸🇪 Mia Ross", "MR"],
+  ["🇸🇪🇳🇴", "🇸🇪"],
+  ["👩🏽‍🌾🐴", "👩🏽‍🌾"],
+])("the initials of %s are %s", (name, expectedInitials) => {
+  expect(formatInitials(name)).toBe(expectedInitials);
+});

@@ -40,17 +40,34 @@ export function formatNonZeroCounts(...counts: Parameters<typeof formatCount>[])
   );
 }
 
-export function getFirstName(name: string): string {
-  return name.split(" ")[0] ?? name;
+const HONORIFIC_PATTERN = /^(dr|mr|mrs|ms|miss|mx|prof|rev)\.?$/i;
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
+// A flag, or a symbol with its modifiers and joined parts. Hermes has no `Intl.Segmenter`.
+const EMOJI_PATTERN =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|\S(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D\S)*/u;
+
+/** Omits each word that has no letter or digit. */
+function splitName(name: string): { honorific?: string; words: string[] } {
+  const words = name.split(/\s+/).filter((word) => ALPHANUMERIC_PATTERN.test(word));
+  const [firstWord = "", ...otherWords] = words;
+  return HONORIFIC_PATTERN.test(firstWord) && otherWords.length > 0
+    ? { honorific: firstWord, words: otherWords }
+    : { words };
 }
 
+/** Gives "Kate" for "Dr. Kate Ward", and keeps "Dr. Ward", which has no first name. */
+export function getFirstName(name: string): string {
+  const { honorific, words } = splitName(name);
+  const [firstWord = name] = words;
+  return honorific && words.length === 1 ? `${honorific} ${firstWord}` : firstWord;
+}
+
+/** Gives the first emoji of a name that has no letters. */
 export function formatInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  // Destructuring takes a whole code point, so an emoji is not cut in half.
-  return words
-    .map(([initial]) => initial)
-    .join("")
-    .toUpperCase();
+  const initials = splitName(name)
+    .words.slice(0, 2)
+    .map((word) => ALPHANUMERIC_PATTERN.exec(word)?.[0]);
+  return initials.join("").toUpperCase() || (EMOJI_PATTERN.exec(name)?.[0] ?? "");
 }
 
 export function formatOrdinal(value: number): string {

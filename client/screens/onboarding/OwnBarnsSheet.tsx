@@ -22,7 +22,9 @@ export function OwnBarnsSheet({ accountId }: { accountId: string }): ReactNode {
     queryKey: ["profiles", accountId],
     queryFn: () => fetchAccountProfiles(runtime.accounts.createAccountApi(accountId)),
   });
-  const activation = useAction((profileId: string) => activateNewProfile(runtime, accountId, profileId));
+  const activation = useAction((profileId: string) =>
+    activateNewProfile(runtime, accountId, profileId),
+  );
   const barnProfiles = accountProfiles.filter(({ profile }) => isBarnProfile(profile));
   if (isDismissed || barnProfiles.length === 0) return null;
 

@@ -30,14 +30,18 @@ export function WaitlistNote({ groupClass, context, rider }: WaitlistNoteProps):
     return <Banner tone="warning" icon="alert-circle-outline" message={message} />;
   }
   if (isClientBusy(entry, listOtherEntries(entry, context.schedule))) {
-    const message = "Another lesson is booked at this time. While it stands, a free spot goes to the next rider.";
+    const message =
+      "Another lesson is booked at this time. While it stands, a free spot goes to the next rider.";
     return <Banner tone="warning" icon="alert-circle-outline" message={message} />;
   }
   // A promotion books one seat, also in a repeating class, so tuition does not cover it.
   const seat = buildCreditBooking({ ...buildSeat(groupClass, rider), repeatWeeks: null });
   return (
     <>
-      <IconNote icon="notifications-outline" text="When a spot opens up, the first rider waiting gets it and is told." />
+      <IconNote
+        icon="notifications-outline"
+        text="When a spot opens up, the first rider waiting gets it and is told."
+      />
       <CreditPreview prefix="With a spot: " bookings={[seat]} />
     </>
   );

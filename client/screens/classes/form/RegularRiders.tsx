@@ -95,7 +95,10 @@ export function RegularRiders({
     return (
       <Fragment key={clientProfileId}>
         <SeatWarnings rider={rider} plan={plan} />
-        <CreditPreview prefix={`${getProfileName(records, clientProfileId)}: `} bookings={seats.map(buildCreditBooking)} />
+        <CreditPreview
+          prefix={`${getProfileName(records, clientProfileId)}: `}
+          bookings={seats.map(buildCreditBooking)}
+        />
       </Fragment>
     );
   }

@@ -57,7 +57,8 @@ export function ImportPreview({
   const [selectionsByKey, setSelectionsByKey] = useState<Record<string, boolean>>({});
   const listedRiders = listImportedRiders(roster, records);
   const defaultTrainer = findById(records.profiles, defaultTrainerId);
-  const isTrainerCellEmpty = (rider: ImportedRider): boolean => !rider.trainer && !rider.unknownTrainer;
+  const isTrainerCellEmpty = (rider: ImportedRider): boolean =>
+    !rider.trainer && !rider.unknownTrainer;
   const riders = listedRiders.map((rider) =>
     isTrainerCellEmpty(rider) ? { ...rider, trainer: defaultTrainer } : rider,
   );

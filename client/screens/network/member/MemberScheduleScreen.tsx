@@ -21,7 +21,9 @@ export function MemberScheduleScreen({ route }: ScreenProps<"MemberSchedule">): 
   const context = useRuleContext();
   const member = findById(records.profiles, route.params.profileId);
   if (!member) return <MissingMemberScreen />;
-  const rows = insertDateHeadings(listUpcomingItems(records, member, context), ({ date }) => getMonthStart(date));
+  const rows = insertDateHeadings(listUpcomingItems(records, member, context), ({ date }) =>
+    getMonthStart(date),
+  );
   return (
     <Screen title="Coming up" subtitle={member.displayName} hasOwnScrolling>
       <ScreenList

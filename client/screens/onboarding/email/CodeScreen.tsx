@@ -52,7 +52,11 @@ export function CodeScreen(props: ScreenProps<"Code">): ReactNode {
       footer={
         <>
           <ErrorBanner message={verification.errorMessage} />
-          <Button label="Continue" onPress={() => verification.run(code)} isPending={verification.isPending} />
+          <Button
+            label="Continue"
+            onPress={() => verification.run(code)}
+            isPending={verification.isPending}
+          />
         </>
       }
     >

@@ -21,7 +21,11 @@ interface AccountSwitchCardProps {
 }
 
 /** Reads its setting from the server, since the account's other phones can change it. */
-export function AccountSwitchCard({ settingName, children, ...rowProps }: AccountSwitchCardProps): ReactNode {
+export function AccountSwitchCard({
+  settingName,
+  children,
+  ...rowProps
+}: AccountSwitchCardProps): ReactNode {
   const { api } = useProfileSession();
   const queryClient = useQueryClient();
   const isOnline = useDeviceState((state) => state.isOnline);
@@ -37,7 +41,10 @@ export function AccountSwitchCard({ settingName, children, ...rowProps }: Accoun
         {query.data ? (
           <SwitchRow {...rowProps} isOn={query.data[settingName]} onChange={settingChange.run} />
         ) : (
-          <ListRow {...rowProps} subtitle={query.isFetching ? "Checking…" : "Change this when you have signal"} />
+          <ListRow
+            {...rowProps}
+            subtitle={query.isFetching ? "Checking…" : "Change this when you have signal"}
+          />
         )}
       </RowGroup>
       <ErrorBanner message={describeQueryError(query)} onRetry={() => void query.refetch()} />

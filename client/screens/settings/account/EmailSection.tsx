@@ -18,9 +18,14 @@ export function EmailSection(): ReactNode {
   return (
     <Section title="Email">
       {email !== null && !isSignedOut ? (
-        <AccountSwitchCard settingName="emailNotificationsEnabled" title="Email updates" subtitle="A copy of each inbox message" leading={<IconTile icon="mail-outline" tone="class" />}>
-<ListRow title="Your email" subtitle={email} leading={ADDRESS_ICON} />
-</AccountSwitchCard>
+        <AccountSwitchCard
+          settingName="emailNotificationsEnabled"
+          title="Email updates"
+          subtitle="A copy of each inbox message"
+          leading={<IconTile icon="mail-outline" tone="class" />}
+        >
+          <ListRow title="Your email" subtitle={email} leading={ADDRESS_ICON} />
+        </AccountSwitchCard>
       ) : (
         <RowGroup>
           <ListRow

@@ -21,7 +21,12 @@ export function OtherBarnsSection(): ReactNode {
   if (!isOwnTrainerProfile(viewer) || !teachesElsewhere) return null;
   return (
     <Section title="Your other barns">
-      <AccountSwitchCard settingName="busyTimeMirroringEnabled" title="Share busy times" subtitle="Each barn sees only that you’re busy. Turn it off if two people share this account." leading={<IconTile icon="calendar-outline" />} />
+      <AccountSwitchCard
+        settingName="busyTimeMirroringEnabled"
+        title="Share busy times"
+        subtitle="Each barn sees only that you’re busy. Turn it off if two people share this account."
+        leading={<IconTile icon="calendar-outline" />}
+      />
     </Section>
   );
 }

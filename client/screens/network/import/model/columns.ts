@@ -94,7 +94,11 @@ function inferNameColumns(columns: Column[]): Column[] {
   return columns.map((column) => {
     const candidateIndex = candidates.indexOf(column);
     if (candidateIndex < 0) return column;
-    return { ...column, type: types[candidateIndex] ?? "ignored", isAmbiguous: candidates.length > 1 };
+    return {
+      ...column,
+      type: types[candidateIndex] ?? "ignored",
+      isAmbiguous: candidates.length > 1,
+    };
   });
 }
 
