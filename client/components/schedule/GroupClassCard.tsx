@@ -20,7 +20,8 @@ export function GroupClassCard({ groupClass, lead, ...options }: GroupClassCardP
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(groupClass.id));
   const isCancelled = groupClass.state === "cancelled";
   const sentStatus = isCancelled ? CANCELLED_STATUS : undefined;
-  const seatSummary = `${countTakenSeats(records, groupClass.id)} of ${groupClass.capacity}`;
+  // No-break spaces keep the count on one line.
+  const seatSummary = `${countTakenSeats(records, groupClass.id)}\u00A0of\u00A0${groupClass.capacity}`;
   return (
     <ScheduleCard
       {...options}

@@ -67,7 +67,11 @@ export function AgendaList({
       keyExtractor={({ type, id }) => `${type}:${id}`}
       getItemType={({ type }) => type}
       refreshControl={refreshControl}
-      ListHeaderComponent={<Box gap="m">{children}</Box>}
+      ListHeaderComponent={
+        <Box gap="m" paddingBottom={rows[0] === FOOTER_ROW ? "m" : "none"}>
+          {children}
+        </Box>
+      }
       renderItem={({ item }) => renderRow(item)}
     />
   );

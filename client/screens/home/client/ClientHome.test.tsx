@@ -102,11 +102,11 @@ test.each([
 );
 
 describe("without bookings", () => {
-  test("names the trainer's next free lesson", async () => {
+  test("names the trainer's next opening", async () => {
     await renderApp({ profileId: "emma" });
 
     expect(screen.getByRole("heading", { name: "No bookings yet" })).toBeVisible();
-    expect(screen.getByText("Sarah’s next free lesson is today at 9:00 AM.")).toBeVisible();
+    expect(screen.getByText("Sarah’s next opening is today at 9:00 AM.")).toBeVisible();
   });
 
   test("opens the Lesson tab from Book", async () => {

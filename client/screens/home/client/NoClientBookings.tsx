@@ -43,7 +43,7 @@ export function NoClientBookings(): ReactNode {
     context,
   );
   const message = lesson
-    ? `${trainerName}’s next free lesson is ${formatDatePhrase(lesson.date, context.now.date)} at ${formatTime(lesson.start)}.`
+    ? `${trainerName}’s next opening is ${formatDatePhrase(lesson.date, context.now.date)} at ${formatTime(lesson.start)}.`
     : `${trainerName} has no free lessons right now.`;
   return (
     <NoBookings message={message} onBook={() => openTab({ screen: "Lesson", params: lesson })} />
