@@ -18,7 +18,7 @@ import { useWritePermission } from "@/hooks/usePermissions";
 import { useRecords } from "@/hooks/useProfileSession";
 import { formatCount, joinDetails } from "@/lib/core/text";
 import {
-  countLeft,
+  countRemaining,
   hasExpired,
   listCurrentMakeUps,
   listCurrentPackages,
@@ -128,9 +128,9 @@ function Balances({ ledger }: { ledger: Ledger }): ReactNode {
   );
 }
 
-function describeBookedCount(bookedCount: number, leftCount: number): string {
+function describeBookedCount(bookedCount: number, remainingCount: number): string {
   if (bookedCount === 0) return "Not booked yet";
-  return bookedCount === leftCount ? "Already booked" : `${bookedCount} of them booked`;
+  return bookedCount === remainingCount ? "Already booked" : `${bookedCount} of them booked`;
 }
 
 interface PackageBalanceProps {
@@ -141,16 +141,16 @@ interface PackageBalanceProps {
 function PackageBalance({ credit, trailing }: PackageBalanceProps): ReactNode {
   const now = useBarnTime();
   const { bookingCount, startDate, endDate } = credit;
-  const leftCount = countLeft(credit, now);
-  const usedCount = bookingCount - leftCount;
+  const remainingCount = countRemaining(credit, now);
+  const usedCount = bookingCount - remainingCount;
   const bookedCount = credit.bookings.length - usedCount;
-  const isExpired = leftCount > 0 && hasExpired(credit, now.date);
+  const isExpired = remainingCount > 0 && hasExpired(credit, now.date);
 
   function describeUse(): string {
-    if (leftCount === 0) return "All used";
+    if (remainingCount === 0) return "All used";
     if (isExpired && endDate) return `Ended ${formatDate(endDate, "monthDay")}`;
     return joinDetails(
-      describeBookedCount(bookedCount, leftCount),
+      describeBookedCount(bookedCount, remainingCount),
       startDate > now.date && `from ${formatDate(startDate, "monthDay")}`,
       endDate && `use by ${formatDate(endDate, "monthDay")}`,
     );
@@ -159,7 +159,7 @@ function PackageBalance({ credit, trailing }: PackageBalanceProps): ReactNode {
   return (
     <Box gap="s">
       <BalanceHeading
-        title={`${leftCount} of ${formatCount(bookingCount, KIND_NOUNS[credit.kind])} ${isExpired ? "expired" : "left"}`}
+        title={`${remainingCount} of ${formatCount(bookingCount, KIND_NOUNS[credit.kind])} ${isExpired ? "expired" : "left"}`}
         subtitle={describeUse()}
         trailing={trailing}
       />

@@ -50,14 +50,14 @@ export function hasExpired({ endDate }: { endDate: string | null }, date: string
   return endDate !== null && endDate < date;
 }
 
-/** A booking that is still ahead counts as left. */
-export function countLeft(credit: PackageCredit, now: BarnTime): number {
+/** A booking that is still ahead counts as remaining. */
+export function countRemaining(credit: PackageCredit, now: BarnTime): number {
   return credit.bookingCount - credit.bookings.filter((booking) => isSettled(booking, now)).length;
 }
 
 function listOpenPackages(ledger: Ledger, now: BarnTime): PackageCredit[] {
   return ledger.packages.filter(
-    (credit) => !hasExpired(credit, now.date) && countLeft(credit, now) > 0,
+    (credit) => !hasExpired(credit, now.date) && countRemaining(credit, now) > 0,
   );
 }
 
@@ -68,7 +68,8 @@ export function listCurrentPackages(ledger: Ledger, now: BarnTime): PackageCredi
   const firstDate = shiftDate(now.date, -FINISHED_PACKAGE_VISIBLE_DAYS);
   return ledger.packages
     .filter((credit) => {
-      const endDate = countLeft(credit, now) > 0 ? credit.endDate : credit.bookings.at(-1)?.date;
+      const endDate =
+        countRemaining(credit, now) > 0 ? credit.endDate : credit.bookings.at(-1)?.date;
       return endDate && endDate >= firstDate;
     })
     .slice(-1);
@@ -91,7 +92,7 @@ export function findLastCreditKind(ledger: Ledger, now: BarnTime): BookingKind |
   const openPackages = listOpenPackages(ledger, now);
   return openPackages.find(
     (credit) =>
-      countLeft(credit, now) === 1 &&
+      countRemaining(credit, now) === 1 &&
       !openPackages.some((other) => other !== credit && other.kind === credit.kind),
   )?.kind;
 }

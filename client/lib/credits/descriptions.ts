@@ -33,25 +33,25 @@ export function formatBookingTotals(totals: BookingTotals): string {
   );
 }
 
-function listLeftLabels(leftCounts: MonthBalance["leftCounts"]): StatusLabel[] {
+function listRemainingLabels(remainingCounts: MonthBalance["remainingCounts"]): StatusLabel[] {
   return (["lesson", "training"] as const)
-    .filter((kind) => leftCounts[kind] > 0)
-    .sort((first, second) => leftCounts[first] - leftCounts[second])
+    .filter((kind) => remainingCounts[kind] > 0)
+    .sort((first, second) => remainingCounts[first] - remainingCounts[second])
     .map((kind) => ({
-      label: `${formatCount(leftCounts[kind], KIND_NOUNS[kind])} left`,
-      tone: leftCounts[kind] === 1 ? "warning" : "primary",
+      label: `${formatCount(remainingCounts[kind], KIND_NOUNS[kind])} left`,
+      tone: remainingCounts[kind] === 1 ? "warning" : "primary",
     }));
 }
 
 /** Lists the balance's parts, the most urgent first. */
 export function listBalanceLabels({
   toBillCount,
-  leftCounts,
+  remainingCounts,
   makeUpCount,
 }: MonthBalance): StatusLabel[] {
   const labels: (StatusLabel | false)[] = [
     toBillCount > 0 && { label: `${toBillCount} to bill`, tone: "warning" },
-    ...listLeftLabels(leftCounts),
+    ...listRemainingLabels(remainingCounts),
     makeUpCount > 0 && { label: formatCount(makeUpCount, "make-up"), tone: "class" },
   ];
   return labels.filter((label) => label !== false);

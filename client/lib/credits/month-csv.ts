@@ -34,8 +34,8 @@ export function buildRiderCsv(riders: RiderTotals[], monthStart: string): CsvFil
     ...buildTotalColumns(totals),
     ...(hasBalances && {
       "To bill": balance?.toBillCount,
-      "Lessons left": balance?.leftCounts.lesson,
-      "Training days left": balance?.leftCounts.training,
+      "Lessons left": balance?.remainingCounts.lesson,
+      "Training days left": balance?.remainingCounts.training,
       "Make-ups": balance?.makeUpCount,
     }),
   }));

@@ -22,7 +22,7 @@ export interface BookingTotals {
 /** What is owed for a month, and what is left at its end, or so far. */
 export interface MonthBalance {
   toBillCount: number;
-  leftCounts: Record<BookingKind, number>;
+  remainingCounts: Record<BookingKind, number>;
   makeUpCount: number;
   isOnTuition: boolean;
 }
@@ -97,7 +97,7 @@ export function getMonthBalance(ledger: Ledger, month: DateRange, now: BarnTime)
   const packages = ledger.packages.filter(
     (credit) => credit.startDate <= month.endDate && !hasExpired(credit, date),
   );
-  const countLeftOfKind = (kind: BookingKind): number =>
+  const countRemainingOfKind = (kind: BookingKind): number =>
     sumBy(
       packages.filter((credit) => credit.kind === kind),
       ({ bookingCount, bookings }) => bookingCount - bookings.filter(isUsed).length,
@@ -106,7 +106,10 @@ export function getMonthBalance(ledger: Ledger, month: DateRange, now: BarnTime)
     toBillCount: listMonthLines(ledger, month).filter(
       ({ result, booking }) => result === "toBill" && isUsed(booking),
     ).length,
-    leftCounts: { lesson: countLeftOfKind("lesson"), training: countLeftOfKind("training") },
+    remainingCounts: {
+      lesson: countRemainingOfKind("lesson"),
+      training: countRemainingOfKind("training"),
+    },
     makeUpCount: ledger.makeUps.filter(
       (makeUp) =>
         makeUp.validFrom.date <= date && !hasExpired(makeUp, date) && !isUsed(makeUp.booking),
@@ -117,8 +120,10 @@ export function getMonthBalance(ledger: Ledger, month: DateRange, now: BarnTime)
   };
 }
 
-function hasCredit({ isOnTuition, leftCounts, makeUpCount }: MonthBalance): boolean {
-  return isOnTuition || leftCounts.lesson > 0 || leftCounts.training > 0 || makeUpCount > 0;
+function hasCredit({ isOnTuition, remainingCounts, makeUpCount }: MonthBalance): boolean {
+  return (
+    isOnTuition || remainingCounts.lesson > 0 || remainingCounts.training > 0 || makeUpCount > 0
+  );
 }
 
 type ReportContext = Pick<BookingContext, "records" | "viewer" | "now">;
