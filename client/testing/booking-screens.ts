@@ -3,6 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import type { ConflictCode } from "@/lib/booking-rules/rules";
 import type { BarnRecords } from "@/lib/core/records";
 import { buildRecords } from "@/testing/builders";
+import { buildClassRecords, buildClassSeries } from "@/testing/class-builders";
+import { TUESDAY } from "@/testing/dates";
 import type { FakePhone } from "@/testing/fake-phone";
 import { ErrorReply } from "@/testing/fake-server";
 import { pressButton, pressControl } from "@/testing/form-actions";
@@ -17,6 +19,15 @@ export async function renderTab(
   const app = await renderApp({ profileId, records: buildRecords(overrides) });
   await pressControl("tab", tabName);
   return app;
+}
+
+/** Opens the class of `buildClassSeries` on TUESDAY. */
+export function renderClassDetail(profileId: string, overrides: Partial<BarnRecords> = {}) {
+  return renderApp({
+    profileId,
+    records: buildClassRecords({ groupClasses: buildClassSeries(), ...overrides }),
+    route: { name: "GroupClassDetail", params: { groupClassId: TUESDAY } },
+  });
 }
 
 /** Presses the Book button on an offline phone, and returns the bookings that it queued. */

@@ -8,7 +8,6 @@ import {
   buildRecords,
 } from "@/testing/builders";
 import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
-import { renderApp } from "@/testing/render-app";
 import type { BookingRecord, GroupClassRecord } from "@/types/api.generated";
 
 export const CLASS_DATES = [TUESDAY, NEXT_TUESDAY];
@@ -64,14 +63,5 @@ export function buildClassRecords(overrides: Partial<BarnRecords> = {}) {
     ],
     horses: [buildHorse({ id: "clover", name: "Clover", ownerProfileId: "owner" })],
     ...overrides,
-  });
-}
-
-/** Opens the class of `buildClassSeries` on TUESDAY. */
-export function renderClassDetail(profileId: string, overrides: Partial<BarnRecords> = {}) {
-  return renderApp({
-    profileId,
-    records: buildClassRecords({ groupClasses: buildClassSeries(), ...overrides }),
-    route: { name: "GroupClassDetail", params: { groupClassId: TUESDAY } },
   });
 }

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { CLASS_DATES, renderClassDetail } from "@/testing/class-builders";
+import { renderClassDetail } from "@/testing/booking-screens";
+import { CLASS_DATES } from "@/testing/class-builders";
 import { TUESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";
 

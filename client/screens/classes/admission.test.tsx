@@ -1,13 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { renderTab } from "@/testing/booking-screens";
+import { renderClassDetail, renderTab } from "@/testing/booking-screens";
 import { buildGroupClass, buildHorse, buildPullResponse } from "@/testing/builders";
-import {
-  buildClassRecords,
-  buildClassSeries,
-  buildSeatSeries,
-  renderClassDetail,
-} from "@/testing/class-builders";
+import { buildClassRecords, buildClassSeries, buildSeatSeries } from "@/testing/class-builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
 import { pickOption, pressButton } from "@/testing/form-actions";
 import { buildLevelRecords } from "@/testing/level-builders";

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { addOpenEndedSeries } from "@/testing/booking-builders";
-import { buildClassSeries, renderClassDetail } from "@/testing/class-builders";
+import { renderClassDetail } from "@/testing/booking-screens";
+import { buildClassSeries } from "@/testing/class-builders";
 import { TUESDAY, WEDNESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";
 

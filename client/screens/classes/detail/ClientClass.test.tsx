@@ -2,13 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
 import { buildBusyBooking, buildClosedDate } from "@/testing/booking-builders";
+import { renderClassDetail } from "@/testing/booking-screens";
 import { buildHorse, buildProfile } from "@/testing/builders";
 import {
   buildClassSeries,
   buildClassWaitlistEntry,
   buildSeatSeries,
   CLASS_DATES,
-  renderClassDetail,
 } from "@/testing/class-builders";
 import { MONDAY, TUESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";

@@ -2,13 +2,13 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
 import { buildRestDay } from "@/testing/booking-builders";
+import { renderClassDetail } from "@/testing/booking-screens";
 import { buildBarn, buildBooking, buildHorse } from "@/testing/builders";
 import {
   buildClassSeries,
   buildClassWaitlistEntry,
   buildSeatSeries,
   CLASS_DATES,
-  renderClassDetail,
 } from "@/testing/class-builders";
 import { MONDAY, NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { pressButton, pressControl } from "@/testing/form-actions";

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
+import { renderClassDetail } from "@/testing/booking-screens";
 import { buildBooking } from "@/testing/builders";
-import { buildSeatSeries, CLASS_DATES, renderClassDetail } from "@/testing/class-builders";
+import { buildSeatSeries, CLASS_DATES } from "@/testing/class-builders";
 import { NEXT_TUESDAY, TUESDAY } from "@/testing/dates";
 import { pickDate, pickTime, pressButton, pressControl } from "@/testing/form-actions";
 
