@@ -68,11 +68,12 @@ def extend_due_series(write: BarnWrite) -> None:
 
 def is_waiting_for_renewal(write: BarnWrite, series: Series) -> bool:
     """A skipped date is never booked again, so an expiry must not cause one."""
-    creator = get_row(write, Profile, series.created_by)
-    # Staff may book for an expired client, so only that client's own series waits.
-    if is_client(creator) and creator.has_access_ended(write.now):
-        return True
-    return get_row(write, Profile, series.trainer_profile_id).has_access_ended(write.now)
+    member_ids = [series.trainer_profile_id]
+    # Staff may book for an expired client, so only a series that a client made waits for one.
+    if series.client_profile_id and is_client(get_row(write, Profile, series.created_by)):
+        member_ids.append(series.client_profile_id)
+    members = [get_row(write, Profile, member_id) for member_id in member_ids]
+    return any(member.has_access_ended(write.now) for member in members)
 
 
 def find_retry_date(refused_rows: Sequence[ScheduledRow], today: date) -> date | None:

@@ -1,0 +1,20 @@
+"""How the job continues a series whose horse or venue changed after it was booked."""
+
+from tackboard.models import Profile
+from tackboard.series.jobs import extend_open_ended_series
+from tests.support.dates import START_INSTANT
+from tests.support.records import apply_mutation, create_horse
+from tests.support.rows import update_row
+from tests.support.series import HORIZON_TUESDAYS, TRAINING_FIELDS, create_series, list_booked_dates
+
+
+def test_training_continues_after_the_horses_former_owner_expires(barn, collaborators):
+    horse = create_horse(barn)
+    create_series(barn, actor=barn.client, isOpenEnded=True, horseId=horse["id"], **TRAINING_FIELDS)
+    new_owner = barn.add_client()
+    apply_mutation(barn.owner, "saveHorse", horse | {"ownerProfileId": new_owner.id})
+    update_row(barn, Profile, barn.client.id, trial_ends_at=START_INSTANT)
+
+    extend_open_ended_series(collaborators)
+
+    assert list_booked_dates(new_owner) == HORIZON_TUESDAYS
