@@ -78,7 +78,7 @@ test("queues the change with one cancellation and its reason", async () => {
 test("refuses the save in a paused barn without a review", async () => {
   const { listQueuedDrafts } = await saveDayAway({ barn: buildBarn({ state: "expired" }) });
 
-  expect(await screen.findByText(/^Not saved\. Barn paused/)).toBeVisible();
+  expect(await screen.findByText(/^Not saved\. The barn was paused/)).toBeVisible();
   expect(listQueuedDrafts()).toEqual([]);
 });
 

@@ -4,8 +4,12 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/messages/Banner";
 import { useAccess } from "@/hooks/useClock";
 import { useProfile } from "@/hooks/useProfileSession";
-import { ERROR_MESSAGES } from "@/lib/core/error-messages";
 import { canManageBarn } from "@/lib/permissions";
+
+const MESSAGES = {
+  barn_expired: "Barn paused. You can look back, but nothing can be booked or changed.",
+  member_expired: "Your profile is read-only. Renew to book or change anything.",
+};
 
 /** Says why nothing can be changed, if the profile's or the barn's access has ended. */
 export function AccessBanner(): ReactNode {
@@ -18,7 +22,7 @@ export function AccessBanner(): ReactNode {
     <Banner
       tone="danger"
       icon={status === "barn_expired" ? "pause-circle-outline" : "lock-closed-outline"}
-      message={ERROR_MESSAGES[status]}
+      message={MESSAGES[status]}
       action={
         canRenew
           ? { label: "Renew", onPress: () => navigation.navigate("Subscription") }

@@ -28,7 +28,7 @@ export const CONFLICT_MESSAGES: Record<BookingConflict["code"], string> = {
 
 export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   account_deleted: "This account has been deleted.",
-  barn_expired: "Barn paused. You can look back, but nothing can be booked or changed.",
+  barn_expired: "The barn was paused when you tried that.",
   secure_store_failed:
     "This phone’s secure storage isn’t working. Restart the phone, then try again.",
   billing_unavailable: "Subscriptions can’t be bought in the app right now.",
@@ -47,7 +47,7 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   invalid_state: "That has changed in the meantime. Have another look.",
   invalid_token: "Please sign in again.",
   limit_reached: "There’s no room for more of these. Remove some that you no longer need.",
-  member_expired: "Your profile is read-only. Renew to book or change anything.",
+  member_expired: "Your profile was read-only when you tried that.",
   method_not_allowed: UNKNOWN_ERROR_MESSAGE,
   network_unreachable: "Can’t reach Tackboard. Check your signal and try again.",
   not_found: "That no longer exists.",

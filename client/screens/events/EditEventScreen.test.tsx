@@ -1,7 +1,14 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { TIME_ORDER_MESSAGE } from "@/lib/availability/hours";
-import { buildBooking, buildHorse, buildRecords, buildVenue } from "@/testing/builders";
+import {
+  buildBarn,
+  buildBooking,
+  buildHorse,
+  buildPullResponse,
+  buildRecords,
+  buildVenue,
+} from "@/testing/builders";
 import { FRIDAY, TUESDAY } from "@/testing/dates";
 import { buildEvent } from "@/testing/event-builders";
 import { fillField, pickOption, pickTime, pressButton, pressControl } from "@/testing/form-actions";
@@ -116,4 +123,19 @@ test("leads from a block of a booked venue to Change the day", async () => {
     { type: "saveBarnEvent" },
     { type: "saveVenueBlock", payload: { venueId: "arena", reason: "Clinic" } },
   ]);
+});
+
+test("stops saying that the barn is paused once it renews", async () => {
+  const { runtime } = await renderApp({
+    profileId: "sarah",
+    records: { ...records, barn: buildBarn({ state: "expired" }) },
+    route: { name: "EditEvent", params: { date: FRIDAY } },
+  });
+  await pressControl("radio", "Vet");
+  await pressButton("Save and tell everyone");
+  const renewal = buildPullResponse({ revision: 2, barn: buildBarn() });
+
+  await act(() => runtime.findSession("sarah")?.replica.applyPull(renewal));
+
+  expect(screen.getByText(/paused/)).toHaveTextContent("The barn was paused when you tried that.");
 });

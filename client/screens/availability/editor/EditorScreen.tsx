@@ -9,9 +9,6 @@ import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { AccessBanner } from "@/components/status/AccessBanner";
 import { useDiscardGuard } from "@/hooks/forms/useDiscardGuard";
 import { useAction } from "@/hooks/useAction";
-import { useAccess } from "@/hooks/useClock";
-import { describeAccess } from "@/lib/core/labels";
-import { canWrite } from "@/lib/permissions";
 import { SavedBanner } from "@/screens/availability/editor/SavedBanner";
 import type { DraftState } from "@/screens/availability/editor/useDrafts";
 
@@ -31,15 +28,12 @@ export function EditorScreen({
   ...headerProps
 }: EditorScreenProps): ReactNode {
   const navigation = useNavigation();
-  const access = useAccess();
   const [lastSave, setLastSave] = useState<SaveResult>();
   const { saveDrafts, reviewSheet } = useReviewedSave((result) => {
     clearDrafts();
     setLastSave(result);
   });
   const { run: save, isPending, errorMessage } = useAction(() => saveDrafts(drafts));
-  // `AccessBanner` already gives the full text for ended access.
-  const failureReason = canWrite(access) ? errorMessage : `${describeAccess(access).label}.`;
   const hasEdits = drafts.length > 0;
   useDiscardGuard(hasEdits);
 
@@ -52,7 +46,7 @@ export function EditorScreen({
       </>
     ) : (
       <>
-        <ErrorBanner message={errorMessage && `Not saved. ${failureReason}`} />
+        <ErrorBanner message={errorMessage && `Not saved. ${errorMessage}`} />
         <Button label={saveLabel} isPending={isPending} onPress={save} />
       </>
     );
