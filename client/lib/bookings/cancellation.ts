@@ -16,14 +16,14 @@ import type { MutationDraft } from "@/types/mutations";
 export function buildCancellationDraft(
   items: AgendaItem[],
   reason: string,
-  { onlyIfInvalid }: { onlyIfInvalid?: boolean } = {},
+  conditions: Pick<CancelBookingsPayload, "onlyIfInvalid" | "period"> = {},
 ): Extract<MutationDraft, { type: "cancelBookings" }> {
   return {
     type: "cancelBookings",
     payload: {
       ...splitItemIds(items),
       reason: reason || null,
-      onlyIfInvalid,
+      ...conditions,
     },
   };
 }

@@ -12,11 +12,8 @@ import {
   shiftDate,
 } from "@/lib/core/dates";
 import { hasOverlap, invertIntervals, isCovered, WHOLE_DAY } from "@/lib/core/intervals";
-import type { TimeRange } from "@/types/api.generated";
+import type { DailyPeriod, TimeRange } from "@/types/api.generated";
 import type { MutationDraft } from "@/types/mutations";
-
-/** The same times on each of its dates. */
-type DailyPeriod = DateRange & TimeRange;
 
 export function buildVenueBlockDrafts(
   block: DailyPeriod & { venueId: string; reason: string },

@@ -12,7 +12,7 @@ import { useMutationStatus } from "@/hooks/forms/useMutationStatus";
 import { useRecords } from "@/hooks/useProfileSession";
 import { summarizeItems } from "@/lib/bookings/descriptions";
 import { describeClosure, describeOutcome } from "@/screens/change-day/descriptions";
-import type { DayChange } from "@/screens/change-day/form";
+import { type DayChange, listChangedItems } from "@/screens/change-day/form";
 
 export interface SubmittedChange {
   change: DayChange;
@@ -32,10 +32,14 @@ export function ChangeDayResult({
 }: ChangeDayResultProps): ReactNode {
   const records = useRecords();
   const mutationStatus = useMutationStatus(mutationIds);
-  const hasItems = change.includedItems.length > 0;
-  const summary = hasItems ? describeOutcome(change) : "No booking was changed.";
+  const changedItems = listChangedItems(records, change);
+  const summary = describeOutcome(change, changedItems);
+  const unchangedTitle = hasClosure ? "Saved" : "Nothing changed";
   const outcome = {
-    sent: { title: hasItems ? "The day is changed" : "Saved", message: summary },
+    sent: {
+      title: changedItems.length > 0 ? "The day is changed" : unchangedTitle,
+      message: summary,
+    },
     unsent: {
       title: "Not sent yet",
       message: `${summary} It’s only on this phone, and nobody is told until you have signal.`,

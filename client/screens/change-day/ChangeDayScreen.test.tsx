@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
 import {
@@ -6,6 +6,7 @@ import {
   buildGroupClass,
   buildMetadata,
   buildProfile,
+  buildPullResponse,
   buildRecords,
   buildVenue,
   buildWeekly,
@@ -72,7 +73,13 @@ test("moves only what fits the other venue", async () => {
   expect(listQueuedDrafts()).toEqual([
     {
       type: "reassignBookings",
-      payload: { bookingIds: ["lesson"], groupClassIds: [], venueId: "arena", reason: null },
+      payload: {
+        bookingIds: ["lesson"],
+        groupClassIds: [],
+        venueId: "arena",
+        reason: null,
+        period: { startDate: MONDAY, endDate: MONDAY, start: "00:00", end: "24:00" },
+      },
     },
   ]);
 });
@@ -102,9 +109,25 @@ test("cancels what is selected and has not ended with one mutation", async () =>
   expect(listQueuedDrafts()).toEqual([
     {
       type: "cancelBookings",
-      payload: { bookingIds: ["lesson", "tomorrow"], groupClassIds: ["class"], reason: "Snow" },
+      payload: {
+        bookingIds: ["lesson", "tomorrow"],
+        groupClassIds: ["class"],
+        reason: "Snow",
+        period: { startDate: MONDAY, endDate: "2027-01-17", start: "00:00", end: "24:00" },
+      },
     },
   ]);
+});
+
+test("does not count as cancelled a lesson that its rider moved to another day first", async () => {
+  const { runtime } = await renderScreen("owner", { date: TUESDAY, action: "cancel" });
+  await pressButton("Cancel 1 lesson");
+  const bookings = [buildBooking({ id: "tomorrow", date: FRIDAY, trainerProfileId: "tom" })];
+  const pull = buildPullResponse({ revision: 2, bookings });
+
+  await act(() => runtime.findSession("owner")?.replica.applyPull(pull));
+
+  expect(screen.getByText(/^No booking was changed\. We skipped 1 lesson/)).toBeVisible();
 });
 
 test("lists only what overlaps the chosen times", async () => {

@@ -44,10 +44,19 @@ export function getSubmitLabel(
   return target ? `Give ${count} to ${target.name}` : "Choose a substitute";
 }
 
-export function describeOutcome({ action, target, includedItems }: DayChange): string {
-  const summary = summarizeItems(includedItems);
-  if (!target) return `${summary} cancelled.`;
-  return `${summary} ${action === "move" ? "moved" : "given"} to ${target.name}.`;
+export function describeOutcome(
+  { action, target, includedItems }: DayChange,
+  changedItems: AgendaItem[],
+): string {
+  const skippedItems = includedItems.filter((item) => !changedItems.includes(item));
+  const verb = action === "move" ? "moved" : "given";
+  const result = target ? `${verb} to ${target.name}` : "cancelled";
+  const summary =
+    changedItems.length > 0
+      ? `${summarizeItems(changedItems)} ${result}.`
+      : "No booking was changed.";
+  if (skippedItems.length === 0) return summary;
+  return `${summary} We skipped ${summarizeItems(skippedItems)} that someone else changed first.`;
 }
 
 export function describeClosure(records: BarnRecords, { filter, closureScope }: DayChange): string {

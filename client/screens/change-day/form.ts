@@ -10,6 +10,7 @@ import {
 } from "@/lib/bookings/day-change";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { findById } from "@/lib/core/collections";
+import type { BarnRecords } from "@/lib/core/records";
 import { listBookableTrainers, listMembers, listVenues } from "@/lib/core/selectors";
 import { canManageBarn } from "@/lib/permissions";
 import { buildClosedHoursDrafts, buildVenueBlockDrafts } from "@/lib/sync/closures";
@@ -137,18 +138,31 @@ function findClosureScope(
 
 /** Returns at most one mutation, so that the server sends each person one message. */
 export function buildChangeDrafts(
-  { action, target, includedItems }: DayChange,
+  { filter, action, target, includedItems }: DayChange,
   reason: string,
 ): MutationDraft[] {
   if (includedItems.length === 0) return [];
-  if (action === "cancel") return [buildCancellationDraft(includedItems, reason)];
+  const { trainerProfileId, venueId, ...period } = filter;
+  if (action === "cancel") return [buildCancellationDraft(includedItems, reason, { period })];
   if (!target) return [];
   const payload = {
     ...splitItemIds(includedItems),
     [target.field]: target.targetId,
     reason: reason || null,
+    period,
   };
   return [{ type: "reassignBookings", payload }];
+}
+
+/** Reads `records`, because the server skips what someone else moved or cancelled first. */
+export function listChangedItems(
+  records: BarnRecords,
+  { target, includedItems }: DayChange,
+): AgendaItem[] {
+  return includedItems.filter(({ id }) => {
+    const current = findById(records.bookings, id) ?? findById(records.groupClasses, id);
+    return target ? current?.[target.field] === target.targetId : current?.state !== "booked";
+  });
 }
 
 export function buildClosureDrafts(

@@ -10,6 +10,7 @@ from tackboard.bookings.messages import (
     build_cancellation_messages,
 )
 from tackboard.bookings.notice_period import list_ids_in_notice_period
+from tackboard.bookings.periods import is_in_period
 from tackboard.bookings.preconditions import require_not_started
 from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.bookings.roster import list_seats, list_waitlist_entries, remove_waitlist_entries
@@ -30,6 +31,8 @@ def cancel_bookings(write: ProfileWrite, payload: CancelBookingsPayload) -> None
         require_permission(can_see_booking, write.actor, booking)
     for group_class in group_classes:
         require_permission(is_staff_for_booking, write.actor, group_class)
+    bookings = [booking for booking in bookings if is_in_period(booking, payload.period)]
+    group_classes = [row for row in group_classes if is_in_period(row, payload.period)]
     if payload.cause == "seriesEnd" and not payload.only_if_invalid:
         rows = end_series_of_rows(write, [*bookings, *group_classes])
         bookings = [row for row in rows if isinstance(row, Booking)]

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import MISSING, AfterValidator, AwareDatetime, Field, ValidationError, model_validator
 
+from tackboard.bookings.periods import DailyPeriod
 from tackboard.core.conflicts import ConflictCode, HorseProblemCode, ProblemCode
 from tackboard.core.schemas import (
     CalendarDate,
@@ -216,6 +217,7 @@ class CancelBookingsPayload(RequestModel):
     booking_ids: list[UUID] = Field(max_length=MAX_BOOKING_COUNT)
     group_class_ids: list[UUID] = Field(default=[], max_length=MAX_BOOKING_COUNT)
     reason: ShortText | None = None
+    period: DailyPeriod | None = None
     only_if_invalid: bool = False
     cause: CancellationCause | None = None
     is_late: bool = False

@@ -7,6 +7,7 @@ from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.lookups import check_placement_ids
 from tackboard.bookings.messages import build_move_messages, describe_reason
 from tackboard.bookings.moves import check_moved_bookings, merge_moves
+from tackboard.bookings.periods import is_in_period
 from tackboard.bookings.placement import apply_placement, build_placement
 from tackboard.bookings.promotion import promote_waiting_clients
 from tackboard.bookings.schemas import BookingMove
@@ -57,4 +58,4 @@ def list_booked_rows(write: ProfileWrite, payload: ReassignBookingsPayload) -> l
     ]
     for row in rows:
         require_permission(is_staff_for_booking, write.actor, row)
-    return [row for row in rows if row.state == "booked"]
+    return [row for row in rows if row.state == "booked" and is_in_period(row, payload.period)]

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import MISSING, AwareDatetime, Field, ValidationInfo, field_validator
 
+from tackboard.bookings.periods import DailyPeriod
 from tackboard.bookings.schemas import (
     MAX_BOOKING_COUNT,
     UNIQUE_IDS,
@@ -128,6 +129,7 @@ class ReassignBookingsPayload(RequestModel):
     trainer_profile_id: UUID | MISSING = MISSING
     venue_id: UUID | MISSING = MISSING
     reason: ShortText | None = None
+    period: DailyPeriod | None = None
 
 
 class JoinWaitlistPayload(RequestModel):

@@ -22,6 +22,7 @@ import {
   updateRecords,
 } from "@/lib/sync/optimistic/list-edits";
 import { savePackage, saveTuition, waiveBooking } from "@/lib/sync/optimistic/package-changes";
+import { limitToPeriod } from "@/lib/sync/optimistic/periods";
 import {
   assignClientTrainer,
   saveBarn,
@@ -82,9 +83,9 @@ function computeChanges(
     case "moveBookings":
       return moveBookings(context, payload.moves);
     case "reassignBookings":
-      return reassignBookings(context, payload);
+      return reassignBookings(context, limitToPeriod(records, payload));
     case "cancelBookings":
-      return cancelBookings(context, payload);
+      return cancelBookings(context, limitToPeriod(records, payload));
     case "keepScheduleProblems":
       return keepScheduleProblems(context, payload);
     case "updateBookingNote":
