@@ -1,7 +1,6 @@
 """The scheduled job that mirrors a trainer's lessons and classes into their other barns."""
 
 from collections.abc import Sequence
-from contextlib import suppress
 from datetime import date
 
 from sqlalchemy import Row, func, or_, select, union
@@ -10,13 +9,12 @@ from sqlalchemy.orm import Session
 from tackboard.busy_times.conversion import DatedInterval, convert_interval
 from tackboard.core.clock import convert_to_barn_time, get_current_instant
 from tackboard.core.collaborators import Collaborators
-from tackboard.core.errors import NotFoundError
 from tackboard.models import Account, Barn, Booking, GroupClass, MirroredBusyTime, Profile
 from tackboard.models.profiles import MEMBER_STATES
 from tackboard.permissions import IS_TRAINER_CONDITION
-from tackboard.transactions.rows import delete_rows, get_row
-from tackboard.transactions.transaction import open_transaction
-from tackboard.transactions.writes import BarnWrite, lock_barn
+from tackboard.transactions.barn_jobs import update_each_barn
+from tackboard.transactions.rows import delete_rows, list_rows
+from tackboard.transactions.writes import BarnWrite
 
 # A paused barn is excluded, because its trainer could not cancel a lesson to free the time.
 MIRRORED_TRAINERS_QUERY = (
@@ -35,17 +33,13 @@ MIRRORED_TRAINERS_QUERY = (
 def mirror_busy_times(collaborators: Collaborators) -> None:
     """Lock only the barns in which a trainer's mirrored times are out of date."""
     with collaborators.read_sessions.begin() as session:
-        barn_ids_by_trainer_id = {
-            trainer.id: barn.id
+        barn_ids = {
+            barn.id
             for trainer, barn in list_candidate_trainers(session)
             if load_stored_times(session, trainer).keys()
             != compute_expected_intervals(session, trainer, barn)
         }
-    for trainer_id, barn_id in barn_ids_by_trainer_id.items():
-        # A barn that was deleted after the query has nothing left to update.
-        with suppress(NotFoundError), open_transaction(collaborators) as transaction:
-            write = lock_barn(transaction, barn_id)
-            update_mirrored_times(write, get_row(write, Profile, trainer_id))
+    update_each_barn(collaborators, barn_ids, update_barn_trainers)
 
 
 def list_candidate_trainers(session: Session) -> Sequence[Row[Profile, Barn]]:
@@ -61,6 +55,11 @@ def list_candidate_trainers(session: Session) -> Sequence[Row[Profile, Barn]]:
     return session.execute(
         select(Profile, Barn).join(Barn).where(IS_TRAINER_CONDITION, is_candidate)
     ).all()
+
+
+def update_barn_trainers(write: BarnWrite) -> None:
+    for trainer in list_rows(write, Profile, IS_TRAINER_CONDITION):
+        update_mirrored_times(write, trainer)
 
 
 def update_mirrored_times(write: BarnWrite, trainer: Profile) -> None:

@@ -1,6 +1,5 @@
 """The scheduled job that stores the changes that time causes, so that phones receive them."""
 
-from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -9,16 +8,15 @@ from sqlalchemy.orm import Session
 
 from tackboard.core.clock import convert_to_barn_time, get_current_instant
 from tackboard.core.collaborators import Collaborators
-from tackboard.core.errors import NotFoundError
 from tackboard.models import Barn, Profile
 from tackboard.models.profiles import MEMBER_STATES
 from tackboard.notifications.markup import embed_date
 from tackboard.notifications.service import Message, send_messages
 from tackboard.subscriptions.service import update_state
 from tackboard.subscriptions.states import store_derived_state
+from tackboard.transactions.barn_jobs import update_each_barn
 from tackboard.transactions.rows import get_row
-from tackboard.transactions.transaction import open_transaction
-from tackboard.transactions.writes import BarnWrite, lock_barn
+from tackboard.transactions.writes import BarnWrite
 
 TRIAL_REMINDER_LEAD_TIME = timedelta(days=3)
 
@@ -29,12 +27,12 @@ def store_due_state_changes(collaborators: Collaborators) -> None:
     """Store state changes and send trial reminders, locking only the barns that have one due."""
     with collaborators.read_sessions.begin() as session:
         barn_ids = list_due_barn_ids(session, get_current_instant())
-    for barn_id in barn_ids:
-        # A barn that was deleted after the query has nothing left to store.
-        with suppress(NotFoundError), open_transaction(collaborators) as transaction:
-            write = lock_barn(transaction, barn_id)
-            store_state_changes(write)
-            send_trial_reminders(write)
+    update_each_barn(collaborators, barn_ids, update_subscribers)
+
+
+def update_subscribers(write: BarnWrite) -> None:
+    store_state_changes(write)
+    send_trial_reminders(write)
 
 
 def list_due_barn_ids(session: Session, now: datetime) -> list[UUID]:

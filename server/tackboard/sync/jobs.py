@@ -1,6 +1,5 @@
 """The scheduled job that deletes the rows that no phone needs any longer."""
 
-from contextlib import suppress
 from datetime import timedelta
 
 from sqlalchemy import and_, delete, select
@@ -8,7 +7,6 @@ from sqlalchemy.orm import Session
 
 from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
-from tackboard.core.errors import NotFoundError
 from tackboard.models import (
     AccountNotice,
     Barn,
@@ -20,8 +18,8 @@ from tackboard.models import (
 from tackboard.notifications.service import erase_notifications
 from tackboard.sync.pull import MAX_REVISION_GAP
 from tackboard.sync.result_limits import delete_excess_results
+from tackboard.transactions.barn_jobs import update_each_barn
 from tackboard.transactions.transaction import open_transaction
-from tackboard.transactions.writes import lock_barn
 
 NOTIFICATION_LIFETIME = timedelta(days=90)
 # A removed profile's next pull still reports which of its mutations were applied.
@@ -42,11 +40,7 @@ def expire_notifications(collaborators: Collaborators) -> None:
     is_expired = and_(Notification.created_at <= cutoff, ~Notification.is_deleted)
     with collaborators.read_sessions.begin() as session:
         barn_ids = session.scalars(select(Notification.barn_id).where(is_expired).distinct()).all()
-    for barn_id in barn_ids:
-        # A barn that was deleted after the query has no notifications left.
-        with suppress(NotFoundError), open_transaction(collaborators) as transaction:
-            write = lock_barn(transaction, barn_id)
-            erase_notifications(write, is_expired)
+    update_each_barn(collaborators, barn_ids, lambda write: erase_notifications(write, is_expired))
 
 
 def delete_old_tombstones(session: Session) -> None:
