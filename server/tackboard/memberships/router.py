@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body
+from fastapi import APIRouter
 
 from tackboard.barns.schemas import AccountProfile, BarnRecord
 from tackboard.barns.views import list_account_profiles
@@ -16,13 +15,11 @@ from tackboard.credentials import (
 )
 from tackboard.memberships import (
     account_deletion,
-    decisions,
-    linking,
-    removal,
     riders,
     schemas,
     sign_up,
 )
+from tackboard.memberships.decision_router import router as decision_router
 from tackboard.models import Barn
 from tackboard.permissions import can_manage_barn, require_holder, require_permission
 from tackboard.profiles.schemas import NewProfile, ProfileRecord
@@ -147,75 +144,4 @@ def add_owner_trainer(
         return ProfileRecord.model_validate(sign_up.add_owner_trainer(write, request))
 
 
-@router.post("/memberships/{profile_id}/approve", responses=WRITE_ERRORS)
-def approve_membership(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    profile_id: UUID,
-    request: Annotated[schemas.ApprovalRequest, Body(default_factory=schemas.ApprovalRequest)],
-) -> ProfileRecord:
-    with open_profile_write(collaborators, credentials) as write:
-        profile = decisions.approve_request(write, profile_id, request.trainer_profile_id)
-        return ProfileRecord.model_validate(profile)
-
-
-@router.post("/memberships/{profile_id}/reject", responses=WRITE_ERRORS)
-def reject_membership(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    profile_id: UUID,
-) -> ProfileRecord:
-    with open_profile_write(collaborators, credentials) as write:
-        return ProfileRecord.model_validate(decisions.reject_request(write, profile_id))
-
-
-@router.post("/memberships/{profile_id}/withdraw", responses=WRITE_ERRORS)
-def withdraw_membership(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    profile_id: UUID,
-) -> ProfileRecord:
-    """End the acting profile's own request, which leaves it in state `rejected`."""
-    with open_transaction(collaborators) as transaction:
-        write = lock_barn_as_profile(transaction, credentials)
-        return ProfileRecord.model_validate(decisions.withdraw_request(write, profile_id))
-
-
-@router.post("/memberships/{profile_id}/leave", responses=WRITE_ERRORS)
-def end_own_membership(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    profile_id: UUID,
-) -> ProfileRecord:
-    """End the acting profile's own membership, also after expiry, and cancel its bookings."""
-    with open_transaction(collaborators) as transaction:
-        write = lock_barn_as_profile(transaction, credentials)
-        return ProfileRecord.model_validate(removal.end_own_membership(write, profile_id))
-
-
-@router.post("/memberships/{profile_id}/remove", responses=WRITE_ERRORS)
-def remove_membership(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    profile_id: UUID,
-    request: Annotated[schemas.RemovalRequest, Body(default_factory=schemas.RemovalRequest)],
-) -> ProfileRecord:
-    """Remove a member; upcoming bookings go to the replacement trainer, or are cancelled."""
-    with open_profile_write(collaborators, credentials) as write:
-        profile = removal.remove_member(write, profile_id, request.replacement_trainer_profile_id)
-        return ProfileRecord.model_validate(profile)
-
-
-@router.post("/memberships/{profile_id}/link", responses=WRITE_ERRORS)
-def link_membership(
-    collaborators: CollaboratorsDependency,
-    credentials: ProfileCredentialsDependency,
-    profile_id: UUID,
-    request: schemas.LinkRequest,
-) -> ProfileRecord:
-    """Move another member's records to this profile, approving it if it is pending."""
-    with open_profile_write(collaborators, credentials) as write:
-        profile = linking.link_profiles(
-            write, new_profile_id=profile_id, old_profile_id=request.linked_from_profile_id
-        )
-        return ProfileRecord.model_validate(profile)
+router.include_router(decision_router, responses=WRITE_ERRORS)

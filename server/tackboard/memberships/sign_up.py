@@ -41,7 +41,7 @@ WRONG_CODES_PER_ACCOUNT = RateLimitItemPerHour(10, namespace="wrong-join-codes-p
 WRONG_CODES_PER_ADDRESS = RateLimitItemPerHour(100, namespace="wrong-join-codes-per-address")
 # Each application emails a barn's owner. A whole barn may sign up on one shared account.
 APPLICATIONS_PER_ACCOUNT = RateLimitItemPerDay(100, namespace="applications-per-account")
-# Not checked for a join code, so that strangers cannot keep a barn from adding members.
+# Not checked for a join code, so that applications cannot keep a barn from adding members.
 MAX_APPLICANT_COUNT = 500
 
 

@@ -3,7 +3,7 @@ from itertools import chain
 
 import pytest
 
-from tackboard.memberships.linking import REASSIGNED_COLUMNS
+from tackboard.memberships.linked_records import REASSIGNED_COLUMNS
 from tackboard.models import (
     Assignment,
     ContactDetails,
