@@ -13,12 +13,19 @@ from tackboard.models.profiles import MEMBER_STATES
 from tackboard.permissions import can_see_event, is_staff, require_permission
 from tackboard.transactions.edits import create_row, merge_payload, set_columns
 from tackboard.transactions.field_units import get_version
-from tackboard.transactions.rows import delete_rows, find_row, get_row, get_rows, list_rows
+from tackboard.transactions.rows import (
+    delete_rows,
+    find_row,
+    get_row,
+    get_rows,
+    list_rows,
+    resync_rows,
+)
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 
 def save_barn_event(write: ProfileWrite, payload: SaveBarnEventPayload) -> None:
-    """Whoever has signed up is told of a new date or time even without `should_notify`."""
+    """Attendees are notified of a new date or time even without `should_notify`."""
     require_permission(is_staff, write.actor)
     if payload.horse_ids is not MISSING:
         get_rows(write, Horse, payload.horse_ids)
@@ -30,6 +37,9 @@ def save_barn_event(write: ProfileWrite, payload: SaveBarnEventPayload) -> None:
         raise InvalidFieldError(
             "end", f"start and end must both be set or both be null, got {event.start}, {event.end}"
         )
+    if changes.keys() & {"audience", "end_date"}:
+        # A snapshot omits the sign-ups of an event that it omits.
+        resync_rows(write, EventSignUp, EventSignUp.barn_event_id == event.id)
 
     # An edit that was superseded in full has no change to announce.
     if event.is_announced and write.edit_log.is_superseded and not changes:

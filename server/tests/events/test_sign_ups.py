@@ -4,7 +4,13 @@ from tests.support.actors import resolve_actor
 from tests.support.dates import FRIDAY, ONE_HOUR_AGO
 from tests.support.memberships import post_decision
 from tests.support.payloads import build_event
-from tests.support.records import apply_mutation, get_outcome, list_notification_bodies, pull_values
+from tests.support.records import (
+    apply_mutation,
+    get_outcome,
+    get_revision,
+    list_notification_bodies,
+    pull_values,
+)
 
 
 def push_sign_up(member, event, *, is_going=True, **overrides):
@@ -45,18 +51,26 @@ def test_sign_up_needs_an_event_that_is_open_to_the_member(barn, event, edit, ex
     assert get_outcome(push_sign_up(barn.add_client(), event)) == expected_code
 
 
-def test_only_attendees_are_told_of_an_unannounced_new_date(barn, event):
+def test_only_attendees_are_notified_of_an_unannounced_new_date(barn, event):
     apply_mutation(barn.owner, "saveBarnEvent", event | {"startDate": FRIDAY, "endDate": FRIDAY})
 
     assert list_notification_bodies(barn.client) == ["Maple Stables changed “Show” on Fri, Jan 15."]
     assert list_notification_bodies(barn.trainer) == []
 
 
-def test_deleting_an_event_tells_its_attendees_and_deletes_their_sign_ups(barn, event):
+def test_deleting_an_event_notifies_its_attendees(barn, event):
     apply_mutation(barn.owner, "deleteBarnEvent", {"barnEventId": event["id"]})
 
     assert pull_values(barn.client, "notifications", "type") == ["eventCancelled"]
-    assert barn.client.pull_changes()["eventSignUps"] == []
+
+
+def test_deleting_an_event_deletes_its_sign_ups(barn, event):
+    [sign_up_id] = pull_values(barn.client, "eventSignUps", "id")
+    revision = get_revision(barn)
+
+    apply_mutation(barn.owner, "deleteBarnEvent", {"barnEventId": event["id"]})
+
+    assert sign_up_id in barn.client.pull_changes(revision)["removedIds"]
 
 
 def test_snapshot_omits_an_old_event_and_its_sign_ups(barn, event):
@@ -66,6 +80,18 @@ def test_snapshot_omits_an_old_event_and_its_sign_ups(barn, event):
     changes = barn.owner.pull_changes()
 
     assert changes["barnEvents"] == changes["eventSignUps"] == []
+
+
+@pytest.mark.parametrize(
+    "edit", [{"audience": "staff"}, {"startDate": "2026-06-01", "endDate": "2026-06-01"}]
+)
+def test_sign_up_returns_with_an_event_that_a_snapshot_omitted(barn, event, edit):
+    apply_mutation(barn.owner, "saveBarnEvent", event | edit)
+    revision = get_revision(barn)
+
+    apply_mutation(barn.owner, "saveBarnEvent", event)
+
+    assert pull_values(barn.client, "eventSignUps", "isGoing", revision) == [True]
 
 
 @pytest.mark.usefixtures("event")
