@@ -72,11 +72,11 @@ def describe_subscriber(subscriber: Barn | Profile) -> str:
 
 def describe_account(session: Session, account: Account) -> str:
     rows = session.execute(PROFILES_QUERY.where(Account.id == account.id).order_by(Barn.name))
-    holdings = [
+    profile_phrases = [
         f"the whole barn {barn.name}"
         if can_manage_barn(profile)
         else f"the profile {profile.display_name} at {barn.name}"
         for profile, barn, _ in rows
     ]
     subject = f"the account {account.email}" if account.email else "an account without an email"
-    return ", ".join([subject, *holdings])
+    return ", ".join([subject, *profile_phrases])

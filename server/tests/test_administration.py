@@ -129,10 +129,15 @@ def test_account_is_deleted_by_email_or_profile(barn, run_command, option):
     assert pull_record(barn.owner, "profiles", client.id)["displayName"] == "Former member"
 
 
-def test_declined_deletion_names_the_barn_and_keeps_it(barn, run_command):
+def test_deletion_prompt_names_an_owned_barn(barn, run_command):
     result = run_command(f"delete-account --profile-id {barn.owner.id}", input="n\n")
 
     assert "the whole barn Maple Stables" in result.output
+
+
+def test_declined_deletion_keeps_the_account(barn, run_command):
+    run_command(f"delete-account --profile-id {barn.owner.id}", input="n\n")
+
     assert barn.owner.request("GET", "/sync").status_code == 200
 
 

@@ -25,7 +25,7 @@ def add_packages(barn: SeededBarn) -> None:
         ),
         build_prepayment("Ava Lin", bookingCount=10, isPaid=True, note="Check 1042"),
         build_prepayment("Leo Grant", bookingCount=20, endDate=get_date(80)),
-        # Two of these have been ridden, so the barn is told of a last lesson.
+        # Two of these have been ridden, so the barn sees the last-lesson warning.
         build_prepayment("Grace Okafor", bookingCount=3, isPaid=True),
     )
     barn.owner.push_mutations(

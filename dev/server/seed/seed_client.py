@@ -58,9 +58,8 @@ class SeedClient:
         """Return the barn profile and the join code."""
         account = self._sign_in(login)
         created = account.send_request("POST", "/barns", {"id": generate_id(), **listing})
-        return SeedProfile(self._api, account.token, created["profile"]["id"]), created["barn"][
-            "joinCode"
-        ]
+        owner = SeedProfile(self._api, account.token, created["profile"]["id"])
+        return owner, created["barn"]["joinCode"]
 
     def join_barn(self, login: str | None, request: Json) -> SeedProfile:
         profile = self._sign_in(login)

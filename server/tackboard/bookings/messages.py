@@ -116,7 +116,7 @@ def build_cancellation_messages(
 def build_promotion_messages(
     write: BarnWrite, seats: Sequence[Booking], dropped_horses: Mapping[UUID, Horse]
 ) -> list[Message]:
-    """Tell each client of their seats, without naming whoever freed them."""
+    """Notify each client of their seats, without naming whoever freed them."""
     participations = [Participation(seat.client_profile_id, seat) for seat in seats]
     messages = []
     for recipient, rows in group_by_recipient(write, participations, excluded=None).items():

@@ -35,7 +35,7 @@ def transfer_profile(write: ProfileWrite, account_id: UUID) -> None:
     grant_access(write, profile, previous_holder.id)
     if previous_holder.email is None:
         revoke_access(write, profile, Delegate.account_id == previous_holder.id)
-    end_cover_of_other_accounts(write)
+    end_coverage_of_other_accounts(write)
 
     body = (
         f"The profile “{mention_profile(profile)}” was handed over to someone it was shared with."
@@ -46,7 +46,7 @@ def transfer_profile(write: ProfileWrite, account_id: UUID) -> None:
     )
 
 
-def end_cover_of_other_accounts(write: BarnWrite) -> None:
+def end_coverage_of_other_accounts(write: BarnWrite) -> None:
     """The barn's subscription covers only its owner, so any other trainer starts a trial."""
     owner = get_row(write, Profile, write.barn.owner_profile_id)
     for trainer in list_rows(

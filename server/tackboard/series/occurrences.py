@@ -60,7 +60,7 @@ def add_bookings(
         and is_staff(get_row(write, Profile, series.created_by)) == is_created_by_staff
         for row in build_bookings(write, series, dates)
     ]
-    # Room under the limit of upcoming lessons goes to the earliest date of any series.
+    # Under the limit of upcoming lessons, the earliest date of any series takes precedence.
     rows.sort(key=lambda row: row.date)
     context = load_rule_context(write, list(map(build_entry, rows)), is_staff=is_created_by_staff)
     lessons = [row for row in rows if row.kind == "lesson"]

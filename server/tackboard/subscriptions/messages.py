@@ -1,4 +1,4 @@
-"""The messages that tell members what a barn's pause, renewal or deletion means for them."""
+"""The notifications of a barn's pause, renewal or deletion."""
 
 from tackboard.core.clock import convert_to_barn_time
 from tackboard.models import Profile

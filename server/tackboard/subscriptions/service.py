@@ -67,17 +67,13 @@ def set_trial_end(write: BarnWrite, subscriber: Barn | Profile, ends_at: datetim
 
 
 def update_state(write: BarnWrite, subscriber: Barn | Profile) -> None:
-    """Store the state of `subscriber`, and tell the members if that pauses or reopens the barn."""
+    """Store the state of `subscriber`, and notify members if that pauses or reopens the barn."""
     was_paused = write.barn.state == "expired"
-    apply_access_change(write, subscriber)
+    store_derived_state(subscriber, write.now)
+    # Promotion skips an expired client, trainer or barn until it renews.
+    send_messages(write, promote_waiting_clients(write))
     is_paused = write.barn.state == "expired"
     if is_paused and not was_paused:
         announce_pause(write)
     elif was_paused and not is_paused:
         announce_renewal(write)
-
-
-def apply_access_change(write: BarnWrite, subscriber: Barn | Profile) -> None:
-    store_derived_state(subscriber, write.now)
-    # Promotion skips an expired client, trainer or barn until it renews.
-    send_messages(write, promote_waiting_clients(write))

@@ -1,4 +1,4 @@
-"""Telling people that someone replaced a value of theirs without having seen it."""
+"""Notifying the author of a value that someone replaced without having seen it."""
 
 from collections import defaultdict
 from collections.abc import Sequence

@@ -81,14 +81,19 @@ def test_late_mark_without_the_rider_cause_returns_422(barn, lesson):
 
 
 @pytest.mark.parametrize("role", ["trainer", "client"])
-def test_removal_ends_a_series_and_cancels_a_single_lesson_as_the_barn(barn, role):
+def test_removal_cancels_a_repeating_lesson_as_a_series_end(barn, role):
     occurrence, *_ = create_series(barn)
-    single_lesson = create_booking(barn.client, build_lesson(barn, date=FRIDAY))
 
     post_decision(barn.owner, "remove", getattr(barn, role))
 
     assert get_cause(barn, occurrence) == ("seriesEnd", False)
-    assert get_cause(barn, single_lesson) == ("barn", False)
+
+
+@pytest.mark.parametrize("role", ["trainer", "client"])
+def test_removal_cancels_a_single_lesson_as_the_barn(barn, lesson, role):
+    post_decision(barn.owner, "remove", getattr(barn, role))
+
+    assert get_cause(barn, lesson) == ("barn", False)
 
 
 def test_removal_of_a_substitute_cancels_their_date_of_a_series_as_the_barn(barn):

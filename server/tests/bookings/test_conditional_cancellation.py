@@ -110,7 +110,7 @@ def test_chosen_booking_is_cancelled_over_a_limit(barn, training_days):
     assert list_states(barn, *training_days) == ["cancelled", "booked", "booked"]
 
 
-def test_booking_stays_once_another_cancellation_has_made_room(barn, training_days):
+def test_booking_stays_once_another_cancellation_satisfies_the_limit(barn, training_days):
     cancel_bookings(barn.client, training_days[0])
 
     cancel_if_invalid(barn.trainer, training_days[2])

@@ -23,7 +23,11 @@ from tests.support.scheduling import (
 from tests.support.series import create_series, list_booked_dates
 
 
-def test_client_books_at_most_200_upcoming_lessons_and_staff_more(barn):
+@pytest.mark.parametrize(
+    ("role", "expected_result"),
+    [("client", ("conflict", ["upcoming_limit_reached"])), ("trainer", ("applied", []))],
+)
+def test_only_staff_book_a_clients_201st_upcoming_lesson(barn, role, expected_result):
     lessons = [
         build_lesson(barn, date=day, start=f"{hour}:00", end=f"{hour + 1}:00")
         for day in list_weekly_dates(TUESDAY, 51)
@@ -31,10 +35,9 @@ def test_client_books_at_most_200_upcoming_lessons_and_staff_more(barn):
     ]
     post_bookings(barn.client, *lessons[:200]).raise_for_status()
 
-    response = post_bookings(barn.client, lessons[200])
+    result = getattr(barn, role).push_mutation("createBookings", {"bookings": [lessons[200]]})
 
-    assert list_conflict_codes(response.json()) == ["upcoming_limit_reached"]
-    assert post_bookings(barn.trainer, lessons[200]).status_code == 201
+    assert (get_outcome(result), list_conflict_codes(result)) == expected_result
 
 
 def test_open_ended_series_of_a_client_stops_at_the_default_limit(barn, collaborators, monkeypatch):

@@ -40,7 +40,7 @@ def test_client_moves_without_a_lesson_horse_that_is_not_free(barn):
 
 
 @pytest.mark.parametrize("role", ["client", "trainer"])
-def test_participant_is_told_of_the_dropped_horse(barn, role):
+def test_participant_is_notified_of_the_dropped_horse(barn, role):
     lesson = create_lesson_on_horse_resting_on_friday(barn, barn.owner)
     revision = get_revision(barn)
 

@@ -31,12 +31,19 @@ LIMITS_AND_CODES = [
 
 
 @pytest.mark.parametrize(("limits", "expected_code"), LIMITS_AND_CODES)
-def test_policy_binds_a_clients_booking_and_not_a_trainers(barn, limits, expected_code):
+def test_policy_binds_a_clients_booking(barn, limits, expected_code):
     save_policy(barn, **limits)
-    lesson = build_lesson(barn, date=WEDNESDAY)
 
-    assert list_conflict_codes(post_bookings(barn.client, lesson).json()) == [expected_code]
-    assert post_bookings(barn.trainer, lesson).is_success
+    response = post_bookings(barn.client, build_lesson(barn, date=WEDNESDAY))
+
+    assert list_conflict_codes(response.json()) == [expected_code]
+
+
+@pytest.mark.parametrize("limits", [limits for limits, _ in LIMITS_AND_CODES])
+def test_policy_does_not_bind_a_trainers_booking(barn, limits):
+    save_policy(barn, **limits)
+
+    assert post_bookings(barn.trainer, build_lesson(barn, date=WEDNESDAY)).is_success
 
 
 @pytest.mark.parametrize(("limits", "expected_code"), LIMITS_AND_CODES)
@@ -132,20 +139,25 @@ def test_promotion_skips_a_client_at_the_upcoming_limit(barn, waiting_clients):
     assert list_waitlist_positions(waiting_clients) == [1, None, 2]
 
 
-@pytest.mark.parametrize("limits", [{"maxDaysAhead": 10}, {"maxUpcomingLessons": 2}])
-def test_clients_open_ended_series_advances_as_the_policy_allows(
-    barn, collaborators, clock, limits
-):
-    save_policy(barn, **limits)
-    create_series(barn, [TUESDAY], actor=barn.client, isOpenEnded=True)
-    extend_open_ended_series(collaborators)
-    assert list_booked_dates(barn.client) == TUESDAYS[:2]
-    clock.shift(timedelta(weeks=1))
+class TestOpenEndedSeriesOfClient:
+    @pytest.fixture(autouse=True, params=[{"maxDaysAhead": 10}, {"maxUpcomingLessons": 2}])
+    def extend_series_under_policy(self, request, barn, collaborators):
+        save_policy(barn, **request.param)
+        create_series(barn, [TUESDAY], actor=barn.client, isOpenEnded=True)
+        extend_open_ended_series(collaborators)
 
-    extend_open_ended_series(collaborators)
+    def test_stops_at_the_limit(self, barn):
+        assert list_booked_dates(barn.client) == TUESDAYS[:2]
 
-    assert list_booked_dates(barn.client) == TUESDAYS[1:]
-    assert "seriesSkipped" not in pull_values(barn.owner, "notifications", "type")
+    def test_reports_no_skipped_date(self, barn):
+        assert "seriesSkipped" not in pull_values(barn.owner, "notifications", "type")
+
+    def test_advances_a_week_later(self, barn, clock, collaborators):
+        clock.shift(timedelta(weeks=1))
+
+        extend_open_ended_series(collaborators)
+
+        assert list_booked_dates(barn.client) == TUESDAYS[1:]
 
 
 def test_date_that_is_still_over_the_limit_the_day_before_is_reported(barn, collaborators, clock):

@@ -62,7 +62,9 @@ def test_promoted_client_is_notified(barn, waiting_clients):
 
 
 @pytest.mark.parametrize("role", ["owner", "trainer"])
-def test_staff_are_told_of_the_promotion_of_a_rider_without_the_app(barn, waiting_clients, role):
+def test_staff_are_notified_of_the_promotion_of_a_rider_without_the_app(
+    barn, waiting_clients, role
+):
     update_row(barn, Profile, waiting_clients[0].id, account_id=None)
     revision = get_revision(barn)
 
@@ -145,18 +147,24 @@ def test_skipped_client_is_seated_once_their_other_lesson_is_gone(barn, full_cla
     assert list_waitlist_positions([client]) == [None]
 
 
-def test_client_whose_horse_rests_is_seated_without_it_and_told(barn, full_class):
-    client = barn.add_client()
-    horse_id = store_horse(barn, client)
-    join_waitlist(client, full_class, horseId=horse_id)
-    join_waitlist(barn.add_client("Ava Hill"), full_class)
-    store_rest_day(barn, horse_id, TUESDAY)
+class TestPromotionWithRestingHorse:
+    @pytest.fixture
+    def promoted_client(self, barn, full_class):
+        client = barn.add_client()
+        horse_id = store_horse(barn, client)
+        join_waitlist(client, full_class, horseId=horse_id)
+        join_waitlist(barn.add_client("Ava Hill"), full_class)
+        store_rest_day(barn, horse_id, TUESDAY)
+        cancel_clients_seat(barn)
+        return client
 
-    cancel_clients_seat(barn)
+    def test_seat_has_no_horse(self, promoted_client):
+        assert [seat["horseId"] for seat in list_bookings(promoted_client)] == [None]
 
-    [body] = list_notification_bodies(client)
-    assert [seat["horseId"] for seat in list_bookings(client)] == [None]
-    assert body.endswith("Biscuit can’t make it on Tue, Jan 12, so that ride has no horse yet.")
+    def test_message_names_the_dropped_horse(self, promoted_client):
+        [body] = list_notification_bodies(promoted_client)
+
+        assert body.endswith("Biscuit can’t make it on Tue, Jan 12, so that ride has no horse yet.")
 
 
 def test_expired_client_is_skipped_and_keeps_their_position(barn, waiting_clients):

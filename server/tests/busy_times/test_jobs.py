@@ -65,7 +65,7 @@ def test_other_barn_refuses_the_mirrored_hour(other_barn):
     assert list_conflict_codes(response.json()) == ["trainer_busy"]
 
 
-def test_class_is_mirrored_once_whatever_its_seats(collaborators, barn, other_barn):
+def test_class_is_mirrored_once_regardless_of_its_seats(collaborators, barn, other_barn):
     create_group_class(barn, riders=[barn.client, barn.add_client()])
 
     mirror_busy_times(collaborators)

@@ -80,7 +80,7 @@ def test_message_about_a_replaced_edit_quotes_no_details(barn):
 
 
 @pytest.mark.parametrize("end_membership", MEMBERSHIP_ENDINGS.values(), ids=MEMBERSHIP_ENDINGS)
-def test_end_of_membership_erases_the_details_on_server_and_phones(barn, end_membership):
+def test_end_of_membership_removes_the_details_from_phones(barn, end_membership):
     save_details(barn.client, **DETAILS)
     snapshot = barn.trainer.pull_changes()
 
@@ -88,9 +88,17 @@ def test_end_of_membership_erases_the_details_on_server_and_phones(barn, end_mem
 
     [record] = snapshot["contactDetails"]
     assert record["id"] in barn.trainer.pull_changes(snapshot["revision"])["removedIds"]
-    with barn.open_write() as write:
-        row = write.session.scalars(select(ContactDetails)).one()
-        assert (row.phone, row.emergency_contacts, row.safety_note) == ("", [], "")
+
+
+@pytest.mark.parametrize("end_membership", MEMBERSHIP_ENDINGS.values(), ids=MEMBERSHIP_ENDINGS)
+def test_end_of_membership_erases_the_stored_details(barn, engine, end_membership):
+    save_details(barn.client, **DETAILS)
+
+    end_membership(barn).raise_for_status()
+
+    with engine.connect() as connection:
+        row = connection.execute(select(ContactDetails)).one()
+    assert (row.phone, row.emergency_contacts, row.safety_note) == ("", [], "")
 
 
 def test_queued_edit_for_a_removed_member_is_rejected(barn):

@@ -91,7 +91,7 @@ def test_linking_does_not_share_the_new_profile(barn, delegate):
     assert account_profile["profile"]["state"] == "removed"
 
 
-def test_linking_tells_the_delegate_and_the_new_holder_to_share_again(barn, delegate):
+def test_linking_notifies_the_delegate_and_the_new_holder_that_sharing_ended(barn, delegate):
     applicant = add_applicant(barn)
 
     post_decision(barn.owner, "link", applicant, linkedFromProfileId=barn.client.id)
@@ -101,13 +101,18 @@ def test_linking_tells_the_delegate_and_the_new_holder_to_share_again(barn, dele
         assert "was shared with needs a new code" in body
 
 
-def test_revoked_delegate_is_told_to_erase_its_copy(barn, delegate):
+def test_pull_of_a_revoked_delegate_returns_410(barn, delegate):
     revoke_delegate(barn.client, delegate)
 
     response = delegate.request("GET", "/sync")
 
     assert get_error(response) == (410, "profile_deleted")
     assert response.json()["reason"] == "delegate_revoked"
+
+
+def test_revoked_delegate_no_longer_lists_the_profile(barn, delegate):
+    revoke_delegate(barn.client, delegate)
+
     assert delegate.request("GET", "/profiles").json() == []
 
 

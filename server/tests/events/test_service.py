@@ -125,7 +125,7 @@ def test_no_message_is_sent_unasked_or_about_a_past_event(barn, fields):
     assert list_notification_bodies(barn.client) == []
 
 
-def test_deleting_an_announced_event_tells_its_audience_once(barn):
+def test_deleting_an_announced_event_notifies_its_audience_once(barn):
     event = create_event(barn, endDate=FRIDAY, shouldNotify=True)
     revision = get_revision(barn)
 

@@ -95,7 +95,7 @@ def test_waiting_client_is_promoted_on_reaching_the_minimum(barn, full_class, wa
     assert list_waitlist_positions(waiting_clients) == [1, 2, None]
 
 
-def test_rider_whom_staff_waitlisted_is_promoted_whatever_the_limits(barn, full_class):
+def test_rider_whom_staff_waitlisted_is_promoted_regardless_of_the_limits(barn, full_class):
     update_group_class(barn.owner, full_class, minLevelId=create_level(barn), audience="staffOnly")
     rider = barn.add_client()
     join_waitlist(barn.trainer, full_class, clientProfileId=rider.id)

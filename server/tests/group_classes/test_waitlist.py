@@ -38,7 +38,7 @@ def test_leaving_after_a_promotion_passes_the_seat_to_the_next_client(barn, wait
 
 
 @pytest.mark.parametrize(("delay_minutes", "expected_is_late"), [(15, False), (16, True)])
-def test_leaving_after_a_promotion_is_late_by_its_arrival_whatever_its_updated_at(
+def test_leaving_after_a_promotion_is_late_by_its_arrival_regardless_of_its_updated_at(
     barn, clock, waiting_clients, delay_minutes, expected_is_late
 ):
     set_notice_hours(barn, 24)
@@ -143,11 +143,18 @@ def test_client_cannot_wait_for_a_class_that_has_started(barn, clock, full_class
     assert join_waitlist(barn.add_client(), full_class)["code"] == "booking_started"
 
 
-def test_cancelling_a_class_clears_and_notifies_its_waitlist(barn, full_class, waiting_clients):
+def test_cancelling_a_class_clears_its_waitlist_without_a_promotion(
+    barn, full_class, waiting_clients
+):
     cancel_bookings(barn.trainer, *list_bookings(barn.client), group_classes=[full_class])
 
     assert list_waitlist_positions(waiting_clients) == [None, None, None]
     assert list_bookings(waiting_clients[0]) == []
+
+
+def test_cancelling_a_class_notifies_its_waitlist(barn, full_class, waiting_clients):
+    cancel_bookings(barn.trainer, *list_bookings(barn.client), group_classes=[full_class])
+
     assert list_notification_bodies(waiting_clients[0]) == [
         "Sarah Cole cancelled Beginner Jumping on Tue, Jan 12 at 4:00 PM."
     ]

@@ -52,13 +52,20 @@ def test_batch_with_another_barns_level_returns_404(api, barn):
     assert get_error(post_riders(barn, rider)) == (404, "not_found")
 
 
-def test_batch_stores_phone_and_trainer(barn):
-    rider = build_rider(phone="555-0142", trainerProfileId=barn.trainer.id)
+def test_batch_stores_the_phone(barn):
+    rider = build_rider(phone="555-0142")
+
+    post_riders(barn, rider, build_rider())
+
+    assert pull_details(barn.trainer, rider["id"])["phone"] == "555-0142"
+
+
+def test_batch_assigns_the_trainer(barn):
+    rider = build_rider(trainerProfileId=barn.trainer.id)
     revision = get_revision(barn)
 
     post_riders(barn, rider, build_rider())
 
-    assert pull_details(barn.trainer, rider["id"], revision)["phone"] == "555-0142"
     assert pull_values(barn.trainer, "assignments", "clientProfileId", revision) == [rider["id"]]
 
 

@@ -101,7 +101,7 @@ def test_account_deletion_erases_the_notes(barn):
     assert pull_prepayment_values(barn.owner, "note") == ["", ""]
 
 
-def test_trainer_learns_that_the_barn_uses_packages(barn):
+def test_trainer_pulls_that_the_barn_uses_packages(barn):
     revision = get_revision(barn)
 
     apply_mutation(barn.owner, "saveTuition", build_tuition(barn))

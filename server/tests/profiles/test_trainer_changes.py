@@ -5,13 +5,13 @@ from tests.support.records import apply_mutation, list_notification_bodies, pull
 from tests.support.rows import store_horse, store_lesson
 
 
-def hand_over(barn, replacement):
+def replace_trainer(barn, replacement):
     post_decision(
         barn.owner, "remove", barn.trainer, replacementTrainerProfileId=replacement.id
     ).raise_for_status()
 
 
-def test_client_is_told_of_a_new_trainer_once(barn):
+def test_client_is_notified_of_a_new_trainer_once(barn):
     trainer = barn.add_trainer("Tom Reyes")
 
     for _ in range(2):
@@ -20,7 +20,7 @@ def test_client_is_told_of_a_new_trainer_once(barn):
     assert list_notification_bodies(barn.client) == ["Tom Reyes is now your trainer."]
 
 
-def test_client_without_a_horse_is_told_that_the_trainer_offers_only_training(barn):
+def test_client_without_a_horse_is_notified_that_the_trainer_offers_only_training(barn):
     assign_trainer(barn.owner, barn.client, barn.add_trainer(offers_lessons=False))
 
     [body] = list_notification_bodies(barn.client)
@@ -36,7 +36,7 @@ def test_approval_names_the_trainer(barn):
     assert body.endswith("Sarah Cole is now your trainer.")
 
 
-def test_owner_is_told_of_their_horses_new_trainer_once(barn):
+def test_owner_is_notified_of_their_horses_new_trainer_once(barn):
     payload = {"horseId": store_horse(barn, barn.client), "trainerProfileId": barn.trainer.id}
 
     for _ in range(2):
@@ -45,17 +45,17 @@ def test_owner_is_told_of_their_horses_new_trainer_once(barn):
     assert list_notification_bodies(barn.client) == ["Sarah Cole now trains Biscuit."]
 
 
-def test_hand_over_tells_a_client_who_has_no_booking(barn):
-    hand_over(barn, barn.add_trainer("Tom Reyes"))
+def test_trainer_replacement_notifies_a_client_who_has_no_booking(barn):
+    replace_trainer(barn, barn.add_trainer("Tom Reyes"))
 
     assert list_notification_bodies(barn.client) == ["Tom Reyes is now your trainer."]
 
 
-def test_hand_over_sends_one_message_for_trainer_horse_and_lesson(barn):
+def test_trainer_replacement_sends_one_message_for_trainer_horse_and_lesson(barn):
     store_horse(barn, barn.client, assigned_trainer_id=barn.trainer.id)
     store_lesson(barn)
 
-    hand_over(barn, barn.add_trainer("Tom"))
+    replace_trainer(barn, barn.add_trainer("Tom"))
 
     [body] = list_notification_bodies(barn.client)
     assert body.startswith("Tom is now your trainer. Tom now trains Biscuit. Maple Stables changed")
@@ -71,7 +71,7 @@ def test_replacement_who_offers_only_training_receives_only_horse_owners(
     for _ in range(horse_count):
         store_horse(barn, barn.client)
 
-    hand_over(barn, replacement)
+    replace_trainer(barn, replacement)
 
     trainer_ids = pull_values(barn.client, "assignments", "trainerProfileId")
     assert trainer_ids == [replacement.id] * horse_count
@@ -79,11 +79,11 @@ def test_replacement_who_offers_only_training_receives_only_horse_owners(
 
 
 @pytest.mark.parametrize(("owner", "offers_training"), [("client", False), ("trainer", True)])
-def test_horse_is_not_handed_over_without_training_or_with_its_owner_gone(
+def test_horse_is_not_reassigned_without_training_or_after_its_owners_removal(
     barn, owner, offers_training
 ):
     store_horse(barn, getattr(barn, owner), assigned_trainer_id=barn.trainer.id)
 
-    hand_over(barn, barn.add_trainer(offers_training=offers_training))
+    replace_trainer(barn, barn.add_trainer(offers_training=offers_training))
 
     assert pull_values(barn.owner, "horses", "assignedTrainerId") == [None]

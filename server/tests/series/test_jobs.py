@@ -77,7 +77,7 @@ def test_books_a_class_with_its_regular_riders(barn, run_job):
     assert [seat["groupClassId"] for seat in list_occurrences(barn.client)] == class_ids
 
 
-def test_leaves_a_fixed_term_series_alone(barn, run_job):
+def test_does_not_extend_a_fixed_term_series(barn, run_job):
     create_series(barn)
 
     run_job()

@@ -36,7 +36,7 @@ def list_states_by_kind(barn):
 
 
 @pytest.mark.usefixtures("open_ended_series")
-def test_hand_over_continues_each_series_with_the_replacement(barn, collaborators):
+def test_each_series_continues_with_the_replacement_trainer(barn, collaborators):
     replacement = barn.add_trainer()
 
     post_decision(barn.owner, "remove", barn.trainer, replacementTrainerProfileId=replacement.id)
@@ -46,7 +46,7 @@ def test_hand_over_continues_each_series_with_the_replacement(barn, collaborator
     assert len(list_occurrences(replacement)) == 2 * 16
 
 
-def test_hand_over_keeps_the_package_and_the_lessons_that_it_covers(barn):
+def test_trainer_replacement_keeps_the_package_and_the_lessons_that_it_covers(barn):
     lessons = create_series(barn)
     package = apply_mutation(barn.owner, "savePackage", build_package(barn))
     replacement = barn.add_trainer()
@@ -70,7 +70,7 @@ def test_link_sends_the_new_profile_the_package_with_the_lessons_that_used_it(ba
     assert list_ids(changes["packages"]) == [package["id"]]
 
 
-def test_hand_over_ends_the_training_of_the_trainers_own_horse(barn):
+def test_trainer_replacement_ends_the_training_of_the_trainers_own_horse(barn):
     horse_id = store_horse(barn, barn.trainer)
     create_series(barn, isOpenEnded=True, horseId=horse_id, **TRAINING_FIELDS)
     replacement = barn.add_trainer()

@@ -9,34 +9,38 @@ from tests.support.records import get_revision, list_ids
 
 
 @pytest.fixture
-def newcomer(barn):
+def unassigned_client(barn):
     """A client who joined with the code."""
     return add_profile_to_account(barn, barn.add_profile("client", "Ava Park"), "Nina Park")
 
 
-def test_snapshot_of_a_client_without_a_trainer_has_no_other_client(barn, newcomer):
+def test_snapshot_of_a_client_without_a_trainer_has_no_other_client(barn, unassigned_client):
     barn.add_client(state="removed")
 
-    snapshot = newcomer.pull_changes()
+    snapshot = unassigned_client.pull_changes()
 
-    assert set(list_ids(snapshot["profiles"])) == {barn.owner.id, barn.trainer.id, newcomer.id}
+    assert set(list_ids(snapshot["profiles"])) == {
+        barn.owner.id,
+        barn.trainer.id,
+        unassigned_client.id,
+    }
     assert "Emma" not in json.dumps(snapshot)
 
 
-def test_client_without_a_trainer_does_not_receive_a_later_client(barn, newcomer):
+def test_client_without_a_trainer_does_not_receive_a_later_client(barn, unassigned_client):
     revision = get_revision(barn)
 
     add_profile_to_account(barn, barn.client, "Max Ward")
 
-    assert "Max Ward" not in json.dumps(newcomer.pull_changes(revision))
+    assert "Max Ward" not in json.dumps(unassigned_client.pull_changes(revision))
 
 
-def test_assignment_brings_the_other_clients_in_an_incremental_pull(barn, newcomer):
+def test_assignment_brings_the_other_clients_in_an_incremental_pull(barn, unassigned_client):
     revision = get_revision(barn)
 
-    assign_trainer(barn.owner, newcomer, barn.trainer)
+    assign_trainer(barn.owner, unassigned_client, barn.trainer)
 
-    changes = newcomer.pull_changes(revision)
+    changes = unassigned_client.pull_changes(revision)
     assert not changes["isSnapshot"]
     assert barn.client.id in list_ids(changes["profiles"])
 

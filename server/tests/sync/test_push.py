@@ -163,7 +163,7 @@ def test_mutation_id_of_another_profile_does_not_return_its_result(barn):
     assert get_outcome(result) == "forbidden"
 
 
-def test_later_updated_at_wins_whatever_the_order_of_arrival(barn, clock):
+def test_later_updated_at_wins_regardless_of_the_order_of_arrival(barn, clock):
     horse = create_horse(barn)
     clock.shift(timedelta(hours=1))
     later, earlier = [(START_INSTANT + timedelta(minutes=count)).isoformat() for count in (20, 10)]

@@ -76,11 +76,18 @@ def test_record_past_the_limit_is_refused_and_the_stored_one_stays_editable(
     assert list(map(get_outcome, results)) == ["limit_reached", "applied"]
 
 
-def test_deleted_records_and_those_of_other_barns_do_not_count(api, barn, monkeypatch):
+def test_records_of_other_barns_do_not_count(api, barn, monkeypatch):
     monkeypatch.setitem(MAX_COUNTS_PER_BARN, models.Venue, 2)
     create_barn(api)
-    venue = apply_mutation(barn.owner, "saveVenue", payloads.build_venue(barn))
-    apply_mutation(barn.owner, "deleteVenue", {"venueId": venue["id"]})
+
+    result = barn.owner.push_mutation("saveVenue", payloads.build_venue(barn))
+
+    assert get_outcome(result) == "applied"
+
+
+def test_deleted_record_does_not_count(barn, monkeypatch):
+    monkeypatch.setitem(MAX_COUNTS_PER_BARN, models.Venue, 1)
+    apply_mutation(barn.owner, "deleteVenue", {"venueId": barn.venue_id})
 
     result = barn.owner.push_mutation("saveVenue", payloads.build_venue(barn))
 
