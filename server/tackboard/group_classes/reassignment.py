@@ -5,6 +5,7 @@ from dataclasses import replace
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
 from tackboard.booking_rules.schedule_loader import load_rule_context
 from tackboard.bookings.lookups import check_placement_ids
+from tackboard.bookings.managed_rows import get_managed_rows
 from tackboard.bookings.messages import build_move_messages, describe_reason
 from tackboard.bookings.moves import check_moved_bookings, merge_moves
 from tackboard.bookings.periods import is_in_period
@@ -15,8 +16,6 @@ from tackboard.group_classes.schemas import GroupClassEdit, ReassignBookingsPayl
 from tackboard.group_classes.updates import apply_class_changes, merge_class_edit, update_seats
 from tackboard.models import Booking, GroupClass
 from tackboard.notifications.service import send_messages
-from tackboard.permissions import is_staff_for_booking, require_permission
-from tackboard.transactions.rows import get_rows
 from tackboard.transactions.writes import ProfileWrite
 
 
@@ -52,10 +51,5 @@ def reassign_bookings(write: ProfileWrite, payload: ReassignBookingsPayload) -> 
 
 
 def list_booked_rows(write: ProfileWrite, payload: ReassignBookingsPayload) -> list[ScheduledRow]:
-    rows: list[ScheduledRow] = [
-        *get_rows(write, Booking, payload.booking_ids),
-        *get_rows(write, GroupClass, payload.group_class_ids),
-    ]
-    for row in rows:
-        require_permission(is_staff_for_booking, write.actor, row)
+    rows = get_managed_rows(write, payload.booking_ids, payload.group_class_ids)
     return [row for row in rows if row.state == "booked" and is_in_period(row, payload.period)]
