@@ -14,7 +14,7 @@ from tackboard.bookings.series_records import get_pattern_date
 from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
-from tackboard.models import Barn, Profile, Series
+from tackboard.models import Barn, Booking, GroupClass, Profile, Series, Venue
 from tackboard.notifications.service import Message, send_messages
 from tackboard.permissions import is_client
 from tackboard.series.occurrences import add_occurrences
@@ -51,6 +51,7 @@ def extend_due_series(write: BarnWrite) -> None:
     for series in list_rows(write, Series, build_due_condition(today)):
         if is_waiting_for_renewal(write, series):
             continue
+        replace_deleted_venue(write, series)
         dates = list_pattern_dates(series, last_date)
         dates_by_series[series] = [day for day in dates if day > today]
 
@@ -76,6 +77,19 @@ def is_waiting_for_renewal(write: BarnWrite, series: Series) -> bool:
     return any(member.has_access_ended(write.now) for member in members)
 
 
+def replace_deleted_venue(write: BarnWrite, series: Series) -> None:
+    """Follow the last date, since moving the dates one by one leaves the template as it was."""
+    if series.venue_id is not None and get_row(write, Venue, series.venue_id).is_deleted:
+        last_row = get_last_row(write, series)
+        series.venue_id, series.off_site_text = last_row.venue_id, last_row.off_site_text
+
+
+def get_last_row(write: BarnWrite, series: Series) -> ScheduledRow:
+    model: type[ScheduledRow] = GroupClass if series.kind == "class" else Booking
+    rows: Sequence[ScheduledRow] = list_rows(write, model, model.series_id == series.id)
+    return max(rows, key=lambda row: row.date)
+
+
 def find_retry_date(refused_rows: Sequence[ScheduledRow], today: date) -> date | None:
     """Return the first date that the booking policy may yet allow; tomorrow's refusal is final."""
     dates = [
@@ -90,8 +104,7 @@ def build_skip_messages(
     write: BarnWrite, series: Series, skipped_rows: Sequence[ScheduledRow]
 ) -> list[Message]:
     """Tell the barn and the trainer; `skipped_rows` are not stored, so a stored row opens."""
-    model = type(skipped_rows[0])
-    last_row = max(list_rows(write, model, model.series_id == series.id), key=lambda row: row.date)
+    last_row = get_last_row(write, series)
     messages = []
     for staff in get_rows(write, Profile, [write.barn.owner_profile_id, series.trainer_profile_id]):
         description = describe_rows(write, skipped_rows, omitted_profiles=[staff])

@@ -3,7 +3,8 @@
 from tackboard.models import Profile
 from tackboard.series.jobs import extend_open_ended_series
 from tests.support.dates import START_INSTANT
-from tests.support.records import apply_mutation, create_horse
+from tests.support.payloads import build_venue
+from tests.support.records import apply_mutation, create_horse, list_ids, pull_values
 from tests.support.rows import update_row
 from tests.support.series import HORIZON_TUESDAYS, TRAINING_FIELDS, create_series, list_booked_dates
 
@@ -18,3 +19,14 @@ def test_training_continues_after_the_horses_former_owner_expires(barn, collabor
     extend_open_ended_series(collaborators)
 
     assert list_booked_dates(new_owner) == HORIZON_TUESDAYS
+
+
+def test_lessons_continue_where_the_last_one_moved_from_a_deleted_venue(barn, collaborators):
+    booking_ids = list_ids(create_series(barn, isOpenEnded=True))
+    venue_id = apply_mutation(barn.owner, "saveVenue", build_venue(barn))["id"]
+    apply_mutation(barn.owner, "deleteVenue", {"venueId": barn.venue_id})
+    apply_mutation(barn.owner, "reassignBookings", {"bookingIds": booking_ids, "venueId": venue_id})
+
+    extend_open_ended_series(collaborators)
+
+    assert pull_values(barn.client, "bookings", "venueId") == [venue_id] * len(HORIZON_TUESDAYS)
