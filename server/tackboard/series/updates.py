@@ -15,6 +15,7 @@ from tackboard.booking_rules.schedule_loader import load_schedule
 from tackboard.bookings.edits import assign_booking_horse, update_booking_note
 from tackboard.bookings.lookups import check_category_ids
 from tackboard.bookings.moves import move_bookings
+from tackboard.bookings.preconditions import require_booked
 from tackboard.bookings.roster import list_seats
 from tackboard.bookings.schemas import (
     AssignBookingHorsePayload,
@@ -58,6 +59,8 @@ def update_series(write: ProfileWrite, payload: UpdateSeriesPayload) -> None:
     check_values(write, series, values)
     occurrence = get_occurrence(write, series, payload.occurrence_id)
     following_rows = list_following_rows(write, series, occurrence)
+    if series.state == "ended" and not following_rows:
+        require_booked(occurrence)
     rows = [row for row in following_rows if row.id not in payload.excluded_ids]
 
     # Each occurrence reports its own collisions, which those of the series would repeat.

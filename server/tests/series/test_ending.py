@@ -9,6 +9,7 @@ from tests.support.series import (
     list_booked_dates,
     list_occurrences,
     list_series,
+    update_series,
 )
 
 
@@ -55,3 +56,12 @@ def test_substitute_cancels_only_their_own_date(barn, collaborators):
     extend_open_ended_series(collaborators)
 
     assert list_booked_dates(barn.client) == HORIZON_TUESDAYS[1:]
+
+
+def test_edit_of_the_dates_that_an_ending_cancelled_is_rejected(barn):
+    _, second_lesson, _ = create_series(barn)
+    end_series(barn.client, second_lesson)
+
+    result = update_series(barn.trainer, second_lesson, start="12:00", end="13:00")
+
+    assert result["code"] == "booking_cancelled"
