@@ -7,6 +7,7 @@ from tackboard.events.service import erase_event_notes
 from tackboard.horses.service import delete_horse
 from tackboard.memberships.decisions import close_request
 from tackboard.memberships.linking import list_earlier_profiles
+from tackboard.memberships.notifications import ACCOUNT_DELETED, notify_of_membership
 from tackboard.memberships.removal import cascade_member_removal
 from tackboard.models import (
     Account,
@@ -57,6 +58,7 @@ def delete_account_from_barn(write: BarnWrite, account: Account) -> None:
     if any(can_manage_barn(profile) for profile in profiles):
         delete_barn(write)
         return
+    members = [profile for profile in profiles if profile.is_member]
     # All are erased first, so that no cancellation names, notifies or promotes one of them.
     for profile in profiles:
         erase_profile(write, profile)
@@ -66,6 +68,8 @@ def delete_account_from_barn(write: BarnWrite, account: Account) -> None:
         profile_write = build_profile_write(write, profile)
         erase_horses(profile_write)
         cascade_member_removal(profile_write, profile)
+    for member in members:
+        notify_of_membership(write, member, ACCOUNT_DELETED)
 
 
 def delete_barn(write: BarnWrite) -> None:

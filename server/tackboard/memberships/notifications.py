@@ -51,6 +51,13 @@ MEMBER_LEFT = MessageTemplate(
     "{name} left {barn}. Any upcoming bookings of theirs are cancelled.",
     is_for_barn=True,
 )
+ACCOUNT_DELETED = MessageTemplate(
+    "memberLeft",
+    "Member left",
+    "A {role} deleted their account and left {barn}. "
+    "Any upcoming bookings of theirs are cancelled.",
+    is_for_barn=True,
+)
 LINKED_FROM_PROFILE = MessageTemplate(
     "membershipRemoved",
     "Profile replaced",

@@ -31,6 +31,13 @@ def test_leaving_twice_notifies_the_barn_once(barn):
     assert pull_values(barn.owner, "notifications", "type") == ["memberLeft"]
 
 
+def test_account_deletion_notifies_the_barn_without_a_name(barn):
+    barn.trainer.request("DELETE", "/account").raise_for_status()
+
+    [body] = pull_values(barn.owner, "notifications", "body")
+    assert body.startswith("A trainer deleted their account and left Maple Stables.")
+
+
 def test_raw_sync_response_of_a_trainer_who_left_names_no_client(barn):
     apply_mutation(barn.client, "createBookings", {"bookings": [build_lesson(barn)]})
 
