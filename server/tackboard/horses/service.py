@@ -63,7 +63,9 @@ def edit_horse(write: ProfileWrite, horse: Horse, payload: SaveHorsePayload) -> 
         get_member(write, new_owner_id)
         check_horse_count(write, new_owner_id)
         transfer_training_days(write, horse, new_owner_id)
-        transfer_series(write, horse, new_owner_id)
+        transfer_training_series(write, horse, new_owner_id)
+        if new_owner_id != write.barn.owner_profile_id:
+            remove_from_other_riders(write, horse, new_owner_id)
         resync_owner_dependent_rows(write, horse.id)
     if new_name := changes.get("name"):
         resync_rows(write, Booking, Booking.horse_id == horse.id, horse_name=new_name)
@@ -129,13 +131,22 @@ def transfer_training_days(write: ProfileWrite, horse: Horse, new_owner_id: UUID
             row.client_profile_id = new_owner_id
 
 
-def transfer_series(write: ProfileWrite, horse: Horse, new_owner_id: UUID) -> None:
-    """Training passes to the new owner; other riders keep the horse only as a lesson horse."""
+def transfer_training_series(write: ProfileWrite, horse: Horse, new_owner_id: UUID) -> None:
     has_horse = Series.horse_id == horse.id
     is_current_training = (Series.kind == "training", build_current_series_condition(write))
     resync_rows(write, Series, has_horse, *is_current_training, client_profile_id=new_owner_id)
-    if new_owner_id != write.barn.owner_profile_id:
-        remove_template_horses(write, has_horse, Series.client_profile_id != new_owner_id)
+
+
+def remove_from_other_riders(write: ProfileWrite, horse: Horse, owner_id: UUID) -> None:
+    """Keep a series or a waitlist from booking `horse` for anyone but its owner."""
+    remove_template_horses(write, Series.horse_id == horse.id, Series.client_profile_id != owner_id)
+    resync_rows(
+        write,
+        WaitlistEntry,
+        WaitlistEntry.horse_id == horse.id,
+        WaitlistEntry.client_profile_id != owner_id,
+        horse_id=None,
+    )
 
 
 def resync_owner_dependent_rows(write: ProfileWrite, horse_id: UUID) -> None:

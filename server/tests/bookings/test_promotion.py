@@ -112,6 +112,17 @@ def test_client_whose_horse_was_deleted_is_seated_without_it(barn, full_class):
     assert [seat["horseId"] for seat in list_bookings(client)] == [None]
 
 
+def test_client_whose_horse_was_sold_is_seated_without_it(barn, full_class):
+    client = barn.add_client()
+    horse_id = store_horse(barn, client)
+    join_waitlist(client, full_class, horseId=horse_id)
+    barn.owner.push_mutation("saveHorse", {"id": horse_id, "ownerProfileId": barn.client.id})
+
+    cancel_clients_seat(barn)
+
+    assert [seat["horseId"] for seat in list_bookings(client)] == [None]
+
+
 @pytest.mark.usefixtures("waiting_clients")
 def test_nobody_is_seated_in_a_class_that_has_started(barn, clock):
     clock.shift(timedelta(hours=32))
