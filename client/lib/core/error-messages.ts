@@ -18,7 +18,7 @@ export const CONFLICT_MESSAGES: Record<BookingConflict["code"], string> = {
   venue_unavailable: "The venue isn’t available then.",
   trainer_busy: "The trainer is already booked then.",
   venue_full: "The venue is full then.",
-  class_full: "The class is full.",
+  class_full: "The class has no spots left.",
   client_busy: "The rider already has a lesson then.",
   horse_unavailable: "The horse isn’t available that day.",
   horse_busy: "The horse is already booked then.",
