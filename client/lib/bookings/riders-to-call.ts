@@ -1,19 +1,11 @@
 // The riders whom no email tells that staff cancelled or moved their bookings.
 import { pick } from "es-toolkit/object/pick";
 
+import { PLACEMENT_FIELDS } from "@/lib/bookings/placement";
 import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
 import type { BookingRecord } from "@/types/api.generated";
-
-const PLACEMENT_FIELDS = [
-  "date",
-  "start",
-  "end",
-  "venueId",
-  "offSiteText",
-  "trainerProfileId",
-] as const;
 
 /** A rider's earliest booking that one action changed, as it was before that action. */
 export interface TrackedBooking extends Pick<

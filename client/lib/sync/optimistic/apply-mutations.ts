@@ -9,6 +9,17 @@ import {
   saveVenueBlock,
 } from "@/lib/sync/optimistic/availability-changes";
 import {
+  keepScheduleProblems,
+  assignBookingHorse,
+  setAttendance,
+  setTrainingOutcome,
+  updateBookingNote,
+  moveBookings,
+} from "@/lib/sync/optimistic/booking-changes";
+import { createBookings } from "@/lib/sync/optimistic/booking-creation";
+import { cancelBookings } from "@/lib/sync/optimistic/cancellation";
+import { createGroupClasses, updateGroupClasses } from "@/lib/sync/optimistic/class-changes";
+import {
   deleteBarnEvent,
   saveBarnEvent,
   saveEventSignUp,
@@ -30,18 +41,6 @@ import {
   saveProfile,
 } from "@/lib/sync/optimistic/profile-changes";
 import { reassignBookings } from "@/lib/sync/optimistic/reassignment";
-import {
-  keepScheduleProblems,
-  assignBookingHorse,
-  cancelBookings,
-  setAttendance,
-  setTrainingOutcome,
-  updateBookingNote,
-  createBookings,
-  createGroupClasses,
-  moveBookings,
-  updateGroupClasses,
-} from "@/lib/sync/optimistic/schedule-changes";
 import { updateSeries } from "@/lib/sync/optimistic/series-updates";
 import type { Mutation, MutationDraft } from "@/types/mutations";
 

@@ -1,10 +1,7 @@
 import type { BarnRecords } from "@/lib/core/records";
+import { clearProblems, editBookings } from "@/lib/sync/optimistic/booking-changes";
+import { updateGroupClasses } from "@/lib/sync/optimistic/class-changes";
 import type { MutationContext } from "@/lib/sync/optimistic/list-edits";
-import {
-  clearProblems,
-  editBookings,
-  updateGroupClasses,
-} from "@/lib/sync/optimistic/schedule-changes";
 import type { ReassignBookingsPayload } from "@/types/api.generated";
 
 export function reassignBookings(

@@ -6,8 +6,9 @@ import { findById } from "@/lib/core/collections";
 import type { BarnRecords } from "@/lib/core/records";
 import { listManagedClasses } from "@/lib/group-classes/roster";
 import { planHorseAssignment } from "@/lib/horses/assignment";
+import { editBookings } from "@/lib/sync/optimistic/booking-changes";
+import { updateGroupClasses } from "@/lib/sync/optimistic/class-changes";
 import { type MutationContext, updateRecords } from "@/lib/sync/optimistic/list-edits";
-import { editBookings, updateGroupClasses } from "@/lib/sync/optimistic/schedule-changes";
 import type { BookingRecord, UpdateSeriesPayload } from "@/types/api.generated";
 
 export function updateSeries(
@@ -22,12 +23,12 @@ export function updateSeries(
   const occurrence = findById<Occurrence>(candidates, occurrenceId);
   if (!series || !occurrence) return {};
 
-  const shiftDate = (patternDate: string): string =>
+  const getNewPatternDate = (patternDate: string): string =>
     date ? shiftPatternDate(series, patternDate, getPatternDate(occurrence), date) : patternDate;
   const edits = listOccurrencesInScope<Occurrence>(candidates, occurrence, "following")
     .filter((other) => !excludedIds.includes(other.id))
     .map((other) => {
-      const newDate = shiftDate(getPatternDate(other));
+      const newDate = getNewPatternDate(getPatternDate(other));
       return { ...fields, ...(date && { date: newDate, originalDate: newDate }), id: other.id };
     });
   const horse =
@@ -36,7 +37,7 @@ export function updateSeries(
       : { horseId, horseName: findById(records.horses, horseId)?.name ?? null };
 
   const editedSeries = updateRecords(records.series, (other) => {
-    const nextDates = [...new Set(other.nextDates.map(shiftDate))].sort();
+    const nextDates = [...new Set(other.nextDates.map(getNewPatternDate))].sort();
     if (other.id === id) return { ...fields, ...horse, nextDates };
     if (other.classSeriesId !== id || other.state === "ended") return undefined;
     const hasEndedEarlier = other.nextDates.some((next) => next < getPatternDate(occurrence));

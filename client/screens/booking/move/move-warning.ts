@@ -1,9 +1,9 @@
 import { buildBookingEntry } from "@/lib/booking-rules/build-schedule";
 import { hasStarted } from "@/lib/booking-rules/rules";
 import type { BookingContext } from "@/lib/bookings/forms/form";
+import { TIME_FIELDS } from "@/lib/bookings/placement";
 import { findById } from "@/lib/core/collections";
 import { isStaff } from "@/lib/permissions";
-import { TIME_FIELDS } from "@/lib/sync/optimistic/schedule-changes";
 import type { BookingRecord } from "@/types/api.generated";
 
 /** Says what the user may not intend about moving `booking` to `target`. */

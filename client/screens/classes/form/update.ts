@@ -2,13 +2,13 @@
 
 import { buildGroupClassEntry } from "@/lib/booking-rules/build-schedule";
 import type { BookingContext } from "@/lib/bookings/forms/form";
+import { PLACEMENT_FIELDS, TIME_FIELDS } from "@/lib/bookings/placement";
 import { planBookings, planEntries, type SkippedEntry } from "@/lib/bookings/series/series";
 import { findById } from "@/lib/core/collections";
 import { countTakenSeats } from "@/lib/core/selectors";
 import { extractClassDetails } from "@/lib/group-classes/creation";
 import { listClassSeats, listManagedClasses } from "@/lib/group-classes/roster";
 import { omitUnchangedFields } from "@/lib/sync/optimistic/field-edits";
-import { PLACEMENT_FIELDS, TIME_FIELDS } from "@/lib/sync/optimistic/schedule-changes";
 import { planSeriesEdit, type SeriesEdit } from "@/lib/sync/series-edits";
 import type { GroupClassEdit, GroupClassRecord, SeriesRecord } from "@/types/api.generated";
 import type { GroupClassDetails } from "@/types/mutations";
