@@ -19,7 +19,7 @@ const SECOND_LESSON = buildBooking({
 });
 
 /** Plans a move to a venue for one rider, and returns each row's blocker or inclusion. */
-function planMove(bookings: BookingRecord[], tickedIds = ["first", "second"]) {
+function planMove(bookings: BookingRecord[], selectedIds = ["first", "second"]) {
   const { schedule } = buildBookingContext("owner", {
     bookings,
     horses: [buildHorse({ id: "juniper", maxLessonsPerDay: 1 })],
@@ -34,16 +34,16 @@ function planMove(bookings: BookingRecord[], tickedIds = ["first", "second"]) {
   });
   const items = bookings.map(buildBookingItem);
   const rows = planReassignment(schedule, items, { field: "venueId", targetId: "pen" }, (id) =>
-    tickedIds.includes(id),
+    selectedIds.includes(id),
   );
   return rows.map(({ blocker, isIncluded }) => blocker ?? isIncluded);
 }
 
-test("gives the room to the earlier of two ticked lessons", () => {
+test("gives the room to the earlier of two selected lessons", () => {
   expect(planMove([FIRST_LESSON, SECOND_LESSON])).toEqual([true, "venue_full"]);
 });
 
-test("gives the room to the later lesson once the earlier is unticked", () => {
+test("gives the room to the later lesson once the earlier is deselected", () => {
   expect(planMove([FIRST_LESSON, SECOND_LESSON], ["second"])).toEqual(["venue_full", true]);
 });
 

@@ -38,7 +38,7 @@ export interface Reassignment {
 
 export interface DayChangeRow {
   item: AgendaItem;
-  /** True if the user ticked it and it has no `blocker`. */
+  /** True if the user selected it and it has no `blocker`. */
   isIncluded: boolean;
   blocker?: ConflictCode | "unchanged";
 }
@@ -59,7 +59,7 @@ export function listFilteredItems(
   );
 }
 
-/** Gives the target's room to the ticked items in order, and checks each other one beside them. */
+/** Gives the target's room to the selected items in order, and checks each other one beside them. */
 export function planReassignment(
   schedule: Schedule,
   items: AgendaItem[],
