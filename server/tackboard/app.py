@@ -25,16 +25,17 @@ MAX_BODY_BYTES = 1024 * 1024
 MIN_COMPRESSED_BYTES = 1400
 COMPRESSION_LEVEL = 4
 WRITE_QUEUE_DEPENDENCY = Depends(queue_write, scope="function")
+# A request tries them in order, so the busiest come first.
 ROUTERS = (
+    sync_router,
+    bookings_router,
     auth_router,
     notifications_router,
     barns_router,
     memberships_router,
     delegates_router,
     subscriptions_router,
-    bookings_router,
     photos_router,
-    sync_router,
     health_router,
 )
 

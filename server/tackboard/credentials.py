@@ -24,7 +24,7 @@ BearerDependency = Annotated[
 
 # One statement, so that a concurrent merge of accounts is seen in every row or in none.
 AUTHENTICATION_QUERY = (
-    select(Account, Profile, Barn, Delegate)
+    select(Account.id, Account.is_deleted, Profile, Barn, Delegate.is_revoked)
     .join_from(Account, AuthSession)
     .outerjoin(Profile, Profile.id == bindparam("profile_id"))
     .outerjoin(Barn, Barn.id == Profile.barn_id)
@@ -37,6 +37,11 @@ AUTHENTICATION_QUERY = (
 class RevokedTokenError(ApiError):
     def __init__(self) -> None:
         super().__init__("invalid_token", "the bearer token was revoked")
+
+
+class DeletedAccountError(ApiError):
+    def __init__(self, account_id: UUID) -> None:
+        super().__init__("account_deleted", f"account {account_id} was deleted")
 
 
 @dataclass(frozen=True)
@@ -83,17 +88,6 @@ def lock_account(session: Session, auth_session_id: UUID) -> Account:
     return require_valid_account(session.scalar(statement))
 
 
-def authenticate_profile(session: Session, credentials: ProfileCredentials) -> Profile:
-    return authenticate_actor(session, credentials).profile
-
-
-def authenticate_profile_with_barn(
-    session: Session, credentials: ProfileCredentials
-) -> tuple[Profile, Barn]:
-    actor = authenticate_actor(session, credentials)
-    return actor.profile, actor.barn
-
-
 def authenticate_actor(session: Session, credentials: ProfileCredentials) -> Actor:
     row = session.execute(
         AUTHENTICATION_QUERY,
@@ -101,18 +95,19 @@ def authenticate_actor(session: Session, credentials: ProfileCredentials) -> Act
     ).one_or_none()
     if row is None:
         raise RevokedTokenError
-    account, profile, barn, delegate = row
-    require_valid_account(account)
+    account_id, is_account_deleted, profile, barn, is_delegate_revoked = row
+    if is_account_deleted:
+        raise DeletedAccountError(account_id)
     if profile is None:
         raise ApiError("profile_deleted", f"profile {credentials.profile_id} does not exist")
-    if profile.account_id == account.id:
+    if profile.account_id == account_id:
         return Actor(profile, barn, delegate_account_id=None)
-    if delegate is None:
-        raise ApiError("forbidden", f"profile {profile.id} does not belong to account {account.id}")
-    if delegate.is_revoked:
-        message = f"access of account {account.id} to profile {profile.id} was revoked"
+    if is_delegate_revoked is None:
+        raise ApiError("forbidden", f"profile {profile.id} does not belong to account {account_id}")
+    if is_delegate_revoked:
+        message = f"access of account {account_id} to profile {profile.id} was revoked"
         raise ApiError("profile_deleted", message, "delegate_revoked")
-    return Actor(profile, barn, delegate_account_id=account.id)
+    return Actor(profile, barn, delegate_account_id=account_id)
 
 
 def select_account(auth_session_id: UUID) -> Select[Account]:
@@ -123,7 +118,7 @@ def require_valid_account(account: Account | None) -> Account:
     if account is None:
         raise RevokedTokenError
     if account.is_deleted:
-        raise ApiError("account_deleted", f"account {account.id} was deleted")
+        raise DeletedAccountError(account.id)
     return account
 
 

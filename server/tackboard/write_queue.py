@@ -1,7 +1,6 @@
 """Queueing each write behind the others that lock the same barn."""
 
 from collections.abc import AsyncIterator, Callable
-from functools import lru_cache
 from uuid import UUID
 
 from fastapi import Request
@@ -11,12 +10,17 @@ from sqlalchemy import Select, select
 from sqlalchemy.exc import NoResultFound
 from sqlalchemy.orm import Session, sessionmaker
 
-from tackboard.core.collaborators import CollaboratorsDependency
-from tackboard.core.request_queue import RequestQueuesDependency
+from tackboard.core.collaborators import get_collaborators
+from tackboard.core.request_queue import get_request_queues
 from tackboard.delegates.invitations import hash_code
 from tackboard.delegates.schemas import AcceptInvitationRequest
 from tackboard.memberships.schemas import JoinRequest, MembershipRequest
 from tackboard.models import Barn, Invitation, Profile
+
+MAX_CACHED_PROFILE_COUNT = 50_000
+
+# A profile never changes its barn.
+barn_ids_by_profile_id: dict[UUID, UUID] = {}
 
 
 def select_barn_of_join_code(body: bytes) -> Select[UUID]:
@@ -40,15 +44,13 @@ BARN_QUERY_BUILDERS: dict[str, Callable[[bytes], Select[UUID]]] = {
 }
 
 
-async def queue_write(
-    collaborators: CollaboratorsDependency,
-    queues: RequestQueuesDependency,
-    connection: HTTPConnection,
-) -> AsyncIterator[None]:
+async def queue_write(connection: HTTPConnection) -> AsyncIterator[None]:
     """A dependency that holds a write's position in the queue; reads and WebSockets pass."""
     if not isinstance(connection, Request) or connection.method == "GET":
         yield
         return
+    collaborators = await get_collaborators(connection)
+    queues = await get_request_queues(connection)
     key = await resolve_queue_key(collaborators.read_sessions, connection)
     async with queues.writes.admit_request(key):
         yield
@@ -61,15 +63,27 @@ async def resolve_queue_key(sessions: sessionmaker[Session], request: Request) -
     try:
         if build_query := BARN_QUERY_BUILDERS.get(route_name):
             return await run_in_threadpool(load_id, sessions, build_query(await request.body()))
-        return await run_in_threadpool(load_barn_id, sessions, UUID(profile_id))
+        return await resolve_barn_id(sessions, UUID(profile_id)) or route_name
     except (ValueError, NoResultFound):
         return route_name
 
 
-# A profile never changes its barn. An unknown id raises, and so is not cached.
-@lru_cache(maxsize=50_000)
-def load_barn_id(sessions: sessionmaker[Session], profile_id: UUID) -> UUID:
-    return load_id(sessions, select(Profile.barn_id).where(Profile.id == profile_id))
+async def resolve_barn_id(sessions: sessionmaker[Session], profile_id: UUID) -> UUID | None:
+    """Cache the whole barn at once, so that its other members' first writes need no query."""
+    if profile_id not in barn_ids_by_profile_id:
+        barn_ids = await run_in_threadpool(load_barn_profiles, sessions, profile_id)
+        if len(barn_ids_by_profile_id) > MAX_CACHED_PROFILE_COUNT:
+            barn_ids_by_profile_id.clear()
+        barn_ids_by_profile_id.update(barn_ids)
+    return barn_ids_by_profile_id.get(profile_id)
+
+
+def load_barn_profiles(sessions: sessionmaker[Session], profile_id: UUID) -> dict[UUID, UUID]:
+    """Map every profile in the barn of `profile_id` to that barn's id."""
+    barn_id = select(Profile.barn_id).where(Profile.id == profile_id).scalar_subquery()
+    query = select(Profile.id, Profile.barn_id).where(Profile.barn_id == barn_id)
+    with sessions.begin() as session:
+        return {row.id: row.barn_id for row in session.execute(query)}
 
 
 def load_id(sessions: sessionmaker[Session], query: Select[UUID]) -> UUID:

@@ -69,7 +69,7 @@ def test_upgrade_derives_the_mentions_of_a_released_message(empty_engine, body, 
         "UPDATE profiles SET display_name = 'Jan' WHERE role = 'trainer'",
     )
     with empty_engine.begin() as connection:
-        connection.exec_driver_sql("UPDATE notifications SET body = %s", (body,))
+        connection.exec_driver_sql("UPDATE notifications SET body = $1", (body,))
 
     upgrade_database(empty_engine)
 

@@ -6,20 +6,27 @@ from tackboard.bookings import creation, history
 from tackboard.bookings.schemas import BookingPage, CreateBookingsPayload, CreateBookingsResponse
 from tackboard.core.collaborators import CollaboratorsDependency
 from tackboard.core.errors import declare_errors
-from tackboard.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
+from tackboard.core.responses import encode_response
+from tackboard.credentials import ProfileCredentialsDependency, authenticate_actor
 from tackboard.transactions.writes import open_profile_write
 
 router = APIRouter(tags=["bookings"], responses=declare_errors(401, 403, 410, 422))
 
 
-@router.post("/bookings", status_code=201, responses=declare_errors(404, 409))
+@router.post(
+    "/bookings",
+    status_code=201,
+    response_model=CreateBookingsResponse,
+    responses=declare_errors(404, 409),
+)
 def create_bookings(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     request: CreateBookingsPayload,
-) -> CreateBookingsResponse:
+) -> Response:
     with open_profile_write(collaborators, credentials) as write:
-        return creation.create_bookings(write, request.bookings)
+        body = creation.create_bookings(write, request.bookings)
+    return encode_response(body, status_code=201)
 
 
 @router.get("/bookings", response_model=BookingPage)
@@ -29,6 +36,6 @@ def list_past_bookings(
     cursor: Annotated[str | None, Query(max_length=100)] = None,
 ) -> Response:
     with collaborators.read_sessions.begin() as session:
-        profile, barn = authenticate_profile_with_barn(session, credentials)
-        page_json = history.encode_history_page(session, barn, profile, cursor)
+        actor = authenticate_actor(session, credentials)
+        page_json = history.encode_history_page(session, actor.barn, actor.profile, cursor)
     return Response(page_json, media_type="application/json")

@@ -9,18 +9,21 @@ POOL_SIZE = 10
 # Releases the barn locks of a host that stopped without closing its connections.
 IDLE_TRANSACTION_TIMEOUT = "2min"
 # PgBouncer refuses these as startup options. No query runs long enough to repay JIT compilation.
+# If $1 is true, they end with the transaction.
 SETTINGS_QUERY = """
     SELECT pg_backend_pid(),
-        set_config('timezone', 'UTC', %(is_local)s),
-        set_config('jit', 'off', %(is_local)s),
-        set_config('idle_in_transaction_session_timeout', %(timeout)s, %(is_local)s)
+        set_config('timezone', 'UTC', $1),
+        set_config('jit', 'off', $1),
+        set_config('idle_in_transaction_session_timeout', $2, $1)
 """
 
 
 def create_database_engine(database_url: str) -> Engine:
     engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"connect_timeout": 3},
+        # With PostgreSQL's own placeholders, psycopg need not parse a long statement at each run.
+        paramstyle="numeric_dollar",
+        connect_args={"connect_timeout": 3, "cursor_factory": psycopg.RawCursor},
         # Parameters include email addresses, which must not reach the logs through an error.
         hide_parameters=True,
         json_deserializer=msgspec.json.decode,
@@ -36,8 +39,7 @@ def create_database_engine(database_url: str) -> Engine:
 
 
 def configure_connection(connection: psycopg.Connection, entry: ConnectionPoolEntry) -> None:
-    parameters = {"timeout": IDLE_TRANSACTION_TIMEOUT, "is_local": False}
-    [(backend_pid, *_)] = connection.execute(SETTINGS_QUERY, parameters)
+    [(backend_pid, *_)] = connection.execute(SETTINGS_QUERY, (False, IDLE_TRANSACTION_TIMEOUT))
     connection.commit()
     # A pooler answers the handshake with a process id of its own.
     entry.info["has_pooler"] = backend_pid != connection.info.backend_pid
@@ -48,5 +50,4 @@ def configure_connection(connection: psycopg.Connection, entry: ConnectionPoolEn
 def configure_pooled_transaction(connection: Connection) -> None:
     """A pooler may run each transaction on another backend, which lacks the session's settings."""
     if connection.info["has_pooler"]:
-        parameters = {"timeout": IDLE_TRANSACTION_TIMEOUT, "is_local": True}
-        connection.exec_driver_sql(SETTINGS_QUERY, parameters)
+        connection.exec_driver_sql(SETTINGS_QUERY, (True, IDLE_TRANSACTION_TIMEOUT))

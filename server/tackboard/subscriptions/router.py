@@ -7,7 +7,7 @@ from tackboard.barns.views import build_account_profile
 from tackboard.core.billing import SubscriptionStatus
 from tackboard.core.collaborators import CollaboratorsDependency
 from tackboard.core.errors import declare_errors
-from tackboard.credentials import AuthSessionIdDependency, ProfileCredentials, authenticate_profile
+from tackboard.credentials import AuthSessionIdDependency, ProfileCredentials, authenticate_actor
 from tackboard.subscriptions import service
 from tackboard.transactions.transaction import open_transaction
 from tackboard.transactions.writes import lock_barn_as_profile
@@ -25,7 +25,7 @@ def report_subscription(
     """Record a purchase, in every state; the id of a barn profile addresses its barn."""
     credentials = ProfileCredentials(auth_session_id, profile_id)
     with collaborators.read_sessions.begin() as session:
-        authenticate_profile(session, credentials)
+        authenticate_actor(session, credentials)
     # Verified between the transactions, so that a slow store never holds the barn's lock.
     status = collaborators.subscription_verifier.verify_report(profile_id=profile_id, report=report)
     with open_transaction(collaborators) as transaction:

@@ -6,7 +6,8 @@ from fastapi import APIRouter, FastAPI, Query, Response, WebSocket
 
 from tackboard.core.collaborators import CollaboratorsDependency
 from tackboard.core.errors import declare_errors
-from tackboard.credentials import ProfileCredentialsDependency, authenticate_profile_with_barn
+from tackboard.core.responses import encode_response
+from tackboard.credentials import ProfileCredentialsDependency, authenticate_actor
 from tackboard.sync import pull, push, sockets
 from tackboard.sync.result_limits import check_result_count
 from tackboard.sync.schemas import PullResponse, PushRequest, PushResponse
@@ -35,21 +36,21 @@ def pull_changes(
     since: Annotated[int, Query(ge=0)] = 0,
 ) -> Response:
     with collaborators.read_sessions.begin() as session:
-        profile, barn = authenticate_profile_with_barn(session, credentials)
-        changes = pull.pull_changes(session, barn, profile, since)
-    # FastAPI would encode it on the event loop, where a snapshot delays every socket.
-    return Response(changes.model_dump_json(), media_type="application/json")
+        actor = authenticate_actor(session, credentials)
+        changes = pull.pull_changes(session, actor.barn, actor.profile, since)
+    return encode_response(changes)
 
 
-@router.post("/sync", responses=declare_errors(429))
+@router.post("/sync", response_model=PushResponse, responses=declare_errors(429))
 def push_mutations(
     collaborators: CollaboratorsDependency,
     credentials: ProfileCredentialsDependency,
     request: PushRequest,
-) -> PushResponse:
+) -> Response:
     with open_profile_write(collaborators, credentials) as write:
         check_result_count(write)
-        return push.push_mutations(write, request.mutations)
+        body = push.push_mutations(write, request.mutations)
+    return encode_response(body)
 
 
 @router.websocket("/sync/updates")
