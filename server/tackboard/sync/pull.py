@@ -1,11 +1,7 @@
 """Building the response that updates a phone's replica to the barn's revision."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
-from datetime import timedelta
-from functools import cached_property
-from typing import TypeVar
-from uuid import UUID
+from dataclasses import replace
 
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
@@ -24,57 +20,35 @@ from tackboard.availability.schemas import (
 )
 from tackboard.barns.schemas import CategoryRecord
 from tackboard.barns.views import build_barn_view
-from tackboard.booking_rules.rules import MAX_STAFF_DAYS_BACK
 from tackboard.bookings.records import list_changed_bookings, list_current_bookings
 from tackboard.bookings.schemas import BookingRecord, BusyBookingRecord
 from tackboard.busy_times.schemas import MirroredBusyRecord
 from tackboard.contacts.reachability import list_email_reachability
 from tackboard.core.clock import convert_to_barn_time, get_current_instant
-from tackboard.core.schemas import ResponseModel
 from tackboard.events.schemas import BarnEventRecord, EventSignUpRecord
 from tackboard.group_classes.schemas import GroupClassRecord, WaitlistEntryRecord
 from tackboard.horses.schemas import HorseRecord, HorseRestPeriodRecord
 from tackboard.levels.schemas import LevelRecord, RiderLevelRecord
-from tackboard.models.base import BarnRow, is_tombstone
 from tackboard.models.notifications import OWN_MEMBERSHIP_TYPES
 from tackboard.notifications.schemas import NotificationRecord
 from tackboard.packages.schemas import PackageRecord, TuitionRecord
 from tackboard.permissions import is_staff
 from tackboard.profiles.schemas import AssignmentRecord, ProfileRecord
 from tackboard.series.schemas import SeriesRecord
+from tackboard.sync.changed_rows import Pull, add_removed_id, collect_records, list_changed_rows
 from tackboard.sync.schemas import PullResponse
 from tackboard.sync.stored_changes import list_stored_ids
-from tackboard.sync.tables import LAST_DATE_COLUMNS, list_changed_models
 from tackboard.sync.visibility import (
     Viewer,
     build_booking_view,
     build_contact_view,
     build_event_view,
     build_profile_view,
-    can_see_row,
 )
 
 # A phone that is further behind than this takes a snapshot.
 MAX_REVISION_GAP = 2000
 MAX_NOTIFICATION_COUNT = 200
-# As far back as staff can book. The extra day covers every barn's offset from UTC.
-SNAPSHOT_LOOKBACK = timedelta(days=MAX_STAFF_DAYS_BACK + 1)
-
-RecordT = TypeVar("RecordT", bound=ResponseModel)
-SyncedRowT = TypeVar("SyncedRowT", bound=models.SyncedRow)
-
-
-@dataclass(frozen=True)
-class Pull:
-    """A response under construction, with the rows after revision `since`."""
-
-    viewer: Viewer
-    since: int
-    response: PullResponse
-
-    @cached_property
-    def changed_models(self) -> list[type[BarnRow]]:
-        return list_changed_models(self.viewer.session, self.viewer.barn.id, self.since)
 
 
 def pull_changes(
@@ -222,53 +196,20 @@ def add_contacts(pull: Pull) -> None:
 
 
 def add_notifications(pull: Pull) -> None:
-    condition = models.Notification.profile_id == pull.viewer.profile.id
-    if not pull.viewer.profile.is_member:
-        condition &= models.Notification.type.in_(OWN_MEMBERSHIP_TYPES)
-    if pull.response.is_snapshot:
-        condition = models.Notification.id.in_(
-            select(models.Notification.id)
-            .where(condition, ~models.Notification.is_deleted)
-            .order_by(models.Notification.created_at.desc())
-            .limit(MAX_NOTIFICATION_COUNT)
-        )
+    conditions = [build_inbox_filter(pull.viewer.profile)] if pull.response.is_snapshot else []
     pull.response.notifications = collect_records(
-        pull, models.Notification, NotificationRecord, condition
+        pull, models.Notification, NotificationRecord, *conditions
     )
 
 
-def list_changed_rows(
-    pull: Pull, model: type[SyncedRowT], *conditions: ColumnElement[bool]
-) -> Sequence[SyncedRowT]:
-    if model not in pull.changed_models:
-        return []
-    if pull.response.is_snapshot and model in LAST_DATE_COLUMNS:
-        first_date = pull.response.server_time.date() - SNAPSHOT_LOOKBACK
-        conditions += (LAST_DATE_COLUMNS[model] >= first_date,)
-    return pull.viewer.session.scalars(
-        select(model).where(
-            model.barn_id == pull.viewer.barn.id, model.revision > pull.since, *conditions
-        )
-    ).all()
-
-
-def collect_records(
-    pull: Pull,
-    model: type[SyncedRowT],
-    schema: type[RecordT],
-    *conditions: ColumnElement[bool],
-) -> list[RecordT]:
-    """Return the changed rows that the viewer may see, and report the others as removed."""
-    records = []
-    for row in list_changed_rows(pull, model, *conditions):
-        if not is_tombstone(row) and can_see_row(pull.viewer, row):
-            records.append(schema.model_validate(row))
-        else:
-            add_removed_id(pull, row.id)
-    return records
-
-
-def add_removed_id(pull: Pull, row_id: UUID) -> None:
-    # A snapshot replaces the phone's copy, so it has nothing to remove.
-    if not pull.response.is_snapshot:
-        pull.response.removed_ids.append(row_id)
+def build_inbox_filter(profile: models.Profile) -> ColumnElement[bool]:
+    """Match the latest notifications that a snapshot gives `profile`."""
+    latest_ids = (
+        select(models.Notification.id)
+        .where(models.Notification.profile_id == profile.id, ~models.Notification.is_deleted)
+        .order_by(models.Notification.created_at.desc())
+        .limit(MAX_NOTIFICATION_COUNT)
+    )
+    if not profile.is_member:
+        latest_ids = latest_ids.where(models.Notification.type.in_(OWN_MEMBERSHIP_TYPES))
+    return models.Notification.id.in_(latest_ids)

@@ -3,8 +3,8 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy import SQLColumnExpression, bindparam, func, select
+from sqlalchemy.orm import Session
 
 from tackboard.models import (
     SYNCED_MODELS,
@@ -15,11 +15,12 @@ from tackboard.models import (
     HoursException,
     Series,
     VenueBlock,
+    WaitlistEntry,
 )
 from tackboard.models.base import BarnRow
 
 # The last date on which a row matters to the booking rules.
-LAST_DATE_COLUMNS: dict[type[BarnRow], InstrumentedAttribute[date]] = {
+LAST_DATE_COLUMNS: dict[type[BarnRow], SQLColumnExpression[date]] = {
     BarnEvent: BarnEvent.end_date,
     GroupClass: GroupClass.date,
     HorseLimitOverride: HorseLimitOverride.date,
@@ -27,6 +28,9 @@ LAST_DATE_COLUMNS: dict[type[BarnRow], InstrumentedAttribute[date]] = {
     HoursException: HoursException.end_date,
     Series: Series.next_date,
     VenueBlock: VenueBlock.end_date,
+    WaitlistEntry: select(GroupClass.date)
+    .where(GroupClass.id == WaitlistEntry.group_class_id)
+    .scalar_subquery(),
 }
 
 # max() reads one index entry, whereas the generic plan of an EXISTS scans the whole table.

@@ -62,8 +62,14 @@ class Replica:
         return {
             record["id"]: record
             for collection, record in self.entries_by_id.values()
-            if not is_expired(collection, record, today)
+            if not is_expired(*self.get_dated_entry(collection, record), today)
         }
+
+    def get_dated_entry(self, collection, record):
+        """A waitlist entry expires with its class."""
+        if collection == "waitlistEntries":
+            return self.entries_by_id[record["groupClassId"]]
+        return collection, record
 
 
 def is_expired(collection, record, today):

@@ -5,12 +5,12 @@ import pytest
 from tackboard.models import HorseLimitOverride, HorseRestPeriod, HoursException, VenueBlock
 from tests.support.dates import TODAY
 from tests.support.replica import LAST_DATE_FIELDS, Replica
-from tests.support.rows import store_class, store_horse, store_row
+from tests.support.rows import store_class, store_horse, store_row, store_waitlist_entry
 
 
 def store_dated_rows(barn, last_date):
     period = {"start_date": last_date - timedelta(days=10), "end_date": last_date}
-    store_class(barn, date=last_date)
+    store_waitlist_entry(barn, store_class(barn, date=last_date), barn.client)
     store_row(barn, HorseLimitOverride, trainer_profile_id=barn.trainer.id, date=last_date, limit=1)
     store_row(barn, HorseRestPeriod, horse_id=store_horse(barn, barn.client), **period)
     store_row(barn, HoursException, ranges=[], **period)
@@ -23,7 +23,8 @@ def test_snapshot_omits_dated_records_that_ended_over_31_days_ago(barn, age_days
 
     snapshot = barn.owner.pull_changes()
 
-    assert {len(snapshot[collection]) for collection in LAST_DATE_FIELDS} == {expected_count}
+    collections = [*LAST_DATE_FIELDS, "waitlistEntries"]
+    assert {len(snapshot[collection]) for collection in collections} == {expected_count}
 
 
 @pytest.mark.parametrize("age_days", [31, 32])
