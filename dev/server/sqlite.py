@@ -1,17 +1,50 @@
 """An in-memory SQLite engine with the PostgreSQL features that the server relies on."""
 
+import sqlite3
 from collections.abc import Callable
 from datetime import UTC, datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, DateTime, Dialect, Engine, QueuePool, Uuid, create_engine, event
+from sqlalchemy import (
+    JSON,
+    Boolean,
+    ColumnElement,
+    Connection,
+    DateTime,
+    Dialect,
+    Engine,
+    QueuePool,
+    Uuid,
+    create_engine,
+    event,
+    func,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.compiler import compiles
+from sqlalchemy.sql.compiler import SQLCompiler
+
+from tackboard.core.combined_query import JsonRows
 
 
 @compiles(JSONB, "sqlite")
 def compile_jsonb(*_arguments: object, **_options: object) -> str:
     return "JSON"
+
+
+@compiles(JsonRows, "sqlite")
+def compile_json_rows(rows: JsonRows, compiler: SQLCompiler, **options: object) -> str:
+    arguments: list[object] = []
+    for column in rows.subquery.columns:
+        arguments += [text(f"'{column.name}'"), convert_to_json(column)]
+    return compiler.process(func.json_group_array(func.json_object(*arguments)), **options)
+
+
+def convert_to_json(column: ColumnElement[object]) -> ColumnElement[object]:
+    """SQLite stores JSON as text, and a boolean as a number."""
+    if isinstance(column.type, Boolean):
+        return func.json(func.iif(column, text("'true'"), text("'false'")))
+    return func.json(column) if isinstance(column.type, JSON) else column
 
 
 class UtcDateTime(DateTime):
@@ -54,6 +87,10 @@ def create_sqlite_engine() -> Engine:
         DateTime: UtcDateTime,
         Uuid: HyphenatedUuid,
     }
+
+    @event.listens_for(engine, "connect")
+    def add_functions(connection: sqlite3.Connection, _entry: object) -> None:
+        connection.create_function("gen_random_uuid", 0, lambda: str(uuid4()))
 
     @event.listens_for(engine, "begin")
     def begin_transaction(connection: Connection) -> None:

@@ -35,6 +35,10 @@ class Participants(Protocol):
     client_profile_id: UUID
 
 
+class OwnedHorse(Protocol):
+    owner_profile_id: UUID
+
+
 def check_write_access(*, barn: Barn, profile: Profile, now: datetime) -> None:
     """Compare `access_ends_at` with `now`, so that expiry never waits for a background job."""
     require_membership(profile)
@@ -118,7 +122,7 @@ def can_manage_waitlist_entry(
     return actor.id == entry.client_profile_id or is_staff_for_booking(actor, group_class)
 
 
-def can_see_horse(actor: Profile, horse: Horse) -> bool:
+def can_see_horse(actor: Profile, horse: Horse | OwnedHorse) -> bool:
     return is_staff(actor) or actor.id == horse.owner_profile_id
 
 

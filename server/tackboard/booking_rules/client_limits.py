@@ -9,9 +9,9 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from tackboard.booking_rules.schedule import Schedule, ScheduleEntry, get_start_time
+from tackboard.booking_rules.schedule_rows import PolicyRow
 from tackboard.core.clock import BarnTime, convert_to_barn_time
 from tackboard.core.conflicts import ConflictCode
-from tackboard.models import BookingPolicy
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -24,7 +24,7 @@ class PolicyLimits:
     can_book_lessons: bool = True
 
 
-def resolve_policy_limits(policy: BookingPolicy, now: BarnTime, time_zone: str) -> PolicyLimits:
+def resolve_policy_limits(policy: PolicyRow, now: BarnTime, time_zone: str) -> PolicyLimits:
     # In UTC, so that the notice is elapsed time across a daylight-saving change.
     local_instant = datetime.combine(now.date, time.fromisoformat(now.time), ZoneInfo(time_zone))
     notice_end = local_instant.astimezone(UTC) + timedelta(hours=policy.min_notice_hours or 0)

@@ -1,47 +1,18 @@
 """Conversion of bookings and group classes to the entries that the rules read."""
 
-from sqlalchemy import Row
-
 from tackboard.availability.intervals import WHOLE_DAY
 from tackboard.booking_rules.schedule import ScheduleEntry
+from tackboard.booking_rules.schedule_rows import BookingRow, GroupClassRow
 from tackboard.models import Booking, GroupClass
 
 ScheduledRow = Booking | GroupClass
-ColumnRow = Row[*tuple[object, ...]]
-
-# The columns that the builders below read. A day's rows load much faster than its ORM objects.
-BOOKING_ENTRY_COLUMNS = Booking.__table__.columns[
-    "id",
-    "kind",
-    "date",
-    "start",
-    "end",
-    "trainer_profile_id",
-    "client_profile_id",
-    "horse_id",
-    "venue_id",
-    "group_class_id",
-    "series_id",
-    "created_by",
-]
-CLASS_ENTRY_COLUMNS = GroupClass.__table__.columns[
-    "id",
-    "date",
-    "start",
-    "end",
-    "trainer_profile_id",
-    "venue_id",
-    "capacity",
-    "audience",
-    "min_level_id",
-]
 
 
 def build_entry(row: ScheduledRow) -> ScheduleEntry:
     return build_booking_entry(row) if isinstance(row, Booking) else build_class_entry(row)
 
 
-def build_booking_entry(booking: Booking | ColumnRow) -> ScheduleEntry:
+def build_booking_entry(booking: Booking | BookingRow) -> ScheduleEntry:
     return ScheduleEntry(
         id=booking.id,
         kind=booking.kind if booking.group_class_id is None else "seat",
@@ -59,7 +30,7 @@ def build_booking_entry(booking: Booking | ColumnRow) -> ScheduleEntry:
     )
 
 
-def build_class_entry(group_class: GroupClass | ColumnRow) -> ScheduleEntry:
+def build_class_entry(group_class: GroupClass | GroupClassRow) -> ScheduleEntry:
     return ScheduleEntry(
         id=group_class.id,
         kind="class",

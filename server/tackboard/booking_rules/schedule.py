@@ -11,19 +11,8 @@ from typing import Literal
 from uuid import UUID
 
 from tackboard.availability.intervals import WHOLE_DAY, Interval, merge_intervals
-from tackboard.models import (
-    Horse,
-    HorseLimit,
-    HorseLimitOverride,
-    HorseRestPeriod,
-    HoursException,
-    Level,
-    Profile,
-    RiderLevel,
-    TrainerHours,
-    Venue,
-    VenueBlock,
-)
+from tackboard.booking_rules import schedule_rows as rows
+from tackboard.models import Profile
 from tackboard.models.availability import StoredWeeklyRange
 from tackboard.models.group_classes import ClassAudience
 
@@ -60,17 +49,17 @@ class Schedule:
     """Holds nothing deleted or cancelled, no former member's horse, and only bookable trainers."""
 
     barn_weekly: list[StoredWeeklyRange]
-    hours_exceptions: Sequence[HoursException]
+    hours_exceptions: Sequence[rows.HoursExceptionRow]
     trainers: Sequence[Profile]
-    trainer_hours: Sequence[TrainerHours]
-    horse_limits: Sequence[HorseLimit]
-    horse_limit_overrides: Sequence[HorseLimitOverride]
-    venues: Sequence[Venue]
-    venue_blocks: Sequence[VenueBlock]
-    horses: Sequence[Horse]
-    horse_rest_periods: Sequence[HorseRestPeriod]
-    levels: Sequence[Level]
-    rider_levels: Sequence[RiderLevel]
+    trainer_hours: Sequence[rows.TrainerHoursRow]
+    horse_limits: Sequence[rows.HorseLimitRow]
+    horse_limit_overrides: Sequence[rows.HorseLimitOverrideRow]
+    venues: Sequence[rows.VenueRow]
+    venue_blocks: Sequence[rows.VenueBlockRow]
+    horses: Sequence[rows.HorseRow]
+    horse_rest_periods: Sequence[rows.HorseRestPeriodRow]
+    levels: Sequence[rows.LevelRow]
+    rider_levels: Sequence[rows.RiderLevelRow]
     entries_by_date: defaultdict[date, list[ScheduleEntry]]
 
 
@@ -134,7 +123,9 @@ def get_start_time(schedule: Schedule, entry: ScheduleEntry) -> str:
     return barn_intervals[0].start if barn_intervals else entry.start
 
 
-def list_exceptions(schedule: Schedule, trainer_id: UUID | None, day: date) -> list[HoursException]:
+def list_exceptions(
+    schedule: Schedule, trainer_id: UUID | None, day: date
+) -> list[rows.HoursExceptionRow]:
     return [
         exception
         for exception in schedule.hours_exceptions
@@ -144,7 +135,7 @@ def list_exceptions(schedule: Schedule, trainer_id: UUID | None, day: date) -> l
 
 
 def resolve_intervals(
-    weekly: list[StoredWeeklyRange], exceptions: list[HoursException], day: date
+    weekly: list[StoredWeeklyRange], exceptions: list[rows.HoursExceptionRow], day: date
 ) -> list[Interval]:
     """Let `exceptions` replace `weekly`; among several, one without ranges closes the day."""
     if any(not exception.ranges for exception in exceptions):

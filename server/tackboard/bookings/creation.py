@@ -1,10 +1,12 @@
 """Creating lessons, class seats and training days."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from tackboard.booking_rules.batch_check import require_no_conflicts
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
-from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.booking_rules.schedule_loader import build_rule_context
+from tackboard.booking_rules.schedule_query import load_schedule_rows
 from tackboard.bookings.booking_horses import check_with_optional_horses
 from tackboard.bookings.insertion import build_booking, insert_bookings
 from tackboard.bookings.limits import check_booking_count, is_storable
@@ -28,6 +30,7 @@ from tackboard.core.conflicts import BookingConflict
 from tackboard.models import Booking
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_see_booking, is_staff
+from tackboard.transactions.record_ids import preload_records
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
@@ -61,6 +64,8 @@ def create_queued_bookings(
 
 def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Booking]:
     """Check and add the bookings that the actor has not created before."""
+    named_ids = {value for request in requests for _, value in request if isinstance(value, UUID)}
+    preload_records(write.transaction, named_ids)
     replayed_ids = find_replayed_ids(write, Booking, [request.id for request in requests])
     bookings = [
         build_booking(write, request, created_by=write.actor.id)
@@ -70,12 +75,12 @@ def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Bo
     separate_shared_series_ids(write, bookings)
     inheriting_bookings = apply_stored_templates(write, bookings)
     entries = [build_entry(booking) for booking in bookings]
-    # Loaded first, so that the id checks find the trainers, venues and horses in the session.
-    context = load_rule_context(write, entries, is_staff=is_staff(write.actor))
+    schedule_rows = load_schedule_rows(write, entries)
+    context = build_rule_context(write, entries, schedule_rows, is_staff=is_staff(write.actor))
 
-    require_booking_permission(write, bookings)
+    require_booking_permission(write, bookings, schedule_rows.assignments)
     storable_bookings = [booking for booking in bookings if is_storable(write, booking)]
-    check_booking_count(write, storable_bookings)
+    check_booking_count(write, storable_bookings, schedule_rows.booking_counts)
     if not context.is_staff:
         for entry in entries:
             require_slot_length(entry, context.schedule)

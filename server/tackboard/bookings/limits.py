@@ -2,12 +2,11 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from datetime import date, timedelta
-
-from sqlalchemy import bindparam, func, select
 
 from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.booking_rules.rules import MAX_DAYS_AHEAD, MAX_STAFF_DAYS_BACK
+from tackboard.booking_rules.schedule_query import get_first_bookable_date
+from tackboard.booking_rules.schedule_rows import BookingCountRow
 from tackboard.core.errors import LimitReachedError
 from tackboard.models import Booking, GroupClass
 from tackboard.permissions import is_staff
@@ -19,41 +18,23 @@ MAX_OWN_BOOKING_COUNT = 2_000
 MAX_STAFF_BOOKING_COUNT_PER_CLIENT = 20_000
 MAX_CLASS_COUNT = 20_000
 
-BOOKING_COUNTS_QUERY = (
-    select(Booking.client_profile_id, func.count())
-    .where(
-        Booking.client_profile_id.in_(bindparam("client_ids")),
-        Booking.date >= bindparam("first_date"),
-        Booking.created_by == bindparam("actor_id"),
-    )
-    .group_by(Booking.client_profile_id)
-)
-
-
-def get_first_bookable_date(write: BarnWrite) -> date:
-    return write.barn_time.date - timedelta(days=MAX_STAFF_DAYS_BACK)
-
 
 def is_storable(write: BarnWrite, row: ScheduledRow) -> bool:
     """A refused row is kept only on a date that staff could book."""
     return -MAX_STAFF_DAYS_BACK <= (row.date - write.barn_time.date).days <= MAX_DAYS_AHEAD
 
 
-def check_booking_count(write: ProfileWrite, new_bookings: Sequence[Booking]) -> None:
-    if not new_bookings:
-        return
+def check_booking_count(
+    write: ProfileWrite, new_bookings: Sequence[Booking], stored_counts: Sequence[BookingCountRow]
+) -> None:
     counts = Counter(booking.client_profile_id for booking in new_bookings)
-    parameters = {
-        "client_ids": list(counts),
-        "first_date": get_first_bookable_date(write),
-        "actor_id": write.actor.id,
-    }
-    for client_id, stored_count in write.session.execute(BOOKING_COUNTS_QUERY, parameters):
-        counts[client_id] += stored_count
+    for row in stored_counts:
+        if row.created_by == write.actor.id and row.client_profile_id in counts:
+            counts[row.client_profile_id] += row.stored_count
     max_count = (
         MAX_STAFF_BOOKING_COUNT_PER_CLIENT if is_staff(write.actor) else MAX_OWN_BOOKING_COUNT
     )
-    if max(counts.values()) > max_count:
+    if max(counts.values(), default=0) > max_count:
         raise LimitReachedError(Booking, max_count, "too_many_bookings")
 
 

@@ -27,8 +27,7 @@ def find_replayed_ids(
     write: ProfileWrite, model: type[ScheduledRow], row_ids: Collection[UUID]
 ) -> set[UUID]:
     """Return the ids that the actor already created; `add_rows` refuses any other id in use."""
-    used_ids = load_used_ids(write.session, row_ids)
-    write.transaction.unused_ids.update(set(row_ids) - used_ids)
+    used_ids = load_used_ids(write.transaction, row_ids)
     if not used_ids:
         return set()
     parameters = {"row_ids": list(used_ids), "actor_id": write.actor.id}

@@ -4,14 +4,13 @@ from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from tackboard.booking_rules.entries import ScheduledRow, count_minutes
 from tackboard.booking_rules.rules import RuleContext, has_started
 from tackboard.booking_rules.schedule import Schedule, ScheduleEntry
+from tackboard.booking_rules.schedule_rows import AssignmentRow
 from tackboard.bookings.series_templates import has_template_horse
 from tackboard.core.errors import ApiError
-from tackboard.models import Assignment, Booking, GroupClass, Horse, Series
+from tackboard.models import Booking, GroupClass, Horse, Series
 from tackboard.permissions import (
     can_manage_profile,
     can_see_horse,
@@ -23,10 +22,6 @@ from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import ProfileWrite
 
 ScheduledRowT = TypeVar("ScheduledRowT", bound=ScheduledRow)
-
-TRAINER_ID_QUERY = select(Assignment.trainer_profile_id).where(
-    Assignment.client_profile_id == bindparam("client_id"), ~Assignment.is_deleted
-)
 
 
 def require_booked(row: ScheduledRow) -> None:
@@ -45,13 +40,18 @@ def require_not_started(entries: Sequence[ScheduleEntry], context: RuleContext) 
             raise ApiError("booking_started", f"{entry.kind} {entry.id} started on {entry.date}")
 
 
-def require_booking_permission(write: ProfileWrite, bookings: Sequence[Booking]) -> None:
+def require_booking_permission(
+    write: ProfileWrite, bookings: Sequence[Booking], assignments: Sequence[AssignmentRow]
+) -> None:
     """Limit a trainer to their own schedule, and a client to their own name, horse and trainer."""
     if is_staff(write.actor):
         for booking in bookings:
             require_permission(is_staff_for_booking, write.actor, booking)
         return
-    assigned_trainer_id = write.session.scalar(TRAINER_ID_QUERY, {"client_id": write.actor.id})
+    assigned_trainer_id = next(
+        (row.trainer_profile_id for row in assignments if row.client_profile_id == write.actor.id),
+        None,
+    )
     for booking in bookings:
         require_permission(can_manage_profile, write.actor, booking.client_profile_id)
         allowed_trainer_ids = [assigned_trainer_id]

@@ -29,7 +29,7 @@ def replace_foreign_series_ids(
         if row.series_id:
             rows_by_id_and_key[row.series_id, build_series_key(build_entry(row))].append(row)
     stored_series = load_series_by_id(write, rows)
-    used_ids = load_used_ids(write.session, {series_id for series_id, _ in rows_by_id_and_key})
+    used_ids = load_used_ids(write.transaction, {series_id for series_id, _ in rows_by_id_and_key})
     used_ids |= {row.id for row in rows}
 
     changed_rows = []

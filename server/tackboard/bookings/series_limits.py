@@ -1,7 +1,7 @@
 """The bounds on series, each of which stays in snapshots until its next date has passed."""
 
 from tackboard.booking_rules.rules import MAX_DAYS_AHEAD
-from tackboard.bookings.limits import get_first_bookable_date
+from tackboard.booking_rules.schedule_query import get_first_bookable_date
 from tackboard.core.errors import InvalidFieldError
 from tackboard.models import Series
 from tackboard.permissions import is_staff

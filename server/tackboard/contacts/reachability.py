@@ -3,21 +3,14 @@
 from collections.abc import Collection
 from uuid import UUID, uuid5
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from tackboard.contacts.schemas import EmailReachabilityRecord
-from tackboard.models import Account
-from tackboard.models.delegates import PROFILE_ACCESS
+from tackboard.models.delegates import EMAIL_READERS_QUERY, PROFILE_ACCESS
 
-REACHABLE_IDS_QUERY = (
-    select(PROFILE_ACCESS.c.profile_id)
-    .join(Account, Account.id == PROFILE_ACCESS.c.account_id)
-    .where(
-        PROFILE_ACCESS.c.profile_id.in_(bindparam("profile_ids")),
-        Account.email.is_not(None),
-        Account.email_notifications_enabled,
-    )
+REACHABLE_IDS_QUERY = EMAIL_READERS_QUERY.where(
+    PROFILE_ACCESS.c.profile_id.in_(bindparam("profile_ids"))
 )
 
 

@@ -7,7 +7,9 @@ from uuid import UUID
 from tackboard.booking_rules.entries import build_entry
 from tackboard.booking_rules.rules import find_client_limit_conflict
 from tackboard.booking_rules.schedule import ScheduleEntry
-from tackboard.booking_rules.schedule_loader import load_rule_context
+from tackboard.booking_rules.schedule_loader import build_rule_context
+from tackboard.booking_rules.schedule_query import load_schedule_rows
+from tackboard.booking_rules.schedule_rows import ScheduleRows
 from tackboard.bookings.cancellation import cancel_rows, mark_late_cancellations
 from tackboard.bookings.preconditions import require_booked, require_booking_permission
 from tackboard.bookings.promotion import build_seat, promote_waiting_clients
@@ -37,7 +39,9 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
         **payload.model_dump(), position=len(waitlist) + 1, is_added_by_staff=is_staff(write.actor)
     )
     new_seat = build_seat(write, new_entry)
-    require_booking_permission(write, [new_seat])
+    seat_entry = replace(build_entry(new_seat), id=new_entry.id)
+    schedule_rows = load_schedule_rows(write, [seat_entry])
+    require_booking_permission(write, [new_seat], schedule_rows.assignments)
     client = get_member(write, payload.client_profile_id, is_client)
 
     require_booked(group_class)
@@ -51,14 +55,14 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
             f"client {client.id} is already seated in or waiting for class {group_class.id}",
         )
     if not new_entry.is_added_by_staff:
-        require_client_limits(write, replace(build_entry(new_seat), id=new_entry.id))
+        require_client_limits(write, seat_entry, schedule_rows)
 
     write.add_rows(new_entry)
     send_messages(write, promote_waiting_clients(write))
 
 
-def require_client_limits(write: ProfileWrite, seat: ScheduleEntry) -> None:
-    context = load_rule_context(write, [seat], is_staff=False)
+def require_client_limits(write: ProfileWrite, seat: ScheduleEntry, rows: ScheduleRows) -> None:
+    context = build_rule_context(write, [seat], rows, is_staff=False)
     if code := find_client_limit_conflict(seat, context):
         raise BookingConflictError([BookingConflict(booking_id=seat.id, code=code)])
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from pydantic import JsonValue
-from sqlalchemy import BigInteger, DateTime, ForeignKey, Index, MetaData, Text
+from sqlalchemy import BigInteger, DateTime, ForeignKey, Index, MetaData, Table, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -55,6 +55,11 @@ class DeletableBarnRow(BarnRow):
     __abstract__ = True
 
     is_deleted: Mapped[bool] = mapped_column(default=False)
+
+
+def get_table(model: type[Base]) -> Table:
+    """A statement on the table skips the ORM, which takes longer than the statement itself."""
+    return Base.metadata.tables[model.__tablename__]
 
 
 def is_tombstone(row: BarnRow) -> bool:

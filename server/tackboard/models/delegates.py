@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, UniqueConstraint, false, select, union_all
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tackboard.models.auth import Account
 from tackboard.models.base import Base
 from tackboard.models.profiles import Profile
 
@@ -45,3 +46,9 @@ ALL_GRANTS = union_all(
 ).subquery()
 # Each pair of a profile and an account that may act as it: its holder, or a delegate.
 PROFILE_ACCESS = select(ALL_GRANTS).where(~ALL_GRANTS.c.is_revoked).subquery("profile_access")
+# The pairs whose account has a `notification_address`.
+EMAIL_READERS_QUERY = (
+    select(PROFILE_ACCESS.c.profile_id, PROFILE_ACCESS.c.account_id)
+    .join_from(PROFILE_ACCESS, Account, Account.id == PROFILE_ACCESS.c.account_id)
+    .where(Account.email.is_not(None), Account.email_notifications_enabled)
+)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from tackboard.models.base import Base, DeletableBarnRow, build_revision_index
 
@@ -83,5 +83,3 @@ class PendingEmail(Base):
     created_at: Mapped[datetime]
     # Set while a worker sends the email.
     leased_until: Mapped[datetime | None]
-
-    notification: Mapped[Notification | None] = relationship()

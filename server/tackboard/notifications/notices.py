@@ -4,7 +4,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from tackboard.models import Account, AccountNotice, PendingEmail, Profile
-from tackboard.notifications.emails import enqueue_emails, list_readers
+from tackboard.models.delegates import PROFILE_ACCESS
+from tackboard.notifications.emails import ProfileEmail, enqueue_emails
 from tackboard.notifications.formatting import build_reader_format, format_body
 from tackboard.notifications.schemas import AccountNoticeRecord
 from tackboard.transactions.writes import BarnWrite
@@ -12,17 +13,22 @@ from tackboard.transactions.writes import BarnWrite
 
 def send_account_notice(write: BarnWrite, profile: Profile, *, title: str, body: str) -> None:
     """Tell each reader of `profile`; `body` may embed dates and times, but mention no profile."""
+    reader_ids = write.session.scalars(
+        select(Account.id)
+        .join(PROFILE_ACCESS, PROFILE_ACCESS.c.account_id == Account.id)
+        .where(PROFILE_ACCESS.c.profile_id == profile.id)
+    )
     write.session.add_all(
         AccountNotice(
-            account_id=reader.id,
+            account_id=reader_id,
             profile_id=profile.id,
             title=title,
             body=body,
             created_at=write.now,
         )
-        for reader in list_readers(write, profile)
+        for reader_id in reader_ids
     )
-    enqueue_emails(write, profile, title=title, body=body, notification=None)
+    enqueue_emails(write, [ProfileEmail(profile, title, body)])
 
 
 def list_account_notices(session: Session, account: Account) -> list[AccountNoticeRecord]:

@@ -1,10 +1,10 @@
 """Writing messages to profiles' inboxes, and erasing them."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 from typing import Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, Text, delete, or_, select
 
@@ -18,9 +18,9 @@ from tackboard.models import (
     Profile,
 )
 from tackboard.models.notifications import NotificationType, SubjectType
-from tackboard.notifications.emails import enqueue_emails
+from tackboard.notifications.emails import ProfileEmail, enqueue_emails
 from tackboard.notifications.markup import extract_mentions
-from tackboard.transactions.rows import resync_rows
+from tackboard.transactions.rows import insert_rows, resync_rows
 from tackboard.transactions.writes import BarnWrite
 
 
@@ -41,32 +41,37 @@ def send_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
     messages_by_recipient = defaultdict(list)
     for message in messages:
         messages_by_recipient[message.recipient].append(message)
-    for own_messages in messages_by_recipient.values():
-        body = " ".join(message.body for message in own_messages)
-        create_notification(write, replace(own_messages[0], body=body))
+    if messages_by_recipient:
+        store_messages(write, map(merge_messages, messages_by_recipient.values()))
 
 
-def create_notification(write: BarnWrite, message: Message) -> None:
-    body, mentioned_profile_ids = extract_mentions(message.body)
-    subject_type, subject_id = get_subject_reference(message)
-    notification = Notification(
-        profile_id=message.recipient.id,
-        type=message.notification_type,
-        title=message.title,
-        body=body,
-        mentioned_profile_ids=mentioned_profile_ids,
-        subject_type=subject_type,
-        subject_id=subject_id,
-        created_at=write.now,
-    )
-    write.add_rows(notification)
-    enqueue_emails(
-        write,
-        message.recipient,
-        title=message.title,
-        body=f"{body}\n\nOpen Tackboard as {message.recipient.display_name} to see more.",
-        notification=notification,
-    )
+def merge_messages(messages: Sequence[Message]) -> Message:
+    return replace(messages[0], body=" ".join(message.body for message in messages))
+
+
+def store_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
+    notifications, emails = [], []
+    for message in messages:
+        notification_id = uuid4()
+        body, mentioned_profile_ids = extract_mentions(message.body)
+        subject_type, subject_id = get_subject_reference(message)
+        notifications.append(
+            {
+                "id": notification_id,
+                "profile_id": message.recipient.id,
+                "type": message.notification_type,
+                "title": message.title,
+                "body": body,
+                "mentioned_profile_ids": mentioned_profile_ids,
+                "subject_type": subject_type,
+                "subject_id": subject_id,
+                "created_at": write.now,
+            }
+        )
+        email_body = f"{body}\n\nOpen Tackboard as {message.recipient.display_name} to see more."
+        emails.append(ProfileEmail(message.recipient, message.title, email_body, notification_id))
+    insert_rows(write, Notification, notifications)
+    enqueue_emails(write, emails)
 
 
 def get_subject_reference(message: Message) -> tuple[SubjectType, UUID]:

@@ -8,13 +8,14 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, update
 from sqlalchemy.orm import Session
+from sqlalchemy.orm.attributes import set_committed_value
 
 from tackboard.core.clock import BarnTime, convert_to_barn_time, get_current_instant
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
 from tackboard.credentials import ProfileCredentials, authenticate_actor
 from tackboard.models import Barn, Profile
-from tackboard.models.base import BarnRow
+from tackboard.models.base import BarnRow, get_table
 from tackboard.permissions import check_write_access
 from tackboard.transactions.edit_log import EditLog
 from tackboard.transactions.record_ids import claim_ids
@@ -22,12 +23,12 @@ from tackboard.transactions.record_limits import check_barn_limits
 from tackboard.transactions.transaction import Transaction, open_transaction
 
 MIN_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
+BARNS = get_table(Barn)
 LOCK_BARN_STATEMENT = (
-    update(Barn)
-    .where(Barn.id == bindparam("barn_id"))
-    .values(revision=Barn.revision + 1)
-    .returning(Barn)
-    .execution_options(populate_existing=True, synchronize_session=False)
+    update(BARNS)
+    .where(BARNS.c.id == bindparam("barn_id"))
+    .values(revision=BARNS.c.revision + 1)
+    .returning(BARNS.c.revision, BARNS.c.details_revision)
 )
 
 
@@ -80,9 +81,15 @@ def lock_barn(transaction: Transaction, barn_id: UUID) -> BarnWrite:
     The lock makes check-then-insert safe, and makes revisions commit in order, so that a pull
     never skips a change.
     """
-    barn = transaction.session.scalar(LOCK_BARN_STATEMENT, {"barn_id": barn_id})
-    if barn is None:
+    session = transaction.session
+    locked_row = session.execute(LOCK_BARN_STATEMENT, {"barn_id": barn_id}).one_or_none()
+    if locked_row is None:
         raise NotFoundError(Barn, barn_id)
+    # Authentication has usually loaded the barn already.
+    barn = session.get_one(Barn, barn_id)
+    if barn.details_revision != locked_row.details_revision:
+        session.refresh(barn)
+    set_committed_value(barn, "revision", locked_row.revision)
     transaction.revisions_by_locked_barn_id[barn.id] = barn.revision
     now = get_current_instant()
     return BarnWrite(transaction=transaction, barn=barn, now=now, updated_at=now)

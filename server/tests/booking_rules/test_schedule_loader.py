@@ -119,6 +119,29 @@ def test_lesson_with_another_trainer_gives_client_busy(barn):
     assert request_conflict_codes(barn.client, build_lesson(barn)) == ["client_busy"]
 
 
+@pytest.mark.parametrize(
+    ("shared_field", "expected_code"),
+    [
+        ("trainerProfileId", "trainer_busy"),
+        ("venueId", "venue_full"),
+        ("clientProfileId", "client_busy"),
+        ("horseId", "horse_busy"),
+    ],
+)
+def test_lesson_conflicts_with_one_that_shares_a_single_field(barn, shared_field, expected_code):
+    update_row(barn, Venue, barn.venue_id, capacity=1)
+    lesson = build_lesson(barn, horseId=store_horse(barn, barn.owner))
+    other_fields = {
+        "trainerProfileId": barn.add_trainer().id,
+        "clientProfileId": barn.add_client().id,
+        "venueId": None,
+    }
+    other_fields[shared_field] = lesson[shared_field]
+    create_booking(barn.owner, build_lesson(barn, **other_fields))
+
+    assert request_conflict_codes(barn.owner, lesson) == [expected_code]
+
+
 def test_deleted_horse_gives_horse_unavailable(barn):
     lesson = build_lesson(barn, horseId=store_horse(barn, barn.client, is_deleted=True))
 

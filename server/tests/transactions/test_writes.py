@@ -17,7 +17,7 @@ from tests.support.payloads import build_horse
 from tests.support.profile_client import build_mutation
 from tests.support.records import get_revision
 from tests.support.responses import get_error
-from tests.support.rows import set_profile_state
+from tests.support.rows import set_profile_state, update_row
 
 ONE_SECOND = timedelta(seconds=1)
 ACCESS_ENDS_AT = START_INSTANT + timedelta(days=10)
@@ -120,6 +120,14 @@ def test_removal_that_commits_before_the_lock_is_acquired_refuses_the_write(barn
     monkeypatch.setattr(writes, "lock_barn", lock_barn_after_removal)
 
     assert get_error(post_own_horse(barn, barn.client)) == (403, "forbidden")
+
+
+def test_lock_reloads_a_barn_that_changed_after_the_session_read_it(barn, collaborators):
+    with open_transaction(collaborators) as transaction:
+        stale_barn = transaction.session.get_one(Barn, UUID(barn.id))
+        update_row(barn, Barn, barn.id, time_zone="Europe/Dublin")
+
+        assert lock_barn(transaction, stale_barn.id).barn.time_zone == "Europe/Dublin"
 
 
 @pytest.mark.parametrize(("model", "id_attribute"), [(Barn, "id"), (Venue, "venue_id")])
