@@ -10,10 +10,12 @@ POOL_SIZE = 10
 IDLE_TRANSACTION_TIMEOUT = "2min"
 # PgBouncer refuses these as startup options. No query runs long enough to repay JIT compilation.
 # If $1 is true, they end with the transaction.
+# NULL restores the default search path, which pg_dump leaves empty on a pooler's backend.
 SETTINGS_QUERY = """
     SELECT pg_backend_pid(),
         set_config('timezone', 'UTC', $1),
         set_config('jit', 'off', $1),
+        set_config('search_path', NULL, $1),
         set_config('idle_in_transaction_session_timeout', $2, $1)
 """
 

@@ -13,7 +13,7 @@ from tests.support.scheduling import post_bookings
 from tests.support.smtp import LOOPBACK_HOST, find_free_port
 
 EXPECTED_SETTINGS = {"timezone": "UTC", "jit": "off", "idle_in_transaction_session_timeout": "2min"}
-# Discarding the session after each transaction is the worst case of transaction pooling.
+# The worst case of transaction pooling: each transaction gets a backend that pg_dump has just used.
 PGBOUNCER_CONFIGURATION = """
 [databases]
 {info.dbname} = host={info.host} port={info.port} user={info.user} password={password}
@@ -23,6 +23,7 @@ listen_port = {port}
 unix_socket_dir =
 auth_type = any
 pool_mode = transaction
+server_reset_query = DEALLOCATE ALL; RESET ALL; SET search_path = ''
 server_reset_query_always = 1
 """
 
@@ -53,6 +54,14 @@ def test_transaction_has_the_session_settings(request, url_fixture):
     engine.dispose()
 
     assert settings == EXPECTED_SETTINGS
+
+
+def test_pull_ignores_the_search_path_of_a_pooled_backend(
+    barn, pgbouncer_url, install_collaborators
+):
+    install_collaborators(database_url=pgbouncer_url)
+
+    assert barn.client.request("GET", "/sync").status_code == 200
 
 
 def test_repeated_statements_run_through_pgbouncer(barn, pgbouncer_url, install_collaborators):
