@@ -21,6 +21,7 @@ from tackboard.group_classes.schemas import JoinWaitlistPayload
 from tackboard.models import Booking, GroupClass, WaitlistEntry
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_manage_waitlist_entry, is_client, is_staff, require_permission
+from tackboard.transactions.record_limits import check_row_limit
 from tackboard.transactions.rows import find_row, get_member, get_row
 from tackboard.transactions.writes import ProfileWrite
 
@@ -56,9 +57,21 @@ def join_waitlist(write: ProfileWrite, payload: JoinWaitlistPayload) -> None:
         )
     if not new_entry.is_added_by_staff:
         require_client_limits(write, seat_entry, schedule_rows)
+    check_entry_count(write, new_entry)
 
     write.add_rows(new_entry)
     send_messages(write, promote_waiting_clients(write))
+
+
+def check_entry_count(write: ProfileWrite, new_entry: WaitlistEntry) -> None:
+    """Bound the deleted entries that joining and leaving one waitlist repeatedly would store."""
+    check_row_limit(
+        write.session,
+        WaitlistEntry,
+        WaitlistEntry.group_class_id == new_entry.group_class_id,
+        WaitlistEntry.client_profile_id == new_entry.client_profile_id,
+        max_count=1,
+    )
 
 
 def require_client_limits(write: ProfileWrite, seat: ScheduleEntry, rows: ScheduleRows) -> None:
@@ -74,9 +87,7 @@ def leave_waitlist(write: ProfileWrite, waitlist_entry_id: UUID) -> None:
     require_permission(can_manage_waitlist_entry, write.actor, entry, group_class)
     if not entry.is_deleted:
         remove_waitlist_entries(write, [entry])
-    elif entry.seat_id and not has_class_started(
-        write, get_row(write, GroupClass, entry.group_class_id)
-    ):
+    elif entry.seat_id and not has_class_started(write, group_class):
         seat = get_row(write, Booking, entry.seat_id)
         # Otherwise a client could avoid the late mark by leaving instead of cancelling.
         if seat.state == "booked" and write.now > seat.created_at + LEAVE_GRACE_PERIOD:

@@ -64,6 +64,15 @@ def test_leaving_after_the_class_has_started_keeps_the_seat(barn, clock, waiting
     assert pull_values(waiting_clients[0], "bookings", "state") == ["booked"]
 
 
+def test_client_joins_one_waitlist_at_most_ten_times(barn, full_class):
+    client = barn.add_client()
+    for _ in range(10):
+        join_waitlist(client, full_class)
+        leave_waitlist(client, get_entry_id(client))
+
+    assert join_waitlist(client, full_class)["code"] == "limit_reached"
+
+
 def test_leaving_twice_succeeds(waiting_clients):
     entry_id = get_entry_id(waiting_clients[0])
     leave_waitlist(waiting_clients[0], entry_id)
