@@ -12,7 +12,7 @@ from tackboard.transactions.writes import BarnWrite
 
 
 def send_account_notice(write: BarnWrite, profile: Profile, *, title: str, body: str) -> None:
-    """Tell each reader of `profile`; `body` may embed dates and times, but mention no profile."""
+    """Notify each reader of `profile`; `body` may embed dates and times, but mention no profile."""
     reader_ids = write.session.scalars(
         select(Account.id)
         .join(PROFILE_ACCESS, PROFILE_ACCESS.c.account_id == Account.id)

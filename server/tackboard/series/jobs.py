@@ -1,7 +1,6 @@
 """The scheduled job that keeps open-ended series booked ahead."""
 
 from collections.abc import Sequence
-from contextlib import suppress
 from datetime import date, timedelta
 
 from sqlalchemy import ColumnElement, and_, select
@@ -13,14 +12,13 @@ from tackboard.bookings.series_pattern import advance_pattern, list_pattern_date
 from tackboard.bookings.series_records import get_pattern_date
 from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
-from tackboard.core.errors import NotFoundError
 from tackboard.models import Barn, Booking, GroupClass, Profile, Series, Venue
 from tackboard.notifications.service import Message, send_messages
 from tackboard.permissions import is_client
 from tackboard.series.occurrences import add_occurrences
+from tackboard.transactions.barn_jobs import update_each_barn
 from tackboard.transactions.rows import get_row, get_rows, list_rows
-from tackboard.transactions.transaction import open_transaction
-from tackboard.transactions.writes import BarnWrite, lock_barn
+from tackboard.transactions.writes import BarnWrite
 
 BOOKING_HORIZON = timedelta(weeks=16)
 # The limits of the booking policy that a date can pass later.
@@ -34,10 +32,7 @@ def extend_open_ended_series(collaborators: Collaborators) -> None:
         due_barn_ids = select(Series.barn_id).where(build_due_condition(now.date()))
         barns = session.scalars(select(Barn).where(Barn.id.in_(due_barn_ids)))
         barn_ids = [barn.id for barn in barns if not barn.has_access_ended(now)]
-    for barn_id in barn_ids:
-        # A barn that was deleted after the query has no series.
-        with suppress(NotFoundError), open_transaction(collaborators) as transaction:
-            extend_due_series(lock_barn(transaction, barn_id))
+    update_each_barn(collaborators, barn_ids, extend_due_series)
 
 
 def build_due_condition(today: date) -> ColumnElement[bool]:
@@ -103,7 +98,7 @@ def find_retry_date(refused_rows: Sequence[ScheduledRow], today: date) -> date |
 def build_skip_messages(
     write: BarnWrite, series: Series, skipped_rows: Sequence[ScheduledRow]
 ) -> list[Message]:
-    """Tell the barn and the trainer; `skipped_rows` are not stored, so a stored row opens."""
+    """Notify the barn and the trainer; `skipped_rows` are not stored, so a stored row opens."""
     last_row = get_last_row(write, series)
     messages = []
     for staff in get_rows(write, Profile, [write.barn.owner_profile_id, series.trainer_profile_id]):
