@@ -1,5 +1,6 @@
 """Phones with skewed clocks that change one barn over an unreliable network."""
 
+import json
 from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import timedelta
@@ -40,6 +41,8 @@ class Simulation:
         self.sent_batches = []
         self.results_by_id = {}
         self.linked_past_ids = set()
+        # In the order of linking, so that replacing them one by one follows a chain.
+        self.new_profile_ids_by_old_id = {}
 
     def run_step(self):
         weights_by_action = {
@@ -121,6 +124,7 @@ class Simulation:
         response = self.barn.owner.request("POST", path, json=body)
         if decision == "link" and response.is_success:
             self.linked_past_ids |= self.list_started_ids()
+            self.new_profile_ids_by_old_id.setdefault(other["id"], subject["id"])
         if response.is_success:
             self.field_history.allow_side_effects("decideMembership")
         self.observe_write(may_change_records=response.is_success)
@@ -153,7 +157,7 @@ class Simulation:
             assert self.results_by_id.setdefault(mutation["id"], result) == result
             is_stored = result["status"] in ("applied", "conflict") or "supersededFields" in result
             if is_stored and not is_replay:
-                stored_changes.append((mutation, result))
+                stored_changes.append((self.replace_linked_ids(mutation), result))
         self.observe_write(may_change_records=bool(stored_changes))
         for mutation, result in stored_changes:
             self.field_history.add_mutation(mutation, result)
@@ -161,6 +165,12 @@ class Simulation:
         # An earlier change of the batch may have been overwritten by the last one.
         if stored_changes:
             assert_effect(*stored_changes[-1], self.observer.get_records_by_id())
+
+    def replace_linked_ids(self, mutation):
+        text = json.dumps(mutation)
+        for old_id, new_id in self.new_profile_ids_by_old_id.items():
+            text = text.replace(old_id, new_id)
+        return json.loads(text)
 
     def observe_write(self, *, may_change_records):
         previous_entries = dict(self.observer.entries_by_id)
