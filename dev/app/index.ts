@@ -11,6 +11,7 @@ import { DEVICE_SERVICES } from "@/services/device/device-services";
 import type { Services } from "@/services/services";
 
 import { BROWSER_SERVICES } from "./browser/browser-services";
+import { keepCoveredScreensLaidOut } from "./browser/covered-screens";
 import { addAirplaneMode } from "./fakes/airplane-mode";
 import { createFakeBilling } from "./fakes/billing";
 import { fakeLocalNotifications, fakePush } from "./fakes/push";
@@ -40,4 +41,5 @@ const services: Services = {
 
 const devPanel = createElement(OverlayHost, null, createElement(DevPanel));
 
+if (isBrowser) keepCoveredScreensLaidOut();
 registerRootComponent(() => createElement(App, { services }, devPanel));
