@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 
-import { Touchable } from "@/components/base/Touchable";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { HorsePicker } from "@/components/booking/HorsePicker";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { SIZES } from "@/constants/theme";
@@ -17,7 +17,7 @@ export function HorseChip({ riderName, chip, ...pickerProps }: HorseChipProps): 
     <HorsePicker
       {...pickerProps}
       renderTrigger={(openPicker) => (
-        <Touchable
+        <PlainTouchable
           aria-label={`Horse for ${riderName}: ${chip.label}`}
           onPress={openPicker}
           minHeight={SIZES.touchTarget}
@@ -26,7 +26,7 @@ export function HorseChip({ riderName, chip, ...pickerProps }: HorseChipProps): 
           justifyContent="center"
         >
           <StatusChip {...chip} />
-        </Touchable>
+        </PlainTouchable>
       )}
     />
   );

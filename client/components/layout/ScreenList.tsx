@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, RefAttributes } from "react";
 
 import { Box } from "@/components/base/Box";
 import { ListCell } from "@/components/layout/ListCell";
@@ -10,7 +10,7 @@ import { useBottomInset } from "@/hooks/layout/useBottomInset";
 const GUTTER = LIGHT_THEME.spacing.l;
 
 /** A virtualized list with the page's gutters, for a screen that sets `hasOwnScrolling`. */
-export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
+export function ScreenList<Item>(props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>): ReactNode {
   const bottomInset = useBottomInset();
   return (
     <Box {...CENTERED_COLUMN} flex={1}>

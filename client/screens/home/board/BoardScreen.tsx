@@ -34,11 +34,10 @@ export function BoardScreen(): ReactNode {
     changeLayout({ view: "rides" });
   }
 
-  // The keys reset each day's scroll position.
   function renderView(): ReactNode {
     switch (layout.view) {
       case "rides":
-        return <RidesView key={date} day={day} />;
+        return <RidesView day={day} />;
       case "grid":
         return (
           <GridView
@@ -48,6 +47,7 @@ export function BoardScreen(): ReactNode {
           />
         );
       case "horses":
+        // The key resets each day's scroll position.
         return <HorsesView key={date} day={day} />;
       case "week":
         return <WeekView date={date} bounds={selection.bounds} onOpenDay={openDay} />;

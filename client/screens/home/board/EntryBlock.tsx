@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Icon } from "@/components/base/Icon";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { FONTS } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfileState } from "@/hooks/useProfileSession";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { countMinutesBetween } from "@/lib/core/dates";
 import { getFirstName } from "@/lib/core/text";
-import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { type BoardEntry, listEntryLines } from "@/screens/home/board/model/entries";
 import type { Block } from "@/screens/home/board/model/layout";
@@ -71,9 +71,9 @@ export function EntryBlock({ block, columnTitle, timeline }: EntryBlockProps): R
     </Box>
   );
   return details ? (
-    <BoardPressable {...frameProps} onPress={() => openRoute(details.route)}>
+    <PlainTouchable {...frameProps} onPress={() => openRoute(details.route)}>
       {content}
-    </BoardPressable>
+    </PlainTouchable>
   ) : (
     <Box {...frameProps} accessible>
       {content}

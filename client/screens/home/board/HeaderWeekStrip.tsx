@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { Text } from "@/components/base/Text";
 import { CENTERED_COLUMN } from "@/components/layout/ScreenBody";
 import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import { getWeekday, getWeekStart, includesDate, listDates } from "@/lib/core/dates";
-import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { SwipeArea } from "@/screens/home/board/SwipeArea";
 import type { DateSelection } from "@/screens/home/board/useBoardDate";
 import { FIRST_WEEKDAY, formatDate } from "@/services/locale";
@@ -56,7 +56,7 @@ function DateCell({ date, isSelected, isToday, isEnabled, onSelect }: DateCellPr
     maxFontSizeMultiplier: 1.3,
   } as const;
   return (
-    <BoardPressable
+    <PlainTouchable
       role="radio"
       aria-label={formatDate(date, "long")}
       aria-checked={isSelected}
@@ -74,6 +74,6 @@ function DateCell({ date, isSelected, isToday, isEnabled, onSelect }: DateCellPr
       <Text {...textProps} variant="section">
         {formatDate(date, "day")}
       </Text>
-    </BoardPressable>
+    </PlainTouchable>
   );
 }

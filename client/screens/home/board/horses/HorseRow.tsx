@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Icon } from "@/components/base/Icon";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { FONTS } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { joinDetails } from "@/lib/core/text";
-import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import { EntryBlock } from "@/screens/home/board/EntryBlock";
 import { FreeTime } from "@/screens/home/board/FreeTime";
@@ -24,7 +24,7 @@ interface HorseRowProps {
 export function HorseLabel({ row, height }: HorseRowProps): ReactNode {
   const openRoute = useOpenRoute();
   return (
-    <BoardPressable
+    <PlainTouchable
       aria-label={joinDetails(row.title, row.summary, ...row.eventTitles)}
       height={height * row.laneCount}
       justifyContent="center"
@@ -41,7 +41,7 @@ export function HorseLabel({ row, height }: HorseRowProps): ReactNode {
         {row.eventTitles.length > 0 && <Icon name="pin" color="offSite" size={14} />}
       </Box>
       <BoardText fontFamily={FONTS.medium}>{row.summary}</BoardText>
-    </BoardPressable>
+    </PlainTouchable>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { Text } from "@/components/base/Text";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { ProblemMark } from "@/components/schedule/ProblemMark";
@@ -8,7 +9,6 @@ import { useOpenRoute } from "@/hooks/useOpenRoute";
 import { useProfile, useProfileState } from "@/hooks/useProfileSession";
 import { findOutcomeStatus, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { joinDetails } from "@/lib/core/text";
-import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
 import { RiderHorse } from "@/screens/home/board/rides/RiderHorse";
@@ -31,7 +31,7 @@ export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
   return (
     <Box paddingHorizontal="l">
       <Box flexDirection="row" alignItems="center" gap="s">
-        <BoardPressable
+        <PlainTouchable
           flex={1}
           flexDirection="row"
           paddingVertical="s"
@@ -51,7 +51,7 @@ export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
               <ProblemMark key={description} description={description} />
             ))}
           </Box>
-        </BoardPressable>
+        </PlainTouchable>
         {kind === "class" && (
           <StatusChip label={`${riders.length} of ${entry.riderCount}`} tone="class" />
         )}

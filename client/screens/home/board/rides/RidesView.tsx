@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from "react";
 
 import { Box } from "@/components/base/Box";
 import { EmptyArenaScene } from "@/components/illustrations/EmptyArenaScene";
@@ -29,6 +30,8 @@ interface EntryRow {
   rowCount: number;
 }
 
+type Row = EntryRow | typeof TRAINING_HEADING;
+
 function buildRows(entries: BoardEntry[]): EntryRow[] {
   const rowCount = entries.length;
   return entries.map((entry, index) => ({
@@ -40,7 +43,7 @@ function buildRows(entries: BoardEntry[]): EntryRow[] {
   }));
 }
 
-function renderRow({ item }: { item: EntryRow | typeof TRAINING_HEADING }): ReactElement {
+function renderRow({ item }: { item: Row }): ReactElement {
   if (item.type === "heading") return <Section title="In training" />;
   return (
     <CardCell index={item.index} rowCount={item.rowCount}>
@@ -53,6 +56,9 @@ export function RidesView({ day }: { day: BoardDay }): ReactNode {
   const openTab = useOpenTab();
   const canBook = useWritePermission(canScheduleLessons) && !day.isClosed;
   const refreshControl = useRefreshControl();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  // The list stays mounted when the date changes, so that it recycles its rows.
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [day.date]);
   const trainingRows = buildRows(listTrainingDays(day.entries));
   const rows = [
     ...buildRows(day.entries.filter(occupiesTrainerAndVenue)),
@@ -78,6 +84,7 @@ export function RidesView({ day }: { day: BoardDay }): ReactNode {
   }
   return (
     <ScreenList
+      ref={listRef}
       data={rows}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}

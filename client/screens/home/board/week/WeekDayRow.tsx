@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import type { Tone } from "@/constants/theme";
 import { occupiesTrainerAndVenue } from "@/lib/booking-rules/rules";
 import { formatNonZeroCounts, getFirstName, joinDetails } from "@/lib/core/text";
-import { BoardPressable } from "@/screens/home/board/BoardPressable";
 import { BoardText } from "@/screens/home/board/BoardText";
 import type { BoardDay } from "@/screens/home/board/model/day";
 import { summarizeEntries } from "@/screens/home/board/model/rides";
@@ -63,7 +63,7 @@ export function WeekDayRow({ day, isEnabled, onOpen }: WeekDayRowProps): ReactNo
     [day.ridersToAssignCount, "needs a horse", "need a horse"],
   );
   return (
-    <BoardPressable
+    <PlainTouchable
       aria-label={joinDetails(
         formatDate(date, "long"),
         summary,
@@ -110,6 +110,6 @@ export function WeekDayRow({ day, isEnabled, onOpen }: WeekDayRowProps): ReactNo
           ))}
         </Box>
       </Box>
-    </BoardPressable>
+    </PlainTouchable>
   );
 }

@@ -2,8 +2,8 @@ import { type ComponentProps, type ReactNode, useState } from "react";
 
 import { PressableBox } from "@/components/base/Touchable";
 
-/** Dims while pressed. The Board mounts dozens at once, so they omit the spring of `Touchable`. */
-export function BoardPressable({
+/** Dims while pressed. Without the spring of `Touchable`, dozens can mount at once. */
+export function PlainTouchable({
   role = "button",
   ...props
 }: ComponentProps<typeof PressableBox>): ReactNode {
