@@ -18,10 +18,20 @@ export function useNowMs(): number {
   );
 }
 
+// Every row of a list asks for the same minute, and converting it is slow on Hermes.
+let lastConversion: { nowMs: number; timeZone: string; barnTime: BarnTime } | undefined;
+
+function getCachedBarnTime(nowMs: number, timeZone: string): BarnTime {
+  if (lastConversion?.nowMs !== nowMs || lastConversion.timeZone !== timeZone) {
+    lastConversion = { nowMs, timeZone, barnTime: convertToBarnTime(nowMs, timeZone) };
+  }
+  return lastConversion.barnTime;
+}
+
 export function useBarnTime(): BarnTime {
   const timeZone = useProfileState(({ records }) => records.barn.timeZone);
   const nowMs = useNowMs();
-  return convertToBarnTime(nowMs, timeZone);
+  return getCachedBarnTime(nowMs, timeZone);
 }
 
 export function useAccess(): Access {

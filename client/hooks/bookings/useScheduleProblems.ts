@@ -1,6 +1,8 @@
+import { useShallow } from "zustand/react/shallow";
+
 import { type Action, useAction } from "@/hooks/useAction";
 import { useBarnTime } from "@/hooks/useClock";
-import { useProfile, useProfileSession, useRecords } from "@/hooks/useProfileSession";
+import { useProfile, useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { describeItemProblems } from "@/lib/bookings/problem-descriptions";
 import {
@@ -33,8 +35,14 @@ export function useScheduleProblems(): ScheduleProblem[] {
   return getCachedProblems(records, viewer, now);
 }
 
+/** Equal descriptions keep their array, so that a card does not render for another's change. */
 export function useProblemDescriptions(occurrence: Occurrence): string[] {
-  return describeItemProblems(useRecords(), useScheduleProblems(), occurrence);
+  const now = useBarnTime();
+  return useProfileState(
+    useShallow(({ records, profile }) =>
+      describeItemProblems(records, getCachedProblems(records, profile, now), occurrence),
+    ),
+  );
 }
 
 export function useKeepProblems(): Action<[ScheduleProblem[]]> {

@@ -50,8 +50,8 @@ export function listScheduleProblems(
   viewer: Profile,
   now: BarnTime,
 ): ScheduleProblem[] {
-  // The rules read neither `notifications` nor `series`, which change along with most bookings.
-  const { bookings, busyBookings, groupClasses, notifications, series, ...ruleRecords } = records;
+  // The rules read none of the last three lists, which change along with most bookings.
+  const { bookings, busyBookings, groupClasses, emailReachability, notifications, series, ...ruleRecords } = records;
   const ruleInputs = Object.values(ruleRecords);
   const busyBookingsByDate = groupByKey(busyBookings, ({ date }) => date);
   const occurrences = [...groupClasses, ...bookings].filter(

@@ -33,7 +33,6 @@ export function AgendaList({
   children,
   todayFooter,
 }: AgendaListProps): ReactNode {
-  const openRoute = useOpenRoute();
   const refreshControl = useRefreshControl();
   // Unlike a list's header, this fills the screen, so that an empty state is centred.
   if (items.length === 0)
@@ -58,7 +57,7 @@ export function AgendaList({
     if (row.type === "heading") return <ListHeading title={formatHeading(row.date)} />;
     if (row.type === "footer") return <Box gap="m">{todayFooter}</Box>;
     if (row.type === "event") return <EventCard event={row} lead={lead} />;
-    return <AgendaCard item={row} lead={lead} onPress={() => openRoute(getDetailRoute(row))} />;
+    return <AgendaRow item={row} lead={lead} />;
   }
 
   return (
@@ -75,4 +74,11 @@ export function AgendaList({
       renderItem={({ item }) => renderRow(item)}
     />
   );
+}
+
+/** Each change rebuilds `item`, so `onPress` depends only on what identifies it. */
+function AgendaRow({ item, lead }: { item: AgendaItem } & Pick<AgendaListProps, "lead">): ReactNode {
+  const { type, id } = item;
+  const openRoute = useOpenRoute();
+  return <AgendaCard item={item} lead={lead} onPress={() => openRoute(getDetailRoute({ type, id }))} />;
 }

@@ -61,6 +61,7 @@ export async function deleteRecords(
   profileId: string,
   ids: string[],
 ): Promise<void> {
+  if (ids.length === 0) return;
   await connection.runAsync(
     "DELETE FROM records WHERE profile_id = ? AND id IN (SELECT value FROM json_each(?))",
     [profileId, JSON.stringify(ids)],
