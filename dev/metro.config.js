@@ -1,7 +1,10 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
+const releaseConfig = require("../metro.config");
+
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 config.watchFolders.push(
   path.resolve(__dirname, "../client"),
   path.resolve(__dirname, "../assets"),

@@ -1,7 +1,9 @@
 // Arithmetic on `YYYY-MM-DD` dates and `HH:mm` times, which belong to no time zone.
 // `Date` parses a date as midnight UTC, where every day has the same length.
-import { addMonths, formatISO, parseISO } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
 import { millisecondsInDay } from "date-fns/constants";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
 
 /** Includes both of its dates. */
 export interface DateRange {

@@ -1,4 +1,4 @@
-import { isSameHour } from "date-fns";
+import { isSameHour } from "date-fns/isSameHour";
 
 import { listReminders } from "@/lib/notifications/reminders";
 import { subscribeToForeground } from "@/services/device/foreground";
