@@ -1,6 +1,7 @@
 import { use } from "react";
 import { useStore } from "zustand";
 
+import { FrozenStateContext } from "@/contexts/FrozenStateContext";
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import type { ProfileSession } from "@/services/sync/profile-session";
@@ -14,7 +15,10 @@ export function useProfileSession(): ProfileSession {
 
 /** `select` must return a primitive or an existing object, never a new one. */
 export function useProfileState<T>(select: (state: ProfileState) => T): T {
-  return useStore(useProfileSession().store, select);
+  const { store, profileId } = useProfileSession();
+  const frozenStates = use(FrozenStateContext)?.profileStates;
+  const frozenState = frozenStates?.find(({ profile }) => profile.id === profileId);
+  return useStore(store, (state) => select(frozenState ?? state));
 }
 
 export function useRecords(): BarnRecords {

@@ -1,6 +1,7 @@
 import { use } from "react";
 import { useStore } from "zustand";
 
+import { FrozenStateContext } from "@/contexts/FrozenStateContext";
 import { RuntimeContext } from "@/contexts/RuntimeContext";
 import type { Runtime } from "@/services/runtime";
 import type { Services } from "@/services/services";
@@ -18,5 +19,6 @@ export function useServices(): Services {
 }
 
 export function useDeviceState<T>(select: (state: DeviceState<ProfileSession>) => T): T {
-  return useStore(useRuntime().store, select);
+  const frozenState = use(FrozenStateContext)?.deviceState;
+  return useStore(useRuntime().store, (state) => select(frozenState ?? state));
 }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, use } from "react";
 
 import { ProfileSessionContext } from "@/contexts/ProfileSessionContext";
+import { StackScreenLayout } from "@/navigation/ScreenLayouts";
 import { Tabs } from "@/navigation/Tabs";
 import { BarnHoursScreen } from "@/screens/availability/hours/BarnHoursScreen";
 import { LessonHoursScreen } from "@/screens/availability/hours/LessonHoursScreen";
@@ -69,91 +70,97 @@ import type { StackRoutes } from "@/types/routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** Starts at the tabs, or at the welcome screen while the phone has no profile. */
+/**
+ * Starts at the tabs, or at the welcome screen while the phone has no profile. With `getComponent`,
+ * a screen's modules are evaluated when it first opens.
+ */
 export function AppStack(): ReactNode {
   const hasProfile = use(ProfileSessionContext) !== null;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={(props) => <StackScreenLayout {...props} />}
+    >
       {hasProfile && (
         <>
-          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Tabs" getComponent={() => Tabs} />
 
-          <Stack.Screen name="LessonHours" component={LessonHoursScreen} />
-          <Stack.Screen name="HorseLimits" component={HorseLimitsScreen} />
-          <Stack.Screen name="Venues" component={VenuesScreen} />
-          <Stack.Screen name="EditVenue" component={EditVenueScreen} />
-          <Stack.Screen name="BarnHours" component={BarnHoursScreen} />
-          <Stack.Screen name="BookingRules" component={BookingRulesScreen} />
-          <Stack.Screen name="Levels" component={LevelsScreen} />
-          <Stack.Screen name="TrainerDefaults" component={TrainerDefaultsScreen} />
-          <Stack.Screen name="ChangeDay" component={ChangeDayScreen} />
-          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
-          <Stack.Screen name="EditEvent" component={EditEventScreen} />
+          <Stack.Screen name="LessonHours" getComponent={() => LessonHoursScreen} />
+          <Stack.Screen name="HorseLimits" getComponent={() => HorseLimitsScreen} />
+          <Stack.Screen name="Venues" getComponent={() => VenuesScreen} />
+          <Stack.Screen name="EditVenue" getComponent={() => EditVenueScreen} />
+          <Stack.Screen name="BarnHours" getComponent={() => BarnHoursScreen} />
+          <Stack.Screen name="BookingRules" getComponent={() => BookingRulesScreen} />
+          <Stack.Screen name="Levels" getComponent={() => LevelsScreen} />
+          <Stack.Screen name="TrainerDefaults" getComponent={() => TrainerDefaultsScreen} />
+          <Stack.Screen name="ChangeDay" getComponent={() => ChangeDayScreen} />
+          <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
+          <Stack.Screen name="EditEvent" getComponent={() => EditEventScreen} />
 
-          <Stack.Screen name="BookingConfirmation" component={BookingConfirmationScreen} />
-          <Stack.Screen name="MoveBooking" component={MoveBookingScreen} />
-          <Stack.Screen name="ExtendSeries" component={ExtendSeriesScreen} />
+          <Stack.Screen name="BookingConfirmation" getComponent={() => BookingConfirmationScreen} />
+          <Stack.Screen name="MoveBooking" getComponent={() => MoveBookingScreen} />
+          <Stack.Screen name="ExtendSeries" getComponent={() => ExtendSeriesScreen} />
 
-          <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
-          <Stack.Screen name="UnsavedChanges" component={UnsavedChangesScreen} />
+          <Stack.Screen name="BookingDetail" getComponent={() => BookingDetailScreen} />
+          <Stack.Screen name="UnsavedChanges" getComponent={() => UnsavedChangesScreen} />
 
-          <Stack.Screen name="GroupClassDetail" component={GroupClassDetailScreen} />
-          <Stack.Screen name="CreateGroupClass" component={CreateGroupClassScreen} />
-          <Stack.Screen name="EditGroupClass" component={EditGroupClassScreen} />
+          <Stack.Screen name="GroupClassDetail" getComponent={() => GroupClassDetailScreen} />
+          <Stack.Screen name="CreateGroupClass" getComponent={() => CreateGroupClassScreen} />
+          <Stack.Screen name="EditGroupClass" getComponent={() => EditGroupClassScreen} />
 
-          <Stack.Screen name="CombinedSchedule" component={CombinedScheduleScreen} />
+          <Stack.Screen name="CombinedSchedule" getComponent={() => CombinedScheduleScreen} />
           {/* A swipe changes their day, so iOS goes back only from the edge. */}
           <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
-            <Stack.Screen name="Board" component={BoardScreen} />
-            <Stack.Screen name="VenueBoard" component={VenueBoardScreen} />
+            <Stack.Screen name="Board" getComponent={() => BoardScreen} />
+            <Stack.Screen name="VenueBoard" getComponent={() => VenueBoardScreen} />
           </Stack.Group>
 
-          <Stack.Screen name="Horses" component={HorsesScreen} />
-          <Stack.Screen name="HorseDetail" component={HorseDetailScreen} />
-          <Stack.Screen name="EditHorse" component={EditHorseScreen} />
-          <Stack.Screen name="EditRestPeriod" component={EditRestPeriodScreen} />
-          <Stack.Screen name="ScheduleProblems" component={ScheduleProblemsScreen} />
-          <Stack.Screen name="RidersWithoutHorse" component={RidersWithoutHorseScreen} />
-          <Stack.Screen name="SuggestHorses" component={SuggestHorsesScreen} />
+          <Stack.Screen name="Horses" getComponent={() => HorsesScreen} />
+          <Stack.Screen name="HorseDetail" getComponent={() => HorseDetailScreen} />
+          <Stack.Screen name="EditHorse" getComponent={() => EditHorseScreen} />
+          <Stack.Screen name="EditRestPeriod" getComponent={() => EditRestPeriodScreen} />
+          <Stack.Screen name="ScheduleProblems" getComponent={() => ScheduleProblemsScreen} />
+          <Stack.Screen name="RidersWithoutHorse" getComponent={() => RidersWithoutHorseScreen} />
+          <Stack.Screen name="SuggestHorses" getComponent={() => SuggestHorsesScreen} />
 
-          <Stack.Screen name="Packages" component={PackagesScreen} />
-          <Stack.Screen name="EditPackage" component={EditPackageScreen} />
-          <Stack.Screen name="Statement" component={StatementScreen} />
-          <Stack.Screen name="BookMakeUp" component={BookMakeUpScreen} />
+          <Stack.Screen name="Packages" getComponent={() => PackagesScreen} />
+          <Stack.Screen name="EditPackage" getComponent={() => EditPackageScreen} />
+          <Stack.Screen name="Statement" getComponent={() => StatementScreen} />
+          <Stack.Screen name="BookMakeUp" getComponent={() => BookMakeUpScreen} />
 
-          <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
-          <Stack.Screen name="MemberSchedule" component={MemberScheduleScreen} />
-          <Stack.Screen name="TrainerClients" component={TrainerClientsScreen} />
-          <Stack.Screen name="LinkMember" component={LinkMemberScreen} />
-          <Stack.Screen name="RemoveMember" component={RemoveMemberScreen} />
-          <Stack.Screen name="AddRider" component={AddRiderScreen} />
-          <Stack.Screen name="ImportRiders" component={ImportRidersScreen} />
-          <Stack.Screen name="AddOwnerTrainer" component={AddOwnerTrainerScreen} />
+          <Stack.Screen name="MemberDetail" getComponent={() => MemberDetailScreen} />
+          <Stack.Screen name="MemberSchedule" getComponent={() => MemberScheduleScreen} />
+          <Stack.Screen name="TrainerClients" getComponent={() => TrainerClientsScreen} />
+          <Stack.Screen name="LinkMember" getComponent={() => LinkMemberScreen} />
+          <Stack.Screen name="RemoveMember" getComponent={() => RemoveMemberScreen} />
+          <Stack.Screen name="AddRider" getComponent={() => AddRiderScreen} />
+          <Stack.Screen name="ImportRiders" getComponent={() => ImportRidersScreen} />
+          <Stack.Screen name="AddOwnerTrainer" getComponent={() => AddOwnerTrainerScreen} />
 
-          <Stack.Screen name="ProfileSwitcher" component={ProfileSwitcherScreen} />
-          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-          <Stack.Screen name="EditContactDetails" component={EditContactDetailsScreen} />
-          <Stack.Screen name="EditListing" component={EditListingScreen} />
-          <Stack.Screen name="Sharing" component={SharingScreen} />
+          <Stack.Screen name="ProfileSwitcher" getComponent={() => ProfileSwitcherScreen} />
+          <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+          <Stack.Screen name="EditContactDetails" getComponent={() => EditContactDetailsScreen} />
+          <Stack.Screen name="EditListing" getComponent={() => EditListingScreen} />
+          <Stack.Screen name="Sharing" getComponent={() => SharingScreen} />
 
-          <Stack.Screen name="Menu" component={MenuScreen} />
-          <Stack.Screen name="Tools" component={ToolsScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-          <Stack.Screen name="Help" component={HelpScreen} />
-          <Stack.Screen name="HelpTopic" component={HelpTopicScreen} />
-          <Stack.Screen name="Inbox" component={InboxScreen} />
+          <Stack.Screen name="Menu" getComponent={() => MenuScreen} />
+          <Stack.Screen name="Tools" getComponent={() => ToolsScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
+          <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+          <Stack.Screen name="HelpTopic" getComponent={() => HelpTopicScreen} />
+          <Stack.Screen name="Inbox" getComponent={() => InboxScreen} />
         </>
       )}
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="Email" component={EmailScreen} />
-      <Stack.Screen name="Code" component={CodeScreen} />
-      <Stack.Screen name="EmailAdded" component={EmailAddedScreen} />
-      <Stack.Screen name="CreateBarn" component={CreateBarnScreen} />
-      <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
-      <Stack.Screen name="JoinBarn" component={JoinBarnScreen} />
-      <Stack.Screen name="FindBarn" component={FindBarnScreen} />
-      <Stack.Screen name="RequestMembership" component={RequestMembershipScreen} />
+      <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+      <Stack.Screen name="Email" getComponent={() => EmailScreen} />
+      <Stack.Screen name="Code" getComponent={() => CodeScreen} />
+      <Stack.Screen name="EmailAdded" getComponent={() => EmailAddedScreen} />
+      <Stack.Screen name="CreateBarn" getComponent={() => CreateBarnScreen} />
+      <Stack.Screen name="AcceptInvitation" getComponent={() => AcceptInvitationScreen} />
+      <Stack.Screen name="JoinBarn" getComponent={() => JoinBarnScreen} />
+      <Stack.Screen name="FindBarn" getComponent={() => FindBarnScreen} />
+      <Stack.Screen name="RequestMembership" getComponent={() => RequestMembershipScreen} />
     </Stack.Navigator>
   );
 }

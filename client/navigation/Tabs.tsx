@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
+import { TabScreenLayout } from "@/navigation/ScreenLayouts";
 import { TabBar } from "@/navigation/TabBar";
 import { BookLessonScreen } from "@/screens/booking/lesson/BookLessonScreen";
 import { BookTrainingScreen } from "@/screens/booking/training/BookTrainingScreen";
@@ -14,14 +15,15 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
+      screenLayout={(props) => <TabScreenLayout {...props} />}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Lesson" component={BookLessonScreen} />
-      <Tab.Screen name="Training" component={BookTrainingScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Network" component={NetworkScreen} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Lesson" getComponent={() => BookLessonScreen} />
+      <Tab.Screen name="Training" getComponent={() => BookTrainingScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Network" getComponent={() => NetworkScreen} />
     </Tab.Navigator>
   );
 }

@@ -10,7 +10,9 @@ import { useBottomInset } from "@/hooks/layout/useBottomInset";
 const GUTTER = LIGHT_THEME.spacing.l;
 
 /** A virtualized list with the page's gutters, for a screen that sets `hasOwnScrolling`. */
-export function ScreenList<Item>(props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>): ReactNode {
+export function ScreenList<Item>(
+  props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
+): ReactNode {
   const bottomInset = useBottomInset();
   return (
     <Box {...CENTERED_COLUMN} flex={1}>

@@ -1,6 +1,7 @@
-import { useSyncExternalStore } from "react";
+import { use, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
 
+import { FrozenStateContext } from "@/contexts/FrozenStateContext";
 import { useDeviceState } from "@/hooks/useRuntime";
 import type { ProfileSession } from "@/services/sync/profile-session";
 import type { ProfileState } from "@/stores/profile-store";
@@ -12,6 +13,7 @@ function listStates(sessions: ProfileSession[]): ProfileState[] {
 /** Returns the current state of every profile on this phone. */
 export function useAllProfileStates(): ProfileState[] {
   const sessions = useDeviceState((state) => state.sessions);
+  const frozenStates = use(FrozenStateContext)?.profileStates;
   const listStableStates = useShallow(listStates);
 
   function subscribeToStores(onChange: () => void): () => void {
@@ -19,5 +21,5 @@ export function useAllProfileStates(): ProfileState[] {
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  return useSyncExternalStore(subscribeToStores, () => listStableStates(sessions));
+  return useSyncExternalStore(subscribeToStores, () => frozenStates ?? listStableStates(sessions));
 }

@@ -1,4 +1,5 @@
 // Hooks that read bookings of any age from SQLite.
+import { useIsFocused } from "@react-navigation/native";
 import {
   type InfiniteData,
   keepPreviousData,
@@ -34,6 +35,7 @@ export function useHistory(
   const { database } = useRuntime();
   const { profileId, store } = useProfileSession();
   const now = useBarnTime();
+  const isFocused = useIsFocused();
 
   async function loadPage({ pageParam }: { pageParam?: BookingRecord }): Promise<HistoryPage> {
     const query = await prepareHistoryQuery(database, store.getState(), filter, now);
@@ -46,6 +48,7 @@ export function useHistory(
     initialPageParam: undefined,
     getNextPageParam: ({ cursor }) => cursor,
     placeholderData: keepPreviousData,
+    enabled: isFocused,
   });
   // A booking enters the history at its end time, without a change to the replica.
   const { refetch } = history;

@@ -2,7 +2,12 @@ import { useShallow } from "zustand/react/shallow";
 
 import { type Action, useAction } from "@/hooks/useAction";
 import { useBarnTime } from "@/hooks/useClock";
-import { useProfile, useProfileSession, useProfileState, useRecords } from "@/hooks/useProfileSession";
+import {
+  useProfile,
+  useProfileSession,
+  useProfileState,
+  useRecords,
+} from "@/hooks/useProfileSession";
 import { hasEnded } from "@/lib/bookings/agenda";
 import { describeItemProblems } from "@/lib/bookings/problem-descriptions";
 import {

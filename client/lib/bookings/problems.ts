@@ -51,7 +51,15 @@ export function listScheduleProblems(
   now: BarnTime,
 ): ScheduleProblem[] {
   // The rules read none of the last three lists, which change along with most bookings.
-  const { bookings, busyBookings, groupClasses, emailReachability, notifications, series, ...ruleRecords } = records;
+  const {
+    bookings,
+    busyBookings,
+    groupClasses,
+    emailReachability,
+    notifications,
+    series,
+    ...ruleRecords
+  } = records;
   const ruleInputs = Object.values(ruleRecords);
   const busyBookingsByDate = groupByKey(busyBookings, ({ date }) => date);
   const occurrences = [...groupClasses, ...bookings].filter(

@@ -77,8 +77,13 @@ export function AgendaList({
 }
 
 /** Each change rebuilds `item`, so `onPress` depends only on what identifies it. */
-function AgendaRow({ item, lead }: { item: AgendaItem } & Pick<AgendaListProps, "lead">): ReactNode {
+function AgendaRow({
+  item,
+  lead,
+}: { item: AgendaItem } & Pick<AgendaListProps, "lead">): ReactNode {
   const { type, id } = item;
   const openRoute = useOpenRoute();
-  return <AgendaCard item={item} lead={lead} onPress={() => openRoute(getDetailRoute({ type, id }))} />;
+  return (
+    <AgendaCard item={item} lead={lead} onPress={() => openRoute(getDetailRoute({ type, id }))} />
+  );
 }

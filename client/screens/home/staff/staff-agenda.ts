@@ -1,7 +1,12 @@
 import { difference } from "es-toolkit/array/difference";
 import { partition } from "es-toolkit/array/partition";
 
-import { type AgendaItem, type BookingItem, hasEnded, listAgendaItems } from "@/lib/bookings/agenda";
+import {
+  type AgendaItem,
+  type BookingItem,
+  hasEnded,
+  listAgendaItems,
+} from "@/lib/bookings/agenda";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { sortByKey } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";

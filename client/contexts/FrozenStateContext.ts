@@ -1,0 +1,13 @@
+import { createContext } from "react";
+
+import type { ProfileSession } from "@/services/sync/profile-session";
+import type { DeviceState } from "@/stores/device-store";
+import type { ProfileState } from "@/stores/profile-store";
+
+export interface FrozenState {
+  deviceState: DeviceState<ProfileSession>;
+  profileStates: ProfileState[];
+}
+
+/** What the stores held when the screen was hidden, for it to read until it shows again. */
+export const FrozenStateContext = createContext<FrozenState | null>(null);
