@@ -10,7 +10,8 @@ from io import BytesIO
 from PIL import ExifTags, Image, ImageCms, ImageOps
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_PIXEL_COUNT = 50_000_000
+# A 50-megapixel camera saves up to 8160x6144 pixels.
+MAX_PIXEL_COUNT = 51_000_000
 MAX_MEMORY_BYTES = 280_000_000
 MAX_CPU_SECONDS = 20
 MAX_STORED_SIZE = (1600, 1600)

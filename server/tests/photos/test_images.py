@@ -12,7 +12,7 @@ INVALID_FILES = {
     "text": lambda: b"<svg></svg>",
     "unsupported format": lambda: encode_image("TIFF"),
     "truncated": lambda: encode_image(size=(400, 400))[:-1000],
-    "over 50 megapixels": lambda: encode_image("PNG", "1", (10_000, 5_001)),
+    "over 51 megapixels": lambda: encode_image("PNG", "1", (10_000, 5_101)),
     "over Pillow's own limit": lambda: encode_image("PNG", "1", (14_000, 14_000)),
     "over the memory limit": lambda: encode_image("WEBP", size=(5000, 5000), lossless=True),
 }
