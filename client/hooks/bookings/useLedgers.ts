@@ -36,7 +36,13 @@ export function useLedgers(
   const query = useQuery({
     // With `isBackfilling` in the key, a snapshot discards the result from before it.
     queryKey: ["replica", profileId, "ledgers", clientProfileIds, month, scope, isBackfilling],
-    queryFn: () => loadLedgers(database, store.getState(), clientProfileIds, month, scope),
+    queryFn: ({ client, queryKey }) =>
+      loadLedgers(database, store.getState(), {
+        clientProfileIds,
+        month,
+        scope,
+        previousLedgers: client.getQueryData(queryKey),
+      }),
     // A hidden screen stays mounted, and would read every client's history after each change.
     enabled: isFocused && !isBackfilling && clientProfileIds.length > 0,
   });

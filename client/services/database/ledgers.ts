@@ -1,6 +1,6 @@
 // Reads the bookings that balances and monthly totals need, and allocates each client's credits.
 import { ALL_DATES } from "@/lib/bookings/history";
-import { groupByKey } from "@/lib/core/collections";
+import { groupByKey, hasSameItems } from "@/lib/core/collections";
 import type { DateRange } from "@/lib/core/dates";
 import { allocateCredits, trimLedger } from "@/lib/credits/allocation";
 import { listPrepayments } from "@/lib/credits/balances";
@@ -17,7 +17,7 @@ const CLIENT_BOOKINGS_SQL = `
     SELECT '[' || coalesce(group_concat(${CREDIT_FIELDS_SQL}), '') || ']' FROM records
     WHERE profile_id = ?1 AND collection = 'bookings' AND data ->> 'clientProfileId' = key
       AND date BETWEEN value ->> 'startDate' AND value ->> 'endDate'
-  ) AS bookings
+  ) AS json
   FROM json_each(?2)`;
 
 /** Each row holds the values of `CREDIT_FIELDS_SQL`, in its order. */
@@ -65,42 +65,54 @@ function getRequiredDates(prepayments: Prepayment[], month: DateRange): DateRang
 /** "month" applies `trimLedger`, so that a whole barn's history is never in memory at once. */
 export type LedgerScope = "month" | "history";
 
+interface LedgerRequest {
+  clientProfileIds: string[];
+  month: DateRange;
+  scope: LedgerScope;
+  /** An earlier result of the same request. A ledger whose inputs are unchanged is reused. */
+  previousLedgers?: Map<string, Ledger>;
+}
+
+const inputsByLedger = new WeakMap<Ledger, unknown[]>();
+
 /** Each ledger has complete balances, and a line for every booking in `month`. */
 export async function loadLedgers(
   database: Database,
   state: ProfileState,
-  clientProfileIds: string[],
-  month: DateRange,
-  scope: LedgerScope,
+  { clientProfileIds, month, scope, previousLedgers }: LedgerRequest,
 ): Promise<Map<string, Ledger>> {
-  const { packages, tuitions, barn } = state.records;
+  const { records } = state;
+  const { timeZone } = records.barn;
   const getClientId = (record: Prepayment | CreditBooking): string => record.clientProfileId;
-  const packagesByClient = groupByKey(packages, getClientId);
-  const tuitionsByClient = groupByKey(tuitions, getClientId);
-  const prepaymentsByClient = groupByKey(listPrepayments(state.records), getClientId);
+  const packagesByClient = groupByKey(records.packages, getClientId);
+  const tuitionsByClient = groupByKey(records.tuitions, getClientId);
+  const prepaymentsByClient = groupByKey(listPrepayments(records), getClientId);
   const datesByClient = clientProfileIds.map((id) => [
     id,
     getRequiredDates(prepaymentsByClient.get(id) ?? [], month),
   ]);
-  const rows = await database.queryRows<{ clientProfileId: string; bookings: string }>(
+  const rows = await database.queryRows<{ clientProfileId: string; json: string }>(
     CLIENT_BOOKINGS_SQL,
     [state.deviceProfile.profileId, JSON.stringify(Object.fromEntries(datesByClient))],
   );
   const queuedBookings = await loadQueuedBookings(database, state);
   const queuedBookingsByClient = groupByKey(queuedBookings, getClientId);
 
-  return new Map(
-    rows.map(({ clientProfileId, bookings }) => {
-      const ledger = allocateCredits({
-        bookings: overlayBookings(
-          parseBookings(bookings, clientProfileId),
-          queuedBookingsByClient.get(clientProfileId),
-        ),
-        packages: packagesByClient.get(clientProfileId) ?? [],
-        tuitions: tuitionsByClient.get(clientProfileId) ?? [],
-        timeZone: barn.timeZone,
-      });
-      return [clientProfileId, scope === "month" ? trimLedger(ledger, month) : ledger];
-    }),
-  );
+  function buildLedger(clientId: string, json: string): Ledger {
+    const packages = packagesByClient.get(clientId) ?? [];
+    const tuitions = tuitionsByClient.get(clientId) ?? [];
+    const changedBookings = queuedBookingsByClient.get(clientId);
+    const inputs = [json, timeZone, changedBookings, ...packages, ...tuitions];
+    const previousLedger = previousLedgers?.get(clientId);
+    if (previousLedger && hasSameItems(inputsByLedger.get(previousLedger) ?? [], inputs)) {
+      return previousLedger;
+    }
+    const bookings = overlayBookings(parseBookings(json, clientId), changedBookings);
+    const fullLedger = allocateCredits({ bookings, packages, tuitions, timeZone });
+    const ledger = scope === "month" ? trimLedger(fullLedger, month) : fullLedger;
+    inputsByLedger.set(ledger, inputs);
+    return ledger;
+  }
+
+  return new Map(rows.map(({ clientProfileId: id, json }) => [id, buildLedger(id, json)]));
 }
