@@ -40,15 +40,27 @@ test("confirms the time on the iOS wheel", async () => {
   expect(onConfirm).toHaveBeenCalledWith("16:45");
 });
 
-test("opens the Android dialog once, and confirms through the latest callback", () => {
-  jest.replaceProperty(Platform, "OS", "android");
-  const onConfirm = jest.fn();
+describe("after a render with a new callback, the Android dialog", () => {
   const openDialog = jest.mocked(DateTimePickerAndroid.open);
-  render(buildPicker(jest.fn()));
-  screen.rerender(buildPicker(onConfirm));
 
-  openDialog.mock.lastCall?.[0].onValueChange?.(changeEvent, pickedValue);
+  function rerenderDialog(onConfirm: (time: string) => void) {
+    jest.replaceProperty(Platform, "OS", "android");
+    render(buildPicker(jest.fn()));
+    screen.rerender(buildPicker(onConfirm));
+  }
 
-  expect(openDialog).toHaveBeenCalledTimes(1);
-  expect(onConfirm).toHaveBeenCalledWith("16:45");
+  test("does not open again", () => {
+    rerenderDialog(jest.fn());
+
+    expect(openDialog).toHaveBeenCalledTimes(1);
+  });
+
+  test("confirms through that callback", () => {
+    const onConfirm = jest.fn();
+    rerenderDialog(onConfirm);
+
+    openDialog.mock.lastCall?.[0].onValueChange?.(changeEvent, pickedValue);
+
+    expect(onConfirm).toHaveBeenCalledWith("16:45");
+  });
 });
