@@ -53,9 +53,11 @@ test("a form scrolls down to an error that its footer would hide", async ({
   await expect(phone.page.getByRole("alert")).toBeInViewport({ ratio: 1 });
 });
 
-test("a form scrolls up to an error that its header would hide", async ({ server, openPhone }) => {
+test("a second attempt scrolls back up to the error", async ({ server, openPhone }) => {
   const phone = await openPhone(await server.createBarn());
   await fillEventWithReversedTimes(phone);
+  await phone.getButton(/^Save/).click();
+  await expect(phone.page.getByRole("alert")).toBeInViewport({ ratio: 1 });
   await phone.getButton("Block a venue").scrollIntoViewIfNeeded();
 
   await phone.getButton(/^Save/).click();

@@ -17,7 +17,7 @@ function RevealedError({ message }: { message: string }): ReactNode {
   const [view, setView] = useState<View | null>(null);
   useLayoutEffect(() => (view ? handlers?.registerError(view) : undefined), [handlers, view]);
   return (
-    <View ref={setView} onLayout={() => view && handlers?.revealError(view)}>
+    <View ref={setView} onLayout={() => view && handlers?.revealFirstError(view)}>
       <AnnouncedText role="alert" variant="label" color="danger">
         {message}
       </AnnouncedText>

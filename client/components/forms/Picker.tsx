@@ -177,5 +177,5 @@ const styles = StyleSheet.create({
   builtInTrigger: { display: "none" },
   container: { flex: 1 },
   list: { top: 0, height: "100%", maxHeight: "100%", borderWidth: 0, borderRadius: 0 },
-  searchInput: { flex: 1, minWidth: 0, borderWidth: 0, borderRadius: 12 },
+  searchInput: { position: "relative", flex: 1, minWidth: 0, borderWidth: 0, borderRadius: 12 },
 });

@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { type Control, type FieldValues, useFormState } from "react-hook-form";
 
 import { Text } from "@/components/base/Text";
 import { Button } from "@/components/buttons/Button";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
+import { FieldErrorContext } from "@/contexts/FieldErrorContext";
 import type { Action } from "@/hooks/useAction";
 
 interface SubmitFooterProps<Values extends FieldValues> {
@@ -21,6 +22,14 @@ export function SubmitFooter<Values extends FieldValues>({
   isDisabled,
 }: SubmitFooterProps<Values>): ReactNode {
   const { errors } = useFormState({ control });
+  const errorHandlers = use(FieldErrorContext);
+
+  function submitForm(): void {
+    // An error that is left from an earlier attempt does not mount again.
+    errorHandlers?.revealFirstError();
+    submit.run();
+  }
+
   return (
     <>
       {Object.keys(errors).length > 0 && (
@@ -31,7 +40,7 @@ export function SubmitFooter<Values extends FieldValues>({
       <ErrorBanner message={submit.errorMessage} />
       <Button
         label={label}
-        onPress={submit.run}
+        onPress={submitForm}
         isPending={submit.isPending}
         isDisabled={isDisabled}
       />

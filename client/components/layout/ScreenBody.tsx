@@ -42,7 +42,7 @@ export function ScreenBody({
   const { scrollViewRef, contentRef, errorHandlers } =
     useScrollToError<KeyboardAwareScrollViewRef>();
   return (
-    <>
+    <FieldErrorContext value={errorHandlers}>
       {hasOwnScrolling ? (
         <HasFooterContext value={Boolean(footer)}>
           <Box flex={1}>{children}</Box>
@@ -56,7 +56,7 @@ export function ScreenBody({
           contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
         >
           <Box {...CENTERED_COLUMN} ref={contentRef} flexGrow={1} padding="l" gap="m">
-            <FieldErrorContext value={errorHandlers}>{children}</FieldErrorContext>
+            {children}
           </Box>
         </KeyboardAwareScrollView>
       )}
@@ -80,6 +80,6 @@ export function ScreenBody({
           </Box>
         </KeyboardStickyView>
       ) : null}
-    </>
+    </FieldErrorContext>
   );
 }

@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit/array/minBy";
 import { type RefObject, useRef } from "react";
 import type { ScrollView, View } from "react-native";
 
@@ -15,7 +16,7 @@ interface ScrollToError<Instance> {
   errorHandlers: FieldErrorHandlers;
 }
 
-/** Scrolls a form's first error into view when it appears. */
+/** Scrolls a form's first error into view. */
 export function useScrollToError<Instance extends ScrollView>(): ScrollToError<Instance> {
   const scrollViewRef = useRef<Instance>(null);
   const contentRef = useRef<View>(null);
@@ -26,17 +27,21 @@ export function useScrollToError<Instance extends ScrollView>(): ScrollToError<I
     return () => errorViewsRef.current.delete(view);
   }
 
-  function revealError(view: View): void {
+  function revealFirstError(view?: View): void {
     const scrollView = scrollViewRef.current;
     const viewport = scrollView?.getNativeScrollRef()?.getBoundingClientRect();
-    const content = contentRef.current?.getBoundingClientRect();
-    if (!scrollView || !viewport || !content) return;
-    const { top, bottom } = view.getBoundingClientRect();
-    if ([...errorViewsRef.current].some((other) => other.getBoundingClientRect().top < top)) return;
+    if (!scrollView || !viewport || !contentRef.current) return;
+    const firstView = minBy(
+      [...errorViewsRef.current],
+      (other) => other.getBoundingClientRect().top,
+    );
+    if (!firstView || (view && view !== firstView)) return;
+    const content = contentRef.current.getBoundingClientRect();
+    const { top, bottom } = firstView.getBoundingClientRect();
     if (top < viewport.top) scrollView.scrollTo({ y: top - content.top - TOP_MARGIN });
     else if (bottom > viewport.bottom)
       scrollView.scrollTo({ y: bottom - content.top + BOTTOM_MARGIN - viewport.height });
   }
 
-  return { scrollViewRef, contentRef, errorHandlers: { registerError, revealError } };
+  return { scrollViewRef, contentRef, errorHandlers: { registerError, revealFirstError } };
 }
