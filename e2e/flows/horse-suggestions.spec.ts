@@ -61,7 +61,7 @@ test("the barn rests a lame horse and swaps its five rides in 9 taps", async ({
   });
 
   expect(tapCount).toBeLessThanOrEqual(9);
-  await expect(phone.getText(/^Resting until/)).toBeVisible();
+  await expect(phone.getText(/^Resting through/)).toBeVisible();
   await expect
     .poll(() => server.pullSnapshot(owner))
     .toMatchObject({

@@ -12,7 +12,7 @@ import { findById } from "@/lib/core/collections";
 import { hasOverlap } from "@/lib/core/intervals";
 import type { BarnRecords } from "@/lib/core/records";
 import { getProfileName, isLessonHorse } from "@/lib/core/selectors";
-import { joinDetails, preventLineBreaks } from "@/lib/core/text";
+import { joinDetails } from "@/lib/core/text";
 import { formatRideCount } from "@/lib/horses/workload";
 import { formatStart } from "@/services/locale";
 import type { HorseRecord } from "@/types/api.generated";
@@ -83,17 +83,19 @@ export function HorsePickerList({
     )?.clientProfileId;
     const rideCount = choice.rideCount + dayRides.length;
     const isOwnedByBarn = isLessonHorse(records, horse);
+    const details = joinDetails(
+      conflictCode && UNAVAILABLE_REASONS[conflictCode],
+      isAboveLevel && "Above the rider’s level",
+      otherRiderId && `Suggested for ${getProfileName(records, otherRiderId)}`,
+      recentHorse && describeRecentHorse(recentHorse),
+      !isOwnedByBarn && option.description,
+    );
+    const loadText =
+      (isOwnedByBarn || rideCount > 0) &&
+      `${formatRideCount(rideCount, horse.maxLessonsPerDay)} that day`;
     return {
       ...option,
-      description: joinDetails(
-        conflictCode && UNAVAILABLE_REASONS[conflictCode],
-        isAboveLevel && "Above the rider’s level",
-        otherRiderId && `Suggested for ${getProfileName(records, otherRiderId)}`,
-        recentHorse && describeRecentHorse(recentHorse),
-        !isOwnedByBarn && option.description,
-        (isOwnedByBarn || rideCount > 0) &&
-          preventLineBreaks(`${formatRideCount(rideCount, horse.maxLessonsPerDay)} that day`),
-      ),
+      description: [details, loadText].filter(Boolean).join("\n"),
       note: horse.notes,
       status: minLevel && {
         label: `${minLevel.name}+`,

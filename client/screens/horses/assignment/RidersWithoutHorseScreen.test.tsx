@@ -76,7 +76,7 @@ describe("the horse picker", () => {
     await openPicker({ horses: [comet] });
 
     expect(screen.getByRole("radio", { name: /Comet/, disabled: false })).toHaveTextContent(
-      /CometAdvanced\+Above the rider’s level · 0 of 2 rides that dayBucks\./,
+      /CometAdvanced\+Above the rider’s level 0 of 2 rides that dayBucks\./,
     );
   });
 

@@ -66,7 +66,7 @@ export function HorseSummaryCard({ horse, canEdit }: HorseSummaryCardProps): Rea
           <IconNote
             icon="moon-outline"
             tone={LOAD_TONES.resting}
-            text={`Resting until ${formatDate(restPeriod.endDate, "short")}`}
+            text={`Resting through ${formatDate(restPeriod.endDate, "short")}`}
           />
         )}
       </Box>
