@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { WHOLE_DAY } from "@/lib/core/intervals";
 import { TRAINING_DAY_FIELDS } from "@/testing/booking-builders";
 import {
   buildBooking,
@@ -128,6 +129,17 @@ test("does not count as cancelled a lesson that its rider moved to another day f
   await act(() => runtime.findSession("owner")?.replica.applyPull(pull));
 
   expect(screen.getByText(/^No booking was changed\. We skipped 1 lesson/)).toBeVisible();
+});
+
+test("does not blame a substitute for a blocked venue", async () => {
+  const block = { venueId: "ring", startDate: MONDAY, endDate: MONDAY, ...WHOLE_DAY, reason: "" };
+  await renderApp({
+    profileId: "owner",
+    records: { ...records, venueBlocks: [{ ...buildMetadata(), ...block }] },
+    route: { name: "ChangeDay", params: { date: MONDAY, trainerProfileId: "sarah" } },
+  });
+
+  expect(screen.getByRole("checkbox", { name: /Pony club/ })).toHaveTextContent(/The venue/);
 });
 
 test("lists only what overlaps the chosen times", async () => {

@@ -56,7 +56,7 @@ export function ItemChecklist({ change, selection, onChange }: ItemChecklistProp
             label={getLabel(row.item)}
             description={joinDetails(
               filter.startDate !== filter.endDate && formatDate(row.item.date, "short"),
-              describeRow(records, row, target?.name),
+              describeRow(records, row, target),
             )}
             isSelected={row.isIncluded}
             isDisabled={row.blocker !== undefined}

@@ -1,3 +1,4 @@
+import type { ConflictCode } from "@/lib/booking-rules/rules";
 import type { AgendaItem } from "@/lib/bookings/agenda";
 import type { DayChangeRow } from "@/lib/bookings/day-change";
 import { summarizeItems } from "@/lib/bookings/descriptions";
@@ -7,7 +8,7 @@ import { CONFLICT_MESSAGES } from "@/lib/core/error-messages";
 import type { BarnRecords } from "@/lib/core/records";
 import { countTakenSeats, getProfileName } from "@/lib/core/selectors";
 import { formatCount, formatShortList, getFirstName, joinDetails } from "@/lib/core/text";
-import type { DayChange } from "@/screens/change-day/form";
+import type { DayChange, Target } from "@/screens/change-day/form";
 import { formatCompactRange, formatDateRange } from "@/services/locale";
 import type { DayFilter } from "@/types/routes";
 
@@ -15,17 +16,23 @@ export function describePeriod(filter: DayFilter): string {
   return joinDetails(formatDateRange(filter.startDate, filter.endDate), formatCompactRange(filter));
 }
 
-/** Says why the row does not fit `targetName`, or else gives its details. */
+// A booking can also break a rule that has nothing to do with the target.
+const TARGET_CONFLICTS: Record<Target["field"], Partial<Record<ConflictCode, string>>> = {
+  venueId: { venue_full: "has no room", venue_unavailable: "is blocked" },
+  trainerProfileId: { trainer_busy: "is teaching", trainer_unavailable: "isn’t available" },
+};
+
+/** Says why the row does not fit `target`, or else gives its details. */
 export function describeRow(
   records: BarnRecords,
   { item, blocker }: DayChangeRow,
-  targetName = "",
+  target: Target | undefined,
 ): string {
-  if (blocker === "unchanged") return `${targetName} already has this one.`;
-  if (blocker === "venue_full") return `${targetName} has no room then.`;
-  if (blocker === "venue_unavailable") return `${targetName} is blocked then.`;
-  if (blocker === "trainer_busy") return `${targetName} is teaching then.`;
-  if (blocker) return CONFLICT_MESSAGES[blocker];
+  if (blocker && target) {
+    if (blocker === "unchanged") return `${target.name} already has this one.`;
+    const predicate = TARGET_CONFLICTS[target.field][blocker];
+    return predicate ? `${target.name} ${predicate} then.` : CONFLICT_MESSAGES[blocker];
+  }
   return joinDetails(
     getFirstName(getProfileName(records, item.trainerProfileId)),
     findLocationName(records, item),

@@ -31,7 +31,7 @@ export interface DayChangeChoices {
   targetId?: string;
 }
 
-interface Target extends Reassignment {
+export interface Target extends Reassignment {
   name: string;
   fitCount: number;
 }
