@@ -100,6 +100,18 @@ test.each<MutationDraft>([
   expect(screen.queryByText(/no email/)).toBeNull();
 });
 
+test("a class shows only the banner for a change to another booking", async () => {
+  const { session } = await renderBarn({
+    name: "GroupClassDetail",
+    params: { groupClassId: "class" },
+  });
+
+  await act(() => session.enqueueMutations(CANCELLATION));
+
+  expect(await screen.findByText(BANNER_TEXT)).toBeVisible();
+  expect(screen.queryByText(/is cancelled/)).toBeNull();
+});
+
 test("lists nobody once the cancellation is discarded", async () => {
   const { session } = await renderBarn();
 

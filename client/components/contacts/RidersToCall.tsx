@@ -13,10 +13,20 @@ import { formatCount } from "@/lib/core/text";
 
 const TITLE = "Call or text";
 
+interface RidersToCallSectionProps {
+  /** The booking or class on screen. If no change concerns it, the list shrinks to its banner. */
+  occurrenceId?: string;
+}
+
 /** The whole list, for a screen that staff see right after a cancellation or a move. */
-export function RidersToCallSection(): ReactNode {
+export function RidersToCallSection({ occurrenceId }: RidersToCallSectionProps): ReactNode {
   const riders = useRidersToCall();
   if (riders.length === 0) return null;
+  const changedIds = riders.flatMap(({ changes }) =>
+    changes.flatMap(({ after }) => [after.id, after.groupClassId]),
+  );
+  if (occurrenceId && !changedIds.includes(occurrenceId))
+    return <BannerWithSheet riders={riders} />;
   return (
     <Section title={`${TITLE} · ${riders.length}`}>
       <RiderList riders={riders} />

@@ -72,7 +72,7 @@ function BookingDetail({ booking }: { booking: BookingRecord }): ReactNode {
     >
       <StatusBanners hasOwnCallList />
       <BookingSummary booking={booking} />
-      <RidersToCallSection />
+      <RidersToCallSection occurrenceId={booking.id} />
       <ProblemBanners occurrence={booking} />
       <TimeZoneNote />
       {actions.isLockedByStart && (

@@ -26,7 +26,7 @@ import type { GroupClassProps } from "@/screens/classes/props";
 import { dateFormatter, formatInterval, formatRelativeDate } from "@/services/locale";
 
 /** The header of a small phone truncates a longer title, so the body repeats it in full. */
-const MAX_HEADER_TITLE_LENGTH = 22;
+const MAX_HEADER_TITLE_LENGTH = 18;
 
 interface ClassFrameProps extends GroupClassProps {
   children: ReactNode;
@@ -61,7 +61,7 @@ export function ClassFrame({
       )}
       <RowGroup>
         <ListRow
-          leading={<Avatar name={trainerName} />}
+          leading={<Avatar name={trainerName} size={38} />}
           title={trainerName}
           subtitle={joinDetails(
             isOffSite(records, groupClass) && "Off-site",
@@ -80,7 +80,7 @@ export function ClassFrame({
       </RowGroup>
       <ProblemBanners occurrence={groupClass} />
       <TimeZoneNote />
-      <RidersToCallSection />
+      <RidersToCallSection occurrenceId={groupClass.id} />
       {children}
       <StaffContactRows trainerProfileId={groupClass.trainerProfileId} />
     </Screen>
