@@ -60,7 +60,7 @@ export function BookingRulesScreen(): ReactNode {
         <DurationRow
           icon="hourglass-outline"
           title="Cancellation notice"
-          description="A client can still cancel with less notice than this, but History marks it as late."
+          description="With less notice than this, a client can’t move a booking, and cancelling it counts as late."
           presets={NOTICE_PRESET_HOURS}
           value={draftRecords.barnHours?.cancellationNoticeHours ?? 0}
           formatValue={formatNotice}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { CancellationSheet } from "@/components/booking/CancellationSheet";
 import { Button } from "@/components/buttons/Button";
+import { StaffContactRows } from "@/components/contacts/StaffContactRows";
 import { ClosedGateScene } from "@/components/illustrations/ClosedGateScene";
 import { Screen } from "@/components/layout/Screen";
 import { IllustratedMessage } from "@/components/messages/IllustratedMessage";
@@ -31,6 +32,7 @@ export function LateMoveOffer({ booking }: { booking: BookingRecord }): ReactNod
         title="Too late to move"
         message={`It starts in less than ${formatNoticePeriod(records)}. Ask your trainer to move it, or cancel it late and book another time.`}
       />
+      <StaffContactRows trainerProfileId={booking.trainerProfileId} />
       {isCancelling && (
         <CancellationSheet
           occurrence={booking}

@@ -65,7 +65,7 @@ export function MoveBookingForm({ booking, context }: MoveBookingFormProps): Rea
       status={move}
       missingStep={findLocationStep(target) ?? (hasChanges ? undefined : "Pick what to change")}
       conflictMessage={hasChanges && conflict ? CONFLICT_MESSAGES[conflict.code] : undefined}
-      warning={hasChanges ? findMoveWarning(booking, target, context) : undefined}
+      warning={hasChanges ? findMoveWarning(booking, form, context) : undefined}
       onPress={move.run}
     />
   );

@@ -93,6 +93,12 @@ describe("a later date that does not fit", () => {
     expect(screen.getByText("Jan 20: The barn is closed then.")).toBeVisible();
   });
 
+  test("is counted beside the button", async () => {
+    await pickWednesdays();
+
+    expect(screen.getByText("1 later date won’t move.")).toBeVisible();
+  });
+
   test("is excluded from the move", async () => {
     const { submitMove } = await pickWednesdays();
 

@@ -3,13 +3,15 @@ import { hasStarted } from "@/lib/booking-rules/rules";
 import type { BookingContext } from "@/lib/bookings/forms/form";
 import { TIME_FIELDS } from "@/lib/bookings/placement";
 import { findById } from "@/lib/core/collections";
+import { formatCount } from "@/lib/core/text";
 import { isStaff } from "@/lib/permissions";
+import type { MoveForm } from "@/screens/booking/move/move-form";
 import type { BookingRecord } from "@/types/api.generated";
 
-/** Says what the user may not intend about moving `booking` to `target`. */
+/** Says what the user may not intend about the move of `booking`. */
 export function findMoveWarning(
   booking: BookingRecord,
-  target: BookingRecord,
+  { target, preview }: MoveForm,
   context: BookingContext,
 ): string | undefined {
   const isRescheduled = TIME_FIELDS.some((field) => target[field] !== booking[field]);
@@ -17,7 +19,9 @@ export function findMoveWarning(
     target.kind === "training"
       ? target.date < context.now.date
       : hasStarted(buildBookingEntry(target), context);
+  const excludedCount = preview?.excludedEntries.length ?? 0;
   const warnings = [
+    excludedCount > 0 && `${formatCount(excludedCount, "later date")} won’t move.`,
     isRescheduled && isPast && "That time has already passed.",
     booking.attendance === "noShow" && "Moving it clears the no-show.",
     isRescheduled &&
