@@ -48,6 +48,9 @@ test("a trainer rests a horse", async ({ server, openPhone }) => {
   await captureText(phone, "Keep or cancel?", "swap-trainer-decision");
   await phone.getButton("Save and keep").click();
   await captureText(phone, /another horse$/, "detail-trainer-resting");
+  await phone.getButton(/^\w{3} \d+ – /).click();
+  await captureText(phone, "Remove rest", "rest-trainer-filled");
+  await phone.getButton("Back").click();
   await phone.getButton(/^Suggest$/).click();
   await captureText(phone, "Instead of Clover", "suggestions-trainer-replacements");
 });

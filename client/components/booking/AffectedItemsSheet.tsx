@@ -30,6 +30,8 @@ import { buildReviewedDrafts, listAffectedItems } from "@/lib/sync/review";
 import type { MutationDraft } from "@/types/mutations";
 
 const TITLE = "Keep or cancel?";
+/** Few at first, so that the reason below them stays within reach. */
+const INITIAL_COUNT = 4;
 const PAGE_SIZE = 20;
 
 interface AffectedItemsSheetProps {
@@ -58,8 +60,12 @@ export function AffectedItemsSheet({
   const selection = resolveCancellationChoice({ profile, records }, now, items, choice);
   const { options, selectedIds } = selection;
   const selectedItems = options.filter(({ id }) => selectedIds.includes(id));
-  const { visibleItems, showMoreButton } = usePagedItems(options, PAGE_SIZE);
   const hasChoice = selectedItems.length < options.length;
+  const { visibleItems, showMoreButton } = usePagedItems(
+    options,
+    PAGE_SIZE,
+    hasChoice ? PAGE_SIZE : INITIAL_COUNT,
+  );
   const saveDecision = (cancelledItems: AgendaItem[], reason: string): Promise<void> =>
     onSave(buildReviewedDrafts(context, drafts, cancelledItems, reason), cancelledItems);
   const {
@@ -130,13 +136,6 @@ export function AffectedItemsSheet({
         </RowGroup>
       )}
       <CancellationDelayBanner />
-      <FormTextField
-        control={control}
-        name="text"
-        label="Reason, if you cancel"
-        placeholder="Sent to everyone affected"
-        enterKeyHint="done"
-      />
       {hasChoice && (
         <Section title="Choose which to cancel">
           <RowGroup>
@@ -156,6 +155,13 @@ export function AffectedItemsSheet({
           <CancellableItemCard key={item.id} item={item} previousItem={options[index - 1]} />
         ))}
       {showMoreButton}
+      <FormTextField
+        control={control}
+        name="text"
+        label="Reason, if you cancel"
+        placeholder="Sent to everyone affected"
+        enterKeyHint="done"
+      />
     </Sheet>
   );
 }

@@ -15,6 +15,7 @@ interface ChipProps {
   role: "button" | "radio" | "checkbox";
   isSelected?: boolean;
   tone?: Tone;
+  selectedTone?: Tone;
   accessibilityLabel?: string;
 }
 
@@ -24,10 +25,11 @@ export function Chip({
   role,
   isSelected = false,
   tone = "neutral",
+  selectedTone = "primary",
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const color = isSelected ? "onPrimary" : tone;
-  const backgroundColor: ColorName = isSelected ? "primary" : `${tone}Tint`;
+  const backgroundColor: ColorName = isSelected ? selectedTone : `${tone}Tint`;
   return (
     <Touchable
       role={role}

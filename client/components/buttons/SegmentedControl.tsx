@@ -5,6 +5,8 @@ import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { SIZES } from "@/constants/theme";
 
+const MAX_FONT_SCALE = 1.4;
+
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -17,7 +19,13 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
-    <Box role="radiogroup" flexDirection="row" borderRadius="cell" backgroundColor="border">
+    <Box
+      role="radiogroup"
+      flexDirection="row"
+      flexWrap="wrap"
+      borderRadius="cell"
+      backgroundColor="border"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -41,6 +49,7 @@ export function SegmentedControl<Value>({
                 variant="label"
                 color={isSelected ? "text" : "secondaryText"}
                 textAlign="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {option.label}
               </Text>

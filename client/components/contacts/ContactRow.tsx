@@ -33,7 +33,7 @@ export function ContactRow({
 
   return (
     <Box {...ROW_LAYOUT}>
-      {!isNarrow && <Avatar name={name} size={38} />}
+      {!(isNarrow && number) && <Avatar name={name} size={38} />}
       <Box flex={1}>
         <Text variant="strong">{name}</Text>
         {description !== "" && <Text variant="secondary">{description}</Text>}

@@ -27,7 +27,7 @@ export function TimeRow({ title, time, isEnd = false, onChange }: TimeRowProps):
       <ValueRow
         icon="time-outline"
         title={title}
-        value={formatTime(time)}
+        value={time === WHOLE_DAY.end ? "Midnight" : formatTime(time)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

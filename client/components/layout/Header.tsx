@@ -63,7 +63,7 @@ export function HeaderText({ title, titleIcon, subtitle, children }: HeaderTextP
           <Text
             variant="secondary"
             color="onBrandSecondary"
-            numberOfLines={1}
+            numberOfLines={children ? 1 : 2}
             flexShrink={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >

@@ -11,7 +11,12 @@ import { LIGHT_THEME, SIZES } from "@/constants/theme";
 import { FieldErrorContext } from "@/contexts/FieldErrorContext";
 import { useScrollToError } from "@/hooks/forms/useScrollToError";
 
-const CONTENT_LAYOUT = { paddingHorizontal: "l", paddingVertical: "s", gap: "m" } as const;
+const CONTENT_LAYOUT = {
+  paddingHorizontal: "l",
+  paddingTop: "s",
+  paddingBottom: "m",
+  gap: "m",
+} as const;
 
 interface SheetProps {
   title: string;
@@ -86,7 +91,14 @@ export function Sheet({
                 </ScrollView>
               )}
               {footer ? (
-                <Box paddingHorizontal="l" paddingTop="m" paddingBottom="s" gap="s">
+                <Box
+                  paddingHorizontal="l"
+                  paddingTop="m"
+                  paddingBottom="s"
+                  gap="s"
+                  borderTopWidth={StyleSheet.hairlineWidth}
+                  borderColor="border"
+                >
                   {footer}
                 </Box>
               ) : null}

@@ -25,7 +25,7 @@ export function Section({ title, detail, action, children }: SectionProps): Reac
         alignContent="center"
         columnGap="m"
       >
-        <Text role="heading" variant="section" flexGrow={1} flexShrink={1}>
+        <Text role="heading" variant="section" flexGrow={1} flexShrink={1} paddingVertical="s">
           {title}
         </Text>
         {detail !== undefined && (

@@ -9,10 +9,21 @@ import { getBookingTypeName } from "@/lib/bookings/descriptions";
 import { describeProblem } from "@/lib/bookings/problem-descriptions";
 import { listItemProblems, needsDecision, type ScheduleProblem } from "@/lib/bookings/problems";
 import type { Occurrence } from "@/lib/bookings/series/series";
+import type { BarnRecords } from "@/lib/core/records";
+import { getProfileName } from "@/lib/core/selectors";
+import { getFirstName } from "@/lib/core/text";
 
-function describeState({ item, isKept }: ScheduleProblem): string {
-  const noun = getBookingTypeName(item).toLowerCase();
-  return isKept ? `The ${noun} was kept anyway.` : `The ${noun} is still booked.`;
+/** On a class's screen, a seat's problem names its rider. */
+function describeState(
+  records: BarnRecords,
+  { item, isKept }: ScheduleProblem,
+  occurrence: Occurrence,
+): string {
+  const subject =
+    item.type === "booking" && !("kind" in occurrence)
+      ? `${getFirstName(getProfileName(records, item.clientProfileId))}’s spot`
+      : `The ${getBookingTypeName(item).toLowerCase()}`;
+  return `${subject} ${isKept ? "was kept anyway" : "is still booked"}.`;
 }
 
 /** The problems of a booking or class on its own screen, which also has the fixes. */
@@ -29,7 +40,7 @@ export function ProblemBanners({ occurrence }: { occurrence: Occurrence }): Reac
           key={`${problem.item.id} ${problem.code}`}
           tone="warning"
           icon="warning-outline"
-          message={`${describeProblem(records, problem)}. ${describeState(problem)}`}
+          message={`${describeProblem(records, problem)}. ${describeState(records, problem, occurrence)}`}
           action={
             hasWriteAccess && needsDecision(problem, viewer)
               ? { label: "Keep", onPress: () => keep.run([problem]) }

@@ -58,7 +58,7 @@ export function ArchivedClass({ groupClassId }: { groupClassId: string }): React
     >
       <RowGroup>
         <ListRow
-          leading={<Avatar name={trainerName} />}
+          leading={<Avatar name={trainerName} size={38} />}
           title={trainerName}
           subtitle={findLocationName(records, seat) ?? "At the barn"}
         />

@@ -27,8 +27,8 @@ import type { MutationDraft } from "@/types/mutations";
 const AVATAR_SIZE = 38;
 const NAME_INDENT = LIGHT_THEME.spacing.l + AVATAR_SIZE + LIGHT_THEME.spacing.m;
 const ATTENDANCE_OPTIONS = [
-  { value: "present", label: "Present" },
-  { value: "noShow", label: "No-show" },
+  { value: "present", label: "Present", tone: "primary" },
+  { value: "noShow", label: "No-show", tone: "warning" },
 ] as const;
 
 interface SeatRowProps {
@@ -108,11 +108,12 @@ export function SeatRow({ seat, context, canEdit, isStarted }: SeatRowProps): Re
           paddingBottom="s"
           style={{ paddingLeft: NAME_INDENT }}
         >
-          {ATTENDANCE_OPTIONS.map(({ value, label }) => (
+          {ATTENDANCE_OPTIONS.map(({ value, label, tone }) => (
             <Chip
               key={value}
               role="checkbox"
               label={label}
+              selectedTone={tone}
               accessibilityLabel={`${name}: ${label}`}
               isSelected={seat.attendance === value}
               onPress={() => setOrClearAttendance(value)}

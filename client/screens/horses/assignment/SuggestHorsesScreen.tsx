@@ -118,7 +118,7 @@ function SuggestionScreen({
   return (
     <Screen
       title="Suggested horses"
-      subtitle={joinDetails(scopeText, lessons.length > 0 && formatCount(lessons.length, "rider"))}
+      subtitle={joinDetails(scopeText, lessons.length > 0 && formatCount(lessons.length, "ride"))}
       footer={footer}
       hasOwnScrolling
     >
@@ -126,7 +126,7 @@ function SuggestionScreen({
         data={groups}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <Box gap="m" paddingBottom="xs">
+          <Box gap="m" paddingBottom={groups.length > 0 ? "xs" : "xl"}>
             <StatusBanners />
             {periodControl}
             {seriesControl}
