@@ -6,7 +6,7 @@ import { IconTile } from "@/components/images/IconTile";
 import { Sheet } from "@/components/layout/Sheet";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { useOpenRoute, useOpenTab } from "@/hooks/useOpenRoute";
+import { useOpenRoute } from "@/hooks/useOpenRoute";
 import type { StackRoute } from "@/types/routes";
 
 interface MenuItem {
@@ -24,15 +24,13 @@ interface RouteMenuProps extends Omit<ComponentProps<typeof IconButton>, "label"
 /** An icon button that opens a sheet of screens. It renders nothing without an item. */
 export function RouteMenu({ title, items, ...buttonProps }: RouteMenuProps): ReactNode {
   const openRoute = useOpenRoute();
-  const openTab = useOpenTab();
   const [isOpen, setIsOpen] = useState(false);
   const allowedItems = items.filter((item) => item !== false);
   if (allowedItems.length === 0) return null;
 
   function openItem({ route }: MenuItem): void {
     setIsOpen(false);
-    if (route.name === "Tabs" && route.params) openTab(route.params);
-    else openRoute(route);
+    openRoute(route);
   }
 
   return (

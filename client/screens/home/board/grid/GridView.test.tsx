@@ -104,3 +104,13 @@ test("marks no current time on another day", async () => {
 
   expect(screen.queryByLabelText(/^Now/)).toBeNull();
 });
+
+test("closes the Board to add the first trainer in Network", async () => {
+  const profiles = [buildProfile({ id: "sarah", role: "trainer", state: "removed" })];
+  await renderBoard("owner", { profiles }, "Grid");
+
+  await pressButton("Add a trainer");
+
+  expect(screen.getByRole("tab", { name: "Network" })).toBeSelected();
+  expect(screen.queryByText("Grid", { includeHiddenElements: true })).toBeNull();
+});
