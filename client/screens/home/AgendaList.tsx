@@ -19,6 +19,8 @@ const FOOTER_ROW = { type: "footer", id: "today" } as const;
 interface AgendaListProps extends Pick<ScheduleCardOptions, "lead"> {
   items: (AgendaItem | EventItem)[];
   today: string;
+  /** True if `children` include an empty state. */
+  hasEmptyState: boolean;
   /** Scrolls above the items, and ends with the heading of the current day or month. */
   children: ReactNode;
   /** Scrolls between today's items and the later ones. */
@@ -30,12 +32,14 @@ export function AgendaList({
   items,
   lead,
   today,
+  hasEmptyState,
   children,
   todayFooter,
 }: AgendaListProps): ReactNode {
   const refreshControl = useRefreshControl();
-  // Unlike a list's header, this fills the screen, so that an empty state is centred.
-  if (items.length === 0)
+  // Unlike a list's header, this fills the screen, so that an empty state is centred. Switching
+  // between the two remounts `children`, which would close a sheet that the user is typing in.
+  if (hasEmptyState && items.length === 0)
     return (
       <ScreenBody refreshControl={refreshControl}>
         {children}

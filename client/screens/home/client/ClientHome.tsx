@@ -19,17 +19,18 @@ export function ClientHome(): ReactNode {
   const profile = useProfile();
   const now = useBarnTime();
   const items = listUnfinishedItems(records, profile, now);
+  const isEmpty = items.length === 0;
   const nextRide = items.find(isLessonItem);
   const otherItems = sortChronologically([
     ...listUpcomingEvents(records, now),
     ...items.filter((item) => item !== nextRide),
   ]);
   return (
-    <AgendaList items={otherItems} lead="date" today={now.date}>
+    <AgendaList items={otherItems} lead="date" today={now.date} hasEmptyState={isEmpty}>
       <HomeBanners />
       {nextRide && <NextRideCard booking={nextRide} />}
       <PunchCard clientProfileId={profile.id} />
-      {items.length === 0 && <NoClientBookings />}
+      {isEmpty && <NoClientBookings />}
       <HomeShortcuts />
       <HomePrompt />
       {otherItems.length > 0 && <Section title="Coming up" />}

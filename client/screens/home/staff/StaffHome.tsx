@@ -42,6 +42,7 @@ export function StaffHome(): ReactNode {
       items={listedItems}
       lead="time"
       today={now.date}
+      hasEmptyState={agenda.isEmpty}
       todayFooter={
         <>
           <HomeShortcuts />

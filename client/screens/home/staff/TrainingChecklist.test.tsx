@@ -1,7 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { buildBarn, buildBooking, buildRecords } from "@/testing/builders";
-import { MONDAY } from "@/testing/dates";
+import { buildBarn, buildBooking, buildPullResponse, buildRecords } from "@/testing/builders";
+import { MONDAY, TUESDAY } from "@/testing/dates";
 import { fillField, pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import type { BookingRecord } from "@/types/api.generated";
@@ -50,6 +50,18 @@ test("shows a saved outcome and line as unsent while offline", async () => {
   await pressButton("Save as groundwork");
 
   expect(await screen.findByText("Groundwork · Not sent yet · Calm at the trailer")).toBeVisible();
+});
+
+test("keeps a line that is being typed when a later booking arrives", async () => {
+  const { runtime } = await renderHome("sarah");
+  await pressButton("Juniper");
+  await fillField("A line for the owner", "Calm at the trailer");
+  const bookings = [{ ...TRAINING_DAY, id: "later", date: TUESDAY }];
+  const pull = buildPullResponse({ revision: 2, bookings });
+
+  await act(() => runtime.findSession("sarah")?.replica.applyPull(pull));
+
+  expect(screen.getByDisplayValue("Calm at the trailer")).toBeVisible();
 });
 
 test("counts the horses that are done", async () => {
