@@ -1,5 +1,6 @@
 import { findById, sortByName } from "@/lib/core/collections";
 import type { BarnRecords, Profile, Role } from "@/lib/core/records";
+import { FORMER_MEMBER_NAME } from "@/lib/core/text";
 import type { CategoryRecord, HorseRecord, VenueRecord } from "@/types/api.generated";
 
 /** True for an approved profile that has not been removed, expired or not. */
@@ -22,7 +23,7 @@ export function listBookableTrainers(records: BarnRecords): Profile[] {
 }
 
 export function getProfileName(records: BarnRecords, profileId: string): string {
-  return findById(records.profiles, profileId)?.displayName ?? "Former member";
+  return findById(records.profiles, profileId)?.displayName ?? FORMER_MEMBER_NAME;
 }
 
 export function findAssignedTrainer(

@@ -39,6 +39,7 @@ test.each([
   ["Dr. Kate Ward", "Kate"],
   ["mrs Bell", "mrs Bell"],
   ["Drew Bell", "Drew"],
+  ["Former member", "Former member"],
   ["🇸🇪 Mia Ross", "Mia"],
   ["🐴", "🐴"],
 ])("the first name of %s is %s", (name, expectedName) => {

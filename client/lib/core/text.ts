@@ -40,6 +40,9 @@ export function formatNonZeroCounts(...counts: Parameters<typeof formatCount>[])
   );
 }
 
+/** Also the name that the server gives the profiles of a deleted account. */
+export const FORMER_MEMBER_NAME = "Former member";
+
 const HONORIFIC_PATTERN = /^(dr|mr|mrs|ms|miss|mx|prof|rev)\.?$/i;
 const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
 // A flag, or a symbol with its modifiers and joined parts. Hermes has no `Intl.Segmenter`.
@@ -57,6 +60,7 @@ function splitName(name: string): { honorific?: string; words: string[] } {
 
 /** Gives "Kate" for "Dr. Kate Ward", and keeps "Dr. Ward", which has no first name. */
 export function getFirstName(name: string): string {
+  if (name === FORMER_MEMBER_NAME) return name;
   const { honorific, words } = splitName(name);
   const [firstWord = name] = words;
   return honorific && words.length === 1 ? `${honorific} ${firstWord}` : firstWord;
