@@ -38,5 +38,5 @@ test("a test login names its role and state in words", async ({ openPhone }) => 
 
   await phone.getButton("Dev panel").click();
 
-  await expect(phone.getButton("Client · Free month").first()).toBeVisible();
+  await expect(phone.getButton("Client · Trial").first()).toBeVisible();
 });

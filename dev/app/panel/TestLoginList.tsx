@@ -16,7 +16,7 @@ import { signInAs } from "./automation";
 
 const STATE_LABELS: Record<ProfileRecord["state"], string> = {
   pending: "Pending",
-  trialFaceToFace: "Free month",
+  trialFaceToFace: "Trial",
   active: "Active",
   expired: "Read-only",
   rejected: "Declined",
