@@ -147,3 +147,18 @@ describe("a class over its venue's capacity", () => {
     expect(listItemProblems(listProblems(records), seat)).toMatchObject([{ code: "venue_full" }]);
   });
 });
+
+test.each<[string, Partial<BarnRecords>, ProblemCode]>([
+  ["the hours", { hoursExceptions: [buildDayAway(TUESDAY)] }, "trainer_away"],
+  ["the busy times", { busyBookings: [buildBusyBooking({ venueId: null })] }, "trainer_busy"],
+  ["the booking", { bookings: [{ ...LESSON, start: "08:00" }] }, "outside_trainer_hours"],
+])("checks a date again after a change to %s", (_subject, changes, expectedCode) => {
+  const records = buildHorseRecords({ bookings: [LESSON] });
+  const viewer = buildProfile({ id: "owner", role: "barn" });
+  const now = { date: MONDAY, time: "08:00" };
+  listScheduleProblems(records, viewer, now);
+
+  const problems = listScheduleProblems({ ...records, ...changes }, viewer, now);
+
+  expect(problems).toMatchObject([{ code: expectedCode }]);
+});

@@ -1,6 +1,8 @@
 // `mutation-contract.test.ts` checks the effect of each mutation type.
-import { previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
+import { applyMutations, previewDrafts } from "@/lib/sync/optimistic/apply-mutations";
 import { buildBooking, buildHorse, buildRecords } from "@/testing/builders";
+import { getInstantInDays } from "@/testing/dates";
+import type { Mutation } from "@/types/mutations";
 
 test("creating a booking that a pull has delivered keeps the server's copy", () => {
   const lesson = buildBooking({ note: "From the server" });
@@ -22,4 +24,20 @@ test("editing a horse keeps its photo and trainer", () => {
   ]);
 
   expect(horses).toEqual([{ ...horse, name: "June" }]);
+});
+
+test("a mutation that is discarded from the middle of the queue leaves no effect", () => {
+  const records = buildRecords();
+  const mutations = ["Atlas", "Biscuit", "Clover"].map((name): Mutation => ({
+    id: name,
+    updatedAt: getInstantInDays(0),
+    type: "saveHorse",
+    payload: { id: name, ownerProfileId: "emma", name },
+  }));
+  applyMutations(records, mutations, "emma");
+
+  const remainingMutations = mutations.filter(({ id }) => id !== "Biscuit");
+  const { horses } = applyMutations(records, remainingMutations, "emma");
+
+  expect(horses).toMatchObject([{ name: "Atlas" }, { name: "Clover" }]);
 });
