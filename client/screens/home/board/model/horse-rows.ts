@@ -19,7 +19,7 @@ import type { StackRoute } from "@/types/routes";
 interface HorseStatus {
   /** Follows the horse's name: "2 of 3 rides". */
   summary: string;
-  /** Covers the whole row: "Resting through Fri, Jan 15". */
+  /** Covers the whole row: "Resting through Jan 15". */
   notice?: string;
 }
 

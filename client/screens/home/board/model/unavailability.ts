@@ -1,10 +1,10 @@
-import { listRides } from "@/lib/booking-rules/schedule";
 import {
   isHorseResting,
   isTrainerAway,
   listBarnIntervals,
   listBlockedIntervals,
   listEntries,
+  listRides,
   listTrainerIntervals,
   type Schedule,
 } from "@/lib/booking-rules/schedule";
