@@ -58,7 +58,7 @@ def list_candidate_trainers(session: Session) -> Sequence[Row[Profile, Barn]]:
 
 
 def update_barn_trainers(write: BarnWrite) -> None:
-    for trainer in list_rows(write, Profile, IS_TRAINER_CONDITION):
+    for trainer in list_rows(write, Profile, IS_TRAINER_CONDITION, Profile.state != "rejected"):
         update_mirrored_times(write, trainer)
 
 

@@ -92,7 +92,7 @@ def request_membership(
         write.session,
         Profile,
         Profile.barn_id == write.barn.id,
-        Profile.state.in_(["pending", "rejected"]),
+        Profile.state == "pending",
         max_count=MAX_APPLICANT_COUNT,
         reason="too_many_applicants",
     )

@@ -30,9 +30,14 @@ STORED_ROW_FACTOR = 10
 
 def check_barn_limits(session: Session, barn_id: UUID, new_rows: Sequence[BarnRow]) -> None:
     for model, new_count in Counter(type(row) for row in new_rows).items():
-        if max_count := MAX_COUNTS_PER_BARN.get(model):
-            is_in_barn = model.barn_id == barn_id
-            check_row_limit(session, model, is_in_barn, max_count=max_count, new_count=new_count)
+        if model not in MAX_COUNTS_PER_BARN:
+            continue
+        conditions = [model.barn_id == barn_id]
+        if model is models.Profile:
+            # Otherwise anyone could exhaust a listed barn's limit by applying and withdrawing.
+            conditions.append(models.Profile.state != "rejected")
+        max_count = MAX_COUNTS_PER_BARN[model]
+        check_row_limit(session, model, *conditions, max_count=max_count, new_count=new_count)
 
 
 def check_row_limit(

@@ -5,13 +5,14 @@ from tackboard.barns import categories
 from tackboard.barns import service as barn_service
 from tackboard.horses import limits as horse_limits
 from tackboard.memberships import sign_up
+from tackboard.transactions import record_limits
 from tackboard.transactions.record_limits import MAX_COUNTS_PER_BARN
 from tests.support import payloads
 from tests.support.accounts import build_auth_headers, sign_in
 from tests.support.delegates import add_delegate, transfer_profile
 from tests.support.factories import create_barn
 from tests.support.listings import build_listing, save_listing
-from tests.support.memberships import create_listed_barn, post_decision
+from tests.support.memberships import add_applicant, create_listed_barn, post_decision
 from tests.support.profile_client import build_mutation, generate_id
 from tests.support.records import apply_mutation, create_horse, get_outcome
 from tests.support.responses import get_error
@@ -42,6 +43,12 @@ MODELS_LIMITED_PER_MEMBER = {
 def post_rider(barn):
     body = {"id": generate_id(), "displayName": "Ava Hill"}
     return barn.owner.request("POST", "/memberships/riders", json=body)
+
+
+def post_application(barn, path):
+    target = {"joinCode": barn.join_code} if path == "/join" else {"barnId": barn.id}
+    body = {"id": generate_id(), "role": "client", "displayName": "Ava Hill"} | target
+    return barn.api.post(path, json=body, headers=build_auth_headers(sign_in(barn.api)["token"]))
 
 
 def test_every_synced_model_has_a_limit():
@@ -165,17 +172,21 @@ def test_category_past_the_limit_is_refused(barn, monkeypatch):
 
 
 @pytest.mark.parametrize(("path", "expected_status_code"), [("/memberships", 409), ("/join", 201)])
-@pytest.mark.parametrize(("state", "applicant_count"), [("pending", 1), ("rejected", 10)])
-def test_applicant_limit_does_not_bind_a_join_code(
-    api, monkeypatch, state, applicant_count, path, expected_status_code
-):
+def test_applicant_limit_does_not_bind_a_join_code(api, monkeypatch, path, expected_status_code):
     monkeypatch.setattr(sign_up, "MAX_APPLICANT_COUNT", 1)
     barn = create_listed_barn(api)
-    for _ in range(applicant_count):
-        barn.add_profile("client", "Nina Park", state=state)
-    target = {"joinCode": barn.join_code} if path == "/join" else {"barnId": barn.id}
-    body = {"id": generate_id(), "role": "client", "displayName": "Ava Hill"} | target
+    add_applicant(barn)
 
-    response = api.post(path, json=body, headers=build_auth_headers(sign_in(api)["token"]))
+    assert post_application(barn, path).status_code == expected_status_code
 
-    assert response.status_code == expected_status_code
+
+@pytest.mark.parametrize("path", ["/memberships", "/join"])
+def test_closed_requests_count_toward_no_limit(api, monkeypatch, path):
+    monkeypatch.setattr(record_limits, "STORED_ROW_FACTOR", 1)
+    monkeypatch.setattr(sign_up, "MAX_APPLICANT_COUNT", 1)
+    monkeypatch.setitem(MAX_COUNTS_PER_BARN, models.Profile, 4)
+    barn = create_listed_barn(api)
+    applicant = add_applicant(barn)
+    post_decision(applicant, "withdraw", applicant).raise_for_status()
+
+    assert post_application(barn, path).status_code == 201
