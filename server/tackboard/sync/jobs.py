@@ -27,12 +27,13 @@ REMOVED_PROFILE_RESULT_LIFETIME = timedelta(days=90)
 
 
 def prune_obsolete_rows(collaborators: Collaborators) -> None:
-    expire_notifications(collaborators)
     with open_transaction(collaborators) as transaction:
         delete_old_tombstones(transaction.session)
         delete_expired_notices(transaction.session)
         delete_results_of_removed_profiles(transaction.session)
         delete_excess_results(transaction.session)
+    # Last, because it raises if any one barn fails.
+    expire_notifications(collaborators)
 
 
 def expire_notifications(collaborators: Collaborators) -> None:

@@ -1,4 +1,6 @@
-"""The bound on a profile's stored mutation results, which also bounds its mutations a day."""
+"""The bounds on a profile's mutations a day, and on its stored results."""
+
+from datetime import timedelta
 
 from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
@@ -9,18 +11,25 @@ from tackboard.transactions.writes import ProfileWrite
 
 # A phone resends only its last request, so only its profile's other phones can displace a result.
 RETAINED_RESULT_COUNT = 5_000
-MAX_RESULT_COUNT = 15_000
+MAX_DAILY_MUTATION_COUNT = 10_000
 RETRY_AFTER_SECONDS = 3600
 
 RESULT_COUNT_QUERY = select(func.count()).where(
     ProcessedMutation.profile_id == bindparam("profile_id")
 )
+RECENT_RESULT_COUNT_QUERY = RESULT_COUNT_QUERY.where(
+    ProcessedMutation.updated_at > bindparam("cutoff")
+)
 
 
-def check_result_count(write: ProfileWrite) -> None:
-    """Raise `rate_limited` until the daily job has run, so that the phone keeps its queue."""
-    result_count = write.session.scalars(RESULT_COUNT_QUERY, {"profile_id": write.actor.id}).one()
-    if result_count >= MAX_RESULT_COUNT:
+def check_daily_mutation_count(write: ProfileWrite) -> None:
+    """Raise `rate_limited` and not `limit_reached`, so that the phone keeps its queue."""
+    parameters = {"profile_id": write.actor.id, "cutoff": write.now - timedelta(days=1)}
+    # This upper bound reads only an index, whereas the exact count reads every result.
+    if write.session.scalars(RESULT_COUNT_QUERY, parameters).one() < MAX_DAILY_MUTATION_COUNT:
+        return
+    recent_count = write.session.scalars(RECENT_RESULT_COUNT_QUERY, parameters).one()
+    if recent_count >= MAX_DAILY_MUTATION_COUNT:
         raise RateLimitedError(RETRY_AFTER_SECONDS)
 
 

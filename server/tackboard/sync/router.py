@@ -9,7 +9,7 @@ from tackboard.core.errors import declare_errors
 from tackboard.core.responses import encode_response
 from tackboard.credentials import ProfileCredentialsDependency, authenticate_actor
 from tackboard.sync import pull, push, sockets
-from tackboard.sync.result_limits import check_result_count
+from tackboard.sync.result_limits import check_daily_mutation_count
 from tackboard.sync.schemas import PullResponse, PushRequest, PushResponse
 from tackboard.sync.socket_status import SocketStatusLoader
 from tackboard.transactions.writes import open_profile_write
@@ -48,7 +48,7 @@ def push_mutations(
     request: PushRequest,
 ) -> Response:
     with open_profile_write(collaborators, credentials) as write:
-        check_result_count(write)
+        check_daily_mutation_count(write)
         body = push.push_mutations(write, request.mutations)
     return encode_response(body)
 

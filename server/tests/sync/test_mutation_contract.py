@@ -3,15 +3,20 @@
 import json
 import re
 from collections import defaultdict
+from datetime import timedelta
 from pathlib import Path
 
 import pytest
 
+from tackboard.sync import result_limits
+from tackboard.sync.jobs import prune_obsolete_rows
 from tests.support.openapi import list_mutation_types
-from tests.support.profile_client import generate_id
+from tests.support.profile_client import build_mutation, generate_id
 
 CONTRACT = json.loads((Path(__file__).parents[3] / "contract" / "mutation-cases.json").read_text())
 CASES = CONTRACT["cases"]
+# Without its stored result, a replayed announcement equals a request to send it again.
+IDEMPOTENT_CASES = {name: case for name, case in CASES.items() if name != "announces an event"}
 ID_FIELD_PATTERN = re.compile(r"id|.*(Id|Ids|By)")
 EMPTY_VALUES = ("null", '""', "[]", "false")
 
@@ -50,9 +55,17 @@ def list_given_names(case):
 
 
 def push_case(case, profiles, ids):
+    """Return the actor and the mutation that it sent."""
     actor = profiles[case.get("actor", "owner")]
-    result = actor.push_mutation(case["type"], substitute_ids(case["payload"], ids))
+    mutation = build_mutation(case["type"], substitute_ids(case["payload"], ids))
+    [result] = actor.push_mutations(mutation)
     assert result["status"] == case.get("status", "applied"), result
+    return actor, mutation
+
+
+def pull_snapshots(profiles):
+    """Omit the revision, which every push advances."""
+    return [profiles[name].pull_changes() | {"revision": None} for name in ("owner", "emma")]
 
 
 def find_record(records, path, ids):
@@ -91,6 +104,23 @@ def test_mutation_matches_contract(profiles, ids, case):
         for path in case["expected"]
     }
     assert changes == substitute_ids(case["expected"], ids)
+
+
+@pytest.mark.parametrize("case", IDEMPOTENT_CASES.values(), ids=IDEMPOTENT_CASES)
+def test_replay_after_its_result_was_pruned_changes_nothing(
+    clock, collaborators, monkeypatch, profiles, ids, case
+):
+    for name in list_given_names(case):
+        push_case(CASES[name], profiles, ids)
+    actor, mutation = push_case(case, profiles, ids)
+    monkeypatch.setattr(result_limits, "RETAINED_RESULT_COUNT", 0)
+    prune_obsolete_rows(collaborators)
+    clock.shift(timedelta(minutes=1))
+    expected_snapshots = pull_snapshots(profiles)
+
+    actor.push_mutations(mutation)
+
+    assert pull_snapshots(profiles) == expected_snapshots
 
 
 def test_contract_has_a_case_for_every_mutation_type():
