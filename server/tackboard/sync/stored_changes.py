@@ -17,14 +17,15 @@ def list_stored_ids(session: Session, profile: Profile, since: int) -> list[UUID
         )
     )
     mutation_ids = [row.mutation_id for row in mutations if row.result["status"] == "applied"]
-    # A link makes the new profile the creator.
-    creator_id = resolve_profile_id(profile.id, load_successor_ids(session, profile.barn_id))
+    # A link makes the new profile the creator, in the revision that closes `profile`.
+    successor_id = resolve_profile_id(profile.id, load_successor_ids(session, profile.barn_id))
+    is_moved_by_link = (Booking.created_by == successor_id) & (Booking.revision == profile.revision)
     # `POST /bookings` stores no mutation.
     booking_ids = session.scalars(
         select(Booking.id).where(
             Booking.barn_id == profile.barn_id,
             Booking.revision > since,
-            Booking.created_by == creator_id,
+            (Booking.created_by == profile.id) | is_moved_by_link,
             Booking.conflict_code.is_(None),
         )
     )

@@ -46,3 +46,13 @@ def test_linked_profile_pulls_the_id_of_a_booking_that_moved_to_the_new_profile(
     post_decision(barn.owner, "link", barn.add_client(), linkedFromProfileId=barn.client.id)
 
     assert barn.client.pull_changes(revision)["storedIds"] == [lesson["id"]]
+
+
+def test_linked_profile_pulls_no_id_of_a_booking_that_the_new_profile_makes(barn):
+    revision = get_revision(barn)
+    new_client = barn.add_client()
+    post_decision(barn.owner, "link", new_client, linkedFromProfileId=barn.client.id)
+
+    create_booking(new_client, build_lesson(barn, clientProfileId=new_client.id))
+
+    assert barn.client.pull_changes(revision)["storedIds"] == []
