@@ -103,8 +103,12 @@ def extend_series(
     check_next_date(write, series, field="originalDate")
     if series.state != "openEnded":
         series.state = "openEnded" if is_open_ended else "fixedTerm"
-    if series.venue_id is not None and get_row(write, Venue, series.venue_id).is_deleted:
+    if has_deleted_venue(write, series):
         series.venue_id, series.off_site_text = rows[0].venue_id, rows[0].off_site_text
+
+
+def has_deleted_venue(write: BarnWrite, series: Series) -> bool:
+    return series.venue_id is not None and get_row(write, Venue, series.venue_id).is_deleted
 
 
 def list_following_rows(

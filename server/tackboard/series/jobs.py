@@ -9,10 +9,10 @@ from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.descriptions import describe_rows
 from tackboard.bookings.messages import explain_conflicts
 from tackboard.bookings.series_pattern import advance_pattern, list_pattern_dates
-from tackboard.bookings.series_records import get_pattern_date
+from tackboard.bookings.series_records import get_pattern_date, has_deleted_venue
 from tackboard.core.clock import get_current_instant
 from tackboard.core.collaborators import Collaborators
-from tackboard.models import Barn, Booking, GroupClass, Profile, Series, Venue
+from tackboard.models import Barn, Booking, GroupClass, Profile, Series
 from tackboard.notifications.service import Message, send_messages
 from tackboard.permissions import is_client
 from tackboard.series.occurrences import add_occurrences
@@ -73,16 +73,17 @@ def is_waiting_for_renewal(write: BarnWrite, series: Series) -> bool:
 
 
 def replace_deleted_venue(write: BarnWrite, series: Series) -> None:
-    """Follow the last date, since moving the dates one by one leaves the template as it was."""
-    if series.venue_id is not None and get_row(write, Venue, series.venue_id).is_deleted:
+    """Follow the last booked date, since moving dates one by one leaves the template as it was."""
+    if has_deleted_venue(write, series):
         last_row = get_last_row(write, series)
         series.venue_id, series.off_site_text = last_row.venue_id, last_row.off_site_text
 
 
 def get_last_row(write: BarnWrite, series: Series) -> ScheduledRow:
+    """Return a cancelled occurrence only if none is booked."""
     model: type[ScheduledRow] = GroupClass if series.kind == "class" else Booking
     rows: Sequence[ScheduledRow] = list_rows(write, model, model.series_id == series.id)
-    return max(rows, key=lambda row: row.date)
+    return max(rows, key=lambda row: (row.state == "booked", row.date))
 
 
 def find_retry_date(refused_rows: Sequence[ScheduledRow], today: date) -> date | None:
