@@ -60,5 +60,5 @@ def remove_seated_clients_from_waitlists(write: BarnWrite, bookings: Sequence[Bo
 
 
 def resync_waitlist_entries(write: BarnWrite, class_ids: Collection[UUID]) -> None:
-    """Send the entries again after a trainer change, since only a class's trainer sees them."""
+    """Send the entries again, since a class's trainer and date decide which phones have them."""
     resync_rows(write, WaitlistEntry, WaitlistEntry.group_class_id.in_(class_ids))

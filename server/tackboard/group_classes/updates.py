@@ -72,7 +72,7 @@ def apply_class_changes(
             classes_to_check.append(group_class)
         if is_moved:
             group_class.kept_problem_codes = []
-        if "trainer_profile_id" in changes:
+        if changes.keys() & {"date", "trainer_profile_id"}:
             resync_waitlist_entries(write, [group_class.id])
         set_columns(group_class, changes)
     require_no_conflicts(list_row_conflicts(write, classes_to_check, is_staff=True))

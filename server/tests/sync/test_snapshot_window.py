@@ -3,9 +3,17 @@ from datetime import timedelta
 import pytest
 
 from tackboard.models import HorseLimitOverride, HorseRestPeriod, HoursException, VenueBlock
-from tests.support.dates import TODAY
+from tests.support.dates import TODAY, TUESDAY
+from tests.support.records import get_revision, pull_values
 from tests.support.replica import LAST_DATE_FIELDS, Replica
-from tests.support.rows import store_class, store_horse, store_row, store_waitlist_entry
+from tests.support.rows import (
+    store_class,
+    store_horse,
+    store_lesson,
+    store_row,
+    store_waitlist_entry,
+)
+from tests.support.scheduling import update_group_class
 
 
 def store_dated_rows(barn, last_date):
@@ -35,3 +43,15 @@ def test_snapshot_and_incremental_pulls_load_the_same_records(barn, age_days):
     replica.pull_changes()
 
     assert replica.get_records_by_id() == Replica(barn.owner).get_records_by_id()
+
+
+def test_waitlist_returns_with_a_class_that_a_snapshot_omitted(barn):
+    old_date = TODAY - timedelta(days=32)
+    class_id = store_class(barn, date=old_date)
+    store_lesson(barn, date=old_date, group_class_id=class_id)
+    entry_id = store_waitlist_entry(barn, class_id, barn.add_client())
+    revision = get_revision(barn)
+
+    update_group_class(barn.owner, {"id": class_id}, date=TUESDAY)
+
+    assert pull_values(barn.owner, "waitlistEntries", "id", revision) == [entry_id]
