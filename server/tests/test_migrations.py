@@ -6,11 +6,15 @@ from sqlalchemy.orm import Session
 
 from dev.server.databases import create_temporary_database
 from dev.server.in_memory import create_sqlite_database
+from tackboard.booking_rules.entries import build_entry
+from tackboard.booking_rules.schedule_loader import load_schedule
 from tackboard.core.database import create_database_engine
 from tackboard.migrations.runner import upgrade_database
 from tackboard.models import Barn, Booking, Notification, PendingEmail, Profile
 from tackboard.models.barns import barn_categories
 from tackboard.models.base import Base
+from tackboard.transactions.transaction import Transaction
+from tackboard.transactions.writes import lock_barn
 from tests.support.dumps import RELEASED_DUMP_PATHS, restore_dump
 
 
@@ -52,6 +56,19 @@ def test_every_row_of_a_released_revision_loads_after_the_upgrade(empty_engine, 
         association_count = len(session.execute(select(barn_categories)).all())
     loaded_row_count = sum(row_id in dump for row_id in row_ids) + association_count
     assert loaded_row_count == dump.count("INSERT INTO")
+
+
+@pytest.mark.parametrize("dump_path", RELEASED_DUMP_PATHS, ids=lambda path: path.stem)
+def test_booking_rules_read_the_schedule_of_a_released_revision(empty_engine, dump_path):
+    restore_dump(empty_engine, dump_path)
+
+    upgrade_database(empty_engine)
+
+    with Session(empty_engine) as session:
+        bookings = session.scalars(select(Booking).filter_by(state="booked")).all()
+        entries = [build_entry(booking) for booking in bookings]
+        schedule = load_schedule(lock_barn(Transaction(session), bookings[0].barn_id), entries)
+    assert entries[0] in schedule.entries_by_date[entries[0].date]
 
 
 @pytest.mark.parametrize(
