@@ -6,15 +6,8 @@ from uuid import UUID
 from fastapi import APIRouter, Body
 
 from tackboard.core.collaborators import CollaboratorsDependency
-from tackboard.credentials import (
-    ProfileCredentialsDependency,
-)
-from tackboard.memberships import (
-    decisions,
-    linking,
-    removal,
-    schemas,
-)
+from tackboard.credentials import ProfileCredentialsDependency
+from tackboard.memberships import decisions, linking, removal, schemas
 from tackboard.profiles.schemas import ProfileRecord
 from tackboard.transactions.transaction import open_transaction
 from tackboard.transactions.writes import lock_barn_as_profile, open_profile_write

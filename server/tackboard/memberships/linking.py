@@ -13,9 +13,7 @@ from tackboard.memberships.notifications import (
     build_membership_message,
 )
 from tackboard.memberships.removal import cascade_member_removal
-from tackboard.models import (
-    Profile,
-)
+from tackboard.models import Profile
 from tackboard.models.profiles import MEMBER_STATES
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import (

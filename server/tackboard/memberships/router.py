@@ -13,12 +13,7 @@ from tackboard.credentials import (
     authenticate_account,
     lock_account,
 )
-from tackboard.memberships import (
-    account_deletion,
-    riders,
-    schemas,
-    sign_up,
-)
+from tackboard.memberships import account_deletion, riders, schemas, sign_up
 from tackboard.memberships.decision_router import router as decision_router
 from tackboard.models import Barn
 from tackboard.permissions import can_manage_barn, require_holder, require_permission
