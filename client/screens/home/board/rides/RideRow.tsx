@@ -15,6 +15,13 @@ import { RiderHorse } from "@/screens/home/board/rides/RiderHorse";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
 import { formatTime, formatTimeParts } from "@/services/locale";
 
+const LINE_LAYOUT = {
+  flexDirection: "row",
+  alignItems: "center",
+  gap: "s",
+  paddingHorizontal: "l",
+} as const;
+
 /** A lesson, a class with its riders, a training day, or a colleague's busy time. */
 export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
   const { kind, details, trainerName } = entry;
@@ -29,8 +36,8 @@ export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
   const title = (isTraining ? rider?.horseLabel : rider?.name) ?? activityName;
   const outcomeStatus = isTraining && rider && findOutcomeStatus(rider.booking);
   return (
-    <Box paddingHorizontal="l">
-      <Box flexDirection="row" alignItems="center" gap="s">
+    <>
+      <Box {...LINE_LAYOUT}>
         <PlainTouchable
           flex={1}
           flexDirection="row"
@@ -59,7 +66,7 @@ export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
         {outcomeStatus && <StatusChip {...outcomeStatus} />}
       </Box>
       {kind === "class" && riders.map((seat) => <SeatLine key={seat.booking.id} rider={seat} />)}
-    </Box>
+    </>
   );
 }
 
@@ -92,7 +99,7 @@ function SeatLine({ rider }: { rider: BoardRider }): ReactNode {
   const { startTimeWidth } = useBoardMetrics();
   const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(rider.booking.id));
   return (
-    <Box flexDirection="row" alignItems="center" gap="s" style={{ paddingLeft: startTimeWidth }}>
+    <Box {...LINE_LAYOUT} style={{ marginLeft: startTimeWidth }}>
       <Text flex={1} paddingVertical="xs">
         {rider.name}
         {isUnsent && <Text variant="secondary"> · {UNSENT_STATUS.label}</Text>}
