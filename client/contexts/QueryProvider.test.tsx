@@ -31,3 +31,15 @@ test("does not show one account's email setting to another", async () => {
 
   expect(screen.getByText("Change this when you have signal")).toBeVisible();
 });
+
+test("does not read SQLite again after a change that affects no record", async () => {
+  const route = { name: "BookingDetail", params: { bookingId: "lesson" } } as const;
+  const records = buildRecords({ bookings: [buildBooking({ id: "lesson", date: "2026-06-02" })] });
+  const { runtime } = await renderApp({ profileId: "emma", records, route });
+  await screen.findByText("Completed");
+  const queryRows = jest.spyOn(runtime.database, "queryRows");
+
+  await act(async () => runtime.findSession("emma")?.markInboxRead(Date.now()));
+
+  expect(queryRows).not.toHaveBeenCalled();
+});

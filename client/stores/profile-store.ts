@@ -111,14 +111,15 @@ export function deriveProfileState(state: StoredProfileState): DerivedProfileSta
   return { records, profile, unsentIds: new Set(unsentMutations.flatMap(listScheduleIds)) };
 }
 
-/** True if the states differ at most in the queue's attempts, which no derived value depends on. */
+/** True if the states are equal in everything that `deriveProfileState` reads. */
 export function hasSameEffects(first: StoredProfileState, second: StoredProfileState): boolean {
   const listInputs = ({
     deviceProfile,
     confirmedRecords,
     queue,
   }: StoredProfileState): unknown[] => [
-    deviceProfile,
+    deviceProfile.revision,
+    deviceProfile.isQueueBlocked,
     confirmedRecords,
     ...queue.flatMap(({ mutation, outcome }) => [mutation, outcome]),
   ];

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { ApiError } from "@/lib/core/api-error";
 import { buildBooking, buildRecords } from "@/testing/builders";
-import { pressButton } from "@/testing/form-actions";
+import { pressButton, pressControl } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 import type { StackRoute } from "@/types/routes";
 
@@ -24,4 +24,21 @@ test.each<StackRoute>([
   await pressButton("Retry");
 
   expect(await screen.findByText(/June? 2, 2026/)).toBeVisible();
+});
+
+test("History lists a lesson that was cancelled while it was hidden", async () => {
+  const records = buildRecords({ bookings: [buildBooking({ id: "lesson" })] });
+  const { runtime } = await renderApp({ profileId: "emma", records });
+  await pressControl("tab", "History");
+  await screen.findByText("No history yet");
+  await pressControl("tab", "Home");
+  await act(async () =>
+    runtime
+      .findSession("emma")
+      ?.enqueueMutations({ type: "cancelBookings", payload: { bookingIds: ["lesson"] } }),
+  );
+
+  await pressControl("tab", "History");
+
+  expect(await screen.findByText("1 cancelled")).toBeVisible();
 });
