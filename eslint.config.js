@@ -64,7 +64,7 @@ const DEV_IMPORTS = {
   message: "client/ must not import dev/.",
 };
 const BARREL_IMPORTS = {
-  regex: "^es-toolkit(/\\w+)?$",
+  regex: "^(date-fns|es-toolkit(/\\w+)?)$",
   message:
     "Metro bundles a whole barrel file. Import the function's own, as in es-toolkit/math/sum.",
 };

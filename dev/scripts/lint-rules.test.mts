@@ -29,6 +29,7 @@ const REJECTED_CASES = [
   ["components", 'import { Modal } from "react-native"'],
   ["components", 'import { omit } from "es-toolkit"'],
   ["lib/core", 'import { sum } from "es-toolkit/math"'],
+  ["lib/core", 'import { parseISO } from "date-fns"'],
   ["screens/horses", 'import "@/screens/home/HomeScreen"'],
   ["screens/home", 'import "@/services/database/records"'],
   ["screens/home", "session.replica.eraseData()"],

@@ -1,4 +1,6 @@
-import { addMonths, max, subDays } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { max } from "date-fns/max";
+import { subDays } from "date-fns/subDays";
 
 import { ApiError } from "@/lib/core/api-error";
 import type { Billing, BillingPlan } from "@/services/services";
