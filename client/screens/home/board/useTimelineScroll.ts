@@ -34,7 +34,8 @@ export function useTimelineScroll(
     if (hasFocusedRef.current) return;
     hasFocusedRef.current = true;
     const focusOffset = hourIndex * 60 * minuteSize;
-    ref.current?.scrollTo({ [isHorizontal ? "x" : "y"]: focusOffset, animated: false });
+    const position = isHorizontal ? { x: focusOffset } : { y: focusOffset };
+    ref.current?.scrollTo({ ...position, animated: false });
   }
 
   return { scrollViewProps: { ref, onScroll, onContentSizeChange: scrollToFocus }, labelsStyle };

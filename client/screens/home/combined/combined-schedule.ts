@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
 import { type AgendaItem, listUnfinishedItems } from "@/lib/bookings/agenda";
 import { convertToBarnTime, convertToInstantMs } from "@/lib/core/barn-time";
@@ -26,11 +27,8 @@ export function listCombinedEntries(sources: ProfileRecords[], nowMs: number): C
   const entries = ROLE_PRECEDENCE.flatMap((role) =>
     sources.filter(({ profile }) => profile.role === role),
   ).flatMap((source) => listProfileEntries(source, nowMs));
-  const uniqueEntries = [...groupByKey(entries, ({ id }) => id).values()].flatMap((duplicates) =>
-    duplicates.slice(0, 1),
-  );
   return sortByKey(
-    uniqueEntries,
+    uniqBy(entries, ({ id }) => id),
     ({ item, interval }) =>
       `${item.date} ${interval ? new Date(interval.startMs).toISOString() : ""}`,
   );

@@ -35,7 +35,7 @@ export function renderDaySheet({
     .map((section) => renderSection(section, unsentIds));
   const title = `${formatDate(date, "longWeekday")}, ${formatDate(date, "monthDayYear")}`;
   const closureHtml = isBarnClosed ? '<h2 class="notice">The barn is closed this day.</h2>' : "";
-  const eventsHtml = eventLines.map((line) => `<p><b>${escapeHtml(line)}</b></p>`).join("");
+  const eventsHtml = renderEventLines(eventLines);
   return renderPage({
     barnName,
     title,
@@ -55,6 +55,10 @@ export function listEventLines({
       formatList(listEventHorseNames(records, event)),
     ),
   );
+}
+
+export function renderEventLines(lines: string[]): string {
+  return lines.map((line) => `<p><b>${escapeHtml(line)}</b></p>`).join("");
 }
 
 function renderSection({ title, entries }: BoardSection, unsentIds: ReadonlySet<string>): string {

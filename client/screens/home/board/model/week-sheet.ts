@@ -4,7 +4,7 @@ import { escape as escapeHtml } from "es-toolkit/string/escape";
 import { LIGHT_THEME } from "@/constants/theme";
 import { joinDetails } from "@/lib/core/text";
 import type { BoardDay } from "@/screens/home/board/model/day";
-import { listEventLines, listNotices, SHEET_FOOTER } from "@/screens/home/board/model/day-sheet";
+import { listEventLines, listNotices, renderEventLines, SHEET_FOOTER } from "@/screens/home/board/model/day-sheet";
 import type { BoardEntry } from "@/screens/home/board/model/entries";
 import { listRideSections } from "@/screens/home/board/model/rides";
 import { formatCompactRange, formatDate } from "@/services/locale";
@@ -40,9 +40,7 @@ function renderDay(day: BoardDay, unsentIds: ReadonlySet<string>): string {
   if (day.isArchived) return "<p>See History</p>";
   const entries = listRideSections(day.entries).flatMap((section) => section.entries);
   const closureHtml = day.isClosed ? '<p class="notice">Closed</p>' : "";
-  const eventsHtml = listEventLines(day)
-    .map((line) => `<p><b>${escapeHtml(line)}</b></p>`)
-    .join("");
+  const eventsHtml = renderEventLines(listEventLines(day));
   return closureHtml + eventsHtml + entries.map((entry) => renderEntry(entry, unsentIds)).join("");
 }
 
