@@ -29,6 +29,11 @@ export function useProfile(): Profile {
   return useProfileState((state) => state.profile);
 }
 
+/** True if the booking, class or waitlist entry has a change that the server lacks. */
+export function useIsUnsent(id: string): boolean {
+  return useProfileState(({ unsentIds }) => unsentIds.has(id));
+}
+
 /** True while SQLite lacks some of the profile's past bookings. */
 export function useIsBackfilling(): boolean {
   return useProfileState(({ deviceProfile }) => deviceProfile.backfill !== null);

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
-import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useIsUnsent, useProfile, useRecords } from "@/hooks/useProfileSession";
 import {
   findBookingStatus,
   getActivityName,
@@ -24,7 +24,7 @@ export function BookingCard({ booking, lead, ...options }: BookingCardProps): Re
   const records = useRecords();
   const problemDescriptions = useProblemDescriptions(booking);
   const viewer = useProfile();
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
+  const isUnsent = useIsUnsent(booking.id);
   const subtitle = joinDetails(
     lead === "date" && (booking.start ? formatTime(booking.start) : "All day"),
     isTrainer(viewer) && booking.kind === "lesson" && getActivityName(records, booking),

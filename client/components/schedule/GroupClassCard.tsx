@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
-import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useIsUnsent, useRecords } from "@/hooks/useProfileSession";
 import { CANCELLED_STATUS, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
 import { countTakenSeats, getProfileName } from "@/lib/core/selectors";
@@ -17,7 +17,7 @@ interface GroupClassCardProps extends ScheduleCardOptions {
 export function GroupClassCard({ groupClass, lead, ...options }: GroupClassCardProps): ReactNode {
   const records = useRecords();
   const problemDescriptions = useProblemDescriptions(groupClass);
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(groupClass.id));
+  const isUnsent = useIsUnsent(groupClass.id);
   const isCancelled = groupClass.state === "cancelled";
   const sentStatus = isCancelled ? CANCELLED_STATUS : undefined;
   // No-break spaces keep the count on one line.

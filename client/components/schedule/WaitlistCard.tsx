@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { ScheduleCard, type ScheduleCardOptions } from "@/components/schedule/ScheduleCard";
 import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
-import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useIsUnsent, useRecords } from "@/hooks/useProfileSession";
 import type { WaitlistItem } from "@/lib/bookings/agenda";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { getProfileName } from "@/lib/core/selectors";
@@ -17,7 +17,7 @@ export function WaitlistCard({ item, ...options }: WaitlistCardProps): ReactNode
   const records = useRecords();
   const problemDescriptions = useProblemDescriptions(item);
   const { id, position } = item.entry;
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(id));
+  const isUnsent = useIsUnsent(id);
   // The position is 0 between the server's acceptance and the next pull.
   const label = position > 0 ? `Waitlist #${position}` : "Waitlist";
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { ScheduleCard } from "@/components/schedule/ScheduleCard";
-import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useIsUnsent, useProfile, useRecords } from "@/hooks/useProfileSession";
 import {
   findBookingStatus,
   getActivityName,
@@ -44,7 +44,7 @@ export function HistoryCard({ booking }: { booking: BookingRecord }): ReactNode 
   const navigation = useNavigation();
   const records = useRecords();
   const viewer = useProfile();
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
+  const isUnsent = useIsUnsent(booking.id);
   return (
     <ScheduleCard
       lead="date"

@@ -5,7 +5,7 @@ import { Card } from "@/components/base/Card";
 import { DatedHeading } from "@/components/calendar/DatedHeading";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { useBookingContext } from "@/hooks/bookings/useBookingContext";
-import { useProfileState } from "@/hooks/useProfileSession";
+import { useIsUnsent } from "@/hooks/useProfileSession";
 import { getBookingTone } from "@/lib/bookings/descriptions";
 import { findRepeatLabel } from "@/lib/bookings/series/series-descriptions";
 import { countMinutesBetween } from "@/lib/core/dates";
@@ -17,7 +17,7 @@ import type { BookingRecord } from "@/types/api.generated";
 export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNode {
   const context = useBookingContext();
   const { records, viewer } = context;
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
+  const isUnsent = useIsUnsent(booking.id);
   const { date, start, end } = booking;
   const isCancelled = booking.state === "cancelled";
   const repeatLabel = isCancelled ? undefined : findRepeatLabel(booking, dateFormatter);

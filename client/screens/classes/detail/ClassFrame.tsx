@@ -13,7 +13,7 @@ import { ProblemBanners } from "@/components/schedule/ProblemBanners";
 import { StatusBanners } from "@/components/status/StatusBanners";
 import { TimeZoneNote } from "@/components/status/TimeZoneNote";
 import { useRiderName } from "@/hooks/accounts/useRiderName";
-import { useProfileState } from "@/hooks/useProfileSession";
+import { useIsUnsent } from "@/hooks/useProfileSession";
 import { AUDIENCE_LABELS, formatMinLevel } from "@/lib/bookings/level-descriptions";
 import { findLocationName, isOffSite } from "@/lib/bookings/location";
 import { describeMove } from "@/lib/bookings/series/series-descriptions";
@@ -41,7 +41,7 @@ export function ClassFrame({
   footer,
 }: ClassFrameProps): ReactNode {
   const riderName = useRiderName();
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(groupClass.id));
+  const isUnsent = useIsUnsent(groupClass.id);
   const { audience } = groupClass;
   const minLevel = findById(records.levels, groupClass.minLevelId);
   const trainerName = getProfileName(records, groupClass.trainerProfileId);

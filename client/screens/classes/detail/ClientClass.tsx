@@ -9,7 +9,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { ErrorBanner } from "@/components/messages/ErrorBanner";
 import { IconNote } from "@/components/messages/IconNote";
 import { useCanWrite } from "@/hooks/usePermissions";
-import { useProfileState } from "@/hooks/useProfileSession";
+import { useIsUnsent } from "@/hooks/useProfileSession";
 import { findSignUpConflict, findClientLimitConflict } from "@/lib/booking-rules/rules";
 import { describeRiderHorse } from "@/lib/bookings/descriptions";
 import { formatOrdinal } from "@/lib/core/text";
@@ -70,7 +70,7 @@ export function ClientClass(props: GroupClassProps): ReactNode {
 
 function SeatedClass({ seat, ...props }: GroupClassProps & { seat: BookingRecord }): ReactNode {
   const navigation = useNavigation();
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(seat.id));
+  const isUnsent = useIsUnsent(seat.id);
   const openSeat = (): void =>
     navigation.navigate("BookingDetail", { bookingId: seat.id }, { pop: true });
 

@@ -5,7 +5,7 @@ import { Icon } from "@/components/base/Icon";
 import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { FONTS } from "@/constants/theme";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
-import { useProfileState } from "@/hooks/useProfileSession";
+import { useIsUnsent } from "@/hooks/useProfileSession";
 import { UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { countMinutesBetween } from "@/lib/core/dates";
 import { getFirstName } from "@/lib/core/text";
@@ -31,7 +31,7 @@ export function EntryBlock({ block, columnTitle, timeline }: EntryBlockProps): R
   const { details, problemDescriptions } = entry;
   const { isHorizontal } = timeline;
   const openRoute = useOpenRoute();
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(entry.id));
+  const isUnsent = useIsUnsent(entry.id);
 
   const [title = "", ...entryLines] = listEntryLines(entry);
   const lines = [

@@ -8,7 +8,7 @@ import { Touchable } from "@/components/base/Touchable";
 import { ProblemMark } from "@/components/schedule/ProblemMark";
 import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
 import { useBarnTime } from "@/hooks/useClock";
-import { useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useIsUnsent, useRecords } from "@/hooks/useProfileSession";
 import { getActivityName, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
 import { findRepeatLabel } from "@/lib/bookings/series/series-descriptions";
@@ -23,7 +23,7 @@ export function NextRideCard({ booking }: { booking: BookingRecord }): ReactNode
   const records = useRecords();
   const problemDescriptions = useProblemDescriptions(booking);
   const now = useBarnTime();
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(booking.id));
+  const isUnsent = useIsUnsent(booking.id);
   const start = { date: booking.date, time: booking.start ?? WHOLE_DAY.start };
   const repeatLabel = findRepeatLabel(booking, dateFormatter);
   const badgeLabel = isUnsent ? UNSENT_STATUS.label : repeatLabel;

@@ -9,7 +9,7 @@ import { ProblemMark } from "@/components/schedule/ProblemMark";
 import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
 import { useBarnTime } from "@/hooks/useClock";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
-import { useProfile, useProfileState, useRecords } from "@/hooks/useProfileSession";
+import { useIsUnsent, useProfile, useRecords } from "@/hooks/useProfileSession";
 import { type AgendaItem, buildItemEntry, getDetailRoute } from "@/lib/bookings/agenda";
 import { getActivityName, getBookingTitle, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { findLocationName } from "@/lib/bookings/location";
@@ -32,7 +32,7 @@ export function NextItemCard({ item }: { item: AgendaItem }): ReactNode {
   const viewer = useProfile();
   const now = useBarnTime();
   const problemDescriptions = useProblemDescriptions(item);
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(item.id));
+  const isUnsent = useIsUnsent(item.id);
   const isLesson = item.type === "booking";
   const title = isLesson
     ? getBookingTitle(records, item, viewer)

@@ -15,7 +15,7 @@ import { SIZES } from "@/constants/theme";
 import { useProblemDescriptions } from "@/hooks/bookings/useScheduleProblems";
 import { useAction } from "@/hooks/useAction";
 import { useCanWrite } from "@/hooks/usePermissions";
-import { useProfileSession, useProfileState } from "@/hooks/useProfileSession";
+import { useIsUnsent, useProfileSession } from "@/hooks/useProfileSession";
 import { TRAINING_OUTCOME_STATUSES, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { sortByName } from "@/lib/core/collections";
 import { joinDetails } from "@/lib/core/text";
@@ -48,7 +48,7 @@ function ChecklistRow({ booking }: { booking: BookingRecord }): ReactNode {
   const session = useProfileSession();
   const hasWriteAccess = useCanWrite();
   const problemDescriptions = useProblemDescriptions(booking);
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(bookingId));
+  const isUnsent = useIsUnsent(bookingId);
   const [isEditing, setIsEditing] = useState(false);
   const toggle = useAction(() =>
     session.enqueueMutations({

@@ -6,7 +6,7 @@ import { Text } from "@/components/base/Text";
 import { StatusChip } from "@/components/messages/StatusChip";
 import { ProblemMark } from "@/components/schedule/ProblemMark";
 import { useOpenRoute } from "@/hooks/useOpenRoute";
-import { useProfile, useProfileState } from "@/hooks/useProfileSession";
+import { useIsUnsent, useProfile } from "@/hooks/useProfileSession";
 import { findOutcomeStatus, UNSENT_STATUS } from "@/lib/bookings/descriptions";
 import { joinDetails } from "@/lib/core/text";
 import { BoardText } from "@/screens/home/board/BoardText";
@@ -27,7 +27,7 @@ export function RideRow({ entry }: { entry: BoardEntry }): ReactNode {
   const { kind, details, trainerName } = entry;
   const openRoute = useOpenRoute();
   const viewer = useProfile();
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(entry.id));
+  const isUnsent = useIsUnsent(entry.id);
   if (!details) return <BusyRow entry={entry} />;
 
   const { activityName, locationName, riders, route } = details;
@@ -97,7 +97,7 @@ function StartTime({ time, isMuted = false }: { time: string; isMuted?: boolean 
 
 function SeatLine({ rider }: { rider: BoardRider }): ReactNode {
   const { startTimeWidth } = useBoardMetrics();
-  const isUnsent = useProfileState(({ unsentIds }) => unsentIds.has(rider.booking.id));
+  const isUnsent = useIsUnsent(rider.booking.id);
   return (
     <Box {...LINE_LAYOUT} style={{ marginLeft: startTimeWidth }}>
       <Text flex={1} paddingVertical="xs">
