@@ -59,7 +59,7 @@ test("starts a lesson on the horse whose free time is pressed", async () => {
 
   await pressButton(/^Book Dot, 9:00/);
 
-  expect(screen.getByRole("button", { name: /^Horse/ })).toHaveTextContent(/Dot/);
+  expect(screen.getByRole("button", { name: /Lesson horse/ })).toHaveTextContent(/Dot/);
 });
 
 test("says what to add when there are no horses", async () => {

@@ -4,7 +4,12 @@ import { escape as escapeHtml } from "es-toolkit/string/escape";
 import { LIGHT_THEME } from "@/constants/theme";
 import { joinDetails } from "@/lib/core/text";
 import type { BoardDay } from "@/screens/home/board/model/day";
-import { listEventLines, listNotices, renderEventLines, SHEET_FOOTER } from "@/screens/home/board/model/day-sheet";
+import {
+  listEventLines,
+  listNotices,
+  renderEventLines,
+  SHEET_FOOTER,
+} from "@/screens/home/board/model/day-sheet";
 import type { BoardEntry } from "@/screens/home/board/model/entries";
 import { listRideSections } from "@/screens/home/board/model/rides";
 import { formatCompactRange, formatDate } from "@/services/locale";
