@@ -2,6 +2,7 @@
 
 import msgspec
 import psycopg
+from psycopg.pq import TransactionStatus
 from sqlalchemy import Connection, Engine, create_engine, event, make_url
 from sqlalchemy.pool import ConnectionPoolEntry
 
@@ -20,6 +21,17 @@ SETTINGS_QUERY = """
 """
 
 
+class PlanKeepingConnection(psycopg.Connection):
+    def rollback(self) -> None:
+        """Keep the prepared statements, which psycopg drops in case DDL was rolled back.
+
+        Otherwise, after each refused request, the next ten are planned under their barn's lock.
+        """
+        if self.info.transaction_status == TransactionStatus.INTRANS:
+            self.pgconn.exec_(b"ROLLBACK")
+        super().rollback()
+
+
 def create_database_engine(database_url: str) -> Engine:
     engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
@@ -34,6 +46,11 @@ def create_database_engine(database_url: str) -> Engine:
         max_overflow=0,
         # The connection that was used last has the statements prepared.
         pool_use_lifo=True,
+    )
+    event.listen(
+        engine,
+        "do_connect",
+        lambda _dialect, _entry, args, options: PlanKeepingConnection.connect(*args, **options),
     )
     event.listen(engine, "connect", configure_connection, insert=True)
     event.listen(engine, "begin", configure_pooled_transaction)

@@ -73,3 +73,15 @@ def test_repeated_statements_run_through_pgbouncer(barn, pgbouncer_url, install_
         post_bookings(barn.owner, lesson).raise_for_status()
 
     assert len(barn.client.pull_changes()["bookings"]) == 7
+
+
+def test_rollback_discards_the_changes_and_keeps_the_prepared_statements(barn, engine):
+    count_query = text("SELECT count(*) FROM pg_prepared_statements WHERE statement ~ '^UPDATE'")
+
+    with engine.connect() as connection:
+        for _ in range(6):
+            connection.execute(text("UPDATE barns SET name = 'Renamed'"))
+        connection.rollback()
+
+        assert connection.scalar(text("SELECT name FROM barns")) == "Maple Stables"
+        assert connection.scalar(count_query) > 0
