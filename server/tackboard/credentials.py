@@ -22,14 +22,18 @@ BearerDependency = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
 
-# One statement, so that a concurrent merge of accounts is seen in every row or in none.
-AUTHENTICATION_QUERY = (
-    select(Account.id, Account.is_deleted, Profile, Barn, Delegate.is_revoked)
+# Everything that decides whether a token may act as a profile; the revision stands for its row.
+ACCESS_QUERY = (
+    select(Account.id, Account.is_deleted, Delegate.is_revoked, Profile.revision)
     .join_from(Account, AuthSession)
     .outerjoin(Profile, Profile.id == bindparam("profile_id"))
-    .outerjoin(Barn, Barn.id == Profile.barn_id)
     .outerjoin(Delegate, (Delegate.profile_id == Profile.id) & (Delegate.account_id == Account.id))
     .where(AuthSession.id == bindparam("auth_session_id"))
+)
+# One statement, so that a concurrent merge of accounts is seen in every row or in none.
+AUTHENTICATION_QUERY = (
+    ACCESS_QUERY.add_columns(Profile, Barn)
+    .outerjoin(Barn, Barn.id == Profile.barn_id)
     .execution_options(populate_existing=True)
 )
 
@@ -55,6 +59,8 @@ class Actor(NamedTuple):
     barn: Barn
     # None if the request comes from the profile's holder.
     delegate_account_id: UUID | None
+    # The row of `ACCESS_QUERY`.
+    access_values: tuple[object, ...]
 
 
 async def read_auth_session_id(
@@ -89,25 +95,30 @@ def lock_account(session: Session, auth_session_id: UUID) -> Account:
 
 
 def authenticate_actor(session: Session, credentials: ProfileCredentials) -> Actor:
-    row = session.execute(
-        AUTHENTICATION_QUERY,
-        {"auth_session_id": credentials.auth_session_id, "profile_id": credentials.profile_id},
-    ).one_or_none()
+    row = session.execute(AUTHENTICATION_QUERY, vars(credentials)).one_or_none()
     if row is None:
         raise RevokedTokenError
-    account_id, is_account_deleted, profile, barn, is_delegate_revoked = row
+    account_id, is_account_deleted, is_delegate_revoked, _revision, profile, barn = row
     if is_account_deleted:
         raise DeletedAccountError(account_id)
     if profile is None:
         raise ApiError("profile_deleted", f"profile {credentials.profile_id} does not exist")
     if profile.account_id == account_id:
-        return Actor(profile, barn, delegate_account_id=None)
+        return Actor(profile, barn, delegate_account_id=None, access_values=row[:-2])
     if is_delegate_revoked is None:
         raise ApiError("forbidden", f"profile {profile.id} does not belong to account {account_id}")
     if is_delegate_revoked:
         message = f"access of account {account_id} to profile {profile.id} was revoked"
         raise ApiError("profile_deleted", message, "delegate_revoked")
-    return Actor(profile, barn, delegate_account_id=account_id)
+    return Actor(profile, barn, delegate_account_id=account_id, access_values=row[:-2])
+
+
+def reauthenticate_actor(session: Session, credentials: ProfileCredentials, actor: Actor) -> Actor:
+    """Load the profile and the barn again only if the access of `actor` has changed."""
+    access_values = session.connection().execute(ACCESS_QUERY, vars(credentials)).one_or_none()
+    if access_values == actor.access_values:
+        return actor
+    return authenticate_actor(session, credentials)
 
 
 def select_account(auth_session_id: UUID) -> Select[Account]:

@@ -17,6 +17,7 @@ REDIS_TIMEOUT_SECONDS = 0.5
 def build_collaborators(settings: Settings) -> Collaborators:
     """Connect lazily, so that a process starts while PostgreSQL or Redis is down."""
     engine = create_database_engine(settings.database_url)
+    read_engine = engine.execution_options(isolation_level="REPEATABLE READ")
     producer = create_producer(settings.redis_url, timeout_seconds=REDIS_TIMEOUT_SECONDS)
     rate_limit_storage = RedisStorage(
         settings.redis_url,
@@ -26,8 +27,8 @@ def build_collaborators(settings: Settings) -> Collaborators:
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
     )
     return Collaborators(
-        write_sessions=sessionmaker(engine),
-        read_sessions=sessionmaker(engine.execution_options(isolation_level="REPEATABLE READ")),
+        write_sessions=sessionmaker(engine, expire_on_commit=False),
+        read_sessions=sessionmaker(read_engine, expire_on_commit=False),
         job_queue=CeleryJobQueue(producer),
         revision_channel=RedisRevisionChannel(settings.redis_url),
         rate_limiter=MovingWindowRateLimiter(rate_limit_storage),

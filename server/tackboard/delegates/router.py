@@ -85,12 +85,12 @@ def list_delegates(
 ) -> schemas.DelegateList:
     """Only the holder may read the delegates' emails."""
     with collaborators.read_sessions.begin() as session:
-        profile, _barn, delegate_account_id = authenticate_actor(session, credentials)
-        require_holder(profile, delegate_account_id)
+        actor = authenticate_actor(session, credentials)
+        require_holder(actor.profile, actor.delegate_account_id)
         return schemas.DelegateList(
-            delegates=service.list_delegates(session, profile),
+            delegates=service.list_delegates(session, actor.profile),
             max_delegate_count=service.MAX_DELEGATE_COUNT,
-            open_invitation_count=invitations.count_open_invitations(session, profile),
+            open_invitation_count=invitations.count_open_invitations(session, actor.profile),
         )
 
 

@@ -13,7 +13,7 @@ from sqlalchemy.orm.attributes import set_committed_value
 from tackboard.core.clock import BarnTime, convert_to_barn_time, get_current_instant
 from tackboard.core.collaborators import Collaborators
 from tackboard.core.errors import NotFoundError
-from tackboard.credentials import ProfileCredentials, authenticate_actor
+from tackboard.credentials import ProfileCredentials, authenticate_actor, reauthenticate_actor
 from tackboard.models import Barn, Profile
 from tackboard.models.base import BarnRow, get_table
 from tackboard.permissions import check_write_access
@@ -102,7 +102,7 @@ def lock_barn_as_profile(transaction: Transaction, credentials: ProfileCredentia
     write = lock_barn(transaction, actor.barn.id)
     if write.barn.revision != expected_revision:
         # Another write committed after the profile was read, and may have ended the access.
-        actor = authenticate_actor(transaction.session, credentials)
+        actor = reauthenticate_actor(transaction.session, credentials, actor)
     profile_write = build_profile_write(write, actor.profile)
     return replace(profile_write, delegate_account_id=actor.delegate_account_id)
 

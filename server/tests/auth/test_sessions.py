@@ -68,6 +68,13 @@ def test_token_expires_after_a_year(api, clock, token, elapsed_days, expected_st
     assert get_account(api, token).status_code == expected_status
 
 
+def test_token_that_was_accepted_before_still_expires(api, clock, token):
+    get_account(api, token).raise_for_status()
+    clock.shift(timedelta(days=365))
+
+    assert get_error(get_account(api, token)) == (401, "invalid_token")
+
+
 def test_refreshed_token_is_valid_for_another_year(api, clock, token):
     clock.shift(timedelta(days=30))
     new_token = refresh_token(api, token).json()["token"]
