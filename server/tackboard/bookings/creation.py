@@ -1,7 +1,6 @@
 """Creating lessons, class seats and training days."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
 from tackboard.booking_rules.batch_check import require_no_conflicts
 from tackboard.booking_rules.entries import ScheduledRow, build_entry
@@ -16,6 +15,7 @@ from tackboard.bookings.lookups import (
     check_placement_ids,
     check_replaced_ids,
     find_replayed_ids,
+    preload_named_records,
 )
 from tackboard.bookings.messages import (
     build_conflict_messages,
@@ -30,7 +30,6 @@ from tackboard.core.conflicts import BookingConflict
 from tackboard.models import Booking
 from tackboard.notifications.service import send_messages
 from tackboard.permissions import can_see_booking, is_staff
-from tackboard.transactions.record_ids import preload_records
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
@@ -64,8 +63,7 @@ def create_queued_bookings(
 
 def add_bookings(write: ProfileWrite, requests: Sequence[NewBooking]) -> list[Booking]:
     """Check and add the bookings that the actor has not created before."""
-    named_ids = {value for request in requests for _, value in request if isinstance(value, UUID)}
-    preload_records(write.transaction, named_ids)
+    preload_named_records(write, requests)
     replayed_ids = find_replayed_ids(write, Booking, [request.id for request in requests])
     bookings = [
         build_booking(write, request, created_by=write.actor.id)

@@ -8,10 +8,11 @@ from sqlalchemy import bindparam, select
 
 from tackboard.booking_rules.entries import ScheduledRow
 from tackboard.bookings.placement import Placement
+from tackboard.bookings.schemas import NewBooking
 from tackboard.core.errors import InvalidFieldError, NotFoundError
-from tackboard.models import Booking, Category, Profile, Venue
+from tackboard.models import Booking, Category, GroupClass, Horse, Profile, Venue
 from tackboard.permissions import can_see_booking, is_client, is_trainer, require_permission
-from tackboard.transactions.record_ids import load_used_ids
+from tackboard.transactions.record_ids import load_used_ids, preload_records
 from tackboard.transactions.rows import get_member, get_row
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
@@ -21,6 +22,22 @@ CREATED_IDS_QUERIES = {
     )
     for model in get_args(ScheduledRow)
 }
+
+
+def preload_named_records(write: ProfileWrite, requests: Collection[NewBooking]) -> None:
+    profile_ids: set[UUID | None] = {request.trainer_profile_id for request in requests}
+    profile_ids |= {request.client_profile_id for request in requests}
+    preload_records(
+        write.transaction,
+        {row_id for request in requests for row_id in (request.id, request.series_id) if row_id},
+        {
+            Category: {request.category_id for request in requests},
+            GroupClass: {request.group_class_id for request in requests},
+            Horse: {request.horse_id for request in requests},
+            Profile: profile_ids - {write.actor.id},
+            Venue: {request.venue_id for request in requests},
+        },
+    )
 
 
 def find_replayed_ids(

@@ -1,36 +1,52 @@
 """The uniqueness of ids across every table whose rows reach phones."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable, Mapping
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, union_all
+from sqlalchemy import Integer, Select, bindparam, literal_column, select, union_all
 
 from tackboard.core.errors import ApiError
-from tackboard.models import SYNCED_MODELS, Barn, Category, GroupClass, Horse, Profile, Venue
+from tackboard.models import SYNCED_MODELS, Barn, Category
+from tackboard.models.base import BarnRow
 from tackboard.transactions.transaction import Transaction
 
-ROW_IDS = bindparam("row_ids", expanding=True, type_=Barn.id.type)
 RECORD_IDS = union_all(
     select(Barn.id), select(Category.id), *(select(model.id) for model in SYNCED_MODELS)
 ).subquery()
-USED_ID_QUERY = select(RECORD_IDS.c.id).where(RECORD_IDS.c.id.in_(ROW_IDS))
+USED_ID_QUERY = select(RECORD_IDS.c.id).where(RECORD_IDS.c.id.in_(bindparam("row_ids")))
 
-PRELOADED_MODELS = (Category, GroupClass, Horse, Profile, Venue)
-PRELOAD_QUERY = USED_ID_QUERY.add_columns(*PRELOADED_MODELS).select_from(RECORD_IDS)
-for model in PRELOADED_MODELS:
-    # Without the second condition, PostgreSQL may read the whole table into a hash join.
-    PRELOAD_QUERY = PRELOAD_QUERY.outerjoin(
-        model, (model.id == RECORD_IDS.c.id) & model.id.in_(ROW_IDS)
-    )
+PreloadedModel = type[BarnRow | Category]
 
 
-def preload_records(transaction: Transaction, row_ids: Collection[UUID]) -> None:
+@cache
+def build_preload_query(*models: PreloadedModel) -> Select[*tuple[object, ...]]:
+    """Each result row holds either a used id or a row of one of `models`."""
+    # Joining each source on a number of its own keeps their rows from multiplying.
+    numbers = [literal_column(str(index), Integer) for index in range(len(models) + 1)]
+    sources = union_all(*(select(number.label("number")) for number in numbers)).subquery()
+    used_ids = USED_ID_QUERY.subquery()
+    query = select(used_ids).outerjoin_from(sources, used_ids, sources.c.number == numbers[0])
+    for number, model in zip(numbers[1:], models, strict=True):
+        is_named = model.id.in_(bindparam(model.__tablename__))
+        query = query.add_columns(model).outerjoin(model, (sources.c.number == number) & is_named)
+    return query
+
+
+def preload_records(
+    transaction: Transaction,
+    new_ids: set[UUID],
+    ids_by_model: Mapping[PreloadedModel, set[UUID | None]],
+) -> None:
     """Look up all ids of a request at once, so that `get_row` and `add_rows` need no query."""
-    unused_ids = set(row_ids)
-    for row_id, *rows in transaction.session.execute(PRELOAD_QUERY, {"row_ids": list(row_ids)}):
-        unused_ids.discard(row_id)
+    models = [model for model, row_ids in ids_by_model.items() if any(row_ids)]
+    parameters = {model.__tablename__: [*ids_by_model[model] - {None}] for model in models}
+    parameters["row_ids"] = [*new_ids]
+    used_ids = set()
+    for used_id, *rows in transaction.session.execute(build_preload_query(*models), parameters):
+        used_ids.add(used_id)
         transaction.loaded_rows.update(filter(None, rows))
-    transaction.unused_ids |= unused_ids
+    transaction.unused_ids |= new_ids - used_ids
 
 
 def load_used_ids(transaction: Transaction, row_ids: Iterable[UUID]) -> set[UUID]:

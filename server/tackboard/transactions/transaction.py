@@ -23,7 +23,7 @@ class Transaction:
         self.has_pending_emails = False
         self.discarded_photo_ids: list[UUID] = []
         # The session's identity map is weak; these references keep `get_row` from querying twice.
-        self.loaded_rows: set[BarnRow | Category] = set()
+        self.loaded_rows: set[object] = set()
         # Ids that a query has shown to be unused, which `add_rows` need not look up again.
         self.unused_ids: set[UUID] = set()
         listener = partial(assign_revisions, self.revisions_by_locked_barn_id)
