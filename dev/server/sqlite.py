@@ -15,6 +15,7 @@ from sqlalchemy import (
     Engine,
     QueuePool,
     Uuid,
+    case,
     create_engine,
     event,
     func,
@@ -43,7 +44,7 @@ def compile_json_rows(rows: JsonRows, compiler: SQLCompiler, **options: object) 
 def convert_to_json(column: ColumnElement[object]) -> ColumnElement[object]:
     """SQLite stores JSON as text, and a boolean as a number."""
     if isinstance(column.type, Boolean):
-        return func.json(func.iif(column, text("'true'"), text("'false'")))
+        return func.json(case((column, text("'true'")), (~column, text("'false'"))))
     return func.json(column) if isinstance(column.type, JSON) else column
 
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import sessionmaker
 from dev.server.in_memory import create_sqlite_database
 from tackboard.models import BookingPolicy, PendingEmail
 from tests.support.factories import build_lesson
+from tests.support.records import get_revision
 from tests.support.rows import store_row
 from tests.support.scheduling import create_booking, list_conflict_codes, post_bookings
 
@@ -44,3 +45,11 @@ def test_booking_adds_an_email_to_the_outbox(barn, collaborators):
 
     with collaborators.read_sessions() as session:
         assert "Lesson booked" in session.scalars(select(PendingEmail.subject)).one()
+
+
+def test_incremental_pull_returns_the_stored_booking(barn):
+    revision = get_revision(barn)
+
+    booking = create_booking(barn.client, build_lesson(barn))
+
+    assert barn.trainer.pull_changes(revision)["bookings"] == [booking]

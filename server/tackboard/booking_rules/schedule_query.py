@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 
 from msgspec import Struct
-from sqlalchemy import ColumnElement, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select
 
 from tackboard import models
 from tackboard.booking_rules import schedule_rows as rows
 from tackboard.booking_rules.rules import MAX_STAFF_DAYS_BACK
 from tackboard.booking_rules.schedule import ScheduleEntry
-from tackboard.core.combined_query import ColumnQuery, CombinedQuery
+from tackboard.core.combined_query import CombinedQuery
 from tackboard.models import Booking, GroupClass
 from tackboard.models.base import BarnRow, DeletableBarnRow
 from tackboard.transactions.writes import BarnWrite
@@ -23,7 +23,7 @@ CLASS_IDS = bindparam("class_ids", expanding=True, type_=Booking.id.type)
 DATES = bindparam("dates", expanding=True, type_=Booking.date.type)
 
 
-def select_rows(model: type[BarnRow], row_type: type[Struct]) -> ColumnQuery:
+def select_rows(model: type[BarnRow], row_type: type[Struct]) -> Select[*tuple[object, ...]]:
     """Select the fields of `row_type` that `model` has, from the barn's undeleted rows."""
     columns = model.__table__.columns
     query = select(*(column for column in columns if column.name in row_type.__struct_fields__))

@@ -12,19 +12,14 @@ from tackboard.models import Booking
 
 FIELD_NAMES = list(BookingRecord.model_fields)
 RECORD_COLUMNS = [Booking.__table__.columns[name] for name in FIELD_NAMES]
-BARN_RECORDS_QUERY = select(*RECORD_COLUMNS).where(Booking.barn_id == bindparam("barn_id"))
-CHANGED_RECORDS_QUERY = BARN_RECORDS_QUERY.where(Booking.revision > bindparam("since"))
-CURRENT_RECORDS_QUERY = BARN_RECORDS_QUERY.where(Booking.date >= bindparam("today"))
-
-
-def list_changed_bookings(session: Session, barn_id: UUID, since: int) -> list[BookingRecord]:
-    rows = session.execute(CHANGED_RECORDS_QUERY, {"barn_id": barn_id, "since": since})
-    return [build_record(row) for row in rows.all()]
+CURRENT_RECORDS_QUERY = select(*RECORD_COLUMNS).where(
+    Booking.barn_id == bindparam("barn_id"), Booking.date >= bindparam("today")
+)
 
 
 def list_current_bookings(session: Session, barn_id: UUID, today: date) -> list[BookingRecord]:
     """Return the bookings from `today` on, cancelled or not."""
-    rows = session.execute(CURRENT_RECORDS_QUERY, {"barn_id": barn_id, "today": today})
+    rows = session.connection().execute(CURRENT_RECORDS_QUERY, {"barn_id": barn_id, "today": today})
     return [build_record(row) for row in rows.all()]
 
 

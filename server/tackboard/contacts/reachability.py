@@ -17,7 +17,8 @@ REACHABLE_IDS_QUERY = EMAIL_READERS_QUERY.where(
 def list_email_reachability(
     session: Session, profile_ids: Collection[UUID]
 ) -> list[EmailReachabilityRecord]:
-    reachable_ids = set(session.scalars(REACHABLE_IDS_QUERY, {"profile_ids": list(profile_ids)}))
+    parameters = {"profile_ids": list(profile_ids)}
+    reachable_ids = set(session.connection().scalars(REACHABLE_IDS_QUERY, parameters))
     return [
         EmailReachabilityRecord(
             # A phone keys all of its records by id, so this cannot be the profile's own.

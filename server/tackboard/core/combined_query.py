@@ -3,12 +3,11 @@
 from typing import Generic, TypeVar
 
 import msgspec
-from sqlalchemy import JSON, Select, Subquery, func, select, text
+from sqlalchemy import JSON, SelectBase, Subquery, func, select, text
 from sqlalchemy.orm import Session
 from sqlalchemy.sql.functions import GenericFunction
 
 ResultT = TypeVar("ResultT", bound=msgspec.Struct)
-ColumnQuery = Select[*tuple[object, ...]]
 
 
 class JsonRows(GenericFunction[object]):
@@ -25,7 +24,7 @@ class JsonRows(GenericFunction[object]):
 class CombinedQuery(Generic[ResultT]):
     """Fills each field of `result_type`, a list of structs, from the query of the same name."""
 
-    def __init__(self, result_type: type[ResultT], **queries: ColumnQuery) -> None:
+    def __init__(self, result_type: type[ResultT], **queries: SelectBase) -> None:
         self._result_type = result_type
         self._statement = select(
             *(
@@ -35,5 +34,6 @@ class CombinedQuery(Generic[ResultT]):
         )
 
     def load_result(self, session: Session, **parameters: object) -> ResultT:
-        row = session.execute(self._statement, parameters).one()
+        session.flush()
+        row = session.connection().execute(self._statement, parameters).one()
         return msgspec.convert(row, self._result_type, from_attributes=True)

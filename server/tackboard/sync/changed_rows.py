@@ -7,28 +7,18 @@ from functools import cached_property
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy import ColumnElement, select
 
 from tackboard import models
 from tackboard.booking_rules.rules import MAX_STAFF_DAYS_BACK
 from tackboard.core.schemas import ResponseModel
 from tackboard.models.base import BarnRow, DeletableBarnRow, is_tombstone
 from tackboard.sync.schemas import PullResponse
-from tackboard.sync.tables import LAST_DATE_COLUMNS, list_changed_models
+from tackboard.sync.tables import LAST_DATE_COLUMNS, Changes, load_changes
 from tackboard.sync.visibility import Viewer, can_see_row
 
 # As far back as staff can book. The extra day covers every barn's offset from UTC.
 SNAPSHOT_LOOKBACK = timedelta(days=MAX_STAFF_DAYS_BACK + 1)
-
-CHANGED_ROWS_QUERIES: dict[type[BarnRow], Select[BarnRow]] = {
-    model: select(model).where(
-        model.barn_id == bindparam("barn_id"), model.revision > bindparam("since")
-    )
-    for model in models.SYNCED_MODELS
-}
-CHANGED_ROWS_QUERIES[models.Notification] = CHANGED_ROWS_QUERIES[models.Notification].where(
-    models.Notification.profile_id == bindparam("profile_id")
-)
 
 RecordT = TypeVar("RecordT", bound=ResponseModel)
 SyncedRowT = TypeVar("SyncedRowT", bound=models.SyncedRow)
@@ -43,22 +33,25 @@ class Pull:
     response: PullResponse
 
     @cached_property
-    def changed_models(self) -> list[type[BarnRow]]:
-        return list_changed_models(self.viewer.session, self.viewer.barn.id, self.since)
+    def changes(self) -> Changes:
+        viewer = self.viewer
+        # A snapshot selects its bookings and notifications by date instead.
+        last_revision = 0 if self.response.is_snapshot else viewer.barn.revision
+        return load_changes(viewer.session, viewer.profile, self.since, last_revision)
 
 
 def list_changed_rows(
     pull: Pull, model: type[SyncedRowT], *conditions: ColumnElement[bool]
 ) -> Sequence[SyncedRowT]:
-    if model not in pull.changed_models:
+    if not pull.changes.has_changed_rows(model):
         return []
     if pull.response.is_snapshot:
         conditions = (*conditions, *list_snapshot_conditions(pull, model))
-    query = CHANGED_ROWS_QUERIES[model]
-    viewer = pull.viewer
-    parameters = {"barn_id": viewer.barn.id, "since": pull.since, "profile_id": viewer.profile.id}
-    rows = viewer.session.scalars(query.where(*conditions) if conditions else query, parameters)
-    return [row for row in rows if isinstance(row, model)]
+    return pull.viewer.session.scalars(
+        select(model).where(
+            model.barn_id == pull.viewer.barn.id, model.revision > pull.since, *conditions
+        )
+    ).all()
 
 
 def list_snapshot_conditions(pull: Pull, model: type[BarnRow]) -> list[ColumnElement[bool]]:

@@ -1,7 +1,6 @@
 """Building the response that updates a phone's replica to the barn's revision."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
@@ -20,7 +19,7 @@ from tackboard.availability.schemas import (
 )
 from tackboard.barns.schemas import CategoryRecord
 from tackboard.barns.views import build_barn_view
-from tackboard.bookings.records import list_changed_bookings, list_current_bookings
+from tackboard.bookings.records import list_current_bookings
 from tackboard.bookings.schemas import BookingRecord, BusyBookingRecord
 from tackboard.busy_times.schemas import MirroredBusyRecord
 from tackboard.contacts.reachability import list_email_reachability
@@ -139,9 +138,10 @@ def add_members(pull: Pull) -> None:
 
 def list_profiles(pull: Pull) -> Sequence[models.Profile]:
     """List all profiles if the viewer's assignment changed, as that shows or hides the clients."""
-    is_own = models.Assignment.client_profile_id == pull.viewer.profile.id
-    if not pull.response.is_snapshot and list_changed_rows(pull, models.Assignment, is_own):
-        return list_changed_rows(replace(pull, since=0), models.Profile)
+    assignments = [] if pull.response.is_snapshot else list_changed_rows(pull, models.Assignment)
+    if any(row.client_profile_id == pull.viewer.profile.id for row in assignments):
+        query = select(models.Profile).filter_by(barn_id=pull.viewer.barn.id)
+        return pull.viewer.session.scalars(query).all()
     return list_changed_rows(pull, models.Profile)
 
 
@@ -166,16 +166,15 @@ def list_bookings(pull: Pull) -> list[BookingRecord]:
     if pull.response.is_snapshot:
         # After a snapshot, the phone pages through past bookings with GET /bookings.
         return list_current_bookings(viewer.session, viewer.barn.id, viewer.today)
-    if models.Booking in pull.changed_models:
-        return list_changed_bookings(viewer.session, viewer.barn.id, pull.since)
-    return []
+    return [BookingRecord.model_validate(values) for values in pull.changes.bookings]
 
 
 def add_events(pull: Pull) -> None:
     events = collect_records(pull, models.BarnEvent, BarnEventRecord)
     pull.response.barn_events = [build_event_view(pull.viewer, event) for event in events]
-    has_listed_event = models.EventSignUp.barn_event_id.in_([event.id for event in events])
-    conditions = [has_listed_event] if pull.response.is_snapshot else []
+    conditions = []
+    if pull.response.is_snapshot:
+        conditions.append(models.EventSignUp.barn_event_id.in_([event.id for event in events]))
     pull.response.event_sign_ups = collect_records(
         pull, models.EventSignUp, EventSignUpRecord, *conditions
     )
@@ -196,10 +195,19 @@ def add_contacts(pull: Pull) -> None:
 
 
 def add_notifications(pull: Pull) -> None:
-    conditions = [build_inbox_filter(pull.viewer.profile)] if pull.response.is_snapshot else []
-    pull.response.notifications = collect_records(
-        pull, models.Notification, NotificationRecord, *conditions
-    )
+    response = pull.response
+    if response.is_snapshot:
+        is_listed = build_inbox_filter(pull.viewer.profile)
+        response.notifications = collect_records(
+            pull, models.Notification, NotificationRecord, is_listed
+        )
+        return
+    for values in pull.changes.notifications:
+        record = NotificationRecord.model_validate(values)
+        if values["is_deleted"]:
+            add_removed_id(pull, record.id)
+        else:
+            response.notifications.append(record)
 
 
 def build_inbox_filter(profile: models.Profile) -> ColumnElement[bool]:
