@@ -1,4 +1,4 @@
-import { captureScreen } from "./capture";
+import { captureScreen, captureScreenAt } from "./capture";
 import { createHorse, pickLessonDate } from "../support/booking";
 import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
@@ -32,13 +32,14 @@ test("a class with a minimum level", async ({ openPhone, server }) => {
   await phone.openRoute({ name: "EditGroupClass", params });
   await pickOption(phone, "Who can sign up", "All clients");
   await pickOption(phone, "Minimum level", "Intermediate and up");
-  await captureScreen(phone, "levels/class-barn-editing");
+  await captureScreenAt(phone, "Minimum level", "levels/class-barn-editing");
   await phone.getButton(/^Save/).click();
   await phone.openRoute({ name: "GroupClassDetail", params });
   await phone.getButton("Add a rider").click();
   await pickOption(phone, "Tap to choose", "Emma Ward");
   await captureScreen(phone, "levels/class-barn-warning");
   await phone.getButton("Add to this class").click();
+  await phone.getButton("Add to this class").waitFor({ state: "hidden" });
   await captureScreen(phone, "levels/class-barn-roster");
 
   const newcomer = await openPhone(await server.joinBarn(barn.owner, "client", "Leo Grant"));

@@ -1,7 +1,9 @@
 import { expect } from "@playwright/test";
 
 import { capturePrintedPage, captureScreen, captureScreenAt } from "./capture";
+import { openSampleClass } from "../support/classes";
 import { test } from "../support/fixtures";
+import { pickOption } from "../support/levels";
 
 test("a client's punch card, statement and make-up", async ({ openPhone, server, page }) => {
   const phone = await openPhone((await server.createSampleBarns())("Emma Ward"));
@@ -45,6 +47,24 @@ test("the barn's packages", async ({ openPhone, server }) => {
   await phone.getButton("Packages").click();
   await expect(phone.getText(/not marked paid/)).toBeVisible();
   await captureScreen(phone, "packages/packages-barn-filled");
+  await phone.getButton("Ava Lin").click();
+  await captureScreenAt(phone, "From the package", "packages/statement-barn-filled");
+  await phone.getButton(/^Package of/).click();
+  await captureScreenAt(phone, "Delete package", "packages/form-barn-editing");
+});
+
+test("what a waitlist spot and a new class use", async ({ openPhone, server }) => {
+  const owner = (await server.createSampleBarns())("Maple Stables");
+  const phone = await openPhone(owner);
+  await openSampleClass(phone, server, owner, "Gridwork class", 4);
+  await phone.getButton("Add to waitlist").click();
+  await pickOption(phone, "Tap to choose", "Grace Okafor");
+  await captureScreenAt(phone, "With a spot", "packages/waitlist-barn-preview");
+  await phone.openRoute({ name: "CreateGroupClass", params: {} });
+  await phone.getButton("Choose riders").click();
+  await phone.page.getByRole("checkbox", { name: "Leo Grant" }).click();
+  await phone.getButton(/^Done/).click();
+  await captureScreenAt(phone, "Leo Grant:", "packages/class-barn-preview");
 });
 
 test("the barn's month", async ({ openPhone, server }) => {

@@ -56,11 +56,28 @@ test("settings and help", async ({ server, openPhone }) => {
   await captureState(phone, "help-client-privacy", "Where is my data?");
 });
 
+test("a barn that uses no tool", async ({ server, openPhone }) => {
+  const phone = await openPhone((await server.createStaffedBarn()).owner);
+  await phone.getButton("Hide").click();
+  await captureState(phone, "home-barn-checklist-hidden", "Show the set-up steps");
+  await captureRoute(phone, "Menu", "barn-new", "Sign up");
+  await captureRoute(phone, "Tools", "barn-new", "Levels");
+  await phone.openRoute({ name: "HelpTopic", params: { topicId: "tools" } });
+  await captureState(phone, "help-barn-tools", "Where do I find them?");
+});
+
+test("a trainer of two barns", async ({ server, openPhone }) => {
+  const { trainer } = await server.createStaffedBarn();
+  const otherOwner = await server.createBarn("Oak Ridge");
+  const { profileId } = await server.joinBarn(otherOwner, "trainer", "Sarah Cole", trainer.email);
+  await server.sendAs(otherOwner, "POST", `/memberships/${profileId}/approve`);
+  const phone = await openPhone(trainer);
+  await captureRoute(phone, "Settings", "trainer-two-barns", "Each barn sees");
+});
+
 test("subscription", async ({ server, openPhone }) => {
   const { owner, client } = await server.createStaffedBarn();
   const phone = await openPhone(owner);
-  await captureRoute(phone, "Menu", "barn-new", "Sign up");
-  await captureRoute(phone, "Tools", "barn-new", "Levels");
   await captureRoute(phone, "Subscription", "barn-trial", "30 free days left");
   await phone.getButton("Subscribe monthly").click();
   await captureState(phone, "subscription-barn-paid-in-trial", "Thank you");

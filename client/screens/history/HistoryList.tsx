@@ -58,7 +58,7 @@ export function HistoryList({ filter, viewControl, onChangeFilter }: HistoryList
       <ErrorBanner message={describeQueryError(history)} onRetry={() => void history.refetch()} />
     </Box>
   );
-  const emptyState = history.data && (
+  const emptyState = (history.data || isBackfilling) && (
     <Box paddingTop="l">
       {isBackfilling ? (
         <SkeletonList />

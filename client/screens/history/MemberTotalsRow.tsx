@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
+import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { Avatar } from "@/components/images/Avatar";
 import { ROW_LAYOUT } from "@/components/lists/ListRow";
-import { StatusChip } from "@/components/messages/StatusChip";
+import { StatusTitle } from "@/components/lists/StatusTitle";
 import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
 import type { StatusLabel } from "@/lib/core/labels";
 import { formatCount, joinDetails } from "@/lib/core/text";
@@ -34,22 +35,12 @@ export function MemberTotalsRow({ totals, onPress }: MemberTotalsRowProps): Reac
     <Touchable {...ROW_LAYOUT} onPress={() => onPress()}>
       {!isNarrow && <Avatar name={totals.name} />}
       <Box flex={1}>
-        <Box
-          flexDirection="row"
-          flexWrap="wrap"
-          alignItems="center"
-          justifyContent="space-between"
-          columnGap="s"
-        >
-          <Text variant="strong" flexShrink={1}>
-            {totals.name}
-          </Text>
-          {status && <StatusChip {...status} />}
-        </Box>
+        <StatusTitle title={totals.name} status={status} />
         <Text variant="secondary">
           {joinDetails(formatBookingTotals(totals) || "No lessons", isOnTuition && "monthly")}
         </Text>
       </Box>
+      {!status && <Icon name="chevron-forward" color="secondaryText" size={18} />}
     </Touchable>
   );
 }

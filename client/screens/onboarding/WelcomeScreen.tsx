@@ -72,7 +72,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
           <Card padding="none">
             <ListRow
               title="I ride or own a horse"
-              subtitle="Book lessons and training days"
+              subtitle="Book lessons and training"
               leading={<IconTile icon="calendar-outline" />}
               onPress={() => navigation.navigate("JoinBarn", { role: "client", accountId })}
             />
@@ -80,7 +80,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
           <Card padding="none">
             <ListRow
               title="I’m a trainer"
-              subtitle="Set your hours and horse limits"
+              subtitle="Set your hours and limits"
               leading={<IconTile icon="ribbon-outline" tone="training" />}
               onPress={() => navigation.navigate("JoinBarn", { role: "trainer", accountId })}
             />

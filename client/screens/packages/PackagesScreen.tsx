@@ -21,7 +21,7 @@ import { useRecords } from "@/hooks/useProfileSession";
 import { getMonthRange } from "@/lib/bookings/history";
 import type { BarnTime } from "@/lib/core/barn-time";
 import { listMembers } from "@/lib/core/selectors";
-import { joinDetails } from "@/lib/core/text";
+import { joinDetails, preventLineBreaks } from "@/lib/core/text";
 import { listPrepayments } from "@/lib/credits/balances";
 import { listBalanceLabels } from "@/lib/credits/descriptions";
 import type { Ledger } from "@/lib/credits/ledger";
@@ -32,9 +32,9 @@ const TITLE = "Packages";
 
 function describeBalance(ledger: Ledger, now: BarnTime): string {
   const balance = getMonthBalance(ledger, getMonthRange(now.date), now);
-  const labels = listBalanceLabels(balance).map(({ label }) => label);
+  const labels = listBalanceLabels(balance).map(({ label }) => preventLineBreaks(label));
   return joinDetails(
-    joinDetails(balance.isOnTuition && "Monthly", ...labels) || "None left this month",
+    joinDetails(...labels, balance.isOnTuition && "Monthly") || "None left this month",
     ledger.records.packages.some(({ isPaid }) => !isPaid) && "not marked paid",
   );
 }
@@ -57,7 +57,7 @@ export function PackagesScreen({ navigation }: ScreenProps<"Packages">): ReactNo
 
   const footer = hasWriteAccess && (
     <Picker
-      title="Who is it for?"
+      title="Client"
       options={clients.map(buildProfileOption)}
       value={undefined}
       onChange={(clientProfileId: string) =>

@@ -98,7 +98,8 @@ test("names the PDF after the client and the month", async () => {
 });
 
 test.each([
-  ["gives the month’s totals", PACKAGE_RECORDS, /1\sno-show · 8 lessons left/],
+  ["gives the month’s totals", PACKAGE_RECORDS, /1\sno-show · 8\slessons\sleft/],
+  ["lists upcoming bookings apart", PACKAGE_RECORDS, /8 of 10 left.*Upcoming.*7 of 10 left/s],
   ["keeps a note as text", PACKAGE_RECORDS, /&lt;b&gt;Gift/],
   [
     "states a line’s result once",

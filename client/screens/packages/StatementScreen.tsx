@@ -23,6 +23,7 @@ import { findById } from "@/lib/core/collections";
 import { getMonthStart } from "@/lib/core/dates";
 import { describeQueryError } from "@/lib/core/error-messages";
 import { getProfileName } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
 import { PrepaymentSection } from "@/screens/packages/PrepaymentSection";
 import {
   buildStatement,
@@ -120,7 +121,7 @@ function LineCard({ line }: { line: StatementLine }): ReactNode {
       start={booking.start}
       tone={getBookingTone(records, booking)}
       title={line.title}
-      subtitle={line.details}
+      subtitle={joinDetails(line.isUpcoming && "Upcoming", line.details)}
       status={line.status}
       footer={
         explanation ? (

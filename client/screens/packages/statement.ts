@@ -1,4 +1,5 @@
 // One client's month, as the screen shows it and as the PDF prints it.
+import { partition } from "es-toolkit/array/partition";
 import { escape as escapeHtml } from "es-toolkit/string/escape";
 
 import { findBookingStatus, getActivityName } from "@/lib/bookings/descriptions";
@@ -8,7 +9,7 @@ import type { DateRange } from "@/lib/core/dates";
 import type { StatusLabel } from "@/lib/core/labels";
 import type { Profile } from "@/lib/core/records";
 import { getProfileName } from "@/lib/core/selectors";
-import { joinDetails } from "@/lib/core/text";
+import { joinDetails, preventLineBreaks } from "@/lib/core/text";
 import { hasExpired, hasVisibleBalance, isSettled, listPrepayments } from "@/lib/credits/balances";
 import {
   describePrepayment,
@@ -34,6 +35,7 @@ export interface StatementLine {
   booking: BookingRecord;
   title: string;
   details: string;
+  isUpcoming: boolean;
   status: StatusLabel | undefined;
   /** Empty in a barn that has no packages. */
   explanation: string;
@@ -65,7 +67,7 @@ export function buildStatement(
   const balance = hasVisibleBalance(records, viewer, client)
     ? getMonthBalance(ledger, month, now)
     : undefined;
-  const balanceLabels = balance ? listBalanceLabels(balance).map(({ label }) => label) : [];
+  const balanceLabels = balance ? listBalanceLabels(balance).map(({ label }) => preventLineBreaks(label)) : [];
 
   function describeLine(line: LedgerLine): StatementLine | [] {
     const booking = findById(bookings, line.booking.id);
@@ -74,11 +76,11 @@ export function buildStatement(
       booking,
       title: getActivityName(records, booking),
       details: joinDetails(
-        !isSettled(booking, now) && "Upcoming",
         booking.groupClassId && "Class spot",
         booking.start && formatTime(booking.start),
         getProfileName(records, booking.trainerProfileId),
       ),
+      isUpcoming: !isSettled(booking, now),
       status: balance ? RESULT_LABELS[line.result] : findBookingStatus(records, booking, false),
       explanation: balance ? explainLine(line, dateFormatter) : "",
     };
@@ -104,12 +106,17 @@ function renderRows(title: string, headings: string[], rows: string[][]): string
   return rows.length > 0 ? renderTable(title, headings, bodiesHtml) : "";
 }
 
-export function renderStatement(statement: Statement, barnName: string, today: string): string {
-  const bookingRows = statement.lines.map(({ booking, title, details, status, explanation }) => [
+function renderLines(tableTitle: string, lines: StatementLine[]): string {
+  const rows = lines.map(({ booking, title, details, status, explanation }) => [
     formatDate(booking.date, "short"),
     joinDetails(title, details),
     explanation || (status?.label ?? ""),
   ]);
+  return renderRows(tableTitle, ["Date", "Booking", "Result"], rows);
+}
+
+export function renderStatement(statement: Statement, barnName: string, today: string): string {
+  const [upcomingLines, settledLines] = partition(statement.lines, ({ isUpcoming }) => isUpcoming);
   const prepaymentRows = statement.prepayments.map((prepayment) => [
     getPrepaymentTitle(prepayment),
     describePrepayment(prepayment, dateFormatter),
@@ -119,7 +126,8 @@ export function renderStatement(statement: Statement, barnName: string, today: s
     title: statement.title,
     bodyHtml: [
       `<p>${escapeHtml(statement.summary || "Nothing is counted for this month.")}</p>`,
-      renderRows("Bookings", ["Date", "Booking", "Result"], bookingRows),
+      renderLines("Bookings", settledLines),
+      renderLines("Upcoming", upcomingLines),
       renderRows("Packages and tuition", ["What", "Terms"], prepaymentRows),
     ].join(""),
     footer: `As of ${formatDate(today, "monthDayYear")}. Upcoming bookings are not in the totals.`,

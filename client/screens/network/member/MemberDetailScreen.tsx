@@ -15,6 +15,7 @@ import { findById } from "@/lib/core/collections";
 import { ROLE_NAMES } from "@/lib/core/labels";
 import type { Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
 import { canSeeRecordsOf, isBarnProfile, isTrainer } from "@/lib/permissions";
 import { BarnOverviewCard } from "@/screens/network/barn/BarnOverviewCard";
 import { HorsesCard } from "@/screens/network/barn/HorsesCard";
@@ -80,16 +81,16 @@ function CurrentMemberScreen({ member }: { member: Profile }): ReactNode {
   const canSeeRecords = canSeeRecordsOf(viewer, member);
   return (
     <Screen
-      title={ROLE_NAMES[member.role]}
-      subtitle={member.displayName}
+      title={member.displayName}
+      subtitle={joinDetails(ROLE_NAMES[member.role], member.id === viewer.id && "You")}
       footer={canBook && <BookingButtons member={member} {...bookableKinds} />}
     >
       <AccessBanner />
       <MemberSummaryCard member={member} />
       <ContactCard profileId={member.id} />
       {canSeeRecords && !isTrainer(member) && <LevelCard client={member} />}
-      {canSeeRecords && !isTrainer(member) && <TrainerSection client={member} />}
       <PackageSection member={member} />
+      {canSeeRecords && !isTrainer(member) && <TrainerSection client={member} />}
       {canSeeRecords || isTrainer(member) ? (
         <UpcomingSection member={member} />
       ) : (
@@ -116,7 +117,7 @@ function FormerMemberScreen({ profile }: { profile: Profile }): ReactNode {
       ? "This request was declined or withdrawn. They can ask again."
       : "No longer a member. Past bookings stay in History.";
   return (
-    <Screen title={ROLE_NAMES[profile.role]} subtitle={records.barn.name}>
+    <Screen title={profile.displayName} subtitle={records.barn.name}>
       <MemberSummaryCard member={profile} />
       {newProfile ? (
         <Section title="Everything moved to">

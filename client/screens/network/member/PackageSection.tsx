@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { PunchCard } from "@/components/credits/PunchCard";
 import { Section } from "@/components/lists/Section";
+import { NoteCard } from "@/components/messages/NoteCard";
 import { useWritePermission } from "@/hooks/usePermissions";
 import { useProfile, useRecords } from "@/hooks/useProfileSession";
 import type { Profile } from "@/lib/core/records";
@@ -21,8 +22,8 @@ export function PackageSection({ member }: { member: Profile }): ReactNode {
     onPress: () => navigation.navigate("EditPackage", { clientProfileId: member.id }),
   };
   return (
-    <Section title={hasPrepaid ? "Package" : "No package"} action={canAdd ? addAction : undefined}>
-      <PunchCard clientProfileId={member.id} />
+    <Section title="Package" action={canAdd ? addAction : undefined}>
+      {hasPrepaid ? <PunchCard clientProfileId={member.id} /> : <NoteCard message="No package or tuition yet." />}
     </Section>
   );
 }

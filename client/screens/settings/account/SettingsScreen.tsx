@@ -61,7 +61,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       {isMember(profile) && !isDelegate && <MembershipSection />}
       <AccountSection />
       <Text variant="secondary" textAlign="center" paddingVertical="m">
-        Tackboard {APP_VERSION} ({BUILD_NUMBER})
+        {joinDetails(`Tackboard ${APP_VERSION}`, BUILD_NUMBER && `Build ${BUILD_NUMBER}`)}
       </Text>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { STORE_URL } from "@/constants/configuration";
 import type { Tone } from "@/constants/theme";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
-import { isBarnProfile, isTrainer } from "@/lib/permissions";
+import { isBarnProfile, isStaff } from "@/lib/permissions";
 import { BARN_TOOLS, type Tool } from "@/screens/settings/tools/barn-tools";
 
 type MenuRouteName =
@@ -50,8 +50,8 @@ const CONTACT_ITEM: MenuItem = {
 const DAILY_GROUP: MenuGroup = {
   title: "Day to day",
   items: [
-    { title: "Change the day", icon: "rainy-outline", tone: "warning", routeName: "ChangeDay" },
     { title: "Add an event", icon: "pin-outline", tone: "offSite", routeName: "EditEvent" },
+    { title: "Change the day", icon: "rainy-outline", tone: "warning", routeName: "ChangeDay" },
     HORSES_ITEM,
   ],
 };
@@ -62,14 +62,9 @@ const TRAINER_PANELS: MenuItem[] = [
 ];
 
 const BARN_PANELS: MenuItem[] = [
-  {
-    title: "Trainer defaults",
-    icon: "copy-outline",
-    tone: "primary",
-    routeName: "TrainerDefaults",
-  },
+  { title: "Venues", icon: "location-outline", tone: "primary", routeName: "Venues" },
   { title: "Barn hours", icon: "sunny-outline", tone: "class", routeName: "BarnHours" },
-  { title: "Venues", icon: "location-outline", tone: "class", routeName: "Venues" },
+  { title: "Trainer defaults", icon: "copy-outline", tone: "class", routeName: "TrainerDefaults" },
   { title: "Listing", icon: "storefront-outline", tone: "class", routeName: "EditListing" },
 ];
 
@@ -94,25 +89,20 @@ const GENERAL_ITEMS: MenuItem[] = [
   },
   { title: "Settings", icon: "settings-outline", tone: "neutral", routeName: "Settings" },
   { title: "Help", icon: "help-circle-outline", tone: "neutral", routeName: "Help" },
-  ...STORE_ITEMS,
 ];
 
-function listRoleGroups(profile: Profile, records: BarnRecords): MenuGroup[] {
-  if (isBarnProfile(profile)) {
-    const usedTools = BARN_TOOLS.filter(({ isInUse }) => isInUse(records));
-    return [
-      DAILY_GROUP,
-      { title: "Your barn", items: [...TRAINER_PANELS, ...BARN_PANELS, ...usedTools] },
-    ];
-  }
-  return isTrainer(profile)
-    ? [DAILY_GROUP, { title: "Your availability", items: TRAINER_PANELS }]
-    : [{ title: "At the barn", items: [HORSES_ITEM] }];
+function buildGeneralGroup(...roleItems: MenuItem[]): MenuGroup {
+  return { title: "You and the app", items: [...GENERAL_ITEMS, ...roleItems, ...STORE_ITEMS] };
 }
 
 export function listMenuGroups(profile: Profile, records: BarnRecords): MenuGroup[] {
-  const title = "You and the app";
-  return isMember(profile)
-    ? [...listRoleGroups(profile, records), { title, items: [CONTACT_ITEM, ...GENERAL_ITEMS] }]
-    : [{ title, items: GENERAL_ITEMS }];
+  if (!isMember(profile)) return [buildGeneralGroup()];
+  if (!isStaff(profile)) {
+    return [{ title: "At the barn", items: [HORSES_ITEM, CONTACT_ITEM] }, buildGeneralGroup()];
+  }
+  const usedTools = BARN_TOOLS.filter(({ isInUse }) => isInUse(records));
+  const panelGroup = isBarnProfile(profile)
+    ? { title: "Your barn", items: [...TRAINER_PANELS, ...BARN_PANELS, ...usedTools] }
+    : { title: "Your availability", items: TRAINER_PANELS };
+  return [DAILY_GROUP, panelGroup, buildGeneralGroup(CONTACT_ITEM)];
 }

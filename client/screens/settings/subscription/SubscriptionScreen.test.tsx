@@ -69,6 +69,17 @@ test("lets a subscriber change plan", async () => {
   expect(billing.purchase).toHaveBeenLastCalledWith("memberYearly");
 });
 
+test("a plan change hides the thanks for the previous purchase", async () => {
+  const { server } = await renderOnline();
+  acceptReports(server);
+  await pressButton("Subscribe monthly");
+  await screen.findByText(/You’re all set/);
+
+  await pressButton("Change plan");
+
+  expect(screen.queryByText(/You’re all set/)).toBeNull();
+});
+
 test("stops offering plans once the plan has changed", async () => {
   const { server, billing } = await renderOnline();
   acceptReports(server);

@@ -46,6 +46,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">):
   function startPlanChange(): void {
     setPeriod(currentPeriod === "Monthly" ? "Yearly" : "Monthly");
     setIsChangingPlan(true);
+    transaction.clearNotice();
   }
 
   const storeFooter = hasStoreFooter && (

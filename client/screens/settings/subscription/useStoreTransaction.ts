@@ -35,6 +35,7 @@ interface StoreTransaction {
   retryRequest: (() => void) | undefined;
   pendingRequest: StoreRequest | undefined;
   notice: Notice | undefined;
+  clearNotice: () => void;
   errorMessage: string | undefined;
 }
 
@@ -81,6 +82,7 @@ export function useStoreTransaction(onPurchased: () => void): StoreTransaction {
     retryRequest: lastRequest && (() => action.run(lastRequest)),
     pendingRequest: action.isPending ? lastRequest : undefined,
     notice,
+    clearNotice: () => setNotice(undefined),
     errorMessage: action.errorMessage,
   };
 }

@@ -14,7 +14,7 @@ import { BARN_TOOLS, type Tool } from "@/screens/settings/tools/barn-tools";
 import type { ScreenProps } from "@/types/routes";
 
 const SHARING_DESCRIPTIONS: Record<Role, string> = {
-  barn: "Let a partner or an assistant run the barn with you, or take it over",
+  barn: "Let someone help run the barn, or take it over",
   trainer: "Let an assistant manage your schedule from their own phone",
   client: "Let a second parent or a partner book from their own phone",
 };
@@ -51,7 +51,7 @@ export function ToolsScreen({ navigation }: ScreenProps<"Tools">): ReactNode {
       {canManageBarn(profile) && (
         <>
           <Text variant="secondary">
-            All included, and none needed. Nobody at your barn sees a tool until you set it up.
+            All optional, at no extra cost. Members see a tool only once you set it up.
           </Text>
           <RowGroup>{BARN_TOOLS.map((tool) => renderTool(tool, tool.isInUse(records)))}</RowGroup>
         </>

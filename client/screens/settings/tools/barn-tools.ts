@@ -29,7 +29,7 @@ export function isUsingBookingRules(records: BarnRecords): boolean {
 export const BARN_TOOLS: BarnTool[] = [
   {
     title: "Booking rules",
-    description: "Ask for notice to book or cancel, and limit how much clients book",
+    description: "Notice and limits for clients",
     icon: "options-outline",
     tone: "offSite",
     routeName: "BookingRules",
@@ -37,7 +37,7 @@ export const BARN_TOOLS: BarnTool[] = [
   },
   {
     title: "Levels",
-    description: "Keep a class or a lesson horse for riders who are ready",
+    description: "Match riders to classes and horses",
     icon: "podium-outline",
     tone: "offSite",
     routeName: "Levels",
@@ -45,7 +45,7 @@ export const BARN_TOOLS: BarnTool[] = [
   },
   {
     title: "Packages",
-    description: "Count prepaid lessons, monthly tuition and make-ups",
+    description: "Prepaid lessons and monthly tuition",
     icon: "ticket-outline",
     tone: "offSite",
     routeName: "Packages",
