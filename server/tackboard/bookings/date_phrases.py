@@ -33,7 +33,8 @@ def describe_pattern(dates: Sequence[date], time: str) -> str | None:
         if MIN_PATTERN_RATIO * (len(weekdays) + len(gaps)) < len(dates):
             pattern = f"{cycle_name} {join_phrases(list(weekdays.values()))}{time}"
             exceptions = f", except {join_dates(gaps)}" if gaps else ""
-            return f"{pattern}, {embed_date(dates[0])} through {embed_date(dates[-1])}{exceptions}"
+            date_range = f"from {embed_date(dates[0])} through {embed_date(dates[-1])}"
+            return f"{pattern}, {date_range}{exceptions}"
     return None
 
 

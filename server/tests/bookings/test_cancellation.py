@@ -149,7 +149,7 @@ def test_cancelling_several_classes_notifies_each_rider_once(barn):
 
     expected_body = (
         "Sarah Cole cancelled 4 Beginner Jumping classes every Tuesday at 4:00 PM, "
-        "Tue, Jan 12 through Tue, Feb 2."
+        "from Tue, Jan 12 through Tue, Feb 2."
     )
     assert [list_notification_bodies(rider, revision) for rider in riders] == [[expected_body]] * 2
 

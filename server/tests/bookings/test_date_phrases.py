@@ -12,15 +12,15 @@ TUESDAYS = list_weekly_dates(TUESDAY, 8)
     ("dates", "expected_phrase"),
     [
         (TUESDAYS[:3], "on Tue, Jan 12; Tue, Jan 19 and Tue, Jan 26 at 10:00 AM"),
-        (TUESDAYS, "every Tuesday at 10:00 AM, Tue, Jan 12 through Tue, Mar 2"),
-        (TUESDAYS[::2], "every other Tuesday at 10:00 AM, Tue, Jan 12 through Tue, Feb 23"),
+        (TUESDAYS, "every Tuesday at 10:00 AM, from Tue, Jan 12 through Tue, Mar 2"),
+        (TUESDAYS[::2], "every other Tuesday at 10:00 AM, from Tue, Jan 12 through Tue, Feb 23"),
         (
             TUESDAYS[:2] + TUESDAYS[3:],
-            "every Tuesday at 10:00 AM, Tue, Jan 12 through Tue, Mar 2, except Tue, Jan 26",
+            "every Tuesday at 10:00 AM, from Tue, Jan 12 through Tue, Mar 2, except Tue, Jan 26",
         ),
         (
             TUESDAYS[:4] + list_weekly_dates(FRIDAY, 4),
-            "every Tuesday and Friday at 10:00 AM, Tue, Jan 12 through Fri, Feb 5",
+            "every Tuesday and Friday at 10:00 AM, from Tue, Jan 12 through Fri, Feb 5",
         ),
         (
             [FRIDAY, *TUESDAYS[1:4]],

@@ -148,7 +148,7 @@ def test_cancelling_twelve_weeks_is_one_message(barn, reason):
     assert notification["title"] == "Lessons cancelled"
     assert notification["body"] == (
         "Sarah Cole cancelled 12 lessons every Tuesday at 4:00 PM, "
-        "Tue, Jan 12 through Tue, Mar 30. Reason: arena frozen."
+        "from Tue, Jan 12 through Tue, Mar 30. Reason: arena frozen."
     )
 
 

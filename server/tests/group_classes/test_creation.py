@@ -39,7 +39,7 @@ def test_each_regular_rider_is_notified_once(barn):
 
     expected_body = (
         "Sarah Cole signed you up for 12 Beginner Jumping classes every Tuesday at 4:00 PM, "
-        "Tue, Jan 12 through Tue, Mar 30."
+        "from Tue, Jan 12 through Tue, Mar 30."
     )
     assert [list_notification_bodies(rider) for rider in riders] == [[expected_body]] * 2
 
