@@ -6,11 +6,12 @@ from dataclasses import dataclass, replace
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Text, delete, or_, select
+from sqlalchemy import ColumnElement, Text, delete, exists, or_, select
 
 from tackboard.models import (
     BarnEvent,
     Booking,
+    Delegate,
     GroupClass,
     Horse,
     Notification,
@@ -20,8 +21,19 @@ from tackboard.models import (
 from tackboard.models.notifications import NotificationType, SubjectType
 from tackboard.notifications.emails import ProfileEmail, enqueue_emails
 from tackboard.notifications.markup import extract_mentions
+from tackboard.permissions import can_manage_barn
 from tackboard.transactions.rows import insert_rows, resync_rows
-from tackboard.transactions.writes import BarnWrite
+from tackboard.transactions.writes import BarnWrite, ProfileWrite
+
+# These tell the actor nothing new, unlike a conflict or a replaced edit.
+ACTION_REPORT_TYPES: set[NotificationType] = {
+    "bookingCreated",
+    "bookingMoved",
+    "bookingCancelled",
+    "eventAnnounced",
+    "eventCancelled",
+    "trainerChanged",
+}
 
 
 @dataclass(frozen=True)
@@ -40,9 +52,24 @@ def send_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
     """Store and email an action's messages; a recipient's later ones extend their first."""
     messages_by_recipient = defaultdict(list)
     for message in messages:
-        messages_by_recipient[message.recipient].append(message)
+        if not is_owners_own_action(write, message):
+            messages_by_recipient[message.recipient].append(message)
     if messages_by_recipient:
         store_messages(write, map(merge_messages, messages_by_recipient.values()))
+
+
+def is_owners_own_action(write: BarnWrite, message: Message) -> bool:
+    """Tell whether only the owner, as a trainer, would read what they just did as the barn."""
+    if not (
+        message.recipient.covered_by_barn
+        and message.notification_type in ACTION_REPORT_TYPES
+        and isinstance(write, ProfileWrite)
+        and can_manage_barn(write.actor)
+        and write.delegate_account_id is None
+    ):
+        return False
+    has_delegate = exists().where(Delegate.profile_id == message.recipient.id, ~Delegate.is_revoked)
+    return not write.session.scalar(select(has_delegate))
 
 
 def merge_messages(messages: Sequence[Message]) -> Message:

@@ -1,10 +1,12 @@
 import pytest
 
-from tests.support.factories import create_barn
+from tests.support.delegates import add_delegate
+from tests.support.factories import build_lesson, create_barn
 from tests.support.memberships import add_profile_to_account, post_decision
 from tests.support.profile_client import ProfileClient, generate_id
-from tests.support.records import pull_record, pull_values
+from tests.support.records import list_notification_bodies, pull_record, pull_values
 from tests.support.responses import get_error
+from tests.support.scheduling import create_booking
 
 PROFILE_KINDS = ["riders", "owner-trainer"]
 
@@ -112,3 +114,28 @@ def test_link_to_another_account_does_not_transfer_covered_by_barn(barn):
 
     assert response.json()["coveredByBarn"] is False
     assert response.json()["accessEndsAt"] is not None
+
+
+def test_owner_trainer_is_not_notified_of_the_owners_booking(barn):
+    trainer = add_owner_trainer(barn, offersLessons=True)
+
+    create_booking(barn.owner, build_lesson(barn, trainerProfileId=trainer.id))
+
+    assert list_notification_bodies(trainer) == []
+
+
+def test_owner_trainer_is_notified_of_a_booking_by_the_barns_delegate(barn):
+    trainer = add_owner_trainer(barn, offersLessons=True)
+
+    create_booking(add_delegate(barn.owner), build_lesson(barn, trainerProfileId=trainer.id))
+
+    assert len(list_notification_bodies(trainer)) == 1
+
+
+def test_owner_trainer_with_a_delegate_is_notified_of_the_owners_booking(barn):
+    trainer = add_owner_trainer(barn, offersLessons=True)
+    add_delegate(trainer)
+
+    create_booking(barn.owner, build_lesson(barn, trainerProfileId=trainer.id))
+
+    assert len(list_notification_bodies(trainer)) == 1
