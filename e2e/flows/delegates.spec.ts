@@ -20,6 +20,7 @@ test("a second parent accepts a code, and loses the profile at once when revoked
   await holderPhone.getButton("Close").click();
 
   const phone = await openPhone();
+  await phone.getButton("More options").click();
   await phone.getButton("Use a shared profile").click();
   await verifyEmail(phone, server, email);
   await phone.getField("Invitation code").fill(code.toLowerCase());

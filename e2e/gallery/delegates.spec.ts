@@ -53,6 +53,7 @@ test("accept an invitation", async ({ openPhone, server }) => {
   await verifyEmail(phone, server, generateEmail());
   await phone.getButton("Delete account").scrollIntoViewIfNeeded();
   await captureScreen(phone, "delegates/welcome-account-empty");
+  await phone.getButton("More options").click();
   await phone.getButton("Use a shared profile").click();
   await phone.getField("Invitation code").fill("K7M4Q-X9P2D");
   await phone.getButton("Add the profile").click();

@@ -5,7 +5,7 @@ export function formatInvitationCode(code: string): string {
 }
 
 export function buildSharingMessage(profileName: string, code: string): string {
-  return `I’m sharing ${profileName} with you on Tackboard. In the app, choose “Use a shared profile” (on the first screen, or under Sign up in the menu) and enter the code ${formatInvitationCode(code)}. It works once, within seven days.`;
+  return `I’m sharing ${profileName} with you on Tackboard. On the app’s first screen, or under Sign up in its menu, choose “More options”, then “Use a shared profile”, and enter the code ${formatInvitationCode(code)}. It works once, within seven days.`;
 }
 
 /** Takes a typed code, or the whole of a pasted message. */

@@ -10,6 +10,7 @@ const REQUEST = "POST /invitations/accept";
 
 async function openInvitationForm() {
   const { server } = await renderApp({ profileId: null, phone: await createSignUpPhone() });
+  await pressButton("More options");
   await pressButton("Use a shared profile");
   await verifyEmail();
   return server;

@@ -1,4 +1,4 @@
-import { type ReactNode, use } from "react";
+import { type ReactNode, use, useState } from "react";
 import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 
@@ -33,6 +33,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
   const accountId = signedInAccount?.accountId;
   const session = use(ProfileSessionContext);
   const bottomInset = useBottomInset();
+  const [isExpanded, setIsExpanded] = useState(false);
 
   function openWithVerifiedAccount(purpose: "createBarn" | "acceptInvitation"): void {
     const routeName = NEXT_ROUTE_NAMES[purpose];
@@ -99,11 +100,11 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
               label={signedInAccount ? "Sign in with another email" : "I already have an account"}
               onPress={() => navigation.navigate("Email", { purpose: "signIn" })}
             />
-            <Button
+            {isExpanded ? (<Button
               variant="plain"
               label="Use a shared profile"
               onPress={() => openWithVerifiedAccount("acceptInvitation")}
-            />
+            />) : (<Button variant="plain" label="More options" onPress={() => setIsExpanded(true)} />)}
             <Text variant="secondary" textAlign="center">
               No ads. No feed. No tracking.
             </Text>

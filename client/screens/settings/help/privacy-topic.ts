@@ -72,12 +72,12 @@ export const PRIVACY_TOPIC: HelpTopic = {
     {
       question: "How do I erase my data?",
       answer:
-        "In Settings, removing a profile erases its copy on this phone, and leaving a barn erases your contact details there. Deleting your account also erases your email, your name, your horses’ names, notes and photos, your notes on bookings, and the messages that mention you. Upcoming bookings are cancelled, and past ones stay with the barn under “Former member”. If you own a barn, it is deleted too.",
+        "In Settings, removing a profile erases its copy on this phone, and leaving a barn erases your contact details there. Deleting your account also erases your email, your name, your horses’ names, notes and photos, your notes on bookings and events, and the messages that mention you. Upcoming bookings are cancelled, and past ones stay with the barn under “Former member”. If you own a barn, it is deleted too.",
     },
     {
       question: "What can’t be erased?",
       answer:
-        "Emails that were already sent, what your barn has printed or exported, and your name where someone typed it, such as in an event’s note. A backup of our server keeps its copy until that backup is deleted.",
+        "Emails that were already sent, what your barn has printed or exported, notes on its lesson horses, and your name where someone else typed it. A backup of our server keeps its copy until that backup is deleted.",
     },
   ],
 };

@@ -50,6 +50,13 @@ test.each<[string, StackRoute]>([
   expect(listToolTexts()).toEqual([]);
 });
 
+test("a fresh install names no tool", async () => {
+  await renderApp({ profileId: null });
+
+  expect(screen.getByText("How will you use it?")).toBeVisible();
+  expect(listToolTexts()).toEqual([]);
+});
+
 test("the set-up checklist names no tool", async () => {
   await renderApp({ profileId: "owner" });
 
