@@ -57,7 +57,7 @@ test("the barn's table, its CSV and the client's phone agree", async ({ openPhon
   expect((await readFile(await download.path(), "utf8")).split("\r\n")[1]).toBe(
     "Emma Ward,2,0,0,1,0,1,0,0,0",
   );
-  await expect(clientPhone.getText(/2\slessons · 1\sno-show · 1 to bill/)).toBeVisible();
+  await expect(clientPhone.getText(/2\slessons · 1\sno-show · 1\sto\sbill/)).toBeVisible();
 });
 
 test("a rained-out lesson earns a make-up, which takes three taps to book", async ({
