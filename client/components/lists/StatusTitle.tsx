@@ -13,8 +13,16 @@ interface StatusTitleProps {
 /** A row's first line. The chip wraps below a title that needs the width. */
 export function StatusTitle({ title, status }: StatusTitleProps): ReactNode {
   return (
-    <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="s">
-      <Text variant="strong" flexShrink={1}>{title}</Text>
+    <Box
+      flexDirection="row"
+      flexWrap="wrap"
+      alignItems="center"
+      justifyContent="space-between"
+      columnGap="s"
+    >
+      <Text variant="strong" flexShrink={1}>
+        {title}
+      </Text>
       {status && <StatusChip {...status} />}
     </Box>
   );

@@ -58,7 +58,7 @@ export function HistoryList({ filter, viewControl, onChangeFilter }: HistoryList
       <ErrorBanner message={describeQueryError(history)} onRetry={() => void history.refetch()} />
     </Box>
   );
-  const emptyState = (history.data || isBackfilling) && (
+  const emptyState = (
     <Box paddingTop="l">
       {isBackfilling ? (
         <SkeletonList />
@@ -77,7 +77,7 @@ export function HistoryList({ filter, viewControl, onChangeFilter }: HistoryList
       onEndReached={canFetchNextPage(history) ? history.fetchNextPage : undefined}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={history.data || isBackfilling ? emptyState : null}
       renderItem={({ item: row }) =>
         row.type === "heading" ? (
           <MonthHeading

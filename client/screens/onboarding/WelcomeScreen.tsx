@@ -100,11 +100,15 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<"Welcome">): Re
               label={signedInAccount ? "Sign in with another email" : "I already have an account"}
               onPress={() => navigation.navigate("Email", { purpose: "signIn" })}
             />
-            {isExpanded ? (<Button
-              variant="plain"
-              label="Use a shared profile"
-              onPress={() => openWithVerifiedAccount("acceptInvitation")}
-            />) : (<Button variant="plain" label="More options" onPress={() => setIsExpanded(true)} />)}
+            {isExpanded ? (
+              <Button
+                variant="plain"
+                label="Use a shared profile"
+                onPress={() => openWithVerifiedAccount("acceptInvitation")}
+              />
+            ) : (
+              <Button variant="plain" label="More options" onPress={() => setIsExpanded(true)} />
+            )}
             <Text variant="secondary" textAlign="center">
               No ads. No feed. No tracking.
             </Text>

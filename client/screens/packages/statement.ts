@@ -67,7 +67,9 @@ export function buildStatement(
   const balance = hasVisibleBalance(records, viewer, client)
     ? getMonthBalance(ledger, month, now)
     : undefined;
-  const balanceLabels = balance ? listBalanceLabels(balance).map(({ label }) => preventLineBreaks(label)) : [];
+  const balanceLabels = balance
+    ? listBalanceLabels(balance).map(({ label }) => preventLineBreaks(label))
+    : [];
 
   function describeLine(line: LedgerLine): StatementLine | [] {
     const booking = findById(bookings, line.booking.id);

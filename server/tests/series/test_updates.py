@@ -197,8 +197,10 @@ def test_message_gives_the_old_and_the_new_pattern(barn):
         for row in barn.client.pull_changes()["notifications"]
         if "moved" in row["title"]
     ] == [
-        "Sarah Cole moved 6 lessons every Tuesday at 10:00 AM, from Tue, Jan 12 through Tue, Feb 16. "
-        "They’re now every Thursday from 10:00 AM to 11:00 AM, from Thu, Jan 14 through Thu, Feb 18."
+        "Sarah Cole moved 6 lessons every Tuesday at 10:00 AM, "
+        "from Tue, Jan 12 through Tue, Feb 16. "
+        "They’re now every Thursday from 10:00 AM to 11:00 AM, "
+        "from Thu, Jan 14 through Thu, Feb 18."
     ]
 
 

@@ -11,6 +11,7 @@ import { useRecords } from "@/hooks/useProfileSession";
 import { ROLE_NAMES } from "@/lib/core/labels";
 import type { Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
+import { joinDetails } from "@/lib/core/text";
 import { describeMemberState, describeOffers } from "@/lib/memberships/roster";
 import { isTrainer } from "@/lib/permissions";
 import { describeMemberAccess } from "@/screens/network/descriptions";
@@ -24,13 +25,16 @@ export function MemberSummaryCard({ member }: MemberSummaryCardProps): ReactNode
   const nowMs = useNowMs();
   const isTextLarge = useIsTextLarge();
   const accessNote = isMember(member) ? describeMemberAccess(barn, member, nowMs) : undefined;
+  const details = [
+    isTrainer(member) && joinDetails(ROLE_NAMES.trainer, describeOffers(member)),
+    accessNote,
+  ].filter(Boolean);
   return (
     <Card flexDirection="row" alignItems="center" gap="m" paddingVertical="m">
       {!isTextLarge && <Avatar name={member.displayName} />}
       <Box flex={1}>
         <StatusTitle title={member.displayName} status={describeMemberState(member)} />
-        {isTrainer(member) && <Text variant="secondary">{describeOffers(member)}</Text>}
-        <Text variant="secondary">{accessNote ?? ROLE_NAMES[member.role]}</Text>
+        <Text variant="secondary">{details.join("\n") || ROLE_NAMES.client}</Text>
       </Box>
     </Card>
   );

@@ -23,7 +23,11 @@ export function PackageSection({ member }: { member: Profile }): ReactNode {
   };
   return (
     <Section title="Package" action={canAdd ? addAction : undefined}>
-      {hasPrepaid ? <PunchCard clientProfileId={member.id} /> : <NoteCard message="No package or tuition yet." />}
+      {hasPrepaid ? (
+        <PunchCard clientProfileId={member.id} />
+      ) : (
+        <NoteCard message="No package or tuition yet." />
+      )}
     </Section>
   );
 }

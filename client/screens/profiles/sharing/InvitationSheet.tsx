@@ -28,8 +28,8 @@ export function InvitationSheet({ profileName, code, onClose }: InvitationSheetP
     <Sheet title="Invitation code" onClose={onClose} footer={footer}>
       <CodeCard label={profileName} code={formatInvitationCode(code)} />
       <Text color="secondaryText" textAlign="center">
-        On their phone, they choose “More options”, then “Use a shared profile”, and enter this code. It works once,
-        within seven days, and isn’t shown again.
+        On their phone, they choose “More options”, then “Use a shared profile”, and enter this
+        code. It works once, within seven days, and isn’t shown again.
       </Text>
     </Sheet>
   );
