@@ -59,6 +59,9 @@ def list_snapshot_conditions(pull: Pull, model: type[BarnRow]) -> list[ColumnEle
     # Past bookings show the name of a deleted venue.
     if issubclass(model, DeletableBarnRow) and model is not models.Venue:
         conditions.append(~model.is_deleted)
+    # No limit bounds the closed requests of a listed barn.
+    if model is models.Profile:
+        conditions.append(models.Profile.state != "rejected")
     if model in LAST_DATE_COLUMNS:
         first_date = pull.response.server_time.date() - SNAPSHOT_LOOKBACK
         conditions.append(LAST_DATE_COLUMNS[model] >= first_date)

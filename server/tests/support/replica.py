@@ -57,7 +57,7 @@ class Replica:
         return convert_to_barn_time(get_current_instant(), barn["timeZone"])
 
     def get_records_by_id(self):
-        """Omit the records that expire with the date and not through a pull."""
+        """Omit the records that a snapshot leaves out, although no pull removes them."""
         today = str(self.get_barn_time().date)
         return {
             record["id"]: record
@@ -75,4 +75,6 @@ class Replica:
 def is_expired(collection, record, today):
     if field := LAST_DATE_FIELDS.get(collection):
         return record[field] < str(get_current_instant().date() - LOADED_PERIOD)
+    if collection == "profiles":
+        return record["state"] == "rejected"
     return collection == "busyBookings" and record["date"] < today

@@ -55,3 +55,9 @@ def test_waitlist_returns_with_a_class_that_a_snapshot_omitted(barn):
     update_group_class(barn.owner, {"id": class_id}, date=TUESDAY)
 
     assert pull_values(barn.owner, "waitlistEntries", "id", revision) == [entry_id]
+
+
+def test_snapshot_omits_a_closed_request(barn):
+    applicant = barn.add_profile("client", "Nina Park", state="rejected")
+
+    assert applicant.id not in pull_values(barn.owner, "profiles", "id")
