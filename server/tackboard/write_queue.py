@@ -11,11 +11,12 @@ from sqlalchemy.exc import NoResultFound
 from sqlalchemy.orm import Session, sessionmaker
 
 from tackboard.core.collaborators import get_collaborators
-from tackboard.core.request_queue import get_request_queues
+from tackboard.core.request_queue import QueueKey, get_request_queues
 from tackboard.delegates.invitations import hash_code
 from tackboard.delegates.schemas import AcceptInvitationRequest
 from tackboard.memberships.schemas import JoinRequest, MembershipRequest
 from tackboard.models import Barn, Invitation, Profile
+from tackboard.models.profiles import MEMBER_STATES
 
 MAX_CACHED_PROFILE_COUNT = 50_000
 
@@ -56,7 +57,7 @@ async def queue_write(connection: HTTPConnection) -> AsyncIterator[None]:
         yield
 
 
-async def resolve_queue_key(sessions: sessionmaker[Session], request: Request) -> UUID | str:
+async def resolve_queue_key(sessions: sessionmaker[Session], request: Request) -> QueueKey:
     """Return the id of the barn that `request` names, or else the name of its route."""
     route_name: str = request.scope["route"].name
     profile_id = request.path_params.get("profile_id") or request.headers.get("X-Profile-Id", "")
@@ -79,9 +80,11 @@ async def resolve_barn_id(sessions: sessionmaker[Session], profile_id: UUID) -> 
 
 
 def load_barn_profiles(sessions: sessionmaker[Session], profile_id: UUID) -> dict[UUID, UUID]:
-    """Map every profile in the barn of `profile_id` to that barn's id."""
+    """Map `profile_id`, and every member of its barn, to that barn's id."""
     barn_id = select(Profile.barn_id).where(Profile.id == profile_id).scalar_subquery()
-    query = select(Profile.id, Profile.barn_id).where(Profile.barn_id == barn_id)
+    query = select(Profile.id, Profile.barn_id).where(
+        Profile.barn_id == barn_id, Profile.state.in_(MEMBER_STATES) | (Profile.id == profile_id)
+    )
     with sessions.begin() as session:
         return {row.id: row.barn_id for row in session.execute(query)}
 

@@ -12,7 +12,7 @@ from tackboard.photos import service as photo_service
 from tests.support.accounts import build_auth_headers, create_anonymous_account
 from tests.support.delegates import accept_invitation, create_invitation, create_invitee
 from tests.support.factories import build_lesson
-from tests.support.memberships import create_listed_barn
+from tests.support.memberships import create_listed_barn, post_decision
 from tests.support.photos import COVER_PHOTO_PATH, encode_image, put_photo
 from tests.support.profile_client import generate_id
 from tests.support.responses import get_error
@@ -35,6 +35,10 @@ def overfill_queue(lock, send_request, admitted_count=RUNNING_COUNT + WAITING_CO
 
 def prepare_write(barn):
     return partial(barn.owner.request, "POST", "/join-code")
+
+
+def prepare_decision(barn):
+    return partial(post_decision, barn.owner, "approve", barn.client)
 
 
 def prepare_sign_up(barn, path, **barn_fields):
@@ -81,7 +85,8 @@ def test_waiting_writes_do_not_block_a_read(barn, path):
 
 
 @pytest.mark.parametrize(
-    "prepare_request", [prepare_write, prepare_join, prepare_application, prepare_acceptance]
+    "prepare_request",
+    [prepare_write, prepare_decision, prepare_join, prepare_application, prepare_acceptance],
 )
 def test_waiting_writes_do_not_block_those_of_another_barn(api, prepare_request):
     barn, other_barn = create_listed_barn(api), create_listed_barn(api, "Oak Farm")
