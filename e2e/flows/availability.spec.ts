@@ -8,8 +8,7 @@ import type { Phone } from "../support/phone";
 async function saveLessonLength(phone: Phone, optionName: string) {
   await phone.getButton("Menu").click();
   await phone.getButton("Lesson hours").click();
-  await phone.getButton("Lesson length").click();
-  await phone.page.getByRole("radio", { name: optionName }).click();
+  await phone.pickOption("Lesson length", optionName);
   await phone.getButton("Save hours").click();
 }
 

@@ -74,10 +74,7 @@ test("the Horses view opens at the hours with the most rides", async ({ server, 
 
 test("a tablet shows eight trainers without scrolling sideways", async ({ server, openPhone }) => {
   const owner = await server.createBarn();
-  for (const letter of "ABCDEFGH") {
-    const { profileId } = await server.joinBarn(owner, "trainer", `Trainer ${letter}`);
-    await server.sendAs(owner, "POST", `/memberships/${profileId}/approve`);
-  }
+  for (const letter of "ABCDEFGH") await server.addTrainer(owner, `Trainer ${letter}`);
   const phone = await openPhone(owner);
   await phone.page.setViewportSize({ width: 768, height: 1024 });
 

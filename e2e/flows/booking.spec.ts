@@ -11,6 +11,7 @@ import {
 } from "../support/booking";
 import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
+import { countTaps } from "../support/taps";
 
 test("acceptance check 5: a time outside the trainer's hours is not offered", async ({
   server,
@@ -73,11 +74,14 @@ test("a returning client books in three taps", async ({ server, openPhone }) => 
   const getLogin = await server.createSampleBarns();
   const phone = await openPhone(getLogin("Leo Grant"));
 
-  await phone.openTab("Lesson");
-  await getFreeTimes(phone).last().click();
-  await getBookButton(phone).click();
+  const tapCount = await countTaps(phone, async () => {
+    await phone.openTab("Lesson");
+    await getFreeTimes(phone).last().click();
+    await getBookButton(phone).click();
+  });
 
   await expect(phone.getText(/^Booked$/)).toBeVisible();
+  expect(tapCount).toBe(3);
 });
 
 test("a time that someone else takes is reported on the open form", async ({

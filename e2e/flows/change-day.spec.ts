@@ -15,8 +15,7 @@ import { countTaps } from "../support/taps";
 /** A barn with a second venue, and two trainers who teach every day. */
 async function createBarn(server: Server) {
   const barn = await server.createStaffedBarn();
-  const substitute = await server.joinBarn(barn.owner, "trainer", "Tom Reyes");
-  await server.sendAs(barn.owner, "POST", `/memberships/${substitute.profileId}/approve`);
+  const substitute = await server.addTrainer(barn.owner, "Tom Reyes");
   const ringId = randomUUID();
   const weekly = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
     weekday,
@@ -42,11 +41,6 @@ async function openFromMenu(phone: Phone) {
   await phone.getButton("Change the day").click();
 }
 
-async function pickFilter(phone: Phone, chipName: string, optionName: string) {
-  await phone.getButton(`${chipName}:`).click();
-  await phone.page.getByRole("radio", { name: optionName }).click();
-}
-
 test("a substitute for five lessons takes at most 7 taps", async ({ server, openPhone }) => {
   const { owner, client, substitute, createLessons } = await createBarn(server);
   await createLessons(["09:00", "10:00", "13:00", "14:00", "15:00"], { date: getBarnDate(1) });
@@ -54,8 +48,8 @@ test("a substitute for five lessons takes at most 7 taps", async ({ server, open
 
   const tapCount = await countTaps(phone, async () => {
     await openFromMenu(phone);
-    await pickFilter(phone, "Days", "Tomorrow");
-    await pickFilter(phone, "Trainer", "Sarah Cole");
+    await phone.pickOption("Days:", "Tomorrow");
+    await phone.pickOption("Trainer:", "Sarah Cole");
     await phone.getButton("Give 5 to Tom Reyes").click();
   });
 
@@ -80,8 +74,8 @@ test("a rained-out afternoon takes at most 7 taps, without signal", async ({
 
   const tapCount = await countTaps(phone, async () => {
     await openFromMenu(phone);
-    await pickFilter(phone, "Times", "Afternoon");
-    await pickFilter(phone, "Venue", "Outdoor ring");
+    await phone.pickOption("Times:", "Afternoon");
+    await phone.pickOption("Venue:", "Outdoor ring");
     await phone.getButton("Move 3 to Main arena").click();
   });
   await expect(phone.getText("Not sent yet")).toBeVisible();

@@ -1,11 +1,10 @@
 import { expect } from "@playwright/test";
-import { randomUUID } from "node:crypto";
 
 import { groupByKey } from "@/lib/core/collections";
 
 import { openBoard } from "../support/board";
 import { createHorse, pickLessonDate } from "../support/booking";
-import { pickRegularRiders } from "../support/classes";
+import { buildGroupClass, pickRegularRiders } from "../support/classes";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 
@@ -57,18 +56,7 @@ test("a waiting client is seated and notified without a refresh when another can
   const { owner, trainer, client } = await server.createStaffedBarn();
   const waitingClient = await server.joinBarn(owner, "client", "Leo Grant");
   const trainerProfileId = trainer.profileId;
-  const groupClass = {
-    id: randomUUID(),
-    title: "Gridwork",
-    trainerProfileId,
-    categoryId: null,
-    venueId: null,
-    offSiteText: null,
-    date: getNextWeekday(2),
-    start: "10:00",
-    end: "11:00",
-    capacity: 1,
-  };
+  const groupClass = buildGroupClass(trainer, { capacity: 1 });
   await server.pushMutations(
     owner,
     {

@@ -1,5 +1,4 @@
 import { expect } from "@playwright/test";
-import { text } from "node:stream/consumers";
 
 import { test } from "../support/fixtures";
 import { createLesson } from "../support/lessons";
@@ -22,10 +21,8 @@ test("a trainer without signal calls the emergency contact that a client saved",
   await clientPhone.getButton("Save details").click();
   await expect(trainerPhone.getText("Kate Ward")).toBeVisible();
   await trainerPhone.setAirplaneMode(true);
-  const call = trainerPhone.page.waitForEvent("download");
-  await trainerPhone.getButton("Call Kate Ward").click();
 
-  expect(await text(await (await call).createReadStream())).toBe("8455550177");
+  expect(await trainerPhone.readDownload("Call Kate Ward")).toBe("8455550177");
 });
 
 test("a pasted rider who joins is linked in one tap, with their number and trainer", async ({

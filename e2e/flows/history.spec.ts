@@ -1,5 +1,4 @@
 import { expect } from "@playwright/test";
-import { readFile } from "node:fs/promises";
 
 import { getBookButton, getFreeTimes, pickLessonDate } from "../support/booking";
 import { getNextWeekday, getPastTuesday } from "../support/dates";
@@ -94,11 +93,7 @@ test("the later of two offline bookings of one slot is told why and rebooks", as
 
 async function exportCsvLines(phone: Phone) {
   await phone.openTab("History");
-  const [download] = await Promise.all([
-    phone.page.waitForEvent("download"),
-    phone.getButton("Export as a spreadsheet").click(),
-  ]);
-  return (await readFile(await download.path(), "utf8")).split("\r\n");
+  return (await phone.readDownload("Export as a spreadsheet")).split("\r\n");
 }
 
 test("the barn's CSV has what an invoice needs", async ({ openPhone, server }) => {

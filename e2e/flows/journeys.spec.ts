@@ -35,8 +35,7 @@ async function startNewProfile(phone: Phone) {
 }
 
 async function assignTrainer(ownerPhone: Phone, clientName: string, trainerName: string) {
-  await ownerPhone.getButton(`${clientName} needs a trainer`).click();
-  await ownerPhone.page.getByRole("radio", { name: trainerName }).click();
+  await ownerPhone.pickOption(`${clientName} needs a trainer`, trainerName);
 }
 
 async function bookMondayLesson(phone: Phone, time: RegExp, expectedStatus = /^Booked$/) {
@@ -70,9 +69,7 @@ test("a client of a new barn books a lesson that appears on the trainer's phone"
   await trainerPhone.getButton("Menu").click();
   await trainerPhone.getButton("Lesson hours").click();
   await trainerPhone.getButton(/^Monday hours/).click();
-  await trainerPhone.getButton("Start time").click();
-  await trainerPhone.page.getByLabel("Time picker").fill("13:30");
-  await trainerPhone.getButton("Set time").click();
+  await trainerPhone.pickTime("Start time", "13:30");
   await trainerPhone.getButton("Update").click();
   await trainerPhone.getButton("Save hours").click();
   await trainerPhone.getButton("Done").click();

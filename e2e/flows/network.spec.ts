@@ -1,15 +1,14 @@
 import { expect } from "@playwright/test";
-import { randomUUID } from "node:crypto";
 
 import { test } from "../support/fixtures";
 import { pickPhoto } from "../support/photos";
+import { generateBarnName } from "../support/server";
 
 test("acceptance check 4: a listed barn approves a trainer's request, which applies the trainer defaults", async ({
   server,
   openPhone,
 }) => {
-  // Tests share one barn list, so the name must be unique.
-  const barnName = `Cedar Ridge ${randomUUID().slice(0, 8)}`;
+  const barnName = generateBarnName();
   const owner = await server.createBarn(barnName);
   await server.changeAccess(owner, { trialDays: -1, subscriptionDays: 30 });
   await server.pushMutations(owner, {
@@ -93,8 +92,7 @@ test("a linked profile receives the horse of the earlier one", async ({ server, 
 
   await ownerPhone.openRoute(route);
   await ownerPhone.getButton("Link their other profile").click();
-  await ownerPhone.getButton(/^Their other profile/).click();
-  await ownerPhone.page.getByRole("radio", { name: "Emma Ward" }).click();
+  await ownerPhone.pickOption(/^Their other profile/, "Emma Ward");
   await ownerPhone.getButton("Link profiles").click();
 
   await expect(ownerPhone.getText("Profiles linked")).toBeVisible();

@@ -1,22 +1,16 @@
 import { expect } from "@playwright/test";
-import { randomUUID } from "node:crypto";
 
 import type { AccountProfile } from "@/types/api.generated";
 
 import { test } from "../support/fixtures";
 import { submitJoinForm, verifyEmail } from "../support/onboarding";
 import type { Phone } from "../support/phone";
-import { generateEmail } from "../support/server";
+import { generateBarnName, generateEmail } from "../support/server";
 
 async function searchBarnList(phone: Phone, query: string) {
   await phone.getButton("I ride or own a horse").click();
   await phone.getButton("Find a barn").click();
   await phone.page.getByRole("searchbox").fill(query);
-}
-
-/** Tests share one server, and so one barn list. */
-function generateBarnName() {
-  return `Willow Creek ${randomUUID().slice(0, 8)}`;
 }
 
 test("acceptance check 1: barn sign-up starts a trial", async ({ openPhone, server }) => {

@@ -1,8 +1,7 @@
 import { expect } from "@playwright/test";
-import { randomUUID } from "node:crypto";
 
-import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
+import { createLesson } from "../support/lessons";
 import { submitJoinForm, verifyEmail } from "../support/onboarding";
 import type { Phone } from "../support/phone";
 import { generateEmail, type Login, type Server } from "../support/server";
@@ -30,16 +29,7 @@ test("acceptance check 10: switching profile shows its data on Home", async ({
 }) => {
   const { owner, trainer, client } = await server.createStaffedBarn();
   const sibling = await server.joinBarn(owner, "client", "Jack Ward", client.email);
-  const lesson = {
-    id: randomUUID(),
-    kind: "lesson",
-    trainerProfileId: trainer.profileId,
-    clientProfileId: client.profileId,
-    date: getNextWeekday(2),
-    start: "14:00",
-    end: "15:00",
-  } as const;
-  await server.pushMutations(owner, { type: "createBookings", payload: { bookings: [lesson] } });
+  await createLesson(server, { owner, trainer, client }, { start: "14:00", end: "15:00" });
   const phone = await openPhone(sibling);
   await expect(phone.getText("No bookings yet")).toBeVisible();
 

@@ -35,9 +35,7 @@ async function fillEventWithReversedTimes(phone: Phone) {
   await phone.openRoute({ name: "EditEvent", params: undefined });
   await phone.getField("What’s happening?").fill("Farrier");
   await phone.page.getByRole("switch", { name: "All day" }).click();
-  await phone.getButton("End time").click();
-  await phone.page.getByLabel("Time picker").fill("08:00");
-  await phone.getButton("Set time").click();
+  await phone.pickTime("End time", "08:00");
 }
 
 test("a form scrolls down to an error that its footer would hide", async ({

@@ -6,6 +6,7 @@ import { pickLessonDate } from "../support/booking";
 import { setBarnClock } from "../support/clock";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
+import { buildLesson } from "../support/lessons";
 
 const TABLET_SIZES = [{ width: 1024, height: 768, insets: { top: 24, bottom: 20 } }];
 
@@ -49,27 +50,18 @@ test("the Board of a trainer and of a client", async ({ server, openPhone }) => 
 
 test("the Board with a shared and a blocked venue", async ({ server, openPhone }) => {
   const { owner, trainer, client } = await server.createStaffedBarn();
-  const otherTrainer = await server.joinBarn(owner, "trainer", "Wilhelmina Featherstonehaugh");
+  const otherTrainer = await server.addTrainer(owner, "Wilhelmina Featherstonehaugh");
   const otherClient = await server.joinBarn(owner, "client", "Anastasia Montgomery-Fitzgerald");
-  await server.sendAs(owner, "POST", `/memberships/${otherTrainer.profileId}/approve`);
   const date = getNextWeekday(2);
   const venue = { id: randomUUID(), name: "Covered ring", capacity: 4, offSite: false };
+  const placement = { date, venueId: venue.id };
   const bookings = [
-    {
-      trainerProfileId: trainer.profileId,
-      clientProfileId: client.profileId,
-      start: "10:00",
-      end: "11:00",
-    },
-    {
-      trainerProfileId: otherTrainer.profileId,
-      clientProfileId: otherClient.profileId,
-      start: "10:30",
-      end: "10:45",
-    },
-  ].map(
-    (lesson) => ({ ...lesson, id: randomUUID(), kind: "lesson", date, venueId: venue.id }) as const,
-  );
+    buildLesson({ trainer, client }, placement),
+    buildLesson(
+      { trainer: otherTrainer, client: otherClient },
+      { ...placement, start: "10:30", end: "10:45" },
+    ),
+  ];
   const block = {
     id: randomUUID(),
     venueId: venue.id,

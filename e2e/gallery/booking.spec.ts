@@ -1,9 +1,8 @@
-import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import { shiftDate } from "@/lib/core/dates";
 
-import { captureScreen } from "./capture";
+import { captureScreen, captureScreenAt } from "./capture";
 import {
   bookOtherClient,
   createHorse,
@@ -15,31 +14,25 @@ import {
 } from "../support/booking";
 import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
-import type { Phone } from "../support/phone";
-
-async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, `booking/${name}`);
-}
 
 test("a client books a lesson and training days", async ({ server, openPhone }) => {
   const phone = await openPhone((await server.createSampleBarns())("Emma Ward"));
   await phone.openTab("Lesson");
-  await captureWithText(phone, "Your trainer", "lesson-client-empty");
+  await captureScreenAt(phone, "Your trainer", "booking/lesson-client-empty");
   await phone.getButton("Pick a date").click();
   await captureScreen(phone, "booking/date-client-filled");
   await (await findCalendarDay(phone, getBarnDate(2), "radio")).click();
   await getFreeTimes(phone).nth(3).click();
   await captureScreen(phone, "booking/lesson-client-filled");
   await phone.getButton(/Venue/).last().click();
-  await captureWithText(phone, "Somewhere off-site", "venue-picker-client-filled");
+  await captureScreenAt(phone, "Somewhere off-site", "booking/venue-picker-client-filled");
   await phone.getText("Somewhere off-site").click();
   await phone.getField("Where off-site?").fill("Dutchess County Fairgrounds");
   await phone.page.getByRole("switch").click();
   await phone.getField("Note (optional)").fill("Working on canter transitions.");
   await captureScreen(phone, "booking/lesson-client-options");
   await getBookButton(phone).click();
-  await captureWithText(phone, /^Booked$/, "confirmation-client-series");
+  await captureScreenAt(phone, /^Booked$/, "booking/confirmation-client-series");
   await phone.getButton("Done").click();
 
   await phone.openTab("Training");
@@ -47,7 +40,7 @@ test("a client books a lesson and training days", async ({ server, openPhone }) 
     await (await findCalendarDay(phone, getBarnDate(dayCount))).click();
   await captureScreen(phone, "booking/training-client-filled");
   await getBookButton(phone).click();
-  await captureWithText(phone, "It’s on the board.", "confirmation-client-training");
+  await captureScreenAt(phone, "It’s on the board.", "booking/confirmation-client-training");
 });
 
 test("the barn books, moves and extends", async ({ server, openPhone }) => {
@@ -66,38 +59,37 @@ test("the barn books, moves and extends", async ({ server, openPhone }) => {
   const { bookings, groupClasses } = await server.pullSnapshot(owner);
   const phone = await openPhone(owner);
   await phone.openTab("Training");
-  await captureWithText(phone, "Tap as many days", "training-barn-empty");
+  await captureScreenAt(phone, "Tap as many days", "booking/training-barn-empty");
   await phone.openTab("Lesson");
-  await captureWithText(phone, "Other time", "lesson-barn-empty");
-  await phone.getButton(/^Rider/).click();
-  await phone.page.getByRole("radio", { name: "Ava Lin" }).click();
+  await captureScreenAt(phone, "Other time", "booking/lesson-barn-empty");
+  await phone.pickOption(/^Rider/, "Ava Lin");
   await pickLessonDate(phone, getBarnDate(3));
   await getFreeTimes(phone).first().click();
   await phone.page.getByRole("switch").click();
   await phone.getField("Note (optional)").scrollIntoViewIfNeeded();
-  await captureWithText(phone, /will be skipped/, "lesson-barn-skipped-dates");
+  await captureScreenAt(phone, /will be skipped/, "booking/lesson-barn-skipped-dates");
   await phone.getButton(/No horse yet/).click();
-  await captureWithText(phone, "For Ava Lin", "horse-picker-barn-filled");
+  await captureScreenAt(phone, "For Ava Lin", "booking/horse-picker-barn-filled");
 
   const lesson = bookings.find(({ date, start }) => date === getBarnDate(3) && start === "15:45");
   await phone.openRoute({ name: "MoveBooking", params: { bookingId: lesson?.id ?? "" } });
   await getFreeTimes(phone).first().click();
   await captureScreen(phone, "booking/move-barn-lesson");
   await phone.getText("This and following").click();
-  await captureWithText(phone, /don’t fit/, "move-barn-conflict");
+  await captureScreenAt(phone, /don’t fit/, "booking/move-barn-conflict");
   const trainingDay = bookings.find(
     ({ date, kind }) => date === getBarnDate(3) && kind === "training",
   );
   await phone.openRoute({ name: "MoveBooking", params: { bookingId: trainingDay?.id ?? "" } });
-  await captureWithText(phone, "Move training day", "move-barn-training");
+  await captureScreenAt(phone, "Move training day", "booking/move-barn-training");
   await phone.openRoute({ name: "MoveBooking", params: { bookingId: randomUUID() } });
-  await captureWithText(phone, "This can’t be moved", "move-barn-missing");
+  await captureScreenAt(phone, "This can’t be moved", "booking/move-barn-missing");
 
   await phone.openRoute({ name: "ExtendSeries", params: { seriesId: lesson?.seriesId ?? "" } });
-  await captureWithText(phone, /^New dates/, "extend-barn-lessons");
+  await captureScreenAt(phone, /^New dates/, "booking/extend-barn-lessons");
   const ponyClub = groupClasses.find(({ title }) => title === "Pony club");
   await phone.openRoute({ name: "ExtendSeries", params: { seriesId: ponyClub?.seriesId ?? "" } });
-  await captureWithText(phone, "Regular riders", "extend-barn-class");
+  await captureScreenAt(phone, "Regular riders", "booking/extend-barn-class");
 });
 
 test("a trainer books", async ({ server, openPhone }) => {
@@ -105,9 +97,9 @@ test("a trainer books", async ({ server, openPhone }) => {
   await phone.openTab("Lesson");
   await pickLessonDate(phone, getBarnDate(4));
   await getFreeTimes(phone).first().click();
-  await captureWithText(phone, "Pick a rider", "lesson-trainer-no-rider");
+  await captureScreenAt(phone, "Pick a rider", "booking/lesson-trainer-no-rider");
   await phone.openTab("Training");
-  await captureWithText(phone, "Tap as many days", "training-trainer-empty");
+  await captureScreenAt(phone, "Tap as many days", "booking/training-trainer-empty");
 });
 
 test("a client's booking conflicts", async ({ server, openPhone }) => {
@@ -128,24 +120,24 @@ test("a client's booking conflicts", async ({ server, openPhone }) => {
   for (const dayCount of [0, 2, 4])
     await (await findCalendarDay(phone, shiftDate(monday, dayCount))).click();
   await fillTrainingDay(server, barn, shiftDate(monday, 4));
-  await captureWithText(phone, /is now full/, "training-client-conflict");
+  await captureScreenAt(phone, /is now full/, "booking/training-client-conflict");
 
   await phone.openTab("Lesson");
   await pickLessonDate(phone, shiftDate(monday, 6));
-  await captureWithText(phone, "No free times", "lesson-client-no-times");
+  await captureScreenAt(phone, "No free times", "booking/lesson-client-no-times");
   await phone.getButton(/^Next free day/).click();
   await getFreeTimes(phone).first().click();
   await bookOtherClient(server, barn, shiftDate(monday, 7), "09:00");
-  await captureWithText(phone, /just taken/, "lesson-client-conflict");
+  await captureScreenAt(phone, /just taken/, "booking/lesson-client-conflict");
 
   await phone.setAirplaneMode(true);
   await getFreeTimes(phone).first().click();
-  await captureWithText(phone, /No signal/, "lesson-client-offline");
+  await captureScreenAt(phone, /No signal/, "booking/lesson-client-offline");
   await getBookButton(phone).click();
-  await captureWithText(phone, "Not sent yet", "confirmation-client-unsent");
+  await captureScreenAt(phone, "Not sent yet", "booking/confirmation-client-unsent");
   await bookOtherClient(server, barn, shiftDate(monday, 7), "10:00");
   await phone.setAirplaneMode(false);
-  await captureWithText(phone, "Pick another time", "confirmation-client-conflict");
+  await captureScreenAt(phone, "Pick another time", "booking/confirmation-client-conflict");
 });
 
 test("booking is blocked", async ({ server, openPhone }) => {
@@ -156,20 +148,20 @@ test("booking is blocked", async ({ server, openPhone }) => {
   });
   const trainerPhone = await openPhone(trainer);
   await trainerPhone.openTab("Lesson");
-  await captureWithText(trainerPhone, "No lesson hours yet", "lesson-trainer-no-hours");
+  await captureScreenAt(trainerPhone, "No lesson hours yet", "booking/lesson-trainer-no-hours");
 
   const client = await server.joinBarn(owner, "client", "Nora Patel");
   const phone = await openPhone(client);
   await phone.openTab("Training");
-  await captureWithText(phone, "No horses yet", "training-client-no-horse");
+  await captureScreenAt(phone, "No horses yet", "booking/training-client-no-horse");
   await phone.openTab("Lesson");
-  await captureWithText(phone, "No trainer yet", "lesson-client-no-trainer");
+  await captureScreenAt(phone, "No trainer yet", "booking/lesson-client-no-trainer");
   await server.changeAccess(client, { trialDays: -1 });
-  await captureWithText(phone, "Renew to book again", "lesson-client-read-only");
+  await captureScreenAt(phone, "Renew to book again", "booking/lesson-client-read-only");
   await phone.openTab("Training");
-  await captureWithText(phone, "Renew to book again", "training-client-read-only");
+  await captureScreenAt(phone, "Renew to book again", "booking/training-client-read-only");
   await server.changeAccess(owner, { trialDays: -1 });
-  await captureWithText(phone, "Booking is on hold", "training-client-barn-paused");
+  await captureScreenAt(phone, "Booking is on hold", "booking/training-client-barn-paused");
   await phone.openTab("Lesson");
-  await captureWithText(phone, "Booking is on hold", "lesson-client-barn-paused");
+  await captureScreenAt(phone, "Booking is on hold", "booking/lesson-client-barn-paused");
 });

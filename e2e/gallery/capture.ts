@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import { readFile } from "node:fs/promises";
 
 import { type Phone, PHONE_SIZES } from "../support/phone";
 
@@ -42,9 +41,7 @@ export async function captureScreenAt(phone: Phone, text: string | RegExp, name:
 
 /** Shares the open print sheet, and captures its document in `page`. */
 export async function capturePrintedPage(phone: Phone, page: Page, name: string) {
-  const download = phone.page.waitForEvent("download");
-  await phone.getButton("Share as PDF").click();
   await page.setViewportSize(PAGE_SIZE);
-  await page.setContent(await readFile(await (await download).path(), "utf8"));
+  await page.setContent(await phone.readDownload("Share as PDF"));
   await page.screenshot({ path: `screenshots/${name}.png`, fullPage: true });
 }

@@ -86,8 +86,7 @@ test("moving in", async ({ server, openPhone }) => {
     displayName: "Walter Brandt",
   });
   await phone.getButton("Choose who to link").click();
-  await phone.getButton(/^Their other profile/).click();
-  await phone.page.getByRole("radio", { name: /^Walter Brandt.*Sarah/ }).click();
+  await phone.pickOption(/^Their other profile/, /^Walter Brandt.*Sarah/);
   await captureScreenAt(phone, "Profile to close", "contacts/link-barn-equal-names");
 
   await phone.getButton("Back").click();

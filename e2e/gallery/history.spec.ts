@@ -39,8 +39,7 @@ test("the barn's history and its filters", async ({ openPhone, server }) => {
   await phone.getText("Choose dates").click();
   await captureScreen(phone, "history/dates-barn-custom");
   await phone.getButton(/^Show/).click();
-  await phone.getButton("Horse: All horses").click();
-  await phone.page.getByRole("radio", { name: /Atlas/ }).click();
+  await phone.pickOption("Horse: All horses", /Atlas/);
   await expect(phone.getText("Nothing matches")).toBeVisible();
   await captureScreen(phone, "history/history-barn-no-match");
 });

@@ -4,22 +4,10 @@ import { captureScreen } from "./capture";
 import { setBarnClock } from "../support/clock";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
+import { buildLesson } from "../support/lessons";
 import type { Phone } from "../support/phone";
-import type { Login } from "../support/server";
 
 const COMBINED_SCHEDULE = { name: "CombinedSchedule", params: undefined } as const;
-
-function buildLesson(client: Login, trainer: Login) {
-  return {
-    id: randomUUID(),
-    kind: "lesson",
-    clientProfileId: client.profileId,
-    trainerProfileId: trainer.profileId,
-    date: getNextWeekday(3),
-    start: "10:00",
-    end: "11:00",
-  } as const;
-}
 
 async function scrollDown({ page }: Phone, distance: number) {
   await page.mouse.move(195, 500);
@@ -74,34 +62,24 @@ test("Home in a new barn", async ({ server, openPhone }) => {
   await captureScreen(phone, "home/home-client-empty");
 
   await phone.setAirplaneMode(true);
-  const lessons = [
-    buildLesson(client, trainer),
-    { ...buildLesson(client, trainer), date: getNextWeekday(4) },
-  ];
-  await phone.page.evaluate(
-    (bookings) =>
-      window.tackboard?.runtime.store.getState().activation?.session.confirmBookings(bookings),
-    lessons,
+  const bookings = [3, 4].map((weekday) =>
+    buildLesson({ trainer, client }, { date: getNextWeekday(weekday) }),
   );
+  await phone.enqueueMutations({ type: "createBookings", payload: { bookings } });
   await captureScreen(phone, "home/home-client-unsent");
 });
 
 test("Home with long names", async ({ server, openPhone }) => {
   const owner = await server.createBarn("Whispering Willows Equestrian Centre and Riding Academy");
-  const trainer = await server.joinBarn(
-    owner,
-    "trainer",
-    "Wilhelmina Featherstonehaugh-Cholmondeley",
-  );
+  const trainer = await server.addTrainer(owner, "Wilhelmina Featherstonehaugh-Cholmondeley");
   const client = await server.joinBarn(
     owner,
     "client",
     "Anastasia-Alexandrina Montgomery-Fitzgerald",
   );
-  await server.sendAs(owner, "POST", `/memberships/${trainer.profileId}/approve`);
   const series = { seriesId: randomUUID(), repeatWeeks: 1 } as const;
   const bookings = [3, 4].map((weekday) => ({
-    ...buildLesson(client, trainer),
+    ...buildLesson({ trainer, client }),
     ...series,
     date: getNextWeekday(weekday),
     offSiteText: "Saugerties International Showgrounds, north warm-up ring",

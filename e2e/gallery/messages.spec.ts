@@ -31,9 +31,8 @@ test("a barn that pauses, renews and is deleted", async ({ server, openPhone }) 
 
 test("a trainer who offers only training", async ({ server, openPhone }) => {
   const { owner, trainer } = await server.createStaffedBarn();
-  const tom = await server.joinBarn(owner, "trainer", "Tom Reyes");
+  const tom = await server.addTrainer(owner, "Tom Reyes");
   const nora = await server.joinBarn(owner, "client", "Nora Patel");
-  await server.sendAs(owner, "POST", `/memberships/${tom.profileId}/approve`);
   const horse = { id: randomUUID(), name: "Ace", ownerProfileId: trainer.profileId };
   await server.pushMutations(
     owner,
@@ -61,8 +60,7 @@ test("a trainer who offers only training", async ({ server, openPhone }) => {
 
   await phone.getButton("Close").click();
   await phone.openRoute({ name: "RemoveMember", params: { profileId: trainer.profileId } });
-  await phone.getButton(/Who takes over/).click();
-  await phone.page.getByRole("radio", { name: /^Tom Reyes/ }).click();
+  await phone.pickOption(/Who takes over/, /^Tom Reyes/);
   await expect(phone.getText("offers only training")).toBeVisible();
   await captureScreen(phone, "messages/remove-barn-partial-hand-over");
 });

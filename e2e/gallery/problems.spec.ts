@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto";
 import { capturePrintedPage, captureScreen } from "./capture";
 import { openBoard, selectBoardOption } from "../support/board";
 import { pickLessonDate } from "../support/booking";
+import { buildGroupClass } from "../support/classes";
 import { getBarnDate, getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 import { buildLesson, createLesson } from "../support/lessons";
@@ -12,18 +13,7 @@ import type { Server, StaffedBarn } from "../support/server";
 
 /** Creates the trainer's class next Tuesday with a seat for the rider, and returns its id. */
 async function createClass(server: Server, barn: StaffedBarn, clientProfileId: string) {
-  const groupClass = {
-    id: randomUUID(),
-    title: "Pony club",
-    trainerProfileId: barn.trainer.profileId,
-    date: getNextWeekday(2),
-    start: "11:00",
-    end: "12:00",
-    capacity: 4,
-    categoryId: null,
-    venueId: null,
-    offSiteText: null,
-  };
+  const groupClass = buildGroupClass(barn.trainer);
   const seats = [buildLesson(barn, { groupClassId: groupClass.id, clientProfileId })];
   await server.pushMutations(barn.owner, {
     type: "createGroupClasses",
@@ -122,8 +112,7 @@ test("a class that is older than the store", async ({ openPhone, server }) => {
 test("the settings of a trainer in two barns", async ({ openPhone, server }) => {
   const { trainer } = await server.createStaffedBarn();
   const otherOwner = await server.createBarn("Oak Farm");
-  const otherLogin = await server.joinBarn(otherOwner, "trainer", "Sarah Cole", trainer.email);
-  await server.sendAs(otherOwner, "POST", `/memberships/${otherLogin.profileId}/approve`);
+  const otherLogin = await server.addTrainer(otherOwner, "Sarah Cole", trainer.email);
   const phone = await openPhone(otherLogin);
   await phone.signInAs(trainer);
   await phone.openRoute({ name: "Settings", params: undefined });

@@ -7,6 +7,7 @@ import { captureScreen, captureScreenAt } from "./capture";
 import { pickLessonDate } from "../support/booking";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
+import { buildLesson } from "../support/lessons";
 
 test("a trainer manages a repeating lesson", async ({ server, openPhone }) => {
   const { owner, trainer, client } = await server.createStaffedBarn();
@@ -14,13 +15,11 @@ test("a trainer manages a repeating lesson", async ({ server, openPhone }) => {
   const date = getNextWeekday(2);
   const seriesId = randomUUID();
   const bookingId = randomUUID();
-  const bookings = [0, 7, 14].map(
-    (dayCount) =>
-      ({
+  const bookings = [0, 7, 14].map((dayCount) =>
+    buildLesson(
+      { trainer, client },
+      {
         id: dayCount === 0 ? bookingId : randomUUID(),
-        kind: "lesson",
-        trainerProfileId: trainer.profileId,
-        clientProfileId: client.profileId,
         venueId,
         date: shiftDate(date, dayCount),
         start: "10:00",
@@ -28,7 +27,8 @@ test("a trainer manages a repeating lesson", async ({ server, openPhone }) => {
         note: "Short stirrups",
         seriesId,
         repeatWeeks: 1,
-      }) as const,
+      },
+    ),
   );
   await server.pushMutations(
     owner,
@@ -45,16 +45,14 @@ test("a trainer manages a repeating lesson", async ({ server, openPhone }) => {
   await phone.getButton(/^Every Tuesday/).click();
   await expect(phone.getButton("Choose a venue")).toBeVisible();
   await captureScreen(phone, "series/extend-trainer-venue-deleted");
-  await phone.getButton(/^Venue/).click();
-  await phone.page.getByRole("radio", { name: "Round pen" }).click();
+  await phone.pickOption(/^Venue/, "Round pen");
   await phone.getButton(/^Book \d+ lessons/).click();
   await expect(phone.getText(/^Every week · No end date/)).toBeVisible();
   await captureScreen(phone, "series/confirmation-trainer-open-ended");
 
   await phone.openRoute({ name: "MoveBooking", params: { bookingId } });
   await phone.getText("This and following").click();
-  await phone.getButton(/^Venue/).click();
-  await phone.page.getByRole("radio", { name: "Round pen" }).click();
+  await phone.pickOption(/^Venue/, "Round pen");
   await pickLessonDate(phone, shiftDate(date, 2));
   await phone.getText("And so on").scrollIntoViewIfNeeded();
   await captureScreen(phone, "series/move-trainer-following");
@@ -90,8 +88,7 @@ test("a trainer repeats a class, and moves it past a closed day", async ({ serve
   const groupClassId = (await findFirstClass())?.id ?? "";
   await phone.openRoute({ name: "EditGroupClass", params: { groupClassId } });
   await phone.getText("This and following").click();
-  await phone.getButton(/Venue$/).click();
-  await phone.page.getByRole("radio", { name: /Somewhere off-site/ }).click();
+  await phone.pickOption(/Venue$/, /Somewhere off-site/);
   await phone.getField("Where off-site?").fill("County fairground");
   await captureScreenAt(phone, /The barn is closed then/, "series/class-trainer-excluded-date");
   await phone.getButton(/^Save \d+ classes/).click();

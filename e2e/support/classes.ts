@@ -1,8 +1,31 @@
 import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
 
-import { getBarnDate } from "./dates";
-import { Phone } from "./phone";
-import { type Login, Server } from "./server";
+import type { NewGroupClass } from "@/types/api.generated";
+
+import { getBarnDate, getNextWeekday } from "./dates";
+import type { Phone } from "./phone";
+import type { Login, Server } from "./server";
+
+/** The trainer's class for four riders next Tuesday from 11:00 to 12:00. */
+export function buildGroupClass(
+  trainer: Login,
+  overrides: Partial<NewGroupClass> = {},
+): NewGroupClass {
+  return {
+    id: randomUUID(),
+    title: "Pony club",
+    trainerProfileId: trainer.profileId,
+    categoryId: null,
+    venueId: null,
+    offSiteText: null,
+    date: getNextWeekday(2),
+    start: "11:00",
+    end: "12:00",
+    capacity: 4,
+    ...overrides,
+  };
+}
 
 /** Opens the class named `title` that is `dayCount` days from today. */
 export async function openSampleClass(
@@ -27,7 +50,6 @@ export async function pickRegularRiders(phone: Phone, horsesByRider: Record<stri
   }
   await phone.getButton(/^Done/).click();
   for (const [riderName, horseName] of Object.entries(horsesByRider)) {
-    await phone.getButton(`Horse for ${riderName}`).click();
-    await phone.page.getByRole("radio", { name: horseName }).click();
+    await phone.pickOption(`Horse for ${riderName}`, horseName);
   }
 }

@@ -1,25 +1,10 @@
-import { randomUUID } from "node:crypto";
-
-import type { NewGroupClass } from "@/types/api.generated";
-
-import { getNextWeekday } from "./dates";
+import { buildGroupClass } from "./classes";
 import type { Phone } from "./phone";
 import type { Server, StaffedBarn } from "./server";
 
 /** Creates "Jumping" on the next Tuesday, and returns the parameters of its routes. */
 export async function createJumpingClass(server: Server, { trainer }: StaffedBarn) {
-  const groupClass: NewGroupClass = {
-    id: randomUUID(),
-    title: "Jumping",
-    trainerProfileId: trainer.profileId,
-    categoryId: null,
-    venueId: null,
-    offSiteText: null,
-    date: getNextWeekday(2),
-    start: "16:00",
-    end: "17:00",
-    capacity: 4,
-  };
+  const groupClass = buildGroupClass(trainer, { title: "Jumping" });
   await server.pushMutations(trainer, {
     type: "createGroupClasses",
     payload: { groupClasses: [groupClass] },

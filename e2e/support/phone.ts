@@ -1,4 +1,5 @@
 import { type CDPSession, expect, type Page } from "@playwright/test";
+import { readFile } from "node:fs/promises";
 
 import type { MutationDraft } from "@/types/mutations";
 import type { StackRoute } from "@/types/routes";
@@ -34,6 +35,24 @@ export class Phone {
 
   openTab(name: string) {
     return this.page.getByRole("tab", { name }).click();
+  }
+
+  async pickOption(pickerName: string | RegExp, optionName: string | RegExp) {
+    await this.getButton(pickerName).click();
+    await this.page.getByRole("radio", { name: optionName }).click();
+  }
+
+  async pickTime(rowName: string, time: string) {
+    await this.getButton(rowName).click();
+    await this.page.getByLabel("Time picker").fill(time);
+    await this.getButton("Set time").click();
+  }
+
+  /** Taps a button that shares, prints or dials, and returns what the preview downloads for it. */
+  async readDownload(buttonName: string) {
+    const download = this.page.waitForEvent("download");
+    await this.getButton(buttonName).click();
+    return readFile(await (await download).path(), "utf8");
   }
 
   /** Opens a screen on top of Home, after closing any others. */

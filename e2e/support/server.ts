@@ -77,11 +77,17 @@ export class Server {
     return login;
   }
 
+  /** Joins as a trainer, whom `owner` approves. */
+  async addTrainer(owner: Login, displayName: string, email = generateEmail()) {
+    const trainer = await this.joinBarn(owner, "trainer", displayName, email);
+    await this.sendAs(owner, "POST", `/memberships/${trainer.profileId}/approve`);
+    return trainer;
+  }
+
   /** Creates a trial barn with the trainer Sarah Cole and her client Emma Ward. */
   async createStaffedBarn(): Promise<StaffedBarn> {
     const owner = await this.createBarn();
-    const trainer = await this.joinBarn(owner, "trainer", "Sarah Cole");
-    await this.sendAs(owner, "POST", `/memberships/${trainer.profileId}/approve`);
+    const trainer = await this.addTrainer(owner, "Sarah Cole");
     const client = await this.joinBarn(owner, "client", "Emma Ward");
     await this.pushMutations(owner, {
       type: "assignClientTrainer",
@@ -159,4 +165,9 @@ export class Server {
 
 export function generateEmail() {
   return `${randomUUID().slice(0, 8)}@test.example.com`;
+}
+
+/** Tests share one server, and so one barn list. */
+export function generateBarnName() {
+  return `Willow Creek ${randomUUID().slice(0, 8)}`;
 }
