@@ -1,8 +1,8 @@
 // A hidden screen stays mounted. These layouts keep the stores' changes from rendering it.
 // `freezeOnBlur` would not: it exempts the screen under the top one, which is usually the tabs.
-import { type ParamListBase, useIsFocused, useNavigationState } from "@react-navigation/native";
+import { type NavigationState, type ParamListBase, useIsFocused } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
-import { type ReactNode, use, useEffect, useMemo, useState } from "react";
+import { createContext, type ReactNode, use, useEffect, useMemo, useState } from "react";
 
 import { type FrozenState, FrozenStateContext } from "@/contexts/FrozenStateContext";
 import { useRuntime } from "@/hooks/useRuntime";
@@ -26,13 +26,26 @@ export function StackScreenLayout({ navigation, children }: StackScreenLayoutPro
   );
 }
 
+// `useNavigationState` misses a tab that is selected through the parameters of the Tabs route.
+const SelectedTabKeyContext = createContext<string | undefined>(undefined);
+
+interface TabNavigatorLayoutProps {
+  state: NavigationState;
+  children: ReactNode;
+}
+
+export function TabNavigatorLayout({ state, children }: TabNavigatorLayoutProps): ReactNode {
+  const selectedKey = state.routes[state.index]?.key;
+  return <SelectedTabKeyContext value={selectedKey}>{children}</SelectedTabKeyContext>;
+}
+
 interface TabScreenLayoutProps {
   route: { key: string };
   children: ReactNode;
 }
 
 export function TabScreenLayout({ route, children }: TabScreenLayoutProps): ReactNode {
-  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
+  const isSelected = use(SelectedTabKeyContext) === route.key;
   return <FrozenStateProvider isFrozen={!isSelected}>{children}</FrozenStateProvider>;
 }
 

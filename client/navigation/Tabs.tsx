@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
-import { TabScreenLayout } from "@/navigation/ScreenLayouts";
+import { TabNavigatorLayout, TabScreenLayout } from "@/navigation/ScreenLayouts";
 import { TabBar } from "@/navigation/TabBar";
 import { BookLessonScreen } from "@/screens/booking/lesson/BookLessonScreen";
 import { BookTrainingScreen } from "@/screens/booking/training/BookTrainingScreen";
@@ -16,6 +16,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      layout={(props) => <TabNavigatorLayout {...props} />}
       screenLayout={(props) => <TabScreenLayout {...props} />}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { openBoard } from "../support/board";
-import { getBookButton, pickLessonDate } from "../support/booking";
+import { getBookButton, getFreeTimes, pickLessonDate } from "../support/booking";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 
@@ -27,4 +27,15 @@ test("a new owner follows the checklist and books from free time on the Board", 
   await expect
     .poll(async () => (await server.pullSnapshot(owner)).bookings)
     .toMatchObject([{ date: getNextWeekday(2), start: "10:30", end: "11:30", state: "booked" }]);
+});
+
+test("Home shows a new booking when its confirmation closes", async ({ server, openPhone }) => {
+  const phone = await openPhone((await server.createStaffedBarn()).client);
+  await phone.openTab("Lesson");
+  await getFreeTimes(phone).last().click();
+  await getBookButton(phone).click();
+
+  await phone.getButton("Done").click();
+
+  await expect(phone.getButton(/Next ride/)).toBeVisible();
 });
