@@ -39,8 +39,9 @@ export function ScreenBody({
 }: RefreshableScreenBodyProps): ReactNode {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
-  const { scrollViewRef, contentRef, errorHandlers } =
-    useScrollToError<KeyboardAwareScrollViewRef>();
+  const { scrollViewRef, contentRef, errorHandlers } = useScrollToError<KeyboardAwareScrollViewRef>(
+    { isUnderKeyboard: true },
+  );
   return (
     <FieldErrorContext value={errorHandlers}>
       {hasOwnScrolling ? (

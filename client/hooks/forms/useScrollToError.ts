@@ -1,6 +1,7 @@
 import { minBy } from "es-toolkit/array/minBy";
 import { type RefObject, useRef } from "react";
 import type { ScrollView, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { LIGHT_THEME, SIZES } from "@/constants/theme";
 import type { FieldErrorHandlers } from "@/contexts/FieldErrorContext";
@@ -16,8 +17,13 @@ interface ScrollToError<Instance> {
   errorHandlers: FieldErrorHandlers;
 }
 
-/** Scrolls a form's first error into view. */
-export function useScrollToError<Instance extends ScrollView>(): ScrollToError<Instance> {
+/**
+ * Scrolls a form's first error into view. `isUnderKeyboard` is for a scroll view that keeps its
+ * height while the keyboard covers the end of it.
+ */
+export function useScrollToError<Instance extends ScrollView>({
+  isUnderKeyboard = false,
+} = {}): ScrollToError<Instance> {
   const scrollViewRef = useRef<Instance>(null);
   const contentRef = useRef<View>(null);
   const errorViewsRef = useRef(new Set<View>());
@@ -38,9 +44,11 @@ export function useScrollToError<Instance extends ScrollView>(): ScrollToError<I
     if (!firstView || (view && view !== firstView)) return;
     const content = contentRef.current.getBoundingClientRect();
     const { top, bottom } = firstView.getBoundingClientRect();
+    const coveredHeight = isUnderKeyboard ? KeyboardController.state().height : 0;
+    const visibleHeight = viewport.height - coveredHeight;
     if (top < viewport.top) scrollView.scrollTo({ y: top - content.top - TOP_MARGIN });
-    else if (bottom > viewport.bottom)
-      scrollView.scrollTo({ y: bottom - content.top + BOTTOM_MARGIN - viewport.height });
+    else if (bottom > viewport.top + visibleHeight)
+      scrollView.scrollTo({ y: bottom - content.top + BOTTOM_MARGIN - visibleHeight });
   }
 
   return { scrollViewRef, contentRef, errorHandlers: { registerError, revealFirstError } };
