@@ -36,6 +36,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             flexGrow={1}
             flexShrink={1}
+            minWidth={SIZES.touchTarget}
             minHeight={SIZES.touchTarget}
             padding="xs"
           >

@@ -1,15 +1,18 @@
 import { type ReactNode, useState } from "react";
 
-import { Card } from "@/components/base/Card";
-import { Divider } from "@/components/base/Divider";
+import { Box } from "@/components/base/Box";
 import { Button } from "@/components/buttons/Button";
 import { ChoiceRow } from "@/components/forms/ChoiceRow";
 import type { PickerOption } from "@/components/forms/Picker";
 import { SearchField } from "@/components/forms/SearchField";
 import { ScreenList } from "@/components/layout/ScreenList";
 import { Sheet } from "@/components/layout/Sheet";
+import { CardCell } from "@/components/lists/CardCell";
 import { IconNote } from "@/components/messages/IconNote";
+import { LIGHT_THEME } from "@/constants/theme";
 import { containsEveryWord, formatCount, joinDetails } from "@/lib/core/text";
+
+const GUTTER = LIGHT_THEME.spacing.l;
 
 interface MultiPickerSheetProps {
   /** What one option is, such as "horse". */
@@ -77,22 +80,24 @@ function SearchableOptions({
     <>
       <SearchField placeholder="Search by name" query={query} onChangeQuery={setQuery} />
       {matches.length > 0 ? (
-        <Card flex={1} padding="none" overflow="hidden">
+        <Box flex={1} style={{ marginHorizontal: -GUTTER }}>
           <ScreenList
             data={matches}
             keyExtractor={({ value }) => value}
-            renderItem={({ item }) => (
-              <ChoiceRow
-                {...item}
-                role="checkbox"
-                isSelected={selectedIds.includes(item.value)}
-                onPress={() => onToggle(item.value)}
-              />
+            renderItem={({ item, index }) => (
+              <CardCell index={index} rowCount={matches.length}>
+                <ChoiceRow
+                  {...item}
+                  role="checkbox"
+                  isSelected={selectedIds.includes(item.value)}
+                  onPress={() => onToggle(item.value)}
+                />
+              </CardCell>
             )}
-            ItemSeparatorComponent={Divider}
-            contentContainerStyle={{ padding: 0 }}
+            ItemSeparatorComponent={null}
+            contentContainerStyle={{ paddingHorizontal: GUTTER }}
           />
-        </Card>
+        </Box>
       ) : (
         <>
           <IconNote icon="search" text={`No ${noun} has that name. Check the spelling.`} />
