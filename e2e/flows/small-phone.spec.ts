@@ -1,6 +1,8 @@
 import { expect } from "@playwright/test";
+import { randomUUID } from "node:crypto";
 
 import { createHorse } from "../support/booking";
+import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
@@ -61,4 +63,21 @@ test("a second attempt scrolls back up to the error", async ({ server, openPhone
   await phone.getButton(/^Save/).click();
 
   await expect(phone.page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+});
+
+test("a chip shows the whole of a long label", async ({ server, openPhone }) => {
+  const owner = await server.createBarn();
+  const venue = {
+    id: randomUUID(),
+    name: "The Margaret Featherstonehaugh memorial arena",
+    capacity: 6,
+  };
+  await server.pushMutations(owner, { type: "saveVenue", payload: venue });
+  const phone = await openPhone(owner);
+
+  await phone.openRoute({ name: "ChangeDay", params: { date: getBarnDate(0), venueId: venue.id } });
+
+  const label = phone.page.getByText(venue.name, { exact: true });
+  await expect(label).toBeInViewport({ ratio: 1 });
+  expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });
