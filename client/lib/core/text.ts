@@ -109,3 +109,10 @@ export function containsEveryWord(text: string, query: string): boolean {
   const searchText = foldText(text).replace(PUNCTUATION_PATTERN, "");
   return words.every((word) => searchText.includes(word));
 }
+
+export function formatLength(minutes: number): string {
+  if (minutes < 120) return `${minutes} min`;
+  const hours = `${Math.floor(minutes / 60)} hr`;
+  return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
+}
+

@@ -33,7 +33,7 @@ UNIT_LABELS = {
     "make_up_days": "days to use a make-up",
     "make_ups_per_month": "make-ups a month",
     "max_days_ahead": "days that clients can book ahead",
-    "max_lessons_per_day": "lessons a day",
+    "max_lessons_per_day": "rides a day",
     "max_upcoming_lessons": "limit of upcoming lessons",
     "min_level_id": "minimum level",
     "min_notice_hours": "booking notice",

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { formatLength } from "@/lib/core/text";
 import { DurationRow } from "@/screens/availability/editor/DurationRow";
 
 const PRESET_MINUTES = [
@@ -19,7 +20,7 @@ export function LessonLengthRow({ slotMinutes, onChange }: LessonLengthRowProps)
       description="Clients book lessons of this length. Lessons already booked keep theirs."
       presets={PRESET_MINUTES}
       value={slotMinutes}
-      formatValue={(minutes) => `${minutes} min`}
+      formatValue={formatLength}
       onChange={onChange}
     />
   );

@@ -9,7 +9,7 @@ import { useIsUnsent } from "@/hooks/useProfileSession";
 import { getBookingTone } from "@/lib/bookings/descriptions";
 import { findRepeatLabel } from "@/lib/bookings/series/series-descriptions";
 import { countMinutesBetween } from "@/lib/core/dates";
-import { joinDetails } from "@/lib/core/text";
+import { formatLength, joinDetails } from "@/lib/core/text";
 import { getDetailHeading, getDetailStatus } from "@/screens/booking/detail/descriptions";
 import { dateFormatter, formatBookingTime, formatDate } from "@/services/locale";
 import type { BookingRecord } from "@/types/api.generated";
@@ -31,7 +31,7 @@ export function BookingSummary({ booking }: { booking: BookingRecord }): ReactNo
         timeText={formatBookingTime(booking)}
         dateText={joinDetails(
           formatDate(date, "monthDayYear"),
-          start && end && `${countMinutesBetween(start, end)} min`,
+          start && end && formatLength(countMinutesBetween(start, end)),
         )}
         isCancelled={isCancelled}
       />

@@ -1,18 +1,13 @@
 import type { ReactNode } from "react";
 
 import { PickerChip } from "@/components/forms/PickerChip";
+import { formatLength } from "@/lib/core/text";
 
 /** Steps of 5 minutes up to 2 hours, then of 15 minutes up to 12 hours. */
 const STANDARD_LENGTHS = [
   ...Array.from({ length: 21 }, (_, index) => 15 + 5 * index),
   ...Array.from({ length: 41 }, (_, index) => 120 + 15 * index),
 ];
-
-function formatLength(minutes: number): string {
-  if (minutes < 120) return `${minutes} min`;
-  const hours = `${Math.floor(minutes / 60)} hr`;
-  return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
-}
 
 interface LengthChipProps {
   slotMinutes: number;

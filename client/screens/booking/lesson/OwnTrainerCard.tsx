@@ -6,6 +6,7 @@ import { Card } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { Avatar } from "@/components/images/Avatar";
 import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
+import { formatLength } from "@/lib/core/text";
 
 /** With less room than this for the text, `trailing` wraps below it. */
 const MIN_TEXT_WIDTH = 105;
@@ -26,7 +27,7 @@ export function OwnTrainerCard({ name, slotMinutes, trailing }: OwnTrainerCardPr
         <Text variant="strong" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="secondary">{`Your trainer · ${slotMinutes} min`}</Text>
+        <Text variant="secondary">{`Your trainer · ${formatLength(slotMinutes)}`}</Text>
       </Box>
       {trailing}
     </Card>

@@ -6,7 +6,7 @@ import { Text } from "@/components/base/Text";
 import { IconTile } from "@/components/images/IconTile";
 import { findById } from "@/lib/core/collections";
 import { countMinutesBetween } from "@/lib/core/dates";
-import { formatCount, joinDetails } from "@/lib/core/text";
+import { formatCount, formatLength, joinDetails } from "@/lib/core/text";
 import { countFreeSeats, hasClassStarted } from "@/lib/group-classes/roster";
 import type { GroupClassProps } from "@/screens/classes/props";
 
@@ -37,7 +37,7 @@ export function SeatCountCard({
         <Text variant="secondary">
           {joinDetails(
             findById(records.categories, categoryId)?.name,
-            `${countMinutesBetween(start, end)} min`,
+            formatLength(countMinutesBetween(start, end)),
             `up to ${formatCount(capacity, "rider")}`,
           )}
         </Text>

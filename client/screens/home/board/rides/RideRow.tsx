@@ -100,7 +100,7 @@ function SeatLine({ rider }: { rider: BoardRider }): ReactNode {
   const isUnsent = useIsUnsent(rider.booking.id);
   return (
     <Box {...LINE_LAYOUT} style={{ marginLeft: startTimeWidth }}>
-      <Text flex={1} paddingVertical="xs">
+      <Text flex={1} paddingVertical="s">
         {rider.name}
         {isUnsent && <Text variant="secondary"> · {UNSENT_STATUS.label}</Text>}
       </Text>
