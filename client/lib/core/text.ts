@@ -115,4 +115,3 @@ export function formatLength(minutes: number): string {
   const hours = `${Math.floor(minutes / 60)} hr`;
   return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
 }
-
