@@ -82,3 +82,25 @@ test("a tablet shows eight trainers without scrolling sideways", async ({ server
 
   await expect(phone.getText("Trainer H")).toBeInViewport({ ratio: 1 });
 });
+
+test("another day's rides open at their top", async ({ server, openPhone }) => {
+  const barn = await server.createStaffedBarn();
+  const tuesday = getNextWeekday(2);
+  const wednesday = getNextWeekday(3);
+  for (const date of [tuesday, wednesday]) {
+    for (let hour = 10; hour < 17; hour++) {
+      await createLesson(server, barn, { date, start: `${hour}:00`, end: `${hour + 1}:00` });
+    }
+  }
+  const phone = await openPhone(barn.owner);
+  await phone.page.setViewportSize({ width: 320, height: 480 });
+  await openBoard(phone);
+  await pickLessonDate(phone, tuesday);
+  await phone.getText("10:00").hover();
+  await phone.page.mouse.wheel(0, 400);
+  await expect(phone.getText("10:00")).not.toBeInViewport();
+
+  await pickLessonDate(phone, wednesday);
+
+  await expect(phone.getText("10:00")).toBeInViewport();
+});
