@@ -8,8 +8,6 @@ import { LIGHT_THEME } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/layout/useBottomInset";
 
 const GUTTER = LIGHT_THEME.spacing.l;
-/** In points. A list renders twice this much below the screen when it opens. */
-const DRAW_DISTANCE = 150;
 
 /** A virtualized list with the page's gutters, for a screen that sets `hasOwnScrolling`. */
 export function ScreenList<Item>(
@@ -22,7 +20,6 @@ export function ScreenList<Item>(
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        drawDistance={DRAW_DISTANCE}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemGap}
         contentContainerStyle={{ padding: GUTTER, paddingBottom: GUTTER + bottomInset }}

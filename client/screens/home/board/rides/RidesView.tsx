@@ -21,6 +21,8 @@ import { listTrainingDays } from "@/screens/home/board/model/rides";
 import { RideRow } from "@/screens/home/board/rides/RideRow";
 
 const TRAINING_HEADING = { type: "heading", id: "training" } as const;
+/** In points. Each day renders twice this much below the screen when it opens. */
+const DRAW_DISTANCE = 150;
 
 interface EntryRow {
   type: BoardEntry["kind"];
@@ -86,6 +88,7 @@ export function RidesView({ day }: { day: BoardDay }): ReactNode {
     <ScreenList
       ref={listRef}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       renderItem={renderRow}
