@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { test } from "../support/fixtures";
-import { createJumpingClass, pickOption } from "../support/levels";
+import { createJumpingClass } from "../support/levels";
 
 test("a class with a minimum level opens to a rider once the barn gives them that level", async ({
   openPhone,
@@ -14,7 +14,7 @@ test("a class with a minimum level opens to a rider once the barn gives them tha
   await owner.getButton("Use the starter set").click();
   await expect(owner.getText("Easiest first")).toBeVisible();
   await owner.openRoute({ name: "EditGroupClass", params });
-  await pickOption(owner, "Minimum level", "Intermediate and up");
+  await owner.pickOption("Minimum level", "Intermediate and up");
   await owner.getButton(/^Save/).click();
 
   const client = await openPhone(barn.client);
@@ -22,7 +22,7 @@ test("a class with a minimum level opens to a rider once the barn gives them tha
   await expect(client.getText("This class needs a higher level")).toBeVisible();
 
   await owner.openRoute({ name: "MemberDetail", params: { profileId: barn.client.profileId } });
-  await pickOption(owner, "No level yet", "Advanced");
+  await owner.pickOption("No level yet", "Advanced");
   await client.getButton("Take a spot").click();
 
   await owner.openRoute({ name: "GroupClassDetail", params });

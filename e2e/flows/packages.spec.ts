@@ -1,6 +1,5 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
-import { readFile } from "node:fs/promises";
 
 import { getBarnDate, getPastTuesday } from "../support/dates";
 import { test } from "../support/fixtures";
@@ -46,17 +45,12 @@ test("the barn's table, its CSV and the client's phone agree", async ({ openPhon
   await barnPhone.openTab("History");
   await barnPhone.page.getByRole("radio", { name: "By rider" }).click();
   await showMonth(barnPhone, date);
-  const [download] = await Promise.all([
-    barnPhone.page.waitForEvent("download"),
-    barnPhone.getButton("Export as a spreadsheet").click(),
-  ]);
+  const csv = await barnPhone.readDownload("Export as a spreadsheet");
   await clientPhone.getText("0 of 2 lessons left").click();
   await showMonth(clientPhone, date);
 
   await expect(barnPhone.getButton(/Emma Ward/)).toHaveText(/1 to bill2\slessons · 1\sno-show/);
-  expect((await readFile(await download.path(), "utf8")).split("\r\n")[1]).toBe(
-    "Emma Ward,2,0,0,1,0,1,0,0,0",
-  );
+  expect(csv.split("\r\n")[1]).toBe("Emma Ward,2,0,0,1,0,1,0,0,0");
   await expect(clientPhone.getText(/2\slessons · 1\sno-show · 1\sto\sbill/)).toBeVisible();
 });
 

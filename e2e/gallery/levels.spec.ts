@@ -2,7 +2,7 @@ import { captureScreen, captureScreenAt } from "./capture";
 import { createHorse, pickLessonDate } from "../support/booking";
 import { getBarnDate } from "../support/dates";
 import { test } from "../support/fixtures";
-import { createJumpingClass, pickOption } from "../support/levels";
+import { createJumpingClass } from "../support/levels";
 
 test("levels", async ({ openPhone, server }) => {
   const barn = await server.createStaffedBarn();
@@ -10,7 +10,7 @@ test("levels", async ({ openPhone, server }) => {
   await phone.openRoute({ name: "Levels", params: undefined });
   await captureScreen(phone, "levels/levels-barn-empty");
   await phone.getButton("Use the starter set").click();
-  await pickOption(phone, "Emma Ward", "Novice");
+  await phone.pickOption("Emma Ward", "Novice");
   await captureScreen(phone, "levels/levels-barn");
   await phone.getButton(/^Novice/).click();
   await captureScreen(phone, "levels/level-barn-editing");
@@ -18,7 +18,7 @@ test("levels", async ({ openPhone, server }) => {
   await phone.openRoute({ name: "MemberDetail", params: { profileId: barn.client.profileId } });
   await captureScreen(phone, "levels/member-barn");
   await phone.openRoute({ name: "EditHorse", params: {} });
-  await pickOption(phone, "Minimum level", "Advanced and up");
+  await phone.pickOption("Minimum level", "Advanced and up");
   await captureScreen(phone, "levels/horse-barn-editing");
 });
 
@@ -28,15 +28,15 @@ test("a class with a minimum level", async ({ openPhone, server }) => {
   const phone = await openPhone(barn.owner);
   await phone.openRoute({ name: "Levels", params: undefined });
   await phone.getButton("Use the starter set").click();
-  await pickOption(phone, "Emma Ward", "Novice");
+  await phone.pickOption("Emma Ward", "Novice");
   await phone.openRoute({ name: "EditGroupClass", params });
-  await pickOption(phone, "Who can sign up", "All clients");
-  await pickOption(phone, "Minimum level", "Intermediate and up");
+  await phone.pickOption("Who can sign up", "All clients");
+  await phone.pickOption("Minimum level", "Intermediate and up");
   await captureScreenAt(phone, "Minimum level", "levels/class-barn-editing");
   await phone.getButton(/^Save/).click();
   await phone.openRoute({ name: "GroupClassDetail", params });
   await phone.getButton("Add a rider").click();
-  await pickOption(phone, "Tap to choose", "Emma Ward");
+  await phone.pickOption("Tap to choose", "Emma Ward");
   await captureScreen(phone, "levels/class-barn-warning");
   await phone.getButton("Add to this class").click();
   await phone.getButton("Add to this class").waitFor({ state: "hidden" });

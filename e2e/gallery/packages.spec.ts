@@ -3,7 +3,6 @@ import { expect } from "@playwright/test";
 import { capturePrintedPage, captureScreen, captureScreenAt } from "./capture";
 import { openSampleClass } from "../support/classes";
 import { test } from "../support/fixtures";
-import { pickOption } from "../support/levels";
 
 test("a client's punch card, statement and make-up", async ({ openPhone, server, page }) => {
   const phone = await openPhone((await server.createSampleBarns())("Emma Ward"));
@@ -58,7 +57,7 @@ test("what a waitlist spot and a new class use", async ({ openPhone, server }) =
   const phone = await openPhone(owner);
   await openSampleClass(phone, server, owner, "Gridwork class", 4);
   await phone.getButton("Add to waitlist").click();
-  await pickOption(phone, "Tap to choose", "Grace Okafor");
+  await phone.pickOption("Tap to choose", "Grace Okafor");
   await captureScreenAt(phone, "With a spot", "packages/waitlist-barn-preview");
   await phone.openRoute({ name: "CreateGroupClass", params: {} });
   await phone.getButton("Choose riders").click();

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { captureScreen } from "./capture";
+import { captureScreenAt } from "./capture";
 import { test } from "../support/fixtures";
 import type { Phone } from "../support/phone";
 
@@ -9,12 +9,7 @@ type RouteName = "Menu" | "Tools" | "Settings" | "Subscription" | "Inbox" | "Hel
 
 async function captureRoute(phone: Phone, name: RouteName, variant: string, expectedText: string) {
   await phone.openRoute({ name, params: undefined });
-  await captureState(phone, `${name.toLowerCase()}-${variant}`, expectedText);
-}
-
-async function captureState(phone: Phone, fileName: string, expectedText: string) {
-  await expect(phone.getText(expectedText).first()).toBeVisible();
-  await captureScreen(phone, `settings/${fileName}`);
+  await captureScreenAt(phone, expectedText, `settings/${name.toLowerCase()}-${variant}`);
 }
 
 test("menu and inbox", async ({ server, openPhone }) => {
@@ -43,34 +38,33 @@ test("settings and help", async ({ server, openPhone }) => {
   await captureRoute(phone, "Settings", "client-long-names", "Email updates");
   await phone.changeDevSettings({ isPushAllowed: false });
   await notificationSwitch.click();
-  await captureState(phone, "settings-client-denied", "block notifications");
+  await captureScreenAt(phone, "block notifications", "settings/settings-client-denied");
   await phone.changeDevSettings({ isPushAllowed: true });
   await notificationSwitch.click();
-  await phone.getText(/^Tackboard \d/).scrollIntoViewIfNeeded();
-  await captureState(phone, "settings-client-scrolled", "2 hours before");
+  await expect(phone.getText("2 hours before")).toBeVisible();
+  await captureScreenAt(phone, /^Tackboard \d/, "settings/settings-client-scrolled");
   await phone.setAirplaneMode(true);
   await captureRoute(phone, "Settings", "client-offline", "when you have signal");
   await captureRoute(phone, "Subscription", "client-offline", "You need signal");
   await captureRoute(phone, "Help", "client-topics", "Good to know");
   await phone.getButton("Privacy").click();
-  await captureState(phone, "help-client-privacy", "Where is my data?");
+  await captureScreenAt(phone, "Where is my data?", "settings/help-client-privacy");
 });
 
 test("a barn that uses no tool", async ({ server, openPhone }) => {
   const phone = await openPhone((await server.createStaffedBarn()).owner);
   await phone.getButton("Hide").click();
-  await captureState(phone, "home-barn-checklist-hidden", "Show the set-up steps");
+  await captureScreenAt(phone, "Show the set-up steps", "settings/home-barn-checklist-hidden");
   await captureRoute(phone, "Menu", "barn-new", "Sign up");
   await captureRoute(phone, "Tools", "barn-new", "Levels");
   await phone.openRoute({ name: "HelpTopic", params: { topicId: "tools" } });
-  await captureState(phone, "help-barn-tools", "Where do I find them?");
+  await captureScreenAt(phone, "Where do I find them?", "settings/help-barn-tools");
 });
 
 test("a trainer of two barns", async ({ server, openPhone }) => {
   const { trainer } = await server.createStaffedBarn();
   const otherOwner = await server.createBarn("Oak Ridge");
-  const { profileId } = await server.joinBarn(otherOwner, "trainer", "Sarah Cole", trainer.email);
-  await server.sendAs(otherOwner, "POST", `/memberships/${profileId}/approve`);
+  await server.addTrainer(otherOwner, "Sarah Cole", trainer.email);
   const phone = await openPhone(trainer);
   await captureRoute(phone, "Settings", "trainer-two-barns", "Each barn sees");
 });
@@ -80,9 +74,9 @@ test("subscription", async ({ server, openPhone }) => {
   const phone = await openPhone(owner);
   await captureRoute(phone, "Subscription", "barn-trial", "30 free days left");
   await phone.getButton("Subscribe monthly").click();
-  await captureState(phone, "subscription-barn-paid-in-trial", "Thank you");
+  await captureScreenAt(phone, "Thank you", "settings/subscription-barn-paid-in-trial");
   await phone.getButton("Change plan").click();
-  await captureState(phone, "subscription-barn-plan-change", "Current plan");
+  await captureScreenAt(phone, "Current plan", "settings/subscription-barn-plan-change");
 
   const ownerTrainer = { id: randomUUID(), displayName: "Ann Maple", offersLessons: true };
   await server.sendAs(owner, "POST", "/memberships/owner-trainer", ownerTrainer);
@@ -94,7 +88,7 @@ test("subscription", async ({ server, openPhone }) => {
   await captureRoute(phone, "Subscription", "client-read-only", "Free trial ended");
   await phone.changeDevSettings({ billingOutcome: "failed" });
   await phone.getButton("Subscribe monthly").click();
-  await captureState(phone, "subscription-client-error", "Retry");
+  await captureScreenAt(phone, "Retry", "settings/subscription-client-error");
   await server.changeAccess(client, { trialDays: -1, subscriptionDays: 200 });
   await captureRoute(phone, "Subscription", "client-active", "Active until");
   await server.changeAccess(owner, { trialDays: -40, subscriptionDays: -1 });
@@ -113,7 +107,7 @@ test.describe("a 24-hour clock and day-first dates", () => {
     await captureRoute(phone, "Inbox", "client-en-gb", "Today");
     await captureRoute(phone, "Subscription", "client-en-gb", "Your free trial ends");
     await phone.openRoute({ name: "MemberDetail", params: { profileId: emma.profileId } });
-    await captureState(phone, "member-client-en-gb", "Coming up");
+    await captureScreenAt(phone, "Coming up", "settings/member-client-en-gb");
   });
 });
 
@@ -122,5 +116,5 @@ test("error screen", async ({ server, openPhone }) => {
   // An invalid clock makes every screen that shows a date throw.
   await phone.page.evaluate(() => window.tackboard?.runtime.store.setState({ clockMs: NaN }));
   await phone.openRoute({ name: "Inbox", params: undefined });
-  await captureState(phone, "crash-barn-error", "Something went wrong");
+  await captureScreenAt(phone, "Something went wrong", "settings/crash-barn-error");
 });
