@@ -18,7 +18,7 @@ SOURCE_DIRECTORY = Path(tackboard.__file__).parent
     [
         (r"\.role (==|!=|in|not in) |\.role\.in_|match .*\.role\b", "permissions.py"),
         (r"(?<!class )\bBooking\((?!\))", "bookings/insertion.py"),
-        (r"\bevent\.listen(?!\(engine,)", "transactions/transaction.py"),
+        (r"\bevent\.listen(?!\(\s*engine,)", "transactions/transaction.py"),
     ],
     ids=["role comparison", "booking construction", "session listener"],
 )
