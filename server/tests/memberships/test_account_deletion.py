@@ -17,7 +17,7 @@ from tests.support.memberships import (
     create_listed_barn,
     post_decision,
 )
-from tests.support.records import pull_record, pull_values
+from tests.support.records import get_revision, pull_record, pull_values
 from tests.support.responses import get_error
 from tests.support.rows import (
     store_class,
@@ -215,11 +215,12 @@ def test_freed_seat_skips_another_profile_of_the_account(barn):
 
 def test_deleted_applicant_stays_invisible_to_members(barn):
     applicant = add_applicant(barn)
+    revision = get_revision(barn)
 
     delete_account(applicant)
 
-    assert pull_record(barn.owner, "profiles", applicant.id)["state"] == "rejected"
-    assert pull_record(barn.trainer, "profiles", applicant.id) is None
+    assert pull_record(barn.owner, "profiles", applicant.id, revision)["state"] == "rejected"
+    assert pull_record(barn.trainer, "profiles", applicant.id, revision) is None
 
 
 def test_only_the_members_own_photos_are_deleted(barn, tmp_path):

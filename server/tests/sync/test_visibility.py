@@ -155,14 +155,15 @@ def test_non_member_sees_only_their_own_profile(barn, viewer_name):
     assert list_ids(viewer.pull_changes()["profiles"]) == [viewer.id]
 
 
-@pytest.mark.parametrize("subject_name", ["client", *sorted(NON_MEMBERS)])
+@pytest.mark.parametrize("subject_name", ["other_client", *sorted(NON_MEMBERS)])
 def test_barn_and_the_profile_itself_see_the_full_profile(barn, subject_name):
+    revision = get_revision(barn)
     subject = resolve_actor(barn, subject_name)
 
     own_view = pull_record(subject, "profiles", subject.id)
 
     assert own_view.keys() > SUMMARY_FIELDS | {"accessEndsAt"}
-    assert pull_record(barn.owner, "profiles", subject.id) == own_view
+    assert pull_record(barn.owner, "profiles", subject.id, revision) == own_view
 
 
 @pytest.mark.parametrize("viewer_name", ["trainer", "client"])
