@@ -103,7 +103,8 @@ def test_concurrent_edits_leave_the_latest_value_in_every_field(random, barn, cl
     simulation = Simulation(random, clock, barn, populate_barn(barn))
     owner_phones = [Phone(Replica(barn.owner), clock_skew=timedelta()) for _ in range(3)]
 
-    for mutation_type in CONCURRENT_EDIT_TYPES:
+    # With one round, an occasional seed has no edit that arrives after a later one of its field.
+    for mutation_type in CONCURRENT_EDIT_TYPES * 2:
         simulation.edit_concurrently(owner_phones, mutation_type)
 
     assert any(result.get("supersededFields") for result in simulation.results_by_id.values())
