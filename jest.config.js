@@ -18,6 +18,13 @@ function buildProject(platform, testMatch) {
     testMatch,
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/client/$1" },
     setupFilesAfterEnv: ["<rootDir>/client/testing/setup.ts"],
+    transform: {
+      // The preset's own options, plus the React Compiler that Metro applies to the app.
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
   };
 }
