@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { shallow } from "zustand/vanilla/shallow";
 
 import type { TrackedBooking } from "@/lib/bookings/riders-to-call";
-import { findById } from "@/lib/core/collections";
+import { findById, hasSameItems } from "@/lib/core/collections";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { applyMutations } from "@/lib/sync/optimistic/apply-mutations";
 import {
@@ -123,7 +122,7 @@ export function hasSameEffects(first: StoredProfileState, second: StoredProfileS
     confirmedRecords,
     ...queue.flatMap(({ mutation, outcome }) => [mutation, outcome]),
   ];
-  return shallow(listInputs(first), listInputs(second));
+  return hasSameItems(listInputs(first), listInputs(second));
 }
 
 export function createProfileStore(state: StoredProfileState): ProfileStore {

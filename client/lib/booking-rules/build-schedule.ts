@@ -1,4 +1,4 @@
-import type { Schedule, ScheduleEntry } from "@/lib/booking-rules/schedule";
+import { RULE_COLLECTIONS, type Schedule, type ScheduleEntry } from "@/lib/booking-rules/schedule";
 import { groupByKey } from "@/lib/core/collections";
 import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords } from "@/lib/core/records";
@@ -43,6 +43,11 @@ export function buildGroupClassEntry(groupClass: NewGroupClass): ScheduleEntry {
     audience: groupClass.audience,
     minLevelId: groupClass.minLevelId,
   };
+}
+
+/** Lists all that `buildSchedule` reads, apart from the bookings and classes. */
+export function listRuleInputs(records: BarnRecords): unknown[] {
+  return [records.barnHours, records.profiles, ...RULE_COLLECTIONS.map((name) => records[name])];
 }
 
 export function buildSchedule(records: BarnRecords): Schedule {

@@ -30,22 +30,21 @@ export interface ScheduleEntry extends TimeRange {
   isInStaffSeries?: boolean;
 }
 
-type RuleRecords = Pick<
-  BarnRecords,
-  | "hoursExceptions"
-  | "trainerHours"
-  | "horseLimits"
-  | "horseLimitOverrides"
-  | "venues"
-  | "venueBlocks"
-  | "horses"
-  | "horseRestPeriods"
-  | "levels"
-  | "riderLevels"
->;
+export const RULE_COLLECTIONS = [
+  "hoursExceptions",
+  "trainerHours",
+  "horseLimits",
+  "horseLimitOverrides",
+  "venues",
+  "venueBlocks",
+  "horses",
+  "horseRestPeriods",
+  "levels",
+  "riderLevels",
+] as const;
 
 /** Holds nothing deleted or cancelled, no former member's horse, and only bookable trainers. */
-export interface Schedule extends RuleRecords {
+export interface Schedule extends Pick<BarnRecords, (typeof RULE_COLLECTIONS)[number]> {
   barnWeekly: WeeklyRange[];
   trainers: Profile[];
   entriesByDate: Map<string, ScheduleEntry[]>;

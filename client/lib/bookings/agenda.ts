@@ -32,7 +32,7 @@ export function listAgendaItems(
 ): AgendaItem[] {
   const isIncluded = ({ state, date }: BookingRecord | GroupClassRecord): boolean =>
     state === "booked" && date >= firstDate;
-  const bookings = records.bookings.filter(isIncluded).map(buildBookingItem);
+  const bookings = records.bookings.filter(isIncluded);
   const groupClasses = records.groupClasses.filter(isIncluded).map(buildGroupClassItem);
 
   if (isClient(profile)) {
@@ -40,11 +40,11 @@ export function listAgendaItems(
       const groupClass = findById(groupClasses, entry.groupClassId);
       return groupClass ? [{ ...groupClass, type: "waitlist", entry }] : [];
     });
-    return sortChronologically([...bookings, ...waitlistItems]);
+    return sortChronologically([...bookings.map(buildBookingItem), ...waitlistItems]);
   }
   // A trainer's bookings are all their own: those they teach, and those of a horse that they own.
   return sortChronologically([
-    ...bookings.filter(({ groupClassId }) => groupClassId === null),
+    ...bookings.filter(({ groupClassId }) => groupClassId === null).map(buildBookingItem),
     ...groupClasses.filter((groupClass) => isStaffForBooking(profile, groupClass)),
   ]);
 }

@@ -1,4 +1,4 @@
-import { getCachedSchedule } from "@/lib/booking-rules/build-schedule";
+import { buildSchedule, listRuleInputs } from "@/lib/booking-rules/build-schedule";
 import { listProblemCodes, type ProblemCode } from "@/lib/booking-rules/problem-codes";
 import { listEntries, type Schedule } from "@/lib/booking-rules/schedule";
 import {
@@ -50,37 +50,43 @@ export function listScheduleProblems(
   viewer: Profile,
   now: BarnTime,
 ): ScheduleProblem[] {
-  // The rules read none of the last three lists, which change along with most bookings.
-  const {
-    bookings,
-    busyBookings,
-    groupClasses,
-    emailReachability,
-    notifications,
-    series,
-    ...ruleRecords
-  } = records;
-  const ruleInputs = Object.values(ruleRecords);
-  const busyBookingsByDate = groupByKey(busyBookings, ({ date }) => date);
-  const occurrences = [...groupClasses, ...bookings].filter(
+  const ruleInputs = listRuleInputs(records);
+  const busyBookingsByDate = groupByKey(records.busyBookings, ({ date }) => date);
+  const upcomingOccurrences = [...records.groupClasses, ...records.bookings].filter(
     ({ state, date }) => state === "booked" && date >= now.date,
   );
+  const days = [...groupByKey(upcomingOccurrences, ({ date }) => date)].map(
+    ([date, occurrences]) => ({
+      date,
+      occurrences,
+      inputs: [...ruleInputs, ...occurrences, ...(busyBookingsByDate.get(date) ?? [])],
+    }),
+  );
+
   const dayChecks = dayChecksByViewer.get(viewer) ?? new Map<string, DayCheck>();
   dayChecksByViewer.set(viewer, dayChecks);
-
-  function checkDay([date, dayOccurrences]: [string, Occurrence[]]): ScheduleProblem[] {
-    const inputs = [...ruleInputs, ...dayOccurrences, ...(busyBookingsByDate.get(date) ?? [])];
-    const previousCheck = dayChecks.get(date);
-    if (previousCheck && hasSameItems(previousCheck.inputs, inputs)) return previousCheck.problems;
-    const problems = listDayProblems(date, dayOccurrences, getCachedSchedule(records), viewer);
-    dayChecks.set(date, { inputs, problems });
-    return problems;
+  const changedDays = days.filter(
+    ({ date, inputs }) => !hasSameItems(dayChecks.get(date)?.inputs ?? [], inputs),
+  );
+  const schedule = buildScheduleOfDates(records, new Set(changedDays.map(({ date }) => date)));
+  for (const { date, occurrences, inputs } of changedDays) {
+    dayChecks.set(date, { inputs, problems: listDayProblems(date, occurrences, schedule, viewer) });
   }
 
-  const problems = [...groupByKey(occurrences, ({ date }) => date)]
-    .flatMap(checkDay)
+  const problems = days
+    .flatMap(({ date }) => dayChecks.get(date)?.problems ?? [])
     .filter(({ item }) => !hasEnded(item, now));
   return sortByKey(problems, ({ item }) => `${item.date} ${item.start ?? ""}`);
+}
+
+function buildScheduleOfDates(records: BarnRecords, dates: Set<string>): Schedule {
+  const isIncluded = ({ date }: { date: string }): boolean => dates.has(date);
+  return buildSchedule({
+    ...records,
+    bookings: records.bookings.filter(isIncluded),
+    busyBookings: records.busyBookings.filter(isIncluded),
+    groupClasses: records.groupClasses.filter(isIncluded),
+  });
 }
 
 function listDayProblems(

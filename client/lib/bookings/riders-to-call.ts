@@ -72,9 +72,10 @@ function listUpcomingChanges(
   today: string,
 ): BookingChange[] {
   if (trackedBookings.length === 0) return [];
-  const bookingsById = new Map(records.bookings.map((booking) => [booking.id, booking]));
+  const trackedIds = new Set(trackedBookings.map(({ id }) => id));
+  const bookings = records.bookings.filter(({ id }) => trackedIds.has(id));
   return sortChronologically(trackedBookings).flatMap((before) => {
-    const after = bookingsById.get(before.id);
+    const after = findById(bookings, before.id);
     const isUpcoming = after && (before.date >= today || after.date >= today);
     return isUpcoming && isCancelledOrMoved(before, after) ? [{ before, after }] : [];
   });
