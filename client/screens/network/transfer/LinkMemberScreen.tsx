@@ -120,7 +120,7 @@ export function LinkMemberScreen({ route }: ScreenProps<"LinkMember">): ReactNod
     </>
   );
   return (
-    <Screen title={SCREEN_TITLE} subtitle={displayName} footer={canManage && footer}>
+    <Screen title={SCREEN_TITLE} subtitle={profile.displayName} footer={canManage && footer}>
       <AccessBanner />
       <Text color="secondaryText">
         If one person has two profiles, move everything from the earlier one, which is then closed.
