@@ -2,7 +2,8 @@
 import { pick } from "es-toolkit/object/pick";
 
 import { PLACEMENT_FIELDS } from "@/lib/bookings/placement";
-import { findById, groupByKey, sortChronologically } from "@/lib/core/collections";
+import { findById, groupByKey, sortByKey, sortChronologically } from "@/lib/core/collections";
+import { WHOLE_DAY } from "@/lib/core/intervals";
 import type { BarnRecords, Profile } from "@/lib/core/records";
 import { isMember } from "@/lib/core/selectors";
 import type { BookingRecord } from "@/types/api.generated";
@@ -53,7 +54,8 @@ export function addTrackedBookings(
   today: string,
 ): TrackedBooking[] {
   const bookingsByRider = groupByKey(
-    sortChronologically(bookings.filter(({ date }) => date >= today)),
+    // A date's training days come last, because the rider arrives only for a lesson.
+    sortByKey(bookings.filter(({ date }) => date >= today), ({ date, start }) => `${date} ${start ?? WHOLE_DAY.end}`),
     ({ clientProfileId }) => clientProfileId,
   );
   const entries = listUpcomingChanges(records, trackedBookings, today).map(({ before }) => before);
