@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import { type Phone, PHONE_SIZES } from "../support/phone";
 
@@ -8,11 +8,12 @@ const COLOR_SCHEMES = ["dark", "light"] as const;
 const PAGE_SIZE = { width: 755, height: 995 };
 
 /** Saves `screenshots/<name>.png`, which shows the screen in each size and theme side by side. */
-export async function captureScreen(phone: Phone, name: string, sizes = PHONE_SIZES) {
+export async function captureScreen(phone: Phone, name: string, sizes = PHONE_SIZES, target?: Locator) {
   const { page } = phone;
   const images: Buffer[] = [];
   for (const size of sizes) {
     await phone.setSize(size);
+    if (target && (await target.isVisible())) await target.scrollIntoViewIfNeeded();
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await phone.waitForLayout();
@@ -33,10 +34,11 @@ export async function captureScreen(phone: Phone, name: string, sizes = PHONE_SI
   await sheet.close();
 }
 
-/** Captures the screen once `text` has appeared and is in view. */
+/** Captures the screen once `text` has appeared, with `text` in view in each size. */
 export async function captureScreenAt(phone: Phone, text: string | RegExp, name: string) {
-  await phone.getText(text).first().scrollIntoViewIfNeeded();
-  await captureScreen(phone, name);
+  const target = phone.getText(text).first();
+  await target.scrollIntoViewIfNeeded();
+  await captureScreen(phone, name, PHONE_SIZES, target);
 }
 
 /** Shares the open print sheet, and captures its document in `page`. */

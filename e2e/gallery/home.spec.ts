@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { captureScreen } from "./capture";
+import { captureScreen, captureScreenAt } from "./capture";
 import { setBarnClock } from "../support/clock";
 import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
@@ -17,10 +17,11 @@ async function scrollDown({ page }: Phone, distance: number) {
 test("Home in a busy barn", async ({ server, openPhone }) => {
   const getLogin = await server.createSampleBarns();
   const phone = await openPhone(getLogin("Emma Ward"));
-  await captureScreen(phone, "home/home-client-prompt");
+  await phone.getButton("Book a make-up").waitFor();
+  await captureScreenAt(phone, "Turn on reminders", "home/home-client-prompt");
   await phone.getButton("Not now").click();
   await setBarnClock(phone, "14:20");
-  await captureScreen(phone, "home/home-client-filled");
+  await captureScreenAt(phone, "left in your free trial", "home/home-client-filled");
   await scrollDown(phone, 500);
   await captureScreen(phone, "home/home-client-scrolled");
   await phone.openRoute(COMBINED_SCHEDULE);
