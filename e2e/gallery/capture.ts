@@ -8,7 +8,12 @@ const COLOR_SCHEMES = ["dark", "light"] as const;
 const PAGE_SIZE = { width: 755, height: 995 };
 
 /** Saves `screenshots/<name>.png`, which shows the screen in each size and theme side by side. */
-export async function captureScreen(phone: Phone, name: string, sizes = PHONE_SIZES, target?: Locator) {
+export async function captureScreen(
+  phone: Phone,
+  name: string,
+  sizes = PHONE_SIZES,
+  target?: Locator,
+) {
   const { page } = phone;
   const images: Buffer[] = [];
   for (const size of sizes) {

@@ -55,7 +55,10 @@ export function addTrackedBookings(
 ): TrackedBooking[] {
   const bookingsByRider = groupByKey(
     // A date's training days come last, because the rider arrives only for a lesson.
-    sortByKey(bookings.filter(({ date }) => date >= today), ({ date, start }) => `${date} ${start ?? WHOLE_DAY.end}`),
+    sortByKey(
+      bookings.filter(({ date }) => date >= today),
+      ({ date, start }) => `${date} ${start ?? WHOLE_DAY.end}`,
+    ),
     ({ clientProfileId }) => clientProfileId,
   );
   const entries = listUpcomingChanges(records, trackedBookings, today).map(({ before }) => before);
