@@ -2,7 +2,7 @@
 
 import sqlite3
 from collections.abc import Callable
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
@@ -25,7 +25,11 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.sql.compiler import SQLCompiler
 
-from tackboard.core.combined_query import JsonRows
+from tackboard.core.combined_query import JsonObject, JsonRows
+
+# `render_sql` hands these to the driver as they are.
+sqlite3.register_adapter(UUID, str)
+sqlite3.register_adapter(date, date.isoformat)
 
 
 @compiles(JSONB, "sqlite")
@@ -39,6 +43,14 @@ def compile_json_rows(rows: JsonRows, compiler: SQLCompiler, **options: object) 
     for column in rows.subquery.columns:
         arguments += [text(f"'{column.name}'"), convert_to_json(column)]
     return compiler.process(func.json_group_array(func.json_object(*arguments)), **options)
+
+
+@compiles(JsonObject, "sqlite")
+def compile_json_object(element: JsonObject, compiler: SQLCompiler, **options: object) -> str:
+    arguments: list[object] = []
+    for key, value in element.values_by_key.items():
+        arguments += [text(f"'{key}'"), func.json(value)]
+    return compiler.process(func.json_object(*arguments), **options)
 
 
 def convert_to_json(column: ColumnElement[object]) -> ColumnElement[object]:

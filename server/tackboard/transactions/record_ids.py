@@ -4,16 +4,16 @@ from collections.abc import Iterable, Mapping
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, bindparam, literal_column, select, union_all
+from sqlalchemy import Integer, Select, Uuid, bindparam, literal_column, select, text, union_all
 
 from tackboard.core.errors import ApiError
 from tackboard.models import SYNCED_MODELS, Barn, Category
 from tackboard.models.base import BarnRow
 from tackboard.transactions.transaction import Transaction
 
-RECORD_IDS = union_all(
-    select(Barn.id), select(Category.id), *(select(model.id) for model in SYNCED_MODELS)
-).subquery()
+# As text, because SQLAlchemy hashes every part of a statement at each execution.
+ID_QUERIES = [f"SELECT id FROM {model.__tablename__}" for model in (Barn, Category, *SYNCED_MODELS)]
+RECORD_IDS = text(" UNION ALL ".join(ID_QUERIES)).columns(id=Uuid).subquery()
 USED_ID_QUERY = select(RECORD_IDS.c.id).where(RECORD_IDS.c.id.in_(bindparam("row_ids")))
 
 PreloadedModel = type[BarnRow | Category]
