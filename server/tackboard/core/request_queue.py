@@ -24,6 +24,14 @@ WAIT_TIMEOUT_SECONDS = 10
 QueueKey = UUID | str
 
 
+async def wait_for_admission(admission: Event) -> None:
+    with move_on_after(WAIT_TIMEOUT_SECONDS):
+        await admission.wait()
+    if not admission.is_set():
+        message = f"the request did not start within {WAIT_TIMEOUT_SECONDS} s"
+        raise ApiError("service_unavailable", message)
+
+
 class RequestQueue:
     """Limits the requests that run at once in this process, in all and for each key."""
 
@@ -44,11 +52,8 @@ class RequestQueue:
         self._waiting_keys_by_event[admission] = key
         self._admit_waiting_requests()
         try:
-            with move_on_after(WAIT_TIMEOUT_SECONDS):
-                await admission.wait()
             if not admission.is_set():
-                message = f"the request did not start within {WAIT_TIMEOUT_SECONDS} s"
-                raise ApiError("service_unavailable", message)
+                await wait_for_admission(admission)
             yield
         finally:
             if admission.is_set():
