@@ -7,6 +7,7 @@ from tackboard.bookings.roster import copy_class_to_seat, remove_seated_clients_
 from tackboard.bookings.schemas import NewBooking
 from tackboard.bookings.series_records import set_original_date
 from tackboard.models import Booking, GroupClass, Horse
+from tackboard.transactions.direct_inserts import insert_rows
 from tackboard.transactions.rows import get_row
 from tackboard.transactions.writes import BarnWrite
 
@@ -28,5 +29,5 @@ def build_booking(write: BarnWrite, request: NewBooking, *, created_by: UUID) ->
 
 
 def insert_bookings(write: BarnWrite, bookings: Sequence[Booking]) -> None:
-    write.add_rows(*bookings)
+    insert_rows(write, Booking, bookings)
     remove_seated_clients_from_waitlists(write, bookings)

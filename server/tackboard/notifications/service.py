@@ -22,7 +22,8 @@ from tackboard.models.notifications import NotificationType, SubjectType
 from tackboard.notifications.emails import ProfileEmail, enqueue_emails
 from tackboard.notifications.markup import extract_mentions
 from tackboard.permissions import can_manage_barn
-from tackboard.transactions.rows import insert_rows, resync_rows
+from tackboard.transactions.direct_inserts import insert_values
+from tackboard.transactions.rows import resync_rows
 from tackboard.transactions.writes import BarnWrite, ProfileWrite
 
 # These tell the actor nothing new, unlike a conflict or a replaced edit.
@@ -97,7 +98,7 @@ def store_messages(write: BarnWrite, messages: Iterable[Message]) -> None:
         )
         email_body = f"{body}\n\nOpen Tackboard as {message.recipient.display_name} to see more."
         emails.append(ProfileEmail(message.recipient, message.title, email_body, notification_id))
-    insert_rows(write, Notification, notifications)
+    insert_values(write, Notification, notifications)
     enqueue_emails(write, emails)
 
 

@@ -68,7 +68,7 @@ def apply_mutation(write: ProfileWrite, mutation: Mutation) -> MutationResult:
         edit_log=edit_log,
     )
     try:
-        with write.session.begin_nested():
+        with write.transaction.open_savepoint():
             conflicts = mutation.apply_payload(mutation_write)
             notify_replaced_authors(mutation_write)
     except SupersededError as error:

@@ -1,14 +1,14 @@
 """Loading and changing the rows of the locked barn; another barn's id never matches."""
 
-from collections.abc import Callable, Collection, Mapping, Sequence
+from collections.abc import Callable, Collection, Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, insert, select, update
+from sqlalchemy import ColumnElement, select, update
 
 from tackboard.core.errors import ApiError, NotFoundError
 from tackboard.models import Profile
-from tackboard.models.base import BarnRow, DeletableBarnRow, get_table, is_tombstone
+from tackboard.models.base import BarnRow, DeletableBarnRow, is_tombstone
 from tackboard.transactions.writes import BarnWrite
 
 RowT = TypeVar("RowT", bound=BarnRow)
@@ -66,19 +66,6 @@ def get_member(
     if not profile.is_member or (has_role and not has_role(profile)):
         raise NotFoundError(Profile, profile_id)
     return profile
-
-
-def insert_rows(
-    write: BarnWrite, model: type[BarnRow], rows: Sequence[Mapping[str, object]]
-) -> None:
-    """Store rows that have ids from the server and no limit, faster than `add_rows` does."""
-    shared_values = {
-        "barn_id": write.barn.id,
-        "revision": write.barn.revision,
-        "updated_at": write.updated_at,
-        "initial_updated_at": write.updated_at,
-    }
-    write.session.execute(insert(get_table(model)), [{**row, **shared_values} for row in rows])
 
 
 def delete_rows(write: BarnWrite, *rows: DeletableBarnRow) -> None:

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import event
@@ -12,6 +11,8 @@ from tackboard.core.collaborators import Collaborators
 from tackboard.core.photo_storage import delete_photo_files
 from tackboard.models import Barn, Category
 from tackboard.models.base import BarnRow
+
+REVISIONS_KEY = "revisions_by_locked_barn_id"
 
 
 class Transaction:
@@ -26,8 +27,21 @@ class Transaction:
         self.loaded_rows: set[object] = set()
         # Ids that a query has shown to be unused, which `add_rows` need not look up again.
         self.unused_ids: set[UUID] = set()
-        listener = partial(assign_revisions, self.revisions_by_locked_barn_id)
-        event.listen(session, "before_flush", listener)
+        self.directly_inserted_rows: list[BarnRow] = []
+        session.info[REVISIONS_KEY] = self.revisions_by_locked_barn_id
+
+    @contextmanager
+    def open_savepoint(self) -> Iterator[None]:
+        """If the block raises, undo its changes in the database and in the session."""
+        row_count = len(self.directly_inserted_rows)
+        try:
+            with self.session.begin_nested():
+                yield
+        except Exception:
+            # The session discards only the rows that its own flush inserted.
+            while len(self.directly_inserted_rows) > row_count:
+                self.session.expunge(self.directly_inserted_rows.pop())
+            raise
 
 
 @contextmanager
@@ -43,10 +57,12 @@ def open_transaction(collaborators: Collaborators) -> Iterator[Transaction]:
     delete_photo_files(collaborators.upload_directory, transaction.discarded_photo_ids)
 
 
-def assign_revisions(
-    revisions: Mapping[UUID, int], session: Session, _flush_context: object, _instances: object
-) -> None:
-    """Give every changed row its barn's revision, so that no service can omit it."""
+@event.listens_for(Session, "before_flush")
+def assign_revisions(session: Session, _flush_context: object, _instances: object) -> None:
+    """Give every changed row of a `Transaction` its barn's revision, so no service can omit it."""
+    revisions = session.info.get(REVISIONS_KEY)
+    if revisions is None:
+        return
     modified_rows = [row for row in session.dirty if session.is_modified(row)]
     for row in [*session.new, *modified_rows]:
         if isinstance(row, BarnRow | Category):

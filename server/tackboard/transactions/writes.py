@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field, replace
 from datetime import UTC, datetime
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import bindparam, update
@@ -46,7 +47,7 @@ class BarnWrite:
     def session(self) -> Session:
         return self.transaction.session
 
-    @property
+    @cached_property
     def barn_time(self) -> BarnTime:
         return convert_to_barn_time(self.now, self.barn.time_zone)
 
@@ -82,7 +83,9 @@ def lock_barn(transaction: Transaction, barn_id: UUID) -> BarnWrite:
     never skips a change.
     """
     session = transaction.session
-    locked_row = session.execute(LOCK_BARN_STATEMENT, {"barn_id": barn_id}).one_or_none()
+    session.flush()
+    connection = session.connection()
+    locked_row = connection.execute(LOCK_BARN_STATEMENT, {"barn_id": barn_id}).one_or_none()
     if locked_row is None:
         raise NotFoundError(Barn, barn_id)
     # Authentication has usually loaded the barn already.
