@@ -5,7 +5,7 @@ import { Box } from "@/components/base/Box";
 import { BrandGradient } from "@/components/base/BrandGradient";
 import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
-import { Touchable } from "@/components/base/Touchable";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { SHADOWS, SIZES } from "@/constants/theme";
 import { useTabBarOffset } from "@/hooks/layout/useBottomInset";
 
@@ -48,7 +48,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           {TABS.map(({ name, icon }) => {
             const isSelected = name === state.routeNames[state.index];
             return (
-              <Touchable
+              <PlainTouchable
                 key={name}
                 role="tab"
                 aria-label={name}
@@ -70,7 +70,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 >
                   {name}
                 </Text>
-              </Touchable>
+              </PlainTouchable>
             );
           })}
         </BrandGradient>

@@ -1,20 +1,23 @@
-import { type ComponentProps, type ReactNode, useState } from "react";
+import { useTheme } from "@shopify/restyle";
+import type { ReactNode } from "react";
+import { Pressable, type PressableProps, StyleSheet, type ViewStyle } from "react-native";
 
-import { PressableBox } from "@/components/base/Touchable";
+import { type BoxStyleProps, resolveBoxStyle } from "@/components/base/Box";
+import type { Theme } from "@/constants/theme";
+
+export type TouchableProps = BoxStyleProps &
+  Omit<PressableProps, "style" | "children"> & { children: ReactNode };
 
 /** Dims while pressed. Without the spring of `Touchable`, dozens can mount at once. */
-export function PlainTouchable({
-  role = "button",
-  ...props
-}: ComponentProps<typeof PressableBox>): ReactNode {
-  const [isPressed, setIsPressed] = useState(false);
+export function PlainTouchable(props: TouchableProps & { style?: ViewStyle }): ReactNode {
+  const { themedStyle, otherProps } = resolveBoxStyle(useTheme<Theme>(), props);
   return (
-    <PressableBox
-      {...props}
-      role={role}
-      opacity={isPressed ? 0.6 : 1}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
+    <Pressable
+      {...otherProps}
+      role={props.role ?? "button"}
+      style={({ pressed }) => [themedStyle, props.style, pressed && styles.pressed]}
     />
   );
 }
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

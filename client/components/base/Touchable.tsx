@@ -1,35 +1,29 @@
-import { createBox } from "@shopify/restyle";
-import type { ComponentProps, ReactNode } from "react";
-import { Pressable, type PressableProps, type Role } from "react-native";
+import { useTheme } from "@shopify/restyle";
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
+import { resolveBoxStyle } from "@/components/base/Box";
+import type { TouchableProps } from "@/components/base/PlainTouchable";
 import type { Theme } from "@/constants/theme";
 
-export const PressableBox = createBox<Theme, PressableProps>(Pressable);
-const AnimatedPressableBox = Animated.createAnimatedComponent(PressableBox);
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESS_SPRING = { duration: 150, dampingRatio: 1 };
 
-interface TouchableProps extends Omit<
-  ComponentProps<typeof PressableBox>,
-  "style" | "ref" | "key"
-> {
-  role?: Role;
-  children: ReactNode;
-}
-
-/** The base of everything that can be tapped: a box that springs and dims while pressed. */
-export function Touchable({ role = "button", ...props }: TouchableProps): ReactNode {
+/** The base of buttons and cards: a box that springs and dims while pressed. */
+export function Touchable(props: TouchableProps): ReactNode {
+  const { themedStyle, otherProps } = resolveBoxStyle(useTheme<Theme>(), props);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: 1 - 0.2 * pressProgress.get(),
     transform: [{ scale: 1 - 0.02 * pressProgress.get() }],
   }));
   return (
-    <AnimatedPressableBox
-      {...props}
-      role={role}
-      style={pressStyle}
+    <AnimatedPressable
+      {...otherProps}
+      role={props.role ?? "button"}
+      style={[themedStyle, pressStyle]}
       onPressIn={() => pressProgress.set(withSpring(1, PRESS_SPRING))}
       onPressOut={() => pressProgress.set(withSpring(0, PRESS_SPRING))}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Icon, type IconName } from "@/components/base/Icon";
-import { Touchable } from "@/components/base/Touchable";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { type ColorName, SIZES } from "@/constants/theme";
 
 interface IconButtonProps {
@@ -23,7 +23,7 @@ export function IconButton({
   isDisabled = false,
 }: IconButtonProps): ReactNode {
   return (
-    <Touchable
+    <PlainTouchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
@@ -35,6 +35,6 @@ export function IconButton({
       backgroundColor={backgroundColor}
     >
       <Icon name={icon} color={isDisabled ? "disabledText" : color} size={22} />
-    </Touchable>
+    </PlainTouchable>
   );
 }

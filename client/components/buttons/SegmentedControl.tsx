@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
-import { Touchable } from "@/components/base/Touchable";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { SIZES } from "@/constants/theme";
 
 const MAX_FONT_SCALE = 1.4;
@@ -29,7 +29,7 @@ export function SegmentedControl<Value>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <PlainTouchable
             key={option.label}
             role="radio"
             aria-checked={isSelected}
@@ -55,7 +55,7 @@ export function SegmentedControl<Value>({
                 {option.label}
               </Text>
             </Box>
-          </Touchable>
+          </PlainTouchable>
         );
       })}
     </Box>

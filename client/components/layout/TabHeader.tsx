@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/base/Box";
 import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
-import { Touchable } from "@/components/base/Touchable";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { Logo } from "@/components/illustrations/Logo";
 import { Header, HeaderButton, HeaderText } from "@/components/layout/Header";
 import { LIGHT_THEME } from "@/constants/theme";
@@ -42,7 +42,7 @@ export function TabHeader({ title, subtitle }: TabHeaderProps): ReactNode {
     : joinDetails(getFirstName(profile.displayName), barnName);
   return (
     <Header>
-      <Touchable
+      <PlainTouchable
         aria-label={`${title}, ${profileSummary}. ${alertCount > 0 ? `${alertCount} to review. ` : ""}Switch profile`}
         onPress={() => navigation.navigate("ProfileSwitcher")}
         flex={1}
@@ -55,7 +55,7 @@ export function TabHeader({ title, subtitle }: TabHeaderProps): ReactNode {
           {alertCount > 0 && <CountBadge count={alertCount} />}
           <Icon name="chevron-down" color="onBrandSecondary" size={13} />
         </HeaderText>
-      </Touchable>
+      </PlainTouchable>
       <Box>
         <HeaderButton
           icon="notifications-outline"

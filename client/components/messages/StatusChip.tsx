@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { Box } from "@/components/base/Box";
 import { Text } from "@/components/base/Text";
 import type { StatusLabel } from "@/lib/core/labels";
 
@@ -11,21 +10,18 @@ const MAX_FONT_SCALE = 1.4;
 export function StatusChip({ label, tone }: StatusLabel): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <Box
+    <Text
+      variant="caption"
+      color={tone}
+      textAlign="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       maxWidth={MAX_WIDTH * Math.min(fontScale, MAX_FONT_SCALE)}
       paddingHorizontal="m"
       paddingVertical="xs"
       borderRadius="cell"
       backgroundColor={`${tone}Tint`}
     >
-      <Text
-        variant="caption"
-        color={tone}
-        textAlign="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {label}
-      </Text>
-    </Box>
+      {label}
+    </Text>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { Icon } from "@/components/base/Icon";
-import { Touchable } from "@/components/base/Touchable";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { PickerRow } from "@/components/forms/PickerRow";
 import { SwitchRow } from "@/components/forms/SwitchRow";
 import { IconTile } from "@/components/images/IconTile";
@@ -33,7 +33,7 @@ export function DevPanel(): ReactNode {
 
   if (!isOpen) {
     return (
-      <Touchable
+      <PlainTouchable
         aria-label="Dev panel"
         onPress={() => setIsOpen(true)}
         hitSlop={12}
@@ -46,7 +46,7 @@ export function DevPanel(): ReactNode {
         backgroundColor="offSite"
       >
         <Icon name="construct" color="onPrimary" size={15} />
-      </Touchable>
+      </PlainTouchable>
     );
   }
   return (

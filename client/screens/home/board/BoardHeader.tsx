@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { Touchable } from "@/components/base/Touchable";
+import { PlainTouchable } from "@/components/base/PlainTouchable";
 import { DateSheet } from "@/components/calendar/DateSheet";
 import { Header, type HeaderAction, HeaderButton, HeaderText } from "@/components/layout/Header";
 import { useIsWindowNarrow } from "@/hooks/layout/useWindowSize";
@@ -24,14 +24,14 @@ export function BoardHeader({ selection, subtitle, action }: BoardHeaderProps): 
   return (
     <Header footer={<HeaderWeekStrip selection={selection} />}>
       <HeaderButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
-      <Touchable
+      <PlainTouchable
         flex={1}
         flexDirection="row"
         aria-label={`Pick a date: ${title}, ${subtitle}`}
         onPress={() => setIsCalendarOpen(true)}
       >
         <HeaderText title={title} titleIcon="chevron-down" subtitle={subtitle} />
-      </Touchable>
+      </PlainTouchable>
       {date !== today && !isNarrow && (
         <HeaderButton icon="today-outline" label="Go to today" onPress={() => selectDate(today)} />
       )}
