@@ -9,5 +9,5 @@ export interface FrozenState {
   profileStates: ProfileState[];
 }
 
-/** What the stores held when the screen was hidden, for it to read until it shows again. */
-export const FrozenStateContext = createContext<FrozenState | null>(null);
+/** Reads what the stores held when the screen was hidden, or null while it shows. */
+export const FrozenStateContext = createContext<() => FrozenState | null>(() => null);

@@ -16,9 +16,11 @@ export function useProfileSession(): ProfileSession {
 /** `select` must return a primitive or an existing object, never a new one. */
 export function useProfileState<T>(select: (state: ProfileState) => T): T {
   const { store, profileId } = useProfileSession();
-  const frozenStates = use(FrozenStateContext)?.profileStates;
-  const frozenState = frozenStates?.find(({ profile }) => profile.id === profileId);
-  return useStore(store, (state) => select(frozenState ?? state));
+  const readFrozenState = use(FrozenStateContext);
+  return useStore(store, (state) => {
+    const frozenStates = readFrozenState()?.profileStates;
+    return select(frozenStates?.find(({ profile }) => profile.id === profileId) ?? state);
+  });
 }
 
 export function useRecords(): BarnRecords {

@@ -19,6 +19,6 @@ export function useServices(): Services {
 }
 
 export function useDeviceState<T>(select: (state: DeviceState<ProfileSession>) => T): T {
-  const frozenState = use(FrozenStateContext)?.deviceState;
-  return useStore(useRuntime().store, (state) => select(frozenState ?? state));
+  const readFrozenState = use(FrozenStateContext);
+  return useStore(useRuntime().store, (state) => select(readFrozenState()?.deviceState ?? state));
 }

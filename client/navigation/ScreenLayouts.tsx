@@ -2,7 +2,15 @@
 // `freezeOnBlur` would not: it exempts the screen under the top one, which is usually the tabs.
 import { type NavigationState, type ParamListBase, useIsFocused } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
-import { createContext, type ReactNode, use, useEffect, useMemo, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from "react";
 
 import { type FrozenState, FrozenStateContext } from "@/contexts/FrozenStateContext";
 import { useRuntime } from "@/hooks/useRuntime";
@@ -49,10 +57,19 @@ export function TabScreenLayout({ route, children }: TabScreenLayoutProps): Reac
   return <FrozenStateProvider isFrozen={!isSelected}>{children}</FrozenStateProvider>;
 }
 
-function captureState({ store }: Runtime): FrozenState {
-  const deviceState = store.getState();
-  const profileStates = deviceState.sessions.map((session) => session.store.getState());
-  return { deviceState, profileStates };
+/** Capturing changes no React state, so hiding a screen does not render it. */
+class StateHolder {
+  private state: FrozenState | null = null;
+
+  getState(): FrozenState | null {
+    return this.state;
+  }
+
+  captureState({ store }: Runtime): void {
+    const deviceState = store.getState();
+    const profileStates = deviceState.sessions.map((session) => session.store.getState());
+    this.state = { deviceState, profileStates };
+  }
 }
 
 interface FrozenStateProviderProps {
@@ -62,7 +79,20 @@ interface FrozenStateProviderProps {
 
 function FrozenStateProvider({ isFrozen, children }: FrozenStateProviderProps): ReactNode {
   const runtime = useRuntime();
-  const parentState = use(FrozenStateContext);
-  const state = useMemo(() => (isFrozen ? captureState(runtime) : null), [isFrozen, runtime]);
-  return <FrozenStateContext value={state ?? parentState}>{children}</FrozenStateContext>;
+  const readParentState = use(FrozenStateContext);
+  const [holder, setHolder] = useState(() => new StateHolder());
+  const [wasFrozen, setWasFrozen] = useState(isFrozen);
+  if (isFrozen !== wasFrozen) {
+    setWasFrozen(isFrozen);
+    // An empty holder changes the context, which makes the screen read the stores again.
+    if (!isFrozen) setHolder(new StateHolder());
+  }
+  useLayoutEffect(() => {
+    if (isFrozen) holder.captureState(runtime);
+  }, [isFrozen, holder, runtime]);
+  const readState = useCallback(
+    () => holder.getState() ?? readParentState(),
+    [holder, readParentState],
+  );
+  return <FrozenStateContext value={readState}>{children}</FrozenStateContext>;
 }

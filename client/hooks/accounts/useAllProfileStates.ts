@@ -13,7 +13,7 @@ function listStates(sessions: ProfileSession[]): ProfileState[] {
 /** Returns the current state of every profile on this phone. */
 export function useAllProfileStates(): ProfileState[] {
   const sessions = useDeviceState((state) => state.sessions);
-  const frozenStates = use(FrozenStateContext)?.profileStates;
+  const readFrozenState = use(FrozenStateContext);
   const listStableStates = useShallow(listStates);
 
   function subscribeToStores(onChange: () => void): () => void {
@@ -21,5 +21,8 @@ export function useAllProfileStates(): ProfileState[] {
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  return useSyncExternalStore(subscribeToStores, () => frozenStates ?? listStableStates(sessions));
+  return useSyncExternalStore(
+    subscribeToStores,
+    () => readFrozenState()?.profileStates ?? listStableStates(sessions),
+  );
 }
