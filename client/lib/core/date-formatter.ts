@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
+import { memoize } from "es-toolkit/function/memoize";
 
 import { convertToBarnTime } from "@/lib/core/barn-time";
 import {
@@ -47,8 +48,8 @@ const REFERENCE_SUNDAY = "2023-01-01";
 
 /** Formats wall-clock dates and times as UTC, so that the phone's time zone never shifts them. */
 export class DateFormatter {
-  // Constructing a format is slow on Hermes.
-  private readonly dateFormatsByKey = new Map<string, Intl.DateTimeFormat>();
+  // Constructing a format, and each call to it, is slow on Hermes.
+  private readonly dateFormatsByKey = new Map<string, (date: string) => string>();
   private readonly timeFormat: Intl.DateTimeFormat;
 
   /** `uses24HourClock` is null if the phone leaves the clock format to the language. */
@@ -69,11 +70,11 @@ export class DateFormatter {
     const needsYear =
       STYLES_WITH_OPTIONAL_YEAR.includes(style) && !date.startsWith(String(this.getCurrentYear()));
     const key = `${style} ${needsYear}`;
-    const dateFormat =
+    const applyFormat =
       this.dateFormatsByKey.get(key) ??
-      this.createFormat({ ...DATE_STYLES[style], ...(needsYear && { year: "numeric" }) });
-    this.dateFormatsByKey.set(key, dateFormat);
-    return dateFormat.format(Date.parse(date));
+      this.createDateFormat({ ...DATE_STYLES[style], ...(needsYear && { year: "numeric" }) });
+    this.dateFormatsByKey.set(key, applyFormat);
+    return applyFormat(date);
   };
 
   formatRelativeDate = (date: string, today: string): string =>
@@ -96,8 +97,9 @@ export class DateFormatter {
     this.formatDate(shiftDate(REFERENCE_SUNDAY, weekday), style);
 
   // Before "PM", platforms put either a space that can break or a narrow one that the font lacks.
-  formatTime = (time: string): string =>
-    preventLineBreaks(this.timeFormat.format(convertTimeToMinutes(time) * millisecondsInMinute));
+  formatTime = memoize((time: string): string =>
+    preventLineBreaks(this.timeFormat.format(convertTimeToMinutes(time) * millisecondsInMinute)),
+  );
 
   /** Splits "4:00 PM" into its digits and its period, which is empty on a 24-hour clock. */
   formatTimeParts = (time: string): { digits: string; period: string } => {
@@ -153,6 +155,11 @@ export class DateFormatter {
 
   formatBarnDate = (instant: string, barn: Barn): string =>
     this.formatDate(convertToBarnTime(Date.parse(instant), barn.timeZone).date, "monthDayYear");
+
+  private createDateFormat(options: Intl.DateTimeFormatOptions): (date: string) => string {
+    const dateFormat = this.createFormat(options);
+    return memoize((date: string) => dateFormat.format(Date.parse(date)));
+  }
 
   private createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
     return new Intl.DateTimeFormat(this.languageTag, { ...options, timeZone: "UTC" });
