@@ -33,3 +33,9 @@ export async function pickDate(row: RegExp, date: string) {
   await pressButton(row);
   await pressControl("radio", formatDate(date, "long"));
 }
+
+export function scrollList(label: string, offset: number) {
+  fireEvent.scroll(screen.getByLabelText(label), {
+    nativeEvent: { contentOffset: { x: 0, y: offset } },
+  });
+}

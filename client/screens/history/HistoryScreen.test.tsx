@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { BarnRecords } from "@/lib/core/records";
 import {
@@ -9,7 +9,7 @@ import {
   buildRecords,
 } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
-import { pressButton, pressControl } from "@/testing/form-actions";
+import { pressButton, pressControl, scrollList } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 const RECENT_LESSON = buildBooking({ date: "2027-01-05", horseId: "dot", horseName: "Dot" });
@@ -29,9 +29,7 @@ async function pickFilter(chipName: string, optionName: RegExp) {
 
 async function scrollToEnd() {
   await screen.findByText("60 lessons");
-  fireEvent.scroll(screen.getByLabelText("Past and cancelled bookings"), {
-    nativeEvent: { contentOffset: { x: 0, y: 2000 } },
-  });
+  scrollList("Past and cancelled bookings", 2000);
 }
 
 test("explains an empty history", async () => {

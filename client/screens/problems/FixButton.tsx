@@ -37,12 +37,12 @@ export function FixButton({ problem }: { problem: ScheduleProblem }): ReactNode 
 }
 
 function SwapHorseButton({ lesson }: { lesson: BookingRecord }): ReactNode {
-  const assignment = useAssignHorse(lesson);
+  const assignment = useAssignHorse();
   return (
     <>
       <HorsePicker
         entry={buildBookingEntry(lesson)}
-        onChange={assignment.run}
+        onChange={(horseId) => assignment.run(lesson, horseId)}
         renderTrigger={(openPicker) => <TextButton label="Swap horse" onPress={openPicker} />}
       />
       <ErrorBanner message={assignment.errorMessage} />

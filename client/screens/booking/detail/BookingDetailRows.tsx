@@ -89,12 +89,12 @@ function NameRow({ name, label, onPress }: NameRowProps): ReactNode {
 }
 
 function HorsePickerRow({ booking }: { booking: BookingRecord }): ReactNode {
-  const assignment = useAssignHorse(booking);
+  const assignment = useAssignHorse();
   return (
     <>
       <HorsePicker
         entry={buildBookingEntry(booking)}
-        onChange={assignment.run}
+        onChange={(horseId) => assignment.run(booking, horseId)}
         renderTrigger={(openPicker) =>
           booking.horseName === null ? (
             <ListRow

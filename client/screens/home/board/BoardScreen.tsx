@@ -12,6 +12,7 @@ import { HorsesView } from "@/screens/home/board/horses/HorsesView";
 import { summarizeEntries } from "@/screens/home/board/model/rides";
 import { PrintSheet } from "@/screens/home/board/PrintSheet";
 import { RidesView } from "@/screens/home/board/rides/RidesView";
+import { useHorseAssignment } from "@/screens/home/board/rides/useHorseAssignment";
 import { SwipeArea } from "@/screens/home/board/SwipeArea";
 import { useBoardDate } from "@/screens/home/board/useBoardDate";
 import { useBoardDay } from "@/screens/home/board/useBoardDay";
@@ -24,6 +25,7 @@ export function BoardScreen(): ReactNode {
   const day = useBoardDay(selection.date);
   const [layout, changeLayout] = useBoardLayout();
   const [isPrinting, setIsPrinting] = useState(false);
+  const [horseAssignment, horsePicker] = useHorseAssignment(day.entries);
   const { date } = day;
   const isWeek = layout.view === "week";
   // Grid and Horses have no height to spare for event banners.
@@ -37,7 +39,7 @@ export function BoardScreen(): ReactNode {
   function renderView(): ReactNode {
     switch (layout.view) {
       case "rides":
-        return <RidesView day={day} />;
+        return <RidesView day={day} horseAssignment={horseAssignment} />;
       case "grid":
         return (
           <GridView
@@ -79,6 +81,8 @@ export function BoardScreen(): ReactNode {
       <SwipeArea flex={1} onSwipe={(step) => selection.shiftDays(isWeek ? 7 * step : step)}>
         {renderView()}
       </SwipeArea>
+      {/* Inside the swipe area, a swipe across the picker would change the day. */}
+      {horsePicker}
       {isPrinting && <PrintSheet day={day} layout={layout} onClose={() => setIsPrinting(false)} />}
     </Box>
   );

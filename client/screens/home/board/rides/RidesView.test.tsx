@@ -1,5 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { ApiError } from "@/lib/core/api-error";
+import type { Runtime } from "@/services/runtime";
+import { ProfileSession } from "@/services/sync/profile-session";
 import { renderBoard } from "@/testing/board-screen";
 import { buildBusyBooking, buildClosedDate, buildDayAway } from "@/testing/booking-builders";
 import {
@@ -8,21 +11,34 @@ import {
   buildGroupClass,
   buildHorse,
   buildProfile,
+  buildPullResponse,
 } from "@/testing/builders";
-import { MONDAY } from "@/testing/dates";
-import { pickOption, pressButton } from "@/testing/form-actions";
+import { MONDAY, TUESDAY } from "@/testing/dates";
+import { pickOption, pressButton, pressControl, scrollList } from "@/testing/form-actions";
+import type { BookingRecord } from "@/types/api.generated";
 
 const CLASS_TIME = { date: MONDAY, start: "15:00", end: "16:00" };
+const SEAT = buildBooking({
+  ...CLASS_TIME,
+  id: "seat",
+  groupClassId: "class",
+  clientProfileId: "leo",
+});
 const RECORDS = {
   profiles: [buildProfile({ id: "leo" })],
   horses: [buildHorse({ id: "dot", name: "Dot", ownerProfileId: "owner" })],
   groupClasses: [buildGroupClass({ ...CLASS_TIME, id: "class" })],
   bookings: [
     buildBooking({ date: MONDAY, kind: "training", start: null, end: null, horseName: "Juniper" }),
-    buildBooking({ ...CLASS_TIME, id: "seat", groupClassId: "class", clientProfileId: "leo" }),
+    SEAT,
     buildBooking({ date: MONDAY, horseId: "dot", horseName: "Dot" }),
   ],
 };
+
+function receiveBooking(runtime: Runtime, booking: BookingRecord) {
+  const response = buildPullResponse({ revision: 2, bookings: [booking] });
+  return act(async () => runtime.findSession("sarah")?.replica.applyPull(response));
+}
 
 test("lists lessons and classes in order, and then the training days", async () => {
   await renderBoard("owner", RECORDS);
@@ -44,6 +60,63 @@ test("gives a class's rider the horse that is picked", async () => {
       { type: "assignBookingHorse", payload: { bookingIds: ["seat"], horseId: "dot" } },
     ]),
   );
+});
+
+test("keeps the picker on its rider when an earlier lesson arrives", async () => {
+  const { runtime, listQueuedDrafts } = await renderBoard("sarah", RECORDS);
+  await pressButton(/^Horse for Leo Grant/);
+  await receiveBooking(runtime, buildBooking({ date: MONDAY, start: "07:00", end: "08:00" }));
+
+  await pressControl("radio", /Dot/);
+
+  expect(listQueuedDrafts()).toMatchObject([{ payload: { bookingIds: ["seat"] } }]);
+});
+
+test("closes the picker when its rider cancels", async () => {
+  const { runtime } = await renderBoard("sarah", RECORDS);
+  await pressButton(/^Horse for Leo Grant/);
+
+  await receiveBooking(runtime, { ...SEAT, state: "cancelled" });
+
+  expect(screen.queryByText("For Leo Grant")).toBeNull();
+});
+
+test("marks only the rider whose horse was not saved", async () => {
+  await renderBoard("sarah", RECORDS);
+  jest
+    .spyOn(ProfileSession.prototype, "enqueueMutations")
+    .mockRejectedValueOnce(new ApiError({ code: "internal_error", message: "disk I/O error" }));
+
+  await pickOption(/^Horse for Leo Grant/, /Dot/);
+
+  expect(await screen.findByLabelText("Horse for Leo Grant: Not saved. Retry")).toBeVisible();
+  expect(screen.getByLabelText("Horse for Emma Ward: Dot")).toBeVisible();
+});
+
+describe("a day that is longer than the screen", () => {
+  const bookings = [MONDAY, TUESDAY].flatMap((date) =>
+    Array.from({ length: 40 }, () => buildBooking({ date })),
+  );
+  const countRows = () => screen.getAllByText("Emma Ward").length;
+
+  test("renders its other rows when it is scrolled", async () => {
+    await renderBoard("owner", { bookings });
+    expect(countRows()).toBeLessThan(40);
+
+    scrollList("The day’s rides", 10);
+
+    expect(countRows()).toBe(40);
+  });
+
+  test("starts with one page again on the next day", async () => {
+    await renderBoard("owner", { bookings });
+    const initialRowCount = countRows();
+    scrollList("The day’s rides", 10);
+
+    await pressControl("radio", /^Tuesday/);
+
+    expect(countRows()).toBe(initialRowCount);
+  });
 });
 
 test("counts the day's riders without a horse", async () => {
