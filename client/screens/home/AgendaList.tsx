@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
 import { ScreenBody } from "@/components/layout/ScreenBody";
@@ -15,6 +15,8 @@ import type { EventItem } from "@/lib/events/events";
 import { formatDate, formatRelativeDate } from "@/services/locale";
 
 const FOOTER_ROW = { type: "footer", id: "today" } as const;
+/** FlashList estimates a position for each item at every layout, and a barn has thousands. */
+const PAGE_SIZE = 100;
 
 interface AgendaListProps extends Pick<ScheduleCardOptions, "lead"> {
   items: (AgendaItem | EventItem)[];
@@ -37,6 +39,7 @@ export function AgendaList({
   todayFooter,
 }: AgendaListProps): ReactNode {
   const refreshControl = useRefreshControl();
+  const [pageCount, setPageCount] = useState(1);
   // Unlike a list's header, this fills the screen, so that an empty state is centred. Switching
   // between the two remounts `children`, which would close a sheet that the user is typing in.
   if (hasEmptyState && items.length === 0)
@@ -51,10 +54,12 @@ export function AgendaList({
   const formatHeading = (date: string): string =>
     lead === "time" ? formatRelativeDate(date, today) : formatDate(date, "monthYear");
   const currentItems = items.filter(({ date }) => getHeadingDate(date) === getHeadingDate(today));
+  const endIndex = currentItems.length + pageCount * PAGE_SIZE;
+  const laterItems = items.slice(currentItems.length, endIndex);
   const rows = [
     ...currentItems,
     ...(todayFooter ? [FOOTER_ROW] : []),
-    ...insertDateHeadings(items.slice(currentItems.length), ({ date }) => getHeadingDate(date)),
+    ...insertDateHeadings(laterItems, ({ date }) => getHeadingDate(date)),
   ];
 
   function renderRow(row: (typeof rows)[number]): ReactElement {
@@ -66,6 +71,7 @@ export function AgendaList({
 
   return (
     <ScreenList
+      aria-label="Your schedule"
       data={rows}
       keyExtractor={({ type, id }) => `${type}:${id}`}
       getItemType={({ type }) => type}
@@ -75,6 +81,8 @@ export function AgendaList({
           {children}
         </Box>
       }
+      onEndReached={endIndex < items.length ? () => setPageCount(pageCount + 1) : undefined}
+      onEndReachedThreshold={2}
       renderItem={({ item }) => renderRow(item)}
     />
   );

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { listDates } from "@/lib/core/dates";
 import {
   buildBooking,
   buildGroupClass,
@@ -8,7 +9,7 @@ import {
   buildRecords,
 } from "@/testing/builders";
 import { MONDAY } from "@/testing/dates";
-import { pickOption, pressButton } from "@/testing/form-actions";
+import { pickOption, pressButton, scrollList } from "@/testing/form-actions";
 import { renderApp } from "@/testing/render-app";
 
 describe("today", () => {
@@ -229,4 +230,16 @@ describe("the set-up checklist", () => {
 
     expect(await screen.findByRole("heading", { name: "No bookings yet" })).toBeVisible();
   });
+});
+
+test("lists bookings beyond the first hundred as the list is scrolled", async () => {
+  const bookings = listDates(MONDAY, 120).map((date, index) =>
+    buildBooking({ date, horseName: `Pony ${index + 1}` }),
+  );
+  await renderApp({ profileId: "owner", records: buildRecords({ bookings }) });
+
+  scrollList("Your schedule", 10_000);
+  scrollList("Your schedule", 13_000);
+
+  expect(await screen.findByText("Emma Ward on Pony 120")).toBeVisible();
 });
