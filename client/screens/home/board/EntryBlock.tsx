@@ -61,6 +61,7 @@ export function EntryBlock({ block, columnTitle, timeline }: EntryBlockProps): R
     >
       <BoardText color="text" fontFamily={FONTS.extraBold} fontSize={isHorizontal ? 12 : 13}>
         {hasProblem && <Icon name="warning" color="warning" size={12} />}
+        {hasProblem && " "}
         {isHorizontal ? getFirstName(title) : title}
       </BoardText>
       {visibleLines.map((line, index) => (

@@ -1,16 +1,15 @@
 import { sum } from "es-toolkit/math/sum";
-import { type ReactNode, useState } from "react";
-import { ScrollView } from "react-native";
+import type { ReactNode } from "react";
 import Animated from "react-native-reanimated";
 
 import { Box } from "@/components/base/Box";
-import { Card } from "@/components/base/Card";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/layout/useBottomInset";
 import { useRefreshControl } from "@/hooks/layout/useRefreshControl";
 import { listBarnIntervals } from "@/lib/booking-rules/schedule";
 import { ColumnBody } from "@/screens/home/board/grid/ColumnBody";
 import { ColumnHeader } from "@/screens/home/board/grid/ColumnHeader";
+import { GridFrame } from "@/screens/home/board/grid/GridFrame";
 import type { BoardColumn } from "@/screens/home/board/model/columns";
 import type { BoardDay } from "@/screens/home/board/model/day";
 import { isTimed } from "@/screens/home/board/model/entries";
@@ -30,15 +29,10 @@ interface BoardGridProps {
   columns: BoardColumn[];
 }
 
-/**
- * The headers scroll sideways with the columns, above the columns' own vertical scroll view. The
- * hour labels lie outside both scroll views.
- */
 export function BoardGrid({ day, columns }: BoardGridProps): ReactNode {
   const metrics = useBoardMetrics();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl();
-  const [headerHeight, setHeaderHeight] = useState(0);
 
   const viewportWidth = metrics.cardWidth - metrics.hourLabelWidth;
   const columnWidth = getColumnWidth(viewportWidth, columns.length, metrics.minColumnWidth);
@@ -62,58 +56,45 @@ export function BoardGrid({ day, columns }: BoardGridProps): ReactNode {
   );
 
   return (
-    <Card flex={1} flexDirection="row" padding="none" overflow="hidden">
-      <Box width={metrics.hourLabelWidth}>
-        <Box height={headerHeight} borderBottomWidth={1} borderColor="border" />
-        <Box flex={1} overflow="hidden" paddingRight="xs">
-          <Animated.View style={[{ top: GRID_PADDING - metrics.lineHeight / 2 }, labelsStyle]}>
-            <HourLabels timeline={timeline} />
-          </Animated.View>
+    <GridFrame
+      contentWidth={contentWidth}
+      hourLabels={
+        <Animated.View style={[{ top: GRID_PADDING - metrics.lineHeight / 2 }, labelsStyle]}>
+          <HourLabels timeline={timeline} />
+        </Animated.View>
+      }
+      headers={layouts.map(({ column, width }) => (
+        <Box key={column.id} flex={width}>
+          <ColumnHeader column={column} />
         </Box>
-      </Box>
-      {/* While it is disabled, a sideways swipe changes the day. */}
-      <ScrollView horizontal bounces={false} scrollEnabled={contentWidth > viewportWidth}>
-        <Box width={contentWidth}>
-          <Box
-            flexDirection="row"
-            borderBottomWidth={1}
-            borderColor="border"
-            onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
-          >
-            {layouts.map(({ column, width }) => (
-              <Box key={column.id} flex={width}>
-                <ColumnHeader column={column} />
-              </Box>
-            ))}
-          </Box>
-          <Animated.ScrollView
-            {...scrollViewProps}
-            nestedScrollEnabled
-            refreshControl={refreshControl}
-            style={{ flex: 1 }}
-            contentContainerStyle={{
-              paddingTop: GRID_PADDING,
-              paddingBottom: GRID_PADDING + bottomInset,
-            }}
-          >
-            <Box flexDirection="row" height={getOffset(timeline, range.end)}>
-              <HourLines timeline={timeline} />
-              {layouts.map(({ column, blocks, width }) => (
-                <Box
-                  key={column.id}
-                  flex={width}
-                  borderLeftWidth={1}
-                  borderBottomWidth={1}
-                  borderColor="border"
-                >
-                  <ColumnBody column={column} blocks={blocks} timeline={timeline} />
-                </Box>
-              ))}
-              <CurrentTimeLine date={day.date} timeline={timeline} />
+      ))}
+    >
+      <Animated.ScrollView
+        {...scrollViewProps}
+        nestedScrollEnabled
+        refreshControl={refreshControl}
+        style={{ flex: 1 }}
+        contentContainerStyle={{
+          paddingTop: GRID_PADDING,
+          paddingBottom: GRID_PADDING + bottomInset,
+        }}
+      >
+        <Box flexDirection="row" height={getOffset(timeline, range.end)}>
+          <HourLines timeline={timeline} />
+          {layouts.map(({ column, blocks, width }) => (
+            <Box
+              key={column.id}
+              flex={width}
+              borderLeftWidth={1}
+              borderBottomWidth={1}
+              borderColor="border"
+            >
+              <ColumnBody column={column} blocks={blocks} timeline={timeline} />
             </Box>
-          </Animated.ScrollView>
+          ))}
+          <CurrentTimeLine date={day.date} timeline={timeline} />
         </Box>
-      </ScrollView>
-    </Card>
+      </Animated.ScrollView>
+    </GridFrame>
   );
 }
