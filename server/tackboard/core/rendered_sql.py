@@ -22,7 +22,7 @@ class RenderedSql(NamedTuple):
 def render_sql(
     statement: ClauseElement, dialect: Dialect, parameters: Mapping[str, object]
 ) -> RenderedSql:
-    """A list in `parameters` fills an `IN`; the driver must accept every other value as it is."""
+    """The value of an `IN` must be a list, and no value is converted for the driver."""
     lists = {name: value for name, value in parameters.items() if isinstance(value, list)}
     shapes = tuple((name, len(lists[name]) if name in lists else None) for name in parameters)
     expansion = expand_statement(statement, dialect, shapes)
@@ -33,7 +33,7 @@ def render_sql(
     return RenderedSql(expansion.statement, tuple(values[name] for name in names))
 
 
-@lru_cache(maxsize=500)
+@lru_cache(maxsize=100)
 def expand_statement(
     statement: ClauseElement, dialect: Dialect, shapes: ParameterShapes
 ) -> ExpandedState:

@@ -17,6 +17,7 @@ def insert_values(
 ) -> None:
     """Store rows that have ids from the server and no limit for each barn."""
     shared_values = build_shared_values(write)
+    # The rows may refer to one that is still pending.
     write.session.flush()
     write.session.connection().execute(
         build_insert(model), [{**row, **shared_values} for row in rows]
@@ -24,16 +25,19 @@ def insert_values(
 
 
 def insert_rows(write: BarnWrite, model: type[RowT], rows: Sequence[RowT]) -> None:
-    """Do what `add_rows` and a flush do, for a `model` that has no limit for each barn."""
+    """Do what `add_rows` and a flush do.
+
+    `model` must have no limit for each barn, and no column with only a `server_default`.
+    """
     if not rows:
         return
-    claim_ids(write.transaction, [row.id for row in rows])
+    claim_ids(write.transaction, [row.id for row in rows if row.id])
     shared_values = build_shared_values(write)
     values_by_row = {row: read_column_values(row) | shared_values for row in rows}
     insert_values(write, model, list(values_by_row.values()))
     for row, values in values_by_row.items():
+        # Unlike `setattr`, this records no change: the session tracks the row as a loaded one.
         vars(row).update(values)
-        # The session then tracks the row as if it had loaded it.
         make_transient_to_detached(row)
     write.session.add_all(rows)
     write.transaction.directly_inserted_rows += rows
@@ -42,7 +46,7 @@ def insert_rows(write: BarnWrite, model: type[RowT], rows: Sequence[RowT]) -> No
 def read_column_values(row: BarnRow) -> dict[str, object]:
     values = vars(row)
     return {
-        column.key: values[column.key] if column.key in values else build_default(column)
+        column.key: build_default(column) if values.get(column.key) is None else values[column.key]
         for column in get_table(type(row)).columns
     }
 

@@ -4,7 +4,6 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field, replace
 from datetime import UTC, datetime
-from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import bindparam, update
@@ -47,7 +46,7 @@ class BarnWrite:
     def session(self) -> Session:
         return self.transaction.session
 
-    @cached_property
+    @property
     def barn_time(self) -> BarnTime:
         return convert_to_barn_time(self.now, self.barn.time_zone)
 
@@ -83,6 +82,7 @@ def lock_barn(transaction: Transaction, barn_id: UUID) -> BarnWrite:
     never skips a change.
     """
     session = transaction.session
+    # A statement on the connection does not flush the session.
     session.flush()
     connection = session.connection()
     locked_row = connection.execute(LOCK_BARN_STATEMENT, {"barn_id": barn_id}).one_or_none()
