@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
 
+import { shiftTime } from "@/lib/core/dates";
+
 import { openBoard } from "../support/board";
 import { createHorse, pickLessonDate } from "../support/booking";
 import { getNextWeekday } from "../support/dates";
@@ -28,6 +30,24 @@ test("a swipe on the Board shows the next day", async ({ server, openPhone }) =>
   await swipeLeft(phone, 400);
 
   await expect(phone.page.getByRole("radio", { name: /^Wednesday/ })).toBeChecked();
+});
+
+test("a trainer scrolls to the last of fifteen rides", async ({ server, openPhone }) => {
+  const barn = await server.createStaffedBarn();
+  const date = getNextWeekday(2);
+  for (let index = 0; index < 15; index++) {
+    const start = shiftTime("09:00", 30 * index);
+    await createLesson(server, barn, { date, start, end: shiftTime(start, 30) });
+  }
+  const phone = await openPhone(barn.trainer);
+  await openBoard(phone);
+  await pickLessonDate(phone, date);
+
+  await phone.getButton(/^11:00/).hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 300);
+    await expect(phone.getButton(/^4:00/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
 
 test("the Grid opens at the day's bookings with seven hours in view", async ({

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, type RefAttributes, useState } from "react";
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/base/Box";
 import { ListCell } from "@/components/layout/ListCell";
@@ -14,9 +14,7 @@ const DRAW_DISTANCE = 250;
 const INITIAL_DRAW_DISTANCE = 25;
 
 /** A virtualized list with the page's gutters, for a screen that sets `hasOwnScrolling`. */
-export function ScreenList<Item>(
-  props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
-): ReactNode {
+export function ScreenList<Item>(props: Omit<FlashListProps<Item>, "onScroll">): ReactNode {
   const bottomInset = useBottomInset();
   const [hasScrolled, setHasScrolled] = useState(false);
   return (

@@ -37,12 +37,12 @@ export function FixButton({ problem }: { problem: ScheduleProblem }): ReactNode 
 }
 
 function SwapHorseButton({ lesson }: { lesson: BookingRecord }): ReactNode {
-  const assignment = useAssignHorse();
+  const assignment = useAssignHorse(lesson);
   return (
     <>
       <HorsePicker
         entry={buildBookingEntry(lesson)}
-        onChange={(horseId) => assignment.run(lesson, horseId)}
+        onChange={assignment.run}
         renderTrigger={(openPicker) => <TextButton label="Swap horse" onPress={openPicker} />}
       />
       <ErrorBanner message={assignment.errorMessage} />

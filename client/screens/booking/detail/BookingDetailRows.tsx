@@ -89,12 +89,12 @@ function NameRow({ name, label, onPress }: NameRowProps): ReactNode {
 }
 
 function HorsePickerRow({ booking }: { booking: BookingRecord }): ReactNode {
-  const assignment = useAssignHorse();
+  const assignment = useAssignHorse(booking);
   return (
     <>
       <HorsePicker
         entry={buildBookingEntry(booking)}
-        onChange={(horseId) => assignment.run(booking, horseId)}
+        onChange={assignment.run}
         renderTrigger={(openPicker) =>
           booking.horseName === null ? (
             <ListRow

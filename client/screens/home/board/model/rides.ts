@@ -2,10 +2,6 @@ import { occupiesTrainerAndVenue } from "@/lib/booking-rules/rules";
 import { formatNonZeroCounts } from "@/lib/core/text";
 import type { BoardEntry, BoardRider } from "@/screens/home/board/model/entries";
 
-/** In points, at the default text size. */
-const MIN_ROW_HEIGHT = 57;
-const MIN_SEAT_HEIGHT = 38;
-
 export interface BoardSection {
   title: string;
   entries: BoardEntry[];
@@ -25,19 +21,6 @@ export function listRideSections(entries: BoardEntry[]): BoardSection[] {
 
 export function listRiders(entries: BoardEntry[]): BoardRider[] {
   return entries.filter(occupiesTrainerAndVenue).flatMap(({ details }) => details?.riders ?? []);
-}
-
-/** Returns the first of `entries`, as many as it takes for their rows to be `height` points high. */
-export function takeEntriesToFill(entries: BoardEntry[], height: number): BoardEntry[] {
-  const firstEntries = [];
-  let filledHeight = 0;
-  for (const entry of entries) {
-    if (filledHeight >= height) break;
-    const seatCount = entry.kind === "class" ? (entry.details?.riders.length ?? 0) : 0;
-    filledHeight += MIN_ROW_HEIGHT + seatCount * MIN_SEAT_HEIGHT;
-    firstEntries.push(entry);
-  }
-  return firstEntries;
 }
 
 /** Gives "14 rides · 6 in training", without what the viewer sees only as busy. */

@@ -17,6 +17,13 @@ import type { HorseAssignment } from "@/screens/home/board/rides/useHorseAssignm
 import { formatTime, formatTimeParts } from "@/services/locale";
 
 const LINE_LAYOUT = { flexDirection: "row", alignItems: "center", gap: "s" } as const;
+const MIN_LINE_HEIGHT = 57;
+const MIN_SEAT_HEIGHT = 38;
+
+export function getMinRowHeight({ kind, details }: BoardEntry): number {
+  const seatCount = kind === "class" ? (details?.riders.length ?? 0) : 0;
+  return MIN_LINE_HEIGHT + seatCount * MIN_SEAT_HEIGHT;
+}
 
 interface SharedProps {
   unsentIds: ReadonlySet<string>;
@@ -42,7 +49,13 @@ export function RideRow({ entry, viewer, hasDivider, ...sharedProps }: RideRowPr
   const divider = { borderTopWidth: hasDivider ? 1 : 0, borderColor: "border" } as const;
   if (!details) {
     return (
-      <Box {...divider} accessible paddingVertical="s" style={{ paddingLeft: startTimeWidth }}>
+      <Box
+        {...divider}
+        accessible
+        minHeight={MIN_LINE_HEIGHT}
+        paddingVertical="s"
+        style={{ paddingLeft: startTimeWidth }}
+      >
         <StartTime time={entry.start} isMuted />
         <Text color="secondaryText">Busy until {formatTime(entry.end)}</Text>
         <Text variant="secondary">{trainerName}</Text>
@@ -60,6 +73,7 @@ export function RideRow({ entry, viewer, hasDivider, ...sharedProps }: RideRowPr
       <Box {...LINE_LAYOUT} {...divider}>
         <PlainTouchable
           flex={1}
+          minHeight={MIN_LINE_HEIGHT}
           paddingVertical="s"
           style={{ paddingLeft: isTraining ? 0 : startTimeWidth }}
           onPress={() => openRoute(route)}
@@ -84,7 +98,7 @@ export function RideRow({ entry, viewer, hasDivider, ...sharedProps }: RideRowPr
         {outcomeStatus && <StatusChip {...outcomeStatus} />}
       </Box>
       {kind === "class" &&
-        riders.map((seat, index) => <SeatLine key={index} rider={seat} {...sharedProps} />)}
+        riders.map((seat) => <SeatLine key={seat.booking.id} rider={seat} {...sharedProps} />)}
     </>
   );
 }
@@ -101,8 +115,8 @@ function StartTime({ time, isMuted = false }: { time: string; isMuted?: boolean 
       left={0}
       top={LIGHT_THEME.spacing.s}
     >
-      {digits}
-      {period ? <Text variant="caption">{`\n${period}`}</Text> : null}
+      {period ? `${digits}\n` : digits}
+      <Text variant="caption">{period}</Text>
     </BoardText>
   );
 }
@@ -114,7 +128,7 @@ function SeatLine({
   horseAssignment,
 }: SharedProps & { rider: BoardRider }): ReactNode {
   return (
-    <Box {...LINE_LAYOUT} style={{ marginLeft: startTimeWidth }}>
+    <Box {...LINE_LAYOUT} minHeight={MIN_SEAT_HEIGHT} style={{ marginLeft: startTimeWidth }}>
       <Text flex={1} paddingVertical="s">
         {rider.name}
         {unsentIds.has(rider.booking.id) && (

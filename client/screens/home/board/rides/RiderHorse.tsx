@@ -25,7 +25,7 @@ export function RiderHorse({ rider, assignment }: RiderHorseProps): ReactNode {
   return (
     <HorseChipButton
       riderName={name}
-      chip={assignment.failedBookingId === booking.id ? FAILED_CHIP : { label, tone }}
+      chip={assignment.failedBookingIds.includes(booking.id) ? FAILED_CHIP : { label, tone }}
       onPress={() => assignment.openPicker(booking.id)}
     />
   );

@@ -1,5 +1,5 @@
-import { type ReactNode, useLayoutEffect, useRef, useState } from "react";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { type Key, type ReactNode, useState } from "react";
+import { ScrollView } from "react-native";
 
 import { Box } from "@/components/base/Box";
 import { Card } from "@/components/base/Card";
@@ -13,14 +13,10 @@ import { isStaffForBooking } from "@/lib/permissions";
 import { BoardBanners } from "@/screens/home/board/BoardBanners";
 import type { BoardDay } from "@/screens/home/board/model/day";
 import { type BoardEntry, isTimed } from "@/screens/home/board/model/entries";
-import { takeEntriesToFill } from "@/screens/home/board/model/rides";
 import { RideRow } from "@/screens/home/board/rides/RideRow";
 import type { HorseAssignment } from "@/screens/home/board/rides/useHorseAssignment";
+import { useRidePages } from "@/screens/home/board/rides/useRidePages";
 import { useBoardMetrics } from "@/screens/home/board/useBoardMetrics";
-
-/** The header and the view selector are at least this high. */
-const MIN_TOP_OFFSET = 160;
-const SCROLL_INTERVAL_MS = 50;
 
 interface RidesListProps {
   day: BoardDay;
@@ -30,9 +26,16 @@ interface RidesListProps {
 }
 
 /**
- * Renders one page of rows, and stays two pages ahead once it is scrolled. FlashList would take
- * twice as long to open, because it measures its rows two at a time.
+ * The entries with which a date opens are keyed by index, so that they reuse the previous date's
+ * views. Each keeps its key when others arrive, so that a press or the focus stays on its rider.
  */
+function useEntryKeys(date: string, entries: BoardEntry[]): (entry: BoardEntry) => Key {
+  const [initial, setInitial] = useState({ date, entries });
+  if (initial.date !== date) setInitial({ date, entries });
+  const indexesById = new Map(initial.entries.map(({ id }, index) => [id, index]));
+  return ({ id }) => indexesById.get(id) ?? id;
+}
+
 export function RidesList({ day, entries, horseAssignment }: RidesListProps): ReactNode {
   const { date, viewer } = day;
   const hasWriteAccess = useCanWrite();
@@ -40,31 +43,15 @@ export function RidesList({ day, entries, horseAssignment }: RidesListProps): Re
   const { startTimeWidth } = useBoardMetrics();
   const refreshControl = useRefreshControl();
   const bottomInset = useBottomInset();
-  const { height, fontScale } = useWindowDimensions();
-  const pageHeight = height - MIN_TOP_OFFSET;
-
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [pages, setPages] = useState({ date, count: 1 });
-  if (pages.date !== date) setPages({ date, count: 1 });
-  const isScrolledRef = useRef(false);
-  useLayoutEffect(() => {
-    if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-    isScrolledRef.current = false;
-  }, [date]);
-
-  function addPages(scrollOffset: number): void {
-    if (scrollOffset <= 0) return;
-    isScrolledRef.current = true;
-    const count = Math.ceil(scrollOffset / pageHeight) + 2;
-    if (count > pages.count) setPages({ date, count });
-  }
+  const { renderedEntries, scrollViewProps } = useRidePages(date, entries);
+  const getKey = useEntryKeys(date, entries);
 
   function renderCard(cardEntries: BoardEntry[]): ReactNode {
     return (
       <Card paddingVertical="none">
         {cardEntries.map((entry, index) => (
           <RideRow
-            key={index}
+            key={getKey(entry)}
             entry={entry}
             viewer={viewer}
             hasDivider={index > 0}
@@ -79,18 +66,13 @@ export function RidesList({ day, entries, horseAssignment }: RidesListProps): Re
     );
   }
 
-  // Smaller text needs more rows.
-  const renderedHeight = (pages.count * pageHeight) / Math.min(fontScale, 1);
-  const renderedEntries = takeEntriesToFill(entries, renderedHeight);
   const rides = renderedEntries.filter(isTimed);
   const trainingDays = renderedEntries.slice(rides.length);
   return (
     <ScrollView
-      ref={scrollViewRef}
+      {...scrollViewProps}
       aria-label="The day’s rides"
       refreshControl={refreshControl}
-      scrollEventThrottle={SCROLL_INTERVAL_MS}
-      onScroll={({ nativeEvent }) => addPages(nativeEvent.contentOffset.y)}
       contentContainerStyle={{ paddingBottom: bottomInset }}
     >
       <Box {...CENTERED_COLUMN} padding="l" paddingTop="s" gap="s">

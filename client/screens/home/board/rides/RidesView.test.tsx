@@ -72,6 +72,28 @@ test("keeps the picker on its rider when an earlier lesson arrives", async () =>
   expect(listQueuedDrafts()).toMatchObject([{ payload: { bookingIds: ["seat"] } }]);
 });
 
+test("keeps a rider's chip on that rider when an earlier lesson arrives", async () => {
+  const { runtime } = await renderBoard("sarah", RECORDS);
+  const chip = screen.getByLabelText("Horse for Emma Ward: Dot");
+  const earlierTime = { date: MONDAY, start: "07:00", end: "08:00" };
+
+  await receiveBooking(runtime, buildBooking({ ...earlierTime, clientProfileId: "leo" }));
+
+  expect(chip).toHaveAccessibleName("Horse for Emma Ward: Dot");
+});
+
+test("saves a rider's horse while another's is still being saved", async () => {
+  const { listQueuedDrafts } = await renderBoard("sarah", RECORDS);
+  jest
+    .spyOn(ProfileSession.prototype, "enqueueMutations")
+    .mockReturnValueOnce(new Promise(() => {}));
+  await pickOption(/^Horse for Emma Ward/, /No horse yet/);
+
+  await pickOption(/^Horse for Leo Grant/, /Dot/);
+
+  expect(listQueuedDrafts()).toMatchObject([{ payload: { bookingIds: ["seat"] } }]);
+});
+
 test("closes the picker when its rider cancels", async () => {
   const { runtime } = await renderBoard("sarah", RECORDS);
   await pressButton(/^Horse for Leo Grant/);
