@@ -1,7 +1,10 @@
 import { expect } from "@playwright/test";
 
+import { shiftDate } from "@/lib/core/dates";
+
 import { capturePrintedPage, captureScreen, captureScreenAt } from "./capture";
 import { openSampleClass } from "../support/classes";
+import { getNextWeekday } from "../support/dates";
 import { test } from "../support/fixtures";
 
 test("a client's punch card, statement and make-up", async ({ openPhone, server, page }) => {
@@ -59,7 +62,9 @@ test("what a waitlist spot and a new class use", async ({ openPhone, server }) =
   await phone.getButton("Add to waitlist").click();
   await phone.pickOption("Tap to choose", "Grace Okafor");
   await captureScreenAt(phone, "With a spot", "packages/waitlist-barn-preview");
-  await phone.openRoute({ name: "CreateGroupClass", params: {} });
+  // Later than every sample lesson, so that the venue is free.
+  const date = shiftDate(getNextWeekday(2), 40 * 7);
+  await phone.openRoute({ name: "CreateGroupClass", params: { date } });
   await phone.getButton("Choose riders").click();
   await phone.page.getByRole("checkbox", { name: "Leo Grant" }).click();
   await phone.getButton(/^Done/).click();
