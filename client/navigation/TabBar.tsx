@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/base/Box";
 import { BrandGradient } from "@/components/base/BrandGradient";
 import { Icon } from "@/components/base/Icon";
-import { Text } from "@/components/base/Text";
 import { PlainTouchable } from "@/components/base/PlainTouchable";
+import { Text } from "@/components/base/Text";
 import { SHADOWS, SIZES } from "@/constants/theme";
 import { useTabBarOffset } from "@/hooks/layout/useBottomInset";
 

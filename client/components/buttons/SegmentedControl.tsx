@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
-import { Text } from "@/components/base/Text";
 import { PlainTouchable } from "@/components/base/PlainTouchable";
+import { Text } from "@/components/base/Text";
 import { SIZES } from "@/constants/theme";
 
 const MAX_FONT_SCALE = 1.4;

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 
 import { Box } from "@/components/base/Box";
 import { Icon } from "@/components/base/Icon";
-import { Text } from "@/components/base/Text";
 import { PlainTouchable } from "@/components/base/PlainTouchable";
+import { Text } from "@/components/base/Text";
 import { Logo } from "@/components/illustrations/Logo";
 import { Header, HeaderButton, HeaderText } from "@/components/layout/Header";
 import { LIGHT_THEME } from "@/constants/theme";
