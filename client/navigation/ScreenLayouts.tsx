@@ -61,6 +61,7 @@ export function TabScreenLayout({ route, children }: TabScreenLayoutProps): Reac
 class StateHolder {
   private state: FrozenState | null = null;
 
+  // The React Compiler would memoize a reader of `holder.state` by that value, not by the holder.
   getState(): FrozenState | null {
     return this.state;
   }
