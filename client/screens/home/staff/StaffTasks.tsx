@@ -26,12 +26,12 @@ export function StaffTasks(): ReactNode {
   const viewer = useProfile();
   const now = useBarnTime();
   const problems = useScheduleProblems();
-  const linkSuggestion = useLinkSuggestion();
   const lastCreditTask = findLastCreditTask(useLastCredits());
   const tasks = listStaffTasks(records, viewer, now, problems, dateFormatter).concat(
     lastCreditTask ?? [],
   );
   const pendingProfiles = canManageBarn(viewer) ? listPendingProfiles(records) : [];
+  const linkSuggestion = useLinkSuggestion();
   const pendingProfile = pendingProfiles.find(({ id }) => id !== linkSuggestion?.newProfile.id);
   if (!linkSuggestion && !pendingProfile && tasks.length === 0) return null;
 
